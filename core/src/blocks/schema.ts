@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { instant } from '../fields';
+
+/** It syncs under the blocked member's id. */
+export const blockSchema = z.object({
+  blockedId: z.string(),
+  displayName: z.string(),
+  createdAt: instant,
+});

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { conditionListSchema } from '../conditions';
+import { blankableText, day, instant, rating, recordId, routeId } from '../fields';
+
+export const CHECK_IN_NOTE_MAX = 500;
+export const EARLIEST_CLIMB = '1900-01-01';
+
+export const checkInSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  routeId,
+  date: day,
+  /** Private: no one but its author is ever sent it. */
+  note: z.string().nullable(),
+  rating: rating.nullable(),
+  conditions: conditionListSchema,
+  /** Ticked as "already done": it counts for statistics and badges, and earns no points. */
+  imported: z.boolean(),
+  createdAt: instant,
+});
+export type CheckIn = z.infer<typeof checkInSchema>;
+
+/** What the check-in form holds. */
+export const checkInFormSchema = z.object({
+  date: day.refine((date) => date >= EARLIEST_CLIMB, `Expected ${EARLIEST_CLIMB} or later`),
+  note: blankableText(CHECK_IN_NOTE_MAX),
+  rating: rating.nullable(),
+  conditions: conditionListSchema,
+});
+export type CheckInForm = z.infer<typeof checkInFormSchema>;
+
+const form = checkInFormSchema.shape;
+
+export const newCheckInSchema = z.object({
+  id: recordId,
+  routeId,
+  date: form.date,
+  note: form.note.default(null),
+  rating: form.rating.default(null),
+  conditions: form.conditions.default([]),
+  imported: z.boolean().default(false),
+});
+export type NewCheckIn = z.infer<typeof newCheckInSchema>;
+
+export const checkInChangesSchema = checkInFormSchema.partial();
+export type CheckInChanges = z.infer<typeof checkInChangesSchema>;

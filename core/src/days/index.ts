@@ -1,0 +1,23 @@
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Kiritimati, at UTC+14, is the first place to begin each day. */
+const EARLIEST_ZONE_MS = 14 * HOUR_MS;
+
+function utcDay(time: number): string {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
+/** The calendar day on this device's own clock. */
+export function localDay(moment: Date): string {
+  return utcDay(Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()));
+}
+
+/** The latest day that has begun anywhere on Earth. Later days are in everyone's future. */
+export function latestDay(now: Date): string {
+  return utcDay(now.getTime() + EARLIEST_ZONE_MS);
+}
+
+export function shiftDay(day: string, days: number): string {
+  return utcDay(Date.parse(day) + days * DAY_MS);
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+/** A record's id: a UUID that the phone makes, so that it can be saved with no signal. */
+export const recordId = z.uuid().toLowerCase();
+
+/** A route's id: a stable slug such as `it-brigata-tridentina`. */
+export const routeId = z.string().min(1).max(100);
+
+/** A calendar day, `YYYY-MM-DD`, with no time zone to shift it. */
+export const day = z.iso.date();
+
+/** An instant in UTC, as `Date.toISOString` writes it. Such strings sort by time. */
+export const instant = z.iso.datetime();
+
+export const rating = z.int().min(1).max(5);
+
+/** Any id in a path is well formed: one that names nothing is "Not found", not a bad request. */
+export const idParams = z.object({ id: z.string() });
+
+function tidy(value: string): string {
+  return value.trim().normalize('NFC');
+}
+
+/** Counts as the limits do: code points, after trimming and composing accents. */
+export function textLength(value: string): number {
+  return Array.from(tidy(value)).length;
+}
+
+/** Text that a person types, with limits that form and server count alike. */
+export function text(minimum: number, maximum: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(tidy)
+    .check(({ value: input, issues }) => {
+      const length = textLength(input);
+      const limit = { origin: 'string', inclusive: true, input };
+
+      if (length < minimum) issues.push({ code: 'too_small', minimum, ...limit });
+      if (length > maximum) issues.push({ code: 'too_big', maximum, ...limit });
+    })
+    .meta({ minLength: minimum, maxLength: maximum });
+}
+
+/** Text that may be left blank. Blank is stored as null. */
+export function blankableText(maximum: number): z.ZodNullable<z.ZodString> {
+  return text(0, maximum)
+    .nullable()
+    .overwrite((value) => (value === '' ? null : value));
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { instant, routeId } from '../fields';
+import { REPORT_TARGETS } from '../reports';
+import { BADGE_CODES } from '../scores';
+
+/** What happened, as facts: the phone puts it into the member's language. */
+export const newsSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('badge_earned'), code: z.enum(BADGE_CODES) }),
+  z.object({ kind: z.literal('photo_liked'), photoId: z.string(), routeId }),
+  z.object({ kind: z.literal('group_joined'), groupId: z.string(), groupName: z.string() }),
+  z.object({ kind: z.literal('content_hidden'), targetType: z.enum(REPORT_TARGETS), routeId }),
+  z.object({ kind: z.literal('route_closed'), routeId }),
+  z.object({ kind: z.literal('correction_decided'), routeId, accepted: z.boolean() }),
+]);
+export type News = z.infer<typeof newsSchema>;
+
+export const noticeSchema = z.object({
+  id: z.string(),
+  news: newsSchema,
+  /** The member who did it, where one did. */
+  actorName: z.string().nullable(),
+  read: z.boolean(),
+  createdAt: instant,
+});

@@ -1,0 +1,11 @@
+export const APP_SCHEME = 'cengia';
+
+/** The paths that can be shared. Each opens the same screen under the scheme and the server. */
+export const linkPaths = {
+  route: (id: string): string => `/route/${encodeURIComponent(id)}`,
+  list: (id: string): string => `/list/${encodeURIComponent(id)}`,
+  invite: (code: string): string => `/group/join/${encodeURIComponent(code)}`,
+};
+
+/** The server's own pages that the app and the stores link to. */
+export const legalPaths = { terms: '/terms', privacy: '/privacy', deletion: '/delete-account' };

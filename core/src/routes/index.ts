@@ -1,0 +1,4 @@
+export * from './api';
+export * from './closure';
+export * from './duration';
+export * from './schema';

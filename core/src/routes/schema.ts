@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { day, instant, routeId } from '../fields';
+
+/** Hüsler's K1 to K6. */
+export const GRADES = [1, 2, 3, 4, 5, 6] as const;
+export type Grade = (typeof GRADES)[number];
+
+export const ROUTE_FEATURES = ['bridge', 'ladder', 'zipline', 'cable_car'] as const;
+export type RouteFeature = (typeof ROUTE_FEATURES)[number];
+
+const dayOfYear = z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/, 'Expected MM-DD');
+
+export const closureSchema = z.object({
+  reason: z.string(),
+  checkedOn: day,
+  /** With `until`, the first and last closed day of a closure that returns every year. */
+  from: dayOfYear.optional(),
+  until: dayOfYear.optional(),
+});
+export type Closure = z.infer<typeof closureSchema>;
+
+const place = z.string().nullable();
+const figure = z.int().nullable();
+
+/** What is known of a route. Null means "not recorded": never zero, and never "open". */
+export const routeFactsSchema = z.object({
+  name: z.string(),
+  altNames: z.array(z.string()),
+  country: z.string(),
+  region: z.string(),
+  municipality: place,
+  massif: place,
+  lat: z.number(),
+  lng: z.number(),
+  difficulty: z.literal(GRADES),
+  sourceGrade: z.string().nullable(),
+  lengthM: figure,
+  gainM: figure,
+  altMinM: figure,
+  altMaxM: figure,
+  durationMin: figure,
+  features: z.array(z.enum(ROUTE_FEATURES)),
+  /** A moderator's own words on how to get there. */
+  access: z.string().nullable(),
+  trailhead: place,
+  startsAt: place,
+  endsAt: place,
+  trails: z.array(z.string()),
+  hut: place,
+  parkingLat: z.number().nullable(),
+  parkingLng: z.number().nullable(),
+  closure: closureSchema.nullable(),
+  osm: z.array(z.string()),
+  sat: z.string().nullable(),
+  /** The names of the fields that a model supplied, where no open source did. */
+  modelLabelled: z.array(z.string()),
+});
+export type RouteFacts = z.infer<typeof routeFactsSchema>;
+
+export const routeSchema = z.object({
+  id: routeId,
+  ...routeFactsSchema.shape,
+  gpxUrl: z.string().nullable(),
+  checkinCount: z.int(),
+  avgRating: z.number().nullable(),
+  ratingCount: z.int(),
+  /** A retired route leaves map and search, but stays in logbooks and lists. */
+  retired: z.boolean(),
+  updatedAt: instant,
+});
+export type Route = z.infer<typeof routeSchema>;

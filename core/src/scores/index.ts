@@ -1,0 +1,4 @@
+export * from './badges';
+export * from './months';
+export * from './points';
+export * from './stats';

@@ -1,0 +1,24 @@
+export interface MonthCount {
+  /** `YYYY-MM`. */
+  month: string;
+  count: number;
+}
+
+const MONTHS_SHOWN = 12;
+
+/** Check-ins in each of the twelve months up to today's. Imported ones have no true date. */
+export function checkInsPerMonth(
+  checkIns: readonly { date: string; imported: boolean }[],
+  today: string,
+): MonthCount[] {
+  const end = new Date(today);
+  const dates = checkIns.filter((checkIn) => !checkIn.imported).map((checkIn) => checkIn.date);
+
+  return Array.from({ length: MONTHS_SHOWN }, (_, index) => {
+    const monthsBack = MONTHS_SHOWN - 1 - index;
+    const start = new Date(Date.UTC(end.getUTCFullYear(), end.getUTCMonth() - monthsBack));
+    const month = start.toISOString().slice(0, 7);
+
+    return { month, count: dates.filter((date) => date.startsWith(month)).length };
+  });
+}

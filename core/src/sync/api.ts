@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { type Endpoints, pageOf } from '../api';
+
+// The type is open, so that an older app keeps what a newer server sends until it can read it.
+const changeSchema = z.object({
+  seq: z.int(),
+  type: z.string(),
+  id: z.string(),
+  /** Null when the record was deleted, or the member may no longer see it. */
+  record: z.unknown(),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+export const syncApi = {
+  pull: {
+    method: 'GET',
+    path: '/sync',
+    summary: "The member's records that changed after the `seq` given as `cursor`",
+    access: 'member',
+    query: z.object({ cursor: z.coerce.number<number | string>().int().min(0).default(0) }),
+    reply: pageOf(changeSchema).extend({
+      /** Changes when the server is restored from a backup. */
+      epoch: z.int(),
+    }),
+  },
+} as const satisfies Endpoints;

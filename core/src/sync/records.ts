@@ -1,0 +1,42 @@
+import type { z } from 'zod';
+
+import { blockSchema } from '../blocks';
+import { checkInSchema } from '../checkins';
+import { conditionReportSchema } from '../conditions';
+import { correctionSchema } from '../corrections';
+import { favouriteSchema } from '../favourites';
+import { groupSchema } from '../groups';
+import { noticeSchema } from '../inbox';
+import { listItemSchema, listSchema } from '../lists';
+import { meSchema } from '../members';
+import { photoLikeSchema, photoSchema } from '../photos';
+import { reportSchema } from '../reports';
+import { reviewSchema } from '../reviews';
+import { tipSchema } from '../tips';
+
+/** Every type of record that a member's phones keep a copy of. */
+export const recordSchemas = {
+  me: meSchema,
+  checkIn: checkInSchema,
+  conditionReport: conditionReportSchema,
+  favourite: favouriteSchema,
+  group: groupSchema,
+  list: listSchema,
+  listItem: listItemSchema,
+  photo: photoSchema,
+  photoLike: photoLikeSchema,
+  review: reviewSchema,
+  tip: tipSchema,
+  report: reportSchema,
+  block: blockSchema,
+  correction: correctionSchema,
+  notice: noticeSchema,
+};
+
+export type RecordType = keyof typeof recordSchemas;
+
+export type OwnRecord<Type extends RecordType> = z.output<(typeof recordSchemas)[Type]>;
+
+export function isRecordType(type: string): type is RecordType {
+  return Object.hasOwn(recordSchemas, type);
+}

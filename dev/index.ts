@@ -1,0 +1,20 @@
+import { start } from '@cengia/mobile/src/start';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { showDesk, wantsDesk } from './desk/desk';
+import { claimTab } from './desk/singleTab';
+import { standIns } from './standIns';
+
+async function preview(): Promise<void> {
+  // The window in which a sign-in ends only hands its answer to the one that opened it.
+  if (window.opener && maybeCompleteAuthSession().type === 'success') return;
+  if (wantsDesk()) return showDesk();
+  if (!(await claimTab())) return;
+
+  // Written by whatever started the dev server, which alone knows its port.
+  const { apiUrl } = (await (await fetch('/preview.json')).json()) as { apiUrl: string };
+
+  start(standIns(apiUrl));
+}
+
+void preview();

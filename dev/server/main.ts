@@ -1,0 +1,11 @@
+import { runUntilStopped } from '@cengia/server/process';
+
+import { startDevServer } from './devServer';
+import { readDevSettings } from './settings';
+
+runUntilStopped(async () => {
+  const { app, url } = await startDevServer(await readDevSettings());
+  console.log(`Cengia's dev API is at ${url}`);
+
+  return () => app.close();
+});

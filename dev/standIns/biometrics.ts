@@ -1,0 +1,3 @@
+import type { Biometrics } from '@cengia/mobile/src/lib/services/biometrics';
+
+export const biometrics: Biometrics = { availability: () => Promise.resolve('ready') };

@@ -1,0 +1,1 @@
+export { push } from '@cengia/mobile/src/lib/device/push';

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { MembersOnly } from '../../../src/components/auth/MembersOnly';
+import { NewCheckInScreen } from '../../../src/components/logbook/NewCheckInScreen';
+import { WithRoute } from '../../../src/components/route/WithRoute';
+
+export default function NewCheckInPage(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+
+  return (
+    <MembersOnly>
+      <WithRoute id={id} screen={NewCheckInScreen} />
+    </MembersOnly>
+  );
+}

@@ -1,0 +1,4 @@
+import { realServices } from './src/lib/device';
+import { start } from './src/start';
+
+start(realServices());

@@ -1,0 +1,51 @@
+import { legalPaths } from '@cengia/core/links';
+import { openBrowserAsync } from 'expo-web-browser';
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { useSignIn } from '../../hooks/useSignIn';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+/** The one way in, with the terms that signing in accepts. */
+export function SignInButton({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { apiUrl } = useServices();
+  const { signIn, error } = useSignIn();
+
+  async function press(): Promise<void> {
+    if (await signIn()) onSignedIn?.();
+  }
+
+  return (
+    <View className="gap-3">
+      <FieldError message={error} />
+      <Button kind="main" icon={LogIn} label={t('auth.withGoogle')} onPress={press} />
+
+      <View>
+        <Text variant="caption" tone="faint" className="text-center">
+          {t('auth.acceptance')}
+        </Text>
+        <View className="flex-row flex-wrap justify-center gap-x-5">
+          {(['terms', 'privacy'] as const).map((page) => (
+            <Touch
+              key={page}
+              role="link"
+              className="min-h-11 justify-center"
+              onPress={() => void openBrowserAsync(apiUrl + legalPaths[page])}
+            >
+              <Text variant="caption" tone="pine" className="font-strong underline">
+                {t(`auth.${page}`)}
+              </Text>
+            </Touch>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}

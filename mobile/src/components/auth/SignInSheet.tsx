@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { closeSignInRequest, useSignInRequest } from '../../store/signInRequest';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { SignInButton } from './SignInButton';
+
+/** Meets a guest at any write, and carries the write on once they are in. */
+export function SignInSheet(): ReactNode {
+  const { t } = useTranslation();
+  const { open, reason, action } = useSignInRequest();
+
+  function goOn(): void {
+    closeSignInRequest();
+    action?.();
+  }
+
+  return (
+    <Sheet open={open} title={reason} onClose={closeSignInRequest}>
+      <Text tone="faint">{t('auth.why')}</Text>
+      <SignInButton onSignedIn={goOn} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Route } from '@cengia/core/routes';
+import type { ReactNode } from 'react';
+
+export function DaylightCard(_props: { route: Route }): ReactNode {
+  return null;
+}

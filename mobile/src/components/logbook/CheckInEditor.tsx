@@ -1,0 +1,110 @@
+import { CHECK_IN_NOTE_MAX, type CheckInForm, checkInFormSchema } from '@cengia/core/checkins';
+import type { Route } from '@cengia/core/routes';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useToday } from '../../hooks/useToday';
+import { showToast } from '../../store/toasts';
+import { ConditionChips } from '../conditions/ConditionChips';
+import { OfflineHint } from '../outbox/OfflineHint';
+import { RouteRow } from '../route/RouteRow';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { StarPicker } from '../ui/Stars';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { PastDayField } from './PastDayField';
+
+interface Props {
+  title: string;
+  route: Route;
+  initial: CheckInForm;
+  /** Each gives true once it is done, and the form then closes. */
+  onSave: (values: CheckInForm) => Promise<boolean>;
+  onDelete?: () => Promise<boolean>;
+}
+
+export function CheckInEditor({ title, route, initial, onSave, onDelete }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { control, formState, handleSubmit, setError } = useSchemaForm(checkInFormSchema, initial);
+  const leave = useLeaveGuard(formState.isDirty);
+  const [noteOpen, setNoteOpen] = useState(initial.note !== null);
+
+  const date = useController({ control, name: 'date' }).field;
+  const rating = useController({ control, name: 'rating' }).field;
+  const conditions = useController({ control, name: 'conditions' }).field;
+
+  const save = handleSubmit(async (values) => {
+    // A day that was logged further east can still be tomorrow here.
+    if (values.date > today && values.date !== initial.date) {
+      return setError('date', { message: t('logbook.refusal.future_date') });
+    }
+    if (!(await onSave(values))) return;
+
+    showToast(t('logbook.saved'));
+    leave();
+  });
+
+  async function remove(): Promise<void> {
+    if (await onDelete?.()) leave();
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title={title}
+      actions={
+        onDelete && (
+          <IconButton icon={Trash2} tone="alarm" label={t('logbook.delete')} onPress={remove} />
+        )
+      }
+      footer={
+        <>
+          <OfflineHint />
+          <Button kind="main" label={t('logbook.save')} onPress={save} />
+        </>
+      }
+    >
+      <RouteRow route={route} />
+      <PastDayField
+        value={date.value}
+        onChange={date.onChange}
+        error={formState.errors.date?.message}
+      />
+
+      <Section title={t('logbook.rating')}>
+        <StarPicker label={t('logbook.rating')} value={rating.value} onChange={rating.onChange} />
+      </Section>
+
+      <ConditionChips value={conditions.value} onChange={conditions.onChange} />
+
+      {noteOpen ? (
+        <TextField
+          control={control}
+          name="note"
+          label={t('logbook.note')}
+          limit={CHECK_IN_NOTE_MAX}
+          multiline
+          autoFocus={initial.note === null}
+        />
+      ) : (
+        <Card className="mt-1 flex-row items-center gap-2" onPress={() => setNoteOpen(true)}>
+          <Icon as={PenLine} tone="faint" size={18} />
+          <Text tone="faint" className="shrink">
+            {t('logbook.addNote')}
+          </Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}

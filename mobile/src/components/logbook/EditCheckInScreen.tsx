@@ -1,0 +1,56 @@
+import type { CheckIn, CheckInForm } from '@cengia/core/checkins';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useRecords } from '../../hooks/useRecords';
+import { useWrite } from '../../hooks/useWrite';
+import { askToConfirm } from '../../store/confirmation';
+import { changedFields } from '../../utils/changedFields';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { CheckInEditor } from './CheckInEditor';
+
+function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const { byId } = useCatalogue();
+  // As it was when the form opened: a sync must not pull the form from under the member's thumbs.
+  const [checkIn] = useState(found);
+
+  const route = checkIn && byId.get(checkIn.routeId);
+  if (!route) return <NotFoundScreen />;
+
+  const { id, date, note, rating, conditions } = checkIn;
+  const initial = { date, note, rating, conditions };
+
+  function save(values: CheckInForm): Promise<boolean> {
+    return write({ kind: 'editCheckIn', payload: { id, changes: changedFields(initial, values) } });
+  }
+
+  async function remove(): Promise<boolean> {
+    const confirmed = await askToConfirm({
+      title: t('logbook.deleteTitle'),
+      message: t('logbook.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+
+    return confirmed && write({ kind: 'removeCheckIn', payload: { id } });
+  }
+
+  return (
+    <CheckInEditor
+      title={t('logbook.edit')}
+      route={route}
+      initial={initial}
+      onSave={save}
+      onDelete={remove}
+    />
+  );
+}
+
+export function EditCheckInScreen({ id }: { id: string }): ReactNode {
+  const checkIns = useRecords('checkIn');
+
+  return checkIns && <Editor found={checkIns.find((checkIn) => checkIn.id === id)} />;
+}

@@ -1,0 +1,65 @@
+import type { CheckIn } from '@cengia/core/checkins';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { UnsentMark } from '../outbox/UnsentMark';
+import { GradeTile } from '../route/GradeTile';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Stars } from '../ui/Stars';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export function LogbookEntry({ checkIn }: { checkIn: CheckIn }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const route = useCatalogue().byId.get(checkIn.routeId);
+
+  const name = route?.name ?? t('logbook.unsyncedRoute');
+  const day = format.day(checkIn.date);
+
+  return (
+    <Card className="gap-2 p-3">
+      <View className="flex-row items-center">
+        <Touch
+          className="flex-1 flex-row items-center gap-3"
+          onPress={() => router.push(`/route/${checkIn.routeId}`)}
+        >
+          {route && <GradeTile grade={route.difficulty} />}
+          <View className="min-h-11 flex-1 justify-center gap-0.5">
+            <Text variant="name">{name}</Text>
+            <View className="flex-row flex-wrap items-center gap-x-2.5">
+              <Text variant="digits" tone="faint">
+                {checkIn.imported ? t('logbook.importedOn', { day }) : day}
+              </Text>
+              {checkIn.rating !== null && <Stars rating={checkIn.rating} />}
+            </View>
+          </View>
+        </Touch>
+        <IconButton
+          shape="bare"
+          tone="faint"
+          icon={Pencil}
+          label={`${t('logbook.edit')}: ${name}, ${day}`}
+          onPress={() => router.push(`/check-in/${checkIn.id}`)}
+        />
+      </View>
+
+      {checkIn.note !== null && <Text variant="small">{checkIn.note}</Text>}
+      {checkIn.conditions.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {checkIn.conditions.map((condition) => (
+            <Tag key={condition} label={t(`conditions.name.${condition}`)} />
+          ))}
+        </View>
+      )}
+      <UnsentMark record={`checkIn:${checkIn.id}`} />
+    </Card>
+  );
+}

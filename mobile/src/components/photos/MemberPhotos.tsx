@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function MemberPhotos(_props: { userId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,48 @@
+import type { Author } from '@cengia/core/members';
+import type { Stats } from '@cengia/core/scores';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { Figure, Figures } from '../ui/Figure';
+import { Portrait } from '../ui/Portrait';
+import { Ridge } from '../ui/Ridge';
+import { Text } from '../ui/Text';
+
+interface Props {
+  member: Author & { reputation: number };
+  stats: Stats;
+}
+
+export function ProfileHero({ member, stats }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Card className="gap-4 pb-12">
+      <Contours seed={member.id} />
+      <Ridge seed={member.id} />
+
+      <View className="flex-row items-center gap-3">
+        <Portrait member={member} size={56} />
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {member.displayName}
+          </Text>
+          <Text variant="small" tone="faint">
+            {t('profile.reputation', { points: format.number(member.reputation) })}
+          </Text>
+        </View>
+      </View>
+
+      <Figures>
+        <Figure label={t('profile.routes')} value={format.number(stats.completedCount)} />
+        <Figure label={t('profile.highest')} value={format.number(stats.maxAltitudeM)} unit="m" />
+        <Figure label={t('profile.totalGain')} value={format.number(stats.totalGainM)} unit="m" />
+      </Figures>
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Route } from '@cengia/core/routes';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { openInMapApp } from '../../lib/device/mapApp';
+import { showToast } from '../../store/toasts';
+import { accessText } from '../../utils/accessText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Note } from '../ui/Note';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+function Parking({ route: { parkingLat, parkingLng, name } }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  if (parkingLat === null || parkingLng === null) {
+    return <Note icon={SquareParking} text={t('route.parking.unknown')} />;
+  }
+
+  const coordinates = format.coordinates(parkingLat, parkingLng);
+
+  const open = (): void => {
+    openInMapApp(parkingLat, parkingLng, t('route.parking.pin', { name })).catch(() =>
+      showToast(t('route.parking.noMapApp'), 'error'),
+    );
+  };
+
+  return (
+    <Touch
+      role="link"
+      aria-label={t('route.parking.open', { coordinates })}
+      className="-mb-2 min-h-11 flex-row items-center gap-2"
+      onPress={open}
+    >
+      <Icon as={SquareParking} tone="pine" />
+      <Text variant="small" tone="pine" className="shrink font-figure">
+        {coordinates}
+      </Text>
+      <Icon as={ArrowUpRight} tone="pine" size={16} />
+    </Touch>
+  );
+}
+
+export function AccessCard({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const text = accessText(t, route);
+
+  return (
+    <Card className="gap-1.5">
+      <Text role="heading" variant="label">
+        {t('route.access.title')}
+      </Text>
+      <Text selectable tone={text ? 'ink' : 'faint'}>
+        {text ?? t('common.notRecorded')}
+      </Text>
+      <Parking route={route} />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Route } from '@cengia/core/routes';
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAsMember } from '../../hooks/useAsMember';
+import { AddToListButton } from '../lists/AddToListButton';
+import { ExportGpxButton } from '../tracks/ExportGpxButton';
+import { Button } from '../ui/Button';
+
+export function RouteActions({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+
+  function checkIn(): void {
+    asMember(t('logbook.signInReason'), () => router.push(`/route/${route.id}/check-in`));
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        kind="main"
+        className="grow"
+        icon={Flag}
+        label={t('logbook.checkIn')}
+        onPress={checkIn}
+      />
+      <AddToListButton route={route} />
+      <ExportGpxButton route={route} />
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import { type Route, timeOnRoute } from '@cengia/core/routes';
+import Info from 'lucide-react-native/icons/info';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useTimesClimbed } from '../../hooks/useLogbook';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { Figure, Figures } from '../ui/Figure';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { ClimbedNote } from './ClimbedNote';
+import { GradeLegend } from './GradeLegend';
+import { GradeTile } from './GradeTile';
+
+/** The range, or the one end of it that is known under that end's own name. */
+function Altitude({ route: { altMinM, altMaxM } }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const known = [altMinM, altMaxM].filter((metres) => metres !== null);
+  const oneEnd = altMaxM === null ? 'route.lowest' : 'route.top';
+  const value = known.map((metres) => format.number(metres)).join('–') || null;
+
+  return (
+    <Figure label={t(known.length === 1 ? oneEnd : 'route.altitude')} value={value} unit="m" />
+  );
+}
+
+export function RouteHero({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const timesClimbed = useTimesClimbed().get(route.id);
+  const [legendOpen, setLegendOpen] = useState(false);
+
+  const time = timeOnRoute(route);
+  const gradeName = t(`route.grade.k${route.difficulty}`);
+
+  return (
+    <Card>
+      <Contours seed={route.id} />
+
+      <View className="flex-row items-center gap-3">
+        <GradeTile grade={route.difficulty} size={52} />
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {route.name}
+          </Text>
+          <Text variant="small" tone="faint">
+            {[route.massif, route.region].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </View>
+
+      <View className="gap-1">
+        <Figures>
+          <Figure label={t('route.onRoute')} value={time && format.timeOnRoute(time)} />
+          <Figure
+            label={t('route.gain')}
+            value={route.gainM === null ? null : format.number(route.gainM)}
+            unit="m"
+          />
+          <Altitude route={route} />
+        </Figures>
+        <Text variant="caption" tone="faint">
+          {t('route.figuresScope')}
+        </Text>
+      </View>
+
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Touch
+          aria-label={`${gradeName}. ${t('route.legend.title')}`}
+          className="-my-2.5 py-2.5"
+          onPress={() => setLegendOpen(true)}
+        >
+          <Tag icon={Info} label={gradeName} />
+        </Touch>
+        {route.avgRating !== null && (
+          <Tag
+            icon={Star}
+            tone="rust"
+            label={`${format.number(route.avgRating, 1)} (${format.number(route.ratingCount)})`}
+          />
+        )}
+        {route.lengthM !== null && (
+          <Tag label={t('route.long', { length: format.metres(route.lengthM) })} />
+        )}
+        {route.features.map((feature) => (
+          <Tag key={feature} label={t(`route.feature.${feature}`)} />
+        ))}
+      </View>
+
+      <ClimbedNote times={timesClimbed} />
+      <GradeLegend open={legendOpen} onClose={() => setLegendOpen(false)} />
+    </Card>
+  );
+}

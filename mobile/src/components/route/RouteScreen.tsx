@@ -1,0 +1,74 @@
+import { linkPaths } from '@cengia/core/links';
+import type { Route } from '@cengia/core/routes';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useShareLink } from '../../hooks/useShareLink';
+import { goBack } from '../../utils/goBack';
+import { RecentConditions } from '../conditions/RecentConditions';
+import { DaylightCard } from '../daylight/DaylightCard';
+import { FavouriteButton } from '../lists/FavouriteButton';
+import { RoutePackCard } from '../packs/RoutePackCard';
+import { HeaderPhoto } from '../photos/HeaderPhoto';
+import { TrackCard } from '../tracks/TrackCard';
+import { Banner } from '../ui/Banner';
+import { IconButton } from '../ui/IconButton';
+import { Scene } from '../ui/Scene';
+import { AccessCard } from './AccessCard';
+import { ClosureBanner } from './Closure';
+import { PicturePage } from './PicturePage';
+import { RouteActions } from './RouteActions';
+import { RouteCommunity } from './RouteCommunity';
+import { RouteHero } from './RouteHero';
+import { SourcesLine } from './SourcesLine';
+
+export function RouteScreen({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const shareLink = useShareLink();
+
+  return (
+    <PicturePage
+      title={route.name}
+      picture={
+        <>
+          <Scene seed={route.id} />
+          <HeaderPhoto route={route} />
+        </>
+      }
+      start={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
+      end={
+        <View className="flex-row gap-2">
+          <FavouriteButton route={route} />
+          <IconButton
+            icon={Share2}
+            label={t('common.share')}
+            onPress={() => shareLink(route.name, linkPaths.route(route.id))}
+          />
+        </View>
+      }
+    >
+      <RouteHero route={route} />
+      {route.retired && (
+        <Banner
+          icon={Archive}
+          tone="alarm"
+          title={t('route.retired')}
+          message={t('route.retiredMessage')}
+        />
+      )}
+      {route.closure && <ClosureBanner closure={route.closure} />}
+      <RouteActions route={route} />
+      <AccessCard route={route} />
+      <RecentConditions route={route} />
+      <TrackCard route={route} />
+      <DaylightCard route={route} />
+      <RoutePackCard route={route} />
+      <SourcesLine route={route} />
+      <RouteCommunity route={route} />
+    </PicturePage>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Route } from '@cengia/core/routes';
+import { useQuery } from '@tanstack/react-query';
+import type { ComponentType, ReactNode } from 'react';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useRuntime } from '../../hooks/useRuntime';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { Placeholders } from '../ui/Placeholders';
+import { Screen } from '../ui/Screen';
+
+interface Props {
+  id: string;
+  screen: ComponentType<{ route: Route }>;
+}
+
+/** Shows a screen about the route that a link names, or "Not found". */
+export function WithRoute({ id, screen: RouteView }: Props): ReactNode {
+  const { call, catalogue } = useRuntime();
+  const route = useCatalogue().byId.get(id);
+
+  // A link can name a route that was added since this phone last synced.
+  const { isFetching } = useQuery({
+    queryKey: ['routeLookUp', id],
+    queryFn: () => catalogue.sync(call).then(() => null),
+    enabled: !route,
+    retry: false,
+  });
+
+  if (route) return <RouteView route={route} />;
+  if (!isFetching) return <NotFoundScreen />;
+
+  return (
+    <Screen>
+      <Placeholders height={140} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { RuntimeContext } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
+import { followLanguage } from '../../lib/i18n';
+import { openRuntime, type Runtime } from '../../lib/runtime';
+import type { Services } from '../../lib/services';
+import { loadFonts } from '../../theme/loadFonts';
+
+async function launch(services: Services): Promise<Runtime> {
+  const [runtime] = await Promise.all([openRuntime(services), loadFonts()]);
+  followLanguage(runtime.preferences);
+
+  return runtime;
+}
+
+/** Keeps the splash screen up until the phone's own data is open. It waits for no server. */
+export function Launch({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const [runtime, setRuntime] = useState<Runtime>();
+  const [failure, setFailure] = useState<Error>();
+
+  useEffect(() => {
+    void launch(services).then(setRuntime, setFailure).finally(hideSplash);
+  }, [services]);
+
+  useEffect(() => {
+    if (!runtime) return;
+
+    const stopWatchingSignal = services.connection.subscribe(runtime.refresh);
+    const appWatch = AppState.addEventListener('change', (state) => {
+      if (state === 'active') runtime.refresh();
+    });
+    runtime.refresh();
+
+    return () => {
+      stopWatchingSignal();
+      appWatch.remove();
+    };
+  }, [runtime, services]);
+
+  if (failure) throw failure;
+  if (!runtime) return null;
+
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queries}>{children}</QueryClientProvider>
+    </RuntimeContext>
+  );
+}

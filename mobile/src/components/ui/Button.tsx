@@ -1,0 +1,79 @@
+import { tva } from '@gluestack-ui/nativewind-utils/tva';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { shadows, type Tone } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+type Kind = 'main' | 'plain' | 'quiet' | 'danger';
+
+const tones: Record<Kind, Tone> = {
+  main: 'inverse',
+  plain: 'ink',
+  quiet: 'pine',
+  danger: 'inverse',
+};
+
+const buttonStyle = tva({
+  base: 'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2',
+  variants: {
+    kind: { main: 'bg-pine', plain: 'border border-line bg-card', quiet: '', danger: 'bg-alarm' },
+  },
+});
+
+interface Props {
+  label: string;
+  /** While a promise that it returns is pending, the button spins and ignores further taps. */
+  onPress: () => unknown;
+  kind?: Kind;
+  icon?: LucideIcon;
+  disabled?: boolean;
+  /** What a screen reader says, where the label is cut short. */
+  spokenLabel?: string;
+  className?: string;
+}
+
+export function Button({ label, onPress, kind = 'plain', icon, ...props }: Props): ReactNode {
+  const palette = usePalette();
+  const [busy, setBusy] = useState(false);
+  // State would come too late for a second tap in the same frame.
+  const running = useRef(false);
+  const tone = tones[kind];
+
+  function press(): void {
+    if (running.current) return;
+    if (kind === 'main') void impactAsync(ImpactFeedbackStyle.Light);
+
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+
+    running.current = true;
+    setBusy(true);
+    void result.finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+
+  return (
+    <Touch
+      className={buttonStyle({ kind, class: props.className })}
+      style={kind === 'main' && shadows.action}
+      aria-label={props.spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={props.disabled}
+      onPress={press}
+    >
+      {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
+      {!busy && icon && <Icon as={icon} tone={tone} size={18} />}
+      <Text variant="name" tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Touch>
+  );
+}

@@ -1,0 +1,20 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { usePalette } from '../../theme/usePalette';
+import { contourPath } from '../../utils/terrain';
+
+/** Contour rings in the top right corner of a hero card. */
+export function Contours({ seed }: { seed: string }): ReactNode {
+  const { contour } = usePalette();
+  const path = useMemo(() => contourPath(seed, 11, 15), [seed]);
+
+  return (
+    <View aria-hidden className="pointer-events-none absolute right-0 top-0">
+      <Svg width={230} height={210} viewBox="-205 -8 230 210">
+        <Path d={path} fill="none" stroke={contour} strokeOpacity={0.2} strokeWidth={1.2} />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  /** Null reads "Not recorded". */
+  value: string | null;
+  unit?: string;
+}
+
+/** A number under its label. */
+export function Figure({ label, value, unit }: Props): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View role="group" aria-label={label} className="grow">
+      <Text variant="label">{label}</Text>
+      {value === null ? (
+        <Text variant="small" tone="faint" className="leading-[26px]">
+          {t('common.notRecorded')}
+        </Text>
+      ) : (
+        <Text variant="figure">
+          {value}
+          {unit && <Text variant="caption" tone="faint">{`\u00A0${unit}`}</Text>}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Figures side by side, which wrap on a narrow screen or with large text. */
+export function Figures({ children }: { children: ReactNode }): ReactNode {
+  return <View className="flex-row flex-wrap gap-x-4 gap-y-2">{children}</View>;
+}

@@ -1,0 +1,64 @@
+import {
+  Actionsheet,
+  ActionsheetBackdrop,
+  ActionsheetContent,
+  ActionsheetDragIndicator,
+  ActionsheetDragIndicatorWrapper,
+} from '@gluestack-ui/themed/build/components/Actionsheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+// No class gives `box-none`, which lets taps beside the sheet reach the backdrop.
+const styles = StyleSheet.create({ overBackdrop: { flex: 1, pointerEvents: 'box-none' } });
+
+interface Props {
+  open: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays in view below what scrolls. */
+  footer?: ReactNode;
+  /** Drawn at the app's root, outside the screen's contexts. Keep a form's state inside them. */
+  children: ReactNode;
+}
+
+/** A choice or a short form that slides up over the screen. */
+export function Sheet({ open, title, onClose, footer, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Actionsheet isOpen={open} onClose={onClose}>
+      <ActionsheetBackdrop aria-hidden tabIndex={-1} />
+      <KeyboardAvoidingView behavior="padding" style={styles.overBackdrop}>
+        <ActionsheetContent aria-label={title} aria-modal>
+          <ActionsheetDragIndicatorWrapper>
+            <ActionsheetDragIndicator />
+          </ActionsheetDragIndicatorWrapper>
+
+          <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2">
+            <Text role="heading" variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton shape="bare" icon={X} label={t('common.close')} onPress={onClose} />
+          </View>
+
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3 px-4 pb-5"
+          >
+            {children}
+          </ScrollView>
+
+          {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
+          <View style={{ height: insets.bottom }} />
+        </ActionsheetContent>
+      </KeyboardAvoidingView>
+    </Actionsheet>
+  );
+}

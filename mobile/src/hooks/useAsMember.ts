@@ -1,0 +1,12 @@
+import { askToSignIn } from '../store/signInRequest';
+import { useRuntime } from './useRuntime';
+
+/** Runs an action at once for a member. A guest is told why to sign in, and it goes on after. */
+export function useAsMember(): (reason: string, action: () => unknown) => void {
+  const { session } = useRuntime();
+
+  return (reason, action) => {
+    if (session.account) action();
+    else askToSignIn({ reason, action });
+  };
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../store/toasts';
+import { useServices } from './useServices';
+
+/** Offers one of `linkPaths` as an https link, since chat apps do not link an app's own scheme. */
+export function useShareLink(): (title: string, path: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { apiUrl, share } = useServices();
+
+  return (title, path) =>
+    share
+      .link({ title, url: apiUrl + path })
+      .catch(() => showToast(t('common.notShared'), 'error'));
+}

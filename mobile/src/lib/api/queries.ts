@@ -1,0 +1,32 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import type { Connection } from '../services/connection';
+import { isRefusal } from './errors';
+
+/** The first part of every query key: read from the member's database, or from the server. */
+export const OWN = 'own';
+export const REMOTE = 'remote';
+
+export function createQueryClient(connection: Connection): QueryClient {
+  onlineManager.setEventListener((setOnline) => {
+    setOnline(connection.isOnline());
+
+    return connection.subscribe(() => setOnline(connection.isOnline()));
+  });
+
+  focusManager.setEventListener((setFocused) => {
+    const watch = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+
+    return () => watch.remove();
+  });
+
+  const client = new QueryClient();
+
+  client.setQueryDefaults([OWN], { networkMode: 'always', staleTime: Infinity, retry: false });
+  client.setQueryDefaults([REMOTE], {
+    retry: (failures, error) => failures < 1 && !isRefusal(error),
+  });
+
+  return client;
+}

@@ -1,0 +1,97 @@
+import type { Me } from '@cengia/core/members';
+import type { AxiosInstance } from 'axios';
+
+import { type CallApi, createClient } from '../api/client';
+import { Database } from '../db/database';
+import { memberMigrations } from '../db/migrations';
+import { Preferences } from '../db/preferences';
+import type { Services } from '../services';
+import type { Write } from '../sync/kinds';
+import { confirm } from '../sync/pull';
+import { enqueue, requeueInterrupted } from '../sync/queue';
+import { rebase } from '../sync/rebase';
+import { OwnStore } from '../sync/store';
+import { Syncer } from '../sync/syncer';
+
+export interface Credentials {
+  memberId: string;
+  token: string;
+}
+
+/** What an account needs of the app around it. */
+export interface AccountHost extends Pick<Services, 'connection' | 'databases' | 'files'> {
+  http: AxiosInstance;
+  newId: () => string;
+  /** Records of these types, or the queue, have changed on the phone. */
+  onChange: (topics: string[]) => Promise<void>;
+  /** The server has taken a write, so what others see has changed. */
+  onDelivered: () => void;
+}
+
+/** Each member has a database and a folder of their own. */
+function storageName(memberId: string): string {
+  return `member-${memberId}`;
+}
+
+/** A signed-in member on this phone: their data, their queue and their line to the server. */
+export class Account {
+  readonly id: string;
+  readonly call: CallApi;
+  readonly store: OwnStore;
+  readonly sync: Syncer;
+  private token: string;
+
+  private constructor(
+    private readonly host: AccountHost,
+    private readonly database: Database,
+    readonly preferences: Preferences,
+    { memberId, token }: Credentials,
+  ) {
+    const folder = host.files.folder(storageName(memberId));
+
+    this.id = memberId;
+    this.token = token;
+    this.call = createClient(host.http, () => this.token);
+    this.store = new OwnStore({ ...host, memberId, database, folder });
+    this.sync = new Syncer({ ...host, store: this.store, call: this.call });
+  }
+
+  static async open(host: AccountHost, credentials: Credentials): Promise<Account> {
+    const file = await host.databases.open(`${storageName(credentials.memberId)}.db`);
+    const database = await Database.open(file, memberMigrations);
+    const account = new Account(host, database, await Preferences.load(database), credentials);
+
+    await requeueInterrupted(account.store);
+
+    return account;
+  }
+
+  /** Saves writes on the phone, and sends them when it can. */
+  async write(...writes: Write[]): Promise<void> {
+    await enqueue(this.store, writes);
+    void this.sync.soon();
+  }
+
+  /** Takes a fresh sign-in of this member, which also lets a paused queue go on. */
+  async renew(token: string, me: Me): Promise<void> {
+    this.token = token;
+    this.sync.status.setState({ signInNeeded: false });
+
+    await this.store.change(async (draft) => {
+      await confirm(draft, [{ type: 'me', id: me.id, record: me }]);
+      await rebase(draft, me.id);
+    });
+  }
+
+  /** Leaves everything on the phone, unsent writes included, for the next sign-in. */
+  async close(): Promise<void> {
+    await this.sync.stop();
+    await this.database.close();
+  }
+
+  async erase(): Promise<void> {
+    await this.close();
+    await this.host.databases.remove(`${storageName(this.id)}.db`);
+    await this.store.folder.erase();
+  }
+}

@@ -1,0 +1,73 @@
+import { bundledRoutes } from '@cengia/core/catalogue';
+import { type Route, routeApi } from '@cengia/core/routes';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { CallApi } from '../api/client';
+import type { Database } from '../db/database';
+import type { Preference, Preferences } from '../db/preferences';
+import { latestUpdate, readRoutes, saveRoutes } from './storedRoutes';
+
+export const catalogueSyncedAt: Preference<string | null> = {
+  key: 'catalogueSyncedAt',
+  scope: 'device',
+  schema: z.string(),
+  initial: null,
+};
+
+export interface RouteSet {
+  /** What map and search show. */
+  listed: Route[];
+  /** Retired routes too, since logbooks and lists still name them. */
+  byId: ReadonlyMap<string, Route>;
+}
+
+/** Where an id comes twice, the later route wins. */
+function routeSet(routes: Route[]): RouteSet {
+  const byId = new Map(routes.map((route) => [route.id, route]));
+
+  return { byId, listed: [...byId.values()].filter((route) => !route.retired) };
+}
+
+/** The bundled routes, with all that the server has sent on top. */
+export class Catalogue {
+  private readonly syncing = new Mutex();
+
+  private constructor(
+    private readonly database: Database,
+    private readonly preferences: Preferences,
+    readonly routes: StoreApi<RouteSet>,
+  ) {}
+
+  static async load(database: Database, preferences: Preferences): Promise<Catalogue> {
+    const routes = routeSet([...bundledRoutes, ...(await database.use(readRoutes))]);
+
+    return new Catalogue(
+      database,
+      preferences,
+      createStore(() => routes),
+    );
+  }
+
+  /** Fetches what has changed. Each page is kept as it comes, so a lost signal loses little. */
+  sync(call: CallApi): Promise<void> {
+    return this.syncing.runExclusive(async () => {
+      for (let more = true; more;) {
+        const since = await this.database.use(latestUpdate);
+        const { items, next } = await call(routeApi.changed, { query: { since } });
+
+        if (items.length > 0) await this.add(items);
+        more = next !== null;
+      }
+
+      await this.preferences.set(catalogueSyncedAt, new Date().toISOString());
+    });
+  }
+
+  private async add(changed: Route[]): Promise<void> {
+    await this.database.use((sql) => saveRoutes(sql, changed));
+
+    this.routes.setState(({ byId }) => routeSet([...byId.values(), ...changed]));
+  }
+}

@@ -1,0 +1,32 @@
+import type { Route } from '@cengia/core/routes';
+import { max, sql as raw } from 'drizzle-orm';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Sql } from '../db/database';
+
+const routes = sqliteTable('routes', {
+  id: text().primaryKey(),
+  updatedAt: text().notNull(),
+  route: text().notNull(),
+});
+
+export async function readRoutes(sql: Sql): Promise<Route[]> {
+  const rows = await sql.select({ route: routes.route }).from(routes);
+
+  return rows.map(({ route }) => JSON.parse(route) as Route);
+}
+
+/** The server's own time of the latest change that this phone holds. */
+export async function latestUpdate(sql: Sql): Promise<string | undefined> {
+  const [latest] = await sql.select({ at: max(routes.updatedAt) }).from(routes);
+
+  return latest?.at ?? undefined;
+}
+
+export async function saveRoutes(sql: Sql, changed: Route[]): Promise<void> {
+  // One statement: each crossing to SQLite costs more than the insert itself.
+  await sql.run(raw`
+    insert or replace into ${routes} (id, updated_at, route)
+    select value ->> 'id', value ->> 'updatedAt', value from json_each(${JSON.stringify(changed)})
+  `);
+}

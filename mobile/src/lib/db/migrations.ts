@@ -1,0 +1,36 @@
+// Released phones have run these. To change a table, add a script at the end; never edit one.
+
+/** The database that everyone who uses the phone shares. */
+export const deviceMigrations = [
+  `
+  CREATE TABLE preferences (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+  CREATE TABLE routes (id TEXT PRIMARY KEY, updated_at TEXT NOT NULL, route TEXT NOT NULL);
+  `,
+];
+
+/** The database of one member. */
+export const memberMigrations = [
+  `
+  CREATE TABLE preferences (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+  CREATE TABLE records (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    shown TEXT,
+    confirmed TEXT,
+    PRIMARY KEY (type, id)
+  );
+  CREATE TABLE pending_writes (
+    seq INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    payload TEXT NOT NULL,
+    subject TEXT NOT NULL,
+    state TEXT NOT NULL,
+    attempts INTEGER NOT NULL,
+    error TEXT,
+    created_at TEXT NOT NULL
+  );
+  CREATE TABLE sync_position (epoch INTEGER, cursor INTEGER NOT NULL);
+  INSERT INTO sync_position VALUES (NULL, 0);
+  `,
+];

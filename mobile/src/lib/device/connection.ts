@@ -1,0 +1,21 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { createStore } from 'zustand';
+
+import type { Connection } from '../services/connection';
+
+export function watchConnection(apiUrl: string): Connection {
+  const online = createStore(() => true);
+
+  // Before any listener, or NetInfo polls an address of Google's.
+  configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: (response) => Promise.resolve(response.ok),
+  });
+
+  // Null means "not known yet", and a send is then worth a try.
+  addEventListener(({ isConnected, isInternetReachable }) => {
+    online.setState(isConnected !== false && isInternetReachable !== false);
+  });
+
+  return { isOnline: online.getState, subscribe: online.subscribe };
+}

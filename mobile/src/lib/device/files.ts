@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { Files, Folder } from '../services/files';
+
+function folder(folderName: string): Folder {
+  const directory = new Directory(Paths.document, folderName);
+
+  return {
+    async keep(sourceUri, name) {
+      directory.create({ idempotent: true });
+      await new File(sourceUri).move(new File(directory, name));
+    },
+    async uriOf(name) {
+      const file = new File(directory, name);
+
+      return file.exists ? file.uri : null;
+    },
+    async remove(name) {
+      const file = new File(directory, name);
+      if (file.exists) file.delete();
+    },
+    async erase() {
+      if (directory.exists) directory.delete();
+    },
+  };
+}
+
+export const files: Files = { folder };

@@ -1,0 +1,6 @@
+import type { PushService } from '../services/push';
+
+export const push: PushService = {
+  register: () => Promise.resolve(),
+  onMessage: () => () => undefined,
+};

@@ -1,0 +1,64 @@
+import type { TimeOnRoute } from '@cengia/core/routes';
+
+const NO_BREAK = '\u00A0';
+
+const DAY_STYLES = {
+  full: { day: 'numeric', month: 'short', year: 'numeric' },
+  withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
+  month: { month: 'long', year: 'numeric' },
+  monthInitial: { month: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DayStyle = keyof typeof DAY_STYLES;
+
+/** Numbers and dates as one locale writes them. Formatters are slow to make, so they are kept. */
+export class Format {
+  private readonly numbers = new Map<number, Intl.NumberFormat>();
+  private readonly days = new Map<DayStyle, Intl.DateTimeFormat>();
+
+  constructor(readonly locale: string) {}
+
+  number(value: number, decimals = 0): string {
+    const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+    const formatter = this.numbers.get(decimals) ?? new Intl.NumberFormat(this.locale, digits);
+    this.numbers.set(decimals, formatter);
+
+    return formatter.format(value);
+  }
+
+  metres(value: number): string {
+    return `${this.number(value)}${NO_BREAK}m`;
+  }
+
+  distance(metres: number): string {
+    if (metres < 1000) return this.metres(Math.round(metres / 10) * 10);
+
+    return `${this.number(metres / 1000, metres < 10_000 ? 1 : 0)}${NO_BREAK}km`;
+  }
+
+  /** As on Alpine signposts: `45 min`, `2h 15`. */
+  minutes(total: number): string {
+    if (total < 60) return `${total}${NO_BREAK}min`;
+
+    return `${Math.floor(total / 60)}h${NO_BREAK}${String(total % 60).padStart(2, '0')}`;
+  }
+
+  timeOnRoute({ minutes, estimated }: TimeOnRoute): string {
+    return (estimated ? `≈${NO_BREAK}` : '') + this.minutes(minutes);
+  }
+
+  /** A `YYYY-MM-DD`, which is the same day in every time zone. */
+  day(day: string, style: DayStyle = 'full'): string {
+    const options = { ...DAY_STYLES[style], timeZone: 'UTC' };
+    const formatter = this.days.get(style) ?? new Intl.DateTimeFormat(this.locale, options);
+    this.days.set(style, formatter);
+
+    return formatter.format(new Date(day));
+  }
+
+  /** With a decimal point in every language, as map apps and rescue services expect. */
+  coordinates(lat: number, lng: number): string {
+    return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  }
+}

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const about = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const account = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const blocks = defineText({ en: {}, it: {}, de: {} });

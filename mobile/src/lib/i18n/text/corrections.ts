@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const corrections = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const daylight = defineText({ en: {}, it: {}, de: {} });

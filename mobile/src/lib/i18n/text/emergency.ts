@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const emergency = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const groups = defineText({ en: {}, it: {}, de: {} });

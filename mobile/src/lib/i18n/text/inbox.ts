@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const inbox = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,72 @@
+import { about } from './about';
+import { account } from './account';
+import { auth } from './auth';
+import { badges } from './badges';
+import { blocks } from './blocks';
+import { common } from './common';
+import { conditions } from './conditions';
+import { corrections } from './corrections';
+import { daylight } from './daylight';
+import { emergency } from './emergency';
+import { facts } from './facts';
+import { groups } from './groups';
+import { inbox } from './inbox';
+import { lists } from './lists';
+import { lock } from './lock';
+import { logbook } from './logbook';
+import { map } from './map';
+import { members } from './members';
+import { moderation } from './moderation';
+import { outbox } from './outbox';
+import { packs } from './packs';
+import { photos } from './photos';
+import { profile } from './profile';
+import { rankings } from './rankings';
+import { reports } from './reports';
+import { reviews } from './reviews';
+import { route } from './route';
+import { routeEditor } from './routeEditor';
+import { search } from './search';
+import { settings } from './settings';
+import { suggestions } from './suggestions';
+import { tips } from './tips';
+import { tracks } from './tracks';
+import { welcome } from './welcome';
+
+/** All interface text. A key is its area and its path there, as in `route.access.title`. */
+export const areas = {
+  about,
+  account,
+  auth,
+  badges,
+  blocks,
+  common,
+  conditions,
+  corrections,
+  daylight,
+  emergency,
+  facts,
+  groups,
+  inbox,
+  lists,
+  lock,
+  logbook,
+  map,
+  members,
+  moderation,
+  outbox,
+  packs,
+  photos,
+  profile,
+  rankings,
+  reports,
+  reviews,
+  route,
+  routeEditor,
+  search,
+  settings,
+  suggestions,
+  tips,
+  tracks,
+  welcome,
+};

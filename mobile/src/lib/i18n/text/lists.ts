@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const lists = defineText({ en: {}, it: {}, de: {} });

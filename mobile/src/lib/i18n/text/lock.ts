@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const lock = defineText({ en: {}, it: {}, de: {} });

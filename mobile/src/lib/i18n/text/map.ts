@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const map = defineText({ en: {}, it: {}, de: {} });

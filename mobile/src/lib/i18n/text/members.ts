@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const members = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const moderation = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const packs = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const photos = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const rankings = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const reports = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const reviews = defineText({ en: {}, it: {}, de: {} });

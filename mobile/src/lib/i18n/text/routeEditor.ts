@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const routeEditor = defineText({ en: {}, it: {}, de: {} });

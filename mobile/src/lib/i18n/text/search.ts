@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const search = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const settings = defineText({ en: {}, it: {}, de: {} });

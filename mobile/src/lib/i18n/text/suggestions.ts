@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const suggestions = defineText({ en: {}, it: {}, de: {} });

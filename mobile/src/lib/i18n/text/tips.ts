@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const tips = defineText({ en: {}, it: {}, de: {} });

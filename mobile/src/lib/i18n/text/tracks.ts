@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const tracks = defineText({ en: {}, it: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineText } from './define';
+
+export const welcome = defineText({ en: {}, it: {}, de: {} });

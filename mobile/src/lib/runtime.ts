@@ -1,0 +1,71 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { type CallApi, createClient, createHttp } from './api/client';
+import { createQueryClient, OWN, REMOTE } from './api/queries';
+import { Session } from './auth/session';
+import { Catalogue } from './catalogue/catalogue';
+import { Database } from './db/database';
+import { deviceMigrations } from './db/migrations';
+import { Preferences } from './db/preferences';
+import type { Services } from './services';
+
+/** The app's long-lived parts, opened once at launch. */
+export interface Runtime {
+  /** Calls the server as whoever is signed in at that moment. */
+  call: CallApi;
+  catalogue: Catalogue;
+  /** The database that all who use this phone share. */
+  device: Database;
+  preferences: Preferences;
+  queries: QueryClient;
+  session: Session;
+  /** Syncs the catalogue and the member's data. A failure waits for the next chance. */
+  refresh: () => void;
+}
+
+export async function openRuntime(services: Services): Promise<Runtime> {
+  const device = await Database.open(await services.databases.open('device.db'), deviceMigrations);
+  const preferences = await Preferences.load(device);
+  const catalogue = await Catalogue.load(device, preferences);
+
+  const queries = createQueryClient(services.connection);
+  const http = createHttp(services.apiUrl);
+  const host = { ...services, http, newId: randomUUID, onChange, onDelivered };
+  const session = new Session(host, services.secrets);
+
+  const callAsGuest = createClient(http);
+  const call: CallApi = (...request) => (session.account?.call ?? callAsGuest)(...request);
+
+  function refreshCatalogue(): void {
+    catalogue.sync(call).catch(() => undefined);
+  }
+
+  function refresh(): void {
+    if (!services.connection.isOnline()) return;
+
+    void session.account?.sync.now();
+    refreshCatalogue();
+  }
+
+  async function onChange(topics: string[]): Promise<void> {
+    const reads = topics.map((topic) =>
+      queries.invalidateQueries({ queryKey: [OWN, topic], refetchType: 'all' }),
+    );
+
+    await Promise.all(reads);
+  }
+
+  function onDelivered(): void {
+    void queries.invalidateQueries({ queryKey: [REMOTE] });
+    refreshCatalogue();
+  }
+
+  // What one person loaded must never show to the next.
+  session.state.subscribe((now, before) => {
+    if (now.account !== before.account) queries.clear();
+  });
+  await session.resume();
+
+  return { call, catalogue, device, preferences, queries, session, refresh };
+}

@@ -1,0 +1,3 @@
+export interface Biometrics {
+  availability: () => Promise<'ready' | 'no_hardware' | 'not_enrolled'>;
+}

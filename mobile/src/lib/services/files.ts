@@ -1,0 +1,14 @@
+/** A folder that the system never empties. Store names, not addresses: its path can change. */
+export interface Folder {
+  /** Moves a file from the cache into the folder. */
+  keep: (sourceUri: string, name: string) => Promise<void>;
+  /** An address that an image can show, or null if there is no such file. */
+  uriOf: (name: string) => Promise<string | null>;
+  remove: (name: string) => Promise<void>;
+  /** Removes the folder with all that it holds. */
+  erase: () => Promise<void>;
+}
+
+export interface Files {
+  folder: (name: string) => Folder;
+}

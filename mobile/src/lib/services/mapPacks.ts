@@ -1,0 +1,3 @@
+export interface MapPacks {
+  remove: (name: string) => Promise<void>;
+}

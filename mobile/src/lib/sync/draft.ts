@@ -1,0 +1,80 @@
+import type { OwnRecord, RecordType } from '@cengia/core/sync';
+import { and, eq, type SQL, sql as raw } from 'drizzle-orm';
+
+import type { Sql } from '../db/database';
+import { records } from './tables';
+
+/** The member's records as screens show them, to read and change within one transaction. */
+export class Draft {
+  /** The types that have changed, for screens to read again. */
+  readonly touched = new Set<string>();
+
+  constructor(readonly sql: Sql) {}
+
+  all<Type extends RecordType>(type: Type): Promise<OwnRecord<Type>[]> {
+    return this.select(type);
+  }
+
+  where<Type extends RecordType>(
+    type: Type,
+    field: keyof OwnRecord<Type> & string,
+    value: string,
+  ): Promise<OwnRecord<Type>[]> {
+    return this.select(type, raw`${records.shown} ->> ${field} = ${value}`);
+  }
+
+  async get<Type extends RecordType>(type: Type, id: string): Promise<OwnRecord<Type> | undefined> {
+    const [record] = await this.select(type, eq(records.id, id));
+
+    return record;
+  }
+
+  put<Type extends RecordType>(type: Type, id: string, record: OwnRecord<Type>): Promise<void> {
+    return this.show(type, id, JSON.stringify(record));
+  }
+
+  /** Leaves a record that is already there as it is, as the server does. */
+  async add<Type extends RecordType>(
+    type: Type,
+    id: string,
+    record: OwnRecord<Type>,
+  ): Promise<void> {
+    if (!(await this.get(type, id))) await this.put(type, id, record);
+  }
+
+  /** Does nothing where the record is gone: deletion beats an edit. */
+  async patch<Type extends RecordType>(
+    type: Type,
+    id: string,
+    changes: Partial<OwnRecord<Type>>,
+  ): Promise<void> {
+    const record = await this.get(type, id);
+    if (record) await this.put(type, id, { ...record, ...changes });
+  }
+
+  remove(type: RecordType, id: string): Promise<void> {
+    return this.show(type, id, null);
+  }
+
+  private async select<Type extends RecordType>(
+    type: Type,
+    filter?: SQL,
+  ): Promise<OwnRecord<Type>[]> {
+    // As one string, which crosses from SQLite far faster than thousands of rows.
+    const [result] = await this.sql
+      .select({ list: raw<string | null>`group_concat(${records.shown})` })
+      .from(records)
+      .where(and(eq(records.type, type), filter));
+
+    return JSON.parse(`[${result?.list ?? ''}]`) as OwnRecord<Type>[];
+  }
+
+  private async show(type: RecordType, id: string, shown: string | null): Promise<void> {
+    this.touched.add(type);
+
+    await this.sql
+      .insert(records)
+      .values({ type, id, shown })
+      .onConflictDoUpdate({ target: [records.type, records.id], set: { shown } });
+  }
+}

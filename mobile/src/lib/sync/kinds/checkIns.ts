@@ -1,0 +1,49 @@
+import { checkInApi, checkInChangesSchema, newCheckInSchema } from '@cengia/core/checkins';
+import { idParams } from '@cengia/core/fields';
+
+import type { Draft } from '../draft';
+import { type RecordKey, type Subject, writeKind } from './kind';
+
+function target({ id }: { id: string }): RecordKey {
+  return `checkIn:${id}`;
+}
+
+async function subject({ id }: { id: string }, draft: Draft): Promise<Subject> {
+  return { routeId: (await draft.get('checkIn', id))?.routeId };
+}
+
+export const checkInKinds = {
+  createCheckIn: writeKind({
+    payload: newCheckInSchema,
+    effect: 'create',
+    target,
+    subject: ({ routeId }) => ({ routeId }),
+    async apply(checkIn, draft, made) {
+      const logged = checkIn.imported
+        ? await draft.where('checkIn', 'routeId', checkIn.routeId)
+        : [];
+
+      if (logged.length === 0) await draft.add('checkIn', checkIn.id, { ...checkIn, ...made });
+    },
+    send: (body, call) => call(checkInApi.create, { body }),
+    resend: (lost) => lost('checkIn'),
+  }),
+
+  editCheckIn: writeKind({
+    payload: idParams.extend({ changes: checkInChangesSchema }),
+    effect: 'change',
+    target,
+    subject,
+    apply: ({ id, changes }, draft) => draft.patch('checkIn', id, changes),
+    send: ({ id, changes }, call) => call(checkInApi.edit, { params: { id }, body: changes }),
+  }),
+
+  removeCheckIn: writeKind({
+    payload: idParams,
+    effect: 'remove',
+    target,
+    subject,
+    apply: ({ id }, draft) => draft.remove('checkIn', id),
+    send: (params, call) => call(checkInApi.remove, { params }),
+  }),
+};

@@ -1,0 +1,48 @@
+import { blockKinds } from './blocks';
+import { checkInKinds } from './checkIns';
+import { conditionKinds } from './conditions';
+import { correctionKinds } from './corrections';
+import { favouriteKinds } from './favourites';
+import { groupKinds } from './groups';
+import type { WriteKind } from './kind';
+import { listItemKinds } from './listItems';
+import { listKinds } from './lists';
+import { meKinds } from './me';
+import { noticeKinds } from './notices';
+import { photoKinds } from './photos';
+import { reportKinds } from './reports';
+import { reviewKinds } from './reviews';
+import { tipKinds } from './tips';
+
+/** Every kind of write. Parents come first, since lost records are sent again in this order. */
+const kinds = {
+  ...meKinds,
+  ...checkInKinds,
+  ...conditionKinds,
+  ...photoKinds,
+  ...favouriteKinds,
+  ...groupKinds,
+  ...listKinds,
+  ...listItemKinds,
+  ...reviewKinds,
+  ...tipKinds,
+  ...reportKinds,
+  ...blockKinds,
+  ...correctionKinds,
+  ...noticeKinds,
+};
+
+export type WriteName = keyof typeof kinds;
+
+type PayloadOf<Kind> = Kind extends WriteKind<infer Payload> ? Payload : never;
+
+export type Write = {
+  [Name in WriteName]: { kind: Name; payload: PayloadOf<(typeof kinds)[Name]> };
+}[WriteName];
+
+export const writeNames = Object.keys(kinds) as WriteName[];
+
+/** For the queue, which checks each payload on the way in and then treats all kinds alike. */
+export function kindOf(write: { kind: WriteName }): WriteKind<unknown> {
+  return kinds[write.kind];
+}

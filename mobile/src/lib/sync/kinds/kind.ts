@@ -1,0 +1,46 @@
+import type { OwnRecord, RecordType } from '@cengia/core/sync';
+import type { z } from 'zod';
+
+import type { CallApi } from '../../api/client';
+import type { Folder } from '../../services/files';
+import type { Draft } from '../draft';
+
+/** Names a record, as `checkIn:…`. */
+export type RecordKey = `${RecordType}:${string}`;
+
+/** What the list of unsent changes says a write is about. */
+export interface Subject {
+  routeId?: string;
+  text?: string;
+}
+
+/** The records of a type that this phone holds and a restored server has lost. */
+export type LostRecords = <Type extends RecordType>(type: Type) => OwnRecord<Type>[];
+
+/** All that the queue knows of one kind of write. */
+export interface WriteKind<Payload> {
+  /** Queued payloads outlive releases: a later schema must still accept what an earlier one did. */
+  payload: z.ZodType<Payload>;
+  effect: 'create' | 'change' | 'remove';
+  /** The record that it is about. Writes to one record are sent in order. */
+  target(payload: Payload): RecordKey;
+  /** Records that the server must have first. */
+  parents?(payload: Payload): RecordKey[];
+  /** Asked before the write is applied. */
+  subject?(payload: Payload, draft: Draft): Subject | Promise<Subject>;
+  /** Shows its result. It runs again after each pull, which may already hold that result. */
+  apply(payload: Payload, draft: Draft, made: { userId: string; createdAt: string }): Promise<void>;
+  /** Makes one call, which carries the write's `Idempotency-Key`. */
+  send(payload: Payload, call: CallApi, folder: Folder): Promise<unknown>;
+  /** Clears up after a write that the member has discarded. */
+  discard?(payload: Payload, folder: Folder): Promise<void>;
+  /** The payloads that would put lost records back on the server. */
+  resend?(lost: LostRecords, memberId: string): Payload[];
+}
+
+/** Infers the payload's type from its schema. */
+export function writeKind<Payload>(
+  kind: { payload: z.ZodType<Payload> } & NoInfer<WriteKind<Payload>>,
+): WriteKind<Payload> {
+  return kind;
+}

@@ -1,0 +1,37 @@
+import { kindOf } from './kinds';
+import type { PendingWrite } from './tables';
+
+/** Writes that have not been sent, and what therefore has to wait. Feed it the queue in order. */
+export class Holds {
+  private readonly targets = new Set<string>();
+  private readonly uncreated = new Set<string>();
+  private readonly stillNeeded = new Set<string>();
+
+  add(write: PendingWrite): void {
+    const kind = kindOf(write);
+    const target = kind.target(write.payload);
+
+    this.targets.add(target);
+    if (kind.effect === 'create') this.uncreated.add(target);
+    if (write.state === 'failed') return;
+
+    for (const parent of kind.parents?.(write.payload) ?? []) this.stillNeeded.add(parent);
+  }
+
+  /** Whether the write makes no sense without a record that a held write creates. */
+  orphans(write: PendingWrite): boolean {
+    const kind = kindOf(write);
+    const parents = kind.parents?.(write.payload) ?? [];
+    const needs = kind.effect === 'change' ? [kind.target(write.payload), ...parents] : parents;
+
+    return needs.some((key) => this.uncreated.has(key));
+  }
+
+  delays(write: PendingWrite): boolean {
+    const kind = kindOf(write);
+    const target = kind.target(write.payload);
+    const removesTooSoon = kind.effect === 'remove' && this.stillNeeded.has(target);
+
+    return this.targets.has(target) || removesTooSoon || this.orphans(write);
+  }
+}

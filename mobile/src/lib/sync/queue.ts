@@ -1,0 +1,91 @@
+import { and, eq, inArray, ne } from 'drizzle-orm';
+
+import type { Draft } from './draft';
+import { kindOf, type Write, type WriteName } from './kinds';
+import { Holds } from './order';
+import { rebase } from './rebase';
+import type { OwnStore } from './store';
+import { type PendingWrite, pendingWrites } from './tables';
+
+export const UNTRIED = { state: 'queued', attempts: 0, error: null } as const;
+
+/** The writes that the server does not have yet, oldest first. */
+export async function unsentWrites({ sql }: Draft): Promise<PendingWrite[]> {
+  return await sql
+    .select()
+    .from(pendingWrites)
+    .where(ne(pendingWrites.state, 'delivered'))
+    .orderBy(pendingWrites.seq);
+}
+
+/** Checks a write, queues it and shows its result. `seq` is for one that must jump the queue. */
+export async function addWrite(
+  store: OwnStore,
+  draft: Draft,
+  write: { kind: WriteName; payload: unknown; seq?: number },
+): Promise<void> {
+  const kind = kindOf(write);
+  // Through JSON, so that it is applied now exactly as it will be when read back.
+  const payload = kind.payload.parse(JSON.parse(JSON.stringify(write.payload)));
+  const subject = (await kind.subject?.(payload, draft)) ?? {};
+  const createdAt = new Date().toISOString();
+
+  await draft.sql
+    .insert(pendingWrites)
+    .values({ ...write, ...UNTRIED, id: store.newId(), payload, subject, createdAt });
+  await kind.apply(payload, draft, { userId: store.memberId, createdAt });
+}
+
+/** Saves writes on the phone: all of them, or none. */
+export function enqueue(store: OwnStore, writes: readonly Write[]): Promise<void> {
+  return store.change(async (draft) => {
+    for (const write of writes) await addWrite(store, draft, write);
+  });
+}
+
+/** Gives failed writes a fresh set of attempts. */
+export function retry(store: OwnStore, ids: string[]): Promise<void> {
+  return store.change(async ({ sql }) => {
+    await sql
+      .update(pendingWrites)
+      .set(UNTRIED)
+      .where(and(eq(pendingWrites.state, 'failed'), inArray(pendingWrites.id, ids)));
+  });
+}
+
+/** A failed write, and the later ones that cannot stand without it. */
+export function withDependents(queue: PendingWrite[], id: string): PendingWrite[] {
+  const holds = new Holds();
+
+  return queue.filter((write) => {
+    const goes = write.id === id ? write.state === 'failed' : holds.orphans(write);
+    if (goes) holds.add(write);
+
+    return goes;
+  });
+}
+
+/** Gives up a failed write, and undoes what it showed. */
+export async function discard(store: OwnStore, id: string): Promise<void> {
+  const discarded = await store.change(async (draft) => {
+    const writes = withDependents(await unsentWrites(draft), id);
+    const ids = writes.map((write) => write.id);
+
+    await draft.sql.delete(pendingWrites).where(inArray(pendingWrites.id, ids));
+    await rebase(draft, store.memberId);
+
+    return writes;
+  });
+
+  for (const write of discarded) await kindOf(write).discard?.(write.payload, store.folder);
+}
+
+/** At launch: a send that the last run never finished goes back into the queue. */
+export function requeueInterrupted(store: OwnStore): Promise<void> {
+  return store.change(async ({ sql }) => {
+    await sql
+      .update(pendingWrites)
+      .set({ state: 'queued' })
+      .where(eq(pendingWrites.state, 'sending'));
+  });
+}

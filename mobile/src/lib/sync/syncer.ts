@@ -1,0 +1,106 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand';
+
+import type { CallApi } from '../api/client';
+import { ApiError, hasStatus } from '../api/errors';
+import type { Connection } from '../services/connection';
+import { backoffMs } from './backoff';
+import { pullChanges } from './pull';
+import { sendQueued } from './sender';
+import type { OwnStore } from './store';
+
+const PULL_EVERY_MS = 60_000;
+
+export interface SyncStatus {
+  /** The server no longer accepts this sign-in. The queue waits for a new one. */
+  signInNeeded: boolean;
+  /** What ended the last round early, or null if it went through. */
+  error: unknown;
+}
+
+interface SyncerOptions {
+  store: OwnStore;
+  call: CallApi;
+  connection: Connection;
+  /** Called after a round in which the server took a write. */
+  onDelivered: () => void;
+}
+
+/** Decides when to send and pull: one round at a time, with longer waits after each failure. */
+export class Syncer {
+  readonly status = createStore<SyncStatus>(() => ({ signInNeeded: false, error: null }));
+
+  private readonly rounds = new Mutex();
+  private readonly closing = new AbortController();
+  private nextRound: Promise<void> | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failures = 0;
+  private sendingPaused = false;
+
+  constructor(private readonly options: SyncerOptions) {}
+
+  /** Runs a round without waiting out a pause. It never rejects: `status` says how it went. */
+  now(): Promise<void> {
+    this.sendingPaused = false;
+
+    return this.soon();
+  }
+
+  /** After a new write. It keeps to a pause, so that quick taps do not use up the retries. */
+  soon(): Promise<void> {
+    this.nextRound ??= this.rounds.runExclusive(async () => {
+      this.nextRound = null;
+
+      const { signInNeeded } = this.status.getState();
+      if (this.isUp() && !this.sendingPaused && !signInNeeded) await this.round();
+    });
+
+    return this.nextRound;
+  }
+
+  /** Ends the call in flight, whose write stays queued, and waits until the store is left alone. */
+  async stop(): Promise<void> {
+    this.closing.abort();
+    await this.rounds.runExclusive(() => clearTimeout(this.timer));
+  }
+
+  private readonly isUp = (): boolean =>
+    this.options.connection.isOnline() && !this.closing.signal.aborted;
+
+  private readonly call: CallApi = (endpoint, input, options) =>
+    this.options.call(endpoint, input, { ...options, signal: this.closing.signal });
+
+  private async round(): Promise<void> {
+    const { store } = this.options;
+    let waitMs = PULL_EVERY_MS;
+    let sending = true;
+    let delivered = false;
+
+    const onDelivered = (): void => {
+      delivered = true;
+      this.failures = 0;
+    };
+
+    clearTimeout(this.timer);
+
+    try {
+      await sendQueued(store, { call: this.call, isUp: this.isUp, onDelivered });
+      sending = false;
+      await pullChanges(store, this.call);
+
+      this.failures = 0;
+      this.status.setState({ error: null });
+    } catch (error) {
+      this.failures += 1;
+      this.sendingPaused = sending && this.isUp();
+      this.status.setState({ error, signInNeeded: hasStatus(error, 401) });
+      waitMs = Math.max(
+        backoffMs(this.failures),
+        error instanceof ApiError ? error.retryAfterMs : 0,
+      );
+    }
+
+    this.timer = setTimeout(() => void this.now(), waitMs);
+    if (delivered) this.options.onDelivered();
+  }
+}

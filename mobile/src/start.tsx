@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+import './theme/global.css';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { ServicesContext } from './hooks/useServices';
+import type { Services } from './lib/services';
+
+/** Runs the app on the given services. */
+export function start(services: Services): void {
+  function Cengia(): ReactNode {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={require.context('../app')} />
+      </ServicesContext>
+    );
+  }
+
+  void preventAutoHideAsync();
+  registerRootComponent(Cengia);
+}

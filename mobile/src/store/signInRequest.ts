@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+interface SignInRequest {
+  /** A heading that says what signing in is for. */
+  reason: string;
+  /** What the guest was about to do. */
+  action?: () => unknown;
+}
+
+/** The request stays after it closes, so that its words do while the sheet slides away. */
+export const useSignInRequest = create<SignInRequest & { open: boolean }>(() => ({
+  open: false,
+  reason: '',
+}));
+
+export function askToSignIn(request: SignInRequest): void {
+  useSignInRequest.setState({ ...request, open: true }, true);
+}
+
+export function closeSignInRequest(): void {
+  useSignInRequest.setState({ open: false });
+}

@@ -1,0 +1,53 @@
+import { authApi } from '@cengia/core/auth';
+import { eq, lt } from 'drizzle-orm';
+
+import { inTransaction } from '../../db/transaction';
+import type { Feature } from '../feature';
+import { CALLBACK_PATH, serveBrowserHop } from './browserHop';
+import { GoogleClient, signInRefused } from './google';
+import { closeAllSessions, closeSession, openSession } from './sessions';
+import { identities, sessions, spentNonces } from './tables';
+
+export const authFeature: Feature = {
+  serve(api) {
+    const { ctx, options } = api;
+    const google = new GoogleClient(options.identity, options.publicUrl + CALLBACK_PATH);
+
+    serveBrowserHop(api);
+
+    api.handle(authApi.exchange, async ({ body }) => ({
+      idToken: await google.exchange(body.code, body.verifier),
+    }));
+
+    api.handle(authApi.signIn, async ({ body }) => {
+      const claims = await google.verify(body.idToken, body.nonce, ctx.now());
+      const nonce = { hash: claims.nonce, expiresAt: new Date(claims.exp * 1000).toISOString() };
+
+      // Not through `commit`: its receipt would store the session token.
+      return inTransaction(ctx.db, () => {
+        const spent = ctx.db.insert(spentNonces).values(nonce).onConflictDoNothing().run();
+        if (spent.changes === 0) throw signInRefused();
+
+        return openSession(ctx, { provider: 'google', subject: claims.sub, name: claims.name });
+      });
+    });
+
+    api.write(authApi.signOut, ({ caller }) => {
+      closeSession(ctx, caller.tokenHash);
+
+      return {};
+    });
+  },
+
+  forget(ctx, userId) {
+    closeAllSessions(ctx, userId);
+    ctx.db.delete(identities).where(eq(identities.userId, userId)).run();
+  },
+
+  tidy(ctx) {
+    const now = ctx.now().toISOString();
+
+    ctx.db.delete(sessions).where(lt(sessions.expiresAt, now)).run();
+    ctx.db.delete(spentNonces).where(lt(spentNonces.expiresAt, now)).run();
+  },
+};

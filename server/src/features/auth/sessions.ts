@@ -1,0 +1,66 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import type { SignIn } from '@cengia/core/auth';
+import { addDays } from 'date-fns/addDays';
+import { and, eq } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { Refusal } from '../../http/refusal';
+import { createMember, loadMe } from '../members/queries';
+import { users } from '../members/tables';
+import { identities, sessions } from './tables';
+
+/** Long enough to last from one climbing season to the next. */
+const SESSION_DAYS = 365;
+
+export interface Identity {
+  provider: string;
+  subject: string;
+  name: string;
+}
+
+export function sha256(secret: string): string {
+  return hash('sha256', secret);
+}
+
+export function expiryAfter(lastUse: Date): string {
+  return addDays(lastUse, SESSION_DAYS).toISOString();
+}
+
+function memberFor(ctx: Context, { provider, subject, name }: Identity): string {
+  const known = ctx.db
+    .select({ id: users.id, suspendedAt: users.suspendedAt })
+    .from(identities)
+    .innerJoin(users, eq(users.id, identities.userId))
+    .where(and(eq(identities.provider, provider), eq(identities.subject, subject)))
+    .get();
+
+  if (known?.suspendedAt) throw new Refusal(403, 'suspended', 'This account is suspended');
+  if (known) return known.id;
+
+  const userId = createMember(ctx, name);
+  ctx.db.insert(identities).values({ provider, subject, userId }).run();
+
+  return userId;
+}
+
+/** Signs a verified identity in, as a new member if it is the first time. */
+export function openSession(ctx: Context, identity: Identity): SignIn {
+  const userId = memberFor(ctx, identity);
+  const token = randomBytes(32).toString('base64url');
+
+  ctx.db
+    .insert(sessions)
+    .values({ tokenHash: sha256(token), userId, expiresAt: expiryAfter(ctx.now()) })
+    .run();
+
+  return { token, user: loadMe(ctx, userId) };
+}
+
+export function closeSession(ctx: Context, tokenHash: string): void {
+  ctx.db.delete(sessions).where(eq(sessions.tokenHash, tokenHash)).run();
+}
+
+export function closeAllSessions(ctx: Context, userId: string): void {
+  ctx.db.delete(sessions).where(eq(sessions.userId, userId)).run();
+}

@@ -1,0 +1,111 @@
+import type { CheckIn, CheckInChanges, NewCheckIn } from '@cengia/core/checkins';
+import { latestDay } from '@cengia/core/days';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { Refusal } from '../../http/refusal';
+import { adjustTotals, requireRoute } from '../routes/queries';
+import { refreshVote } from '../routes/votes';
+import { award, withdraw } from '../scores/ledger';
+import { refreshStats } from '../scores/stats';
+import { markChanged } from '../sync/changes';
+import { Ownership } from '../sync/ownership';
+import { checkIns } from './tables';
+
+const checkInById = prepared((db) =>
+  db
+    .select()
+    .from(checkIns)
+    .where(eq(checkIns.id, sql.placeholder('id'))),
+);
+
+export const ownCheckIn = new Ownership<CheckIn>(
+  'checkIn',
+  (ctx, id) => checkInById(ctx.db).get({ id }),
+  (checkIn, userId) => checkIn.userId === userId,
+);
+
+function refuseFuture(ctx: Context, date: string): void {
+  if (date > latestDay(ctx.now())) {
+    throw new Refusal(422, 'future_date', 'The date cannot be in the future');
+  }
+}
+
+function anyCheckInOn(ctx: Context, userId: string, routeId: string): CheckIn | undefined {
+  return ctx.db
+    .select()
+    .from(checkIns)
+    .where(and(eq(checkIns.userId, userId), eq(checkIns.routeId, routeId)))
+    .get();
+}
+
+/** It ranks by the day of the climb, however much later it was sent. */
+function awardPoints(ctx: Context, checkIn: CheckIn): void {
+  if (!checkIn.imported) award(ctx, 'checkIn', checkIn, checkIn.date);
+}
+
+export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): CheckIn {
+  const existing =
+    ownCheckIn.beforeCreate(ctx, userId, input.id) ??
+    (input.imported ? anyCheckInOn(ctx, userId, input.routeId) : undefined);
+  if (existing) return existing;
+
+  requireRoute(ctx, input.routeId);
+  refuseFuture(ctx, input.date);
+
+  const checkIn = { ...input, userId, createdAt: ctx.now().toISOString() };
+  ctx.db.insert(checkIns).values(checkIn).run();
+  markChanged(ctx, userId, 'checkIn', checkIn.id);
+
+  adjustTotals(ctx, checkIn.routeId, { checkinCount: 1 });
+  if (checkIn.rating !== null) refreshVote(ctx, checkIn);
+  awardPoints(ctx, checkIn);
+  refreshStats(ctx, userId);
+
+  return checkIn;
+}
+
+export function editCheckIn(
+  ctx: Context,
+  userId: string,
+  id: string,
+  changes: CheckInChanges,
+): CheckIn {
+  const before = ownCheckIn.beforeEdit(ctx, userId, id);
+  const checkIn = { ...before, ...changes };
+  refuseFuture(ctx, checkIn.date);
+
+  ctx.db.update(checkIns).set(checkIn).where(eq(checkIns.id, id)).run();
+  markChanged(ctx, userId, 'checkIn', id);
+  refreshVote(ctx, checkIn);
+
+  if (checkIn.date !== before.date) {
+    withdraw(ctx, 'checkIn', id);
+    awardPoints(ctx, checkIn);
+  }
+
+  return checkIn;
+}
+
+function erase(ctx: Context, checkIn: CheckIn): void {
+  ctx.db.delete(checkIns).where(eq(checkIns.id, checkIn.id)).run();
+
+  adjustTotals(ctx, checkIn.routeId, { checkinCount: -1 });
+  refreshVote(ctx, checkIn);
+  withdraw(ctx, 'checkIn', checkIn.id);
+}
+
+export function removeCheckIn(ctx: Context, userId: string, id: string): void {
+  const checkIn = ownCheckIn.beforeRemove(ctx, userId, id);
+  if (!checkIn) return;
+
+  erase(ctx, checkIn);
+  refreshStats(ctx, userId);
+}
+
+export function forgetCheckIns(ctx: Context, userId: string): void {
+  const logbook = ctx.db.select().from(checkIns).where(eq(checkIns.userId, userId)).all();
+
+  for (const checkIn of logbook) erase(ctx, checkIn);
+}

@@ -1,0 +1,19 @@
+import type { News } from '@cengia/core/inbox';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { users } from '../members/tables';
+
+export const notices = sqliteTable(
+  'notices',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    news: text({ mode: 'json' }).$type<News>().notNull(),
+    actorId: text().references(() => users.id),
+    read: integer({ mode: 'boolean' }).notNull().default(false),
+    createdAt: text().notNull(),
+  },
+  (table) => [index('notices_user').on(table.userId), index('notices_actor').on(table.actorId)],
+);

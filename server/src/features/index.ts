@@ -1,0 +1,57 @@
+import { accountFeature } from './account';
+import { authFeature } from './auth';
+import { backupsFeature } from './backups';
+import { blocksFeature } from './blocks';
+import { checkinsFeature } from './checkins';
+import { conditionsFeature } from './conditions';
+import { correctionsFeature } from './corrections';
+import { favouritesFeature } from './favourites';
+import type { Feature } from './feature';
+import { groupsFeature } from './groups';
+import { healthFeature } from './health';
+import { inboxFeature } from './inbox';
+import { linksFeature } from './links';
+import { listsFeature } from './lists';
+import { membersFeature } from './members';
+import { moderationFeature } from './moderation';
+import { pagesFeature } from './pages';
+import { photosFeature } from './photos';
+import { profilesFeature } from './profiles';
+import { rankingsFeature } from './rankings';
+import { reportsFeature } from './reports';
+import { reviewsFeature } from './reviews';
+import { routesFeature } from './routes';
+import { scoresFeature } from './scores';
+import { syncFeature } from './sync';
+import { tipsFeature } from './tips';
+import { tracksFeature } from './tracks';
+
+/** An account is forgotten in this order. Sync is last, since the others mark changes as they go. */
+export const features: readonly Feature[] = [
+  healthFeature,
+  authFeature,
+  membersFeature,
+  routesFeature,
+  tracksFeature,
+  checkinsFeature,
+  conditionsFeature,
+  correctionsFeature,
+  favouritesFeature,
+  groupsFeature,
+  listsFeature,
+  reportsFeature,
+  photosFeature,
+  reviewsFeature,
+  tipsFeature,
+  blocksFeature,
+  moderationFeature,
+  rankingsFeature,
+  profilesFeature,
+  linksFeature,
+  pagesFeature,
+  accountFeature,
+  backupsFeature,
+  scoresFeature,
+  inboxFeature,
+  syncFeature,
+];

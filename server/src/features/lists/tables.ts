@@ -1,0 +1,40 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { groups } from '../groups/tables';
+import { users } from '../members/tables';
+import { routes } from '../routes/tables';
+
+export const lists = sqliteTable(
+  'lists',
+  {
+    id: text().primaryKey(),
+    ownerId: text()
+      .notNull()
+      .references(() => users.id),
+    groupId: text().references(() => groups.id),
+    name: text().notNull(),
+    note: text(),
+    shared: integer({ mode: 'boolean' }).notNull().default(false),
+    position: integer().notNull(),
+    createdAt: text().notNull(),
+  },
+  (table) => [index('lists_owner').on(table.ownerId), index('lists_group').on(table.groupId)],
+);
+
+export const listItems = sqliteTable(
+  'list_items',
+  {
+    listId: text()
+      .notNull()
+      .references(() => lists.id),
+    routeId: text()
+      .notNull()
+      .references(() => routes.id),
+    note: text(),
+    position: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.listId, table.routeId] }),
+    index('list_items_route').on(table.routeId),
+  ],
+);

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { DISPLAY_NAME_MAX, type Me } from '@cengia/core/members';
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { found } from '../../http/refusal';
+import { badgesOf } from '../scores/badges';
+import { markChanged } from '../sync/changes';
+import { users } from './tables';
+
+const NAMELESS = 'Climber';
+
+/** Adds a member, who accepted the terms by signing in. Returns the new id. */
+export function createMember(ctx: Context, name: string): string {
+  const id = randomUUID();
+  const createdAt = ctx.now().toISOString();
+  const letters = Array.from(name.trim().normalize('NFC'));
+  const displayName = letters.slice(0, DISPLAY_NAME_MAX).join('') || NAMELESS;
+
+  ctx.db.insert(users).values({ id, displayName, createdAt, termsAcceptedAt: createdAt }).run();
+  markChanged(ctx, id, 'me', id);
+
+  return id;
+}
+
+export function changeMember(
+  ctx: Context,
+  id: string,
+  changes: Partial<Omit<typeof users.$inferInsert, 'id'>>,
+): void {
+  if (Object.keys(changes).length === 0) return;
+
+  ctx.db.update(users).set(changes).where(eq(users.id, id)).run();
+  markChanged(ctx, id, 'me', id);
+}
+
+export function loadMe(ctx: Context, id: string): Me {
+  const user = found(ctx.db.select().from(users).where(eq(users.id, id)).get());
+  const { completedCount, maxAltitudeM, totalGainM, regionsCount } = user;
+
+  return {
+    id,
+    displayName: user.displayName,
+    avatarUrl: user.avatarUrl,
+    role: user.role,
+    reputation: user.reputation,
+    stats: { completedCount, maxAltitudeM, totalGainM, regionsCount },
+    badges: badgesOf(ctx, id),
+    createdAt: user.createdAt,
+    termsAcceptedAt: user.termsAcceptedAt,
+    onboarded: user.onboarded,
+  };
+}

@@ -1,0 +1,62 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { bundledRoutes } from '@cengia/core/catalogue';
+import { type RouteFacts, routeFactsSchema } from '@cengia/core/routes';
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/transaction';
+import { announceClosure } from '../inbox/closures';
+import { refreshClimbersOf } from '../scores/stats';
+import { nextUpdatedAt, requireRoute } from './queries';
+import { routes } from './tables';
+
+const COUNTED_FACTS = ['country', 'region', 'difficulty', 'gainM', 'altMaxM'] as const;
+
+function replaceFacts(ctx: Context, id: string, before: RouteFacts, facts: RouteFacts): void {
+  if (isDeepStrictEqual(before, facts)) return;
+
+  const updatedAt = nextUpdatedAt(ctx);
+  ctx.db.update(routes).set({ facts, updatedAt }).where(eq(routes.id, id)).run();
+
+  if (COUNTED_FACTS.some((name) => before[name] !== facts[name])) refreshClimbersOf(ctx, id);
+  if (facts.closure && facts.closure.reason !== before.closure?.reason) announceClosure(ctx, id);
+}
+
+/** A fact that a moderator has set is no longer model-labelled. */
+function withEdits(facts: RouteFacts, edits: Partial<RouteFacts>): RouteFacts {
+  const modelLabelled = facts.modelLabelled.filter((name) => !(name in edits));
+
+  return { ...facts, ...edits, modelLabelled };
+}
+
+export function addRoute(ctx: Context, id: string, facts: RouteFacts): void {
+  const updatedAt = nextUpdatedAt(ctx);
+
+  ctx.db.insert(routes).values({ id, facts, updatedAt }).run();
+}
+
+/** A moderator's change. It is remembered apart, so that it outlasts a newer bundled catalogue. */
+export function editRoute(ctx: Context, id: string, changes: Partial<RouteFacts>): void {
+  const route = requireRoute(ctx, id);
+  const edits = { ...route.edits, ...changes };
+
+  ctx.db.update(routes).set({ edits }).where(eq(routes.id, id)).run();
+  replaceFacts(ctx, id, route.facts, withEdits(route.facts, changes));
+}
+
+/** Brings the database up to this release's catalogue. */
+export function loadCatalogue(ctx: Context, catalogue = bundledRoutes): void {
+  inTransaction(ctx.db, () => {
+    const rows = ctx.db.select().from(routes).all();
+    const stored = new Map(rows.map((row) => [row.id, row]));
+
+    for (const route of catalogue) {
+      const facts = routeFactsSchema.parse(route);
+      const row = stored.get(route.id);
+
+      if (row) replaceFacts(ctx, row.id, row.facts, withEdits(facts, row.edits));
+      else addRoute(ctx, route.id, facts);
+    }
+  });
+}

@@ -1,0 +1,63 @@
+import type { Route } from '@cengia/core/routes';
+import { eq, max, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { found } from '../../http/refusal';
+import { routes } from './tables';
+
+type RouteRow = typeof routes.$inferSelect;
+
+const hasId = eq(routes.id, sql.placeholder('id'));
+
+const routeById = prepared((db) => db.select().from(routes).where(hasId));
+
+const latestUpdate = prepared((db) => db.select({ at: max(routes.updatedAt) }).from(routes));
+
+const addToTotals = prepared((db) =>
+  db
+    .update(routes)
+    .set({
+      checkinCount: sql`${routes.checkinCount} + ${sql.placeholder('checkinCount')}`,
+      ratingSum: sql`${routes.ratingSum} + ${sql.placeholder('ratingSum')}`,
+      ratingCount: sql`${routes.ratingCount} + ${sql.placeholder('ratingCount')}`,
+      updatedAt: sql`${sql.placeholder('updatedAt')}`,
+    })
+    .where(hasId),
+);
+
+/** The route's row, or a 404. */
+export function requireRoute(ctx: Context, id: string): RouteRow {
+  return found(routeById(ctx.db).get({ id }));
+}
+
+/** Later than every `updatedAt` so far, whatever the clock does, so that no sync skips a change. */
+export function nextUpdatedAt(ctx: Context): string {
+  const latest = latestUpdate(ctx.db).get()?.at;
+  const earliest = latest ? Date.parse(latest) + 1 : 0;
+
+  return new Date(Math.max(ctx.now().getTime(), earliest)).toISOString();
+}
+
+export function adjustTotals(
+  ctx: Context,
+  id: string,
+  by: Partial<Pick<RouteRow, 'checkinCount' | 'ratingSum' | 'ratingCount'>>,
+): void {
+  const unchanged = { checkinCount: 0, ratingSum: 0, ratingCount: 0 };
+
+  addToTotals(ctx.db).run({ ...unchanged, ...by, id, updatedAt: nextUpdatedAt(ctx) });
+}
+
+export function presentRoute(row: RouteRow, publicUrl: string): Route {
+  return {
+    id: row.id,
+    ...row.facts,
+    gpxUrl: row.gpxPath && publicUrl + row.gpxPath,
+    checkinCount: row.checkinCount,
+    avgRating: row.ratingCount > 0 ? row.ratingSum / row.ratingCount : null,
+    ratingCount: row.ratingCount,
+    retired: row.retired,
+    updatedAt: row.updatedAt,
+  };
+}

@@ -1,0 +1,38 @@
+import type { RouteFacts } from '@cengia/core/routes';
+import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { users } from '../members/tables';
+
+export const routes = sqliteTable(
+  'routes',
+  {
+    id: text().primaryKey(),
+    checkinCount: integer().notNull().default(0),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    /** The path of the route's track on this server. It changes when the track does. */
+    gpxPath: text(),
+    retired: integer({ mode: 'boolean' }).notNull().default(false),
+    updatedAt: text().notNull(),
+    /** The bundled facts with `edits` on top. */
+    facts: text({ mode: 'json' }).$type<RouteFacts>().notNull(),
+    /** The facts that moderators set, which no newer catalogue replaces. */
+    edits: text({ mode: 'json' }).$type<Partial<RouteFacts>>().notNull().default({}),
+  },
+  (table) => [uniqueIndex('routes_updated').on(table.updatedAt)],
+);
+
+/** The one rating of each member that counts towards a route's average. */
+export const votes = sqliteTable(
+  'votes',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    routeId: text()
+      .notNull()
+      .references(() => routes.id),
+    rating: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.routeId] })],
+);

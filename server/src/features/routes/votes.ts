@@ -1,0 +1,57 @@
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { checkIns } from '../checkins/tables';
+import { reviews } from '../reviews/tables';
+import { adjustTotals } from './queries';
+import { votes } from './tables';
+
+const userId = sql.placeholder('userId');
+const routeId = sql.placeholder('routeId');
+
+const visibleReview = prepared((db) =>
+  db
+    .select({ rating: reviews.rating })
+    .from(reviews)
+    .where(
+      and(eq(reviews.userId, userId), eq(reviews.routeId, routeId), eq(reviews.status, 'visible')),
+    ),
+);
+
+const latestRatedCheckIn = prepared((db) =>
+  db
+    .select({ rating: checkIns.rating })
+    .from(checkIns)
+    .where(
+      and(eq(checkIns.userId, userId), eq(checkIns.routeId, routeId), isNotNull(checkIns.rating)),
+    )
+    .orderBy(desc(checkIns.date), desc(sql`rowid`))
+    .limit(1),
+);
+
+const takeVote = prepared((db) =>
+  db
+    .delete(votes)
+    .where(and(eq(votes.userId, userId), eq(votes.routeId, routeId)))
+    .returning({ rating: votes.rating }),
+);
+
+const castVote = prepared((db) =>
+  db.insert(votes).values({ userId, routeId, rating: sql.placeholder('rating') }),
+);
+
+/** A member has one vote on a route: their visible review, else their latest rated check-in. */
+export function refreshVote(ctx: Context, voter: { userId: string; routeId: string }): void {
+  const before = takeVote(ctx.db).get(voter)?.rating ?? 0;
+  const source = visibleReview(ctx.db).get(voter) ?? latestRatedCheckIn(ctx.db).get(voter);
+  const rating = source?.rating ?? 0;
+
+  if (rating > 0) castVote(ctx.db).run({ ...voter, rating });
+  if (rating === before) return;
+
+  adjustTotals(ctx, voter.routeId, {
+    ratingSum: rating - before,
+    ratingCount: Math.sign(rating) - Math.sign(before),
+  });
+}

@@ -1,0 +1,40 @@
+import { tz } from '@date-fns/tz';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+const ROME = tz('Europe/Rome');
+
+const CALENDAR = {
+  week: { keyFormat: "RRRR-'W'II", start: startOfISOWeek, end: endOfISOWeek },
+  month: { keyFormat: 'yyyy-MM', start: startOfMonth, end: endOfMonth },
+};
+
+export interface Period {
+  period: keyof typeof CALENDAR;
+  periodKey: string;
+  firstDay: string;
+  lastDay: string;
+}
+
+/** The calendar day in Rome, whose clock the rankings and daily limits follow. */
+export function romeDay(moment: Date | string): string {
+  return formatISO(moment, { representation: 'date', in: ROME });
+}
+
+/** The ISO week or the month that holds a day. */
+export function periodOf(period: Period['period'], day: string): Period {
+  const { keyFormat, start, end } = CALENDAR[period];
+  const date = parseISO(day);
+
+  return {
+    period,
+    periodKey: format(date, keyFormat),
+    firstDay: formatISO(start(date), { representation: 'date' }),
+    lastDay: formatISO(end(date), { representation: 'date' }),
+  };
+}

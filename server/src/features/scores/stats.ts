@@ -1,0 +1,73 @@
+import type { RouteFacts } from '@cengia/core/routes';
+import { tallyOf } from '@cengia/core/scores';
+import { and, count, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { checkIns } from '../checkins/tables';
+import { users } from '../members/tables';
+import { photos } from '../photos/tables';
+import { routes } from '../routes/tables';
+import { markChanged } from '../sync/changes';
+import { grantBadges } from './badges';
+
+const member = sql.placeholder('userId');
+
+function fact<Name extends keyof RouteFacts>(name: Name): SQL<RouteFacts[Name]> {
+  return sql`${routes.facts} ->> ${name}`;
+}
+
+const climbedRoutes = prepared((db) =>
+  db
+    .select({
+      times: count(),
+      country: fact('country'),
+      region: fact('region'),
+      difficulty: fact('difficulty'),
+      gainM: fact('gainM'),
+      altMaxM: fact('altMaxM'),
+    })
+    .from(checkIns)
+    .innerJoin(routes, eq(routes.id, checkIns.routeId))
+    .where(eq(checkIns.userId, member))
+    .groupBy(checkIns.routeId),
+);
+
+const visiblePhotos = prepared((db) =>
+  db
+    .select({ count: count() })
+    .from(photos)
+    .where(and(eq(photos.userId, member), eq(photos.status, 'visible'))),
+);
+
+const saveStats = prepared((db) =>
+  db
+    .update(users)
+    .set({
+      completedCount: sql`${sql.placeholder('completedCount')}`,
+      maxAltitudeM: sql`${sql.placeholder('maxAltitudeM')}`,
+      totalGainM: sql`${sql.placeholder('totalGainM')}`,
+      regionsCount: sql`${sql.placeholder('regionsCount')}`,
+    })
+    .where(eq(users.id, member)),
+);
+
+/** Recounts a member's statistics, and grants the badges that they now reach. */
+export function refreshStats(ctx: Context, userId: string): void {
+  const photoCount = visiblePhotos(ctx.db).get({ userId })?.count ?? 0;
+  const tally = tallyOf(climbedRoutes(ctx.db).all({ userId }), photoCount);
+
+  saveStats(ctx.db).run({ ...tally, userId });
+  grantBadges(ctx, userId, tally);
+  markChanged(ctx, userId, 'me', userId);
+}
+
+export function refreshClimbersOf(ctx: Context, routeId: string): void {
+  const climbers = ctx.db
+    .selectDistinct({ userId: checkIns.userId })
+    .from(checkIns)
+    .where(eq(checkIns.routeId, routeId))
+    .all();
+
+  for (const { userId } of climbers) refreshStats(ctx, userId);
+}

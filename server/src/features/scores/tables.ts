@@ -1,0 +1,66 @@
+import { BADGE_CODES, type Contribution } from '@cengia/core/scores';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { users } from '../members/tables';
+import { routes } from '../routes/tables';
+
+/** One row for each contribution that counts right now. Reputation and rankings are its sums. */
+export const scoreEvents = sqliteTable(
+  'score_events',
+  {
+    kind: text().$type<Contribution>().notNull(),
+    sourceId: text().notNull(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    routeId: text()
+      .notNull()
+      .references(() => routes.id),
+    /** The day that decides its week and month. */
+    day: text().notNull(),
+    /** When the server received it, which decides ties. */
+    createdAt: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.kind, table.sourceId] }),
+    index('score_events_user').on(table.userId, table.day),
+    index('score_events_route').on(table.routeId, table.day),
+  ],
+);
+
+export const rankingEntries = sqliteTable(
+  'ranking_entries',
+  {
+    period: text({ enum: ['week', 'month'] }).notNull(),
+    /** `2027-W01` or `2027-01`. */
+    periodKey: text().notNull(),
+    subjectType: text({ enum: ['route', 'user'] }).notNull(),
+    subjectId: text().notNull(),
+    score: integer().notNull(),
+    /** The server time of the last event that still counts. */
+    reachedAt: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.periodKey, table.subjectType, table.subjectId] }),
+    index('ranking_entries_order').on(
+      table.periodKey,
+      table.subjectType,
+      sql`score desc`,
+      table.reachedAt,
+      table.subjectId,
+    ),
+  ],
+);
+
+export const userBadges = sqliteTable(
+  'user_badges',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    code: text({ enum: BADGE_CODES }).notNull(),
+    earnedAt: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.code] })],
+);

@@ -1,0 +1,24 @@
+import { syncApi } from '@cengia/core/sync';
+import { eq } from 'drizzle-orm';
+
+import type { Feature } from '../feature';
+import { currentEpoch } from './changes';
+import { loadersOf, pull } from './pull';
+import { changes, receipts } from './tables';
+
+export const syncFeature: Feature = {
+  serve(api) {
+    const { ctx } = api;
+    const loaders = loadersOf(api.features);
+
+    api.handle(syncApi.pull, ({ caller, query }) => ({
+      ...pull(ctx, loaders, caller.id, query.cursor),
+      epoch: currentEpoch(ctx),
+    }));
+  },
+
+  forget(ctx, userId) {
+    ctx.db.delete(changes).where(eq(changes.userId, userId)).run();
+    ctx.db.delete(receipts).where(eq(receipts.userId, userId)).run();
+  },
+};

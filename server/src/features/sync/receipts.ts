@@ -1,0 +1,57 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { inTransaction } from '../../db/transaction';
+import { Refusal } from '../../http/refusal';
+import { receipts } from './tables';
+
+const KEY_MAX_LENGTH = 200;
+
+const slots = {
+  userId: sql.placeholder('userId'),
+  key: sql.placeholder('key'),
+  request: sql.placeholder('request'),
+  reply: sql.placeholder('reply'),
+};
+
+const saveReceipt = prepared((db) => db.insert(receipts).values(slots));
+
+const receiptByKey = prepared((db) =>
+  db
+    .select()
+    .from(receipts)
+    .where(and(eq(receipts.userId, slots.userId), eq(receipts.key, slots.key))),
+);
+
+/**
+ * Runs a change in a transaction that also remembers its `Idempotency-Key`. A repeat gets the
+ * first reply and changes nothing, so it cannot undo what came in between.
+ */
+export function commitOnce<Result>(
+  ctx: Context,
+  { caller, headers, method, url }: FastifyRequest,
+  change: () => Result,
+): Result {
+  const key = headers['idempotency-key'];
+  if (!caller || !key) return inTransaction(ctx.db, change);
+
+  if (key.length > KEY_MAX_LENGTH) {
+    throw new Refusal(400, 'invalid', `Idempotency-Key: at most ${KEY_MAX_LENGTH} characters`);
+  }
+
+  const write = { userId: caller.id, key, request: `${method} ${url}` };
+
+  return inTransaction(ctx.db, () => {
+    const receipt = receiptByKey(ctx.db).get(write);
+
+    if (receipt?.request === write.request) return JSON.parse(receipt.reply) as Result;
+    if (receipt) throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
+
+    const result = change();
+    saveReceipt(ctx.db).run({ ...write, reply: JSON.stringify(result) });
+
+    return result;
+  });
+}

@@ -1,0 +1,38 @@
+import type { RecordType } from '@cengia/core/sync';
+import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { users } from '../members/tables';
+
+/** For each member, when each of their records last changed. A row outlives its record. */
+export const changes = sqliteTable(
+  'changes',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    type: text().$type<RecordType>().notNull(),
+    id: text().notNull(),
+    seq: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.type, table.id] }),
+    uniqueIndex('changes_order').on(table.userId, table.seq),
+  ],
+);
+
+/** One row for each restore from a backup. */
+export const epochs = sqliteTable('epochs', { epoch: integer().primaryKey() });
+
+/** The reply to each keyed write, to give again if the write is repeated. */
+export const receipts = sqliteTable(
+  'receipts',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    key: text().notNull(),
+    request: text().notNull(),
+    reply: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);

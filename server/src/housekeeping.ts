@@ -1,0 +1,28 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { Context } from './context';
+import type { Feature } from './features/feature';
+
+const INTERVAL_MS = 60 * 60 * 1000;
+
+/** Runs every feature's `tidy` at start, and then hourly. One that fails stops no other. */
+export function scheduleHousekeeping(
+  app: FastifyInstance,
+  ctx: Context,
+  features: readonly Feature[],
+): void {
+  function tidyAll(): void {
+    for (const feature of features) {
+      try {
+        feature.tidy?.(ctx);
+      } catch (error) {
+        app.log.error(error, 'Housekeeping failed');
+      }
+    }
+  }
+
+  const timer = setInterval(tidyAll, INTERVAL_MS).unref();
+
+  app.addHook('onReady', tidyAll);
+  app.addHook('onClose', () => clearInterval(timer));
+}

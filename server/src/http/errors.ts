@@ -1,0 +1,40 @@
+import type { FastifyError, FastifyInstance } from 'fastify';
+
+import { notFound, Refusal } from './refusal';
+
+const CODES_BY_STATUS: Record<number, string> = {
+  413: 'too_large',
+  415: 'wrong_type',
+  429: 'too_many_requests',
+};
+
+function asRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+
+  if (error.validation) {
+    const faults = error.validation.slice(0, 5).map(({ instancePath, message }) => {
+      return `${instancePath.slice(1) || error.validationContext}: ${message}`;
+    });
+
+    return new Refusal(400, 'invalid', faults.join('; '));
+  }
+
+  const status = error.statusCode ?? 500;
+  if (status < 500) return new Refusal(status, CODES_BY_STATUS[status] ?? 'invalid', error.message);
+
+  return new Refusal(500, 'server_error', 'Something went wrong on the server');
+}
+
+/** Makes every error a `{ code, message }`, and keeps the details of our own faults in the log. */
+export function answerErrors(app: FastifyInstance): void {
+  app.setErrorHandler<FastifyError | Refusal>((error, request, response) => {
+    const { status, code, message } = asRefusal(error);
+    if (status >= 500) request.log.error(error);
+
+    return response.status(status).type('application/json').send({ code, message });
+  });
+
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+}

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './support/chromium';
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: '../../test-results',
+  globalSetup: './support/exportPreview.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Rome',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+  },
+  testMatch: '*.spec.ts',
+});

@@ -1,0 +1,65 @@
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  test as base,
+} from '@playwright/test';
+
+import { Phone } from './phone';
+import { type Site, startSite } from './site';
+
+interface Fixtures {
+  /** Set it with `test.use({ demoData: true })`. */
+  demoData: boolean;
+  server: Site;
+  phone: Phone;
+  /** Another phone, with storage of its own. */
+  newPhone: (options?: BrowserContextOptions) => Promise<Phone>;
+}
+
+/** Notes whatever the app must never do: log an error, or call anything outside this machine. */
+function watch(context: BrowserContext, faults: string[]): void {
+  context.on('weberror', (event) => faults.push(String(event.error().stack)));
+
+  context.on('console', (message) => {
+    // Chromium's own line for a refusal or a cut connection, which tests bring about on purpose.
+    const isNetworkLine = message.text().startsWith('Failed to load resource');
+    if (message.type() === 'error' && !isNetworkLine) faults.push(message.text());
+  });
+
+  context.on('request', (request) => {
+    if (/^https?:\/\/(?!127\.0\.0\.1:)/.test(request.url())) faults.push(`Called ${request.url()}`);
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  demoData: [false, { option: true }],
+
+  async server({ demoData }, provide) {
+    const site = await startSite({ demoData });
+    await provide(site);
+    await site.stop();
+  },
+
+  async newPhone({ browser, server }, provide) {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      watch(context, faults);
+
+      return new Phone(await context.newPage(), server);
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+
+  async phone({ newPhone }, provide) {
+    await provide(await newPhone());
+  },
+});
+
+export { expect };

@@ -1,0 +1,63 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Site } from './site';
+
+type Name = string | RegExp;
+
+/** One installed app, driven as a person would. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    private readonly site: Site,
+  ) {}
+
+  /** Launches the app at a path, as a link does. Its stored data stays. */
+  async open(path = '/'): Promise<void> {
+    await this.page.goto(this.site.appUrl + path);
+    await this.page.getByRole('button').or(this.page.getByRole('tab')).first().waitFor();
+  }
+
+  /** Launches the app and signs in as a member who is past the welcome. It ends on the Profile. */
+  async signIn(name: string): Promise<void> {
+    this.site.member(name);
+
+    await this.open('/profile');
+    await this.chooseAccount(name);
+    await expect(this.page.getByRole('heading', { name })).toBeVisible();
+  }
+
+  /** Taps the sign-in button that is showing, and goes through the stand-in for Google. */
+  async chooseAccount(name: string): Promise<void> {
+    const opening = this.page.waitForEvent('popup');
+    await this.button('Sign in with Google').last().click();
+
+    const chooser = await opening;
+    await chooser.getByLabel('Or any other name').fill(name);
+    await chooser.getByRole('button', { name: 'Continue' }).click({ noWaitAfter: true });
+    await expect.poll(() => chooser.isClosed()).toBe(true);
+  }
+
+  setOffline(offline: boolean): Promise<void> {
+    return this.page.context().setOffline(offline);
+  }
+
+  button(name: Name): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  tab(name: Name): Locator {
+    return this.page.getByRole('tab', { name, exact: true });
+  }
+
+  /** Text on the screen in front. Screens behind it stay in the page. */
+  text(text: Name): Locator {
+    const inFront = this.page.locator(':visible:not([aria-hidden="true"] *)');
+
+    return this.page.getByText(text, { exact: true }).and(inFront);
+  }
+
+  /** A labelled number, such as "Total gain". */
+  figure(label: string): Locator {
+    return this.page.getByRole('group', { name: label, exact: true });
+  }
+}

@@ -1,0 +1,34 @@
+import { join } from 'node:path';
+
+import { SIGNED_IN_PATH } from '@cengia/core/auth';
+import serveFiles from '@fastify/static';
+import Fastify from 'fastify';
+
+import { PREVIEW_ROOT } from '../../../dev/launch/expo';
+import { startTestServer, type TestServer, type TestServerOptions } from '../../support/testServer';
+
+export interface Site extends TestServer {
+  appUrl: string;
+}
+
+/** A fresh server, and the built preview pointed at it. */
+export async function startSite(options: TestServerOptions): Promise<Site> {
+  const preview = Fastify({ forceCloseConnections: true });
+
+  await preview.register(serveFiles, { root: join(PREVIEW_ROOT, 'dist'), maxAge: '1h' });
+  preview.get('/preview.json', () => ({ apiUrl: server.url }));
+  preview.setNotFoundHandler((_request, response) => response.sendFile('index.html'));
+
+  const appUrl = await preview.listen({ host: '127.0.0.1', port: 0 });
+  const server = await startTestServer({
+    ...options,
+    extraReturnUrls: [`${appUrl}/${SIGNED_IN_PATH}`],
+  });
+
+  async function stop(): Promise<void> {
+    await preview.close();
+    await server.stop();
+  }
+
+  return { ...server, appUrl, stop };
+}

@@ -1,0 +1,64 @@
+import { join } from 'node:path';
+
+import type { Me } from '@cengia/core/members';
+import { cleanup, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { ServicesContext } from '../../mobile/src/hooks/useServices';
+import * as runtimeModule from '../../mobile/src/lib/runtime';
+import type { Services } from '../../mobile/src/lib/services';
+import { FakeApi } from './fakeApi';
+import { fakeServices } from './fakeServices';
+
+export const ADA: Me = {
+  id: 'ada',
+  displayName: 'Ada',
+  avatarUrl: null,
+  role: 'member',
+  reputation: 0,
+  stats: { completedCount: 0, maxAltitudeM: 0, totalGainM: 0, regionsCount: 0 },
+  badges: [],
+  createdAt: '2025-06-01T08:00:00.000Z',
+  termsAcceptedAt: '2025-06-01T08:00:00.000Z',
+  onboarded: true,
+};
+
+interface LaunchOptions {
+  /** Who is signed in. Leave it out for a guest. */
+  member?: Me;
+  api?: FakeApi;
+  services?: Partial<Services>;
+}
+
+const { openRuntime } = runtimeModule;
+const endings: (() => unknown)[] = [];
+
+afterEach(async () => {
+  cleanup();
+  for (const end of endings.splice(0)) await end();
+});
+
+/** Renders the whole app at a path, on real SQLite and real timers, against the fake API. */
+export async function launchApp(
+  path: string,
+  { member, api = new FakeApi(), services }: LaunchOptions = {},
+): Promise<void> {
+  const all = { ...fakeServices(await api.start()), ...services };
+  const runtime = await openRuntime(all);
+
+  if (member) await runtime.session.signIn({ token: 'token', user: member });
+  jest.spyOn(runtimeModule, 'openRuntime').mockResolvedValue(runtime);
+
+  endings.push(
+    () => runtime.session.account?.close(),
+    () => runtime.queries.clear(),
+    () => api.stop(),
+  );
+
+  render(
+    <ServicesContext value={all}>
+      <ExpoRoot context={getMockContext(join(__dirname, '../../mobile/app'))} location={path} />
+    </ServicesContext>,
+  );
+}

@@ -1,0 +1,23 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// expo-router's test tools swap in a mock that lacks what the bottom sheet needs.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// Nothing is laid out here, and a list with no size would draw no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screen = { x: 0, y: 0, width: 390, height: 844 };
+
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => screen,
+    measureFirstChildLayout: () => screen,
+    measureItemLayout: () => ({ ...screen, height: 80 }),
+  };
+});
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));

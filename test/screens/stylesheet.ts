@@ -1,0 +1,2 @@
+// Jest draws nothing, so the app's stylesheet is left empty.
+export {};
