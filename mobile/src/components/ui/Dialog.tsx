@@ -1,8 +1,9 @@
 import { useDialog } from '@react-native-aria/dialog';
 import { OverlayContainer } from '@react-native-aria/overlays';
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
+import { useBackButton } from '../../hooks/useBackButton';
 import { shadows } from '../../theme/tokens';
 import { Text } from './Text';
 
@@ -20,17 +21,8 @@ function DialogBox({ title, onClose, children }: Props): ReactNode {
   // Moves the focus into the dialog. The hook's types know only the browser's elements.
   useDialog({ role: 'alertdialog', 'aria-label': title }, box as unknown as RefObject<HTMLElement>);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-
-    const watch = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-
-      return true;
-    });
-
-    return () => watch.remove();
-  }, [onClose]);
+  useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View className="flex-1 items-center justify-center bg-black/50 p-6">

@@ -17,6 +17,8 @@ export class Database {
 
         return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
       },
+      // No batches. The driver reads its casing only from the third argument.
+      undefined,
       { casing: 'snake_case' },
     );
   }
