@@ -4,16 +4,21 @@ import { instant, routeId } from '../fields';
 import { REPORT_TARGETS } from '../reports';
 import { BADGE_CODES } from '../scores';
 
+export const NOTICE_KEPT_DAYS = 90;
+
 /** What happened, as facts: the phone puts it into the member's language. */
 export const newsSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('route_closed'), routeId }),
   z.object({ kind: z.literal('badge_earned'), code: z.enum(BADGE_CODES) }),
   z.object({ kind: z.literal('photo_liked'), photoId: z.string(), routeId }),
   z.object({ kind: z.literal('group_joined'), groupId: z.string(), groupName: z.string() }),
-  z.object({ kind: z.literal('content_hidden'), targetType: z.enum(REPORT_TARGETS), routeId }),
-  z.object({ kind: z.literal('route_closed'), routeId }),
   z.object({ kind: z.literal('correction_decided'), routeId, accepted: z.boolean() }),
+  z.object({ kind: z.literal('content_hidden'), targetType: z.enum(REPORT_TARGETS), routeId }),
 ]);
 export type News = z.infer<typeof newsSchema>;
+export type NewsKind = News['kind'];
+
+export const NEWS_KINDS: NewsKind[] = newsSchema.options.map(({ shape }) => shape.kind.value);
 
 export const noticeSchema = z.object({
   id: z.string(),
@@ -23,3 +28,4 @@ export const noticeSchema = z.object({
   read: z.boolean(),
   createdAt: instant,
 });
+export type Notice = z.infer<typeof noticeSchema>;
