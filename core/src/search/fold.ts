@@ -1,0 +1,21 @@
+const plainLetters = new Map([['ß', 'ss']]);
+
+/** `normalize` is slow on Android, so it sees each letter once. */
+function plainLetter(letter: string): string {
+  const plain = plainLetters.get(letter) ?? letter.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  plainLetters.set(letter, plain);
+
+  return plain;
+}
+
+/** In lower case and without accents. */
+export function plainText(text: string): string {
+  return text.toLowerCase().replace(/[^ -~]/g, plainLetter);
+}
+
+/** Words as search compares them: Pößnecker, Poessnecker and possnecker all come out alike. */
+export function wordsOf(text: string): string[] {
+  const folded = plainText(text).replace(/([aou])e+/g, '$1');
+
+  return folded.match(/[a-z0-9]+/g) ?? [];
+}

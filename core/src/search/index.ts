@@ -1,0 +1,5 @@
+export * from './distance';
+export * from './filters';
+export { wordsOf } from './fold';
+export * from './order';
+export * from './routeIndex';

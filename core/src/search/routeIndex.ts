@@ -1,0 +1,119 @@
+import type { Route } from '../routes';
+import { wordsOf } from './fold';
+import { Vocabulary } from './vocabulary';
+
+/** What is typed beyond this many characters is not read. */
+export const MAX_QUERY_LENGTH = 100;
+
+/** People put these before any name, whether or not the catalogue does. */
+const GENERIC_WORDS = new Set(['via', 'ferrata', 'klettersteig']);
+
+/** Where the routes that share one name or place stand in the catalogue. */
+type Positions = number[];
+
+function append<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
+  const list = lists.get(key);
+
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
+
+function positionsByText(routes: readonly Route[]): Map<string, Positions> {
+  const positions = new Map<string, Positions>();
+
+  routes.forEach(({ name, altNames, massif, municipality, region }, position) => {
+    append(positions, name, position);
+    append(positions, region, position);
+    if (massif) append(positions, massif, position);
+    if (municipality) append(positions, municipality, position);
+    altNames.forEach((altName) => append(positions, altName, position));
+  });
+
+  return positions;
+}
+
+/** Finds routes by their names, massif, municipality and region. */
+export class RouteIndex {
+  private readonly folded = new Map<string, string[]>();
+  private readonly byPhrase = new Map<string, Positions[]>();
+  private readonly byWord = new Map<string, Positions[]>();
+  private readonly vocabulary: Vocabulary;
+
+  /** Given the index from before a sync, it folds only the texts that are new. */
+  constructor(
+    readonly routes: readonly Route[],
+    earlier?: RouteIndex,
+  ) {
+    positionsByText(routes).forEach((positions, text) => {
+      const words = earlier?.folded.get(text) ?? wordsOf(text);
+
+      this.folded.set(text, words);
+      append(this.byPhrase, words.join(' '), positions);
+      words.forEach((word) => append(this.byWord, word, positions));
+    });
+
+    this.vocabulary = new Vocabulary(this.byWord.keys());
+  }
+
+  /**
+   * The routes in which each typed word starts a word, exact names first. Typos are forgiven only
+   * when nothing matches as typed, so that a well-spelt name brings no look-alikes.
+   */
+  search(query: string): Route[] {
+    if (query.trim() === '') return [...this.routes];
+
+    const typed = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
+    if (typed.length === 0) return [];
+
+    const telling = typed.filter((word) => !GENERIC_WORDS.has(word));
+    const words = telling.length > 0 ? telling : typed;
+
+    const found = this.withOneOfEach(words.map((word) => this.vocabulary.startingWith(word)));
+    if (found.length === 0) {
+      return this.withOneOfEach(words.map((word) => this.vocabulary.nearlyStartingWith(word)));
+    }
+
+    return this.exactNamesFirst(found, query);
+  }
+
+  /** Brings to the front the routes of just that name, then those also known by it. */
+  exactNamesFirst(routes: Route[], query: string): Route[] {
+    const phrase = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).join(' ');
+    if (!this.byPhrase.has(phrase)) return routes;
+
+    const isPhrase = (text: string): boolean => this.folded.get(text)?.join(' ') === phrase;
+    const holders = new Set(
+      this.byPhrase
+        .get(phrase)
+        ?.flat()
+        .map((position) => this.routes[position]),
+    );
+    const candidates = routes.filter((route) => holders.has(route));
+
+    const first = new Set([
+      ...candidates.filter(({ name }) => isPhrase(name)),
+      ...candidates.filter(({ altNames }) => altNames.some(isPhrase)),
+    ]);
+
+    return [...first, ...routes.filter((route) => !first.has(route))];
+  }
+
+  /** The routes that hold at least one word of every group. */
+  private withOneOfEach(groups: string[][]): Route[] {
+    if (groups.some((words) => words.length === 0)) return [];
+
+    const groupsMet = new Uint8Array(this.routes.length);
+
+    groups.forEach((words, group) => {
+      const advance = (position: number): void => {
+        if (groupsMet[position] === group) groupsMet[position] = group + 1;
+      };
+
+      for (const word of words) {
+        this.byWord.get(word)?.forEach((positions) => positions.forEach(advance));
+      }
+    });
+
+    return this.routes.filter((_route, position) => groupsMet[position] === groups.length);
+  }
+}

@@ -1,0 +1,57 @@
+import { MAX_QUERY_LENGTH } from '@cengia/core/search';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { shadows } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+
+interface Props {
+  value: string;
+  onChange: (value: string) => void;
+  /** Over the map. */
+  floating?: boolean;
+}
+
+export function SearchField({ value, onChange, floating }: Props): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+
+  return (
+    <View className="justify-center">
+      <TextInput
+        role="searchbox"
+        aria-label={t('search.field')}
+        className={`min-h-12 rounded-xl border border-line bg-card py-2 pl-11 font-words text-[16px] text-ink outline-none focus:border-pine ${value ? 'pr-11' : 'pr-2'}`}
+        style={floating ? shadows.floating : shadows.card}
+        placeholder={t('search.placeholder')}
+        placeholderTextColor={palette.faint}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        value={value}
+        onChangeText={onChange}
+      />
+      <View className="pointer-events-none absolute left-3.5">
+        <Icon as={Search} tone="faint" />
+      </View>
+      {value !== '' && (
+        <View className="absolute right-0.5">
+          <IconButton
+            shape="bare"
+            tone="faint"
+            icon={X}
+            label={t('search.clearText')}
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Route } from '@cengia/core/routes';
+import { RouteIndex, type RouteOrder, sortRoutes, type Spot } from '@cengia/core/search';
+import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { useCatalogue } from './useCatalogue';
+
+const TYPING_PAUSE_MS = 150;
+
+let latestIndex: RouteIndex | undefined;
+
+/** All screens share one index. It is built by the first search, so that no launch waits for it. */
+function indexOf(routes: Route[]): RouteIndex {
+  if (latestIndex?.routes !== routes) latestIndex = new RouteIndex(routes, latestIndex);
+
+  return latestIndex;
+}
+
+/** The routes that match once typing pauses, with an exact name first. No text matches them all. */
+export function useRouteSearch(
+  query: string,
+  order: RouteOrder = 'name',
+  from: Spot | null = null,
+): Route[] {
+  const { listed } = useCatalogue();
+  const [paused] = useDebounce(query, TYPING_PAUSE_MS);
+  // Emptying the field is not typing, and needs no pause.
+  const sought = query === '' ? '' : paused;
+
+  const sorted = useMemo(() => sortRoutes(listed, order, from), [listed, order, from]);
+
+  return useMemo(() => {
+    if (sought === '') return sorted;
+
+    const index = indexOf(listed);
+    const found = new Set(index.search(sought));
+
+    return index.exactNamesFirst(
+      sorted.filter((route) => found.has(route)),
+      sought,
+    );
+  }, [listed, sorted, sought]);
+}

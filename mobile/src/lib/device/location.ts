@@ -1,0 +1,79 @@
+import type { Spot } from '@cengia/core/search';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  LocationAccuracy,
+  type LocationObject,
+  PermissionStatus,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+/** Under a wall a fix may never come, and the library sets no limit of its own. */
+const FIX_TIMEOUT_MS = 20_000;
+
+export interface Position extends Spot {
+  accuracyM: number | null;
+  /** Above sea level on iOS. Android gives it above the WGS 84 ellipsoid. */
+  altitudeM: number | null;
+  takenAt: string;
+}
+
+export interface Whereabouts {
+  /** The person has refused the permission. Not having been asked is no refusal. */
+  denied: boolean;
+  position: Position | null;
+}
+
+export const NOWHERE: Whereabouts = { denied: false, position: null };
+
+function toPosition({ coords, timestamp }: LocationObject): Position {
+  // With no height, Android reports a zero and iOS a negative accuracy.
+  const hasHeight = coords.altitude !== 0 && (coords.altitudeAccuracy ?? 0) >= 0;
+
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    altitudeM: hasHeight ? coords.altitude : null,
+    takenAt: new Date(timestamp).toISOString(),
+  };
+}
+
+function freshFix(): Promise<LocationObject | null> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+
+    void getCurrentPositionAsync({ accuracy: LocationAccuracy.High })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+async function read(
+  permission: typeof getForegroundPermissionsAsync,
+  fix: () => Promise<LocationObject | null>,
+): Promise<Whereabouts> {
+  try {
+    const { granted, status } = await permission();
+    const location = granted ? await fix() : null;
+
+    return {
+      denied: status === PermissionStatus.DENIED,
+      position: location && toPosition(location),
+    };
+  } catch {
+    // Location is switched off for the whole phone, or the receiver has given up.
+    return NOWHERE;
+  }
+}
+
+/** What the phone already knows. It shows no prompt, and does not start the receiver. */
+export function recallWhereabouts(): Promise<Whereabouts> {
+  return read(getForegroundPermissionsAsync, getLastKnownPositionAsync);
+}
+
+/** Asks for the permission if need be, and takes a new fix. */
+export function findWhereabouts(): Promise<Whereabouts> {
+  return read(requestForegroundPermissionsAsync, freshFix);
+}
