@@ -267,4 +267,10 @@ CREATE TABLE `tips` (
 );
 --> statement-breakpoint
 CREATE INDEX `tips_user` ON `tips` (`user_id`,`status`,`created_at`);--> statement-breakpoint
-CREATE INDEX `tips_route` ON `tips` (`route_id`,`status`,`created_at`);
+CREATE INDEX `tips_route` ON `tips` (`route_id`,`status`,`created_at`);--> statement-breakpoint
+CREATE TABLE `tracks` (
+	`route_id` text PRIMARY KEY NOT NULL,
+	`source` text NOT NULL,
+	`track` text NOT NULL,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
+);

@@ -1,0 +1,6 @@
+export * from './api';
+export * from './fault';
+export * from './measure';
+export * from './readGpx';
+export * from './track';
+export * from './writeGpx';

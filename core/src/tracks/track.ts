@@ -1,0 +1,24 @@
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export interface TrackPoint extends Position {
+  /** Metres above sea level, where the source has them. */
+  heightM: number | null;
+}
+
+/** An unbroken piece of a line. Nothing is ever drawn or measured from one piece to the next. */
+export type Segment = TrackPoint[];
+
+/** A route's line, and nothing of who recorded it or when. */
+export interface Track {
+  segments: Segment[];
+  /** Whether the line is OpenStreetMap's, whose credit must go wherever it goes. */
+  creditsOsm: boolean;
+}
+
+export const GPX_MIME_TYPE = 'application/gpx+xml';
+
+export const GPX_MAX_MEGABYTES = 20;
+export const GPX_MAX_BYTES = GPX_MAX_MEGABYTES * 1024 * 1024;

@@ -1,0 +1,56 @@
+import { XMLBuilder } from 'fast-xml-parser';
+
+import type { Track, TrackPoint } from './track';
+
+const NAMESPACE = 'http://www.topografix.com/GPX/1/1';
+
+const OSM_COPYRIGHT = {
+  '@_author': 'OpenStreetMap contributors',
+  license: 'https://www.openstreetmap.org/copyright',
+};
+
+const FILE_NAME_MAX_LENGTH = 80;
+
+const builder = new XMLBuilder({ ignoreAttributes: false, format: true, suppressEmptyNode: true });
+
+// Fixed decimals, since the schema allows no exponent. Seven are what OpenStreetMap keeps.
+function pointElement({ lat, lng, heightM }: TrackPoint): object {
+  return {
+    '@_lat': lat.toFixed(7),
+    // The schema knows the date line only as -180.
+    '@_lon': lng.toFixed(7).replace(/^180/, '-180'),
+    ...(heightM !== null && { ele: heightM.toFixed(1) }),
+  };
+}
+
+/** A GPX 1.1 file with the line, its name and its credit, and nothing else. */
+export function writeGpx(routeName: string, { segments, creditsOsm }: Track): string {
+  // XML has no way to write these, escaped or not.
+  const name = routeName.replace(/[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu, ' ');
+
+  return builder.build({
+    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
+    gpx: {
+      '@_version': '1.1',
+      '@_creator': 'Cengia',
+      '@_xmlns': NAMESPACE,
+      '@_xmlns:xsi': 'http://www.w3.org/2001/XMLSchema-instance',
+      '@_xsi:schemaLocation': `${NAMESPACE} ${NAMESPACE}/gpx.xsd`,
+      metadata: { name, ...(creditsOsm && { copyright: OSM_COPYRIGHT }) },
+      trk: { name, trkseg: segments.map((segment) => ({ trkpt: segment.map(pointElement) })) },
+    },
+  });
+}
+
+/** Plain letters, digits and hyphens: safe in a path, in a header and on any GPS device. */
+export function gpxFileName(routeName: string): string {
+  const words = routeName
+    .toLowerCase()
+    .replaceAll('ß', 'ss')
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .slice(0, FILE_NAME_MAX_LENGTH)
+    .match(/[a-z0-9]+/g);
+
+  return `${words?.join('-') ?? 'track'}.gpx`;
+}

@@ -1,0 +1,98 @@
+import { createHash } from 'node:crypto';
+
+import {
+  closestApproach,
+  type Position,
+  type Segment,
+  type Track,
+  trackApi,
+  TrackFault,
+} from '@cengia/core/tracks';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { nextUpdatedAt, requireRoute } from '../routes/queries';
+import { routes } from '../routes/tables';
+import { tracks } from './tables';
+import { thin } from './thin';
+
+type TrackRow = typeof tracks.$inferSelect;
+
+/** A route's own position can be rough. A line that stays further off belongs to another route. */
+const FURTHEST_FROM_ROUTE_M = 2000;
+
+const trackByRoute = prepared((db) =>
+  db
+    .select()
+    .from(tracks)
+    .where(eq(tracks.routeId, sql.placeholder('routeId'))),
+);
+
+export function findTrack(ctx: Context, routeId: string): TrackRow | undefined {
+  return trackByRoute(ctx.db).get({ routeId });
+}
+
+function checkNearRoute(segments: Segment[], route: Position): void {
+  const distanceM = closestApproach(segments, route);
+  if (distanceM <= FURTHEST_FROM_ROUTE_M) return;
+
+  const kilometres = (distanceM / 1000).toFixed(1);
+
+  throw new TrackFault(
+    'track_too_far',
+    `The line lies ${kilometres} km from the route, and must come within ${FURTHEST_FROM_ROUTE_M / 1000} km`,
+  );
+}
+
+/** The path names the line by its hash, so that a phone can tell when its copy is out of date. */
+function gpxPathOf(routeId: string, track: Track): string {
+  const version = createHash('sha256').update(JSON.stringify(track)).digest('hex').slice(0, 12);
+
+  return `${trackApi.download.path.replace(':id', encodeURIComponent(routeId))}?v=${version}`;
+}
+
+function setGpxPath(ctx: Context, routeId: string, gpxPath: string | null): void {
+  const updatedAt = nextUpdatedAt(ctx);
+
+  ctx.db.update(routes).set({ gpxPath, updatedAt }).where(eq(routes.id, routeId)).run();
+}
+
+export interface Attachment {
+  outcome: 'added' | 'replaced' | 'unchanged';
+  /** The line as it is stored. */
+  segments: Segment[];
+}
+
+/** Makes a line the route's track, or throws a `TrackFault` before anything has changed. */
+export function attachTrack(
+  ctx: Context,
+  { routeId, source, track: offered }: TrackRow,
+  { allowFar = false } = {},
+): Attachment {
+  const route = requireRoute(ctx, routeId);
+  if (!allowFar) checkNearRoute(offered.segments, route.facts);
+
+  const segments = thin(offered.segments);
+  const track = { segments, creditsOsm: offered.creditsOsm };
+
+  ctx.db
+    .insert(tracks)
+    .values({ routeId, source, track })
+    .onConflictDoUpdate({ target: tracks.routeId, set: { source, track } })
+    .run();
+
+  const gpxPath = gpxPathOf(routeId, track);
+  if (gpxPath === route.gpxPath) return { outcome: 'unchanged', segments };
+
+  setGpxPath(ctx, routeId, gpxPath);
+
+  return { outcome: route.gpxPath ? 'replaced' : 'added', segments };
+}
+
+export function removeTrack(ctx: Context, routeId: string): void {
+  if (requireRoute(ctx, routeId).gpxPath === null) return;
+
+  ctx.db.delete(tracks).where(eq(tracks.routeId, routeId)).run();
+  setGpxPath(ctx, routeId, null);
+}
