@@ -68,6 +68,15 @@ CREATE TABLE `group_members` (
 );
 --> statement-breakpoint
 CREATE INDEX `group_members_user` ON `group_members` (`user_id`);--> statement-breakpoint
+CREATE TABLE `group_removals` (
+	`group_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	PRIMARY KEY(`group_id`, `user_id`),
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `group_removals_user` ON `group_removals` (`user_id`);--> statement-breakpoint
 CREATE TABLE `groups` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -116,7 +125,7 @@ CREATE TABLE `lists` (
 	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `lists_owner` ON `lists` (`owner_id`);--> statement-breakpoint
+CREATE INDEX `lists_owner` ON `lists` (`owner_id`,`group_id`);--> statement-breakpoint
 CREATE INDEX `lists_group` ON `lists` (`group_id`);--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { instant } from '../fields';
+import { checkInSchema } from '../checkins';
+import { instant, recordId, routeId, text } from '../fields';
+import { authorSchema } from '../members';
+import { GRADES } from '../routes';
+
+export const GROUP_NAME_MAX = 40;
+/** The owner is one of them. */
+export const MEMBERS_PER_GROUP = 50;
+export const GROUPS_PER_MEMBER = 100;
+export const GROUP_ROLES = ['owner', 'member'] as const;
 
 export const groupSchema = z.object({
   id: z.string(),
@@ -8,5 +17,44 @@ export const groupSchema = z.object({
   name: z.string(),
   /** Null on the phone until the server has the group. */
   inviteCode: z.string().nullable(),
+  memberCount: z.int(),
   createdAt: instant,
 });
+export type Group = z.infer<typeof groupSchema>;
+
+export const groupFormSchema = z.object({ name: text(3, GROUP_NAME_MAX) });
+
+export const newGroupSchema = groupFormSchema.extend({ id: recordId });
+export type NewGroup = z.infer<typeof newGroupSchema>;
+
+const groupMemberSchema = authorSchema.extend({ role: z.enum(GROUP_ROLES), joinedAt: instant });
+export type GroupMember = z.infer<typeof groupMemberSchema>;
+
+export const groupWithMembersSchema = groupSchema.extend({ members: z.array(groupMemberSchema) });
+
+export const inviteCodeSchema = z.object({ inviteCode: z.string().trim().toLowerCase().max(100) });
+
+/** What the holder of a link learns before joining. It names no member but the owner. */
+export const inviteSchema = z.object({
+  groupId: z.string(),
+  name: z.string(),
+  ownerName: z.string(),
+  memberCount: z.int(),
+  /** What joining would meet, for whoever asks. */
+  standing: z.enum(['open', 'member', 'full', 'removed']),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+/** A member's check-in as the group sees it: without its note. */
+export const feedEntrySchema = checkInSchema
+  .omit({ note: true, imported: true })
+  .extend({ author: authorSchema });
+export type FeedEntry = z.infer<typeof feedEntrySchema>;
+
+export const groupExperienceSchema = z.object({
+  /** The hardest grade that every member has reached. Null while one has climbed nothing. */
+  grade: z.literal(GRADES).nullable(),
+  /** The routes that at least one member has climbed. */
+  routeIds: z.array(routeId),
+});
+export type GroupExperience = z.infer<typeof groupExperienceSchema>;

@@ -1,11 +1,21 @@
 import { z } from 'zod';
 
-import { instant, routeId } from '../fields';
+import { blankableText, instant, recordId, routeId, text } from '../fields';
+import { authorSchema } from '../members';
+
+export const LIST_NAME_MAX = 50;
+export const LIST_NOTE_MAX = 300;
+export const LISTS_PER_MEMBER = 100;
+export const ROUTES_PER_LIST = 200;
+export const LAST_POSITION = 1_000_000;
+
+const note = blankableText(LIST_NOTE_MAX);
+const position = z.int().min(0).max(LAST_POSITION);
 
 export const listSchema = z.object({
   id: z.string(),
   ownerId: z.string(),
-  /** Set on a group's shared list, which all of its members edit. */
+  /** Set on a group's list, which has the group's id and name, and which all its members edit. */
   groupId: z.string().nullable(),
   name: z.string(),
   note: z.string().nullable(),
@@ -14,10 +24,59 @@ export const listSchema = z.object({
   position: z.int(),
   createdAt: instant,
 });
+export type List = z.infer<typeof listSchema>;
 
-export const listItemSchema = z.object({
-  listId: z.string(),
-  routeId,
+export const listItemKeySchema = z.object({ listId: z.string(), routeId });
+export type ListItemKey = z.infer<typeof listItemKeySchema>;
+
+export const listItemSchema = listItemKeySchema.extend({
   note: z.string().nullable(),
   position: z.int(),
 });
+export type ListItem = z.infer<typeof listItemSchema>;
+
+/** The id that an item syncs under. */
+export function listItemId(key: ListItemKey): string {
+  return `${key.listId}/${key.routeId}`;
+}
+
+export function listItemKeyOf(id: string): ListItemKey {
+  const slash = id.indexOf('/');
+
+  return { listId: id.slice(0, slash), routeId: id.slice(slash + 1) };
+}
+
+export const listWithItemsSchema = listSchema.extend({
+  owner: authorSchema,
+  items: z.array(listItemSchema),
+});
+export type ListWithItems = z.infer<typeof listWithItemsSchema>;
+
+export const listFormSchema = z.object({ name: text(1, LIST_NAME_MAX), note });
+export type ListForm = z.infer<typeof listFormSchema>;
+
+export const newListSchema = z.object({
+  id: recordId,
+  name: listFormSchema.shape.name,
+  note: note.default(null),
+  /** Without one it goes last. */
+  position: position.optional(),
+});
+export type NewList = z.infer<typeof newListSchema>;
+
+export const listChangesSchema = listFormSchema.extend({ shared: z.boolean() }).partial();
+export type ListChanges = z.infer<typeof listChangesSchema>;
+
+export const listOrderSchema = z.object({ ids: z.array(recordId).max(LISTS_PER_MEMBER) });
+
+export const listItemFormSchema = z.object({ note });
+
+export const newListItemSchema = z.object({
+  routeId,
+  note: note.default(null),
+  /** Without one it goes last. */
+  position: position.optional(),
+});
+export type NewListItem = z.infer<typeof newListItemSchema>;
+
+export const listItemOrderSchema = z.object({ routeIds: z.array(routeId).max(ROUTES_PER_LIST) });

@@ -1,3 +1,21 @@
-import type { Feature } from '../feature';
+import { favouriteApi } from '@cengia/core/favourites';
 
-export const favouritesFeature: Feature = {};
+import type { Feature } from '../feature';
+import { addFavourite, findFavourite, forgetFavourites, removeFavourite } from './queries';
+
+export const favouritesFeature: Feature = {
+  serve(api) {
+    const { ctx } = api;
+
+    api.write(favouriteApi.add, ({ caller, body }) => addFavourite(ctx, caller.id, body.routeId));
+
+    api.write(favouriteApi.remove, ({ caller, params }) => {
+      removeFavourite(ctx, caller.id, params.routeId);
+
+      return {};
+    });
+  },
+
+  records: { favourite: findFavourite },
+  forget: forgetFavourites,
+};

@@ -1,3 +1,62 @@
-import type { Feature } from '../feature';
+import { groupApi } from '@cengia/core/groups';
 
-export const groupsFeature: Feature = {};
+import type { Feature } from '../feature';
+import { loadGroup, requireGroup } from './access';
+import { readExperience } from './experience';
+import { readFeed } from './feed';
+import { joinGroup, readInvite } from './joining';
+import { forgetGroups, leaveGroup, removeMember } from './leaving';
+import { createGroup, removeGroup, renameGroup } from './queries';
+import { membersOf } from './roster';
+
+export const groupsFeature: Feature = {
+  serve(api) {
+    const { ctx } = api;
+
+    api.handle(groupApi.get, ({ caller, params }) => ({
+      ...requireGroup(ctx, caller.id, params.id),
+      members: membersOf(ctx, params.id),
+    }));
+
+    api.handle(groupApi.feed, ({ caller, params, query }) =>
+      readFeed(ctx, caller.id, requireGroup(ctx, caller.id, params.id).id, query.cursor),
+    );
+
+    api.handle(groupApi.experience, ({ caller, params }) =>
+      readExperience(ctx, requireGroup(ctx, caller.id, params.id).id),
+    );
+
+    api.handle(groupApi.invite, ({ caller, params }) =>
+      readInvite(ctx, caller?.id ?? null, params.inviteCode),
+    );
+
+    api.write(groupApi.create, ({ caller, body }) => createGroup(ctx, caller.id, body));
+
+    api.write(groupApi.join, ({ caller, body }) => joinGroup(ctx, caller.id, body.inviteCode));
+
+    api.write(groupApi.rename, ({ caller, params, body }) =>
+      renameGroup(ctx, caller.id, params.id, body.name),
+    );
+
+    api.write(groupApi.remove, ({ caller, params }) => {
+      removeGroup(ctx, caller.id, params.id);
+
+      return {};
+    });
+
+    api.write(groupApi.leave, ({ caller, params }) => {
+      leaveGroup(ctx, caller.id, params.id);
+
+      return {};
+    });
+
+    api.write(groupApi.removeMember, ({ caller, params }) => {
+      removeMember(ctx, caller.id, params.id, params.userId);
+
+      return {};
+    });
+  },
+
+  records: { group: loadGroup },
+  forget: forgetGroups,
+};

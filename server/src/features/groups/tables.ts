@@ -1,3 +1,4 @@
+import { GROUP_ROLES } from '@cengia/core/groups';
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { users } from '../members/tables';
@@ -16,16 +17,20 @@ export const groups = sqliteTable(
   (table) => [index('groups_owner').on(table.ownerId)],
 );
 
+const groupAndUser = {
+  groupId: text()
+    .notNull()
+    .references(() => groups.id),
+  userId: text()
+    .notNull()
+    .references(() => users.id),
+};
+
 export const groupMembers = sqliteTable(
   'group_members',
   {
-    groupId: text()
-      .notNull()
-      .references(() => groups.id),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    role: text({ enum: ['owner', 'member'] }).notNull(),
+    ...groupAndUser,
+    role: text({ enum: GROUP_ROLES }).notNull(),
     joinedAt: text().notNull(),
   },
   (table) => [
@@ -33,3 +38,9 @@ export const groupMembers = sqliteTable(
     index('group_members_user').on(table.userId),
   ],
 );
+
+/** Those whom an owner has removed. The invite no longer lets them in. */
+export const groupRemovals = sqliteTable('group_removals', groupAndUser, (table) => [
+  primaryKey({ columns: [table.groupId, table.userId] }),
+  index('group_removals_user').on(table.userId),
+]);

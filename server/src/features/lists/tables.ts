@@ -18,7 +18,10 @@ export const lists = sqliteTable(
     position: integer().notNull(),
     createdAt: text().notNull(),
   },
-  (table) => [index('lists_owner').on(table.ownerId), index('lists_group').on(table.groupId)],
+  (table) => [
+    index('lists_owner').on(table.ownerId, table.groupId),
+    index('lists_group').on(table.groupId),
+  ],
 );
 
 export const listItems = sqliteTable(

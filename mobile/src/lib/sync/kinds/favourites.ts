@@ -1,1 +1,32 @@
-export const favouriteKinds = {};
+import { favouriteApi, favouriteKeySchema } from '@cengia/core/favourites';
+
+import { type RecordKey, type Subject, writeKind } from './kind';
+
+function target({ routeId }: { routeId: string }): RecordKey {
+  return `favourite:${routeId}`;
+}
+
+function subject({ routeId }: { routeId: string }): Subject {
+  return { routeId };
+}
+
+export const favouriteKinds = {
+  addFavourite: writeKind({
+    payload: favouriteKeySchema,
+    effect: 'create',
+    target,
+    subject,
+    apply: ({ routeId }, draft, made) => draft.add('favourite', routeId, { routeId, ...made }),
+    send: (body, call) => call(favouriteApi.add, { body }),
+    resend: (lost) => lost('favourite'),
+  }),
+
+  removeFavourite: writeKind({
+    payload: favouriteKeySchema,
+    effect: 'remove',
+    target,
+    subject,
+    apply: ({ routeId }, draft) => draft.remove('favourite', routeId),
+    send: (params, call) => call(favouriteApi.remove, { params }),
+  }),
+};

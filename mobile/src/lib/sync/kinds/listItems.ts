@@ -1,1 +1,84 @@
-export const listItemKinds = {};
+import {
+  listItemApi,
+  listItemFormSchema,
+  listItemId,
+  type ListItemKey,
+  listItemKeySchema,
+  listItemOrderSchema,
+  newListItemSchema,
+  repositioned,
+} from '@cengia/core/lists';
+import { z } from 'zod';
+
+import type { Draft } from '../draft';
+import { type RecordKey, type Subject, writeKind } from './kind';
+import { listSubject, makersOfList } from './lists';
+
+function target(key: ListItemKey): RecordKey {
+  return `listItem:${listItemId(key)}`;
+}
+
+function parents({ listId }: ListItemKey): RecordKey[] {
+  return makersOfList(listId);
+}
+
+async function subject({ listId, routeId }: ListItemKey, draft: Draft): Promise<Subject> {
+  return { routeId, ...(await listSubject({ id: listId }, draft)) };
+}
+
+export const listItemKinds = {
+  addListItem: writeKind({
+    payload: newListItemSchema.required({ position: true }).extend({ listId: z.string() }),
+    effect: 'create',
+    target,
+    parents,
+    subject,
+    async apply(item, draft) {
+      if (await draft.get('list', item.listId)) await draft.add('listItem', listItemId(item), item);
+    },
+    send: ({ listId: id, ...body }, call) => call(listItemApi.add, { params: { id }, body }),
+    resend: (lost) => lost('listItem'),
+  }),
+
+  editListItem: writeKind({
+    payload: listItemKeySchema.extend(listItemFormSchema.shape),
+    effect: 'change',
+    target,
+    parents,
+    subject: ({ routeId, note }) => ({ routeId, text: note ?? undefined }),
+    apply: (item, draft) => draft.patch('listItem', listItemId(item), { note: item.note }),
+    send: ({ listId: id, routeId, note }, call) =>
+      call(listItemApi.edit, { params: { id, routeId }, body: { note } }),
+  }),
+
+  reorderListItems: writeKind({
+    payload: listItemOrderSchema.extend({ listId: z.string() }),
+    effect: 'change',
+    target: ({ listId }) => `list:${listId}/order`,
+    // The server cannot place a route that it does not have yet.
+    parents: ({ listId, routeIds }) => [
+      ...makersOfList(listId),
+      ...routeIds.map((routeId) => target({ listId, routeId })),
+    ],
+    subject: ({ listId }, draft) => listSubject({ id: listId }, draft),
+    async apply({ listId, routeIds }, draft) {
+      const items = await draft.where('listItem', 'listId', listId);
+
+      for (const item of repositioned(items, ({ routeId }) => routeId, routeIds)) {
+        await draft.put('listItem', listItemId(item), item);
+      }
+    },
+    send: ({ listId: id, routeIds }, call) =>
+      call(listItemApi.reorder, { params: { id }, body: { routeIds } }),
+  }),
+
+  removeListItem: writeKind({
+    payload: listItemKeySchema,
+    effect: 'remove',
+    target,
+    parents,
+    subject,
+    apply: (key, draft) => draft.remove('listItem', listItemId(key)),
+    send: ({ listId: id, routeId }, call) => call(listItemApi.remove, { params: { id, routeId } }),
+  }),
+};

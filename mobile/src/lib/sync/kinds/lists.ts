@@ -1,1 +1,79 @@
-export const listKinds = {};
+import { idParams } from '@cengia/core/fields';
+import {
+  listApi,
+  listFormSchema,
+  listItemId,
+  listOrderSchema,
+  newListSchema,
+  repositioned,
+} from '@cengia/core/lists';
+
+import type { Draft } from '../draft';
+import { type RecordKey, type Subject, writeKind } from './kind';
+
+function target({ id }: { id: string }): RecordKey {
+  return `list:${id}`;
+}
+
+/** A list comes into being by itself, or with the group whose id it has. */
+export function makersOfList(id: string): RecordKey[] {
+  return [`list:${id}`, `group:${id}`];
+}
+
+export async function listSubject({ id }: { id: string }, draft: Draft): Promise<Subject> {
+  return { text: (await draft.get('list', id))?.name };
+}
+
+export async function dropList({ id }: { id: string }, draft: Draft): Promise<void> {
+  for (const item of await draft.where('listItem', 'listId', id)) {
+    await draft.remove('listItem', listItemId(item));
+  }
+
+  await draft.remove('list', id);
+}
+
+export const listKinds = {
+  createList: writeKind({
+    payload: newListSchema.required({ position: true }),
+    effect: 'create',
+    target,
+    subject: ({ name }) => ({ text: name }),
+    apply: (list, draft, { userId: ownerId, createdAt }) =>
+      draft.add('list', list.id, { ...list, ownerId, groupId: null, shared: false, createdAt }),
+    send: (body, call) => call(listApi.create, { body }),
+    resend: (lost) => lost('list').filter(({ groupId }) => groupId === null),
+  }),
+
+  editList: writeKind({
+    payload: idParams.extend({ changes: listFormSchema.partial() }),
+    effect: 'change',
+    target,
+    parents: ({ id }) => makersOfList(id),
+    subject: listSubject,
+    apply: ({ id, changes }, draft) => draft.patch('list', id, changes),
+    send: ({ id, changes }, call) => call(listApi.edit, { params: { id }, body: changes }),
+  }),
+
+  reorderLists: writeKind({
+    payload: listOrderSchema,
+    effect: 'change',
+    target: () => 'list:order',
+    // The server cannot place a list that it does not have yet.
+    parents: ({ ids }) => ids.map((id) => target({ id })),
+    async apply({ ids }, draft) {
+      const moved = repositioned(await draft.all('list'), ({ id }) => id, ids);
+
+      for (const list of moved) await draft.put('list', list.id, list);
+    },
+    send: (body, call) => call(listApi.reorder, { body }),
+  }),
+
+  removeList: writeKind({
+    payload: idParams,
+    effect: 'remove',
+    target,
+    subject: listSubject,
+    apply: dropList,
+    send: (params, call) => call(listApi.remove, { params }),
+  }),
+};

@@ -1,0 +1,97 @@
+import { doneSchema, type Endpoints } from '../api';
+import { idParams, routeId } from '../fields';
+import {
+  listChangesSchema,
+  listItemFormSchema,
+  listItemOrderSchema,
+  listItemSchema,
+  listOrderSchema,
+  listSchema,
+  listWithItemsSchema,
+  newListItemSchema,
+  newListSchema,
+} from './schema';
+
+export const listApi = {
+  create: {
+    method: 'POST',
+    path: '/lists',
+    summary: 'Make a private list',
+    access: 'member',
+    body: newListSchema,
+    reply: listSchema,
+  },
+  get: {
+    method: 'GET',
+    path: '/lists/:id',
+    summary: 'A list with its items in order. Unless it is shared, only its keepers may read it.',
+    access: 'public',
+    params: idParams,
+    reply: listWithItemsSchema,
+  },
+  edit: {
+    method: 'PUT',
+    path: '/lists/:id',
+    summary: "Change the given fields of a list. Of a group's list, only the note.",
+    access: 'owner',
+    params: idParams,
+    body: listChangesSchema,
+    reply: listSchema,
+  },
+  reorder: {
+    method: 'PUT',
+    path: '/lists/order',
+    summary: "Put the member's lists in this order. It adds and removes none.",
+    access: 'member',
+    body: listOrderSchema,
+    reply: doneSchema,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/lists/:id',
+    summary: 'Delete a list with its items',
+    access: 'owner',
+    params: idParams,
+    reply: doneSchema,
+  },
+} as const satisfies Endpoints;
+
+const itemParams = idParams.extend({ routeId });
+
+export const listItemApi = {
+  add: {
+    method: 'POST',
+    path: '/lists/:id/items',
+    summary: 'Add a route to a list. One that is already there stays as it is.',
+    access: 'owner',
+    params: idParams,
+    body: newListItemSchema,
+    reply: listItemSchema,
+  },
+  edit: {
+    method: 'PUT',
+    path: '/lists/:id/items/:routeId',
+    summary: "Set an item's note",
+    access: 'owner',
+    params: itemParams,
+    body: listItemFormSchema,
+    reply: listItemSchema,
+  },
+  reorder: {
+    method: 'PUT',
+    path: '/lists/:id/order',
+    summary: "Put a list's routes in this order. It adds and removes none.",
+    access: 'owner',
+    params: idParams,
+    body: listItemOrderSchema,
+    reply: doneSchema,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/lists/:id/items/:routeId',
+    summary: 'Take a route off a list',
+    access: 'owner',
+    params: itemParams,
+    reply: doneSchema,
+  },
+} as const satisfies Endpoints;

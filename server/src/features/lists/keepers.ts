@@ -1,0 +1,39 @@
+import { type List, listItemId, type ListItemKey } from '@cengia/core/lists';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { isMember, memberIdsOf } from '../groups/roster';
+import { markChanged } from '../sync/changes';
+import { Ownership } from '../sync/ownership';
+import { lists } from './tables';
+
+const listById = prepared((db) =>
+  db
+    .select()
+    .from(lists)
+    .where(eq(lists.id, sql.placeholder('id'))),
+);
+
+export function findList(ctx: Context, id: string): List | undefined {
+  return listById(ctx.db).get({ id });
+}
+
+/** A list's keepers edit it and hold it on their phones: its owner, or everyone in its group. */
+export function keepersOf(ctx: Context, list: List): string[] {
+  return list.groupId ? memberIdsOf(ctx, list.groupId) : [list.ownerId];
+}
+
+export const keptList = new Ownership<List>('list', findList, (list, userId, ctx) =>
+  list.groupId ? isMember(ctx, list.groupId, userId) : list.ownerId === userId,
+);
+
+export function markList(ctx: Context, userIds: string[], id: string): void {
+  for (const userId of userIds) markChanged(ctx, userId, 'list', id);
+}
+
+export function markItems(ctx: Context, userIds: string[], items: ListItemKey[]): void {
+  for (const userId of userIds) {
+    for (const item of items) markChanged(ctx, userId, 'listItem', listItemId(item));
+  }
+}
