@@ -4,15 +4,29 @@ import type { Files, Folder } from '@cengia/mobile/src/lib/services/files';
 function folder(folderName: string): Folder {
   const open = (): Promise<Cache> => caches.open(folderName);
 
+  async function read(name: string): Promise<Blob | undefined> {
+    return (await caches.match(`/${name}`, { cacheName: folderName }))?.blob();
+  }
+
   return {
     async keep(sourceUri, name) {
       const blob = await (await fetch(sourceUri)).blob();
       await (await open()).put(`/${name}`, new Response(blob));
     },
-    async uriOf(name) {
-      const stored = await (await open()).match(`/${name}`);
+    async names() {
+      const stored = await (await open()).keys();
 
-      return stored ? URL.createObjectURL(await stored.blob()) : null;
+      return stored.map(({ url }) => new URL(url).pathname.slice(1));
+    },
+    async uriOf(name) {
+      const blob = await read(name);
+
+      return blob ? URL.createObjectURL(blob) : null;
+    },
+    async formPartOf(name, type) {
+      const blob = await read(name);
+
+      return blob ? new File([blob], name, { type }) : null;
     },
     async remove(name) {
       await (await open()).delete(`/${name}`);

@@ -144,9 +144,14 @@ CREATE TABLE `users` (
 	`deleted_at` text
 );
 --> statement-breakpoint
+CREATE TABLE `discarded_media` (
+	`media_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photo_likes` (
 	`photo_id` text NOT NULL,
 	`user_id` text NOT NULL,
+	`route_id` text NOT NULL,
 	`created_at` text NOT NULL,
 	PRIMARY KEY(`photo_id`, `user_id`),
 	FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE no action,
@@ -154,6 +159,14 @@ CREATE TABLE `photo_likes` (
 );
 --> statement-breakpoint
 CREATE INDEX `photo_likes_user` ON `photo_likes` (`user_id`);--> statement-breakpoint
+CREATE INDEX `photo_likes_recent` ON `photo_likes` (`route_id`,`created_at`,`photo_id`);--> statement-breakpoint
+CREATE TABLE `photo_quotas` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`day` text NOT NULL,
+	`used` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -170,7 +183,9 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `photos_media` ON `photos` (`media_id`);--> statement-breakpoint
-CREATE INDEX `photos_user` ON `photos` (`user_id`,`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `photos_user` ON `photos` (`user_id`,`status`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photos_gallery` ON `photos` (`status`,`route_id`,like_count desc,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photos_check_in` ON `photos` (`check_in_id`);--> statement-breakpoint
 CREATE TABLE `reviews` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,

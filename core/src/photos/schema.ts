@@ -1,14 +1,20 @@
 import { z } from 'zod';
 
-import { instant, routeId } from '../fields';
+import { instant, recordId, routeId } from '../fields';
+import { authorSchema } from '../members';
 
 export const PHOTO_STATUSES = ['pending', 'visible', 'hidden', 'failed'] as const;
+
+export const MEDIA_SIZES = ['full', 'thumb'] as const;
+export type MediaSize = (typeof MEDIA_SIZES)[number];
 
 export const photoSchema = z.object({
   id: z.string(),
   userId: z.string(),
   routeId,
+  /** The check-in that it was added to, which may have been deleted since. */
   checkInId: z.string().nullable(),
+  /** On a phone it is empty until the server has the file. */
   mediaId: z.string(),
   width: z.int(),
   height: z.int(),
@@ -16,6 +22,25 @@ export const photoSchema = z.object({
   status: z.enum(PHOTO_STATUSES),
   createdAt: instant,
 });
+export type Photo = z.infer<typeof photoSchema>;
+
+/** The form fields beside an uploaded file. */
+export const newPhotoSchema = z.object({
+  id: recordId.optional(),
+  routeId,
+  checkInId: recordId.optional(),
+});
+export type NewPhoto = z.infer<typeof newPhotoSchema>;
+
+export const sharedPhotoSchema = photoSchema.extend({
+  author: authorSchema,
+  /** Whether `likeCount` includes a like from whoever asked. */
+  liked: z.boolean(),
+});
+export type SharedPhoto = z.infer<typeof sharedPhotoSchema>;
+
+export const galleryPhotoSchema = sharedPhotoSchema.extend({ featured: z.boolean() });
+export type GalleryPhoto = z.infer<typeof galleryPhotoSchema>;
 
 /** It syncs under its photo's id. */
 export const photoLikeSchema = z.object({
@@ -23,3 +48,4 @@ export const photoLikeSchema = z.object({
   userId: z.string(),
   createdAt: instant,
 });
+export type PhotoLike = z.infer<typeof photoLikeSchema>;

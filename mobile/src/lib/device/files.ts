@@ -10,10 +10,19 @@ function folder(folderName: string): Folder {
       directory.create({ idempotent: true });
       await new File(sourceUri).move(new File(directory, name));
     },
+    async names() {
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
     async uriOf(name) {
       const file = new File(directory, name);
 
       return file.exists ? file.uri : null;
+    },
+    async formPartOf(name, type) {
+      const file = new File(directory, name);
+
+      // React Native's FormData takes this in place of a blob, and reads the file natively.
+      return file.exists ? ({ uri: file.uri, name, type } as unknown as Blob) : null;
     },
     async remove(name) {
       const file = new File(directory, name);

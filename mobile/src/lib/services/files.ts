@@ -2,8 +2,11 @@
 export interface Folder {
   /** Moves a file from the cache into the folder. */
   keep: (sourceUri: string, name: string) => Promise<void>;
+  names: () => Promise<string[]>;
   /** An address that an image can show, or null if there is no such file. */
   uriOf: (name: string) => Promise<string | null>;
+  /** What a `FormData` takes to upload the file, or null if there is no such file. */
+  formPartOf: (name: string, type: string) => Promise<Blob | null>;
   remove: (name: string) => Promise<void>;
   /** Removes the folder with all that it holds. */
   erase: () => Promise<void>;

@@ -1,3 +1,72 @@
-import type { Feature } from '../feature';
+import { photoApi } from '@cengia/core/photos';
+import multipart from '@fastify/multipart';
 
-export const photosFeature: Feature = {};
+import type { Feature } from '../feature';
+import { Darkroom } from './darkroom';
+import { servePhoto } from './download';
+import { galleryOf, photosOf } from './gallery';
+import { likePhoto, loadLike, unlikePhoto } from './likes';
+import { ownPhoto } from './queries';
+import { forgetPhotos, removePhoto, sweepAbandoned, sweepDiscarded } from './removal';
+import { makeMediaFolders } from './storage';
+import { receivePhoto } from './upload';
+
+export const photosFeature: Feature = {
+  async serve(api) {
+    const { app, ctx } = api;
+    const darkroom = new Darkroom(ctx, app.log);
+
+    await makeMediaFolders(ctx);
+    await app.register(multipart);
+    app.addHook('onReady', () => darkroom.wake());
+    app.addHook('onClose', () => darkroom.stop());
+
+    api.handle(photoApi.upload, async (call) => {
+      const photo = await receivePhoto(ctx, call);
+      darkroom.wake();
+
+      return photo;
+    });
+
+    api.handle(photoApi.file, (call) => servePhoto(ctx, call));
+
+    api.handle(photoApi.remove, ({ caller, params, commit }) => {
+      const done = commit(() => {
+        removePhoto(ctx, caller.id, params.id);
+
+        return {};
+      });
+      sweepDiscarded(ctx);
+
+      return done;
+    });
+
+    api.write(photoApi.like, ({ caller, params }) => {
+      likePhoto(ctx, caller.id, params.id);
+
+      return {};
+    });
+
+    api.write(photoApi.unlike, ({ caller, params }) => {
+      unlikePhoto(ctx, caller.id, params.id);
+
+      return {};
+    });
+
+    api.handle(photoApi.gallery, ({ caller, params, query }) =>
+      galleryOf(ctx, params.id, { ...query, viewerId: caller?.id ?? null }),
+    );
+
+    api.handle(photoApi.ofMember, ({ caller, params, query }) =>
+      photosOf(ctx, params.id, { ...query, viewerId: caller?.id ?? null }),
+    );
+  },
+
+  records: { photo: ownPhoto.load, photoLike: loadLike },
+  forget: forgetPhotos,
+
+  tidy(ctx) {
+    sweepDiscarded(ctx);
+    sweepAbandoned(ctx);
+  },
+};

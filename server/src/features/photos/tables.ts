@@ -1,4 +1,5 @@
 import { PHOTO_STATUSES } from '@cengia/core/photos';
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { users } from '../members/tables';
@@ -22,7 +23,17 @@ export const photos = sqliteTable(
     status: text({ enum: PHOTO_STATUSES }).notNull(),
     createdAt: text().notNull(),
   },
-  (table) => [index('photos_user').on(table.userId, table.status, table.createdAt)],
+  (table) => [
+    index('photos_user').on(table.userId, table.status, table.createdAt, table.id),
+    index('photos_gallery').on(
+      table.status,
+      table.routeId,
+      sql`like_count desc`,
+      table.createdAt,
+      table.id,
+    ),
+    index('photos_check_in').on(table.checkInId),
+  ],
 );
 
 export const photoLikes = sqliteTable(
@@ -34,10 +45,25 @@ export const photoLikes = sqliteTable(
     userId: text()
       .notNull()
       .references(() => users.id),
+    /** The photo's, repeated so that a route's recent likes are one range of an index. */
+    routeId: text().notNull(),
     createdAt: text().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.photoId, table.userId] }),
     index('photo_likes_user').on(table.userId),
+    index('photo_likes_recent').on(table.routeId, table.createdAt, table.photoId),
   ],
 );
+
+/** How many photos each member sent on the last day that they sent any. */
+export const photoQuotas = sqliteTable('photo_quotas', {
+  userId: text()
+    .primaryKey()
+    .references(() => users.id),
+  day: text().notNull(),
+  used: integer().notNull(),
+});
+
+/** Files of deleted photos. They go after the transaction, which could still be rolled back. */
+export const discardedMedia = sqliteTable('discarded_media', { mediaId: text().primaryKey() });

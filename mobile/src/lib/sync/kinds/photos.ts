@@ -1,1 +1,83 @@
-export const photoKinds = {};
+import { idParams } from '@cengia/core/fields';
+import { photoApi, photoSchema } from '@cengia/core/photos';
+import { z } from 'zod';
+
+import { ApiError, hasStatus } from '../../api/errors';
+import { photoFileName } from '../../photos/fileName';
+import { uploadPhoto } from '../../photos/upload';
+import { type RecordKey, writeKind } from './kind';
+
+function target({ id }: { id: string }): RecordKey {
+  return `photo:${id}`;
+}
+
+export const photoKinds = {
+  /** Its file is in the member's folder already, under `photoFileName(id)`. */
+  uploadPhoto: writeKind({
+    payload: photoSchema
+      .pick({ id: true, routeId: true, checkInId: true, width: true, height: true })
+      .extend({ resent: z.boolean().optional() }),
+    effect: 'create',
+    target,
+    parents: ({ checkInId }) => (checkInId === null ? [] : [`checkIn:${checkInId}`]),
+    subject: ({ routeId }) => ({ routeId }),
+    apply({ id, routeId, checkInId, width, height }, draft, made) {
+      const photo = { id, routeId, checkInId, width, height, ...made };
+
+      return draft.add('photo', id, { ...photo, mediaId: '', likeCount: 0, status: 'pending' });
+    },
+    async send(photo, call, folder) {
+      const file = await folder.formPartOf(photoFileName(photo.id), 'image/jpeg');
+
+      // After a restore all the member's phones miss the photo, and only one has its file.
+      if (file) await uploadPhoto(call, photo, file);
+      else if (!photo.resent) throw new ApiError(410, 'photo_missing', 'The file is missing');
+    },
+    discard: ({ id }, folder) => folder.remove(photoFileName(id)),
+    resend: (lost) =>
+      lost('photo')
+        .filter(({ status }) => status === 'pending' || status === 'visible')
+        .map((photo) => ({ ...photo, resent: true })),
+  }),
+
+  removePhoto: writeKind({
+    payload: idParams,
+    effect: 'remove',
+    target,
+    subject: async ({ id }, draft) => ({ routeId: (await draft.get('photo', id))?.routeId }),
+    async apply({ id }, draft) {
+      await draft.remove('photo', id);
+      await draft.remove('photoLike', id);
+    },
+    async send(params, call, folder) {
+      await call(photoApi.remove, { params });
+      await folder.remove(photoFileName(params.id));
+    },
+  }),
+
+  setPhotoLike: writeKind({
+    payload: z.object({ photoId: z.string(), liked: z.boolean(), routeId: z.string().optional() }),
+    effect: 'change',
+    target: ({ photoId }) => `photoLike:${photoId}`,
+    parents: ({ photoId }) => [target({ id: photoId })],
+    subject: ({ routeId }) => ({ routeId }),
+    async apply({ photoId, liked }, draft, made) {
+      if (liked === Boolean(await draft.get('photoLike', photoId))) return;
+
+      if (liked) await draft.put('photoLike', photoId, { photoId, ...made });
+      else await draft.remove('photoLike', photoId);
+
+      const own = await draft.get('photo', photoId);
+      if (own) await draft.patch('photo', photoId, { likeCount: own.likeCount + (liked ? 1 : -1) });
+    },
+    async send({ photoId, liked }, call) {
+      try {
+        await call(liked ? photoApi.like : photoApi.unlike, { params: { id: photoId } });
+      } catch (error) {
+        // The photo has gone since, which leaves the member nothing to retry or to lose.
+        if (!hasStatus(error, 404)) throw error;
+      }
+    },
+    resend: (lost) => lost('photoLike').map(({ photoId }) => ({ photoId, liked: true })),
+  }),
+};

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { doneSchema, type Endpoints, pageOf, pageQuery } from '../api';
+import { idParams } from '../fields';
+import { PHOTO_MAX_MB } from './limits';
+import {
+  galleryPhotoSchema,
+  MEDIA_SIZES,
+  type MediaSize,
+  photoSchema,
+  sharedPhotoSchema,
+} from './schema';
+
+export const photoApi = {
+  upload: {
+    method: 'POST',
+    path: '/media',
+    summary:
+      `Upload a photo as multipart/form-data: one JPEG or PNG file of up to ${PHOTO_MAX_MB} MB, ` +
+      '`routeId`, and optionally `id` and `checkInId`. It is `pending` until it is processed.',
+    access: 'member',
+    reply: photoSchema,
+  },
+  file: {
+    method: 'GET',
+    path: '/media/:mediaId',
+    summary: "A visible photo's JPEG. Moderators also get that of a hidden one.",
+    access: 'public',
+    params: z.object({ mediaId: z.string() }),
+    query: z.object({ size: z.enum(MEDIA_SIZES).default('full') }),
+    reply: z.unknown(),
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/photos/:id',
+    summary: 'Delete a photo',
+    access: 'owner',
+    params: idParams,
+    reply: doneSchema,
+  },
+  like: {
+    method: 'PUT',
+    path: '/photos/:id/like',
+    summary: 'Like a photo',
+    access: 'member',
+    params: idParams,
+    reply: doneSchema,
+  },
+  unlike: {
+    method: 'DELETE',
+    path: '/photos/:id/like',
+    summary: 'Take back a like',
+    access: 'member',
+    params: idParams,
+    reply: doneSchema,
+  },
+  gallery: {
+    method: 'GET',
+    path: '/routes/:id/photos',
+    summary: "A route's photos, most liked first and older first on a tie",
+    access: 'public',
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(galleryPhotoSchema),
+  },
+  ofMember: {
+    method: 'GET',
+    path: '/users/:id/photos',
+    summary: "A member's photos, newest first",
+    access: 'public',
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(sharedPhotoSchema),
+  },
+} as const satisfies Endpoints;
+
+/** Where on the server an image finds a photo's file. */
+export function mediaPath(mediaId: string, size: MediaSize): string {
+  return `/media/${mediaId}?size=${size}`;
+}

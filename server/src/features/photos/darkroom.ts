@@ -1,0 +1,93 @@
+import { existsSync } from 'node:fs';
+import { readFile, rm } from 'node:fs/promises';
+
+import { MEDIA_SIZES, type Photo } from '@cengia/core/photos';
+import { eq } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/transaction';
+import { renderImage } from './images';
+import { photoByMedia } from './queries';
+import { mediaFile, removeMedia, writeDurably } from './storage';
+import { photos } from './tables';
+import { changeStatus } from './visibility';
+
+const RETRY_MS = 60_000;
+
+/** Processes pending photos, one at a time. Its queue is the table, so a restart loses nothing. */
+export class Darkroom {
+  private work = Promise.resolve();
+  private retry: NodeJS.Timeout | undefined;
+  private stopped = false;
+
+  constructor(
+    private readonly ctx: Context,
+    private readonly log: FastifyBaseLogger,
+  ) {}
+
+  wake(): void {
+    this.work = this.work
+      .then(() => this.developAll())
+      .catch((error: unknown) => {
+        // A full disk is no fault of the photo, which stays pending.
+        this.log.error(error, 'Photo processing has paused');
+        clearTimeout(this.retry);
+        this.retry = setTimeout(() => this.wake(), RETRY_MS).unref();
+      });
+  }
+
+  /** Finishes the photo in hand. The rest wait for the next start. */
+  async stop(): Promise<void> {
+    this.stopped = true;
+    await this.work;
+  }
+
+  private async developAll(): Promise<void> {
+    while (!this.stopped) {
+      const oldest = this.ctx.db
+        .select()
+        .from(photos)
+        .where(eq(photos.status, 'pending'))
+        .orderBy(photos.createdAt)
+        .limit(1)
+        .get();
+      if (!oldest) return;
+
+      await this.develop(oldest);
+    }
+  }
+
+  private async develop(photo: Photo): Promise<void> {
+    const { ctx } = this;
+    const status = (await this.render(photo)) ? 'visible' : 'failed';
+
+    const deletedMeanwhile = !photoByMedia(ctx, photo.mediaId);
+    if (deletedMeanwhile) return removeMedia(ctx, photo.mediaId);
+
+    inTransaction(ctx.db, () => changeStatus(ctx, photo.id, 'pending', status));
+    await rm(mediaFile(ctx, 'received', photo.mediaId), { force: true });
+  }
+
+  /** False if the photo cannot be decoded. */
+  private async render(photo: Photo): Promise<boolean> {
+    const { ctx } = this;
+    const received = mediaFile(ctx, 'received', photo.mediaId);
+
+    // A backup can hold a row from before its photo was processed, and the files from after.
+    if (!existsSync(received)) {
+      return MEDIA_SIZES.every((size) => existsSync(mediaFile(ctx, size, photo.mediaId)));
+    }
+
+    const images = await renderImage(await readFile(received), photo).catch((error: unknown) =>
+      this.log.warn(error, 'A photo cannot be decoded'),
+    );
+    if (!images) return false;
+
+    for (const size of MEDIA_SIZES) {
+      await writeDurably(mediaFile(ctx, size, photo.mediaId), images[size]);
+    }
+
+    return true;
+  }
+}

@@ -1,0 +1,82 @@
+import { type Page, PAGE_SIZE } from '@cengia/core/api';
+import type { GalleryPhoto, SharedPhoto } from '@cengia/core/photos';
+import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { notBlockedBy } from '../blocks/visibility';
+import { authorColumns, users } from '../members/tables';
+import { requireRoute } from '../routes/queries';
+import { featuredPhotoIds } from './featured';
+import { photoLikes, photos } from './tables';
+
+interface Reader {
+  /** Null for a guest. */
+  viewerId: string | null;
+  cursor?: string;
+}
+
+type Listing = (ctx: Context, values: Record<string, unknown>) => SharedPhoto[];
+
+const galleryKey = z.tuple([z.number(), z.string(), z.string()]);
+const memberKey = z.tuple([z.string(), z.string()]);
+
+const viewer = sql.placeholder('viewerId');
+const likes = sql.placeholder('likeCount');
+const age = sql`(${photos.createdAt}, ${photos.id})`;
+const cursorAge = sql`(${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
+
+const liked = sql`exists (
+  select 1 from ${photoLikes} where photo_id = ${photos.id} and user_id = ${viewer}
+)`.mapWith(Boolean);
+
+function listing(filters: SQL[], order: SQL[]): Listing {
+  const query = prepared((db) =>
+    db
+      .select({ ...getTableColumns(photos), author: authorColumns, liked })
+      .from(photos)
+      .innerJoin(users, eq(users.id, photos.userId))
+      .where(and(eq(photos.status, 'visible'), notBlockedBy(viewer, photos.userId), ...filters))
+      .orderBy(...order)
+      .limit(PAGE_SIZE + 1),
+  );
+
+  return (ctx, values) => query(ctx.db).all(values);
+}
+
+const byLikes = listing(
+  [
+    eq(photos.routeId, sql.placeholder('routeId')),
+    sql`${photos.likeCount} <= ${likes}`,
+    sql`(${photos.likeCount} < ${likes} or ${age} > ${cursorAge})`,
+  ],
+  [desc(photos.likeCount), sql`${photos.createdAt}, ${photos.id}`],
+);
+
+const newestFirst = listing(
+  [eq(photos.userId, sql.placeholder('userId')), sql`${age} < ${cursorAge}`],
+  [desc(photos.createdAt), desc(photos.id)],
+);
+
+export function galleryOf(ctx: Context, routeId: string, reader: Reader): Page<GalleryPhoto> {
+  requireRoute(ctx, routeId);
+
+  const [likeCount, createdAt, id] = readCursor(reader.cursor, galleryKey) ?? [Infinity, '', ''];
+  const rows = byLikes(ctx, { ...reader, routeId, likeCount, createdAt, id });
+  const featured = featuredPhotoIds(ctx, routeId);
+
+  return toPage(
+    rows.map((photo) => ({ ...photo, featured: featured.includes(photo.id) })),
+    PAGE_SIZE,
+    (last) => writeCursor(last.likeCount, last.createdAt, last.id),
+  );
+}
+
+export function photosOf(ctx: Context, userId: string, reader: Reader): Page<SharedPhoto> {
+  const [createdAt, id] = readCursor(reader.cursor, memberKey) ?? ['9999', ''];
+  const rows = newestFirst(ctx, { ...reader, userId, createdAt, id });
+
+  return toPage(rows, PAGE_SIZE, (last) => writeCursor(last.createdAt, last.id));
+}

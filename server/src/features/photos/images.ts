@@ -1,0 +1,59 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+
+import { keptSize, type MediaSize, PHOTO_MAX_MEGAPIXELS, type Size } from '@cengia/core/photos';
+import sharp from 'sharp';
+
+import { Refusal } from '../../http/refusal';
+
+const THUMB_EDGE = 480;
+const JPEG_OR_PNG = /^(ffd8ff|89504e47)/;
+
+// One thread and no cache leave the other cores, and the memory, to requests.
+sharp.concurrency(1);
+sharp.cache(false);
+
+/** Judges a file by its header alone, and gives the size at which it will be kept. */
+export async function inspectImage(path: string): Promise<Size> {
+  // Before sharp sees it, so that a stranger's bytes reach none of its other decoders.
+  const signature = await buffer(createReadStream(path, { end: 3 }));
+  if (!JPEG_OR_PNG.test(signature.toString('hex'))) {
+    throw new Refusal(415, 'photo_type', 'A photo must be a JPEG or PNG file');
+  }
+
+  const { autoOrient: upright } = await sharp(path, {
+    limitInputPixels: false,
+    failOn: 'truncated',
+  })
+    .metadata()
+    .catch(() => {
+      throw new Refusal(422, 'photo_damaged', 'This photo is damaged and cannot be read');
+    });
+
+  if (upright.width * upright.height > PHOTO_MAX_MEGAPIXELS * 1_000_000) {
+    const message = `A photo can have at most ${PHOTO_MAX_MEGAPIXELS} megapixels`;
+    throw new Refusal(422, 'photo_pixels', message);
+  }
+
+  return keptSize(upright);
+}
+
+/** Upright sRGB JPEGs. sharp writes no metadata unless it is asked to. */
+export async function renderImage(
+  received: Buffer,
+  { width, height }: Size,
+): Promise<Record<MediaSize, Buffer>> {
+  // Many cameras write JPEGs that draw a harmless warning, which sharp refuses by default.
+  const full = await sharp(received, { autoOrient: true, failOn: 'truncated' })
+    .resize(width, height, { fit: 'fill' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82, progressive: true })
+    .toBuffer();
+
+  const thumb = await sharp(full)
+    .resize(THUMB_EDGE, THUMB_EDGE, { withoutEnlargement: true })
+    .jpeg({ quality: 72 })
+    .toBuffer();
+
+  return { full, thumb };
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Photo,
+  type photoApi,
+  PHOTOS_PER_CHECK_IN,
+  PHOTOS_PER_DAY,
+} from '@cengia/core/photos';
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import type { Call } from '../../http/api';
+import { notAllowed, Refusal } from '../../http/refusal';
+import { admit } from '../auth/callers';
+import { checkIns } from '../checkins/tables';
+import { requireRoute } from '../routes/queries';
+import { romeDay } from '../scores/periods';
+import { markChanged } from '../sync/changes';
+import { receiveForm } from './form';
+import { inspectImage } from './images';
+import { ownPhoto, photoByMedia } from './queries';
+import { mediaFile, removeMedia } from './storage';
+import { photoQuotas, photos } from './tables';
+
+function spendQuota(ctx: Context, { userId, createdAt }: Photo): void {
+  const day = romeDay(createdAt);
+  const last = ctx.db.select().from(photoQuotas).where(eq(photoQuotas.userId, userId)).get();
+  const used = (last?.day === day ? last.used : 0) + 1;
+
+  if (used > PHOTOS_PER_DAY) {
+    throw new Refusal(403, 'photo_quota', `You can upload at most ${PHOTOS_PER_DAY} photos a day`);
+  }
+
+  ctx.db
+    .insert(photoQuotas)
+    .values({ userId, day, used })
+    .onConflictDoUpdate({ target: photoQuotas.userId, set: { day, used } })
+    .run();
+}
+
+/** A photo whose check-in was deleted while it was on its way still joins the gallery. */
+function checkInToJoin(ctx: Context, { checkInId, userId, routeId }: Photo): string | null {
+  if (checkInId === null) return null;
+
+  const checkIn = ctx.db.select().from(checkIns).where(eq(checkIns.id, checkInId)).get();
+  if (!checkIn) return null;
+
+  if (checkIn.userId !== userId) throw notAllowed();
+  if (checkIn.routeId !== routeId) {
+    throw new Refusal(422, 'invalid', 'checkInId: that check-in is of another route');
+  }
+
+  const joined = ctx.db.select().from(photos).where(eq(photos.checkInId, checkInId)).all();
+  if (joined.length >= PHOTOS_PER_CHECK_IN) {
+    const message = `A check-in can have at most ${PHOTOS_PER_CHECK_IN} photos`;
+    throw new Refusal(422, 'check_in_full', message);
+  }
+
+  return checkInId;
+}
+
+function createPhoto(ctx: Context, sent: Photo): Photo {
+  const existing = ownPhoto.beforeCreate(ctx, sent.userId, sent.id);
+  if (existing) return existing;
+
+  requireRoute(ctx, sent.routeId);
+  const photo = { ...sent, checkInId: checkInToJoin(ctx, sent) };
+  spendQuota(ctx, photo);
+
+  ctx.db.insert(photos).values(photo).run();
+  markChanged(ctx, photo.userId, 'photo', photo.id);
+
+  return photo;
+}
+
+/** The file is on the disk before its row, so a photo that was acknowledged is never lost. */
+export async function receivePhoto(
+  ctx: Context,
+  { caller, request, commit }: Call<typeof photoApi.upload>,
+): Promise<Photo> {
+  const mediaId = randomUUID();
+  const path = mediaFile(ctx, 'received', mediaId);
+
+  try {
+    const { id = randomUUID(), routeId, checkInId = null } = await receiveForm(request, path);
+    const size = await inspectImage(path);
+
+    // An upload can take minutes, in which the account may have been deleted.
+    admit(ctx, request.headers.authorization, 'member');
+
+    return commit(() =>
+      createPhoto(ctx, {
+        id,
+        userId: caller.id,
+        routeId,
+        checkInId,
+        mediaId,
+        ...size,
+        likeCount: 0,
+        status: 'pending',
+        createdAt: ctx.now().toISOString(),
+      }),
+    );
+  } finally {
+    // A refusal or a replay leaves a file that no photo names.
+    if (!photoByMedia(ctx, mediaId)) removeMedia(ctx, mediaId);
+  }
+}
