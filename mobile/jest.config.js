@@ -15,6 +15,8 @@ const UNTRANSPILED = [
 ];
 
 function project(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -23,12 +25,13 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/../test/screens/setup.ts'],
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')}|.*\\.mjs$)`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/../test/screens/stylesheet.ts',
+      // There is no XHR here, so axios calls the fake API through Node.
+      '^axios$': require.resolve('axios'),
       '^@gorhom/bottom-sheet$': '<rootDir>/../node_modules/@gorhom/bottom-sheet/src/index.ts',
-      '^lucide-react-native/icons/(.*)$':
-        '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
   };
 }

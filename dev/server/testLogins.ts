@@ -1,5 +1,5 @@
+import { palettes } from '@cengia/core/colours';
 import { ROLES } from '@cengia/core/members';
-import { palettes } from '@cengia/mobile/src/theme/tokens';
 import type { Server } from '@cengia/server/server';
 import { Eta } from 'eta';
 import { z } from 'zod';

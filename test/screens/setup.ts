@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Metro sets this when it bundles.
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
 // expo-router's test tools swap in a mock that lacks what the bottom sheet needs.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
