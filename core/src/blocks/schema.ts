@@ -8,3 +8,4 @@ export const blockSchema = z.object({
   displayName: z.string(),
   createdAt: instant,
 });
+export type Block = z.infer<typeof blockSchema>;

@@ -1,17 +1,18 @@
 import { z } from 'zod';
 
-import { instant, rating, routeId } from '../fields';
+import { instant, rating, recordId, routeId, text } from '../fields';
+import { postSchema } from '../posts';
 
-export const POST_STATUSES = ['visible', 'hidden'] as const;
+export const REVIEW_TEXT_MAX = 1000;
 
 /** A member has one a route, so it syncs under its route's id. */
-export const reviewSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  routeId,
-  rating,
-  text: z.string(),
-  status: z.enum(POST_STATUSES),
-  createdAt: instant,
-  editedAt: instant.nullable(),
-});
+export const reviewSchema = postSchema.extend({ rating, editedAt: instant.nullable() });
+export type Review = z.infer<typeof reviewSchema>;
+
+export const reviewFormSchema = z.object({ rating, text: text(10, REVIEW_TEXT_MAX) });
+export type ReviewForm = z.infer<typeof reviewFormSchema>;
+
+export const newReviewSchema = reviewFormSchema.extend({ id: recordId, routeId });
+export type NewReview = z.infer<typeof newReviewSchema>;
+
+export const reviewChangesSchema = reviewFormSchema.partial();

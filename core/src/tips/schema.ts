@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { instant, routeId } from '../fields';
-import { POST_STATUSES } from '../reviews';
+import { recordId, routeId, text } from '../fields';
+import { postSchema } from '../posts';
 
-export const tipSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  routeId,
-  text: z.string(),
-  status: z.enum(POST_STATUSES),
-  createdAt: instant,
-});
+export const TIP_TEXT_MAX = 300;
+
+export const tipSchema = postSchema;
+export type Tip = z.infer<typeof tipSchema>;
+
+export const tipFormSchema = z.object({ text: text(5, TIP_TEXT_MAX) });
+export type TipForm = z.infer<typeof tipFormSchema>;
+
+export const newTipSchema = tipFormSchema.extend({ id: recordId, routeId });
+export type NewTip = z.infer<typeof newTipSchema>;

@@ -1,3 +1,35 @@
-import type { Feature } from '../feature';
+import { reviewApi } from '@cengia/core/reviews';
 
-export const reviewsFeature: Feature = {};
+import type { Feature } from '../feature';
+import { listingOf } from '../posts/listing';
+import { countVotes, ownReview } from './queries';
+import { reviews } from './tables';
+import { editReview, forgetReviews, postReview, removeReview } from './writes';
+
+const listReviews = listingOf(reviews);
+
+export const reviewsFeature: Feature = {
+  serve(api) {
+    const { ctx } = api;
+
+    api.handle(reviewApi.ofRoute, (call) => ({
+      ...listReviews(ctx, call),
+      votes: countVotes(ctx, call.params.id),
+    }));
+
+    api.write(reviewApi.create, ({ caller, body }) => postReview(ctx, caller.id, body));
+
+    api.write(reviewApi.edit, ({ caller, params, body }) =>
+      editReview(ctx, caller.id, params.id, body),
+    );
+
+    api.write(reviewApi.remove, ({ caller, params }) => {
+      removeReview(ctx, caller.id, params.id);
+
+      return {};
+    });
+  },
+
+  records: { review: ownReview },
+  forget: forgetReviews,
+};

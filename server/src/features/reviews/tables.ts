@@ -1,27 +1,19 @@
-import { POST_STATUSES } from '@cengia/core/reviews';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { postColumns } from '../posts/columns';
 
 export const reviews = sqliteTable(
   'reviews',
   {
-    id: text().primaryKey(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    ...postColumns,
     rating: integer().notNull(),
-    text: text().notNull(),
-    status: text({ enum: POST_STATUSES }).notNull(),
-    createdAt: text().notNull(),
     editedAt: text(),
+    /** A hidden review leaves an empty row behind, so that posting it again cannot unhide it. */
+    deleted: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     uniqueIndex('reviews_user_route').on(table.userId, table.routeId),
-    index('reviews_route').on(table.routeId, table.status, table.createdAt),
+    index('reviews_user').on(table.userId, table.status, table.createdAt),
+    index('reviews_route').on(table.routeId, table.status, table.createdAt, table.id),
   ],
 );

@@ -1,3 +1,31 @@
-import type { Feature } from '../feature';
+import { tipApi } from '@cengia/core/tips';
 
-export const tipsFeature: Feature = {};
+import type { Feature } from '../feature';
+import { listingOf } from '../posts/listing';
+import { createTip, editTip, forgetTips, ownTip, removeTip } from './queries';
+import { tips } from './tables';
+
+const listTips = listingOf(tips);
+
+export const tipsFeature: Feature = {
+  serve(api) {
+    const { ctx } = api;
+
+    api.handle(tipApi.ofRoute, (call) => listTips(ctx, call));
+
+    api.write(tipApi.create, ({ caller, body }) => createTip(ctx, caller.id, body));
+
+    api.write(tipApi.edit, ({ caller, params, body }) =>
+      editTip(ctx, caller.id, params.id, body.text),
+    );
+
+    api.write(tipApi.remove, ({ caller, params }) => {
+      removeTip(ctx, caller.id, params.id);
+
+      return {};
+    });
+  },
+
+  records: { tip: ownTip.load },
+  forget: forgetTips,
+};

@@ -1,1 +1,32 @@
-export const blockKinds = {};
+import { blockApi, blockSchema } from '@cengia/core/blocks';
+
+import { type RecordKey, writeKind } from './kind';
+import { unlessGone } from './unlessGone';
+
+function target({ blockedId }: { blockedId: string }): RecordKey {
+  return `block:${blockedId}`;
+}
+
+export const blockKinds = {
+  blockMember: writeKind({
+    payload: blockSchema.pick({ blockedId: true, displayName: true }),
+    effect: 'create',
+    target,
+    subject: ({ displayName }) => ({ text: displayName }),
+    apply: (block, draft, { createdAt }) =>
+      draft.add('block', block.blockedId, { ...block, createdAt }),
+    send: ({ blockedId }, call) => unlessGone(call(blockApi.create, { body: { blockedId } })),
+    resend: (lost) => lost('block'),
+  }),
+
+  unblockMember: writeKind({
+    payload: blockSchema.pick({ blockedId: true }),
+    effect: 'remove',
+    target,
+    subject: async ({ blockedId }, draft) => ({
+      text: (await draft.get('block', blockedId))?.displayName,
+    }),
+    apply: ({ blockedId }, draft) => draft.remove('block', blockedId),
+    send: ({ blockedId }, call) => call(blockApi.remove, { params: { id: blockedId } }),
+  }),
+};

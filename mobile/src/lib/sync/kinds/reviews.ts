@@ -1,1 +1,52 @@
-export const reviewKinds = {};
+import { routeId as routeIdSchema } from '@cengia/core/fields';
+import { newReviewSchema, reviewApi, reviewChangesSchema } from '@cengia/core/reviews';
+import { z } from 'zod';
+
+import { type RecordKey, type Subject, writeKind } from './kind';
+
+// A review goes by its route: the server keeps the id of whichever phone posted it first.
+const reviewKey = z.object({ routeId: routeIdSchema });
+
+function target({ routeId }: { routeId: string }): RecordKey {
+  return `review:${routeId}`;
+}
+
+function subject({ routeId }: { routeId: string }): Subject {
+  return { routeId };
+}
+
+export const reviewKinds = {
+  postReview: writeKind({
+    payload: newReviewSchema,
+    effect: 'create',
+    target,
+    subject,
+    async apply(review, draft, made) {
+      const { routeId, rating, text } = review;
+
+      await draft.add('review', routeId, { ...review, ...made, status: 'visible', editedAt: null });
+      await draft.patch('review', routeId, { rating, text });
+    },
+    send: (body, call) => call(reviewApi.create, { body }),
+    resend: (lost) => lost('review').filter(({ status }) => status === 'visible'),
+  }),
+
+  editReview: writeKind({
+    payload: reviewKey.extend({ changes: reviewChangesSchema }),
+    effect: 'change',
+    target,
+    subject,
+    apply: ({ routeId, changes }, draft) => draft.patch('review', routeId, changes),
+    send: ({ routeId, changes }, call) =>
+      call(reviewApi.edit, { params: { id: routeId }, body: changes }),
+  }),
+
+  removeReview: writeKind({
+    payload: reviewKey,
+    effect: 'remove',
+    target,
+    subject,
+    apply: ({ routeId }, draft) => draft.remove('review', routeId),
+    send: ({ routeId }, call) => call(reviewApi.remove, { params: { id: routeId } }),
+  }),
+};

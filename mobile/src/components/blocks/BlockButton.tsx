@@ -1,0 +1,28 @@
+import type { Author } from '@cengia/core/members';
+import Ban from 'lucide-react-native/icons/ban';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useBlocks } from '../../hooks/useBlocks';
+import { IconButton } from '../ui/IconButton';
+
+/** An icon button that blocks or unblocks another member. */
+export function BlockButton({ member }: { member: Author }): ReactNode {
+  const { t } = useTranslation();
+  const { isBlocked, block, unblock } = useBlocks();
+  const name = member.displayName;
+
+  if (useAccount()?.id === member.id) return null;
+
+  return isBlocked(member.id) ? (
+    <IconButton
+      icon={UserCheck}
+      label={t('blocks.unblockNamed', { name })}
+      onPress={() => unblock(member)}
+    />
+  ) : (
+    <IconButton icon={Ban} label={t('blocks.blockNamed', { name })} onPress={() => block(member)} />
+  );
+}

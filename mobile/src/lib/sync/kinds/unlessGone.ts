@@ -1,0 +1,10 @@
+import { hasStatus } from '../../api/errors';
+
+/** For a write against something, such as a report: if that is gone, nothing is left to do. */
+export async function unlessGone(sending: Promise<unknown>): Promise<void> {
+  try {
+    await sending;
+  } catch (error) {
+    if (!hasStatus(error, 404)) throw error;
+  }
+}

@@ -1,0 +1,61 @@
+import type { Page } from '@cengia/core/api';
+import type { Author } from '@cengia/core/members';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { notBlockedBy } from '../blocks/visibility';
+import { authorColumns, users } from '../members/tables';
+import type { reviews } from '../reviews/tables';
+import { requireRoute } from '../routes/queries';
+import type { tips } from '../tips/tables';
+
+const POSTS_A_PAGE = 20;
+const AFTER_EVERY_POST = ['9999', ''];
+
+const cursorKey = z.tuple([z.string(), z.string()]);
+
+type PostTable = typeof reviews | typeof tips;
+
+interface PageRequest {
+  params: { id: string };
+  query: { cursor?: string };
+  caller: { id: string } | null;
+}
+
+type Listing<Row> = (ctx: Context, request: PageRequest) => Page<Row & { author: Author }>;
+
+/** Lists a route's posts, newest first, without those that are hidden or by a blocked member. */
+export function listingOf<Table extends PostTable>(table: Table): Listing<Table['$inferSelect']> {
+  const posts: PostTable = table;
+  const before = sql`(${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
+
+  const newest = prepared((db) =>
+    db
+      .select({ post: posts, author: authorColumns })
+      .from(posts)
+      .innerJoin(users, eq(users.id, posts.userId))
+      .where(
+        and(
+          eq(posts.routeId, sql.placeholder('routeId')),
+          eq(posts.status, 'visible'),
+          sql`(${posts.createdAt}, ${posts.id}) < ${before}`,
+          notBlockedBy(sql.placeholder('viewerId'), posts.userId),
+        ),
+      )
+      .orderBy(desc(posts.createdAt), desc(posts.id))
+      .limit(POSTS_A_PAGE + 1),
+  );
+
+  return (ctx, { params, query, caller }) => {
+    const routeId = requireRoute(ctx, params.id).id;
+    const [createdAt, id] = readCursor(query.cursor, cursorKey) ?? AFTER_EVERY_POST;
+
+    const rows = newest(ctx.db).all({ routeId, createdAt, id, viewerId: caller?.id ?? null });
+    const signed = rows.map(({ post, author }) => ({ ...post, author }));
+
+    return toPage(signed, POSTS_A_PAGE, (last) => writeCursor(last.createdAt, last.id));
+  };
+}

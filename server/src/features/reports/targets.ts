@@ -1,0 +1,58 @@
+import type { ReportedContent } from '@cengia/core/moderation';
+import type { ReportTarget, TargetKey } from '@cengia/core/reports';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { notify } from '../inbox/notify';
+import { photos } from '../photos/tables';
+import { setPhotoHidden } from '../photos/visibility';
+import { findReview } from '../reviews/queries';
+import { setReviewHidden } from '../reviews/writes';
+import { findTip, setTipHidden } from '../tips/queries';
+
+/** A photo, review or tip that has been published. */
+export type Target = ReportedContent & {
+  id: string;
+  userId: string;
+  routeId: string;
+  status: string;
+};
+
+interface TargetKind {
+  find: (ctx: Context, id: string) => Target | undefined;
+  setHidden: (ctx: Context, id: string, hidden: boolean) => void;
+}
+
+function findPublishedPhoto(ctx: Context, id: string): typeof photos.$inferSelect | undefined {
+  return ctx.db
+    .select()
+    .from(photos)
+    .where(and(eq(photos.id, id), inArray(photos.status, ['visible', 'hidden'])))
+    .get();
+}
+
+function typed<const Type, Row extends object>(type: Type, row?: Row): (Row & { type: Type }) | undefined {
+  return row && { ...row, type };
+}
+
+const kinds: Record<ReportTarget, TargetKind> = {
+  photo: { find: (ctx, id) => typed('photo', findPublishedPhoto(ctx, id)), setHidden: setPhotoHidden },
+  review: { find: (ctx, id) => typed('review', findReview(ctx, id)), setHidden: setReviewHidden },
+  tip: { find: (ctx, id) => typed('tip', findTip(ctx, id)), setHidden: setTipHidden },
+};
+
+export function findTarget(ctx: Context, { targetType, targetId }: TargetKey): Target | undefined {
+  return kinds[targetType].find(ctx, targetId);
+}
+
+/** Takes an item and its points away, and tells its author. */
+export function hideTarget(ctx: Context, { type, id, userId, routeId, status }: Target): void {
+  if (status === 'hidden') return;
+
+  kinds[type].setHidden(ctx, id, true);
+  notify(ctx, userId, { kind: 'content_hidden', targetType: type, routeId });
+}
+
+export function restoreTarget(ctx: Context, { type, id, status }: Target): void {
+  if (status === 'hidden') kinds[type].setHidden(ctx, id, false);
+}
