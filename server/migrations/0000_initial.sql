@@ -186,21 +186,37 @@ CREATE UNIQUE INDEX `photos_media` ON `photos` (`media_id`);--> statement-breakp
 CREATE INDEX `photos_user` ON `photos` (`user_id`,`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `photos_gallery` ON `photos` (`status`,`route_id`,like_count desc,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `photos_check_in` ON `photos` (`check_in_id`);--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reporter_id` text NOT NULL,
+	`target_type` text NOT NULL,
+	`target_id` text NOT NULL,
+	`reason` text NOT NULL,
+	`status` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`reporter_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `reports_reporter` ON `reports` (`reporter_id`,`target_type`,`target_id`);--> statement-breakpoint
+CREATE INDEX `reports_target` ON `reports` (`target_type`,`target_id`,`status`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `reports_queue` ON `reports` (`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `reviews` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
 	`route_id` text NOT NULL,
-	`rating` integer NOT NULL,
 	`text` text NOT NULL,
 	`status` text NOT NULL,
 	`created_at` text NOT NULL,
+	`rating` integer NOT NULL,
 	`edited_at` text,
+	`deleted` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `reviews_user_route` ON `reviews` (`user_id`,`route_id`);--> statement-breakpoint
-CREATE INDEX `reviews_route` ON `reviews` (`route_id`,`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `reviews_user` ON `reviews` (`user_id`,`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `reviews_route` ON `reviews` (`route_id`,`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `routes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`checkin_count` integer DEFAULT 0 NOT NULL,
@@ -291,7 +307,7 @@ CREATE TABLE `tips` (
 );
 --> statement-breakpoint
 CREATE INDEX `tips_user` ON `tips` (`user_id`,`status`,`created_at`);--> statement-breakpoint
-CREATE INDEX `tips_route` ON `tips` (`route_id`,`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `tips_route` ON `tips` (`route_id`,`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `tracks` (
 	`route_id` text PRIMARY KEY NOT NULL,
 	`source` text NOT NULL,

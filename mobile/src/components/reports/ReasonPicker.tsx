@@ -7,7 +7,11 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
-export function ReasonPicker({ onReport }: { onReport: (reason: ReportReason) => void }): ReactNode {
+export function ReasonPicker({
+  onReport,
+}: {
+  onReport: (reason: ReportReason) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<ReportReason>();
 
@@ -17,7 +21,11 @@ export function ReasonPicker({ onReport }: { onReport: (reason: ReportReason) =>
         {t('reports.why')}
       </Text>
 
-      <View role="radiogroup" aria-label={t('reports.reason')} className="flex-row flex-wrap gap-2 pb-1">
+      <View
+        role="radiogroup"
+        aria-label={t('reports.reason')}
+        className="flex-row flex-wrap gap-2 pb-1"
+      >
         {REPORT_REASONS.map((reason) => (
           <Chip
             key={reason}

@@ -1,4 +1,4 @@
-import { REPORT_STATUSES, REPORT_TARGETS, type Report, type TargetKey } from '@cengia/core/reports';
+import { type Report, REPORT_STATUSES, REPORT_TARGETS, type TargetKey } from '@cengia/core/reports';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
@@ -19,7 +19,13 @@ export const reports = sqliteTable(
   },
   (table) => [
     uniqueIndex('reports_reporter').on(table.reporterId, table.targetType, table.targetId),
-    index('reports_target').on(table.targetType, table.targetId, table.status, table.createdAt, table.id),
+    index('reports_target').on(
+      table.targetType,
+      table.targetId,
+      table.status,
+      table.createdAt,
+      table.id,
+    ),
     index('reports_queue').on(table.status, table.createdAt, table.id),
   ],
 );

@@ -1,10 +1,10 @@
 import type { ReportedContent } from '@cengia/core/moderation';
+import type { Photo } from '@cengia/core/photos';
 import type { ReportTarget, TargetKey } from '@cengia/core/reports';
-import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { notify } from '../inbox/notify';
-import { photos } from '../photos/tables';
+import { photoById } from '../photos/queries';
 import { setPhotoHidden } from '../photos/visibility';
 import { findReview } from '../reviews/queries';
 import { setReviewHidden } from '../reviews/writes';
@@ -23,20 +23,24 @@ interface TargetKind {
   setHidden: (ctx: Context, id: string, hidden: boolean) => void;
 }
 
-function findPublishedPhoto(ctx: Context, id: string): typeof photos.$inferSelect | undefined {
-  return ctx.db
-    .select()
-    .from(photos)
-    .where(and(eq(photos.id, id), inArray(photos.status, ['visible', 'hidden'])))
-    .get();
+function findPublishedPhoto(ctx: Context, id: string): Photo | undefined {
+  const photo = photoById(ctx, id);
+
+  return photo?.status === 'visible' || photo?.status === 'hidden' ? photo : undefined;
 }
 
-function typed<const Type, Row extends object>(type: Type, row?: Row): (Row & { type: Type }) | undefined {
+function typed<const Type, Row extends object>(
+  type: Type,
+  row?: Row,
+): (Row & { type: Type }) | undefined {
   return row && { ...row, type };
 }
 
 const kinds: Record<ReportTarget, TargetKind> = {
-  photo: { find: (ctx, id) => typed('photo', findPublishedPhoto(ctx, id)), setHidden: setPhotoHidden },
+  photo: {
+    find: (ctx, id) => typed('photo', findPublishedPhoto(ctx, id)),
+    setHidden: setPhotoHidden,
+  },
   review: { find: (ctx, id) => typed('review', findReview(ctx, id)), setHidden: setReviewHidden },
   tip: { find: (ctx, id) => typed('tip', findTip(ctx, id)), setHidden: setTipHidden },
 };

@@ -54,7 +54,14 @@ export function postReview(ctx: Context, userId: string, input: NewReview): Revi
 
   const createdAt = ctx.now().toISOString();
 
-  return save(ctx, { ...input, userId, status: 'visible', createdAt, editedAt: null, deleted: false });
+  return save(ctx, {
+    ...input,
+    userId,
+    status: 'visible',
+    createdAt,
+    editedAt: null,
+    deleted: false,
+  });
 }
 
 export function editReview(

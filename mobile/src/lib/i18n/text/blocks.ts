@@ -45,7 +45,8 @@ export const blocks = defineText({
     title: 'Blockierte Mitglieder',
     intro: 'Du siehst keine Beiträge dieser Mitglieder. Sie wissen nichts davon.',
     empty: 'Du hast niemanden blockiert',
-    emptyMessage: 'Du kannst ein Mitglied in seinem Profil oder bei jedem seiner Beiträge blockieren.',
+    emptyMessage:
+      'Du kannst ein Mitglied in seinem Profil oder bei jedem seiner Beiträge blockieren.',
     block: 'Blockieren',
     blockNamed: '{{name}} blockieren',
     blockMember: 'Mitglied blockieren',
@@ -58,7 +59,10 @@ export const blocks = defineText({
     unblockNamed: '{{name}} freigeben',
     unblocked: 'Du hast {{name}} freigegeben',
     signInReason: 'Melde dich an, um dieses Mitglied zu blockieren',
-    write: { blockMember: 'Blockierung eines Mitglieds', unblockMember: 'Freigabe eines Mitglieds' },
+    write: {
+      blockMember: 'Blockierung eines Mitglieds',
+      unblockMember: 'Freigabe eines Mitglieds',
+    },
     refusal: { own_account: 'Du kannst dich nicht selbst blockieren' },
   },
 });

@@ -1,3 +1,61 @@
 import { defineText } from './define';
 
-export const moderation = defineText({ en: {}, it: {}, de: {} });
+export const moderation = defineText({
+  en: {
+    title: 'Moderation',
+    restricted: 'For moderators only',
+    restrictedMessage:
+      'If a photo, review or tip looks wrong, report it and a moderator will see it.',
+    offline: 'The queue will load when you have a signal.',
+    order: 'Longest waiting first',
+    empty: 'No open reports',
+    emptyMessage: 'Photos, reviews and tips that members report will wait for you here.',
+    kind: { photo: 'Photo', review: 'Review', tip: 'Tip' },
+    reports_one: '{{count, number}} report · {{age}}',
+    reports_other: '{{count, number}} reports · {{age}}',
+    hiddenMeanwhile: 'Hidden until you decide',
+    hide: 'Hide',
+    hideTitle: 'Hide this for good?',
+    hideMessage: 'Other members will not see it, and its author loses its points.',
+    dismiss: 'Dismiss',
+    done: { hide: 'Hidden', dismiss: 'Reports dismissed' },
+  },
+  it: {
+    title: 'Moderazione',
+    restricted: 'Solo per moderatori',
+    restrictedMessage:
+      'Se una foto, una recensione o un consiglio non va bene, invia una segnalazione: un moderatore la vedrà.',
+    offline: 'La coda si caricherà quando avrai campo.',
+    order: 'Prima le meno recenti',
+    empty: 'Nessuna segnalazione aperta',
+    emptyMessage: 'Qui troverai le foto, le recensioni e i consigli segnalati dai membri.',
+    kind: { photo: 'Foto', review: 'Recensione', tip: 'Consiglio' },
+    reports_one: '{{count, number}} segnalazione · {{age}}',
+    reports_other: '{{count, number}} segnalazioni · {{age}}',
+    hiddenMeanwhile: 'Contenuto nascosto finché non decidi',
+    hide: 'Nascondi',
+    hideTitle: 'Nascondere per sempre?',
+    hideMessage: 'Gli altri non vedranno il contenuto, e l’autore ne perderà i punti.',
+    dismiss: 'Archivia',
+    done: { hide: 'Contenuto nascosto', dismiss: 'Segnalazioni archiviate' },
+  },
+  de: {
+    title: 'Moderation',
+    restricted: 'Nur für die Moderation',
+    restrictedMessage:
+      'Stimmt mit einem Foto, einer Bewertung oder einem Tipp etwas nicht, melde den Beitrag.',
+    offline: 'Die Liste lädt, sobald du Empfang hast.',
+    order: 'Älteste zuerst',
+    empty: 'Keine offenen Meldungen',
+    emptyMessage: 'Gemeldete Fotos, Bewertungen und Tipps warten hier auf dich.',
+    kind: { photo: 'Foto', review: 'Bewertung', tip: 'Tipp' },
+    reports_one: '{{count, number}} Meldung · {{age}}',
+    reports_other: '{{count, number}} Meldungen · {{age}}',
+    hiddenMeanwhile: 'Ausgeblendet, bis du entscheidest',
+    hide: 'Ausblenden',
+    hideTitle: 'Dauerhaft ausblenden?',
+    hideMessage: 'Andere sehen den Beitrag nicht mehr, und seine Punkte verfallen.',
+    dismiss: 'Abweisen',
+    done: { hide: 'Ausgeblendet', dismiss: 'Meldungen abgewiesen' },
+  },
+});

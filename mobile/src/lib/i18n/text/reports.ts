@@ -23,7 +23,11 @@ export const reports = defineText({
   },
   it: {
     open: 'Segnala o blocca {{name}}',
-    title: { photo: 'Segnala la foto', review: 'Segnala la recensione', tip: 'Segnala il consiglio' },
+    title: {
+      photo: 'Segnala la foto',
+      review: 'Segnala la recensione',
+      tip: 'Segnala il consiglio',
+    },
     why: 'Che cosa non va? L’autore non saprà chi ha fatto la segnalazione.',
     reason: 'Motivo',
     reasons: {

@@ -54,6 +54,10 @@ export const tips = defineText({
     deleteTitle: 'Diesen Tipp löschen?',
     deleteMessage: 'Er verschwindet von der Seite des Steigs, und du verlierst seine Punkte.',
     deleted: 'Tipp gelöscht',
-    write: { createTip: 'Tipp', editTip: 'Änderung eines Tipps', removeTip: 'Löschung eines Tipps' },
+    write: {
+      createTip: 'Tipp',
+      editTip: 'Änderung eines Tipps',
+      removeTip: 'Löschung eines Tipps',
+    },
   },
 });

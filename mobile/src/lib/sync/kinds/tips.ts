@@ -8,7 +8,10 @@ function target({ id }: { id: string }): RecordKey {
   return `tip:${id}`;
 }
 
-async function subject({ id, text }: { id: string; text?: string }, draft: Draft): Promise<Subject> {
+async function subject(
+  { id, text }: { id: string; text?: string },
+  draft: Draft,
+): Promise<Subject> {
   const tip = await draft.get('tip', id);
 
   return { routeId: tip?.routeId, text: text ?? tip?.text };

@@ -1,0 +1,75 @@
+import type { ReportedItem } from '@cengia/core/moderation';
+import { REPORT_REASONS } from '@cengia/core/reports';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAge } from '../../hooks/useAge';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useVerdict } from '../../hooks/useVerdict';
+import { askToConfirm } from '../../store/confirmation';
+import { MemberLink } from '../members/MemberLink';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Note } from '../ui/Note';
+import { Tag } from '../ui/Tag';
+import { ReportedContentView } from './ReportedContentView';
+
+function ReasonTag({ reason, count }: ReportedItem['reasons'][number]): ReactNode {
+  const { t } = useTranslation();
+  const offered = REPORT_REASONS.find((code) => code === reason);
+  const words = offered ? t(`reports.reasons.${offered}`) : reason;
+
+  return <Tag label={count > 1 ? `${words} × ${count}` : words} />;
+}
+
+export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
+  const { t } = useTranslation();
+  const age = useAge();
+  const sendVerdict = useVerdict();
+  const { targetType, targetId, reportCount: count } = item;
+
+  const route = useCatalogue().byId.get(item.routeId);
+  const kind = t(`moderation.kind.${targetType}`);
+
+  async function hide(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: t('moderation.hideTitle'),
+      message: t('moderation.hideMessage'),
+      confirmLabel: t('moderation.hide'),
+      destructive: true,
+    });
+
+    if (confirmed) await sendVerdict({ targetType, targetId, action: 'hide' });
+  }
+
+  return (
+    <Card className="gap-2.5 pt-2.5">
+      <MemberLink member={item.author} detail={route ? `${kind} · ${route.name}` : kind} />
+      <ReportedContentView content={item.content} />
+
+      <Note
+        icon={Flag}
+        tone="rust"
+        text={t('moderation.reports', { count, age: age(item.firstReportedAt) })}
+      />
+      <View className="flex-row flex-wrap gap-1.5">
+        {item.reasons.map((each) => (
+          <ReasonTag key={each.reason} {...each} />
+        ))}
+      </View>
+      {item.hidden && <Note icon={EyeOff} text={t('moderation.hiddenMeanwhile')} />}
+
+      <View className="flex-row flex-wrap gap-2 pt-0.5">
+        <Button
+          className="grow"
+          label={t('moderation.dismiss')}
+          onPress={() => sendVerdict({ targetType, targetId, action: 'dismiss' })}
+        />
+        <Button className="grow" kind="danger" label={t('moderation.hide')} onPress={hide} />
+      </View>
+    </Card>
+  );
+}

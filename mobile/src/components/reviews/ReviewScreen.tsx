@@ -1,0 +1,72 @@
+import {
+  type Review,
+  REVIEW_TEXT_MAX,
+  type ReviewForm,
+  reviewFormSchema,
+} from '@cengia/core/reviews';
+import type { Route } from '@cengia/core/routes';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRecords } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { Write } from '../../lib/sync/kinds';
+import { changedFields } from '../../utils/changedFields';
+import { PostEditor } from '../posts/PostEditor';
+import { FieldError } from '../ui/FieldError';
+import { Section } from '../ui/Section';
+import { StarPicker } from '../ui/Stars';
+import { TextField } from '../ui/TextField';
+
+function Editor({ route, found }: { route: Route; found?: Review }): ReactNode {
+  const { t } = useTranslation();
+  // Both are fixed as the form opens, whatever a sync brings meanwhile.
+  const [review] = useState(found);
+  const [id] = useState(() => randomUUID());
+  const routeId = route.id;
+
+  const form = useSchemaForm(reviewFormSchema, {
+    rating: review?.rating,
+    text: review?.text ?? '',
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'rating' });
+
+  function toWrite(values: ReviewForm): Write {
+    return review
+      ? { kind: 'editReview', payload: { routeId, changes: changedFields(review, values) } }
+      : { kind: 'postReview', payload: { ...values, id, routeId } };
+  }
+
+  return (
+    <PostEditor
+      area="reviews"
+      route={route}
+      form={form}
+      toWrite={toWrite}
+      removal={review && { kind: 'removeReview', payload: { routeId } }}
+    >
+      <Section title={t('reviews.rating')}>
+        <StarPicker label={t('reviews.rating')} value={field.value} onChange={field.onChange} />
+        <FieldError message={fieldState.error && t('reviews.ratingMissing')} />
+      </Section>
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('reviews.text')}
+        placeholder={t('reviews.prompt')}
+        limit={REVIEW_TEXT_MAX}
+        multiline
+      />
+    </PostEditor>
+  );
+}
+
+/** Writes the member's review of a route, or edits the one that they have. */
+export function ReviewScreen({ route }: { route: Route }): ReactNode {
+  const reviews = useRecords('review');
+  if (!reviews) return null;
+
+  return <Editor route={route} found={reviews.find(({ routeId }) => routeId === route.id)} />;
+}

@@ -1,0 +1,54 @@
+import type { Route } from '@cengia/core/routes';
+import { type Tip, TIP_TEXT_MAX, type TipForm, tipFormSchema } from '@cengia/core/tips';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecords } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { Write } from '../../lib/sync/kinds';
+import { PostEditor } from '../posts/PostEditor';
+import { TextField } from '../ui/TextField';
+
+function Editor({ route, found }: { route: Route; found?: Tip }): ReactNode {
+  const { t } = useTranslation();
+  // Both are fixed as the form opens, so that however often it is saved, it is one tip.
+  const [tip] = useState(found);
+  const [id] = useState(() => found?.id ?? randomUUID());
+  const form = useSchemaForm(tipFormSchema, { text: tip?.text ?? '' });
+
+  function toWrite({ text }: TipForm): Write {
+    return tip
+      ? { kind: 'editTip', payload: { id, text } }
+      : { kind: 'createTip', payload: { id, text, routeId: route.id } };
+  }
+
+  return (
+    <PostEditor
+      area="tips"
+      route={route}
+      form={form}
+      toWrite={toWrite}
+      removal={tip && { kind: 'removeTip', payload: { id } }}
+    >
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('tips.text')}
+        placeholder={t('tips.prompt')}
+        limit={TIP_TEXT_MAX}
+        multiline
+        autoFocus={!tip}
+      />
+    </PostEditor>
+  );
+}
+
+/** Edits the member's tip that `?tipId=` names, or else writes a new one. */
+export function TipScreen({ route }: { route: Route }): ReactNode {
+  const { tipId } = useLocalSearchParams<{ tipId?: string }>();
+  const tips = useRecords('tip');
+
+  return tips && <Editor route={route} found={tips.find(({ id }) => id === tipId)} />;
+}
