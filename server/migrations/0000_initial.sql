@@ -144,6 +144,7 @@ CREATE TABLE `users` (
 	`deleted_at` text
 );
 --> statement-breakpoint
+CREATE INDEX `users_deleted` ON `users` (`deleted_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE TABLE `discarded_media` (
 	`media_id` text PRIMARY KEY NOT NULL
 );
@@ -239,6 +240,7 @@ CREATE TABLE `votes` (
 	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `votes_route` ON `votes` (`route_id`,`rating`);--> statement-breakpoint
 CREATE TABLE `ranking_entries` (
 	`period` text NOT NULL,
 	`period_key` text NOT NULL,

@@ -14,7 +14,7 @@ export function scheduleHousekeeping(
   function tidyAll(): void {
     for (const feature of features) {
       try {
-        feature.tidy?.(ctx);
+        feature.tidy?.(ctx, features);
       } catch (error) {
         app.log.error(error, 'Housekeeping failed');
       }

@@ -8,4 +8,9 @@ export const linkPaths = {
 };
 
 /** The server's own pages that the app and the stores link to. */
-export const legalPaths = { terms: '/terms', privacy: '/privacy', deletion: '/delete-account' };
+export const legalPaths = {
+  terms: '/terms',
+  privacy: '/privacy',
+  deletion: '/delete-account',
+  contact: '/contact',
+};

@@ -31,7 +31,14 @@ export async function openRuntime(services: Services): Promise<Runtime> {
 
   const queries = createQueryClient(services.connection);
   const http = createHttp(services.apiUrl);
-  const host = { ...services, http, newId: randomUUID, onChange, onDelivered };
+  const host = {
+    ...services,
+    http,
+    devicePreferences: preferences,
+    newId: randomUUID,
+    onChange,
+    onDelivered,
+  };
   const session = new Session(host, services.secrets);
 
   const callAsGuest = createClient(http);

@@ -19,6 +19,8 @@ export function openDatabase(dataDir: string): Db {
   // A phone forgets a write once it is acknowledged, so it must be on the disk by then.
   client.pragma('synchronous = FULL');
   client.pragma('foreign_keys = ON');
+  // Deleted rows are overwritten, not left in free pages.
+  client.pragma('secure_delete = ON');
 
   const db = drizzle({ client, casing: 'snake_case' });
   migrate(db, { migrationsFolder: shippedPath('migrations') });

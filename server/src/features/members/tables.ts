@@ -1,22 +1,31 @@
 import { ROLES } from '@cengia/core/members';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export const users = sqliteTable('users', {
-  id: text().primaryKey(),
-  displayName: text().notNull(),
-  avatarUrl: text(),
-  role: text({ enum: ROLES }).notNull().default('member'),
-  reputation: integer().notNull().default(0),
-  completedCount: integer().notNull().default(0),
-  maxAltitudeM: integer().notNull().default(0),
-  totalGainM: integer().notNull().default(0),
-  regionsCount: integer().notNull().default(0),
-  onboarded: integer({ mode: 'boolean' }).notNull().default(false),
-  createdAt: text().notNull(),
-  termsAcceptedAt: text(),
-  suspendedAt: text(),
-  deletedAt: text(),
-});
+export const users = sqliteTable(
+  'users',
+  {
+    id: text().primaryKey(),
+    displayName: text().notNull(),
+    avatarUrl: text(),
+    role: text({ enum: ROLES }).notNull().default('member'),
+    reputation: integer().notNull().default(0),
+    completedCount: integer().notNull().default(0),
+    maxAltitudeM: integer().notNull().default(0),
+    totalGainM: integer().notNull().default(0),
+    regionsCount: integer().notNull().default(0),
+    onboarded: integer({ mode: 'boolean' }).notNull().default(false),
+    createdAt: text().notNull(),
+    termsAcceptedAt: text(),
+    suspendedAt: text(),
+    deletedAt: text(),
+  },
+  (table) => [
+    index('users_deleted')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
+  ],
+);
 
 /** The columns that name a member beside something that they posted. */
 export const authorColumns = {

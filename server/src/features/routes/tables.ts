@@ -1,5 +1,12 @@
 import type { RouteFacts } from '@cengia/core/routes';
-import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import { users } from '../members/tables';
 
@@ -34,5 +41,8 @@ export const votes = sqliteTable(
       .references(() => routes.id),
     rating: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.routeId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.routeId] }),
+    index('votes_route').on(table.routeId, table.rating),
+  ],
 );
