@@ -100,7 +100,8 @@ CREATE TABLE `notices` (
 );
 --> statement-breakpoint
 CREATE INDEX `notices_user` ON `notices` (`user_id`);--> statement-breakpoint
-CREATE INDEX `notices_actor` ON `notices` (`actor_id`);--> statement-breakpoint
+CREATE INDEX `notices_actor` ON `notices` (`actor_id`,`user_id`);--> statement-breakpoint
+CREATE INDEX `notices_age` ON `notices` (`created_at`);--> statement-breakpoint
 CREATE TABLE `list_items` (
 	`list_id` text NOT NULL,
 	`route_id` text NOT NULL,
@@ -252,6 +253,14 @@ CREATE TABLE `ranking_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `ranking_entries_order` ON `ranking_entries` (`period_key`,`subject_type`,score desc,`reached_at`,`subject_id`);--> statement-breakpoint
+CREATE TABLE `ranking_tiers` (
+	`period_key` text NOT NULL,
+	`score` integer NOT NULL,
+	`reached_on` text NOT NULL,
+	`members` integer NOT NULL,
+	PRIMARY KEY(`period_key`, `score`, `reached_on`)
+);
+--> statement-breakpoint
 CREATE TABLE `score_events` (
 	`kind` text NOT NULL,
 	`source_id` text NOT NULL,

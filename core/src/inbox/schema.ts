@@ -5,6 +5,9 @@ import { REPORT_TARGETS } from '../reports';
 import { BADGE_CODES } from '../scores';
 
 export const NOTICE_KEPT_DAYS = 90;
+export const NOTICES_PER_WRITE = 200;
+
+const noticeId = z.string().min(1).max(100);
 
 /** What happened, as facts: the phone puts it into the member's language. */
 export const newsSchema = z.discriminatedUnion('kind', [
@@ -21,7 +24,7 @@ export type NewsKind = News['kind'];
 export const NEWS_KINDS: NewsKind[] = newsSchema.options.map(({ shape }) => shape.kind.value);
 
 export const noticeSchema = z.object({
-  id: z.string(),
+  id: noticeId,
   news: newsSchema,
   /** The member who did it, where one did. */
   actorName: z.string().nullable(),
@@ -29,3 +32,8 @@ export const noticeSchema = z.object({
   createdAt: instant,
 });
 export type Notice = z.infer<typeof noticeSchema>;
+
+export const noticeIdsSchema = z.object({ ids: z.array(noticeId).min(1).max(NOTICES_PER_WRITE) });
+
+/** A notice that comes by push. `to` is the token that the phone registered. */
+export const pushMessageSchema = z.object({ to: z.string(), notice: noticeSchema });

@@ -1,8 +1,11 @@
-export interface MonthCount {
+import { z } from 'zod';
+
+export const monthCountSchema = z.object({
   /** `YYYY-MM`. */
-  month: string;
-  count: number;
-}
+  month: z.string(),
+  count: z.int(),
+});
+export type MonthCount = z.infer<typeof monthCountSchema>;
 
 const MONTHS_SHOWN = 12;
 

@@ -1,3 +1,18 @@
-import type { Feature } from '../feature';
+import { inboxApi } from '@cengia/core/inbox';
 
-export const inboxFeature: Feature = {};
+import type { Feature } from '../feature';
+import { clearOldNotices, forgetNotices, loadNotice, markRead } from './queries';
+
+export const inboxFeature: Feature = {
+  serve(api) {
+    api.write(inboxApi.markRead, ({ caller, body }) => {
+      markRead(api.ctx, caller.id, body.ids);
+
+      return {};
+    });
+  },
+
+  records: { notice: loadNotice },
+  forget: forgetNotices,
+  tidy: clearOldNotices,
+};

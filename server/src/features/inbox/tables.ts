@@ -15,5 +15,9 @@ export const notices = sqliteTable(
     read: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
   },
-  (table) => [index('notices_user').on(table.userId), index('notices_actor').on(table.actorId)],
+  (table) => [
+    index('notices_user').on(table.userId),
+    index('notices_actor').on(table.actorId, table.userId),
+    index('notices_age').on(table.createdAt),
+  ],
 );

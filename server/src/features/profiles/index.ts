@@ -1,3 +1,17 @@
-import type { Feature } from '../feature';
+import { profileApi } from '@cengia/core/profiles';
 
-export const profilesFeature: Feature = {};
+import type { Feature } from '../feature';
+import { loadProfile, requireMember } from './queries';
+import { loadTimeline } from './timeline';
+
+export const profilesFeature: Feature = {
+  serve(api) {
+    const { ctx } = api;
+
+    api.handle(profileApi.get, ({ params }) => loadProfile(ctx, params.id));
+
+    api.handle(profileApi.activity, ({ params, query }) =>
+      loadTimeline(ctx, requireMember(ctx, params.id).id, query.cursor),
+    );
+  },
+};

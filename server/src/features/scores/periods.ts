@@ -1,3 +1,4 @@
+import type { Period } from '@cengia/core/rankings';
 import { tz } from '@date-fns/tz';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
@@ -13,13 +14,6 @@ const CALENDAR = {
   week: { keyFormat: "RRRR-'W'II", start: startOfISOWeek, end: endOfISOWeek },
   month: { keyFormat: 'yyyy-MM', start: startOfMonth, end: endOfMonth },
 };
-
-export interface Period {
-  period: keyof typeof CALENDAR;
-  periodKey: string;
-  firstDay: string;
-  lastDay: string;
-}
 
 /** The calendar day in Rome, whose clock the rankings and daily limits follow. */
 export function romeDay(moment: Date | string): string {

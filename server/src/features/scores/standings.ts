@@ -1,16 +1,18 @@
+import type { Period, SubjectType } from '@cengia/core/rankings';
 import { POINTS } from '@cengia/core/scores';
 import { and, between, eq, max, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { type Period, periodOf } from './periods';
+import { periodOf } from './periods';
 import { rankingEntries, scoreEvents } from './tables';
+import { keepingTiers } from './tiers';
 
 type ScoreEvent = typeof scoreEvents.$inferSelect;
 
 /** What one event is worth in one ranking. */
 interface Share extends Period {
-  subjectType: 'route' | 'user';
+  subjectType: SubjectType;
   subjectId: string;
   score: number;
 }
@@ -67,7 +69,7 @@ function lastEventTime(ctx: Context, share: Share): string | null {
 
 export function addToStandings(ctx: Context, event: ScoreEvent): void {
   for (const share of sharesOf(event)) {
-    addShare(ctx.db).run({ ...share, reachedAt: event.createdAt });
+    keepingTiers(ctx, share, () => addShare(ctx.db).run({ ...share, reachedAt: event.createdAt }));
   }
 }
 
@@ -82,7 +84,9 @@ export function takeFromStandings(ctx: Context, event: ScoreEvent): void {
       eq(rankingEntries.subjectId, share.subjectId),
     );
 
-    if (reachedAt) ctx.db.update(rankingEntries).set({ score, reachedAt }).where(entry).run();
-    else ctx.db.delete(rankingEntries).where(entry).run();
+    keepingTiers(ctx, share, () => {
+      if (reachedAt) ctx.db.update(rankingEntries).set({ score, reachedAt }).where(entry).run();
+      else ctx.db.delete(rankingEntries).where(entry).run();
+    });
   }
 }

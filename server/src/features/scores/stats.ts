@@ -1,5 +1,5 @@
 import type { RouteFacts } from '@cengia/core/routes';
-import { tallyOf } from '@cengia/core/scores';
+import { type ClimbedRoute, type Tally, tallyOf } from '@cengia/core/scores';
 import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -52,10 +52,16 @@ const saveStats = prepared((db) =>
     .where(eq(users.id, member)),
 );
 
+export function recount(ctx: Context, userId: string): { climbed: ClimbedRoute[]; tally: Tally } {
+  const climbed = climbedRoutes(ctx.db).all({ userId });
+  const photoCount = visiblePhotos(ctx.db).get({ userId })?.count ?? 0;
+
+  return { climbed, tally: tallyOf(climbed, photoCount) };
+}
+
 /** Recounts a member's statistics, and grants the badges that they now reach. */
 export function refreshStats(ctx: Context, userId: string): void {
-  const photoCount = visiblePhotos(ctx.db).get({ userId })?.count ?? 0;
-  const tally = tallyOf(climbedRoutes(ctx.db).all({ userId }), photoCount);
+  const { tally } = recount(ctx, userId);
 
   saveStats(ctx.db).run({ ...tally, userId });
   grantBadges(ctx, userId, tally);

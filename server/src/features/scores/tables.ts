@@ -1,3 +1,4 @@
+import { PERIODS, SUBJECT_TYPES } from '@cengia/core/rankings';
 import { BADGE_CODES, type Contribution } from '@cengia/core/scores';
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
@@ -32,10 +33,10 @@ export const scoreEvents = sqliteTable(
 export const rankingEntries = sqliteTable(
   'ranking_entries',
   {
-    period: text({ enum: ['week', 'month'] }).notNull(),
+    period: text({ enum: PERIODS }).notNull(),
     /** `2027-W01` or `2027-01`. */
     periodKey: text().notNull(),
-    subjectType: text({ enum: ['route', 'user'] }).notNull(),
+    subjectType: text({ enum: SUBJECT_TYPES }).notNull(),
     subjectId: text().notNull(),
     score: integer().notNull(),
     /** The server time of the last event that still counts. */
@@ -51,6 +52,18 @@ export const rankingEntries = sqliteTable(
       table.subjectId,
     ),
   ],
+);
+
+/** How many members of a ranking hold each score, by the day on which they reached it. */
+export const rankingTiers = sqliteTable(
+  'ranking_tiers',
+  {
+    periodKey: text().notNull(),
+    score: integer().notNull(),
+    reachedOn: text().notNull(),
+    members: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.periodKey, table.score, table.reachedOn] })],
 );
 
 export const userBadges = sqliteTable(

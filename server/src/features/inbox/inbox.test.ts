@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+
+import { inboxApi, type Notice, noticeSchema } from '@cengia/core/inbox';
+import { syncApi } from '@cengia/core/sync';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
+import { serverForTest } from '../../../../test/support/serverForTest';
+import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { blocks } from '../blocks/tables';
+import { favourites } from '../favourites/tables';
+import { groupMembers, groups } from '../groups/tables';
+import { listItems, lists } from '../lists/tables';
+import { editRoute } from '../routes/facts';
+import { inboxFeature } from '.';
+import { notify } from './notify';
+
+const createdAt = '2026-07-09T10:00:00.000Z';
+const LIKE = { kind: 'photo_liked', photoId: 'photo', routeId: BENINI.id } as const;
+const ROCKFALL = { reason: 'Rockfall', checkedOn: '2026-07-09' };
+
+let server: TestServer;
+let ada: TestMember;
+let bea: TestMember;
+
+async function inboxOf(member: TestMember): Promise<Notice[]> {
+  const { items } = await member.call(syncApi.pull, { query: {} });
+
+  return items
+    .filter(({ type, record }) => type === 'notice' && record !== null)
+    .map(({ record }) => noticeSchema.parse(record));
+}
+
+function plan({ id: ownerId }: TestMember, routeId: string, groupId?: string): void {
+  const { db } = server.ctx;
+  const id = randomUUID();
+
+  db.insert(lists).values({ id, ownerId, groupId, name: 'Summer', position: 0, createdAt }).run();
+  db.insert(listItems).values({ listId: id, routeId, position: 0 }).run();
+}
+
+beforeEach(async () => {
+  server = await serverForTest();
+  server.setTime(createdAt);
+  ada = server.member('Ada');
+  bea = server.member('Bea');
+});
+
+describe('the inbox', () => {
+  it('comes by sync, and only its owner can mark it as read', async () => {
+    notify(server.ctx, ada.id, LIKE, bea.id);
+    const body = { ids: (await inboxOf(ada)).map(({ id }) => id) };
+
+    await bea.call(inboxApi.markRead, { body });
+    expect(await inboxOf(ada)).toMatchObject([{ news: LIKE, actorName: 'Bea', read: false }]);
+
+    await ada.call(inboxApi.markRead, { body });
+    expect(await inboxOf(ada)).toMatchObject([{ read: true }]);
+    expect(await inboxOf(bea)).toEqual([]);
+  });
+
+  it('tells of a like once, however often it is taken back and given again', async () => {
+    notify(server.ctx, ada.id, LIKE, bea.id);
+    notify(server.ctx, ada.id, LIKE, bea.id);
+    notify(server.ctx, ada.id, { ...LIKE, photoId: 'another' }, bea.id);
+
+    expect(await inboxOf(ada)).toHaveLength(2);
+  });
+
+  it('brings nothing from a blocked member', async () => {
+    server.ctx.db.insert(blocks).values({ userId: ada.id, blockedId: bea.id, createdAt }).run();
+    notify(server.ctx, ada.id, LIKE, bea.id);
+    notify(server.ctx, ada.id, { kind: 'badge_earned', code: 'expert' });
+
+    expect(await inboxOf(ada)).toMatchObject([{ news: { kind: 'badge_earned' } }]);
+  });
+
+  it('no longer names a member who has left', async () => {
+    notify(server.ctx, ada.id, LIKE, bea.id);
+    notify(server.ctx, bea.id, LIKE, ada.id);
+
+    inboxFeature.forget?.(server.ctx, bea.id);
+
+    expect([await inboxOf(ada), await inboxOf(bea)]).toEqual([[], []]);
+  });
+
+  it.each([
+    ['2026-10-06T10:00:00Z', 1],
+    ['2026-10-08T10:00:00Z', 0],
+  ])('keeps a notice for 90 days: at %s it holds %i', async (later, held) => {
+    notify(server.ctx, ada.id, LIKE, bea.id);
+
+    server.setTime(later);
+    inboxFeature.tidy?.(server.ctx);
+
+    expect(await inboxOf(server.member('Ada'))).toHaveLength(held);
+  });
+});
+
+describe('a closure', () => {
+  const announced = [{ news: { kind: 'route_closed', routeId: TRIDENTINA.id } }];
+
+  it('is announced once to those who plan the route, and to no one else', async () => {
+    const cleo = server.member('Cleo');
+    const liked = [ada, bea].map(({ id }) => ({ userId: id, routeId: TRIDENTINA.id, createdAt }));
+    server.ctx.db.insert(favourites).values(liked).run();
+    plan(ada, TRIDENTINA.id);
+    plan(cleo, BENINI.id);
+
+    editRoute(server.ctx, TRIDENTINA.id, { closure: ROCKFALL });
+    editRoute(server.ctx, TRIDENTINA.id, { closure: { ...ROCKFALL, checkedOn: '2026-07-10' } });
+
+    expect(await inboxOf(ada)).toMatchObject(announced);
+    expect(await inboxOf(bea)).toMatchObject(announced);
+    expect(await inboxOf(cleo)).toEqual([]);
+  });
+
+  it("reaches the members of a group that has it on the group's list", async () => {
+    const { db } = server.ctx;
+    const group = { id: 'rope', ownerId: ada.id, name: 'Rope', inviteCode: 'code', createdAt };
+    db.insert(groups).values(group).run();
+    db.insert(groupMembers)
+      .values({ groupId: group.id, userId: bea.id, role: 'member', joinedAt: createdAt })
+      .run();
+    plan(ada, TRIDENTINA.id, group.id);
+
+    editRoute(server.ctx, TRIDENTINA.id, { closure: ROCKFALL });
+
+    expect(await inboxOf(bea)).toMatchObject(announced);
+  });
+});

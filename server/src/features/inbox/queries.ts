@@ -1,0 +1,63 @@
+import { type Notice, NOTICE_KEPT_DAYS } from '@cengia/core/inbox';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { inTransaction } from '../../db/transaction';
+import { notBlockedBy } from '../blocks/visibility';
+import { users } from '../members/tables';
+import { markChanged } from '../sync/changes';
+import { notices } from './tables';
+
+const reader = sql.placeholder('userId');
+const address = { id: notices.id, userId: notices.userId };
+
+const noticeById = prepared((db) =>
+  db
+    .select({
+      id: notices.id,
+      news: notices.news,
+      actorName: users.displayName,
+      read: notices.read,
+      createdAt: notices.createdAt,
+    })
+    .from(notices)
+    .leftJoin(users, eq(users.id, notices.actorId))
+    .where(
+      and(
+        eq(notices.id, sql.placeholder('id')),
+        eq(notices.userId, reader),
+        notBlockedBy(reader, sql`coalesce(${notices.actorId}, '')`),
+      ),
+    ),
+);
+
+function tellPhones(ctx: Context, changed: { id: string; userId: string }[]): void {
+  for (const { id, userId } of changed) markChanged(ctx, userId, 'notice', id);
+}
+
+export function loadNotice(ctx: Context, userId: string, id: string): Notice | undefined {
+  return noticeById(ctx.db).get({ userId, id });
+}
+
+export function markRead(ctx: Context, userId: string, ids: string[]): void {
+  const own = and(inArray(notices.id, ids), eq(notices.userId, userId));
+
+  tellPhones(ctx, ctx.db.update(notices).set({ read: true }).where(own).returning(address).all());
+}
+
+/** Their own inbox goes, and so does every notice that names them in someone else's. */
+export function forgetNotices(ctx: Context, userId: string): void {
+  const { db } = ctx;
+
+  db.delete(notices).where(eq(notices.userId, userId)).run();
+  tellPhones(ctx, db.delete(notices).where(eq(notices.actorId, userId)).returning(address).all());
+}
+
+export function clearOldNotices(ctx: Context): void {
+  const { db } = ctx;
+  const old = lt(notices.createdAt, subDays(ctx.now(), NOTICE_KEPT_DAYS).toISOString());
+
+  inTransaction(db, () => tellPhones(ctx, db.delete(notices).where(old).returning(address).all()));
+}

@@ -1,0 +1,71 @@
+import { shiftDay } from '@cengia/core/days';
+import type { userSchema } from '@cengia/core/members';
+import type { Profile } from '@cengia/core/profiles';
+import { checkInsPerMonth, routesPerGrade } from '@cengia/core/scores';
+import { and, eq, gte, isNull, sql } from 'drizzle-orm';
+import type { z } from 'zod';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { found } from '../../http/refusal';
+import { checkIns } from '../checkins/tables';
+import { authorColumns, users } from '../members/tables';
+import { badgesOf } from '../scores/badges';
+import { romeDay } from '../scores/periods';
+import { recount } from '../scores/stats';
+
+const LONGEST_YEAR_DAYS = 366;
+
+const memberById = prepared((db) =>
+  db
+    .select({
+      ...authorColumns,
+      role: users.role,
+      reputation: users.reputation,
+      createdAt: users.createdAt,
+      stats: {
+        completedCount: users.completedCount,
+        maxAltitudeM: users.maxAltitudeM,
+        totalGainM: users.totalGainM,
+        regionsCount: users.regionsCount,
+      },
+    })
+    .from(users)
+    .where(and(eq(users.id, sql.placeholder('id')), isNull(users.deletedAt))),
+);
+
+const climbsSince = prepared((db) =>
+  db
+    .select({ date: checkIns.date, imported: checkIns.imported })
+    .from(checkIns)
+    .where(
+      and(
+        eq(checkIns.userId, sql.placeholder('id')),
+        eq(checkIns.imported, false),
+        gte(checkIns.date, sql.placeholder('since')),
+      ),
+    ),
+);
+
+export function requireMember(
+  ctx: Context,
+  id: string,
+): Omit<z.infer<typeof userSchema>, 'badges'> {
+  return found(memberById(ctx.db).get({ id }));
+}
+
+export function loadProfile(ctx: Context, id: string): Profile {
+  const member = requireMember(ctx, id);
+  const { climbed, tally } = recount(ctx, id);
+
+  const today = romeDay(ctx.now());
+  const lastYear = climbsSince(ctx.db).all({ id, since: shiftDay(today, -LONGEST_YEAR_DAYS) });
+
+  return {
+    ...member,
+    badges: badgesOf(ctx, id),
+    checkInsPerMonth: checkInsPerMonth(lastYear, today),
+    routesPerGrade: routesPerGrade(climbed),
+    progress: tally,
+  };
+}

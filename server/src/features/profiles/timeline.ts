@@ -1,0 +1,80 @@
+import { type Page, PAGE_SIZE } from '@cengia/core/api';
+import { type Activity, activitySchema } from '@cengia/core/profiles';
+import type { Contribution } from '@cengia/core/scores';
+import { and, type Column, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { checkIns } from '../checkins/tables';
+import { photos } from '../photos/tables';
+import { reviews } from '../reviews/tables';
+import { badgesOf } from '../scores/badges';
+import { romeDay } from '../scores/periods';
+import { scoreEvents as events } from '../scores/tables';
+import { tips } from '../tips/tables';
+
+const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
+const END_OF_TIME = ['9999-12-31', '', ''] as const;
+
+function isSource(kind: Contribution, id: Column): SQL | undefined {
+  return and(eq(events.kind, kind), eq(id, events.sourceId));
+}
+
+// The ledger holds just what is public: nothing hidden, and no imported climb, which has no date.
+const contributionsBefore = prepared((db) =>
+  db
+    .select({
+      kind: events.kind,
+      id: events.sourceId,
+      date: events.day,
+      createdAt: events.createdAt,
+      routeId: events.routeId,
+      rating: sql`coalesce(${checkIns.rating}, ${reviews.rating})`,
+      conditions: checkIns.conditions,
+      text: sql`coalesce(${reviews.text}, ${tips.text})`,
+      mediaId: photos.mediaId,
+    })
+    .from(events)
+    .leftJoin(checkIns, isSource('checkIn', checkIns.id))
+    .leftJoin(reviews, isSource('review', reviews.id))
+    .leftJoin(tips, isSource('tip', tips.id))
+    .leftJoin(photos, isSource('photo', photos.id))
+    .where(
+      and(
+        eq(events.userId, sql.placeholder('userId')),
+        sql`(${events.day}, ${events.createdAt}, ${events.sourceId})
+          < (${sql.placeholder('date')}, ${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+      ),
+    )
+    .orderBy(desc(events.day), desc(events.createdAt), desc(events.sourceId))
+    .limit(PAGE_SIZE + 1),
+);
+
+function sortKey({ date, createdAt, id }: Pick<Activity, 'date' | 'createdAt' | 'id'>): string {
+  return date + createdAt + id;
+}
+
+function badgeSteps(ctx: Context, userId: string): Activity[] {
+  return badgesOf(ctx, userId).map(({ code, earnedAt }) => ({
+    kind: 'badge',
+    id: code,
+    code,
+    date: romeDay(earnedAt),
+    createdAt: earnedAt,
+  }));
+}
+
+export function loadTimeline(ctx: Context, userId: string, cursor?: string): Page<Activity> {
+  const [date, createdAt, id] = readCursor(cursor, cursorKey) ?? END_OF_TIME;
+  const mark = { date, createdAt, id };
+
+  const contributions = contributionsBefore(ctx.db)
+    .all({ userId, ...mark })
+    .map((row) => activitySchema.parse(row));
+  const badges = badgeSteps(ctx, userId).filter((badge) => sortKey(badge) < sortKey(mark));
+  const steps = [...contributions, ...badges].sort((a, b) => (sortKey(a) < sortKey(b) ? 1 : -1));
+
+  return toPage(steps, PAGE_SIZE, (last) => writeCursor(last.date, last.createdAt, last.id));
+}
