@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 const MARGINS = { paddingHorizontal: 16, paddingBottom: 24 };
@@ -9,7 +9,9 @@ function Gap(): ReactNode {
 }
 
 /** A long list of cards, with the screen's margins. Only the rows in view are drawn. */
-export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
+export function CardList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
   return (
     <FlashList
       contentContainerStyle={MARGINS}
