@@ -2,6 +2,12 @@ import { z } from 'zod';
 
 import { type Endpoints, pageOf } from '../api';
 
+/** On a write: the epoch that the phone last pulled in. */
+export const EPOCH_HEADER = 'sync-epoch';
+
+/** The answer to a write from another epoch. The phone must pull before it sends. */
+export const STALE_EPOCH_STATUS = 412;
+
 // The type is open, so that an older app keeps what a newer server sends until it can read it.
 const changeSchema = z.object({
   seq: z.int(),

@@ -7,9 +7,8 @@ import { memberMigrations } from '../db/migrations';
 import { Preferences } from '../db/preferences';
 import type { Services } from '../services';
 import type { Write } from '../sync/kinds';
-import { confirm } from '../sync/pull';
+import { seedMember } from '../sync/pull';
 import { enqueue, requeueInterrupted } from '../sync/queue';
-import { rebase } from '../sync/rebase';
 import { OwnStore } from '../sync/store';
 import { Syncer } from '../sync/syncer';
 
@@ -75,12 +74,9 @@ export class Account {
   /** Takes a fresh sign-in of this member, which also lets a paused queue go on. */
   async renew(token: string, me: Me): Promise<void> {
     this.token = token;
-    this.sync.status.setState({ signInNeeded: false });
+    this.sync.signedIn();
 
-    await this.store.change(async (draft) => {
-      await confirm(draft, [{ type: 'me', id: me.id, record: me }]);
-      await rebase(draft, me.id);
-    });
+    await seedMember(this.store, me);
   }
 
   /** Leaves everything on the phone, unsent writes included, for the next sign-in. */

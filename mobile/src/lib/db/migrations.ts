@@ -17,6 +17,8 @@ export const memberMigrations = [
     id TEXT NOT NULL,
     shown TEXT,
     confirmed TEXT,
+    seq INTEGER NOT NULL DEFAULT 0,
+    epoch INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (type, id)
   );
   CREATE TABLE pending_writes (
@@ -30,7 +32,11 @@ export const memberMigrations = [
     error TEXT,
     created_at TEXT NOT NULL
   );
-  CREATE TABLE sync_position (epoch INTEGER, cursor INTEGER NOT NULL);
-  INSERT INTO sync_position VALUES (NULL, 0);
+  CREATE TABLE sync_position (
+    epoch INTEGER NOT NULL,
+    cursor INTEGER NOT NULL,
+    recovering INTEGER NOT NULL
+  );
+  INSERT INTO sync_position VALUES (0, 0, 0);
   `,
 ];

@@ -18,6 +18,13 @@ export class Holds {
     for (const parent of kind.parents?.(write.payload) ?? []) this.stillNeeded.add(parent);
   }
 
+  /** For a write that is not held: what it creates can be built on again. */
+  pass(write: PendingWrite): void {
+    const kind = kindOf(write);
+
+    if (kind.effect === 'create') this.uncreated.delete(kind.target(write.payload));
+  }
+
   /** Whether the write makes no sense without a record that a held write creates. */
   orphans(write: PendingWrite): boolean {
     const kind = kindOf(write);
@@ -34,4 +41,17 @@ export class Holds {
 
     return this.targets.has(target) || removesTooSoon || this.orphans(write);
   }
+}
+
+/** The ids of the writes that cannot go until a failed one is retried or discarded. */
+export function heldByFailures(queue: PendingWrite[]): Set<string> {
+  const holds = new Holds();
+  const held = new Set<string>();
+
+  for (const write of queue) {
+    if (holds.delays(write)) held.add(write.id);
+    if (write.state === 'failed' || held.has(write.id)) holds.add(write);
+  }
+
+  return held;
 }

@@ -1,71 +1,91 @@
+import type { Reply } from '@cengia/core/api';
+import type { Me } from '@cengia/core/members';
 import { type Change, isRecordType, recordSchemas, syncApi } from '@cengia/core/sync';
 import { eq, sql as raw } from 'drizzle-orm';
 
 import type { CallApi } from '../api/client';
 import type { Draft } from './draft';
+import { type Position, readPosition, savePosition } from './position';
 import { rebase } from './rebase';
-import { recoverFromRestore } from './restore';
+import { resendLost } from './restore';
 import type { OwnStore } from './store';
-import { pendingWrites, records, syncPosition } from './tables';
+import { pendingWrites, records } from './tables';
 
-type Position = typeof syncPosition.$inferSelect;
+type ChangePage = Reply<typeof syncApi.pull>;
 
-interface Pulled extends Position {
-  changes: Change[];
+/** A newer server may send a shape that screens cannot show. That must not hold up the rest. */
+function canKeep({ type, record }: Change): boolean {
+  return record === null || !isRecordType(type) || recordSchemas[type].safeParse(record).success;
 }
 
-/** Every page. A server that was restored meanwhile is read again from the start. */
-async function fetchChanges(call: CallApi, from: Position): Promise<Pulled> {
-  const pulled: Pulled = { ...from, changes: [] };
-
-  for (let more = true; more;) {
-    const { items, next, epoch } = await call(syncApi.pull, { query: { cursor: pulled.cursor } });
-    if (epoch !== pulled.epoch && pulled.cursor > 0)
-      return fetchChanges(call, { epoch, cursor: 0 });
-
-    // Checked, but kept as sent: a later release can then read fields that this one does not know.
-    for (const { type, record } of items) {
-      if (record && isRecordType(type)) recordSchemas[type].parse(record);
-    }
-
-    pulled.changes.push(...items);
-    pulled.cursor = items.at(-1)?.seq ?? pulled.cursor;
-    pulled.epoch = epoch;
-    more = next !== null;
-  }
-
-  return pulled;
-}
-
-/** Stores records as the server has them. Screens see them after the next `rebase`. */
-export async function confirm({ sql }: Draft, changes: Omit<Change, 'seq'>[]): Promise<void> {
+/** Stores records as sent, so that a later release can read fields that this one does not know. */
+async function confirm({ sql }: Draft, { items, epoch }: ChangePage): Promise<void> {
+  // Only a restored server can send a deletion that is older than the phone's copy.
   await sql.run(raw`
-    insert into ${records} (type, id, confirmed)
-    select value ->> 'type', value ->> 'id', value ->> 'record'
-    from json_each(${JSON.stringify(changes)}) where true
-    on conflict do update set confirmed = excluded.confirmed
+    insert into ${records} (type, id, confirmed, seq, epoch)
+    select value ->> 'type', value ->> 'id', value ->> 'record', value ->> 'seq', ${epoch}
+    from json_each(${JSON.stringify(items.filter(canKeep))}) where true
+    on conflict do update
+    set confirmed = excluded.confirmed, seq = excluded.seq, epoch = excluded.epoch
+    where excluded.confirmed is not null or excluded.seq >= records.seq
   `);
 }
 
-/** Brings the server's changes, and keeps unsent ones on top. It never runs beside a send. */
-export async function pullChanges(store: OwnStore, call: CallApi): Promise<void> {
-  const [from = { epoch: null, cursor: 0 }] = await store.read(({ sql }) =>
-    sql.select().from(syncPosition),
-  );
-  const { changes, ...position } = await fetchChanges(call, from);
-  const restored = from.epoch !== null && from.epoch !== position.epoch;
+/** Drops the writes whose results have now been pulled. False if there were none. */
+async function dropDelivered({ sql }: Draft): Promise<boolean> {
+  const dropped = await sql
+    .delete(pendingWrites)
+    .where(eq(pendingWrites.state, 'delivered'))
+    .returning({ id: pendingWrites.id });
 
-  await store.change(async (draft) => {
-    if (restored) await recoverFromRestore(store, draft, changes, from.cursor);
+  return dropped.length > 0;
+}
 
-    const settled = await draft.sql
-      .delete(pendingWrites)
-      .where(eq(pendingWrites.state, 'delivered'))
-      .returning({ id: pendingWrites.id });
-    if (changes.length === 0 && settled.length === 0 && !restored) return;
+function keepPage(store: OwnStore, page: ChangePage, from: Position): Promise<void> {
+  const isLast = page.next === null;
+  const endsRecovery = isLast && from.recovering;
+  const latest = page.items.at(-1);
 
-    await confirm(draft, changes);
-    await draft.sql.update(syncPosition).set(position);
-    await rebase(draft, store.memberId);
+  return store.change(async (draft) => {
+    if (latest) {
+      await confirm(draft, page);
+      await savePosition(draft, { cursor: latest.seq });
+    }
+
+    if (endsRecovery) await resendLost(store, draft, page.epoch);
+    const dropped = isLast && (await dropDelivered(draft));
+
+    if (latest || endsRecovery || dropped) await rebase(draft, store.memberId);
+  });
+}
+
+/**
+ * Brings the server's changes, and keeps unsent ones on top. Each page is kept as it comes, so a
+ * poor link gets there in the end. It never runs beside a send.
+ */
+export async function pullChanges(store: OwnStore, call: CallApi): Promise<{ recovered: boolean }> {
+  for (;;) {
+    const from = await store.read(readPosition);
+    const page = await call(syncApi.pull, { query: { cursor: from.cursor } });
+
+    if (page.epoch !== from.epoch) {
+      const afresh = { epoch: page.epoch, cursor: 0, recovering: true };
+      await store.read((draft) => savePosition(draft, afresh));
+      continue;
+    }
+
+    await keepPage(store, page, from);
+    if (page.next === null) return { recovered: from.recovering };
+  }
+}
+
+/** Gives a new phone the member's own record ahead of its first pull. */
+export function seedMember(store: OwnStore, me: Me): Promise<void> {
+  return store.change(async (draft) => {
+    await draft.sql
+      .insert(records)
+      .values({ type: 'me', id: me.id, confirmed: JSON.stringify(me) })
+      .onConflictDoNothing();
+    await rebase(draft, me.id);
   });
 }

@@ -60,6 +60,7 @@ export function withDependents(queue: PendingWrite[], id: string): PendingWrite[
   return queue.filter((write) => {
     const goes = write.id === id ? write.state === 'failed' : holds.orphans(write);
     if (goes) holds.add(write);
+    else holds.pass(write);
 
     return goes;
   });

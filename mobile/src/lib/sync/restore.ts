@@ -1,36 +1,27 @@
-import type { Change, OwnRecord } from '@cengia/core/sync';
-import { isNotNull, min } from 'drizzle-orm';
+import type { OwnRecord } from '@cengia/core/sync';
+import { and, isNotNull, min, ne } from 'drizzle-orm';
 
 import type { Draft } from './draft';
 import { kindOf, writeNames } from './kinds';
 import type { LostRecords } from './kinds/kind';
+import { savePosition } from './position';
 import { addWrite, UNTRIED } from './queue';
 import type { OwnStore } from './store';
 import { pendingWrites, records } from './tables';
 
-async function findLost({ sql }: Draft, onServer: Change[], cursor: number): Promise<LostRecords> {
-  // A deletion that this phone had already seen is older than the copy that it holds.
-  const settled = onServer.filter(({ record, seq }) => record !== null || seq > cursor);
-  const keys = new Set(settled.map(({ type, id }) => `${type}:${id}`));
+/**
+ * The server has gone back to a backup, and has been pulled from start to end. Queues again
+ * whatever this phone has and it has not.
+ */
+export async function resendLost(store: OwnStore, draft: Draft, epoch: number): Promise<void> {
+  const { sql } = draft;
+  const isLost = and(isNotNull(records.confirmed), ne(records.epoch, epoch), ne(records.type, 'me'));
+  const rows = await sql.select().from(records).where(isLost).orderBy(records.seq);
 
-  const held = await sql.select().from(records).where(isNotNull(records.confirmed));
-  const lost = held.filter(({ type, id }) => !keys.has(`${type}:${id}`));
-
-  return (type) =>
-    lost
+  const lost: LostRecords = (type) =>
+    rows
       .filter((row) => row.type === type)
       .map((row) => JSON.parse(String(row.confirmed)) as OwnRecord<typeof type>);
-}
-
-/** The server has gone back to a backup: queue again whatever this phone has and it has not. */
-export async function recoverFromRestore(
-  store: OwnStore,
-  draft: Draft,
-  onServer: Change[],
-  cursor: number,
-): Promise<void> {
-  const { sql } = draft;
-  const lost = await findLost(draft, onServer, cursor);
 
   const writes = writeNames.flatMap((kind) => {
     const payloads = kindOf({ kind }).resend?.(lost, store.memberId) ?? [];
@@ -45,6 +36,8 @@ export async function recoverFromRestore(
     await addWrite(store, draft, { ...write, seq: start + index });
   }
 
+  // Delivered writes too: the backup may be older than they are.
   await sql.update(pendingWrites).set(UNTRIED);
-  await sql.update(records).set({ confirmed: null });
+  await sql.update(records).set({ confirmed: null }).where(isLost);
+  await savePosition(draft, { recovering: false });
 }

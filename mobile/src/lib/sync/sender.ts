@@ -1,3 +1,4 @@
+import { EPOCH_HEADER, STALE_EPOCH_STATUS } from '@cengia/core/sync';
 import { eq } from 'drizzle-orm';
 
 import type { CallApi } from '../api/client';
@@ -5,11 +6,15 @@ import { ApiError, hasStatus, isRefusal } from '../api/errors';
 import { MAX_ATTEMPTS } from './backoff';
 import { kindOf } from './kinds';
 import { Holds } from './order';
+import { readPosition } from './position';
 import { unsentWrites } from './queue';
 import { type OwnStore, QUEUE } from './store';
 import { type PendingWrite, pendingWrites } from './tables';
 
-export interface Link {
+/** Screens read the whole queue when they hear of it, so a long run tells them only this often. */
+const ANNOUNCE_EVERY_MS = 1000;
+
+interface Link {
   call: CallApi;
   /** False once the phone is known to be offline, or the account is closing. */
   isUp: () => boolean;
@@ -30,8 +35,9 @@ async function mark(store: OwnStore, id: string, changes: Partial<PendingWrite>)
 }
 
 function afterFailure(write: PendingWrite, error: unknown, link: Link): Partial<PendingWrite> {
-  const saysNothingOfWrite = hasStatus(error, 401) || !link.isUp();
-  if (saysNothingOfWrite) return { state: 'queued' };
+  const isHeldBack = hasStatus(error, 401) || hasStatus(error, STALE_EPOCH_STATUS);
+  const wentOffline = !link.isUp() && !isRefusal(error);
+  if (isHeldBack || wentOffline) return { state: 'queued' };
 
   const attempts = write.attempts + 1;
   const { code, message } =
@@ -44,21 +50,24 @@ function afterFailure(write: PendingWrite, error: unknown, link: Link): Partial<
   };
 }
 
+function withHeader(call: CallApi, name: string, value: string): CallApi {
+  return (endpoint, input, options) =>
+    call(endpoint, input, { ...options, headers: { ...options?.headers, [name]: value } });
+}
+
 /** False if the server refused the write. Any other failure is thrown, to pause the queue. */
 async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promise<boolean> {
-  const keyed: CallApi = (endpoint, input, options) =>
-    link.call(endpoint, input, {
-      ...options,
-      headers: { ...options?.headers, 'Idempotency-Key': write.id },
-    });
+  const keyed = withHeader(link.call, 'Idempotency-Key', write.id);
 
   if (!(await mark(store, write.id, { state: 'sending' }))) return true;
 
   try {
     await kindOf(write).send(write.payload, keyed, store.folder);
   } catch (error) {
-    await mark(store, write.id, afterFailure(write, error, link));
-    if (isRefusal(error)) return false;
+    const outcome = afterFailure(write, error, link);
+    await mark(store, write.id, outcome);
+
+    if (outcome.state === 'failed' && isRefusal(error)) return false;
     throw error;
   }
 
@@ -81,25 +90,50 @@ function fewestAttempts(queue: PendingWrite[]): number {
   return fewest;
 }
 
+/** Goes through the queue once, and sends what has had no more than so many attempts. */
+async function sendPass(
+  store: OwnStore,
+  link: Link,
+  queue: PendingWrite[],
+  attempts: number,
+): Promise<void> {
+  const holds = new Holds();
+  let announcedAt = performance.now();
+
+  for (const write of queue) {
+    const waits = write.state === 'failed' || write.attempts > attempts || holds.delays(write);
+
+    if (waits || !link.isUp()) holds.add(write);
+    else if (!(await deliver(store, link, write))) holds.add({ ...write, state: 'failed' });
+
+    if (performance.now() - announcedAt > ANNOUNCE_EVERY_MS) {
+      await store.announce([QUEUE]);
+      announcedAt = performance.now();
+    }
+  }
+}
+
 /**
  * Sends until nothing more can be sent, or throws what stopped it. The least tried go first, so a
  * photo that one bar cannot carry does not keep a check-in waiting.
  */
 export async function sendQueued(store: OwnStore, link: Link): Promise<void> {
+  const { epoch, recovering } = await store.read(readPosition);
+  if (recovering) return;
+
+  const call = withHeader(link.call, EPOCH_HEADER, String(epoch));
+
   while (link.isUp()) {
     const queue = await store.read(unsentWrites);
     const attempts = fewestAttempts(queue);
     if (attempts === Infinity) return;
 
-    const holds = new Holds();
-
     try {
-      for (const write of queue) {
-        const waits = write.state === 'failed' || write.attempts > attempts || holds.delays(write);
-
-        if (waits || !link.isUp()) holds.add(write);
-        else if (!(await deliver(store, link, write))) holds.add({ ...write, state: 'failed' });
-      }
+      await sendPass(store, { ...link, call }, queue, attempts);
+    } catch (error) {
+      // The server was restored. The pull that follows puts back what these writes build on.
+      if (hasStatus(error, STALE_EPOCH_STATUS)) return;
+      throw error;
     } finally {
       await store.announce([QUEUE]);
     }

@@ -36,6 +36,7 @@ export class Syncer {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private sendingPaused = false;
+  private signIns = 0;
 
   constructor(private readonly options: SyncerOptions) {}
 
@@ -58,6 +59,12 @@ export class Syncer {
     return this.nextRound;
   }
 
+  /** Lets a queue that a lapsed sign-in has paused go on. */
+  signedIn(): void {
+    this.signIns += 1;
+    this.status.setState({ signInNeeded: false });
+  }
+
   /** Ends the call in flight, whose write stays queued, and waits until the store is left alone. */
   async stop(): Promise<void> {
     this.closing.abort();
@@ -72,6 +79,7 @@ export class Syncer {
 
   private async round(): Promise<void> {
     const { store } = this.options;
+    const { signIns } = this;
     let waitMs = PULL_EVERY_MS;
     let sending = true;
     let delivered = false;
@@ -86,14 +94,19 @@ export class Syncer {
     try {
       await sendQueued(store, { call: this.call, isUp: this.isUp, onDelivered });
       sending = false;
-      await pullChanges(store, this.call);
+      const { recovered } = await pullChanges(store, this.call);
 
+      // What a restored server lacks is in the queue now.
+      if (recovered) waitMs = 0;
       this.failures = 0;
       this.status.setState({ error: null });
     } catch (error) {
+      // The answer to an old token can arrive after a new sign-in.
+      const signInNeeded = hasStatus(error, 401) && signIns === this.signIns;
+
       this.failures += 1;
       this.sendingPaused = sending && this.isUp();
-      this.status.setState({ error, signInNeeded: hasStatus(error, 401) });
+      this.status.setState({ error, signInNeeded });
       waitMs = Math.max(
         backoffMs(this.failures),
         error instanceof ApiError ? error.retryAfterMs : 0,

@@ -13,6 +13,9 @@ export const records = sqliteTable(
     shown: text(),
     /** What the server last sent. */
     confirmed: text(),
+    /** Where `confirmed` stood in the server's sequence, and the epoch in which it was sent. */
+    seq: integer().notNull().default(0),
+    epoch: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.type, table.id] })],
 );
@@ -35,6 +38,8 @@ export type PendingWrite = typeof pendingWrites.$inferSelect;
 
 /** One row: how far this phone has pulled. */
 export const syncPosition = sqliteTable('sync_position', {
-  epoch: integer(),
+  epoch: integer().notNull(),
   cursor: integer().notNull(),
+  /** The server was restored, and what it lost is not known yet. Nothing is sent meanwhile. */
+  recovering: integer({ mode: 'boolean' }).notNull(),
 });

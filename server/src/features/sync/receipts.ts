@@ -1,3 +1,4 @@
+import { EPOCH_HEADER, STALE_EPOCH_STATUS } from '@cengia/core/sync';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
@@ -5,6 +6,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { inTransaction } from '../../db/transaction';
 import { Refusal } from '../../http/refusal';
+import { currentEpoch } from './changes';
 import { receipts } from './tables';
 
 const KEY_MAX_LENGTH = 200;
@@ -25,6 +27,15 @@ const receiptByKey = prepared((db) =>
     .where(and(eq(receipts.userId, slots.userId), eq(receipts.key, slots.key))),
 );
 
+/** A write from before a restore may build on records that are not back yet. */
+function refuseStaleEpoch(ctx: Context, headers: FastifyRequest['headers']): void {
+  const epoch = headers[EPOCH_HEADER];
+
+  if (epoch !== undefined && epoch !== String(currentEpoch(ctx))) {
+    throw new Refusal(STALE_EPOCH_STATUS, 'stale_epoch', 'The server was restored: sync first');
+  }
+}
+
 /**
  * Runs a change in a transaction that also remembers its `Idempotency-Key`. A repeat gets the
  * first reply and changes nothing, so it cannot undo what came in between.
@@ -34,6 +45,8 @@ export function commitOnce<Result>(
   { caller, headers, method, url }: FastifyRequest,
   change: () => Result,
 ): Result {
+  refuseStaleEpoch(ctx, headers);
+
   const key = headers['idempotency-key'];
   if (!caller || !key) return inTransaction(ctx.db, change);
 

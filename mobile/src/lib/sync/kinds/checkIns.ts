@@ -17,7 +17,7 @@ export const checkInKinds = {
     payload: newCheckInSchema,
     effect: 'create',
     target,
-    subject: ({ routeId }) => ({ routeId }),
+    subject: ({ routeId, note }) => ({ routeId, text: note ?? undefined }),
     async apply(checkIn, draft, made) {
       const logged = checkIn.imported
         ? await draft.where('checkIn', 'routeId', checkIn.routeId)
@@ -26,14 +26,18 @@ export const checkInKinds = {
       if (logged.length === 0) await draft.add('checkIn', checkIn.id, { ...checkIn, ...made });
     },
     send: (body, call) => call(checkInApi.create, { body }),
-    resend: (lost) => lost('checkIn'),
+    // Imports first, since the server skips one of a route that is already logged.
+    resend: (lost) => lost('checkIn').sort((a, b) => Number(b.imported) - Number(a.imported)),
   }),
 
   editCheckIn: writeKind({
     payload: idParams.extend({ changes: checkInChangesSchema }),
     effect: 'change',
     target,
-    subject,
+    subject: async (edit, draft) => ({
+      ...(await subject(edit, draft)),
+      text: edit.changes.note ?? undefined,
+    }),
     apply: ({ id, changes }, draft) => draft.patch('checkIn', id, changes),
     send: ({ id, changes }, call) => call(checkInApi.edit, { params: { id }, body: changes }),
   }),
