@@ -5,6 +5,7 @@ import { cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
+import { welcomeSeen } from '../../mobile/src/components/welcome/welcomeSeen';
 import { ServicesContext } from '../../mobile/src/hooks/useServices';
 import * as runtimeModule from '../../mobile/src/lib/runtime';
 import type { Services } from '../../mobile/src/lib/services';
@@ -27,6 +28,8 @@ export const ADA: Me = {
 interface LaunchOptions {
   /** Who is signed in. Leave it out for a guest. */
   member?: Me;
+  /** Starts at the welcome. */
+  firstLaunch?: boolean;
   api?: FakeApi;
   services?: Partial<Services>;
 }
@@ -42,11 +45,12 @@ afterEach(async () => {
 /** Renders the whole app at a path, on real SQLite and real timers, against the fake API. */
 export async function launchApp(
   path: string,
-  { member, api = new FakeApi(), services }: LaunchOptions = {},
+  { member, firstLaunch, api = new FakeApi(), services }: LaunchOptions = {},
 ): Promise<void> {
   const all = { ...fakeServices(await api.start()), ...services };
   const runtime = await openRuntime(all);
 
+  await runtime.preferences.set(welcomeSeen, !firstLaunch);
   if (member) await runtime.session.signIn({ token: 'token', user: member });
   jest.spyOn(runtimeModule, 'openRuntime').mockResolvedValue(runtime);
 

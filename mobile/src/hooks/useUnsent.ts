@@ -1,9 +1,55 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { kindOf } from '../lib/sync/kinds';
+import type { RecordKey } from '../lib/sync/kinds/kind';
 import { unsentWrites } from '../lib/sync/queue';
 import { QUEUE } from '../lib/sync/store';
 import type { PendingWrite } from '../lib/sync/tables';
+import { useAccount } from './useAccount';
 import { useOwnRows } from './useRecords';
+
+type UnsentState = 'waiting' | 'failed';
+
+// Every row of a list asks about its record, so each reading of the queue is gone through once.
+const statesByQueue = new WeakMap<PendingWrite[], Map<RecordKey, UnsentState>>();
+
+function statesOf(queue: PendingWrite[]): Map<RecordKey, UnsentState> {
+  const known = statesByQueue.get(queue);
+  if (known) return known;
+
+  const states = new Map<RecordKey, UnsentState>();
+  statesByQueue.set(queue, states);
+
+  for (const write of queue) {
+    const record = kindOf(write).target(write.payload);
+
+    if (write.state === 'failed') states.set(record, 'failed');
+    else if (!states.has(record)) states.set(record, 'waiting');
+  }
+
+  return states;
+}
 
 /** The member's writes that the server does not have yet, oldest first. */
 export function useUnsent(): PendingWrite[] | undefined {
   return useOwnRows(QUEUE, unsentWrites);
+}
+
+/** Undefined once the server has every change to the record. */
+export function useUnsentState(record: RecordKey): UnsentState | undefined {
+  const queue = useUnsent();
+
+  return queue && statesOf(queue).get(record);
+}
+
+/** Whether the server has stopped accepting this phone's sign-in. */
+export function useSignInNeeded(): boolean {
+  const status = useAccount()?.sync.status;
+
+  const subscribe = useCallback(
+    (listener: () => void) => status?.subscribe(listener) ?? (() => undefined),
+    [status],
+  );
+
+  return useSyncExternalStore(subscribe, () => status?.getState().signInNeeded ?? false);
 }

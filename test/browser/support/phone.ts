@@ -1,8 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { welcome } from '../../../mobile/src/lib/i18n/text/welcome';
 import type { Site } from './site';
 
 type Name = string | RegExp;
+
+function inAnyLanguage(key: 'skip' | 'asGuest'): RegExp {
+  const labels = Object.values(welcome).map((text) => text[key]);
+
+  return new RegExp(`^(${labels.join('|')})$`);
+}
 
 /** One installed app, driven as a person would. */
 export class Phone {
@@ -12,9 +19,22 @@ export class Phone {
   ) {}
 
   /** Launches the app at a path, as a link does. Its stored data stays. */
-  async open(path = '/'): Promise<void> {
+  async launch(path = '/'): Promise<void> {
     await this.page.goto(this.site.appUrl + path);
     await this.page.getByRole('button').or(this.page.getByRole('tab')).first().waitFor();
+  }
+
+  /** Launches the app, and on its first launch goes past the welcome as a guest. */
+  async open(path = '/'): Promise<void> {
+    await this.launch(path);
+
+    const skip = this.button(inAnyLanguage('skip'));
+    const asGuest = this.button(inAnyLanguage('asGuest'));
+    if (await skip.isHidden()) return;
+
+    await skip.click();
+    await asGuest.click();
+    await expect(asGuest).toBeHidden();
   }
 
   /** Launches the app and signs in as a member who is past the welcome. It ends on the Profile. */

@@ -1,5 +1,21 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
+import { Banner } from '../ui/Banner';
+import { Icon } from '../ui/Icon';
+import { Touch } from '../ui/Touch';
+import { useQueueNews } from './useQueueNews';
+
+/** Stands on the profile for as long as anything is unsent. */
 export function UnsentBanner(): ReactNode {
-  return null;
+  const news = useQueueNews();
+  if (!news) return null;
+
+  return (
+    <Touch aria-label={news.banner.title} onPress={news.follow}>
+      <Banner {...news.banner}>
+        <Icon as={ChevronRight} tone="faint" size={18} />
+      </Banner>
+    </Touch>
+  );
 }

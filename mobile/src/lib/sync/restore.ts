@@ -15,7 +15,11 @@ import { pendingWrites, records } from './tables';
  */
 export async function resendLost(store: OwnStore, draft: Draft, epoch: number): Promise<void> {
   const { sql } = draft;
-  const isLost = and(isNotNull(records.confirmed), ne(records.epoch, epoch), ne(records.type, 'me'));
+  const isLost = and(
+    isNotNull(records.confirmed),
+    ne(records.epoch, epoch),
+    ne(records.type, 'me'),
+  );
   const rows = await sql.select().from(records).where(isLost).orderBy(records.seq);
 
   const lost: LostRecords = (type) =>

@@ -1,0 +1,64 @@
+import { usePathname } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { shadows } from '../../theme/tokens';
+import { Banner } from '../ui/Banner';
+import { IconButton } from '../ui/IconButton';
+import { Touch } from '../ui/Touch';
+import { useQueueNews } from './useQueueNews';
+
+/** It leaves a screen's title and its way back free. */
+const BELOW_HEADER = 68;
+
+const SCREENS_THAT_TELL = ['/profile', '/unsent'];
+
+/** Tells of a failed write or a lapsed sign-in over any screen, until the member has seen it. */
+export function UnsentAlert(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const news = useQueueNews();
+  const toldByScreen = SCREENS_THAT_TELL.includes(usePathname());
+  const [seen, setSeen] = useState(0);
+
+  const troubles = news?.troubles ?? 0;
+  if (troubles < seen || (toldByScreen && troubles > seen)) setSeen(troubles);
+
+  const title = troubles > seen ? news?.banner.title : undefined;
+
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  if (!news || !title) return null;
+
+  return (
+    <View className="absolute inset-x-4" style={{ top: insets.top + BELOW_HEADER }}>
+      <Touch
+        aria-label={title}
+        className="rounded-xl"
+        style={shadows.floating}
+        onPress={() => {
+          setSeen(troubles);
+          news.follow();
+        }}
+      >
+        <Banner {...news.banner}>
+          <View className="w-5" />
+        </Banner>
+      </Touch>
+
+      <View className="absolute inset-y-0 right-0 justify-center">
+        <IconButton
+          shape="bare"
+          icon={X}
+          label={t('outbox.later')}
+          onPress={() => setSeen(troubles)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAge } from '../../hooks/useAge';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { fromAnyArea } from '../../lib/i18n/lookUp';
+import { MAX_ATTEMPTS } from '../../lib/sync/backoff';
+import type { PendingWrite } from '../../lib/sync/tables';
+import { GradeTile } from '../route/GradeTile';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Note } from '../ui/Note';
+import { Text } from '../ui/Text';
+import { useQueueActions } from './useQueueActions';
+import { writeName } from './writeName';
+
+interface Props {
+  write: PendingWrite;
+  /** It cannot go until a failed write is retried or discarded. */
+  held: boolean;
+}
+
+function Progress({ write: { state, attempts, error }, held }: Props): ReactNode {
+  const { t } = useTranslation();
+
+  if (state === 'failed' && error) {
+    const reason = fromAnyArea(t, `refusal.${error.code}`, error.message);
+
+    return <Note icon={CloudAlert} tone="alarm" text={reason} />;
+  }
+
+  if (held) return <Note icon={Hourglass} text={t('outbox.held')} />;
+  if (attempts === 0) return <Note icon={CloudUpload} text={t('outbox.waiting')} />;
+
+  return <Note icon={CloudUpload} text={t('outbox.retrying', { attempts, most: MAX_ATTEMPTS })} />;
+}
+
+export function UnsentCard({ write, held }: Props): ReactNode {
+  const { t } = useTranslation();
+  const age = useAge();
+  const { retry, discard } = useQueueActions();
+  const { routeId = '', text } = write.subject;
+  const route = useCatalogue().byId.get(routeId);
+  const name = writeName(t, write.kind);
+
+  return (
+    <Card className="gap-2.5">
+      <View className="flex-row items-center gap-3">
+        {route && <GradeTile grade={route.difficulty} />}
+        <View className="flex-1 gap-0.5">
+          <Text variant="name">{name}</Text>
+          {route && (
+            <Text variant="small" tone="faint">
+              {route.name}
+            </Text>
+          )}
+        </View>
+        <Text variant="digits" tone="faint" className="self-start pt-0.5">
+          {age(write.createdAt)}
+        </Text>
+      </View>
+
+      {Boolean(text) && (
+        <View className="rounded-lg bg-well px-3 py-2">
+          <Text selectable variant="small">
+            {text}
+          </Text>
+        </View>
+      )}
+
+      <Progress write={write} held={held} />
+
+      {write.state === 'failed' && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            className="grow"
+            label={t('common.discard')}
+            onPress={() => void discard(write)}
+          />
+          <Button className="grow" label={t('common.retry')} onPress={() => retry([write])} />
+        </View>
+      )}
+    </Card>
+  );
+}

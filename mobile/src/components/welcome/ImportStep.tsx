@@ -1,0 +1,85 @@
+import type { Route } from '@cengia/core/routes';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFinishImport } from '../../hooks/useFinishImport';
+import { useTimesClimbed } from '../../hooks/useLogbook';
+import { useRouteSearch } from '../../hooks/useRouteSearch';
+import { OfflineHint } from '../outbox/OfflineHint';
+import { SearchField } from '../search/SearchField';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
+import { Signpost } from '../ui/Signpost';
+import { Text } from '../ui/Text';
+import { TickRow } from './TickRow';
+
+/** A new member ticks the routes that they climbed before they had the app. */
+export function ImportStep(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const timesClimbed = useTimesClimbed();
+  const finish = useFinishImport();
+  const [query, setQuery] = useState('');
+  const [ticked, setTicked] = useState<string[]>([]);
+  const routes = useRouteSearch(query);
+  const count = ticked.length;
+
+  function toggle({ id }: Route): void {
+    setTicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  }
+
+  return (
+    <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View className="gap-3 px-4 pb-3 pt-5">
+          <Text role="heading" variant="heading">
+            {t('welcome.import.title')}
+          </Text>
+          <SearchField value={query} onChange={setQuery} />
+        </View>
+
+        <CardList
+          // New results start at the top.
+          key={`${routes[0]?.id} ${routes.length}`}
+          data={routes}
+          keyExtractor={(route) => route.id}
+          keyboardDismissMode="on-drag"
+          renderItem={({ item }) => (
+            <TickRow
+              route={item}
+              ticked={ticked.includes(item.id)}
+              timesClimbed={timesClimbed.get(item.id)}
+              onToggle={() => toggle(item)}
+            />
+          )}
+          ListHeaderComponent={
+            query === '' ? (
+              <Text variant="small" tone="faint" className="pb-3">
+                {t('welcome.import.message')}
+              </Text>
+            ) : null
+          }
+          ListEmptyComponent={
+            <Signpost
+              icon={SearchX}
+              title={t('welcome.import.noMatch')}
+              message={t('welcome.import.noMatchMessage')}
+            />
+          }
+        />
+
+        <View className="gap-2 px-4 pb-4 pt-2">
+          {count > 0 && <OfflineHint />}
+          <Button
+            kind={count > 0 ? 'main' : 'plain'}
+            label={count > 0 ? t('welcome.import.add', { count }) : t('welcome.import.none')}
+            onPress={() => finish(ticked)}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

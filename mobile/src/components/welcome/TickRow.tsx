@@ -1,0 +1,34 @@
+import type { Route } from '@cengia/core/routes';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RouteRow, RouteSummary } from '../route/RouteRow';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Touch } from '../ui/Touch';
+
+interface Props {
+  route: Route;
+  ticked: boolean;
+  /** A route that is in the logbook already cannot be ticked. */
+  timesClimbed: number | undefined;
+  onToggle: () => void;
+}
+
+export function TickRow({ route, ticked, timesClimbed, onToggle }: Props): ReactNode {
+  if (timesClimbed) return <RouteRow route={route} timesClimbed={timesClimbed} />;
+
+  const box = ticked ? 'border-pine bg-pine' : 'border-faint';
+
+  return (
+    <Touch role="checkbox" aria-checked={ticked} onPress={onToggle}>
+      <Card className={`flex-row items-center p-3 ${ticked ? 'border-pine' : ''}`}>
+        <RouteSummary route={route} />
+        <View className={`h-7 w-7 items-center justify-center rounded-lg border ${box}`}>
+          {ticked && <Icon as={Check} tone="inverse" size={18} />}
+        </View>
+      </Card>
+    </Touch>
+  );
+}

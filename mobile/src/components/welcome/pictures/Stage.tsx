@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Scene } from '../../ui/Scene';
+
+/** A drawing of 320 by 280 that stands before mountains. Its ground must run on past both sides. */
+export function Stage({ seed, children }: { seed: string; children: ReactNode }): ReactNode {
+  return (
+    <>
+      <Scene seed={seed} />
+      <View aria-hidden className="absolute inset-0">
+        <Svg width="100%" height="100%" viewBox="0 0 320 280" preserveAspectRatio="xMidYMax meet">
+          {children}
+        </Svg>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { newCheckInSchema } from '@cengia/core/checkins';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+
+import type { Write } from '../lib/sync/kinds';
+import { showToast } from '../store/toasts';
+import { useToday } from './useToday';
+import { useWrite } from './useWrite';
+
+/** Logs routes as climbed some time ago, and ends the welcome on all of the member's phones. */
+export function useFinishImport(): (routeIds: string[]) => Promise<void> {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const date = useToday();
+
+  return async (routeIds) => {
+    const imports = routeIds.map((routeId): Write => ({
+      kind: 'createCheckIn',
+      payload: newCheckInSchema.parse({ id: randomUUID(), routeId, date, imported: true }),
+    }));
+
+    const saved = await write({ kind: 'editMe', payload: { onboarded: true } }, ...imports);
+    const count = imports.length;
+
+    if (saved && count > 0) showToast(t('welcome.import.added', { count }));
+  };
+}

@@ -1,0 +1,97 @@
+import { checkInApi } from '@cengia/core/checkins';
+import { meApi } from '@cengia/core/members';
+import { changeMember } from '@cengia/server/features/members/queries';
+import { rankingEntries } from '@cengia/server/features/scores/tables';
+
+import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
+
+const IMPORT_TITLE = 'Which have you climbed?';
+
+async function tick(phone: Phone, name: string): Promise<void> {
+  await phone.page.getByRole('searchbox').fill(name);
+  await phone.page.getByRole('checkbox', { name }).click();
+}
+
+test('a newcomer reads three cards, signs in, ticks routes and lands on the map', async ({
+  phone,
+}) => {
+  await phone.launch();
+  await expect(phone.text('Find your next via ferrata')).toBeInViewport();
+  await phone.button('Next').click();
+  await expect(phone.text('Log it with no signal')).toBeInViewport();
+  await phone.button('Next').click();
+  await expect(phone.text('Climb in good company')).toBeInViewport();
+  await phone.button('Get started').click();
+
+  await phone.chooseAccount('Nina');
+  await tick(phone, TRIDENTINA.name);
+  await tick(phone, BENINI.name);
+  await phone.button('Add 2 routes').click();
+
+  await expect(phone.text('2 routes are in your logbook')).toBeVisible();
+  await expect(phone.page).toHaveURL(({ pathname }) => pathname === '/');
+
+  await phone.launch('/profile');
+  await expect(phone.figure('Routes')).toHaveText(/2$/);
+});
+
+test('a link is kept through the welcome, which a guest sees only once', async ({ phone }) => {
+  await phone.launch(`/route/${TRIDENTINA.id}`);
+  await expect(phone.button('Check in')).toBeHidden();
+
+  await phone.button('Skip').click();
+  await phone.button('Continue as a guest').click();
+  await expect(phone.page.getByRole('heading', { name: TRIDENTINA.name })).toBeVisible();
+
+  await phone.launch();
+  await expect(phone.tab('Map')).toBeVisible();
+});
+
+test('a guest gets to tick routes at first sign-in, and then their action goes on', async ({
+  phone,
+}) => {
+  await phone.open(`/route/${TRIDENTINA.id}`);
+  await phone.button('Check in').click();
+  await phone.chooseAccount('Nina');
+
+  await expect(phone.text(IMPORT_TITLE)).toBeVisible();
+  await phone.button('Skip this step').click();
+
+  await expect(phone.button('Save check-in')).toBeVisible();
+});
+
+test('a route that is already logged cannot be ticked', async ({ phone, server }) => {
+  const ada = server.member('Ada');
+  await ada.call(checkInApi.create, { body: aCheckIn() });
+  changeMember(server.ctx, ada.id, { onboarded: false });
+
+  await phone.open('/profile');
+  await phone.chooseAccount('Ada');
+  await phone.page.getByRole('searchbox').fill(TRIDENTINA.name);
+
+  await expect(phone.text('Climbed')).toBeVisible();
+  await expect(phone.page.getByRole('checkbox', { name: TRIDENTINA.name })).toBeHidden();
+});
+
+test('forty ticked routes make no spike in the chart and earn no points', async ({
+  phone,
+  server,
+}) => {
+  await phone.open('/profile');
+  await phone.chooseAccount('Nina');
+  await phone.page.setViewportSize({ width: 390, height: 4400 });
+
+  const unticked = phone.page.getByRole('checkbox', { checked: false }).first();
+  for (let ticks = 0; ticks < 40; ticks += 1) await unticked.dispatchEvent('click');
+  await phone.button('Add 40 routes').click();
+  await expect(phone.text(IMPORT_TITLE)).toBeHidden();
+
+  const nina = server.member('Nina');
+  await expect
+    .poll(() => nina.call(meApi.get, {}))
+    .toMatchObject({ reputation: 0, stats: { completedCount: 40 } });
+  expect(server.ctx.db.select().from(rankingEntries).all()).toEqual([]);
+  await expect(phone.page.getByLabel(/: 0 check-ins$/)).toHaveCount(12);
+});
