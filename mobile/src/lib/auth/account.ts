@@ -5,6 +5,7 @@ import { type CallApi, createClient } from '../api/client';
 import { Database } from '../db/database';
 import { memberMigrations } from '../db/migrations';
 import { Preferences } from '../db/preferences';
+import { tidyPhotoFiles } from '../photos/tidy';
 import type { Services } from '../services';
 import type { Write } from '../sync/kinds';
 import { seedMember } from '../sync/pull';
@@ -61,6 +62,7 @@ export class Account {
     const account = new Account(host, database, await Preferences.load(database), credentials);
 
     await requeueInterrupted(account.store);
+    await tidyPhotoFiles(account.store);
 
     return account;
   }

@@ -2,6 +2,7 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import type { Draft } from './draft';
 import { kindOf, type Write, type WriteName } from './kinds';
+import type { RecordKey } from './kinds/kind';
 import { Holds } from './order';
 import { rebase } from './rebase';
 import type { OwnStore } from './store';
@@ -18,6 +19,22 @@ export async function unsentWrites({ sql }: Draft): Promise<PendingWrite[]> {
     .orderBy(pendingWrites.seq);
 }
 
+async function drop({ sql }: Draft, writes: PendingWrite[]): Promise<void> {
+  const ids = writes.map(({ id }) => id);
+
+  await sql.delete(pendingWrites).where(inArray(pendingWrites.id, ids));
+}
+
+async function cancelCreate(draft: Draft, target: RecordKey): Promise<void> {
+  const creates = (await unsentWrites(draft)).filter((write) => {
+    const kind = kindOf(write);
+
+    return kind.effect === 'create' && kind.target(write.payload) === target;
+  });
+
+  await drop(draft, creates);
+}
+
 /** Checks a write, queues it and shows its result. `seq` is for one that must jump the queue. */
 export async function addWrite(
   store: OwnStore,
@@ -29,6 +46,9 @@ export async function addWrite(
   const payload = kind.payload.parse(JSON.parse(JSON.stringify(write.payload)));
   const subject = (await kind.subject?.(payload, draft)) ?? {};
   const createdAt = new Date().toISOString();
+
+  // The removal is sent all the same, since the create may have arrived with its reply lost.
+  if (kind.cancelsCreate) await cancelCreate(draft, kind.target(payload));
 
   await draft.sql
     .insert(pendingWrites)
@@ -70,9 +90,8 @@ export function withDependents(queue: PendingWrite[], id: string): PendingWrite[
 export async function discard(store: OwnStore, id: string): Promise<void> {
   const discarded = await store.change(async (draft) => {
     const writes = withDependents(await unsentWrites(draft), id);
-    const ids = writes.map((write) => write.id);
 
-    await draft.sql.delete(pendingWrites).where(inArray(pendingWrites.id, ids));
+    await drop(draft, writes);
     await rebase(draft, store.memberId);
 
     return writes;

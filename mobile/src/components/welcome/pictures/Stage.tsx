@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
+import { palettes } from '../../../theme/tokens';
 import { Scene } from '../../ui/Scene';
 
 /** A drawing of 320 by 280 that stands before mountains. Its ground must run on past both sides. */
@@ -11,6 +12,8 @@ export function Stage({ seed, children }: { seed: string; children: ReactNode })
       <Scene seed={seed} />
       <View aria-hidden className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 320 280" preserveAspectRatio="xMidYMax meet">
+          {/* The sun, or the moon, for a phone that is tall enough to show this much sky. */}
+          <Circle cx={70} cy={-112} r={19} fill={palettes.light.inverse} opacity={0.85} />
           {children}
         </Svg>
       </View>

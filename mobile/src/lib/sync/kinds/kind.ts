@@ -22,6 +22,8 @@ export interface WriteKind<Payload> {
   /** Queued payloads outlive releases: a later schema must still accept what an earlier one did. */
   payload: z.ZodType<Payload>;
   effect: 'create' | 'change' | 'remove';
+  /** For a removal: drops the record's unsent create, which must not go out only to be undone. */
+  cancelsCreate?: true;
   /** The record that it is about. Writes to one record are sent in order. */
   target(payload: Payload): RecordKey;
   /** Records that the server must have first. */
