@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAfterWelcome } from '../../hooks/useAfterWelcome';
 import { closeSignInRequest, useSignInRequest } from '../../store/signInRequest';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -10,10 +11,11 @@ import { SignInButton } from './SignInButton';
 export function SignInSheet(): ReactNode {
   const { t } = useTranslation();
   const { open, reason, action } = useSignInRequest();
+  const afterWelcome = useAfterWelcome();
 
   function goOn(): void {
     closeSignInRequest();
-    action?.();
+    if (action) afterWelcome(action);
   }
 
   return (
