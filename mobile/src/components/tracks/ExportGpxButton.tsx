@@ -1,6 +1,35 @@
 import type { Route } from '@cengia/core/routes';
+import { GPX_MIME_TYPE, gpxFileName } from '@cengia/core/tracks';
+import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ExportGpxButton(_props: { route: Route }): ReactNode {
-  return null;
+import { useServices } from '../../hooks/useServices';
+import { useTrack } from '../../hooks/useTrack';
+import { showToast } from '../../store/toasts';
+import { Button } from '../ui/Button';
+import { useTrackFailure } from './useTrackFailure';
+
+const GPX_TYPE = { mimeType: GPX_MIME_TYPE, uti: 'com.topografix.gpx' };
+
+export function ExportGpxButton({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const { share } = useServices();
+  const track = useTrack(route);
+  const describeFailure = useTrackFailure();
+
+  if (!route.gpxUrl) return null;
+
+  async function exportGpx(): Promise<void> {
+    const { data: file, error } = track.data ? track : await track.refetch();
+    if (!file) return showToast(describeFailure(error), 'error');
+
+    await share
+      .file({ ...GPX_TYPE, name: gpxFileName(route.name), text: file.text })
+      .catch(() => showToast(t('common.notShared'), 'error'));
+  }
+
+  return (
+    <Button icon={Download} label="GPX" spokenLabel={t('tracks.export')} onPress={exportGpx} />
+  );
 }

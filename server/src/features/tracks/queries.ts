@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
+import type { RouteFacts } from '@cengia/core/routes';
 import {
   closestApproach,
-  type Position,
   type Segment,
   type Track,
   trackApi,
@@ -19,8 +19,11 @@ import { thin } from './thin';
 
 type TrackRow = typeof tracks.$inferSelect;
 
-/** A route's own position can be rough. A line that stays further off belongs to another route. */
-const FURTHEST_FROM_ROUTE_M = 2000;
+/** A route's recorded position can be rough. */
+const POSITION_SLACK_M = 2000;
+
+/** What a route is taken to be when its length is not recorded. */
+const LONG_ROUTE_M = 8000;
 
 const trackByRoute = prepared((db) =>
   db
@@ -33,15 +36,17 @@ export function findTrack(ctx: Context, routeId: string): TrackRow | undefined {
   return trackByRoute(ctx.db).get({ routeId });
 }
 
-function checkNearRoute(segments: Segment[], route: Position): void {
+/** Any part of a route lies within its length of its position. A line further off is another's. */
+function checkNearRoute(segments: Segment[], route: RouteFacts): void {
   const distanceM = closestApproach(segments, route);
-  if (distanceM <= FURTHEST_FROM_ROUTE_M) return;
+  const reachM = (route.lengthM ?? LONG_ROUTE_M) + POSITION_SLACK_M;
+  if (distanceM <= reachM) return;
 
-  const kilometres = (distanceM / 1000).toFixed(1);
+  const inKilometres = (metres: number): string => `${(metres / 1000).toFixed(1)} km`;
 
   throw new TrackFault(
     'track_too_far',
-    `The line lies ${kilometres} km from the route, and must come within ${FURTHEST_FROM_ROUTE_M / 1000} km`,
+    `The line lies ${inKilometres(distanceM)} from the route, and must come within ${inKilometres(reachM)}`,
   );
 }
 

@@ -1,0 +1,51 @@
+import type { Segment } from '@cengia/core/tracks';
+import type { MultiLineString } from 'geojson';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import type { Bounds } from '../../lib/services/map';
+import { TrackSketch } from './TrackSketch';
+
+export const TRACK_MAP_HEIGHT = 200;
+
+function boundsOf(segments: Segment[]): Bounds {
+  const lngs = segments.flat().map((point) => point.lng);
+  const lats = segments.flat().map((point) => point.lat);
+
+  return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
+}
+
+function geometryOf(segments: Segment[]): MultiLineString {
+  const coordinates = segments.map((segment) => segment.map(({ lng, lat }) => [lng, lat]));
+
+  return { type: 'MultiLineString', coordinates };
+}
+
+/** The line on a map, or on plain paper where the map cannot be drawn. */
+export function TrackMap({ segments }: { segments: Segment[] }): ReactNode {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const [unavailable, setUnavailable] = useState(false);
+
+  const line = useMemo(
+    () => ({ track: geometryOf(segments), bounds: boundsOf(segments) }),
+    [segments],
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={t('tracks.map')}
+      className="overflow-hidden rounded-lg border border-line bg-well"
+      style={{ height: TRACK_MAP_HEIGHT }}
+    >
+      {unavailable ? (
+        <TrackSketch {...line} />
+      ) : (
+        <MapView {...line} still onUnavailable={() => setUnavailable(true)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { lengthOf, type Segment } from '@cengia/core/tracks';
+
+import type { OsmImport, RouteImport } from '../features/tracks/osm/importTracks';
+
+const OUTCOMES: RouteImport['outcome'][] = ['added', 'replaced', 'unchanged', 'kept', 'refused'];
+
+const IDS_NAMED = 4;
+
+function describeLine(segments: Segment[]): string {
+  const length = `${Math.round(lengthOf(segments))} m`;
+
+  return segments.length > 1 ? `${length} in ${segments.length} pieces` : length;
+}
+
+function describeMissing(ids: string[]): string {
+  if (ids.length === 0) return '';
+
+  const others = ids.length > IDS_NAMED ? ` and ${ids.length - IDS_NAMED} more` : '';
+
+  return ` (no line for ${ids.slice(0, IDS_NAMED).join(', ')}${others})`;
+}
+
+export function describeRoute(route: RouteImport): string {
+  const detail = 'reason' in route ? route.reason : describeLine(route.segments);
+
+  return `${route.outcome.padEnd(9)} ${route.routeId}: ${detail}${describeMissing(route.missing)}`;
+}
+
+/** A line for each route that matched, then the totals. `verbose` names what did not match. */
+export function describeImport(result: OsmImport, verbose = false): string {
+  const { matched, notInExport, withoutIds, unclaimed } = result;
+
+  const totals = OUTCOMES.map(
+    (outcome) => `${matched.filter((route) => route.outcome === outcome).length} ${outcome}`,
+  );
+
+  const unmatched = (heading: string, ids: string[]): string =>
+    [`${heading}: ${ids.length}`, ...(verbose ? ids : [])].join('\n  ');
+
+  return [
+    ...matched.map(describeRoute),
+    `Routes matched: ${matched.length} (${totals.join(', ')})`,
+    unmatched('Routes whose lines are not in these files', notInExport),
+    unmatched('Routes with no OpenStreetMap way or relation', withoutIds),
+    unmatched('Lines that belong to no route', unclaimed),
+  ].join('\n');
+}

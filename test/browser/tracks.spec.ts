@@ -1,0 +1,55 @@
+import { TRIDENTINA } from '../support/factories';
+import { aGpxTrack, attachGpx, pointsAt } from '../support/gpx';
+import { expect, test } from './support/fixtures';
+
+const ROUTE_PAGE = `/route/${TRIDENTINA.id}`;
+
+const WITH_HEIGHTS = aGpxTrack(`
+  <trkpt lat="46.545" lon="11.825"><ele>1965</ele></trkpt>
+  <trkpt lat="46.537" lon="11.825"><ele>2475</ele></trkpt>`);
+
+test('a route shows a track and its export only once it has one', async ({ phone, server }) => {
+  await phone.open(ROUTE_PAGE);
+  await expect(phone.button('Check in')).toBeVisible();
+  await expect(phone.button('Export GPX')).toBeHidden();
+
+  await attachGpx(server.member('Mara', 'moderator'), TRIDENTINA.id, WITH_HEIGHTS);
+  await phone.open(ROUTE_PAGE);
+
+  await expect(phone.button('Export GPX')).toBeVisible();
+  await expect(phone.page.getByLabel('Map of the track')).toBeVisible();
+  await expect(phone.page.getByRole('img', { name: 'between 1,965 m and 2,475 m' })).toBeVisible();
+});
+
+test('a track with gaps and no heights says what it lacks', async ({ phone, server }) => {
+  const pieces = aGpxTrack(pointsAt([46.545, 46.544]), pointsAt([46.54, 46.539]));
+  await attachGpx(server.member('Mara', 'moderator'), TRIDENTINA.id, pieces);
+
+  await phone.open(ROUTE_PAGE);
+
+  await expect(phone.text(/^In 2 pieces/)).toBeVisible();
+  await expect(phone.text('This track covers only part of the route')).toBeVisible();
+  await expect(phone.text('Height profile')).toBeHidden();
+});
+
+test("a hut's Wi-Fi login page is never exported as a track", async ({ phone, server }) => {
+  const offered: string[] = [];
+  phone.page.on('download', (file) => offered.push(file.suggestedFilename()));
+
+  await attachGpx(server.member('Mara', 'moderator'), TRIDENTINA.id, WITH_HEIGHTS);
+  await phone.page.route('**/gpx', (route) => route.fulfill({ body: '<html>Welcome</html>' }));
+
+  await phone.open(ROUTE_PAGE);
+  await phone.button('Export GPX').click();
+  // Once in the track's card, and once as the button's answer.
+  await expect(phone.text(/not a valid GPX file/)).toHaveCount(2);
+
+  await phone.page.unroute('**/gpx');
+  await phone.setOffline(true);
+  await expect(phone.text(/not on your phone/)).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect(phone.text('Height profile')).toBeVisible();
+  await phone.button('Export GPX').click();
+  await expect.poll(() => offered).toEqual(['ferrata-brigata-tridentina.gpx']);
+});
