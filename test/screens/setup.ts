@@ -2,6 +2,11 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The app runs on real timers and sockets, so its updates rightly come outside `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 // Metro sets this when it bundles.
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
