@@ -10,10 +10,12 @@ const geometry = z.array(
     .nullable(),
 );
 
-const member = z.object({ type: z.string(), ref: z.int(), geometry: geometry.default([]) });
+const elementType = z.enum(['node', 'way', 'relation', 'area', 'count']);
+
+const member = z.object({ type: elementType, ref: z.int(), geometry: geometry.default([]) });
 
 const element = z.object({
-  type: z.string(),
+  type: elementType,
   id: z.int(),
   lat: latitude.optional(),
   lon: longitude.optional(),
