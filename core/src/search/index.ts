@@ -2,4 +2,5 @@ export * from './distance';
 export * from './filters';
 export { wordsOf } from './fold';
 export * from './order';
+export * from './regions';
 export * from './routeIndex';

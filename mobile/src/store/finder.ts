@@ -1,6 +1,8 @@
 import { NO_FILTERS, type RouteFilters, type RouteOrder } from '@cengia/core/search';
 import { create } from 'zustand';
 
+import type { MapTrouble } from '../lib/services/map';
+
 /** Some routes under a name, such as those of a list. */
 export interface RouteChoice {
   title: string;
@@ -14,17 +16,66 @@ interface Finder {
   filters: RouteFilters;
   /** Another screen has asked to see only these. */
   only: RouteChoice | null;
+  mapTrouble: MapTrouble | null;
+  locationHintClosed: boolean;
 }
 
 const EVERY_ROUTE = { query: '', filters: NO_FILTERS, only: null };
+const SEARCH_TERMS = ['query', 'filters', 'only', 'order'] as const;
 
 /** What the Map tab is looking for, and how it shows what it finds. */
-export const useFinder = create<Finder>(() => ({ view: 'map', order: 'name', ...EVERY_ROUTE }));
+export const useFinder = create<Finder>(() => ({
+  ...EVERY_ROUTE,
+  view: 'map',
+  order: 'name',
+  mapTrouble: null,
+  locationHintClosed: false,
+}));
+
+/** The first letter opens the list, since the keyboard covers much of the map. */
+export function changeQuery(query: string): void {
+  useFinder.setState((before) => ({ query, view: before.query === '' ? 'list' : before.view }));
+}
 
 export function changeFilters(changes: Partial<RouteFilters>): void {
   useFinder.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
 }
 
+export function toggleFilter<Name extends 'grades' | 'regions' | 'features'>(
+  name: Name,
+  choice: RouteFilters[Name][number],
+): void {
+  const chosen = new Set<unknown>(useFinder.getState().filters[name]);
+  if (!chosen.delete(choice)) chosen.add(choice);
+
+  changeFilters({ [name]: [...chosen] });
+}
+
+export function clearFilter(name: keyof RouteFilters): void {
+  changeFilters({ [name]: NO_FILTERS[name] });
+}
+
 export function clearFinder(): void {
   useFinder.setState(EVERY_ROUTE);
+}
+
+export function showOnly(only: RouteChoice): void {
+  const view = useFinder.getState().mapTrouble ? 'list' : 'map';
+
+  useFinder.setState({ ...EVERY_ROUTE, only, view });
+}
+
+/** New trouble opens the list. Someone who has gone back to the map anyway is left there. */
+export function noteMapTrouble(mapTrouble: MapTrouble | null): void {
+  useFinder.setState((before) => ({
+    mapTrouble,
+    view: mapTrouble && !before.mapTrouble ? 'list' : before.view,
+  }));
+}
+
+/** Returns the way to stop listening. */
+export function onNewSearch(listener: () => void): () => void {
+  return useFinder.subscribe((now, before) => {
+    if (SEARCH_TERMS.some((term) => now[term] !== before[term])) listener();
+  });
 }

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
-import { clearFinder, type RouteChoice, useFinder } from '../store/finder';
+import { type RouteChoice, showOnly } from '../store/finder';
 
 /** Goes to the Map tab, which shows only these routes until their chip is cleared. */
 export function showOnMap(only: RouteChoice): void {
-  clearFinder();
-  useFinder.setState({ view: 'map', only });
+  showOnly(only);
 
   // Navigating from a page above the tabs would stack a second set of tabs on it.
   if (router.canDismiss()) router.dismissTo('/');

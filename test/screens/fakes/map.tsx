@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-export function FakeMapView(): ReactNode {
-  return null;
+import type { MapViewProps } from '../../../mobile/src/lib/services/map';
+
+/** Draws nothing. A test reads its props, and fires `choose`, `ready` or `unavailable` on it. */
+export function FakeMapView(props: MapViewProps): ReactNode {
+  return <View testID="map" {...props} />;
 }

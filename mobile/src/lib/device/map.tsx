@@ -1,9 +1,28 @@
-import type { ComponentType } from 'react';
+import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { type ComponentType, useEffect } from 'react';
 
 import type { MapViewProps } from '../services/map';
+import { MapboxView } from './mapboxView';
 
-export function createMapView(_token: string | undefined): ComponentType<MapViewProps> {
-  return function Unbuilt() {
-    return null;
-  };
+function NoMap({ onUnavailable }: MapViewProps): null {
+  useEffect(() => {
+    onUnavailable?.('unsupported');
+  }, [onUnavailable]);
+
+  return null;
+}
+
+/** In this order: to reach the telemetry switch, Android builds a map, which needs the token. */
+async function startMapbox(token: string): Promise<void> {
+  await setAccessToken(token);
+  setTelemetryEnabled(false);
+}
+
+/** A build with no token never mounts a map. */
+export function createMapView(token: string | undefined): ComponentType<MapViewProps> {
+  if (!token) return NoMap;
+
+  void startMapbox(token);
+
+  return MapboxView;
 }

@@ -1,17 +1,37 @@
+import type { Grade } from '@cengia/core/routes';
+import type { Spot } from '@cengia/core/search';
 import type { FeatureCollection, MultiLineString, Point } from 'geojson';
 
 /** `[west, south, east, north]`. */
 export type Bounds = [number, number, number, number];
 
+export type Markers = FeatureCollection<
+  Point,
+  { routeId: string; name: string; grade: Grade; closed: boolean; climbed: boolean }
+>;
+
+/** The map did not load but still may, or this build or device cannot draw one at all. */
+export type MapTrouble = 'offline' | 'unsupported';
+
 export interface MapViewProps {
   /** The routes to mark. */
-  markers?: FeatureCollection<Point>;
+  markers?: Markers;
   /** A route's line. */
   track?: MultiLineString;
+  /** The marker here gets a halo. */
+  chosen?: Spot;
+  /** Where the phone is. */
+  position?: Spot | null;
   /** The view moves to fit these whenever it is given a new array. */
   bounds: Bounds;
+  /** How many points lie under other controls. Bounds and credits keep clear of them. */
+  covered?: { top: number; bottom: number };
   /** A still map is a picture on a page that scrolls: it takes no gestures. */
   still?: boolean;
+  /** Gives one route for a marker, several that share a spot, or none for bare ground. */
+  onChoose?: (routeIds: string[]) => void;
+  /** Called when the map has been drawn, which on a slow link can follow `onUnavailable`. */
+  onReady?: () => void;
   /** Called when the map cannot be drawn. */
-  onUnavailable?: () => void;
+  onUnavailable?: (trouble: MapTrouble) => void;
 }

@@ -14,7 +14,9 @@ export const search = defineText({
     notRecorded_one: '{{count, number}} route left out: figure not recorded',
     notRecorded_other: '{{count, number}} routes left out: figure not recorded',
     view: { list: 'List', map: 'Map' },
+    clear: 'Clear',
     sort: 'Sort',
+    needsLocation: 'To sort by distance, allow location in your phone’s settings',
     sortedBy: { name: 'by name', distance: 'by distance', grade: 'by grade', gain: 'by gain' },
     order: {
       name: 'Name, A to Z',
@@ -52,7 +54,9 @@ export const search = defineText({
     notRecorded_one: '{{count, number}} ferrata esclusa: dato non rilevato',
     notRecorded_other: '{{count, number}} ferrate escluse: dato non rilevato',
     view: { list: 'Elenco', map: 'Mappa' },
+    clear: 'Azzera',
     sort: 'Ordina',
+    needsLocation: 'Per ordinare per distanza, consenti la posizione nelle impostazioni',
     sortedBy: {
       name: 'per nome',
       distance: 'per distanza',
@@ -95,7 +99,9 @@ export const search = defineText({
     notRecorded_one: '{{count, number}} Steig ausgelassen: Wert nicht erfasst',
     notRecorded_other: '{{count, number}} Steige ausgelassen: Wert nicht erfasst',
     view: { list: 'Liste', map: 'Karte' },
+    clear: 'Löschen',
     sort: 'Sortieren',
+    needsLocation: 'Erlaube den Standort in den Einstellungen, um nach Entfernung zu sortieren',
     sortedBy: {
       name: 'nach Name',
       distance: 'nach Entfernung',

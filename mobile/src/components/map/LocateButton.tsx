@@ -1,0 +1,43 @@
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { locate, useWhereabouts } from '../../hooks/usePosition';
+import { boundsAround, ITALY } from '../../lib/map/framing';
+import type { Bounds } from '../../lib/services/map';
+import { showToast } from '../../store/toasts';
+import { IconButton } from '../ui/IconButton';
+
+/** In degrees: the valleys within a short drive. */
+const NEARBY = 0.2;
+
+export function LocateButton({ onMove }: { onMove: (bounds: Bounds) => void }): ReactNode {
+  const { t } = useTranslation();
+  const known = useWhereabouts();
+  const [seeking, setSeeking] = useState(false);
+
+  async function moveToMe(): Promise<void> {
+    setSeeking(true);
+    const { position, denied } = await locate();
+    setSeeking(false);
+
+    if (position) onMove(boundsAround([position], NEARBY));
+    else if (denied) onMove([...ITALY]);
+    else showToast(t('map.noFix'), 'error');
+  }
+
+  const allowedIcon = seeking ? Locate : LocateFixed;
+
+  return (
+    <IconButton
+      floating
+      icon={known.denied ? LocateOff : allowedIcon}
+      tone={known.position ? 'sky' : 'ink'}
+      label={t('map.locate')}
+      disabled={known.denied || seeking}
+      onPress={moveToMe}
+    />
+  );
+}

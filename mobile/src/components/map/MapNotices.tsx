@@ -1,0 +1,58 @@
+import type { FilteredRoutes } from '@cengia/core/search';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useWhereabouts } from '../../hooks/usePosition';
+import { useFinder } from '../../store/finder';
+import { SetFilterChips } from '../search/FilterChips';
+import { LeftOutNote, NoMatch } from '../search/Shortfall';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { MapTroubleBanner } from './MapTroubleBanner';
+
+function LocationHint(): ReactNode {
+  const { t } = useTranslation();
+  const { denied } = useWhereabouts();
+  const closed = useFinder(({ locationHintClosed }) => locationHintClosed);
+  if (!denied || closed) return null;
+
+  return (
+    <Banner icon={LocateOff} title={t('map.denied')} message={t('map.deniedHint')}>
+      <View className="-mr-2.5">
+        <IconButton
+          shape="bare"
+          icon={X}
+          label={t('common.close')}
+          onPress={() => useFinder.setState({ locationHintClosed: true })}
+        />
+      </View>
+    </Banner>
+  );
+}
+
+/** What floats under the search bar, to say why the map shows what it does. */
+export function MapNotices({ found }: { found: FilteredRoutes }): ReactNode {
+  return (
+    <>
+      <SetFilterChips />
+      <View className="mx-4 gap-2">
+        <MapTroubleBanner />
+        <LocationHint />
+        {found.notRecorded > 0 && (
+          <Card className="max-w-full self-start px-3 py-1.5">
+            <LeftOutNote count={found.notRecorded} />
+          </Card>
+        )}
+        {found.routes.length === 0 && (
+          <Card className="p-0">
+            <NoMatch />
+          </Card>
+        )}
+      </View>
+    </>
+  );
+}

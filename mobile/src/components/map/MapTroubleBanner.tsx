@@ -1,0 +1,30 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFinder } from '../../store/finder';
+import { Banner } from '../ui/Banner';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export function MapTroubleBanner(): ReactNode {
+  const { t } = useTranslation();
+  const trouble = useFinder(({ mapTrouble }) => mapTrouble);
+  const inList = useFinder(({ view }) => view === 'list');
+  if (!trouble) return null;
+
+  return (
+    <Banner icon={CloudOff} title={t(`map.trouble.${trouble}`)}>
+      {inList && trouble === 'offline' && (
+        <Touch
+          className="-my-1 min-h-11 max-w-[45%] justify-center"
+          onPress={() => useFinder.setState({ view: 'map' })}
+        >
+          <Text variant="smallStrong" tone="pine" className="text-right">
+            {t('map.showAnyway')}
+          </Text>
+        </Touch>
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,67 @@
+import { type Route, timeOnRoute } from '@cengia/core/routes';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { FavouriteButton } from '../lists/FavouriteButton';
+import { ClimbedNote } from '../route/ClimbedNote';
+import { ClosureNote } from '../route/Closure';
+import { GradeTile } from '../route/GradeTile';
+import { Button } from '../ui/Button';
+import { Figure, Figures } from '../ui/Figure';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+interface Props {
+  route: Route;
+  timesClimbed?: number;
+}
+
+export function MarkerCard({ route, timesClimbed }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const time = timeOnRoute(route);
+  const figure = (metres: number | null): string | null =>
+    metres === null ? null : format.number(metres);
+  const open = (): void => router.push(`/route/${route.id}`);
+
+  return (
+    <>
+      <Touch className="flex-row items-center gap-3" onPress={open}>
+        <GradeTile grade={route.difficulty} size={48} />
+        <View className="flex-1">
+          <Text variant="name" className="text-[18px] leading-[23px]">
+            {route.name}
+          </Text>
+          <Text variant="small" tone="faint">
+            {`${route.massif ?? route.region} · ${t(`route.grade.k${route.difficulty}`)}`}
+          </Text>
+        </View>
+      </Touch>
+
+      <Figures>
+        <Figure label={t('route.onRoute')} value={time && format.timeOnRoute(time)} />
+        <Figure label={t('route.gain')} value={figure(route.gainM)} unit="m" />
+        <Figure label={t('route.top')} value={figure(route.altMaxM)} unit="m" />
+      </Figures>
+
+      {route.closure && <ClosureNote closure={route.closure} />}
+      <ClimbedNote times={timesClimbed} />
+
+      <View className="flex-row gap-2">
+        <Button
+          kind="main"
+          className="flex-1"
+          icon={ArrowRight}
+          label={t('map.openRoute')}
+          onPress={open}
+        />
+        <FavouriteButton route={route} shape="square" />
+      </View>
+    </>
+  );
+}

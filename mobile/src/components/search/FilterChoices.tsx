@@ -1,0 +1,70 @@
+import { ROUTE_FEATURES } from '@cengia/core/routes';
+import { regionsByCountry } from '@cengia/core/search';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { fromAnyArea } from '../../lib/i18n/lookUp';
+import { changeFilters, toggleFilter, useFinder } from '../../store/finder';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+
+export function FeatureChoices(): ReactNode {
+  const { t } = useTranslation();
+  const chosen = useFinder(({ filters }) => filters.features);
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {ROUTE_FEATURES.map((feature) => (
+        <Chip
+          key={feature}
+          label={t(`route.feature.${feature}`)}
+          selected={chosen.includes(feature)}
+          onPress={() => toggleFilter('features', feature)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function RegionChoices(): ReactNode {
+  const { t } = useTranslation();
+  const { listed } = useCatalogue();
+  const chosen = useFinder(({ filters }) => filters.regions);
+  const countries = useMemo(() => regionsByCountry(listed), [listed]);
+
+  return countries.map(({ country, regions }) => (
+    <View key={country} className="gap-2 pb-1">
+      <Text variant="smallStrong">{fromAnyArea(t, `country.${country}`, country)}</Text>
+      <View className="flex-row flex-wrap gap-1.5">
+        {regions.map((region) => (
+          <Chip
+            key={region}
+            label={region}
+            selected={chosen.includes(region)}
+            onPress={() => toggleFilter('regions', region)}
+          />
+        ))}
+      </View>
+    </View>
+  ));
+}
+
+export function ClimbedChoices(): ReactNode {
+  const { t } = useTranslation();
+  const chosen = useFinder(({ filters }) => filters.climbed);
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {[true, false].map((climbed) => (
+        <Chip
+          key={String(climbed)}
+          label={t(climbed ? 'search.climbed' : 'search.notClimbed')}
+          selected={chosen === climbed}
+          onPress={() => changeFilters({ climbed: chosen === climbed ? null : climbed })}
+        />
+      ))}
+    </View>
+  );
+}

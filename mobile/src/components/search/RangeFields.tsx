@@ -1,0 +1,85 @@
+import { OPEN_RANGE, type Range, type RangeFigure } from '@cengia/core/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { describeRange } from '../../hooks/useFilterSummaries';
+import { useFormat } from '../../hooks/useFormat';
+import { changeFilters, useFinder } from '../../store/finder';
+import { usePalette } from '../../theme/usePalette';
+import { Chip } from '../ui/Chip';
+import { FieldError } from '../ui/FieldError';
+import { Text } from '../ui/Text';
+
+const ENDS = ['min', 'max'] as const;
+const MAX_DIGITS = 4;
+
+const USUAL_RANGES: Record<RangeFigure, Range[]> = {
+  gainM: [
+    { min: null, max: 200 },
+    { min: null, max: 400 },
+    { min: null, max: 800 },
+    { min: 500, max: null },
+  ],
+  altMaxM: [
+    { min: null, max: 1500 },
+    { min: null, max: 2500 },
+    { min: 2500, max: null },
+  ],
+};
+
+/** Reads the digits alone, so that a pasted "2.500 m" is 2500. */
+function readMetres(text: string): number | null {
+  const digits = text.replace(/\D/g, '').slice(0, MAX_DIGITS);
+
+  return digits === '' ? null : Number(digits);
+}
+
+export function RangeFields({ figure }: { figure: RangeFigure }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const range = useFinder(({ filters }) => filters[figure]);
+
+  const change = (to: Range): void => changeFilters({ [figure]: to });
+  const backwards = (range.min ?? 0) > (range.max ?? Infinity);
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-1">
+        {USUAL_RANGES[figure].map((usual) => {
+          const label = describeRange(usual, format) ?? '';
+          const selected = usual.min === range.min && usual.max === range.max;
+
+          return (
+            <Chip
+              key={label}
+              label={label}
+              selected={selected}
+              onPress={() => change(selected ? OPEN_RANGE : usual)}
+            />
+          );
+        })}
+      </View>
+
+      <View className="flex-row gap-2">
+        {ENDS.map((end) => (
+          <View key={end} className="flex-1 gap-1">
+            <Text variant="caption" tone="faint">{`${t(`search.${end}`)} (m)`}</Text>
+            <TextInput
+              aria-label={`${t(`search.filter.${figure}`)}: ${t(`search.${end}`)}`}
+              className="min-h-11 rounded-xl border border-line bg-card px-3.5 py-2 font-digits text-[16px] text-ink outline-none focus:border-pine"
+              inputMode="numeric"
+              placeholder={t('search.anyFigure')}
+              placeholderTextColor={palette.faint}
+              value={String(range[end] ?? '')}
+              onChangeText={(text) => change({ ...range, [end]: readMetres(text) })}
+            />
+          </View>
+        ))}
+      </View>
+
+      {backwards && <FieldError message={t('search.backwards')} />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Route } from '@cengia/core/routes';
+import { type FilteredRoutes, metresBetween } from '@cengia/core/search';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useTimesClimbed } from '../../hooks/useLogbook';
+import { useKnownPosition } from '../../hooks/usePosition';
+import { onNewSearch, useFinder } from '../../store/finder';
+import { MapTroubleBanner } from '../map/MapTroubleBanner';
+import { RouteRow } from '../route/RouteRow';
+import { CardList } from '../ui/CardList';
+import { Text } from '../ui/Text';
+import { LeftOutNote, NoMatch } from './Shortfall';
+
+export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
+  const format = useFormat();
+  const position = useKnownPosition();
+  const timesClimbed = useTimesClimbed();
+  const mapTrouble = useFinder((finder) => finder.mapTrouble);
+  const list = useRef<FlashListRef<Route>>(null);
+
+  useEffect(
+    () => onNewSearch(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
+    [],
+  );
+
+  const notices = (
+    <View className="gap-2.5 pb-2.5">
+      <MapTroubleBanner />
+      <LeftOutNote count={found.notRecorded} />
+    </View>
+  );
+
+  return (
+    <CardList
+      ref={list}
+      data={found.routes}
+      keyExtractor={({ id }) => id}
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListHeaderComponent={mapTrouble || found.notRecorded > 0 ? notices : null}
+      ListEmptyComponent={NoMatch}
+      renderItem={({ item: route }) => (
+        <RouteRow
+          route={route}
+          timesClimbed={timesClimbed.get(route.id)}
+          end={
+            position && (
+              <Text variant="digits" tone="faint">
+                {format.distance(metresBetween(position, route))}
+              </Text>
+            )
+          }
+          onPress={() => router.push(`/route/${route.id}`)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { FilteredRoutes } from '@cengia/core/search';
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import { useBackButton } from '../../hooks/useBackButton';
+import type { FilterName } from '../../hooks/useFilterSummaries';
+import { useFinder } from '../../store/finder';
+import { Segments } from '../ui/Segments';
+import { FilterChips } from './FilterChips';
+import { GradeChips } from './GradeChips';
+import { ResultList } from './ResultList';
+import { SortButton } from './SortButton';
+
+const VIEWS = ['list', 'map'] as const;
+
+function backToMap(): void {
+  useFinder.setState({ view: 'map' });
+}
+
+interface Props {
+  found: FilteredRoutes;
+  onOpenFilter: (name: FilterName) => void;
+}
+
+/** The list view: filters above, routes below. */
+export const Results = memo(function Results({ found, onOpenFilter }: Props): ReactNode {
+  const { t } = useTranslation();
+  const mapTrouble = useFinder((finder) => finder.mapTrouble);
+  useBackButton(useIsFocused() && !mapTrouble ? backToMap : null);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-paper">
+      <View className="px-4 pb-2">
+        <GradeChips />
+      </View>
+      <FilterChips onOpen={onOpenFilter} />
+
+      <View className="flex-row items-center gap-2 px-4 pb-2.5">
+        <SortButton count={found.routes.length} />
+        {mapTrouble !== 'unsupported' && (
+          <Segments
+            className="min-w-36"
+            options={VIEWS.map((value) => ({ value, label: t(`search.view.${value}`) }))}
+            value="list"
+            onChange={(view) => useFinder.setState({ view })}
+          />
+        )}
+      </View>
+
+      <ResultList found={found} />
+    </KeyboardAvoidingView>
+  );
+});

@@ -1,0 +1,48 @@
+import { countFilters } from '@cengia/core/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { changeQuery, useFinder } from '../../store/finder';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { SearchField } from './SearchField';
+
+interface Props {
+  floating: boolean;
+  onOpenFilters: () => void;
+}
+
+export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const query = useFinder((finder) => finder.query);
+  const filtersSet = useFinder(({ filters }) => countFilters(filters));
+
+  return (
+    <View className="mx-4 mb-2 flex-row items-center gap-2" style={{ marginTop: insets.top + 12 }}>
+      <View className="flex-1">
+        <SearchField floating={floating} value={query} onChange={changeQuery} />
+      </View>
+      <IconButton
+        shape="square"
+        floating={floating}
+        icon={SlidersHorizontal}
+        label={t('search.filters')}
+        onPress={onOpenFilters}
+      />
+      {filtersSet > 0 && (
+        <View
+          aria-hidden
+          className="pointer-events-none absolute -right-1.5 -top-1.5 h-5 w-5 items-center justify-center rounded-full bg-pine"
+        >
+          <Text variant="digits" tone="inverse" className="font-figure" allowFontScaling={false}>
+            {filtersSet}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import Info from 'lucide-react-native/icons/info';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { clearFinder } from '../../store/finder';
+import { Button } from '../ui/Button';
+import { Note } from '../ui/Note';
+import { Signpost } from '../ui/Signpost';
+
+export function NoMatch(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Signpost icon={SearchX} title={t('search.noMatch')}>
+      <Button label={t('search.clearFilters')} onPress={clearFinder} />
+    </Signpost>
+  );
+}
+
+/** Owns up to the routes that a filter on a figure could not judge. */
+export function LeftOutNote({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+
+  return count > 0 && <Note icon={Info} text={t('search.notRecorded', { count })} />;
+}

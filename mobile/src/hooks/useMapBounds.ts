@@ -1,0 +1,35 @@
+import type { Route } from '@cengia/core/routes';
+import { useMemo, useState } from 'react';
+
+import { boundsAround, ITALY } from '../lib/map/framing';
+import type { Bounds } from '../lib/services/map';
+import { useFinder } from '../store/finder';
+
+/** In degrees. A lone route is shown with its valley. */
+const LEAST_REACH = 0.04;
+
+/**
+ * What the map should frame. It follows a search for a name, a region or a list. Other filters
+ * leave it where it is, since they ask what there is in the place already in view.
+ */
+export function useMapBounds(routes: Route[], hidden: boolean): [Bounds, (bounds: Bounds) => void] {
+  const only = useFinder((finder) => finder.only);
+  const seeksPlace = useFinder(({ query, filters }) => query !== '' || filters.regions.length > 0);
+
+  const found = useMemo(
+    () => ((only || seeksPlace) && routes.length > 0 ? boundsAround(routes, LEAST_REACH) : null),
+    [only, seeksPlace, routes],
+  );
+
+  // Compared by value, so that a sync or a new order does not undo the member's own panning.
+  const corners = String(found);
+  const [followed, setFollowed] = useState({ corners, only });
+  const [bounds, setBounds] = useState(found ?? ITALY);
+
+  if (!hidden && (followed.corners !== corners || followed.only !== only)) {
+    setFollowed({ corners, only });
+    if (found) setBounds(found);
+  }
+
+  return [bounds, setBounds];
+}

@@ -1,0 +1,96 @@
+import type { Spot } from '@cengia/core/search';
+import { Camera, type CameraStop, MapView, type ShapeSource } from '@rnmapbox/maps';
+import type { Feature, FeatureCollection } from 'geojson';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+
+import { usePalette, useThemeName } from '../../theme/usePalette';
+import { GLIDE_MS, paddingFor, ZOOM_LIMITS } from '../map/framing';
+import { MARKERS_ID, overlaysFor } from '../map/overlays';
+import { answerTap, type TappedMap } from '../map/tap';
+import type { MapViewProps } from '../services/map';
+import { useLoadingWatch } from './mapboxLoading';
+import { MapboxOverlay } from './mapboxOverlay';
+
+const MAPBOX_STYLES = {
+  light: 'mapbox://styles/mapbox/outdoors-v12',
+  dark: 'mapbox://styles/mapbox/dark-v11',
+};
+
+const FONTS = {
+  figures: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
+  words: ['DIN Pro Medium', 'Arial Unicode MS Regular'],
+};
+
+const GLIDE: CameraStop = { animationMode: 'easeTo', animationDuration: GLIDE_MS };
+const FILL = { flex: 1 };
+
+function fitting({ bounds: [west, south, east, north], covered }: MapViewProps): CameraStop {
+  const { top, right, bottom, left } = paddingFor(covered);
+
+  return {
+    bounds: { ne: [east, north], sw: [west, south] },
+    padding: { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+  };
+}
+
+export function MapboxView(props: MapViewProps): ReactNode {
+  const theme = useThemeName();
+  const palette = usePalette();
+  const loadingEvents = useLoadingWatch(props);
+  const view = useRef<MapView>(null);
+  const camera = useRef<Camera>(null);
+
+  // There is no camera before the first layout. It then starts from its default settings.
+  const fit = useEffectEvent(() => camera.current?.setCamera({ ...fitting(props), ...GLIDE }));
+  useEffect(() => {
+    fit();
+  }, [props.bounds]);
+
+  function tapMarkers(source: ShapeSource, touched: Feature[], finger: Spot): void {
+    const map: TappedMap = {
+      zoom: async () => (await view.current?.getZoom()) ?? ZOOM_LIMITS.min,
+      zoomThatSplits: (cluster) => source.getClusterExpansionZoom(cluster),
+      markersIn: async (cluster, count) =>
+        ((await source.getClusterLeaves(cluster, count, 0)) as FeatureCollection).features,
+      glideTo: ({ lat, lng }, zoomLevel) =>
+        camera.current?.setCamera({ centerCoordinate: [lng, lat], zoomLevel, ...GLIDE }),
+      choose: (routeIds) => props.onChoose?.(routeIds),
+    };
+
+    void answerTap(map, touched, finger);
+  }
+
+  const bottom = (props.covered?.bottom ?? 0) + 8;
+
+  return (
+    <MapView
+      ref={view}
+      style={FILL}
+      styleURL={MAPBOX_STYLES[theme]}
+      projection="mercator"
+      scrollEnabled={!props.still}
+      zoomEnabled={!props.still}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={{ bottom, left: 8 }}
+      attributionPosition={{ bottom, left: 96 }}
+      onPress={() => props.onChoose?.([])}
+      {...loadingEvents}
+    >
+      <Camera
+        ref={camera}
+        defaultSettings={fitting(props)}
+        minZoomLevel={ZOOM_LIMITS.min}
+        maxZoomLevel={ZOOM_LIMITS.max}
+      />
+      {overlaysFor(props, palette, FONTS).map((overlay) => (
+        <MapboxOverlay
+          key={overlay.id}
+          overlay={overlay}
+          onTap={overlay.id === MARKERS_ID ? tapMarkers : undefined}
+        />
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,104 @@
+import { GRADES } from '@cengia/core/routes';
+
+import { gradeColours, type Palette, palettes } from '../../theme/tokens';
+import type { Expression, Layer, MapFonts } from './layer';
+
+const IS_CLUSTER: Expression = ['has', 'point_count'];
+const IS_ROUTE: Expression = ['!', IS_CLUSTER];
+const IS_CLOSED: Expression = ['==', ['get', 'closed'], true];
+
+const NAMES_FROM_ZOOM = 10;
+const AT_THE_SHOULDER: [number, number] = [12, -12];
+
+/** Light by night too, or the darkest grade would sink into the map. */
+const RIM = palettes.light.inverse;
+
+function gradeColour(part: 'fill' | 'text'): Expression {
+  const pairs = GRADES.flatMap((grade) => [grade, gradeColours[grade][part]]);
+
+  return ['match', ['get', 'grade'], ...pairs, gradeColours[1][part]];
+}
+
+/** Clusters with their counts, and routes with their grade, name and closure. */
+export function markerLayers(palette: Palette, fonts: MapFonts): Layer[] {
+  const figure = { textFont: fonts.figures, textSize: 12, textAllowOverlap: true };
+
+  return [
+    {
+      id: 'route-names',
+      type: 'symbol',
+      filter: IS_ROUTE,
+      style: {
+        textField: ['step', ['zoom'], '', NAMES_FROM_ZOOM, ['get', 'name']],
+        textFont: fonts.words,
+        textSize: 12,
+        textAnchor: 'top',
+        textOffset: [0, 1.6],
+        textColor: palette.ink,
+        textHaloColor: palette.paper,
+        textHaloWidth: 1.4,
+      },
+    },
+    {
+      id: 'cluster-discs',
+      type: 'circle',
+      filter: IS_CLUSTER,
+      style: {
+        circleRadius: ['step', ['get', 'point_count'], 13, 10, 16, 100, 19],
+        circleColor: palettes.light.ink,
+        circleStrokeColor: RIM,
+        circleStrokeWidth: 1.5,
+      },
+    },
+    {
+      id: 'cluster-counts',
+      type: 'symbol',
+      filter: IS_CLUSTER,
+      style: { ...figure, textField: ['to-string', ['get', 'point_count']], textColor: RIM },
+    },
+    {
+      id: 'route-discs',
+      type: 'circle',
+      filter: IS_ROUTE,
+      style: {
+        circleRadius: 13,
+        circleColor: gradeColour('fill'),
+        circleStrokeColor: ['case', ['get', 'climbed'], palette.sky, RIM],
+        circleStrokeWidth: ['case', ['get', 'climbed'], 3, 1.5],
+      },
+    },
+    {
+      id: 'route-grades',
+      type: 'symbol',
+      filter: IS_ROUTE,
+      style: {
+        ...figure,
+        textField: ['concat', 'K', ['to-string', ['get', 'grade']]],
+        textColor: gradeColour('text'),
+      },
+    },
+    {
+      id: 'closure-discs',
+      type: 'circle',
+      filter: IS_CLOSED,
+      style: {
+        circleRadius: 7,
+        circleTranslate: AT_THE_SHOULDER,
+        circleColor: palette.alarm,
+        circleStrokeColor: RIM,
+        circleStrokeWidth: 1.5,
+      },
+    },
+    {
+      id: 'closure-marks',
+      type: 'symbol',
+      filter: IS_CLOSED,
+      style: {
+        ...figure,
+        textField: '!',
+        textTranslate: AT_THE_SHOULDER,
+        textColor: palette.inverse,
+      },
+    },
+  ];
+}

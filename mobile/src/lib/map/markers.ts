@@ -1,0 +1,30 @@
+import { isClosedOn, type Route } from '@cengia/core/routes';
+import type { Spot } from '@cengia/core/search';
+import type { Point } from 'geojson';
+
+import type { Markers } from '../services/map';
+
+export function pointAt({ lat, lng }: Spot): Point {
+  return { type: 'Point', coordinates: [lng, lat] };
+}
+
+export function markersFor(
+  routes: readonly Route[],
+  today: string,
+  timesClimbed: ReadonlyMap<string, number>,
+): Markers {
+  return {
+    type: 'FeatureCollection',
+    features: routes.map((route) => ({
+      type: 'Feature',
+      geometry: pointAt(route),
+      properties: {
+        routeId: route.id,
+        name: route.name,
+        grade: route.difficulty,
+        closed: isClosedOn(route.closure, today),
+        climbed: timesClimbed.has(route.id),
+      },
+    })),
+  };
+}
