@@ -14,6 +14,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions,
+    // Each frame of a gliding map is costly where WebGL is drawn in software.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
