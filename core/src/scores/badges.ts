@@ -78,3 +78,21 @@ export function tallyOf(climbed: readonly ClimbedRoute[], visiblePhotos: number)
 export function badgesReached(tally: Tally): BadgeCode[] {
   return BADGE_CODES.filter((code) => tally[BADGES[code].counts] >= BADGES[code].goal);
 }
+
+export interface BadgeProgress {
+  code: BadgeCode;
+  /** It equals `goal` for an earned badge, whatever has been deleted since. */
+  done: number;
+  goal: number;
+  /** Null until the server has granted it. */
+  earnedAt: string | null;
+}
+
+export function badgeProgress(tally: Tally, granted: readonly EarnedBadge[]): BadgeProgress[] {
+  return BADGE_CODES.map((code) => {
+    const { counts, goal } = BADGES[code];
+    const earnedAt = granted.find((badge) => badge.code === code)?.earnedAt ?? null;
+
+    return { code, goal, earnedAt, done: earnedAt ? goal : Math.min(tally[counts], goal) };
+  });
+}

@@ -1,10 +1,13 @@
-import { NEWS_KINDS, type NewsKind, type Notice } from '@cengia/core/inbox';
+import { NEWS_KINDS, type NewsKind, type Notice, NOTICES_PER_WRITE } from '@cengia/core/inbox';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
 import type { Preference } from '../lib/db/preferences';
+import { changePushed, pushedNotices } from '../lib/inbox/pushed';
+import { useAccount } from './useAccount';
 import { usePreference } from './usePreference';
 import { useRecords } from './useRecords';
+import { useWrite } from './useWrite';
 
 /** The kinds that are switched off, so that a kind added later starts switched on. */
 export const mutedNews: Preference<NewsKind[]> = {
@@ -14,16 +17,38 @@ export const mutedNews: Preference<NewsKind[]> = {
   initial: [],
 };
 
-/** The notices that the member's switches let through, newest first. */
+/** The notices from sync and push that the member's switches let through, newest first. */
 export function useNotices(): Notice[] | undefined {
-  const notices = useRecords('notice');
+  const synced = useRecords('notice');
+  const [pushed] = usePreference(pushedNotices);
   const [muted] = usePreference(mutedNews);
 
-  return useMemo(
-    () =>
-      notices
-        ?.filter(({ news }) => !muted.includes(news.kind))
-        .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-    [notices, muted],
-  );
+  return useMemo(() => {
+    if (!synced) return undefined;
+
+    const byId = new Map([...pushed, ...synced].map((notice) => [notice.id, notice]));
+
+    return [...byId.values()]
+      .filter(({ news }) => !muted.includes(news.kind))
+      .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1));
+  }, [synced, pushed, muted]);
+}
+
+export function useMarkRead(): (notices: Notice[]) => Promise<void> {
+  const account = useAccount();
+  const write = useWrite();
+
+  return async (notices) => {
+    const unread = notices.filter(({ read }) => !read).map(({ id }) => id);
+    if (!account || unread.length === 0) return;
+
+    for (let start = 0; start < unread.length; start += NOTICES_PER_WRITE) {
+      const ids = unread.slice(start, start + NOTICES_PER_WRITE);
+      if (!(await write({ kind: 'readNotices', payload: { ids } }))) return;
+    }
+
+    await changePushed(account, (held) =>
+      held.map((notice) => (unread.includes(notice.id) ? { ...notice, read: true } : notice)),
+    );
+  };
 }

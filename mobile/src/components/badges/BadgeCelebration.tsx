@@ -1,5 +1,73 @@
-import type { ReactNode } from 'react';
+import type { BadgeCode } from '@cengia/core/scores';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useNewBadge } from '../../hooks/useNewBadge';
+import { useMe } from '../../hooks/useRecords';
+import { shadows } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { Text } from '../ui/Text';
+import { Medal } from './Medal';
+import { Sunburst } from './Sunburst';
+
+const SHOWN_MS = 4500;
+const BELOW_HEADER = 68;
+
+function NewBadgeCard({ code, onDone }: { code: BadgeCode; onDone: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const name = t(`badges.name.${code}`);
+  const announcement = `${t('badges.new')}: ${name}`;
+
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Success);
+    AccessibilityInfo.announceForAccessibility(announcement);
+    const timer = setTimeout(onDone, SHOWN_MS);
+
+    return () => clearTimeout(timer);
+  }, [announcement, onDone]);
+
+  return (
+    <View className="absolute inset-x-6" style={{ top: insets.top + BELOW_HEADER }}>
+      <Animated.View entering={FadeInUp.duration(240)}>
+        <View role="status" className="rounded-xl" style={shadows.action}>
+          <Card className="flex-row items-center gap-5 border-2 border-rust px-4" onPress={onDone}>
+            <Contours seed={code} />
+            <Sunburst>
+              <Medal code={code} size={62} />
+            </Sunburst>
+            <View className="flex-1">
+              <Text variant="label" tone="rust">
+                {t('badges.new')}
+              </Text>
+              <Text variant="heading">{name}</Text>
+              <Text variant="small" tone="faint">
+                {t(`badges.cheer.${code}`)}
+              </Text>
+            </View>
+          </Card>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
+function NewBadges({ held }: { held: boolean }): ReactNode {
+  const [code, moveOn] = useNewBadge();
+
+  return code && !held && <NewBadgeCard key={code} code={code} onDone={moveOn} />;
+}
+
+/** Greets each new badge with a card that leaves by itself. The screen below stays in use. */
 export function BadgeCelebration(): ReactNode {
-  return null;
+  const me = useMe();
+
+  // Badges for routes ticked in the welcome wait until it no longer covers the app.
+  return me && <NewBadges key={me.id} held={!me.onboarded} />;
 }

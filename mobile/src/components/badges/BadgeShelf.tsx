@@ -1,65 +1,98 @@
-import { BADGE_CODES, type BadgeCode, BADGES, type Tally } from '@cengia/core/scores';
-import type { LucideIcon } from 'lucide-react-native';
-import Camera from 'lucide-react-native/icons/camera';
-import Compass from 'lucide-react-native/icons/compass';
-import Flag from 'lucide-react-native/icons/flag';
-import Heart from 'lucide-react-native/icons/heart';
-import Mountain from 'lucide-react-native/icons/mountain';
-import type { ReactNode } from 'react';
+import {
+  type BadgeCode,
+  type BadgeProgress,
+  badgeProgress,
+  type EarnedBadge,
+  type Tally,
+} from '@cengia/core/scores';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '../ui/Icon';
-import { Ring } from '../ui/Ring';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { BadgeSheet } from './BadgeSheet';
+import { Medal } from './Medal';
 
-const ICONS: Record<BadgeCode, LucideIcon> = {
-  first_via_ferrata: Flag,
-  explorer: Compass,
-  expert: Mountain,
-  heart_of_steel: Heart,
-  photographer: Camera,
-};
+const WIDTH_FOR_FIVE = 350;
+/** A larger goal would not fit under its medal, and is shown as a percentage. */
+const LARGEST_FRACTION = 99;
 
-export function BadgeShelf({ earned, tally }: { earned: BadgeCode[]; tally: Tally }): ReactNode {
+interface PlaceProps {
+  badge: BadgeProgress;
+  onPress: () => void;
+}
+
+function ShelfPlace({ badge, onPress }: PlaceProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+
+  const { code, done, goal } = badge;
+  const earned = done === goal;
+  const name = t(`badges.name.${code}`);
+  const figure =
+    goal > LARGEST_FRACTION ? `${Math.floor((100 * done) / goal)}%` : `${done}/${goal}`;
+
+  const column = width / fontScale < WIDTH_FOR_FIVE ? 'w-[33%]' : 'flex-1';
+  // One long word may lean into its neighbours' margins, where it would otherwise be broken.
+  const lean = name.includes(' ') ? '' : '-mx-2';
+
+  return (
+    <Touch
+      aria-label={t(earned ? 'badges.earned' : 'badges.progress', { name, done, goal })}
+      className={`items-center ${column}`}
+      onPress={onPress}
+    >
+      <Medal code={code} share={done / goal} />
+      <Text
+        variant="caption"
+        tone={earned ? 'ink' : 'faint'}
+        className={`mt-1.5 self-stretch px-1 text-center text-[11px] leading-[14px] ${lean}`}
+      >
+        {name}
+      </Text>
+      {!earned && (
+        <Text variant="digits" tone="faint" className="text-[11px]">
+          {figure}
+        </Text>
+      )}
+    </Touch>
+  );
+}
+
+interface Props {
+  granted: EarnedBadge[];
+  tally: Tally;
+}
+
+export function BadgeShelf({ granted, tally }: Props): ReactNode {
+  const { t } = useTranslation();
+  // The sheet keeps its badge while it slides away.
+  const [sheet, setSheet] = useState<{ code?: BadgeCode; open: boolean }>({ open: false });
+
+  const badges = badgeProgress(tally, granted);
+  const chosen = badges.find(({ code }) => code === sheet.code);
 
   return (
     <Section title={t('badges.title')}>
-      <View className="flex-row flex-wrap justify-between gap-y-3">
-        {BADGE_CODES.map((code) => {
-          const { counts, goal } = BADGES[code];
-          const held = earned.includes(code);
-          const name = t(`badges.name.${code}`);
-          const label = t(held ? 'badges.earned' : 'badges.progress', {
-            name,
-            done: tally[counts],
-            goal,
-          });
-
-          return (
-            <View
-              key={code}
-              accessible
-              role="img"
-              aria-label={label}
-              className="max-w-20 items-center gap-1"
-            >
-              <Ring share={held ? 1 : tally[counts] / goal} tone="rust">
-                <View
-                  className={`h-11 w-11 items-center justify-center rounded-full ${held ? 'bg-rust' : 'bg-card'}`}
-                >
-                  <Icon as={ICONS[code]} tone={held ? 'inverse' : 'faint'} size={22} />
-                </View>
-              </Ring>
-              <Text variant="caption" tone={held ? 'ink' : 'faint'} className="text-center">
-                {name}
-              </Text>
-            </View>
-          );
-        })}
+      <View className="flex-row flex-wrap justify-center gap-y-3">
+        {badges.map((badge) => (
+          <ShelfPlace
+            key={badge.code}
+            badge={badge}
+            onPress={() => setSheet({ code: badge.code, open: true })}
+          />
+        ))}
       </View>
+
+      {chosen && (
+        <BadgeSheet
+          badge={chosen}
+          open={sheet.open}
+          onClose={() => setSheet({ ...sheet, open: false })}
+        />
+      )}
     </Section>
   );
 }

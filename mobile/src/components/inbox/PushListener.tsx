@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
+import { useAccount } from '../../hooks/useAccount';
+import { usePreference } from '../../hooks/usePreference';
+import { useRecords } from '../../hooks/useRecords';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
+import { changePushed, pushedNotices, receivePush } from '../../lib/inbox/pushed';
+
+/** Puts the push service's messages into the inbox of whoever is signed in. */
 export function PushListener(): ReactNode {
+  const { push } = useServices();
+  const { refresh } = useRuntime();
+  const account = useAccount();
+  const synced = useRecords('notice');
+  const [pushed] = usePreference(pushedNotices);
+
+  useEffect(() => {
+    if (!account) return;
+
+    // If this fails, sync still brings every notice.
+    push.register(account.id).catch(() => undefined);
+
+    // The refresh fetches what the message is about, such as a closure.
+    return push.onMessage((message) => void receivePush(account, message).then(refresh));
+  }, [push, account, refresh]);
+
+  // A pushed copy must not come back when the server later removes its notice.
+  useEffect(() => {
+    const ids = new Set(synced?.map(({ id }) => id));
+    if (!account || !pushed.some(({ id }) => ids.has(id))) return;
+
+    void changePushed(account, (held) => held.filter(({ id }) => !ids.has(id)));
+  }, [account, synced, pushed]);
+
   return null;
 }

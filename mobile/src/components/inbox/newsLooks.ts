@@ -1,16 +1,16 @@
 import type { NewsKind } from '@cengia/core/inbox';
 import type { LucideIcon } from 'lucide-react-native';
 import Award from 'lucide-react-native/icons/award';
-import Ban from 'lucide-react-native/icons/ban';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 
 import type { Tone } from '../../theme/tokens';
 
 export const NEWS_LOOKS: Record<NewsKind, { icon: LucideIcon; tone: Tone }> = {
-  route_closed: { icon: Ban, tone: 'alarm' },
+  route_closed: { icon: TriangleAlert, tone: 'alarm' },
   badge_earned: { icon: Award, tone: 'rust' },
   photo_liked: { icon: Heart, tone: 'rust' },
   group_joined: { icon: Users, tone: 'sky' },

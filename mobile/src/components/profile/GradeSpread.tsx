@@ -1,4 +1,4 @@
-import { type Grade, GRADES } from '@cengia/core/routes';
+import type { GradeCount } from '@cengia/core/scores';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,14 +8,9 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
 /** How many of the climbed routes have each grade. */
-export function GradeSpread({ climbed }: { climbed: { difficulty: Grade }[] }): ReactNode {
+export function GradeSpread({ counts }: { counts: GradeCount[] }): ReactNode {
   const { t } = useTranslation();
-  if (climbed.length === 0) return null;
-
-  const counts = GRADES.map((grade) => ({
-    grade,
-    count: climbed.filter(({ difficulty }) => difficulty === grade).length,
-  }));
+  if (counts.length === 0) return null;
 
   return (
     <Card className="gap-2">
@@ -24,23 +19,21 @@ export function GradeSpread({ climbed }: { climbed: { difficulty: Grade }[] }): 
       </Text>
 
       <View className="flex-row flex-wrap gap-0.5">
-        {counts
-          .filter(({ count }) => count > 0)
-          .map(({ grade, count }) => (
-            <View
-              key={grade}
-              className="items-center rounded px-1 py-1.5"
-              style={{ flexGrow: count, backgroundColor: gradeColours[grade].fill }}
+        {counts.map(({ grade, count }) => (
+          <View
+            key={grade}
+            className="items-center rounded px-1 py-1.5"
+            style={{ flexGrow: count, backgroundColor: gradeColours[grade].fill }}
+          >
+            <Text
+              variant="digits"
+              className="font-figure"
+              style={{ color: gradeColours[grade].text }}
             >
-              <Text
-                variant="digits"
-                className="font-figure"
-                style={{ color: gradeColours[grade].text }}
-              >
-                {`K${grade}·${count}`}
-              </Text>
-            </View>
-          ))}
+              {`K${grade}·${count}`}
+            </Text>
+          </View>
+        ))}
       </View>
     </Card>
   );

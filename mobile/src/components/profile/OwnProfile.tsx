@@ -36,7 +36,7 @@ export function OwnProfile({ me }: { me: Me }): ReactNode {
           <ProfileHero member={me} stats={tally} />
           <Segments options={options} value={tab} onChange={setTab} />
 
-          {tab === 'stats' && <OwnStats />}
+          {tab === 'stats' && <OwnStats me={me} />}
           {tab === 'photos' && <OwnPhotos />}
           {tab === 'logbook' && logbook?.length === 0 && (
             <Signpost

@@ -1,5 +1,103 @@
-import type { ReactNode } from 'react';
+import { shiftDay } from '@cengia/core/days';
+import {
+  type Period,
+  PERIODS,
+  rankingApi,
+  SUBJECT_TYPES,
+  type SubjectType,
+} from '@cengia/core/rankings';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRemotePages } from '../../hooks/useRemote';
+import { CardList } from '../ui/CardList';
+import { MoreButton, RemoteStatus } from '../ui/Remote';
+import { Screen } from '../ui/Screen';
+import { Segments } from '../ui/Segments';
+import { EmptyRanking } from './EmptyRanking';
+import { PeriodBar } from './PeriodBar';
+import { RankingRow } from './RankingRow';
+import { ScoringRules } from './ScoringRules';
 
 export function RankingsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<Period['period']>('week');
+  const [type, setType] = useState<SubjectType>('route');
+  // A day of each period that was stepped back to. The server alone knows which is the present one.
+  const [trail, setTrail] = useState<string[]>([]);
+
+  const day = trail.at(-1);
+  const query = useRemotePages(rankingApi.list, { query: { period, type, day } });
+  const { data: ranking, refetch } = query;
+
+  // A tab stays mounted, so it would otherwise show what it first loaded.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  function choosePeriod(chosen: Period['period']): void {
+    setPeriod(chosen);
+    setTrail([]);
+  }
+
+  function stepBack(): void {
+    if (ranking) setTrail([...trail, shiftDay(ranking.firstDay, -1)]);
+  }
+
+  return (
+    <Screen
+      kind="tab"
+      title={t('common.tabs.rankings')}
+      scrolls={false}
+      footer={ranking?.own && ranking.own.position > 1 && <RankingRow entry={ranking.own} pinned />}
+    >
+      <View className="px-4">
+        <View className="flex-row flex-wrap gap-2">
+          <Segments
+            className="grow"
+            options={PERIODS.map((value) => ({ value, label: t(`rankings.period.${value}`) }))}
+            value={period}
+            onChange={choosePeriod}
+          />
+          <Segments
+            className="grow"
+            options={SUBJECT_TYPES.map((value) => ({ value, label: t(`rankings.type.${value}`) }))}
+            value={type}
+            onChange={setType}
+          />
+        </View>
+
+        <PeriodBar
+          period={period}
+          type={type}
+          ranking={ranking}
+          onEarlier={stepBack}
+          onLater={day ? () => setTrail(trail.slice(0, -1)) : undefined}
+        />
+      </View>
+
+      <CardList
+        key={[period, type, day].join()}
+        data={ranking?.items}
+        keyExtractor={({ position }) => String(position)}
+        renderItem={({ item }) => <RankingRow entry={item} />}
+        ListHeaderComponent={
+          <View className="gap-2.5">
+            <RemoteStatus query={query} />
+            <View>
+              {ranking?.items.length === 0 && (
+                <EmptyRanking ranking={ranking} onEarlier={stepBack} />
+              )}
+            </View>
+          </View>
+        }
+        ListFooterComponent={
+          <View className="gap-2 pt-3">
+            <MoreButton query={query} />
+            {ranking && <ScoringRules type={type} />}
+          </View>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
 import type { PushService } from '../services/push';
 
+/** Cengia has no push vendor: on a phone nothing is registered, and notices come only by sync. */
 export const push: PushService = {
   register: () => Promise.resolve(),
   onMessage: () => () => undefined,

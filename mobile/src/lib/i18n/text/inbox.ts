@@ -73,8 +73,8 @@ export const inbox = defineText({
     write: { readNotices: 'Novità segnate come lette' },
   },
   de: {
-    title: 'Posteingang',
-    withUnread: 'Posteingang, {{unread}} ungelesen',
+    title: 'Postfach',
+    withUnread: 'Postfach, {{unread}} ungelesen',
     unread: 'Ungelesen',
     markAllRead: 'Alles als gelesen markieren',
     empty: 'Nichts Neues',
@@ -106,6 +106,6 @@ export const inbox = defineText({
       correction_decided: 'Meine Korrekturen',
       content_hidden: 'Ausgeblendete Beiträge',
     },
-    write: { readNotices: 'Posteingang als gelesen markiert' },
+    write: { readNotices: 'Postfach als gelesen markiert' },
   },
 });

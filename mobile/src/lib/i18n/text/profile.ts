@@ -2,7 +2,9 @@ import { defineText } from './define';
 
 export const profile = defineText({
   en: {
-    tabs: { stats: 'Stats', logbook: 'Logbook', photos: 'Photos' },
+    tabs: { stats: 'Stats', logbook: 'Logbook', activity: 'Activity', photos: 'Photos' },
+    activity: 'Your activity',
+    activityDetail: 'Your timeline, as other members see it',
     settings: 'Settings',
     reputation: '{{points}} reputation',
     routes: 'Routes',
@@ -18,7 +20,9 @@ export const profile = defineText({
     write: { editMe: 'Change to your profile' },
   },
   it: {
-    tabs: { stats: 'Statistiche', logbook: 'Diario', photos: 'Foto' },
+    tabs: { stats: 'Statistiche', logbook: 'Diario', activity: 'Attività', photos: 'Foto' },
+    activity: 'La tua attività',
+    activityDetail: 'Come la vedono gli altri membri',
     settings: 'Impostazioni',
     reputation: 'Reputazione {{points}}',
     routes: 'Ferrate',
@@ -34,7 +38,9 @@ export const profile = defineText({
     write: { editMe: 'Modifica del profilo' },
   },
   de: {
-    tabs: { stats: 'Statistik', logbook: 'Tourenbuch', photos: 'Fotos' },
+    tabs: { stats: 'Statistik', logbook: 'Tourenbuch', activity: 'Aktivität', photos: 'Fotos' },
+    activity: 'Deine Aktivität',
+    activityDetail: 'So, wie andere Mitglieder sie sehen',
     settings: 'Einstellungen',
     reputation: 'Reputation {{points}}',
     routes: 'Steige',

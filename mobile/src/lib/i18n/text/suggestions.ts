@@ -1,3 +1,28 @@
 import { defineText } from './define';
 
-export const suggestions = defineText({ en: {}, it: {}, de: {} });
+export const suggestions = defineText({
+  en: {
+    title: 'What next',
+    nearest: 'Nearest',
+    nearPhone: 'New to you, up to K{{grade}}, near where you are.',
+    nearClimb: 'New to you, up to K{{grade}}, near your latest climb: {{route}}.',
+    afterFirstClimb: 'Log a climb, and nearby routes at your grade appear here.',
+    noneLeft: 'There is nothing left to suggest at your grade.',
+  },
+  it: {
+    title: 'La prossima',
+    nearest: 'La più vicina',
+    nearPhone: 'Nuove per te, fino a K{{grade}}, vicino a dove sei.',
+    nearClimb: 'Nuove per te, fino a K{{grade}}, vicino alla tua ultima salita: {{route}}.',
+    afterFirstClimb: 'Registra una salita e qui vedrai le ferrate vicine del tuo grado.',
+    noneLeft: 'Non resta nulla da proporti per il tuo grado.',
+  },
+  de: {
+    title: 'Als Nächstes',
+    nearest: 'Am nächsten',
+    nearPhone: 'Neu für dich, bis K{{grade}}, in deiner Nähe.',
+    nearClimb: 'Neu für dich, bis K{{grade}}, nahe deiner letzten Tour: {{route}}.',
+    afterFirstClimb: 'Trag eine Tour ein, dann siehst du hier nahe Steige in deinem Grad.',
+    noneLeft: 'In deinem Grad gibt es nichts mehr vorzuschlagen.',
+  },
+});

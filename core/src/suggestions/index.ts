@@ -1,0 +1,40 @@
+import type { Grade, Route } from '../routes';
+import { metresBetween, type Spot } from '../search';
+
+/** What a climber, or a whole party, has done so far. */
+export interface Experience {
+  hasClimbed: (routeId: string) => boolean;
+  hardestGrade: Grade;
+}
+
+export interface Suggestion {
+  route: Route;
+  distanceM: number;
+}
+
+/** Null for someone who has climbed nothing: no grade can be assumed for them. */
+export function hardestGradeOf(climbed: readonly { difficulty: Grade }[]): Grade | null {
+  return climbed.reduce<Grade | null>(
+    (hardest, { difficulty }) => (hardest && hardest > difficulty ? hardest : difficulty),
+    null,
+  );
+}
+
+/** Even a closure that is out of season rules a route out, since the day of the climb is open. */
+function suits(route: Route, { hasClimbed, hardestGrade }: Experience): boolean {
+  return (
+    !route.retired && !route.closure && route.difficulty <= hardestGrade && !hasClimbed(route.id)
+  );
+}
+
+/** Routes not yet climbed, with no closure and no harder than before, nearest first. */
+export function suggestRoutes(
+  routes: readonly Route[],
+  experience: Experience,
+  from: Spot,
+): Suggestion[] {
+  return routes
+    .filter((route) => suits(route, experience))
+    .map((route) => ({ route, distanceM: metresBetween(from, route) }))
+    .sort((a, b) => a.distanceM - b.distanceM);
+}

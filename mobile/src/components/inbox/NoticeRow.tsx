@@ -1,0 +1,80 @@
+import type { News, Notice } from '@cengia/core/inbox';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAge } from '../../hooks/useAge';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useMarkRead } from '../../hooks/useNotices';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { NEWS_LOOKS } from './newsLooks';
+
+function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): string {
+  const actor = actorName ?? t('inbox.someone');
+
+  switch (news.kind) {
+    case 'route_closed':
+      return t('inbox.news.route_closed', { route });
+    case 'badge_earned':
+      return t('inbox.news.badge_earned', { badge: t(`badges.name.${news.code}`) });
+    case 'photo_liked':
+      return t('inbox.news.photo_liked', { actor, route });
+    case 'group_joined':
+      return t('inbox.news.group_joined', { actor, group: news.groupName });
+    case 'correction_decided':
+      return t(news.accepted ? 'inbox.news.accepted' : 'inbox.news.declined', { route });
+    case 'content_hidden':
+      return t(`inbox.news.hidden.${news.targetType}`, { route });
+  }
+}
+
+function openSubject(news: News): void {
+  if (news.kind === 'badge_earned') router.dismissTo('/profile');
+  else if (news.kind === 'group_joined') router.push(`/group/${news.groupId}`);
+  else router.push(`/route/${news.routeId}`);
+}
+
+export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
+  const { t } = useTranslation();
+  const age = useAge();
+  const markRead = useMarkRead();
+  const { byId } = useCatalogue();
+
+  const { news, read } = notice;
+  const { icon, tone } = NEWS_LOOKS[news.kind];
+  const route = 'routeId' in news ? byId.get(news.routeId) : undefined;
+
+  function open(): void {
+    void markRead([notice]);
+    openSubject(news);
+  }
+
+  return (
+    <Card className="flex-row items-center p-3" onPress={open}>
+      <View className="h-10 w-10 items-center justify-center rounded-full bg-well">
+        <Icon as={icon} tone={tone} />
+      </View>
+
+      <View className="flex-1 gap-0.5">
+        <Text variant={read ? 'small' : 'smallStrong'}>
+          {sentenceFor(t, notice, route?.name ?? t('inbox.aRoute'))}
+        </Text>
+        <Text variant="caption" tone="faint">
+          {age(notice.createdAt)}
+        </Text>
+      </View>
+
+      {!read && (
+        <View
+          role="img"
+          aria-label={t('inbox.unread')}
+          className="h-2.5 w-2.5 rounded-full bg-pine"
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { BADGES } from '@cengia/core/scores';
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Award from 'lucide-react-native/icons/award';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAge } from '../../hooks/useAge';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import type { Tone } from '../../theme/tokens';
+import type { Step } from '../../utils/gatherPhotos';
+import { Medal } from '../badges/Medal';
+import { GradeTile } from '../route/GradeTile';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { StepContent } from './StepContent';
+
+const MARKERS: Record<Step['kind'], { as: LucideIcon; tone: Tone }> = {
+  checkIn: { as: Check, tone: 'sky' },
+  review: { as: MessageSquareText, tone: 'pine' },
+  tip: { as: Lightbulb, tone: 'pine' },
+  photo: { as: Camera, tone: 'pine' },
+  badge: { as: Award, tone: 'rust' },
+};
+
+function Headline({ step, title, end }: { step: Step; title: string; end: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const age = useAge();
+
+  const deed =
+    step.kind === 'photo'
+      ? t('members.photos', { count: step.mediaIds.length })
+      : t(`members.step.${step.kind}`);
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="caption" tone="faint">{`${deed} · ${age(step.date)}`}</Text>
+        <Text variant="name">{title}</Text>
+      </View>
+      {end}
+    </View>
+  );
+}
+
+function StepCard({ step }: { step: Step }): ReactNode {
+  const { t } = useTranslation();
+  const { byId } = useCatalogue();
+
+  if (step.kind === 'badge') {
+    const { code } = step;
+
+    return (
+      <Card className="flex-1 gap-1 p-3">
+        <Headline
+          step={step}
+          title={t(`badges.name.${code}`)}
+          end={<Medal code={code} size={40} />}
+        />
+        <Text variant="small" tone="faint">
+          {t(`badges.rule.${code}`, { goal: BADGES[code].goal })}
+        </Text>
+      </Card>
+    );
+  }
+
+  const route = byId.get(step.routeId);
+
+  return (
+    <Card className="flex-1 gap-2 p-3" onPress={() => router.push(`/route/${step.routeId}`)}>
+      <Headline
+        step={step}
+        title={route?.name ?? t('logbook.unsyncedRoute')}
+        end={route && <GradeTile grade={route.difficulty} size={34} />}
+      />
+      <StepContent step={step} />
+    </Card>
+  );
+}
+
+/** A card beside its marker, on a line that runs down to the next step. */
+export function TimelineStep({ step, last }: { step: Step; last: boolean }): ReactNode {
+  return (
+    <View className="flex-row gap-2.5">
+      <View className="items-center">
+        <View className="h-8 w-8 items-center justify-center rounded-full border border-line bg-card">
+          <Icon {...MARKERS[step.kind]} size={16} />
+        </View>
+        {!last && <View className="-mb-2.5 w-0.5 flex-1 bg-line" />}
+      </View>
+      <StepCard step={step} />
+    </View>
+  );
+}

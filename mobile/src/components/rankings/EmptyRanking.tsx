@@ -1,0 +1,36 @@
+import type { Ranking } from '@cengia/core/rankings';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../ui/Button';
+import { Signpost } from '../ui/Signpost';
+
+interface Props {
+  ranking: Ranking;
+  onEarlier: () => void;
+}
+
+export function EmptyRanking({ ranking: { period, ended }, onEarlier }: Props): ReactNode {
+  const { t } = useTranslation();
+
+  if (ended) {
+    return (
+      <Signpost
+        icon={Trophy}
+        title={t(`rankings.quiet.${period}`)}
+        message={t('rankings.quietMessage')}
+      />
+    );
+  }
+
+  return (
+    <Signpost
+      icon={Trophy}
+      title={t(`rankings.empty.${period}`)}
+      message={t('rankings.emptyMessage')}
+    >
+      <Button label={t(`rankings.lookBack.${period}`)} onPress={onEarlier} />
+    </Signpost>
+  );
+}

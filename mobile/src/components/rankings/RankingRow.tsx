@@ -1,0 +1,93 @@
+import type { RankingEntry } from '@cengia/core/rankings';
+import { router } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { GradeTile } from '../route/GradeTile';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { Icon } from '../ui/Icon';
+import { Portrait } from '../ui/Portrait';
+import { Ridge } from '../ui/Ridge';
+import { Text } from '../ui/Text';
+
+function openSubject({ subjectType, subjectId }: RankingEntry): void {
+  router.push(subjectType === 'route' ? `/route/${subjectId}` : `/member/${subjectId}`);
+}
+
+function Leader({ entry, children }: { entry: RankingEntry; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Card className="flex-row items-center border-rust pb-12" onPress={() => openSubject(entry)}>
+      <Contours seed={entry.subjectId} />
+      <Ridge seed={entry.subjectId} colour="rust" />
+
+      <Icon as={Trophy} tone="rust" size={36} />
+      <View className="flex-1">
+        <Text variant="label" tone="rust">
+          {t(`rankings.leader.${entry.subjectType}`)}
+        </Text>
+        <Text variant="heading" className="text-[20px] leading-[25px]">
+          {entry.name}
+        </Text>
+        {children}
+      </View>
+      <Text variant="figure" className="text-[30px] leading-[38px]">
+        {format.number(entry.score)}
+      </Text>
+    </Card>
+  );
+}
+
+interface Props {
+  entry: RankingEntry;
+  /** The member's own place, which stays in view below the list. */
+  pinned?: boolean;
+}
+
+/** One place of a ranking. The first gets the screen's hero card. */
+export function RankingRow({ entry, pinned }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const { subjectId: id, name, avatarUrl } = entry;
+  const route = useCatalogue().byId.get(id);
+  const isOwn = useAccount()?.id === id;
+
+  const detail = (route || isOwn) && (
+    <Text variant="small" tone={isOwn ? 'pine' : 'faint'}>
+      {route ? (route.massif ?? route.region) : t(pinned ? 'rankings.yourPlace' : 'rankings.you')}
+    </Text>
+  );
+
+  if (entry.position === 1) return <Leader entry={entry}>{detail}</Leader>;
+
+  return (
+    <Card
+      className={`min-h-[60px] flex-row items-center py-2 ${isOwn ? 'border-pine' : ''}`}
+      onPress={() => openSubject(entry)}
+    >
+      <Text variant="digits" tone="faint" className="min-w-[18px] text-center text-[15px]">
+        {format.number(entry.position)}
+      </Text>
+      {route && <GradeTile grade={route.difficulty} size={36} />}
+      {entry.subjectType === 'user' && (
+        <Portrait member={{ id, displayName: name, avatarUrl }} size={36} />
+      )}
+      <View className="flex-1">
+        <Text variant="name">{name}</Text>
+        {detail}
+      </View>
+      <Text variant="figure" className="text-[17px]">
+        {format.number(entry.score)}
+      </Text>
+    </Card>
+  );
+}
