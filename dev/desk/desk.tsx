@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { isSignalCut, setSignalCut } from '../standIns/connection';
+import { sendTestPush } from '../standIns/push';
 
 const DESK_MIN_WIDTH = 760;
 
@@ -27,6 +28,8 @@ function Desk(): ReactNode {
           Cut the connection
         </label>
         <p>Check in or make a list with it cut, then bring it back and watch them go.</p>
+        <button onClick={sendTestPush}>Send a test notification</button>
+        <p>It lands in the inbox, on the profile of whoever is signed in.</p>
       </aside>
     </main>
   );

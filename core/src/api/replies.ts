@@ -8,7 +8,7 @@ export const errorSchema = z.object({ code: z.string(), message: z.string() });
 /** The reply of a write that has no record to return. */
 export const doneSchema = z.object({});
 
-export const pageQuery = z.object({ cursor: z.string().max(200).optional() });
+export const pageQuery = z.object({ cursor: z.string().max(300).optional() });
 
 export interface Page<Item> {
   items: Item[];

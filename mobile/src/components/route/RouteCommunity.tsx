@@ -1,4 +1,5 @@
 import type { Route } from '@cengia/core/routes';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,8 @@ const TABS = ['gallery', 'reviews', 'tips'] as const;
 
 export function RouteCommunity({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('gallery');
+  const linked = useLocalSearchParams().tab;
+  const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? 'gallery');
   const options = TABS.map((value) => ({ value, label: t(`route.tabs.${value}`) }));
 
   // The least height keeps the page from jumping while a tab loads.
