@@ -1,10 +1,11 @@
-import type { Position, Segment } from '@cengia/core/tracks';
+import type { Spot } from '@cengia/core/search';
+import type { Segment } from '@cengia/core/tracks';
 
 const POINT_COUNT = 160;
 const METRES_PER_DEGREE = 111_320;
 
 export interface Climb {
-  start: Position;
+  start: Spot;
   /** Where the top lies from the start, in metres. */
   northM: number;
   eastM: number;

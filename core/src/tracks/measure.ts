@@ -1,10 +1,5 @@
-import haversine from 'haversine-distance';
-
-import type { Position, Segment } from './track';
-
-export function metresApart(from: Position, to: Position): number {
-  return haversine(from, to);
-}
+import { metresBetween, type Spot } from '../search';
+import type { Segment } from './track';
 
 /** A point of a line, with how far along the whole line it lies. */
 export type Station = Segment[number] & { alongM: number };
@@ -15,7 +10,7 @@ export function stationsOf(segments: Segment[]): Station[][] {
 
   return segments.map((segment) =>
     segment.map((point, index) => {
-      alongM += metresApart(segment[index - 1] ?? point, point);
+      alongM += metresBetween(segment[index - 1] ?? point, point);
 
       return { lat: point.lat, lng: point.lng, heightM: point.heightM, alongM };
     }),
@@ -27,10 +22,10 @@ export function lengthOf(segments: Segment[]): number {
 }
 
 /** How near the line comes to a place, in metres. */
-export function closestApproach(segments: Segment[], place: Position): number {
+export function closestApproach(segments: Segment[], place: Spot): number {
   return segments
     .flat()
-    .reduce((least, point) => Math.min(least, metresApart(point, place)), Infinity);
+    .reduce((least, point) => Math.min(least, metresBetween(point, place)), Infinity);
 }
 
 export interface HeightSample {

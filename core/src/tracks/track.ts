@@ -1,9 +1,6 @@
-export interface Position {
-  lat: number;
-  lng: number;
-}
+import type { Spot } from '../search';
 
-export interface TrackPoint extends Position {
+export interface TrackPoint extends Spot {
   /** Metres above sea level, where the source has them. */
   heightM: number | null;
 }

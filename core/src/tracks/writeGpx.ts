@@ -1,5 +1,6 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
+import { plainText } from '../search/fold';
 import type { Track, TrackPoint } from './track';
 
 const NAMESPACE = 'http://www.topografix.com/GPX/1/1';
@@ -44,11 +45,7 @@ export function writeGpx(routeName: string, { segments, creditsOsm }: Track): st
 
 /** Plain letters, digits and hyphens: safe in a path, in a header and on any GPS device. */
 export function gpxFileName(routeName: string): string {
-  const words = routeName
-    .toLowerCase()
-    .replaceAll('ß', 'ss')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
+  const words = plainText(routeName)
     .slice(0, FILE_NAME_MAX_LENGTH)
     .match(/[a-z0-9]+/g);
 

@@ -50,8 +50,6 @@ export function HeightChart({ profile, lengthM }: Props): ReactNode {
       </View>
 
       <View
-        // The drawing takes no touches, so that their place is measured from this view's edge.
-        pointerEvents="box-only"
         style={{ height: PLOT_HEIGHT }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
@@ -61,7 +59,10 @@ export function HeightChart({ profile, lengthM }: Props): ReactNode {
         onResponderTerminate={() => setTouched(null)}
       >
         {width > 0 && (
-          <HeightPlot profile={profile} lengthM={lengthM} width={width} marked={touched} />
+          // The drawing takes no touches, so that their place is measured from the chart's edge.
+          <View className="pointer-events-none">
+            <HeightPlot profile={profile} lengthM={lengthM} width={width} marked={touched} />
+          </View>
         )}
       </View>
 

@@ -1,4 +1,5 @@
 import { routeApi } from '@cengia/core/routes';
+import { RouteIndex } from '@cengia/core/search';
 import { GPX_MAX_BYTES, heightProfileOf, readGpx, trackApi } from '@cengia/core/tracks';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -117,5 +118,13 @@ describe('the demo routes', () => {
     expect(before.items.filter((route) => route.gpxUrl).map((route) => route.id)).toEqual(
       Object.values(DEMO_ROUTES).map((route) => route.id),
     );
+  });
+
+  it('stay out of a search for real mountains', async () => {
+    await addDemoRoutes(server);
+    const index = new RouteIndex((await server.guest(routeApi.changed, { query: {} })).items);
+
+    expect(index.search('Brenta')).toHaveLength(20);
+    expect(index.search('Demo ferrata')).toHaveLength(3);
   });
 });

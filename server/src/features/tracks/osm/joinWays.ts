@@ -1,10 +1,11 @@
-import { metresApart, type Position, type Segment } from '@cengia/core/tracks';
+import { metresBetween, type Spot } from '@cengia/core/search';
+import type { Segment } from '@cengia/core/tracks';
 
 /** A route's position is its start where a line ends this close to it, and else a point on the way. */
 const START_RADIUS_M = 100;
 
 /** Ways that meet share a node, so their coordinates are exactly equal. */
-function nodeKey(point: Position | undefined): string {
+function nodeKey(point: Spot | undefined): string {
   return `${point?.lat},${point?.lng}`;
 }
 
@@ -66,12 +67,12 @@ interface Approach {
   distanceM: number;
 }
 
-function nearestEnd(chains: Segment[], from: Position): Approach | undefined {
+function nearestEnd(chains: Segment[], from: Spot): Approach | undefined {
   const approaches = chains.flatMap((chain) =>
     [chain, reversed(chain)].map((segment) => ({
       chain,
       segment,
-      distanceM: metresApart(from, segment[0] ?? from),
+      distanceM: metresBetween(from, segment[0] ?? from),
     })),
   );
 
@@ -79,7 +80,7 @@ function nearestEnd(chains: Segment[], from: Position): Approach | undefined {
 }
 
 /** The chains as a walker would meet them: always the nearest one next. */
-function inWalkingOrder(chains: Segment[], from: Position): Segment[] {
+function inWalkingOrder(chains: Segment[], from: Spot): Segment[] {
   const next = nearestEnd(chains, from);
   if (!next) return [];
 
@@ -92,7 +93,7 @@ function inWalkingOrder(chains: Segment[], from: Position): Segment[] {
  * Joins ways that meet into segments, and orders those from the route's start. Ways that do not
  * meet stay in separate segments: a line across the gap would show a path where there is none.
  */
-export function joinWays(ways: Segment[], route: Position): Segment[] {
+export function joinWays(ways: Segment[], route: Spot): Segment[] {
   const chains = chainsOf(withoutRepeats(ways));
 
   const isAtAnEnd = (nearestEnd(chains, route)?.distanceM ?? 0) <= START_RADIUS_M;
