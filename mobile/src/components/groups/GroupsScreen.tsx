@@ -1,5 +1,57 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useItemsOf } from '../../hooks/useLists';
+import { useRecords } from '../../hooks/useRecords';
+import { GuestInvitation } from '../auth/GuestInvitation';
+import { UnsentBanner } from '../outbox/UnsentBanner';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Placeholders } from '../ui/Placeholders';
+import { Screen } from '../ui/Screen';
+import { Signpost } from '../ui/Signpost';
+import { GroupCard } from './GroupCard';
+
+function startGroup(): void {
+  router.push('/group/new');
+}
 
 export function GroupsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const groups = useRecords('group');
+  const itemsOf = useItemsOf();
+  const byName = groups?.slice().sort((a, b) => a.name.localeCompare(b.name));
+  const hasNone = groups?.length === 0;
+
+  return (
+    <Screen
+      kind="tab"
+      title={t('common.tabs.groups')}
+      actions={!hasNone && <IconButton icon={Plus} label={t('groups.new')} onPress={startGroup} />}
+    >
+      <UnsentBanner />
+      {!groups && <Placeholders count={2} height={130} />}
+      {byName?.map((group) => (
+        <GroupCard
+          key={group.id}
+          group={group}
+          routeIds={itemsOf(group.id).map(({ routeId }) => routeId)}
+        />
+      ))}
+
+      {!account && (
+        <GuestInvitation title={t('groups.guestTitle')} message={t('groups.guestMessage')} />
+      )}
+      {account && hasNone && (
+        <Signpost icon={Users} title={t('groups.none')} message={t('groups.noneMessage')}>
+          <Button kind="main" icon={Plus} label={t('groups.new')} onPress={startGroup} />
+        </Signpost>
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,30 @@
 import type { Route } from '@cengia/core/routes';
-import type { ReactNode } from 'react';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function AddToListButton(_props: { route: Route }): ReactNode {
-  return null;
+import { useAsMember } from '../../hooks/useAsMember';
+import { useRecords } from '../../hooks/useRecords';
+import { IconButton } from '../ui/IconButton';
+import { ChooseListsSheet } from './ChooseListsSheet';
+
+export function AddToListButton({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+  const [open, setOpen] = useState(false);
+  const listed = useRecords('listItem')?.some(({ routeId }) => routeId === route.id);
+
+  return (
+    <>
+      <IconButton
+        shape="square"
+        icon={listed ? ListChecks : ListPlus}
+        tone={listed ? 'pine' : 'ink'}
+        label={t('lists.addToList')}
+        onPress={() => asMember(t('lists.signInReason'), () => setOpen(true))}
+      />
+      <ChooseListsSheet routeId={route.id} open={open} onClose={() => setOpen(false)} />
+    </>
+  );
 }

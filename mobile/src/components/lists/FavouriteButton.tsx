@@ -1,6 +1,39 @@
 import type { Route } from '@cengia/core/routes';
+import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function FavouriteButton(_props: { route: Route; shape?: 'round' | 'square' }): ReactNode {
-  return null;
+import { useAsMember } from '../../hooks/useAsMember';
+import { useRecords } from '../../hooks/useRecords';
+import { useWrite } from '../../hooks/useWrite';
+import { showToast } from '../../store/toasts';
+import { IconButton, type IconButtonProps } from '../ui/IconButton';
+
+interface Props extends Pick<IconButtonProps, 'shape'> {
+  route: Pick<Route, 'id'>;
+}
+
+export function FavouriteButton({ route, shape }: Props): ReactNode {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+  const write = useWrite();
+  const isFavourite = useRecords('favourite')?.some(({ routeId }) => routeId === route.id);
+
+  async function change(): Promise<void> {
+    const kind = isFavourite ? 'removeFavourite' : 'addFavourite';
+    if (!(await write({ kind, payload: { routeId: route.id } }))) return;
+
+    showToast(t(isFavourite ? 'lists.favourites.removed' : 'lists.favourites.added'));
+  }
+
+  return (
+    <IconButton
+      shape={shape}
+      icon={Heart}
+      tone={isFavourite ? 'alarm' : 'ink'}
+      filled={isFavourite}
+      label={t(isFavourite ? 'lists.favourites.remove' : 'lists.favourites.add')}
+      onPress={() => asMember(t('lists.favourites.signInReason'), change)}
+    />
+  );
 }

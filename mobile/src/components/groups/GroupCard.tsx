@@ -1,0 +1,31 @@
+import type { Group } from '@cengia/core/groups';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GradeStrip } from '../lists/GradeStrip';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Scene } from '../ui/Scene';
+import { Text } from '../ui/Text';
+import { GroupFacts } from './GroupFacts';
+
+export function GroupCard({ group, routeIds }: { group: Group; routeIds: string[] }): ReactNode {
+  return (
+    <Card
+      className="flex-row items-center p-0 pr-3"
+      onPress={() => router.push(`/group/${group.id}`)}
+    >
+      <View className="min-h-24 w-1/4 self-stretch">
+        <Scene seed={group.id} />
+      </View>
+      <View className="flex-1 gap-1 py-3">
+        <Text variant="name">{group.name}</Text>
+        <GroupFacts group={group} routeCount={routeIds.length} />
+        <GradeStrip routeIds={routeIds} />
+      </View>
+      <Icon as={ChevronRight} tone="faint" size={18} />
+    </Card>
+  );
+}

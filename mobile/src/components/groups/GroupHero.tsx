@@ -1,0 +1,45 @@
+import { groupApi } from '@cengia/core/groups';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMe } from '../../hooks/useRecords';
+import { useRemote } from '../../hooks/useRemote';
+import { UnsentMark } from '../outbox/UnsentMark';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { Portrait } from '../ui/Portrait';
+import { Ridge } from '../ui/Ridge';
+import { Text } from '../ui/Text';
+import { GroupFacts } from './GroupFacts';
+import type { JoinedGroup } from './WithGroup';
+
+const PORTRAITS = 6;
+
+export function GroupHero({ group, list, items }: JoinedGroup): ReactNode {
+  const me = useMe();
+  const { data } = useRemote(groupApi.get, { params: { id: group.id } });
+  // With no signal, the one member whom the phone knows is its own.
+  const members = data?.members ?? (me ? [me] : []);
+
+  return (
+    <Card className="gap-2 pb-12">
+      <Contours seed={group.id} />
+      <Ridge seed={group.id} colour="pine" />
+
+      <View className="-ml-0.5 min-h-11 flex-row items-center">
+        {members.slice(0, PORTRAITS).map((member) => (
+          <View key={member.id} className="-mr-2 rounded-full border-2 border-card">
+            <Portrait member={member} />
+          </View>
+        ))}
+      </View>
+
+      <Text role="heading" variant="heading">
+        {group.name}
+      </Text>
+      <GroupFacts group={group} routeCount={items.length} />
+      {list.note !== null && <Text>{list.note}</Text>}
+      <UnsentMark record={`list:${list.id}`} />
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { groupApi, routesForGroup } from '@cengia/core/groups';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useListWrites } from '../../hooks/useListWrites';
+import { useRemote } from '../../hooks/useRemote';
+import { ListedRoute } from '../lists/ListedRoute';
+import { IconButton } from '../ui/IconButton';
+import { RemoteStatus } from '../ui/Remote';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+const SHOWN = 3;
+
+interface Props {
+  groupId: string;
+  /** The routes that are on the group's list already. */
+  planned: string[];
+}
+
+export function GroupSuggestions({ groupId, planned }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { listed } = useCatalogue();
+  const { addItem } = useListWrites();
+  const query = useRemote(groupApi.experience, { params: { id: groupId } });
+  const experience = query.data;
+
+  const fitting = useMemo(
+    () => (experience ? routesForGroup(listed, experience) : []),
+    [listed, experience],
+  );
+  const routes = fitting.filter(({ id }) => !planned.includes(id)).slice(0, SHOWN);
+
+  function explain(grade: number | null): string {
+    if (grade === null) return t('groups.next.noGrade');
+
+    return t(routes.length > 0 ? 'groups.next.reason' : 'groups.next.nothingLeft', { grade });
+  }
+
+  return (
+    <View className="pt-4">
+      <Section title={t('groups.next.title')}>
+        <RemoteStatus query={query} />
+        {experience && (
+          <Text variant="small" tone="faint">
+            {explain(experience.grade)}
+          </Text>
+        )}
+
+        {routes.map(({ id, name }) => (
+          <ListedRoute
+            key={id}
+            routeId={id}
+            end={
+              <IconButton
+                shape="bare"
+                tone="pine"
+                icon={ListPlus}
+                label={`${t('lists.addToList')}: ${name}`}
+                onPress={() => addItem({ listId: groupId, routeId: id })}
+              />
+            }
+          />
+        ))}
+      </Section>
+    </View>
+  );
+}

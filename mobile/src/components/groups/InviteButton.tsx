@@ -1,0 +1,77 @@
+import { type Group, MEMBERS_PER_GROUP } from '@cengia/core/groups';
+import { linkPaths } from '@cengia/core/links';
+import { setStringAsync } from 'expo-clipboard';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { useShareLink } from '../../hooks/useShareLink';
+import { showToast } from '../../store/toasts';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+export function InviteButton({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const { apiUrl } = useServices();
+  const shareLink = useShareLink();
+  const [open, setOpen] = useState(false);
+
+  const path = group.inviteCode === null ? null : linkPaths.invite(group.inviteCode);
+  const places = MEMBERS_PER_GROUP - group.memberCount;
+
+  async function copy(url: string): Promise<void> {
+    const copied = await setStringAsync(url).catch(() => false);
+
+    if (copied) showToast(t('groups.invite.copied'));
+    else showToast(t('groups.invite.notCopied'), 'error');
+  }
+
+  return (
+    <>
+      <Chip
+        role="button"
+        icon={UserPlus}
+        label={t('groups.invite.open')}
+        selected={false}
+        onPress={() => setOpen(true)}
+      />
+
+      <Sheet open={open} title={t('groups.invite.title')} onClose={() => setOpen(false)}>
+        <Text tone="faint">
+          {places > 0 ? t('groups.invite.places', { count: places }) : t('groups.join.fullMessage')}
+        </Text>
+
+        {path === null ? (
+          <Banner
+            icon={CloudUpload}
+            title={t('common.needsSignal')}
+            message={t('groups.invite.notYet')}
+          />
+        ) : (
+          <>
+            <View className="rounded-xl bg-well px-3.5 py-3">
+              <Text variant="digits" selectable>
+                {apiUrl + path}
+              </Text>
+            </View>
+            <Button
+              kind="main"
+              icon={Share2}
+              label={t('lists.sharing.start')}
+              onPress={() => shareLink(group.name, path)}
+            />
+            <Button icon={Copy} label={t('groups.invite.copy')} onPress={() => copy(apiUrl + path)} />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWrite } from '../../hooks/useWrite';
+import { GroupEditor } from './GroupEditor';
+import { GroupTerms } from './GroupTerms';
+
+export function NewGroupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const [id] = useState(() => randomUUID());
+
+  return (
+    <GroupEditor
+      title={t('groups.new')}
+      saveLabel={t('groups.create')}
+      name=""
+      onSave={({ name }) => write({ kind: 'createGroup', payload: { id, name } })}
+      onSaved={() => router.push(`/group/${id}`)}
+    >
+      <GroupTerms />
+    </GroupEditor>
+  );
+}

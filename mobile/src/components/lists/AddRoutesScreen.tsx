@@ -1,0 +1,64 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useListWrites } from '../../hooks/useListWrites';
+import { useTimesClimbed } from '../../hooks/useLogbook';
+import { useRouteSearch } from '../../hooks/useRouteSearch';
+import { goBack } from '../../utils/goBack';
+import { RouteSummary } from '../route/RouteRow';
+import { SearchField } from '../search/SearchField';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
+import { Screen } from '../ui/Screen';
+import { Signpost } from '../ui/Signpost';
+import { Text } from '../ui/Text';
+import { ItemCheckbox } from './ItemCheckbox';
+import type { KeptList } from './WithList';
+
+/** Each tap is saved at once, so there is nothing to lose by leaving. */
+export function AddRoutesScreen({ list, items }: KeptList): ReactNode {
+  const { t } = useTranslation();
+  const timesClimbed = useTimesClimbed();
+  const { addItem, removeItem } = useListWrites();
+  const [query, setQuery] = useState('');
+  const routes = useRouteSearch(query);
+  const listed = new Set(items.map(({ routeId }) => routeId));
+
+  return (
+    <Screen
+      title={t('lists.addRoutes')}
+      scrolls={false}
+      footer={<Button kind="main" label={t('common.done')} onPress={goBack} />}
+    >
+      <View className="gap-3 px-4 pb-2">
+        <SearchField value={query} onChange={setQuery} />
+        <Text variant="label" aria-live="polite">
+          {`${list.name} · ${t('lists.routeCount', { count: items.length })}`}
+        </Text>
+      </View>
+
+      <CardList
+        // New results start at their top.
+        key={routes.length}
+        data={routes}
+        keyExtractor={({ id }) => id}
+        keyboardDismissMode="on-drag"
+        renderItem={({ item: route }) => (
+          <ItemCheckbox
+            item={{ listId: list.id, routeId: route.id }}
+            listed={listed.has(route.id)}
+            onAdd={addItem}
+            onRemove={removeItem}
+          >
+            <RouteSummary route={route} timesClimbed={timesClimbed.get(route.id)} />
+          </ItemCheckbox>
+        )}
+        ListEmptyComponent={
+          <Signpost icon={SearchX} title={t('lists.noMatch')} message={t('lists.noMatchMessage')} />
+        }
+      />
+    </Screen>
+  );
+}

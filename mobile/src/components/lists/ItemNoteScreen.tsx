@@ -1,0 +1,45 @@
+import { LIST_NOTE_MAX, listItemFormSchema } from '@cengia/core/lists';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useWrite } from '../../hooks/useWrite';
+import { RouteRow } from '../route/RouteRow';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { FormScreen } from '../ui/FormScreen';
+import { TextField } from '../ui/TextField';
+import { NoteAudience } from './NoteAudience';
+import type { KeptList } from './WithList';
+
+export function ItemNoteScreen({ list, items, routeId }: KeptList & { routeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const route = useCatalogue().byId.get(routeId);
+  // As the form opened: what is being typed stays even if someone else removes the route.
+  const [item] = useState(() => items.find((each) => each.routeId === routeId));
+  const form = useSchemaForm(listItemFormSchema, { note: item?.note ?? '' });
+
+  if (!item) return <NotFoundScreen />;
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(item.note ? 'lists.editNote' : 'lists.addNote')}
+      onSave={async ({ note }) =>
+        note === item.note || (await write({ kind: 'editListItem', payload: { ...item, note } }))
+      }
+    >
+      {route && <RouteRow route={route} />}
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('lists.note')}
+        limit={LIST_NOTE_MAX}
+        autoFocus
+        multiline
+      />
+      <NoteAudience list={list} />
+    </FormScreen>
+  );
+}

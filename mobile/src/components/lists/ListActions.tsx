@@ -1,0 +1,32 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { showOnMap } from '../../utils/showOnMap';
+import { Button } from '../ui/Button';
+
+interface Props {
+  list: { id: string; name: string };
+  routeIds: string[];
+  /** The main button, where there is one. */
+  children?: ReactNode;
+}
+
+/** What can be done with the routes of any list, whoever keeps it. */
+export function ListActions({ list, routeIds, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  if (routeIds.length === 0) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {children}
+      <Button
+        className="grow"
+        icon={MapIcon}
+        label={t('lists.showOnMap')}
+        onPress={() => showOnMap({ title: list.name, routeIds })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Mountain from 'lucide-react-native/icons/mountain';
+import type { ReactNode } from 'react';
+
+import { useTimesClimbed } from '../../hooks/useLogbook';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { Ridge } from '../ui/Ridge';
+import { Text } from '../ui/Text';
+import { ClimbedRing } from './ClimbedRing';
+import { ListTotals } from './ListTotals';
+
+interface Props {
+  list: { id: string; name: string; note: string | null };
+  routeIds: string[];
+  icon?: LucideIcon;
+  /** Short lines under the count, such as who can see it. */
+  children?: ReactNode;
+}
+
+export function ListHero({ list, routeIds, icon = Mountain, children }: Props): ReactNode {
+  return (
+    <Card className="pb-12">
+      <Contours seed={list.id} />
+      <Ridge seed={list.id} />
+
+      <ClimbedRing
+        icon={icon}
+        routeIds={routeIds}
+        timesClimbed={useTimesClimbed()}
+        title={
+          <Text role="heading" variant="heading">
+            {list.name}
+          </Text>
+        }
+      >
+        {children}
+      </ClimbedRing>
+
+      {list.note !== null && <Text>{list.note}</Text>}
+      <ListTotals routeIds={routeIds} />
+    </Card>
+  );
+}

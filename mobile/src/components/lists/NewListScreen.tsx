@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useListWrites } from '../../hooks/useListWrites';
+import { showToast } from '../../store/toasts';
+import { RouteRow } from '../route/RouteRow';
+import { Section } from '../ui/Section';
+import { ListEditor } from './ListEditor';
+
+/** Begun from a route's page, the list starts with that route and the member returns there. */
+export function NewListScreen({ routeId }: { routeId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { createList } = useListWrites();
+  const [id] = useState(() => randomUUID());
+  const route = useCatalogue().byId.get(routeId ?? '');
+  const items = route ? [{ routeId: route.id, note: null, position: 0 }] : [];
+
+  return (
+    <ListEditor
+      title={t('lists.new')}
+      saveLabel={t('lists.create')}
+      initial={{ name: '', note: '' }}
+      onSave={(values) => createList({ ...values, id }, items)}
+      onSaved={() => (route ? showToast(t('lists.addedToNew')) : router.push(`/list/${id}`))}
+    >
+      {route && (
+        <Section title={t('lists.firstRoute')}>
+          <RouteRow route={route} />
+        </Section>
+      )}
+    </ListEditor>
+  );
+}

@@ -1,0 +1,45 @@
+import { Redirect } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnsentMark } from '../outbox/UnsentMark';
+import { Note } from '../ui/Note';
+import { Screen } from '../ui/Screen';
+import { EditableItems } from './EditableItems';
+import { KeeperActions } from './KeeperActions';
+import { ListHero } from './ListHero';
+import { ListMenu } from './ListMenu';
+import { ShareListButton } from './ShareListButton';
+import type { KeptList } from './WithList';
+
+export function OwnListScreen({ list, items }: KeptList): ReactNode {
+  const { t } = useTranslation();
+  const routeIds = items.map(({ routeId }) => routeId);
+
+  if (list.groupId) return <Redirect href={`/group/${list.groupId}`} />;
+
+  return (
+    <Screen
+      scrolls={false}
+      actions={
+        <>
+          <ShareListButton list={list} />
+          <ListMenu list={list} items={items} />
+        </>
+      }
+    >
+      <EditableItems items={items}>
+        <ListHero list={list} routeIds={routeIds}>
+          <Note
+            icon={list.shared ? Link : Lock}
+            text={t(list.shared ? 'lists.sharing.shared' : 'lists.sharing.private')}
+          />
+          <UnsentMark record={`list:${list.id}`} />
+        </ListHero>
+        <KeeperActions list={list} routeIds={routeIds} />
+      </EditableItems>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { OfflineHint } from '../outbox/OfflineHint';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { type Entry, ReorderRow } from './ReorderRow';
+
+interface Props {
+  title: string;
+  entries: Entry[];
+  /** Gives true once the order is saved, and the screen then closes. */
+  onSave: (ids: string[]) => Promise<boolean>;
+}
+
+/** Rows are dragged by their handles or stepped with arrows, and saved as one write. */
+export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
+  const { t } = useTranslation();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const [opened] = useState(entries);
+  const [order, setOrder] = useState(opened);
+  const changed = order.some(({ id }, index) => id !== opened[index]?.id);
+  const leave = useLeaveGuard(changed);
+
+  function move(entry: Entry, to: number): void {
+    const others = order.filter(({ id }) => id !== entry.id);
+
+    setOrder([...others.slice(0, to), entry, ...others.slice(to)]);
+    AccessibilityInfo.announceForAccessibility(
+      t('lists.order.moved', { place: to + 1, total: order.length }),
+    );
+  }
+
+  async function save(): Promise<void> {
+    if (!changed || (await onSave(order.map(({ id }) => id)))) leave();
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title={title}
+      scrolls={false}
+      footer={
+        <>
+          <OfflineHint />
+          <Button kind="main" label={t('lists.order.save')} onPress={save} />
+        </>
+      }
+    >
+      <Animated.ScrollView ref={scroller}>
+        <View className="gap-3 px-4 pb-6">
+          <Text variant="small" tone="faint">
+            {t('lists.order.hint')}
+          </Text>
+          <Sortable.Grid
+            data={order}
+            rowGap={8}
+            customHandle
+            overDrag="vertical"
+            dragActivationDelay={0}
+            activeItemScale={1.02}
+            inactiveItemOpacity={0.8}
+            scrollableRef={scroller}
+            onDragEnd={({ data }) => setOrder(data)}
+            renderItem={({ item, index }) => (
+              <ReorderRow
+                entry={item}
+                isFirst={index === 0}
+                isLast={index === order.length - 1}
+                onMove={(by) => move(item, index + by)}
+              />
+            )}
+          />
+        </View>
+      </Animated.ScrollView>
+    </Screen>
+  );
+}

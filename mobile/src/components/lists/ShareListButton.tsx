@@ -1,0 +1,74 @@
+import { linkPaths } from '@cengia/core/links';
+import type { List } from '@cengia/core/lists';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListSharing } from '../../hooks/useListSharing';
+import { useOnline } from '../../hooks/useOnline';
+import { useShareLink } from '../../hooks/useShareLink';
+import { showToast } from '../../store/toasts';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { IconButton } from '../ui/IconButton';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+export function ShareListButton({ list }: { list: List }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const shareLink = useShareLink();
+  const { setShared, error } = useListSharing(list.id);
+  const [open, setOpen] = useState(false);
+
+  async function share(): Promise<void> {
+    if (!list.shared && !(await setShared(true))) return;
+
+    setOpen(false);
+    await shareLink(list.name, linkPaths.list(list.id));
+  }
+
+  async function stopSharing(): Promise<void> {
+    if (!(await setShared(false))) return;
+
+    setOpen(false);
+    showToast(t('lists.sharing.stopped'));
+  }
+
+  return (
+    <>
+      <IconButton icon={Share2} label={t('common.share')} onPress={() => setOpen(true)} />
+
+      <Sheet open={open} title={t('lists.sharing.title')} onClose={() => setOpen(false)}>
+        <Text tone="faint">{t(list.shared ? 'lists.sharing.isOn' : 'lists.sharing.warning')}</Text>
+        {!online && (
+          <Banner
+            icon={CloudOff}
+            title={t('common.offline')}
+            message={t('lists.sharing.needsSignal')}
+          />
+        )}
+        <FieldError message={error} />
+
+        <Button
+          kind="main"
+          icon={Share2}
+          label={t('lists.sharing.start')}
+          disabled={!online && !list.shared}
+          onPress={share}
+        />
+        {list.shared && (
+          <Button
+            icon={Lock}
+            label={t('lists.sharing.stop')}
+            disabled={!online}
+            onPress={stopSharing}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ListWithItems } from '@cengia/core/lists';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAsMember } from '../../hooks/useAsMember';
+import { useListWrites } from '../../hooks/useListWrites';
+import { useTimesClimbed } from '../../hooks/useLogbook';
+import { showToast } from '../../store/toasts';
+import { MemberLink } from '../members/MemberLink';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
+import { ListActions } from './ListActions';
+import { ListedRoute } from './ListedRoute';
+import { ListHero } from './ListHero';
+
+interface Props {
+  list: ListWithItems;
+  /** Says when the list may be out of date. */
+  status: ReactNode;
+}
+
+/** A list that can be read and copied, and not changed. */
+export function SharedItems({ list, status }: Props): ReactNode {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+  const timesClimbed = useTimesClimbed();
+  const { createList } = useListWrites();
+  const [copyId] = useState(() => randomUUID());
+  const routeIds = list.items.map(({ routeId }) => routeId);
+
+  async function saveCopy(): Promise<void> {
+    if (!(await createList({ id: copyId, name: list.name, note: list.note }, list.items))) return;
+
+    router.replace(`/list/${copyId}`);
+    showToast(t('lists.sharing.copySaved'));
+  }
+
+  return (
+    <CardList
+      data={list.items}
+      keyExtractor={({ routeId }) => routeId}
+      renderItem={({ item: { routeId, note } }) => (
+        <ListedRoute routeId={routeId} note={note} timesClimbed={timesClimbed.get(routeId)} />
+      )}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          {status}
+          <ListHero list={list} routeIds={routeIds} />
+          <MemberLink member={list.owner} detail={t('lists.sharing.sharedBy')} />
+          <ListActions list={list} routeIds={routeIds}>
+            <Button
+              kind="main"
+              className="grow"
+              icon={CopyPlus}
+              label={t('lists.sharing.saveCopy')}
+              onPress={() => asMember(t('lists.signInReason'), saveCopy)}
+            />
+          </ListActions>
+        </View>
+      }
+    />
+  );
+}

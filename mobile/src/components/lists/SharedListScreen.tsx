@@ -1,0 +1,55 @@
+import { listApi } from '@cengia/core/lists';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useRemote } from '../../hooks/useRemote';
+import { hasStatus } from '../../lib/api/errors';
+import { askToSignIn } from '../../store/signInRequest';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { Button } from '../ui/Button';
+import { RemoteStatus } from '../ui/Remote';
+import { Screen } from '../ui/Screen';
+import { Signpost } from '../ui/Signpost';
+import { SharedItems } from './SharedItems';
+
+function PrivateListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+
+  return (
+    <Screen>
+      <Signpost
+        icon={Lock}
+        title={t('lists.refusal.list_private')}
+        message={t('lists.sharing.privateMessage')}
+      >
+        {account ? (
+          <Button label={t('common.openMap')} onPress={() => router.dismissTo('/')} />
+        ) : (
+          <Button
+            label={t('lists.sharing.isYours')}
+            onPress={() => askToSignIn({ reason: t('lists.signInReason') })}
+          />
+        )}
+      </Signpost>
+    </Screen>
+  );
+}
+
+/** Someone else's list, opened by its link. */
+export function SharedListScreen({ id }: { id: string }): ReactNode {
+  const query = useRemote(listApi.get, { params: { id } });
+  const status = <RemoteStatus query={query} />;
+
+  if (hasStatus(query.error, 404)) return <NotFoundScreen />;
+  if (hasStatus(query.error, 403)) return <PrivateListScreen />;
+
+  return (
+    <Screen scrolls={!query.data}>
+      {query.data ? <SharedItems list={query.data} status={status} /> : status}
+    </Screen>
+  );
+}

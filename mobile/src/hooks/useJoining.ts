@@ -1,0 +1,36 @@
+import { type Invite, inviteCodeSchema } from '@cengia/core/groups';
+
+import { retry } from '../lib/sync/queue';
+import type { PendingWrite } from '../lib/sync/tables';
+import { useRuntime } from './useRuntime';
+import { useUnsent } from './useUnsent';
+import { useWrite } from './useWrite';
+
+interface Joining {
+  /** The request to join, while it waits or after it has failed. */
+  request: PendingWrite | undefined;
+  /** Ends once the server has answered, or at once with no signal. */
+  join: (invite: Invite | undefined) => Promise<void>;
+}
+
+export function useJoining(inviteCode: string): Joining {
+  const { session } = useRuntime();
+  const write = useWrite();
+
+  const request = useUnsent()?.find(
+    ({ kind, payload }) =>
+      kind === 'joinGroup' && inviteCodeSchema.parse(payload).inviteCode === inviteCode,
+  );
+
+  async function join(invite: Invite | undefined): Promise<void> {
+    const { account } = session;
+    const payload = { inviteCode, id: invite?.groupId, name: invite?.name };
+
+    if (account && request) await retry(account.store, [request.id]);
+    else await write({ kind: 'joinGroup', payload });
+
+    await account?.sync.now();
+  }
+
+  return { request, join };
+}
