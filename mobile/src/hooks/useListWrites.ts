@@ -52,9 +52,10 @@ export function useListWrites(): ListWrites {
       const siblings = kept.filter(({ groupId }) => !groupId);
       if (siblings.length >= LISTS_PER_MEMBER) return refuse('too_many_lists');
 
-      const additions = items.map(
-        (item): Write => ({ kind: 'addListItem', payload: { ...item, listId: list.id } }),
-      );
+      const additions = items.map((item): Write => ({
+        kind: 'addListItem',
+        payload: { ...item, listId: list.id },
+      }));
       const payload = { ...list, position: nextPosition(siblings) };
 
       return await write({ kind: 'createList', payload }, ...additions);

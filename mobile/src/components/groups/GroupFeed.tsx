@@ -18,7 +18,9 @@ export function GroupFeed({ groupId }: { groupId: string }): ReactNode {
   return (
     <>
       <RemoteStatus query={query} />
-      {entries?.map((entry) => <FeedCard key={entry.id} entry={entry} />)}
+      {entries?.map((entry) => (
+        <FeedCard key={entry.id} entry={entry} />
+      ))}
       <MoreButton query={query} />
 
       {entries?.length === 0 && (

@@ -68,7 +68,11 @@ export function InviteButton({ group }: { group: Group }): ReactNode {
               label={t('lists.sharing.start')}
               onPress={() => shareLink(group.name, path)}
             />
-            <Button icon={Copy} label={t('groups.invite.copy')} onPress={() => copy(apiUrl + path)} />
+            <Button
+              icon={Copy}
+              label={t('groups.invite.copy')}
+              onPress={() => copy(apiUrl + path)}
+            />
           </>
         )}
       </Sheet>

@@ -35,7 +35,8 @@ export function InviteScreen({ inviteCode }: { inviteCode: string }): ReactNode 
   if (hasStatus(query.error, 404)) return <NotFoundScreen />;
 
   const invite = query.data;
-  const bar = invite?.standing === 'full' || invite?.standing === 'removed' ? invite.standing : null;
+  const bar =
+    invite?.standing === 'full' || invite?.standing === 'removed' ? invite.standing : null;
   const failure = request?.state === 'failed' ? request.error : null;
 
   function accept(): unknown {

@@ -12,7 +12,11 @@ import { TextField } from '../ui/TextField';
 import { NoteAudience } from './NoteAudience';
 import type { KeptList } from './WithList';
 
-export function ItemNoteScreen({ list, items, routeId }: KeptList & { routeId: string }): ReactNode {
+export function ItemNoteScreen({
+  list,
+  items,
+  routeId,
+}: KeptList & { routeId: string }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
   const route = useCatalogue().byId.get(routeId);

@@ -32,7 +32,11 @@ export function ListsScreen(): ReactNode {
             />
           )}
           {count > 0 && (
-            <IconButton icon={Plus} label={t('lists.new')} onPress={() => router.push('/list/new')} />
+            <IconButton
+              icon={Plus}
+              label={t('lists.new')}
+              onPress={() => router.push('/list/new')}
+            />
           )}
         </>
       }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

@@ -1,0 +1,153 @@
+import { checkInApi } from '@cengia/core/checkins';
+import { listApi, listItemApi } from '@cengia/core/lists';
+
+import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
+import { listsOf, makeList, routesOn } from '../support/lists';
+import { expect, test } from './support/fixtures';
+
+const SOSAT = 'it-sosat';
+
+test('a guest marks a favourite, and starts a list from the route', async ({ phone, server }) => {
+  await server.member('Ada').call(checkInApi.create, { body: aCheckIn() });
+
+  await phone.open(`/route/${TRIDENTINA.id}`);
+  await phone.button('Favourite').click();
+  await phone.chooseAccount('Ada');
+  await expect(phone.button('Remove from Favourites')).toBeVisible();
+
+  await phone.button('Add to list').click();
+  await phone.button('New list').click();
+  await phone.page.getByLabel('List name').fill('Sella');
+  await phone.button('Create list').click();
+  await phone.button('Add to list').click();
+  await expect(phone.page.getByRole('checkbox', { name: 'Sella' })).toBeChecked();
+
+  await phone.open('/lists');
+  await expect(phone.button(/^Sella/)).toContainText('1 of 1 climbed');
+  await phone.button(/^Favourites/).click();
+  await phone.button('Remove from Favourites').click();
+  await expect(phone.text('No favourites yet')).toBeVisible();
+});
+
+test('a member renames a list, notes and removes a route, then deletes it', async ({
+  phone,
+  server,
+}) => {
+  const ada = server.member('Ada');
+  const list = await makeList(ada, 'Summer', [TRIDENTINA.id, BENINI.id]);
+  await phone.signIn('Ada');
+  await phone.tab('Lists').click();
+  await phone.button(/^Summer/).click();
+
+  await phone.button('More').click();
+  await phone.button('Edit name and note').click();
+  await phone.page.getByLabel('List name').fill('August');
+  await phone.button('Save').click();
+
+  await phone.button(`More: ${BENINI.name}`).click();
+  await phone.button('Add a note').click();
+  await phone.page.getByRole('textbox', { name: 'Note' }).fill('First lift');
+  await phone.button('Save').click();
+  await expect
+    .poll(() => ada.call(listApi.get, { params: list }))
+    .toMatchObject({ name: 'August', items: [{ note: null }, { note: 'First lift' }] });
+
+  await phone.button(`More: ${BENINI.name}`).click();
+  await phone.button('Remove from list').click();
+  await expect(phone.text('Its note on this list goes with it.')).toBeVisible();
+  await phone.button('Remove').click();
+  await expect(phone.text('0 of 1 climbed')).toBeVisible();
+
+  await phone.button('More').click();
+  await phone.button('Delete list').click();
+  await phone.button('Delete').click();
+  await expect(phone.text('No lists yet')).toBeVisible();
+  await expect.poll(() => listsOf(ada)).toEqual([]);
+});
+
+test('lists are reordered with the arrows, and routes by dragging', async ({ phone, server }) => {
+  const ada = server.member('Ada');
+  const list = await makeList(ada, 'Summer', [TRIDENTINA.id, BENINI.id, SOSAT]);
+  await makeList(ada, 'Autumn');
+  await phone.signIn('Ada');
+  await phone.tab('Lists').click();
+
+  await phone.button('Reorder lists').click();
+  await phone.button('Move up: Autumn').click();
+  await phone.button('Save order').click();
+  await expect.poll(() => listsOf(ada)).toMatchObject([{ name: 'Autumn' }, { name: 'Summer' }]);
+
+  await phone.button(/^Summer/).click();
+  await phone.button('More').click();
+  await phone.button('Reorder routes').click();
+
+  const { mouse } = phone.page;
+  const handles = phone.page.getByTestId('drag-handle');
+  const topOf = async (row: number): Promise<number> =>
+    Number((await handles.nth(row).boundingBox())?.y);
+
+  await handles.first().hover();
+  const lastTop = await topOf(2);
+  await mouse.down();
+  // The other rows dim once the first has been picked up.
+  await expect(phone.page.locator('[style*="opacity: 0.8;"]')).toHaveCount(2);
+  await mouse.move(40, lastTop + 60, { steps: 20 });
+  await expect.poll(() => topOf(2)).toBeLessThan(lastTop - 40);
+  await mouse.up();
+
+  await phone.button('Save order').click();
+  await expect.poll(() => routesOn(ada, list)).toEqual([BENINI.id, SOSAT, TRIDENTINA.id]);
+});
+
+test('a list is private until it is shared, and can be made so again', async ({
+  newPhone,
+  server,
+}) => {
+  const list = await makeList(server.member('Ada'), 'Summer', [TRIDENTINA.id]);
+  const guest = await newPhone();
+  await guest.open(`/list/${list.id}`);
+  await expect(guest.text('This list is private')).toBeVisible();
+
+  const ada = await newPhone({ permissions: ['clipboard-write'] });
+  await ada.signIn('Ada');
+  await ada.open(`/list/${list.id}`);
+  await ada.button('Share').click();
+  await expect(ada.text(/will see this list, your name and all its notes/)).toBeVisible();
+
+  await ada.setOffline(true);
+  await expect(ada.text('Changing who can see a list needs a connection.')).toBeVisible();
+  await expect(ada.button('Share link')).toBeDisabled();
+  await ada.setOffline(false);
+  await ada.button('Share link').click();
+  await expect(ada.text('Shared by link')).toBeVisible();
+
+  await guest.open(`/list/${list.id}`);
+  await expect(guest.text(TRIDENTINA.name)).toBeVisible();
+  await expect(guest.button(/^More/)).toHaveCount(0);
+
+  await ada.button('Share').click();
+  await ada.button('Make private').click();
+  await expect(ada.text('The list is private again')).toBeVisible();
+  await guest.open(`/list/${list.id}`);
+  await expect(guest.text('This list is private')).toBeVisible();
+});
+
+test("a copy of a friend's list outlives the original", async ({ phone, server }) => {
+  const ada = server.member('Ada');
+  const params = await makeList(ada, 'Summer');
+  await ada.call(listItemApi.add, { params, body: { routeId: BENINI.id, note: 'First lift' } });
+  await ada.call(listApi.edit, { params, body: { shared: true } });
+
+  await phone.signIn('Bea');
+  await phone.open(`/list/${params.id}`);
+  await phone.button('Save a copy').click();
+  await expect(phone.button('Add routes')).toBeVisible();
+
+  await ada.call(listApi.remove, { params });
+  await phone.open(`/list/${params.id}`);
+  await expect(phone.text('Not found')).toBeVisible();
+
+  await phone.open('/lists');
+  await phone.button(/^Summer/).click();
+  await expect(phone.text('First lift')).toBeVisible();
+});
