@@ -24,7 +24,7 @@ test("a guest joins by the link, and adds to the group's list offline", async ({
   await phone.page.getByRole('searchbox').fill('benini');
   await phone.page.getByRole('checkbox', { name: BENINI.name }).click();
   await phone.button('Done').click();
-  await expect(phone.text('Not sent yet')).toBeVisible();
+  await expect(phone.text('Waiting to send')).toBeVisible();
 
   await phone.setOffline(false);
   await expect.poll(() => routesOn(ada, group)).toEqual([BENINI.id]);
@@ -44,8 +44,11 @@ test("a group's page shows members' climbs, and suggests what suits all", async 
   await phone.tab('Groups').click();
   await phone.button(/^Sunday club/).click();
 
-  await expect(phone.text(/up to K2: the grade that everyone has reached/)).toBeVisible();
-  await phone.button(/^Add to list: /).first().click();
+  await expect(phone.text(/up to K3: the grade that everyone has reached/)).toBeVisible();
+  await phone
+    .button(/^Add to list: /)
+    .first()
+    .click();
   await expect.poll(() => routesOn(bea, group)).toHaveLength(1);
 
   await phone.tab('Feed').click();
@@ -101,7 +104,8 @@ test('an owner who leaves hands the group on', async ({ phone, server }) => {
 
 test('an owner renames a group, then deletes it and its link', async ({ phone, server }) => {
   const params = { inviteCode: String((await startGroup(server.member('Ada'))).inviteCode) };
-  const preview = (): Promise<unknown> => server.guest(groupApi.invite, { params }).catch(() => null);
+  const preview = (): Promise<unknown> =>
+    server.guest(groupApi.invite, { params }).catch(() => null);
 
   await phone.signIn('Ada');
   await phone.open(linkPaths.invite(params.inviteCode));

@@ -2,7 +2,10 @@ import { groupApi } from '@cengia/core/groups';
 
 import { expect, test } from '../support/fixtures';
 
-test('an invite lets a friend in, and tells the 51st "Group full"', async ({ newPhone, server }) => {
+test('an invite lets a friend in, and tells the 51st "Group full"', async ({
+  newPhone,
+  server,
+}) => {
   const ada = await newPhone({ permissions: ['clipboard-read', 'clipboard-write'] });
   await ada.signIn('Ada');
   await ada.tab('Groups').click();

@@ -25,11 +25,11 @@ test('a list made in airplane mode shows at once, and reaches the server once', 
 
   await expect(phone.text(TRIDENTINA.name)).toBeVisible();
   await expect(phone.text(BENINI.name)).toBeVisible();
-  await expect(phone.text('Not sent yet')).toHaveCount(3);
+  await expect(phone.text('Waiting to send')).toHaveCount(3);
   expect(await listsOf(ada)).toEqual([]);
 
   await phone.setOffline(false);
-  await expect(phone.text('Not sent yet')).toHaveCount(0);
+  await expect(phone.text('Waiting to send')).toHaveCount(0);
 
   const lists = await listsOf(ada);
   expect(lists).toMatchObject([{ name: 'Dolomites' }]);

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { ConditionTags } from '../conditions/ConditionTags';
 import { MemberLink } from '../members/MemberLink';
 import { RouteSummary } from '../route/RouteRow';
 import { Card } from '../ui/Card';
 import { Stars } from '../ui/Stars';
-import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -37,13 +37,7 @@ export function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
         <Text tone="faint">{t('logbook.unsyncedRoute')}</Text>
       )}
 
-      {entry.conditions.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {entry.conditions.map((condition) => (
-            <Tag key={condition} label={t(`conditions.name.${condition}`)} />
-          ))}
-        </View>
-      )}
+      <ConditionTags conditions={entry.conditions} />
     </Card>
   );
 }

@@ -17,8 +17,10 @@ export function GroupCard({ group, routeIds }: { group: Group; routeIds: string[
       className="flex-row items-center p-0 pr-3"
       onPress={() => router.push(`/group/${group.id}`)}
     >
-      <View className="min-h-24 w-1/4 self-stretch">
-        <Scene seed={group.id} />
+      <View className="min-h-24 w-1/4 self-stretch overflow-hidden">
+        <View className="w-64 grow">
+          <Scene seed={group.id} />
+        </View>
       </View>
       <View className="flex-1 gap-1 py-3">
         <Text variant="name">{group.name}</Text>

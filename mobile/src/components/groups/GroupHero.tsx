@@ -17,7 +17,7 @@ const PORTRAITS = 6;
 
 export function GroupHero({ group, list, items }: JoinedGroup): ReactNode {
   const me = useMe();
-  const { data } = useRemote(groupApi.get, { params: { id: group.id } });
+  const { data } = useRemote(groupApi.get, group.inviteCode ? { params: { id: group.id } } : null);
   // With no signal, the one member whom the phone knows is its own.
   const members = data?.members ?? (me ? [me] : []);
 

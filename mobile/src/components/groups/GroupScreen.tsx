@@ -12,6 +12,7 @@ import { GroupMembers } from './GroupMembers';
 import { GroupMenu } from './GroupMenu';
 import { GroupSuggestions } from './GroupSuggestions';
 import { InviteButton } from './InviteButton';
+import { UnsentGroupBanner } from './UnsentGroupBanner';
 import type { JoinedGroup } from './WithGroup';
 
 const TABS = ['list', 'feed', 'members'] as const;
@@ -23,6 +24,7 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
 
   const { group, list, items } = joined;
   const routeIds = items.map(({ routeId }) => routeId);
+  const onServer = group.inviteCode !== null;
   const options = TABS.map((value) => ({ value, label: t(`groups.tabs.${value}`) }));
 
   // Others edit this list too, so opening it does not wait for the next regular pull.
@@ -40,14 +42,19 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
     >
       <EditableItems
         items={tab === 'list' ? items : []}
-        footer={tab === 'list' ? <GroupSuggestions groupId={group.id} planned={routeIds} /> : null}
+        footer={
+          tab === 'list' && onServer ? (
+            <GroupSuggestions groupId={group.id} planned={routeIds} />
+          ) : null
+        }
       >
         <GroupHero {...joined} />
         <Segments options={options} value={tab} onChange={setTab} />
 
         {tab === 'list' && <KeeperActions list={list} routeIds={routeIds} />}
-        {tab === 'feed' && <GroupFeed groupId={group.id} />}
-        {tab === 'members' && <GroupMembers group={group} />}
+        {tab !== 'list' && !onServer && <UnsentGroupBanner />}
+        {tab === 'feed' && onServer && <GroupFeed groupId={group.id} />}
+        {tab === 'members' && onServer && <GroupMembers group={group} />}
       </EditableItems>
     </Screen>
   );

@@ -35,7 +35,7 @@ export function GroupsScreen(): ReactNode {
       actions={!hasNone && <IconButton icon={Plus} label={t('groups.new')} onPress={startGroup} />}
     >
       <UnsentBanner />
-      {!groups && <Placeholders count={2} height={130} />}
+      {!groups && <Placeholders count={2} height={96} />}
       {byName?.map((group) => (
         <GroupCard
           key={group.id}

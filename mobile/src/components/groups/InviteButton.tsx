@@ -1,7 +1,6 @@
 import { type Group, MEMBERS_PER_GROUP } from '@cengia/core/groups';
 import { linkPaths } from '@cengia/core/links';
 import { setStringAsync } from 'expo-clipboard';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -12,11 +11,11 @@ import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useShareLink } from '../../hooks/useShareLink';
 import { showToast } from '../../store/toasts';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { UnsentGroupBanner } from './UnsentGroupBanner';
 
 export function InviteButton({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
@@ -50,11 +49,7 @@ export function InviteButton({ group }: { group: Group }): ReactNode {
         </Text>
 
         {path === null ? (
-          <Banner
-            icon={CloudUpload}
-            title={t('common.needsSignal')}
-            message={t('groups.invite.notYet')}
-          />
+          <UnsentGroupBanner />
         ) : (
           <>
             <View className="rounded-xl bg-well px-3.5 py-3">

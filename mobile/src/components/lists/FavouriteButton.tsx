@@ -30,7 +30,7 @@ export function FavouriteButton({ route, shape }: Props): ReactNode {
     <IconButton
       shape={shape}
       icon={Heart}
-      tone={isFavourite ? 'alarm' : 'ink'}
+      tone={isFavourite ? 'pine' : 'ink'}
       filled={isFavourite}
       label={t(isFavourite ? 'lists.favourites.remove' : 'lists.favourites.add')}
       onPress={() => asMember(t('lists.favourites.signInReason'), change)}
