@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { type CallApi, createClient, createHttp } from './api/client';
-import { createQueryClient, OWN, REMOTE } from './api/queries';
+import { createQueryClient, OWN, readAgain, REMOTE } from './api/queries';
 import { Session } from './auth/session';
 import { Catalogue } from './catalogue/catalogue';
 import { Database } from './db/database';
@@ -56,15 +56,11 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   }
 
   async function onChange(topics: string[]): Promise<void> {
-    const reads = topics.map((topic) =>
-      queries.invalidateQueries({ queryKey: [OWN, topic], refetchType: 'all' }),
-    );
-
-    await Promise.all(reads);
+    await Promise.all(topics.map((topic) => readAgain(queries, [OWN, topic], 'all')));
   }
 
   function onDelivered(): void {
-    void queries.invalidateQueries({ queryKey: [REMOTE] });
+    void readAgain(queries, [REMOTE], 'active');
     refreshCatalogue();
   }
 

@@ -30,3 +30,13 @@ export function createQueryClient(connection: Connection): QueryClient {
 
   return client;
 }
+
+/** Has queries read their source again. Invalidating alone lets a first read finish with old data. */
+export async function readAgain(
+  client: QueryClient,
+  queryKey: string[],
+  refetchType: 'all' | 'active',
+): Promise<void> {
+  await client.cancelQueries({ queryKey });
+  await client.invalidateQueries({ queryKey, refetchType });
+}
