@@ -1,3 +1,8 @@
 import type { Biometrics } from '@cengia/mobile/src/lib/services/biometrics';
 
-export const biometrics: Biometrics = { availability: () => Promise.resolve('ready') };
+import { showSensorPrompt } from './SensorPrompt';
+
+export const biometrics: Biometrics = {
+  availability: () => Promise.resolve('ready'),
+  prompt: showSensorPrompt,
+};

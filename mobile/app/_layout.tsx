@@ -1,3 +1,4 @@
+export { ErrorScreen as ErrorBoundary } from '../src/components/shell/ErrorScreen';
 export { Shell as default } from '../src/components/shell/Shell';
 
 // A screen that a link opens has the tabs behind it.

@@ -1,5 +1,6 @@
-import type { Biometrics } from '../../../mobile/src/lib/services/biometrics';
+import type { Biometrics, PromptOutcome } from '../../../mobile/src/lib/services/biometrics';
 
-export function fakeBiometrics(): Biometrics {
-  return { availability: async () => 'ready' };
+/** Its prompts end as given, in turn, and pass from then on. */
+export function fakeBiometrics(...outcomes: PromptOutcome[]): Biometrics {
+  return { availability: async () => 'ready', prompt: async () => outcomes.shift() ?? 'passed' };
 }

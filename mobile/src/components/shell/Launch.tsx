@@ -10,9 +10,26 @@ import { openRuntime, type Runtime } from '../../lib/runtime';
 import type { Services } from '../../lib/services';
 import { loadFonts } from '../../theme/loadFonts';
 
+/** The error screen mounts the app again, which must not start a second sender on one queue. */
+const runtimes = new WeakMap<Services, Promise<Runtime>>();
+
+async function open(services: Services): Promise<Runtime> {
+  try {
+    const runtime = await openRuntime(services);
+    followLanguage(runtime.preferences);
+
+    return runtime;
+  } catch (error) {
+    runtimes.delete(services);
+    throw error;
+  }
+}
+
 async function launch(services: Services): Promise<Runtime> {
-  const [runtime] = await Promise.all([openRuntime(services), loadFonts()]);
-  followLanguage(runtime.preferences);
+  const opening = runtimes.get(services) ?? open(services);
+  runtimes.set(services, opening);
+
+  const [runtime] = await Promise.all([opening, loadFonts()]);
 
   return runtime;
 }

@@ -1,3 +1,4 @@
+import { OverlayProvider } from '@react-native-aria/overlays';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,6 +7,7 @@ import { SignInSheet } from '../auth/SignInSheet';
 import { BadgeCelebration } from '../badges/BadgeCelebration';
 import { PushListener } from '../inbox/PushListener';
 import { LockGate } from '../lock/LockGate';
+import { UnsentAlert } from '../outbox/UnsentAlert';
 import { WelcomeGate } from '../welcome/WelcomeGate';
 import { Confirmation } from './Confirmation';
 import { Launch } from './Launch';
@@ -19,16 +21,20 @@ export function Shell(): ReactNode {
       <Launch>
         <Themed>
           <LockGate>
-            <WelcomeGate>
-              <Stack screenOptions={{ headerShown: false }} />
-              <BadgeCelebration />
-            </WelcomeGate>
-            <SignInSheet />
-            <PushListener />
+            {/* Sheets and dialogs are drawn here, so that the lock hides them too. */}
+            <OverlayProvider>
+              <WelcomeGate>
+                <Stack screenOptions={{ headerShown: false }} />
+                <UnsentAlert />
+                <BadgeCelebration />
+              </WelcomeGate>
+              <SignInSheet />
+              <PushListener />
+              <Confirmation />
+            </OverlayProvider>
+            <Toaster />
           </LockGate>
-          <Confirmation />
         </Themed>
-        <Toaster />
       </Launch>
     </GestureHandlerRootView>
   );

@@ -1,3 +1,70 @@
 import { defineText } from './define';
 
-export const lock = defineText({ en: {}, it: {}, de: {} });
+export const lock = defineText({
+  en: {
+    prompt: 'Unlock Cengia',
+    title: 'Your logbook is locked',
+    signInTitle: 'Sign in to unlock',
+    message: {
+      ask: 'Open it with your face or fingerprint.',
+      retry: 'Unlocking was cancelled. Cancel once more for other ways in.',
+      signIn: 'Whichever you choose, your unsent changes stay safe on this phone.',
+    },
+    action: { ask: 'Unlock', retry: 'Try again' },
+    withPasscode: 'Use the phone’s passcode',
+    asGuest: 'Continue as guest',
+    backToUnlock: 'Unlock my account',
+    notRecognised: 'The phone could not confirm that it is you',
+    notOpened: 'Your data could not be opened. Try again.',
+    switch: 'Biometric unlock',
+    availability: {
+      ready: 'At launch, and after five minutes away',
+      no_hardware: 'This phone has no face or fingerprint sensor that Cengia may use',
+      not_enrolled: 'First add a face or fingerprint in the phone’s settings',
+    },
+  },
+  it: {
+    prompt: 'Sblocca Cengia',
+    title: 'Il tuo diario è bloccato',
+    signInTitle: 'Accedi per sbloccare',
+    message: {
+      ask: 'Aprilo con il volto o con l’impronta.',
+      retry: 'Sblocco annullato. Annulla ancora per entrare in un altro modo.',
+      signIn: 'In ogni caso, le modifiche non inviate restano al sicuro su questo telefono.',
+    },
+    action: { ask: 'Sblocca', retry: 'Riprova' },
+    withPasscode: 'Usa il codice del telefono',
+    asGuest: 'Continua come ospite',
+    backToUnlock: 'Sblocca il mio account',
+    notRecognised: 'Il telefono non è riuscito a riconoscerti',
+    notOpened: 'Impossibile aprire i tuoi dati. Riprova.',
+    switch: 'Sblocco biometrico',
+    availability: {
+      ready: 'All’avvio e dopo cinque minuti di assenza',
+      no_hardware: 'Questo telefono non ha un sensore di volto o impronta che Cengia possa usare',
+      not_enrolled: 'Prima registra un volto o un’impronta nelle impostazioni del telefono',
+    },
+  },
+  de: {
+    prompt: 'Cengia entsperren',
+    title: 'Dein Tourenbuch ist gesperrt',
+    signInTitle: 'Zum Entsperren anmelden',
+    message: {
+      ask: 'Öffne es mit Gesicht oder Fingerabdruck.',
+      retry: 'Entsperren abgebrochen. Brich noch einmal ab, um andere Wege zu sehen.',
+      signIn: 'Nicht gesendete Änderungen bleiben in jedem Fall auf diesem Handy.',
+    },
+    action: { ask: 'Entsperren', retry: 'Erneut versuchen' },
+    withPasscode: 'Gerätecode verwenden',
+    asGuest: 'Als Gast fortfahren',
+    backToUnlock: 'Mein Konto entsperren',
+    notRecognised: 'Das Handy konnte dich nicht erkennen',
+    notOpened: 'Deine Daten ließen sich nicht öffnen. Versuch es noch einmal.',
+    switch: 'Biometrisch entsperren',
+    availability: {
+      ready: 'Beim Start und nach fünf Minuten Pause',
+      no_hardware: 'Dieses Handy hat keinen Gesichts- oder Fingersensor, den Cengia nutzen darf',
+      not_enrolled: 'Richte zuerst Gesicht oder Fingerabdruck in den Handy-Einstellungen ein',
+    },
+  },
+});

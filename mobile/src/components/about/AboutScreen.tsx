@@ -1,0 +1,67 @@
+import { legalPaths } from '@cengia/core/links';
+import Constants from 'expo-constants';
+import { openBrowserAsync } from 'expo-web-browser';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Mail from 'lucide-react-native/icons/mail';
+import Scale from 'lucide-react-native/icons/scale';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../hooks/useServices';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { Icon } from '../ui/Icon';
+import { Ridge } from '../ui/Ridge';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { CATALOGUE_LICENCE } from './credits';
+import { DataCredits } from './DataCredits';
+
+export function AboutScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { apiUrl } = useServices();
+
+  const pages = [
+    { icon: Mail, label: t('about.contact'), url: apiUrl + legalPaths.contact },
+    { icon: ScrollText, label: t('auth.terms'), url: apiUrl + legalPaths.terms },
+    { icon: Shield, label: t('auth.privacy'), url: apiUrl + legalPaths.privacy },
+    {
+      icon: Scale,
+      label: t('about.licence'),
+      detail: CATALOGUE_LICENCE.name,
+      url: CATALOGUE_LICENCE.url,
+    },
+  ];
+
+  return (
+    <Screen title={t('about.title')}>
+      <Card className="gap-1.5 pb-14">
+        <Contours seed="Cengia" />
+        <Ridge seed="Cengia" colour="pine" />
+
+        <Text variant="title">Cengia</Text>
+        <Text>{t('about.meaning')}</Text>
+        <Text variant="digits" tone="faint">
+          {t('about.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </Card>
+
+      <RowGroup title={t('about.pages')}>
+        {pages.map(({ url, ...page }) => (
+          <Row
+            key={url}
+            {...page}
+            end={<Icon as={ExternalLink} tone="faint" size={18} />}
+            onPress={() => openBrowserAsync(url)}
+          />
+        ))}
+      </RowGroup>
+
+      <DataCredits />
+    </Screen>
+  );
+}

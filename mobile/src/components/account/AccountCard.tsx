@@ -1,0 +1,65 @@
+import { localDay } from '@cengia/core/days';
+import type { Me } from '@cengia/core/members';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { SignInButton } from '../auth/SignInButton';
+import { UnsentMark } from '../outbox/UnsentMark';
+import { Card } from '../ui/Card';
+import { Contours } from '../ui/Contours';
+import { IconButton } from '../ui/IconButton';
+import { Portrait } from '../ui/Portrait';
+import { Text } from '../ui/Text';
+
+export function AccountCard({ me }: { me: Me }): ReactNode {
+  const { t } = useTranslation();
+  const month = useFormat().day(localDay(new Date(me.createdAt)), 'month');
+
+  return (
+    <Card className="flex-row items-center py-5">
+      <Contours seed={me.id} />
+      <Portrait member={me} size={52} />
+
+      <View className="flex-1">
+        <Text variant="name" className="text-[19px] leading-[25px]">
+          {me.displayName}
+        </Text>
+        <Text variant="small" tone="faint">
+          {t('account.since', { month })}
+        </Text>
+        <UnsentMark record="me:self" />
+      </View>
+
+      <IconButton
+        icon={Pencil}
+        label={t('account.name.title')}
+        onPress={() => router.push('/settings/name')}
+      />
+    </Card>
+  );
+}
+
+export function GuestCard(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Card className="pb-0.5">
+      <Contours seed="guest" />
+
+      <View className="gap-1">
+        <Text role="heading" variant="name">
+          {t('account.guest')}
+        </Text>
+        <Text variant="small" tone="faint">
+          {t('auth.why')}
+        </Text>
+      </View>
+
+      <SignInButton />
+    </Card>
+  );
+}

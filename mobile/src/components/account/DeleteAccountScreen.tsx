@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useOnline } from '../../hooks/useOnline';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { describeError } from '../../lib/i18n/lookUp';
+import { askToSignIn } from '../../store/signInRequest';
+import { showToast } from '../../store/toasts';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { Screen } from '../ui/Screen';
+import { TextField } from '../ui/TextField';
+import { DeletionEffects } from './DeletionEffects';
+import { ExportRows } from './ExportRows';
+
+/** Keyboards add capitals and spaces of their own. */
+function spells(typed: string, word: string): boolean {
+  return typed.normalize('NFC').replace(/\s/g, '').toUpperCase() === word;
+}
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const online = useOnline();
+  const [error, setError] = useState<string | null>(null);
+
+  const word = t('account.deletion.word');
+  const typed = z
+    .string()
+    .refine((text) => spells(text, word), t('account.deletion.mistyped', { word }));
+  const { control, handleSubmit, reset } = useSchemaForm(z.object({ typed }), { typed: '' });
+
+  async function deleteAccount(): Promise<void> {
+    const outcome = await session.deleteAccount();
+
+    if (outcome === 'deleted') {
+      router.dismissTo('/');
+      showToast(t('account.deletion.done'));
+    } else if (outcome === 'signInNeeded') {
+      // The word is asked for again, since the sign-in may be to another account.
+      askToSignIn({ reason: t('account.deletion.signInAgain'), action: () => reset() });
+    } else {
+      setError(t('account.deletion.unconfirmed'));
+    }
+  }
+
+  const submit = handleSubmit(() => {
+    setError(null);
+
+    return deleteAccount().catch((failure: unknown) => setError(describeError(t, failure)));
+  });
+
+  return (
+    <Screen
+      title={t('account.deletion.title')}
+      footer={
+        <>
+          <TextField
+            control={control}
+            name="typed"
+            label={t('account.deletion.label', { word })}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+          <FieldError message={error} />
+          <Button
+            kind="danger"
+            label={t('account.deletion.action')}
+            disabled={!online}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {!online && (
+        <Banner
+          icon={CloudOff}
+          title={t('common.offline')}
+          message={t('account.deletion.needsSignal')}
+        />
+      )}
+      <DeletionEffects />
+      <ExportRows />
+    </Screen>
+  );
+}

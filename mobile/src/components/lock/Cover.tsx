@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Scene } from '../ui/Scene';
+import { Text } from '../ui/Text';
+
+/** Mountains and the app's name over the whole screen, with room for a panel at their foot. */
+export function Cover({ children }: { children?: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View className="absolute inset-0 bg-paper">
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <View className="min-h-44 grow" style={{ paddingTop: insets.top }}>
+          <Scene seed="Cengia" />
+          <Text variant="title" className="px-5 pt-4">
+            Cengia
+          </Text>
+        </View>
+
+        {children && (
+          <View className="-mt-6 rounded-t-3xl bg-paper" style={{ paddingBottom: insets.bottom }}>
+            <View className="gap-3 px-4 pb-6">{children}</View>
+          </View>
+        )}
+      </ScrollView>
+    </View>
+  );
+}

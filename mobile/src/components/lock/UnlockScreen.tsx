@@ -1,0 +1,62 @@
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+
+import { useBackButton } from '../../hooks/useBackButton';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useUnlock } from '../../hooks/useUnlock';
+import { shadows } from '../../theme/tokens';
+import { SignInButton } from '../auth/SignInButton';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Cover } from './Cover';
+
+export function UnlockScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const { step, error, ask } = useUnlock();
+
+  // Neither the back button nor the keyboard may reach the screens behind.
+  useBackButton(BackHandler.exitApp);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Cover>
+      <View
+        className="-mt-8 h-16 w-16 items-center justify-center self-center rounded-full border border-line bg-card"
+        style={shadows.card}
+      >
+        <Icon as={LockKeyhole} tone="pine" size={26} />
+      </View>
+
+      <View className="items-center gap-1.5 pb-2">
+        <Text role="heading" variant="heading" className="text-center">
+          {t(step === 'signIn' ? 'lock.signInTitle' : 'lock.title')}
+        </Text>
+        <Text aria-live="polite" tone="faint" className="text-center">
+          {t(`lock.message.${step}`)}
+        </Text>
+        <FieldError message={error} />
+      </View>
+
+      {step === 'signIn' ? (
+        <>
+          <SignInButton />
+          <Button icon={KeyRound} label={t('lock.withPasscode')} onPress={ask} />
+          <Button
+            kind="quiet"
+            label={t('lock.asGuest')}
+            onPress={() => session.continueAsGuest()}
+          />
+        </>
+      ) : (
+        <Button kind="main" icon={Fingerprint} label={t(`lock.action.${step}`)} onPress={ask} />
+      )}
+    </Cover>
+  );
+}

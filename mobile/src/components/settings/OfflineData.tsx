@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useAge } from '../../hooks/useAge';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useOnline } from '../../hooks/useOnline';
+import { usePreference } from '../../hooks/usePreference';
+import { useRecords } from '../../hooks/useRecords';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useUnsent } from '../../hooks/useUnsent';
+import { catalogueSyncedAt } from '../../lib/catalogue/catalogue';
+import { describeError } from '../../lib/i18n/lookUp';
+import { showToast } from '../../store/toasts';
+import { Button } from '../ui/Button';
+import { Figure, Figures } from '../ui/Figure';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+
+function UnsentRow(): ReactNode {
+  const { t } = useTranslation();
+  const unsent = useUnsent() ?? [];
+  const failed = unsent.filter(({ state }) => state === 'failed').length;
+  const waiting =
+    unsent.length > 0 ? t('settings.waiting', { count: unsent.length }) : t('settings.allSent');
+
+  return (
+    <Row
+      icon={failed > 0 ? CloudAlert : CloudUpload}
+      tone={failed > 0 ? 'alarm' : undefined}
+      label={t('settings.unsent')}
+      detail={failed > 0 ? t('settings.failed', { count: failed }) : waiting}
+      onPress={() => router.push('/unsent')}
+    />
+  );
+}
+
+function RefreshButton(): ReactNode {
+  const { t } = useTranslation();
+  const { call, catalogue, session } = useRuntime();
+  const online = useOnline();
+
+  async function refresh(): Promise<void> {
+    if (!online) return showToast(t('common.needsSignal'), 'error');
+
+    try {
+      const sync = session.account?.sync;
+      await Promise.all([catalogue.sync(call), sync?.now()]);
+
+      const syncError = sync?.status.getState().error;
+      if (syncError) throw syncError;
+
+      showToast(t('settings.upToDate'));
+    } catch (error) {
+      showToast(describeError(t, error), 'error');
+    }
+  }
+
+  return (
+    <Button icon={RefreshCw} label={t('settings.refresh')} className="mb-1" onPress={refresh} />
+  );
+}
+
+/** What is on the phone for when there is no signal, and how fresh it is. */
+export function OfflineData(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const age = useAge();
+  const account = useAccount();
+  const [syncedAt] = usePreference(catalogueSyncedAt);
+
+  const routes = useCatalogue().listed;
+  const checkIns = useRecords('checkIn') ?? [];
+  const lists = useRecords('list') ?? [];
+
+  return (
+    <RowGroup title={t('settings.offline')}>
+      <View className="pt-1">
+        <Figures>
+          <Figure label={t('settings.routes')} value={format.number(routes.length)} />
+          {account && (
+            <>
+              <Figure label={t('settings.checkIns')} value={format.number(checkIns.length)} />
+              <Figure label={t('common.tabs.lists')} value={format.number(lists.length)} />
+            </>
+          )}
+        </Figures>
+      </View>
+
+      <Row
+        icon={Clock}
+        label={t('settings.refreshed')}
+        detail={syncedAt ? age(syncedAt) : t('settings.neverRefreshed')}
+      />
+      {account && <UnsentRow />}
+      <RefreshButton />
+    </RowGroup>
+  );
+}

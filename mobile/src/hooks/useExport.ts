@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Exporter } from '../lib/export/exporter';
+import { showToast } from '../store/toasts';
+import { useAccount } from './useAccount';
+import { useCatalogue } from './useCatalogue';
+import { useServices } from './useServices';
+
+/** Makes a file from the phone's own data, and offers it. It needs no signal. */
+export function useExport(): (exporter: Exporter) => Promise<void> {
+  const { t, i18n } = useTranslation();
+  const { apiUrl, share } = useServices();
+  const account = useAccount();
+  const routes = useCatalogue().byId;
+
+  return async (exporter) => {
+    const context = { t, locale: i18n.language, apiUrl, routes, now: new Date() };
+
+    await account?.store
+      .read((draft) => exporter(draft, context))
+      .then(share.file)
+      .catch(() => showToast(t('common.notShared'), 'error'));
+  };
+}

@@ -1,0 +1,90 @@
+import { text } from 'node:stream/consumers';
+
+import { checkInApi } from '@cengia/core/checkins';
+import { meApi } from '@cengia/core/members';
+
+import { aCheckIn, TRIDENTINA } from '../support/factories';
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
+
+async function rename(phone: Phone, name: string): Promise<void> {
+  await phone.button('Change your name').click();
+  await phone.page.getByLabel('Display name').fill(name);
+  await phone.button('Save').click();
+}
+
+async function exported(phone: Phone, row: RegExp): Promise<string> {
+  const download = phone.page.waitForEvent('download');
+  await phone.button(row).click();
+
+  return text(await (await download).createReadStream());
+}
+
+test('a guest refreshes the routes, and chooses a language that stays', async ({ phone }) => {
+  await phone.open('/settings');
+  await phone.button('Refresh now').click();
+  await expect(phone.text('Your offline data is up to date')).toBeVisible();
+
+  await phone.button(/^Language/).click();
+  await phone.page.getByRole('radio', { name: 'Italiano' }).click();
+  await expect(phone.text('Impostazioni')).toBeVisible();
+
+  await phone.open('/settings');
+  await phone.button('Informazioni su Cengia').click();
+  await expect(phone.text(/^Versione \d+\.\d+\.\d+$/)).toBeVisible();
+  await expect(phone.text('© OpenStreetMap contributors (ODbL)')).toBeVisible();
+});
+
+test('signing out warns of a new name until it is sent', async ({ phone, server }) => {
+  await phone.signIn('Ada');
+  await phone.button('Settings').click();
+  await phone.setOffline(true);
+  await rename(phone, ' Ada Rossi ');
+
+  await phone.button('Sign out').click();
+  await expect(phone.text(/^1 change has not been sent/)).toBeVisible();
+  await phone.button('Cancel').click();
+
+  await phone.setOffline(false);
+  await expect(phone.text('Everything is sent')).toBeVisible();
+  await phone.button('Sign out').click();
+  await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await phone.tab('Profile').click();
+  await expect(phone.button('Sign in with Google')).toBeVisible();
+  expect(await server.member('Ada').call(meApi.get, {})).toMatchObject({
+    displayName: 'Ada Rossi',
+  });
+});
+
+test('a member exports their data with no signal, unsent changes too', async ({
+  phone,
+  server,
+}) => {
+  const body = aCheckIn({
+    date: '2025-08-01',
+    note: '=2+2\nwindy',
+    rating: 4,
+    conditions: ['dry'],
+  });
+  await server.member('Ada').call(checkInApi.create, { body });
+
+  await phone.signIn('Ada');
+  await phone.button('Settings').click();
+  await expect(phone.figure('Check-ins')).toHaveText(/1$/);
+  await phone.setOffline(true);
+  await rename(phone, 'Ada Rossi');
+
+  const [headings, climb] = (await exported(phone, /^Logbook as CSV/)).split('\r\n');
+  expect(headings).toMatch(/^Date,Route,.*,Note,Imported$/);
+  expect(climb).toContain(`2025-08-01,${TRIDENTINA.name},`);
+  expect(climb).toContain(`,IT,K4,510,2475,4,Dry,"'=2+2\nwindy",No`);
+
+  expect(JSON.parse(await exported(phone, /^Everything as JSON/))).toMatchObject({
+    records: {
+      me: [{ displayName: 'Ada Rossi' }],
+      checkIn: [{ ...body, routeName: TRIDENTINA.name }],
+    },
+    unsent: [{ kind: 'editMe', payload: { displayName: 'Ada Rossi' } }],
+  });
+});
