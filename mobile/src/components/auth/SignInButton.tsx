@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useSignIn } from '../../hooks/useSignIn';
+import { BackToUnlock } from '../lock/BackToUnlock';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
@@ -26,6 +27,7 @@ export function SignInButton({ onSignedIn }: { onSignedIn?: () => void }): React
     <View className="gap-3">
       <FieldError message={error} />
       <Button kind="main" icon={LogIn} label={t('auth.withGoogle')} onPress={press} />
+      <BackToUnlock onUnlocked={onSignedIn} />
 
       <View>
         <Text variant="caption" tone="faint" className="text-center">
