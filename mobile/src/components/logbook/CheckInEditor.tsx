@@ -6,9 +6,12 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCheckInPhotos } from '../../hooks/useCheckInPhotos';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
+import { useWrite } from '../../hooks/useWrite';
+import type { Write } from '../../lib/sync/kinds';
 import { showToast } from '../../store/toasts';
 import { ConditionChips } from '../conditions/ConditionChips';
 import { OfflineHint } from '../outbox/OfflineHint';
@@ -23,21 +26,25 @@ import { StarPicker } from '../ui/Stars';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { PastDayField } from './PastDayField';
+import { PhotosField } from './PhotosField';
 
 interface Props {
+  id: string;
   title: string;
   route: Route;
   initial: CheckInForm;
-  /** Each gives true once it is done, and the form then closes. */
-  onSave: (values: CheckInForm) => Promise<boolean>;
+  toWrite: (values: CheckInForm) => Write;
+  /** Gives true once it is done, and the form then closes. */
   onDelete?: () => Promise<boolean>;
 }
 
-export function CheckInEditor({ title, route, initial, onSave, onDelete }: Props): ReactNode {
+export function CheckInEditor({ id, title, route, initial, toWrite, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
+  const write = useWrite();
   const today = useToday();
   const { control, formState, handleSubmit, setError } = useSchemaForm(checkInFormSchema, initial);
-  const leave = useLeaveGuard(formState.isDirty);
+  const photos = useCheckInPhotos(id, route.id);
+  const leave = useLeaveGuard(formState.isDirty || photos.preparing || photos.writes.length > 0);
   const [noteOpen, setNoteOpen] = useState(initial.note !== null);
 
   const date = useController({ control, name: 'date' }).field;
@@ -49,7 +56,7 @@ export function CheckInEditor({ title, route, initial, onSave, onDelete }: Props
     if (values.date > today && values.date !== initial.date) {
       return setError('date', { message: t('logbook.refusal.future_date') });
     }
-    if (!(await onSave(values))) return;
+    if (!(await write(toWrite(values), ...photos.writes))) return;
 
     showToast(t('logbook.saved'));
     leave();
@@ -71,7 +78,12 @@ export function CheckInEditor({ title, route, initial, onSave, onDelete }: Props
       footer={
         <>
           <OfflineHint />
-          <Button kind="main" label={t('logbook.save')} onPress={save} />
+          <Button
+            kind="main"
+            label={t('logbook.save')}
+            disabled={photos.preparing}
+            onPress={save}
+          />
         </>
       }
     >
@@ -81,6 +93,8 @@ export function CheckInEditor({ title, route, initial, onSave, onDelete }: Props
         onChange={date.onChange}
         error={formState.errors.date?.message}
       />
+
+      <PhotosField {...photos} />
 
       <Section title={t('logbook.rating')}>
         <StarPicker label={t('logbook.rating')} value={rating.value} onChange={rating.onChange} />

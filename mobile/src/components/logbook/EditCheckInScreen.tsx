@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useRecords } from '../../hooks/useRecords';
 import { useWrite } from '../../hooks/useWrite';
+import type { Write } from '../../lib/sync/kinds';
 import { askToConfirm } from '../../store/confirmation';
 import { changedFields } from '../../utils/changedFields';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
@@ -23,8 +24,8 @@ function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
   const { id, date, note, rating, conditions } = checkIn;
   const initial = { date, note, rating, conditions };
 
-  function save(values: CheckInForm): Promise<boolean> {
-    return write({ kind: 'editCheckIn', payload: { id, changes: changedFields(initial, values) } });
+  function toWrite(values: CheckInForm): Write {
+    return { kind: 'editCheckIn', payload: { id, changes: changedFields(initial, values) } };
   }
 
   async function remove(): Promise<boolean> {
@@ -40,10 +41,11 @@ function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
 
   return (
     <CheckInEditor
+      id={id}
       title={t('logbook.edit')}
       route={route}
       initial={initial}
-      onSave={save}
+      toWrite={toWrite}
       onDelete={remove}
     />
   );

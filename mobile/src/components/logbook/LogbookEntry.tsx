@@ -7,7 +7,9 @@ import { View } from 'react-native';
 
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
+import { useOwnPhotos } from '../../hooks/usePhotos';
 import { UnsentMark } from '../outbox/UnsentMark';
+import { PhotoMosaic } from '../photos/PhotoMosaic';
 import { GradeTile } from '../route/GradeTile';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -20,6 +22,8 @@ export function LogbookEntry({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const route = useCatalogue().byId.get(checkIn.routeId);
+  const album = { checkInId: checkIn.id };
+  const photos = useOwnPhotos(album) ?? [];
 
   const name = route?.name ?? t('logbook.unsyncedRoute');
   const day = format.day(checkIn.date);
@@ -51,6 +55,7 @@ export function LogbookEntry({ checkIn }: { checkIn: CheckIn }): ReactNode {
         />
       </View>
 
+      <PhotoMosaic photos={photos} album={album} tiles="small" />
       {checkIn.note !== null && <Text variant="small">{checkIn.note}</Text>}
       {checkIn.conditions.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">

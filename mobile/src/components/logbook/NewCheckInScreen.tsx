@@ -4,27 +4,24 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/useToday';
-import { useWrite } from '../../hooks/useWrite';
 import { CheckInEditor } from './CheckInEditor';
 
 export function NewCheckInScreen({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const write = useWrite();
   const today = useToday();
   // Made as the form opens, so that however often it is saved, it is one check-in.
   const [id] = useState(() => randomUUID());
 
   return (
     <CheckInEditor
+      id={id}
       title={t('logbook.checkIn')}
       route={route}
       initial={{ date: today, note: null, rating: null, conditions: [] }}
-      onSave={(values) =>
-        write({
-          kind: 'createCheckIn',
-          payload: { ...values, id, routeId: route.id, imported: false },
-        })
-      }
+      toWrite={(values) => ({
+        kind: 'createCheckIn',
+        payload: { ...values, id, routeId: route.id, imported: false },
+      })}
     />
   );
 }

@@ -1,5 +1,24 @@
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function MemberPhotos(_props: { userId: string }): ReactNode {
-  return null;
+import { useMemberPhotos } from '../../hooks/usePhotos';
+import { MoreButton, RemoteStatus } from '../ui/Remote';
+import { Signpost } from '../ui/Signpost';
+import { PhotoMosaic } from './PhotoMosaic';
+
+export function MemberPhotos({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { photos, query } = useMemberPhotos(userId);
+
+  return (
+    <>
+      <RemoteStatus query={query} />
+      {query.data !== undefined && photos.length === 0 && (
+        <Signpost icon={Camera} title={t('photos.empty')} message={t('photos.emptyMember')} />
+      )}
+      <PhotoMosaic photos={photos} album={{ userId }} />
+      <MoreButton query={query} />
+    </>
+  );
 }

@@ -1,6 +1,61 @@
 import type { Route } from '@cengia/core/routes';
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RouteGallery(_props: { route: Route }): ReactNode {
-  return null;
+import { useAsMember } from '../../hooks/useAsMember';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useGallery } from '../../hooks/usePhotos';
+import { useWrite } from '../../hooks/useWrite';
+import type { Write } from '../../lib/sync/kinds';
+import { Button } from '../ui/Button';
+import { MoreButton, RemoteStatus } from '../ui/Remote';
+import { Signpost } from '../ui/Signpost';
+import { PhotoMosaic } from './PhotoMosaic';
+
+const PHOTOS_AT_ONCE = 10;
+
+export function RouteGallery({ route: { id: routeId } }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+  const write = useWrite();
+  const { pick, preparing } = usePhotoPicker();
+  const { photos, query } = useGallery(routeId);
+
+  const isEmpty = query.data !== undefined && photos.length === 0;
+  const invitation = isEmpty ? t('photos.addFirst') : t('photos.add');
+
+  async function add(): Promise<void> {
+    const uploads = (await pick(PHOTOS_AT_ONCE)).map((photo): Write => ({
+      kind: 'uploadPhoto',
+      payload: { ...photo, routeId, checkInId: null },
+    }));
+
+    if (uploads.length > 0) await write(...uploads);
+  }
+
+  const addButton = (
+    <Button
+      icon={ImagePlus}
+      label={preparing ? t('photos.preparing') : invitation}
+      disabled={preparing}
+      onPress={() => asMember(t('photos.signInToAdd'), add)}
+    />
+  );
+
+  return (
+    <>
+      <RemoteStatus query={query} />
+      {isEmpty ? (
+        <Signpost icon={Camera} title={t('photos.empty')} message={t('photos.emptyGallery')}>
+          {addButton}
+        </Signpost>
+      ) : (
+        addButton
+      )}
+      <PhotoMosaic photos={photos} album={{ routeId }} />
+      <MoreButton query={query} />
+    </>
+  );
 }

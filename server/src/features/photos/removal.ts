@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
+import { dropReports } from '../reports/drop';
 import { withdraw } from '../scores/ledger';
 import { refreshStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
@@ -23,6 +24,7 @@ function erase(ctx: Context, { id, mediaId }: Photo): void {
   ctx.db.delete(photos).where(eq(photos.id, id)).run();
   ctx.db.insert(discardedMedia).values({ mediaId }).run();
   withdraw(ctx, 'photo', id);
+  dropReports(ctx, { targetType: 'photo', targetId: id });
 }
 
 export function removePhoto(ctx: Context, userId: string, id: string): void {

@@ -1,0 +1,70 @@
+import { PHOTOS_PER_CHECK_IN } from '@cengia/core/photos';
+import Eye from 'lucide-react-native/icons/eye';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { CheckInPhotos } from '../../hooks/useCheckInPhotos';
+import { usePalette } from '../../theme/usePalette';
+import { PhotoFrame } from '../photos/PhotoFrame';
+import { Icon } from '../ui/Icon';
+import { Note } from '../ui/Note';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): ReactNode {
+  const { t } = useTranslation();
+  const { faint } = usePalette();
+
+  return (
+    <Section title={t('photos.field', { number: photos.length, total: PHOTOS_PER_CHECK_IN })}>
+      <View className="-m-1 flex-row flex-wrap">
+        {photos.map((photo, index) => (
+          <View key={photo.id} className="min-h-24 w-[33.33%] p-1">
+            <View className="grow items-end">
+              <PhotoFrame photo={photo} />
+              <Touch
+                className="h-11 w-11 items-end p-1"
+                aria-label={t('photos.leaveOut', { number: index + 1 })}
+                onPress={() => remove(photo.id)}
+              >
+                <View className="rounded-full bg-card p-1">
+                  <Icon as={X} size={16} />
+                </View>
+              </Touch>
+            </View>
+          </View>
+        ))}
+
+        {photos.length < PHOTOS_PER_CHECK_IN && (
+          <View className="min-h-24 w-[33.33%] grow p-1">
+            <Touch
+              className="grow flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-1 rounded-xl border border-dashed border-faint p-1"
+              aria-busy={preparing}
+              disabled={preparing}
+              onPress={add}
+            >
+              {preparing ? (
+                <ActivityIndicator aria-hidden color={faint} />
+              ) : (
+                <Icon as={ImagePlus} tone="faint" />
+              )}
+              <Text
+                variant={photos.length === 0 ? 'body' : 'small'}
+                tone="faint"
+                className="max-w-full text-center"
+              >
+                {preparing ? t('photos.preparing') : t('photos.add')}
+              </Text>
+            </Touch>
+          </View>
+        )}
+      </View>
+
+      {photos.length > 0 && <Note icon={Eye} text={t('photos.arePublic')} />}
+    </Section>
+  );
+}

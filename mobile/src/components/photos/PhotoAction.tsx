@@ -1,0 +1,31 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useAskToDeletePhoto } from '../../hooks/useAskToDeletePhoto';
+import type { ShownPhoto } from '../../hooks/usePhotos';
+import { useWrite } from '../../hooks/useWrite';
+import { showToast } from '../../store/toasts';
+import { ReportButton } from '../reports/ReportButton';
+import { IconButton } from '../ui/IconButton';
+
+/** Delete on one's own photo, and report on another member's. */
+export function PhotoAction({ photo: { id, author } }: { photo: ShownPhoto }): ReactNode {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const askToDelete = useAskToDeletePhoto();
+  const isOwn = useAccount()?.id === author.id;
+
+  async function remove(): Promise<void> {
+    if (!(await askToDelete())) return;
+
+    if (await write({ kind: 'removePhoto', payload: { id } })) showToast(t('photos.deleted'));
+  }
+
+  return isOwn ? (
+    <IconButton icon={Trash2} tone="alarm" label={t('photos.delete')} onPress={remove} />
+  ) : (
+    <ReportButton target={{ type: 'photo', id }} author={author} />
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAge } from '../../hooks/useAge';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { usePhotoMark } from '../../hooks/usePhotoMark';
+import type { ShownPhoto } from '../../hooks/usePhotos';
+import { MemberLink } from '../members/MemberLink';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Note } from '../ui/Note';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { LikeButton } from './LikeButton';
+import { MARK_LOOKS } from './marks';
+import { UploadProgress } from './UploadProgress';
+
+/** Who shared a photo and of which route, with its likes or what keeps it from the gallery. */
+export function PhotoCredit({ photo }: { photo: ShownPhoto }): ReactNode {
+  const { t } = useTranslation();
+  const age = useAge();
+  const mark = usePhotoMark(photo);
+  const route = useCatalogue().byId.get(photo.routeId);
+
+  return (
+    <Card className="gap-1.5 px-3 pb-1 pt-2.5">
+      <View className="flex-row items-center gap-2">
+        <MemberLink member={photo.author} detail={age(photo.createdAt)} />
+        {photo.status === 'visible' && <LikeButton photo={photo} />}
+      </View>
+
+      {mark && <Note {...MARK_LOOKS[mark]} text={t(`photos.why.${mark}`)} />}
+      {mark === 'sending' && <UploadProgress />}
+
+      <Touch
+        role="link"
+        className="min-h-11 flex-row items-center gap-1.5"
+        onPress={() => router.push(`/route/${photo.routeId}`)}
+      >
+        <Icon as={MapPin} tone="pine" size={14} />
+        <Text variant="smallStrong" tone="pine" numberOfLines={2} className="flex-1">
+          {route?.name ?? t('logbook.unsyncedRoute')}
+        </Text>
+        <Icon as={ChevronRight} tone="faint" size={18} />
+      </Touch>
+    </Card>
+  );
+}

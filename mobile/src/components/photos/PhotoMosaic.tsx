@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ShownPhoto } from '../../hooks/usePhotos';
+import { type AlbumName, openPhoto } from './album';
+import { PhotoTile } from './PhotoTile';
+
+const WIDTHS = { wide: 'w-full', square: 'w-[33.33%]', small: 'w-1/5' };
+
+interface Props {
+  photos: ShownPhoto[];
+  album: AlbumName;
+  tiles?: 'square' | 'small';
+}
+
+/** Tiles that open the viewer. A featured photo that leads gets a row to itself. */
+export function PhotoMosaic({ photos, album, tiles = 'square' }: Props): ReactNode {
+  if (photos.length === 0) return null;
+
+  return (
+    <View className="-m-0.5 flex-row flex-wrap">
+      {photos.map((photo, index) => {
+        const shape = index === 0 && photo.featured ? 'wide' : tiles;
+
+        return (
+          <View key={photo.id} className={`p-0.5 ${WIDTHS[shape]}`}>
+            <PhotoTile photo={photo} shape={shape} onPress={() => openPhoto(photo.id, album)} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}

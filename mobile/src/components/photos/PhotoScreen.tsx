@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { useGallery, useMemberPhotos, useOwnPhotos } from '../../hooks/usePhotos';
+import { MembersOnly } from '../auth/MembersOnly';
+import type { AlbumName } from './album';
+import { AlbumViewer } from './AlbumViewer';
+
+function RouteAlbum({ id, routeId }: { id: string; routeId: string }): ReactNode {
+  return <AlbumViewer firstId={id} {...useGallery(routeId)} />;
+}
+
+function MemberAlbum({ id, userId }: { id: string; userId: string }): ReactNode {
+  return <AlbumViewer firstId={id} {...useMemberPhotos(userId)} />;
+}
+
+function OwnAlbum({ id, checkInId }: { id: string; checkInId?: string }): ReactNode {
+  const photos = useOwnPhotos({ checkInId });
+
+  return photos && <AlbumViewer firstId={id} photos={photos} />;
+}
+
+export function PhotoScreen({ id, album }: { id: string; album: AlbumName }): ReactNode {
+  if (album.routeId) return <RouteAlbum id={id} routeId={album.routeId} />;
+  if (album.userId) return <MemberAlbum id={id} userId={album.userId} />;
+
+  return (
+    <MembersOnly>
+      <OwnAlbum id={id} checkInId={album.checkInId} />
+    </MembersOnly>
+  );
+}

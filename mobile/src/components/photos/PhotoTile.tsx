@@ -1,0 +1,89 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { usePhotoMark } from '../../hooks/usePhotoMark';
+import { type ShownPhoto, useLikes } from '../../hooks/usePhotos';
+import type { Tone } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { MARK_LOOKS } from './marks';
+import { PhotoFrame } from './PhotoFrame';
+import { UploadProgress } from './UploadProgress';
+
+interface StickerProps {
+  icon: LucideIcon;
+  tone: Tone;
+  filled?: boolean;
+  label?: string;
+}
+
+function Sticker({ icon, tone, filled, label }: StickerProps): ReactNode {
+  return (
+    <View className="max-w-full flex-row items-center gap-1 rounded-md bg-card px-1.5 py-1">
+      <Icon as={icon} tone={tone} filled={filled} size={12} />
+      {label !== undefined && (
+        <Text
+          variant="smallStrong"
+          tone={tone}
+          maxFontSizeMultiplier={1.3}
+          className="shrink text-[11px] leading-[13px]"
+        >
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  photo: ShownPhoto;
+  /** A small tile has no room for words. */
+  shape: 'wide' | 'square' | 'small';
+  onPress: () => void;
+}
+
+export function PhotoTile({ photo, shape, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const mark = usePhotoMark(photo);
+  const { liked, count } = useLikes(photo);
+
+  const markName = mark ? t(`photos.mark.${mark}`) : undefined;
+  const spoken = [
+    t('photos.by', { name: photo.author.displayName }),
+    markName,
+    count > 0 && t('photos.likes', { count }),
+  ];
+
+  return (
+    <Touch
+      className="justify-between p-1"
+      style={{ aspectRatio: shape === 'wide' ? 3 / 2 : 1 }}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      <PhotoFrame photo={photo} size={shape === 'wide' ? 'full' : 'thumb'} />
+
+      <View className="items-start">
+        {mark && <Sticker {...MARK_LOOKS[mark]} label={shape === 'small' ? undefined : markName} />}
+      </View>
+
+      <View className="items-end">
+        {mark === 'sending' && <UploadProgress />}
+        {count > 0 && shape !== 'small' && (
+          <Sticker
+            icon={Heart}
+            tone={liked ? 'alarm' : 'ink'}
+            filled={liked}
+            label={format.number(count)}
+          />
+        )}
+      </View>
+    </Touch>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { currentUpload } from '../../lib/photos/upload';
+import { ProgressBar } from '../ui/ProgressBar';
+
+export function UploadProgress(): ReactNode {
+  const { t } = useTranslation();
+  const share = useStore(currentUpload, (upload) => upload?.share ?? 0);
+
+  return <ProgressBar label={t('photos.mark.sending')} share={share} />;
+}

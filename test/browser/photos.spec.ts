@@ -1,0 +1,156 @@
+import { checkInApi } from '@cengia/core/checkins';
+import { meApi } from '@cengia/core/members';
+import { type GalleryPhoto, photoApi } from '@cengia/core/photos';
+
+import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
+import { aPicture, photosProcessed, sharePhoto } from '../support/photos';
+import type { TestServer } from '../support/testServer';
+import { expect, test } from './support/fixtures';
+import { choosePhotos, photoTiles, pictures } from './support/photos';
+
+const ROUTE_PAGE = `/route/${TRIDENTINA.id}`;
+
+async function gallery(server: TestServer): Promise<GalleryPhoto[]> {
+  return (await server.guest(photoApi.gallery, { params: TRIDENTINA, query: {} })).items;
+}
+
+test('a lost reply and a photo that times out still make one check-in and three photos', async ({
+  phone,
+  server,
+}) => {
+  const sent = { checkIns: 0, photos: 0 };
+  await phone.signIn('Ada');
+  await phone.open(ROUTE_PAGE);
+
+  await phone.page.route('**/checkins', async (route) => {
+    if (++sent.checkIns > 1) return route.continue();
+
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.page.route('**/media', (route) =>
+    ++sent.photos === 2 ? route.abort('timedout') : route.continue(),
+  );
+
+  await phone.button('Check in').click();
+  await choosePhotos(phone.button('Add photos'), await pictures(3));
+  await expect(phone.text('Photos · 3 of 5')).toBeVisible();
+  await phone.button('Save check-in').click();
+
+  await expect
+    .poll(() => server.member('Ada').call(meApi.get, {}), { timeout: 30_000 })
+    .toMatchObject({ reputation: 19, stats: { totalGainM: 510 } });
+  expect(await gallery(server)).toHaveLength(3);
+  expect(sent).toEqual({ checkIns: 2, photos: 4 });
+});
+
+test('five photos saved with no signal all arrive after a restart', async ({ phone, server }) => {
+  const checkIn = await server.member('Ada').call(checkInApi.create, { body: aCheckIn() });
+  await phone.signIn('Ada');
+  await phone.tab('Logbook').click();
+  await phone.button(/^Edit check-in/).click();
+  await phone.setOffline(true);
+
+  await choosePhotos(phone.button('Add photos'), await pictures(6));
+  await expect(phone.text('There was room for only 5 photos')).toBeVisible();
+  await expect(phone.text('Photos · 5 of 5')).toBeVisible();
+  await phone.button('Save check-in').click();
+  await expect(phone.button('Photo by Ada, Waiting')).toHaveCount(5);
+
+  // Every address that the picker and the folder gave out dies with the page.
+  await phone.page.goto('about:blank');
+  await phone.setOffline(false);
+  await phone.open(ROUTE_PAGE);
+
+  await expect(phone.button('Photo by Ada')).toHaveCount(5);
+  expect(await gallery(server)).toMatchObject(Array(5).fill({ checkInId: checkIn.id }));
+});
+
+test('a turned photo is sent upright, and an unreadable one is named', async ({
+  phone,
+  server,
+}) => {
+  const turned = await aPicture(2400, 1800).withMetadata({ orientation: 6 }).toBuffer();
+  await phone.signIn('Ada');
+  await phone.open(ROUTE_PAGE);
+
+  await choosePhotos(phone.button('Add a photo'), [Buffer.from('not a photo'), turned]);
+
+  await expect(phone.text('One photo could not be read or saved on your phone')).toBeVisible();
+  await expect(phone.button('Photo by Ada')).toBeVisible();
+  expect(await gallery(server)).toMatchObject([{ width: 1536, height: 2048 }]);
+});
+
+test("a member swaps one of a check-in's five photos for another", async ({ phone, server }) => {
+  const ada = server.member('Ada');
+  const { id: checkInId } = await ada.call(checkInApi.create, { body: aCheckIn() });
+  const first = await sharePhoto(ada, { checkInId });
+  for (let more = 0; more < 4; more += 1) await sharePhoto(ada, { checkInId });
+  await photosProcessed(server);
+  await phone.signIn('Ada');
+  await phone.tab('Logbook').click();
+  await phone.button(/^Edit check-in/).click();
+
+  await phone.button('Remove photo 1').click();
+  await phone.button('Delete').click();
+  await choosePhotos(phone.button('Add photos'), [await aPicture(80, 80).toBuffer()]);
+  await expect(phone.text('Photos · 5 of 5')).toBeVisible();
+  await phone.button('Close').click();
+  await phone.button('Keep editing').click();
+  await phone.button('Save check-in').click();
+
+  await expect
+    .poll(() => gallery(server))
+    .toMatchObject([{}, {}, {}, {}, { width: 80, checkInId }]);
+  expect((await gallery(server)).map(({ id }) => id)).not.toContain(first.id);
+});
+
+test('a photo over the daily limit stays on the phone until it is deleted', async ({
+  phone,
+  server,
+}) => {
+  server.setTime('2026-07-10T12:00:00Z');
+  const ada = server.member('Ada');
+  await Promise.all(Array.from({ length: 30 }, () => sharePhoto(ada, { routeId: BENINI.id })));
+  await phone.signIn('Ada');
+  await phone.open(ROUTE_PAGE);
+
+  const refused = phone.button('Photo by Ada, Not sent');
+  await choosePhotos(phone.button('Add a photo'), await pictures(1));
+  await expect(refused).toBeVisible();
+
+  await phone.open(ROUTE_PAGE);
+  await refused.scrollIntoViewIfNeeded();
+  await expect(refused.locator('img')).toHaveJSProperty('naturalWidth', 64);
+
+  await refused.click();
+  await phone.button('Delete photo').click();
+  const deletion = phone.page.waitForRequest((request) => request.method() === 'DELETE');
+  await phone.button('Delete').click();
+
+  await deletion;
+  await expect(phone.text('No photos yet')).toBeVisible();
+});
+
+test('a guest turns to a photo, signs in to like it, and stays on it', async ({
+  phone,
+  server,
+}) => {
+  for (const author of ['Bea', 'Carlo']) await sharePhoto(server.member(author));
+  await photosProcessed(server);
+  server.member('Ada');
+  await phone.open(ROUTE_PAGE);
+
+  await phone.button('Photo by Bea').click();
+  await phone.button('Next photo').click();
+  await expect(phone.text('Carlo')).toBeVisible();
+  await phone.page.getByRole('checkbox', { name: 'Like, 0 likes' }).click();
+  await phone.chooseAccount('Ada');
+
+  await expect(phone.page.getByRole('checkbox', { name: 'Like, 1 like' })).toBeChecked();
+  await expect.poll(() => gallery(server)).toMatchObject([{ likeCount: 1 }, { likeCount: 0 }]);
+  await expect(phone.page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
+
+  await phone.button('Close').click();
+  await expect(photoTiles(phone).first()).toHaveAccessibleName('Photo by Carlo, Featured, 1 like');
+});
