@@ -38,20 +38,13 @@ export const photoApi = {
     params: idParams,
     reply: doneSchema,
   },
-  like: {
+  setLike: {
     method: 'PUT',
     path: '/photos/:id/like',
-    summary: 'Like a photo',
+    summary: 'Like a photo, or take the like back',
     access: 'member',
     params: idParams,
-    reply: doneSchema,
-  },
-  unlike: {
-    method: 'DELETE',
-    path: '/photos/:id/like',
-    summary: 'Take back a like',
-    access: 'member',
-    params: idParams,
+    body: z.object({ liked: z.boolean() }),
     reply: doneSchema,
   },
   gallery: {

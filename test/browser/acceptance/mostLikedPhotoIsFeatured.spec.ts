@@ -10,7 +10,9 @@ test('the photo with five likes leads the gallery, marked Featured', async ({ ph
     const { id } = await sharePhoto(server.member(author));
 
     for (let fan = 0; fan < likes; fan += 1) {
-      await server.member(`Fan ${fan}`).call(photoApi.like, { params: { id } });
+      await server
+        .member(`Fan ${fan}`)
+        .call(photoApi.setLike, { params: { id }, body: { liked: true } });
     }
   }
   await photosProcessed(server);

@@ -8,13 +8,13 @@ import { View } from 'react-native';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
 import { useOwnPhotos } from '../../hooks/usePhotos';
+import { ConditionTags } from '../conditions/ConditionTags';
 import { UnsentMark } from '../outbox/UnsentMark';
 import { PhotoMosaic } from '../photos/PhotoMosaic';
 import { GradeTile } from '../route/GradeTile';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Stars } from '../ui/Stars';
-import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -57,13 +57,7 @@ export function LogbookEntry({ checkIn }: { checkIn: CheckIn }): ReactNode {
 
       <PhotoMosaic photos={photos} album={album} tiles="small" />
       {checkIn.note !== null && <Text variant="small">{checkIn.note}</Text>}
-      {checkIn.conditions.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {checkIn.conditions.map((condition) => (
-            <Tag key={condition} label={t(`conditions.name.${condition}`)} />
-          ))}
-        </View>
-      )}
+      <ConditionTags conditions={checkIn.conditions} />
       <UnsentMark record={`checkIn:${checkIn.id}`} />
     </Card>
   );

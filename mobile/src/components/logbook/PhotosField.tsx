@@ -18,6 +18,7 @@ import { Touch } from '../ui/Touch';
 export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): ReactNode {
   const { t } = useTranslation();
   const { faint } = usePalette();
+  const isEmpty = photos.length === 0;
 
   return (
     <Section title={t('photos.field', { number: photos.length, total: PHOTOS_PER_CHECK_IN })}>
@@ -42,7 +43,7 @@ export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): 
         {photos.length < PHOTOS_PER_CHECK_IN && (
           <View className="min-h-24 w-[33.33%] grow p-1">
             <Touch
-              className="grow flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-1 rounded-xl border border-dashed border-faint p-1"
+              className={`grow items-center justify-center rounded-xl border border-dashed border-faint p-1 ${isEmpty ? 'flex-row gap-2' : 'gap-1'}`}
               aria-busy={preparing}
               disabled={preparing}
               onPress={add}
@@ -53,9 +54,9 @@ export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): 
                 <Icon as={ImagePlus} tone="faint" />
               )}
               <Text
-                variant={photos.length === 0 ? 'body' : 'small'}
+                variant={isEmpty ? 'body' : 'caption'}
                 tone="faint"
-                className="max-w-full text-center"
+                className="shrink text-center"
               >
                 {preparing ? t('photos.preparing') : t('photos.add')}
               </Text>
@@ -64,7 +65,7 @@ export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): 
         )}
       </View>
 
-      {photos.length > 0 && <Note icon={Eye} text={t('photos.arePublic')} />}
+      {!isEmpty && <Note icon={Eye} text={t('photos.arePublic')} />}
     </Section>
   );
 }

@@ -1,9 +1,17 @@
 import { checkInApi } from '@cengia/core/checkins';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  PermissionStatus,
+} from 'expo-image-picker';
+import { Linking } from 'react-native';
 
 import { FakeApi } from '../../../../test/screens/fakeApi';
 import { ADA, launchApp } from '../../../../test/screens/launchApp';
 import { TRIDENTINA } from '../../../../test/support/factories';
+
+jest.mock('expo-image-picker');
 
 const FORM = `/route/${TRIDENTINA.id}/check-in`;
 
@@ -40,4 +48,22 @@ it('keeps a note that is too long, and says so beside it', async () => {
 
   expect(await screen.findByText('Use at most 500 characters')).toBeOnTheScreen();
   expect(screen.getByLabelText('Private note')).toHaveDisplayValue(note);
+});
+
+it('explains a denied photo library, and leads to the settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  jest.mocked(launchImageLibraryAsync).mockRejectedValue(new Error('Failed to read picked image'));
+  jest.mocked(getMediaLibraryPermissionsAsync).mockResolvedValue({
+    status: PermissionStatus.DENIED,
+    granted: false,
+    canAskAgain: false,
+    expires: 'never',
+  });
+  await launchApp(FORM, { member: ADA });
+
+  fireEvent.press(await screen.findByText('Add photos'));
+  expect(await screen.findByText('Cengia cannot open your photos')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+
+  await waitFor(() => expect(openSettings).toHaveBeenCalled());
 });

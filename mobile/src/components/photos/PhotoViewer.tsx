@@ -73,6 +73,7 @@ export function PhotoViewer({ photos, current, onTurn }: Props): ReactNode {
         initialIndex={index}
         windowSize={3}
         gap={16}
+        maxScale={4}
         tapOnEdgeToItem={false}
         onIndexChange={setIndex}
         onSwipe={closeOnSwipeDown}

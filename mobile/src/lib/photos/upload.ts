@@ -20,6 +20,8 @@ export async function uploadPhoto(
   if (checkInId !== null) form.append('checkInId', checkInId);
   form.append('file', file);
 
+  currentUpload.setState({ photoId: id, share: 0 });
+
   try {
     return await call(
       photoApi.upload,

@@ -41,14 +41,9 @@ export const photosFeature: Feature = {
       return done;
     });
 
-    api.write(photoApi.like, ({ caller, params }) => {
-      likePhoto(ctx, caller.id, params.id);
-
-      return {};
-    });
-
-    api.write(photoApi.unlike, ({ caller, params }) => {
-      unlikePhoto(ctx, caller.id, params.id);
+    api.write(photoApi.setLike, ({ caller, params, body }) => {
+      if (body.liked) likePhoto(ctx, caller.id, params.id);
+      else unlikePhoto(ctx, caller.id, params.id);
 
       return {};
     });

@@ -52,7 +52,7 @@ export const photos = defineText({
       hidden: 'Hidden',
     },
     why: {
-      featured: 'Featured: among the most liked of late',
+      featured: 'Featured: a recent favourite',
       waiting: 'It is safe on your phone, and will be sent when there is a signal.',
       sending: 'It is on its way to the gallery.',
       refused: 'It is still on your phone. You can try again from your unsent changes.',

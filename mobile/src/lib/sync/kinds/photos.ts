@@ -43,6 +43,7 @@ export const photoKinds = {
   removePhoto: writeKind({
     payload: idParams,
     effect: 'remove',
+    cancelsCreate: true,
     target,
     subject: async ({ id }, draft) => ({ routeId: (await draft.get('photo', id))?.routeId }),
     async apply({ id }, draft) {
@@ -72,7 +73,7 @@ export const photoKinds = {
     },
     async send({ photoId, liked }, call) {
       try {
-        await call(liked ? photoApi.like : photoApi.unlike, { params: { id: photoId } });
+        await call(photoApi.setLike, { params: { id: photoId }, body: { liked } });
       } catch (error) {
         // The photo has gone since, which leaves the member nothing to retry or to lose.
         if (!hasStatus(error, 404)) throw error;
