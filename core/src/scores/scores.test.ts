@@ -1,6 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { badgesReached, checkInsPerMonth, type ClimbedRoute, statsOf, tallyOf } from '.';
+import {
+  badgeProgress,
+  BADGES,
+  badgesReached,
+  checkInsPerMonth,
+  type ClimbedRoute,
+  statsOf,
+  type Tally,
+  tallyOf,
+} from '.';
 
 function climbed(changes: Partial<ClimbedRoute> = {}): ClimbedRoute {
   const route = { country: 'IT', region: 'Veneto', gainM: 100, altMaxM: 2000 };
@@ -8,8 +17,12 @@ function climbed(changes: Partial<ClimbedRoute> = {}): ClimbedRoute {
   return { ...route, difficulty: 3, times: 1, ...changes };
 }
 
-function several(count: number, make: (index: number) => ClimbedRoute): ClimbedRoute[] {
-  return Array.from({ length: count }, (_, index) => make(index));
+function tallyOfSeveral(make: (index: number) => ClimbedRoute): (count: number) => Tally {
+  return (length) => {
+    const routes = Array.from({ length }, (_, index) => make(index));
+
+    return tallyOf(routes, 0);
+  };
 }
 
 describe('statistics', () => {
@@ -33,38 +46,24 @@ describe('statistics', () => {
 
 describe('badges', () => {
   it.each([
-    [
-      'first_via_ferrata',
-      1,
-      (n: number) =>
-        tallyOf(
-          several(n, () => climbed()),
-          0,
-        ),
-    ],
-    [
-      'explorer',
-      5,
-      (n: number) =>
-        tallyOf(
-          several(n, (i) => climbed({ region: `R${i}` })),
-          0,
-        ),
-    ],
-    [
-      'expert',
-      10,
-      (n: number) =>
-        tallyOf(
-          several(n, () => climbed({ difficulty: 5, times: 2 })),
-          0,
-        ),
-    ],
+    ['first_via_ferrata', 1, tallyOfSeveral(() => climbed())],
+    ['explorer', 5, tallyOfSeveral((index) => climbed({ region: `R${index}` }))],
+    ['expert', 10, tallyOfSeveral(() => climbed({ difficulty: 5, times: 2 }))],
     ['heart_of_steel', 10_000, (n: number) => tallyOf([climbed({ gainM: n })], 0)],
     ['photographer', 20, (n: number) => tallyOf([], n)],
   ])('%s comes at exactly %i', (code, goal, tallyAt) => {
     expect(badgesReached(tallyAt(goal - 1))).not.toContain(code);
     expect(badgesReached(tallyAt(goal))).toContain(code);
+  });
+
+  it('stay complete once granted, whatever is deleted later', () => {
+    const earnedAt = '2026-07-09T10:00:00.000Z';
+    const progress = badgeProgress(tallyOf([], 3), [
+      { ...BADGES.explorer, code: 'explorer', earnedAt },
+    ]);
+
+    expect(progress).toContainEqual({ code: 'explorer', done: 5, goal: 5, earnedAt });
+    expect(progress).toContainEqual({ code: 'photographer', done: 3, goal: 20, earnedAt: null });
   });
 });
 

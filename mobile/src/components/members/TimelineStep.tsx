@@ -29,13 +29,15 @@ const MARKERS: Record<Step['kind'], { as: LucideIcon; tone: Tone }> = {
   badge: { as: Award, tone: 'rust' },
 };
 
+const ROUTE_TABS = { checkIn: 'gallery', photo: 'gallery', review: 'reviews', tip: 'tips' };
+
 function Headline({ step, title, end }: { step: Step; title: string; end: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
 
   const deed =
     step.kind === 'photo'
-      ? t('members.photos', { count: step.mediaIds.length })
+      ? t('members.photos', { count: step.photos.length })
       : t(`members.step.${step.kind}`);
 
   return (
@@ -73,7 +75,10 @@ function StepCard({ step }: { step: Step }): ReactNode {
   const route = byId.get(step.routeId);
 
   return (
-    <Card className="flex-1 gap-2 p-3" onPress={() => router.push(`/route/${step.routeId}`)}>
+    <Card
+      className="flex-1 gap-2 p-3"
+      onPress={() => router.push(`/route/${step.routeId}?tab=${ROUTE_TABS[step.kind]}`)}
+    >
       <Headline
         step={step}
         title={route?.name ?? t('logbook.unsyncedRoute')}

@@ -48,7 +48,7 @@ function Leader({ entry, children }: { entry: RankingEntry; children: ReactNode 
 
 interface Props {
   entry: RankingEntry;
-  /** The member's own place, which stays in view below the list. */
+  /** The member's own place, floating over the list while their row is out of view. */
   pinned?: boolean;
 }
 

@@ -12,14 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRemotePages } from '../../hooks/useRemote';
-import { CardList } from '../ui/CardList';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
 import { Screen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
-import { EmptyRanking } from './EmptyRanking';
 import { PeriodBar } from './PeriodBar';
-import { RankingRow } from './RankingRow';
-import { ScoringRules } from './ScoringRules';
+import { RankingList } from './RankingList';
 
 export function RankingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,12 +41,7 @@ export function RankingsScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      kind="tab"
-      title={t('common.tabs.rankings')}
-      scrolls={false}
-      footer={ranking?.own && ranking.own.position > 1 && <RankingRow entry={ranking.own} pinned />}
-    >
+    <Screen kind="tab" title={t('common.tabs.rankings')} scrolls={false}>
       <View className="px-4">
         <View className="flex-row flex-wrap gap-2">
           <Segments
@@ -76,28 +67,7 @@ export function RankingsScreen(): ReactNode {
         />
       </View>
 
-      <CardList
-        key={[period, type, day].join()}
-        data={ranking?.items}
-        keyExtractor={({ position }) => String(position)}
-        renderItem={({ item }) => <RankingRow entry={item} />}
-        ListHeaderComponent={
-          <View className="gap-2.5">
-            <RemoteStatus query={query} />
-            <View>
-              {ranking?.items.length === 0 && (
-                <EmptyRanking ranking={ranking} onEarlier={stepBack} />
-              )}
-            </View>
-          </View>
-        }
-        ListFooterComponent={
-          <View className="gap-2 pt-3">
-            <MoreButton query={query} />
-            {ranking && <ScoringRules type={type} />}
-          </View>
-        }
-      />
+      <RankingList key={[period, type, day].join()} query={query} onEarlier={stepBack} />
     </Screen>
   );
 }

@@ -1,8 +1,12 @@
 import { shiftDay } from '@cengia/core/days';
 import { profileApi } from '@cengia/core/profiles';
+import { reviewApi } from '@cengia/core/reviews';
+import { tipApi } from '@cengia/core/tips';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { aCheckIn, BENINI } from '../../../../test/support/factories';
+import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
+import { aReview, aTip, reportBy } from '../../../../test/support/posts';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
 import { createCheckIn } from '../checkins/queries';
@@ -59,6 +63,27 @@ describe('a profile', () => {
 });
 
 describe('a timeline', () => {
+  it('shows reviews, tips and photos, but nothing hidden or imported', async () => {
+    const ada = server.member('Ada');
+    const review = await ada.call(reviewApi.create, { body: aReview() });
+    const tip = await ada.call(tipApi.create, { body: aTip() });
+    const spam = await ada.call(tipApi.create, { body: aTip({ text: 'Buy my boots' }) });
+    const reporters = ['Bea', 'Cleo', 'Dino'].map((name) => server.member(name));
+    await reportBy(reporters, { targetType: 'tip', targetId: spam.id });
+    const { mediaId } = await sharePhoto(ada);
+    await photosProcessed(server);
+    climb({ imported: true });
+
+    const { items } = await server.guest(profileApi.activity, { params, query: {} });
+
+    expect(items.sort((a, b) => a.kind.localeCompare(b.kind))).toMatchObject([
+      { kind: 'badge', code: 'first_via_ferrata' },
+      { kind: 'photo', mediaId },
+      { kind: 'review', rating: review.rating, text: review.text },
+      { kind: 'tip', text: tip.text },
+    ]);
+  });
+
   it('pages through every step once, latest first', async () => {
     const ids = Array.from({ length: 60 }, (_, n) => climb({ date: shiftDay(TODAY, -(n % 3)) }));
 

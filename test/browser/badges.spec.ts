@@ -1,0 +1,68 @@
+import { checkInApi } from '@cengia/core/checkins';
+
+import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
+import { expect, test } from './support/fixtures';
+
+test('a first climb with no signal is celebrated at once, and only once', async ({ phone }) => {
+  await phone.signIn('Ada');
+  await phone.open(`/route/${TRIDENTINA.id}`);
+  await phone.setOffline(true);
+
+  await phone.button('Check in').click();
+  await phone.button('Save check-in').click();
+  await phone.button(/^New badge First Via Ferrata/i).click();
+  await expect(phone.text('New badge')).toBeHidden();
+
+  await phone.setOffline(false);
+  await phone.open('/profile');
+  await phone.button('First Via Ferrata: earned').click();
+  await expect(phone.text(/^Earned on /)).toBeVisible();
+  expect(await phone.page.getByText('New badge').count()).toBe(0);
+});
+
+test('a new phone shows old badges and progress, and celebrates none', async ({
+  phone,
+  server,
+}) => {
+  await server.member('Ada').call(checkInApi.create, { body: aCheckIn() });
+  await phone.signIn('Ada');
+
+  await phone.button('Heart of Steel: 510 of 10,000').click();
+
+  await expect(phone.text(/^Climb 10,000\sm in all/)).toBeVisible();
+  expect(await phone.page.getByText('New badge').count()).toBe(0);
+});
+
+test('with no signal, the profile suggests what to climb near the latest climb', async ({
+  phone,
+}) => {
+  await phone.signIn('Ada');
+  await phone.open(`/route/${BENINI.id}`);
+  await phone.setOffline(true);
+  await phone.button('Check in').click();
+  await phone.button('Save check-in').click();
+  await phone.button('Back').click();
+  await phone.tab('Profile').click();
+
+  await expect(phone.text(/up to K2, near your latest climb: .*Benini/)).toBeVisible();
+  const nearest = phone.button(/^Nearest /i);
+  await expect(nearest).toContainText(/K[12]/);
+  await expect(nearest).not.toContainText(BENINI.name);
+
+  await nearest.click();
+  await expect(phone.text(/Dolomiti di Brenta/).first()).toBeVisible();
+});
+
+test('suggestions count from the phone where its position is known', async ({
+  newPhone,
+  server,
+}) => {
+  await server.member('Ada').call(checkInApi.create, { body: aCheckIn() });
+  const geolocation = { latitude: 45.92, longitude: 10.88 };
+  const phone = await newPhone({ geolocation, permissions: ['geolocation'] });
+
+  await phone.signIn('Ada');
+
+  await expect(phone.text('New to you, up to K4, near where you are.')).toBeVisible();
+  await expect(phone.button(/^Nearest /i)).toContainText('Colodri');
+});
