@@ -62,6 +62,9 @@ test('suggestions count from the phone where its position is known', async ({
   const phone = await newPhone({ geolocation, permissions: ['geolocation'] });
 
   await phone.signIn('Ada');
+  await phone.tab('Map').click();
+  await phone.button('Locate me').click();
+  await phone.tab('Profile').click();
 
   await expect(phone.text('New to you, up to K4, near where you are.')).toBeVisible();
   await expect(phone.button(/^Nearest /i)).toContainText('Colodri');

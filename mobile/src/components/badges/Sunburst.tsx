@@ -11,7 +11,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '../../theme/usePalette';
 
-const SPAN = 170;
+const SPAN = 140;
 const RAY = 'M0 -18 L2.6 -28 L0 -50 L-2.6 -28 Z';
 const ANGLES = Array.from({ length: 18 }, (_, index) => index * 20);
 

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Step } from '../../utils/gatherPhotos';
+import { ConditionTags } from '../conditions/ConditionTags';
+import { PhotoFrame } from '../photos/PhotoFrame';
 import { Stars } from '../ui/Stars';
-import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+
+const PHOTOS_SHOWN = 3;
 
 /** Whichever of stars, words, conditions and photos a step has. */
 export function StepContent({ step }: { step: Step }): ReactNode {
-  const { t } = useTranslation();
-
   return (
     <>
       {'rating' in step && step.rating !== null && <Stars rating={step.rating} />}
@@ -19,10 +19,13 @@ export function StepContent({ step }: { step: Step }): ReactNode {
           {step.text}
         </Text>
       )}
-      {step.kind === 'checkIn' && step.conditions.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {step.conditions.map((condition) => (
-            <Tag key={condition} label={t(`conditions.name.${condition}`)} />
+      {step.kind === 'checkIn' && <ConditionTags conditions={step.conditions} />}
+      {step.kind === 'photo' && (
+        <View className="flex-row gap-1.5">
+          {step.photos.slice(0, PHOTOS_SHOWN).map(({ id, mediaId }) => (
+            <View key={id} className="h-24 flex-1">
+              <PhotoFrame photo={{ id, mediaId, status: 'visible' }} />
+            </View>
           ))}
         </View>
       )}

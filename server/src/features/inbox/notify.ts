@@ -4,23 +4,33 @@ import type { News } from '@cengia/core/inbox';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { blocks } from '../blocks/tables';
 import { markChanged } from '../sync/changes';
 import { notices } from './tables';
 
-function alreadyTold(ctx: Context, userId: string, news: News, actorId: string): boolean {
+function hasBlocked(ctx: Context, userId: string, actorId: string): boolean {
+  const block = and(eq(blocks.userId, userId), eq(blocks.blockedId, actorId));
+
+  return ctx.db.select().from(blocks).where(block).get() !== undefined;
+}
+
+/** A like can be taken back and given again without end. */
+function isRepeatedLike(ctx: Context, userId: string, news: News, actorId: string): boolean {
+  if (news.kind !== 'photo_liked') return false;
+
   const same = and(
     eq(notices.actorId, actorId),
     eq(notices.userId, userId),
     eq(notices.news, news),
   );
 
-  return ctx.db.select({ id: notices.id }).from(notices).where(same).get() !== undefined;
+  return ctx.db.select().from(notices).where(same).get() !== undefined;
 }
 
 /** Puts news in a member's inbox. `actorId` is the member who did it, where one did. */
 export function notify(ctx: Context, userId: string, news: News, actorId?: string): void {
-  // A like can be taken back and given again without end.
-  if (news.kind === 'photo_liked' && actorId && alreadyTold(ctx, userId, news, actorId)) return;
+  if (actorId && hasBlocked(ctx, userId, actorId)) return;
+  if (actorId && isRepeatedLike(ctx, userId, news, actorId)) return;
 
   const id = randomUUID();
   const createdAt = ctx.now().toISOString();

@@ -5,12 +5,10 @@ import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { inTransaction } from '../../db/transaction';
-import { notBlockedBy } from '../blocks/visibility';
 import { users } from '../members/tables';
 import { markChanged } from '../sync/changes';
 import { notices } from './tables';
 
-const reader = sql.placeholder('userId');
 const address = { id: notices.id, userId: notices.userId };
 
 const noticeById = prepared((db) =>
@@ -25,11 +23,7 @@ const noticeById = prepared((db) =>
     .from(notices)
     .leftJoin(users, eq(users.id, notices.actorId))
     .where(
-      and(
-        eq(notices.id, sql.placeholder('id')),
-        eq(notices.userId, reader),
-        notBlockedBy(reader, sql`coalesce(${notices.actorId}, '')`),
-      ),
+      and(eq(notices.id, sql.placeholder('id')), eq(notices.userId, sql.placeholder('userId'))),
     ),
 );
 
