@@ -6,7 +6,7 @@ import { fetchTrackText } from '../lib/tracks/trackText';
 import { useRuntime } from './useRuntime';
 
 /** A GPX file that has been checked, and the line in it. */
-export interface TrackFile extends Track {
+interface TrackFile extends Track {
   text: string;
 }
 

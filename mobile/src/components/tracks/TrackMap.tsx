@@ -5,17 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
-import type { Bounds } from '../../lib/services/map';
+import { boundsAround } from '../../lib/map/framing';
 import { TrackSketch } from './TrackSketch';
 
 export const TRACK_MAP_HEIGHT = 200;
 
-function boundsOf(segments: Segment[]): Bounds {
-  const lngs = segments.flat().map((point) => point.lng);
-  const lats = segments.flat().map((point) => point.lat);
-
-  return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
-}
+/** About 150 m, so that even a short line has some ground around it. */
+const LEAST_REACH_DEGREES = 0.0015;
 
 function geometryOf(segments: Segment[]): MultiLineString {
   const coordinates = segments.map((segment) => segment.map(({ lng, lat }) => [lng, lat]));
@@ -30,7 +26,10 @@ export function TrackMap({ segments }: { segments: Segment[] }): ReactNode {
   const [unavailable, setUnavailable] = useState(false);
 
   const line = useMemo(
-    () => ({ track: geometryOf(segments), bounds: boundsOf(segments) }),
+    () => ({
+      track: geometryOf(segments),
+      bounds: boundsAround(segments.flat(), LEAST_REACH_DEGREES),
+    }),
     [segments],
   );
 
