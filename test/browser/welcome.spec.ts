@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { checkInApi } from '@cengia/core/checkins';
+import { groupApi } from '@cengia/core/groups';
 import { meApi } from '@cengia/core/members';
+import { createList } from '@cengia/server/features/lists/queries';
 import { changeMember } from '@cengia/server/features/members/queries';
 import { rankingEntries } from '@cengia/server/features/scores/tables';
 
@@ -75,7 +79,7 @@ test('a route that is already logged cannot be ticked', async ({ phone, server }
   await expect(phone.page.getByRole('checkbox', { name: TRIDENTINA.name })).toBeHidden();
 });
 
-test('forty ticked routes make no spike in the chart and earn no points', async ({
+test('forty ticked routes make no spike in the chart, no flood in feeds and no points', async ({
   phone,
   server,
 }) => {
@@ -94,4 +98,33 @@ test('forty ticked routes make no spike in the chart and earn no points', async 
     .toMatchObject({ reputation: 0, stats: { completedCount: 40 } });
   expect(server.ctx.db.select().from(rankingEntries).all()).toEqual([]);
   await expect(phone.page.getByLabel(/: 0 check-ins$/)).toHaveCount(12);
+
+  const params = { id: randomUUID() };
+  await nina.call(groupApi.create, { body: { ...params, name: 'Rope team' } });
+  expect(await nina.call(groupApi.feed, { params, query: {} })).toMatchObject({ items: [] });
+});
+
+test('a new phone gets history and lists back, and is offered no second import', async ({
+  phone,
+  newPhone,
+  server,
+}) => {
+  await phone.open('/profile');
+  await phone.chooseAccount('Nina');
+  await tick(phone, TRIDENTINA.name);
+  const imported = phone.page.waitForResponse('**/checkins');
+  await phone.button('Add 1 route').click();
+
+  // Not through `server.member`, which would itself put her past the welcome.
+  const { userId } = await (await imported).json();
+  createList(server.ctx, userId, { id: randomUUID(), name: 'Brenta week', note: null });
+
+  const second = await newPhone();
+  await second.launch('/lists');
+  await second.button('Skip').click();
+  await second.chooseAccount('Nina');
+
+  await expect(second.text('Brenta week')).toBeVisible();
+  await second.tab('Profile').click();
+  await expect(second.figure('Total gain')).toHaveText(/gain510\sm$/);
 });

@@ -1,0 +1,32 @@
+import { checkInApi } from '@cengia/core/checkins';
+import { meApi } from '@cengia/core/members';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../../test/screens/fakeApi';
+import { ADA, launchApp } from '../../../../test/screens/launchApp';
+import { TRIDENTINA } from '../../../../test/support/factories';
+
+const LINK = `/route/${TRIDENTINA.id}`;
+
+it('keeps the screen that a link opened behind the welcome', async () => {
+  await launchApp(LINK, { firstLaunch: true });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+  expect(screen.queryByText(TRIDENTINA.name)).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Continue as a guest' }));
+
+  expect(await screen.findByText(TRIDENTINA.name)).toBeOnTheScreen();
+});
+
+it('imports a ticked route, and tells the member when the server refuses it', async () => {
+  const api = new FakeApi().reply(meApi.edit, ADA).refuse(checkInApi.create, 422, 'new', 'Not now');
+  await launchApp(LINK, { member: { ...ADA, onboarded: false }, api });
+
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'tridentina');
+  fireEvent.press(await screen.findByText(TRIDENTINA.name));
+  fireEvent.press(screen.getByText('Add 1 route'));
+  fireEvent.press(await screen.findByText('1 change was not sent'));
+
+  expect(await screen.findByText('Not now')).toBeOnTheScreen();
+  expect(api.sentTo(checkInApi.create)).toMatchObject([{ routeId: TRIDENTINA.id, imported: true }]);
+});

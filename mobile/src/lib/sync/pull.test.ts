@@ -1,0 +1,89 @@
+import type { Change } from '@cengia/core/sync';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { aCheckIn } from '../../../../test/support/factories';
+import type { Answer } from '../../../../test/support/memoryHost';
+import {
+  accepted,
+  MADE,
+  noAnswer,
+  refusal,
+  ScriptedPhone,
+} from '../../../../test/support/scriptedPhone';
+
+let phone: ScriptedPhone;
+
+beforeEach(async () => {
+  vi.useFakeTimers();
+  phone = await new ScriptedPhone().launch();
+});
+
+afterEach(() => void vi.useRealTimers());
+
+function climbAt(seq: number, changes: object = {}): Change {
+  const record = { ...aCheckIn(), ...MADE, ...changes };
+
+  return { seq, type: 'checkIn', id: record.id, record };
+}
+
+function page(items: Change[], { more = false, epoch = 0 } = {}): Answer {
+  return { status: 200, data: { items, next: more ? 'more' : null, epoch } };
+}
+
+async function pull(...items: Change[]): Promise<void> {
+  phone.onPull = () => page(items);
+  await phone.account.sync.now();
+}
+
+it('keeps the pages that came before the signal went, and goes on from there', async () => {
+  phone.onPull = ({ params }) => (params.cursor ? noAnswer() : page([climbAt(7)], { more: true }));
+  await phone.account.sync.now();
+  expect(await phone.logbook()).toHaveLength(1);
+
+  await phone.launch();
+  phone.onPull = ({ params }) => (params.cursor === 7 ? page([climbAt(8)]) : noAnswer());
+  await phone.account.sync.now();
+  expect(await phone.logbook()).toHaveLength(2);
+});
+
+it('shows a delivered write until a pull has gone all the way through', async () => {
+  phone.onPull = ({ params }) => (params.cursor ? noAnswer() : page([climbAt(1)], { more: true }));
+  await phone.write({ kind: 'createCheckIn', payload: aCheckIn() });
+
+  expect(await phone.unsent()).toEqual([]);
+  expect(await phone.logbook()).toHaveLength(2);
+});
+
+it("keeps an unsent edit on top of another phone's, until that phone deletes the record", async () => {
+  const { id } = climbAt(1);
+  await pull(climbAt(1, { id }));
+  phone.onSend = () => refusal(422);
+  await phone.write({ kind: 'editCheckIn', payload: { id, changes: { note: 'Mine' } } });
+
+  await pull(climbAt(2, { id, rating: 2 }));
+  expect(await phone.logbook()).toMatchObject([{ note: 'Mine', rating: 2 }]);
+
+  await pull({ seq: 3, type: 'checkIn', id, record: null });
+  expect(await phone.logbook()).toEqual([]);
+  expect(await phone.unsent()).toMatchObject([{ subject: { text: 'Mine' } }]);
+});
+
+it('is not held up by a record that only a later release can read', async () => {
+  await pull(climbAt(1, { conditions: ['fog'] }), climbAt(2, { note: 'Readable' }));
+
+  expect(await phone.logbook()).toMatchObject([{ note: 'Readable' }]);
+});
+
+it('gives a restored server a lost check-in first, and then the edit that waited', async () => {
+  const lost = climbAt(5);
+  await pull(lost);
+
+  phone.onPull = () => page([], { epoch: 9 });
+  phone.onSend = ({ headers }) => (headers['sync-epoch'] === '9' ? accepted : refusal(412));
+  await phone.write({ kind: 'editCheckIn', payload: { id: lost.id, changes: { rating: 3 } } });
+  expect(await phone.logbook()).toMatchObject([{ id: lost.id, rating: 3 }]);
+
+  await vi.advanceTimersByTimeAsync(1);
+  expect(phone.sent.map(({ method }) => method)).toEqual(['put', 'post', 'put']);
+  expect(await phone.unsent()).toEqual([]);
+});

@@ -1,0 +1,54 @@
+import { checkInApi } from '@cengia/core/checkins';
+import { meApi } from '@cengia/core/members';
+import { EPOCH_HEADER, syncApi } from '@cengia/core/sync';
+import { expect, it } from 'vitest';
+
+import { aCheckIn } from '../../../../test/support/factories';
+import { serverForTest } from '../../../../test/support/serverForTest';
+import { inTransaction } from '../../db/transaction';
+import { markChanged, startEpoch } from './changes';
+
+it("pages a member's changes, with deletions, and sends nobody else's", async () => {
+  const { ctx, member } = await serverForTest();
+  const ada = member('Ada');
+  await member('Bea').call(checkInApi.create, { body: aCheckIn() });
+  inTransaction(ctx.db, () => {
+    for (let gone = 0; gone < 500; gone += 1) markChanged(ctx, ada.id, 'checkIn', `gone-${gone}`);
+  });
+
+  const first = await ada.call(syncApi.pull, { query: {} });
+  const second = await ada.call(syncApi.pull, { query: { cursor: `${first.next}` } });
+
+  expect(first.items.filter(({ record }) => record)).toMatchObject([{ type: 'me', id: ada.id }]);
+  expect(second).toMatchObject({ items: [{ id: 'gone-499', record: null }], next: null });
+});
+
+it('answers a repeat as it did the first time, and does not undo what came between', async () => {
+  const server = await serverForTest();
+  const [ada, bea] = [server.member('Ada'), server.member('Bea')];
+  const rename = { body: { displayName: 'First' } };
+  const keyed = { headers: { 'Idempotency-Key': 'one' } };
+
+  const reply = await ada.call(meApi.edit, rename, keyed);
+  await ada.call(meApi.edit, { body: { displayName: 'Second' } });
+
+  expect(await ada.call(meApi.edit, rename, keyed)).toEqual(reply);
+  expect(await ada.call(meApi.get, {})).toMatchObject({ displayName: 'Second' });
+  expect(await bea.call(meApi.edit, rename, keyed)).toMatchObject({ id: bea.id });
+  await expect(ada.call(checkInApi.create, { body: aCheckIn() }, keyed)).rejects.toMatchObject({
+    code: 'key_reused',
+  });
+});
+
+it('takes no write after a restore from a phone that has not heard of it', async () => {
+  const server = await serverForTest();
+  const ada = server.member('Ada');
+  const checkIn = (epoch: number): Promise<unknown> =>
+    ada.call(checkInApi.create, { body: aCheckIn() }, { headers: { [EPOCH_HEADER]: epoch } });
+
+  startEpoch(server.ctx);
+  const { epoch } = await ada.call(syncApi.pull, { query: {} });
+
+  await expect(checkIn(0)).rejects.toMatchObject({ status: 412, code: 'stale_epoch' });
+  expect(await checkIn(epoch)).toMatchObject({ userId: ada.id });
+});

@@ -1,0 +1,56 @@
+import { type List, nextPosition } from '@cengia/core/lists';
+
+import type { Draft } from '../../../mobile/src/lib/sync/draft';
+import { type Area, onSome, someRoute } from './area';
+
+async function personalLists(draft: Draft): Promise<List[]> {
+  return (await draft.all('list')).filter(({ groupId }) => groupId === null);
+}
+
+export const lists: Area = {
+  actions: {
+    createList: {
+      async make({ dice, draft }) {
+        const siblings = await personalLists(draft);
+        if (siblings.length >= 3) return undefined;
+
+        return { id: dice.id(), name: dice.text(), note: null, position: nextPosition(siblings) };
+      },
+    },
+    editList: onSome('list', ({ id, groupId }, { dice }) => ({
+      id,
+      changes: groupId || dice.oneIn(2) ? { note: dice.text() } : { name: dice.text() },
+    })),
+    reorderLists: {
+      async make({ dice, draft }) {
+        const ids = dice.shuffled(await personalLists(draft)).map(({ id }) => id);
+
+        return ids.length > 1 ? { ids } : undefined;
+      },
+    },
+    removeList: onSome('list', ({ id, groupId }, { dice }) =>
+      groupId || dice.oneIn(2) ? undefined : { id },
+    ),
+
+    addListItem: onSome('list', async ({ id }, { dice, draft }) => ({
+      listId: id,
+      routeId: someRoute(dice),
+      note: dice.text(),
+      position: nextPosition(await draft.where('listItem', 'listId', id)),
+    })),
+    editListItem: onSome('listItem', (item, { dice }) => ({ ...item, note: dice.text() })),
+    reorderListItems: onSome('listItem', async ({ listId }, { dice, draft }) => {
+      const items = await draft.where('listItem', 'listId', listId);
+
+      return { listId, routeIds: dice.shuffled(items).map(({ routeId }) => routeId) };
+    }),
+    removeListItem: onSome('listItem', ({ listId, routeId }) => ({ listId, routeId })),
+  },
+
+  records: {
+    list: { chosen: ({ id, name, note, position }) => [id, name, note, position] },
+    listItem: {
+      chosen: ({ listId, routeId, note, position }) => [listId, routeId, note, position],
+    },
+  },
+};

@@ -1,0 +1,79 @@
+import type { Me } from '@cengia/core/members';
+import { type RecordType, syncApi } from '@cengia/core/sync';
+import { expect } from 'vitest';
+
+import { kindOf } from '../../mobile/src/lib/sync/kinds';
+import { actions, recordRules } from './actions';
+import type { RecordRule } from './actions/area';
+import { applyInTurn, readRecords, type StoredRecord } from './model';
+import { MEMBER, type SimulatedPhone } from './phone';
+import { expectTotalsToEqualRecount } from './recount';
+import type { SimulatedServer } from './server';
+import type { Witness } from './witness';
+
+function ruleFor({ type }: StoredRecord): RecordRule<unknown> | undefined {
+  return recordRules[type as RecordType];
+}
+
+function byKey(records: StoredRecord[]): Record<string, unknown> {
+  return Object.fromEntries(records.map(({ type, id, record }) => [`${type}:${id}`, record]));
+}
+
+function chosenIn(records: StoredRecord[]): string[] {
+  const lines = records.flatMap((stored) => {
+    const chosen = ruleFor(stored)?.chosen(stored.record);
+
+    return chosen ? [`${stored.type} ${JSON.stringify(chosen)}`] : [];
+  });
+
+  return [...new Set(lines)].sort();
+}
+
+/** What a phone held at a restore is back, unless the member deleted it or gave it up. */
+async function lostInRestores(
+  witness: Witness,
+  onServer: StoredRecord[],
+  me: Me,
+): Promise<string[]> {
+  const undoings = witness.writes.filter((write) => kindOf(write).effect !== 'create');
+  const wanted = (await applyInTurn(witness.heldAtRestore, undoings, me.id)).filter((stored) => {
+    const rule = ruleFor(stored);
+
+    return rule && !rule.mayNotReturn?.(stored.record) && !witness.givenUp.has(stored.id);
+  });
+  const present = byKey(onServer);
+
+  return Object.keys(byKey(wanted)).filter((key) => !(key in present));
+}
+
+/** Judges a history that has come to rest. `me` is the member as they were before it. */
+export async function checkOutcome(
+  server: SimulatedServer,
+  phones: SimulatedPhone[],
+  witness: Witness,
+  me: Me,
+): Promise<void> {
+  const { items } = await server.lineFor(MEMBER)(syncApi.pull, { query: {} });
+  const onServer = items.filter(({ record }) => record !== null);
+
+  expect(witness.faults, 'Faults on the way').toEqual([]);
+
+  for (const phone of phones) {
+    const shown = await phone.account.store.read(({ sql }) => readRecords(sql, 'shown'));
+
+    expect(await phone.queue(), `Stuck on ${phone.name}`).toEqual([]);
+    expect(byKey(shown), `${phone.name} differs from the server`).toEqual(byKey(onServer));
+  }
+
+  const unsent = [...witness.owed.values()].filter(
+    ({ kind, payload }) => !actions[kind]?.needNotArrive?.(payload, witness.writes),
+  );
+  expect(unsent, 'Never reached the server').toEqual([]);
+  expect(await lostInRestores(witness, onServer, me), 'Lost in a restore').toEqual([]);
+
+  const start = [{ type: 'me', id: me.id, record: me }];
+  const expected = await applyInTurn(start, witness.effective, me.id);
+  expect(chosenIn(onServer), 'A write was lost or counted twice').toEqual(chosenIn(expected));
+
+  expectTotalsToEqualRecount(server.ctx);
+}

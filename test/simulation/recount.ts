@@ -1,0 +1,67 @@
+import type { Context } from '@cengia/server/context';
+import { expect } from 'vitest';
+
+// Plain SQL over the content tables, which shares no code with the server's own counting.
+const CONTRIBUTIONS = `
+  with contributions as (
+    select user_id, route_id, 10 as points, date from check_ins where not imported
+    union all select user_id, route_id, 5, null from reviews where status = 'visible'
+    union all select user_id, route_id, 3, null from photos where status = 'visible'
+    union all select user_id, route_id, 2, null from tips where status = 'visible'
+  )`;
+
+/** For each total, the rows that the server keeps and the rows of a recount. */
+const TOTALS = {
+  reputation: [
+    'select id, reputation from users where reputation != 0',
+    `${CONTRIBUTIONS} select user_id, sum(points) from contributions group by 1`,
+  ],
+  statistics: [
+    `select id, completed_count, max_altitude_m, total_gain_m, regions_count from users
+     where completed_count + max_altitude_m + total_gain_m + regions_count != 0`,
+    `select user_id, count(distinct route_id), coalesce(max(facts ->> 'altMaxM'), 0),
+       coalesce(sum(facts ->> 'gainM'), 0), count(distinct facts ->> 'region')
+     from check_ins join routes on routes.id = route_id group by 1`,
+  ],
+  'rankings of members': [
+    `select subject_id, period, sum(score) from ranking_entries
+     where subject_type = 'user' group by 1, 2`,
+    `${CONTRIBUTIONS} select user_id, value, sum(points)
+     from contributions, json_each('["week", "month"]') group by 1, 2`,
+  ],
+  'monthly rankings of routes': [
+    `select subject_id, period_key, score from ranking_entries
+     where subject_type = 'route' and period = 'month'`,
+    `select route_id, substr(date, 1, 7), count(*) from check_ins where not imported group by 1, 2`,
+  ],
+  'check-ins of routes': [
+    'select id, checkin_count from routes where checkin_count != 0',
+    'select route_id, count(*) from check_ins group by 1',
+  ],
+  'ratings of routes': [
+    'select id, rating_sum, rating_count from routes where rating_sum != 0 or rating_count != 0',
+    `select route_id, sum(rating), count(*) from (
+       select route_id, rating, max(precedence) from (
+         select user_id, route_id, rating, 'review' as precedence
+         from reviews where status = 'visible'
+         union all
+         select user_id, route_id, rating, date || format('%09d', rowid)
+         from check_ins where rating is not null
+       ) group by user_id, route_id
+     ) group by 1`,
+  ],
+  'likes of photos': [
+    'select id, like_count from photos where like_count != 0',
+    'select photo_id, count(*) from photo_likes group by 1',
+  ],
+};
+
+export function expectTotalsToEqualRecount(ctx: Context): void {
+  for (const [name, queries] of Object.entries(TOTALS)) {
+    const [kept, recounted] = queries.map((query) =>
+      ctx.db.$client.prepare(`${query} order by 1, 2`).raw().all(),
+    );
+
+    expect(kept, `A recount differs: ${name}`).toEqual(recounted);
+  }
+}

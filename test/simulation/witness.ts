@@ -1,0 +1,97 @@
+import { errorSchema } from '@cengia/core/api';
+import { STALE_EPOCH_STATUS } from '@cengia/core/sync';
+
+import { kindOf } from '../../mobile/src/lib/sync/kinds';
+import type { PendingWrite } from '../../mobile/src/lib/sync/tables';
+import type { Answer } from '../support/memoryHost';
+import { actions } from './actions';
+import type { StoredRecord } from './model';
+
+function targetOf(write: PendingWrite): string {
+  return kindOf(write).target(write.payload);
+}
+
+/** Watches a history from outside, and keeps what the checks need in order to judge it. */
+export class Witness {
+  /** Everything that happened, for the report of a failure. */
+  readonly story: string[] = [];
+  readonly faults: string[] = [];
+  /** Every write that the member made. */
+  readonly writes: PendingWrite[] = [];
+  /** The writes that must still reach the server. */
+  readonly owed = new Map<string, PendingWrite>();
+  /** The writes that should have taken effect, each once, in their order of arrival. */
+  effective: PendingWrite[] = [];
+  /** What the phones had pulled at each restore. */
+  readonly heldAtRestore: StoredRecord[] = [];
+  /** The ids of records whose creation the member gave up. */
+  readonly givenUp = new Set<string>();
+
+  private accepted = new Set<string>();
+  private backup = { effective: [] as PendingWrite[], accepted: [] as string[] };
+  private readonly latestSeq = new Map<string, number>();
+
+  note(line: string): void {
+    this.story.push(line);
+  }
+
+  made(sender: string, write: PendingWrite): void {
+    this.note(`${sender} saves ${write.kind} ${JSON.stringify(write.payload)}`);
+
+    for (const earlier of this.owed.values()) {
+      const cancelled = kindOf(write).cancelsCreate && targetOf(earlier) === targetOf(write);
+      if (cancelled && kindOf(earlier).effect === 'create') this.owed.delete(earlier.id);
+    }
+
+    this.writes.push(write);
+    this.owed.set(write.id, write);
+  }
+
+  discarded(writes: PendingWrite[]): void {
+    for (const write of writes) {
+      this.note(`  ${write.kind} is discarded`);
+      this.owed.delete(write.id);
+      if (kindOf(write).effect === 'create') this.givenUp.add(targetOf(write).replace(/\w+:/, ''));
+    }
+  }
+
+  answered(sender: string, write: PendingWrite | undefined, { status, data }: Answer): void {
+    const code = status === 200 ? '' : errorSchema.parse(data).code;
+    const line = `${sender}: ${write ? `${write.kind} ${targetOf(write)}` : 'pull'} ${status} ${code}`;
+    this.note(`  ${line}`);
+
+    if (status === 400 || status >= 429) this.faults.push(line);
+    if (!write || status === 401 || status === STALE_EPOCH_STATUS) return;
+    if (this.accepted.has(write.id)) return;
+
+    if (this.owed.delete(write.id)) this.checkOrder(sender, write);
+    if (status === 200) this.accepted.add(write.id);
+
+    // Any other refusal is right only if the write would have changed nothing.
+    const revives = code === 'deleted' && kindOf(write).effect === 'create';
+    if (!revives && !actions[write.kind]?.refusals?.includes(code)) this.effective.push(write);
+  }
+
+  backedUp(): void {
+    this.backup = { effective: [...this.effective], accepted: [...this.accepted] };
+  }
+
+  restored(queued: PendingWrite[], held: StoredRecord[]): void {
+    this.effective = [...this.backup.effective];
+    this.accepted = new Set(this.backup.accepted);
+    this.heldAtRestore.push(...held);
+    this.latestSeq.clear();
+
+    for (const write of queued) {
+      if (!this.accepted.has(write.id)) this.owed.set(write.id, write);
+    }
+  }
+
+  private checkOrder(sender: string, write: PendingWrite): void {
+    const lane = `${sender} ${targetOf(write)}`;
+    const overtaken = write.seq < (this.latestSeq.get(lane) ?? -Infinity);
+
+    if (overtaken) this.faults.push(`${lane}: ${write.kind} came after a later write`);
+    this.latestSeq.set(lane, write.seq);
+  }
+}
