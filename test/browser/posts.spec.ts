@@ -69,7 +69,10 @@ test('a tip written and changed with no signal shows at once, and arrives once',
   expect(items).toMatchObject([{ text: 'Bring more water', author: { displayName: 'Ada' } }]);
 });
 
-test("a blocked member's tip goes, and is back once they are unblocked", async ({ phone, server }) => {
+test("a blocked member's tip goes, and is back once they are unblocked", async ({
+  phone,
+  server,
+}) => {
   const tip = await server.member('Bea').call(tipApi.create, { body: aTip() });
   await phone.signIn('Ada');
   await phone.open(ROUTE_PAGE);

@@ -31,5 +31,5 @@ test('a review that three members report is hidden, and costs its author 5 point
 
   await adasPhone.open(`/route/${TRIDENTINA.id}`);
   await adasPhone.tab('Reviews').click();
-  await expect(adasPhone.text('Hidden after reports. Other members cannot see it.')).toBeVisible();
+  await expect(adasPhone.text('Hidden after reports. Others cannot see it.')).toBeVisible();
 });

@@ -10,7 +10,10 @@ import type { TestMember } from '../../../../test/support/testServer';
 
 async function postsSeenBy({ call }: TestMember): Promise<number> {
   const page = { params: TRIDENTINA, query: {} };
-  const [reviews, tips] = await Promise.all([call(reviewApi.ofRoute, page), call(tipApi.ofRoute, page)]);
+  const [reviews, tips] = await Promise.all([
+    call(reviewApi.ofRoute, page),
+    call(tipApi.ofRoute, page),
+  ]);
 
   return reviews.items.length + tips.items.length;
 }
@@ -34,7 +37,11 @@ describe('blocking a member', () => {
   it('refuses oneself, and a member who does not exist', async () => {
     const { id, call } = (await serverForTest()).member('Ada');
 
-    await expect(call(blockApi.create, { body: { blockedId: id } })).rejects.toThrow('You cannot block yourself');
-    await expect(call(blockApi.create, { body: { blockedId: 'nobody' } })).rejects.toThrow('Not found');
+    await expect(call(blockApi.create, { body: { blockedId: id } })).rejects.toThrow(
+      'You cannot block yourself',
+    );
+    await expect(call(blockApi.create, { body: { blockedId: 'nobody' } })).rejects.toThrow(
+      'Not found',
+    );
   });
 });

@@ -60,13 +60,18 @@ describe('reporting', () => {
     const { items } = await author.call(syncApi.pull, { query: {} });
     expect(items.find(({ type }) => type === 'review')?.record).toMatchObject({ status: 'hidden' });
     expect(server.ctx.db.select().from(notices).all()).toMatchObject([
-      { userId: author.id, news: { kind: 'content_hidden', targetType: 'review', routeId: TRIDENTINA.id } },
+      {
+        userId: author.id,
+        news: { kind: 'content_hidden', targetType: 'review', routeId: TRIDENTINA.id },
+      },
     ]);
   });
 
   it("refuses one's own post, and one that does not exist", async () => {
     await expect(reportBy([author], review)).rejects.toMatchObject({ code: 'own_content' });
-    await expect(reportBy(reporters, { ...review, targetType: 'tip' })).rejects.toThrow('Not found');
+    await expect(reportBy(reporters, { ...review, targetType: 'tip' })).rejects.toThrow(
+      'Not found',
+    );
   });
 
   it('keeps a review hidden and in the queue when it is edited', async () => {
@@ -74,7 +79,9 @@ describe('reporting', () => {
     await author.call(reviewApi.create, { body: aReview({ text: 'Quite other words.' }) });
 
     await expectReview('hidden');
-    expect(await queue()).toMatchObject([{ content: { text: 'Quite other words.' }, hidden: true }]);
+    expect(await queue()).toMatchObject([
+      { content: { text: 'Quite other words.' }, hidden: true },
+    ]);
   });
 
   it('brings a review back hidden, and into the queue, when it is deleted and posted again', async () => {

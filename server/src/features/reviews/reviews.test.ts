@@ -35,7 +35,9 @@ describe('reviewing a route', () => {
     const taken = { status: 409 };
 
     expect(await ada.call(reviewApi.create, { body })).toEqual(first);
-    await expect(server.member('Bea').call(reviewApi.create, { body })).rejects.toMatchObject(taken);
+    await expect(server.member('Bea').call(reviewApi.create, { body })).rejects.toMatchObject(
+      taken,
+    );
     await expect(
       ada.call(reviewApi.create, { body: { ...body, routeId: BENINI.id } }),
     ).rejects.toMatchObject(taken);
@@ -56,7 +58,9 @@ describe('reviewing a route', () => {
     await server.member('Bea').call(checkInApi.create, { body: aCheckIn({ rating: 5 }) });
     const review = await ada.call(reviewApi.create, { body: aReview({ rating: 5 }) });
 
-    expect((await server.guest(reviewApi.ofRoute, FIRST_PAGE)).votes).toEqual([{ rating: 5, count: 2 }]);
+    expect((await server.guest(reviewApi.ofRoute, FIRST_PAGE)).votes).toEqual([
+      { rating: 5, count: 2 },
+    ]);
 
     await ada.call(reviewApi.remove, { params: review });
     expect((await server.guest(routeApi.get, { params: TRIDENTINA })).avgRating).toBe(3.5);

@@ -35,7 +35,10 @@ describe('posting tips', () => {
     const params = TRIDENTINA;
     const first = await server.guest(tipApi.ofRoute, { params, query: {} });
     await ada.call(tipApi.create, { body: aTip() });
-    const last = await server.guest(tipApi.ofRoute, { params, query: { cursor: first.next ?? '' } });
+    const last = await server.guest(tipApi.ofRoute, {
+      params,
+      query: { cursor: first.next ?? '' },
+    });
 
     const listed = [...first.items, ...last.items].map(({ text }) => text);
     expect(listed[0]).toBe('Tip number 24');

@@ -17,7 +17,7 @@ export const reports = defineText({
     signInReason: 'Sign in to report this',
     thanks: 'Thank you. A moderator will look at it.',
     already: 'You have reported this',
-    hidden: 'Hidden after reports. Other members cannot see it.',
+    hidden: 'Hidden after reports. Others cannot see it.',
     write: { createReport: 'Report' },
     refusal: { own_content: 'You cannot report what you posted yourself' },
   },

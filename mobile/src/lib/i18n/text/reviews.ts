@@ -22,7 +22,7 @@ export const reviews = defineText({
     average: 'Rated {{average}} out of 5',
     votes_one: '{{count, number}} rating',
     votes_other: '{{count, number}} ratings',
-    votesSource: 'From reviews and check-ins, one a member',
+    votesSource: 'From reviews and check-ins, one per member',
     write: {
       postReview: 'Review',
       editReview: 'Change to a review',
