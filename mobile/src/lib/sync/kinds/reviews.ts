@@ -2,7 +2,7 @@ import { routeId as routeIdSchema } from '@cengia/core/fields';
 import { newReviewSchema, reviewApi, reviewChangesSchema } from '@cengia/core/reviews';
 import { z } from 'zod';
 
-import { type RecordKey, type Subject, writeKind } from './kind';
+import { type RecordKey, writeKind } from './kind';
 
 // A review goes by its route: the server keeps the id of whichever phone posted it first.
 const reviewKey = z.object({ routeId: routeIdSchema });
@@ -11,16 +11,12 @@ function target({ routeId }: { routeId: string }): RecordKey {
   return `review:${routeId}`;
 }
 
-function subject({ routeId }: { routeId: string }): Subject {
-  return { routeId };
-}
-
 export const reviewKinds = {
   postReview: writeKind({
     payload: newReviewSchema,
     effect: 'create',
     target,
-    subject,
+    subject: ({ routeId, text }) => ({ routeId, text }),
     async apply(review, draft, made) {
       const { routeId, rating, text } = review;
 
@@ -35,7 +31,7 @@ export const reviewKinds = {
     payload: reviewKey.extend({ changes: reviewChangesSchema }),
     effect: 'change',
     target,
-    subject,
+    subject: ({ routeId, changes }) => ({ routeId, text: changes.text }),
     apply: ({ routeId, changes }, draft) => draft.patch('review', routeId, changes),
     send: ({ routeId, changes }, call) =>
       call(reviewApi.edit, { params: { id: routeId }, body: changes }),
@@ -45,7 +41,7 @@ export const reviewKinds = {
     payload: reviewKey,
     effect: 'remove',
     target,
-    subject,
+    subject: ({ routeId }) => ({ routeId }),
     apply: ({ routeId }, draft) => draft.remove('review', routeId),
     send: ({ routeId }, call) => call(reviewApi.remove, { params: { id: routeId } }),
   }),
