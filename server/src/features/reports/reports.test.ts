@@ -1,3 +1,4 @@
+import { accountApi } from '@cengia/core/account';
 import { moderationApi, type ReportedItem } from '@cengia/core/moderation';
 import { photoApi } from '@cengia/core/photos';
 import type { TargetKey } from '@cengia/core/reports';
@@ -11,7 +12,6 @@ import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { aReview, aTip, reportBy, reputationOf } from '../../../../test/support/posts';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
-import { features } from '..';
 import { notices } from '../inbox/tables';
 import { reviews } from '../reviews/tables';
 import { reports } from './tables';
@@ -44,8 +44,8 @@ async function expectReview(status: 'visible' | 'hidden'): Promise<void> {
   expect(standing).toEqual(status === 'visible' ? [1, 1, 5] : [0, 0, 0]);
 }
 
-function deleteAccounts(members: TestMember[]): void {
-  for (const { id } of members) for (const feature of features) feature.forget?.(server.ctx, id);
+async function deleteAccounts(members: TestMember[]): Promise<void> {
+  for (const member of members) await member.call(accountApi.remove, {});
 }
 
 describe('reporting', () => {
