@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
-import { useCatalogue } from '../../hooks/useCatalogue';
+import { useRouteName } from '../../hooks/useRouteName';
 import { useVerdict } from '../../hooks/useVerdict';
 import { askToConfirm } from '../../store/confirmation';
 import { MemberLink } from '../members/MemberLink';
@@ -28,10 +28,10 @@ function ReasonTag({ reason, count }: ReportedItem['reasons'][number]): ReactNod
 export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
+  const routeName = useRouteName();
   const sendVerdict = useVerdict();
-  const { targetType, targetId, reportCount: count } = item;
 
-  const route = useCatalogue().byId.get(item.routeId);
+  const { targetType, targetId, reportCount: count } = item;
   const kind = t(`moderation.kind.${targetType}`);
 
   async function hide(): Promise<void> {
@@ -47,7 +47,7 @@ export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
 
   return (
     <Card className="gap-2.5 pt-2.5">
-      <MemberLink member={item.author} detail={route ? `${kind} · ${route.name}` : kind} />
+      <MemberLink member={item.author} detail={`${kind} · ${routeName(item.routeId)}`} />
       <ReportedContentView content={item.content} />
 
       <Note

@@ -1,6 +1,6 @@
 import { hasStatus } from '../../api/errors';
 
-/** For a write against something, such as a report: if that is gone, nothing is left to do. */
+/** For a write about another member or their post: if that is gone, nothing is left to do. */
 export async function unlessGone(sending: Promise<unknown>): Promise<void> {
   try {
     await sending;
