@@ -29,7 +29,11 @@ export function useLockOnReturn(): boolean {
       setAway(leftAt !== null);
     });
 
-    return () => watch.remove();
+    return () => {
+      watch.remove();
+      // Nothing counts the time that the app spends on its error screen.
+      if (session.account) session.lock();
+    };
   }, [session]);
 
   return away;

@@ -12,8 +12,10 @@ export function Cover({ children }: { children?: ReactNode }): ReactNode {
   return (
     <View className="absolute inset-0 bg-paper">
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View className="min-h-44 grow" style={{ paddingTop: insets.top }}>
-          <Scene seed="Cengia" />
+        <View className="min-h-44 grow overflow-hidden" style={{ paddingTop: insets.top }}>
+          <View className="absolute inset-y-0 left-0 aspect-[4/3] min-w-full">
+            <Scene seed="Cengia" />
+          </View>
           <Text variant="title" className="px-5 pt-4">
             Cengia
           </Text>

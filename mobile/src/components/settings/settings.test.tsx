@@ -1,8 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, Switch, type SwitchProps } from 'react-native';
 
 import { fakeBiometrics } from '../../../../test/screens/fakes/biometrics';
 import { ADA, launchApp } from '../../../../test/screens/launchApp';
+
+/** Read from the component, since each platform's native switch names its props differently. */
+function lockSwitch(): SwitchProps | undefined {
+  const switches = screen.UNSAFE_getAllByType(Switch).map(({ props }) => props as SwitchProps);
+
+  return switches.find((props) => props['aria-label'] === 'Biometric unlock');
+}
 
 function setAppState(state: AppStateStatus): void {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
@@ -26,7 +33,7 @@ it('greys out biometric unlock where no finger is enrolled, and says why', async
   await launchApp('/settings', { member: ADA, services: { biometrics } });
 
   expect(await screen.findByText(/^First add a face or fingerprint/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Biometric unlock')).toBeDisabled();
+  expect(lockSwitch()).toMatchObject({ disabled: true, value: false });
   expect(screen.queryByText('Moderation')).toBeNull();
 });
 
@@ -35,9 +42,9 @@ it('locks after time in the background, but never for being inactive', async () 
   await launchApp('/settings', { member: { ...ADA, role: 'moderator' }, services: { biometrics } });
 
   const toggle = await screen.findByLabelText('Biometric unlock');
-  await waitFor(() => expect(toggle).toBeEnabled());
+  await waitFor(() => expect(lockSwitch()?.disabled).toBeFalsy());
   fireEvent(toggle, 'valueChange', true);
-  await waitFor(() => expect(toggle).toBeChecked());
+  await waitFor(() => expect(lockSwitch()?.value).toBe(true));
 
   spendTenMinutes('inactive');
   expect(await screen.findByText('Moderation')).toBeOnTheScreen();

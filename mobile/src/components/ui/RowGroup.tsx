@@ -7,7 +7,7 @@ import { Section } from './Section';
 export function RowGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <Section title={title}>
-      <Card className="gap-2 py-2.5">{children}</Card>
+      <Card className="gap-2.5 py-2.5">{children}</Card>
     </Section>
   );
 }

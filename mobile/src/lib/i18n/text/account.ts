@@ -24,7 +24,7 @@ export const account = defineText({
       logbook: 'Logbook as CSV',
       logbookDetail: 'Your climbs, for a spreadsheet',
       everything: 'Everything as JSON',
-      everythingDetail: 'With unsent changes, and links to your photos',
+      everythingDetail: 'With unsent changes and photo links',
       yes: 'Yes',
       no: 'No',
       column: {

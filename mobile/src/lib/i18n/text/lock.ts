@@ -18,7 +18,7 @@ export const lock = defineText({
     notOpened: 'Your data could not be opened. Try again.',
     switch: 'Biometric unlock',
     availability: {
-      ready: 'At launch, and after five minutes away',
+      ready: 'At launch and after 5 min away',
       no_hardware: 'This phone has no face or fingerprint sensor that Cengia may use',
       not_enrolled: 'First add a face or fingerprint in the phone’s settings',
     },
@@ -40,7 +40,7 @@ export const lock = defineText({
     notOpened: 'Impossibile aprire i tuoi dati. Riprova.',
     switch: 'Sblocco biometrico',
     availability: {
-      ready: 'All’avvio e dopo cinque minuti di assenza',
+      ready: 'All’avvio e dopo 5 min di assenza',
       no_hardware: 'Questo telefono non ha un sensore di volto o impronta che Cengia possa usare',
       not_enrolled: 'Prima registra un volto o un’impronta nelle impostazioni del telefono',
     },
@@ -62,7 +62,7 @@ export const lock = defineText({
     notOpened: 'Deine Daten ließen sich nicht öffnen. Versuch es noch einmal.',
     switch: 'Biometrisch entsperren',
     availability: {
-      ready: 'Beim Start und nach fünf Minuten Pause',
+      ready: 'Beim Start und nach 5 Min. Pause',
       no_hardware: 'Dieses Handy hat keinen Gesichts- oder Fingersensor, den Cengia nutzen darf',
       not_enrolled: 'Richte zuerst Gesicht oder Fingerabdruck in den Handy-Einstellungen ein',
     },

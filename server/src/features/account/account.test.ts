@@ -1,0 +1,107 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { accountApi } from '@cengia/core/account';
+import { meApi } from '@cengia/core/members';
+import { photoApi } from '@cengia/core/photos';
+import { routeApi } from '@cengia/core/routes';
+import { beforeEach, expect, it } from 'vitest';
+
+import { doEverything } from '../../../../test/support/busyMember';
+import { TRIDENTINA } from '../../../../test/support/factories';
+import { serverForTest } from '../../../../test/support/serverForTest';
+import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { features } from '..';
+import { markChanged } from '../sync/changes';
+
+const NAME = 'Zenobia';
+
+let server: TestServer;
+let member: TestMember;
+let traces: string[];
+
+function betrays(content: string | Buffer): boolean {
+  return traces.some((trace) => content.includes(trace));
+}
+
+function tablesWithTraces(): string[] {
+  const client = server.ctx.db.$client;
+  const names = client.prepare<[], string>(
+    "select name from sqlite_schema where type = 'table' order by name",
+  );
+
+  return names
+    .pluck()
+    .all()
+    .filter((table) => betrays(JSON.stringify(client.prepare(`select * from "${table}"`).all())));
+}
+
+function filesWithTraces(): string[] {
+  return readdirSync(server.ctx.dataDir, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .filter((path) => betrays(path) || betrays(readFileSync(path)));
+}
+
+function keepHouseOn(day: string): void {
+  server.setTime(`${day}T12:00:00Z`);
+  for (const feature of features) feature.tidy?.(server.ctx, features);
+}
+
+beforeEach(async () => {
+  server = await serverForTest();
+  server.setTime('2027-07-01T10:00:00Z');
+
+  traces = await doEverything(server, NAME);
+  member = server.member(NAME);
+});
+
+it('at once revokes every sign-in, and removes all that the member made', async () => {
+  const otherPhone = server.member(NAME);
+  const params = { id: TRIDENTINA.id };
+
+  await member.call(accountApi.remove, {});
+
+  await expect(otherPhone.call(meApi.get, {})).rejects.toMatchObject({ status: 401 });
+  expect(await server.guest(routeApi.get, { params })).toMatchObject({
+    checkinCount: 0,
+    avgRating: null,
+  });
+  expect((await server.guest(photoApi.gallery, { params })).items).toMatchObject([
+    { likeCount: 0 },
+  ]);
+  expect(tablesWithTraces()).toEqual(['changes', 'discarded_media', 'receipts', 'users']);
+});
+
+it('makes a new account for someone who signs in again', async () => {
+  await member.call(accountApi.remove, {});
+  const me = await server.member(NAME).call(meApi.get, {});
+
+  expect(me.id).not.toBe(member.id);
+  expect(me).toMatchObject({ reputation: 0, badges: [] });
+});
+
+it('leaves nothing of the member in any table or file after the purge', async () => {
+  expect(filesWithTraces().length).toBeGreaterThan(2);
+
+  await member.call(accountApi.remove, {});
+  // As a write does that was let in just before.
+  markChanged(server.ctx, member.id, 'favourite', TRIDENTINA.id);
+  keepHouseOn('2027-07-15');
+
+  expect(tablesWithTraces()).toEqual([]);
+  expect(filesWithTraces()).toEqual([]);
+  expect(server.ctx.db.$client.pragma('foreign_key_check')).toEqual([]);
+});
+
+it("keeps a block's tombstone for a week, even through another member's purge", async () => {
+  await server.member('Earlier').call(accountApi.remove, {});
+  keepHouseOn('2027-07-10');
+  await member.call(accountApi.remove, {});
+
+  keepHouseOn('2027-07-15');
+  expect(tablesWithTraces()).toContain('changes');
+
+  keepHouseOn('2027-07-24');
+  expect(tablesWithTraces()).toEqual([]);
+});

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+
+import { blockApi } from '@cengia/core/blocks';
+import { checkInApi } from '@cengia/core/checkins';
+import { favouriteApi } from '@cengia/core/favourites';
+import { groupApi } from '@cengia/core/groups';
+import { listApi, listItemApi } from '@cengia/core/lists';
+import { moderationApi } from '@cengia/core/moderation';
+import { photoApi } from '@cengia/core/photos';
+import { reviewApi } from '@cengia/core/reviews';
+import { tipApi } from '@cengia/core/tips';
+
+import { aCheckIn, TRIDENTINA } from './factories';
+import { joinGroup, startGroup } from './groups';
+import { photosProcessed, sharePhoto } from './photos';
+import { aReview, aTip, reportBy } from './posts';
+import type { TestMember, TestServer } from './testServer';
+
+/** Sends an `Idempotency-Key` with each call, as a phone does. */
+function withKeys(member: TestMember): TestMember {
+  return {
+    ...member,
+    call: (endpoint, input, options) =>
+      member.call(endpoint, input, {
+        ...options,
+        headers: { ...options?.headers, 'Idempotency-Key': randomUUID() },
+      }),
+  };
+}
+
+async function climbAndPlan({ call, name }: TestMember): Promise<string[]> {
+  const routeId = TRIDENTINA.id;
+  const checkIn = aCheckIn({ note: name, rating: 5, conditions: ['dry'] });
+  const list = { id: randomUUID(), name, note: name };
+
+  await call(checkInApi.create, { body: checkIn });
+  await call(favouriteApi.add, { body: { routeId } });
+  await call(listApi.create, { body: list });
+  await call(listItemApi.add, { params: list, body: { routeId, note: name } });
+
+  return [checkIn.id, list.id];
+}
+
+async function postAndReport(member: TestMember, moderator: TestMember): Promise<void> {
+  const text = `Written by ${member.name}`;
+  const review = await member.call(reviewApi.create, { body: aReview({ text }) });
+  const tip = await member.call(tipApi.create, { body: aTip({ text }) });
+  const otherTip = await moderator.call(tipApi.create, { body: aTip() });
+  const hidden = { targetType: 'review', targetId: review.id } as const;
+
+  await reportBy([member], { targetType: 'tip', targetId: otherTip.id }, text);
+  await reportBy([moderator], { targetType: 'tip', targetId: tip.id });
+  await reportBy([moderator], hidden);
+  await moderator.call(moderationApi.decide, { body: { ...hidden, action: 'hide' } });
+}
+
+async function swapLikes(
+  server: TestServer,
+  member: TestMember,
+  other: TestMember,
+): Promise<string[]> {
+  const photo = await sharePhoto(member);
+  const otherPhoto = await sharePhoto(other);
+  await photosProcessed(server);
+
+  await member.call(photoApi.setLike, { params: otherPhoto, body: { liked: true } });
+  await other.call(photoApi.setLike, { params: photo, body: { liked: true } });
+
+  return [photo.mediaId];
+}
+
+async function meetAndFallOut(member: TestMember, other: TestMember): Promise<void> {
+  await startGroup(member, member.name);
+  await joinGroup(other, await startGroup(member));
+
+  const theirs = await joinGroup(member, await startGroup(other));
+  await other.call(groupApi.removeMember, { params: { id: theirs.id, userId: member.id } });
+
+  await member.call(blockApi.create, { body: { blockedId: other.id } });
+  await other.call(blockApi.create, { body: { blockedId: member.id } });
+}
+
+/**
+ * Takes a member through every feature, with their name in all that they type. Gives the strings
+ * that would betray them. A feature that stores something of a member adds its step here.
+ */
+export async function doEverything(server: TestServer, name: string): Promise<string[]> {
+  const member = withKeys(server.member(name));
+  const other = withKeys(server.member('Moderator', 'moderator'));
+
+  const ids = [...(await climbAndPlan(member)), ...(await swapLikes(server, member, other))];
+  await postAndReport(member, other);
+  await meetAndFallOut(member, other);
+
+  return [member.id, name, name.toLowerCase(), ...ids];
+}
