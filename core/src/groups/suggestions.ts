@@ -1,28 +1,18 @@
 import type { Route } from '../routes';
+import { suggestRoutes } from '../suggestions';
 import type { GroupExperience } from './schema';
 
-/**
- * Routes that are new to every member, have no closure, and are no harder than all have climbed.
- * The regions that the group knows best come first, and within them the hardest routes.
- */
+/** Routes that suit every member, nearest first to where they usually climb. */
 export function routesForGroup(routes: readonly Route[], experience: GroupExperience): Route[] {
-  const { grade } = experience;
-  if (grade === null) return [];
+  const climbedIds = new Set(experience.routeIds);
+  const hasClimbed = (id: string): boolean => climbedIds.has(id);
 
-  const climbed = new Set(experience.routeIds);
-  const climbsByRegion = new Map<string, number>();
-  const familiarity = ({ region }: Route): number => climbsByRegion.get(region) ?? 0;
+  // The middle climb from west to east: unlike an average, one far trip does not move it.
+  const climbed = routes.filter(({ id }) => hasClimbed(id)).sort((a, b) => a.lng - b.lng);
+  const home = climbed[Math.floor(climbed.length / 2)];
+  if (!home || experience.grade === null) return [];
 
-  for (const route of routes) {
-    if (climbed.has(route.id)) climbsByRegion.set(route.region, familiarity(route) + 1);
-  }
+  const suggestions = suggestRoutes(routes, { hasClimbed, hardestGrade: experience.grade }, home);
 
-  return routes
-    .filter((route) => !climbed.has(route.id) && !route.closure && route.difficulty <= grade)
-    .sort(
-      (a, b) =>
-        familiarity(b) - familiarity(a) ||
-        b.difficulty - a.difficulty ||
-        b.checkinCount - a.checkinCount,
-    );
+  return suggestions.map(({ route }) => route);
 }

@@ -49,7 +49,12 @@ export const listKinds = {
     effect: 'change',
     target,
     parents: ({ id }) => makersOfList(id),
-    subject: listSubject,
+    subject({ id, changes }, draft) {
+      // After a refusal, this is the only place where the typed words can still be read.
+      const text = changes.note ?? changes.name;
+
+      return text ? { text } : listSubject({ id }, draft);
+    },
     apply: ({ id, changes }, draft) => draft.patch('list', id, changes),
     send: ({ id, changes }, call) => call(listApi.edit, { params: { id }, body: changes }),
   }),
