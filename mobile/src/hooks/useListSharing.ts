@@ -2,8 +2,9 @@ import { listApi } from '@cengia/core/lists';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasStatus } from '../lib/api/errors';
 import { describeError } from '../lib/i18n/lookUp';
+import { kindOf } from '../lib/sync/kinds';
+import { unsentWrites } from '../lib/sync/queue';
 import { useRuntime } from './useRuntime';
 
 interface Sharing {
@@ -18,18 +19,28 @@ export function useListSharing(id: string): Sharing {
   const { call, session } = useRuntime();
   const [error, setError] = useState<string | null>(null);
 
+  /** Others must get what the member sees, and not a note that was deleted with no signal. */
+  async function bringServerUpToDate(): Promise<boolean> {
+    await session.account?.sync.now();
+    const unsent = (await session.account?.store.read(unsentWrites)) ?? [];
+
+    const behind = unsent.some((write) => kindOf(write).target(write.payload).includes(id));
+    if (behind) setError(t('lists.sharing.notSent'));
+
+    return !behind;
+  }
+
   async function setShared(shared: boolean): Promise<boolean> {
     setError(null);
+    if (shared && !(await bringServerUpToDate())) return false;
 
     try {
-      // What is shown to others must be what the member sees, without a note deleted offline.
-      if (shared) await session.account?.sync.now();
       await call(listApi.edit, { params: { id }, body: { shared } });
       await session.account?.sync.now();
 
       return true;
     } catch (failure) {
-      setError(hasStatus(failure, 404) ? t('lists.sharing.notSent') : describeError(t, failure));
+      setError(describeError(t, failure));
 
       return false;
     }

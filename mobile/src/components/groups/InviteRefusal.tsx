@@ -1,0 +1,32 @@
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../hooks/useAccount';
+import { askToSignIn } from '../../store/signInRequest';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+const CODES = { full: 'group_full', removed: 'removed_from_group' } as const;
+
+export function InviteRefusal({ standing }: { standing: keyof typeof CODES }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+
+  return (
+    <>
+      <Banner
+        icon={Ban}
+        tone="alarm"
+        title={t(`groups.refusal.${CODES[standing]}`)}
+        message={t(`groups.join.${standing}Message`)}
+      />
+      {!account && (
+        <Button
+          label={t('groups.join.ifMember')}
+          onPress={() => askToSignIn({ reason: t('groups.join.ifMember') })}
+        />
+      )}
+    </>
+  );
+}
