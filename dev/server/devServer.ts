@@ -31,6 +31,9 @@ export async function startDevServer({
     publicUrl: url,
     identity: { ...provider.settings, authorizeUrl: url + CHOOSER_PATH },
     logLevel: 'warn',
+    operator: { name: 'Demo Operator', email: 'operator@example.com' },
+    // Demo data and simulations outrun any member.
+    rateLimits: false,
     ...options,
   });
   const server = { app, ctx, url };
