@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useAge } from '../../hooks/useAge';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useMarkRead } from '../../hooks/useNotices';
+import { openContribution } from '../../utils/openContribution';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -35,6 +36,7 @@ function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): 
 function openSubject(news: News): void {
   if (news.kind === 'badge_earned') router.dismissTo('/profile');
   else if (news.kind === 'group_joined') router.push(`/group/${news.groupId}`);
+  else if (news.kind === 'content_hidden') openContribution(news.targetType, news.routeId);
   else router.push(`/route/${news.routeId}`);
 }
 

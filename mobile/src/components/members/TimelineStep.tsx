@@ -1,5 +1,4 @@
 import { BADGES } from '@cengia/core/scores';
-import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Award from 'lucide-react-native/icons/award';
 import Camera from 'lucide-react-native/icons/camera';
@@ -14,6 +13,7 @@ import { useAge } from '../../hooks/useAge';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import type { Tone } from '../../theme/tokens';
 import type { Step } from '../../utils/gatherPhotos';
+import { openContribution } from '../../utils/openContribution';
 import { Medal } from '../badges/Medal';
 import { GradeTile } from '../route/GradeTile';
 import { Card } from '../ui/Card';
@@ -28,8 +28,6 @@ const MARKERS: Record<Step['kind'], { as: LucideIcon; tone: Tone }> = {
   photo: { as: Camera, tone: 'pine' },
   badge: { as: Award, tone: 'rust' },
 };
-
-const ROUTE_TABS = { checkIn: 'gallery', photo: 'gallery', review: 'reviews', tip: 'tips' };
 
 function Headline({ step, title, end }: { step: Step; title: string; end: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -75,10 +73,7 @@ function StepCard({ step }: { step: Step }): ReactNode {
   const route = byId.get(step.routeId);
 
   return (
-    <Card
-      className="flex-1 gap-2 p-3"
-      onPress={() => router.push(`/route/${step.routeId}?tab=${ROUTE_TABS[step.kind]}`)}
-    >
+    <Card className="flex-1 gap-2 p-3" onPress={() => openContribution(step.kind, step.routeId)}>
       <Headline
         step={step}
         title={route?.name ?? t('logbook.unsyncedRoute')}
