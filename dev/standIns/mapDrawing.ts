@@ -3,6 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { GLIDE_MS, paddingFor, ZOOM_LIMITS } from '@cengia/mobile/src/lib/map/framing';
 import { MARKERS_ID } from '@cengia/mobile/src/lib/map/overlays';
 import { answerTap, type TappedMap } from '@cengia/mobile/src/lib/map/tap';
+import type { Bounds } from '@cengia/mobile/src/lib/services/map';
 import { fonts, palettes } from '@cengia/mobile/src/theme/tokens';
 import { type GeoJSONSource, Map as MapLibre, type MapMouseEvent } from 'maplibre-gl';
 
@@ -57,18 +58,20 @@ export class MapDrawing {
       this.map.setStyle(styleFor(scene));
     }
 
-    if (scene.bounds !== before.bounds) {
-      const padding = paddingFor(scene.covered);
-
-      // A tab that was in the background has had no size until now.
-      this.map.resize().fitBounds(scene.bounds, { padding, linear: true, duration: GLIDE_MS });
-    }
+    if (scene.bounds !== before.bounds) this.fit(scene.bounds);
 
     this.placeCredits();
   }
 
   remove(): void {
     this.map.remove();
+  }
+
+  private fit(bounds: Bounds): void {
+    const padding = paddingFor(this.scene.covered);
+
+    // A tab that was in the background has had no size until now.
+    this.map.resize().fitBounds(bounds, { padding, linear: true, duration: GLIDE_MS });
   }
 
   private watchLoading(): void {
@@ -106,11 +109,10 @@ export class MapDrawing {
     if (!source) return;
 
     const tapped: TappedMap = {
-      zoom: async () => map.getZoom(),
-      zoomThatSplits: ({ properties }) => source.getClusterExpansionZoom(properties?.cluster_id),
       markersIn: ({ properties }, count) =>
         source.getClusterLeaves(properties?.cluster_id, count, 0),
-      glideTo: (center, zoom = map.getZoom()) => map.easeTo({ center, zoom, duration: GLIDE_MS }),
+      centreOn: (center) => map.easeTo({ center, duration: GLIDE_MS }),
+      fit: (bounds) => this.fit(bounds),
       choose: (routeIds) => this.scene.onChoose?.(routeIds),
     };
 

@@ -1,4 +1,5 @@
 import type { Route } from '@cengia/core/routes';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { boundsAround, ITALY } from '../lib/map/framing';
@@ -6,13 +7,15 @@ import type { Bounds } from '../lib/services/map';
 import { useFinder } from '../store/finder';
 
 /** In degrees. A lone route is shown with its valley. */
-const LEAST_REACH = 0.04;
+const LEAST_REACH = 0.08;
 
 /**
  * What the map should frame. It follows a search for a name, a region or a list. Other filters
  * leave it where it is, since they ask what there is in the place already in view.
  */
 export function useMapBounds(routes: Route[], hidden: boolean): [Bounds, (bounds: Bounds) => void] {
+  // A map that is out of sight may have no size to fit anything into.
+  const inSight = useIsFocused() && !hidden;
   const only = useFinder((finder) => finder.only);
   const seeksPlace = useFinder(({ query, filters }) => query !== '' || filters.regions.length > 0);
 
@@ -26,7 +29,7 @@ export function useMapBounds(routes: Route[], hidden: boolean): [Bounds, (bounds
   const [followed, setFollowed] = useState({ corners, only });
   const [bounds, setBounds] = useState(found ?? ITALY);
 
-  if (!hidden && (followed.corners !== corners || followed.only !== only)) {
+  if (inSight && (followed.corners !== corners || followed.only !== only)) {
     setFollowed({ corners, only });
     if (found) setBounds(found);
   }

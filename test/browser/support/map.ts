@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import type { Phone } from './phone';
 
@@ -7,23 +7,36 @@ export function discs({ page }: Phone, name?: string | RegExp): Locator {
   return page.getByRole('group', { name: 'Markers' }).getByRole('img', { name, exact: true });
 }
 
-/** How many routes each disc in view stands for. */
-export function discCounts(phone: Phone): Promise<number[]> {
+/** Adds up the clusters' counts and the single markers. */
+export function routesInView(phone: Phone): Promise<number> {
   return discs(phone).evaluateAll((all) =>
-    all.map(({ ariaLabel }) => Number(ariaLabel?.match(/^(\d+) routes$/)?.[1] ?? 1)),
+    all.reduce((sum, { ariaLabel }) => sum + Number(ariaLabel?.match(/^\d+/) ?? 1), 0),
   );
 }
 
-export async function routesInView(phone: Phone): Promise<number> {
-  return (await discCounts(phone)).reduce((sum, count) => sum + count, 0);
-}
-
-/** Taps the canvas where the disc is drawn. */
-export async function tapDisc(disc: Locator): Promise<void> {
-  await expect(disc).toBeVisible();
-  await disc.click({ force: true });
+/** The tap goes through the disc's unseen name to the canvas. */
+export function tapDisc(phone: Phone, name: string | RegExp): Promise<void> {
+  return discs(phone, name).first().click({ force: true });
 }
 
 export function searchFor({ page }: Phone, text: string): Promise<void> {
   return page.getByRole('searchbox').fill(text);
+}
+
+/** The switch above the list, which comes before the tab of the same name. */
+export function switchToMap(phone: Phone): Promise<void> {
+  return phone.tab('Map').first().click();
+}
+
+export function resultRows({ page }: Phone): Locator {
+  return page.getByRole('button', { name: /^K\d / });
+}
+
+/** The list reuses its rows, so their order in the page is not their order on the screen. */
+export function firstResult(phone: Phone): Promise<string | undefined> {
+  return resultRows(phone).evaluateAll((rows: HTMLElement[]) => {
+    rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
+
+    return rows[0]?.innerText;
+  });
 }

@@ -7,7 +7,7 @@ import { usePalette, useThemeName } from '../../theme/usePalette';
 import { GLIDE_MS, paddingFor, ZOOM_LIMITS } from '../map/framing';
 import { MARKERS_ID, overlaysFor } from '../map/overlays';
 import { answerTap, type TappedMap } from '../map/tap';
-import type { MapViewProps } from '../services/map';
+import type { Bounds, MapViewProps } from '../services/map';
 import { useLoadingWatch } from './mapboxLoading';
 import { MapboxOverlay } from './mapboxOverlay';
 
@@ -24,7 +24,7 @@ const FONTS = {
 const GLIDE: CameraStop = { animationMode: 'easeTo', animationDuration: GLIDE_MS };
 const FILL = { flex: 1 };
 
-function fitting({ bounds: [west, south, east, north], covered }: MapViewProps): CameraStop {
+function fitting([west, south, east, north]: Bounds, covered: MapViewProps['covered']): CameraStop {
   const { top, right, bottom, left } = paddingFor(covered);
 
   return {
@@ -40,20 +40,20 @@ export function MapboxView(props: MapViewProps): ReactNode {
   const view = useRef<MapView>(null);
   const camera = useRef<Camera>(null);
 
+  function fit(bounds: Bounds): void {
+    camera.current?.setCamera({ ...fitting(bounds, props.covered), ...GLIDE });
+  }
+
   // There is no camera before the first layout. It then starts from its default settings.
-  const fit = useEffectEvent(() => camera.current?.setCamera({ ...fitting(props), ...GLIDE }));
-  useEffect(() => {
-    fit();
-  }, [props.bounds]);
+  const follow = useEffectEvent(fit);
+  useEffect(() => follow(props.bounds), [props.bounds]);
 
   function tapMarkers(source: ShapeSource, touched: Feature[], finger: Spot): void {
     const map: TappedMap = {
-      zoom: async () => (await view.current?.getZoom()) ?? ZOOM_LIMITS.min,
-      zoomThatSplits: (cluster) => source.getClusterExpansionZoom(cluster),
       markersIn: async (cluster, count) =>
         ((await source.getClusterLeaves(cluster, count, 0)) as FeatureCollection).features,
-      glideTo: ({ lat, lng }, zoomLevel) =>
-        camera.current?.setCamera({ centerCoordinate: [lng, lat], zoomLevel, ...GLIDE }),
+      centreOn: ({ lat, lng }) => camera.current?.setCamera({ centerCoordinate: [lng, lat], ...GLIDE }),
+      fit,
       choose: (routeIds) => props.onChoose?.(routeIds),
     };
 
@@ -80,7 +80,7 @@ export function MapboxView(props: MapViewProps): ReactNode {
     >
       <Camera
         ref={camera}
-        defaultSettings={fitting(props)}
+        defaultSettings={fitting(props.bounds, props.covered)}
         minZoomLevel={ZOOM_LIMITS.min}
         maxZoomLevel={ZOOM_LIMITS.max}
       />

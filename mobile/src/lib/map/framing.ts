@@ -3,13 +3,13 @@ import type { Spot } from '@cengia/core/search';
 import type { Bounds, MapViewProps } from '../services/map';
 
 /** With the margin around them, these show the whole country. */
-export const ITALY: Bounds = [7.3, 36.6, 17.8, 47.1];
+export const ITALY: Bounds = [7.7, 36.6, 17.4, 47.1];
 
 export const ZOOM_LIMITS = { min: 3, max: 17 };
 export const GLIDE_MS = 500;
 
 /** Room for a marker that stands on the edge of the bounds. */
-const MARGIN = 28;
+const MARGIN = 40;
 
 /** The box that holds the spots, and reaches at least so many degrees from its middle. */
 export function boundsAround(spots: readonly Spot[], leastReach: number): Bounds {

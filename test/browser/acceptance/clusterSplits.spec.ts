@@ -1,0 +1,15 @@
+import { expect, test } from '../support/fixtures';
+import { discs, routesInView, tapDisc } from '../support/map';
+
+test('a cluster on the map of Italy splits into markers that add up to it', async ({ phone }) => {
+  await phone.open();
+
+  // Sardinia.
+  await tapDisc(phone, '5 routes');
+  await expect(discs(phone, /Cabirol/)).toBeVisible();
+  expect(await routesInView(phone)).toBe(5);
+
+  await tapDisc(phone, '2 routes');
+  await expect(discs(phone)).toHaveCount(2);
+  await expect(discs(phone, /^K\d /)).toHaveCount(2);
+});
