@@ -2,7 +2,7 @@ import { checkInApi } from '@cengia/core/checkins';
 
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { discs, firstResult, routesInView, searchFor, switchToMap, tapDisc } from './support/map';
+import { discs, readResults, routesInView, searchFor, switchToMap, tapDisc } from './support/map';
 
 const PISCIADU_CAR_PARK = { latitude: 46.54763, longitude: 11.82115 };
 
@@ -18,6 +18,9 @@ test('a mistyped name leads to its marker, its card and its page', async ({ phon
 
   await phone.button('Open route').click();
   await expect(phone.page.getByRole('heading', { name: TRIDENTINA.name })).toBeVisible();
+
+  await phone.button('Back').click();
+  await expect(phone.button('Open route')).toBeInViewport();
 });
 
 test('a tap offers both routes that start on one spot', async ({ phone }) => {
@@ -46,7 +49,7 @@ test('a member finds the nearest route that is still to climb', async ({ newPhon
   await phone.button('List of 753 routes').click();
   await phone.text('753 routes · by name').click();
   await phone.page.getByRole('radio', { name: 'Distance, nearest first' }).click();
-  await expect.poll(() => firstResult(phone)).toContain(TRIDENTINA.name);
+  await expect.poll(async () => (await readResults(phone))[0]).toContain(TRIDENTINA.name);
 
   await phone.button('My climbs').click();
   await phone.page.getByRole('checkbox', { name: 'Not yet climbed' }).click();
@@ -55,7 +58,9 @@ test('a member finds the nearest route that is still to climb', async ({ newPhon
   await expect(phone.text(TRIDENTINA.name)).toBeHidden();
 });
 
-test('with location refused, the map says so and a fruitless search can be cleared', async ({ newPhone }) => {
+test('with location refused, the map says so and a fruitless search can be cleared', async ({
+  newPhone,
+}) => {
   // Chromium refuses whatever is not in this list.
   const phone = await newPhone({ permissions: ['clipboard-read'] });
   await phone.open();
@@ -70,7 +75,9 @@ test('with location refused, the map says so and a fruitless search can be clear
   await expect(phone.text('753 routes · by name')).toBeVisible();
 });
 
-test('a map that does not load gives way to the list until the signal returns', async ({ phone }) => {
+test('a map that does not load gives way to the list until the signal returns', async ({
+  phone,
+}) => {
   await phone.open('/profile');
   await phone.setOffline(true);
   await phone.tab('Map').click();

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { bundledRoutes } from '../catalogue';
-import { countFilters, type FilteredRoutes, filterRoutes, NO_FILTERS, type RouteFilters } from './filters';
+import {
+  countFilters,
+  type FilteredRoutes,
+  filterRoutes,
+  NO_FILTERS,
+  type RouteFilters,
+} from './filters';
 
 const TRIDENTINA = 'it-brigata-tridentina';
 
@@ -25,7 +31,9 @@ describe('filtering the catalogue', () => {
     const unknown = bundledRoutes.filter((route) => route.difficulty >= 5 && route.gainM === null);
 
     expect(routes).toHaveLength(39);
-    expect(routes.filter((route) => route.difficulty < 5 || (route.gainM ?? 801) > 800)).toEqual([]);
+    expect(routes.filter((route) => route.difficulty < 5 || (route.gainM ?? 801) > 800)).toEqual(
+      [],
+    );
     expect(notRecorded).toBe(unknown.length);
   });
 

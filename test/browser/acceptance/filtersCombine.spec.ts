@@ -1,7 +1,9 @@
 import { expect, test } from '../support/fixtures';
-import { resultRows } from '../support/map';
+import { readResults } from '../support/map';
 
-test('every result meets both filters, and clearing them brings all routes back', async ({ phone }) => {
+test('every result meets both filters, and clearing them brings all routes back', async ({
+  phone,
+}) => {
   const { page } = phone;
   await phone.open();
   await phone.button('List of 753 routes').click();
@@ -12,14 +14,13 @@ test('every result meets both filters, and clearing them brings all routes back'
   await page.getByLabel('Gain: At most').fill('800');
   await phone.button('Show 39 routes').click();
 
-  await resultRows(phone).first().hover();
+  await expect(phone.button('Show 39 routes')).toBeHidden();
   await expect(phone.text(/^\d+ routes left out: figure not recorded$/)).toBeVisible();
 
   const rows = new Set<string>();
 
   async function readAndScroll(): Promise<number> {
-    for (const row of await resultRows(phone).allInnerTexts()) rows.add(row);
-    await page.mouse.wheel(0, 400);
+    for (const row of await readResults(phone, { scrollOn: true })) rows.add(row);
 
     return rows.size;
   }

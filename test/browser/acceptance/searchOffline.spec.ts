@@ -2,7 +2,10 @@ import { BENINI } from '../../support/factories';
 import { expect, test } from '../support/fixtures';
 import { searchFor } from '../support/map';
 
-test('a fresh install with no signal finds the Brenta within a second', async ({ phone, server }) => {
+test('a fresh install with no signal finds the Brenta within a second', async ({
+  phone,
+  server,
+}) => {
   const { page } = phone;
   await page.route(`${server.url}/**`, (request) => request.abort());
   await page.context().route('**/basemap/**', (request) => request.abort());

@@ -28,15 +28,13 @@ export function switchToMap(phone: Phone): Promise<void> {
   return phone.tab('Map').first().click();
 }
 
-export function resultRows({ page }: Phone): Locator {
-  return page.getByRole('button', { name: /^K\d / });
-}
-
-/** The list reuses its rows, so their order in the page is not their order on the screen. */
-export function firstResult(phone: Phone): Promise<string | undefined> {
-  return resultRows(phone).evaluateAll((rows: HTMLElement[]) => {
+/** The text of each result that is drawn, from the top down. It can then scroll on to the last. */
+export function readResults({ page }: Phone, { scrollOn = false } = {}): Promise<string[]> {
+  return page.getByRole('button', { name: /^K\d / }).evaluateAll((rows: HTMLElement[], scroll) => {
+    // The list reuses its rows, so their order in the page is not their order on the screen.
     rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
+    if (scroll) rows.at(-1)?.scrollIntoView();
 
-    return rows[0]?.innerText;
-  });
+    return rows.map(({ innerText }) => innerText);
+  }, scrollOn);
 }

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { findWhereabouts, NOWHERE, recallWhereabouts } from './location';
 
@@ -58,7 +59,17 @@ it('reports a refusal, and leaves the receiver off', async () => {
   permit(DENIED);
 
   expect(await findWhereabouts()).toEqual({ denied: true, position: null });
+  expect(await recallWhereabouts()).toEqual({ denied: true, position: null });
   expect(phone.getCurrentPositionAsync).not.toHaveBeenCalled();
+});
+
+it('may ask again on Android once an "Only this time" has run out', async () => {
+  phone.getCurrentPositionAsync.mockResolvedValue(aFix());
+  await findWhereabouts();
+
+  permit(DENIED);
+
+  expect((await recallWhereabouts()).denied).toBe(Platform.OS !== 'android');
 });
 
 it('does not take switched-off location for a refusal', async () => {

@@ -5,9 +5,11 @@ import {
   getLastKnownPositionAsync,
   LocationAccuracy,
   type LocationObject,
+  type LocationPermissionResponse,
   PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 /** Under a wall a fix may never come, and the library sets no limit of its own. */
 const FIX_TIMEOUT_MS = 20_000;
@@ -50,16 +52,32 @@ function freshFix(): Promise<LocationObject | null> {
   });
 }
 
+let refusedSinceLaunch = false;
+
+async function askPermission(): Promise<LocationPermissionResponse> {
+  const answer = await requestForegroundPermissionsAsync();
+  refusedSinceLaunch = answer.status === PermissionStatus.DENIED;
+
+  return answer;
+}
+
+function isRefusal({ status, canAskAgain }: LocationPermissionResponse): boolean {
+  // Android also says "denied" when an "Only this time" has run out.
+  const mayHaveLapsed = Platform.OS === 'android' && canAskAgain && !refusedSinceLaunch;
+
+  return status === PermissionStatus.DENIED && !mayHaveLapsed;
+}
+
 async function read(
-  permission: typeof getForegroundPermissionsAsync,
+  permission: () => Promise<LocationPermissionResponse>,
   fix: () => Promise<LocationObject | null>,
 ): Promise<Whereabouts> {
   try {
-    const { granted, status } = await permission();
-    const location = granted ? await fix() : null;
+    const answer = await permission();
+    const location = answer.granted ? await fix() : null;
 
     return {
-      denied: status === PermissionStatus.DENIED,
+      denied: isRefusal(answer),
       position: location && toPosition(location),
     };
   } catch {
@@ -75,5 +93,5 @@ export function recallWhereabouts(): Promise<Whereabouts> {
 
 /** Asks for the permission if need be, and takes a new fix. */
 export function findWhereabouts(): Promise<Whereabouts> {
-  return read(requestForegroundPermissionsAsync, freshFix);
+  return read(askPermission, freshFix);
 }

@@ -98,7 +98,9 @@ describe('starting Mapbox', () => {
     { style: true, reachable: true, givesUp: false },
     { style: true, reachable: null, givesUp: false },
   ])('waits for tiles or gives up: %j', async ({ style, reachable, givesUp }) => {
-    jest.mocked(NetInfo.fetch).mockResolvedValue({ isInternetReachable: reachable } as NetInfoState);
+    jest
+      .mocked(NetInfo.fetch)
+      .mockResolvedValue({ isInternetReachable: reachable } as NetInfoState);
 
     showMap();
     if (style) finishLoading('Style');
@@ -154,7 +156,9 @@ describe('using the map', () => {
     await tap(CLUSTER);
 
     expect(native.mock.lastCall?.[2]).toEqual([JSON.stringify(CLUSTER), 2, 0]);
-    expect(mockSetCamera.mock.calls).toMatchObject([[{ bounds: { ne: [11.1, 46], sw: [10.9, 46] } }]]);
+    expect(mockSetCamera.mock.calls).toMatchObject([
+      [{ bounds: { ne: [11.1, 46], sw: [10.9, 46] } }],
+    ]);
   });
 
   it('offers every route of a cluster that no zoom would split', async () => {

@@ -52,7 +52,8 @@ export function MapboxView(props: MapViewProps): ReactNode {
     const map: TappedMap = {
       markersIn: async (cluster, count) =>
         ((await source.getClusterLeaves(cluster, count, 0)) as FeatureCollection).features,
-      centreOn: ({ lat, lng }) => camera.current?.setCamera({ centerCoordinate: [lng, lat], ...GLIDE }),
+      centreOn: ({ lat, lng }) =>
+        camera.current?.setCamera({ centerCoordinate: [lng, lat], ...GLIDE }),
       fit,
       choose: (routeIds) => props.onChoose?.(routeIds),
     };

@@ -34,7 +34,9 @@ async function markersOf(map: TappedMap, feature: Feature): Promise<Feature[]> {
 /** Zooms to the routes of a cluster, or chooses the routes that start under the finger. */
 export async function answerTap(map: TappedMap, touched: Feature[], finger: Spot): Promise<void> {
   // A finger can cover several features. It means the one nearest to its middle.
-  const [target] = placed(touched).sort((a, b) => metresBetween(finger, a) - metresBetween(finger, b));
+  const [target] = placed(touched).sort(
+    (a, b) => metresBetween(finger, a) - metresBetween(finger, b),
+  );
   if (!target) return map.choose([]);
 
   const markers = placed(await markersOf(map, target.feature));

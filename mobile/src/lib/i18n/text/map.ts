@@ -31,7 +31,7 @@ export const map = defineText({
       offline: 'Karte offline nicht verfügbar',
       unsupported: 'Die Karte lässt sich hier nicht anzeigen',
     },
-    showAnyway: 'Karte trotzdem zeigen',
+    showAnyway: 'Trotzdem zeigen',
     showList: 'Liste: {{routes}}',
     locate: 'Meinen Standort finden',
     denied: 'Standort ist aus',
