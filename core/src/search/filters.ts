@@ -6,7 +6,7 @@ export interface Range {
   max: number | null;
 }
 
-export const RANGE_FIGURES = ['gainM', 'altMaxM'] as const;
+const RANGE_FIGURES = ['gainM', 'altMaxM'] as const;
 export type RangeFigure = (typeof RANGE_FIGURES)[number];
 
 export interface RouteFilters extends Record<RangeFigure, Range> {

@@ -8,7 +8,7 @@ import { useFormat } from './useFormat';
 
 export type FilterName = keyof RouteFilters;
 
-export interface FilterSummary {
+interface FilterSummary {
   name: FilterName;
   /** What it is set to, such as "Gain ≤ 800 m". Null while it is not set. */
   setTo: string | null;
