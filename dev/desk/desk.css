@@ -52,3 +52,9 @@
   height: 18px;
   accent-color: var(--pine);
 }
+
+/* Tailwind would otherwise draw placeholders in a grey of too little contrast. */
+#root input::placeholder,
+#root textarea::placeholder {
+  color: var(--faint);
+}
