@@ -1,6 +1,6 @@
 export * from './distance';
 export * from './filters';
-export { wordsOf } from './fold';
+export { plainText, wordsOf } from './fold';
 export * from './order';
 export * from './regions';
 export * from './routeIndex';
