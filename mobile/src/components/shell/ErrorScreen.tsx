@@ -27,10 +27,16 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       >
         <Button kind="main" label={t('common.retry')} onPress={retry} />
         <Button label={t('common.openMap')} onPress={openMap} />
+        <Text
+          selectable
+          variant="digits"
+          tone="faint"
+          className="pt-3 text-center"
+          numberOfLines={6}
+        >
+          {String(error)}
+        </Text>
       </Signpost>
-      <Text selectable variant="digits" tone="faint" className="text-center" numberOfLines={6}>
-        {String(error)}
-      </Text>
     </Screen>
   );
 }
