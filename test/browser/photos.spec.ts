@@ -2,7 +2,7 @@ import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 import { type GalleryPhoto, photoApi } from '@cengia/core/photos';
 
-import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
+import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { aPicture, photosProcessed, sharePhoto } from '../support/photos';
 import type { TestServer } from '../support/testServer';
 import { expect, test } from './support/fixtures';
@@ -109,10 +109,14 @@ test('a photo over the daily limit stays on the phone until it is deleted', asyn
   phone,
   server,
 }) => {
-  server.setTime('2026-07-10T12:00:00Z');
   const ada = server.member('Ada');
-  await Promise.all(Array.from({ length: 30 }, () => sharePhoto(ada, { routeId: BENINI.id })));
   await phone.signIn('Ada');
+
+  // With the clock stopped, no midnight can renew the allowance.
+  server.setTime(new Date().toISOString());
+  for (let sent = 0; sent < 30; sent += 1) {
+    await ada.call(photoApi.remove, { params: await sharePhoto(ada) });
+  }
   await phone.open(ROUTE_PAGE);
 
   const refused = phone.button('Photo by Ada, Not sent');

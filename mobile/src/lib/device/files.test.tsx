@@ -20,8 +20,8 @@ it("finds a kept file after the cache is emptied and the app's folder has moved"
   expect(new File(uri).exists).toBe(false);
 
   const moved = new Directory('file:///updated/document/');
-  moved.create({ intermediates: true });
-  await new Directory(Paths.document, 'member-ada').move(new Directory(moved, 'member-ada'));
+  new Directory(moved, 'member-ada').create({ intermediates: true });
+  await new File(Paths.document, 'member-ada', NAME).move(new File(moved, 'member-ada', NAME));
   jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
 
   const now = `file:///updated/document/member-ada/${NAME}`;

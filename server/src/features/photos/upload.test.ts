@@ -41,6 +41,10 @@ function formOf(...parts: [name: string, value: string | Buffer][]): FormData {
   return form;
 }
 
+function received(): string[] {
+  return readdirSync(mediaFolder(server.ctx, 'received'));
+}
+
 async function paddedTo(length: number): Promise<Buffer> {
   return Buffer.concat([await aPicture().toBuffer()], length);
 }
@@ -77,7 +81,38 @@ describe('the form', () => {
       const message = expect.stringMatching(cause) as string;
       expect(await post(init)).toMatchObject({ http, message });
     }
-    expect(readdirSync(mediaFolder(server.ctx, 'received'))).toEqual([]);
+    expect(received()).toEqual([]);
+  });
+});
+
+describe('a form of unstated length', () => {
+  /** Sends the start of a form and this much of its file, and then keeps the line open. */
+  function postStart(length: number, signal: AbortSignal): Promise<object> {
+    const head = '--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+    const start = Buffer.concat([Buffer.from(head)], length);
+    const body = new ReadableStream({ start: (stream) => stream.enqueue(start) });
+    const headers = { 'Content-Type': 'multipart/form-data; boundary=x' };
+
+    return post({ body, headers, signal, duplex: 'half' });
+  }
+
+  it('leaves no file when the signal drops halfway', async () => {
+    const line = new AbortController();
+    const upload = postStart(MB, line.signal);
+    await expect.poll(received, { timeout: 30_000 }).toHaveLength(1);
+
+    line.abort();
+
+    await expect(upload).rejects.toThrow();
+    await expect.poll(received, { timeout: 30_000 }).toEqual([]);
+  });
+
+  it('is refused as soon as it passes 15 MB', async () => {
+    const line = new AbortController();
+
+    expect(await postStart(16 * MB, line.signal)).toMatchObject({ code: 'photo_size' });
+    expect(received()).toEqual([]);
+    line.abort();
   });
 });
 
@@ -122,7 +157,7 @@ describe('thirty a day', () => {
     );
     expect(server.ctx.db.select().from(photos).all()).toHaveLength(30);
     expect(readdirSync(mediaFolder(server.ctx, 'full'))).toHaveLength(30);
-    expect(readdirSync(mediaFolder(server.ctx, 'received'))).toEqual([]);
+    expect(received()).toEqual([]);
     expect(await ada.call(meApi.get, {})).toMatchObject({
       reputation: 90,
       badges: [{ code: 'photographer' }],
