@@ -110,7 +110,9 @@ describe('a photo that is pending at start', () => {
 
     await restart();
 
-    await expect.poll(() => photoById(server.ctx, id), { timeout: 30_000 }).toMatchObject({ status: 'visible' });
+    await expect
+      .poll(() => photoById(server.ctx, id), { timeout: 30_000 })
+      .toMatchObject({ status: 'visible' });
   });
 });
 

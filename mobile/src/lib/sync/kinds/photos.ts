@@ -2,10 +2,11 @@ import { idParams } from '@cengia/core/fields';
 import { photoApi, photoSchema } from '@cengia/core/photos';
 import { z } from 'zod';
 
-import { ApiError, hasStatus } from '../../api/errors';
+import { ApiError } from '../../api/errors';
 import { photoFileName } from '../../photos/fileName';
 import { uploadPhoto } from '../../photos/upload';
 import { type RecordKey, writeKind } from './kind';
+import { unlessGone } from './unlessGone';
 
 function target({ id }: { id: string }): RecordKey {
   return `photo:${id}`;
@@ -71,14 +72,8 @@ export const photoKinds = {
       const own = await draft.get('photo', photoId);
       if (own) await draft.patch('photo', photoId, { likeCount: own.likeCount + (liked ? 1 : -1) });
     },
-    async send({ photoId, liked }, call) {
-      try {
-        await call(photoApi.setLike, { params: { id: photoId }, body: { liked } });
-      } catch (error) {
-        // The photo has gone since, which leaves the member nothing to retry or to lose.
-        if (!hasStatus(error, 404)) throw error;
-      }
-    },
+    send: ({ photoId, liked }, call) =>
+      unlessGone(call(photoApi.setLike, { params: { id: photoId }, body: { liked } })),
     resend: (lost) => lost('photoLike').map(({ photoId }) => ({ photoId, liked: true })),
   }),
 };
