@@ -73,17 +73,17 @@ export function PhotoTile({ photo, shape, onPress }: Props): ReactNode {
         {mark && <Sticker {...MARK_LOOKS[mark]} label={shape === 'small' ? undefined : markName} />}
       </View>
 
-      <View className="items-end">
-        {mark === 'sending' && <UploadProgress />}
-        {count > 0 && shape !== 'small' && (
+      {mark === 'sending' && <UploadProgress />}
+      {count > 0 && shape !== 'small' && (
+        <View className="items-end">
           <Sticker
             icon={Heart}
             tone={liked ? 'alarm' : 'ink'}
             filled={liked}
             label={format.number(count)}
           />
-        )}
-      </View>
+        </View>
+      )}
     </Touch>
   );
 }

@@ -18,7 +18,7 @@ import { romeDay } from '../scores/periods';
 import { markChanged } from '../sync/changes';
 import { receiveForm } from './form';
 import { inspectImage } from './images';
-import { ownPhoto, photoByMedia } from './queries';
+import { ownPhoto } from './queries';
 import { mediaFile, removeMedia } from './storage';
 import { photoQuotas, photos } from './tables';
 
@@ -80,6 +80,7 @@ export async function receivePhoto(
 ): Promise<Photo> {
   const mediaId = randomUUID();
   const path = mediaFile(ctx, 'received', mediaId);
+  let photo: Photo | undefined;
 
   try {
     const { id = randomUUID(), routeId, checkInId = null } = await receiveForm(request, path);
@@ -88,7 +89,7 @@ export async function receivePhoto(
     // An upload can take minutes, in which the account may have been deleted.
     admit(ctx, request.headers.authorization, 'member');
 
-    return commit(() =>
+    photo = commit(() =>
       createPhoto(ctx, {
         id,
         userId: caller.id,
@@ -101,8 +102,10 @@ export async function receivePhoto(
         createdAt: ctx.now().toISOString(),
       }),
     );
+
+    return photo;
   } finally {
     // A refusal or a replay leaves a file that no photo names.
-    if (!photoByMedia(ctx, mediaId)) removeMedia(ctx, mediaId);
+    if (photo?.mediaId !== mediaId) removeMedia(ctx, mediaId);
   }
 }
