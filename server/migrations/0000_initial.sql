@@ -47,6 +47,20 @@ CREATE TABLE `check_ins` (
 CREATE INDEX `check_ins_user_route` ON `check_ins` (`user_id`,`route_id`,`date`);--> statement-breakpoint
 CREATE INDEX `check_ins_user_date` ON `check_ins` (`user_id`,`imported`,`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `check_ins_route_date` ON `check_ins` (`route_id`,`date`);--> statement-breakpoint
+CREATE TABLE `corrections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`route_id` text NOT NULL,
+	`changes` text NOT NULL,
+	`note` text,
+	`status` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `corrections_user` ON `corrections` (`user_id`,`status`);--> statement-breakpoint
+CREATE INDEX `corrections_waiting` ON `corrections` (`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `favourites` (
 	`user_id` text NOT NULL,
 	`route_id` text NOT NULL,
@@ -226,6 +240,7 @@ CREATE TABLE `routes` (
 	`rating_count` integer DEFAULT 0 NOT NULL,
 	`gpx_path` text,
 	`retired` integer DEFAULT false NOT NULL,
+	`added_by_moderator` integer DEFAULT false NOT NULL,
 	`updated_at` text NOT NULL,
 	`facts` text NOT NULL,
 	`edits` text DEFAULT '{}' NOT NULL

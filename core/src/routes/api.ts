@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Endpoints, pageOf } from '../api';
 import { idParams } from '../fields';
+import { newRouteSchema, routeChangesSchema } from './changes';
 import { routeSchema } from './schema';
 
 export const routeApi = {
@@ -19,6 +20,23 @@ export const routeApi = {
     summary: 'One route',
     access: 'public',
     params: idParams,
+    reply: routeSchema,
+  },
+  create: {
+    method: 'POST',
+    path: '/routes',
+    summary: 'Add a route. Facts that are left out are not recorded.',
+    access: 'moderator',
+    body: newRouteSchema,
+    reply: routeSchema,
+  },
+  edit: {
+    method: 'PUT',
+    path: '/routes/:id',
+    summary: 'Change the given facts of a route, retire it or bring it back',
+    access: 'moderator',
+    params: idParams,
+    body: routeChangesSchema,
     reply: routeSchema,
   },
 } as const satisfies Endpoints;

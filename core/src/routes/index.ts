@@ -1,4 +1,7 @@
 export * from './api';
+export * from './changes';
 export * from './closure';
+export * from './conflicts';
 export * from './duration';
 export * from './schema';
+export * from './typed';

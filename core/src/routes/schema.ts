@@ -9,7 +9,14 @@ export type Grade = (typeof GRADES)[number];
 export const ROUTE_FEATURES = ['bridge', 'ladder', 'zipline', 'cable_car'] as const;
 export type RouteFeature = (typeof ROUTE_FEATURES)[number];
 
-const dayOfYear = z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/, 'Expected MM-DD');
+/** Makes a day of an `MM-DD`. Any year with a 29 February will do. */
+export function inLeapYear(monthAndDay: string): string {
+  return `2024-${monthAndDay}`;
+}
+
+export const dayOfYear = z
+  .string()
+  .refine((value) => day.safeParse(inLeapYear(value)).success, 'Expected a day as MM-DD');
 
 export const closureSchema = z.object({
   reason: z.string(),
@@ -67,6 +74,10 @@ export const routeSchema = z.object({
   ratingCount: z.int(),
   /** A retired route leaves map and search, but stays in logbooks and lists. */
   retired: z.boolean(),
+  /** Present on a route that is not from the bundled catalogue. */
+  addedByModerator: z.literal(true).optional(),
+  /** The names of the facts that moderators have set, where there are any. */
+  editedFacts: z.array(z.string()).optional(),
   updatedAt: instant,
 });
 export type Route = z.infer<typeof routeSchema>;

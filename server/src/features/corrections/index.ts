@@ -1,3 +1,34 @@
-import type { Feature } from '../feature';
+import { correctionApi } from '@cengia/core/corrections';
 
-export const correctionsFeature: Feature = {};
+import type { Feature } from '../feature';
+import {
+  createCorrection,
+  decideCorrection,
+  forgetCorrections,
+  ownCorrection,
+  withdrawCorrection,
+} from './queries';
+import { waitingCorrections } from './waiting';
+
+export const correctionsFeature: Feature = {
+  serve(api) {
+    const { ctx, options } = api;
+
+    api.write(correctionApi.create, ({ caller, body }) => createCorrection(ctx, caller.id, body));
+
+    api.write(correctionApi.withdraw, ({ caller, params }) => {
+      withdrawCorrection(ctx, caller.id, params.id);
+
+      return {};
+    });
+
+    api.handle(correctionApi.waiting, ({ query }) =>
+      waitingCorrections(ctx, options.publicUrl, query.cursor),
+    );
+
+    api.write(correctionApi.decide, ({ params, body }) => decideCorrection(ctx, params.id, body));
+  },
+
+  records: { correction: ownCorrection.load },
+  forget: forgetCorrections,
+};

@@ -13,6 +13,13 @@ import { routes } from './tables';
 
 const COUNTED_FACTS = ['country', 'region', 'difficulty', 'gainM', 'altMaxM'] as const;
 
+/** A closure that has only been checked again is no news. */
+function hasNewClosure(before: RouteFacts, { closure }: RouteFacts): boolean {
+  const terms = ['reason', 'from', 'until'] as const;
+
+  return closure !== null && terms.some((term) => closure[term] !== before.closure?.[term]);
+}
+
 function replaceFacts(ctx: Context, id: string, before: RouteFacts, facts: RouteFacts): void {
   if (isDeepStrictEqual(before, facts)) return;
 
@@ -20,7 +27,7 @@ function replaceFacts(ctx: Context, id: string, before: RouteFacts, facts: Route
   ctx.db.update(routes).set({ facts, updatedAt }).where(eq(routes.id, id)).run();
 
   if (COUNTED_FACTS.some((name) => before[name] !== facts[name])) refreshClimbersOf(ctx, id);
-  if (facts.closure && facts.closure.reason !== before.closure?.reason) announceClosure(ctx, id);
+  if (hasNewClosure(before, facts)) announceClosure(ctx, id);
 }
 
 /** A fact that a moderator has set is no longer model-labelled. */
@@ -30,10 +37,15 @@ function withEdits(facts: RouteFacts, edits: Partial<RouteFacts>): RouteFacts {
   return { ...facts, ...edits, modelLabelled };
 }
 
-export function addRoute(ctx: Context, id: string, facts: RouteFacts): void {
+export function addRoute(
+  ctx: Context,
+  id: string,
+  facts: RouteFacts,
+  { addedByModerator = true } = {},
+): void {
   const updatedAt = nextUpdatedAt(ctx);
 
-  ctx.db.insert(routes).values({ id, facts, updatedAt }).run();
+  ctx.db.insert(routes).values({ id, facts, addedByModerator, updatedAt }).run();
 }
 
 /** A moderator's change. It is remembered apart, so that it outlasts a newer bundled catalogue. */
@@ -56,7 +68,7 @@ export function loadCatalogue(ctx: Context, catalogue = bundledRoutes): void {
       const row = stored.get(route.id);
 
       if (row) replaceFacts(ctx, row.id, row.facts, withEdits(facts, row.edits));
-      else addRoute(ctx, route.id, facts);
+      else addRoute(ctx, route.id, facts, { addedByModerator: false });
     }
   });
 }

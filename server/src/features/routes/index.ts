@@ -1,8 +1,9 @@
-import { routeApi } from '@cengia/core/routes';
+import { type Route, routeApi } from '@cengia/core/routes';
 import { gt } from 'drizzle-orm';
 
 import { toPage } from '../../http/paging';
 import type { Feature } from '../feature';
+import { changeRoute, createRoute } from './editing';
 import { loadCatalogue } from './facts';
 import { presentRoute, requireRoute } from './queries';
 import { routes } from './tables';
@@ -13,10 +14,23 @@ export const routesFeature: Feature = {
   serve(api) {
     const { ctx } = api;
     const { publicUrl } = api.options;
+    const present = (id: string): Route => presentRoute(requireRoute(ctx, id), publicUrl);
 
     loadCatalogue(ctx);
 
-    api.handle(routeApi.get, ({ params }) => presentRoute(requireRoute(ctx, params.id), publicUrl));
+    api.handle(routeApi.get, ({ params }) => present(params.id));
+
+    api.write(routeApi.create, ({ body }) => {
+      createRoute(ctx, body);
+
+      return present(body.id);
+    });
+
+    api.write(routeApi.edit, ({ params, body }) => {
+      changeRoute(ctx, params.id, body);
+
+      return present(params.id);
+    });
 
     api.handle(routeApi.changed, ({ query }) => {
       const changed = ctx.db

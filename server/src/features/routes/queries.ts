@@ -26,9 +26,13 @@ const addToTotals = prepared((db) =>
     .where(hasId),
 );
 
+export function findRoute(ctx: Context, id: string): RouteRow | undefined {
+  return routeById(ctx.db).get({ id });
+}
+
 /** The route's row, or a 404. */
 export function requireRoute(ctx: Context, id: string): RouteRow {
-  return found(routeById(ctx.db).get({ id }));
+  return found(findRoute(ctx, id));
 }
 
 /** Later than every `updatedAt` so far, whatever the clock does, so that no sync skips a change. */
@@ -50,6 +54,8 @@ export function adjustTotals(
 }
 
 export function presentRoute(row: RouteRow, publicUrl: string): Route {
+  const editedFacts = Object.keys(row.edits);
+
   return {
     id: row.id,
     ...row.facts,
@@ -58,6 +64,8 @@ export function presentRoute(row: RouteRow, publicUrl: string): Route {
     avgRating: row.ratingCount > 0 ? row.ratingSum / row.ratingCount : null,
     ratingCount: row.ratingCount,
     retired: row.retired,
+    ...(row.addedByModerator && { addedByModerator: true }),
+    ...(editedFacts.length > 0 && { editedFacts }),
     updatedAt: row.updatedAt,
   };
 }

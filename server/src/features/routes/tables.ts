@@ -20,6 +20,7 @@ export const routes = sqliteTable(
     /** The path of the route's track on this server. It changes when the track does. */
     gpxPath: text(),
     retired: integer({ mode: 'boolean' }).notNull().default(false),
+    addedByModerator: integer({ mode: 'boolean' }).notNull().default(false),
     updatedAt: text().notNull(),
     /** The bundled facts with `edits` on top. */
     facts: text({ mode: 'json' }).$type<RouteFacts>().notNull(),

@@ -1,1 +1,31 @@
-export const correctionKinds = {};
+import { correctionApi, newCorrectionSchema } from '@cengia/core/corrections';
+import { idParams } from '@cengia/core/fields';
+
+import { type RecordKey, writeKind } from './kind';
+
+function target({ id }: { id: string }): RecordKey {
+  return `correction:${id}`;
+}
+
+export const correctionKinds = {
+  suggestCorrection: writeKind({
+    payload: newCorrectionSchema,
+    effect: 'create',
+    target,
+    subject: ({ routeId, note }) => ({ routeId, text: note ?? undefined }),
+    apply: (correction, draft, made) =>
+      draft.add('correction', correction.id, { ...correction, ...made, status: 'open' }),
+    send: (body, call) => call(correctionApi.create, { body }),
+    // A server that has lost an accepted one has lost its changes too, so it waits again.
+    resend: (lost) => lost('correction').filter(({ status }) => status !== 'declined'),
+  }),
+
+  withdrawCorrection: writeKind({
+    payload: idParams,
+    effect: 'remove',
+    target,
+    subject: async ({ id }, draft) => ({ routeId: (await draft.get('correction', id))?.routeId }),
+    apply: ({ id }, draft) => draft.remove('correction', id),
+    send: (params, call) => call(correctionApi.withdraw, { params }),
+  }),
+};

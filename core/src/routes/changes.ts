@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { blankableText, recordId, text } from '../fields';
+import { closureSchema, GRADES, ROUTE_FEATURES } from './schema';
+
+export const ACCESS_TEXT_MAX = 1000;
+export const CLOSURE_REASON_MAX = 200;
+
+const NAME_MAX = 80;
+
+/** Five decimals of a degree are about a metre. */
+function degrees(minimum: number, maximum: number): z.ZodNumber {
+  return z
+    .number()
+    .min(minimum)
+    .max(maximum)
+    .overwrite((value) => Number(value.toFixed(5)));
+}
+
+// Europe with its Atlantic islands. An Alpine position given longitude first falls outside.
+const latitude = degrees(27, 72);
+const longitude = degrees(-32, 45);
+
+export const europeanSpotSchema = z.object({ lat: latitude, lng: longitude });
+
+const place = blankableText(NAME_MAX);
+const altitude = z.int().min(0).max(4810).nullable();
+
+/** The facts that a moderator can set and a member can suggest, with the values that make sense. */
+export const editableFactsSchema = z.strictObject({
+  name: text(3, NAME_MAX),
+  altNames: z.array(text(1, NAME_MAX)).max(10),
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/),
+  region: text(1, NAME_MAX),
+  municipality: place,
+  massif: place,
+  ...europeanSpotSchema.shape,
+  difficulty: z.literal(GRADES),
+  durationMin: z.int().min(5).max(1440).nullable(),
+  gainM: z.int().min(0).max(3000).nullable(),
+  lengthM: z.int().min(10).max(30_000).nullable(),
+  altMinM: altitude,
+  altMaxM: altitude,
+  features: z.array(z.enum(ROUTE_FEATURES)).overwrite((features) => [...new Set(features)]),
+  parkingLat: latitude.nullable(),
+  parkingLng: longitude.nullable(),
+  access: blankableText(ACCESS_TEXT_MAX),
+  trailhead: place,
+  trails: z.array(text(1, NAME_MAX)).max(10),
+  startsAt: place,
+  endsAt: place,
+  hut: place,
+  closure: closureSchema
+    .extend({ reason: text(3, CLOSURE_REASON_MAX) })
+    .refine(({ from, until }) => !from === !until, 'Give both `from` and `until`, or neither')
+    .nullable(),
+});
+export type EditableFacts = z.infer<typeof editableFactsSchema>;
+
+export const factChangesSchema = editableFactsSchema.partial();
+export type FactChanges = z.infer<typeof factChangesSchema>;
+
+export const routeChangesSchema = factChangesSchema.extend({ retired: z.boolean().optional() });
+export type RouteChanges = z.infer<typeof routeChangesSchema>;
+
+export const newRouteSchema = factChangesSchema
+  .required({ name: true, country: true, region: true, lat: true, lng: true, difficulty: true })
+  .extend({ id: recordId });
+export type NewRoute = z.infer<typeof newRouteSchema>;

@@ -1,0 +1,109 @@
+// Figures as people type and paste them. Each reader gives undefined where it would have to guess.
+import type { Spot } from '../search/distance';
+import { dayOfYear } from './schema';
+
+function tidy(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[’′]/g, "'")
+    .replace(/[”″]|''/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function decimal(digits = '0'): number {
+  return Number(digits.replace(',', '.'));
+}
+
+const LENGTH = /^([\d.,' ]*\d) ?(km|hm|mt?|met(?:res?|ers?|ri))?\.?$/;
+const IN_THOUSANDS = /^[1-9]\d?[.,' ]\d{3}$/;
+const PLAIN_NUMBER = /^\d+([.,]\d+)?$/;
+
+/** Whole metres from `2800`, `2.800`, `2 800 m`, `450,5` or `1,2 km`. */
+export function readMetres(text: string): number | undefined {
+  const [, digits = '', unit] = LENGTH.exec(tidy(text)) ?? [];
+
+  if (unit !== 'km' && IN_THOUSANDS.test(digits)) return Number(digits.replace(/\D/g, ''));
+  if (!PLAIN_NUMBER.test(digits)) return undefined;
+
+  const value = decimal(digits);
+  const mayBeKilometres = !unit && !Number.isInteger(value) && value < 100;
+  if (mayBeKilometres) return undefined;
+
+  return Math.round(unit === 'km' ? value * 1000 : value);
+}
+
+const HOURS = '(?:h|hrs?|hours?|or[ae]|std|stunden?)\\.?';
+const MINUTES = "(?:'|m|mins?|minut(?:es?|i|en))\\.?";
+
+const HOURS_AND_MINUTES = new RegExp(`^(\\d+) ?${HOURS}(?: ?([0-5]?\\d) ?(?:${MINUTES})?)?$`);
+const CLOCK_TIME = new RegExp(`^(\\d+):([0-5]\\d) ?(?:${HOURS})?$`);
+// Other pairs of decimals are refused: on Italian signposts, 2.30 is two and a half hours.
+const DECIMAL_HOURS = new RegExp(`^(\\d+[.,](?:\\d|75)) ?${HOURS}$`);
+const ONLY_MINUTES = new RegExp(`^(\\d+) ?(${MINUTES})?$`);
+
+/** A smaller number with no unit could be hours. */
+const SURELY_MINUTES = 15;
+
+/** Minutes from `2h 15`, `2:15`, `2,5 ore`, `135 min` or `135`. */
+export function readMinutes(text: string): number | undefined {
+  const typed = tidy(text);
+
+  const [, hours, minutes] =
+    HOURS_AND_MINUTES.exec(typed) ?? CLOCK_TIME.exec(typed) ?? DECIMAL_HOURS.exec(typed) ?? [];
+  if (hours) return Math.round(decimal(hours) * 60 + decimal(minutes));
+
+  const [, count, unit] = ONLY_MINUTES.exec(typed) ?? [];
+  const isClear = unit !== undefined || count === '0' || Number(count) >= SURELY_MINUTES;
+
+  return isClear ? Number(count) : undefined;
+}
+
+const SIXTIETHS = '[0-5]?\\d(?:[.,]\\d+)?';
+const ANGLE = `(-?\\d+[.,]\\d+°?|\\d+° ?${SIXTIETHS}'(?: ?${SIXTIETHS}")?)`;
+// An O is not taken: it is east in German and west in Italian.
+const SPOT = new RegExp(`^\\(?n? ?${ANGLE} ?n?[ ,;/]+([ew]?) ?${ANGLE} ?([ew]?)\\)?$`);
+
+function readAngle(angle: string): number {
+  const [degrees, minutes, seconds] = angle.match(/[-\d.,]+/g) ?? [];
+
+  return decimal(degrees) + decimal(minutes) / 60 + decimal(seconds) / 3600;
+}
+
+/** A position from `46.5, 11.8`, `46,5 11,8`, `46.5° N, 11.8° E` or `46°30'00"N 11°48'00"E`. */
+export function readSpot(text: string): Spot | undefined {
+  const [, lat, sideBefore, lng, sideAfter] = SPOT.exec(tidy(text)) ?? [];
+  if (!lat || !lng) return undefined;
+
+  const isWest = sideBefore === 'w' || sideAfter === 'w';
+
+  return { lat: readAngle(lat), lng: isWest ? -Math.abs(readAngle(lng)) : readAngle(lng) };
+}
+
+/** How each month's name begins in English, Italian and German. */
+const MONTHS = [
+  ['jan', 'gen', 'jän'],
+  ['feb'],
+  ['mar', 'mär'],
+  ['apr'],
+  ['may', 'mag', 'mai'],
+  ['jun', 'giu'],
+  ['jul', 'lug'],
+  ['aug', 'ago'],
+  ['sep', 'set'],
+  ['oct', 'ott', 'okt'],
+  ['nov'],
+  ['dec', 'dic', 'dez'],
+];
+
+const DAY_FIRST = /^(\d\d?)(?:st|nd|rd|th|[°º])?[ ./-]+(\d\d?|[a-zä]{3,})\.?$/;
+const NAME_FIRST = /^([a-zä]{3,})\.? (\d\S*)$/;
+
+/** `MM-DD` from `1/11`, `1.11.`, `1 November`, `Nov 1` or `15 maggio`. In digits the day is first. */
+export function readDayOfYear(text: string): string | undefined {
+  const [, day = '', month = ''] = DAY_FIRST.exec(tidy(text).replace(NAME_FIRST, '$2 $1')) ?? [];
+  const named = MONTHS.findIndex((names) => names.includes(month.slice(0, 3))) + 1;
+
+  return dayOfYear.safeParse(`${String(named || month).padStart(2, '0')}-${day.padStart(2, '0')}`)
+    .data;
+}

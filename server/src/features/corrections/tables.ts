@@ -1,0 +1,27 @@
+import { CORRECTION_STATUSES } from '@cengia/core/corrections';
+import type { FactChanges } from '@cengia/core/routes';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { users } from '../members/tables';
+import { routes } from '../routes/tables';
+
+export const corrections = sqliteTable(
+  'corrections',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    routeId: text()
+      .notNull()
+      .references(() => routes.id),
+    changes: text({ mode: 'json' }).$type<FactChanges>().notNull(),
+    note: text(),
+    status: text({ enum: CORRECTION_STATUSES }).notNull(),
+    createdAt: text().notNull(),
+  },
+  (table) => [
+    index('corrections_user').on(table.userId, table.status),
+    index('corrections_waiting').on(table.status, table.createdAt, table.id),
+  ],
+);

@@ -1,0 +1,70 @@
+import { latestDay } from '@cengia/core/days';
+import {
+  conflictsOf,
+  type FactChanges,
+  type NewRoute,
+  type RouteChanges,
+  type RouteFacts,
+} from '@cengia/core/routes';
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { Refusal } from '../../http/refusal';
+import { addRoute, editRoute } from './facts';
+import { findRoute, nextUpdatedAt, requireRoute } from './queries';
+import { routes } from './tables';
+
+const NOTHING_RECORDED = {
+  altNames: [],
+  municipality: null,
+  massif: null,
+  sourceGrade: null,
+  lengthM: null,
+  gainM: null,
+  altMinM: null,
+  altMaxM: null,
+  durationMin: null,
+  features: [],
+  access: null,
+  trailhead: null,
+  startsAt: null,
+  endsAt: null,
+  trails: [],
+  hut: null,
+  parkingLat: null,
+  parkingLng: null,
+  closure: null,
+  osm: [],
+  sat: null,
+  modelLabelled: [],
+} satisfies Partial<RouteFacts>;
+
+/** Refuses changes that are each in range, but make no sense in the route as it would be. */
+export function checkChanges(ctx: Context, facts: RouteFacts, changes: FactChanges): void {
+  const [conflict] = conflictsOf(facts, changes);
+  if (conflict) throw new Refusal(422, conflict.code, conflict.message);
+
+  if (changes.closure && changes.closure.checkedOn > latestDay(ctx.now())) {
+    throw new Refusal(422, 'checked_in_future', 'A closure cannot have been checked in the future');
+  }
+}
+
+export function createRoute(ctx: Context, { id, ...given }: NewRoute): void {
+  if (findRoute(ctx, id)) return;
+
+  const facts = { ...NOTHING_RECORDED, ...given };
+
+  checkChanges(ctx, facts, given);
+  addRoute(ctx, id, facts);
+}
+
+export function changeRoute(ctx: Context, id: string, { retired, ...changes }: RouteChanges): void {
+  const route = requireRoute(ctx, id);
+
+  checkChanges(ctx, route.facts, changes);
+  editRoute(ctx, id, changes);
+  if (retired === undefined || retired === route.retired) return;
+
+  const updatedAt = nextUpdatedAt(ctx);
+  ctx.db.update(routes).set({ retired, updatedAt }).where(eq(routes.id, id)).run();
+}
