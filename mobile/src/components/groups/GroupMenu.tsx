@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
@@ -12,14 +11,12 @@ import { useWrite } from '../../hooks/useWrite';
 import { askToConfirm } from '../../store/confirmation';
 import { showToast } from '../../store/toasts';
 import { goBack } from '../../utils/goBack';
-import { IconButton } from '../ui/IconButton';
-import { MenuSheet } from '../ui/MenuSheet';
+import { MenuButton } from '../ui/MenuButton';
 import type { JoinedGroup } from './WithGroup';
 
 export function GroupMenu({ group, list }: JoinedGroup): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
-  const [open, setOpen] = useState(false);
   const isOwner = useAccount()?.id === group.ownerId;
   const { id, name } = group;
 
@@ -40,37 +37,32 @@ export function GroupMenu({ group, list }: JoinedGroup): ReactNode {
   const leaveMessage = t(isOwner ? 'groups.leaveGroup.asOwner' : 'groups.leaveGroup.message');
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setOpen(true)} />
-      <MenuSheet
-        open={open}
-        title={name}
-        onClose={() => setOpen(false)}
-        choices={[
-          isOwner && {
-            icon: Pencil,
-            label: t('groups.rename'),
-            onPress: () => router.push(`/group/${id}/rename`),
-          },
-          {
-            icon: PenLine,
-            label: t(list.note ? 'lists.editNote' : 'lists.addNote'),
-            onPress: () => router.push(`/list/${list.id}/edit`),
-          },
-          group.memberCount > 1 && {
-            icon: LogOut,
-            tone: 'alarm',
-            label: t('groups.write.leaveGroup'),
-            onPress: () => part('leaveGroup', leaveMessage),
-          },
-          isOwner && {
-            icon: Trash2,
-            tone: 'alarm',
-            label: t('groups.write.removeGroup'),
-            onPress: () => part('removeGroup', t('groups.removeGroup.message')),
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={name}
+      choices={[
+        isOwner && {
+          icon: Pencil,
+          label: t('groups.rename'),
+          onPress: () => router.push(`/group/${id}/rename`),
+        },
+        {
+          icon: PenLine,
+          label: t(list.note ? 'lists.editNote' : 'lists.addNote'),
+          onPress: () => router.push(`/list/${list.id}/edit`),
+        },
+        group.memberCount > 1 && {
+          icon: LogOut,
+          tone: 'alarm',
+          label: t('groups.write.leaveGroup'),
+          onPress: () => part('leaveGroup', leaveMessage),
+        },
+        isOwner && {
+          icon: Trash2,
+          tone: 'alarm',
+          label: t('groups.write.removeGroup'),
+          onPress: () => part('removeGroup', t('groups.removeGroup.message')),
+        },
+      ]}
+    />
   );
 }

@@ -1,23 +1,20 @@
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '../../hooks/useWrite';
 import { askToConfirm } from '../../store/confirmation';
 import { showToast } from '../../store/toasts';
 import { goBack } from '../../utils/goBack';
-import { IconButton } from '../ui/IconButton';
-import { MenuSheet } from '../ui/MenuSheet';
+import { MenuButton } from '../ui/MenuButton';
 import type { KeptList } from './WithList';
 
 export function ListMenu({ list: { id, name }, items }: KeptList): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
-  const [open, setOpen] = useState(false);
 
   async function remove(): Promise<void> {
     const confirmed = await askToConfirm({
@@ -34,22 +31,17 @@ export function ListMenu({ list: { id, name }, items }: KeptList): ReactNode {
   }
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setOpen(true)} />
-      <MenuSheet
-        open={open}
-        title={name}
-        onClose={() => setOpen(false)}
-        choices={[
-          { icon: Pencil, label: t('lists.edit'), onPress: () => router.push(`/list/${id}/edit`) },
-          items.length > 1 && {
-            icon: ArrowUpDown,
-            label: t('lists.order.routes'),
-            onPress: () => router.push(`/list/${id}/order`),
-          },
-          { icon: Trash2, tone: 'alarm', label: t('lists.delete'), onPress: remove },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={name}
+      choices={[
+        { icon: Pencil, label: t('lists.edit'), onPress: () => router.push(`/list/${id}/edit`) },
+        items.length > 1 && {
+          icon: ArrowUpDown,
+          label: t('lists.order.routes'),
+          onPress: () => router.push(`/list/${id}/order`),
+        },
+        { icon: Trash2, tone: 'alarm', label: t('lists.delete'), onPress: remove },
+      ]}
+    />
   );
 }
