@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { day, instant, routeId } from '../fields';
+import { day, instant, recordId, routeId } from '../fields';
+import { authorSchema } from '../members';
 
 export const CONDITIONS = [
   'dry',
@@ -11,6 +12,9 @@ export const CONDITIONS = [
   'crowded',
 ] as const;
 export type Condition = (typeof CONDITIONS)[number];
+
+/** The dangers that outlast a day's weather. A later "dry" says nothing about them. */
+export const HAZARDS: readonly Condition[] = ['damaged_cable', 'rockfall', 'snow_or_ice'];
 
 /** Each condition once, in the order that the chips show them. */
 export const conditionListSchema = z
@@ -27,3 +31,23 @@ export const conditionReportSchema = z.object({
   conditions: conditionListSchema,
   createdAt: instant,
 });
+export type ConditionReport = z.infer<typeof conditionReportSchema>;
+
+export const conditionReportFormSchema = z.object({
+  date: day,
+  conditions: conditionListSchema.min(1),
+});
+
+export const newConditionReportSchema = conditionReportFormSchema.extend({ id: recordId, routeId });
+export type NewConditionReport = z.infer<typeof newConditionReportSchema>;
+
+/** What one member found on a route on one day: all that is public of a check-in or a report. */
+export const sightingSchema = z.object({
+  id: z.string(),
+  source: z.enum(['checkIn', 'conditionReport']),
+  date: day,
+  conditions: conditionListSchema,
+  createdAt: instant,
+  author: authorSchema,
+});
+export type Sighting = z.infer<typeof sightingSchema>;

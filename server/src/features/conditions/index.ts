@@ -1,3 +1,31 @@
-import type { Feature } from '../feature';
+import { conditionApi } from '@cengia/core/conditions';
 
-export const conditionsFeature: Feature = {};
+import type { Feature } from '../feature';
+import {
+  createConditionReport,
+  forgetConditionReports,
+  ownConditionReport,
+  removeConditionReport,
+} from './queries';
+import { listSightings } from './sightings';
+
+export const conditionsFeature: Feature = {
+  serve(api) {
+    const { ctx } = api;
+
+    api.handle(conditionApi.ofRoute, (call) => listSightings(ctx, call.caller?.id ?? null, call));
+
+    api.write(conditionApi.create, ({ caller, body }) =>
+      createConditionReport(ctx, caller.id, body),
+    );
+
+    api.write(conditionApi.remove, ({ caller, params }) => {
+      removeConditionReport(ctx, caller.id, params.id);
+
+      return {};
+    });
+  },
+
+  records: { conditionReport: ownConditionReport.load },
+  forget: forgetConditionReports,
+};

@@ -1,0 +1,51 @@
+import type { ConditionReport, NewConditionReport } from '@cengia/core/conditions';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { refuseFuture } from '../checkins/queries';
+import { requireRoute } from '../routes/queries';
+import { markChanged } from '../sync/changes';
+import { Ownership } from '../sync/ownership';
+import { conditionReports } from './tables';
+
+const reportById = prepared((db) =>
+  db
+    .select()
+    .from(conditionReports)
+    .where(eq(conditionReports.id, sql.placeholder('id'))),
+);
+
+export const ownConditionReport = new Ownership<ConditionReport>(
+  'conditionReport',
+  (ctx, id) => reportById(ctx.db).get({ id }),
+  (report, userId) => report.userId === userId,
+);
+
+export function createConditionReport(
+  ctx: Context,
+  userId: string,
+  input: NewConditionReport,
+): ConditionReport {
+  const existing = ownConditionReport.beforeCreate(ctx, userId, input.id);
+  if (existing) return existing;
+
+  requireRoute(ctx, input.routeId);
+  refuseFuture(ctx, input.date);
+
+  const report = { ...input, userId, createdAt: ctx.now().toISOString() };
+  ctx.db.insert(conditionReports).values(report).run();
+  markChanged(ctx, userId, 'conditionReport', report.id);
+
+  return report;
+}
+
+export function removeConditionReport(ctx: Context, userId: string, id: string): void {
+  if (!ownConditionReport.beforeRemove(ctx, userId, id)) return;
+
+  ctx.db.delete(conditionReports).where(eq(conditionReports.id, id)).run();
+}
+
+export function forgetConditionReports(ctx: Context, userId: string): void {
+  ctx.db.delete(conditionReports).where(eq(conditionReports.userId, userId)).run();
+}

@@ -1,0 +1,106 @@
+import type { Received, Reply } from '@cengia/core/api';
+import {
+  type conditionApi,
+  firstRecentDay,
+  HAZARDS,
+  newestFirst,
+  type Sighting,
+} from '@cengia/core/conditions';
+import { latestDay, shiftDay } from '@cengia/core/days';
+import { and, desc, eq, gte, like, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { notBlockedBy } from '../blocks/visibility';
+import { checkIns } from '../checkins/tables';
+import { authorColumns, users } from '../members/tables';
+import { requireRoute } from '../routes/queries';
+import { conditionReports } from './tables';
+
+const SIGHTINGS_A_PAGE = 30;
+const ANY_CONDITION = '%';
+
+const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
+type CursorKey = z.infer<typeof cursorKey>;
+
+const AFTER_EVERY_SIGHTING: CursorKey = ['9999', '', ''];
+
+type Listing = typeof conditionApi.ofRoute;
+
+interface Search {
+  routeId: string;
+  viewerId: string | null;
+  since: string;
+  before: CursorKey;
+  condition: string;
+  limit: number;
+}
+
+function finderIn(
+  source: Sighting['source'],
+  table: typeof checkIns | typeof conditionReports,
+  only?: SQL,
+): (ctx: Context, search: Search) => Sighting[] {
+  const { id, date, conditions, createdAt } = table;
+  const given = sql.placeholder;
+
+  const newest = prepared((db) =>
+    db
+      .select({ id, date, conditions, createdAt, author: authorColumns })
+      .from(table)
+      .innerJoin(users, eq(users.id, table.userId))
+      .where(
+        and(
+          eq(table.routeId, given('routeId')),
+          gte(date, given('since')),
+          sql`(${date}, ${createdAt}, ${id}) < (${given('date')}, ${given('at')}, ${given('id')})`,
+          like(conditions, sql`'%"' || ${given('condition')} || '"%'`),
+          notBlockedBy(given('viewerId'), table.userId),
+          only,
+        ),
+      )
+      .orderBy(desc(date), desc(createdAt), desc(id))
+      .limit(given('limit')),
+  );
+
+  return (ctx, { before, ...search }) =>
+    newest(ctx.db)
+      .all({ ...search, date: before[0], at: before[1], id: before[2] })
+      .map((row) => ({ ...row, source }));
+}
+
+const finders = [
+  // An imported check-in is dated the day it was ticked, which is not when its climber was there.
+  finderIn('checkIn', checkIns, eq(checkIns.imported, false)),
+  finderIn('conditionReport', conditionReports),
+];
+
+function find(ctx: Context, search: Search): Sighting[] {
+  return finders
+    .flatMap((finder) => finder(ctx, search))
+    .sort(newestFirst)
+    .slice(0, search.limit);
+}
+
+export function listSightings(
+  ctx: Context,
+  viewerId: string | null,
+  { params, query }: Received<Listing>,
+): Reply<Listing> {
+  const routeId = requireRoute(ctx, params.id).id;
+  // The reader's today can be a day behind the latest on Earth. Their phone makes the exact cut.
+  const scope = { routeId, viewerId, since: firstRecentDay(shiftDay(latestDay(ctx.now()), -1)) };
+  const before = readCursor(query.cursor, cursorKey) ?? AFTER_EVERY_SIGHTING;
+
+  const limit = SIGHTINGS_A_PAGE + 1;
+  const listed = find(ctx, { ...scope, before, condition: ANY_CONDITION, limit });
+
+  return {
+    ...toPage(listed, SIGHTINGS_A_PAGE, (last) => writeCursor(last.date, last.createdAt, last.id)),
+    hazards: HAZARDS.flatMap((condition) =>
+      find(ctx, { ...scope, before: AFTER_EVERY_SIGHTING, condition, limit: 1 }),
+    ),
+  };
+}

@@ -1,0 +1,25 @@
+import type { Condition } from '@cengia/core/conditions';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { users } from '../members/tables';
+import { routes } from '../routes/tables';
+
+export const conditionReports = sqliteTable(
+  'condition_reports',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    routeId: text()
+      .notNull()
+      .references(() => routes.id),
+    date: text().notNull(),
+    conditions: text({ mode: 'json' }).$type<Condition[]>().notNull(),
+    createdAt: text().notNull(),
+  },
+  (table) => [
+    index('condition_reports_user').on(table.userId),
+    index('condition_reports_route_date').on(table.routeId, table.date),
+  ],
+);
