@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';
+import { conditionIcons } from './conditionIcons';
 
 interface Props {
   value: Condition[];
@@ -26,6 +27,7 @@ export function ConditionChips({ value, onChange }: Props): ReactNode {
         {CONDITIONS.map((condition) => (
           <Chip
             key={condition}
+            icon={conditionIcons[condition]}
             label={t(`conditions.name.${condition}`)}
             selected={value.includes(condition)}
             onPress={() => toggle(condition)}

@@ -1,10 +1,12 @@
-import type { Condition } from '@cengia/core/conditions';
+import { type Condition, HAZARDS } from '@cengia/core/conditions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tag } from '../ui/Tag';
+import { conditionIcons } from './conditionIcons';
 
+/** Hazards are red. Nothing is green: "dry" must not read as "safe". */
 export function ConditionTags({ conditions }: { conditions: Condition[] }): ReactNode {
   const { t } = useTranslation();
   if (conditions.length === 0) return null;
@@ -12,7 +14,12 @@ export function ConditionTags({ conditions }: { conditions: Condition[] }): Reac
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {conditions.map((condition) => (
-        <Tag key={condition} label={t(`conditions.name.${condition}`)} />
+        <Tag
+          key={condition}
+          icon={conditionIcons[condition]}
+          tone={HAZARDS.includes(condition) ? 'alarm' : 'ink'}
+          label={t(`conditions.name.${condition}`)}
+        />
       ))}
     </View>
   );

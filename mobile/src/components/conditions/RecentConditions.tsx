@@ -1,6 +1,69 @@
+import { conditionApi, RECENT_DAYS } from '@cengia/core/conditions';
 import type { Route } from '@cengia/core/routes';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function RecentConditions(_props: { route: Route }): ReactNode {
-  return null;
+import { useAsMember } from '../../hooks/useAsMember';
+import { useRemotePages } from '../../hooks/useRemote';
+import { useSightings } from '../../hooks/useSightings';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { MoreButton, RemoteStatus } from '../ui/Remote';
+import { Text } from '../ui/Text';
+import { HazardBanners } from './HazardBanners';
+import { SightingRow } from './SightingRow';
+
+const SHOWN_AT_FIRST = 3;
+
+export function RecentConditions({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+  const [unfolded, setUnfolded] = useState(false);
+
+  const query = useRemotePages(conditionApi.ofRoute, { params: { id: route.id }, query: {} });
+  const { data } = query;
+  const sightings = useSightings(route.id, data?.items);
+  const withHazards = useSightings(route.id, data && [...data.items, ...data.hazards]);
+
+  const shown = unfolded ? sightings : sightings.slice(0, SHOWN_AT_FIRST);
+  // Until the server has answered, nobody knows that there are none.
+  const noneReported = data?.next === null && withHazards.length === 0;
+
+  function report(): void {
+    asMember(t('conditions.signInReason'), () => router.push(`/route/${route.id}/conditions`));
+  }
+
+  return (
+    <Card className="gap-2.5">
+      <Text role="heading" variant="label">
+        {t('conditions.recent', { days: RECENT_DAYS })}
+      </Text>
+      <RemoteStatus query={query} />
+      <HazardBanners sightings={withHazards} />
+
+      {shown.length > 0 && (
+        <View role="list" aria-label={t('conditions.reports')} className="gap-2.5">
+          {shown.map((sighting) => (
+            <SightingRow key={sighting.source + sighting.id} sighting={sighting} />
+          ))}
+        </View>
+      )}
+      {shown.length < sightings.length ? (
+        <Button kind="quiet" label={t('conditions.earlier')} onPress={() => setUnfolded(true)} />
+      ) : (
+        <MoreButton query={query} />
+      )}
+
+      <View className="gap-0.5">
+        {noneReported && <Text>{t('conditions.none')}</Text>}
+        <Text variant="small" tone="faint">
+          {t(noneReported ? 'conditions.noneMeansNothing' : 'conditions.unchecked')}
+        </Text>
+      </View>
+      <Button icon={Megaphone} label={t('conditions.report')} onPress={report} />
+    </Card>
+  );
 }
