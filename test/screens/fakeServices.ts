@@ -18,6 +18,10 @@ export function fakeServices(apiUrl: string): Services {
     mapPacks: fakeMapPacks(),
     push: { register: jest.fn(async () => undefined), onMessage: () => jest.fn() },
     secrets: memorySecrets(),
-    share: { link: jest.fn(async () => undefined), file: jest.fn(async () => undefined) },
+    share: {
+      link: jest.fn(async () => undefined),
+      text: jest.fn(async () => undefined),
+      file: jest.fn(async () => undefined),
+    },
   };
 }

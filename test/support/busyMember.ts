@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { blockApi } from '@cengia/core/blocks';
 import { checkInApi } from '@cengia/core/checkins';
+import { conditionApi } from '@cengia/core/conditions';
 import { favouriteApi } from '@cengia/core/favourites';
 import { groupApi } from '@cengia/core/groups';
 import { listApi, listItemApi } from '@cengia/core/lists';
@@ -10,6 +11,7 @@ import { photoApi } from '@cengia/core/photos';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 
+import { aConditionReport } from './conditions';
 import { aCheckIn, TRIDENTINA } from './factories';
 import { joinGroup, startGroup } from './groups';
 import { photosProcessed, sharePhoto } from './photos';
@@ -34,6 +36,7 @@ async function climbAndPlan({ call, name }: TestMember): Promise<string[]> {
   const list = { id: randomUUID(), name, note: name };
 
   await call(checkInApi.create, { body: checkIn });
+  await call(conditionApi.create, { body: aConditionReport() });
   await call(favouriteApi.add, { body: { routeId } });
   await call(listApi.create, { body: list });
   await call(listItemApi.add, { params: list, body: { routeId, note: name } });

@@ -5,8 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Scene } from '../ui/Scene';
 import { Text } from '../ui/Text';
 
+interface Props {
+  /** A button opposite the name. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
 /** Mountains and the app's name over the whole screen, with room for a panel at their foot. */
-export function Cover({ children }: { children?: ReactNode }): ReactNode {
+export function Cover({ action, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
@@ -16,9 +22,10 @@ export function Cover({ children }: { children?: ReactNode }): ReactNode {
           <View className="absolute inset-y-0 left-0 aspect-[4/3] min-w-full">
             <Scene seed="Cengia" />
           </View>
-          <Text variant="title" className="px-5 pt-4">
-            Cengia
-          </Text>
+          <View className="flex-row justify-between pl-5 pr-4 pt-4">
+            <Text variant="title">Cengia</Text>
+            {action}
+          </View>
         </View>
 
         {children && (

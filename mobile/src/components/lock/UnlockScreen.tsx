@@ -1,7 +1,7 @@
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 
@@ -10,6 +10,8 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useUnlock } from '../../hooks/useUnlock';
 import { shadows } from '../../theme/tokens';
 import { SignInButton } from '../auth/SignInButton';
+import { EmergencyButton } from '../emergency/EmergencyButton';
+import { EmergencyScreen } from '../emergency/EmergencyScreen';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { Icon } from '../ui/Icon';
@@ -20,13 +22,23 @@ export function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const { step, error, ask } = useUnlock();
+  const [cardOpen, setCardOpen] = useState(false);
+  const closeCard = (): void => setCardOpen(false);
 
   // Neither the back button nor the keyboard may reach the screens behind.
-  useBackButton(BackHandler.exitApp);
+  useBackButton(cardOpen ? closeCard : BackHandler.exitApp);
   useEffect(() => Keyboard.dismiss(), []);
 
+  if (cardOpen) {
+    return (
+      <View className="absolute inset-0">
+        <EmergencyScreen onBack={closeCard} />
+      </View>
+    );
+  }
+
   return (
-    <Cover>
+    <Cover action={<EmergencyButton floating onPress={() => setCardOpen(true)} />}>
       <View
         className="-mt-8 h-16 w-16 items-center justify-center self-center rounded-full border border-line bg-card"
         style={shadows.card}

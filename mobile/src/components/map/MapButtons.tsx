@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { Bounds } from '../../lib/services/map';
 import { useFinder } from '../../store/finder';
 import { shadows } from '../../theme/tokens';
+import { EmergencyButton } from '../emergency/EmergencyButton';
 import { GradeLegend } from '../route/GradeLegend';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -49,6 +50,7 @@ export function MapButtons({ count, above, onMove }: Props): ReactNode {
       )}
 
       <View className="absolute right-4 gap-2.5" style={place}>
+        <EmergencyButton floating />
         {browsing && (
           <IconButton
             floating

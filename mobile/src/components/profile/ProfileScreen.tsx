@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useMe } from '../../hooks/useRecords';
 import { GuestInvitation } from '../auth/GuestInvitation';
+import { EmergencyButton } from '../emergency/EmergencyButton';
 import { InboxButton } from '../inbox/InboxButton';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -23,6 +24,7 @@ export function ProfileScreen(): ReactNode {
       scrolls={!account}
       actions={
         <>
+          <EmergencyButton />
           {account && <InboxButton />}
           <IconButton
             icon={Settings}

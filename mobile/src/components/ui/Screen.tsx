@@ -19,10 +19,17 @@ interface Props {
   footer?: ReactNode;
   /** False for a screen that holds a list, which scrolls by itself. */
   scrolls?: boolean;
+  /** For a screen that is shown outside the router. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
-export function Screen({ kind = 'page', scrolls = true, ...props }: Props): ReactNode {
+export function Screen({
+  kind = 'page',
+  scrolls = true,
+  onBack = goBack,
+  ...props
+}: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isTab = kind === 'tab';
@@ -36,9 +43,9 @@ export function Screen({ kind = 'page', scrolls = true, ...props }: Props): Reac
         {(!isTab || props.title !== undefined) && (
           <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
             {kind === 'page' && (
-              <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
+              <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
             )}
-            {kind === 'form' && <IconButton icon={X} label={t('common.close')} onPress={goBack} />}
+            {kind === 'form' && <IconButton icon={X} label={t('common.close')} onPress={onBack} />}
             <View className="flex-1">
               {props.title !== undefined && (
                 <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>

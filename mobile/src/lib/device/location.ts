@@ -3,6 +3,7 @@ import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
+  hasServicesEnabledAsync,
   LocationAccuracy,
   type LocationObject,
   type LocationPermissionResponse,
@@ -94,4 +95,9 @@ export function recallWhereabouts(): Promise<Whereabouts> {
 /** Asks for the permission if need be, and takes a new fix. */
 export function findWhereabouts(): Promise<Whereabouts> {
   return read(askPermission, freshFix);
+}
+
+/** Whether location is switched on for the whole phone, whatever this app is allowed. */
+export function isLocationOn(): Promise<boolean> {
+  return hasServicesEnabledAsync();
 }

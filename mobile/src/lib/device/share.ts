@@ -12,6 +12,10 @@ export const share: ShareSheet = {
     await Share.share({ title, message, url });
   },
 
+  async text(message) {
+    await Share.share({ message });
+  },
+
   async file({ name, text, mimeType, uti }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });

@@ -26,7 +26,7 @@ export const ownCheckIn = new Ownership<CheckIn>(
   (checkIn, userId) => checkIn.userId === userId,
 );
 
-function refuseFuture(ctx: Context, date: string): void {
+export function refuseFuture(ctx: Context, date: string): void {
   if (date > latestDay(ctx.now())) {
     throw new Refusal(422, 'future_date', 'The date cannot be in the future');
   }

@@ -18,7 +18,10 @@ async function inLateJuly(): Promise<{ server: TestServer; ada: TestMember }> {
   return { server, ada: server.member('Ada') };
 }
 
-function report(member: TestMember, ...changes: Parameters<typeof aConditionReport>): Promise<object> {
+function report(
+  member: TestMember,
+  ...changes: Parameters<typeof aConditionReport>
+): Promise<object> {
   return member.call(conditionApi.create, { body: aConditionReport(...changes) });
 }
 
@@ -36,7 +39,11 @@ describe('reading the conditions of a route', () => {
     await report(ada, { date: '2025-06-30', conditions: ['rockfall'] });
     await report(ada, { routeId: BENINI.id, conditions: ['rockfall'] });
     await checkIn(ada, { date: '2025-07-21', conditions: [] });
-    await checkIn(server.member('Ben'), { date: '2025-07-31', conditions: ['dry'], imported: true });
+    await checkIn(server.member('Ben'), {
+      date: '2025-07-31',
+      conditions: ['dry'],
+      imported: true,
+    });
 
     const response = await server.app.inject(`/routes/${TRIDENTINA.id}/conditions`);
 
@@ -103,7 +110,9 @@ describe('reporting conditions without a check-in', () => {
     const { ada } = await inLateJuly();
 
     await expect(report(ada, { conditions: [] })).rejects.toThrow(/conditions/);
-    await expect(report(ada, { date: '2025-08-05' })).rejects.toMatchObject({ code: 'future_date' });
+    await expect(report(ada, { date: '2025-08-05' })).rejects.toMatchObject({
+      code: 'future_date',
+    });
     await expect(report(ada, { routeId: 'nowhere' })).rejects.toMatchObject({ status: 404 });
   });
 });

@@ -1,0 +1,76 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFix } from '../../hooks/useFix';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { positionMessage, type Readout, readOut } from '../../lib/emergency/readout';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { Placeholders } from '../ui/Placeholders';
+import { Screen } from '../ui/Screen';
+import { CallButton } from './CallButton';
+import { CallGuide } from './CallGuide';
+import { NearestRouteCard } from './NearestRouteCard';
+import { PositionCard } from './PositionCard';
+import { TroubleBanner } from './TroubleBanner';
+
+function ShareButton({ readout }: { readout: Readout }): ReactNode {
+  const { t } = useTranslation();
+  const { share } = useServices();
+  const [failed, setFailed] = useState(false);
+
+  function offer(): Promise<void> {
+    setFailed(false);
+
+    return share.text(positionMessage(t, readout)).catch(() => setFailed(true));
+  }
+
+  return (
+    <>
+      <Button icon={Share2} label={t('emergency.share')} onPress={offer} />
+      <FieldError message={failed ? t('common.notShared') : null} />
+    </>
+  );
+}
+
+/**
+ * It also shows while the app is locked. So it reads nothing of the member, opens no other screen,
+ * and tells of failures in place, since the lock hides toasts.
+ */
+export function EmergencyScreen({ onBack }: { onBack?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const routes = useCatalogue().listed;
+  const { position, seeking, trouble, seek } = useFix();
+
+  const readout = position && readOut(position, { routes, now, t, format });
+
+  return (
+    <Screen title={t('emergency.title')} onBack={onBack} footer={<CallButton />}>
+      {trouble && <TroubleBanner trouble={trouble} />}
+      {seeking && !readout && <Placeholders count={1} height={160} />}
+
+      {readout && (
+        <>
+          <PositionCard readout={readout} />
+          <NearestRouteCard nearest={readout.nearest} />
+          <ShareButton readout={readout} />
+        </>
+      )}
+      <Button
+        icon={LocateFixed}
+        label={t(seeking ? 'emergency.seeking' : 'emergency.seek')}
+        disabled={seeking}
+        onPress={seek}
+      />
+
+      <CallGuide />
+    </Screen>
+  );
+}

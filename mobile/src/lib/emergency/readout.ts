@@ -1,0 +1,85 @@
+import type { Route } from '@cengia/core/routes';
+import { metresBetween, type Spot } from '@cengia/core/search';
+import type { TFunction } from 'i18next';
+
+import type { Position } from '../device/location';
+import type { Format } from '../i18n/format';
+
+const MINUTE_MS = 60_000;
+const OLD_AFTER_MINUTES = 5;
+const ROUGH_ABOVE_M = 100;
+
+/** A position in words, the same on the card and in a shared message. Null is "not known". */
+export interface Readout {
+  latitude: string;
+  longitude: string;
+  altitude: string | null;
+  accuracy: string | null;
+  age: string;
+  takenAt: string;
+  /** Reasons not to take the position at its word. */
+  doubts: ('old' | 'rough')[];
+  nearest: { name: string; place: string; distance: string } | null;
+}
+
+/** With a decimal point and the international letters, whatever the language. */
+function degrees(value: number, positive: string, negative: string): string {
+  return `${Math.abs(value).toFixed(5)}° ${value < 0 ? negative : positive}`;
+}
+
+function nearestTo(spot: Spot, routes: Route[], format: Format): Readout['nearest'] {
+  const [closest] = routes
+    .map((route) => ({ route, metres: metresBetween(spot, route) }))
+    .sort((a, b) => a.metres - b.metres);
+  if (!closest) return null;
+
+  const { name, massif, municipality, region } = closest.route;
+  const place = [massif, municipality, region].filter(Boolean).join(', ');
+
+  return { name, place, distance: format.distance(closest.metres) };
+}
+
+interface Surroundings {
+  routes: Route[];
+  now: number;
+  t: TFunction;
+  format: Format;
+}
+
+export function readOut(position: Position, { routes, now, t, format }: Surroundings): Readout {
+  const { lat, lng, altitudeM, accuracyM, takenAt } = position;
+  const minutes = Math.floor((now - Date.parse(takenAt)) / MINUTE_MS);
+
+  const doubts: Readout['doubts'] = [];
+  if (minutes >= OLD_AFTER_MINUTES) doubts.push('old');
+  if (accuracyM !== null && accuracyM > ROUGH_ABOVE_M) doubts.push('rough');
+
+  return {
+    latitude: degrees(lat, 'N', 'S'),
+    longitude: degrees(lng, 'E', 'W'),
+    altitude: altitudeM === null ? null : format.metres(altitudeM),
+    accuracy: accuracyM ? `±${format.metres(Math.ceil(accuracyM))}` : null,
+    age:
+      minutes < 1 ? t('emergency.justNow') : t('emergency.ago', { time: format.minutes(minutes) }),
+    takenAt: `${takenAt.slice(0, 10)} ${takenAt.slice(11, 16)} UTC`,
+    doubts,
+    nearest: nearestTo(position, routes, format),
+  };
+}
+
+/** It names the time of the fix and not its age, since a message can arrive much later. */
+export function positionMessage(t: TFunction, readout: Readout): string {
+  const { latitude, longitude, nearest } = readout;
+
+  const facts = (['accuracy', 'altitude', 'takenAt'] as const).map(
+    (fact) => `${t(`emergency.${fact}`)}: ${readout[fact] ?? t('emergency.unknown')}`,
+  );
+  const route = nearest && [
+    `${t('emergency.nearest')}: ${nearest.name} (${nearest.place})`,
+    t('emergency.distance', nearest),
+  ];
+
+  return [`${t('emergency.position')}: ${latitude}, ${longitude}`, ...facts, ...(route ?? [])].join(
+    '\n',
+  );
+}
