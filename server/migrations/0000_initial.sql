@@ -47,6 +47,19 @@ CREATE TABLE `check_ins` (
 CREATE INDEX `check_ins_user_route` ON `check_ins` (`user_id`,`route_id`,`date`);--> statement-breakpoint
 CREATE INDEX `check_ins_user_date` ON `check_ins` (`user_id`,`imported`,`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `check_ins_route_date` ON `check_ins` (`route_id`,`date`);--> statement-breakpoint
+CREATE TABLE `condition_reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`route_id` text NOT NULL,
+	`date` text NOT NULL,
+	`conditions` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `condition_reports_user` ON `condition_reports` (`user_id`);--> statement-breakpoint
+CREATE INDEX `condition_reports_route_date` ON `condition_reports` (`route_id`,`date`);--> statement-breakpoint
 CREATE TABLE `corrections` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
