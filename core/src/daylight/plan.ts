@@ -1,3 +1,4 @@
+import type { RouteFacts } from '../routes';
 import type { Daylight } from './sun';
 
 /** In the order in which the day takes them. */
@@ -22,12 +23,20 @@ export interface Schedule {
   /** Too short: it would have to begin before sunrise. */
   verdict: 'fits' | 'tooShort';
   start: number;
+  margin: number;
   deadline: number;
   limit: 'sunset' | 'lastLift';
   legs: Leg[];
 }
 
 export type DayPlan = Schedule | { verdict: 'unknown'; missing: Stage[] };
+
+/** The route's time where a source recorded one. Neither an estimate nor a model's figure will do. */
+export function recordedMinutes(
+  route: Pick<RouteFacts, 'durationMin' | 'modelLabelled'>,
+): number | null {
+  return route.modelLabelled.includes('durationMin') ? null : route.durationMin;
+}
 
 /** Works back from sunset or the last lift, whichever comes first. It assumes no stage's time. */
 export function planDay(daylight: Pick<Daylight, 'sunrise' | 'sunset'>, outing: Outing): DayPlan {
@@ -47,6 +56,7 @@ export function planDay(daylight: Pick<Daylight, 'sunrise' | 'sunset'>, outing: 
   return {
     verdict: start < daylight.sunrise ? 'tooShort' : 'fits',
     start,
+    margin: Number(outing.margin),
     deadline,
     limit: deadline < daylight.sunset ? 'lastLift' : 'sunset',
     legs,

@@ -5,6 +5,9 @@ import { type Place, timeZoneOf } from './zones';
 
 const MINUTE_MS = 60_000;
 
+/** Formatters are slow to make, so they are kept. */
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
 /** Sunrise and sunset over a level horizon, in minutes after midnight on the route's own clocks. */
 export interface Daylight {
   sunrise: number;
@@ -22,7 +25,10 @@ function toTheMinute(moment: Date): number {
  * `@date-fns/tz` asks it for. So this reads the time as it is written.
  */
 function onClocksOf(timeZone: string, instant: number): number | null {
-  const clock = new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+  clocks.set(timeZone, clock);
 
   return readClockTime(clock.format(instant));
 }

@@ -1,6 +1,36 @@
+import { daylightAt } from '@cengia/core/daylight';
 import type { Route } from '@cengia/core/routes';
+import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function DaylightCard(_props: { route: Route }): ReactNode {
-  return null;
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { SunTimes } from './SunTimes';
+
+export function DaylightCard({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+
+  const daylight = daylightAt(route, today);
+  if (!daylight) return null;
+
+  return (
+    <Card className="gap-2.5">
+      <Text role="heading" variant="label">
+        {t('daylight.onDay', { day: format.day(today, 'withWeekday') })}
+      </Text>
+      <SunTimes daylight={daylight} />
+      <Button
+        icon={AlarmClock}
+        label={t('daylight.plan')}
+        onPress={() => router.push(`/route/${route.id}/daylight`)}
+      />
+    </Card>
+  );
 }

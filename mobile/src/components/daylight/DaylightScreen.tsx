@@ -1,0 +1,53 @@
+import { daylightAt } from '@cengia/core/daylight';
+import { shiftDay } from '@cengia/core/days';
+import type { Route } from '@cengia/core/routes';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOutingForm } from '../../hooks/useOutingForm';
+import { useToday } from '../../hooks/useToday';
+import { ClosureBanner } from '../route/Closure';
+import { DayField } from '../ui/DayField';
+import { Screen } from '../ui/Screen';
+import { Signpost } from '../ui/Signpost';
+import { Text } from '../ui/Text';
+import { OutingFields } from './OutingFields';
+import { PlanCard } from './PlanCard';
+
+export function DaylightScreen({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [day, setDay] = useState(today);
+
+  const daylight = daylightAt(route, day);
+  const { control, outing } = useOutingForm(route, daylight?.sunrise ?? 0);
+
+  return (
+    <Screen title={t('daylight.title')}>
+      <Text variant="name">{route.name}</Text>
+      {route.closure && <ClosureBanner closure={route.closure} />}
+
+      <DayField
+        label={t('daylight.day')}
+        value={day}
+        onChange={setDay}
+        nearDays={[
+          { day: today, label: t('common.today') },
+          { day: shiftDay(today, 1), label: t('daylight.tomorrow') },
+        ]}
+        earliest={today}
+      />
+
+      {/* The answer stands below the fields, so that they keep still while it changes. */}
+      {daylight ? (
+        <>
+          <OutingFields route={route} control={control} />
+          <PlanCard daylight={daylight} outing={outing} />
+        </>
+      ) : (
+        <Signpost icon={SunMoon} title={t('daylight.noSun')} message={t('daylight.noSunMessage')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { recordedMinutes, STAGES } from '@cengia/core/daylight';
+import type { Route } from '@cengia/core/routes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import type { OutingForm } from '../../hooks/useOutingForm';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+interface Props extends Pick<OutingForm, 'control'> {
+  route: Route;
+}
+
+export function OutingFields({ route, control }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const recorded = recordedMinutes(route);
+
+  // The placeholders hold no figure, which could be taken for a value.
+  const fields = [
+    ...STAGES.map((name) => ({ name, label: t(`daylight.stage.${name}`), placeholder: 'h:mm' })),
+    {
+      name: 'lastLift',
+      label: t('daylight.lastLift'),
+      placeholder: t('daylight.optional'),
+    } as const,
+  ];
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-x-2.5 gap-y-1.5">
+        {fields.map((field) => (
+          <View key={field.name} className="w-[104px] grow">
+            <TextField
+              {...field}
+              control={control}
+              keyboardType="numbers-and-punctuation"
+              autoCapitalize="none"
+              autoCorrect={false}
+              selectTextOnFocus
+            />
+          </View>
+        ))}
+      </View>
+
+      <Text variant="caption" tone="faint">
+        {recorded === null
+          ? t('daylight.notRecorded')
+          : t('daylight.recorded', { time: format.minutes(recorded) })}{' '}
+        {t('daylight.liftHint')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { type Daylight, writeClockTime } from '@cengia/core/daylight';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function SunTimes({ daylight: { sunrise, sunset } }: { daylight: Daylight }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const columns = [
+    { icon: Sunrise, label: t('daylight.sunrise'), value: writeClockTime(sunrise) },
+    { icon: Sun, label: t('daylight.length'), value: format.minutes(sunset - sunrise) },
+    { icon: Sunset, label: t('daylight.sunset'), value: writeClockTime(sunset) },
+  ];
+
+  return (
+    <View className="flex-row flex-wrap justify-around gap-x-3 gap-y-2">
+      {columns.map(({ icon, label, value }) => (
+        <View key={label} role="group" aria-label={label} className="items-center">
+          <Icon as={icon} tone="rust" />
+          <Text variant="figure">{value}</Text>
+          <Text variant="caption" tone="faint">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
