@@ -1,5 +1,6 @@
 export * from './api';
 export * from './fault';
+export * from './gpxReader';
 export * from './measure';
 export * from './readGpx';
 export * from './track';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { aGpx, aGpxTrack, pointsAt } from '../../../test/support/gpx';
-import { gpxFileName, heightProfileOf, lengthOf, readGpx, writeGpx } from '.';
+import { gpxFileName, GpxReader, heightProfileOf, lengthOf, readGpx, writeGpx } from '.';
 
 const LINE = pointsAt([46.5, 46.6]);
 const ROUTE = `<rte>${pointsAt([46.1, 46.2], 'rtept')}</rte>`;
@@ -30,6 +30,21 @@ describe('reading a GPX file', () => {
     ['a route beside its track', FILE.replace('<trk>', `${ROUTE}<trk>`)],
   ])('takes one with %s', (_what, file) => {
     expect(latitudesIn(file)).toEqual([[46.5, 46.6]]);
+  });
+
+  it('reads the same line when the text arrives a character at a time', () => {
+    const file = withHeights('2000', '<![CDATA[2100.5]]>');
+    const reader = new GpxReader();
+    for (const character of file) reader.write(character);
+
+    expect(reader.finish()).toEqual(readGpx(withHeights('2000', '2100.5')));
+  });
+
+  it('takes an upload with a bare ampersand in a name, but would export no such file', () => {
+    const file = FILE.replace('<trk>', '<trk><name>Tom & Jerry</name>');
+
+    expect(new GpxReader().write(file).finish()).toEqual(readGpx(FILE));
+    expect(() => readGpx(file)).toThrow('damaged');
   });
 
   it('takes one with only a route', () => {

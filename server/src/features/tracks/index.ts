@@ -1,30 +1,18 @@
 import type { Route } from '@cengia/core/routes';
-import {
-  GPX_MAX_BYTES,
-  GPX_MIME_TYPE,
-  gpxFileName,
-  readGpx,
-  trackApi,
-  TrackFault,
-  writeGpx,
-} from '@cengia/core/tracks';
+import { GPX_MIME_TYPE, gpxFileName, trackApi, TrackFault, writeGpx } from '@cengia/core/tracks';
 
 import { found, Refusal } from '../../http/refusal';
 import type { Feature } from '../feature';
 import { presentRoute, requireRoute } from '../routes/queries';
 import { attachTrack, findTrack, removeTrack } from './queries';
-
-const XML_TYPES = [GPX_MIME_TYPE, 'application/xml', 'text/xml'];
+import { acceptGpxBodies, receiveGpx } from './upload';
 
 export const tracksFeature: Feature = {
   serve(api) {
     const { app, ctx, options } = api;
     const present = (id: string): Route => presentRoute(requireRoute(ctx, id), options.publicUrl);
 
-    // As bytes: read as a string, a file with Latin-1 names would not match its stated length.
-    app.addContentTypeParser(XML_TYPES, { parseAs: 'buffer' }, (_request, bytes, done) =>
-      done(null, bytes.toString()),
-    );
+    acceptGpxBodies(app);
 
     api.handle(trackApi.download, ({ params, response }) => {
       const { name } = requireRoute(ctx, params.id).facts;
@@ -38,24 +26,22 @@ export const tracksFeature: Feature = {
       return writeGpx(name, track);
     });
 
-    api.handle(
-      trackApi.attach,
-      ({ params, body, commit }) => {
-        try {
-          // Outside the transaction, so that a large file does not hold the write lock.
-          const track = readGpx(body);
+    // Clients send text, which is read here as a stream.
+    const { body, ...streamedAttach } = trackApi.attach;
 
-          return commit(() => {
-            attachTrack(ctx, { routeId: params.id, source: 'gpx', track });
+    api.handle(streamedAttach, async ({ params, request, commit }) => {
+      try {
+        const track = await receiveGpx(request);
 
-            return present(params.id);
-          });
-        } catch (error) {
-          throw error instanceof TrackFault ? new Refusal(422, error.code, error.message) : error;
-        }
-      },
-      { bodyLimit: GPX_MAX_BYTES },
-    );
+        return commit(() => {
+          attachTrack(ctx, { routeId: params.id, source: 'gpx', track });
+
+          return present(params.id);
+        });
+      } catch (error) {
+        throw error instanceof TrackFault ? new Refusal(422, error.code, error.message) : error;
+      }
+    });
 
     api.write(trackApi.remove, ({ params }) => {
       removeTrack(ctx, params.id);

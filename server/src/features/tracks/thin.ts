@@ -46,7 +46,7 @@ export function thin(segments: Segment[]): Segment[] {
   if (segments.length > MAX_SEGMENTS) {
     throw new TrackFault(
       'track_in_pieces',
-      `The line is in ${segments.length} separate pieces, and a track has at most ${MAX_SEGMENTS}`,
+      `The line is in more than ${MAX_SEGMENTS} separate pieces`,
     );
   }
 
