@@ -1,6 +1,8 @@
 import { SIGNED_IN_PATH } from '@cengia/core/auth';
 
 import type { Feature } from '../feature';
+import { serveAssociations } from './associations';
+import { serveFonts } from './fonts';
 import { servePage, servePreviewPicture } from './layout';
 import { linkPage, messagePage } from './linkPages';
 import { WORDS } from './words';
@@ -21,5 +23,7 @@ export const linksFeature: Feature = {
     servePage(api, `/${SIGNED_IN_PATH}`, (language) => messagePage(WORDS[language].signInStuck));
 
     servePreviewPicture(api);
+    serveFonts(api);
+    serveAssociations(api);
   },
 };

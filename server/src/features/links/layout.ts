@@ -1,4 +1,5 @@
 import { gradeColours, palettes, sceneColours } from '@cengia/core/colours';
+import { legalPaths } from '@cengia/core/links';
 import { Eta } from 'eta';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
@@ -6,6 +7,7 @@ import sharp from 'sharp';
 
 import type { Api } from '../../http/api';
 import { shippedPath } from '../../paths';
+import { FONTS } from './fonts';
 import { type Language, WORDS } from './words';
 
 const PREVIEW_PICTURE_PATH = '/link-preview.png';
@@ -48,15 +50,16 @@ export function servePage(
       ...page,
       language,
       words: WORDS[language],
+      legalPaths,
+      fonts: FONTS,
       pictureUrl: options.publicUrl + PREVIEW_PICTURE_PATH,
       colours: { palettes, sceneColours, gradeColours },
     });
 
-    // No copy is kept anywhere, since a list can be made private again.
     return response
       .status(page.status ?? 200)
       .type('text/html; charset=utf-8')
-      .headers({ 'Cache-Control': 'no-store', Vary: 'Accept-Language' })
+      .header('Vary', 'Accept-Language')
       .send(html);
   });
 }

@@ -1,5 +1,7 @@
 const en = {
   tagline: 'Via ferrata routes, your logbook and your friends, with or without a signal.',
+  operator: 'Operator',
+  legal: { terms: 'Terms', privacy: 'Privacy', deletion: 'Delete account', contact: 'Contact' },
   open: 'Open in Cengia',
   needsApp: 'You need the Cengia app on this phone.',
   notRecorded: 'Not recorded',
@@ -35,6 +37,8 @@ export type Words = typeof en;
 
 const it: Words = {
   tagline: 'Le ferrate, il tuo diario e i tuoi amici, anche senza segnale.',
+  operator: 'Gestore',
+  legal: { terms: 'Termini', privacy: 'Privacy', deletion: 'Elimina account', contact: 'Contatti' },
   open: 'Apri in Cengia',
   needsApp: 'Serve l’app Cengia su questo telefono.',
   notRecorded: 'Non rilevato',
@@ -68,6 +72,13 @@ const it: Words = {
 
 const de: Words = {
   tagline: 'Klettersteige, dein Tourenbuch und deine Freunde, auch ohne Empfang.',
+  operator: 'Betreiber',
+  legal: {
+    terms: 'Bedingungen',
+    privacy: 'Datenschutz',
+    deletion: 'Konto löschen',
+    contact: 'Kontakt',
+  },
   open: 'In Cengia öffnen',
   needsApp: 'Du brauchst die Cengia-App auf diesem Handy.',
   notRecorded: 'Nicht erfasst',

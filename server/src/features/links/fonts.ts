@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+
+import type { Api } from '../../http/api';
+
+const FILES = {
+  400: require.resolve('@expo-google-fonts/fraunces/400Regular/Fraunces_400Regular.ttf'),
+  600: require.resolve('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
+};
+
+export const FONTS = Object.entries(FILES).map(([weight, file]) => ({
+  weight,
+  file,
+  path: `/fonts/${basename(file)}`,
+}));
+
+/** The app's typeface comes from here, so that a page's reader is known to no other host. */
+export function serveFonts({ app }: Api): void {
+  for (const { file, path } of FONTS) {
+    const font = readFileSync(file);
+
+    app.get(path, { schema: { hide: true } }, (_request, response) =>
+      response.type('font/ttf').header('Cache-Control', 'public, max-age=2592000').send(font),
+    );
+  }
+}
