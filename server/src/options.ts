@@ -1,14 +1,14 @@
 import type { IdentityProvider } from './features/auth/provider';
 
 /** Who runs this server, as its privacy, terms and contact pages name them. */
-export interface Operator {
+interface Operator {
   name: string;
   email: string;
   address?: string;
 }
 
 /** The builds of the app that may open this server's links. */
-export interface LinkedApps {
+interface LinkedApps {
   ios?: { teamId: string; bundleId: string };
   android?: { packageName: string; fingerprints: string[] };
 }
@@ -26,7 +26,7 @@ export interface ServerOptions {
   /** The address at which phones and browsers reach this server, with no trailing slash. */
   publicUrl: string;
   identity: IdentityProvider;
-  operator?: Operator;
+  operator: Operator;
   linkedApps?: LinkedApps;
   /** Addresses beside the app's own to which a sign-in may return. */
   extraReturnUrls?: string[];

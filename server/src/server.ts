@@ -4,15 +4,17 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { type Context, openContext } from './context';
 import { features } from './features';
+import { shareDataFolder } from './features/backups/folderLock';
 import { scheduleHousekeeping } from './housekeeping';
-import { Api } from './http/api';
-import { answerErrors } from './http/errors';
+import { Api, identifyCallers } from './http/api';
+import { JSON_BODY_MAX_BYTES, readJsonBodies, refuseSlowBodies } from './http/bodies';
+import { CONNECTION_TIMEOUTS, drainOnClose } from './http/connections';
+import { answerError, answerErrors } from './http/errors';
+import { addSecurityHeaders } from './http/headers';
 import { loggerOptions } from './http/logging';
 import { describeApi } from './http/openapi';
-import { protect } from './http/protection';
+import { limitRates } from './http/rateLimits';
 import type { ServerOptions } from './options';
-
-const JSON_BODY_MAX_BYTES = 256 * 1024;
 
 export interface Server {
   app: FastifyInstance;
@@ -20,16 +22,35 @@ export interface Server {
 }
 
 export async function buildServer(options: ServerOptions): Promise<Server> {
+  const releaseFolder = shareDataFolder(options.dataDir);
   const ctx = openContext(options.dataDir, options.now);
-  const app = Fastify({ logger: loggerOptions(options.logLevel), bodyLimit: JSON_BODY_MAX_BYTES });
+
+  const app = Fastify({
+    ...CONNECTION_TIMEOUTS,
+    logger: loggerOptions(options.logLevel),
+    bodyLimit: JSON_BODY_MAX_BYTES,
+    trustProxy: options.trustedProxies ?? false,
+    frameworkErrors: answerError,
+  });
 
   // Close hooks run last to first, so the database outlives whatever features shut down.
-  app.addHook('onClose', () => void ctx.db.$client.close());
+  app.addHook('onClose', () => {
+    ctx.db.$client.close();
+    releaseFolder();
+  });
+  drainOnClose(app);
+
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
 
-  await protect(app);
+  // A request passes these in order.
+  await addSecurityHeaders(app);
+  identifyCallers(app, ctx);
+  refuseSlowBodies(app, options.bodyTimeoutMs);
+  await limitRates(app, options);
+  readJsonBodies(app);
+
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await describeApi(app);
 

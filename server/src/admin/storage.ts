@@ -3,23 +3,47 @@ import { resolve } from 'node:path';
 
 import { type Context, openContext } from '../context';
 import { DATABASE_FILE } from '../db/open';
+import { shareDataFolder } from '../features/backups/folderLock';
 import { loadCatalogue } from '../features/routes/facts';
 import { readSettings, storageSettings } from '../settings';
 
-/** Runs a command on the server's database, whether the server is running or has never run. */
-export async function withStorage(work: (ctx: Context) => void | Promise<void>): Promise<void> {
-  const dataDir = resolve(readSettings(storageSettings, process.env).DATA_DIR);
+type Work = (ctx: Context) => void | Promise<void>;
 
-  // A mistyped DATA_DIR would otherwise pass for a success.
-  if (!existsSync(resolve(dataDir, DATABASE_FILE)))
-    console.warn(`Starting a new database in ${dataDir}`);
+export function readDataDir(): string {
+  return resolve(readSettings(storageSettings, process.env).DATA_DIR);
+}
 
-  const ctx = openContext(dataDir);
+// A mistyped DATA_DIR would otherwise pass for a success.
+function hasDatabase(): boolean {
+  return existsSync(resolve(readDataDir(), DATABASE_FILE));
+}
+
+async function run(work: Work): Promise<void> {
+  const release = shareDataFolder(readDataDir());
+  const ctx = openContext(readDataDir());
 
   try {
-    loadCatalogue(ctx);
     await work(ctx);
   } finally {
     ctx.db.$client.close();
+    release();
   }
+}
+
+/** Runs a command on the server's database, whether the server is running or not. */
+export function withStorage(work: Work): Promise<void> {
+  if (!hasDatabase()) throw new Error(`There is no database in ${readDataDir()}. Check DATA_DIR`);
+
+  return run(work);
+}
+
+/** Runs a command that needs only the routes, and so can come before the server's first start. */
+export function withCatalogue(work: Work): Promise<void> {
+  if (!hasDatabase()) console.warn(`Starting a new database in ${readDataDir()}`);
+
+  return run((ctx) => {
+    loadCatalogue(ctx);
+
+    return work(ctx);
+  });
 }

@@ -1,4 +1,4 @@
-import { GPX_MAX_MEGABYTES, readGpx } from '@cengia/core/tracks';
+import { GPX_MAX_MEGABYTES, GpxReader } from '@cengia/core/tracks';
 import type { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 
@@ -9,8 +9,9 @@ import { importOsmTracks } from '../features/tracks/osm/importTracks';
 import { overpassQuery } from '../features/tracks/osm/overpass';
 import { readOsmExport } from '../features/tracks/osm/readExport';
 import { attachTrack } from '../features/tracks/queries';
+import { thin } from '../features/tracks/thin';
 import { readInput } from './readInput';
-import { withStorage } from './storage';
+import { withCatalogue } from './storage';
 import { describeImport, describeRoute } from './tracksReport';
 
 const OSM_MAX_MEGABYTES = 200;
@@ -28,7 +29,9 @@ function importGpx(ctx: Context, files: string[], routeId: string, allowFar?: bo
   const route = ctx.db.select().from(routes).where(eq(routes.id, routeId)).get();
   if (!route) throw new Error(`No route has the id "${routeId}". A route's link ends in its id`);
 
-  const track = readInput(file, GPX_MAX_MEGABYTES, readGpx);
+  const track = readInput(file, GPX_MAX_MEGABYTES, (text) =>
+    new GpxReader(thin).write(text).finish(),
+  );
   const attachment = inTransaction(ctx.db, () =>
     attachTrack(ctx, { routeId, source: 'gpx', track }, { allowFar }),
   );
@@ -57,7 +60,7 @@ export function addTrackCommands(program: Command): void {
   tracks
     .command('query')
     .description('print the Overpass query for the lines of all routes')
-    .action(() => withStorage((ctx) => console.log(queryForAllRoutes(ctx))));
+    .action(() => withCatalogue((ctx) => console.log(queryForAllRoutes(ctx))));
 
   tracks
     .command('import')
@@ -67,6 +70,6 @@ export function addTrackCommands(program: Command): void {
     .option('--allow-far', 'attach the GPX file even if it lies far from the route')
     .option('--verbose', 'also name the routes and the lines that found no match')
     .action((files: string[], options: ImportOptions) =>
-      withStorage((ctx) => console.log(importFiles(ctx, files, options))),
+      withCatalogue((ctx) => console.log(importFiles(ctx, files, options))),
     );
 }

@@ -1,14 +1,8 @@
 import { type Endpoint, errorSchema, type Received, type Reply } from '@cengia/core/api';
-import type {
-  FastifyInstance,
-  FastifyReply,
-  FastifyRequest,
-  FastifySchema,
-  RouteShorthandOptions,
-} from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 
 import type { Context } from '../context';
-import { admit, type Caller } from '../features/auth/callers';
+import { type Caller, checkAccess, identify } from '../features/auth/callers';
 import type { Feature } from '../features/feature';
 import { commitOnce } from '../features/sync/receipts';
 import type { ServerOptions } from '../options';
@@ -28,7 +22,15 @@ export type Call<E extends Endpoint> = Received<E> & {
   commit: (change: () => Reply<E>) => Reply<E>;
 };
 
-type Limits = Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>;
+/** Sets `request.caller` before anything else looks at a request, since limits depend on it. */
+export function identifyCallers(app: FastifyInstance, ctx: Context): void {
+  app.decorateRequest('caller', null);
+
+  app.addHook('onRequest', (request, _response, done) => {
+    request.caller = identify(ctx, request.headers.authorization);
+    done();
+  });
+}
 
 function schemaOf({ summary, access, params, query, body, reply }: Endpoint): FastifySchema {
   return {
@@ -49,24 +51,20 @@ export class Api {
     readonly ctx: Context,
     readonly options: ServerOptions,
     readonly features: readonly Feature[],
-  ) {
-    app.decorateRequest('caller', null);
-  }
+  ) {}
 
   /** For reads, and for writes that await something before they `commit`. */
   handle<E extends Endpoint>(
     endpoint: E,
     handler: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
-    limits: Limits = {},
   ): void {
     this.app.route({
-      ...limits,
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
       // Before the body is read, so that a stranger's upload costs nothing.
       onRequest: (request, _response, done) => {
-        request.caller = admit(this.ctx, request.headers.authorization, endpoint.access);
+        checkAccess(request.caller, endpoint.access);
         done();
       },
       handler: async (request, response) => {

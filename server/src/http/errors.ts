@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { notFound, Refusal } from './refusal';
 
@@ -26,13 +26,19 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
 }
 
 /** Makes every error a `{ code, message }`, and keeps the details of our own faults in the log. */
-export function answerErrors(app: FastifyInstance): void {
-  app.setErrorHandler<FastifyError | Refusal>((error, request, response) => {
-    const { status, code, message } = asRefusal(error);
-    if (status >= 500) request.log.error(error);
+export function answerError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  response: FastifyReply,
+): void {
+  const { status, code, message } = asRefusal(error);
+  if (status >= 500) request.log.error(error, 'A request failed');
 
-    return response.status(status).type('application/json').send({ code, message });
-  });
+  response.status(status).type('application/json').send({ code, message });
+}
+
+export function answerErrors(app: FastifyInstance): void {
+  app.setErrorHandler(answerError);
 
   app.setNotFoundHandler(() => {
     throw notFound();

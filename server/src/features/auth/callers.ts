@@ -25,7 +25,8 @@ const sessionByHash = prepared((db) =>
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
 );
 
-function identify(ctx: Context, authorization = ''): Caller | null {
+/** Null for a guest. A lapsed sign-in counts as one. */
+export function identify(ctx: Context, authorization = ''): Caller | null {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
   if (!token) return null;
 
@@ -43,17 +44,14 @@ function identify(ctx: Context, authorization = ''): Caller | null {
   return { id: session.id, role: session.role, tokenHash };
 }
 
-/** Who is calling, or a refusal. On a public endpoint a lapsed sign-in counts as a guest. */
-export function admit(
-  ctx: Context,
-  authorization: string | undefined,
-  access: Access,
-): Caller | null {
-  const caller = identify(ctx, authorization);
+export function checkAccess(caller: Caller | null, access: Access): void {
+  if (access === 'public') return;
 
-  if (access === 'public') return caller;
   if (!caller) throw new Refusal(401, 'sign_in_needed', 'Sign in to do this');
   if (access === 'moderator' && caller.role !== 'moderator') throw notAllowed();
+}
 
-  return caller;
+/** Checks a sign-in anew, for a request that has taken long. */
+export function admit(ctx: Context, authorization: string | undefined, access: Access): void {
+  checkAccess(identify(ctx, authorization), access);
 }

@@ -1,0 +1,134 @@
+import { wordsOf } from '@cengia/core/search';
+import type { Command } from 'commander';
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { Context } from '../context';
+import { inTransaction } from '../db/transaction';
+import { features } from '../features';
+import { deleteAccount } from '../features/account/deletion';
+import { closeAllSessions } from '../features/auth/sessions';
+import { changeMember } from '../features/members/queries';
+import { users } from '../features/members/tables';
+import { withStorage } from './storage';
+import { forTerminal } from './terminal';
+
+type Member = typeof users.$inferSelect;
+
+interface Filters {
+  moderators?: boolean;
+  suspended?: boolean;
+}
+
+const CHANGES: Record<string, { about: string; make: (ctx: Context, id: string) => void }> = {
+  promote: {
+    about: 'grant the moderator role',
+    make: (ctx, id) => changeMember(ctx, id, { role: 'moderator' }),
+  },
+  demote: {
+    about: 'take the moderator role away',
+    make: (ctx, id) => changeMember(ctx, id, { role: 'member' }),
+  },
+  suspend: {
+    about: 'sign a member out everywhere, and refuse their sign-ins. Their posts stay',
+    make(ctx, id) {
+      changeMember(ctx, id, { suspendedAt: ctx.now().toISOString() });
+      closeAllSessions(ctx, id);
+    },
+  },
+  reinstate: {
+    about: 'let a suspended member sign in again',
+    make: (ctx, id) => changeMember(ctx, id, { suspendedAt: null }),
+  },
+};
+
+/** The name comes last, so that it cannot pass for one of the other facts. */
+function describeMember(member: Member): string {
+  return [
+    member.id,
+    member.suspendedAt ? `${member.role} (suspended)` : member.role,
+    `joined ${member.createdAt.slice(0, 10)}`,
+    `reputation ${member.reputation}`,
+    forTerminal(member.displayName),
+  ].join('  ');
+}
+
+function isCalled({ displayName }: Member, text: string): boolean {
+  const wanted = wordsOf(text).join(' ');
+
+  // Search's words hold Latin letters only.
+  if (wanted === '') return displayName.toLowerCase().includes(text.toLowerCase());
+
+  return wordsOf(displayName).join(' ').includes(wanted);
+}
+
+function findMembers(ctx: Context, text: string, filters: Filters): Member[] {
+  return ctx.db
+    .select()
+    .from(users)
+    .where(isNull(users.deletedAt))
+    .orderBy(users.createdAt)
+    .all()
+    .filter((member) => member.id === text || isCalled(member, text))
+    .filter((member) => !filters.moderators || member.role === 'moderator')
+    .filter((member) => !filters.suspended || member.suspendedAt);
+}
+
+/** Never by name: anyone can take the name of the member who is about to be promoted. */
+function requireMember(ctx: Context, id: string): Member {
+  const isWanted = and(eq(users.id, id), isNull(users.deletedAt));
+  const member = ctx.db.select().from(users).where(isWanted).get();
+  if (!member) throw new Error(`No member has the id "${id}". "members find NAME" prints ids`);
+
+  return member;
+}
+
+function deleteMember(ctx: Context, id: string, isConfirmed = false): void {
+  const member = describeMember(requireMember(ctx, id));
+  if (!isConfirmed) throw new Error(`This cannot be undone. Add --yes to delete ${member}`);
+
+  deleteAccount(ctx, features, id);
+  console.log(`Deleted ${member}`);
+}
+
+export function addMemberCommands(program: Command): void {
+  const members = program
+    .command('members')
+    .description('find, promote, suspend and delete members');
+
+  members
+    .command('find')
+    .description('print the members whose name holds these words, with their ids')
+    .argument('[name...]', 'part of a name, or an id')
+    .option('--moderators', 'only moderators')
+    .option('--suspended', 'only suspended members')
+    .action((words: string[], filters: Filters) =>
+      withStorage((ctx) => {
+        const lines = findMembers(ctx, words.join(' '), filters).map(describeMember);
+
+        console.log(lines.join('\n') || 'No member matches');
+      }),
+    );
+
+  for (const [name, { about, make }] of Object.entries(CHANGES)) {
+    members
+      .command(name)
+      .description(about)
+      .argument('<id>', "the member's id")
+      .action((id: string) =>
+        withStorage((ctx) => {
+          inTransaction(ctx.db, () => make(ctx, requireMember(ctx, id).id));
+
+          console.log(describeMember(requireMember(ctx, id)));
+        }),
+      );
+  }
+
+  members
+    .command('delete')
+    .description('delete an account, for a member who cannot do so in the app')
+    .argument('<id>', "the member's id")
+    .option('--yes', 'confirm it')
+    .action((id: string, { yes }: { yes?: boolean }) =>
+      withStorage((ctx) => deleteMember(ctx, id, yes)),
+    );
+}
