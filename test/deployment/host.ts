@@ -1,0 +1,116 @@
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+
+import { type Context, openContext } from '@cengia/server/context';
+import { onTestFinished } from 'vitest';
+
+import { signInByName } from '../../dev/server/accounts';
+import { type CallApi, createClient, createHttp } from '../../mobile/src/lib/api/client';
+import { packages } from '../../package-lock.json';
+import { dependencies } from '../../server/package.json';
+
+const ROOT = join(__dirname, '../..');
+
+const SETTINGS = {
+  PUBLIC_URL: 'https://cengia.example',
+  GOOGLE_CLIENT_ID: 'client-id',
+  GOOGLE_CLIENT_SECRET: 'client-secret',
+  OPERATOR_NAME: 'Test Operator',
+  OPERATOR_EMAIL: 'operator@example.com',
+  PORT: '0',
+};
+
+const run = promisify(execFile);
+
+export interface RunningServer {
+  url: string;
+  process: ChildProcess;
+  /** The exit code and the signal. */
+  ended: Promise<unknown[]>;
+  log: () => string;
+  clientFor: (token: string) => CallApi;
+}
+
+/** A folder outside the project, with the server's build and only its production dependencies. */
+export class Host {
+  readonly folder = mkdtempSync(join(tmpdir(), 'cengia-host-'));
+  readonly dataDir = join(this.folder, 'data');
+
+  /** It is removed when the running test ends. */
+  static async install(): Promise<Host> {
+    const host = new Host();
+    const { folder } = host;
+    onTestFinished(() => rmSync(folder, { recursive: true }));
+
+    await run(process.execPath, [join(ROOT, 'server/build.mjs'), join(folder, 'dist')]);
+
+    for (const name of ['migrations', 'templates']) {
+      cpSync(join(ROOT, 'server', name), join(folder, name), { recursive: true });
+    }
+
+    for (const name of Object.keys(dependencies).filter((name) => name !== '@cengia/core')) {
+      const path = `node_modules/${name}`;
+      const installed = `server/${path}` in packages ? `server/${path}` : path;
+
+      mkdirSync(dirname(join(folder, path)), { recursive: true });
+      symlinkSync(join(ROOT, installed), join(folder, path));
+    }
+
+    return host;
+  }
+
+  /** Rejects with what the server printed, if it ends before it listens. */
+  async start(settings: NodeJS.ProcessEnv = {}): Promise<RunningServer> {
+    const env = { ...SETTINGS, DATA_DIR: this.dataDir, ...settings };
+    const server = spawn(process.execPath, ['dist/main.js'], { cwd: this.folder, env });
+    const ended = once(server, 'close');
+    let log = '';
+
+    onTestFinished(async () => {
+      server.kill('SIGKILL');
+      await ended;
+    });
+
+    const url = await new Promise<string>((resolve, reject) => {
+      server.stderr.on('data', (text: Buffer) => (log += text));
+      server.stdout.on('data', (text: Buffer) => {
+        log += text;
+        const address = /listening at (http[^"]+)"/.exec(log)?.[1];
+        if (address) resolve(address);
+      });
+
+      void ended.then(([code]) => reject(new Error(`Exit ${code}: ${log}`)));
+    });
+
+    const clientFor = (token: string): CallApi => createClient(createHttp(url), () => token);
+
+    return { url, process: server, ended, log: () => log, clientFor };
+  }
+
+  /** Gives what the command printed. */
+  async admin(...args: string[]): Promise<string> {
+    const options = { cwd: this.folder, env: { DATA_DIR: this.dataDir } };
+    const { stdout } = await run(process.execPath, ['dist/admin.js', ...args], options);
+
+    return stdout.trim();
+  }
+
+  inDatabase<Result>(work: (ctx: Context) => Result): Result {
+    const ctx = openContext(this.dataDir);
+
+    try {
+      return work(ctx);
+    } finally {
+      ctx.db.$client.close();
+    }
+  }
+
+  /** The build has no way in but Google, so the session is put into its database. */
+  signIn(name: string): string {
+    return this.inDatabase((ctx) => signInByName(ctx, name).token);
+  }
+}
