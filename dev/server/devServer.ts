@@ -2,30 +2,33 @@ import type { ServerOptions } from '@cengia/server/options';
 import { buildServer, type Server } from '@cengia/server/server';
 import cors from '@fastify/cors';
 
-import { addDemoData } from '../demo';
+import { addDemoData, type DemoData } from '../demo';
 import { startIdentityProvider } from './identityProvider';
 import { freePort, LOOPBACK } from './ports';
 import { CHOOSER_PATH, serveTestLogins } from './testLogins';
 
 interface DevServerOptions extends Partial<ServerOptions> {
   dataDir: string;
+  /** Loopback, unless a phone must reach it over the network. */
+  host?: string;
   /** Any free one, if it is left out. */
   port?: number;
-  demoData: boolean;
+  demoData: DemoData;
 }
 
 export interface DevServer extends Server {
   url: string;
 }
 
-/** The real server on loopback, with a stand-in for Google and the test logins added. */
+/** The real server, with a stand-in for Google and the test logins added. */
 export async function startDevServer({
   demoData,
+  host = LOOPBACK,
   ...options
 }: DevServerOptions): Promise<DevServer> {
   const provider = await startIdentityProvider();
   const port = options.port || (await freePort());
-  const url = `http://${LOOPBACK}:${port}`;
+  const url = `http://${host}:${port}`;
 
   const { app, ctx } = await buildServer({
     publicUrl: url,
@@ -49,8 +52,8 @@ export async function startDevServer({
   app.addHook('onClose', provider.stop);
 
   await app.ready();
-  if (demoData) await addDemoData(server);
-  await app.listen({ host: LOOPBACK, port });
+  await addDemoData(server, demoData);
+  await app.listen({ host, port });
 
   return server;
 }

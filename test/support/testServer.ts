@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { Role } from '@cengia/core/members';
 import type { ServerOptions } from '@cengia/server/options';
 
+import type { DemoData } from '../../dev/demo';
 import { signInByName } from '../../dev/server/accounts';
 import { type DevServer, startDevServer } from '../../dev/server/devServer';
 import { type CallApi, createClient, createHttp } from '../../mobile/src/lib/api/client';
@@ -26,7 +27,7 @@ export interface TestServer extends DevServer {
   stop: () => Promise<void>;
 }
 
-export type TestServerOptions = Partial<ServerOptions> & { demoData?: boolean };
+export type TestServerOptions = Partial<ServerOptions> & { demoData?: DemoData };
 
 /** The real server on a free loopback port, with the bare catalogue in a folder of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {

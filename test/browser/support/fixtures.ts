@@ -9,8 +9,8 @@ import { Phone } from './phone';
 import { type Site, startSite } from './site';
 
 interface Fixtures {
-  /** Set it with `test.use({ demoData: true })`. */
-  demoData: boolean;
+  /** `test.use({ demoData: true })` adds the made-up routes, and `'all'` their community too. */
+  demoData: boolean | 'all';
   server: Site;
   phone: Phone;
   /** Another phone, with storage of its own. */
@@ -36,7 +36,7 @@ export const test = base.extend<Fixtures>({
   demoData: [false, { option: true }],
 
   async server({ demoData }, provide) {
-    const site = await startSite({ demoData });
+    const site = await startSite({ demoData: demoData === true ? 'routes' : demoData === 'all' });
     await provide(site);
     await site.stop();
   },
