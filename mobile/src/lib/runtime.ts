@@ -8,6 +8,9 @@ import { Catalogue } from './catalogue/catalogue';
 import { Database } from './db/database';
 import { deviceMigrations } from './db/migrations';
 import { Preferences } from './db/preferences';
+import { followLists } from './packs/followLists';
+import { Packs } from './packs/packs';
+import { Shelf } from './packs/shelf';
 import type { Services } from './services';
 
 /** The app's long-lived parts, opened once at launch. */
@@ -17,10 +20,11 @@ export interface Runtime {
   catalogue: Catalogue;
   /** The database that all who use this phone share. */
   device: Database;
+  packs: Packs;
   preferences: Preferences;
   queries: QueryClient;
   session: Session;
-  /** Syncs the catalogue and the member's data. A failure waits for the next chance. */
+  /** Syncs the catalogue, the packs and the member's data. A failure waits for the next chance. */
   refresh: () => void;
 }
 
@@ -31,6 +35,9 @@ export async function openRuntime(services: Services): Promise<Runtime> {
 
   const queries = createQueryClient(services.connection);
   const http = createHttp(services.apiUrl);
+  const callAsGuest = createClient(http);
+  const packs = new Packs({ ...services, callAsGuest, catalogue, shelf: await Shelf.load(device) });
+
   const host = {
     ...services,
     http,
@@ -38,14 +45,18 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     newId: randomUUID,
     onChange,
     onDelivered,
+    onErased: (memberId: string) => packs.forget(memberId),
   };
   const session = new Session(host, services.secrets);
 
-  const callAsGuest = createClient(http);
   const call: CallApi = (...request) => (session.account?.call ?? callAsGuest)(...request);
 
   function refreshCatalogue(): void {
-    catalogue.sync(call).catch(() => undefined);
+    // Packs come second, since the catalogue tells which tracks have changed.
+    void catalogue
+      .sync(call)
+      .catch(() => undefined)
+      .then(() => packs.resume());
   }
 
   function refresh(): void {
@@ -57,6 +68,8 @@ export async function openRuntime(services: Services): Promise<Runtime> {
 
   async function onChange(topics: string[]): Promise<void> {
     await Promise.all(topics.map((topic) => readAgain(queries, [OWN, topic], 'all')));
+
+    if (session.account) followLists(packs, session.account, topics).catch(() => undefined);
   }
 
   function onDelivered(): void {
@@ -70,5 +83,5 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   });
   await session.resume();
 
-  return { call, catalogue, device, preferences, queries, session, refresh };
+  return { call, catalogue, device, packs, preferences, queries, session, refresh };
 }

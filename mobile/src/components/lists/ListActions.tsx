@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { showOnMap } from '../../utils/showOnMap';
+import { ListPack } from '../packs/ListPack';
 import { Button } from '../ui/Button';
 
 interface Props {
@@ -27,6 +28,7 @@ export function ListActions({ list, routeIds, children }: Props): ReactNode {
         label={t('lists.showOnMap')}
         onPress={() => showOnMap({ title: list.name, routeIds })}
       />
+      <ListPack pack={{ id: list.id, name: list.name, routeIds }} />
     </View>
   );
 }

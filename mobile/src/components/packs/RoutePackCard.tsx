@@ -1,6 +1,60 @@
 import type { Route } from '@cengia/core/routes';
+import { router } from 'expo-router';
+import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RoutePackCard(_props: { route: Route }): ReactNode {
-  return null;
+import { usePacks } from '../../hooks/usePacks';
+import { usePackStatus } from '../../hooks/usePackStatus';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { PackControls } from './PackControls';
+import { PackSummary } from './PackSummary';
+import { PartTags } from './PartTags';
+import { SavePackButton } from './SavePackButton';
+
+export function RoutePackCard({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const pack = { id: `route-${route.id}`, name: route.name, routeIds: [route.id] };
+  const status = usePackStatus(pack.routeIds);
+  const holdings = status.routes.flatMap((each) => each.holdings);
+
+  const keepers = usePacks().filter(({ routeIds }) => routeIds.includes(route.id));
+  const lists = keepers.filter(({ id }) => id !== pack.id);
+  const partNames = holdings.map(({ part }) => t(`packs.part.${part}`));
+
+  return (
+    <Card className="gap-2.5">
+      <Text role="heading" variant="label">
+        {t('packs.cardTitle')}
+      </Text>
+
+      {keepers.length === 0 ? (
+        <Text variant="small" tone="faint">
+          {t('packs.offer', { parts: partNames.join(' · ') })}
+        </Text>
+      ) : (
+        <>
+          <PackSummary status={status} />
+          <PartTags holdings={holdings} />
+        </>
+      )}
+
+      {lists.map(({ id, name }) => (
+        <Row
+          key={id}
+          icon={List}
+          label={t('packs.keptWith', { name })}
+          onPress={() => router.push(`/offline/${id}`)}
+        />
+      ))}
+
+      {keepers.length > lists.length ? (
+        <PackControls pack={pack} status={status} />
+      ) : (
+        <SavePackButton pack={pack} />
+      )}
+    </Card>
+  );
 }

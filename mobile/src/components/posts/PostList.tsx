@@ -5,24 +5,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAsMember } from '../../hooks/useAsMember';
+import { SavedStatus } from '../packs/SavedStatus';
 import { Button } from '../ui/Button';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
+import { MoreButton } from '../ui/Remote';
 import { Signpost } from '../ui/Signpost';
 
 interface Props {
   area: 'reviews' | 'tips';
   icon: LucideIcon;
   query: UseInfiniteQueryResult;
+  /** Set when the posts come from a pack. */
+  savedAt?: string;
   /** Opens the form. Leave it out when the member cannot add another. */
   onAdd?: () => void;
   /** One card a post. */
   children: ReactNode[];
 }
 
-export function PostList({ area, icon, query, onAdd, children }: Props): ReactNode {
+export function PostList({ area, icon, query, savedAt, onAdd, children }: Props): ReactNode {
   const { t } = useTranslation();
   const asMember = useAsMember();
-  const isEmpty = query.data !== undefined && children.length === 0 && !query.hasNextPage;
+  const isKnown = query.data !== undefined || savedAt !== undefined;
+  const isEmpty = isKnown && children.length === 0 && !query.hasNextPage;
 
   const addButton = onAdd && (
     <Button
@@ -35,7 +39,7 @@ export function PostList({ area, icon, query, onAdd, children }: Props): ReactNo
   return (
     <View className="gap-2.5">
       {!isEmpty && addButton}
-      <RemoteStatus query={query} />
+      <SavedStatus query={query} savedAt={savedAt} />
 
       {isEmpty && (
         <Signpost icon={icon} title={t(`${area}.empty`)} message={t(`${area}.emptyMessage`)}>

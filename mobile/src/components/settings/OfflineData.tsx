@@ -19,6 +19,7 @@ import { useUnsent } from '../../hooks/useUnsent';
 import { catalogueSyncedAt } from '../../lib/catalogue/catalogue';
 import { describeError } from '../../lib/i18n/lookUp';
 import { showToast } from '../../store/toasts';
+import { PacksRow } from '../packs/PacksRow';
 import { Button } from '../ui/Button';
 import { Figure, Figures } from '../ui/Figure';
 import { Row } from '../ui/Row';
@@ -99,6 +100,7 @@ export function OfflineData(): ReactNode {
         label={t('settings.refreshed')}
         detail={syncedAt ? age(syncedAt) : t('settings.neverRefreshed')}
       />
+      <PacksRow />
       {account && <UnsentRow />}
       <RefreshButton />
     </RowGroup>

@@ -1,24 +1,23 @@
 import type { Route } from '@cengia/core/routes';
-import { tipApi } from '@cengia/core/tips';
 import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 
 import { useAge } from '../../hooks/useAge';
 import { useRecords } from '../../hooks/useRecords';
-import { useRemotePages } from '../../hooks/useRemote';
 import { useRoutePosts } from '../../hooks/useRoutePosts';
+import { useSavedPages } from '../../hooks/useSavedPages';
 import { PostCard } from '../posts/PostCard';
 import { PostList } from '../posts/PostList';
 
 export function RouteTips({ route }: { route: Route }): ReactNode {
   const age = useAge();
-  const query = useRemotePages(tipApi.ofRoute, { params: { id: route.id }, query: {} });
-  const tips = useRoutePosts(route.id, useRecords('tip'), query.data?.items);
+  const { data, ...source } = useSavedPages('tips', route.id);
+  const tips = useRoutePosts(route.id, useRecords('tip'), data?.items);
   const formPath = `/route/${route.id}/tip` as const;
 
   return (
-    <PostList area="tips" icon={Lightbulb} query={query} onAdd={() => router.push(formPath)}>
+    <PostList area="tips" icon={Lightbulb} {...source} onAdd={() => router.push(formPath)}>
       {tips.map((tip) => (
         <PostCard
           key={tip.id}

@@ -1,5 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import { heightProfileOf, lengthOf, type Track } from '@cengia/core/tracks';
+import { heightProfileOf, lengthOf } from '@cengia/core/tracks';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
-import { useTrack } from '../../hooks/useTrack';
+import { type TrackFile, useTrack } from '../../hooks/useTrack';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
@@ -39,8 +39,8 @@ function TrackFrame({ length, children }: { length?: string; children: ReactNode
   );
 }
 
-function LoadedTrack({ route, track }: { route: Route; track: Track }): ReactNode {
-  const { segments, creditsOsm } = track;
+function LoadedTrack({ route, track }: { route: Route; track: TrackFile }): ReactNode {
+  const { segments, creditsOsm, outdated } = track;
   const { t } = useTranslation();
   const format = useFormat();
   const lengthM = useMemo(() => lengthOf(segments), [segments]);
@@ -51,6 +51,7 @@ function LoadedTrack({ route, track }: { route: Route; track: Track }): ReactNod
     <TrackFrame length={format.distance(lengthM)}>
       <TrackMap segments={segments} />
       {profile && <HeightChart profile={profile} lengthM={lengthM} />}
+      {outdated && <Note icon={CloudOff} tone="rust" text={t('packs.olderTrack')} />}
       {isPartial && <Note icon={TriangleAlert} tone="rust" text={t('tracks.partial')} />}
       {segments.length > 1 && (
         <Note icon={Unlink} text={t('tracks.pieces', { pieces: segments.length })} />

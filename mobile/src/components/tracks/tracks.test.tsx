@@ -30,7 +30,7 @@ function MapThatFails({ onUnavailable }: MapViewProps): null {
 }
 
 it('hands the track to the share sheet as a GPX file', async () => {
-  const share = { link: jest.fn(), file: jest.fn(async () => undefined) };
+  const share = { link: jest.fn(), text: jest.fn(), file: jest.fn(async () => undefined) };
   await launchApp(ROUTE_PAGE, { api: apiWithTrack(), services: { share } });
 
   fireEvent.press(await screen.findByLabelText('Export GPX'));

@@ -16,6 +16,12 @@ interface SessionState {
   lock: Lock;
 }
 
+interface SessionHost extends AccountHost {
+  devicePreferences: Preferences;
+  /** Removes what the phone holds of a member outside their own database. */
+  onErased?: (memberId: string) => Promise<void>;
+}
+
 const GUEST: SessionState = { account: null, lock: 'off' };
 
 /** Who is using the app, and whether it is locked. */
@@ -26,7 +32,7 @@ export class Session {
   private readonly turns = new Mutex();
 
   constructor(
-    private readonly host: AccountHost & { devicePreferences: Preferences },
+    private readonly host: SessionHost,
     private readonly secrets: Secrets,
   ) {}
 
@@ -145,6 +151,7 @@ export class Session {
       this.state.setState(GUEST);
       await account.erase();
       await this.storeLock(account.id, false);
+      await this.host.onErased?.(account.id);
     });
   }
 

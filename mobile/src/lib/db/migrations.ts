@@ -5,6 +5,22 @@ export const deviceMigrations = [
   `
   CREATE TABLE preferences (key TEXT PRIMARY KEY, value TEXT NOT NULL);
   CREATE TABLE routes (id TEXT PRIMARY KEY, updated_at TEXT NOT NULL, route TEXT NOT NULL);
+  CREATE TABLE packs (
+    owner_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    route_ids TEXT NOT NULL,
+    PRIMARY KEY (owner_id, id)
+  );
+  CREATE TABLE saved_parts (
+    route_id TEXT NOT NULL,
+    part TEXT NOT NULL,
+    edition TEXT,
+    bytes INTEGER NOT NULL,
+    saved_at TEXT NOT NULL,
+    content TEXT NOT NULL,
+    PRIMARY KEY (route_id, part)
+  );
   `,
 ];
 

@@ -11,7 +11,7 @@ import type { Bounds, MapViewProps } from '../services/map';
 import { useLoadingWatch } from './mapboxLoading';
 import { MapboxOverlay } from './mapboxOverlay';
 
-const MAPBOX_STYLES = {
+export const MAPBOX_STYLES = {
   light: 'mapbox://styles/mapbox/outdoors-v12',
   dark: 'mapbox://styles/mapbox/dark-v11',
 };

@@ -37,6 +37,12 @@ export class Format {
     return `${this.number(metres / 1000, metres < 10_000 ? 1 : 0)}${NO_BREAK}km`;
   }
 
+  bytes(count: number): string {
+    if (count < 1_000_000) return `${this.number(Math.ceil(count / 1000))}${NO_BREAK}kB`;
+
+    return `${this.number(count / 1_000_000, count < 10_000_000 ? 1 : 0)}${NO_BREAK}MB`;
+  }
+
   /** As on Alpine signposts: `45 min`, `2h 15`. */
   minutes(total: number): string {
     if (total < 60) return `${total}${NO_BREAK}min`;

@@ -1,9 +1,33 @@
 import type { Route } from '@cengia/core/routes';
 import { trackApi } from '@cengia/core/tracks';
 
-import type { Runtime } from '../runtime';
+import type { CallApi } from '../api/client';
+import type { Shelf } from '../packs/shelf';
 
-/** A route's GPX file. Whatever draws or exports a track gets it here. */
-export function fetchTrackText({ call }: Runtime, route: Route): Promise<string> {
+export interface TrackText {
+  text: string;
+  /** The route has a newer track than this saved one, and it is out of reach. */
+  outdated: boolean;
+}
+
+export function downloadTrackText(call: CallApi, route: Route): Promise<string> {
   return call(trackApi.download, { params: { id: route.id } });
+}
+
+/** A route's GPX file, from a pack if one has it. Whatever draws or exports a track gets it here. */
+export async function fetchTrackText(
+  call: CallApi,
+  shelf: Shelf,
+  route: Route,
+): Promise<TrackText> {
+  const saved = await shelf.readPart(route.id, 'track');
+  if (saved?.edition === route.gpxUrl) return { text: saved.content, outdated: false };
+
+  try {
+    return { text: await downloadTrackText(call, route), outdated: false };
+  } catch (error) {
+    if (!saved) throw error;
+
+    return { text: saved.content, outdated: true };
+  }
 }

@@ -1,0 +1,65 @@
+import { TrackFault } from '@cengia/core/tracks';
+import type { TFunction } from 'i18next';
+import Info from 'lucide-react-native/icons/info';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePackActions } from '../../hooks/usePacks';
+import type { PackStatus } from '../../hooks/usePackStatus';
+import { useServices } from '../../hooks/useServices';
+import { ApiError } from '../../lib/api/errors';
+import { describeError } from '../../lib/i18n/lookUp';
+import { MapFailure } from '../../lib/packs/download';
+import type { Pack } from '../../lib/packs/tables';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Note } from '../ui/Note';
+
+function describeFailure(t: TFunction, failure: unknown): string {
+  if (failure instanceof ApiError) return describeError(t, failure);
+  if (failure instanceof TrackFault) return t('tracks.damaged');
+
+  return t(failure instanceof MapFailure ? 'packs.mapFailed' : 'common.notSaved');
+}
+
+interface Props {
+  pack: Pack;
+  status: PackStatus;
+  onRemoved?: () => void;
+}
+
+/** What stands in a pack's way, and the buttons to go on, update and remove it. */
+export function PackControls({ pack, status: { phase, failure }, onRemoved }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { mapPacks } = useServices();
+  const actions = usePackActions();
+  const isStopped = phase === 'stopped';
+
+  async function remove(): Promise<void> {
+    if (await actions.remove(pack)) onRemoved?.();
+  }
+
+  return (
+    <>
+      {isStopped && failure !== null && (
+        <Note icon={TriangleAlert} tone="rust" text={describeFailure(t, failure)} />
+      )}
+      {!mapPacks.available && <Note icon={Info} text={t('packs.noMaps')} />}
+
+      <View className="flex-row gap-2">
+        <Button
+          className="flex-1"
+          icon={RefreshCw}
+          label={t(isStopped ? 'packs.goOn' : 'packs.update')}
+          disabled={phase === 'saving' || phase === 'waiting'}
+          onPress={isStopped ? actions.retry : () => actions.update(pack)}
+        />
+        <IconButton shape="square" icon={Trash} label={t('packs.remove')} onPress={remove} />
+      </View>
+    </>
+  );
+}

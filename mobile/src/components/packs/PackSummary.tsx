@@ -1,0 +1,63 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import Check from 'lucide-react-native/icons/check';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAge } from '../../hooks/useAge';
+import { useFormat } from '../../hooks/useFormat';
+import type { PackStatus } from '../../hooks/usePackStatus';
+import { Icon } from '../ui/Icon';
+import { Ring } from '../ui/Ring';
+import { Text } from '../ui/Text';
+
+const LOOKS = {
+  ready: { icon: Check, tone: 'pine' },
+  saving: { icon: ArrowDownToLine, tone: 'pine' },
+  waiting: { icon: CloudOff, tone: 'rust' },
+  stopped: { icon: CloudAlert, tone: 'rust' },
+} as const;
+
+interface Props {
+  status: PackStatus;
+  /** The pack's name, where the screen does not give it already. */
+  children?: ReactNode;
+}
+
+/** A ring that fills as a pack arrives, beside its state, size and age. */
+export function PackSummary({ status, children }: Props): ReactNode {
+  const { phase, routes, share, bytes, savedAt } = status;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const age = useAge();
+  const { icon, tone } = LOOKS[phase];
+
+  const saved = routes.filter(({ whole }) => whole).length;
+  const facts = [
+    routes.length > 1 && t('packs.routesSaved', { saved, total: routes.length }),
+    bytes > 0 && format.bytes(bytes),
+    savedAt && age(savedAt),
+  ].filter(Boolean);
+
+  return (
+    <View className="shrink grow flex-row items-center gap-3">
+      <Ring share={share} tone={tone} size={46}>
+        <Icon as={icon} tone={tone} />
+      </Ring>
+
+      <View className="flex-1">
+        {children}
+        <Text variant={children ? 'smallStrong' : 'name'} tone={tone}>
+          {t(`packs.phase.${phase}`, { percent: Math.floor(share * 100) })}
+        </Text>
+        {facts.length > 0 && (
+          <Text variant="small" tone="faint">
+            {facts.join(' · ')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

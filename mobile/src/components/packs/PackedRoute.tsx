@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import type { Holding } from '../../lib/packs/inventory';
+import { RouteSummary } from '../route/RouteRow';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { PartTags } from './PartTags';
+
+interface Props {
+  routeId: string;
+  holdings: Holding[];
+}
+
+export function PackedRoute({ routeId, holdings }: Props): ReactNode {
+  const { t } = useTranslation();
+  const route = useCatalogue().byId.get(routeId);
+
+  if (!route) {
+    return (
+      <Card>
+        <Text tone="faint">{t('logbook.unsyncedRoute')}</Text>
+      </Card>
+    );
+  }
+
+  return (
+    <Card className="gap-2.5 p-3" onPress={() => router.push(`/route/${routeId}`)}>
+      <View className="flex-row">
+        <RouteSummary route={route}>
+          {route.gpxUrl === null && (
+            <Text variant="caption" tone="faint">
+              {t('packs.hasNoTrack')}
+            </Text>
+          )}
+        </RouteSummary>
+      </View>
+      <PartTags holdings={holdings} />
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../ui/Row';
+import { usePacksTotal } from './usePacksTotal';
+
+/** The way from the settings to the packs. */
+export function PacksRow(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Row
+      icon={HardDriveDownload}
+      label={t('packs.title')}
+      detail={usePacksTotal()}
+      onPress={() => router.push('/offline')}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePackActions } from '../../hooks/usePacks';
+import type { Pack } from '../../lib/packs/tables';
+import { Button } from '../ui/Button';
+
+export function SavePackButton({ pack }: { pack: Pack }): ReactNode {
+  const { t } = useTranslation();
+  const { save } = usePackActions();
+
+  return (
+    <Button
+      className="grow"
+      icon={HardDriveDownload}
+      label={t('packs.save')}
+      onPress={() => save(pack)}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAge } from '../../hooks/useAge';
+import { useOnline } from '../../hooks/useOnline';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { RemoteStatus } from '../ui/Remote';
+
+interface Props {
+  query: UseInfiniteQueryResult;
+  savedAt?: string;
+}
+
+/** `RemoteStatus` for data that a pack can stand in for: over a saved copy, it gives its age. */
+export function SavedStatus({ query, savedAt }: Props): ReactNode {
+  const { t } = useTranslation();
+  const age = useAge();
+  const online = useOnline();
+  if (!savedAt) return <RemoteStatus query={query} />;
+
+  return (
+    <Banner
+      icon={HardDriveDownload}
+      title={t('packs.savedCopy', { age: age(savedAt) })}
+      message={t('packs.savedCopyMessage')}
+    >
+      {online && query.error && <Button label={t('common.retry')} onPress={query.refetch} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,56 @@
+import { useStore } from 'zustand';
+
+import { bytesOf, type Holding, holdingsOf, savedAtOf } from '../lib/packs/inventory';
+import { useCatalogue } from './useCatalogue';
+import { useOnline } from './useOnline';
+import { useRuntime } from './useRuntime';
+import { useServices } from './useServices';
+
+export interface PackStatus {
+  phase: 'ready' | 'saving' | 'waiting' | 'stopped';
+  /** A route that is newer than the phone's catalogue has no holdings yet. */
+  routes: { routeId: string; holdings: Holding[]; whole: boolean }[];
+  /** From 0 to 1, counted in parts. */
+  share: number;
+  bytes: number;
+  savedAt?: string;
+  failure: unknown;
+}
+
+/** How much of these routes is on the phone, and what is being done about the rest. */
+export function usePackStatus(routeIds: string[]): PackStatus {
+  const { packs } = useRuntime();
+  const { mapPacks } = useServices();
+  const { byId } = useCatalogue();
+  const { parts } = useStore(packs.shelf.stock);
+  const { fetching, failure } = useStore(packs.activity);
+  const online = useOnline();
+
+  const routes = routeIds.map((routeId) => {
+    const route = byId.get(routeId);
+    const holdings = route ? holdingsOf(route, parts, mapPacks.available) : [];
+    const whole = route !== undefined && holdings.every(({ state }) => state !== 'missing');
+
+    return { routeId, holdings, whole };
+  });
+
+  const all = routes.flatMap(({ holdings }) => holdings);
+  const savedCount = all.filter(({ state }) => state === 'saved').length;
+  const underWay = fetching && routeIds.includes(fetching.routeId) ? fetching.share : 0;
+
+  function phase(): PackStatus['phase'] {
+    if (savedCount === all.length && routes.every(({ whole }) => whole)) return 'ready';
+    if (!online) return 'waiting';
+
+    return fetching ? 'saving' : 'stopped';
+  }
+
+  return {
+    phase: phase(),
+    routes,
+    share: Math.min(1, (savedCount + underWay) / Math.max(1, all.length)),
+    bytes: bytesOf(all),
+    savedAt: savedAtOf(all),
+    failure,
+  };
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+
+import { routeApi } from '@cengia/core/routes';
+import { tipApi } from '@cengia/core/tips';
+import { attachTrack } from '@cengia/server/features/tracks/queries';
+import { beforeEach, expect, it, vi } from 'vitest';
+
+import { DEMO_ROUTES } from '../../../../dev/demo/routes';
+import { drawClimb } from '../../../../dev/demo/tracks';
+import { fakeMapPacks } from '../../../../test/screens/fakes/mapPacks';
+import { TRIDENTINA } from '../../../../test/support/factories';
+import { memoryDatabases, switchableConnection } from '../../../../test/support/memoryDevice';
+import { serverForTest } from '../../../../test/support/serverForTest';
+import type { TestServer } from '../../../../test/support/testServer';
+import type { CallApi } from '../api/client';
+import { ApiError } from '../api/errors';
+import { Catalogue } from '../catalogue/catalogue';
+import { Database } from '../db/database';
+import { deviceMigrations } from '../db/migrations';
+import { Preferences } from '../db/preferences';
+import { fetchTrackText } from '../tracks/trackText';
+import { MapFailure } from './download';
+import { Packs } from './packs';
+import { Shelf } from './shelf';
+import { ANYONE } from './tables';
+
+const { tower, ledges } = DEMO_ROUTES;
+const WEEKEND = { ownerId: 'ada', id: 'weekend', name: 'Weekend', routeIds: [tower.id, ledges.id] };
+const WHOLE = ['conditions', 'map', 'tips', 'track'];
+
+const unreachable: CallApi = () => Promise.reject(new ApiError(null, 'unreachable', 'No answer'));
+
+let server: TestServer;
+let database: Database;
+let catalogue: Catalogue;
+let mapPacks: ReturnType<typeof fakeMapPacks>;
+
+beforeEach(async () => {
+  server = await serverForTest({ demoData: 'routes' });
+  database = await Database.open(await memoryDatabases().open('device.db'), deviceMigrations);
+  catalogue = await Catalogue.load(database, await Preferences.load(database));
+  mapPacks = fakeMapPacks();
+  await catalogue.sync(server.guest);
+});
+
+async function launch(callAsGuest = server.guest): Promise<Packs> {
+  const shelf = await Shelf.load(database);
+
+  return new Packs({ callAsGuest, catalogue, connection: switchableConnection(), mapPacks, shelf });
+}
+
+function partsOf({ shelf }: Packs, routeId: string): string[] {
+  return (shelf.stock.getState().parts.get(routeId) ?? []).map(({ part }) => part).sort();
+}
+
+it('goes on after a relaunch where the signal gave out, and fetches nothing twice', async () => {
+  let answersLeft = 4;
+  const first = await launch((...call) =>
+    (answersLeft-- > 0 ? server.guest : unreachable)(...call),
+  );
+  await first.save(WEEKEND);
+  await first.resume();
+
+  expect(partsOf(first, ledges.id)).toEqual(['track']);
+  expect(first.activity.getState().failure).toMatchObject({ code: 'unreachable' });
+
+  const call = vi.fn(server.guest);
+  const second = await launch(call as CallApi);
+  await second.resume();
+
+  expect([partsOf(second, tower.id), partsOf(second, ledges.id)]).toEqual([WHOLE, WHOLE]);
+  expect(call).toHaveBeenCalledTimes(2);
+});
+
+it('keeps a route that is in two packs until both are gone', async () => {
+  const packs = await launch();
+  await packs.save(WEEKEND);
+  await packs.save({ ownerId: ANYONE, id: 'tower', name: 'Tower', routeIds: [tower.id] });
+  await packs.resume();
+
+  await packs.forget('ada');
+  await packs.resume();
+
+  expect([partsOf(packs, tower.id), partsOf(packs, ledges.id)]).toEqual([WHOLE, []]);
+  expect([...mapPacks.areas.keys()]).toEqual([tower.id]);
+
+  await packs.remove(ANYONE, 'tower');
+  await packs.resume();
+
+  expect([partsOf(await launch(), tower.id), mapPacks.areas.size]).toEqual([[], 0]);
+});
+
+it('asks for no track where there is none, and for no map in a build without one', async () => {
+  mapPacks.available = false;
+  const packs = await launch();
+  await packs.save({ ...WEEKEND, routeIds: [TRIDENTINA.id] });
+  await packs.resume();
+
+  expect(partsOf(packs, TRIDENTINA.id)).toEqual(['conditions', 'tips']);
+  expect(packs.activity.getState().failure).toBeNull();
+});
+
+it('has every track by the time that a map fails', async () => {
+  mapPacks.save = () => Promise.reject(new Error('Disk full'));
+  const packs = await launch();
+  await packs.save(WEEKEND);
+  await packs.resume();
+
+  expect(partsOf(packs, ledges.id)).toEqual(['conditions', 'tips', 'track']);
+  expect(packs.activity.getState().failure).toBeInstanceOf(MapFailure);
+});
+
+it("does not keep a Wi-Fi's login page as a track", async () => {
+  const packs = await launch((async () => '<html><body>Log in</body></html>') as CallApi);
+  await packs.save(WEEKEND);
+  await packs.resume();
+
+  expect(partsOf(packs, tower.id)).toEqual([]);
+});
+
+it('saves tips past the first page, and keeps them through an update that fails', async () => {
+  const ada = server.member('Ada');
+  for (let count = 0; count < 25; count++) {
+    const body = { id: randomUUID(), routeId: tower.id, text: `Tip number ${count}` };
+    await ada.call(tipApi.create, { body });
+  }
+
+  const atHome = await launch();
+  await atHome.save(WEEKEND);
+  await atHome.resume();
+
+  const atTheHut = await launch(unreachable);
+  await atTheHut.update(WEEKEND.routeIds);
+  await atTheHut.resume();
+
+  const saved = await atTheHut.shelf.readPart(tower.id, 'tips');
+  expect(saved?.content.match(/Tip number/g)).toHaveLength(25);
+});
+
+it('marks the saved track when a newer one is out of reach, and replaces it when it can', async () => {
+  const packs = await launch();
+  await packs.save(WEEKEND);
+  await packs.resume();
+
+  const track = { segments: [drawClimb({ ...tower.climb, walls: 5 })], creditsOsm: false };
+  attachTrack(server.ctx, { routeId: tower.id, source: 'gpx', track });
+  await catalogue.sync(server.guest);
+  const route = await server.guest(routeApi.get, { params: { id: tower.id } });
+
+  const older = await fetchTrackText(unreachable, packs.shelf, route);
+  await packs.resume();
+  const newer = await fetchTrackText(unreachable, packs.shelf, route);
+
+  expect([older.outdated, newer.outdated]).toEqual([true, false]);
+  expect(newer.text).not.toBe(older.text);
+});
