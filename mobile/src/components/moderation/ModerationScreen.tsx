@@ -1,15 +1,25 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CorrectionQueue } from '../corrections/CorrectionQueue';
+import { RouteFinder } from '../routeEditor/RouteFinder';
 import { Screen } from '../ui/Screen';
+import { Segments } from '../ui/Segments';
 import { ReportQueue } from './ReportQueue';
+
+const TABS = ['reports', 'corrections', 'routes'] as const;
 
 export function ModerationScreen(): ReactNode {
   const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('reports');
+  const options = TABS.map((value) => ({ value, label: t(`moderation.tabs.${value}`) }));
 
   return (
     <Screen title={t('moderation.title')} scrolls={false}>
-      <ReportQueue />
+      <Segments className="mx-4 mb-3" options={options} value={tab} onChange={setTab} />
+      {tab === 'reports' && <ReportQueue />}
+      {tab === 'corrections' && <CorrectionQueue />}
+      {tab === 'routes' && <RouteFinder />}
     </Screen>
   );
 }

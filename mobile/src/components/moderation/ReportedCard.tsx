@@ -1,4 +1,4 @@
-import type { ReportedItem } from '@cengia/core/moderation';
+import { moderationApi, type ReportedItem, type Verdict } from '@cengia/core/moderation';
 import { REPORT_REASONS } from '@cengia/core/reports';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
+import { useDecide } from '../../hooks/useDecide';
 import { useRouteName } from '../../hooks/useRouteName';
-import { useVerdict } from '../../hooks/useVerdict';
 import { askToConfirm } from '../../store/confirmation';
 import { MemberLink } from '../members/MemberLink';
 import { Button } from '../ui/Button';
@@ -29,10 +29,16 @@ export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
   const routeName = useRouteName();
-  const sendVerdict = useVerdict();
+  const decide = useDecide();
 
   const { targetType, targetId, reportCount: count } = item;
   const kind = t(`moderation.kind.${targetType}`);
+
+  function sendVerdict(action: Verdict['action']): Promise<void> {
+    const body = { targetType, targetId, action };
+
+    return decide((call) => call(moderationApi.decide, { body }), t(`moderation.done.${action}`));
+  }
 
   async function hide(): Promise<void> {
     const confirmed = await askToConfirm({
@@ -42,7 +48,7 @@ export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
       destructive: true,
     });
 
-    if (confirmed) await sendVerdict({ targetType, targetId, action: 'hide' });
+    if (confirmed) await sendVerdict('hide');
   }
 
   return (
@@ -66,7 +72,7 @@ export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
         <Button
           className="grow"
           label={t('moderation.dismiss')}
-          onPress={() => sendVerdict({ targetType, targetId, action: 'dismiss' })}
+          onPress={() => sendVerdict('dismiss')}
         />
         <Button className="grow" kind="danger" label={t('moderation.hide')} onPress={hide} />
       </View>

@@ -3,23 +3,35 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { openInMapApp } from '../../lib/device/mapApp';
 import { showToast } from '../../store/toasts';
 import { accessText } from '../../utils/accessText';
+import { NotRecorded } from '../corrections/NotRecorded';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Note } from '../ui/Note';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
-function Parking({ route: { parkingLat, parkingLng, name } }: { route: Route }): ReactNode {
+function Parking({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { parkingLat, parkingLng, name } = route;
 
   if (parkingLat === null || parkingLng === null) {
-    return <Note icon={SquareParking} text={t('route.parking.unknown')} />;
+    return (
+      <View className="flex-row items-center gap-2 pt-3">
+        <Icon as={SquareParking} tone="faint" />
+        <NotRecorded
+          route={route}
+          topic="access"
+          fact={t('facts.parkingLat')}
+          text={t('route.parking.unknown')}
+        />
+      </View>
+    );
   }
 
   const coordinates = format.coordinates(parkingLat, parkingLng);
@@ -55,9 +67,11 @@ export function AccessCard({ route }: { route: Route }): ReactNode {
       <Text role="heading" variant="label">
         {t('route.access.title')}
       </Text>
-      <Text selectable tone={text ? 'ink' : 'faint'}>
-        {text ?? t('common.notRecorded')}
-      </Text>
+      {text ? (
+        <Text selectable>{text}</Text>
+      ) : (
+        <NotRecorded route={route} topic="access" fact={t('facts.access')} />
+      )}
       <Parking route={route} />
     </Card>
   );

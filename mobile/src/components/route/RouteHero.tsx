@@ -1,12 +1,13 @@
 import { type Route, timeOnRoute } from '@cengia/core/routes';
 import Info from 'lucide-react-native/icons/info';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useTimesClimbed } from '../../hooks/useLogbook';
+import { NotRecorded } from '../corrections/NotRecorded';
 import { Card } from '../ui/Card';
 import { Contours } from '../ui/Contours';
 import { Figure, Figures } from '../ui/Figure';
@@ -17,17 +18,35 @@ import { ClimbedNote } from './ClimbedNote';
 import { GradeLegend } from './GradeLegend';
 import { GradeTile } from './GradeTile';
 
+function RouteFigure({
+  route,
+  ...figure
+}: { route: Route } & ComponentProps<typeof Figure>): ReactNode {
+  return (
+    <Figure
+      {...figure}
+      missing={<NotRecorded route={route} topic="figures" fact={figure.label} />}
+    />
+  );
+}
+
 /** The range, or the one end of it that is known under that end's own name. */
-function Altitude({ route: { altMinM, altMaxM } }: { route: Route }): ReactNode {
+function Altitude({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
 
+  const { altMinM, altMaxM } = route;
   const known = [altMinM, altMaxM].filter((metres) => metres !== null);
   const oneEnd = altMaxM === null ? 'route.lowest' : 'route.top';
   const value = known.map((metres) => format.number(metres)).join('–') || null;
 
   return (
-    <Figure label={t(known.length === 1 ? oneEnd : 'route.altitude')} value={value} unit="m" />
+    <RouteFigure
+      route={route}
+      label={t(known.length === 1 ? oneEnd : 'route.altitude')}
+      value={value}
+      unit="m"
+    />
   );
 }
 
@@ -58,8 +77,13 @@ export function RouteHero({ route }: { route: Route }): ReactNode {
 
       <View className="gap-1">
         <Figures>
-          <Figure label={t('route.onRoute')} value={time && format.timeOnRoute(time)} />
-          <Figure
+          <RouteFigure
+            route={route}
+            label={t('route.onRoute')}
+            value={time && format.timeOnRoute(time)}
+          />
+          <RouteFigure
+            route={route}
             label={t('route.gain')}
             value={route.gainM === null ? null : format.number(route.gainM)}
             unit="m"

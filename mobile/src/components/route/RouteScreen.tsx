@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useShareLink } from '../../hooks/useShareLink';
 import { goBack } from '../../utils/goBack';
 import { RecentConditions } from '../conditions/RecentConditions';
+import { OwnSuggestions } from '../corrections/OwnSuggestions';
 import { DaylightCard } from '../daylight/DaylightCard';
 import { FavouriteButton } from '../lists/FavouriteButton';
 import { RoutePackCard } from '../packs/RoutePackCard';
@@ -62,6 +63,7 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
       )}
       {route.closure && <ClosureBanner closure={route.closure} />}
       <RouteActions route={route} />
+      <OwnSuggestions route={route} />
       <AccessCard route={route} />
       <RecentConditions route={route} />
       <TrackCard route={route} />

@@ -2,12 +2,15 @@ import type { Route } from '@cengia/core/routes';
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { CorrectionLinks } from '../corrections/CorrectionLinks';
 import { Text } from '../ui/Text';
 
-/** Where the facts come from, and which of them are model-labelled. */
+/** Where the facts come from, which of them are model-labelled, and how to put them right. */
 export function SourcesLine({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
+  const { addedByModerator, editedFacts, modelLabelled } = route;
 
   const sources = [
     route.osm.length > 0 && '© OpenStreetMap',
@@ -16,21 +19,29 @@ export function SourcesLine({ route }: { route: Route }): ReactNode {
   ];
 
   // Latitude and longitude share one name, so the names are made distinct.
-  const labelled = new Set(
-    route.modelLabelled.map((fact) => t(`facts.${fact}` as ParseKeys, { defaultValue: fact })),
-  );
+  function named(facts: string[]): string {
+    const names = facts.map((fact) => t(`facts.${fact}` as ParseKeys, { defaultValue: fact }));
+
+    return [...new Set(names)].join(', ');
+  }
 
   const sentences = [
     route.altNames.length > 0 &&
       t('route.sources.alsoCalled', { names: route.altNames.join(', ') }),
-    t('route.sources.from', { sources: sources.filter(Boolean).join(', ') }),
+    addedByModerator
+      ? t('route.sources.added')
+      : t('route.sources.from', { sources: sources.filter(Boolean).join(', ') }),
     route.sourceGrade && t('route.sources.grade', { grade: route.sourceGrade }),
-    labelled.size > 0 && t('route.sources.modelLabelled', { facts: [...labelled].join(', ') }),
+    !addedByModerator && editedFacts && t('route.sources.edited', { facts: named(editedFacts) }),
+    modelLabelled.length > 0 && t('route.sources.modelLabelled', { facts: named(modelLabelled) }),
   ];
 
   return (
-    <Text variant="caption" tone="faint" className="px-1">
-      {sentences.filter(Boolean).join(' ')}
-    </Text>
+    <View className="px-1">
+      <Text variant="caption" tone="faint">
+        {sentences.filter(Boolean).join(' ')}
+      </Text>
+      <CorrectionLinks route={route} />
+    </View>
   );
 }

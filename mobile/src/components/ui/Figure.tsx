@@ -6,22 +6,25 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
-  /** Null reads "Not recorded". */
   value: string | null;
   unit?: string;
+  /** Stands where a null value would, in place of a plain "Not recorded". */
+  missing?: ReactNode;
 }
 
 /** A number under its label. */
-export function Figure({ label, value, unit }: Props): ReactNode {
+export function Figure({ label, value, unit, missing }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
     <View role="group" aria-label={label} className="grow">
       <Text variant="label">{label}</Text>
       {value === null ? (
-        <Text variant="small" tone="faint" className="leading-[26px]">
-          {t('common.notRecorded')}
-        </Text>
+        (missing ?? (
+          <Text variant="small" tone="faint" className="leading-[26px]">
+            {t('common.notRecorded')}
+          </Text>
+        ))
       ) : (
         <Text variant="figure">
           {value}

@@ -26,6 +26,7 @@ import { reports } from './reports';
 import { reviews } from './reviews';
 import { route } from './route';
 import { routeEditor } from './routeEditor';
+import { routeForm } from './routeForm';
 import { search } from './search';
 import { settings } from './settings';
 import { suggestions } from './suggestions';
@@ -63,6 +64,7 @@ export const areas = {
   reviews,
   route,
   routeEditor,
+  routeForm,
   search,
   settings,
   suggestions,

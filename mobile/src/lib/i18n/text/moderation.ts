@@ -3,6 +3,7 @@ import { defineText } from './define';
 export const moderation = defineText({
   en: {
     title: 'Moderation',
+    tabs: { reports: 'Reports', corrections: 'Corrections', routes: 'Routes' },
     restricted: 'For moderators only',
     restrictedMessage:
       'If a photo, review or tip looks wrong, report it and a moderator will see it.',
@@ -22,6 +23,7 @@ export const moderation = defineText({
   },
   it: {
     title: 'Moderazione',
+    tabs: { reports: 'Segnalazioni', corrections: 'Correzioni', routes: 'Ferrate' },
     restricted: 'Solo per moderatori',
     restrictedMessage:
       'Se una foto, una recensione o un consiglio non va bene, invia una segnalazione: un moderatore la vedrà.',
@@ -41,6 +43,7 @@ export const moderation = defineText({
   },
   de: {
     title: 'Moderation',
+    tabs: { reports: 'Meldungen', corrections: 'Korrekturen', routes: 'Steige' },
     restricted: 'Nur für die Moderation',
     restrictedMessage:
       'Stimmt mit einem Foto, einer Bewertung oder einem Tipp etwas nicht, melde den Beitrag.',

@@ -1,20 +1,22 @@
-import { moderationApi, type Verdict } from '@cengia/core/moderation';
 import { useTranslation } from 'react-i18next';
 
+import type { CallApi } from '../lib/api/client';
 import { REMOTE } from '../lib/api/queries';
 import { describeError } from '../lib/i18n/lookUp';
 import { showToast } from '../store/toasts';
 import { useRuntime } from './useRuntime';
 
-/** Sends a moderator's verdict, says how it went, and reloads whatever it may have changed. */
-export function useVerdict(): (verdict: Verdict) => Promise<void> {
+type Decide = (request: (call: CallApi) => Promise<unknown>, done: string) => Promise<void>;
+
+/** Sends a moderator's decision, says how it went, and reloads whatever it may have changed. */
+export function useDecide(): Decide {
   const { t } = useTranslation();
   const { call, queries, refresh } = useRuntime();
 
-  return async (verdict) => {
+  return async (request, done) => {
     try {
-      await call(moderationApi.decide, { body: verdict });
-      showToast(t(`moderation.done.${verdict.action}`));
+      await request(call);
+      showToast(done);
     } catch (error) {
       showToast(describeError(t, error), 'error');
     }

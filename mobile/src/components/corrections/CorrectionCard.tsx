@@ -1,0 +1,92 @@
+import { correctionApi, type Decision, type WaitingCorrection } from '@cengia/core/corrections';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAge } from '../../hooks/useAge';
+import { useDecide } from '../../hooks/useDecide';
+import { useFormat } from '../../hooks/useFormat';
+import { changeTexts } from '../../lib/i18n/factText';
+import { MemberLink } from '../members/MemberLink';
+import { RouteSummary } from '../route/RouteRow';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+function OldBesideNew({ route, changes }: Pick<WaitingCorrection, 'route' | 'changes'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return changeTexts(t, format, route, changes).map(({ label, before, after }) => (
+    <View
+      key={label}
+      accessible
+      role="group"
+      aria-label={t('corrections.change', { label, before, after })}
+    >
+      <Text variant="label">{label}</Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="small" tone="faint" className="flex-1">
+          {before}
+        </Text>
+        <Icon as={ArrowRight} tone="faint" size={14} />
+        <Text selectable variant="smallStrong" className="flex-1">
+          {after}
+        </Text>
+      </View>
+    </View>
+  ));
+}
+
+export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode {
+  const { t } = useTranslation();
+  const age = useAge();
+  const decide = useDecide();
+  const { id, route } = item;
+
+  function answer(status: Decision['status']): Promise<void> {
+    return decide(
+      (call) => call(correctionApi.decide, { params: { id }, body: { status } }),
+      t(`corrections.done.${status}`),
+    );
+  }
+
+  return (
+    <Card className="gap-2.5">
+      <Touch
+        role="link"
+        className="min-h-11 flex-row items-center"
+        onPress={() => router.push(`/route/${route.id}`)}
+      >
+        <RouteSummary route={route} />
+        <Icon as={ChevronRight} tone="faint" size={18} />
+      </Touch>
+
+      <View className="gap-2.5 rounded-lg bg-well p-3">
+        <OldBesideNew route={route} changes={item.changes} />
+      </View>
+
+      <MemberLink member={item.author} detail={age(item.createdAt)} />
+      {item.note !== null && <Text selectable>{item.note}</Text>}
+
+      <View className="flex-row flex-wrap gap-2 pt-0.5">
+        <Button
+          className="grow"
+          label={t('corrections.decline')}
+          onPress={() => answer('declined')}
+        />
+        <Button
+          className="grow"
+          kind="main"
+          label={t('corrections.accept')}
+          onPress={() => answer('accepted')}
+        />
+      </View>
+    </Card>
+  );
+}

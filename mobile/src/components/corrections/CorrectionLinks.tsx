@@ -1,0 +1,34 @@
+import type { Route } from '@cengia/core/routes';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCorrectRoute } from '../../hooks/useCorrectRoute';
+import { Note } from '../ui/Note';
+import { Touch } from '../ui/Touch';
+
+export function CorrectionLinks({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const { edits, open } = useCorrectRoute(route);
+
+  return (
+    <View className="flex-row flex-wrap gap-x-5">
+      <Touch className="min-h-11 max-w-full justify-center" onPress={() => open()}>
+        <Note
+          icon={PencilLine}
+          tone="pine"
+          text={t(edits ? 'routeEditor.edit' : 'corrections.suggest')}
+        />
+      </Touch>
+      <Touch className="min-h-11 max-w-full justify-center" onPress={() => open('closure')}>
+        <Note
+          icon={TriangleAlert}
+          tone="pine"
+          text={t(route.closure ? 'corrections.updateClosure' : 'corrections.reportClosure')}
+        />
+      </Touch>
+    </View>
+  );
+}

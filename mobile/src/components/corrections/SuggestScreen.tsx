@@ -1,0 +1,76 @@
+import { CORRECTION_NOTE_MAX, OPEN_CORRECTIONS_MAX } from '@cengia/core/corrections';
+import type { Route } from '@cengia/core/routes';
+import { randomUUID } from 'expo-crypto';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenCorrections } from '../../hooks/useOpenCorrections';
+import { useRouteForm } from '../../hooks/useRouteForm';
+import { useWrite } from '../../hooks/useWrite';
+import type { RouteFormResult } from '../../lib/routeForm/schema';
+import { showToast } from '../../store/toasts';
+import { RouteRow } from '../route/RouteRow';
+import { RouteFields } from '../routeEditor/RouteFields';
+import { Banner } from '../ui/Banner';
+import { FormScreen } from '../ui/FormScreen';
+import { Note } from '../ui/Note';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+export function SuggestScreen({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const form = useRouteForm(route);
+  const [id] = useState(() => randomUUID());
+
+  const others = useOpenCorrections().filter((correction) => correction.id !== id);
+  const atLimit = others.length >= OPEN_CORRECTIONS_MAX;
+  const limit = t('corrections.limit', { count: others.length });
+
+  async function send({ changes, note }: RouteFormResult): Promise<boolean> {
+    if (atLimit || Object.keys(changes).length === 0) {
+      showToast(atLimit ? limit : t('corrections.unchanged'), 'error');
+
+      return false;
+    }
+
+    return write({ kind: 'suggestCorrection', payload: { id, routeId: route.id, changes, note } });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('corrections.suggest')}
+      saveLabel={t('corrections.send')}
+      onSave={send}
+      onSaved={() => showToast(t('corrections.sent'))}
+    >
+      {atLimit && (
+        <Banner
+          icon={Hourglass}
+          tone="rust"
+          title={limit}
+          message={t('corrections.limitMessage')}
+        />
+      )}
+      <RouteRow route={route} />
+      <Text variant="small" tone="faint">
+        {t('corrections.intro')}
+      </Text>
+
+      <RouteFields form={form} />
+
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('corrections.note')}
+        placeholder={t('corrections.notePrompt')}
+        limit={CORRECTION_NOTE_MAX}
+        multiline
+      />
+      <Note icon={Lock} text={t('corrections.noteAudience')} />
+    </FormScreen>
+  );
+}

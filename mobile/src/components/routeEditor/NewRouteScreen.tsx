@@ -1,0 +1,23 @@
+import { routeApi } from '@cengia/core/routes';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import type { CallApi } from '../../lib/api/client';
+import type { RouteFormResult } from '../../lib/routeForm/schema';
+import { changedFields } from '../../utils/changedFields';
+import { RouteEditor } from './RouteEditor';
+
+export function NewRouteScreen(): ReactNode {
+  const [id] = useState(() => randomUUID());
+
+  async function create(call: CallApi, { facts }: RouteFormResult): Promise<void> {
+    const stored = await call(routeApi.create, { body: { id, ...facts } });
+
+    // An earlier try may have arrived with its reply lost, and the form have changed since.
+    const body = changedFields(stored, facts);
+    if (Object.keys(body).length > 0) await call(routeApi.edit, { params: { id }, body });
+  }
+
+  return <RouteEditor request={create} onSaved={() => router.push(`/route/${id}`)} />;
+}

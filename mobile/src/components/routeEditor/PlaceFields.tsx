@@ -1,0 +1,75 @@
+import { regionsByCountry, wordsOf } from '@cengia/core/search';
+import { type ReactNode, useMemo } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import type { RouteFormValues } from '../../lib/routeForm/values';
+import { Chip } from '../ui/Chip';
+import { FactField } from './FactField';
+import { SpotField } from './SpotField';
+
+const REGIONS_OFFERED = 4;
+
+/** Offers the catalogue's own spellings, since filters and badges count a new one as a new region. */
+function RegionField(): ReactNode {
+  const { t } = useTranslation();
+  const { listed } = useCatalogue();
+  const { control, setValue } = useFormContext<RouteFormValues>();
+  const typed = useWatch({ control, name: 'region' })?.trim() ?? '';
+
+  const known = useMemo(
+    () =>
+      regionsByCountry(listed).flatMap(({ country, regions }) =>
+        regions.map((region) => ({ country, region })),
+      ),
+    [listed],
+  );
+  const isNew = typed !== '' && !known.some(({ region }) => region === typed);
+  const alike = known.filter(({ region }) =>
+    wordsOf(region).join().includes(wordsOf(typed).join()),
+  );
+
+  function choose({ region, country }: (typeof known)[number]): void {
+    const asTyped = { shouldDirty: true, shouldValidate: true };
+
+    setValue('region', region, asTyped);
+    setValue('country', country, asTyped);
+  }
+
+  return (
+    <View className="gap-2">
+      <FactField name="region" remark={() => (isNew ? t('routeForm.hint.newRegion') : undefined)} />
+      {isNew && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {alike.slice(0, REGIONS_OFFERED).map((each) => (
+            <Chip
+              key={each.country + each.region}
+              role="button"
+              label={each.region}
+              selected={false}
+              onPress={() => choose(each)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function PlaceFields(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <FactField name="name" />
+      <FactField name="altNames" placeholder={t('routeForm.hint.list')} />
+      <SpotField name="position" label={t('facts.lat')} />
+      <RegionField />
+      <FactField name="country" autoCapitalize="characters" placeholder="IT, AT, CH, DE…" />
+      <FactField name="massif" />
+      <FactField name="municipality" />
+    </>
+  );
+}

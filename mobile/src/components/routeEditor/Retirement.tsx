@@ -1,0 +1,46 @@
+import { type Route, routeApi } from '@cengia/core/routes';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalogueChange } from '../../hooks/useCatalogueChange';
+import { useOnline } from '../../hooks/useOnline';
+import { askToConfirm } from '../../store/confirmation';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { Section } from '../ui/Section';
+
+/** Takes a route off the map and out of search, or brings it back. */
+export function Retirement({ route: { id, retired } }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { send, failure } = useCatalogueChange();
+  const step = retired ? 'bringBack' : 'retire';
+
+  async function takeStep(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: t(`routeEditor.${step}.title`),
+      message: t(`routeEditor.${step}.message`),
+      confirmLabel: t(`routeEditor.${step}.confirm`),
+      destructive: !retired,
+    });
+    if (!confirmed) return;
+
+    await send((call) => call(routeApi.edit, { params: { id }, body: { retired: !retired } }), {
+      done: t(`routeEditor.${step}.done`),
+    });
+  }
+
+  return (
+    <Section title={t('routeEditor.catalogue')}>
+      <Button
+        icon={retired ? ArchiveRestore : Archive}
+        label={t(`routeEditor.${step}.label`)}
+        disabled={!online}
+        onPress={takeStep}
+      />
+      <FieldError message={failure} />
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Route } from '@cengia/core/routes';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalogueChange } from '../../hooks/useCatalogueChange';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useOnline } from '../../hooks/useOnline';
+import { useRouteForm } from '../../hooks/useRouteForm';
+import type { CallApi } from '../../lib/api/client';
+import type { RouteFormResult } from '../../lib/routeForm/schema';
+import { RouteRow } from '../route/RouteRow';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { Screen } from '../ui/Screen';
+import { RouteFields } from './RouteFields';
+
+interface Props {
+  /** With none, the form is for a new route. */
+  route?: Route;
+  request: (call: CallApi, result: RouteFormResult) => Promise<unknown>;
+  /** Runs after the form has closed. */
+  onSaved?: () => void;
+  /** Stands below the fields. */
+  children?: ReactNode;
+}
+
+/** A moderator's form. It saves straight to the server, and keeps what was typed if that fails. */
+export function RouteEditor({ route, request, onSaved, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { send, failure } = useCatalogueChange();
+  const form = useRouteForm(route);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const leave = useLeaveGuard(isDirty);
+
+  const save = form.handleSubmit(async (result) => {
+    if (!(await send((call) => request(call, result), { done: t('routeEditor.saved') }))) return;
+
+    leave();
+    onSaved?.();
+  });
+
+  const footer = (
+    <>
+      {!online && (
+        <Banner
+          icon={CloudOff}
+          title={t('common.needsSignal')}
+          message={t('routeEditor.offline')}
+        />
+      )}
+      <FieldError message={Object.keys(errors).length > 0 ? t('routeForm.fault.any') : failure} />
+      <Button kind="main" label={t('common.save')} disabled={!online} onPress={save} />
+    </>
+  );
+
+  return (
+    <Screen kind="form" title={t(route ? 'routeEditor.edit' : 'routeEditor.add')} footer={footer}>
+      {route && <RouteRow route={route} />}
+      <RouteFields form={form} unfolded={route ? [] : ['place', 'figures']} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Route } from '@cengia/core/routes';
+import { RouteIndex } from '@cengia/core/search';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useRouteSearch } from '../../hooks/useRouteSearch';
+import { RouteRow } from '../route/RouteRow';
+import { SearchField } from '../search/SearchField';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { Signpost } from '../ui/Signpost';
+
+const SHELVES = ['listed', 'withClosure', 'retired'] as const;
+
+function useShelves(query: string): Record<(typeof SHELVES)[number], readonly Route[]> {
+  const { byId } = useCatalogue();
+  const listed = useRouteSearch(query);
+
+  // The shared index leaves retired routes out.
+  const retired = useMemo(
+    () => new RouteIndex([...byId.values()].filter((route) => route.retired)),
+    [byId],
+  );
+
+  return {
+    listed,
+    withClosure: listed.filter((route) => route.closure),
+    retired: query === '' ? retired.routes : retired.search(query),
+  };
+}
+
+/** Where a moderator finds the route to edit, a retired one too, or adds one. */
+export function RouteFinder(): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('listed');
+  const routes = useShelves(query)[shelf];
+
+  return (
+    <>
+      <View className="gap-2 px-4 pb-3">
+        <SearchField value={query} onChange={setQuery} />
+        <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
+          {SHELVES.map((each) => (
+            <Chip
+              key={each}
+              role="radio"
+              label={t(`routeEditor.shelf.${each}`)}
+              selected={each === shelf}
+              onPress={() => setShelf(each)}
+            />
+          ))}
+        </View>
+      </View>
+
+      <CardList
+        key={shelf}
+        data={routes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <RouteRow
+            route={item}
+            end={<Icon as={Pencil} tone="faint" size={16} />}
+            onPress={() => router.push(`/route/${item.id}/edit`)}
+          />
+        )}
+        ListEmptyComponent={
+          <Signpost
+            icon={SearchX}
+            title={t('routeEditor.noneFound')}
+            message={t('routeEditor.noneFoundMessage')}
+          />
+        }
+      />
+
+      <View className="px-4 pb-4 pt-2">
+        <Button
+          kind="main"
+          icon={Plus}
+          label={t('routeEditor.add')}
+          onPress={() => router.push('/moderation/new-route')}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { locate } from '../../hooks/usePosition';
+import type { RouteFormValues } from '../../lib/routeForm/values';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { TypedField } from './FactField';
+
+/** A phone that shares only an approximate location can be out by kilometres. */
+const ROUGHEST_FIX_M = 100;
+
+/** A position that is typed, pasted, or taken from where the phone is. */
+export function SpotField({
+  name,
+  label,
+}: {
+  name: 'position' | 'parking';
+  label: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { setValue } = useFormContext<RouteFormValues>();
+  const [trouble, setTrouble] = useState<string | null>(null);
+
+  async function takeFix(): Promise<void> {
+    setTrouble(null);
+
+    const { denied, position } = await locate();
+    if (!position) return setTrouble(t(denied ? 'routeForm.here.denied' : 'map.noFix'));
+
+    const { lat, lng, accuracyM } = position;
+    if (accuracyM !== null && accuracyM > ROUGHEST_FIX_M) {
+      return setTrouble(t('routeForm.here.rough', { distance: format.distance(accuracyM) }));
+    }
+
+    setValue(name, format.coordinates(lat, lng), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <View className="gap-2">
+      <TypedField name={name} label={label} placeholder={t('routeForm.hint.spot')} />
+      <Button icon={LocateFixed} label={t('routeForm.here.take')} onPress={takeFix} />
+      <FieldError message={trouble} />
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import type { Route } from '@cengia/core/routes';
+import { GPX_MAX_BYTES, GPX_MAX_MEGABYTES, trackApi } from '@cengia/core/tracks';
+import { getDocumentAsync } from 'expo-document-picker';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCatalogueChange } from '../../hooks/useCatalogueChange';
+import { useFormat } from '../../hooks/useFormat';
+import { useOnline } from '../../hooks/useOnline';
+import { TrackTooFar, uploadTrack } from '../../lib/tracks/upload';
+import { askToConfirm } from '../../store/confirmation';
+import { showToast } from '../../store/toasts';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { IconButton } from '../ui/IconButton';
+import { Section } from '../ui/Section';
+
+export function TrackUpload({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const { send, failure } = useCatalogueChange();
+
+  function explain(error: unknown): string | undefined {
+    if (!(error instanceof TrackTooFar)) return undefined;
+
+    return t('routeEditor.track.tooFar', { distance: format.distance(error.distanceM) });
+  }
+
+  async function attach(): Promise<void> {
+    // Any type is offered: phones seldom know GPX's, and would grey the file out.
+    const picked = await getDocumentAsync({ base64: false }).catch(() => null);
+    if (!picked) return showToast(t('routeEditor.track.unreadable'), 'error');
+
+    const file = picked.assets?.[0];
+    if (!file) return;
+
+    if ((file.size ?? 0) > GPX_MAX_BYTES) {
+      return showToast(t('routeEditor.track.tooLarge', { megabytes: GPX_MAX_MEGABYTES }), 'error');
+    }
+
+    await send((call) => uploadTrack(call, route, file.uri), {
+      done: t('routeEditor.track.attached'),
+      explain,
+    });
+  }
+
+  async function remove(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: t('routeEditor.track.removeTitle'),
+      message: t('routeEditor.track.removeMessage'),
+      confirmLabel: t('common.remove'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+
+    await send((call) => call(trackApi.remove, { params: { id: route.id } }), {
+      done: t('routeEditor.track.removed'),
+    });
+  }
+
+  return (
+    <Section title={t('tracks.title')}>
+      <FieldError message={failure} />
+      <View className="flex-row gap-2">
+        <Button
+          className="flex-1"
+          icon={FileUp}
+          label={t(route.gpxUrl ? 'routeEditor.track.replace' : 'routeEditor.track.attach')}
+          disabled={!online}
+          onPress={attach}
+        />
+        {route.gpxUrl !== null && (
+          <IconButton
+            shape="square"
+            tone="alarm"
+            icon={Trash2}
+            label={t('routeEditor.track.remove')}
+            disabled={!online}
+            onPress={remove}
+          />
+        )}
+      </View>
+    </Section>
+  );
+}

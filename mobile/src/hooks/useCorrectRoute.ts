@@ -1,0 +1,30 @@
+import type { Route } from '@cengia/core/routes';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Topic } from '../lib/routeForm/values';
+import { useAsMember } from './useAsMember';
+import { useOnline } from './useOnline';
+import { useMe } from './useRecords';
+
+interface Correcting {
+  /** Whether it opens the editor. With no signal a moderator suggests, as that can be queued. */
+  edits: boolean;
+  open: (topic?: Topic) => void;
+}
+
+/** Opens the form in which this person can put a route's facts right. */
+export function useCorrectRoute({ id }: Route): Correcting {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+  const online = useOnline();
+  const edits = useMe()?.role === 'moderator' && online;
+
+  const pathname = edits ? '/route/[id]/edit' : '/route/[id]/suggest';
+
+  function open(topic?: Topic): void {
+    asMember(t('corrections.signInReason'), () => router.push({ pathname, params: { id, topic } }));
+  }
+
+  return { edits, open };
+}

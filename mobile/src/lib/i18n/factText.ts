@@ -1,0 +1,66 @@
+import type { EditableFacts, FactChanges } from '@cengia/core/routes';
+import type { TFunction } from 'i18next';
+
+import { closureText } from './closureText';
+import type { Format } from './format';
+
+type FactName = keyof EditableFacts;
+
+/** One fact in words, or nothing if it is not recorded. */
+function factText(
+  t: TFunction,
+  format: Format,
+  facts: EditableFacts,
+  name: FactName,
+): string | null {
+  const { parkingLat, parkingLng, durationMin, closure } = facts;
+
+  switch (name) {
+    case 'lat':
+    case 'lng':
+      return format.coordinates(facts.lat, facts.lng);
+    case 'parkingLat':
+    case 'parkingLng':
+      return parkingLat === null || parkingLng === null
+        ? null
+        : format.coordinates(parkingLat, parkingLng);
+    case 'difficulty':
+      return `K${facts.difficulty}`;
+    case 'durationMin':
+      return durationMin === null ? null : format.minutes(durationMin);
+    case 'features':
+      return facts.features.map((feature) => t(`route.feature.${feature}`)).join(', ');
+    case 'closure':
+      return closure && Object.values(closureText(t, format, closure)).join('\n');
+    case 'altNames':
+    case 'trails':
+      return facts[name].join(', ');
+    default: {
+      const value = facts[name];
+
+      return typeof value === 'number' ? format.metres(value) : value;
+    }
+  }
+}
+
+interface ChangeText {
+  label: string;
+  before: string;
+  after: string;
+}
+
+/** Each changed fact as it is and as it would be. The two halves of a position make one. */
+export function changeTexts(
+  t: TFunction,
+  format: Format,
+  route: EditableFacts,
+  changes: FactChanges,
+): ChangeText[] {
+  const texts = (Object.keys(changes) as FactName[]).map((name) => ({
+    label: t(`facts.${name}`),
+    before: factText(t, format, route, name) || t('common.notRecorded'),
+    after: factText(t, format, { ...route, ...changes }, name) || t('common.notRecorded'),
+  }));
+
+  return [...new Map(texts.map((text) => [text.label, text])).values()];
+}

@@ -1,0 +1,29 @@
+import type { Route } from '@cengia/core/routes';
+import { closestApproach, GPX_MIME_TYPE, readGpx, trackApi } from '@cengia/core/tracks';
+
+import type { CallApi } from '../api/client';
+import { ApiError } from '../api/errors';
+
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+/** The server's refusal of a line that belongs elsewhere, with the figure that says so. */
+export class TrackTooFar extends Error {
+  constructor(readonly distanceM: number) {
+    super('The track lies too far from the route');
+  }
+}
+
+/** Makes a picked file the route's track. */
+export async function uploadTrack(call: CallApi, route: Route, fileUri: string): Promise<void> {
+  const body = await (await fetch(fileUri)).text();
+  const options = { headers: { 'Content-Type': GPX_MIME_TYPE }, timeout: UPLOAD_TIMEOUT_MS };
+
+  try {
+    await call(trackApi.attach, { params: { id: route.id }, body }, options);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'track_too_far')) throw error;
+
+    // The server gives the distance only inside an English sentence.
+    throw new TrackTooFar(closestApproach(readGpx(body).segments, route));
+  }
+}

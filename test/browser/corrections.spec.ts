@@ -1,0 +1,132 @@
+import { correctionApi } from '@cengia/core/corrections';
+import { routeApi } from '@cengia/core/routes';
+
+import { suggest } from '../support/corrections';
+import { TRIDENTINA } from '../support/factories';
+import { expect, test } from './support/fixtures';
+import { choose, field, fillIn } from './support/forms';
+
+/** It has no gain and no parking. */
+const SPARSE_ROUTE = '/route/it-alpini-all-oronaye';
+const WAITING = 'Your suggestion is waiting for a moderator';
+
+test('a correction made with no signal is accepted, and reaches another phone', async ({
+  newPhone,
+  server,
+}) => {
+  test.slow();
+  const geolocation = { latitude: 44.45, longitude: 6.95, accuracy: 8 };
+  const ada = await newPhone({ geolocation, permissions: ['geolocation'] });
+  await ada.signIn('Ada');
+  await ada.open(SPARSE_ROUTE);
+  await ada.setOffline(true);
+
+  await ada.button('Parking: not recorded. Add it').click();
+  await ada.button('Where I am now').click();
+  await expect(field(ada, 'Parking')).toHaveValue('44.45000, 6.95000');
+  await ada.button(/^Figures and grade/).click();
+  await fillIn(ada, { Gain: '180 m', 'How do you know? (optional)': 'From my watch' });
+  await ada.button('Send suggestion').click();
+  await expect(ada.text(WAITING)).toBeVisible();
+  await expect(ada.figure('Gain')).toContainText('Not recorded');
+
+  await ada.setOffline(false);
+  const { call } = server.member('Mara', 'moderator');
+  await expect
+    .poll(() => call(correctionApi.waiting, { query: {} }))
+    .toHaveProperty('items.length', 1);
+
+  const mara = await newPhone();
+  await mara.signIn('Mara');
+  await mara.open('/moderation');
+  await mara.tab('Corrections').click();
+  await expect(mara.figure('Gain. Now: Not recorded. Suggested: 180 m')).toBeVisible();
+  await expect(mara.text('From my watch')).toBeVisible();
+  await mara.button('Accept').click();
+  await expect(mara.text('No corrections waiting')).toBeVisible();
+
+  const guest = await newPhone();
+  await guest.open(SPARSE_ROUTE);
+  await expect(guest.figure('Gain')).toContainText('180');
+  await expect(guest.text('44.45000, 6.95000')).toBeVisible();
+
+  await ada.open('/inbox');
+  await ada.text(/^Your correction to .* was accepted/).click();
+  await expect(ada.figure('Gain')).toContainText('180');
+  await expect(ada.text(WAITING)).toBeHidden();
+});
+
+test('a guest signs in to report a closure, and withdraws the report', async ({
+  phone,
+  server,
+}) => {
+  const { call } = server.member('Mara', 'moderator');
+  const waiting = async (): Promise<unknown[]> =>
+    (await call(correctionApi.waiting, { query: {} })).items;
+
+  server.member('Ada');
+  await phone.open(SPARSE_ROUTE);
+  await phone.button('Report a closure').click();
+  await phone.chooseAccount('Ada');
+
+  await phone.button('Send suggestion').click();
+  await expect(phone.text('Change at least one fact first')).toBeVisible();
+
+  await choose(phone, 'Until further notice');
+  await fillIn(phone, { Reason: 'Test works' });
+  await phone.button('Send suggestion').click();
+  await expect.poll(waiting).toMatchObject([{ changes: { closure: { reason: 'Test works' } } }]);
+
+  await phone.button('Withdraw').click();
+  await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Withdraw' }).click();
+  await expect(phone.text(WAITING)).toBeHidden();
+  await expect.poll(waiting).toEqual([]);
+});
+
+test('a member with twenty suggestions waiting is told before typing another', async ({
+  phone,
+  server,
+}) => {
+  const ada = server.member('Ada');
+  await Promise.all(Array.from({ length: 20 }, () => suggest(ada)));
+
+  await phone.signIn('Ada');
+  await phone.open(SPARSE_ROUTE);
+  await phone.button('Suggest a correction').click();
+
+  await expect(phone.text('20 suggestions are waiting')).toBeVisible();
+});
+
+test('with no signal, a winter closure is flagged until 15 May, and a climb can be logged', async ({
+  phone,
+  server,
+}) => {
+  const closure = { reason: 'Test winter', checkedOn: '2025-10-01', from: '11-01', until: '05-15' };
+  const flag = phone.text('Closed · checked 1 Oct 2025');
+
+  async function pickUpOn(day: string): Promise<void> {
+    await phone.page.clock.setSystemTime(`${day}T10:00:00Z`);
+    await phone.page.locator('html').dispatchEvent('visibilitychange');
+  }
+
+  await server
+    .member('Mara', 'moderator')
+    .call(routeApi.edit, { params: TRIDENTINA, body: { closure } });
+  await phone.page.clock.setSystemTime('2026-01-15T10:00:00Z');
+  await phone.signIn('Ada');
+  await phone.open(`/route/${TRIDENTINA.id}`);
+  await expect(phone.text('Closed every year from 1 November to 15 May')).toBeVisible();
+  await phone.setOffline(true);
+
+  await phone.button('Check in').click();
+  await expect(flag).toBeVisible();
+  await phone.button('Save check-in').click();
+  await expect(phone.text('Climbed')).toBeVisible();
+
+  await pickUpOn('2026-05-15');
+  await phone.button('Check in').click();
+  await expect(flag).toBeVisible();
+
+  await pickUpOn('2026-05-16');
+  await expect(flag).toBeHidden();
+});

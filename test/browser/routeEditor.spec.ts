@@ -1,0 +1,134 @@
+import { routeApi } from '@cengia/core/routes';
+
+import { TRIDENTINA } from '../support/factories';
+import { aGpxTrack, pointsAt } from '../support/gpx';
+import { expect, test } from './support/fixtures';
+import { choose, field, fillIn } from './support/forms';
+import type { Phone } from './support/phone';
+
+const ROUTE_PAGE = `/route/${TRIDENTINA.id}`;
+
+test.beforeEach(async ({ phone, server }) => {
+  server.member('Mara', 'moderator');
+  await phone.signIn('Mara');
+});
+
+async function pickFile(phone: Phone, content: string): Promise<void> {
+  const choosing = phone.page.waitForEvent('filechooser');
+  await phone.button('Attach a GPX file').click();
+
+  const file = {
+    name: 'track.gpx',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  };
+  await (await choosing).setFiles(file);
+}
+
+test('a moderator edits figures as people write them, and sees them at once', async ({ phone }) => {
+  await phone.open(ROUTE_PAGE);
+  await phone.button('Edit route').click();
+  await phone.button(/^Figures and grade/).click();
+
+  await fillIn(phone, { 'Time on route': '2', 'Highest point': '28000' });
+  await phone.button('Save').click();
+  await expect(phone.text('Write it like 2h 15 or 45 min')).toBeVisible();
+  await expect(phone.text('The most is 4,810')).toBeVisible();
+
+  await fillIn(phone, { 'Time on route': '2:15', 'Highest point': '1 800 m' });
+  await phone.button('Save').click();
+  await expect(phone.text('The lowest point would be above the highest')).toBeVisible();
+
+  await phone.setOffline(true);
+  await fillIn(phone, { 'Highest point': '2.800' });
+  await expect(phone.text('= 2,800 m')).toBeVisible();
+  await expect(phone.text('The lowest point would be above the highest')).toBeHidden();
+  await expect(phone.text('This needs a connection')).toBeVisible();
+  await expect(phone.button('Save')).toBeDisabled();
+
+  await phone.setOffline(false);
+  await phone.button('Save').click();
+  await expect(phone.figure('On route')).toHaveText('On route2h 15');
+  await expect(phone.figure('Altitude')).toContainText('1,965–2,800');
+  await expect(phone.text(/Updated by moderators: Time on route, Highest point\./)).toBeVisible();
+});
+
+test('a moderator closes a route for every winter, and lifts the closure', async ({
+  phone,
+  server,
+}) => {
+  const closure = phone.text('Closed every year from 1 November to 15 May');
+
+  await phone.open(ROUTE_PAGE);
+  await phone.button('Edit route').click();
+  await phone.button(/^Closure/).click();
+  await choose(phone, 'Every year');
+  await fillIn(phone, {
+    'First closed day': '1.11.',
+    'Last closed day': '15 May',
+    Reason: 'Test winter',
+  });
+  await phone.button('Save').click();
+  await expect(closure).toBeVisible();
+
+  await phone.button('Update the closure').click();
+  await choose(phone, 'Lifted');
+  await phone.button('Save').click();
+
+  await expect(phone.button('Report a closure')).toBeVisible();
+  await expect(closure).toBeHidden();
+  expect((await server.guest(routeApi.get, { params: TRIDENTINA })).closure).toBeNull();
+});
+
+test('a moderator adds a route, retires it and brings it back', async ({ phone }) => {
+  await phone.open('/moderation');
+  await phone.tab('Routes').click();
+  await phone.button('Add a route').click();
+  await fillIn(phone, { Name: 'Made-up ferrata', Position: '46,5 11,8', Region: 'vene' });
+  await phone.button('Veneto').click();
+  await expect(field(phone, 'Country')).toHaveValue('IT');
+
+  await phone.button('Save').click();
+  await expect(phone.text('Choose a grade')).toBeVisible();
+  await choose(phone, 'K3');
+  await phone.button('Save').click();
+  await expect(phone.text('Added by Cengia’s moderators.')).toBeVisible();
+
+  await phone.button('Back').click();
+  await phone.page.getByRole('searchbox').fill('Made-up');
+  await phone.button(/Made-up ferrata/).click();
+  await phone.button('Retire this route').click();
+  await phone.button('Retire').click();
+  await expect(phone.button('Bring this route back')).toBeVisible();
+  await phone.button('Close').click();
+  await expect(phone.text('No routes here')).toBeVisible();
+
+  await choose(phone, 'Retired');
+  await phone.button(/Made-up ferrata/).click();
+  await phone.button('Bring this route back').click();
+  await phone.button('Bring back').click();
+  await expect(phone.button('Retire this route')).toBeVisible();
+});
+
+test('a moderator is told why a file is refused, then attaches and removes a track', async ({
+  phone,
+}) => {
+  await phone.open(ROUTE_PAGE);
+  await phone.button('Edit route').click();
+
+  await pickFile(phone, '');
+  await expect(phone.text('The file is empty')).toBeVisible();
+
+  await pickFile(phone, aGpxTrack(pointsAt([47, 47.01])));
+  await expect(phone.text(/^The track lies 51\skm from this route/)).toBeVisible();
+
+  await pickFile(phone, aGpxTrack(pointsAt([46.545, 46.54])));
+  await expect(phone.button('Replace the track')).toBeVisible();
+  await phone.button('Close').click();
+  await expect(phone.button('Export GPX')).toBeVisible();
+
+  await phone.button('Edit route').click();
+  await phone.button('Remove the track').click();
+  await phone.button('Remove').click();
+  await expect(phone.button('Attach a GPX file')).toBeVisible();
+});
