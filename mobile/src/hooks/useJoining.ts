@@ -29,7 +29,7 @@ export function useJoining(inviteCode: string): Joining {
     if (account && request) await retry(account.store, [request.id]);
     else await write({ kind: 'joinGroup', payload });
 
-    await account?.sync.now();
+    await account?.sync.aheadOfUploads();
   }
 
   return { request, join };

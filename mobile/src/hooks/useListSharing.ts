@@ -21,7 +21,7 @@ export function useListSharing(id: string): Sharing {
 
   /** Others must get what the member sees, and not a note that was deleted with no signal. */
   async function bringServerUpToDate(): Promise<boolean> {
-    await session.account?.sync.now();
+    await session.account?.sync.aheadOfUploads();
     const unsent = (await session.account?.store.read(unsentWrites)) ?? [];
 
     const behind = unsent.some((write) => kindOf(write).target(write.payload).includes(id));
@@ -36,7 +36,7 @@ export function useListSharing(id: string): Sharing {
 
     try {
       await call(listApi.edit, { params: { id }, body: { shared } });
-      await session.account?.sync.now();
+      await session.account?.sync.aheadOfUploads();
 
       return true;
     } catch (failure) {

@@ -1,6 +1,9 @@
 import { errorSchema } from '@cengia/core/api';
 import { isAxiosError } from 'axios';
 
+/** The code of a call to which no answer came from our server. */
+export const UNREACHABLE = 'unreachable';
+
 /** A call that did not succeed. */
 export class ApiError extends Error {
   constructor(
@@ -18,7 +21,7 @@ export class ApiError extends Error {
 export function toApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
   const body = errorSchema.safeParse(response?.data).data;
-  if (!response || !body) return new ApiError(null, 'unreachable', 'The server cannot be reached');
+  if (!response || !body) return new ApiError(null, UNREACHABLE, 'The server cannot be reached');
 
   const retryAfterMs = Number(response.headers['retry-after']) * 1000 || 0;
 

@@ -1,3 +1,4 @@
+import { MAX_ATTEMPTS } from './backoff';
 import { kindOf } from './kinds';
 import type { PendingWrite } from './tables';
 
@@ -54,4 +55,25 @@ export function heldByFailures(queue: PendingWrite[]): Set<string> {
   }
 
   return held;
+}
+
+/** The first turn at which uploads go. */
+export const UPLOADS_TURN = MAX_ATTEMPTS;
+
+/** Small writes go before uploads, and among each the least tried go first. */
+export function turnOf(write: PendingWrite): number {
+  return (kindOf(write).upload ? UPLOADS_TURN : 0) + write.attempts;
+}
+
+/** The earliest turn among writes that wait for no other. Infinity if none can be sent. */
+export function nextTurn(queue: PendingWrite[]): number {
+  const holds = new Holds();
+  let turn = Infinity;
+
+  for (const write of queue) {
+    if (write.state !== 'failed' && !holds.delays(write)) turn = Math.min(turn, turnOf(write));
+    holds.add(write);
+  }
+
+  return turn;
 }

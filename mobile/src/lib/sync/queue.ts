@@ -1,5 +1,6 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 
+import { UNREACHABLE } from '../api/errors';
 import type { Draft } from './draft';
 import { kindOf, type Write, type WriteName } from './kinds';
 import type { RecordKey } from './kinds/kind';
@@ -71,6 +72,18 @@ export function retry(store: OwnStore, ids: string[]): Promise<void> {
       .set(UNTRIED)
       .where(and(eq(pendingWrites.state, 'failed'), inArray(pendingWrites.id, ids)));
   });
+}
+
+/** Retries the writes that failed for want of an answer. False if there were none. */
+export async function retryUnanswered(store: OwnStore, except: Set<string>): Promise<boolean> {
+  const ids = (await store.read(unsentWrites))
+    .filter(({ state, error }) => state === 'failed' && error?.code === UNREACHABLE)
+    .map(({ id }) => id)
+    .filter((id) => !except.has(id));
+
+  if (ids.length > 0) await retry(store, ids);
+
+  return ids.length > 0;
 }
 
 /** A failed write, and the later ones that cannot stand without it. */

@@ -5,11 +5,12 @@ import type { CallApi } from '../api/client';
 import { ApiError, hasStatus, isRefusal } from '../api/errors';
 import { MAX_ATTEMPTS } from './backoff';
 import { kindOf } from './kinds';
-import { Holds } from './order';
+import { Holds, nextTurn, turnOf, UPLOADS_TURN } from './order';
 import { readPosition } from './position';
 import { unsentWrites } from './queue';
 import { type OwnStore, QUEUE } from './store';
 import { type PendingWrite, pendingWrites } from './tables';
+import { GaveWay, type UploadLane } from './uploadLane';
 
 /** Screens read the whole queue when they hear of it, so a long run tells them only this often. */
 const ANNOUNCE_EVERY_MS = 1000;
@@ -18,7 +19,9 @@ interface Link {
   call: CallApi;
   /** False once the phone is known to be offline, or the account is closing. */
   isUp: () => boolean;
+  uploads: UploadLane;
   onDelivered: () => void;
+  onFailed: (writeId: string) => void;
 }
 
 /** False if the write was discarded meanwhile. */
@@ -37,7 +40,7 @@ async function mark(store: OwnStore, id: string, changes: Partial<PendingWrite>)
 function afterFailure(write: PendingWrite, error: unknown, link: Link): Partial<PendingWrite> {
   const isHeldBack = hasStatus(error, 401) || hasStatus(error, STALE_EPOCH_STATUS);
   const wentOffline = !link.isUp() && !isRefusal(error);
-  if (isHeldBack || wentOffline) return { state: 'queued' };
+  if (isHeldBack || wentOffline || error instanceof GaveWay) return { state: 'queued' };
 
   const attempts = write.attempts + 1;
   const { code, message } =
@@ -57,15 +60,18 @@ function withHeader(call: CallApi, name: string, value: string): CallApi {
 
 /** False if the server refused the write. Any other failure is thrown, to pause the queue. */
 async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promise<boolean> {
+  const kind = kindOf(write);
+  const send = (call: CallApi): Promise<unknown> => kind.send(write.payload, call, store.folder);
   const keyed = withHeader(link.call, 'Idempotency-Key', write.id);
 
   if (!(await mark(store, write.id, { state: 'sending' }))) return true;
 
   try {
-    await kindOf(write).send(write.payload, keyed, store.folder);
+    await (kind.upload ? link.uploads.run(keyed, send) : send(keyed));
   } catch (error) {
     const outcome = afterFailure(write, error, link);
     await mark(store, write.id, outcome);
+    if (outcome.state === 'failed') link.onFailed(write.id);
 
     if (outcome.state === 'failed' && isRefusal(error)) return false;
     throw error;
@@ -77,31 +83,18 @@ async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promis
   return true;
 }
 
-/** The fewest attempts among writes that wait for no other. Infinity if none can be sent. */
-function fewestAttempts(queue: PendingWrite[]): number {
-  const holds = new Holds();
-  let fewest = Infinity;
-
-  for (const write of queue) {
-    if (write.state !== 'failed' && !holds.delays(write)) fewest = Math.min(fewest, write.attempts);
-    holds.add(write);
-  }
-
-  return fewest;
-}
-
-/** Goes through the queue once, and sends what has had no more than so many attempts. */
+/** Goes through the queue once, and sends the writes whose turn it is. */
 async function sendPass(
   store: OwnStore,
   link: Link,
   queue: PendingWrite[],
-  attempts: number,
+  turn: number,
 ): Promise<void> {
   const holds = new Holds();
   let announcedAt = performance.now();
 
   for (const write of queue) {
-    const waits = write.state === 'failed' || write.attempts > attempts || holds.delays(write);
+    const waits = write.state === 'failed' || turnOf(write) > turn || holds.delays(write);
 
     if (waits || !link.isUp()) holds.add(write);
     else if (!(await deliver(store, link, write))) holds.add({ ...write, state: 'failed' });
@@ -114,28 +107,34 @@ async function sendPass(
 }
 
 /**
- * Sends until nothing more can be sent, or throws what stopped it. The least tried go first, so a
- * photo that one bar cannot carry does not keep a check-in waiting.
+ * Sends until nothing more can be sent, or throws what stopped it. After small writes it stops
+ * short of any uploads, so that their results can be pulled first.
  */
-export async function sendQueued(store: OwnStore, link: Link): Promise<void> {
+export async function sendQueued(store: OwnStore, link: Link): Promise<'done' | 'uploadsLeft'> {
   const { epoch, recovering } = await store.read(readPosition);
-  if (recovering) return;
+  if (recovering) return 'done';
 
   const call = withHeader(link.call, EPOCH_HEADER, String(epoch));
+  let sentSmall = false;
 
   while (link.isUp()) {
     const queue = await store.read(unsentWrites);
-    const attempts = fewestAttempts(queue);
-    if (attempts === Infinity) return;
+    const turn = nextTurn(queue);
+
+    if (turn < UPLOADS_TURN) sentSmall = true;
+    else if (turn === Infinity || link.uploads.isHeld()) return 'done';
+    else if (sentSmall) return 'uploadsLeft';
 
     try {
-      await sendPass(store, { ...link, call }, queue, attempts);
+      await sendPass(store, { ...link, call }, queue, turn);
     } catch (error) {
       // The server was restored. The pull that follows puts back what these writes build on.
-      if (hasStatus(error, STALE_EPOCH_STATUS)) return;
-      throw error;
+      if (hasStatus(error, STALE_EPOCH_STATUS)) return 'done';
+      if (!(error instanceof GaveWay)) throw error;
     } finally {
       await store.announce([QUEUE]);
     }
   }
+
+  return 'done';
 }

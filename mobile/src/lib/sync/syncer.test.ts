@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { aCheckIn } from '../../../../test/support/factories';
 import { accepted, noAnswer, refusal, ScriptedPhone } from '../../../../test/support/scriptedPhone';
@@ -141,4 +141,43 @@ it('lets other writes pass one that the link cannot carry', async () => {
   await vi.advanceTimersByTimeAsync(2000);
 
   expect(await phone.unsent()).toMatchObject([{ subject: { text: 'Heavy' } }]);
+});
+
+describe('after one write got no answer six times, and another was refused', () => {
+  const onlyTheRefused = [{ subject: { text: 'Refused' }, state: 'failed' }];
+
+  beforeEach(async () => {
+    phone.onSend = ({ data }) => (data.includes('Refused') ? refusal(422) : noAnswer());
+    await phone.write(climb('Unanswered'), climb('Refused'));
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+    phone.onSend = () => accepted;
+  });
+
+  it('sends the first by itself after a reconnect', async () => {
+    phone.host.connection.setOnline(false);
+    phone.host.connection.setOnline(true);
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(await phone.unsent()).toMatchObject(onlyTheRefused);
+  });
+
+  it('sends the first by itself after a relaunch', async () => {
+    await phone.account.close();
+    await phone.launch();
+    await phone.account.sync.now();
+    await vi.advanceTimersByTimeAsync(1);
+
+    expect(await phone.unsent()).toMatchObject(onlyTheRefused);
+  });
+
+  it('keeps both failed while the server is down, and sends the first once it is back', async () => {
+    const { onPull } = phone;
+    phone.onPull = noAnswer;
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+    expect(await phone.unsent()).toMatchObject([{ state: 'failed' }, { state: 'failed' }]);
+
+    phone.onPull = onPull;
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+    expect(await phone.unsent()).toMatchObject(onlyTheRefused);
+  });
 });

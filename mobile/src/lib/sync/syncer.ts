@@ -6,8 +6,10 @@ import { ApiError, hasStatus } from '../api/errors';
 import type { Connection } from '../services/connection';
 import { backoffMs } from './backoff';
 import { pullChanges } from './pull';
+import { retryUnanswered } from './queue';
 import { sendQueued } from './sender';
 import type { OwnStore } from './store';
+import { UploadLane } from './uploadLane';
 
 const PULL_EVERY_MS = 60_000;
 
@@ -32,13 +34,20 @@ export class Syncer {
 
   private readonly rounds = new Mutex();
   private readonly closing = new AbortController();
+  private readonly uploads: UploadLane;
+  /** Writes that have failed since the last break in the link. They wait for the next, or Retry. */
+  private readonly failedOnThisLink = new Set<string>();
+  private readonly stopWatching: () => void;
   private nextRound: Promise<void> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private sendingPaused = false;
   private signIns = 0;
 
-  constructor(private readonly options: SyncerOptions) {}
+  constructor(private readonly options: SyncerOptions) {
+    this.uploads = new UploadLane(options.store);
+    this.stopWatching = options.connection.subscribe(() => this.failedOnThisLink.clear());
+  }
 
   /** Runs a round without waiting out a pause. It never rejects: `status` says how it went. */
   now(): Promise<void> {
@@ -47,8 +56,17 @@ export class Syncer {
     return this.soon();
   }
 
+  /** Like `now`, for a member who is waiting for the result: uploads go on afterwards. */
+  async aheadOfUploads(): Promise<void> {
+    await this.uploads.holdDuring(() => this.now());
+    void this.soon();
+  }
+
   /** After a new write. It keeps to a pause, so that quick taps do not use up the retries. */
   soon(): Promise<void> {
+    // A queue that cannot be read is for the round to report.
+    this.uploads.giveWayToSmallWrites().catch(() => undefined);
+
     this.nextRound ??= this.rounds.runExclusive(async () => {
       this.nextRound = null;
 
@@ -67,7 +85,9 @@ export class Syncer {
 
   /** Ends the call in flight, whose write stays queued, and waits until the store is left alone. */
   async stop(): Promise<void> {
+    this.stopWatching();
     this.closing.abort();
+    this.uploads.giveWay();
     await this.rounds.runExclusive(() => clearTimeout(this.timer));
   }
 
@@ -75,11 +95,11 @@ export class Syncer {
     this.options.connection.isOnline() && !this.closing.signal.aborted;
 
   private readonly call: CallApi = (endpoint, input, options) =>
-    this.options.call(endpoint, input, { ...options, signal: this.closing.signal });
+    this.options.call(endpoint, input, { signal: this.closing.signal, ...options });
 
   private async round(): Promise<void> {
     const { store } = this.options;
-    const { signIns } = this;
+    const { call, isUp, signIns, uploads } = this;
     let waitMs = PULL_EVERY_MS;
     let sending = true;
     let delivered = false;
@@ -89,20 +109,31 @@ export class Syncer {
       this.failures = 0;
     };
 
+    const onFailed = (writeId: string): void => void this.failedOnThisLink.add(writeId);
+
     clearTimeout(this.timer);
 
     try {
-      await sendQueued(store, { call: this.call, isUp: this.isUp, onDelivered });
-      sending = false;
-      const { recovered } = await pullChanges(store, this.call);
+      let outcome;
 
-      // What a restored server lacks is in the queue now.
-      if (recovered) waitMs = 0;
+      do {
+        sending = true;
+        outcome = await sendQueued(store, { call, isUp, uploads, onDelivered, onFailed });
+        sending = false;
+
+        // What a restored server lacks is in the queue now.
+        if ((await pullChanges(store, call)).recovered) waitMs = 0;
+        if (await retryUnanswered(store, this.failedOnThisLink)) waitMs = 0;
+      } while (outcome === 'uploadsLeft');
+
       this.failures = 0;
       this.status.setState({ error: null });
     } catch (error) {
       // The answer to an old token can arrive after a new sign-in.
       const signInNeeded = hasStatus(error, 401) && signIns === this.signIns;
+
+      // A server that does not even answer a pull is as good as no signal.
+      if (!sending) this.failedOnThisLink.clear();
 
       this.failures += 1;
       this.sendingPaused = sending && this.isUp();

@@ -24,6 +24,8 @@ export interface WriteKind<Payload> {
   effect: 'create' | 'change' | 'remove';
   /** For a removal: drops the record's unsent create, which must not go out only to be undone. */
   cancelsCreate?: true;
+  /** Carries a file, and so lets every other write go first. */
+  upload?: true;
   /** The record that it is about. Writes to one record are sent in order. */
   target(payload: Payload): RecordKey;
   /** Records that the server must have first. */

@@ -19,6 +19,7 @@ export const photoKinds = {
       .pick({ id: true, routeId: true, checkInId: true, width: true, height: true })
       .extend({ resent: z.boolean().optional() }),
     effect: 'create',
+    upload: true,
     target,
     parents: ({ checkInId }) => (checkInId === null ? [] : [`checkIn:${checkInId}`]),
     subject: ({ routeId }) => ({ routeId }),
