@@ -18,6 +18,7 @@ import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { Wordmark } from '../ui/Wordmark';
 import { CATALOGUE_LICENCE } from './credits';
 import { DataCredits } from './DataCredits';
 
@@ -43,7 +44,7 @@ export function AboutScreen(): ReactNode {
         <Contours seed="Cengia" />
         <Ridge seed="Cengia" colour="pine" />
 
-        <Text variant="title">Cengia</Text>
+        <Wordmark />
         <Text>{t('about.meaning')}</Text>
         <Text variant="digits" tone="faint">
           {t('about.version', { version: Constants.expoConfig?.version })}
