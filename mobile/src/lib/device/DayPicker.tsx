@@ -1,38 +1,70 @@
 import { localDay } from '@cengia/core/days';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { usePalette } from '../../theme/usePalette';
 import type { DayPickerProps } from '../services/dayPicker';
 
+interface Dates {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
 // Noon on the phone's own clock, which no change of the clocks moves to another day.
 function noonOf(day: string): Date {
   return new Date(`${day}T12:00:00`);
 }
 
-/** A calendar in the page on iOS, and a dialog on Android. */
-export function DayPicker(props: DayPickerProps): ReactNode {
+function datesOf({ value, earliest, latest }: DayPickerProps): Dates {
+  return {
+    value: noonOf(value),
+    minimumDate: earliest ? noonOf(earliest) : undefined,
+    maximumDate: latest ? noonOf(latest) : undefined,
+  };
+}
+
+function CalendarInPage(props: DayPickerProps): ReactNode {
   const { i18n } = useTranslation();
   const palette = usePalette();
-  const isDialog = Platform.OS === 'android';
 
   return (
     <DateTimePicker
+      {...datesOf(props)}
       mode="date"
-      display={isDialog ? 'default' : 'inline'}
+      display="inline"
       accessibilityLabel={props.label}
       accentColor={palette.pine}
       locale={i18n.language}
-      value={noonOf(props.value)}
-      minimumDate={props.earliest ? noonOf(props.earliest) : undefined}
-      maximumDate={props.latest ? noonOf(props.latest) : undefined}
-      onDismiss={props.onClose}
-      onValueChange={(_event, date) => {
-        if (isDialog) props.onClose();
-        props.onPick(localDay(date));
-      }}
+      onValueChange={(_event, date) => props.onPick(localDay(date))}
     />
   );
 }
+
+/** Opened once: the library's component would reset a half-made choice at every render. */
+function CalendarDialog(props: DayPickerProps): ReactNode {
+  const dates = useEffectEvent(() => datesOf(props));
+  const close = useEffectEvent((picked?: Date) => {
+    props.onClose();
+    if (picked) props.onPick(localDay(picked));
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...dates(),
+      mode: 'date',
+      onValueChange: (_event, date) => close(date),
+      onDismiss: () => close(),
+      onError: () => close(),
+    });
+
+    // It rejects once the activity has gone, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss('date').catch(() => undefined);
+  }, []);
+
+  return null;
+}
+
+export const DayPicker = Platform.OS === 'android' ? CalendarDialog : CalendarInPage;

@@ -1,13 +1,11 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
+import * as z from 'zod';
 
-const buildSettingsSchema = z.object({
-  apiUrl: z
-    .url('This app was built without a server: set CENGIA_API_URL and build it again')
-    .transform((address) => address.replace(/\/+$/, '')),
-  mapboxToken: z.string().optional(),
-});
+const buildSettingsSchema = z.object({ apiUrl: z.string(), mapboxToken: z.string().optional() });
 
-export function readBuildSettings(): z.output<typeof buildSettingsSchema> {
-  return buildSettingsSchema.parse(Constants.expoConfig?.extra ?? {});
+export type BuildSettings = z.infer<typeof buildSettingsSchema>;
+
+/** What the app's config checked, and put into the native build. */
+export function readBuildSettings(): BuildSettings {
+  return buildSettingsSchema.parse(Constants.expoConfig?.extra);
 }

@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 
 import type { Connection } from '../services/connection';
@@ -15,6 +16,11 @@ export function watchConnection(apiUrl: string): Connection {
   // Null means "not known yet", and a send is then worth a try.
   addEventListener(({ isConnected, isInternetReachable }) => {
     online.setState(isConnected !== false && isInternetReachable !== false);
+  });
+
+  // iOS tells a suspended app nothing, and the signal comes back while the phone is in a pocket.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void refresh();
   });
 
   return { isOnline: online.getState, subscribe: online.subscribe };
