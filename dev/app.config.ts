@@ -2,14 +2,16 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import app from '../mobile/app.config';
+import { nativeApp } from '../mobile/config/nativeApp';
+
+const { name, slug, scheme, version, userInterfaceStyle } = nativeApp('../mobile/assets');
 
 const config: ExpoConfig = {
-  name: app.name,
-  slug: app.slug,
-  scheme: app.scheme,
-  version: app.version,
-  userInterfaceStyle: app.userInterfaceStyle,
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
   platforms: ['web'],
   web: { bundler: 'metro', output: 'single' },
 };

@@ -1,18 +1,19 @@
+// Lets this file import other TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
+import { createRunOncePlugin } from 'expo/config-plugins';
 
-const config: ExpoConfig = {
-  name: 'Cengia',
-  slug: 'cengia',
-  scheme: 'cengia',
-  version: '0.1.0',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  platforms: ['ios', 'android'],
-  plugins: ['expo-router'],
-  extra: {
-    apiUrl: process.env.CENGIA_API_URL,
-    mapboxToken: process.env.MAPBOX_TOKEN,
-  },
-};
+import { withServerLinks } from './config/links';
+import { nativeApp } from './config/nativeApp';
+import { readReleaseSettings } from './config/settings';
 
-export default config;
+/** Expo runs that library's plugin whenever any workspace has it. This takes its turn. */
+const withoutDevClient = createRunOncePlugin((config) => config, 'expo-dev-client');
+
+export default function release(): ExpoConfig {
+  const settings = readReleaseSettings(process.env);
+  const app = { ...nativeApp('assets'), extra: settings };
+
+  return withoutDevClient(withServerLinks(app, settings.apiUrl), {});
+}

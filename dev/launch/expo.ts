@@ -2,19 +2,16 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { join } from 'node:path';
 
 export const PREVIEW_ROOT = join(__dirname, '..');
+export const EXPO_CLI = require.resolve('expo/bin/cli');
 
-/** Runs Expo's command line on the preview. It shows errors only, and calls no outside service. */
+/** With these, Expo's command line calls no outside service and rewrites no file of ours. */
+export const OFFLINE = { EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', EXPO_OFFLINE: '1' };
+
+/** Runs Expo's command line on the preview. It shows errors only. */
 export function runExpo(...args: string[]): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: PREVIEW_ROOT,
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
-      ...process.env,
-      BROWSER: 'none',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-    },
+    env: { ...process.env, ...OFFLINE, BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
   });
 }

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { DEMO_ACCOUNTS, signInByName } from './accounts';
 
 export const CHOOSER_PATH = '/dev/accounts';
+const CHOICE_PATH = '/dev/accounts/chosen';
 
 const sessionBody = z.object({ name: z.string().trim().min(1), role: z.enum(ROLES).optional() });
 
@@ -18,17 +19,29 @@ export function serveTestLogins({ app, ctx }: Server, authorizeUrl: string): voi
     CHOOSER_PATH,
     { schema: { hide: true } },
     ({ query }, response) => {
-      // Its form posts to the stand-in provider, which the server's policy would forbid.
+      // Its form ends up in the app, which the server's policy would forbid.
       response.raw.removeHeader('Content-Security-Policy');
 
       return response.type('text/html').send(
         templates.render('chooser', {
           accounts: Object.values(DEMO_ACCOUNTS),
-          action: authorizeUrl,
+          action: CHOICE_PATH,
           request: Object.entries(query),
           palettes,
         }),
       );
+    },
+  );
+
+  // The provider is asked from here, so that a phone has only this server to reach.
+  app.get<{ Querystring: Record<string, string> }>(
+    CHOICE_PATH,
+    { schema: { hide: true } },
+    async ({ query }, response) => {
+      const request = `${authorizeUrl}?${new URLSearchParams(query)}`;
+      const { status, headers } = await fetch(request, { redirect: 'manual' });
+
+      return response.redirect(headers.get('location') ?? CHOOSER_PATH, status);
     },
   );
 

@@ -8,13 +8,14 @@ import type { ReactNode } from 'react';
 
 import { ServicesContext } from './hooks/useServices';
 import type { Services } from './lib/services';
+import { screens } from './screens';
 
 /** Runs the app on the given services. */
 export function start(services: Services): void {
   function Cengia(): ReactNode {
     return (
       <ServicesContext value={services}>
-        <ExpoRoot context={require.context('../app')} />
+        <ExpoRoot context={screens} />
       </ServicesContext>
     );
   }

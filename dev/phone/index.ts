@@ -1,0 +1,6 @@
+import { realServices } from '@cengia/mobile/src/lib/device';
+import { start } from '@cengia/mobile/src/start';
+
+import { signInReturnUrl } from './scheme';
+
+start({ ...realServices(), signInReturnUrl });

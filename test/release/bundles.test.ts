@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+
+import { faultsOf } from './bundles';
+
+const sources = [
+  '\0polyfill:assets-registry',
+  '/mobile/index.ts',
+  '/core/src/links/index.ts',
+  '/node_modules/zod/index.js',
+];
+
+it('passes an export of the app and its libraries that just fits the budget', () => {
+  expect(faultsOf('android', { bytes: 8_100_000, sources })).toEqual([]);
+});
+
+it.each([
+  '/dev/standIns/secrets.ts',
+  '../dev/standIns/secrets.ts',
+  '/test/screens/fakeApi.ts',
+  '/server/src/server.ts',
+  '/mobile/app/inbox.test.tsx',
+  '/node_modules/@cengia/dev/index.ts',
+  '/node_modules/expo-dev-client/build/DevClient.js',
+])('finds %s in an export', (stray) => {
+  expect(faultsOf('ios', { bytes: 1, sources: [...sources, stray] })).toEqual([`holds ${stray}`]);
+});
+
+it('does not pass an empty source map, or an Android export that has grown too large', () => {
+  expect(faultsOf('android', { bytes: 8_100_500, sources: [] })).toEqual([
+    'was not built from /mobile/index.ts',
+    'is 500 bytes over its budget',
+  ]);
+});
