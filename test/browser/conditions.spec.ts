@@ -40,7 +40,7 @@ test('a guest sees a month of conditions, with a hazard above the fair days', as
   await openInLateJuly(server, phone);
   await expect(reports(phone)).toHaveText([/Yesterday.*Dry/, /3 days ago/, /6 days ago/]);
   await expect(phone.text('Damaged cable')).toBeVisible();
-  await expect(phone.text('Last seen: 30 days ago')).toBeVisible();
+  await expect(phone.text('Latest report: 30 days ago')).toBeVisible();
 
   await phone.button('Show earlier reports').click();
   await expect(reports(phone)).toHaveCount(4);

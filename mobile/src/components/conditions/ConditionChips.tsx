@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';
-import { conditionIcons } from './conditionIcons';
 
 interface Props {
   value: Condition[];
@@ -27,7 +26,6 @@ export function ConditionChips({ value, onChange }: Props): ReactNode {
         {CONDITIONS.map((condition) => (
           <Chip
             key={condition}
-            icon={conditionIcons[condition]}
             label={t(`conditions.name.${condition}`)}
             selected={value.includes(condition)}
             onPress={() => toggle(condition)}

@@ -16,7 +16,7 @@ export function HazardBanners({ sightings }: { sightings: Sighting[] }): ReactNo
       icon={conditionIcons[hazard]}
       tone="alarm"
       title={t(`conditions.name.${hazard}`)}
-      message={t('conditions.lastSeen', { age: age(date) })}
+      message={t('conditions.latest', { age: age(date) })}
     />
   ));
 }

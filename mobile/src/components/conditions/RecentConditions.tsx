@@ -1,4 +1,4 @@
-import { conditionApi, RECENT_DAYS } from '@cengia/core/conditions';
+import { RECENT_DAYS } from '@cengia/core/conditions';
 import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -7,11 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAsMember } from '../../hooks/useAsMember';
-import { useRemotePages } from '../../hooks/useRemote';
+import { useSavedPages } from '../../hooks/useSavedPages';
 import { useSightings } from '../../hooks/useSightings';
+import { SavedStatus } from '../packs/SavedStatus';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
+import { MoreButton } from '../ui/Remote';
 import { Text } from '../ui/Text';
 import { HazardBanners } from './HazardBanners';
 import { SightingRow } from './SightingRow';
@@ -23,8 +24,7 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
   const asMember = useAsMember();
   const [unfolded, setUnfolded] = useState(false);
 
-  const query = useRemotePages(conditionApi.ofRoute, { params: { id: route.id }, query: {} });
-  const { data } = query;
+  const { query, data, savedAt } = useSavedPages('conditions', route.id);
   const sightings = useSightings(route.id, data?.items);
   const withHazards = useSightings(route.id, data && [...data.items, ...data.hazards]);
 
@@ -41,7 +41,7 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
       <Text role="heading" variant="label">
         {t('conditions.recent', { days: RECENT_DAYS })}
       </Text>
-      <RemoteStatus query={query} />
+      <SavedStatus query={query} savedAt={savedAt} />
       <HazardBanners sightings={withHazards} />
 
       {shown.length > 0 && (
@@ -58,7 +58,7 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
       )}
 
       <View className="gap-0.5">
-        {noneReported && <Text>{t('conditions.none')}</Text>}
+        {noneReported && <Text>{t(savedAt ? 'conditions.noneSaved' : 'conditions.none')}</Text>}
         <Text variant="small" tone="faint">
           {t(noneReported ? 'conditions.noneMeansNothing' : 'conditions.unchecked')}
         </Text>

@@ -42,8 +42,8 @@ export function DayBar({ daylight: { sunrise, sunset }, legs }: Props): ReactNod
         <Icon as={Moon} tone="faint" size={14} />
       </View>
 
-      <View className="h-7 overflow-hidden rounded-md bg-line">
-        <View className="absolute inset-y-px bg-card" style={day} />
+      <View className="h-7 overflow-hidden rounded-md bg-well">
+        <View className="absolute inset-y-0 border border-line bg-raised" style={day} />
         {legs.map(({ stage, from, minutes }) => (
           <View
             key={stage}

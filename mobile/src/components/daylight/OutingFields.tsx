@@ -32,14 +32,13 @@ export function OutingFields({ route, control }: Props): ReactNode {
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-x-2.5 gap-y-1.5">
         {fields.map((field) => (
-          <View key={field.name} className="w-[104px] grow">
+          <View key={field.name} className="w-[112px] grow">
             <TextField
               {...field}
               control={control}
               keyboardType="numbers-and-punctuation"
               autoCapitalize="none"
               autoCorrect={false}
-              selectTextOnFocus
             />
           </View>
         ))}
