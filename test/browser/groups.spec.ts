@@ -1,6 +1,7 @@
 import { checkInApi } from '@cengia/core/checkins';
 import { groupApi } from '@cengia/core/groups';
 import { linkPaths } from '@cengia/core/links';
+import { listItemApi } from '@cengia/core/lists';
 
 import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
 import { joinGroup, startGroup } from '../support/groups';
@@ -127,3 +128,54 @@ test('an owner renames a group, then deletes it and its link', async ({ phone, s
   await phone.open(linkPaths.invite(params.inviteCode));
   await expect(phone.text('Not found')).toBeVisible();
 });
+
+test('the owner shuts a leaked invite link by making a new one', async ({ phone, server }) => {
+  const [ada, bea] = [server.member('Ada'), server.member('Bea')];
+  const leaked = await startGroup(ada);
+
+  await phone.signIn('Ada');
+  await phone.tab('Groups').click();
+  await phone.button(/^Sunday club/).click();
+  await phone.button('Invite').click();
+  await phone.button('Make a new link').click();
+  await expect(phone.text('Replace the invite link?')).toBeVisible();
+  await phone.button('Make a new link').last().click();
+  await expect(phone.page.getByText('The old link no longer works')).toBeVisible();
+
+  const renewed = await ada.call(groupApi.get, { params: { id: leaked.id } });
+  await expect(phone.page.getByText(String(renewed.inviteCode))).toBeVisible();
+  await expect(joinGroup(bea, leaked)).rejects.toMatchObject({ status: 404 });
+  expect(await joinGroup(bea, renewed)).toMatchObject({ memberCount: 2 });
+});
+
+for (const [form, path] of [
+  ["a list's note", '/list/:id/edit'],
+  ["a route's note", `/list/:id/note/${BENINI.id}`],
+  ["a group's name", '/group/:id/rename'],
+] as const) {
+  test(`${form} is not lost when a sync deletes the group as it is typed`, async ({
+    phone,
+    server,
+  }) => {
+    const ada = server.member('Ada');
+    const { id } = await startGroup(ada);
+    await ada.call(listItemApi.add, { params: { id }, body: { routeId: BENINI.id } });
+
+    await phone.signIn('Ada');
+    await phone.open(path.replace(':id', id));
+    await phone.page.getByRole('textbox').fill('Meet at six');
+
+    await phone.setOffline(true);
+    await ada.call(groupApi.remove, { params: { id } });
+    const pulled = phone.page.waitForResponse(/\/sync\?/);
+    await phone.setOffline(false);
+    await (await pulled).finished();
+
+    await phone.page.getByRole('textbox').pressSequentially(' at the hut');
+    await phone.button('Save').click();
+    await expect(phone.text('1 change was not sent')).toBeVisible();
+
+    await phone.open('/unsent');
+    await expect(phone.text('Meet at six at the hut')).toBeVisible();
+  });
+}

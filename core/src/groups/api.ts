@@ -55,6 +55,14 @@ export const groupApi = {
     params: inviteCodeSchema,
     reply: inviteSchema,
   },
+  renewInvite: {
+    method: 'POST',
+    path: '/groups/:id/invite',
+    summary: 'Give a group a new invite code, as its owner. The old one stops working.',
+    access: 'owner',
+    params: idParams,
+    reply: groupSchema,
+  },
   join: {
     method: 'POST',
     path: '/groups/join',

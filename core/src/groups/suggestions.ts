@@ -3,7 +3,11 @@ import { suggestRoutes } from '../suggestions';
 import type { GroupExperience } from './schema';
 
 /** Routes that suit every member, nearest first to where they usually climb. */
-export function routesForGroup(routes: readonly Route[], experience: GroupExperience): Route[] {
+export function routesForGroup(
+  routes: readonly Route[],
+  experience: GroupExperience,
+  today: string,
+): Route[] {
   const climbedIds = new Set(experience.routeIds);
   const hasClimbed = (id: string): boolean => climbedIds.has(id);
 
@@ -12,7 +16,12 @@ export function routesForGroup(routes: readonly Route[], experience: GroupExperi
   const home = climbed[Math.floor(climbed.length / 2)];
   if (!home || experience.grade === null) return [];
 
-  const suggestions = suggestRoutes(routes, { hasClimbed, hardestGrade: experience.grade }, home);
+  const suggestions = suggestRoutes(
+    routes,
+    { hasClimbed, hardestGrade: experience.grade },
+    home,
+    today,
+  );
 
   return suggestions.map(({ route }) => route);
 }

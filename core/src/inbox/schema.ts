@@ -27,6 +27,7 @@ export const noticeSchema = z.object({
   id: noticeId,
   news: newsSchema,
   /** The member who did it, where one did. */
+  actorId: z.string().nullish(),
   actorName: z.string().nullable(),
   read: z.boolean(),
   createdAt: instant,

@@ -1,5 +1,6 @@
 import type { Route } from '../routes';
 import { wordsOf } from './fold';
+import { PLACE_NAMES } from './placeNames';
 import { Vocabulary } from './vocabulary';
 
 /** What is typed beyond this many characters is not read. */
@@ -32,7 +33,7 @@ function positionsByText(routes: readonly Route[]): Map<string, Positions> {
   return positions;
 }
 
-/** Finds routes by their names, massif, municipality and region. */
+/** Finds routes by their names, massif, municipality and region, and those places' other names. */
 export class RouteIndex {
   private readonly folded = new Map<string, string[]>();
   private readonly byPhrase = new Map<string, Positions[]>();
@@ -44,12 +45,20 @@ export class RouteIndex {
     readonly routes: readonly Route[],
     earlier?: RouteIndex,
   ) {
-    positionsByText(routes).forEach((positions, text) => {
-      const words = earlier?.folded.get(text) ?? wordsOf(text);
-
+    const fold = (text: string): string[] => {
+      const words = this.folded.get(text) ?? earlier?.folded.get(text) ?? wordsOf(text);
       this.folded.set(text, words);
+
+      return words;
+    };
+
+    positionsByText(routes).forEach((positions, text) => {
+      const words = fold(text);
+      const enter = (word: string): void => append(this.byWord, word, positions);
+
       append(this.byPhrase, words.join(' '), positions);
-      words.forEach((word) => append(this.byWord, word, positions));
+      words.forEach(enter);
+      PLACE_NAMES.get(text)?.flatMap(fold).forEach(enter);
     });
 
     this.vocabulary = new Vocabulary(this.byWord.keys());

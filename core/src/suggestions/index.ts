@@ -1,4 +1,4 @@
-import type { Grade, Route } from '../routes';
+import { type Grade, isClosedOn, type Route } from '../routes';
 import { metresBetween, type Spot } from '../search';
 
 /** What a climber, or a whole party, has done so far. */
@@ -20,21 +20,19 @@ export function hardestGradeOf(climbed: readonly { difficulty: Grade }[]): Grade
   );
 }
 
-/** Even a closure that is out of season rules a route out, since the day of the climb is open. */
 function suits(route: Route, { hasClimbed, hardestGrade }: Experience): boolean {
-  return (
-    !route.retired && !route.closure && route.difficulty <= hardestGrade && !hasClimbed(route.id)
-  );
+  return !route.retired && route.difficulty <= hardestGrade && !hasClimbed(route.id);
 }
 
-/** Routes not yet climbed, with no closure and no harder than before, nearest first. */
+/** Routes not yet climbed, with no closure in force today and no harder than before, nearest first. */
 export function suggestRoutes(
   routes: readonly Route[],
   experience: Experience,
   from: Spot,
+  today: string,
 ): Suggestion[] {
   return routes
-    .filter((route) => suits(route, experience))
+    .filter((route) => suits(route, experience) && !isClosedOn(route.closure, today))
     .map((route) => ({ route, distanceM: metresBetween(from, route) }))
     .sort((a, b) => a.distanceM - b.distanceM);
 }

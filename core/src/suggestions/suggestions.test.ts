@@ -28,12 +28,21 @@ it('suggests new routes at or below the hardest grade, with no closure, nearest 
     routes,
     { hardestGrade: 3, hasClimbed: (id) => id === 'climbed' },
     HERE,
+    '2027-01-10',
   );
 
   expect(found.map((each) => [each.route.id, Math.round(each.distanceM / 1000)])).toEqual([
     ['near and easier', 11],
     ['far', 111],
   ]);
+});
+
+it('suggests a route again once its closed season is over', () => {
+  const routes = [route('gorge', { closure: { ...CLOSURE, from: '11-01', until: '05-15' } })];
+  const experience = { hardestGrade: 3, hasClimbed: () => false } as const;
+
+  expect(suggestRoutes(routes, experience, HERE, '2027-05-15')).toEqual([]);
+  expect(suggestRoutes(routes, experience, HERE, '2027-05-16')).toHaveLength(1);
 });
 
 it('assumes no grade for someone who has climbed nothing', () => {

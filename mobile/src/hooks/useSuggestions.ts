@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useCatalogue } from './useCatalogue';
 import { useAchievements, useLogbook, useTimesClimbed } from './useLogbook';
 import { useKnownPosition } from './usePosition';
+import { useToday } from './useToday';
 
 const SUGGESTIONS_SHOWN = 3;
 
@@ -19,6 +20,7 @@ interface Suggestions {
 export function useSuggestions(): Suggestions | null {
   const { listed, byId } = useCatalogue();
   const position = useKnownPosition();
+  const today = useToday();
   const timesClimbed = useTimesClimbed();
   const hardestGrade = hardestGradeOf(useAchievements().climbed);
 
@@ -32,8 +34,8 @@ export function useSuggestions(): Suggestions | null {
     if (!from || !hardestGrade) return null;
 
     const experience = { hardestGrade, hasClimbed: (id: string) => timesClimbed.has(id) };
-    const nearest = suggestRoutes(listed, experience, from).slice(0, SUGGESTIONS_SHOWN);
+    const nearest = suggestRoutes(listed, experience, from, today).slice(0, SUGGESTIONS_SHOWN);
 
     return { nearest, hardestGrade, origin };
-  }, [listed, byId, position, timesClimbed, hardestGrade, latestId]);
+  }, [listed, byId, position, timesClimbed, hardestGrade, latestId, today]);
 }

@@ -25,6 +25,7 @@ const unknownToOutsiders = answers({ guest: 401, other: 404, owner: 200, moderat
 export const rules: Rules = {
   'POST /groups': anyMember(() => ({ body: { id: randomUUID(), name: 'Sunday club' } })),
   'PUT /groups/:id': ownerOnly((cast) => onGroup(cast, { name: 'Monday club' })),
+  'POST /groups/:id/invite': ownerOnly(onGroup),
   'DELETE /groups/:id': ownerOnly(onGroup),
   'DELETE /groups/:id/members/:userId': ownerOnly(onGroup),
 

@@ -7,5 +7,5 @@ import { WithGroup } from '../../../src/components/groups/WithGroup';
 export default function RenameGroupPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
 
-  return <WithGroup id={id} screen={RenameGroupScreen} />;
+  return <WithGroup id={id} screen={RenameGroupScreen} isForm />;
 }

@@ -7,5 +7,9 @@ import { WithList } from '../../../src/components/lists/WithList';
 export default function EditListPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
 
-  return <WithList id={id}>{({ list }) => <EditListScreen list={list} />}</WithList>;
+  return (
+    <WithList id={id} isForm>
+      {({ list }) => <EditListScreen list={list} />}
+    </WithList>
+  );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useListWrites } from '../../hooks/useListWrites';
 import { useRemote } from '../../hooks/useRemote';
+import { useToday } from '../../hooks/useToday';
 import { ListedRoute } from '../lists/ListedRoute';
 import { IconButton } from '../ui/IconButton';
 import { RemoteStatus } from '../ui/Remote';
@@ -24,13 +25,14 @@ interface Props {
 export function GroupSuggestions({ groupId, planned }: Props): ReactNode {
   const { t } = useTranslation();
   const { listed } = useCatalogue();
+  const today = useToday();
   const { addItem } = useListWrites();
   const query = useRemote(groupApi.experience, { params: { id: groupId } });
   const experience = query.data;
 
   const fitting = useMemo(
-    () => (experience ? routesForGroup(listed, experience) : []),
-    [listed, experience],
+    () => (experience ? routesForGroup(listed, experience, today) : []),
+    [listed, experience, today],
   );
   const routes = fitting.filter(({ id }) => !planned.includes(id)).slice(0, SHOWN);
 

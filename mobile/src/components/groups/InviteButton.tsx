@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { useShareLink } from '../../hooks/useShareLink';
 import { showToast } from '../../store/toasts';
@@ -15,12 +16,14 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { NewInviteButton } from './NewInviteButton';
 import { UnsentGroupBanner } from './UnsentGroupBanner';
 
 export function InviteButton({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
   const shareLink = useShareLink();
+  const isOwner = useAccount()?.id === group.ownerId;
   const [open, setOpen] = useState(false);
 
   const path = group.inviteCode === null ? null : linkPaths.invite(group.inviteCode);
@@ -68,6 +71,7 @@ export function InviteButton({ group }: { group: Group }): ReactNode {
               label={t('groups.invite.copy')}
               onPress={() => copy(apiUrl + path)}
             />
+            {isOwner && <NewInviteButton groupId={group.id} />}
           </>
         )}
       </Sheet>

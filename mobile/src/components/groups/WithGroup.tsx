@@ -1,6 +1,7 @@
 import type { Group } from '@cengia/core/groups';
 import type { ComponentType, ReactNode } from 'react';
 
+import { useFirstFound } from '../../hooks/useFirstFound';
 import { useRecords } from '../../hooks/useRecords';
 import { MembersOnly } from '../auth/MembersOnly';
 import { type KeptList, WithList } from '../lists/WithList';
@@ -12,15 +13,21 @@ export interface JoinedGroup extends KeptList {
 interface Props {
   id: string;
   screen: ComponentType<JoinedGroup>;
+  /** As for `WithList`. */
+  isForm?: boolean;
 }
 
 /** Finds one of the member's groups, which is on the phone for exactly as long as its list is. */
-export function WithGroup({ id, screen: GroupPage }: Props): ReactNode {
-  const group = useRecords('group')?.find((each) => each.id === id);
+export function WithGroup({ id, screen: GroupPage, isForm }: Props): ReactNode {
+  const found = useRecords('group')?.find((each) => each.id === id);
+  const opened = useFirstFound(found);
+  const group = found ?? opened;
 
   return (
     <MembersOnly>
-      <WithList id={id}>{(kept) => group && <GroupPage group={group} {...kept} />}</WithList>
+      <WithList id={id} isForm={isForm}>
+        {(kept) => group && <GroupPage group={group} {...kept} />}
+      </WithList>
     </MembersOnly>
   );
 }

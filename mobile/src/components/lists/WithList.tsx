@@ -1,6 +1,7 @@
 import type { List, ListItem } from '@cengia/core/lists';
 import type { ReactNode } from 'react';
 
+import { useFirstFound } from '../../hooks/useFirstFound';
 import { useItemsOf } from '../../hooks/useLists';
 import { useRecords } from '../../hooks/useRecords';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
@@ -15,15 +16,26 @@ export interface KeptList {
 interface Props {
   id: string;
   children: (kept: KeptList) => ReactNode;
+  /** The screen stays when a sync deletes the list, so that what is being typed is not lost. */
+  isForm?: boolean;
   /** Shown where the list is not on this phone. */
   otherwise?: ReactNode;
 }
 
 /** Finds a list that the member can edit: their own, or one of their groups'. */
-export function WithList({ id, children, otherwise = <NotFoundScreen /> }: Props): ReactNode {
+export function WithList({
+  id,
+  children,
+  isForm,
+  otherwise = <NotFoundScreen />,
+}: Props): ReactNode {
   const lists = useRecords('list');
   const itemsLoaded = useRecords('listItem') !== undefined;
   const itemsOf = useItemsOf();
+
+  const list = lists?.find((each) => each.id === id);
+  const found = list && itemsLoaded ? { list, items: itemsOf(id) } : undefined;
+  const opened = useFirstFound(found);
 
   if (!lists || !itemsLoaded) {
     return (
@@ -33,7 +45,7 @@ export function WithList({ id, children, otherwise = <NotFoundScreen /> }: Props
     );
   }
 
-  const list = lists.find((each) => each.id === id);
+  const kept = isForm ? (found ?? opened) : found;
 
-  return list ? children({ list, items: itemsOf(id) }) : otherwise;
+  return kept ? children(kept) : otherwise;
 }

@@ -3,6 +3,7 @@ import { and, eq, or, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found, notFound, Refusal } from '../../http/refusal';
+import { clearNoticesFrom } from '../inbox/queries';
 import { users } from '../members/tables';
 import { markChanged } from '../sync/changes';
 import { blocks } from './tables';
@@ -29,6 +30,7 @@ export function blockMember(ctx: Context, userId: string, blockedId: string): Bl
   const createdAt = ctx.now().toISOString();
   ctx.db.insert(blocks).values({ userId, blockedId, createdAt }).onConflictDoNothing().run();
   markChanged(ctx, userId, 'block', blockedId);
+  clearNoticesFrom(ctx, userId, blockedId);
 
   return found(findBlock(ctx, userId, blockedId));
 }

@@ -74,14 +74,18 @@ describe('what to climb next', () => {
     const experience = await owner.call(groupApi.experience, { params });
 
     expect(experience).toEqual({ grade: null, routeIds: [TRIDENTINA.id] });
-    expect(routesForGroup(bundledRoutes, experience)).toEqual([]);
+    expect(routesForGroup(bundledRoutes, experience, '2027-01-10')).toEqual([]);
   });
 
   it('suggests what is new to all, has no closure, and is at a grade that all have', async () => {
     await climb(owner);
     await climb(friend, { routeId: 'it-sosat', imported: true });
 
-    const routes = routesForGroup(bundledRoutes, await owner.call(groupApi.experience, { params }));
+    const routes = routesForGroup(
+      bundledRoutes,
+      await owner.call(groupApi.experience, { params }),
+      '2027-01-10',
+    );
 
     expect(Math.max(...routes.map(({ difficulty }) => difficulty))).toBe(3);
     expect(routes.filter(({ id, closure }) => closure || id === 'it-sosat')).toEqual([]);

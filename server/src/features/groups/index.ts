@@ -6,7 +6,7 @@ import { readExperience } from './experience';
 import { readFeed } from './feed';
 import { joinGroup, readInvite } from './joining';
 import { forgetGroups, leaveGroup, removeMember } from './leaving';
-import { createGroup, removeGroup, renameGroup } from './queries';
+import { createGroup, removeGroup, renameGroup, renewInvite } from './queries';
 import { membersOf } from './roster';
 
 export const groupsFeature: Feature = {
@@ -37,6 +37,8 @@ export const groupsFeature: Feature = {
     api.write(groupApi.rename, ({ caller, params, body }) =>
       renameGroup(ctx, caller.id, params.id, body.name),
     );
+
+    api.write(groupApi.renewInvite, ({ caller, params }) => renewInvite(ctx, caller.id, params.id));
 
     api.write(groupApi.remove, ({ caller, params }) => {
       removeGroup(ctx, caller.id, params.id);

@@ -18,6 +18,10 @@ import { groupMembers, groupRemovals, groups } from './tables';
 /** 80 bits, far too many to guess. */
 const INVITE_CODE_BYTES = 10;
 
+function newInviteCode(): string {
+  return randomBytes(INVITE_CODE_BYTES).toString('hex');
+}
+
 export function groupIdsOf(ctx: Context, userId: string): string[] {
   const rows = ctx.db.select().from(groupMembers).where(eq(groupMembers.userId, userId)).all();
 
@@ -46,7 +50,7 @@ export function createGroup(ctx: Context, ownerId: string, { id, name }: NewGrou
   if (existing) return existing;
   if (findList(ctx, id)) throw idTaken();
 
-  const inviteCode = randomBytes(INVITE_CODE_BYTES).toString('hex');
+  const inviteCode = newInviteCode();
   const createdAt = ctx.now().toISOString();
 
   ctx.db.insert(groups).values({ id, ownerId, name, inviteCode, createdAt }).run();
@@ -64,6 +68,16 @@ export function renameGroup(ctx: Context, userId: string, id: string, name: stri
   markGroup(ctx, id);
 
   return { ...group, name };
+}
+
+export function renewInvite(ctx: Context, userId: string, id: string): Group {
+  const group = ownedGroup.beforeEdit(ctx, userId, id);
+  const inviteCode = newInviteCode();
+
+  ctx.db.update(groups).set({ inviteCode }).where(eq(groups.id, id)).run();
+  markGroup(ctx, id);
+
+  return { ...group, inviteCode };
 }
 
 export function removeGroup(ctx: Context, userId: string, id: string): void {

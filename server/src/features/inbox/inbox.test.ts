@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { blockApi } from '@cengia/core/blocks';
 import { inboxApi, type Notice, noticeSchema } from '@cengia/core/inbox';
 import { syncApi } from '@cengia/core/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -7,7 +8,6 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
-import { blocks } from '../blocks/tables';
 import { favourites } from '../favourites/tables';
 import { groupMembers, groups } from '../groups/tables';
 import { listItems, lists } from '../lists/tables';
@@ -67,8 +67,9 @@ describe('the inbox', () => {
     expect(await inboxOf(ada)).toHaveLength(2);
   });
 
-  it('brings nothing from a blocked member', async () => {
-    server.ctx.db.insert(blocks).values({ userId: ada.id, blockedId: bea.id, createdAt }).run();
+  it('holds nothing from a blocked member, from before the block or after', async () => {
+    notify(server.ctx, ada.id, { ...LIKE, photoId: 'earlier' }, bea.id);
+    await ada.call(blockApi.create, { body: { blockedId: bea.id } });
     notify(server.ctx, ada.id, LIKE, bea.id);
     notify(server.ctx, ada.id, { kind: 'badge_earned', code: 'expert' });
 

@@ -16,6 +16,7 @@ const noticeById = prepared((db) =>
     .select({
       id: notices.id,
       news: notices.news,
+      actorId: notices.actorId,
       actorName: users.displayName,
       read: notices.read,
       createdAt: notices.createdAt,
@@ -39,6 +40,12 @@ export function markRead(ctx: Context, userId: string, ids: string[]): void {
   const own = and(inArray(notices.id, ids), eq(notices.userId, userId));
 
   tellPhones(ctx, ctx.db.update(notices).set({ read: true }).where(own).returning(address).all());
+}
+
+export function clearNoticesFrom(ctx: Context, userId: string, actorId: string): void {
+  const theirs = and(eq(notices.actorId, actorId), eq(notices.userId, userId));
+
+  tellPhones(ctx, ctx.db.delete(notices).where(theirs).returning(address).all());
 }
 
 /** Their own inbox goes, and so does every notice that names them in someone else's. */

@@ -7,5 +7,9 @@ import { WithList } from '../../../../src/components/lists/WithList';
 export default function ItemNotePage(): ReactNode {
   const { id, routeId } = useLocalSearchParams<{ id: string; routeId: string }>();
 
-  return <WithList id={id}>{(kept) => <ItemNoteScreen {...kept} routeId={routeId} />}</WithList>;
+  return (
+    <WithList id={id} isForm>
+      {(kept) => <ItemNoteScreen {...kept} routeId={routeId} />}
+    </WithList>
+  );
 }

@@ -38,6 +38,10 @@ export const groups = defineText({
       places_one: 'Anyone with this link can join. There is {{count}} place left.',
       places_other: 'Anyone with this link can join. There are {{count}} places left.',
       notYet: 'You can invite others once the group has reached the server.',
+      renew: 'Make a new link',
+      renewTitle: 'Replace the invite link?',
+      renewMessage: 'Nobody will be able to join with the old one. All members stay in the group.',
+      renewed: 'The old link no longer works',
       copy: 'Copy link',
       copied: 'Link copied',
       notCopied: 'The link could not be copied',
@@ -62,7 +66,7 @@ export const groups = defineText({
     next: {
       title: 'What next',
       reason:
-        'New to all of you, with no recorded closure, up to K{{grade}}: the grade that everyone has reached.',
+        'New to all of you, with no closure recorded for today, up to K{{grade}}: the grade that everyone has reached.',
       nothingLeft: 'Up to K{{grade}}, nothing is left that is new to all of you.',
       noGrade: 'Once every member has logged a climb, routes that suit you all will show here.',
     },
@@ -128,6 +132,10 @@ export const groups = defineText({
       places_one: 'Chiunque abbia questo link può entrare. Resta {{count}} posto.',
       places_other: 'Chiunque abbia questo link può entrare. Restano {{count}} posti.',
       notYet: 'Potrai invitare altri quando il gruppo sarà arrivato al server.',
+      renew: 'Crea un nuovo link',
+      renewTitle: 'Sostituire il link di invito?',
+      renewMessage: 'Nessuno potrà più entrare con quello vecchio. I membri restano nel gruppo.',
+      renewed: 'Il vecchio link non funziona più',
       copy: 'Copia il link',
       copied: 'Link copiato',
       notCopied: 'Impossibile copiare il link',
@@ -152,7 +160,7 @@ export const groups = defineText({
     next: {
       title: 'La prossima',
       reason:
-        'Nuove per tutti, senza chiusure note, fino a K{{grade}}: il grado che avete raggiunto tutti.',
+        'Nuove per tutti, senza chiusure note per oggi, fino a K{{grade}}: il grado che avete raggiunto tutti.',
       nothingLeft: 'Fino a K{{grade}} non resta nulla di nuovo per tutti.',
       noGrade:
         'Quando ogni membro avrà registrato una salita, qui troverete ferrate adatte a tutti.',
@@ -221,6 +229,10 @@ export const groups = defineText({
       places_one: 'Wer diesen Link hat, kann beitreten. {{count}} Platz ist noch frei.',
       places_other: 'Wer diesen Link hat, kann beitreten. {{count}} Plätze sind noch frei.',
       notYet: 'Du kannst andere einladen, sobald die Gruppe auf dem Server ist.',
+      renew: 'Neuen Link erstellen',
+      renewTitle: 'Einladungslink ersetzen?',
+      renewMessage: 'Mit dem alten kann niemand mehr beitreten. Alle Mitglieder bleiben dabei.',
+      renewed: 'Der alte Link funktioniert nicht mehr',
       copy: 'Link kopieren',
       copied: 'Link kopiert',
       notCopied: 'Der Link ließ sich nicht kopieren',
@@ -245,7 +257,7 @@ export const groups = defineText({
     next: {
       title: 'Was als Nächstes?',
       reason:
-        'Für euch alle neu, ohne bekannte Sperre, bis K{{grade}}: Diesen Grad haben alle erreicht.',
+        'Für euch alle neu, heute ohne bekannte Sperre, bis K{{grade}}: Diesen Grad haben alle erreicht.',
       nothingLeft: 'Bis K{{grade}} ist nichts mehr für euch alle neu.',
       noGrade:
         'Sobald alle eine Begehung eingetragen haben, stehen hier Steige, die zu euch passen.',

@@ -13,8 +13,13 @@ export const blockKinds = {
     effect: 'create',
     target,
     subject: ({ displayName }) => ({ text: displayName }),
-    apply: (block, draft, { createdAt }) =>
-      draft.add('block', block.blockedId, { ...block, createdAt }),
+    async apply(block, draft, { createdAt }) {
+      await draft.add('block', block.blockedId, { ...block, createdAt });
+
+      for (const { id } of await draft.where('notice', 'actorId', block.blockedId)) {
+        await draft.remove('notice', id);
+      }
+    },
     send: ({ blockedId }, call) => unlessGone(call(blockApi.create, { body: { blockedId } })),
     resend: (lost) => lost('block'),
   }),

@@ -51,7 +51,7 @@ export const listKinds = {
     parents: ({ id }) => makersOfList(id),
     subject({ id, changes }, draft) {
       // After a refusal, this is the only place where the typed words can still be read.
-      const text = changes.note ?? changes.name;
+      const text = [changes.name, changes.note].filter(Boolean).join('\n');
 
       return text ? { text } : listSubject({ id }, draft);
     },

@@ -1,0 +1,48 @@
+import { expect, it } from 'vitest';
+
+import { bundledRoutes } from '../catalogue';
+import { PLACE_NAMES } from './placeNames';
+import { RouteIndex } from './routeIndex';
+
+const index = new RouteIndex(bundledRoutes);
+
+function found(query: string, field: 'region' | 'municipality' | 'massif'): (string | null)[] {
+  return [...new Set(index.search(query).map((route) => route[field]))].sort();
+}
+
+it.each([
+  ['Bavaria', 'Bayern'],
+  ['Baviera', 'Bayern'],
+  ['Lombardy', 'Lombardia'],
+  ['Lombardei', 'Lombardia'],
+  ['Aosta Valley', "Valle d'Aosta"],
+])('finds every route of a region under the name %s', (query, name) => {
+  expect(new Set(index.search(query))).toEqual(
+    new Set(bundledRoutes.filter(({ region }) => region === name)),
+  );
+});
+
+it.each(['Südtirol', 'suedtirol', 'South Tyrol'])('keeps Trentino out of %s', (query) => {
+  expect(found(query, 'region')).toEqual(['Trentino-Alto Adige']);
+  expect(found(query, 'municipality')).toContain('Corvara in Badia');
+  expect(found(query, 'municipality')).not.toContain('Arco');
+});
+
+it('finds Tyrol on both sides of the border', () => {
+  expect(found('Tyrol', 'region')).toEqual(['Tirol', 'Trentino-Alto Adige']);
+});
+
+it.each(['Dolomites', 'Dolomiten', 'Dolomiti'])('finds %s, and not Lake Garda', (query) => {
+  expect(found(query, 'massif')).toEqual(
+    expect.arrayContaining(['Dolomiti di Brenta', 'Sella', 'Tofane']),
+  );
+  expect(found(query, 'massif')).not.toContain('Alpi di Ledro');
+});
+
+it('names only places that the catalogue has', () => {
+  const places = new Set(
+    bundledRoutes.flatMap(({ region, municipality, massif }) => [region, municipality, massif]),
+  );
+
+  expect([...PLACE_NAMES.keys()].filter((place) => !places.has(place))).toEqual([]);
+});

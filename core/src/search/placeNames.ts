@@ -1,0 +1,113 @@
+// What people call a place in English, Italian and German. Model-labelled, and never shown.
+
+const REGIONS: Record<string, string[]> = {
+  Abruzzo: ['Abruzzen'],
+  Basilicata: ['Basilikata'],
+  Campania: ['Kampanien'],
+  'Friuli-Venezia Giulia': ['Friaul-Julisch Venetien'],
+  Liguria: ['Ligurien'],
+  Lombardia: ['Lombardy', 'Lombardei'],
+  Marche: ['Marken'],
+  Piemonte: ['Piedmont', 'Piemont'],
+  Sardegna: ['Sardinia', 'Sardinien'],
+  Toscana: ['Tuscany', 'Toskana'],
+  "Valle d'Aosta": ['Aosta Valley', 'Aostatal'],
+  Veneto: ['Venetien'],
+
+  Kärnten: ['Carinthia', 'Carinzia'],
+  Niederösterreich: ['Lower Austria', 'Bassa Austria'],
+  Oberösterreich: ['Upper Austria', 'Alta Austria'],
+  Salzburg: ['Salisburghese', 'Salisburgo'],
+  Steiermark: ['Styria', 'Stiria'],
+  Tirol: ['Tyrol', 'Tirolo'],
+
+  Bern: ['Berne', 'Berna'],
+  Fribourg: ['Friburgo', 'Freiburg'],
+  Glarus: ['Glarona'],
+  Graubünden: ['Grisons', 'Grigioni'],
+  Neuchâtel: ['Neuenburg'],
+  Nidwalden: ['Nidvaldo'],
+  Obwalden: ['Obvaldo'],
+  Schwyz: ['Svitto'],
+  'St. Gallen': ['San Gallo', 'Sankt Gallen'],
+  Ticino: ['Tessin'],
+  Valais: ['Vallese', 'Wallis'],
+  Vaud: ['Waadt'],
+
+  Bayern: ['Bavaria', 'Baviera'],
+  Hessen: ['Hesse', 'Assia'],
+  'Rheinland-Pfalz': ['Rhineland-Palatinate', 'Renania-Palatinato'],
+  Sachsen: ['Saxony', 'Sassonia'],
+  Thüringen: ['Thuringia', 'Turingia'],
+};
+
+/** South Tyrol is only half of its region, so it goes by the catalogue's municipalities. */
+const SOUTH_TYROL = [
+  'Badia',
+  'Campo Tures',
+  'Castelbello-Ciardes',
+  'Corvara in Badia',
+  'Dobbiaco',
+  'Funes',
+  'La Valle',
+  'Laces',
+  'Magrè sulla strada del vino',
+  'Marebbe',
+  'Naturno',
+  'Nova Levante',
+  'Parcines',
+  'Prato allo Stelvio',
+  'San Candido',
+  'San Martino in Badia',
+  'Santa Cristina Valgardena',
+  'Scena',
+  'Selva dei Molini',
+  'Selva di Val Gardena',
+  'Senales',
+  'Sesto',
+  'Stelvio',
+  'Termeno sulla strada del vino',
+  'Tires',
+  'Val di Vizze',
+];
+
+/** The massifs of the Dolomites, and the few ranges elsewhere that bear their name. */
+const DOLOMITES = [
+  'Antelao',
+  'Cadini di Misurina',
+  'Catinaccio',
+  'Civetta-Moiazza',
+  'Cristallo',
+  'Dolomiti di Braies',
+  'Dolomiti di Brenta',
+  'Dolomiti di Sesto',
+  'Dolomiti Friulane',
+  'Dolomiti Lucane',
+  'Fanes-Lagazuoi',
+  'Latemar',
+  'Lienzer Dolomiten',
+  'Marmarole',
+  'Marmolada',
+  'Nuvolau',
+  'Odle-Puez',
+  'Pale di San Martino',
+  'Piccole Dolomiti',
+  'Pomagagnon',
+  'Sassolungo',
+  'Schiara',
+  'Sciliar',
+  'Sella',
+  'Sorapiss',
+  'Tofane',
+];
+
+function allKnownAs(places: string[], names: string[]): [string, string[]][] {
+  return places.map((place) => [place, names]);
+}
+
+/** For a region, municipality or massif of the catalogue: the other names that find its routes. */
+export const PLACE_NAMES: ReadonlyMap<string, string[]> = new Map([
+  ...Object.entries(REGIONS),
+  ...allKnownAs(SOUTH_TYROL, ['South Tyrol', 'Sudtirolo', 'Südtirol']),
+  ...allKnownAs(DOLOMITES, ['Dolomites', 'Dolomiti', 'Dolomiten']),
+]);

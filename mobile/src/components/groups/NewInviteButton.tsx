@@ -1,0 +1,45 @@
+import { groupApi } from '@cengia/core/groups';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { describeError } from '../../lib/i18n/lookUp';
+import { askToConfirm } from '../../store/confirmation';
+import { showToast } from '../../store/toasts';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+
+/** Never queued: the old link must be dead when the app says so. */
+export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { call, session } = useRuntime();
+  const [error, setError] = useState<string>();
+
+  async function renew(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: t('groups.invite.renewTitle'),
+      message: t('groups.invite.renewMessage'),
+      confirmLabel: t('groups.invite.renew'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+
+    setError(undefined);
+
+    try {
+      await call(groupApi.renewInvite, { params: { id } });
+      await session.account?.sync.aheadOfUploads();
+      showToast(t('groups.invite.renewed'));
+    } catch (failure) {
+      setError(describeError(t, failure));
+    }
+  }
+
+  return (
+    <>
+      <Button icon={RefreshCw} label={t('groups.invite.renew')} onPress={renew} />
+      <FieldError message={error} />
+    </>
+  );
+}
