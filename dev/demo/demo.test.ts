@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { conditionApi } from '@cengia/core/conditions';
+import { correctionApi } from '@cengia/core/corrections';
 import { groupApi } from '@cengia/core/groups';
 import { moderationApi } from '@cengia/core/moderation';
 import { photoApi } from '@cengia/core/photos';
@@ -119,6 +120,7 @@ it('leaves work for the moderator', async () => {
   const { call } = server.member(moderator.name);
 
   expect((await call(moderationApi.queue, { query: {} })).items).toHaveLength(3);
+  expect((await call(correctionApi.waiting, { query: {} })).items).toHaveLength(2);
 });
 
 it('adds nothing twice, whether or not the first start got to its end', async () => {

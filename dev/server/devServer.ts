@@ -4,7 +4,7 @@ import cors from '@fastify/cors';
 
 import { addDemoData, type DemoData } from '../demo';
 import { startIdentityProvider } from './identityProvider';
-import { freePort, LOOPBACK } from './ports';
+import { holdPort, LOOPBACK } from './ports';
 import { CHOOSER_PATH, serveTestLogins } from './testLogins';
 
 interface DevServerOptions extends Partial<ServerOptions> {
@@ -27,7 +27,7 @@ export async function startDevServer({
   ...options
 }: DevServerOptions): Promise<DevServer> {
   const provider = await startIdentityProvider();
-  const port = options.port || (await freePort());
+  const { port, release } = await holdPort(options.port ?? 0);
   const url = `http://${host}:${port}`;
 
   const { app, ctx } = await buildServer({
@@ -35,7 +35,7 @@ export async function startDevServer({
     identity: { ...provider.settings, authorizeUrl: url + CHOOSER_PATH },
     logLevel: 'warn',
     operator: { name: 'Demo Operator', email: 'operator@example.com' },
-    // Demo data and simulations outrun any member.
+    // Tests and simulations outrun any member.
     rateLimits: false,
     ...options,
   });
@@ -53,6 +53,8 @@ export async function startDevServer({
 
   await app.ready();
   await addDemoData(server, demoData);
+
+  await release();
   await app.listen({ host, port });
 
   return server;

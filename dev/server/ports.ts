@@ -3,20 +3,25 @@ import { type AddressInfo, createServer } from 'node:net';
 
 export const LOOPBACK = '127.0.0.1';
 
-/** The wanted port if it is free, else any free one. The server needs its address before it starts. */
+interface HeldPort {
+  port: number;
+  release: () => Promise<unknown>;
+}
+
+/** Keeps a port from others, or any free one for 0. A server needs its address before it starts. */
+export async function holdPort(wanted: number): Promise<HeldPort> {
+  const holder = createServer((socket) => socket.destroy()).listen(wanted, LOOPBACK);
+  await once(holder, 'listening');
+
+  const { port } = holder.unref().address() as AddressInfo;
+
+  return { port, release: () => once(holder.close(), 'close') };
+}
+
+/** The wanted port if it is free, else any free one. */
 export async function freePort(wanted = 0): Promise<number> {
-  const probe = createServer().listen(wanted, LOOPBACK);
-
-  try {
-    await once(probe, 'listening');
-  } catch (error) {
-    if (wanted === 0) throw error;
-
-    return freePort();
-  }
-
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
+  const { port, release } = await holdPort(wanted).catch(() => holdPort(0));
+  await release();
 
   return port;
 }
