@@ -50,7 +50,7 @@ export function PackSummary({ status, children }: Props): ReactNode {
       <View className="flex-1">
         {children}
         <Text variant={children ? 'smallStrong' : 'name'} tone={tone}>
-          {t(`packs.phase.${phase}`, { percent: Math.floor(share * 100) })}
+          {t(`packs.phase.${phase}`, { percent: Math.min(99, Math.floor(share * 100)) })}
         </Text>
         {facts.length > 0 && (
           <Text variant="small" tone="faint">

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ export function PacksRow(): ReactNode {
 
   return (
     <Row
-      icon={HardDriveDownload}
+      icon={CloudDownload}
       label={t('packs.title')}
       detail={usePacksTotal()}
       onPress={() => router.push('/offline')}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,11 +40,7 @@ export function PacksScreen(): ReactNode {
   return (
     <Screen title={t('packs.title')} scrolls={packs.length === 0}>
       {packs.length === 0 ? (
-        <Signpost
-          icon={HardDriveDownload}
-          title={t('packs.empty')}
-          message={t('packs.emptyMessage')}
-        >
+        <Signpost icon={CloudDownload} title={t('packs.empty')} message={t('packs.emptyMessage')}>
           <Button label={t('common.findRoute')} onPress={() => router.dismissTo('/')} />
         </Signpost>
       ) : (

@@ -22,7 +22,6 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
 
   const keepers = usePacks().filter(({ routeIds }) => routeIds.includes(route.id));
   const lists = keepers.filter(({ id }) => id !== pack.id);
-  const partNames = holdings.map(({ part }) => t(`packs.part.${part}`));
 
   return (
     <Card className="gap-2.5">
@@ -31,9 +30,7 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
       </Text>
 
       {keepers.length === 0 ? (
-        <Text variant="small" tone="faint">
-          {t('packs.offer', { parts: partNames.join(' · ') })}
-        </Text>
+        <PartTags holdings={holdings} offered />
       ) : (
         <>
           <PackSummary status={status} />
@@ -53,7 +50,7 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
       {keepers.length > lists.length ? (
         <PackControls pack={pack} status={status} />
       ) : (
-        <SavePackButton pack={pack} />
+        <SavePackButton pack={pack} label={lists.length > 0 ? t('packs.saveAlone') : undefined} />
       )}
     </Card>
   );

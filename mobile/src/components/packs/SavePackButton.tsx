@@ -1,4 +1,4 @@
-import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,15 +6,15 @@ import { usePackActions } from '../../hooks/usePacks';
 import type { Pack } from '../../lib/packs/tables';
 import { Button } from '../ui/Button';
 
-export function SavePackButton({ pack }: { pack: Pack }): ReactNode {
+export function SavePackButton({ pack, label }: { pack: Pack; label?: string }): ReactNode {
   const { t } = useTranslation();
   const { save } = usePackActions();
 
   return (
     <Button
       className="grow"
-      icon={HardDriveDownload}
-      label={t('packs.save')}
+      icon={CloudDownload}
+      label={label ?? t('packs.save')}
       onPress={() => save(pack)}
     />
   );

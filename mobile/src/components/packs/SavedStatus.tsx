@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +23,7 @@ export function SavedStatus({ query, savedAt }: Props): ReactNode {
 
   return (
     <Banner
-      icon={HardDriveDownload}
+      icon={CloudDownload}
       title={t('packs.savedCopy', { age: age(savedAt) })}
       message={t('packs.savedCopyMessage')}
     >

@@ -47,11 +47,7 @@ function keep(
   return shelf.putPart({ routeId: route.id, part, edition, bytes, savedAt, content });
 }
 
-export async function saveCollection(
-  sources: Sources,
-  route: Route,
-  part: Collection,
-): Promise<void> {
+async function saveCollection(sources: Sources, route: Route, part: Collection): Promise<void> {
   const reply = await fetchCollection(sources.callAsGuest, part, route.id);
 
   await keep(sources, { route, part }, JSON.stringify(reply));

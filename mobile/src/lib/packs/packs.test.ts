@@ -137,6 +137,22 @@ it('saves tips past the first page, and keeps them through an update that fails'
   expect(saved?.content.match(/Tip number/g)).toHaveLength(25);
 });
 
+it('drops a saved tip that has been taken down, once the route is seen with a signal', async () => {
+  const ada = server.member('Ada');
+  const body = { id: randomUUID(), routeId: tower.id, text: 'Second thoughts' };
+  await ada.call(tipApi.create, { body });
+  const packs = await launch();
+  await packs.save(WEEKEND);
+  await packs.resume();
+
+  expect((await packs.shelf.readPart(tower.id, 'tips'))?.content).toContain(body.text);
+
+  await ada.call(tipApi.remove, { params: { id: body.id } });
+  await packs.freshen(await server.guest(routeApi.get, { params: { id: tower.id } }), 'tips');
+
+  expect((await packs.shelf.readPart(tower.id, 'tips'))?.content).not.toContain(body.text);
+});
+
 it('marks the saved track when a newer one is out of reach, and replaces it when it can', async () => {
   const packs = await launch();
   await packs.save(WEEKEND);

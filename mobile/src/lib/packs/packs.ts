@@ -6,7 +6,7 @@ import { isRefusal } from '../api/errors';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Connection } from '../services/connection';
 import type { Collection } from './collections';
-import { saveCollection, savePart, type Sources } from './download';
+import { savePart, type Sources } from './download';
 import { type Holding, holdingsOf } from './inventory';
 import type { Shelf } from './shelf';
 import type { OwnedPack } from './tables';
@@ -65,9 +65,7 @@ export class Packs {
 
   /** Clears away what no pack holds, and fetches what any lacks. */
   resume(): Promise<void> {
-    return this.rounds.runExclusive(async () => {
-      this.round = new AbortController();
-      const { signal } = this.round;
+    return this.inTurn(async (signal) => {
       this.activity.setState({ failure: null });
 
       try {
@@ -83,10 +81,19 @@ export class Packs {
 
   /** Quietly replaces a saved copy, so that what was hidden or deleted since does not linger. */
   freshen(route: Route, collection: Collection): Promise<void> {
-    return this.rounds.runExclusive(async () => {
+    return this.inTurn(async (signal) => {
       if (!this.wantedRouteIds().has(route.id)) return;
 
-      await saveCollection(this.host, route, collection).catch(() => undefined);
+      const transfer = { signal, onProgress: () => undefined };
+      await savePart(this.host, { route, part: collection }, transfer).catch(() => undefined);
+    });
+  }
+
+  private inTurn(work: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    return this.rounds.runExclusive(() => {
+      this.round = new AbortController();
+
+      return work(this.round.signal);
     });
   }
 

@@ -3,8 +3,8 @@ import { defineText } from './define';
 export const packs = defineText({
   en: {
     title: 'Saved for offline',
-    cardTitle: 'With no signal',
-    offer: 'Keep on this phone: {{parts}}',
+    cardTitle: 'For when there is no signal',
+    saveAlone: 'Also save on its own',
     save: 'Save for offline',
     update: 'Update',
     goOn: 'Continue saving',
@@ -37,8 +37,8 @@ export const packs = defineText({
   },
   it: {
     title: 'Salvate offline',
-    cardTitle: 'Senza segnale',
-    offer: 'Tieni sul telefono: {{parts}}',
+    cardTitle: 'Per quando non c’è segnale',
+    saveAlone: 'Salva anche da sola',
     save: 'Salva offline',
     update: 'Aggiorna',
     goOn: 'Continua a salvare',
@@ -76,8 +76,8 @@ export const packs = defineText({
   },
   de: {
     title: 'Offline gespeichert',
-    cardTitle: 'Ohne Empfang',
-    offer: 'Auf dem Handy behalten: {{parts}}',
+    cardTitle: 'Für unterwegs ohne Empfang',
+    saveAlone: 'Auch einzeln speichern',
     save: 'Offline speichern',
     update: 'Aktualisieren',
     goOn: 'Weiter speichern',
@@ -96,12 +96,12 @@ export const packs = defineText({
     state: {
       saved: '{{part}}',
       outdated: '{{part}}: älterer Stand',
-      missing: '{{part}}: nicht geladen',
+      missing: 'Fehlt: {{part}}',
     },
     routesSaved: '{{saved}} von {{total}} Steigen',
     total_one: '{{count}} Steig · {{size}}',
     total_other: '{{count}} Steige · {{size}}',
-    hasNoTrack: 'Zu diesem Steig gibt es noch keinen Track',
+    hasNoTrack: 'Hat noch keinen Track',
     olderTrack: 'Das ist dein gespeicherter Track. Für den neueren brauchst du Empfang.',
     noMaps: 'Diese Version der App hat keine Karte, also wird auch keine gespeichert.',
     sharedMaps: 'Benachbarte Steige teilen sich ihre Karten und brauchen dann weniger Platz.',
