@@ -2,6 +2,7 @@ import type { WriteName } from '../../../mobile/src/lib/sync/kinds';
 import type { Dice } from '../dice';
 import type { Action, Area } from './area';
 import { checkIns } from './checkIns';
+import { conditions } from './conditions';
 import { corrections } from './corrections';
 import { favourites } from './favourites';
 import { groups } from './groups';
@@ -11,7 +12,18 @@ import { photos } from './photos';
 import { posts } from './posts';
 import { profile } from './profile';
 
-const areas = [checkIns, corrections, favourites, groups, inbox, lists, photos, posts, profile];
+const areas = [
+  checkIns,
+  conditions,
+  corrections,
+  favourites,
+  groups,
+  inbox,
+  lists,
+  photos,
+  posts,
+  profile,
+];
 
 export const actions: Partial<Record<WriteName, Action<unknown>>> = Object.assign(
   {},
