@@ -13,6 +13,8 @@ test('a guest with no signal reads out and shares their position', async ({ newP
   const phone = await newPhone(ON_THE_WALL);
   await phone.open('/profile');
   await phone.setOffline(true);
+  await phone.tab('Map').click();
+  await expect(phone.text('Map unavailable offline')).toBeVisible();
   await phone.button(SOS).click();
 
   await expect(phone.figure('Latitude')).toContainText('46.54300° N');
@@ -38,7 +40,6 @@ test('a guest with no signal reads out and shares their position', async ({ newP
 
 test('with location refused, the card says so and still offers the call', async ({ phone }) => {
   await phone.open('/profile');
-  await phone.tab('Map').click();
   await phone.button(SOS).click();
 
   await expect(phone.text('Cengia may not use your location')).toBeVisible();

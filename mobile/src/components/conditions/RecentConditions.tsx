@@ -12,6 +12,7 @@ import { useSightings } from '../../hooks/useSightings';
 import { SavedStatus } from '../packs/SavedStatus';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Placeholders } from '../ui/Placeholders';
 import { MoreButton } from '../ui/Remote';
 import { Text } from '../ui/Text';
 import { HazardBanners } from './HazardBanners';
@@ -41,7 +42,11 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
       <Text role="heading" variant="label">
         {t('conditions.recent', { days: RECENT_DAYS })}
       </Text>
-      <SavedStatus query={query} savedAt={savedAt} />
+      {query.isLoading && !data ? (
+        <Placeholders count={1} height={24} />
+      ) : (
+        <SavedStatus query={query} savedAt={savedAt} />
+      )}
       <HazardBanners sightings={withHazards} />
 
       {shown.length > 0 && (

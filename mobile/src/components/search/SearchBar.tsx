@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { changeQuery, useFinder } from '../../store/finder';
+import { EmergencyButton } from '../emergency/EmergencyButton';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { SearchField } from './SearchField';
@@ -20,12 +21,15 @@ export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const query = useFinder((finder) => finder.query);
   const filtersSet = useFinder(({ filters }) => countFilters(filters));
+  // With no signal the list takes the map's place, and the map's own SOS button goes with it.
+  const mapIsGone = useFinder(({ view, mapTrouble }) => view === 'list' && Boolean(mapTrouble));
 
   return (
     <View className="mx-4 mb-2 flex-row items-center gap-2" style={{ marginTop: insets.top + 12 }}>
       <View className="flex-1">
         <SearchField floating={floating} value={query} onChange={changeQuery} />
       </View>
+      {mapIsGone && <EmergencyButton />}
       <IconButton
         shape="square"
         floating={floating}
