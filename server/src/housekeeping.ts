@@ -11,18 +11,25 @@ export function scheduleHousekeeping(
   ctx: Context,
   features: readonly Feature[],
 ): void {
-  function tidyAll(): void {
-    for (const feature of features) {
-      try {
-        feature.tidy?.(ctx, features);
-      } catch (error) {
-        app.log.error(error, 'Housekeeping failed');
-      }
+  let round: Promise<unknown> | undefined;
+
+  async function tidy(feature: Feature): Promise<void> {
+    try {
+      await feature.tidy?.(ctx, features);
+    } catch (error) {
+      app.log.error(error, 'Housekeeping failed');
     }
+  }
+
+  function tidyAll(): void {
+    round = Promise.all(features.map(tidy));
   }
 
   const timer = setInterval(tidyAll, INTERVAL_MS).unref();
 
   app.addHook('onReady', tidyAll);
-  app.addHook('onClose', () => clearInterval(timer));
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await round;
+  });
 }

@@ -162,6 +162,8 @@ for (const [form, path] of [
     await ada.call(listItemApi.add, { params: { id }, body: { routeId: BENINI.id } });
 
     await phone.signIn('Ada');
+    await phone.tab('Groups').click();
+    await expect(phone.button(/^Sunday club/)).toBeVisible();
     await phone.open(path.replace(':id', id));
     await phone.page.getByRole('textbox').fill('Meet at six');
 

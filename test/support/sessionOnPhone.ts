@@ -22,7 +22,7 @@ export class SessionOnPhone {
   private readonly secrets = memorySecrets();
   private running: Session | undefined;
 
-  constructor(private readonly server: TestServer) {
+  constructor(private server: TestServer) {
     this.http = createHttp(server.url);
     onTestFinished(() => this.running?.account?.close());
   }
@@ -53,6 +53,12 @@ export class SessionOnPhone {
     await session.account?.sync.now();
 
     return session;
+  }
+
+  /** For a server that was started again, on another port. */
+  useServer(server: TestServer): void {
+    this.server = server;
+    this.http.defaults.baseURL = server.url;
   }
 
   /** As on iOS, the keychain stays. */

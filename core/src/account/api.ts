@@ -9,3 +9,6 @@ export const accountApi = {
     reply: doneSchema,
   },
 } as const satisfies Endpoints;
+
+/** The code of the 401 that answers a deleted account's token. */
+export const ACCOUNT_DELETED = 'account_deleted';

@@ -17,5 +17,5 @@ export interface Feature {
   /** Removes all that it holds of a member, inside the transaction that deletes the account. */
   forget?: (ctx: Context, userId: string) => void;
   /** Clears what has expired. */
-  tidy?: (ctx: Context, features: readonly Feature[]) => void;
+  tidy?: (ctx: Context, features: readonly Feature[]) => void | Promise<void>;
 }

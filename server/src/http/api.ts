@@ -64,7 +64,7 @@ export class Api {
       schema: schemaOf(endpoint),
       // Before the body is read, so that a stranger's upload costs nothing.
       onRequest: (request, _response, done) => {
-        checkAccess(request.caller, endpoint.access);
+        checkAccess(this.ctx, request, endpoint.access);
         done();
       },
       handler: async (request, response) => {

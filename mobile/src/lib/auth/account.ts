@@ -78,7 +78,14 @@ export class Account {
     this.token = token;
     this.sync.signedIn();
 
+    const known = await this.store.read((draft) => draft.get('me', me.id));
     await seedMember(this.store, me);
+
+    // A restored server has made the account afresh. The next pull finds all else that it lacks.
+    if (known && known.createdAt !== me.createdAt) {
+      const payload = { displayName: known.displayName, onboarded: known.onboarded || undefined };
+      await enqueue(this.store, [{ kind: 'editMe', payload }]);
+    }
   }
 
   /** Leaves everything on the phone, unsent writes included, for the next sign-in. */

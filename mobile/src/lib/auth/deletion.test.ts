@@ -1,10 +1,13 @@
+import { accountApi } from '@cengia/core/account';
 import { authApi } from '@cengia/core/auth';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
 import { serverForTest } from '../../../../test/support/serverForTest';
 import { SessionOnPhone } from '../../../../test/support/sessionOnPhone';
+import type { TestServer } from '../../../../test/support/testServer';
 import type { Session } from './session';
 
+let server: TestServer;
 let phone: SessionOnPhone;
 let session: Session;
 
@@ -33,15 +36,21 @@ function regainSignal(): void {
 }
 
 beforeEach(async () => {
-  phone = new SessionOnPhone(await serverForTest());
+  server = await serverForTest();
+  phone = new SessionOnPhone(server);
   session = await phone.signIn('Ada');
 });
-
-afterEach(() => void vi.useRealTimers());
 
 it('clears the phone once the account is deleted', async () => {
   expect(await session.deleteAccount()).toBe('deleted');
   expect(isCleared()).toBe(true);
+});
+
+it("clears the member's other phone at its next sync", async () => {
+  await server.member('Ada').call(accountApi.remove, {});
+  await session.account?.sync.now();
+
+  await expect.poll(isCleared).toBe(true);
 });
 
 it('learns at the next try that a deletion whose reply was lost went through', async () => {
@@ -70,8 +79,6 @@ it('does not take a lapsed sign-in for a deletion, even after a request that nev
   expect(await session.deleteAccount()).toBe('unconfirmed');
 
   regainSignal();
-  vi.setSystemTime(Date.now() + 600_000);
-  await session.account?.sync.now();
   await session.account?.call(authApi.signOut, {});
 
   expect(await session.deleteAccount()).toBe('signInNeeded');

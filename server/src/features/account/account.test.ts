@@ -2,15 +2,18 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { accountApi } from '@cengia/core/account';
+import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 import { photoApi } from '@cengia/core/photos';
 import { routeApi } from '@cengia/core/routes';
-import { beforeEach, expect, it } from 'vitest';
+import Sqlite from 'better-sqlite3';
+import { beforeEach, expect, it, vi } from 'vitest';
 
 import { doEverything } from '../../../../test/support/busyMember';
-import { TRIDENTINA } from '../../../../test/support/factories';
+import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { runningRewrite } from '../../db/rewrite';
 import { features } from '..';
 import { markChanged } from '../sync/changes';
 
@@ -43,9 +46,9 @@ function filesWithTraces(): string[] {
     .filter((path) => betrays(path) || betrays(readFileSync(path)));
 }
 
-function keepHouseOn(day: string): void {
+async function keepHouseOn(day: string): Promise<void> {
   server.setTime(`${day}T12:00:00Z`);
-  for (const feature of features) feature.tidy?.(server.ctx, features);
+  for (const feature of features) await feature.tidy?.(server.ctx, features);
 }
 
 beforeEach(async () => {
@@ -87,7 +90,7 @@ it('leaves nothing of the member in any table or file after the purge', async ()
   await member.call(accountApi.remove, {});
   // As a write does that was let in just before.
   markChanged(server.ctx, member.id, 'favourite', TRIDENTINA.id);
-  keepHouseOn('2027-07-15');
+  await keepHouseOn('2027-07-15');
 
   expect(tablesWithTraces()).toEqual([]);
   expect(filesWithTraces()).toEqual([]);
@@ -96,12 +99,44 @@ it('leaves nothing of the member in any table or file after the purge', async ()
 
 it("keeps a block's tombstone for a week, even through another member's purge", async () => {
   await server.member('Earlier').call(accountApi.remove, {});
-  keepHouseOn('2027-07-10');
+  await keepHouseOn('2027-07-10');
   await member.call(accountApi.remove, {});
 
-  keepHouseOn('2027-07-15');
+  await keepHouseOn('2027-07-15');
   expect(tablesWithTraces()).toContain('changes');
 
-  keepHouseOn('2027-07-24');
+  await keepHouseOn('2027-07-24');
   expect(tablesWithTraces()).toEqual([]);
+});
+
+/** As a backup does. The purge cannot end until it is closed, and gives up after five seconds. */
+function startLongRead(): Sqlite.Database {
+  return new Sqlite(server.ctx.db.$client.name).exec('BEGIN; SELECT * FROM users');
+}
+
+it('answers reads while the purge rewrites the database, and writes once it has ended', async () => {
+  const ada = server.member('Ada');
+  await member.call(accountApi.remove, {});
+
+  const longRead = startLongRead();
+  const purge = keepHouseOn('2027-07-15');
+  await vi.waitUntil(() => runningRewrite(server.ctx.db) !== undefined, { timeout: 10_000 });
+
+  const checkIn = ada.call(checkInApi.create, { body: aCheckIn() });
+  expect(await ada.call(meApi.get, {})).toMatchObject({ reputation: 0 });
+
+  longRead.close();
+  await Promise.all([purge, checkIn]);
+  expect(await ada.call(meApi.get, {})).toMatchObject({ reputation: 10 });
+});
+
+it('finishes at the next round a purge that was cut short', async () => {
+  await member.call(accountApi.remove, {});
+
+  const longRead = startLongRead();
+  await expect(keepHouseOn('2027-07-15')).rejects.toThrow('A long read');
+  longRead.close();
+
+  await keepHouseOn('2027-07-16');
+  expect(filesWithTraces()).toEqual([]);
 });

@@ -1,17 +1,25 @@
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+
 import { subDays } from 'date-fns/subDays';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { rewriteDatabase } from '../../db/rewrite';
 import { inTransaction } from '../../db/transaction';
 import type { Feature } from '../feature';
 import { users } from '../members/tables';
-import { changes, receipts } from '../sync/tables';
+import { removeMentions } from './mentions';
 
 /** Time for other members' phones to pull the tombstones that the purge removes. */
 const SOONEST_DAYS = 7;
 
-/** A purge rewrites the whole database while requests wait, so a week's deletions share one. */
+/** A purge rewrites the whole database while writes wait, so a week's deletions share one. */
 const LATEST_DAYS = 14;
+
+/** In the data folder until the rewrite has ended, so that one that was cut short is run again. */
+const REWRITE_DUE_FILE = 'rewrite-due';
 
 function deletedDaysAgo(ctx: Context, days: number): string[] {
   const cutOff = subDays(ctx.now(), days).toISOString();
@@ -24,37 +32,38 @@ function deletedDaysAgo(ctx: Context, days: number): string[] {
   return rows.map(({ id }) => id);
 }
 
-/** What sync keeps for other members can name these: someone's block, or a group's old owner. */
-function removeMentions({ db }: Context, userIds: string[]): void {
-  const anyOfThem = new RegExp(userIds.join('|'));
-  db.$client.function('names_purged', (text: string) => Number(anyOfThem.test(text)));
-
-  db.delete(receipts)
-    .where(sql`names_purged(${receipts.request} || ${receipts.reply})`)
-    .run();
-  db.delete(changes)
-    .where(and(eq(changes.type, 'block'), inArray(changes.id, userIds)))
-    .run();
-}
-
-/** Removes the last traces of deleted members, from the tables and from the files' bytes. */
-export function purgeDeleted(ctx: Context, features: readonly Feature[]): void {
-  if (deletedDaysAgo(ctx, LATEST_DAYS).length === 0) return;
-
+async function removeRows(ctx: Context, features: readonly Feature[]): Promise<void> {
   const { db } = ctx;
   const userIds = deletedDaysAgo(ctx, SOONEST_DAYS);
 
-  inTransaction(db, () => {
-    // Once more, for a write that was on its way in when the account was deleted.
-    for (const userId of userIds) {
-      for (const feature of features) feature.forget?.(ctx, userId);
-    }
+  await removeMentions(ctx, userIds);
 
-    removeMentions(ctx, userIds);
-    db.delete(users).where(inArray(users.id, userIds)).run();
-  });
+  for (const userId of userIds) {
+    await letRequestsIn();
+
+    inTransaction(db, () => {
+      // Once more, for a write that was on its way in when the account was deleted.
+      for (const feature of features) feature.forget?.(ctx, userId);
+      db.delete(users).where(eq(users.id, userId)).run();
+    });
+  }
+}
+
+/** Removes the last traces of deleted members, from the tables and from the files' bytes. */
+export async function purgeDeleted(ctx: Context, features: readonly Feature[]): Promise<void> {
+  const rewriteDue = join(ctx.dataDir, REWRITE_DUE_FILE);
+
+  if (deletedDaysAgo(ctx, LATEST_DAYS).length > 0) {
+    writeFileSync(rewriteDue, '', { flush: true });
+    await removeRows(ctx, features);
+  }
+
+  if (!existsSync(rewriteDue)) return;
+
+  // The rest of housekeeping writes too, and goes first.
+  await letRequestsIn();
 
   // Even `secure_delete` leaves copies of rows that SQLite once moved between pages, and the log.
-  db.$client.exec('VACUUM');
-  db.$client.pragma('wal_checkpoint(TRUNCATE)');
+  await rewriteDatabase(ctx.db);
+  rmSync(rewriteDue);
 }

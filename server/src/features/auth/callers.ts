@@ -1,14 +1,18 @@
+import { ACCOUNT_DELETED } from '@cengia/core/account';
 import type { Access } from '@cengia/core/api';
 import type { Role } from '@cengia/core/members';
 import { subDays } from 'date-fns/subDays';
 import { eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
+import { runningRewrite } from '../../db/rewrite';
 import { notAllowed, Refusal } from '../../http/refusal';
 import { users } from '../members/tables';
-import { expiryAfter, sha256 } from './sessions';
-import { sessions } from './tables';
+import { expiryAfter } from './sessions';
+import { sha256 } from './sha256';
+import { deletedSessions, sessions } from './tables';
 
 /** The member behind a request. */
 export interface Caller {
@@ -25,18 +29,23 @@ const sessionByHash = prepared((db) =>
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
 );
 
-/** Null for a guest. A lapsed sign-in counts as one. */
-export function identify(ctx: Context, authorization = ''): Caller | null {
+function hashOfToken(authorization = ''): string | undefined {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  if (!token) return null;
+
+  return token && sha256(token);
+}
+
+/** Null for a guest. A lapsed sign-in counts as one. */
+export function identify(ctx: Context, authorization: string | undefined): Caller | null {
+  const tokenHash = hashOfToken(authorization);
+  if (!tokenHash) return null;
 
   const now = ctx.now();
-  const tokenHash = sha256(token);
   const session = sessionByHash(ctx.db).get({ tokenHash });
   if (!session || session.expiresAt <= now.toISOString()) return null;
 
   // Sliding the expiry once a day keeps all other reads off the disk.
-  if (session.expiresAt < expiryAfter(subDays(now, 1))) {
+  if (session.expiresAt < expiryAfter(subDays(now, 1)) && !runningRewrite(ctx.db)) {
     const expiresAt = expiryAfter(now);
     ctx.db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash)).run();
   }
@@ -44,14 +53,26 @@ export function identify(ctx: Context, authorization = ''): Caller | null {
   return { id: session.id, role: session.role, tokenHash };
 }
 
-export function checkAccess(caller: Caller | null, access: Access): void {
+function notSignedIn({ db }: Context, tokenHash = ''): Refusal {
+  const ofDeleted = eq(deletedSessions.tokenHash, tokenHash);
+
+  return db.select().from(deletedSessions).where(ofDeleted).get()
+    ? new Refusal(401, ACCOUNT_DELETED, 'This account has been deleted')
+    : new Refusal(401, 'sign_in_needed', 'Sign in to do this');
+}
+
+export function checkAccess(
+  ctx: Context,
+  { caller, headers }: Pick<FastifyRequest, 'caller' | 'headers'>,
+  access: Access,
+): void {
   if (access === 'public') return;
 
-  if (!caller) throw new Refusal(401, 'sign_in_needed', 'Sign in to do this');
+  if (!caller) throw notSignedIn(ctx, hashOfToken(headers.authorization));
   if (access === 'moderator' && caller.role !== 'moderator') throw notAllowed();
 }
 
 /** Checks a sign-in anew, for a request that has taken long. */
 export function admit(ctx: Context, authorization: string | undefined, access: Access): void {
-  checkAccess(identify(ctx, authorization), access);
+  checkAccess(ctx, { caller: identify(ctx, authorization), headers: { authorization } }, access);
 }

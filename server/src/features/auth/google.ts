@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { Refusal } from '../../http/refusal';
 import type { IdentityProvider } from './provider';
-import { sha256 } from './sessions';
+import { sha256 } from './sha256';
 
 /** Under the app's own 15 s, so that it hears why a sign-in failed. */
 const TIMEOUT_MS = 10_000;

@@ -5,7 +5,8 @@ import { inTransaction } from '../../db/transaction';
 import type { Feature } from '../feature';
 import { CALLBACK_PATH, serveBrowserHop } from './browserHop';
 import { GoogleClient, signInRefused } from './google';
-import { closeAllSessions, closeSession, openSession } from './sessions';
+import { ensureIdKey, retireMemberId } from './memberIds';
+import { closeSession, closeSessionsOfDeleted, openSession } from './sessions';
 import { identities, sessions, spentNonces } from './tables';
 
 export const authFeature: Feature = {
@@ -13,6 +14,7 @@ export const authFeature: Feature = {
     const { ctx, options } = api;
     const google = new GoogleClient(options.identity, options.publicUrl + CALLBACK_PATH);
 
+    ensureIdKey(ctx);
     serveBrowserHop(api);
 
     api.handle(authApi.exchange, async ({ body }) => ({
@@ -40,7 +42,8 @@ export const authFeature: Feature = {
   },
 
   forget(ctx, userId) {
-    closeAllSessions(ctx, userId);
+    closeSessionsOfDeleted(ctx, userId);
+    retireMemberId(ctx, userId);
     ctx.db.delete(identities).where(eq(identities.userId, userId)).run();
   },
 

@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import type { SignIn } from '@cengia/core/auth';
 import { addDays } from 'date-fns/addDays';
@@ -8,7 +8,9 @@ import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
 import { createMember, loadMe } from '../members/queries';
 import { users } from '../members/tables';
-import { identities, sessions } from './tables';
+import { newMemberId } from './memberIds';
+import { sha256 } from './sha256';
+import { deletedSessions, identities, sessions } from './tables';
 
 /** Long enough to last from one climbing season to the next. */
 const SESSION_DAYS = 365;
@@ -17,10 +19,6 @@ export interface Identity {
   provider: string;
   subject: string;
   name: string;
-}
-
-export function sha256(secret: string): string {
-  return hash('sha256', secret);
 }
 
 export function expiryAfter(lastUse: Date): string {
@@ -38,7 +36,8 @@ function memberFor(ctx: Context, { provider, subject, name }: Identity): string 
   if (known?.suspendedAt) throw new Refusal(403, 'suspended', 'This account is suspended');
   if (known) return known.id;
 
-  const userId = createMember(ctx, name);
+  const userId = newMemberId(ctx, provider, subject);
+  createMember(ctx, userId, name);
   ctx.db.insert(identities).values({ provider, subject, userId }).run();
 
   return userId;
@@ -63,4 +62,15 @@ export function closeSession(ctx: Context, tokenHash: string): void {
 
 export function closeAllSessions(ctx: Context, userId: string): void {
   ctx.db.delete(sessions).where(eq(sessions.userId, userId)).run();
+}
+
+/** Closes them in a way that tells each of the member's phones to clear itself. */
+export function closeSessionsOfDeleted(ctx: Context, userId: string): void {
+  const theirs = ctx.db
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(eq(sessions.userId, userId));
+
+  ctx.db.insert(deletedSessions).select(theirs).run();
+  closeAllSessions(ctx, userId);
 }

@@ -34,3 +34,12 @@ export const spentNonces = sqliteTable('spent_nonces', {
   hash: text().primaryKey(),
   expiresAt: text().notNull(),
 });
+
+/** The sessions of deleted accounts, by which their other phones learn of it. They name nobody. */
+export const deletedSessions = sqliteTable('deleted_sessions', { tokenHash: text().primaryKey() });
+
+/** One row: the secret from which members' ids are derived. */
+export const idKeys = sqliteTable('id_keys', { key: text().primaryKey() });
+
+/** How the ids of deleted accounts began. No new id begins so. */
+export const retiredPrefixes = sqliteTable('retired_prefixes', { prefix: text().primaryKey() });

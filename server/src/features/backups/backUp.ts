@@ -46,7 +46,7 @@ async function fillBackup(live: Context, folder: string): Promise<number> {
     }
 
     // No purge will visit the copy later, so it gets the one that is due by its last day.
-    purgeDeleted({ ...copy, now: () => addDays(live.now(), BACKUP_MAX_DAYS) }, features);
+    await purgeDeleted({ ...copy, now: () => addDays(live.now(), BACKUP_MAX_DAYS) }, features);
     sweepDiscarded(copy);
 
     return photosWithoutFiles;

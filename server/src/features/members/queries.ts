@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { DISPLAY_NAME_MAX, type Me } from '@cengia/core/members';
 import { eq } from 'drizzle-orm';
 
@@ -11,17 +9,14 @@ import { users } from './tables';
 
 const NAMELESS = 'Climber';
 
-/** Adds a member, who accepted the terms by signing in. Returns the new id. */
-export function createMember(ctx: Context, name: string): string {
-  const id = randomUUID();
+/** Adds a member, who accepted the terms by signing in. */
+export function createMember(ctx: Context, id: string, name: string): void {
   const createdAt = ctx.now().toISOString();
   const letters = Array.from(name.trim().normalize('NFC'));
   const displayName = letters.slice(0, DISPLAY_NAME_MAX).join('') || NAMELESS;
 
   ctx.db.insert(users).values({ id, displayName, createdAt, termsAcceptedAt: createdAt }).run();
   markChanged(ctx, id, 'me', id);
-
-  return id;
 }
 
 export function changeMember(

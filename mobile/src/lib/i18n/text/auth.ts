@@ -9,6 +9,7 @@ export const auth = defineText({
     terms: 'Terms of use',
     privacy: 'Privacy',
     refusal: {
+      account_deleted: 'This account has been deleted',
       sign_in_needed: 'Sign in to do this',
       sign_in_refused: 'Google did not confirm this sign-in',
       google_unreachable: 'Google cannot be reached. Try again shortly.',
@@ -23,6 +24,7 @@ export const auth = defineText({
     terms: 'Condizioni d’uso',
     privacy: 'Privacy',
     refusal: {
+      account_deleted: 'Questo account è stato eliminato',
       sign_in_needed: 'Accedi per continuare',
       sign_in_refused: 'Google non ha confermato l’accesso',
       google_unreachable: 'Google non è raggiungibile. Riprova tra poco.',
@@ -37,6 +39,7 @@ export const auth = defineText({
     terms: 'Nutzungsbedingungen',
     privacy: 'Datenschutz',
     refusal: {
+      account_deleted: 'Dieses Konto wurde gelöscht',
       sign_in_needed: 'Melde dich dafür an',
       sign_in_refused: 'Google hat die Anmeldung nicht bestätigt',
       google_unreachable: 'Google ist nicht erreichbar. Versuch es gleich noch einmal.',
