@@ -25,7 +25,7 @@ test('a correction made with no signal is accepted, and reaches another phone', 
   await ada.button('Where I am now').click();
   await expect(field(ada, 'Parking')).toHaveValue('44.45000, 6.95000');
   await ada.button(/^Figures and grade/).click();
-  await fillIn(ada, { Gain: '180 m', 'How do you know? (optional)': 'From my watch' });
+  await fillIn(ada, { 'Gain (m)': '180 m', 'How do you know? (optional)': 'From my watch' });
   await ada.button('Send suggestion').click();
   await expect(ada.text(WAITING)).toBeVisible();
   await expect(ada.figure('Gain')).toContainText('Not recorded');

@@ -30,18 +30,18 @@ test('a moderator edits figures as people write them, and sees them at once', as
   await phone.button('Edit route').click();
   await phone.button(/^Figures and grade/).click();
 
-  await fillIn(phone, { 'Time on route': '2', 'Highest point': '28000' });
+  await fillIn(phone, { 'Time on route': '2', 'Highest point (m)': '28000' });
   await phone.button('Save').click();
   await expect(phone.text('Write it like 2h 15 or 45 min')).toBeVisible();
   await expect(phone.text('The most is 4,810')).toBeVisible();
 
-  await fillIn(phone, { 'Time on route': '2:15', 'Highest point': '1 800 m' });
+  await fillIn(phone, { 'Time on route': '2:15', 'Highest point (m)': '1 800 m' });
   await phone.button('Save').click();
   await expect(phone.text('The lowest point would be above the highest')).toBeVisible();
 
   await phone.setOffline(true);
-  await fillIn(phone, { 'Highest point': '2.800' });
-  await expect(phone.text('= 2,800 m')).toBeVisible();
+  await fillIn(phone, { 'Highest point (m)': '2.800' });
+  await expect(phone.text('Read as 2,800 m')).toBeVisible();
   await expect(phone.text('The lowest point would be above the highest')).toBeHidden();
   await expect(phone.text('This needs a connection')).toBeVisible();
   await expect(phone.button('Save')).toBeDisabled();

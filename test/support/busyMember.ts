@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { blockApi } from '@cengia/core/blocks';
 import { checkInApi } from '@cengia/core/checkins';
 import { conditionApi } from '@cengia/core/conditions';
+import { correctionApi } from '@cengia/core/corrections';
 import { favouriteApi } from '@cengia/core/favourites';
 import { groupApi } from '@cengia/core/groups';
 import { listApi, listItemApi } from '@cengia/core/lists';
@@ -12,6 +13,7 @@ import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 
 import { aConditionReport } from './conditions';
+import { aCorrection } from './corrections';
 import { aCheckIn, TRIDENTINA } from './factories';
 import { joinGroup, startGroup } from './groups';
 import { photosProcessed, sharePhoto } from './photos';
@@ -37,6 +39,7 @@ async function climbAndPlan({ call, name }: TestMember): Promise<string[]> {
 
   await call(checkInApi.create, { body: checkIn });
   await call(conditionApi.create, { body: aConditionReport() });
+  await call(correctionApi.create, { body: { ...aCorrection(), note: name } });
   await call(favouriteApi.add, { body: { routeId } });
   await call(listApi.create, { body: list });
   await call(listItemApi.add, { params: list, body: { routeId, note: name } });

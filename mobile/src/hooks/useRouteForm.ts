@@ -1,6 +1,6 @@
 import type { Route } from '@cengia/core/routes';
-import { useMemo, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useEffect, useMemo, useState } from 'react';
+import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type RouteFormResult, routeFormSchema } from '../lib/routeForm/schema';
@@ -19,6 +19,16 @@ export function useRouteForm(
   const [opened] = useState(route);
 
   const schema = useMemo(() => routeFormSchema(t, today, opened), [t, today, opened]);
+  const form = useSchemaForm(schema, formValues(format, opened));
+  const { subscribe, trigger } = form;
+  const { isSubmitted } = useFormState({ control: form.control });
 
-  return useSchemaForm(schema, formValues(format, opened));
+  // Typing in one field can mend another's error, so once there may be any, all are checked.
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+
+    return subscribe({ formState: { values: true }, callback: () => void trigger() });
+  }, [isSubmitted, subscribe, trigger]);
+
+  return form;
 }

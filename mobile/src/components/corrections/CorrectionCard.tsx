@@ -30,11 +30,11 @@ function OldBesideNew({ route, changes }: Pick<WaitingCorrection, 'route' | 'cha
       aria-label={t('corrections.change', { label, before, after })}
     >
       <Text variant="label">{label}</Text>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row gap-2">
         <Text variant="small" tone="faint" className="flex-1">
           {before}
         </Text>
-        <Icon as={ArrowRight} tone="faint" size={14} />
+        <Icon as={ArrowRight} tone="faint" size={18} />
         <Text selectable variant="smallStrong" className="flex-1">
           {after}
         </Text>

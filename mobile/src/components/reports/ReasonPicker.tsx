@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { RadioChips } from '../ui/RadioChips';
 import { Text } from '../ui/Text';
 
 export function ReasonPicker({
@@ -13,7 +13,7 @@ export function ReasonPicker({
   onReport: (reason: ReportReason) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState<ReportReason>();
+  const [chosen, setChosen] = useState<ReportReason | null>(null);
 
   return (
     <View className="gap-3 pb-2">
@@ -21,21 +21,13 @@ export function ReasonPicker({
         {t('reports.why')}
       </Text>
 
-      <View
-        role="radiogroup"
-        aria-label={t('reports.reason')}
-        className="flex-row flex-wrap gap-2 pb-1"
-      >
-        {REPORT_REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            role="radio"
-            label={t(`reports.reasons.${reason}`)}
-            selected={reason === chosen}
-            onPress={() => setChosen(reason)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={t('reports.reason')}
+        options={REPORT_REASONS}
+        labelOf={(reason) => t(`reports.reasons.${reason}`)}
+        value={chosen}
+        onChange={setChosen}
+      />
 
       <Button
         kind="main"

@@ -2,15 +2,14 @@ import { CLOSURE_REASON_MAX, inLeapYear, readDayOfYear } from '@cengia/core/rout
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { readAs } from '../../lib/routeForm/readAs';
 import { CLOSURE_KINDS, type RouteFormValues } from '../../lib/routeForm/values';
-import { Chip } from '../ui/Chip';
+import { RadioChips } from '../ui/RadioChips';
 import { Row } from '../ui/Row';
 import { Toggle } from '../ui/Toggle';
 import { FieldPairs, TypedField } from './FactField';
-import { understoodAs } from './understoodAs';
 
 const ENDS = ['from', 'until'] as const;
 
@@ -26,7 +25,7 @@ function SeasonFields(): ReactNode {
           name={`closure.${end}`}
           label={t(`routeForm.closure.${end}`)}
           placeholder={t('routeForm.hint.day')}
-          remark={understoodAs(readDayOfYear, (day) => format.day(inLeapYear(day), 'dayAndMonth'))}
+          remark={readAs(t, readDayOfYear, (day) => format.day(inLeapYear(day), 'dayAndMonth'))}
         />
       ))}
     </FieldPairs>
@@ -56,21 +55,13 @@ export function ClosureFields(): ReactNode {
 
   return (
     <>
-      <View
-        role="radiogroup"
-        aria-label={t('facts.closure')}
-        className="flex-row flex-wrap gap-1.5"
-      >
-        {CLOSURE_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            role="radio"
-            label={t(`routeForm.closure.${kind === 'none' && wasClosed ? 'lifted' : kind}`)}
-            selected={kind === field.value}
-            onPress={() => field.onChange(kind)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={t('facts.closure')}
+        options={CLOSURE_KINDS}
+        labelOf={(kind) => t(`routeForm.closure.${kind === 'none' && wasClosed ? 'lifted' : kind}`)}
+        value={field.value}
+        onChange={field.onChange}
+      />
 
       {field.value === 'yearly' && <SeasonFields />}
       {field.value !== 'none' && (

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { readAs } from '../../lib/routeForm/readAs';
 import type { RouteFormValues } from '../../lib/routeForm/values';
 import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
+import { RadioChips } from '../ui/RadioChips';
 import { Section } from '../ui/Section';
-import { FactField, FieldPairs } from './FactField';
-import { understoodAs } from './understoodAs';
+import { FactField, FieldPairs, TypedField } from './FactField';
 
 const IN_METRES = ['gainM', 'altMinM', 'altMaxM', 'lengthM'] as const;
 
@@ -22,21 +23,13 @@ function GradeField(): ReactNode {
 
   return (
     <Section title={t('facts.difficulty')}>
-      <View
-        role="radiogroup"
-        aria-label={t('facts.difficulty')}
-        className="flex-row flex-wrap gap-1.5"
-      >
-        {GRADES.map((grade) => (
-          <Chip
-            key={grade}
-            role="radio"
-            label={`K${grade}`}
-            selected={grade === field.value}
-            onPress={() => field.onChange(grade)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={t('facts.difficulty')}
+        options={GRADES}
+        labelOf={(grade) => `K${grade}`}
+        value={field.value}
+        onChange={field.onChange}
+      />
       <FieldError message={fieldState.error?.message} />
     </Section>
   );
@@ -79,15 +72,15 @@ export function FigureFields(): ReactNode {
           name="durationMin"
           autoCapitalize="none"
           placeholder={t('routeForm.hint.minutes')}
-          remark={understoodAs(readMinutes, (minutes) => format.minutes(minutes))}
+          remark={readAs(t, readMinutes, (minutes) => format.minutes(minutes))}
         />
         {IN_METRES.map((name) => (
-          <FactField
+          <TypedField
             key={name}
             name={name}
             inputMode="decimal"
-            placeholder={t('routeForm.hint.metres')}
-            remark={understoodAs(readMetres, (metres) => format.metres(metres))}
+            label={`${t(`facts.${name}`)} (m)`}
+            remark={readAs(t, readMetres, (metres) => format.metres(metres))}
           />
         ))}
       </FieldPairs>

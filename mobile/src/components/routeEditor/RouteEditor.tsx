@@ -15,6 +15,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { RouteFields } from './RouteFields';
 
 interface Props {
@@ -59,7 +60,13 @@ export function RouteEditor({ route, request, onSaved, children }: Props): React
 
   return (
     <Screen kind="form" title={t(route ? 'routeEditor.edit' : 'routeEditor.add')} footer={footer}>
-      {route && <RouteRow route={route} />}
+      {route ? (
+        <RouteRow route={route} />
+      ) : (
+        <Text variant="small" tone="faint">
+          {t('routeEditor.needed')}
+        </Text>
+      )}
       <RouteFields form={form} unfolded={route ? [] : ['place', 'figures']} />
       {children}
     </Screen>

@@ -14,8 +14,8 @@ import { RouteRow } from '../route/RouteRow';
 import { SearchField } from '../search/SearchField';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
-import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
+import { RadioChips } from '../ui/RadioChips';
 import { Signpost } from '../ui/Signpost';
 
 const SHELVES = ['listed', 'withClosure', 'retired'] as const;
@@ -48,17 +48,13 @@ export function RouteFinder(): ReactNode {
     <>
       <View className="gap-2 px-4 pb-3">
         <SearchField value={query} onChange={setQuery} />
-        <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
-          {SHELVES.map((each) => (
-            <Chip
-              key={each}
-              role="radio"
-              label={t(`routeEditor.shelf.${each}`)}
-              selected={each === shelf}
-              onPress={() => setShelf(each)}
-            />
-          ))}
-        </View>
+        <RadioChips
+          label={t('moderation.tabs.routes')}
+          options={SHELVES}
+          labelOf={(each) => t(`routeEditor.shelf.${each}`)}
+          value={shelf}
+          onChange={setShelf}
+        />
       </View>
 
       <CardList

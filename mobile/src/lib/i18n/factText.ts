@@ -1,10 +1,21 @@
 import type { EditableFacts, FactChanges } from '@cengia/core/routes';
+import { metresBetween } from '@cengia/core/search';
 import type { TFunction } from 'i18next';
 
 import { closureText } from './closureText';
 import type { Format } from './format';
 
 type FactName = keyof EditableFacts;
+
+/** With its distance, since nobody can judge bare coordinates. */
+function parkingText(t: TFunction, format: Format, facts: EditableFacts): string | null {
+  const { parkingLat: lat, parkingLng: lng } = facts;
+  if (lat === null || lng === null) return null;
+
+  const distance = format.distance(metresBetween(facts, { lat, lng }));
+
+  return `${format.coordinates(lat, lng)}\n${t('corrections.fromRoute', { distance })}`;
+}
 
 /** One fact in words, or nothing if it is not recorded. */
 function factText(
@@ -13,7 +24,7 @@ function factText(
   facts: EditableFacts,
   name: FactName,
 ): string | null {
-  const { parkingLat, parkingLng, durationMin, closure } = facts;
+  const { durationMin, closure } = facts;
 
   switch (name) {
     case 'lat':
@@ -21,9 +32,7 @@ function factText(
       return format.coordinates(facts.lat, facts.lng);
     case 'parkingLat':
     case 'parkingLng':
-      return parkingLat === null || parkingLng === null
-        ? null
-        : format.coordinates(parkingLat, parkingLng);
+      return parkingText(t, format, facts);
     case 'difficulty':
       return `K${facts.difficulty}`;
     case 'durationMin':
@@ -59,7 +68,9 @@ export function changeTexts(
   const texts = (Object.keys(changes) as FactName[]).map((name) => ({
     label: t(`facts.${name}`),
     before: factText(t, format, route, name) || t('common.notRecorded'),
-    after: factText(t, format, { ...route, ...changes }, name) || t('common.notRecorded'),
+    after:
+      factText(t, format, { ...route, ...changes }, name) ||
+      t(name === 'closure' ? 'routeForm.closure.lifted' : 'common.notRecorded'),
   }));
 
   return [...new Map(texts.map((text) => [text.label, text])).values()];

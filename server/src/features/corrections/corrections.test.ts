@@ -1,3 +1,4 @@
+import { accountApi } from '@cengia/core/account';
 import { type Correction, correctionApi, type Decision } from '@cengia/core/corrections';
 import { routeApi } from '@cengia/core/routes';
 import { syncApi } from '@cengia/core/sync';
@@ -81,6 +82,17 @@ describe('suggesting a correction', () => {
 
     await expect(decide(mara, id, 'accepted')).rejects.toMatchObject(reversed);
     expect(await synced(ada, 'correction')).toMatchObject([{ status: 'open' }]);
+  });
+
+  it("leaves the queue with its author's account, while accepted facts stay", async () => {
+    const [ada, mara] = await memberAndModerator();
+    await decide(mara, (await suggest(ada, { durationMin: 135 })).id, 'accepted');
+    await suggest(ada, { gainM: 500 });
+
+    await ada.call(accountApi.remove, {});
+
+    expect((await mara.call(correctionApi.waiting, { query: {} })).items).toEqual([]);
+    expect(await mara.call(routeApi.get, { params })).toMatchObject({ durationMin: 135 });
   });
 
   it('stops at twenty waiting for each member, and pages the queue', async () => {

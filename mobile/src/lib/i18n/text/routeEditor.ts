@@ -4,6 +4,8 @@ export const routeEditor = defineText({
   en: {
     edit: 'Edit route',
     add: 'Add a route',
+    needed:
+      'Name, position, region, country and grade are needed. Leave blank what you do not know.',
     saved: 'Route saved',
     offline: 'Keep this open, and save when you have a signal.',
     shelf: { listed: 'Listed', withClosure: 'With a closure', retired: 'Retired' },
@@ -46,9 +48,10 @@ export const routeEditor = defineText({
   it: {
     edit: 'Modifica la ferrata',
     add: 'Aggiungi una ferrata',
+    needed: 'Servono nome, posizione, regione, paese e grado. Lascia vuoto ciò che non sai.',
     saved: 'Ferrata salvata',
     offline: 'Resta su questa schermata e salva quando avrai campo.',
-    shelf: { listed: 'In catalogo', withClosure: 'Con chiusura', retired: 'Ritirate' },
+    shelf: { listed: 'Catalogo', withClosure: 'Chiusure', retired: 'Ritirate' },
     noneFound: 'Nessuna ferrata qui',
     noneFoundMessage: 'Prima di aggiungerne una, cerca sia in catalogo sia tra le ritirate.',
     catalogue: 'Catalogo',
@@ -88,9 +91,10 @@ export const routeEditor = defineText({
   de: {
     edit: 'Steig bearbeiten',
     add: 'Steig hinzufügen',
+    needed: 'Nötig sind Name, Position, Region, Land und Grad. Lass leer, was du nicht weißt.',
     saved: 'Steig gespeichert',
     offline: 'Lass die Seite offen und speichere, sobald du Empfang hast.',
-    shelf: { listed: 'Im Katalog', withClosure: 'Mit Sperre', retired: 'Archiv' },
+    shelf: { listed: 'Katalog', withClosure: 'Mit Sperre', retired: 'Archiv' },
     noneFound: 'Hier ist kein Steig',
     noneFoundMessage: 'Such im Katalog und im Archiv, bevor du einen hinzufügst.',
     catalogue: 'Katalog',

@@ -16,6 +16,7 @@ export const routeForm = defineText({
       closure: 'Lasting, yearly or lifted',
     },
     changed: 'Changed',
+    readAs: 'Read as {{value}}',
     directions: 'Directions',
     closure: {
       none: 'None known',
@@ -34,7 +35,6 @@ export const routeForm = defineText({
       rough: 'Your position could be out by {{distance}}. Turn on precise location, or try again.',
     },
     hint: {
-      metres: 'Metres',
       minutes: 'h and min',
       spot: 'Latitude, longitude',
       list: 'Separated by commas',
@@ -68,6 +68,7 @@ export const routeForm = defineText({
       closure: 'In corso, annuale o revocata',
     },
     changed: 'Con modifiche',
+    readAs: 'Letto come {{value}}',
     directions: 'Indicazioni',
     closure: {
       none: 'Non risulta',
@@ -85,7 +86,6 @@ export const routeForm = defineText({
       rough: 'L’errore può arrivare a {{distance}}. Attiva la posizione esatta, o riprova.',
     },
     hint: {
-      metres: 'Metri',
       minutes: 'h e min',
       spot: 'Latitudine, longitudine',
       list: 'Separati da virgole',
@@ -116,9 +116,10 @@ export const routeForm = defineText({
       place: 'Namen, Position, Region',
       figures: 'Ohne Zu- und Abstieg',
       access: 'Der Weg zum Einstieg',
-      closure: 'Andauernd, jährlich, aufgehoben',
+      closure: 'Eintragen, aufheben',
     },
     changed: 'Geändert',
+    readAs: 'Gelesen als {{value}}',
     directions: 'Wegbeschreibung',
     closure: {
       none: 'Keine bekannt',
@@ -138,7 +139,6 @@ export const routeForm = defineText({
         'Dein Standort kann um {{distance}} abweichen. Erlaube den genauen oder versuch es erneut.',
     },
     hint: {
-      metres: 'Meter',
       minutes: 'h und min',
       spot: 'Breite, Länge',
       list: 'Durch Kommas getrennt',

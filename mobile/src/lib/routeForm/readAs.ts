@@ -1,5 +1,8 @@
+import type { TFunction } from 'i18next';
+
 /** A field's remark that shows how its text was read, so that no reading is a silent one. */
-export function understoodAs<Value>(
+export function readAs<Value>(
+  t: TFunction,
   read: (text: string) => Value | undefined,
   write: (value: Value) => string,
 ): (text: string) => string | undefined {
@@ -9,6 +12,6 @@ export function understoodAs<Value>(
 
     const isPlain = text === String(value) || text === write(value);
 
-    return isPlain ? undefined : `= ${write(value)}`;
+    return isPlain ? undefined : t('routeForm.readAs', { value: write(value) });
   };
 }

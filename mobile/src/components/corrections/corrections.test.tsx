@@ -1,0 +1,43 @@
+import { correctionApi } from '@cengia/core/corrections';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../../test/screens/fakeApi';
+import { ADA, launchApp } from '../../../../test/screens/launchApp';
+import { TRIDENTINA } from '../../../../test/support/factories';
+import * as location from '../../lib/device/location';
+
+const FORM = `/route/${TRIDENTINA.id}/suggest`;
+
+it('asks about a time that could mean two things, and then sends that fact alone', async () => {
+  const api = new FakeApi();
+  await launchApp(`${FORM}?topic=figures`, { member: ADA, api });
+
+  fireEvent.changeText(await screen.findByLabelText('Time on route'), '2.30');
+  fireEvent.press(screen.getByRole('button', { name: 'Send suggestion' }));
+  expect(await screen.findByText('Write it like 2h 15 or 45 min')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Time on route'), '2h 30');
+  fireEvent.press(await screen.findByRole('button', { name: 'Send suggestion', busy: false }));
+
+  await waitFor(() =>
+    expect(api.sentTo(correctionApi.create)).toEqual([
+      { id: expect.any(String), routeId: TRIDENTINA.id, changes: { durationMin: 150 }, note: null },
+    ]),
+  );
+});
+
+it('says why it takes no parking from a denied or approximate location', async () => {
+  const rough = { lat: 46.5, lng: 11.8, accuracyM: 3000, altitudeM: null, takenAt: ADA.createdAt };
+  jest
+    .spyOn(location, 'findWhereabouts')
+    .mockResolvedValueOnce({ denied: true, position: null })
+    .mockResolvedValueOnce({ denied: false, position: rough });
+  await launchApp(`${FORM}?topic=access`, { member: ADA });
+
+  fireEvent.press(await screen.findByText('Where I am now'));
+  expect(await screen.findByText(/^Location is off for Cengia/)).toBeOnTheScreen();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Where I am now', busy: false }));
+  expect(await screen.findByText(/^Your position could be out by 3.0\skm/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Parking')).toHaveDisplayValue('46.54763, 11.82115');
+});
