@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Scene } from '../ui/Scene';
-import { Text } from '../ui/Text';
+import { Wordmark } from '../ui/Wordmark';
 
 interface Props {
   /** A button opposite the name. */
@@ -23,7 +23,7 @@ export function Cover({ action, children }: Props): ReactNode {
             <Scene seed="Cengia" />
           </View>
           <View className="flex-row justify-between pl-5 pr-4 pt-4">
-            <Text variant="title">Cengia</Text>
+            <Wordmark />
             {action}
           </View>
         </View>
