@@ -52,6 +52,7 @@ export function servePage(
       words: WORDS[language],
       legalPaths,
       fonts: FONTS,
+      picturePath: PREVIEW_PICTURE_PATH,
       pictureUrl: options.publicUrl + PREVIEW_PICTURE_PATH,
       colours: { palettes, sceneColours, gradeColours },
     });
