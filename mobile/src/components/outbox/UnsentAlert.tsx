@@ -1,10 +1,11 @@
 import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { shadows } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -29,9 +30,7 @@ export function UnsentAlert(): ReactNode {
 
   const title = troubles > seen ? news?.banner.title : undefined;
 
-  useEffect(() => {
-    if (title) AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   if (!news || !title) return null;
 

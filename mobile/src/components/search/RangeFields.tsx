@@ -9,7 +9,7 @@ import { changeFilters, useFinder } from '../../store/finder';
 import { usePalette } from '../../theme/usePalette';
 import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
-import { Text } from '../ui/Text';
+import { LARGEST_SCALE, Text } from '../ui/Text';
 
 const ENDS = ['min', 'max'] as const;
 const MAX_DIGITS = 4;
@@ -71,6 +71,7 @@ export function RangeFields({ figure }: { figure: RangeFigure }): ReactNode {
               className="min-h-11 rounded-xl border border-line bg-card px-3.5 py-2 font-digits text-[16px] text-ink outline-none focus:border-pine"
               inputMode="numeric"
               placeholder={t('search.anyFigure')}
+              maxFontSizeMultiplier={LARGEST_SCALE}
               placeholderTextColor={palette.faint}
               value={String(range[end] ?? '')}
               onChangeText={(text) => change({ ...range, [end]: readMetres(text) })}

@@ -9,6 +9,7 @@ import { shadows } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { LARGEST_SCALE } from '../ui/Text';
 
 interface Props {
   value: string;
@@ -34,6 +35,7 @@ export function SearchField({ value, onChange, floating }: Props): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={LARGEST_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         value={value}
         onChangeText={onChange}

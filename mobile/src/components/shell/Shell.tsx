@@ -9,10 +9,17 @@ import { PushListener } from '../inbox/PushListener';
 import { LockGate } from '../lock/LockGate';
 import { UnsentAlert } from '../outbox/UnsentAlert';
 import { WelcomeGate } from '../welcome/WelcomeGate';
+import { BehindOverlays } from './BehindOverlays';
 import { Confirmation } from './Confirmation';
 import { Launch } from './Launch';
 import { Themed } from './Themed';
 import { Toaster } from './Toaster';
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take it from photos and the height chart.
+  fullScreenGestureEnabled: false,
+};
 
 /** Everything that stands around the screens. */
 export function Shell(): ReactNode {
@@ -23,11 +30,13 @@ export function Shell(): ReactNode {
           <LockGate>
             {/* Sheets and dialogs are drawn here, so that the lock hides them too. */}
             <OverlayProvider>
-              <WelcomeGate>
-                <Stack screenOptions={{ headerShown: false }} />
-                <UnsentAlert />
-                <BadgeCelebration />
-              </WelcomeGate>
+              <BehindOverlays>
+                <WelcomeGate>
+                  <Stack screenOptions={SCREEN_OPTIONS} />
+                  <UnsentAlert />
+                  <BadgeCelebration />
+                </WelcomeGate>
+              </BehindOverlays>
               <SignInSheet />
               <PushListener />
               <Confirmation />

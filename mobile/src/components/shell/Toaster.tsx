@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, useCurrentToast } from '../../store/toasts';
+import { hideToast, type Toast, useCurrentToast } from '../../store/toasts';
 import { shadows } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -16,6 +16,23 @@ const KINDS = {
   done: { icon: CircleCheck, ground: 'bg-ink', shownMs: 3000 },
   error: { icon: CircleAlert, ground: 'bg-alarm', shownMs: 6000 },
 };
+
+function Message({ message, kind }: Toast): ReactNode {
+  const { icon, ground } = KINDS[kind];
+
+  return (
+    <View
+      role="status"
+      className={`max-w-full flex-row items-center gap-2.5 self-center rounded-xl px-4 py-3 ${ground}`}
+      style={shadows.floating}
+    >
+      <Icon as={icon} tone="inverse" size={18} />
+      <Text variant="smallStrong" tone="inverse" className="shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 /** Shows the message of `showToast`. */
 export function Toaster(): ReactNode {
@@ -31,27 +48,21 @@ export function Toaster(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-
-  const { icon, ground } = KINDS[toast.kind];
-
+  // Always mounted, so that it knows of a keyboard that is open before a save fails.
   return (
-    <View
-      className="pointer-events-none absolute inset-x-4"
-      style={{ bottom: insets.bottom + ABOVE_TAB_BAR }}
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="pointer-events-none absolute inset-0 justify-end px-4"
     >
-      <Animated.View key={toast.message} entering={FadeInDown.duration(180)}>
-        <View
-          role="status"
-          className={`max-w-full flex-row items-center gap-2.5 self-center rounded-xl px-4 py-3 ${ground}`}
-          style={shadows.floating}
+      {toast && (
+        <Animated.View
+          key={toast.message}
+          entering={FadeInDown.duration(180)}
+          style={{ marginBottom: insets.bottom + ABOVE_TAB_BAR }}
         >
-          <Icon as={icon} tone="inverse" size={18} />
-          <Text variant="smallStrong" tone="inverse" className="shrink">
-            {toast.message}
-          </Text>
-        </View>
-      </Animated.View>
-    </View>
+          <Message {...toast} />
+        </Animated.View>
+      )}
+    </KeyboardAvoidingView>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useOverlay } from '../../hooks/useOverlay';
 import { shadows } from '../../theme/tokens';
 import { Text } from './Text';
 
@@ -18,9 +19,10 @@ interface Props {
 function DialogBox({ title, onClose, children }: Props): ReactNode {
   const box = useRef<View>(null);
 
-  // Moves the focus into the dialog. The hook's types know only the browser's elements.
+  // Moves a browser's focus into the dialog. The hook's types know only its elements.
   useDialog({ role: 'alertdialog', 'aria-label': title }, box as unknown as RefObject<HTMLElement>);
 
+  useOverlay(title);
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -50,7 +52,7 @@ function DialogBox({ title, onClose, children }: Props): ReactNode {
 /** A box over the whole app that wants an answer. It is shown for as long as it is mounted. */
 export function Dialog(props: Props): ReactNode {
   return (
-    <OverlayContainer style={ABOVE_SHEETS}>
+    <OverlayContainer accessibilityViewIsModal style={ABOVE_SHEETS}>
       <DialogBox {...props} />
     </OverlayContainer>
   );

@@ -2,10 +2,11 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '../../utils/goBack';
+import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -58,12 +59,7 @@ export function Screen({
         )}
 
         {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow gap-3 px-4 pb-6"
-          >
-            {props.children}
-          </ScrollView>
+          <FieldScroller contentClassName="grow gap-3 px-4 pb-6">{props.children}</FieldScroller>
         ) : (
           <View className="flex-1">{props.children}</View>
         )}

@@ -8,9 +8,11 @@ import {
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOverlay } from '../../hooks/useOverlay';
+import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -32,11 +34,18 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  useOverlay(title, open);
+
   return (
     <Actionsheet isOpen={open} onClose={onClose}>
       <ActionsheetBackdrop aria-hidden tabIndex={-1} />
-      <KeyboardAvoidingView behavior="padding" style={styles.overBackdrop}>
-        <ActionsheetContent aria-label={title} aria-modal>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard may cover the room that is left for the home bar.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.overBackdrop, { paddingTop: insets.top }]}
+      >
+        <ActionsheetContent aria-label={title} aria-modal onAccessibilityEscape={onClose}>
           <ActionsheetDragIndicatorWrapper>
             <ActionsheetDragIndicator />
           </ActionsheetDragIndicatorWrapper>
@@ -48,12 +57,7 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
             <IconButton shape="bare" icon={X} label={t('common.close')} onPress={onClose} />
           </View>
 
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-4 pb-5"
-          >
-            {children}
-          </ScrollView>
+          <FieldScroller contentClassName="gap-3 px-4 pb-5">{children}</FieldScroller>
 
           {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
           <View style={{ height: insets.bottom }} />

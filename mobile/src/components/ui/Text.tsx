@@ -27,6 +27,12 @@ const tones: Record<Tone, string> = {
   inverse: 'text-inverse',
 };
 
+/** How far text follows the phone's text size. */
+export const LARGEST_SCALE = 2;
+
+/** As on both platforms, what is large already grows less, or its words would break in two. */
+const LESSER_SCALES: Partial<Record<keyof typeof variants, number>> = { title: 1.3, heading: 1.5 };
+
 const textStyle = tva({ variants: { variant: variants, tone: tones } });
 
 interface Props extends TextProps {
@@ -40,7 +46,7 @@ export function Text({ variant = 'body', tone, className, ...props }: Props): Re
   return (
     <NativeText
       className={textStyle({ variant, tone: tone ?? usualTone, class: className })}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LESSER_SCALES[variant] ?? LARGEST_SCALE}
       {...props}
     />
   );

@@ -5,7 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePalette } from '../../theme/usePalette';
 import { FieldError } from './FieldError';
-import { Text } from './Text';
+import { LARGEST_SCALE, Text } from './Text';
 
 interface Props<Values extends FieldValues, Output> extends TextInputProps {
   control: Control<Values, unknown, Output>;
@@ -29,7 +29,9 @@ export function TextField<Values extends FieldValues, Output>({
   const text = String(value ?? '');
   const length = textLength(text);
   const border = fieldState.error ? 'border-alarm' : 'border-line focus:border-pine';
-  const height = input.multiline ? 'min-h-28' : 'min-h-12';
+
+  // Long text scrolls within the field, which so fits above the keyboard of a small phone.
+  const height = input.multiline ? 'max-h-48 min-h-28' : 'min-h-12';
 
   return (
     <View className="gap-2 pt-1">
@@ -47,6 +49,7 @@ export function TextField<Values extends FieldValues, Output>({
         ref={ref}
         aria-label={label}
         className={`rounded-xl border bg-card px-3.5 py-3 font-words text-[16px] text-ink outline-none ${border} ${height}`}
+        maxFontSizeMultiplier={LARGEST_SCALE}
         placeholderTextColor={palette.faint}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         value={text}

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 
+import { useBackButton } from '../../hooks/useBackButton';
 import { usePreference } from '../../hooks/usePreference';
 import { useMe } from '../../hooks/useRecords';
 import { ImportStep } from './ImportStep';
@@ -15,6 +16,9 @@ export function WelcomeGate({ children }: { children: ReactNode }): ReactNode {
   const introducing = !seen && !me;
   const importing = me?.onboarded === false;
   const covered = introducing || importing;
+
+  // The back button must not close the screens behind.
+  useBackButton(covered ? BackHandler.exitApp : null);
 
   useEffect(() => {
     if (me && !seen) void setSeen(true);
