@@ -12,18 +12,19 @@ import { ListActions } from './ListActions';
 /** The actions of a list that the member can edit. An empty one has only its first step. */
 export function KeeperActions({ list, routeIds }: { list: List; routeIds: string[] }): ReactNode {
   const { t } = useTranslation();
+  const isEmpty = routeIds.length === 0;
 
   const addButton = (
     <Button
       kind="main"
-      className="grow"
+      className={isEmpty ? undefined : 'grow'}
       icon={Plus}
       label={t('lists.addRoutes')}
       onPress={() => router.push(`/list/${list.id}/add`)}
     />
   );
 
-  return routeIds.length === 0 ? (
+  return isEmpty ? (
     <Signpost icon={ListPlus} title={t('lists.empty')} message={t('lists.emptyMessage')}>
       {addButton}
     </Signpost>

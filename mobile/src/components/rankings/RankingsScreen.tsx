@@ -45,12 +45,14 @@ export function RankingsScreen(): ReactNode {
       <View className="px-4">
         <View className="flex-row flex-wrap gap-2">
           <Segments
+            sharesRow
             className="grow"
             options={PERIODS.map((value) => ({ value, label: t(`rankings.period.${value}`) }))}
             value={period}
             onChange={choosePeriod}
           />
           <Segments
+            sharesRow
             className="grow"
             options={SUBJECT_TYPES.map((value) => ({ value, label: t(`rankings.type.${value}`) }))}
             value={type}

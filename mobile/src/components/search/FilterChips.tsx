@@ -18,6 +18,8 @@ function ChipRow({ children }: { children: ReactNode[] }): ReactNode {
     <View className="max-w-full self-start pb-2">
       <ScrollView
         horizontal
+        // A ScrollView grows by default, and on a phone this one would take the list's height.
+        className="grow-0"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-1.5 px-4"

@@ -37,11 +37,11 @@ export const Results = memo(function Results({ found, onOpenFilter }: Props): Re
       </View>
       <FilterChips onOpen={onOpenFilter} />
 
-      <View className="flex-row items-center gap-2 px-4 pb-2.5">
+      <View className="flex-row flex-wrap items-center gap-x-2 px-4 pb-2.5">
         <SortButton count={found.routes.length} />
         {mapTrouble !== 'unsupported' && (
           <Segments
-            className="min-w-36"
+            sharesRow
             options={VIEWS.map((value) => ({ value, label: t(`search.view.${value}`) }))}
             value="list"
             onChange={(view) => useFinder.setState({ view })}

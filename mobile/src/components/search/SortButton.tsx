@@ -39,7 +39,10 @@ export function SortButton({ count }: { count: number }): ReactNode {
 
   return (
     <>
-      <Touch className="min-h-11 flex-1 flex-row items-center gap-1" onPress={() => setOpen(true)}>
+      <Touch
+        className="min-h-11 w-28 grow flex-row items-center gap-1"
+        onPress={() => setOpen(true)}
+      >
         <Text variant="label" aria-live="polite" className="shrink">
           {`${t('search.count', { count })} · ${t(`search.sortedBy.${current}`)}`}
         </Text>

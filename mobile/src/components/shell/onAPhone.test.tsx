@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { colorScheme } from 'nativewind';
 import { AccessibilityInfo } from 'react-native';
 
 import { applyStyles } from '../../../../test/screens/applyStyles';
 import { ADA, launchApp } from '../../../../test/screens/launchApp';
 import { TRIDENTINA } from '../../../../test/support/factories';
 import { palettes } from '../../theme/tokens';
-import { colorScheme } from 'nativewind';
 
 const FORM = `/route/${TRIDENTINA.id}/check-in`;
 

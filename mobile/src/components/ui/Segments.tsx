@@ -1,21 +1,32 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { shadows } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
+const ONE_WORD_WIDTH = 76;
+
 interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
+  /** Gives it a width. With none, a phone lets it take its whole row. */
+  sharesRow?: boolean;
   className?: string;
 }
 
 /** Switches between a few views of one screen. */
 export function Segments<Value extends string>(props: Props<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const width = props.options.length * ONE_WORD_WIDTH * Math.max(fontScale, 1);
+
   return (
-    <View role="tablist" className={`flex-row rounded-xl bg-well ${props.className ?? ''}`}>
+    <View
+      role="tablist"
+      className={`max-w-full flex-row rounded-xl bg-well ${props.className ?? ''}`}
+      style={props.sharesRow && { width }}
+    >
       {props.options.map(({ value, label }) => {
         const selected = value === props.value;
 
