@@ -9,6 +9,7 @@ import { welcomeSeen } from '../../mobile/src/components/welcome/welcomeSeen';
 import { ServicesContext } from '../../mobile/src/hooks/useServices';
 import * as runtimeModule from '../../mobile/src/lib/runtime';
 import type { Services } from '../../mobile/src/lib/services';
+import { closeSignInRequest } from '../../mobile/src/store/signInRequest';
 import { FakeApi } from './fakeApi';
 import { fakeServices } from './fakeServices';
 
@@ -39,6 +40,7 @@ const endings: (() => unknown)[] = [];
 
 afterEach(async () => {
   cleanup();
+  closeSignInRequest();
   for (const end of endings.splice(0)) await end();
 });
 
