@@ -58,7 +58,8 @@ CREATE TABLE `check_ins` (
 --> statement-breakpoint
 CREATE INDEX `check_ins_user_route` ON `check_ins` (`user_id`,`route_id`,`date`);--> statement-breakpoint
 CREATE INDEX `check_ins_user_date` ON `check_ins` (`user_id`,`imported`,`date`,`created_at`);--> statement-breakpoint
-CREATE INDEX `check_ins_route_date` ON `check_ins` (`route_id`,`date`);--> statement-breakpoint
+CREATE INDEX `check_ins_route_date` ON `check_ins` (`route_id`,`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `check_ins_hazards` ON `check_ins` (`route_id`,`date`,`created_at`,`id`) WHERE instr(conditions, 'damaged_cable') + instr(conditions, 'rockfall') + instr(conditions, 'snow_or_ice') > 0;--> statement-breakpoint
 CREATE TABLE `condition_reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -192,15 +193,15 @@ CREATE TABLE `discarded_media` (
 CREATE TABLE `photo_likes` (
 	`photo_id` text NOT NULL,
 	`user_id` text NOT NULL,
-	`route_id` text NOT NULL,
+	`recent` integer DEFAULT true NOT NULL,
 	`created_at` text NOT NULL,
-	PRIMARY KEY(`photo_id`, `user_id`),
+	PRIMARY KEY(`user_id`, `photo_id`),
 	FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `photo_likes_user` ON `photo_likes` (`user_id`);--> statement-breakpoint
-CREATE INDEX `photo_likes_recent` ON `photo_likes` (`route_id`,`created_at`,`photo_id`);--> statement-breakpoint
+CREATE INDEX `photo_likes_photo` ON `photo_likes` (`photo_id`);--> statement-breakpoint
+CREATE INDEX `photo_likes_recent` ON `photo_likes` (`created_at`) WHERE recent = 1;--> statement-breakpoint
 CREATE TABLE `photo_quotas` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`day` text NOT NULL,
@@ -217,6 +218,7 @@ CREATE TABLE `photos` (
 	`width` integer NOT NULL,
 	`height` integer NOT NULL,
 	`like_count` integer DEFAULT 0 NOT NULL,
+	`recent_like_count` integer DEFAULT 0 NOT NULL,
 	`status` text NOT NULL,
 	`created_at` text NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
@@ -226,6 +228,7 @@ CREATE TABLE `photos` (
 CREATE UNIQUE INDEX `photos_media` ON `photos` (`media_id`);--> statement-breakpoint
 CREATE INDEX `photos_user` ON `photos` (`user_id`,`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `photos_gallery` ON `photos` (`status`,`route_id`,like_count desc,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photos_featured` ON `photos` (`status`,`route_id`,recent_like_count desc,`created_at`,`id`) WHERE recent_like_count > 0;--> statement-breakpoint
 CREATE INDEX `photos_check_in` ON `photos` (`check_in_id`);--> statement-breakpoint
 CREATE TABLE `reports` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -272,6 +275,14 @@ CREATE TABLE `routes` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `routes_updated` ON `routes` (`updated_at`);--> statement-breakpoint
+CREATE TABLE `vote_counts` (
+	`route_id` text NOT NULL,
+	`rating` integer NOT NULL,
+	`count` integer NOT NULL,
+	PRIMARY KEY(`route_id`, `rating`),
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `votes` (
 	`user_id` text NOT NULL,
 	`route_id` text NOT NULL,
@@ -281,7 +292,10 @@ CREATE TABLE `votes` (
 	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `votes_route` ON `votes` (`route_id`,`rating`);--> statement-breakpoint
+CREATE TABLE `figure_editions` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `ranking_entries` (
 	`period` text NOT NULL,
 	`period_key` text NOT NULL,
@@ -314,7 +328,7 @@ CREATE TABLE `score_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `score_events_user` ON `score_events` (`user_id`,`day`);--> statement-breakpoint
-CREATE INDEX `score_events_route` ON `score_events` (`route_id`,`day`);--> statement-breakpoint
+CREATE INDEX `score_events_route` ON `score_events` (`route_id`,`kind`,`day`,`created_at`);--> statement-breakpoint
 CREATE TABLE `user_badges` (
 	`user_id` text NOT NULL,
 	`code` text NOT NULL,

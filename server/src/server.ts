@@ -1,6 +1,5 @@
-import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { type Context, openContext } from './context';
 import { features } from './features';
@@ -14,6 +13,7 @@ import { addSecurityHeaders } from './http/headers';
 import { loggerOptions } from './http/logging';
 import { describeApi } from './http/openapi';
 import { limitRates } from './http/rateLimits';
+import { writeReplies } from './http/replies';
 import type { ServerOptions } from './options';
 
 export interface Server {
@@ -41,7 +41,6 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   drainOnClose(app);
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
 
   // A request passes these in order.
@@ -51,7 +50,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   await limitRates(app, options);
   readJsonBodies(app);
 
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await writeReplies(app);
   await describeApi(app);
 
   const api = new Api(app, ctx, options, features);

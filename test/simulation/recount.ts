@@ -50,9 +50,13 @@ const TOTALS = {
        ) group by user_id, route_id
      ) group by 1`,
   ],
+  'votes for each rating': [
+    'select route_id, rating, count from vote_counts where count != 0',
+    'select route_id, rating, count(*) from votes group by 1, 2',
+  ],
   'likes of photos': [
-    'select id, like_count from photos where like_count != 0',
-    'select photo_id, count(*) from photo_likes group by 1',
+    'select id, like_count, recent_like_count from photos where like_count or recent_like_count',
+    'select photo_id, count(*), sum(recent) from photo_likes group by 1',
   ],
 };
 

@@ -18,6 +18,8 @@ export function openDatabase(dataDir: string): Db {
   client.pragma('journal_mode = WAL');
   // A phone forgets a write once it is acknowledged, so it must be on the disk by then.
   client.pragma('synchronous = FULL');
+  // A longer log costs no durability, and copies a page that many writes touch back only once.
+  client.pragma('wal_autocheckpoint = 8000');
   client.pragma('foreign_keys = ON');
   // Deleted rows are overwritten, not left in free pages.
   client.pragma('secure_delete = ON');

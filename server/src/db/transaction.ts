@@ -1,6 +1,14 @@
 import type { Db } from './open';
+import { perDatabase } from './perDatabase';
+
+const transaction = perDatabase((db) => db.$client.transaction((work: () => unknown) => work()));
 
 /** All of the work or none. It takes the write lock first, since admin commands share the file. */
 export function inTransaction<Result>(db: Db, work: () => Result): Result {
-  return db.$client.transaction(work).immediate();
+  return transaction(db).immediate(work) as Result;
+}
+
+/** For many reads in a row: they see one state of the file, and lock it once between them. */
+export function inSnapshot<Result>(db: Db, read: () => Result): Result {
+  return transaction(db).deferred(read) as Result;
 }

@@ -2,9 +2,11 @@ import { type Endpoint, errorSchema, type Received, type Reply } from '@cengia/c
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 
 import type { Context } from '../context';
+import { inSharedCommit } from '../db/sharedCommit';
+import { inTransaction } from '../db/transaction';
 import { type Caller, checkAccess, identify } from '../features/auth/callers';
 import type { Feature } from '../features/feature';
-import { commitOnce } from '../features/sync/receipts';
+import { changeOnce } from '../features/sync/receipts';
 import type { ServerOptions } from '../options';
 
 declare module 'fastify' {
@@ -69,7 +71,8 @@ export class Api {
       },
       handler: async (request, response) => {
         const { params, query, body, caller } = request;
-        const commit = (change: () => Reply<E>): Reply<E> => commitOnce(this.ctx, request, change);
+        const commit = (change: () => Reply<E>): Reply<E> =>
+          inTransaction(this.ctx.db, () => changeOnce(this.ctx, request, change));
         const call = { params, query, body, caller, request, response, commit };
 
         // Fastify has checked each part against the endpoint's own schemas.
@@ -78,8 +81,10 @@ export class Api {
     });
   }
 
-  /** For a write that is one transaction from start to end. */
+  /** For a write that changes nothing but the database. Several can share a commit. */
   write<E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Reply<E>): void {
-    this.handle(endpoint, (call) => call.commit(() => handler(call)));
+    this.handle(endpoint, (call) =>
+      inSharedCommit(this.ctx.db, () => changeOnce(this.ctx, call.request, () => handler(call))),
+    );
   }
 }

@@ -20,6 +20,20 @@ const checkInById = prepared((db) =>
     .where(eq(checkIns.id, sql.placeholder('id'))),
 );
 
+const insertCheckIn = prepared((db) =>
+  db.insert(checkIns).values({
+    id: sql.placeholder('id'),
+    userId: sql.placeholder('userId'),
+    routeId: sql.placeholder('routeId'),
+    date: sql.placeholder('date'),
+    note: sql.placeholder('note'),
+    rating: sql.placeholder('rating'),
+    conditions: sql.placeholder('conditions'),
+    imported: sql.placeholder('imported'),
+    createdAt: sql.placeholder('createdAt'),
+  }),
+);
+
 export const ownCheckIn = new Ownership<CheckIn>(
   'checkIn',
   (ctx, id) => checkInById(ctx.db).get({ id }),
@@ -55,7 +69,7 @@ export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): 
   refuseFuture(ctx, input.date);
 
   const checkIn = { ...input, userId, createdAt: ctx.now().toISOString() };
-  ctx.db.insert(checkIns).values(checkIn).run();
+  insertCheckIn(ctx.db).run(checkIn);
   markChanged(ctx, userId, 'checkIn', checkIn.id);
 
   adjustTotals(ctx, checkIn.routeId, { checkinCount: 1 });

@@ -1,8 +1,14 @@
-import type { Condition } from '@cengia/core/conditions';
+import { type Condition, HAZARDS } from '@cengia/core/conditions';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { users } from '../members/tables';
 import { routes } from '../routes/tables';
+
+const hazardTests = HAZARDS.map((hazard) => `instr(conditions, '${hazard}')`);
+
+/** A query must repeat this, with no parameter, to search only the few check-ins that meet it. */
+export const namesHazard = sql.raw(`${hazardTests.join(' + ')} > 0`);
 
 export const checkIns = sqliteTable(
   'check_ins',
@@ -24,6 +30,9 @@ export const checkIns = sqliteTable(
   (table) => [
     index('check_ins_user_route').on(table.userId, table.routeId, table.date),
     index('check_ins_user_date').on(table.userId, table.imported, table.date, table.createdAt),
-    index('check_ins_route_date').on(table.routeId, table.date),
+    index('check_ins_route_date').on(table.routeId, table.date, table.createdAt),
+    index('check_ins_hazards')
+      .on(table.routeId, table.date, table.createdAt, table.id)
+      .where(namesHazard),
   ],
 );

@@ -11,10 +11,11 @@ import { and, desc, eq, gte, like, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { notBlockedBy } from '../blocks/visibility';
-import { checkIns } from '../checkins/tables';
+import { checkIns, namesHazard } from '../checkins/tables';
 import { authorColumns, users } from '../members/tables';
 import { requireRoute } from '../routes/queries';
 import { conditionReports } from './tables';
@@ -35,14 +36,16 @@ interface Search {
   since: string;
   before: CursorKey;
   condition: string;
-  limit: number;
 }
+
+type Finder = (ctx: Context, search: Search) => Sighting[];
 
 function finderIn(
   source: Sighting['source'],
   table: typeof checkIns | typeof conditionReports,
+  limit: number,
   only?: SQL,
-): (ctx: Context, search: Search) => Sighting[] {
+): Finder {
   const { id, date, conditions, createdAt } = table;
   const given = sql.placeholder;
 
@@ -62,7 +65,7 @@ function finderIn(
         ),
       )
       .orderBy(desc(date), desc(createdAt), desc(id))
-      .limit(given('limit')),
+      .limit(fixedLimit(limit)),
   );
 
   return (ctx, { before, ...search }) =>
@@ -71,18 +74,22 @@ function finderIn(
       .map((row) => ({ ...row, source }));
 }
 
-const finders = [
-  // An imported check-in is dated the day it was ticked, which is not when its climber was there.
-  finderIn('checkIn', checkIns, eq(checkIns.imported, false)),
-  finderIn('conditionReport', conditionReports),
-];
+function finderOf(limit: number, onlyCheckIns?: SQL): Finder {
+  const finders = [
+    // An imported check-in is dated the day it was ticked, not the day its climber was there.
+    finderIn('checkIn', checkIns, limit, and(eq(checkIns.imported, false), onlyCheckIns)),
+    finderIn('conditionReport', conditionReports, limit),
+  ];
 
-function find(ctx: Context, search: Search): Sighting[] {
-  return finders
-    .flatMap((finder) => finder(ctx, search))
-    .sort(newestFirst)
-    .slice(0, search.limit);
+  return (ctx, search) =>
+    finders
+      .flatMap((finder) => finder(ctx, search))
+      .sort(newestFirst)
+      .slice(0, limit);
 }
+
+const findPage = finderOf(SIGHTINGS_A_PAGE + 1);
+const findHazard = finderOf(1, namesHazard);
 
 export function listSightings(
   ctx: Context,
@@ -94,13 +101,12 @@ export function listSightings(
   const scope = { routeId, viewerId, since: firstRecentDay(shiftDay(latestDay(ctx.now()), -1)) };
   const before = readCursor(query.cursor, cursorKey) ?? AFTER_EVERY_SIGHTING;
 
-  const limit = SIGHTINGS_A_PAGE + 1;
-  const listed = find(ctx, { ...scope, before, condition: ANY_CONDITION, limit });
+  const listed = findPage(ctx, { ...scope, before, condition: ANY_CONDITION });
 
   return {
     ...toPage(listed, SIGHTINGS_A_PAGE, (last) => writeCursor(last.date, last.createdAt, last.id)),
     hazards: HAZARDS.flatMap((condition) =>
-      find(ctx, { ...scope, before: AFTER_EVERY_SIGHTING, condition, limit: 1 }),
+      findHazard(ctx, { ...scope, before: AFTER_EVERY_SIGHTING, condition }),
     ),
   };
 }

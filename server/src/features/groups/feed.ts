@@ -4,6 +4,7 @@ import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { notBlockedBy } from '../blocks/visibility';
@@ -36,7 +37,7 @@ const entriesBefore = prepared((db) => {
     .from(checkIns)
     .where(and(inArray(checkIns.userId, authors), eq(checkIns.imported, false), beforeCursor))
     .orderBy(...latestFirst)
-    .limit(ENTRIES_PER_PAGE + 1);
+    .limit(fixedLimit(ENTRIES_PER_PAGE + 1));
 
   const { id, userId, routeId, date, rating, conditions, createdAt } = checkIns;
 

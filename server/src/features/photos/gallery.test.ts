@@ -56,6 +56,19 @@ it('orders by all likes, and features by those of the last 90 days', async () =>
   ]);
 });
 
+it('keeps a photo featured when a like too old to count is taken back', async () => {
+  const id = await share();
+  await like(id, ['Bea']);
+
+  server.setTime('2026-06-01T00:00:00Z');
+  await server.guest(photoApi.gallery, GALLERY);
+  await like(id, ['Carlo']);
+  await like(id, ['Bea'], false);
+
+  const { items } = await server.guest(photoApi.gallery, GALLERY);
+  expect(items).toMatchObject([{ likeCount: 1, featured: true }]);
+});
+
 it('features the three oldest of a tie, and passes on the place of a hidden one', async () => {
   const ids = [await share(), await share(), await share(), await share()] as const;
   for (const id of ids) await like(id, ['Bea']);

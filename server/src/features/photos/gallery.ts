@@ -4,6 +4,7 @@ import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { notBlockedBy } from '../blocks/visibility';
@@ -32,15 +33,17 @@ const liked = sql`exists (
   select 1 from ${photoLikes} where photo_id = ${photos.id} and user_id = ${viewer}
 )`.mapWith(Boolean);
 
+const { recentLikeCount, ...photoColumns } = getTableColumns(photos);
+
 function listing(filters: SQL[], order: SQL[]): Listing {
   const query = prepared((db) =>
     db
-      .select({ ...getTableColumns(photos), author: authorColumns, liked })
+      .select({ ...photoColumns, author: authorColumns, liked })
       .from(photos)
       .innerJoin(users, eq(users.id, photos.userId))
       .where(and(eq(photos.status, 'visible'), notBlockedBy(viewer, photos.userId), ...filters))
       .orderBy(...order)
-      .limit(PAGE_SIZE + 1),
+      .limit(fixedLimit(PAGE_SIZE + 1)),
   );
 
   return (ctx, values) => query(ctx.db).all(values);
@@ -68,7 +71,7 @@ export function galleryOf(ctx: Context, routeId: string, reader: Reader): Page<G
   const featured = featuredPhotoIds(ctx, routeId);
 
   return toPage(
-    rows.map((photo) => ({ ...photo, featured: featured.includes(photo.id) })),
+    rows.map((photo) => ({ featured: featured.includes(photo.id), ...photo })),
     PAGE_SIZE,
     (last) => writeCursor(last.likeCount, last.createdAt, last.id),
   );

@@ -1,21 +1,30 @@
 import type { PhotoLike } from '@cengia/core/photos';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { notFound } from '../../http/refusal';
 import { notify } from '../inbox/notify';
 import { everHad, markChanged } from '../sync/changes';
 import { photoById } from './queries';
 import { photoLikes, photos } from './tables';
 
-function likeBy(userId: string, photoId: string): SQL | undefined {
-  return and(eq(photoLikes.photoId, photoId), eq(photoLikes.userId, userId));
-}
+type LikeRow = typeof photoLikes.$inferSelect;
 
-function countLike(ctx: Context, userId: string, photoId: string, step: 1 | -1): void {
+const hasKey = and(
+  eq(photoLikes.userId, sql.placeholder('userId')),
+  eq(photoLikes.photoId, sql.placeholder('photoId')),
+);
+
+const likeByKey = prepared((db) => db.select().from(photoLikes).where(hasKey));
+
+function countLike(ctx: Context, { userId, photoId, recent }: LikeRow, step: 1 | -1): void {
   const photo = ctx.db
     .update(photos)
-    .set({ likeCount: sql`${photos.likeCount} + ${step}` })
+    .set({
+      likeCount: sql`${photos.likeCount} + ${step}`,
+      recentLikeCount: sql`${photos.recentLikeCount} + ${recent ? step : 0}`,
+    })
     .where(eq(photos.id, photoId))
     .returning({ userId: photos.userId })
     .get();
@@ -25,7 +34,7 @@ function countLike(ctx: Context, userId: string, photoId: string, step: 1 | -1):
 }
 
 export function loadLike(ctx: Context, userId: string, photoId: string): PhotoLike | undefined {
-  return ctx.db.select().from(photoLikes).where(likeBy(userId, photoId)).get();
+  return likeByKey(ctx.db).get({ userId, photoId });
 }
 
 export function likePhoto(ctx: Context, userId: string, photoId: string): void {
@@ -34,19 +43,19 @@ export function likePhoto(ctx: Context, userId: string, photoId: string): void {
   if (loadLike(ctx, userId, photoId)) return;
 
   const { routeId } = photo;
-  const createdAt = ctx.now().toISOString();
+  const like = { photoId, userId, recent: true, createdAt: ctx.now().toISOString() };
 
   // Its author hears of each admirer once, however often they change their mind.
   if (photo.userId !== userId && !everHad(ctx, userId, 'photoLike', photoId)) {
     notify(ctx, photo.userId, { kind: 'photo_liked', photoId, routeId }, userId);
   }
 
-  ctx.db.insert(photoLikes).values({ photoId, userId, routeId, createdAt }).run();
-  countLike(ctx, userId, photoId, 1);
+  ctx.db.insert(photoLikes).values(like).run();
+  countLike(ctx, like, 1);
 }
 
 export function unlikePhoto(ctx: Context, userId: string, photoId: string): void {
-  const { changes } = ctx.db.delete(photoLikes).where(likeBy(userId, photoId)).run();
+  const like = ctx.db.delete(photoLikes).where(hasKey).returning().get({ userId, photoId });
 
-  if (changes > 0) countLike(ctx, userId, photoId, -1);
+  if (like) countLike(ctx, like, -1);
 }

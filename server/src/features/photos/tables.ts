@@ -5,6 +5,10 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import { users } from '../members/tables';
 import { routes } from '../routes/tables';
 
+// SQLite uses a partial index only for a query that repeats its condition, with no parameter.
+export const hasRecentLikes = sql`recent_like_count > 0`;
+export const isRecentLike = sql`recent = 1`;
+
 export const photos = sqliteTable(
   'photos',
   {
@@ -20,6 +24,8 @@ export const photos = sqliteTable(
     width: integer().notNull(),
     height: integer().notNull(),
     likeCount: integer().notNull().default(0),
+    /** Those of its likes that are still `recent`. */
+    recentLikeCount: integer().notNull().default(0),
     status: text({ enum: PHOTO_STATUSES }).notNull(),
     createdAt: text().notNull(),
   },
@@ -32,6 +38,9 @@ export const photos = sqliteTable(
       table.createdAt,
       table.id,
     ),
+    index('photos_featured')
+      .on(table.status, table.routeId, sql`recent_like_count desc`, table.createdAt, table.id)
+      .where(hasRecentLikes),
     index('photos_check_in').on(table.checkInId),
   ],
 );
@@ -45,14 +54,14 @@ export const photoLikes = sqliteTable(
     userId: text()
       .notNull()
       .references(() => users.id),
-    /** The photo's, repeated so that a route's recent likes are one range of an index. */
-    routeId: text().notNull(),
+    /** Whether it still counts towards Featured. */
+    recent: integer({ mode: 'boolean' }).notNull().default(true),
     createdAt: text().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.photoId, table.userId] }),
-    index('photo_likes_user').on(table.userId),
-    index('photo_likes_recent').on(table.routeId, table.createdAt, table.photoId),
+    primaryKey({ columns: [table.userId, table.photoId] }),
+    index('photo_likes_photo').on(table.photoId),
+    index('photo_likes_recent').on(table.createdAt).where(isRecentLike),
   ],
 );
 

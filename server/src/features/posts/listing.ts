@@ -4,6 +4,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { notBlockedBy } from '../blocks/visibility';
@@ -46,7 +47,7 @@ export function listingOf<Table extends PostTable>(table: Table): Listing<Table[
         ),
       )
       .orderBy(desc(posts.createdAt), desc(posts.id))
-      .limit(POSTS_A_PAGE + 1),
+      .limit(fixedLimit(POSTS_A_PAGE + 1)),
   );
 
   return (ctx, { params, query, caller }) => {

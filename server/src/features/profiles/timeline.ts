@@ -5,6 +5,7 @@ import { and, type Column, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { checkIns } from '../checkins/tables';
@@ -49,7 +50,7 @@ const contributionsBefore = prepared((db) =>
       ),
     )
     .orderBy(desc(events.day), desc(events.createdAt), desc(events.sourceId))
-    .limit(PAGE_SIZE + 1),
+    .limit(fixedLimit(PAGE_SIZE + 1)),
 );
 
 function sortKey({ date, createdAt, id }: Pick<Activity, 'date' | 'createdAt' | 'id'>): string {

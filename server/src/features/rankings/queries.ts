@@ -3,6 +3,7 @@ import type { SubjectType } from '@cengia/core/rankings';
 import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { notBlockedBy } from '../blocks/visibility';
 import { users } from '../members/tables';
@@ -52,7 +53,7 @@ function standingsWhere(condition: SQL): (ctx: Context, board: Board, mark?: Mar
         ),
       )
       .orderBy(desc(entries.score), entries.reachedAt, entries.subjectId)
-      .limit(PAGE_SIZE + 1),
+      .limit(fixedLimit(PAGE_SIZE + 1)),
   );
 
   return (ctx, board, mark) => query(ctx.db).all({ ...board, ...mark });

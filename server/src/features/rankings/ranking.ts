@@ -22,9 +22,9 @@ export function loadRanking(ctx: Context, viewerId: string | null, query: Query)
   const board = { ...period, subjectType: query.type, viewerId };
 
   const rows = standingsBehind(ctx, board, { score, reachedAt, subjectId }).map((row, index) => ({
+    position: passed + index + 1,
     ...board,
     ...row,
-    position: passed + index + 1,
   }));
   const { items, next } = toPage(rows, PAGE_SIZE, (last) =>
     writeCursor(day, last.position, last.score, last.reachedAt, last.subjectId),

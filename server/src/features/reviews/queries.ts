@@ -1,9 +1,9 @@
 import type { VoteCount } from '@cengia/core/reviews';
-import { and, count, eq, not, sql } from 'drizzle-orm';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { votes } from '../routes/tables';
+import { voteCounts } from '../routes/tables';
 import { reviews } from './tables';
 
 export type ReviewRow = typeof reviews.$inferSelect;
@@ -22,10 +22,10 @@ const rowByAuthor = prepared((db) =>
 
 const votesByRating = prepared((db) =>
   db
-    .select({ rating: votes.rating, count: count() })
-    .from(votes)
-    .where(eq(votes.routeId, sql.placeholder('routeId')))
-    .groupBy(votes.rating),
+    .select({ rating: voteCounts.rating, count: voteCounts.count })
+    .from(voteCounts)
+    .where(and(eq(voteCounts.routeId, sql.placeholder('routeId')), gt(voteCounts.count, 0)))
+    .orderBy(voteCounts.rating),
 );
 
 /** The member's row for a route, which may be what a deleted review left behind. */

@@ -1,12 +1,5 @@
 import type { RouteFacts } from '@cengia/core/routes';
-import {
-  index,
-  integer,
-  primaryKey,
-  sqliteTable,
-  text,
-  uniqueIndex,
-} from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { users } from '../members/tables';
 
@@ -42,8 +35,18 @@ export const votes = sqliteTable(
       .references(() => routes.id),
     rating: integer().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.routeId] }),
-    index('votes_route').on(table.routeId, table.rating),
-  ],
+  (table) => [primaryKey({ columns: [table.userId, table.routeId] })],
+);
+
+/** How many votes a route has for each rating. */
+export const voteCounts = sqliteTable(
+  'vote_counts',
+  {
+    routeId: text()
+      .notNull()
+      .references(() => routes.id),
+    rating: integer().notNull(),
+    count: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.routeId, table.rating] })],
 );

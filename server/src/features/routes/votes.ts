@@ -1,11 +1,12 @@
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { checkIns } from '../checkins/tables';
 import { reviews } from '../reviews/tables';
 import { adjustTotals } from './queries';
-import { votes } from './tables';
+import { voteCounts, votes } from './tables';
 
 const userId = sql.placeholder('userId');
 const routeId = sql.placeholder('routeId');
@@ -27,7 +28,7 @@ const latestRatedCheckIn = prepared((db) =>
       and(eq(checkIns.userId, userId), eq(checkIns.routeId, routeId), isNotNull(checkIns.rating)),
     )
     .orderBy(desc(checkIns.date), desc(sql`rowid`))
-    .limit(1),
+    .limit(fixedLimit(1)),
 );
 
 const takeVote = prepared((db) =>
@@ -41,6 +42,16 @@ const castVote = prepared((db) =>
   db.insert(votes).values({ userId, routeId, rating: sql.placeholder('rating') }),
 );
 
+const adjustCount = prepared((db) =>
+  db
+    .insert(voteCounts)
+    .values({ routeId, rating: sql.placeholder('rating'), count: sql.placeholder('step') })
+    .onConflictDoUpdate({
+      target: [voteCounts.routeId, voteCounts.rating],
+      set: { count: sql`count + excluded.count` },
+    }),
+);
+
 /** A member has one vote on a route: their visible review, else their latest rated check-in. */
 export function refreshVote(ctx: Context, voter: { userId: string; routeId: string }): void {
   const before = takeVote(ctx.db).get(voter)?.rating ?? 0;
@@ -49,6 +60,9 @@ export function refreshVote(ctx: Context, voter: { userId: string; routeId: stri
 
   if (rating > 0) castVote(ctx.db).run({ ...voter, rating });
   if (rating === before) return;
+
+  if (before > 0) adjustCount(ctx.db).run({ routeId: voter.routeId, rating: before, step: -1 });
+  if (rating > 0) adjustCount(ctx.db).run({ routeId: voter.routeId, rating, step: 1 });
 
   adjustTotals(ctx, voter.routeId, {
     ratingSum: rating - before,

@@ -7,6 +7,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { LruMap } from 'toad-cache';
 
 const ROME = tz('Europe/Rome');
 
@@ -15,13 +16,16 @@ const CALENDAR = {
   month: { keyFormat: 'yyyy-MM', start: startOfMonth, end: endOfMonth },
 };
 
+const DAYS_REMEMBERED = 1000;
+
+const knownPeriods = new LruMap<Period>(DAYS_REMEMBERED);
+
 /** The calendar day in Rome, whose clock the rankings and daily limits follow. */
 export function romeDay(moment: Date | string): string {
   return formatISO(moment, { representation: 'date', in: ROME });
 }
 
-/** The ISO week or the month that holds a day. */
-export function periodOf(period: Period['period'], day: string): Period {
+function findPeriod(period: Period['period'], day: string): Period {
   const { keyFormat, start, end } = CALENDAR[period];
   const date = parseISO(day);
 
@@ -31,4 +35,12 @@ export function periodOf(period: Period['period'], day: string): Period {
     firstDay: formatISO(start(date), { representation: 'date' }),
     lastDay: formatISO(end(date), { representation: 'date' }),
   };
+}
+
+/** The ISO week or the month that holds a day. */
+export function periodOf(period: Period['period'], day: string): Readonly<Period> {
+  const known = knownPeriods.get(period + day) ?? findPeriod(period, day);
+  knownPeriods.set(period + day, known);
+
+  return known;
 }

@@ -1,6 +1,6 @@
-import type { Period, SubjectType } from '@cengia/core/rankings';
+import { type Period, PERIODS } from '@cengia/core/rankings';
 import { POINTS } from '@cengia/core/scores';
-import { and, between, eq, max, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
@@ -11,23 +11,28 @@ import { keepingTiers } from './tiers';
 type ScoreEvent = typeof scoreEvents.$inferSelect;
 
 /** What one event is worth in one ranking. */
-interface Share extends Period {
-  subjectType: SubjectType;
-  subjectId: string;
-  score: number;
-}
+type Share = Period & typeof rankingEntries.$inferSelect;
+
+const given = {
+  period: sql.placeholder('period'),
+  periodKey: sql.placeholder('periodKey'),
+  subjectType: sql.placeholder('subjectType'),
+  subjectId: sql.placeholder('subjectId'),
+  score: sql.placeholder('score'),
+  reachedAt: sql.placeholder('reachedAt'),
+};
+const [firstDay, lastDay] = [sql.placeholder('firstDay'), sql.placeholder('lastDay')];
+
+const isEntry = and(
+  eq(rankingEntries.periodKey, given.periodKey),
+  eq(rankingEntries.subjectType, given.subjectType),
+  eq(rankingEntries.subjectId, given.subjectId),
+);
 
 const addShare = prepared((db) =>
   db
     .insert(rankingEntries)
-    .values({
-      period: sql.placeholder('period'),
-      periodKey: sql.placeholder('periodKey'),
-      subjectType: sql.placeholder('subjectType'),
-      subjectId: sql.placeholder('subjectId'),
-      score: sql.placeholder('score'),
-      reachedAt: sql.placeholder('reachedAt'),
-    })
+    .values(given)
     .onConflictDoUpdate({
       target: [rankingEntries.periodKey, rankingEntries.subjectType, rankingEntries.subjectId],
       set: {
@@ -37,56 +42,64 @@ const addShare = prepared((db) =>
     }),
 );
 
-/** Members are ranked by points, and routes by their number of check-ins. */
-function sharesOf({ kind, userId, routeId, day }: ScoreEvent): Share[] {
-  return [periodOf('week', day), periodOf('month', day)].flatMap((period) => {
-    const member: Share = {
-      ...period,
-      subjectType: 'user',
-      subjectId: userId,
-      score: POINTS[kind],
-    };
-    const route: Share = { ...period, subjectType: 'route', subjectId: routeId, score: 1 };
+const dropEntry = prepared((db) =>
+  db.delete(rankingEntries).where(and(isEntry, eq(rankingEntries.score, given.score))),
+);
 
-    return kind === 'checkIn' ? [member, route] : [member];
-  });
+/** The ledger is searched only if the event that goes was the entry's last. */
+function shareTaker(lastEventTime: SQL): (ctx: Context, share: Share) => void {
+  const update = prepared((db) =>
+    db
+      .update(rankingEntries)
+      .set({
+        score: sql`score - ${given.score}`,
+        reachedAt: sql`iif(reached_at > ${given.reachedAt}, reached_at, (${lastEventTime}))`,
+      })
+      .where(isEntry),
+  );
+
+  return (ctx, share) => void update(ctx.db).run(share);
 }
 
-function lastEventTime(ctx: Context, share: Share): string | null {
-  const ofSubject =
-    share.subjectType === 'user'
-      ? eq(scoreEvents.userId, share.subjectId)
-      : and(eq(scoreEvents.routeId, share.subjectId), eq(scoreEvents.kind, 'checkIn'));
+const takeShare = {
+  user: shareTaker(sql`
+    select max(created_at) from ${scoreEvents}
+    where user_id = ${given.subjectId} and day between ${firstDay} and ${lastDay}`),
 
-  const latest = ctx.db
-    .select({ at: max(scoreEvents.createdAt) })
-    .from(scoreEvents)
-    .where(and(ofSubject, between(scoreEvents.day, share.firstDay, share.lastDay)))
-    .get();
+  // One seek for each day, since a popular route has thousands of check-ins in a month.
+  route: shareTaker(sql`
+    with recursive days (day) as (
+      select ${firstDay} union all select date(day, '+1 day') from days where day < ${lastDay}
+    )
+    select max((
+      select max(created_at) from ${scoreEvents}
+      where route_id = ${given.subjectId} and kind = 'checkIn' and day = days.day
+    )) from days`),
+};
 
-  return latest?.at ?? null;
+/** Members are ranked by points, and routes by their number of check-ins. */
+function sharesOf({ kind, userId, routeId, day, createdAt: reachedAt }: ScoreEvent): Share[] {
+  const member = { subjectType: 'user', subjectId: userId, score: POINTS[kind] } as const;
+  const route = { subjectType: 'route', subjectId: routeId, score: 1 } as const;
+  const subjects = kind === 'checkIn' ? [member, route] : [member];
+
+  return PERIODS.flatMap((period) =>
+    subjects.map((subject) => ({ reachedAt, ...subject, ...periodOf(period, day) })),
+  );
 }
 
 export function addToStandings(ctx: Context, event: ScoreEvent): void {
   for (const share of sharesOf(event)) {
-    keepingTiers(ctx, share, () => addShare(ctx.db).run({ ...share, reachedAt: event.createdAt }));
+    keepingTiers(ctx, share, () => addShare(ctx.db).run(share));
   }
 }
 
 /** Call it once the event has left the ledger. */
 export function takeFromStandings(ctx: Context, event: ScoreEvent): void {
   for (const share of sharesOf(event)) {
-    const reachedAt = lastEventTime(ctx, share);
-    const score = sql`score - ${share.score}`;
-    const entry = and(
-      eq(rankingEntries.periodKey, share.periodKey),
-      eq(rankingEntries.subjectType, share.subjectType),
-      eq(rankingEntries.subjectId, share.subjectId),
-    );
-
     keepingTiers(ctx, share, () => {
-      if (reachedAt) ctx.db.update(rankingEntries).set({ score, reachedAt }).where(entry).run();
-      else ctx.db.delete(rankingEntries).where(entry).run();
+      const wasAll = dropEntry(ctx.db).run(share).changes > 0;
+      if (!wasAll) takeShare[share.subjectType](ctx, share);
     });
   }
 }

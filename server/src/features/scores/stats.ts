@@ -1,37 +1,16 @@
-import type { RouteFacts } from '@cengia/core/routes';
 import { type ClimbedRoute, type Tally, tallyOf } from '@cengia/core/scores';
-import { and, count, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { checkIns } from '../checkins/tables';
 import { users } from '../members/tables';
 import { photos } from '../photos/tables';
-import { routes } from '../routes/tables';
 import { markChanged } from '../sync/changes';
 import { grantBadges } from './badges';
+import { figuresChanged, routesClimbedBy } from './climbed';
 
 const member = sql.placeholder('userId');
-
-function fact<Name extends keyof RouteFacts>(name: Name): SQL<RouteFacts[Name]> {
-  return sql`${routes.facts} ->> ${name}`;
-}
-
-const climbedRoutes = prepared((db) =>
-  db
-    .select({
-      times: count(),
-      country: fact('country'),
-      region: fact('region'),
-      difficulty: fact('difficulty'),
-      gainM: fact('gainM'),
-      altMaxM: fact('altMaxM'),
-    })
-    .from(checkIns)
-    .innerJoin(routes, eq(routes.id, checkIns.routeId))
-    .where(eq(checkIns.userId, member))
-    .groupBy(checkIns.routeId),
-);
 
 const visiblePhotos = prepared((db) =>
   db
@@ -53,7 +32,7 @@ const saveStats = prepared((db) =>
 );
 
 export function recount(ctx: Context, userId: string): { climbed: ClimbedRoute[]; tally: Tally } {
-  const climbed = climbedRoutes(ctx.db).all({ userId });
+  const climbed = routesClimbedBy(ctx, userId);
   const photoCount = visiblePhotos(ctx.db).get({ userId })?.count ?? 0;
 
   return { climbed, tally: tallyOf(climbed, photoCount) };
@@ -68,7 +47,10 @@ export function refreshStats(ctx: Context, userId: string): void {
   markChanged(ctx, userId, 'me', userId);
 }
 
+/** Call it once a figure that statistics count has changed. */
 export function refreshClimbersOf(ctx: Context, routeId: string): void {
+  figuresChanged(ctx);
+
   const climbers = ctx.db
     .selectDistinct({ userId: checkIns.userId })
     .from(checkIns)

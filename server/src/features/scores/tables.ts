@@ -26,7 +26,7 @@ export const scoreEvents = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.kind, table.sourceId] }),
     index('score_events_user').on(table.userId, table.day),
-    index('score_events_route').on(table.routeId, table.day),
+    index('score_events_route').on(table.routeId, table.kind, table.day, table.createdAt),
   ],
 );
 
@@ -65,6 +65,9 @@ export const rankingTiers = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.periodKey, table.score, table.reachedOn] })],
 );
+
+/** At most one row, which is replaced whenever a figure that statistics count is edited. */
+export const figureEditions = sqliteTable('figure_editions', { id: text().primaryKey() });
 
 export const userBadges = sqliteTable(
   'user_badges',

@@ -1,6 +1,7 @@
 import { syncApi } from '@cengia/core/sync';
 import { eq } from 'drizzle-orm';
 
+import { inSnapshot } from '../../db/transaction';
 import type { Feature } from '../feature';
 import { currentEpoch } from './changes';
 import { loadersOf, pull } from './pull';
@@ -12,7 +13,7 @@ export const syncFeature: Feature = {
     const loaders = loadersOf(api.features);
 
     api.handle(syncApi.pull, ({ caller, query }) => ({
-      ...pull(ctx, loaders, caller.id, query.cursor),
+      ...inSnapshot(ctx.db, () => pull(ctx, loaders, caller.id, query.cursor)),
       epoch: currentEpoch(ctx),
     }));
   },

@@ -4,7 +4,6 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { inTransaction } from '../../db/transaction';
 import { Refusal } from '../../http/refusal';
 import { currentEpoch } from './changes';
 import { receipts } from './tables';
@@ -37,10 +36,10 @@ function refuseStaleEpoch(ctx: Context, headers: FastifyRequest['headers']): voi
 }
 
 /**
- * Runs a change in a transaction that also remembers its `Idempotency-Key`. A repeat gets the
+ * Runs a change, and remembers its `Idempotency-Key` in the caller's transaction. A repeat gets the
  * first reply and changes nothing, so it cannot undo what came in between.
  */
-export function commitOnce<Result>(
+export function changeOnce<Result>(
   ctx: Context,
   { caller, headers, method, url }: FastifyRequest,
   change: () => Result,
@@ -48,23 +47,20 @@ export function commitOnce<Result>(
   refuseStaleEpoch(ctx, headers);
 
   const key = headers['idempotency-key'];
-  if (!caller || !key) return inTransaction(ctx.db, change);
+  if (!caller || !key) return change();
 
   if (key.length > KEY_MAX_LENGTH) {
     throw new Refusal(400, 'invalid', `Idempotency-Key: at most ${KEY_MAX_LENGTH} characters`);
   }
 
   const write = { userId: caller.id, key, request: `${method} ${url}` };
+  const receipt = receiptByKey(ctx.db).get(write);
 
-  return inTransaction(ctx.db, () => {
-    const receipt = receiptByKey(ctx.db).get(write);
+  if (receipt?.request === write.request) return JSON.parse(receipt.reply) as Result;
+  if (receipt) throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
 
-    if (receipt?.request === write.request) return JSON.parse(receipt.reply) as Result;
-    if (receipt) throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
+  const result = change();
+  saveReceipt(ctx.db).run({ ...write, reply: JSON.stringify(result) });
 
-    const result = change();
-    saveReceipt(ctx.db).run({ ...write, reply: JSON.stringify(result) });
-
-    return result;
-  });
+  return result;
 }

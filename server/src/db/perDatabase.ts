@@ -1,0 +1,13 @@
+import type { Db } from './open';
+
+/** Makes a value once for each database, when it is first asked for. */
+export function perDatabase<Value>(make: (db: Db) => Value): (db: Db) => Value {
+  const values = new WeakMap<Db, Value>();
+
+  return (db) => {
+    const value = values.get(db) ?? make(db);
+    values.set(db, value);
+
+    return value;
+  };
+}
