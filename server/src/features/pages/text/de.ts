@@ -45,7 +45,7 @@ export const de: Articles = {
       ],
       [
         'Wie lange',
-        'Bis du dein Konto löschst. Es wird dann sofort entfernt, und die letzten Spuren, auch in Sicherungen, sind binnen 30 Tagen gelöscht.',
+        'Bis du dein Konto löschst. Es wird dann sofort entfernt, und die letzten Spuren, auch in Sicherungen, sind binnen 30 Tagen gelöscht. Es bleiben nur Zufallscodes ohne Bezug zu Namen oder Inhalten; einige sagen deinen anderen Handys, dass sie ihre Daten löschen sollen.',
       ],
       [
         'Deine Rechte',

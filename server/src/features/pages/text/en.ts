@@ -45,7 +45,7 @@ export const en: Articles = {
       ],
       [
         'For how long',
-        'Until you delete your account. It is then removed at once, and its last traces, backups included, are erased within 30 days.',
+        'Until you delete your account. It is then removed at once, and its last traces, backups included, are erased within 30 days. Only random codes remain, linked to no name or content; some tell your other phones to clear themselves.',
       ],
       [
         'Your rights',

@@ -45,7 +45,7 @@ export const it: Articles = {
       ],
       [
         'Per quanto tempo',
-        'Finché non elimini l’account. A quel punto viene rimosso subito, e le ultime tracce, backup compresi, sono cancellate entro 30 giorni.',
+        'Finché non elimini l’account. A quel punto viene rimosso subito, e le ultime tracce, backup compresi, sono cancellate entro 30 giorni. Restano solo codici casuali, non legati a nomi o contenuti; alcuni dicono agli altri tuoi telefoni di cancellare i dati.',
       ],
       [
         'I tuoi diritti',
