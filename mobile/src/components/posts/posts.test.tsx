@@ -34,7 +34,7 @@ it("reports another member's tip for the chosen reason", async () => {
   const api = new FakeApi().reply(tipApi.ofRoute, { items, next: null });
   await launchApp(`/route/${TRIDENTINA.id}`, { member: ADA, api });
 
-  fireEvent.press(await screen.findByText('Tips'));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Tips' }));
   fireEvent.press(await screen.findByLabelText('Report or block Bea'));
   fireEvent.press(await screen.findByText('False or dangerous'));
   fireEvent.press(screen.getByText('Report'));
