@@ -9,7 +9,7 @@ export const AUTHORIZE_PATH = '/auth/google/start';
 /** Where the browser hands the code back to the app, under its scheme or the server's address. */
 export const SIGNED_IN_PATH = 'signed-in';
 
-export const signInSchema = z.object({ token: z.string(), user: meSchema });
+const signInSchema = z.object({ token: z.string(), user: meSchema });
 export type SignIn = z.infer<typeof signInSchema>;
 
 export const authApi = {

@@ -10,7 +10,7 @@ export const NOTICES_PER_WRITE = 200;
 const noticeId = z.string().min(1).max(100);
 
 /** What happened, as facts: the phone puts it into the member's language. */
-export const newsSchema = z.discriminatedUnion('kind', [
+const newsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('route_closed'), routeId }),
   z.object({ kind: z.literal('badge_earned'), code: z.enum(BADGE_CODES) }),
   z.object({ kind: z.literal('photo_liked'), photoId: z.string(), routeId }),

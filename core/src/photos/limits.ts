@@ -1,6 +1,6 @@
 export const PHOTO_MAX_MB = 15;
 export const PHOTO_MAX_MEGAPIXELS = 65;
-export const PHOTO_LONG_EDGE = 2048;
+const PHOTO_LONG_EDGE = 2048;
 export const PHOTOS_PER_DAY = 30;
 export const PHOTOS_PER_CHECK_IN = 5;
 

@@ -7,7 +7,7 @@ import { askToConfirm } from '../store/confirmation';
 import { goBack } from '../utils/goBack';
 
 /** Asks whether what was typed may be thrown away. */
-export function useAskToDiscard(): () => Promise<boolean> {
+function useAskToDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
 
   return () =>

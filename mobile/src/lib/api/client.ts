@@ -5,7 +5,7 @@ import { toApiError } from './errors';
 
 const TIMEOUT_MS = 15_000;
 
-export type CallOptions = Pick<
+type CallOptions = Pick<
   AxiosRequestConfig,
   'data' | 'headers' | 'onUploadProgress' | 'responseType' | 'signal' | 'timeout'
 >;
