@@ -2,7 +2,7 @@ import { type Photo, PHOTOS_PER_CHECK_IN } from '@cengia/core/photos';
 import { useState } from 'react';
 
 import type { Write } from '../lib/sync/kinds';
-import { useAskToDeletePhoto } from './useAskToDeletePhoto';
+import { useAskToDelete } from './useAskToDelete';
 import { type PickedPhoto, usePhotoPicker } from './usePhotoPicker';
 import { useOwnPhotos } from './usePhotos';
 
@@ -18,7 +18,7 @@ export interface CheckInPhotos {
 /** The photos in a check-in's form. Nothing is queued or deleted until the form is saved. */
 export function useCheckInPhotos(checkInId: string, routeId: string): CheckInPhotos {
   const { pick, preparing } = usePhotoPicker();
-  const askToDelete = useAskToDeletePhoto();
+  const askToDelete = useAskToDelete('photos');
   const saved = useOwnPhotos({ checkInId }) ?? [];
   const [picked, setPicked] = useState<PickedPhoto[]>([]);
   const [deleted, setDeleted] = useState<string[]>([]);

@@ -1,13 +1,13 @@
 import { conditionReportFormSchema, firstRecentDay } from '@cengia/core/conditions';
 import type { Route } from '@cengia/core/routes';
-import { randomUUID } from 'expo-crypto';
 import Eye from 'lucide-react-native/icons/eye';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { useNewId } from '../../hooks/useNewId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import { useWrite } from '../../hooks/useWrite';
@@ -25,8 +25,7 @@ export function ConditionReportScreen({ route }: { route: Route }): ReactNode {
   const write = useWrite();
   const today = useToday();
   const earliest = firstRecentDay(today);
-  // Made as the form opens, so that however often it is saved, it is one report.
-  const [id] = useState(() => randomUUID());
+  const id = useNewId();
 
   const form = useSchemaForm(conditionReportFormSchema, { date: today, conditions: [] });
   const date = useController({ control: form.control, name: 'date' });

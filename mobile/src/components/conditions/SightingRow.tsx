@@ -8,8 +8,8 @@ import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useAge } from '../../hooks/useAge';
+import { useAskToDelete } from '../../hooks/useAskToDelete';
 import { useWrite } from '../../hooks/useWrite';
-import { askToConfirm } from '../../store/confirmation';
 import { showToast } from '../../store/toasts';
 import { MemberLink } from '../members/MemberLink';
 import { UnsentMark } from '../outbox/UnsentMark';
@@ -20,6 +20,7 @@ import { ConditionTags } from './ConditionTags';
 function OwnAction({ sighting: { id, source } }: { sighting: Sighting }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
+  const askToDelete = useAskToDelete('conditions');
   const look = { shape: 'bare', tone: 'faint' } as const;
 
   function edit(): void {
@@ -27,14 +28,9 @@ function OwnAction({ sighting: { id, source } }: { sighting: Sighting }): ReactN
   }
 
   async function remove(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('conditions.deleteTitle'),
-      message: t('conditions.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
+    if (!(await askToDelete())) return;
 
-    const removed = confirmed && (await write({ kind: 'removeConditionReport', payload: { id } }));
+    const removed = await write({ kind: 'removeConditionReport', payload: { id } });
     if (removed) showToast(t('conditions.deleted'));
   }
 

@@ -1,11 +1,11 @@
 import { CORRECTION_NOTE_MAX, OPEN_CORRECTIONS_MAX } from '@cengia/core/corrections';
 import type { Route } from '@cengia/core/routes';
-import { randomUUID } from 'expo-crypto';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNewId } from '../../hooks/useNewId';
 import { useOpenCorrections } from '../../hooks/useOpenCorrections';
 import { useRouteForm } from '../../hooks/useRouteForm';
 import { useWrite } from '../../hooks/useWrite';
@@ -23,7 +23,7 @@ export function SuggestScreen({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
   const form = useRouteForm(route);
-  const [id] = useState(() => randomUUID());
+  const id = useNewId();
 
   const others = useOpenCorrections().filter((correction) => correction.id !== id);
   const atLimit = others.length >= OPEN_CORRECTIONS_MAX;

@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNewId } from '../../hooks/useNewId';
 import { useWrite } from '../../hooks/useWrite';
 import { GroupEditor } from './GroupEditor';
 import { GroupTerms } from './GroupTerms';
@@ -10,7 +10,7 @@ import { GroupTerms } from './GroupTerms';
 export function NewGroupScreen(): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
-  const [id] = useState(() => randomUUID());
+  const id = useNewId();
 
   return (
     <GroupEditor

@@ -5,8 +5,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAskToDelete } from '../../hooks/useAskToDelete';
 import { useWrite } from '../../hooks/useWrite';
-import { askToConfirm } from '../../store/confirmation';
 import { showToast } from '../../store/toasts';
 import { goBack } from '../../utils/goBack';
 import { MenuButton } from '../ui/MenuButton';
@@ -15,15 +15,10 @@ import type { KeptList } from './WithList';
 export function ListMenu({ list: { id, name }, items }: KeptList): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
+  const askToDelete = useAskToDelete('lists');
 
   async function remove(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('lists.deleteTitle', { name }),
-      message: t('lists.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!confirmed) return;
+    if (!(await askToDelete(name))) return;
 
     // First, or the screen would go looking for the list on the server.
     goBack();

@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useListWrites } from '../../hooks/useListWrites';
+import { useNewId } from '../../hooks/useNewId';
 import { showToast } from '../../store/toasts';
 import { RouteRow } from '../route/RouteRow';
 import { Section } from '../ui/Section';
@@ -14,7 +14,7 @@ import { ListEditor } from './ListEditor';
 export function NewListScreen({ routeId }: { routeId?: string }): ReactNode {
   const { t } = useTranslation();
   const { createList } = useListWrites();
-  const [id] = useState(() => randomUUID());
+  const id = useNewId();
   const route = useCatalogue().byId.get(routeId ?? '');
   const items = route ? [{ routeId: route.id, note: null, position: 0 }] : [];
 

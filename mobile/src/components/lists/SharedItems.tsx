@@ -1,14 +1,14 @@
 import type { ListWithItems } from '@cengia/core/lists';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAsMember } from '../../hooks/useAsMember';
 import { useListWrites } from '../../hooks/useListWrites';
 import { useTimesClimbed } from '../../hooks/useLogbook';
+import { useNewId } from '../../hooks/useNewId';
 import { showToast } from '../../store/toasts';
 import { MemberLink } from '../members/MemberLink';
 import { Button } from '../ui/Button';
@@ -29,7 +29,7 @@ export function SharedItems({ list, status }: Props): ReactNode {
   const asMember = useAsMember();
   const timesClimbed = useTimesClimbed();
   const { createList } = useListWrites();
-  const [copyId] = useState(() => randomUUID());
+  const copyId = useNewId();
   const routeIds = list.items.map(({ routeId }) => routeId);
 
   async function saveCopy(): Promise<void> {

@@ -1,26 +1,21 @@
 import { CHECK_IN_NOTE_MAX, type CheckInForm, checkInFormSchema } from '@cengia/core/checkins';
 import type { Route } from '@cengia/core/routes';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCheckInPhotos } from '../../hooks/useCheckInPhotos';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import { useWrite } from '../../hooks/useWrite';
 import type { Write } from '../../lib/sync/kinds';
 import { showToast } from '../../store/toasts';
 import { ConditionChips } from '../conditions/ConditionChips';
-import { OfflineHint } from '../outbox/OfflineHint';
 import { RouteRow } from '../route/RouteRow';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { FormScreen } from '../ui/FormScreen';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { StarPicker } from '../ui/Stars';
 import { Text } from '../ui/Text';
@@ -42,50 +37,35 @@ export function CheckInEditor({ id, title, route, initial, toWrite, onDelete }: 
   const { t } = useTranslation();
   const write = useWrite();
   const today = useToday();
-  const { control, formState, handleSubmit, setError } = useSchemaForm(checkInFormSchema, initial);
+  const form = useSchemaForm(checkInFormSchema, initial);
+  const { control, formState } = form;
   const photos = useCheckInPhotos(id, route.id);
-  const leave = useLeaveGuard(formState.isDirty || photos.preparing || photos.writes.length > 0);
   const [noteOpen, setNoteOpen] = useState(initial.note !== null);
 
   const date = useController({ control, name: 'date' }).field;
   const rating = useController({ control, name: 'rating' }).field;
   const conditions = useController({ control, name: 'conditions' }).field;
 
-  const save = handleSubmit(async (values) => {
+  async function save(values: CheckInForm): Promise<boolean> {
     // A day that was logged further east can still be tomorrow here.
     if (values.date > today && values.date !== initial.date) {
-      return setError('date', { message: t('logbook.refusal.future_date') });
+      form.setError('date', { message: t('logbook.refusal.future_date') });
+      return false;
     }
-    if (!(await write(toWrite(values), ...photos.writes))) return;
 
-    showToast(t('logbook.saved'));
-    leave();
-  });
-
-  async function remove(): Promise<void> {
-    if (await onDelete?.()) leave();
+    return await write(toWrite(values), ...photos.writes);
   }
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
+      form={form}
       title={title}
-      actions={
-        onDelete && (
-          <IconButton icon={Trash2} tone="alarm" label={t('logbook.delete')} onPress={remove} />
-        )
-      }
-      footer={
-        <>
-          <OfflineHint />
-          <Button
-            kind="main"
-            label={t('logbook.save')}
-            disabled={photos.preparing}
-            onPress={save}
-          />
-        </>
-      }
+      saveLabel={t('logbook.save')}
+      hasOtherChanges={photos.preparing || photos.writes.length > 0}
+      saveDisabled={photos.preparing}
+      deletion={onDelete && { label: t('logbook.delete'), run: onDelete }}
+      onSave={save}
+      onSaved={() => showToast(t('logbook.saved'))}
     >
       <RouteRow route={route} />
       <PastDayField
@@ -119,6 +99,6 @@ export function CheckInEditor({ id, title, route, initial, toWrite, onDelete }: 
           </Text>
         </Card>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -2,11 +2,11 @@ import type { CheckIn, CheckInForm } from '@cengia/core/checkins';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAskToDelete } from '../../hooks/useAskToDelete';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useRecords } from '../../hooks/useRecords';
 import { useWrite } from '../../hooks/useWrite';
 import type { Write } from '../../lib/sync/kinds';
-import { askToConfirm } from '../../store/confirmation';
 import { changedFields } from '../../utils/changedFields';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { CheckInEditor } from './CheckInEditor';
@@ -14,6 +14,7 @@ import { CheckInEditor } from './CheckInEditor';
 function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
+  const askToDelete = useAskToDelete('logbook');
   const { byId } = useCatalogue();
   // As it was when the form opened: a sync must not pull the form from under the member's thumbs.
   const [checkIn] = useState(found);
@@ -29,14 +30,7 @@ function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
   }
 
   async function remove(): Promise<boolean> {
-    const confirmed = await askToConfirm({
-      title: t('logbook.deleteTitle'),
-      message: t('logbook.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-
-    return confirmed && write({ kind: 'removeCheckIn', payload: { id } });
+    return (await askToDelete()) && write({ kind: 'removeCheckIn', payload: { id } });
   }
 
   return (

@@ -1,16 +1,15 @@
 import type { Route } from '@cengia/core/routes';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNewId } from '../../hooks/useNewId';
 import { useToday } from '../../hooks/useToday';
 import { CheckInEditor } from './CheckInEditor';
 
 export function NewCheckInScreen({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  // Made as the form opens, so that however often it is saved, it is one check-in.
-  const [id] = useState(() => randomUUID());
+  const id = useNewId();
 
   return (
     <CheckInEditor

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
-import { useAskToDeletePhoto } from '../../hooks/useAskToDeletePhoto';
+import { useAskToDelete } from '../../hooks/useAskToDelete';
 import type { ShownPhoto } from '../../hooks/usePhotos';
 import { useWrite } from '../../hooks/useWrite';
 import { showToast } from '../../store/toasts';
@@ -14,7 +14,7 @@ import { IconButton } from '../ui/IconButton';
 export function PhotoAction({ photo: { id, author } }: { photo: ShownPhoto }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
-  const askToDelete = useAskToDeletePhoto();
+  const askToDelete = useAskToDelete('photos');
   const isOwn = useAccount()?.id === author.id;
 
   async function remove(): Promise<void> {

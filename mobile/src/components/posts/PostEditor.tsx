@@ -1,21 +1,16 @@
 import type { Route } from '@cengia/core/routes';
 import Globe from 'lucide-react-native/icons/globe';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useAskToDelete } from '../../hooks/useAskToDelete';
 import { useWrite } from '../../hooks/useWrite';
 import type { Write } from '../../lib/sync/kinds';
-import { askToConfirm } from '../../store/confirmation';
 import { showToast } from '../../store/toasts';
-import { OfflineHint } from '../outbox/OfflineHint';
 import { RouteRow } from '../route/RouteRow';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
+import { FormScreen } from '../ui/FormScreen';
 import { Note } from '../ui/Note';
-import { Screen } from '../ui/Screen';
 
 interface Props<Values extends FieldValues> {
   area: 'reviews' | 'tips';
@@ -34,54 +29,35 @@ export function PostEditor<Values extends FieldValues>(props: Props<Values>): Re
   const { t } = useTranslation();
   const write = useWrite();
   const { isDirty } = useFormState({ control: form.control });
-  const leave = useLeaveGuard(isDirty);
+  const askToDelete = useAskToDelete(area);
 
-  async function finish(change: Write, result: 'saved' | 'deleted'): Promise<void> {
-    if (!(await write(change))) return;
+  async function writeAndSay(change: Write, result: 'saved' | 'deleted'): Promise<boolean> {
+    const written = await write(change);
+    if (written) showToast(t(`${area}.${result}`));
 
-    showToast(t(`${area}.${result}`));
-    leave();
+    return written;
   }
 
-  async function remove(change: Write): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t(`${area}.deleteTitle`),
-      message: t(`${area}.deleteMessage`),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-
-    if (confirmed) await finish(change, 'deleted');
+  async function save(values: Values): Promise<boolean> {
+    return !isDirty || (await writeAndSay(props.toWrite(values), 'saved'));
   }
 
-  const save = form.handleSubmit((values) =>
-    isDirty ? finish(props.toWrite(values), 'saved') : leave(),
-  );
+  const deletion = removal && {
+    label: t(`${area}.delete`),
+    run: async () => (await askToDelete()) && writeAndSay(removal, 'deleted'),
+  };
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
+      form={form}
       title={t(removal ? `${area}.edit` : `${area}.add`)}
-      actions={
-        removal && (
-          <IconButton
-            icon={Trash2}
-            tone="alarm"
-            label={t(`${area}.delete`)}
-            onPress={() => remove(removal)}
-          />
-        )
-      }
-      footer={
-        <>
-          <OfflineHint />
-          <Button kind="main" label={t(removal ? 'common.save' : `${area}.post`)} onPress={save} />
-        </>
-      }
+      saveLabel={t(removal ? 'common.save' : `${area}.post`)}
+      deletion={deletion}
+      onSave={save}
     >
       <RouteRow route={props.route} />
       {props.children}
       <Note icon={Globe} text={t(`${area}.public`)} />
-    </Screen>
+    </FormScreen>
   );
 }

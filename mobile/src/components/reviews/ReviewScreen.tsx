@@ -5,11 +5,11 @@ import {
   reviewFormSchema,
 } from '@cengia/core/reviews';
 import type { Route } from '@cengia/core/routes';
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useNewId } from '../../hooks/useNewId';
 import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { Write } from '../../lib/sync/kinds';
@@ -22,9 +22,9 @@ import { TextField } from '../ui/TextField';
 
 function Editor({ route, found }: { route: Route; found?: Review }): ReactNode {
   const { t } = useTranslation();
-  // Both are fixed as the form opens, whatever a sync brings meanwhile.
+  // Fixed as the form opens, whatever a sync brings meanwhile.
   const [review] = useState(found);
-  const [id] = useState(() => randomUUID());
+  const id = useNewId();
   const routeId = route.id;
 
   const form = useSchemaForm(reviewFormSchema, {

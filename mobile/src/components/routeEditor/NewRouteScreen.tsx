@@ -1,15 +1,15 @@
 import { routeApi } from '@cengia/core/routes';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { useNewId } from '../../hooks/useNewId';
 import type { CallApi } from '../../lib/api/client';
 import type { RouteFormResult } from '../../lib/routeForm/schema';
 import { changedFields } from '../../utils/changedFields';
 import { RouteEditor } from './RouteEditor';
 
 export function NewRouteScreen(): ReactNode {
-  const [id] = useState(() => randomUUID());
+  const id = useNewId();
 
   async function create(call: CallApi, { facts }: RouteFormResult): Promise<void> {
     const stored = await call(routeApi.create, { body: { id, ...facts } });

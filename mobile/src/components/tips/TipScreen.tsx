@@ -1,10 +1,10 @@
 import type { Route } from '@cengia/core/routes';
 import { type Tip, TIP_TEXT_MAX, type TipForm, tipFormSchema } from '@cengia/core/tips';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNewId } from '../../hooks/useNewId';
 import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { Write } from '../../lib/sync/kinds';
@@ -13,9 +13,10 @@ import { TextField } from '../ui/TextField';
 
 function Editor({ route, found }: { route: Route; found?: Tip }): ReactNode {
   const { t } = useTranslation();
-  // Both are fixed as the form opens, so that however often it is saved, it is one tip.
+  // Fixed as the form opens, whatever a sync brings meanwhile.
   const [tip] = useState(found);
-  const [id] = useState(() => found?.id ?? randomUUID());
+  const newId = useNewId();
+  const id = tip?.id ?? newId;
   const form = useSchemaForm(tipFormSchema, { text: tip?.text ?? '' });
 
   function toWrite({ text }: TipForm): Write {
