@@ -1,10 +1,9 @@
 import { listApi } from '@cengia/core/lists';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeError } from '../lib/i18n/lookUp';
 import { kindOf } from '../lib/sync/kinds';
 import { unsentWrites } from '../lib/sync/queue';
+import { useAttempt } from './useAttempt';
 import { useRuntime } from './useRuntime';
 
 interface Sharing {
@@ -17,7 +16,7 @@ interface Sharing {
 export function useListSharing(id: string): Sharing {
   const { t } = useTranslation();
   const { call, session } = useRuntime();
-  const [error, setError] = useState<string | null>(null);
+  const { attempt, error, setError } = useAttempt();
 
   /** Others must get what the member sees, and not a note that was deleted with no signal. */
   async function bringServerUpToDate(): Promise<boolean> {
@@ -34,16 +33,10 @@ export function useListSharing(id: string): Sharing {
     setError(null);
     if (shared && !(await bringServerUpToDate())) return false;
 
-    try {
+    return await attempt(async () => {
       await call(listApi.edit, { params: { id }, body: { shared } });
       await session.account?.sync.aheadOfUploads();
-
-      return true;
-    } catch (failure) {
-      setError(describeError(t, failure));
-
-      return false;
-    }
+    });
   }
 
   return { setShared, error };

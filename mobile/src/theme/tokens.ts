@@ -13,6 +13,9 @@ export const fonts = {
 
 export const RADIUS = 12;
 
+/** How far down a card may float, and leave a screen's title and its way back free. */
+export const BELOW_HEADER = 68;
+
 export const shadows = {
   card: { boxShadow: '0 1px 3px rgba(26, 24, 22, 0.1)' },
   floating: { boxShadow: '0 2px 8px rgba(26, 24, 22, 0.2)' },

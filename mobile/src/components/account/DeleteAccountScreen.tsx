@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useAttempt } from '../../hooks/useAttempt';
 import { useOnline } from '../../hooks/useOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { describeError } from '../../lib/i18n/lookUp';
 import { askToSignIn } from '../../store/signInRequest';
 import { showToast } from '../../store/toasts';
 import { Banner } from '../ui/Banner';
@@ -27,7 +27,7 @@ export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const online = useOnline();
-  const [error, setError] = useState<string | null>(null);
+  const { attempt, error, setError } = useAttempt();
 
   const word = t('account.deletion.word');
   const typed = z
@@ -49,11 +49,7 @@ export function DeleteAccountScreen(): ReactNode {
     }
   }
 
-  const submit = handleSubmit(() => {
-    setError(null);
-
-    return deleteAccount().catch((failure: unknown) => setError(describeError(t, failure)));
-  });
+  const submit = handleSubmit(() => attempt(deleteAccount));
 
   return (
     <Screen

@@ -2,13 +2,14 @@ import type { BadgeCode } from '@cengia/core/scores';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNewBadge } from '../../hooks/useNewBadge';
 import { useMe } from '../../hooks/useRecords';
-import { shadows } from '../../theme/tokens';
+import { BELOW_HEADER, shadows } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Contours } from '../ui/Contours';
 import { Text } from '../ui/Text';
@@ -16,22 +17,22 @@ import { Medal } from './Medal';
 import { Sunburst } from './Sunburst';
 
 const SHOWN_MS = 4500;
-const BELOW_HEADER = 68;
 
 function NewBadgeCard({ code, onDone }: { code: BadgeCode; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
   const name = t(`badges.name.${code}`);
-  const announcement = `${t('badges.new')}: ${name}`;
+
+  useAnnouncement(`${t('badges.new')}: ${name}`);
 
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Success);
-    AccessibilityInfo.announceForAccessibility(announcement);
+
     const timer = setTimeout(onDone, SHOWN_MS);
 
     return () => clearTimeout(timer);
-  }, [announcement, onDone]);
+  }, [onDone]);
 
   return (
     <View className="absolute inset-x-6" style={{ top: insets.top + BELOW_HEADER }}>

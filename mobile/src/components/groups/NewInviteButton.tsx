@@ -1,10 +1,10 @@
 import { groupApi } from '@cengia/core/groups';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAttempt } from '../../hooks/useAttempt';
 import { useRuntime } from '../../hooks/useRuntime';
-import { describeError } from '../../lib/i18n/lookUp';
 import { askToConfirm } from '../../store/confirmation';
 import { showToast } from '../../store/toasts';
 import { Button } from '../ui/Button';
@@ -14,7 +14,7 @@ import { FieldError } from '../ui/FieldError';
 export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
   const { call, session } = useRuntime();
-  const [error, setError] = useState<string>();
+  const { attempt, error } = useAttempt();
 
   async function renew(): Promise<void> {
     const confirmed = await askToConfirm({
@@ -25,15 +25,11 @@ export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode
     });
     if (!confirmed) return;
 
-    setError(undefined);
-
-    try {
+    await attempt(async () => {
       await call(groupApi.renewInvite, { params: { id } });
       await session.account?.sync.aheadOfUploads();
       showToast(t('groups.invite.renewed'));
-    } catch (failure) {
-      setError(describeError(t, failure));
-    }
+    });
   }
 
   return (

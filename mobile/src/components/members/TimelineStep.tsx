@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useRouteName } from '../../hooks/useRouteName';
 import type { Tone } from '../../theme/tokens';
 import type { Step } from '../../utils/gatherPhotos';
 import { openContribution } from '../../utils/openContribution';
@@ -52,6 +53,7 @@ function Headline({ step, title, end }: { step: Step; title: string; end: ReactN
 function StepCard({ step }: { step: Step }): ReactNode {
   const { t } = useTranslation();
   const { byId } = useCatalogue();
+  const routeName = useRouteName();
 
   if (step.kind === 'badge') {
     const { code } = step;
@@ -76,7 +78,7 @@ function StepCard({ step }: { step: Step }): ReactNode {
     <Card className="flex-1 gap-2 p-3" onPress={() => openContribution(step.kind, step.routeId)}>
       <Headline
         step={step}
-        title={route?.name ?? t('logbook.unsyncedRoute')}
+        title={routeName(step.routeId)}
         end={route && <GradeTile grade={route.difficulty} size={34} />}
       />
       <StepContent step={step} />

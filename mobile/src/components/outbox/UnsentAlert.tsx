@@ -6,14 +6,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { shadows } from '../../theme/tokens';
+import { BELOW_HEADER, shadows } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Touch } from '../ui/Touch';
 import { useQueueNews } from './useQueueNews';
-
-/** It leaves a screen's title and its way back free. */
-const BELOW_HEADER = 68;
 
 const SCREENS_THAT_TELL = ['/profile', '/unsent'];
 

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
-import { useCatalogue } from '../../hooks/useCatalogue';
 import { usePhotoMark } from '../../hooks/usePhotoMark';
 import type { ShownPhoto } from '../../hooks/usePhotos';
+import { useRouteName } from '../../hooks/useRouteName';
 import { MemberLink } from '../members/MemberLink';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -24,7 +24,7 @@ export function PhotoCredit({ photo }: { photo: ShownPhoto }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
   const mark = usePhotoMark(photo);
-  const route = useCatalogue().byId.get(photo.routeId);
+  const routeName = useRouteName();
 
   return (
     <Card className="gap-1.5 px-3 pb-1 pt-2.5">
@@ -43,7 +43,7 @@ export function PhotoCredit({ photo }: { photo: ShownPhoto }): ReactNode {
       >
         <Icon as={MapPin} tone="pine" size={14} />
         <Text variant="smallStrong" tone="pine" numberOfLines={2} className="flex-1">
-          {route?.name ?? t('logbook.unsyncedRoute')}
+          {routeName(photo.routeId)}
         </Text>
         <Icon as={ChevronRight} tone="faint" size={18} />
       </Touch>

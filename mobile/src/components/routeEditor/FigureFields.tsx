@@ -2,12 +2,11 @@ import { GRADES, readMetres, readMinutes, ROUTE_FEATURES } from '@cengia/core/ro
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { readAs } from '../../lib/routeForm/readAs';
 import type { RouteFormValues } from '../../lib/routeForm/values';
-import { Chip } from '../ui/Chip';
+import { CheckboxChips } from '../ui/CheckboxChips';
 import { FieldError } from '../ui/FieldError';
 import { RadioChips } from '../ui/RadioChips';
 import { Section } from '../ui/Section';
@@ -41,22 +40,14 @@ function FeaturesField(): ReactNode {
     name: 'features',
   }).field;
 
-  function toggle(tapped: string): void {
-    onChange(ROUTE_FEATURES.filter((feature) => value.includes(feature) !== (feature === tapped)));
-  }
-
   return (
     <Section title={t('facts.features')}>
-      <View className="flex-row flex-wrap gap-1.5">
-        {ROUTE_FEATURES.map((feature) => (
-          <Chip
-            key={feature}
-            label={t(`route.feature.${feature}`)}
-            selected={value.includes(feature)}
-            onPress={() => toggle(feature)}
-          />
-        ))}
-      </View>
+      <CheckboxChips
+        options={ROUTE_FEATURES}
+        labelOf={(feature) => t(`route.feature.${feature}`)}
+        value={value}
+        onChange={onChange}
+      />
     </Section>
   );
 }

@@ -15,7 +15,7 @@ import { Section } from '../ui/Section';
 export function Retirement({ route: { id, retired } }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { send, failure } = useCatalogueChange();
+  const { send, error } = useCatalogueChange();
   const step = retired ? 'bringBack' : 'retire';
 
   async function takeStep(): Promise<void> {
@@ -40,7 +40,7 @@ export function Retirement({ route: { id, retired } }: { route: Route }): ReactN
         disabled={!online}
         onPress={takeStep}
       />
-      <FieldError message={failure} />
+      <FieldError message={error} />
     </Section>
   );
 }

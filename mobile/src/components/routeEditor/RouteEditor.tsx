@@ -32,7 +32,7 @@ interface Props {
 export function RouteEditor({ route, request, onSaved, children }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { send, failure } = useCatalogueChange();
+  const { send, error } = useCatalogueChange();
   const form = useRouteForm(route);
   const { isDirty, errors } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
@@ -53,7 +53,7 @@ export function RouteEditor({ route, request, onSaved, children }: Props): React
           message={t('routeEditor.offline')}
         />
       )}
-      <FieldError message={Object.keys(errors).length > 0 ? t('routeForm.fault.any') : failure} />
+      <FieldError message={Object.keys(errors).length > 0 ? t('routeForm.fault.any') : error} />
       <Button kind="main" label={t('common.save')} disabled={!online} onPress={save} />
     </>
   );

@@ -22,12 +22,12 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const { send, failure } = useCatalogueChange();
+  const { send, error } = useCatalogueChange();
 
-  function explain(error: unknown): string | undefined {
-    if (!(error instanceof TrackTooFar)) return undefined;
+  function explain(failure: unknown): string | undefined {
+    if (!(failure instanceof TrackTooFar)) return undefined;
 
-    return t('routeEditor.track.tooFar', { distance: format.distance(error.distanceM) });
+    return t('routeEditor.track.tooFar', { distance: format.distance(failure.distanceM) });
   }
 
   async function attach(): Promise<void> {
@@ -64,7 +64,7 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
 
   return (
     <Section title={t('tracks.title')}>
-      <FieldError message={failure} />
+      <FieldError message={error} />
       <View className="flex-row gap-2">
         <Button
           className="flex-1"

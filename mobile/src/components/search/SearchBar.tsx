@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { changeQuery, useFinder } from '../../store/finder';
 import { EmergencyButton } from '../emergency/EmergencyButton';
+import { CountBubble } from '../ui/CountBubble';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 import { SearchField } from './SearchField';
 
 interface Props {
@@ -37,16 +37,7 @@ export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
         label={t('search.filters')}
         onPress={onOpenFilters}
       />
-      {filtersSet > 0 && (
-        <View
-          aria-hidden
-          className="pointer-events-none absolute -right-1.5 -top-1.5 h-5 w-5 items-center justify-center rounded-full bg-pine"
-        >
-          <Text variant="digits" tone="inverse" className="font-figure" allowFontScaling={false}>
-            {filtersSet}
-          </Text>
-        </View>
-      )}
+      <CountBubble count={filtersSet} />
     </View>
   );
 }

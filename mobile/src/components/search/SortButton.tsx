@@ -1,16 +1,15 @@
 import { ROUTE_ORDERS, type RouteOrder } from '@cengia/core/search';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { locate, useKnownPosition } from '../../hooks/usePosition';
 import { useFinder } from '../../store/finder';
 import { showToast } from '../../store/toasts';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../ui/Icon';
-import { Sheet } from '../ui/Sheet';
+import { RadioSheet } from '../ui/RadioSheet';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -27,7 +26,6 @@ export function SortButton({ count }: { count: number }): ReactNode {
 
   async function sortBy(order: RouteOrder): Promise<void> {
     useFinder.setState({ order });
-    setOpen(false);
     if (order !== 'distance') return;
 
     setSeeking(true);
@@ -53,24 +51,15 @@ export function SortButton({ count }: { count: number }): ReactNode {
         )}
       </Touch>
 
-      <Sheet open={open} title={t('search.sort')} onClose={() => setOpen(false)}>
-        <View role="radiogroup">
-          {ROUTE_ORDERS.map((order) => (
-            <Touch
-              key={order}
-              role="radio"
-              aria-checked={order === current}
-              className="min-h-12 flex-row items-center gap-3"
-              onPress={() => sortBy(order)}
-            >
-              <Text variant={order === current ? 'name' : 'body'} className="flex-1">
-                {t(`search.order.${order}`)}
-              </Text>
-              {order === current && <Icon as={Check} tone="pine" />}
-            </Touch>
-          ))}
-        </View>
-      </Sheet>
+      <RadioSheet
+        open={open}
+        title={t('search.sort')}
+        onClose={() => setOpen(false)}
+        options={ROUTE_ORDERS}
+        labelOf={(order) => t(`search.order.${order}`)}
+        value={current}
+        onChange={sortBy}
+      />
     </>
   );
 }

@@ -1,17 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { usePreference } from '../../hooks/usePreference';
 import { chosenLanguage } from '../../lib/i18n/language';
 import { type Language, LANGUAGES } from '../../lib/i18n/text/define';
 import { showToast } from '../../store/toasts';
-import { Icon } from '../ui/Icon';
+import { RadioSheet } from '../ui/RadioSheet';
 import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
-import { Touch } from '../ui/Touch';
 
 /** Each in its own words, so that it can be found from any other. */
 const OWN_NAMES: Record<Language, string> = { en: 'English', it: 'Italiano', de: 'Deutsch' };
@@ -27,7 +23,6 @@ export function LanguageRow(): ReactNode {
   }
 
   function choose(language: Language | null): void {
-    setChoosing(false);
     setChosen(language).catch(() => showToast(t('common.notSaved'), 'error'));
   }
 
@@ -40,23 +35,15 @@ export function LanguageRow(): ReactNode {
         onPress={() => setChoosing(true)}
       />
 
-      <Sheet open={choosing} title={title} onClose={() => setChoosing(false)}>
-        <View role="radiogroup" aria-label={title} className="gap-1">
-          {[null, ...LANGUAGES].map((language) => (
-            <Touch
-              key={String(language)}
-              role="radio"
-              aria-checked={language === chosen}
-              onPress={() => choose(language)}
-            >
-              <Row
-                label={nameOf(language)}
-                end={language === chosen && <Icon as={Check} tone="pine" />}
-              />
-            </Touch>
-          ))}
-        </View>
-      </Sheet>
+      <RadioSheet
+        open={choosing}
+        title={title}
+        onClose={() => setChoosing(false)}
+        options={[null, ...LANGUAGES]}
+        labelOf={nameOf}
+        value={chosen}
+        onChange={choose}
+      />
     </>
   );
 }
