@@ -37,4 +37,5 @@ function folder(folderName: string): Folder {
   };
 }
 
-export const files: Files = { folder };
+// A browser keeps no copy of a download, or of a picked photo.
+export const files: Files = { folder, clearCache: () => Promise.resolve() };

@@ -73,6 +73,13 @@ CREATE TABLE `condition_reports` (
 --> statement-breakpoint
 CREATE INDEX `condition_reports_user` ON `condition_reports` (`user_id`);--> statement-breakpoint
 CREATE INDEX `condition_reports_route_date` ON `condition_reports` (`route_id`,`date`);--> statement-breakpoint
+CREATE TABLE `hidden_sightings` (
+	`user_id` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`user_id`, `id`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `corrections` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,

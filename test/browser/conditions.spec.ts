@@ -83,3 +83,18 @@ test('conditions that did not load are not shown as no reports', async ({ phone 
   await expect(phone.text('This did not load')).toBeVisible();
   await expect(phone.text('No recent reports')).toBeHidden();
 });
+
+test('a moderator hides a false report, and its warning goes too', async ({ server, phone }) => {
+  const body = aConditionReport({ date: '2025-07-30', conditions: ['rockfall'] });
+  await server.member('Ben').call(conditionApi.create, { body });
+  server.member('Mo', 'moderator');
+
+  await phone.signIn('Mo');
+  await openInLateJuly(server, phone);
+  await phone.button('Hide as false').click();
+  await expect(phone.text('Hide this report?')).toBeVisible();
+  await phone.button('Hide as false').last().click();
+
+  await expect(phone.text('No recent reports')).toBeVisible();
+  await expect(phone.text('Rockfall')).toBeHidden();
+});

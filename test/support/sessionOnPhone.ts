@@ -15,10 +15,10 @@ import type { TestServer } from './testServer';
 /** The storage of one phone, on which a session can be launched again and again. */
 export class SessionOnPhone {
   readonly connection = switchableConnection();
+  readonly files = memoryFiles();
   readonly http;
   databases = memoryDatabases();
 
-  private readonly files = memoryFiles();
   private readonly secrets = memorySecrets();
   private running: Session | undefined;
 

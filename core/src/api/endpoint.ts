@@ -16,6 +16,8 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The fields of a multipart upload, beside its file. The handler reads and checks them. */
+  form?: z.ZodObject;
   reply: z.ZodType;
 }
 

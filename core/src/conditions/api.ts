@@ -33,4 +33,12 @@ export const conditionApi = {
     params: idParams,
     reply: doneSchema,
   },
+  hide: {
+    method: 'POST',
+    path: '/moderation/conditions',
+    summary: "Take false conditions, of a report or a check-in, off their route's page",
+    access: 'moderator',
+    body: sightingSchema.pick({ id: true, source: true }),
+    reply: doneSchema,
+  },
 } as const satisfies Endpoints;

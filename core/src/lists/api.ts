@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { doneSchema, type Endpoints } from '../api';
 import { idParams, routeId } from '../fields';
 import {
@@ -18,7 +20,9 @@ export const listApi = {
     path: '/lists',
     summary: 'Make a private list',
     access: 'member',
-    body: newListSchema,
+    body: newListSchema.extend({
+      groupId: z.null("A group's one list is made with the group, and has its id").optional(),
+    }),
     reply: listSchema,
   },
   get: {

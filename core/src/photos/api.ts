@@ -7,6 +7,7 @@ import {
   galleryPhotoSchema,
   MEDIA_SIZES,
   type MediaSize,
+  newPhotoSchema,
   photoSchema,
   sharedPhotoSchema,
 } from './schema';
@@ -19,6 +20,7 @@ export const photoApi = {
       `Upload a photo as multipart/form-data: one JPEG or PNG file of up to ${PHOTO_MAX_MB} MB, ` +
       '`routeId`, and optionally `id` and `checkInId`. It is `pending` until it is processed.',
     access: 'member',
+    form: newPhotoSchema,
     reply: photoSchema,
   },
   file: {

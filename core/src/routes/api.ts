@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type Endpoints, pageOf } from '../api';
-import { idParams } from '../fields';
+import { idParams, instant } from '../fields';
 import { newRouteSchema, routeChangesSchema } from './changes';
 import { routeSchema } from './schema';
 
@@ -12,7 +12,10 @@ export const routeApi = {
     summary: 'Routes changed after `since`, oldest change first. `next` is the next `since`.',
     access: 'public',
     query: z.object({ since: z.iso.datetime({ offset: true }).or(z.literal('')).optional() }),
-    reply: pageOf(routeSchema),
+    reply: pageOf(routeSchema).extend({
+      /** Comes with any changes. A client's route that is older was lost in a restore. */
+      earliestUpdate: instant.optional(),
+    }),
   },
   get: {
     method: 'GET',

@@ -29,7 +29,7 @@ const CHANGES: Record<string, { about: string; make: (ctx: Context, id: string) 
     make: (ctx, id) => changeMember(ctx, id, { role: 'member' }),
   },
   suspend: {
-    about: 'sign a member out everywhere, and refuse their sign-ins. Their posts stay',
+    about: 'sign a member out, refuse their sign-ins and hide their conditions. Posts stay',
     make(ctx, id) {
       changeMember(ctx, id, { suspendedAt: ctx.now().toISOString() });
       closeAllSessions(ctx, id);

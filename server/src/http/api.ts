@@ -34,7 +34,7 @@ export function identifyCallers(app: FastifyInstance, ctx: Context): void {
   });
 }
 
-function schemaOf({ summary, access, params, query, body, reply }: Endpoint): FastifySchema {
+function schemaOf({ summary, access, params, query, body, form, reply }: Endpoint): FastifySchema {
   return {
     summary,
     description: `Access: ${access}`,
@@ -42,6 +42,7 @@ function schemaOf({ summary, access, params, query, body, reply }: Endpoint): Fa
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(form && { form }),
     response: { 200: reply, '4xx': errorSchema },
   };
 }

@@ -30,5 +30,8 @@ it('describes every endpoint of the contract in valid OpenAPI', async () => {
 
   expect(contract.length).toBeGreaterThan(50);
   expect(undescribed).toEqual([]);
+  expect(description.paths['/media'].post.requestBody.content).toMatchObject({
+    'multipart/form-data': { schema: { required: ['routeId', 'file'] } },
+  });
   expect(await new Validator().validate(description)).toEqual({ valid: true });
 });

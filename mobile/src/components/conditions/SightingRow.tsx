@@ -15,6 +15,7 @@ import { MemberLink } from '../members/MemberLink';
 import { UnsentMark } from '../outbox/UnsentMark';
 import { IconButton } from '../ui/IconButton';
 import { ConditionTags } from './ConditionTags';
+import { HideSightingButton } from './HideSightingButton';
 
 /** A report is deleted here. A check-in's conditions are changed in its form. */
 function OwnAction({ sighting: { id, source } }: { sighting: Sighting }): ReactNode {
@@ -51,7 +52,7 @@ export function SightingRow({ sighting }: { sighting: Sighting }): ReactNode {
     <View role="listitem" className="gap-1">
       <View className="-mr-2 flex-row items-center">
         <MemberLink member={author} detail={t(`conditions.source.${source}`, { age })} />
-        {isOwn && <OwnAction sighting={sighting} />}
+        {isOwn ? <OwnAction sighting={sighting} /> : <HideSightingButton sighting={sighting} />}
       </View>
       <View className="gap-1.5 pl-[46px]">
         <ConditionTags conditions={conditions} />

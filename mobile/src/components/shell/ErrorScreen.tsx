@@ -1,8 +1,11 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useServices } from '../../hooks/useServices';
+import { launcherOf } from '../../lib/launcher';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Signpost } from '../ui/Signpost';
@@ -11,6 +14,14 @@ import { Text } from '../ui/Text';
 /** Takes the whole app's place after a crash. It needs nothing that the launch opens. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  const launcher = launcherOf(useServices());
+  const isDamaged = useStore(launcher.databases.damaged) !== null;
+  const [repairFailure, setRepairFailure] = useState<Error>();
+  const trouble = isDamaged ? 'damage' : 'crash';
+
+  function repair(): Promise<void> {
+    return launcher.repair().then(retry, setRepairFailure);
+  }
 
   function openMap(): Promise<void> {
     router.replace('/');
@@ -22,11 +33,15 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     <Screen kind="tab">
       <Signpost
         icon={TriangleAlert}
-        title={t('about.crash.title')}
-        message={t('about.crash.message')}
+        title={t(`about.${trouble}.title`)}
+        message={t(`about.${trouble}.message`)}
       >
         <Button kind="main" label={t('common.retry')} onPress={retry} />
-        <Button label={t('common.openMap')} onPress={openMap} />
+        {isDamaged ? (
+          <Button label={t('about.damage.repair')} onPress={repair} />
+        ) : (
+          <Button label={t('common.openMap')} onPress={openMap} />
+        )}
         <Text
           selectable
           variant="digits"
@@ -34,7 +49,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
           className="pt-3 text-center"
           numberOfLines={6}
         >
-          {String(error)}
+          {String(repairFailure ?? error)}
         </Text>
       </Signpost>
     </Screen>

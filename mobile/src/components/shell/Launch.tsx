@@ -5,34 +5,9 @@ import { AppState } from 'react-native';
 
 import { RuntimeContext } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
-import { followLanguage } from '../../lib/i18n';
-import { openRuntime, type Runtime } from '../../lib/runtime';
-import type { Services } from '../../lib/services';
+import { launcherOf } from '../../lib/launcher';
+import type { Runtime } from '../../lib/runtime';
 import { loadFonts } from '../../theme/loadFonts';
-
-/** The error screen mounts the app again, which must not start a second sender on one queue. */
-const runtimes = new WeakMap<Services, Promise<Runtime>>();
-
-async function open(services: Services): Promise<Runtime> {
-  try {
-    const runtime = await openRuntime(services);
-    followLanguage(runtime.preferences);
-
-    return runtime;
-  } catch (error) {
-    runtimes.delete(services);
-    throw error;
-  }
-}
-
-async function launch(services: Services): Promise<Runtime> {
-  const opening = runtimes.get(services) ?? open(services);
-  runtimes.set(services, opening);
-
-  const [runtime] = await Promise.all([opening, loadFonts()]);
-
-  return runtime;
-}
 
 /** Keeps the splash screen up until the phone's own data is open. It waits for no server. */
 export function Launch({ children }: { children: ReactNode }): ReactNode {
@@ -41,7 +16,15 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
   const [failure, setFailure] = useState<Error>();
 
   useEffect(() => {
-    void launch(services).then(setRuntime, setFailure).finally(hideSplash);
+    const launcher = launcherOf(services);
+
+    void Promise.all([launcher.launch(), loadFonts()])
+      .then(([opened]) => setRuntime(opened), setFailure)
+      .finally(hideSplash);
+
+    return launcher.databases.damaged.subscribe((name) => {
+      if (name !== null) setFailure(new Error(`${name} is damaged`));
+    });
   }, [services]);
 
   useEffect(() => {

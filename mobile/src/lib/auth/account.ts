@@ -98,5 +98,6 @@ export class Account {
     await this.close();
     await this.host.databases.remove(`${storageName(this.id)}.db`);
     await this.store.folder.erase();
+    await this.host.files.clearCache();
   }
 }

@@ -67,9 +67,11 @@ it("keeps one member's lock and unsent writes from another who signs in", async 
   expect(await unsent()).toMatchObject([RENAME]);
 });
 
-it('takes data and lock off the phone at sign-out', async () => {
+it('takes data, exports and lock off the phone at sign-out', async () => {
+  const clearCache = vi.spyOn(phone.files, 'clearCache');
   await session.signOut();
 
+  expect(clearCache).toHaveBeenCalledOnce();
   expect(phone.databases.names()).toEqual(['device.db']);
   expect((await phone.launch()).state.getState()).toEqual({ account: null, lock: 'off' });
   expect((await phone.signIn('Ada')).state.getState().lock).toBe('off');

@@ -8,7 +8,7 @@ import { Account, type AccountHost, type Credentials } from './account';
 import { type DeletionOutcome, requestDeletion, watchForDeletion } from './deletion';
 import { type Lock, membersWithLock } from './lock';
 
-const CREDENTIALS_KEY = 'credentials';
+export const CREDENTIALS_KEY = 'credentials';
 
 interface SessionState {
   /** Null for a guest, and at launch until the lock is opened. */

@@ -55,14 +55,24 @@ export class Catalogue {
     return this.syncing.runExclusive(async () => {
       for (let more = true; more;) {
         const since = await this.database.use(latestUpdate);
-        const { items, next } = await call(routeApi.changed, { query: { since } });
+        const { items, next, earliestUpdate } = await call(routeApi.changed, { query: { since } });
 
         if (items.length > 0) await this.add(items);
         more = next !== null;
+        if (!more && earliestUpdate) await this.retireLost(earliestUpdate);
       }
 
       await this.preferences.set(catalogueSyncedAt, new Date().toISOString());
     });
+  }
+
+  /** A restore dates every route afresh, so one that is still older is no longer on the server. */
+  private async retireLost(earliestUpdate: string): Promise<void> {
+    const lost = this.routes
+      .getState()
+      .listed.filter((route) => route.addedByModerator && route.updatedAt < earliestUpdate);
+
+    if (lost.length > 0) await this.add(lost.map((route) => ({ ...route, retired: true })));
   }
 
   private async add(changed: Route[]): Promise<void> {

@@ -9,13 +9,17 @@ async function open(name: string): Promise<SqlFile> {
     async query(sql, params) {
       const statement = await database.prepareAsync(sql);
 
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+      const rows = await statement
+        .executeForRawResultAsync<Record<string, unknown>>(params)
+        .then((result) => result.getAllAsync())
+        .catch(async (error: unknown) => {
+          // Finalising a failed statement fails too, and would hide the cause.
+          await statement.finalizeAsync().catch(() => undefined);
+          throw error;
+        });
+      await statement.finalizeAsync();
 
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
+      return rows;
     },
     execute: (script) => database.execAsync(script),
     close: () => database.closeAsync(),

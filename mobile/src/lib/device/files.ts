@@ -2,6 +2,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files, Folder } from '../services/files';
 
+/** The folder in the cache for files that go to the share sheet. */
+export const SHARED_FOLDER = 'shared';
+
+/** Where expo-image-picker and expo-image-manipulator put their results, on both platforms. */
+const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+
 function folder(folderName: string): Folder {
   const directory = new Directory(Paths.document, folderName);
 
@@ -34,4 +40,11 @@ function folder(folderName: string): Folder {
   };
 }
 
-export const files: Files = { folder };
+async function clearCache(): Promise<void> {
+  for (const name of [SHARED_FOLDER, ...PICKED_FOLDERS]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}
+
+export const files: Files = { folder, clearCache };

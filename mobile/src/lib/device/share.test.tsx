@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
+import { files, SHARED_FOLDER } from './files';
 import { share } from './share';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -34,12 +35,22 @@ it('hands over a file with its type, in the place of an earlier one', async () =
   await share.file({ ...GPX, text: 'an older and longer track' });
   await share.file({ ...GPX, text: 'a track' });
 
-  const file = new File(Paths.cache, GPX.name);
+  const file = new File(Paths.cache, SHARED_FOLDER, GPX.name);
   expect(await file.text()).toBe('a track');
   expect(shareAsync).toHaveBeenLastCalledWith(
     file.uri,
     expect.objectContaining({ mimeType: GPX.mimeType, UTI: GPX.uti }),
   );
+});
+
+it('leaves no shared file behind once the cache is cleared', async () => {
+  await share.file({ ...GPX, text: 'a track' });
+  const file = new File(String(jest.mocked(shareAsync).mock.lastCall?.[0]));
+  expect(file.exists).toBe(true);
+
+  await files.clearCache();
+
+  expect(file.exists).toBe(false);
 });
 
 it('rejects when the sheet cannot open', async () => {

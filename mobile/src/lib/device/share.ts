@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import type { ShareSheet } from '../services/share';
+import { SHARED_FOLDER } from './files';
 
 export const share: ShareSheet = {
   async link({ title, url }) {
@@ -17,8 +18,8 @@ export const share: ShareSheet = {
   },
 
   async file({ name, text, mimeType, uti }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, SHARED_FOLDER, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
 
     await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });

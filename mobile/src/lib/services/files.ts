@@ -14,4 +14,6 @@ export interface Folder {
 
 export interface Files {
   folder: (name: string) => Folder;
+  /** Removes what a member leaves in the cache: exports, and copies of picked photos. */
+  clearCache: () => Promise<void>;
 }

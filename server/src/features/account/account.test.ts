@@ -46,8 +46,8 @@ function filesWithTraces(): string[] {
     .filter((path) => betrays(path) || betrays(readFileSync(path)));
 }
 
-async function keepHouseOn(day: string): Promise<void> {
-  server.setTime(`${day}T12:00:00Z`);
+async function keepHouseOn(day: string, time = '12:00'): Promise<void> {
+  server.setTime(`${day}T${time}:00Z`);
   for (const feature of features) await feature.tidy?.(server.ctx, features);
 }
 
@@ -106,6 +106,16 @@ it("keeps a block's tombstone for a week, even through another member's purge", 
   expect(tablesWithTraces()).toContain('changes');
 
   await keepHouseOn('2027-07-24');
+  expect(tablesWithTraces()).toEqual([]);
+});
+
+it('purges by night where it can, since writes wait for it', async () => {
+  await member.call(accountApi.remove, {});
+
+  await keepHouseOn('2027-07-14', '19:30');
+  expect(tablesWithTraces()).toContain('users');
+
+  await keepHouseOn('2027-07-15', '02:30');
   expect(tablesWithTraces()).toEqual([]);
 });
 

@@ -18,6 +18,9 @@ const SOONEST_DAYS = 7;
 /** A purge rewrites the whole database while writes wait, so a week's deletions share one. */
 const LATEST_DAYS = 14;
 
+/** Three or four at night in the Alps. A server that is up then purges on the night before. */
+const QUIET_HOUR_UTC = 2;
+
 /** In the data folder until the rewrite has ended, so that one that was cut short is run again. */
 const REWRITE_DUE_FILE = 'rewrite-due';
 
@@ -52,8 +55,9 @@ async function removeRows(ctx: Context, features: readonly Feature[]): Promise<v
 /** Removes the last traces of deleted members, from the tables and from the files' bytes. */
 export async function purgeDeleted(ctx: Context, features: readonly Feature[]): Promise<void> {
   const rewriteDue = join(ctx.dataDir, REWRITE_DUE_FILE);
+  const isQuiet = ctx.now().getUTCHours() === QUIET_HOUR_UTC;
 
-  if (deletedDaysAgo(ctx, LATEST_DAYS).length > 0) {
+  if (deletedDaysAgo(ctx, isQuiet ? LATEST_DAYS - 1 : LATEST_DAYS).length > 0) {
     writeFileSync(rewriteDue, '', { flush: true });
     await removeRows(ctx, features);
   }

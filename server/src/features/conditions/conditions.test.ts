@@ -8,6 +8,7 @@ import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories
 import { reputationOf } from '../../../../test/support/posts';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { changeMember } from '../members/queries';
 
 const FIRST_PAGE = { params: TRIDENTINA, query: {} };
 
@@ -56,6 +57,26 @@ describe('reading the conditions of a route', () => {
       hazards: [],
     });
     expect(response.body).not.toContain('Key under the wheel');
+  });
+
+  it('leaves out what a moderator has hidden, and all of a suspended member', async () => {
+    const { server, ada } = await inLateJuly();
+    const [ben, moderator] = [server.member('Ben'), server.member('Mo', 'moderator')];
+    await report(ada, { date: '2025-07-30', conditions: ['rockfall'] });
+    await checkIn(ada, { date: '2025-07-30', conditions: ['damaged_cable'] });
+
+    for (const body of (await server.guest(conditionApi.ofRoute, FIRST_PAGE)).items) {
+      await moderator.call(conditionApi.hide, { body });
+    }
+
+    await report(ada, { date: '2025-07-31', conditions: ['dry'] });
+    await report(ben, { date: '2025-07-31', conditions: ['snow_or_ice'] });
+    changeMember(server.ctx, ben.id, { suspendedAt: '2025-07-31T12:00:00.000Z' });
+
+    expect(await server.guest(conditionApi.ofRoute, FIRST_PAGE)).toMatchObject({
+      items: [{ conditions: ['dry'] }],
+      hazards: [],
+    });
   });
 
   it('names a hazard on the first page, however many fair days came after it', async () => {

@@ -4,6 +4,7 @@ import type { Feature } from '../feature';
 import {
   createConditionReport,
   forgetConditionReports,
+  hideSighting,
   ownConditionReport,
   removeConditionReport,
 } from './queries';
@@ -18,6 +19,12 @@ export const conditionsFeature: Feature = {
     api.write(conditionApi.create, ({ caller, body }) =>
       createConditionReport(ctx, caller.id, body),
     );
+
+    api.write(conditionApi.hide, ({ body }) => {
+      hideSighting(ctx, body);
+
+      return {};
+    });
 
     api.write(conditionApi.remove, ({ caller, params }) => {
       removeConditionReport(ctx, caller.id, params.id);

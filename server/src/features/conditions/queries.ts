@@ -1,13 +1,15 @@
-import type { ConditionReport, NewConditionReport } from '@cengia/core/conditions';
+import type { ConditionReport, NewConditionReport, Sighting } from '@cengia/core/conditions';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
+import { found } from '../../http/refusal';
 import { refuseFuture } from '../checkins/queries';
+import { checkIns } from '../checkins/tables';
 import { requireRoute } from '../routes/queries';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
-import { conditionReports } from './tables';
+import { conditionReports, hiddenSightings } from './tables';
 
 const reportById = prepared((db) =>
   db
@@ -46,6 +48,19 @@ export function removeConditionReport(ctx: Context, userId: string, id: string):
   ctx.db.delete(conditionReports).where(eq(conditionReports.id, id)).run();
 }
 
+export function hideSighting(
+  { db }: Context,
+  { id, source }: Pick<Sighting, 'id' | 'source'>,
+): void {
+  const table = source === 'checkIn' ? checkIns : conditionReports;
+  const { userId } = found(
+    db.select({ userId: table.userId }).from(table).where(eq(table.id, id)).get(),
+  );
+
+  db.insert(hiddenSightings).values({ userId, id }).onConflictDoNothing().run();
+}
+
 export function forgetConditionReports(ctx: Context, userId: string): void {
+  ctx.db.delete(hiddenSightings).where(eq(hiddenSightings.userId, userId)).run();
   ctx.db.delete(conditionReports).where(eq(conditionReports.userId, userId)).run();
 }

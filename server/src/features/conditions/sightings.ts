@@ -7,7 +7,7 @@ import {
   type Sighting,
 } from '@cengia/core/conditions';
 import { latestDay, shiftDay } from '@cengia/core/days';
-import { and, desc, eq, gte, like, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, like, notExists, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
@@ -18,7 +18,7 @@ import { notBlockedBy } from '../blocks/visibility';
 import { checkIns, namesHazard } from '../checkins/tables';
 import { authorColumns, users } from '../members/tables';
 import { requireRoute } from '../routes/queries';
-import { conditionReports } from './tables';
+import { conditionReports, hiddenSightings } from './tables';
 
 const SIGHTINGS_A_PAGE = 30;
 const ANY_CONDITION = '%';
@@ -48,6 +48,7 @@ function finderIn(
 ): Finder {
   const { id, date, conditions, createdAt } = table;
   const given = sql.placeholder;
+  const hiding = and(eq(hiddenSightings.userId, table.userId), eq(hiddenSightings.id, id));
 
   const newest = prepared((db) =>
     db
@@ -61,6 +62,8 @@ function finderIn(
           sql`(${date}, ${createdAt}, ${id}) < (${given('date')}, ${given('at')}, ${given('id')})`,
           like(conditions, sql`'%"' || ${given('condition')} || '"%'`),
           notBlockedBy(given('viewerId'), table.userId),
+          isNull(users.suspendedAt),
+          notExists(db.select().from(hiddenSightings).where(hiding)),
           only,
         ),
       )

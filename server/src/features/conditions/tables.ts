@@ -1,5 +1,5 @@
 import type { Condition } from '@cengia/core/conditions';
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { users } from '../members/tables';
 import { routes } from '../routes/tables';
@@ -22,4 +22,16 @@ export const conditionReports = sqliteTable(
     index('condition_reports_user').on(table.userId),
     index('condition_reports_route_date').on(table.routeId, table.date),
   ],
+);
+
+/** The reports and check-ins whose conditions a moderator has hidden, under their authors. */
+export const hiddenSightings = sqliteTable(
+  'hidden_sightings',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    id: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );

@@ -37,6 +37,13 @@ function add(routeId: string, position?: number, list = params): Promise<unknown
   return ada.call(listItemApi.add, { params: list, body: { routeId, position } });
 }
 
+it('refuses a second list for a group, and does not make a private one in its place', async () => {
+  const data = { id: randomUUID(), name: 'Ours', groupId: randomUUID() };
+  const sending = ada.call(listApi.create, { body: { ...data, groupId: null } }, { data });
+
+  await expect(sending).rejects.toThrow("groupId: A group's one list is made with the group");
+});
+
 describe('sharing', () => {
   it('shows a list to others only while it is shared', async () => {
     await expect(server.guest(listApi.get, { params })).rejects.toMatchObject(PRIVATE);

@@ -2,16 +2,35 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
 import { keptSize, type MediaSize, PHOTO_MAX_MEGAPIXELS, type Size } from '@cengia/core/photos';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { Refusal } from '../../http/refusal';
 
 const THUMB_EDGE = 480;
 const JPEG_OR_PNG = /^(ffd8ff|89504e47)/;
 
+/** Enough for a phone's 12-megapixel photo as a progressive JPEG. Rendering adds some 45 MB. */
+const DECODING_MAX_BYTES = 80_000_000;
+
+/** To shrink a PNG, libvips was measured to take room for up to so many RGBA rows. */
+const PNG_ROWS_HELD = 1400;
+
 // One thread and no cache leave the other cores, and the memory, to requests.
 sharp.concurrency(1);
 sharp.cache(false);
+
+/** A plain JPEG is shrunk as it is read. A progressive one, or an interlaced PNG, is held whole. */
+function bytesToDecode(image: Metadata): number {
+  const { width, height, channels, isProgressive } = image;
+
+  if (image.format === 'png') {
+    const rows = PNG_ROWS_HELD + (isProgressive ? height : 0);
+
+    return width * rows * (image.depth === 'ushort' ? 8 : 4);
+  }
+
+  return isProgressive ? width * height * channels * 2 : 0;
+}
 
 /** Judges a file by its header alone, and gives the size at which it will be kept. */
 export async function inspectImage(path: string): Promise<Size> {
@@ -21,7 +40,7 @@ export async function inspectImage(path: string): Promise<Size> {
     throw new Refusal(415, 'photo_type', 'A photo must be a JPEG or PNG file');
   }
 
-  const { autoOrient: upright } = await sharp(path, {
+  const image = await sharp(path, {
     limitInputPixels: false,
     failOn: 'truncated',
   })
@@ -30,12 +49,18 @@ export async function inspectImage(path: string): Promise<Size> {
       throw new Refusal(422, 'photo_damaged', 'This photo is damaged and cannot be read');
     });
 
-  if (upright.width * upright.height > PHOTO_MAX_MEGAPIXELS * 1_000_000) {
+  if (image.width * image.height > PHOTO_MAX_MEGAPIXELS * 1_000_000) {
     const message = `A photo can have at most ${PHOTO_MAX_MEGAPIXELS} megapixels`;
     throw new Refusal(422, 'photo_pixels', message);
   }
 
-  return keptSize(upright);
+  if (bytesToDecode(image) > DECODING_MAX_BYTES) {
+    const message =
+      'This photo is too large for a PNG or a progressive JPEG. Save it as a plain JPEG';
+    throw new Refusal(422, 'photo_memory', message);
+  }
+
+  return keptSize(image.autoOrient);
 }
 
 /** Upright sRGB JPEGs. sharp writes no metadata unless it is asked to. */

@@ -5,7 +5,7 @@ import { toPage } from '../../http/paging';
 import type { Feature } from '../feature';
 import { changeRoute, createRoute } from './editing';
 import { loadCatalogue } from './facts';
-import { presentRoute, requireRoute } from './queries';
+import { earliestUpdate, presentRoute, requireRoute } from './queries';
 import { routes } from './tables';
 
 const ROUTES_PER_PAGE = 1000;
@@ -42,7 +42,9 @@ export const routesFeature: Feature = {
         .all()
         .map((row) => presentRoute(row, publicUrl));
 
-      return toPage(changed, ROUTES_PER_PAGE, (last) => last.updatedAt);
+      const page = toPage(changed, ROUTES_PER_PAGE, (last) => last.updatedAt);
+
+      return changed.length > 0 ? { ...page, earliestUpdate: earliestUpdate(ctx) } : page;
     });
   },
 };

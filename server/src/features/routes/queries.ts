@@ -1,5 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import { eq, max, sql } from 'drizzle-orm';
+import { eq, max, min, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
@@ -12,6 +12,7 @@ const hasId = eq(routes.id, sql.placeholder('id'));
 
 const routeById = prepared((db) => db.select().from(routes).where(hasId));
 
+const firstUpdate = prepared((db) => db.select({ at: min(routes.updatedAt) }).from(routes));
 const latestUpdate = prepared((db) => db.select({ at: max(routes.updatedAt) }).from(routes));
 
 const addToTotals = prepared((db) =>
@@ -33,6 +34,10 @@ export function findRoute(ctx: Context, id: string): RouteRow | undefined {
 /** The route's row, or a 404. */
 export function requireRoute(ctx: Context, id: string): RouteRow {
   return found(findRoute(ctx, id));
+}
+
+export function earliestUpdate(ctx: Context): string | undefined {
+  return firstUpdate(ctx.db).get()?.at ?? undefined;
 }
 
 /** Later than every `updatedAt` so far, whatever the clock does, so that no sync skips a change. */

@@ -27,6 +27,12 @@ export const about = defineText({
     },
     credits: 'Data credits',
     subject: { routes: 'Routes', places: 'Places', terrain: 'Terrain' },
+    damage: {
+      title: 'Data on this phone is damaged',
+      message:
+        'Reset it and sign in again: all that had reached the server comes back. Unsent changes and offline downloads may be lost.',
+      repair: 'Reset the damaged data',
+    },
     crash: {
       title: 'Something went wrong',
       message: 'What you saved is still on this phone, unsent changes included.',
@@ -58,6 +64,12 @@ export const about = defineText({
     },
     credits: 'Fonti dei dati',
     subject: { routes: 'Ferrate', places: 'Luoghi', terrain: 'Terreno' },
+    damage: {
+      title: 'I dati sul telefono sono danneggiati',
+      message:
+        'Azzerali e accedi di nuovo: ritroverai tutto ciò che era arrivato al server. Potresti perdere le modifiche non inviate e i dati offline.',
+      repair: 'Azzera i dati danneggiati',
+    },
     crash: {
       title: 'Qualcosa è andato storto',
       message: 'Ciò che hai salvato è ancora sul telefono, comprese le modifiche non inviate.',
@@ -89,6 +101,12 @@ export const about = defineText({
     },
     credits: 'Datenquellen',
     subject: { routes: 'Klettersteige', places: 'Orte', terrain: 'Gelände' },
+    damage: {
+      title: 'Daten auf dem Handy sind beschädigt',
+      message:
+        'Setz sie zurück und melde dich neu an: Was den Server erreicht hat, kommt wieder. Nicht gesendete Änderungen und Offline-Daten können verloren gehen.',
+      repair: 'Daten zurücksetzen',
+    },
     crash: {
       title: 'Etwas ist schiefgegangen',
       message: 'Was du gespeichert hast, ist noch auf dem Handy, auch nicht gesendete Änderungen.',

@@ -33,6 +33,9 @@ export const conditions = defineText({
     deleteTitle: 'Delete this report?',
     deleteMessage: 'Others will no longer see what you found.',
     deleted: 'Report deleted',
+    hide: 'Hide as false',
+    hideTitle: 'Hide this report?',
+    hideMessage: 'Others will no longer see it on this route. This cannot be undone.',
     write: {
       createConditionReport: 'Report of conditions',
       removeConditionReport: 'Deletion of a report of conditions',
@@ -71,6 +74,9 @@ export const conditions = defineText({
     deleteTitle: 'Eliminare questa segnalazione?',
     deleteMessage: 'Gli altri non vedranno più che cosa hai trovato.',
     deleted: 'Segnalazione eliminata',
+    hide: 'Nascondi perché falsa',
+    hideTitle: 'Nascondere questa segnalazione?',
+    hideMessage: 'Gli altri non la vedranno più su questa ferrata. Non si può annullare.',
     write: {
       createConditionReport: 'Segnalazione delle condizioni',
       removeConditionReport: 'Eliminazione di una segnalazione delle condizioni',
@@ -109,6 +115,10 @@ export const conditions = defineText({
     deleteTitle: 'Diese Meldung löschen?',
     deleteMessage: 'Andere sehen dann nicht mehr, was du vorgefunden hast.',
     deleted: 'Meldung gelöscht',
+    hide: 'Als falsch ausblenden',
+    hideTitle: 'Diese Meldung ausblenden?',
+    hideMessage:
+      'Andere sehen sie bei diesem Steig nicht mehr. Das lässt sich nicht rückgängig machen.',
     write: {
       createConditionReport: 'Meldung der Verhältnisse',
       removeConditionReport: 'Löschung einer Meldung der Verhältnisse',

@@ -64,6 +64,7 @@ export const photos = defineText({
     refusal: {
       photo_quota: `You can upload at most ${PHOTOS_PER_DAY} photos a day. Retry tomorrow.`,
       photo_size: `A photo can be at most ${PHOTO_MAX_MB} MB`,
+      photo_memory: 'This photo is too large for a PNG or a progressive JPEG',
       photo_pixels: `A photo can have at most ${PHOTO_MAX_MEGAPIXELS} megapixels`,
       photo_type: 'A photo must be a JPEG or PNG file',
       photo_damaged: 'This photo is damaged and cannot be read',
@@ -131,6 +132,7 @@ export const photos = defineText({
     refusal: {
       photo_quota: `Puoi caricare al massimo ${PHOTOS_PER_DAY} foto al giorno. Riprova domani.`,
       photo_size: `Una foto può pesare al massimo ${PHOTO_MAX_MB} MB`,
+      photo_memory: 'Questa foto è troppo grande per un PNG o un JPEG progressivo',
       photo_pixels: `Una foto può avere al massimo ${PHOTO_MAX_MEGAPIXELS} megapixel`,
       photo_type: 'La foto deve essere un file JPEG o PNG',
       photo_damaged: 'Questa foto è danneggiata e non si può leggere',
@@ -195,6 +197,7 @@ export const photos = defineText({
     refusal: {
       photo_quota: `Pro Tag gehen höchstens ${PHOTOS_PER_DAY} Fotos. Versuch es morgen erneut.`,
       photo_size: `Ein Foto darf höchstens ${PHOTO_MAX_MB} MB groß sein`,
+      photo_memory: 'Für ein PNG oder ein progressives JPEG ist dieses Foto zu groß',
       photo_pixels: `Ein Foto darf höchstens ${PHOTO_MAX_MEGAPIXELS} Megapixel haben`,
       photo_type: 'Ein Foto muss eine JPEG- oder PNG-Datei sein',
       photo_damaged: 'Dieses Foto ist beschädigt und lässt sich nicht lesen',

@@ -1,0 +1,50 @@
+import { conditionApi, type Sighting } from '@cengia/core/conditions';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe } from '../../hooks/useRecords';
+import { useRuntime } from '../../hooks/useRuntime';
+import { readAgain, REMOTE } from '../../lib/api/queries';
+import { describeError } from '../../lib/i18n/lookUp';
+import { askToConfirm } from '../../store/confirmation';
+import { showToast } from '../../store/toasts';
+import { IconButton } from '../ui/IconButton';
+
+/** For moderators only. Like all moderation, it needs a connection. */
+export function HideSightingButton({
+  sighting: { id, source },
+}: {
+  sighting: Sighting;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { call, queries } = useRuntime();
+  if (useMe()?.role !== 'moderator') return null;
+
+  async function hide(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: t('conditions.hideTitle'),
+      message: t('conditions.hideMessage'),
+      confirmLabel: t('conditions.hide'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+
+    try {
+      await call(conditionApi.hide, { body: { id, source } });
+      await readAgain(queries, [REMOTE], 'active');
+    } catch (failure) {
+      showToast(describeError(t, failure), 'error');
+    }
+  }
+
+  return (
+    <IconButton
+      shape="bare"
+      tone="faint"
+      icon={EyeOff}
+      label={t('conditions.hide')}
+      onPress={hide}
+    />
+  );
+}
