@@ -24,7 +24,7 @@ function apiWithTrack(): FakeApi {
 }
 
 function MapThatFails({ onUnavailable }: MapViewProps): null {
-  useEffect(() => onUnavailable?.(), [onUnavailable]);
+  useEffect(() => onUnavailable?.('offline'), [onUnavailable]);
 
   return null;
 }

@@ -92,7 +92,7 @@ describe('the inbox', () => {
     notify(server.ctx, ada.id, LIKE, bea.id);
 
     server.setTime(later);
-    inboxFeature.tidy?.(server.ctx);
+    inboxFeature.tidy?.(server.ctx, []);
 
     expect(await inboxOf(server.member('Ada'))).toHaveLength(held);
   });

@@ -92,7 +92,7 @@ it('keeps no row or file of a member who is forgotten', async () => {
   photosFeature.forget?.(ctx, ada.id);
   expect(await fileStatus()).toBe(404);
 
-  photosFeature.tidy?.(ctx);
+  photosFeature.tidy?.(ctx, []);
   expect(mediaOnDisk()).toEqual([other.mediaId]);
   expect(ctx.db.select().from(photos).all()).toMatchObject([{ id: other.id, likeCount: 0 }]);
   expect(ctx.db.select().from(photoQuotas).all()).toMatchObject([{ userId: bea.id }]);
@@ -106,7 +106,7 @@ it('clears an upload that a crash left behind, and spares one that is still arri
   writeFileSync(path('abandoned'), '');
   utimesSync(path('abandoned'), 0, 0);
 
-  photosFeature.tidy?.(server.ctx);
+  photosFeature.tidy?.(server.ctx, []);
 
   expect(mediaOnDisk().sort()).toEqual(['arriving', photo.mediaId].sort());
 });

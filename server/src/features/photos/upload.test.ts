@@ -23,7 +23,7 @@ beforeEach(async () => {
   ada = server.member('Ada');
 });
 
-async function post(init: RequestInit): Promise<object> {
+async function post(init: RequestInit & { duplex?: 'half' }): Promise<object> {
   const request = new Request(`${server.url}/media`, { ...init, method: 'POST' });
   request.headers.set('Authorization', `Bearer ${ada.token}`);
   const response = await fetch(request);
