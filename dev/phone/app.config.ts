@@ -1,9 +1,9 @@
 import 'tsx/cjs';
 
-import { APP_SCHEME } from '@cengia/core/links';
+import { APP_ID, APP_SCHEME } from '@cengia/core/links';
 import type { ExpoConfig } from 'expo/config';
 
-import { APP_ID, nativeApp } from '../../mobile/config/nativeApp';
+import { nativeApp } from '../../mobile/config/nativeApp';
 import { mapboxToken } from '../../mobile/config/settings';
 import { DEV_SCHEME } from './scheme';
 

@@ -1,15 +1,13 @@
 import { join } from 'node:path';
 
 import { palettes } from '@cengia/core/colours';
-import { APP_SCHEME } from '@cengia/core/links';
+import { APP_ID, APP_SCHEME } from '@cengia/core/links';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
 import { LANGUAGES } from '../src/lib/i18n/text/define';
 import { blockedPermissions, permissionPlugins, translatedReasons } from './permissions';
 import { privacyManifests } from './privacyManifest';
-
-export const APP_ID = 'app.cengia.mobile';
 
 /** Both stores want a higher one with every upload. */
 const BUILD_NUMBER = 1;

@@ -1,6 +1,5 @@
+import { APP_ID } from '@cengia/core/links';
 import { z } from 'zod';
-
-const APP_ID = 'app.cengia.mobile';
 
 const required = z.string('is not set').trim();
 

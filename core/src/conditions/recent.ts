@@ -1,4 +1,4 @@
-import { shiftDay } from '../days';
+import { latestFirst, shiftDay } from '../days';
 import { type Condition, HAZARDS, type Sighting } from './schema';
 
 export const RECENT_DAYS = 30;
@@ -9,9 +9,9 @@ export function firstRecentDay(today: string): string {
 }
 
 /** By the day on the route, however much later it was sent. */
-export function newestFirst(a: Sighting, b: Sighting): number {
-  return a.date + a.createdAt + a.id < b.date + b.createdAt + b.id ? 1 : -1;
-}
+export const newestFirst = latestFirst<Sighting>(
+  ({ date, createdAt, id }) => date + createdAt + id,
+);
 
 /** When each hazard was last seen, given sightings newest first. */
 export function hazardsIn(sightings: Sighting[]): { hazard: Condition; date: string }[] {

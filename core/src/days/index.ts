@@ -21,3 +21,13 @@ export function latestDay(now: Date): string {
 export function shiftDay(day: string, days: number): string {
   return utcDay(Date.parse(day) + days * DAY_MS);
 }
+
+/** Takes days or instants. The count is whole only between two days. */
+export function daysBetween(earlier: string, later: string): number {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+}
+
+/** A comparer for `sort`. The key begins with a day or an instant, and its end settles ties. */
+export function latestFirst<Item>(keyOf: (item: Item) => string): (a: Item, b: Item) => number {
+  return (a, b) => (keyOf(a) < keyOf(b) ? 1 : -1);
+}

@@ -1,5 +1,8 @@
 export const APP_SCHEME = 'cengia';
 
+/** The released app's bundle id on iOS, and its package name on Android. */
+export const APP_ID = 'app.cengia.mobile';
+
 /** The paths that can be shared. Each opens the same screen under the scheme and the server. */
 export const linkPaths = {
   route: (id: string): string => `/route/${encodeURIComponent(id)}`,

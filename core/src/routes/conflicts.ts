@@ -1,5 +1,6 @@
 import { metresBetween } from '../search/distance';
 import type { EditableFacts, FactChanges } from './changes';
+import { parkingOf } from './parking';
 
 const PARKING_REACH_M = 25_000;
 
@@ -29,8 +30,7 @@ const CONFLICTS: Conflict[] = [
     code: 'parking_too_far',
     message: `The parking would be more than ${PARKING_REACH_M / 1000} km from the route`,
     between: ['lat', 'lng', 'parkingLat', 'parkingLng'],
-    arises: ({ parkingLat: lat, parkingLng: lng, ...route }) =>
-      lat !== null && lng !== null && metresBetween(route, { lat, lng }) > PARKING_REACH_M,
+    arises: (facts) => metresBetween(facts, parkingOf(facts) ?? facts) > PARKING_REACH_M,
   },
 ];
 

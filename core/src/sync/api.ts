@@ -8,6 +8,9 @@ export const EPOCH_HEADER = 'sync-epoch';
 /** The answer to a write from another epoch. The phone must pull before it sends. */
 export const STALE_EPOCH_STATUS = 412;
 
+/** No backup is kept for longer, as members are promised when they delete their account. */
+export const BACKUP_MAX_DAYS = 30;
+
 // The type is open, so that an older app keeps what a newer server sends until it can read it.
 const changeSchema = z.object({
   seq: z.int(),

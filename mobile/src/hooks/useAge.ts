@@ -1,10 +1,9 @@
-import { localDay } from '@cengia/core/days';
+import { daysBetween, localDay } from '@cengia/core/days';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from './useFormat';
 import { useToday } from './useToday';
 
-const DAY_MS = 86_400_000;
 const COUNTED_DAYS = 30;
 
 /** Puts a day or an instant into words: "Today", "3 days ago", and the date after a month. */
@@ -15,7 +14,7 @@ export function useAge(): (dayOrInstant: string) => string {
 
   return (dayOrInstant) => {
     const day = dayOrInstant.includes('T') ? localDay(new Date(dayOrInstant)) : dayOrInstant;
-    const count = (Date.parse(today) - Date.parse(day)) / DAY_MS;
+    const count = daysBetween(day, today);
 
     if (count <= 0) return t('common.today');
     if (count === 1) return t('common.yesterday');

@@ -1,3 +1,4 @@
+import { latestFirst } from '@cengia/core/days';
 import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
@@ -10,7 +11,7 @@ export function useFavourites(): string[] | undefined {
     () =>
       favourites
         ?.slice()
-        .sort((a, b) => (a.createdAt + a.routeId < b.createdAt + b.routeId ? 1 : -1))
+        .sort(latestFirst(({ createdAt, routeId }) => createdAt + routeId))
         .map(({ routeId }) => routeId),
     [favourites],
   );

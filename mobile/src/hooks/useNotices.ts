@@ -1,3 +1,4 @@
+import { latestFirst } from '@cengia/core/days';
 import { NEWS_KINDS, type NewsKind, type Notice, NOTICES_PER_WRITE } from '@cengia/core/inbox';
 import { useMemo } from 'react';
 import { z } from 'zod';
@@ -30,7 +31,7 @@ export function useNotices(): Notice[] | undefined {
 
     return [...byId.values()]
       .filter(({ news }) => !muted.includes(news.kind))
-      .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1));
+      .sort(latestFirst(({ createdAt, id }) => createdAt + id));
   }, [synced, pushed, muted]);
 }
 

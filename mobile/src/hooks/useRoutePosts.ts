@@ -1,3 +1,4 @@
+import { latestFirst } from '@cengia/core/days';
 import type { Author } from '@cengia/core/members';
 import type { Post } from '@cengia/core/posts';
 
@@ -21,7 +22,7 @@ export function useRoutePosts<Each extends Post>(
 
   const mine = own
     .filter((post) => post.routeId === routeId)
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .sort(latestFirst(({ createdAt, id }) => createdAt + id))
     .map((post) => ({ ...post, author: me }));
   const others = published.filter(({ userId }) => userId !== me.id && !isBlocked(userId));
 

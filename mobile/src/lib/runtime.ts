@@ -18,8 +18,6 @@ export interface Runtime {
   /** Calls the server as whoever is signed in at that moment. */
   call: CallApi;
   catalogue: Catalogue;
-  /** The database that all who use this phone share. */
-  device: Database;
   packs: Packs;
   preferences: Preferences;
   queries: QueryClient;
@@ -83,5 +81,5 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   });
   await session.resume();
 
-  return { call, catalogue, device, packs, preferences, queries, session, refresh };
+  return { call, catalogue, packs, preferences, queries, session, refresh };
 }

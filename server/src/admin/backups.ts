@@ -1,11 +1,12 @@
 import { basename, resolve } from 'node:path';
 
+import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
 import type { Command } from 'commander';
 
 import type { Context } from '../context';
 import { backUp } from '../features/backups/backUp';
+import { backupsFolder, finishedBackups } from '../features/backups/folders';
 import { restore } from '../features/backups/restore';
-import { BACKUP_MAX_DAYS, backupsFolder, finishedBackups } from '../features/backups/shelf';
 import { readDataDir, withStorage } from './storage';
 
 async function makeBackup(ctx: Context): Promise<void> {

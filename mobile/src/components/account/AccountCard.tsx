@@ -1,4 +1,3 @@
-import { localDay } from '@cengia/core/days';
 import type { Me } from '@cengia/core/members';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -17,7 +16,7 @@ import { Text } from '../ui/Text';
 
 export function AccountCard({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();
-  const month = useFormat().day(localDay(new Date(me.createdAt)), 'month');
+  const month = useFormat().dayOf(me.createdAt, 'month');
 
   return (
     <Card className="flex-row items-center py-5">

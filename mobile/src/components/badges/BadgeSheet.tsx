@@ -1,4 +1,3 @@
-import { localDay } from '@cengia/core/days';
 import type { BadgeProgress } from '@cengia/core/scores';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
@@ -18,7 +17,7 @@ function Standing({ done, goal, earnedAt }: BadgeProgress): ReactNode {
 
   if (done === goal) {
     const text = earnedAt
-      ? t('badges.earnedOn', { day: format.day(localDay(new Date(earnedAt))) })
+      ? t('badges.earnedOn', { day: format.dayOf(earnedAt) })
       : t('badges.unconfirmed');
 
     return <Note icon={Award} tone="rust" text={text} />;

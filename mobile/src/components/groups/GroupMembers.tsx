@@ -1,4 +1,3 @@
-import { localDay } from '@cengia/core/days';
 import { type Group, groupApi, type GroupMember, MEMBERS_PER_GROUP } from '@cengia/core/groups';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
@@ -25,7 +24,7 @@ function MemberRow({ group, member }: { group: Group; member: GroupMember }): Re
   const mayRemove = useAccount()?.id === group.ownerId && member.role === 'member';
 
   const name = member.displayName;
-  const day = format.day(localDay(new Date(member.joinedAt)));
+  const day = format.dayOf(member.joinedAt);
 
   async function remove(): Promise<void> {
     const confirmed = await askToConfirm({

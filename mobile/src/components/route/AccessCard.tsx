@@ -1,4 +1,4 @@
-import type { Route } from '@cengia/core/routes';
+import { parkingOf, type Route } from '@cengia/core/routes';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
@@ -18,9 +18,9 @@ import { Touch } from '../ui/Touch';
 function Parking({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { parkingLat, parkingLng, name } = route;
+  const parking = parkingOf(route);
 
-  if (parkingLat === null || parkingLng === null) {
+  if (!parking) {
     return (
       <View className="flex-row items-center gap-2 pt-3">
         <Icon as={SquareParking} tone="faint" />
@@ -34,10 +34,10 @@ function Parking({ route }: { route: Route }): ReactNode {
     );
   }
 
-  const coordinates = format.coordinates(parkingLat, parkingLng);
+  const coordinates = format.coordinates(parking);
 
   const open = (): void => {
-    openInMapApp(parkingLat, parkingLng, t('route.parking.pin', { name })).catch(() =>
+    openInMapApp(parking, t('route.parking.pin', { name: route.name })).catch(() =>
       showToast(t('route.parking.noMapApp'), 'error'),
     );
   };

@@ -33,12 +33,12 @@ export function SpotField({
     const { denied, position } = await locate();
     if (!position) return setTrouble(t(denied ? 'routeForm.here.denied' : 'map.noFix'));
 
-    const { lat, lng, accuracyM } = position;
+    const { accuracyM } = position;
     if (accuracyM !== null && accuracyM > ROUGHEST_FIX_M) {
       return setTrouble(t('routeForm.here.rough', { distance: format.distance(accuracyM) }));
     }
 
-    setValue(name, format.coordinates(lat, lng), { shouldDirty: true, shouldValidate: true });
+    setValue(name, format.coordinates(position), { shouldDirty: true, shouldValidate: true });
   }
 
   return (

@@ -29,7 +29,7 @@ const USUAL_RANGES: Record<RangeFigure, Range[]> = {
 };
 
 /** Reads the digits alone, so that a pasted "2.500 m" is 2500. */
-function readMetres(text: string): number | null {
+function digitsIn(text: string): number | null {
   const digits = text.replace(/\D/g, '').slice(0, MAX_DIGITS);
 
   return digits === '' ? null : Number(digits);
@@ -74,7 +74,7 @@ export function RangeFields({ figure }: { figure: RangeFigure }): ReactNode {
               maxFontSizeMultiplier={LARGEST_SCALE}
               placeholderTextColor={palette.faint}
               value={String(range[end] ?? '')}
-              onChangeText={(text) => change({ ...range, [end]: readMetres(text) })}
+              onChangeText={(text) => change({ ...range, [end]: digitsIn(text) })}
             />
           </View>
         ))}

@@ -62,7 +62,7 @@ async function askPermission(): Promise<LocationPermissionResponse> {
   return answer;
 }
 
-function isRefusal({ status, canAskAgain }: LocationPermissionResponse): boolean {
+function isDenied({ status, canAskAgain }: LocationPermissionResponse): boolean {
   // Android also says "denied" when an "Only this time" has run out.
   const mayHaveLapsed = Platform.OS === 'android' && canAskAgain && !refusedSinceLaunch;
 
@@ -78,7 +78,7 @@ async function read(
     const location = answer.granted ? await fix() : null;
 
     return {
-      denied: isRefusal(answer),
+      denied: isDenied(answer),
       position: location && toPosition(location),
     };
   } catch {

@@ -9,7 +9,7 @@ it.each([
   ['Piz da Lech (Boè)', 'Piz%20da%20Lech%20Bo%C3%A8'],
   ['Nord & Süd #2?', 'Nord%20%26%20S%C3%BCd%20%232%3F'],
 ])('drops a pin named %j', async (name, label) => {
-  await openInMapApp(46.55, 11.83, name);
+  await openInMapApp({ lat: 46.55, lng: 11.83 }, name);
 
   expect(openURL).toHaveBeenLastCalledWith(
     Platform.select({
@@ -22,5 +22,7 @@ it.each([
 it('rejects on a phone with no map app', async () => {
   openURL.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
 
-  await expect(openInMapApp(46.55, 11.83, 'Tridentina')).rejects.toThrow('No Activity');
+  await expect(openInMapApp({ lat: 46.55, lng: 11.83 }, 'Tridentina')).rejects.toThrow(
+    'No Activity',
+  );
 });

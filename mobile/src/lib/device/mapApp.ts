@@ -1,8 +1,9 @@
+import type { Spot } from '@cengia/core/search';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 /** Shows a point in the phone's own map app. Rejects where there is none. */
-export async function openInMapApp(lat: number, lng: number, name: string): Promise<void> {
+export async function openInMapApp({ lat, lng }: Spot, name: string): Promise<void> {
   const point = `${lat},${lng}`;
   // A bracket would end the label of a geo address, and `encodeURIComponent` leaves them in.
   const label = encodeURIComponent(name.replace(/[()]/g, ''));

@@ -1,6 +1,6 @@
 import { type Cell, toSpreadsheet } from '@cengia/core/account';
 import type { CheckIn } from '@cengia/core/checkins';
-import { localDay } from '@cengia/core/days';
+import { latestFirst, localDay } from '@cengia/core/days';
 
 import type { ExportContext, Exporter } from './exporter';
 
@@ -41,7 +41,7 @@ function rowOf(checkIn: CheckIn, { t, routes }: ExportContext): Cell[] {
 /** One line for each check-in, oldest first. A figure that is not recorded is an empty cell. */
 export const logbookAsCsv: Exporter = async (draft, context) => {
   const checkIns = await draft.all('checkIn');
-  checkIns.sort((a, b) => (a.date + a.createdAt < b.date + b.createdAt ? -1 : 1));
+  checkIns.sort(latestFirst(({ date, createdAt }) => date + createdAt)).reverse();
 
   const headings = COLUMNS.map((column) => context.t(`account.export.column.${column}`));
   const rows = checkIns.map((checkIn) => rowOf(checkIn, context));

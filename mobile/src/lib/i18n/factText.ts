@@ -1,4 +1,4 @@
-import type { EditableFacts, FactChanges } from '@cengia/core/routes';
+import { type EditableFacts, type FactChanges, parkingOf } from '@cengia/core/routes';
 import { metresBetween } from '@cengia/core/search';
 import type { TFunction } from 'i18next';
 
@@ -9,12 +9,12 @@ type FactName = keyof EditableFacts;
 
 /** With its distance, since nobody can judge bare coordinates. */
 function parkingText(t: TFunction, format: Format, facts: EditableFacts): string | null {
-  const { parkingLat: lat, parkingLng: lng } = facts;
-  if (lat === null || lng === null) return null;
+  const parking = parkingOf(facts);
+  if (!parking) return null;
 
-  const distance = format.distance(metresBetween(facts, { lat, lng }));
+  const distance = format.distance(metresBetween(facts, parking));
 
-  return `${format.coordinates(lat, lng)}\n${t('corrections.fromRoute', { distance })}`;
+  return `${format.coordinates(parking)}\n${t('corrections.fromRoute', { distance })}`;
 }
 
 /** One fact in words, or nothing if it is not recorded. */
@@ -29,7 +29,7 @@ function factText(
   switch (name) {
     case 'lat':
     case 'lng':
-      return format.coordinates(facts.lat, facts.lng);
+      return format.coordinates(facts);
     case 'parkingLat':
     case 'parkingLng':
       return parkingText(t, format, facts);

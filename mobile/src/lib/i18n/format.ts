@@ -1,4 +1,6 @@
+import { localDay } from '@cengia/core/days';
 import type { TimeOnRoute } from '@cengia/core/routes';
+import type { Spot } from '@cengia/core/search';
 
 const NO_BREAK = '\u00A0';
 
@@ -63,8 +65,13 @@ export class Format {
     return formatter.format(new Date(day));
   }
 
+  /** The day on which an instant fell, by this phone's clock. */
+  dayOf(instant: string, style?: DayStyle): string {
+    return this.day(localDay(new Date(instant)), style);
+  }
+
   /** With a decimal point in every language, as map apps and rescue services expect. */
-  coordinates(lat: number, lng: number): string {
+  coordinates({ lat, lng }: Spot): string {
     return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
   }
 }

@@ -1,4 +1,4 @@
-import type { Route } from '@cengia/core/routes';
+import { parkingOf, type Route } from '@cengia/core/routes';
 import { readGpx } from '@cengia/core/tracks';
 
 import type { CallApi } from '../api/client';
@@ -27,7 +27,7 @@ export class MapFailure extends Error {}
 async function areaOf(shelf: Shelf, route: Route): Promise<Bounds> {
   const track = await shelf.readPart(route.id, 'track');
   const line = track ? readGpx(track.content).segments.flat() : [];
-  const parking = { lat: route.parkingLat ?? route.lat, lng: route.parkingLng ?? route.lng };
+  const parking = parkingOf(route) ?? route;
 
   const [west, south, east, north] = boundsAround([route, parking, ...line], 0);
   const margin = MAP_MARGIN_DEGREES;

@@ -1,8 +1,16 @@
+import { daysBetween } from '@cengia/core/days';
+import type { Photo } from '@cengia/core/photos';
+import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
+
 import type { OwnStore } from '../sync/store';
 import { isPhotoFile, photoFileName } from './fileName';
 
-/** As long as the server keeps a backup: after that, no restore can lose the photo. */
-const KEPT_FOR_MS = 30 * 24 * 3_600_000;
+/** Once every backup holds a photo, no restore can lose it. */
+function isSafeOnServer({ status, createdAt }: Photo): boolean {
+  return (
+    status === 'visible' && daysBetween(createdAt, new Date().toISOString()) >= BACKUP_MAX_DAYS
+  );
+}
 
 /**
  * Frees the space of photos that are deleted, were never saved, or have long been on the server.
@@ -14,10 +22,7 @@ export async function tidyPhotoFiles(store: OwnStore): Promise<void> {
 
   const photos = await store.read((draft) => draft.all('photo'));
   const needed = photos
-    .filter(
-      ({ status, createdAt }) =>
-        status !== 'visible' || Date.now() - Date.parse(createdAt) < KEPT_FOR_MS,
-    )
+    .filter((photo) => !isSafeOnServer(photo))
     .map(({ id }) => photoFileName(id));
 
   for (const name of names) {

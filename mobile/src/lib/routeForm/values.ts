@@ -2,6 +2,7 @@ import {
   type Closure,
   type Grade,
   inLeapYear,
+  parkingOf,
   type Route,
   type RouteFeature,
 } from '@cengia/core/routes';
@@ -55,13 +56,13 @@ function closureValues(format: Format, closure?: Closure | null): ClosureValues 
 
 /** A route as the form first shows it. With no route, the form is blank. */
 export function formValues(format: Format, route: Partial<Route> = {}): RouteFormValues {
-  const spot = (lat: number | null = null, lng: number | null = null): string =>
-    lat === null || lng === null ? '' : format.coordinates(lat, lng);
+  const { lat, lng } = route;
+  const parking = parkingOf(route);
 
   return {
     name: route.name ?? '',
     altNames: route.altNames?.join(', ') ?? '',
-    position: spot(route.lat, route.lng),
+    position: lat === undefined || lng === undefined ? '' : format.coordinates({ lat, lng }),
     region: route.region ?? '',
     country: route.country ?? '',
     massif: route.massif ?? '',
@@ -73,7 +74,7 @@ export function formValues(format: Format, route: Partial<Route> = {}): RouteFor
     altMaxM: String(route.altMaxM ?? ''),
     difficulty: route.difficulty ?? null,
     features: route.features ?? [],
-    parking: spot(route.parkingLat, route.parkingLng),
+    parking: parking ? format.coordinates(parking) : '',
     trailhead: route.trailhead ?? '',
     trails: route.trails?.join(', ') ?? '',
     startsAt: route.startsAt ?? '',

@@ -73,6 +73,10 @@ export function checkAccess(
 }
 
 /** Checks a sign-in anew, for a request that has taken long. */
-export function admit(ctx: Context, authorization: string | undefined, access: Access): void {
+export function recheckAccess(
+  ctx: Context,
+  authorization: string | undefined,
+  access: Access,
+): void {
   checkAccess(ctx, { caller: identify(ctx, authorization), headers: { authorization } }, access);
 }

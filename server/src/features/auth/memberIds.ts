@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { readDeletions } from '../backups/deletions';
-import { finishedBackups } from '../backups/shelf';
+import { finishedBackups } from '../backups/folders';
 import { idKeys, retiredPrefixes } from './tables';
 
 /** Enough to keep an id from being given again. Thousands of Google accounts lead to each. */

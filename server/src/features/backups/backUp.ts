@@ -1,24 +1,25 @@
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
 import { addDays } from 'date-fns/addDays';
 
 import { type Context, openContext } from '../../context';
 import { DATABASE_FILE } from '../../db/open';
 import { inTransaction } from '../../db/transaction';
+import { flushFolder } from '../../disk';
 import { features } from '..';
 import { purgeDeleted } from '../account/purge';
 import { photoByMedia } from '../photos/queries';
 import { removePhoto, sweepDiscarded } from '../photos/removal';
-import { copyMedia, flush } from './media';
 import {
-  BACKUP_MAX_DAYS,
   backupName,
   backupsFolder,
   finishedBackups,
   removeExpiredBackups,
   UNFINISHED,
-} from './shelf';
+} from './folders';
+import { copyMedia } from './media';
 
 interface BackupReport {
   folder: string;
@@ -68,7 +69,7 @@ export async function backUp(ctx: Context): Promise<BackupReport> {
 
     // Under the write lock, so that no deletion is being noted in the folder as it moves.
     inTransaction(ctx.db, () => renameSync(unfinished, folder));
-    await flush(backupsFolder(ctx.dataDir));
+    await flushFolder(backupsFolder(ctx.dataDir));
 
     return { folder, photosWithoutFiles };
   } finally {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import type { Context } from '../../context';
 import { sha256 } from '../auth/sha256';
-import { listBackups } from './shelf';
+import { listBackups } from './folders';
 
 /** In a backup's folder: a hash of the id of each account that has been deleted since. */
 const DELETIONS_FILE = 'deleted-since';

@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import type { Feature } from '../feature';
 import { noteDeletion } from './deletions';
 import { stagingFolder } from './folderLock';
-import { removeExpiredBackups } from './shelf';
+import { removeExpiredBackups } from './folders';
 
 export const backupsFeature: Feature = {
   forget: noteDeletion,

@@ -1,26 +1,24 @@
-import { link, open, readFile, writeFile } from 'node:fs/promises';
+import { link, readFile, writeFile } from 'node:fs/promises';
 
 import { MEDIA_SIZES, type Photo } from '@cengia/core/photos';
 import { ne } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { makeMediaFolders, mediaFile, mediaFolder } from '../photos/storage';
+import { flushFolder } from '../../disk';
+import {
+  makeMediaFolders,
+  mediaFile,
+  mediaFolder,
+  type Version,
+  VERSIONS,
+} from '../photos/storage';
 import { photos } from '../photos/tables';
-
-type Version = Parameters<typeof mediaFile>[1];
 
 interface Sources {
   /** The data folder, or the backup, to copy from. */
   from: string;
   /** An earlier backup, whose files are shared so that each photo takes its space once. */
   sharingWith?: string;
-}
-
-/** Makes the names in a folder, or the bytes of a file, survive a power cut. */
-export async function flush(path: string): Promise<void> {
-  const handle = await open(path);
-
-  await handle.sync().finally(() => handle.close());
 }
 
 /** False if there is no such file. */
@@ -71,9 +69,7 @@ export async function copyMedia(copy: Context, sources: Sources): Promise<Photo[
     if (!(await copyPhoto(copy, photo, sources))) missing.push(photo);
   }
 
-  for (const version of ['received', ...MEDIA_SIZES] as const) {
-    await flush(mediaFolder(copy, version));
-  }
+  for (const version of VERSIONS) await flushFolder(mediaFolder(copy, version));
 
   return missing;
 }

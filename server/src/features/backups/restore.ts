@@ -6,6 +6,7 @@ import { eq, isNotNull } from 'drizzle-orm';
 import { type Context, openContext } from '../../context';
 import { DATABASE_FILE } from '../../db/open';
 import { inTransaction } from '../../db/transaction';
+import { flushFolder } from '../../disk';
 import { features } from '..';
 import { deleteAccount } from '../account/deletion';
 import { users } from '../members/tables';
@@ -15,8 +16,8 @@ import { routes } from '../routes/tables';
 import { startEpoch } from '../sync/changes';
 import { readDeletions } from './deletions';
 import { claimDataFolder, replacedFolder, stagingFolder } from './folderLock';
-import { copyMedia, flush } from './media';
-import { backupName, finishedBackups, UNFINISHED } from './shelf';
+import { backupName, finishedBackups, UNFINISHED } from './folders';
+import { copyMedia } from './media';
 
 const DATA_NAMES = [DATABASE_FILE, `${DATABASE_FILE}-wal`, `${DATABASE_FILE}-shm`, 'media'];
 
@@ -130,7 +131,7 @@ function moveData(from: string, to: string): void {
 async function swap(dataDir: string): Promise<void> {
   moveData(dataDir, join(replacedFolder(dataDir), backupName(new Date())));
   moveData(stagingFolder(dataDir), dataDir);
-  await flush(dataDir);
+  await flushFolder(dataDir);
 
   rmSync(replacedFolder(dataDir), { recursive: true });
 }

@@ -4,10 +4,10 @@ import {
   type NewCorrection,
   OPEN_CORRECTIONS_MAX,
 } from '@cengia/core/corrections';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { finderBy } from '../../db/finder';
 import { found, Refusal } from '../../http/refusal';
 import { notify } from '../inbox/notify';
 import { changeRoute, checkChanges } from '../routes/editing';
@@ -16,16 +16,7 @@ import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { corrections } from './tables';
 
-const correctionById = prepared((db) =>
-  db
-    .select()
-    .from(corrections)
-    .where(eq(corrections.id, sql.placeholder('id'))),
-);
-
-function findCorrection(ctx: Context, id: string): Correction | undefined {
-  return correctionById(ctx.db).get({ id });
-}
+const findCorrection = finderBy(corrections, corrections.id);
 
 export const ownCorrection = new Ownership(
   'correction',

@@ -1,23 +1,13 @@
 import { type List, listItemId, type ListItemKey } from '@cengia/core/lists';
-import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { finderBy } from '../../db/finder';
 import { isMember, memberIdsOf } from '../groups/roster';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { lists } from './tables';
 
-const listById = prepared((db) =>
-  db
-    .select()
-    .from(lists)
-    .where(eq(lists.id, sql.placeholder('id'))),
-);
-
-export function findList(ctx: Context, id: string): List | undefined {
-  return listById(ctx.db).get({ id });
-}
+export const findList = finderBy(lists, lists.id);
 
 /** A list's keepers edit it and hold it on their phones: its owner, or everyone in its group. */
 export function keepersOf(ctx: Context, list: List): string[] {

@@ -1,8 +1,8 @@
 import { type NewPhoto, newPhotoSchema, PHOTO_MAX_MB } from '@cengia/core/photos';
 import type { FastifyRequest } from 'fastify';
 
+import { writeDurably } from '../../disk';
 import { Refusal } from '../../http/refusal';
-import { writeDurably } from './storage';
 
 const FILE_MAX_BYTES = PHOTO_MAX_MB * 1024 * 1024;
 const FORM_MAX_BYTES = FILE_MAX_BYTES + 64 * 1024;
@@ -41,7 +41,7 @@ async function readParts(request: FastifyRequest, path: string): Promise<object>
 }
 
 /** The parser's errors carry no status. Only one from the disk is our own fault. */
-function blame(error: NodeJS.ErrnoException): Error {
+function toFormError(error: NodeJS.ErrnoException): Error {
   if (error instanceof Refusal || error.syscall) return error;
 
   return new Refusal(400, 'invalid', `The form cannot be read: ${error.message}`);
@@ -57,7 +57,7 @@ export async function receiveForm(request: FastifyRequest, path: string): Promis
   const fields = await readParts(request, path).catch((error: Error) => {
     // Some clients read no answer until they have sent everything.
     request.raw.unpipe().resume();
-    throw blame(error);
+    throw toFormError(error);
   });
 
   const form = newPhotoSchema.safeParse(fields);

@@ -2,10 +2,10 @@ import { photoApi } from '@cengia/core/photos';
 import multipart from '@fastify/multipart';
 
 import type { Feature } from '../feature';
-import { Darkroom } from './darkroom';
 import { servePhoto } from './download';
 import { galleryOf, photosOf } from './gallery';
 import { likePhoto, loadLike, unlikePhoto } from './likes';
+import { PhotoProcessor } from './processor';
 import { ownPhoto } from './queries';
 import { forgetPhotos, removePhoto, sweepAbandoned, sweepDiscarded } from './removal';
 import { makeMediaFolders } from './storage';
@@ -14,16 +14,16 @@ import { receivePhoto } from './upload';
 export const photosFeature: Feature = {
   async serve(api) {
     const { app, ctx } = api;
-    const darkroom = new Darkroom(ctx, app.log);
+    const processor = new PhotoProcessor(ctx, app.log);
 
     await makeMediaFolders(ctx);
     await app.register(multipart);
-    app.addHook('onReady', () => darkroom.wake());
-    app.addHook('onClose', () => darkroom.stop());
+    app.addHook('onReady', () => processor.wake());
+    app.addHook('onClose', () => processor.stop());
 
     api.handle(photoApi.upload, async (call) => {
       const photo = await receivePhoto(ctx, call);
-      darkroom.wake();
+      processor.wake();
 
       return photo;
     });

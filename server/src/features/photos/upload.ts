@@ -11,7 +11,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
 import { notAllowed, Refusal } from '../../http/refusal';
-import { admit } from '../auth/callers';
+import { recheckAccess } from '../auth/callers';
 import { checkIns } from '../checkins/tables';
 import { requireRoute } from '../routes/queries';
 import { romeDay } from '../scores/periods';
@@ -87,7 +87,7 @@ export async function receivePhoto(
     const size = await inspectImage(path);
 
     // An upload can take minutes, in which the account may have been deleted.
-    admit(ctx, request.headers.authorization, 'member');
+    recheckAccess(ctx, request.headers.authorization, 'member');
 
     photo = commit(() =>
       createPhoto(ctx, {

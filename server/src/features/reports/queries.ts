@@ -2,6 +2,7 @@ import { type NewReport, type Report, REPORTS_TO_HIDE, type TargetKey } from '@c
 import { and, count, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { finderBy } from '../../db/finder';
 import { found, Refusal } from '../../http/refusal';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
@@ -10,7 +11,7 @@ import { findTarget, hideTarget, restoreTarget } from './targets';
 
 export const ownReport = new Ownership<Report>(
   'report',
-  (ctx, id) => ctx.db.select().from(reports).where(eq(reports.id, id)).get(),
+  finderBy(reports, reports.id),
   (report, userId) => report.reporterId === userId,
 );
 

@@ -48,8 +48,8 @@ export function postReview(ctx: Context, userId: string, input: NewReview): Revi
   requireRoute(ctx, input.routeId);
 
   const existing = reviewRow(ctx, userId, input.routeId);
-  const namesake = ctx.db.select().from(reviews).where(eq(reviews.id, input.id)).get();
-  if (namesake && namesake.id !== existing?.id) throw idTaken();
+  const withSameId = ctx.db.select().from(reviews).where(eq(reviews.id, input.id)).get();
+  if (withSameId && withSameId.id !== existing?.id) throw idTaken();
   if (existing) return revise(ctx, existing, input);
 
   const createdAt = ctx.now().toISOString();

@@ -1,8 +1,8 @@
 import type { NewTip, Tip } from '@cengia/core/tips';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
 import { settlePoints } from '../posts/points';
 import { dropReports } from '../reports/drop';
@@ -12,16 +12,7 @@ import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { tips } from './tables';
 
-const tipById = prepared((db) =>
-  db
-    .select()
-    .from(tips)
-    .where(eq(tips.id, sql.placeholder('id'))),
-);
-
-export function findTip(ctx: Context, id: string): Tip | undefined {
-  return tipById(ctx.db).get({ id });
-}
+export const findTip = finderBy(tips, tips.id);
 
 export const ownTip = new Ownership('tip', findTip, (tip, userId) => tip.userId === userId);
 

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { RouteFacts } from '@cengia/core/routes';
 import {
@@ -8,10 +8,10 @@ import {
   trackApi,
   TrackFault,
 } from '@cengia/core/tracks';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { finderBy } from '../../db/finder';
 import { nextUpdatedAt, requireRoute } from '../routes/queries';
 import { routes } from '../routes/tables';
 import { tracks } from './tables';
@@ -25,16 +25,7 @@ const POSITION_SLACK_M = 2000;
 /** What a route is taken to be when its length is not recorded. */
 const LONG_ROUTE_M = 8000;
 
-const trackByRoute = prepared((db) =>
-  db
-    .select()
-    .from(tracks)
-    .where(eq(tracks.routeId, sql.placeholder('routeId'))),
-);
-
-export function findTrack(ctx: Context, routeId: string): TrackRow | undefined {
-  return trackByRoute(ctx.db).get({ routeId });
-}
+export const findTrack = finderBy(tracks, tracks.routeId);
 
 /** Any part of a route lies within its length of its position. A line further off is another's. */
 function checkNearRoute(segments: Segment[], route: RouteFacts): void {
@@ -52,7 +43,7 @@ function checkNearRoute(segments: Segment[], route: RouteFacts): void {
 
 /** The path names the line by its hash, so that a phone can tell when its copy is out of date. */
 function gpxPathOf(routeId: string, track: Track): string {
-  const version = createHash('sha256').update(JSON.stringify(track)).digest('hex').slice(0, 12);
+  const version = hash('sha256', JSON.stringify(track)).slice(0, 12);
 
   return `${trackApi.download.path.replace(':id', encodeURIComponent(routeId))}?v=${version}`;
 }

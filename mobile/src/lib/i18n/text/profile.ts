@@ -17,7 +17,6 @@ export const profile = defineText({
     guestTitle: 'Keep a logbook',
     guestMessage:
       'Log each climb in two taps, with or without a signal, and watch the metres add up.',
-    write: { editMe: 'Change to your profile' },
   },
   it: {
     tabs: { stats: 'Statistiche', logbook: 'Diario', activity: 'Attività', photos: 'Foto' },
@@ -35,7 +34,6 @@ export const profile = defineText({
     guestTitle: 'Tieni un diario',
     guestMessage:
       'Registra ogni salita in due tocchi, anche senza segnale, e guarda crescere i metri.',
-    write: { editMe: 'Modifica del profilo' },
   },
   de: {
     tabs: { stats: 'Statistik', logbook: 'Tourenbuch', activity: 'Aktivität', photos: 'Fotos' },
@@ -53,6 +51,5 @@ export const profile = defineText({
     guestTitle: 'Führe ein Tourenbuch',
     guestMessage:
       'Trag jede Tour mit zwei Fingertipps ein, auch ohne Empfang, und sammle Höhenmeter.',
-    write: { editMe: 'Änderung deines Profils' },
   },
 });

@@ -7,16 +7,17 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
+import { writeDurably } from '../../disk';
 import { renderImage } from './images';
 import { photoByMedia } from './queries';
-import { mediaFile, removeMedia, writeDurably } from './storage';
+import { mediaFile, removeMedia } from './storage';
 import { photos } from './tables';
 import { changeStatus } from './visibility';
 
 const RETRY_MS = 60_000;
 
 /** Processes pending photos, one at a time. Its queue is the table, so a restart loses nothing. */
-export class Darkroom {
+export class PhotoProcessor {
   private work = Promise.resolve();
   private retry: NodeJS.Timeout | undefined;
   private stopped = false;
@@ -28,7 +29,7 @@ export class Darkroom {
 
   wake(): void {
     this.work = this.work
-      .then(() => this.developAll())
+      .then(() => this.processAll())
       .catch((error: unknown) => {
         // A full disk is no fault of the photo, which stays pending.
         this.log.error(error, 'Photo processing has paused');
@@ -43,7 +44,7 @@ export class Darkroom {
     await this.work;
   }
 
-  private async developAll(): Promise<void> {
+  private async processAll(): Promise<void> {
     while (!this.stopped) {
       const oldest = this.ctx.db
         .select()
@@ -54,11 +55,11 @@ export class Darkroom {
         .get();
       if (!oldest) return;
 
-      await this.develop(oldest);
+      await this.process(oldest);
     }
   }
 
-  private async develop(photo: Photo): Promise<void> {
+  private async process(photo: Photo): Promise<void> {
     const { ctx } = this;
     const status = (await this.render(photo)) ? 'visible' : 'failed';
 

@@ -1,13 +1,11 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
 import { parseISO } from 'date-fns/parseISO';
 import { subHours } from 'date-fns/subHours';
 
 import type { Context } from '../../context';
-
-/** What members are promised when they delete their account. */
-export const BACKUP_MAX_DAYS = 30;
 
 /** Housekeeping comes round hourly, and must not be late. */
 const KEPT_HOURS = BACKUP_MAX_DAYS * 24 - 2;
@@ -32,13 +30,13 @@ interface Backup {
 
 /** Newest first, unfinished ones included. */
 export function listBackups(dataDir: string): Backup[] {
-  const shelf = backupsFolder(dataDir);
-  const names = existsSync(shelf) ? readdirSync(shelf).sort().reverse() : [];
+  const parent = backupsFolder(dataDir);
+  const names = existsSync(parent) ? readdirSync(parent).sort().reverse() : [];
 
   return names.flatMap((name) => {
     const time = BACKUP_NAME.exec(name)?.[0];
 
-    return time ? { folder: join(shelf, name), madeAt: parseISO(time) } : [];
+    return time ? { folder: join(parent, name), madeAt: parseISO(time) } : [];
   });
 }
 
