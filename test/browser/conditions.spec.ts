@@ -87,9 +87,9 @@ test('conditions that did not load are not shown as no reports', async ({ phone 
 test('a moderator hides a false report, and its warning goes too', async ({ server, phone }) => {
   const body = aConditionReport({ date: '2025-07-30', conditions: ['rockfall'] });
   await server.member('Ben').call(conditionApi.create, { body });
-  server.member('Mo', 'moderator');
+  server.member('Marta', 'moderator');
 
-  await phone.signIn('Mo');
+  await phone.signIn('Marta');
   await openInLateJuly(server, phone);
   await phone.button('Hide as false').click();
   await expect(phone.text('Hide this report?')).toBeVisible();

@@ -10,7 +10,7 @@ export class WatchedDatabases implements Databases {
   /** The name of the file that was found damaged. */
   readonly damaged = createStore<string | null>(() => null);
 
-  private readonly openFiles = new Set<SqlFile>();
+  private readonly openFiles = new Map<string, SqlFile>();
 
   constructor(private readonly databases: Databases) {}
 
@@ -20,13 +20,14 @@ export class WatchedDatabases implements Databases {
       throw error;
     };
 
-    const file = await this.databases.open(name).catch(notice);
-    this.openFiles.add(file);
+    // A launch that failed has left its files open.
+    const file = this.openFiles.get(name) ?? (await this.databases.open(name).catch(notice));
+    this.openFiles.set(name, file);
 
     return {
       query: (sql, params) => file.query(sql, params).catch(notice),
       execute: (script) => file.execute(script).catch(notice),
-      close: () => this.close(file),
+      close: () => this.close(name),
     };
   }
 
@@ -34,15 +35,18 @@ export class WatchedDatabases implements Databases {
     return this.databases.remove(name);
   }
 
-  /** Closes every file first, also those of failed launches: an open one cannot be removed. */
   async removeDamaged(): Promise<void> {
     const name = this.damaged.getState();
+    if (name === null) return;
 
-    for (const file of [...this.openFiles]) await this.close(file);
-    if (name !== null) await this.remove(name);
+    await this.close(name);
+    await this.remove(name);
   }
 
-  private async close(file: SqlFile): Promise<void> {
-    if (this.openFiles.delete(file)) await file.close();
+  private async close(name: string): Promise<void> {
+    const file = this.openFiles.get(name);
+
+    this.openFiles.delete(name);
+    await file?.close();
   }
 }
