@@ -234,7 +234,7 @@ CREATE TABLE `photos` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `photos_media` ON `photos` (`media_id`);--> statement-breakpoint
 CREATE INDEX `photos_user` ON `photos` (`user_id`,`status`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `photos_gallery` ON `photos` (`status`,`route_id`,like_count desc,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photos_gallery` ON `photos` (`status`,`route_id`,like_count desc,`created_at`,`id`,`user_id`,`check_in_id`,`media_id`,`width`,`height`);--> statement-breakpoint
 CREATE INDEX `photos_featured` ON `photos` (`status`,`route_id`,recent_like_count desc,`created_at`,`id`) WHERE recent_like_count > 0;--> statement-breakpoint
 CREATE INDEX `photos_check_in` ON `photos` (`check_in_id`);--> statement-breakpoint
 CREATE TABLE `reports` (

@@ -20,6 +20,8 @@ export function openDatabase(dataDir: string): Db {
   client.pragma('synchronous = FULL');
   // A longer log costs no durability, and copies a page that many writes touch back only once.
   client.pragma('wal_autocheckpoint = 8000');
+  // In kB: room for the members' names and sessions, which nearly every request reads.
+  client.pragma('cache_size = -32000');
   client.pragma('foreign_keys = ON');
   // Deleted rows are overwritten, not left in free pages.
   client.pragma('secure_delete = ON');

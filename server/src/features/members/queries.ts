@@ -1,13 +1,21 @@
 import { DISPLAY_NAME_MAX, type Me } from '@cengia/core/members';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { found } from '../../http/refusal';
 import { badgesOf } from '../scores/badges';
 import { markChanged } from '../sync/changes';
 import { users } from './tables';
 
 const NAMELESS = 'Climber';
+
+const userById = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('id'))),
+);
 
 /** Adds a member, who accepted the terms by signing in. */
 export function createMember(ctx: Context, id: string, name: string): void {
@@ -31,7 +39,7 @@ export function changeMember(
 }
 
 export function loadMe(ctx: Context, id: string): Me {
-  const user = found(ctx.db.select().from(users).where(eq(users.id, id)).get());
+  const user = found(userById(ctx.db).get({ id }));
   const { completedCount, maxAltitudeM, totalGainM, regionsCount } = user;
 
   return {

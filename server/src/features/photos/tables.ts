@@ -37,6 +37,12 @@ export const photos = sqliteTable(
       sql`like_count desc`,
       table.createdAt,
       table.id,
+      // With the rest of what a gallery shows, its page is one stretch of this index.
+      table.userId,
+      table.checkInId,
+      table.mediaId,
+      table.width,
+      table.height,
     ),
     index('photos_featured')
       .on(table.status, table.routeId, sql`recent_like_count desc`, table.createdAt, table.id)

@@ -77,5 +77,5 @@ export function standingsBehind(ctx: Context, board: Board, mark: Mark): Standin
 }
 
 export function viewerStanding(ctx: Context, board: Board): Standing | undefined {
-  return ofViewer(ctx, board)[0];
+  return board.subjectType === 'user' ? ofViewer(ctx, board)[0] : undefined;
 }
