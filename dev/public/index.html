@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a screen behind keeps its size. A list of no height would draw every row. */
+      [style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
