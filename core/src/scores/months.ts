@@ -15,13 +15,18 @@ export function checkInsPerMonth(
   today: string,
 ): MonthCount[] {
   const end = new Date(today);
-  const dates = checkIns.filter((checkIn) => !checkIn.imported).map((checkIn) => checkIn.date);
+  const counts = new Map<string, number>();
+
+  for (const { date, imported } of checkIns) {
+    const month = date.slice(0, 7);
+    if (!imported) counts.set(month, (counts.get(month) ?? 0) + 1);
+  }
 
   return Array.from({ length: MONTHS_SHOWN }, (_, index) => {
     const monthsBack = MONTHS_SHOWN - 1 - index;
     const start = new Date(Date.UTC(end.getUTCFullYear(), end.getUTCMonth() - monthsBack));
     const month = start.toISOString().slice(0, 7);
 
-    return { month, count: dates.filter((date) => date.startsWith(month)).length };
+    return { month, count: counts.get(month) ?? 0 };
   });
 }

@@ -8,29 +8,39 @@ import {
 } from '@cengia/core/scores';
 import { useMemo } from 'react';
 
+import { oncePer } from '../utils/oncePer';
 import { useCatalogue } from './useCatalogue';
 import { useMe, useRecords } from './useRecords';
+
+const NOTHING_CLIMBED: ReadonlyMap<string, number> = new Map();
+
+function isEarlier(a: CheckIn, b: CheckIn): boolean {
+  return a.date === b.date ? a.createdAt < b.createdAt : a.date < b.date;
+}
+
+const latestFirst = oncePer((checkIns: CheckIn[]) =>
+  checkIns.slice().sort((a, b) => (isEarlier(a, b) ? 1 : -1)),
+);
+
+const timesByRoute = oncePer((checkIns: CheckIn[]) => {
+  const times = new Map<string, number>();
+  for (const { routeId } of checkIns) times.set(routeId, (times.get(routeId) ?? 0) + 1);
+
+  return times;
+});
 
 /** The member's check-ins, latest climb first. */
 export function useLogbook(): CheckIn[] | undefined {
   const checkIns = useRecords('checkIn');
 
-  return useMemo(
-    () => checkIns?.slice().sort((a, b) => (a.date + a.createdAt < b.date + b.createdAt ? 1 : -1)),
-    [checkIns],
-  );
+  return checkIns && latestFirst(checkIns);
 }
 
-/** How often the member has climbed each route. Call it once for a list, not in each row. */
+/** How often the member has climbed each route. */
 export function useTimesClimbed(): ReadonlyMap<string, number> {
   const checkIns = useRecords('checkIn');
 
-  return useMemo(() => {
-    const times = new Map<string, number>();
-    for (const { routeId } of checkIns ?? []) times.set(routeId, (times.get(routeId) ?? 0) + 1);
-
-    return times;
-  }, [checkIns]);
+  return checkIns ? timesByRoute(checkIns) : NOTHING_CLIMBED;
 }
 
 interface Achievements {

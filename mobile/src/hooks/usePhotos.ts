@@ -57,6 +57,22 @@ export function useOwnPhotos(
   return photos;
 }
 
+/** Each check-in's photos as they were added. Call it once for a list, not in each row. */
+export function usePhotosByCheckIn(): ReadonlyMap<string, ShownPhoto[]> {
+  const newestFirst = useOwnPhotos();
+
+  return useMemo(() => {
+    const albums = new Map<string, ShownPhoto[]>();
+
+    for (const photo of newestFirst ?? []) {
+      const { checkInId } = photo;
+      if (checkInId) albums.set(checkInId, [photo, ...(albums.get(checkInId) ?? [])]);
+    }
+
+    return albums;
+  }, [newestFirst]);
+}
+
 /** A route's gallery as the server last sent it, with what the member has added or deleted since. */
 export function useGallery(routeId: string): Album {
   const memberId = useAccount()?.id;

@@ -1,6 +1,6 @@
 import type { Route } from '@cengia/core/routes';
 import { RouteIndex, type RouteOrder, sortRoutes, type Spot } from '@cengia/core/search';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useCatalogue } from './useCatalogue';
@@ -9,7 +9,7 @@ const TYPING_PAUSE_MS = 150;
 
 let latestIndex: RouteIndex | undefined;
 
-/** All screens share one index. It is built by the first search, so that no launch waits for it. */
+/** All screens share one index. */
 function indexOf(routes: Route[]): RouteIndex {
   if (latestIndex?.routes !== routes) latestIndex = new RouteIndex(routes, latestIndex);
 
@@ -26,6 +26,12 @@ export function useRouteSearch(
   const [paused] = useDebounce(query, TYPING_PAUSE_MS);
   // Emptying the field is not typing, and needs no pause.
   const sought = query === '' ? '' : paused;
+
+  // Built in the pause after the first letter, so that neither a launch nor the results wait for it.
+  const typing = query !== '';
+  useEffect(() => {
+    if (typing) indexOf(listed);
+  }, [typing, listed]);
 
   const sorted = useMemo(() => sortRoutes(listed, order, from), [listed, order, from]);
 

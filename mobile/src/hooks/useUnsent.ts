@@ -5,20 +5,15 @@ import type { RecordKey } from '../lib/sync/kinds/kind';
 import { unsentWrites } from '../lib/sync/queue';
 import { QUEUE } from '../lib/sync/store';
 import type { PendingWrite } from '../lib/sync/tables';
+import { oncePer } from '../utils/oncePer';
 import { useAccount } from './useAccount';
 import { useOwnRows } from './useRecords';
 
 type UnsentState = 'waiting' | 'failed';
 
 // Every row of a list asks about its record, so each reading of the queue is gone through once.
-const statesByQueue = new WeakMap<PendingWrite[], Map<RecordKey, UnsentState>>();
-
-function statesOf(queue: PendingWrite[]): Map<RecordKey, UnsentState> {
-  const known = statesByQueue.get(queue);
-  if (known) return known;
-
+const statesOf = oncePer((queue: PendingWrite[]) => {
   const states = new Map<RecordKey, UnsentState>();
-  statesByQueue.set(queue, states);
 
   for (const write of queue) {
     const record = kindOf(write).target(write.payload);
@@ -28,7 +23,7 @@ function statesOf(queue: PendingWrite[]): Map<RecordKey, UnsentState> {
   }
 
   return states;
-}
+});
 
 /** The member's writes that the server does not have yet, oldest first. */
 export function useUnsent(): PendingWrite[] | undefined {

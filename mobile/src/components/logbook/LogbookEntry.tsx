@@ -1,13 +1,13 @@
 import type { CheckIn } from '@cengia/core/checkins';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
-import { useOwnPhotos } from '../../hooks/usePhotos';
+import type { ShownPhoto } from '../../hooks/usePhotos';
 import { ConditionTags } from '../conditions/ConditionTags';
 import { UnsentMark } from '../outbox/UnsentMark';
 import { PhotoMosaic } from '../photos/PhotoMosaic';
@@ -18,12 +18,15 @@ import { Stars } from '../ui/Stars';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
-export function LogbookEntry({ checkIn }: { checkIn: CheckIn }): ReactNode {
+interface Props {
+  checkIn: CheckIn;
+  photos?: ShownPhoto[];
+}
+
+export const LogbookEntry = memo(function LogbookEntry({ checkIn, photos }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const route = useCatalogue().byId.get(checkIn.routeId);
-  const album = { checkInId: checkIn.id };
-  const photos = useOwnPhotos(album) ?? [];
 
   const name = route?.name ?? t('logbook.unsyncedRoute');
   const day = format.day(checkIn.date);
@@ -55,10 +58,10 @@ export function LogbookEntry({ checkIn }: { checkIn: CheckIn }): ReactNode {
         />
       </View>
 
-      <PhotoMosaic photos={photos} album={album} tiles="small" />
+      {photos && <PhotoMosaic photos={photos} album={{ checkInId: checkIn.id }} tiles="small" />}
       {checkIn.note !== null && <Text variant="small">{checkIn.note}</Text>}
       <ConditionTags conditions={checkIn.conditions} />
       <UnsentMark record={`checkIn:${checkIn.id}`} />
     </Card>
   );
-}
+});

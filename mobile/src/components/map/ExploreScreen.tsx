@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFoundRoutes } from '../../hooks/useFoundRoutes';
@@ -12,8 +12,11 @@ import { RouteMap } from './RouteMap';
 /** The Map tab. The map stays under the list, and so keeps its place. */
 export function ExploreScreen(): ReactNode {
   const found = useFoundRoutes();
-  const onMap = useFinder(({ view }) => view === 'map');
   const [topic, setTopic] = useState<FilterTopic | null>(null);
+  const closeFilters = useCallback(() => setTopic(null), []);
+
+  // The first letter opens the list, and must show in the field without waiting for it.
+  const onMap = useDeferredValue(useFinder(({ view }) => view === 'map'));
 
   // Nobody sees the map under the list, so typing there does not redraw it.
   const [mapped, setMapped] = useState(found.routes);
@@ -24,7 +27,7 @@ export function ExploreScreen(): ReactNode {
       <RouteMap routes={mapped} hidden={!onMap} />
       <SearchBar floating={onMap} onOpenFilters={() => setTopic('all')} />
       {onMap ? <MapNotices found={found} /> : <Results found={found} onOpenFilter={setTopic} />}
-      <FilterSheet topic={topic} found={found} onClose={() => setTopic(null)} />
+      <FilterSheet topic={topic} found={found} onClose={closeFilters} />
     </View>
   );
 }

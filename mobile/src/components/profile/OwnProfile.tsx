@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAchievements, useLogbook } from '../../hooks/useLogbook';
+import { usePhotosByCheckIn } from '../../hooks/usePhotos';
 import { LogbookEntry } from '../logbook/LogbookEntry';
 import { UnsentBanner } from '../outbox/UnsentBanner';
 import { OwnPhotos } from '../photos/OwnPhotos';
@@ -21,6 +22,7 @@ const TABS = ['stats', 'logbook', 'photos'] as const;
 export function OwnProfile({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();
   const logbook = useLogbook();
+  const photos = usePhotosByCheckIn();
   const { tally } = useAchievements();
   const [tab, setTab] = useState<(typeof TABS)[number]>('stats');
   const options = TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }));
@@ -29,7 +31,7 @@ export function OwnProfile({ me }: { me: Me }): ReactNode {
     <CardList
       data={tab === 'logbook' ? logbook : []}
       keyExtractor={(checkIn) => checkIn.id}
-      renderItem={({ item }) => <LogbookEntry checkIn={item} />}
+      renderItem={({ item }) => <LogbookEntry checkIn={item} photos={photos.get(item.id)} />}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <UnsentBanner />

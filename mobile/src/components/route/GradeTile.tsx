@@ -1,11 +1,17 @@
 import type { Grade } from '@cengia/core/routes';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { gradeColours } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 
-export function GradeTile({ grade, size = 40 }: { grade: Grade; size?: number }): ReactNode {
+export const GradeTile = memo(function GradeTile({
+  grade,
+  size = 40,
+}: {
+  grade: Grade;
+  size?: number;
+}): ReactNode {
   const { fill, text } = gradeColours[grade];
 
   return (
@@ -22,4 +28,4 @@ export function GradeTile({ grade, size = 40 }: { grade: Grade; size?: number })
       </Text>
     </View>
   );
-}
+});

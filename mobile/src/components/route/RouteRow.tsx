@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Mountain from 'lucide-react-native/icons/mountain';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -55,7 +55,11 @@ interface Props {
 }
 
 /** Grade, name, figures and closure, for a card that holds other controls beside them. */
-export function RouteSummary({ route, timesClimbed, children }: Props): ReactNode {
+export const RouteSummary = memo(function RouteSummary({
+  route,
+  timesClimbed,
+  children,
+}: Props): ReactNode {
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <GradeTile grade={route.difficulty} />
@@ -68,7 +72,7 @@ export function RouteSummary({ route, timesClimbed, children }: Props): ReactNod
       </View>
     </View>
   );
-}
+});
 
 interface RowProps extends Props {
   onPress?: () => void;

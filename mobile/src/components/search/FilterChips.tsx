@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -58,7 +58,11 @@ export function SetFilterChips(): ReactNode {
 }
 
 /** For the list: every filter but the grades, which have a row of their own. */
-export function FilterChips({ onOpen }: { onOpen: (name: FilterName) => void }): ReactNode {
+export const FilterChips = memo(function FilterChips({
+  onOpen,
+}: {
+  onOpen: (name: FilterName) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const summaries = useFilterSummaries().filter(({ name }) => name !== 'grades');
 
@@ -80,4 +84,4 @@ export function FilterChips({ onOpen }: { onOpen: (name: FilterName) => void }):
       )}
     </ChipRow>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { FilteredRoutes } from '@cengia/core/search';
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** One filter or all of them. A change takes effect at once, so closing loses nothing. */
-export function FilterSheet({ topic, found, onClose }: Props): ReactNode {
+export const FilterSheet = memo(function FilterSheet({ topic, found, onClose }: Props): ReactNode {
   const { t } = useTranslation();
 
   // The sheet keeps its content while it slides away.
@@ -83,4 +83,4 @@ export function FilterSheet({ topic, found, onClose }: Props): ReactNode {
         : CONTROLS[shown]}
     </Sheet>
   );
-}
+});

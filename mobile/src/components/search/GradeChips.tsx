@@ -1,5 +1,5 @@
 import { GRADES } from '@cengia/core/routes';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { toggleFilter, useFinder } from '../../store/finder';
@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 /** A chosen grade takes the colour of its markers. */
-export function GradeChips(): ReactNode {
+export const GradeChips = memo(function GradeChips(): ReactNode {
   const grades = useFinder(({ filters }) => filters.grades);
 
   return (
@@ -38,4 +38,4 @@ export function GradeChips(): ReactNode {
       })}
     </View>
   );
-}
+});

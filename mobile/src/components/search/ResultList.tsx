@@ -1,8 +1,8 @@
 import type { Route } from '@cengia/core/routes';
-import { type FilteredRoutes, metresBetween } from '@cengia/core/search';
+import { type FilteredRoutes, metresBetween, type Spot } from '@cengia/core/search';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -15,8 +15,32 @@ import { CardList } from '../ui/CardList';
 import { Text } from '../ui/Text';
 import { LeftOutNote, NoMatch } from './Shortfall';
 
-export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
+interface RowProps {
+  route: Route;
+  timesClimbed?: number;
+  position: Spot | null;
+}
+
+const ResultRow = memo(function ResultRow({ route, timesClimbed, position }: RowProps): ReactNode {
   const format = useFormat();
+
+  return (
+    <RouteRow
+      route={route}
+      timesClimbed={timesClimbed}
+      end={
+        position && (
+          <Text variant="digits" tone="faint">
+            {format.distance(metresBetween(position, route))}
+          </Text>
+        )
+      }
+      onPress={() => router.push(`/route/${route.id}`)}
+    />
+  );
+});
+
+export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
   const position = useKnownPosition();
   const timesClimbed = useTimesClimbed();
   const mapTrouble = useFinder((finder) => finder.mapTrouble);
@@ -43,18 +67,7 @@ export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
       ListHeaderComponent={mapTrouble || found.notRecorded > 0 ? notices : null}
       ListEmptyComponent={NoMatch}
       renderItem={({ item: route }) => (
-        <RouteRow
-          route={route}
-          timesClimbed={timesClimbed.get(route.id)}
-          end={
-            position && (
-              <Text variant="digits" tone="faint">
-                {format.distance(metresBetween(position, route))}
-              </Text>
-            )
-          }
-          onPress={() => router.push(`/route/${route.id}`)}
-        />
+        <ResultRow route={route} timesClimbed={timesClimbed.get(route.id)} position={position} />
       )}
     />
   );

@@ -1,8 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 const MARGINS = { paddingHorizontal: 16, paddingBottom: 24 };
+
+/** How far rows are kept ready beyond each edge of the screen. */
+const DRAW_DISTANCE = 250;
 
 function Gap(): ReactNode {
   return <View className="h-2.5" />;
@@ -12,8 +15,12 @@ function Gap(): ReactNode {
 export function CardList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+  // New data draws the rows in view at once, and those beyond the edges in a turn of their own.
+  const settled = useDeferredValue(props.data) === props.data;
+
   return (
     <FlashList
+      drawDistance={settled ? DRAW_DISTANCE : 0}
       contentContainerStyle={MARGINS}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../../theme/tokens';
@@ -12,7 +12,12 @@ interface Props {
   filled?: boolean;
 }
 
-export function Icon({ as: Glyph, tone = 'ink', size = 20, filled }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  as: Glyph,
+  tone = 'ink',
+  size = 20,
+  filled,
+}: Props): ReactNode {
   const colour = usePalette()[tone];
 
   return (
@@ -20,4 +25,4 @@ export function Icon({ as: Glyph, tone = 'ink', size = 20, filled }: Props): Rea
       <Glyph color={colour} fill={filled ? colour : 'none'} size={size} />
     </View>
   );
-}
+});

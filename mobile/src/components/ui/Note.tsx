@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../../theme/tokens';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** One short line with an icon, such as "Climbed twice". */
-export function Note({ icon, text, tone = 'faint' }: Props): ReactNode {
+export const Note = memo(function Note({ icon, text, tone = 'faint' }: Props): ReactNode {
   const weight = tone === 'faint' ? '' : 'font-strong';
 
   return (
@@ -24,4 +24,4 @@ export function Note({ icon, text, tone = 'faint' }: Props): ReactNode {
       </Text>
     </View>
   );
-}
+});

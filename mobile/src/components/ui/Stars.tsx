@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Touch } from './Touch';
 
 const STEPS = [1, 2, 3, 4, 5];
 
-export function Stars({ rating }: { rating: number }): ReactNode {
+export const Stars = memo(function Stars({ rating }: { rating: number }): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -23,7 +23,7 @@ export function Stars({ rating }: { rating: number }): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 interface PickerProps {
   label: string;

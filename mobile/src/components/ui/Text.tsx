@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { Tone } from '../../theme/tokens';
@@ -40,7 +40,12 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone, className, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  className,
+  ...props
+}: Props): ReactNode {
   const usualTone = variant === 'label' ? 'faint' : 'ink';
 
   return (
@@ -50,4 +55,4 @@ export function Text({ variant = 'body', tone, className, ...props }: Props): Re
       {...props}
     />
   );
-}
+});
