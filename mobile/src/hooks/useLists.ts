@@ -1,3 +1,4 @@
+import { latestFirst } from '@cengia/core/days';
 import { type List, type ListItem, sortListItems, sortLists } from '@cengia/core/lists';
 import { useMemo } from 'react';
 
@@ -29,4 +30,18 @@ export function useItemsOf(): (listId: string) => ListItem[] {
   }, [items]);
 
   return (listId) => byList.get(listId) ?? NO_ITEMS;
+}
+
+/** The ids of the member's favourite routes, latest first. */
+export function useFavourites(): string[] | undefined {
+  const favourites = useRecords('favourite');
+
+  return useMemo(
+    () =>
+      favourites
+        ?.slice()
+        .sort(latestFirst(({ createdAt, routeId }) => createdAt + routeId))
+        .map(({ routeId }) => routeId),
+    [favourites],
+  );
 }

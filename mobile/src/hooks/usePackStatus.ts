@@ -1,8 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { bytesOf, type Holding, holdingsOf, savedAtOf } from '../lib/packs/inventory';
 import { useCatalogue } from './useCatalogue';
+import { useFormat } from './useFormat';
 import { useOnline } from './useOnline';
+import { usePacks } from './usePacks';
 import { useRuntime } from './useRuntime';
 import { useServices } from './useServices';
 
@@ -53,4 +56,15 @@ export function usePackStatus(routeIds: string[]): PackStatus {
     savedAt: savedAtOf(all),
     failure,
   };
+}
+
+/** The routes and the size of all packs, in words. A route in two packs counts once. */
+export function usePacksTotal(): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const routeIds = [...new Set(usePacks().flatMap((pack) => pack.routeIds))];
+  const { bytes } = usePackStatus(routeIds);
+  if (routeIds.length === 0) return t('packs.empty');
+
+  return t('packs.total', { count: routeIds.length, size: format.bytes(bytes) });
 }

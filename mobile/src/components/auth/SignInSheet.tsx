@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAfterWelcome } from '../../hooks/useAfterWelcome';
+import { useAfterWelcome } from '../../hooks/useWelcome';
 import { closeSignInRequest, useSignInRequest } from '../../store/signInRequest';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';

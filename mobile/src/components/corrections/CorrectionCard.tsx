@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
-import { useDecide } from '../../hooks/useDecide';
 import { useFormat } from '../../hooks/useFormat';
+import { useDecide } from '../../hooks/useModeration';
 import { changeTexts } from '../../lib/i18n/factText';
 import { MemberLink } from '../members/MemberLink';
 import { RouteSummary } from '../route/RouteRow';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCorrectRoute } from '../../hooks/useCorrectRoute';
+import { useCorrectRoute } from '../../hooks/useCorrections';
 import { Note } from '../ui/Note';
 import { Touch } from '../ui/Touch';
 

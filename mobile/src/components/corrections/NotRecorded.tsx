@@ -2,7 +2,7 @@ import type { Route } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCorrectRoute } from '../../hooks/useCorrectRoute';
+import { useCorrectRoute } from '../../hooks/useCorrections';
 import type { Topic } from '../../lib/routeForm/values';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';

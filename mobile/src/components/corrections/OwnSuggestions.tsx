@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOpenCorrections } from '../../hooks/useCorrections';
 import { useFormat } from '../../hooks/useFormat';
-import { useOpenCorrections } from '../../hooks/useOpenCorrections';
 import { useWrite } from '../../hooks/useWrite';
 import { changeTexts } from '../../lib/i18n/factText';
 import { askToConfirm } from '../../store/confirmation';

@@ -5,8 +5,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenCorrections } from '../../hooks/useCorrections';
 import { useNewId } from '../../hooks/useNewId';
-import { useOpenCorrections } from '../../hooks/useOpenCorrections';
 import { useRouteForm } from '../../hooks/useRouteForm';
 import { useWrite } from '../../hooks/useWrite';
 import type { RouteFormResult } from '../../lib/routeForm/schema';

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useFix } from '../../hooks/useFix';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { useFix } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
 import { positionMessage, type Readout, readOut } from '../../lib/emergency/readout';
 import { Button } from '../ui/Button';

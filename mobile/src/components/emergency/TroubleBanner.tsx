@@ -4,7 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FixTrouble } from '../../hooks/useFix';
+import type { FixTrouble } from '../../hooks/usePosition';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';

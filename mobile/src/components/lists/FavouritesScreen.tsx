@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFavourites } from '../../hooks/useFavourites';
+import { useFavourites } from '../../hooks/useLists';
 import { useTimesClimbed } from '../../hooks/useLogbook';
 import { UnsentMark } from '../outbox/UnsentMark';
 import { Button } from '../ui/Button';

@@ -9,8 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFavourites } from '../../hooks/useFavourites';
-import { useItemsOf } from '../../hooks/useLists';
+import { useFavourites, useItemsOf } from '../../hooks/useLists';
 import { useTimesClimbed } from '../../hooks/useLogbook';
 import { UnsentBanner } from '../outbox/UnsentBanner';
 import { UnsentMark } from '../outbox/UnsentMark';

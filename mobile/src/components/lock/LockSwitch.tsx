@@ -2,8 +2,7 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBiometricPrompt, useBiometricsAvailability } from '../../hooks/useBiometrics';
-import { useLock } from '../../hooks/useLock';
+import { useBiometricPrompt, useBiometricsAvailability, useLock } from '../../hooks/useLock';
 import { useRuntime } from '../../hooks/useRuntime';
 import { showToast } from '../../store/toasts';
 import { Row } from '../ui/Row';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useUnlock } from '../../hooks/useLock';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useUnlock } from '../../hooks/useUnlock';
 import { shadows } from '../../theme/tokens';
 import { SignInButton } from '../auth/SignInButton';
 import { EmergencyButton } from '../emergency/EmergencyButton';

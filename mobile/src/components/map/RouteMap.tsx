@@ -4,8 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTimesClimbed } from '../../hooks/useLogbook';
-import { useMapAttempt } from '../../hooks/useMapAttempt';
-import { useMapBounds } from '../../hooks/useMapBounds';
+import { useMapAttempt, useMapBounds } from '../../hooks/useMap';
 import { useKnownPosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';

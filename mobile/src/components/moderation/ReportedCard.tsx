@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
-import { useDecide } from '../../hooks/useDecide';
+import { useDecide } from '../../hooks/useModeration';
 import { useRouteName } from '../../hooks/useRouteName';
 import { askToConfirm } from '../../store/confirmation';
 import { MemberLink } from '../members/MemberLink';

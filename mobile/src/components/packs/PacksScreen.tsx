@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePacks } from '../../hooks/usePacks';
+import { usePacksTotal } from '../../hooks/usePackStatus';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -14,7 +15,6 @@ import { Screen } from '../ui/Screen';
 import { Signpost } from '../ui/Signpost';
 import { Text } from '../ui/Text';
 import { PackCard } from './PackCard';
-import { usePacksTotal } from './usePacksTotal';
 
 function Total(): ReactNode {
   const { t } = useTranslation();

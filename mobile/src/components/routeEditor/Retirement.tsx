@@ -4,7 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogueChange } from '../../hooks/useCatalogueChange';
+import { useCatalogueChange } from '../../hooks/useModeration';
 import { useOnline } from '../../hooks/useOnline';
 import { askToConfirm } from '../../store/confirmation';
 import { Button } from '../ui/Button';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogueChange } from '../../hooks/useCatalogueChange';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useCatalogueChange } from '../../hooks/useModeration';
 import { useOnline } from '../../hooks/useOnline';
 import { useRouteForm } from '../../hooks/useRouteForm';
 import type { CallApi } from '../../lib/api/client';

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogueChange } from '../../hooks/useCatalogueChange';
 import { useFormat } from '../../hooks/useFormat';
+import { useCatalogueChange } from '../../hooks/useModeration';
 import { useOnline } from '../../hooks/useOnline';
 import { TrackTooFar, uploadTrack } from '../../lib/tracks/upload';
 import { askToConfirm } from '../../store/confirmation';

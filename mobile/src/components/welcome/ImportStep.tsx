@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFinishImport } from '../../hooks/useFinishImport';
 import { useTimesClimbed } from '../../hooks/useLogbook';
 import { useRouteSearch } from '../../hooks/useRouteSearch';
+import { useFinishImport } from '../../hooks/useWelcome';
 import { OfflineHint } from '../outbox/OfflineHint';
 import { SearchField } from '../search/SearchField';
 import { Button } from '../ui/Button';

@@ -1,11 +1,31 @@
 import { newCheckInSchema } from '@cengia/core/checkins';
 import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Write } from '../lib/sync/kinds';
 import { showToast } from '../store/toasts';
+import { useMe } from './useRecords';
 import { useToday } from './useToday';
 import { useWrite } from './useWrite';
+
+type Action = () => unknown;
+
+/** Runs an action once the member is past ticking their routes, which would hide what it opens. */
+export function useAfterWelcome(): (action: Action) => void {
+  const onboarded = useMe()?.onboarded;
+  const [waiting, setWaiting] = useState<{ action: Action }>();
+  const done = useRef(waiting);
+
+  useEffect(() => {
+    if (!onboarded || done.current === waiting) return;
+
+    done.current = waiting;
+    waiting?.action();
+  }, [onboarded, waiting]);
+
+  return (action) => setWaiting({ action });
+}
 
 /** Logs routes as climbed some time ago, and ends the welcome on all of the member's phones. */
 export function useFinishImport(): (routeIds: string[]) => Promise<void> {

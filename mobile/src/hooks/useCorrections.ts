@@ -1,3 +1,4 @@
+import type { Correction } from '@cengia/core/corrections';
 import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 import type { Topic } from '../lib/routeForm/values';
 import { useAsMember } from './useAsMember';
 import { useOnline } from './useOnline';
-import { useMe } from './useRecords';
+import { useMe, useRecords } from './useRecords';
+
+/** The member's suggestions that no moderator has decided, unsent ones included. */
+export function useOpenCorrections(): Correction[] {
+  return useRecords('correction')?.filter(({ status }) => status === 'open') ?? [];
+}
 
 interface Correcting {
   /** Whether it opens the editor. With no signal a moderator suggests, as that can be queued. */
