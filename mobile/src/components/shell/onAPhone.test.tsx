@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, View } from 'react-native';
 
 import { applyStyles } from '../../../../test/screens/applyStyles';
 import { ADA, launchApp } from '../../../../test/screens/launchApp';
 import { TRIDENTINA } from '../../../../test/support/factories';
+import { showToast } from '../../store/toasts';
 import { palettes } from '../../theme/tokens';
+import { Toaster } from './Toaster';
 
 const FORM = `/route/${TRIDENTINA.id}/check-in`;
 
@@ -21,6 +23,24 @@ it('draws a button from its classes: by day, by night and under a thumb', async 
 
   fireEvent(save, 'pressIn');
   expect(save).toHaveStyle({ opacity: expect.closeTo(0.7) as number });
+});
+
+it('shows a failed save above the keyboard, and lets taps through', async () => {
+  await launchApp(FORM, { member: ADA });
+  await screen.findByText('Save check-in');
+  const layer = screen.UNSAFE_getByType(Toaster).findByType(View);
+
+  fireEvent(layer, 'layout', {
+    persist: jest.fn(),
+    nativeEvent: { layout: { y: 0, height: 844 } },
+  });
+  for (const event of ['keyboardWillShow', 'keyboardDidShow']) {
+    DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 544, height: 300 } });
+  }
+  showToast('Not saved', 'error');
+
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+  expect(layer.props.style).toMatchObject({ paddingBottom: 300, pointerEvents: 'none' });
 });
 
 it('keeps a screen reader within a sheet until it is closed', async () => {

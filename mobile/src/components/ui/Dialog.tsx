@@ -2,6 +2,7 @@ import { useDialog } from '@react-native-aria/dialog';
 import { OverlayContainer } from '@react-native-aria/overlays';
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useOverlay } from '../../hooks/useOverlay';
@@ -9,6 +10,7 @@ import { shadows } from '../../theme/tokens';
 import { Text } from './Text';
 
 const ABOVE_SHEETS = { zIndex: 10_000 };
+const MARGIN = 24;
 
 interface Props {
   title: string;
@@ -17,6 +19,7 @@ interface Props {
 }
 
 function DialogBox({ title, onClose, children }: Props): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
   const box = useRef<View>(null);
 
   // Moves a browser's focus into the dialog. The hook's types know only its elements.
@@ -27,7 +30,10 @@ function DialogBox({ title, onClose, children }: Props): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View className="flex-1 items-center justify-center bg-black/50 p-6">
+    <View
+      className="flex-1 items-center justify-center bg-black/50 px-6"
+      style={{ paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }}
+    >
       <View
         ref={box}
         role="alertdialog"

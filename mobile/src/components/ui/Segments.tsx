@@ -24,7 +24,7 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
   return (
     <View
       role="tablist"
-      className={`max-w-full flex-row rounded-xl bg-well ${props.className ?? ''}`}
+      className={`max-w-full flex-row flex-wrap rounded-xl bg-well ${props.className ?? ''}`}
       style={props.sharesRow && { width }}
     >
       {props.options.map(({ value, label }) => {

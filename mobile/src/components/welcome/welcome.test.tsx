@@ -1,5 +1,6 @@
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
+import { syncApi } from '@cengia/core/sync';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../test/screens/fakeApi';
@@ -24,6 +25,11 @@ it('imports a ticked route, and tells the member when the server refuses it', as
 
   fireEvent.changeText(await screen.findByRole('searchbox'), 'tridentina');
   fireEvent.press(await screen.findByText(TRIDENTINA.name));
+
+  // As the server would from here on. Without it, the next pull brings the welcome back.
+  const welcomed = { seq: 1, type: 'me', id: ADA.id, record: ADA };
+  api.reply(syncApi.pull, { items: [welcomed], next: null, epoch: 0 });
+
   fireEvent.press(screen.getByText('Add 1 route'));
   fireEvent.press(await screen.findByText('1 change was not sent'));
 
