@@ -39,7 +39,7 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
             onPress={() => props.onChange(value)}
           >
             <View
-              className={`grow justify-center rounded-[9px] px-2 ${selected ? 'bg-raised' : 'bg-well'}`}
+              className={`grow justify-center rounded-[9px] px-1 ${selected ? 'bg-raised' : 'bg-well'}`}
               style={selected && shadows.card}
             >
               <Text
