@@ -42,7 +42,7 @@ test('with location refused, the card says so and still offers the call', async 
   await phone.open('/profile');
   await phone.button(SOS).click();
 
-  await expect(phone.text('Cengia may not use your location')).toBeVisible();
+  await expect(phone.text('Location is off for Cengia')).toBeVisible();
   await expect(phone.button('Call 112')).toBeInViewport();
   await expect(phone.button('Share my position')).toBeHidden();
 
@@ -51,7 +51,7 @@ test('with location refused, the card says so and still offers the call', async 
   await phone.button('Update my position').click();
 
   await expect(phone.text(/This position is only rough/)).toBeVisible();
-  await expect(phone.text('Cengia may not use your location')).toBeHidden();
+  await expect(phone.text('Location is off for Cengia')).toBeHidden();
 });
 
 test('the card opens over the lock, and gives nothing of the member away', async ({ newPhone }) => {

@@ -8,7 +8,7 @@ import type { TestServer } from '../support/testServer';
 import { expect, test } from './support/fixtures';
 import { choosePhotos, photoTiles, pictures } from './support/photos';
 
-const ROUTE_PAGE = `/route/${TRIDENTINA.id}`;
+const ROUTE_PAGE = `/route/${TRIDENTINA.id}?tab=gallery`;
 
 async function gallery(server: TestServer): Promise<GalleryPhoto[]> {
   return (await server.guest(photoApi.gallery, { params: TRIDENTINA, query: {} })).items;

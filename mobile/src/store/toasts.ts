@@ -15,3 +15,8 @@ export function showToast(message: string, kind: Toast['kind'] = 'done'): void {
 export function hideToast(): void {
   useCurrentToast.setState(null, true);
 }
+
+/** Good news makes way for the controls under it at the next touch. An error stays to be read. */
+export function hideGoodNews(): void {
+  if (useCurrentToast.getState()?.kind === 'done') hideToast();
+}

@@ -12,6 +12,7 @@ test('deleting the account signs out, and takes its photos off galleries', async
 
   await phone.signIn('Ada');
   await phone.open(`/route/${TRIDENTINA.id}`);
+  await phone.tab('Gallery').click();
   await expect(phone.button(/^Photo by Ada/)).toBeVisible();
 
   const confirmation = phone.page.getByLabel('Type “DELETE” to confirm');
@@ -33,6 +34,7 @@ test('deleting the account signs out, and takes its photos off galleries', async
   await expect(phone.button('Sign in with Google')).toBeVisible();
 
   await phone.open(`/route/${TRIDENTINA.id}`);
+  await phone.tab('Gallery').click();
   await expect(phone.button(/^Photo by Bruno/)).toBeVisible();
   await expect(phone.button(/^Photo by Ada/)).toBeHidden();
 });

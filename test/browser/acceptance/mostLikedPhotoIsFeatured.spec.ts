@@ -18,6 +18,7 @@ test('the photo with five likes leads the gallery, marked Featured', async ({ ph
   await photosProcessed(server);
 
   await phone.open(`/route/${TRIDENTINA.id}`);
+  await phone.tab('Gallery').click();
 
   const tiles = photoTiles(phone);
   await expect(tiles).toHaveText(['Featured5', 'Featured3', 'Featured2', '1']);

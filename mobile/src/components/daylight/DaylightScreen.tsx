@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { useOutingForm } from '../../hooks/useOutingForm';
 import { useToday } from '../../hooks/useToday';
 import { ClosureBanner } from '../route/Closure';
+import { RouteRow } from '../route/RouteRow';
 import { DayField } from '../ui/DayField';
 import { Screen } from '../ui/Screen';
 import { Signpost } from '../ui/Signpost';
-import { Text } from '../ui/Text';
 import { OutingFields } from './OutingFields';
 import { PlanCard } from './PlanCard';
 
@@ -25,7 +25,7 @@ export function DaylightScreen({ route }: { route: Route }): ReactNode {
 
   return (
     <Screen title={t('daylight.title')}>
-      <Text variant="name">{route.name}</Text>
+      <RouteRow route={{ ...route, closure: null }} />
       {route.closure && <ClosureBanner closure={route.closure} />}
 
       <DayField

@@ -28,7 +28,7 @@ export function GroupHero({ group, list, items }: JoinedGroup): ReactNode {
 
       <View className="-ml-0.5 min-h-11 flex-row items-center">
         {members.slice(0, PORTRAITS).map((member) => (
-          <View key={member.id} className="-mr-2 rounded-full border-2 border-card">
+          <View key={member.id} className="-mr-1 rounded-full border-2 border-card">
             <Portrait member={member} />
           </View>
         ))}

@@ -36,6 +36,7 @@ function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): 
 function openSubject(news: News): void {
   if (news.kind === 'badge_earned') router.dismissTo('/profile');
   else if (news.kind === 'group_joined') router.push(`/group/${news.groupId}`);
+  else if (news.kind === 'photo_liked') openContribution('photo', news.routeId);
   else if (news.kind === 'content_hidden') openContribution(news.targetType, news.routeId);
   else router.push(`/route/${news.routeId}`);
 }

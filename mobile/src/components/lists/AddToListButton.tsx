@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsMember } from '../../hooks/useAsMember';
 import { useRecords } from '../../hooks/useRecords';
-import { IconButton } from '../ui/IconButton';
+import { Button } from '../ui/Button';
 import { ChooseListsSheet } from './ChooseListsSheet';
 
 export function AddToListButton({ route }: { route: Route }): ReactNode {
@@ -17,11 +17,11 @@ export function AddToListButton({ route }: { route: Route }): ReactNode {
 
   return (
     <>
-      <IconButton
-        shape="square"
+      <Button
+        className="grow"
         icon={listed ? ListChecks : ListPlus}
-        tone={listed ? 'pine' : 'ink'}
-        label={t('lists.addToList')}
+        label={t('lists.list')}
+        spokenLabel={t('lists.addToList')}
         onPress={() => asMember(t('lists.signInReason'), () => setOpen(true))}
       />
       <ChooseListsSheet routeId={route.id} open={open} onClose={() => setOpen(false)} />

@@ -42,7 +42,7 @@ function PrivateListScreen(): ReactNode {
 /** Someone else's list, opened by its link. */
 export function SharedListScreen({ id }: { id: string }): ReactNode {
   const query = useRemote(listApi.get, { params: { id } });
-  const status = <RemoteStatus query={query} />;
+  const status = <RemoteStatus alone query={query} />;
 
   if (hasStatus(query.error, 404)) return <NotFoundScreen />;
   if (hasStatus(query.error, 403)) return <PrivateListScreen />;

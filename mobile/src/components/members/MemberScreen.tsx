@@ -19,7 +19,7 @@ export function MemberScreen({ id, firstTab }: { id: string; firstTab?: string }
 
   if (hasStatus(query.error, 404)) return <NotFoundScreen />;
 
-  const status = <RemoteStatus query={query} />;
+  const status = <RemoteStatus alone query={query} />;
 
   return (
     <Screen

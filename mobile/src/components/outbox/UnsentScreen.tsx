@@ -45,6 +45,17 @@ export function UnsentScreen(): ReactNode {
     return canSend && <Button kind="main" label={t('outbox.sendNow')} onPress={actions.sendNow} />;
   }
 
+  if (queue?.length === 0) {
+    return (
+      <Screen title={t('outbox.title')} footer={mainAction()}>
+        {news && <Banner {...news.banner} />}
+        <Signpost icon={CloudCheck} title={t('outbox.empty')} message={t('outbox.emptyMessage')}>
+          <Button label={t('common.done')} onPress={goBack} />
+        </Signpost>
+      </Screen>
+    );
+  }
+
   return (
     <Screen title={t('outbox.title')} scrolls={false} footer={mainAction()}>
       <CardList
@@ -58,19 +69,7 @@ export function UnsentScreen(): ReactNode {
             </View>
           )
         }
-        ListEmptyComponent={
-          queue ? (
-            <Signpost
-              icon={CloudCheck}
-              title={t('outbox.empty')}
-              message={t('outbox.emptyMessage')}
-            >
-              <Button label={t('common.done')} onPress={goBack} />
-            </Signpost>
-          ) : (
-            <Placeholders />
-          )
-        }
+        ListEmptyComponent={<Placeholders />}
       />
     </Screen>
   );

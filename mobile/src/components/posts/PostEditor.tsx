@@ -1,5 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import Globe from 'lucide-react-native/icons/globe';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +57,7 @@ export function PostEditor<Values extends FieldValues>(props: Props<Values>): Re
     >
       <RouteRow route={props.route} />
       {props.children}
-      <Note icon={Globe} text={t(`${area}.public`)} />
+      <Note icon={Eye} text={t(`${area}.public`)} />
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useOnline } from '../../hooks/useOnline';
 import type { Format } from '../../lib/i18n/format';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -27,7 +28,11 @@ interface Props {
 /** The ranking's dates and what it counts, with the way to earlier periods and back. */
 export function PeriodBar({ period, type, ranking, onEarlier, onLater }: Props): ReactNode {
   const { t } = useTranslation();
+  const online = useOnline();
   const format = useFormat();
+
+  // With no dates there is nowhere to step to. Its room is kept while they may be about to come.
+  if (!ranking && !onLater) return <View className={online ? 'h-14' : 'h-3'} />;
 
   return (
     <View className="-mr-2.5 flex-row items-center py-1.5">

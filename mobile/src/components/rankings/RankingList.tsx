@@ -37,7 +37,7 @@ export function RankingList({ query, onEarlier }: Props): ReactNode {
         }
         ListHeaderComponent={
           <View className="gap-2.5">
-            <RemoteStatus query={query} />
+            <RemoteStatus alone query={query} />
             {/* Always there, so that a banner has a gap below it. */}
             <View>
               {ranking && !first && <EmptyRanking ranking={ranking} onEarlier={onEarlier} />}

@@ -22,13 +22,16 @@ export function RouteActions({ route }: { route: Route }): ReactNode {
     <View className="flex-row flex-wrap gap-2">
       <Button
         kind="main"
-        className="grow"
+        className="grow-[6]"
         icon={Flag}
         label={t('logbook.checkIn')}
         onPress={checkIn}
       />
-      <AddToListButton route={route} />
-      <ExportGpxButton route={route} />
+      {/* On a narrow phone these two go to the next line together. */}
+      <View className="grow flex-row gap-2">
+        <AddToListButton route={route} />
+        <ExportGpxButton route={route} />
+      </View>
     </View>
   );
 }

@@ -9,13 +9,9 @@ import { View } from 'react-native';
 
 import { useShareLink } from '../../hooks/useShareLink';
 import { goBack } from '../../utils/goBack';
-import { RecentConditions } from '../conditions/RecentConditions';
 import { OwnSuggestions } from '../corrections/OwnSuggestions';
-import { DaylightCard } from '../daylight/DaylightCard';
 import { FavouriteButton } from '../lists/FavouriteButton';
-import { RoutePackCard } from '../packs/RoutePackCard';
 import { HeaderPhoto } from '../photos/HeaderPhoto';
-import { TrackCard } from '../tracks/TrackCard';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Scene } from '../ui/Scene';
@@ -23,8 +19,8 @@ import { AccessCard } from './AccessCard';
 import { ClosureBanner } from './Closure';
 import { PicturePage } from './PicturePage';
 import { RouteActions } from './RouteActions';
-import { RouteCommunity } from './RouteCommunity';
 import { RouteHero } from './RouteHero';
+import { RouteTabs } from './RouteTabs';
 import { SourcesLine } from './SourcesLine';
 
 export function RouteScreen({ route }: { route: Route }): ReactNode {
@@ -65,12 +61,8 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
       <RouteActions route={route} />
       <OwnSuggestions route={route} />
       <AccessCard route={route} />
-      <RecentConditions route={route} />
-      <TrackCard route={route} />
-      <DaylightCard route={route} />
-      <RoutePackCard route={route} />
+      <RouteTabs route={route} />
       <SourcesLine route={route} />
-      <RouteCommunity route={route} />
     </PicturePage>
   );
 }

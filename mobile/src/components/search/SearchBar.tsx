@@ -27,7 +27,7 @@ export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
   return (
     <View className="mx-4 mb-2 flex-row items-center gap-2" style={{ marginTop: insets.top + 12 }}>
       <View className="flex-1">
-        <SearchField floating={floating} value={query} onChange={changeQuery} />
+        <SearchField floating={floating} narrow={mapIsGone} value={query} onChange={changeQuery} />
       </View>
       {mapIsGone && <EmergencyButton />}
       <IconButton

@@ -16,9 +16,11 @@ interface Props {
   onChange: (value: string) => void;
   /** Over the map. */
   floating?: boolean;
+  /** Between buttons, where a small phone has no room for the whole prompt. */
+  narrow?: boolean;
 }
 
-export function SearchField({ value, onChange, floating }: Props): ReactNode {
+export function SearchField({ value, onChange, floating, narrow }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
 
@@ -29,7 +31,7 @@ export function SearchField({ value, onChange, floating }: Props): ReactNode {
         aria-label={t('search.field')}
         className={`min-h-12 rounded-xl border border-line bg-card py-2 pl-11 font-words text-[16px] text-ink outline-none focus:border-pine ${value ? 'pr-11' : 'pr-2'}`}
         style={floating ? shadows.floating : shadows.card}
-        placeholder={t('search.placeholder')}
+        placeholder={t(narrow ? 'search.shortPlaceholder' : 'search.placeholder')}
         placeholderTextColor={palette.faint}
         autoCapitalize="none"
         autoComplete="off"

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { hideGoodNews } from '../../store/toasts';
 import { SignInSheet } from '../auth/SignInSheet';
 import { BadgeCelebration } from '../badges/BadgeCelebration';
 import { PushListener } from '../inbox/PushListener';
@@ -24,7 +25,7 @@ const SCREEN_OPTIONS = {
 /** Everything that stands around the screens. */
 export function Shell(): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={hideGoodNews}>
       <Launch>
         <Themed>
           <LockGate>

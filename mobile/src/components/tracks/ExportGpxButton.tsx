@@ -30,6 +30,12 @@ export function ExportGpxButton({ route }: { route: Route }): ReactNode {
   }
 
   return (
-    <Button icon={Download} label="GPX" spokenLabel={t('tracks.export')} onPress={exportGpx} />
+    <Button
+      className="grow"
+      icon={Download}
+      label="GPX"
+      spokenLabel={t('tracks.export')}
+      onPress={exportGpx}
+    />
   );
 }

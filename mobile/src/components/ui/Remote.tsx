@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,11 +14,30 @@ import { Signpost } from './Signpost';
 
 type Query = Pick<UseQueryResult, 'data' | 'error'> & { refetch: () => Promise<unknown> };
 
+interface Props {
+  query: Query;
+  /** The screen has nothing to show but this data. */
+  alone?: boolean;
+}
+
 /** Goes above data from the server: it says when that is loading, failed or out of reach. */
-export function RemoteStatus({ query }: { query: Query }): ReactNode {
+export function RemoteStatus({ query, alone }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const loaded = query.data !== undefined;
+
+  if (!online && !loaded && alone) {
+    return (
+      <>
+        <Banner icon={CloudOff} title={t('common.offline')} />
+        <Signpost
+          icon={RadioTower}
+          title={t('common.awaitingSignal')}
+          message={t('common.offlineAlone')}
+        />
+      </>
+    );
+  }
 
   if (!online) {
     const message = t(loaded ? 'common.offlineStale' : 'common.offlineEmpty');

@@ -104,7 +104,7 @@ export const conditions = defineText({
       'Die Meldungen stammen von Mitgliedern und sind ungeprüft. Verhältnisse ändern sich binnen Stunden.',
     report: 'Verhältnisse melden',
     signInReason: 'Melde dich an, um Verhältnisse zu teilen',
-    turnedBack: 'Umgekehrt?',
+    turnedBack: 'Musstest du umkehren?',
     turnedBackMessage: 'Sag anderen, was du vorgefunden hast. Das zählt nicht als Begehung.',
     underYourName: 'Alle können das sehen, mit deinem Namen',
     chooseOne: 'Wähle mindestens eine Angabe',

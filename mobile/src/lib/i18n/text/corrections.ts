@@ -77,7 +77,7 @@ export const corrections = defineText({
     signInReason: 'Melde dich an, um eine Korrektur vorzuschlagen',
     intro: 'Ändere nur, was du weißt. Die Moderation prüft es, bevor andere es sehen.',
     note: 'Woher weißt du das? (optional)',
-    notePrompt: 'Ein Schild am Einstieg, meine Uhr, die Hüttenwirtin …',
+    notePrompt: 'Ein Schild am Einstieg, meine Uhr, die Hüttenwirtin\u00a0…',
     noteAudience: 'Das und deinen Namen sieht nur die Moderation',
     send: 'Vorschlag senden',
     sent: 'Danke. Die Moderation prüft deinen Vorschlag.',

@@ -30,7 +30,7 @@ export const emergency = defineText({
     noSettings: 'The settings did not open. Open them from your home screen.',
     trouble: {
       denied: {
-        title: 'Cengia may not use your location',
+        title: 'Location is off for Cengia',
         message: 'Allow it in the settings, then update. You can still call 112.',
       },
       switchedOff: {

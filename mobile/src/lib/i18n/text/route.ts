@@ -28,7 +28,7 @@ export const route = defineText({
     climbedTwice: 'Climbed twice',
     retired: 'No longer in the catalogue',
     retiredMessage: 'It stays in logbooks and lists.',
-    tabs: { gallery: 'Gallery', reviews: 'Reviews', tips: 'Tips' },
+    tabs: { plan: 'Plan', gallery: 'Gallery', reviews: 'Reviews', tips: 'Tips' },
     legend: {
       title: 'What the grades mean',
       equivalents: 'Italian {{italian}} · Austrian {{letters}}',
@@ -94,7 +94,7 @@ export const route = defineText({
     climbedTwice: 'Percorsa due volte',
     retired: 'Non più in catalogo',
     retiredMessage: 'Resta nei diari e nelle liste.',
-    tabs: { gallery: 'Galleria', reviews: 'Recensioni', tips: 'Consigli' },
+    tabs: { plan: 'Gita', gallery: 'Galleria', reviews: 'Recensioni', tips: 'Consigli' },
     legend: {
       title: 'Che cosa indicano i gradi',
       equivalents: 'Scala italiana {{italian}} · austriaca {{letters}}',
@@ -160,7 +160,7 @@ export const route = defineText({
     climbedTwice: 'Zweimal begangen',
     retired: 'Nicht mehr im Katalog',
     retiredMessage: 'In Tourenbüchern und Listen bleibt der Steig erhalten.',
-    tabs: { gallery: 'Galerie', reviews: 'Bewertungen', tips: 'Tipps' },
+    tabs: { plan: 'Planen', gallery: 'Galerie', reviews: 'Bewertungen', tips: 'Tipps' },
     legend: {
       title: 'Was die Grade bedeuten',
       equivalents: 'Italien {{italian}} · Österreich {{letters}}',

@@ -4,6 +4,7 @@ export const search = defineText({
   en: {
     field: 'Search routes',
     placeholder: 'Route, massif or town',
+    shortPlaceholder: 'Search',
     clearText: 'Clear the search',
     count_one: '{{count, number}} route',
     count_other: '{{count, number}} routes',
@@ -44,6 +45,7 @@ export const search = defineText({
   it: {
     field: 'Cerca ferrate',
     placeholder: 'Ferrata, gruppo o paese',
+    shortPlaceholder: 'Cerca',
     clearText: 'Cancella la ricerca',
     count_one: '{{count, number}} ferrata',
     count_other: '{{count, number}} ferrate',
@@ -89,6 +91,7 @@ export const search = defineText({
   de: {
     field: 'Klettersteige suchen',
     placeholder: 'Steig, Gebirge oder Ort',
+    shortPlaceholder: 'Suchen',
     clearText: 'Suche löschen',
     count_one: '{{count, number}} Steig',
     count_other: '{{count, number}} Steige',
@@ -99,7 +102,7 @@ export const search = defineText({
     notRecorded_one: '{{count, number}} Steig ausgelassen: Wert nicht erfasst',
     notRecorded_other: '{{count, number}} Steige ausgelassen: Wert nicht erfasst',
     view: { list: 'Liste', map: 'Karte' },
-    clear: 'Löschen',
+    clear: 'Leeren',
     sort: 'Sortieren',
     needsLocation: 'Erlaube den Standort in den Einstellungen, um nach Entfernung zu sortieren',
     sortedBy: {

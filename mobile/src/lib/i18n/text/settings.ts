@@ -55,7 +55,7 @@ export const settings = defineText({
     neverRefreshed: 'Seit der Installation noch nicht',
     refresh: 'Jetzt aktualisieren',
     upToDate: 'Deine Offline-Daten sind aktuell',
-    unsent: 'Nicht gesendete Änderungen',
+    unsent: 'Ungesendete Änderungen',
     allSent: 'Alles ist gesendet',
     waiting_one: '{{count}} wartet',
     waiting_other: '{{count, number}} warten',

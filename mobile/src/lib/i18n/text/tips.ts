@@ -45,7 +45,7 @@ export const tips = defineText({
     empty: 'Noch keine Tipps',
     emptyMessage: 'Teile, was du vor dem Aufbruch gern gewusst hättest.',
     text: 'Dein Tipp',
-    prompt: 'Parken, Wasser, die beste Startzeit …',
+    prompt: 'Parken, Wasser, die beste Startzeit\u00a0…',
     public: 'Für alle lesbar, mit deinem Namen',
     post: 'Tipp veröffentlichen',
     saved: 'Tipp gespeichert',

@@ -8,19 +8,21 @@ import { RouteGallery } from '../photos/RouteGallery';
 import { RouteReviews } from '../reviews/RouteReviews';
 import { RouteTips } from '../tips/RouteTips';
 import { Segments } from '../ui/Segments';
+import { RoutePlan } from './RoutePlan';
 
-const TABS = ['gallery', 'reviews', 'tips'] as const;
+const TABS = ['plan', 'gallery', 'reviews', 'tips'] as const;
 
-export function RouteCommunity({ route }: { route: Route }): ReactNode {
+export function RouteTabs({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const linked = useLocalSearchParams().tab;
-  const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? 'gallery');
+  const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? 'plan');
   const options = TABS.map((value) => ({ value, label: t(`route.tabs.${value}`) }));
 
   // The least height keeps the page from jumping while a tab loads.
   return (
     <View className="min-h-80 gap-3">
       <Segments options={options} value={tab} onChange={setTab} />
+      {tab === 'plan' && <RoutePlan route={route} />}
       {tab === 'gallery' && <RouteGallery route={route} />}
       {tab === 'reviews' && <RouteReviews route={route} />}
       {tab === 'tips' && <RouteTips route={route} />}
