@@ -4,7 +4,7 @@ import { join } from 'node:path';
 export const PREVIEW_ROOT = join(__dirname, '..');
 export const EXPO_CLI = require.resolve('expo/bin/cli');
 
-/** With these, Expo's command line calls no outside service and rewrites no file of ours. */
+/** With these, Expo's command line needs no network, reports nothing and rewrites no file of ours. */
 export const OFFLINE = { EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', EXPO_OFFLINE: '1' };
 
 /** Runs Expo's command line on the preview. It shows errors only. */
