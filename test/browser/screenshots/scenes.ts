@@ -77,6 +77,7 @@ async function group(phone: Phone): Promise<void> {
 
 async function gallery(phone: Phone): Promise<void> {
   await phone.open(TOWER_PATH);
+  await phone.tab('Gallery').click();
   await expect(photoTiles(phone).first()).toBeVisible();
   await phone.page.waitForLoadState('networkidle');
   await scrollUnderTitleBar(phone.tab('Gallery'));
