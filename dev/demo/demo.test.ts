@@ -8,11 +8,11 @@ import { moderationApi } from '@cengia/core/moderation';
 import { photoApi } from '@cengia/core/photos';
 import { PERIODS, rankingApi, SUBJECT_TYPES } from '@cengia/core/rankings';
 import { reviewApi } from '@cengia/core/reviews';
-import { type OwnRecord, type RecordType, syncApi } from '@cengia/core/sync';
 import { tipApi } from '@cengia/core/tips';
 import { checkIns } from '@cengia/server/features/checkins/tables';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
+import { recordsOf } from '../../test/support/records';
 import { startTestServer, type TestServer } from '../../test/support/testServer';
 import { DEMO_ACCOUNTS } from '../server/accounts';
 import { addDemoData, DONE_FILE } from '.';
@@ -30,18 +30,6 @@ beforeAll(async () => {
 }, 120_000);
 
 afterAll(() => server.stop());
-
-async function recordsOf<Type extends RecordType>(
-  { name }: { name: string },
-  type: Type,
-  cursor = '0',
-): Promise<OwnRecord<Type>[]> {
-  const { items, next } = await server.member(name).call(syncApi.pull, { query: { cursor } });
-  const found = items.filter((change) => change.type === type && change.record !== null);
-  const later = next === null ? [] : await recordsOf({ name }, type, next);
-
-  return [...found.map(({ record }) => record as OwnRecord<Type>), ...later];
-}
 
 function countRows(): Record<string, unknown> {
   const sqlite = server.ctx.db.$client;
@@ -70,23 +58,27 @@ it('fills the rankings of this and the last week and month', async () => {
 });
 
 it('gives the seasoned member five seasons, and the newcomer nothing', async () => {
-  const [me] = await recordsOf(seasoned, 'me');
-  const years = (await recordsOf(seasoned, 'checkIn')).map(({ date }) => date.slice(0, 4));
-  const notices = await recordsOf(seasoned, 'notice');
+  const [me] = await recordsOf(server.member(seasoned.name), 'me');
+  const years = (await recordsOf(server.member(seasoned.name), 'checkIn')).map(({ date }) =>
+    date.slice(0, 4),
+  );
+  const notices = await recordsOf(server.member(seasoned.name), 'notice');
 
   expect(new Set(years).size).toBeGreaterThanOrEqual(5);
   expect(me?.badges).toHaveLength(4);
   expect(new Set(notices.map(({ read }) => read))).toEqual(new Set([true, false]));
 
   for (const type of ['checkIn', 'list', 'favourite', 'photo', 'review', 'tip', 'group'] as const) {
-    expect(await recordsOf(seasoned, type)).not.toEqual([]);
-    expect(await recordsOf(newcomer, type)).toEqual([]);
+    expect(await recordsOf(server.member(seasoned.name), type)).not.toEqual([]);
+    expect(await recordsOf(server.member(newcomer.name), type)).toEqual([]);
   }
 });
 
 it("fills the feed of the seasoned member's own group", async () => {
   const owner = server.member(seasoned.name);
-  const group = (await recordsOf(seasoned, 'group')).find(({ ownerId }) => ownerId === owner.id);
+  const group = (await recordsOf(server.member(seasoned.name), 'group')).find(
+    ({ ownerId }) => ownerId === owner.id,
+  );
   const { items } = await owner.call(groupApi.feed, {
     params: { id: String(group?.id) },
     query: {},

@@ -1,12 +1,7 @@
-import type { Locator } from '@playwright/test';
-
 import { BENINI, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
+import { field } from './support/forms';
 import type { Phone } from './support/phone';
-
-function field(phone: Phone, name: string): Locator {
-  return phone.page.getByRole('textbox', { name, exact: true });
-}
 
 async function fill(phone: Phone, times: Record<string, string>): Promise<void> {
   for (const [name, time] of Object.entries(times)) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { type List, listApi, listItemApi, listSchema, sortLists } from '@cengia/core/lists';
-import { syncApi } from '@cengia/core/sync';
+import { type List, listApi, listItemApi, sortLists } from '@cengia/core/lists';
 
+import { recordsOf } from './records';
 import type { TestMember } from './testServer';
 
 export async function makeList(
@@ -28,8 +28,5 @@ export async function routesOn(member: TestMember, list: { id: string }): Promis
 
 /** The lists that a new phone of the member would get, in order. */
 export async function listsOf(member: TestMember): Promise<List[]> {
-  const { items } = await member.call(syncApi.pull, { query: {} });
-  const lists = items.filter(({ type, record }) => type === 'list' && record);
-
-  return sortLists(lists.map(({ record }) => listSchema.parse(record)));
+  return sortLists(await recordsOf(member, 'list'));
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { AxiosError, type AxiosInstance, create, type InternalAxiosRequestConfig } from 'axios';
 
+import { createHttp } from '../../mobile/src/lib/api/client';
 import type { AccountHost } from '../../mobile/src/lib/auth/account';
 import { memoryDatabases, switchableConnection } from './memoryDevice';
 import { memoryFiles } from './memoryFiles';
@@ -17,6 +18,7 @@ export type Wire = (request: InternalAxiosRequestConfig) => Promise<Answer>;
 
 export interface MemoryHost extends AccountHost {
   connection: ReturnType<typeof switchableConnection>;
+  databases: ReturnType<typeof memoryDatabases>;
 }
 
 export function httpOver(wire: Wire): AxiosInstance {
@@ -30,15 +32,24 @@ export function httpOver(wire: Wire): AxiosInstance {
   });
 }
 
-/** A phone with no screens, on which accounts can be opened. */
-export function memoryHost(wire: Wire, newId: () => string = randomUUID): MemoryHost {
+function hostOver(http: AxiosInstance, newId: () => string = randomUUID): MemoryHost {
   return {
     connection: switchableConnection(),
     databases: memoryDatabases(),
     files: memoryFiles(),
-    http: httpOver(wire),
+    http,
     newId,
     onChange: async () => undefined,
     onDelivered: () => undefined,
   };
+}
+
+/** A phone with no screens, on which accounts can be opened. */
+export function memoryHost(wire: Wire, newId?: () => string): MemoryHost {
+  return hostOver(httpOver(wire), newId);
+}
+
+/** The same phone, calling a server that is running. */
+export function memoryHostAt(apiUrl: string): MemoryHost {
+  return hostOver(createHttp(apiUrl));
 }

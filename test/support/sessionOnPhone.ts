@@ -1,44 +1,33 @@
-import { randomUUID } from 'node:crypto';
-
 import { meApi } from '@cengia/core/members';
 import { onTestFinished } from 'vitest';
 
-import { createHttp } from '../../mobile/src/lib/api/client';
 import { Session } from '../../mobile/src/lib/auth/session';
 import { Database } from '../../mobile/src/lib/db/database';
 import { deviceMigrations } from '../../mobile/src/lib/db/migrations';
 import { Preferences } from '../../mobile/src/lib/db/preferences';
-import { memoryDatabases, memorySecrets, switchableConnection } from './memoryDevice';
-import { memoryFiles } from './memoryFiles';
+import { memoryDatabases, memorySecrets } from './memoryDevice';
+import { type MemoryHost, memoryHostAt } from './memoryHost';
 import type { TestServer } from './testServer';
 
 /** The storage of one phone, on which a session can be launched again and again. */
 export class SessionOnPhone {
-  readonly connection = switchableConnection();
-  readonly files = memoryFiles();
-  readonly http;
-  databases = memoryDatabases();
+  readonly host: MemoryHost;
 
   private readonly secrets = memorySecrets();
   private running: Session | undefined;
 
   constructor(private server: TestServer) {
-    this.http = createHttp(server.url);
+    this.host = memoryHostAt(server.url);
     onTestFinished(() => this.running?.account?.close());
   }
 
   async launch(): Promise<Session> {
     await this.running?.account?.close();
 
-    const { connection, databases, files, http } = this;
-    const device = await Database.open(await databases.open('device.db'), deviceMigrations);
-    const devicePreferences = await Preferences.load(device);
-    const unheard = { onChange: async () => undefined, onDelivered: () => undefined };
+    const file = await this.host.databases.open('device.db');
+    const devicePreferences = await Preferences.load(await Database.open(file, deviceMigrations));
 
-    this.running = new Session(
-      { connection, databases, devicePreferences, files, http, newId: randomUUID, ...unheard },
-      this.secrets,
-    );
+    this.running = new Session({ ...this.host, devicePreferences }, this.secrets);
     await this.running.resume();
 
     return this.running;
@@ -58,11 +47,11 @@ export class SessionOnPhone {
   /** For a server that was started again, on another port. */
   useServer(server: TestServer): void {
     this.server = server;
-    this.http.defaults.baseURL = server.url;
+    this.host.http.defaults.baseURL = server.url;
   }
 
   /** As on iOS, the keychain stays. */
   reinstall(): void {
-    this.databases = memoryDatabases();
+    this.host.databases = memoryDatabases();
   }
 }

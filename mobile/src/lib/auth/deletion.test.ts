@@ -12,27 +12,29 @@ let phone: SessionOnPhone;
 let session: Session;
 
 function isCleared(): boolean {
-  return session.account === null && phone.databases.names().length === 1;
+  return session.account === null && phone.host.databases.names().length === 1;
 }
 
 function loseSignal(): never {
-  phone.http.interceptors.request.use(() => Promise.reject(new Error('No signal')));
+  phone.host.http.interceptors.request.use(() => Promise.reject(new Error('No signal')));
   throw new Error('No signal');
 }
 
 function loseSignalBeforeRequest(): void {
-  phone.http.interceptors.request.use((sent) => (sent.method === 'delete' ? loseSignal() : sent));
+  phone.host.http.interceptors.request.use((sent) =>
+    sent.method === 'delete' ? loseSignal() : sent,
+  );
 }
 
 function loseSignalBeforeReply(): void {
-  phone.http.interceptors.response.use((reply) =>
+  phone.host.http.interceptors.response.use((reply) =>
     reply.config.method === 'delete' ? loseSignal() : reply,
   );
 }
 
 function regainSignal(): void {
-  phone.http.interceptors.request.clear();
-  phone.http.interceptors.response.clear();
+  phone.host.http.interceptors.request.clear();
+  phone.host.http.interceptors.response.clear();
 }
 
 beforeEach(async () => {

@@ -19,13 +19,13 @@ beforeEach(async () => {
   phone = new SessionOnPhone(await serverForTest());
   session = await phone.signIn('Ada');
 
-  phone.connection.setOnline(false);
+  phone.host.connection.setOnline(false);
   await session.setLockEnabled(true);
   await session.account?.write(RENAME);
 });
 
 it("leaves the member's database closed at launch, until the unlock", async () => {
-  const open = vi.spyOn(phone.databases, 'open');
+  const open = vi.spyOn(phone.host.databases, 'open');
 
   session = await phone.launch();
   expect(session.state.getState()).toEqual({ account: null, lock: 'shut' });
@@ -68,11 +68,11 @@ it("keeps one member's lock and unsent writes from another who signs in", async 
 });
 
 it('takes data, exports and lock off the phone at sign-out', async () => {
-  const clearCache = vi.spyOn(phone.files, 'clearCache');
+  const clearCache = vi.spyOn(phone.host.files, 'clearCache');
   await session.signOut();
 
   expect(clearCache).toHaveBeenCalledOnce();
-  expect(phone.databases.names()).toEqual(['device.db']);
+  expect(phone.host.databases.names()).toEqual(['device.db']);
   expect((await phone.launch()).state.getState()).toEqual({ account: null, lock: 'off' });
   expect((await phone.signIn('Ada')).state.getState().lock).toBe('off');
 });
@@ -81,5 +81,5 @@ it('starts as a guest after a reinstall, though the keychain still holds a token
   phone.reinstall();
 
   expect((await phone.launch()).state.getState()).toEqual({ account: null, lock: 'off' });
-  expect(phone.databases.names()).toEqual(['device.db']);
+  expect(phone.host.databases.names()).toEqual(['device.db']);
 });

@@ -6,12 +6,10 @@ import { changes } from '@cengia/server/features/sync/tables';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import { TRIDENTINA } from '../../../../test/support/factories';
-import { memoryDatabases, switchableConnection } from '../../../../test/support/memoryDevice';
-import { memoryFiles } from '../../../../test/support/memoryFiles';
+import { memoryHostAt } from '../../../../test/support/memoryHost';
 import { aPicture, photosProcessed } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
-import { createHttp } from '../api/client';
 import { Account } from '../auth/account';
 import { unsentWrites } from '../sync/queue';
 import { photoFileName } from './fileName';
@@ -25,15 +23,7 @@ beforeEach(async () => {
 
 async function openPhone(): Promise<Account> {
   const { id: memberId, token } = server.member('Ada');
-  const host = {
-    connection: switchableConnection(),
-    databases: memoryDatabases(),
-    files: memoryFiles(),
-    http: createHttp(server.url),
-    newId: randomUUID,
-    onChange: async () => undefined,
-    onDelivered: () => undefined,
-  };
+  const host = memoryHostAt(server.url);
 
   const phone = await Account.open(host, { memberId, token });
   onTestFinished(() => phone.close());

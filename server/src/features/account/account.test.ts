@@ -70,7 +70,7 @@ it('at once revokes every sign-in, and removes all that the member made', async 
     checkinCount: 0,
     avgRating: null,
   });
-  expect((await server.guest(photoApi.gallery, { params })).items).toMatchObject([
+  expect((await server.guest(photoApi.gallery, { params, query: {} })).items).toMatchObject([
     { likeCount: 0 },
   ]);
   expect(tablesWithTraces()).toEqual(['changes', 'discarded_media', 'receipts', 'users']);

@@ -1,11 +1,11 @@
 import { accountApi } from '@cengia/core/account';
 import { type Correction, correctionApi, type Decision } from '@cengia/core/corrections';
 import { routeApi } from '@cengia/core/routes';
-import { syncApi } from '@cengia/core/sync';
 import { describe, expect, it } from 'vitest';
 
 import { aCorrection, suggest } from '../../../../test/support/corrections';
 import { TRIDENTINA } from '../../../../test/support/factories';
+import { recordsOf } from '../../../../test/support/records';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember } from '../../../../test/support/testServer';
 
@@ -19,12 +19,6 @@ async function memberAndModerator(): Promise<[TestMember, TestMember]> {
 
 function decide(by: TestMember, id: string, status: Decision['status']): Promise<Correction> {
   return by.call(correctionApi.decide, { params: { id }, body: { status } });
-}
-
-async function synced(member: TestMember, type: string): Promise<unknown[]> {
-  const { items } = await member.call(syncApi.pull, { query: {} });
-
-  return items.filter((item) => item.type === type).map(({ record }) => record);
 }
 
 describe('suggesting a correction', () => {
@@ -41,8 +35,8 @@ describe('suggesting a correction', () => {
     await decide(mara, body.id, 'accepted');
 
     expect(await ada.call(routeApi.get, { params })).toMatchObject({ durationMin: 135 });
-    expect(await synced(ada, 'correction')).toMatchObject([{ status: 'accepted' }]);
-    expect(await synced(ada, 'notice')).toMatchObject([{ news: { accepted: true } }]);
+    expect(await recordsOf(ada, 'correction')).toMatchObject([{ status: 'accepted' }]);
+    expect(await recordsOf(ada, 'notice')).toMatchObject([{ news: { accepted: true } }]);
     expect((await mara.call(correctionApi.waiting, { query: {} })).items).toEqual([]);
   });
 
@@ -56,7 +50,7 @@ describe('suggesting a correction', () => {
     await expect(decide(mara, declined.id, 'accepted')).rejects.toMatchObject({ status: 409 });
     await expect(decide(mara, withdrawn.id, 'accepted')).rejects.toMatchObject({ status: 404 });
     expect(await ada.call(routeApi.get, { params })).toMatchObject({ durationMin: null });
-    expect(await synced(ada, 'notice')).toMatchObject([{ news: { accepted: false } }]);
+    expect(await recordsOf(ada, 'notice')).toMatchObject([{ news: { accepted: false } }]);
   });
 
   it('does not undo a later edit when it is accepted a second time', async () => {
@@ -68,7 +62,7 @@ describe('suggesting a correction', () => {
     await decide(mara, id, 'accepted');
 
     expect(await ada.call(routeApi.get, { params })).toMatchObject({ durationMin: 150 });
-    expect(await synced(ada, 'notice')).toHaveLength(1);
+    expect(await recordsOf(ada, 'notice')).toHaveLength(1);
   });
 
   it('is checked against the route when it is sent, and again when it is accepted', async () => {
@@ -81,7 +75,7 @@ describe('suggesting a correction', () => {
     await mara.call(routeApi.edit, { params, body: { altMaxM: 2200 } });
 
     await expect(decide(mara, id, 'accepted')).rejects.toMatchObject(reversed);
-    expect(await synced(ada, 'correction')).toMatchObject([{ status: 'open' }]);
+    expect(await recordsOf(ada, 'correction')).toMatchObject([{ status: 'open' }]);
   });
 
   it("leaves the queue with its author's account, while accepted facts stay", async () => {

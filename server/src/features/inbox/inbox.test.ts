@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { blockApi } from '@cengia/core/blocks';
-import { inboxApi, type Notice, noticeSchema } from '@cengia/core/inbox';
-import { syncApi } from '@cengia/core/sync';
+import { inboxApi, type Notice } from '@cengia/core/inbox';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
+import { recordsOf } from '../../../../test/support/records';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 import { favourites } from '../favourites/tables';
@@ -23,12 +23,8 @@ let server: TestServer;
 let ada: TestMember;
 let bea: TestMember;
 
-async function inboxOf(member: TestMember): Promise<Notice[]> {
-  const { items } = await member.call(syncApi.pull, { query: {} });
-
-  return items
-    .filter(({ type, record }) => type === 'notice' && record !== null)
-    .map(({ record }) => noticeSchema.parse(record));
+function inboxOf(member: TestMember): Promise<Notice[]> {
+  return recordsOf(member, 'notice');
 }
 
 function plan({ id: ownerId }: TestMember, routeId: string, groupId?: string): void {

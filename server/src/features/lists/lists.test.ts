@@ -145,7 +145,9 @@ describe('lists', () => {
       { type: 'list', record: null },
       { type: 'listItem', record: null },
     ]);
-    await expect(ada.call(listApi.create, { body: params })).rejects.toMatchObject({ status: 410 });
+    await expect(
+      ada.call(listApi.create, { body: { id: params.id, name: params.name } }),
+    ).rejects.toMatchObject({ status: 410 });
     await expect(routesOn(ada, params)).rejects.toMatchObject(NOT_FOUND);
   });
 

@@ -22,7 +22,7 @@ beforeEach(async () => {
   server = await serverForTest({ logLevel: 'error' });
 });
 
-async function developed(bytes: Buffer): Promise<Photo> {
+async function processed(bytes: Buffer): Promise<Photo> {
   const photo = await sharePhoto(server.member('Ada'), { bytes });
   await photosProcessed(server);
 
@@ -61,7 +61,7 @@ it('makes an upright 1536×2048 JPEG with no metadata of a turned photo with GPS
     .toBuffer();
   expect(await sharp(bytes).metadata()).toMatchObject({ width: 4032, orientation: 6 });
 
-  const photo = await developed(bytes);
+  const photo = await processed(bytes);
   const file = await served(photo);
   const { exif, xmp, iptc, icc, ...metadata } = await sharp(file).metadata();
 
@@ -73,7 +73,7 @@ it('makes an upright 1536×2048 JPEG with no metadata of a turned photo with GPS
 });
 
 it('enlarges no small PNG, and puts white behind what is transparent', async () => {
-  const file = await served(await developed(await aPicture().ensureAlpha(0).png().toBuffer()));
+  const file = await served(await processed(await aPicture().ensureAlpha(0).png().toBuffer()));
 
   expect(await sharp(file).metadata()).toMatchObject({ format: 'jpeg', width: 64, height: 48 });
   expect(await brightness(file, 1, 1)).toEqual([255]);
@@ -82,8 +82,8 @@ it('enlarges no small PNG, and puts white behind what is transparent', async () 
 it('marks a file that was cut short as failed, and goes on to the next', async () => {
   const whole = await aPicture(800, 600).toBuffer();
 
-  const cut = await developed(whole.subarray(0, whole.length / 2));
-  await developed(whole);
+  const cut = await processed(whole.subarray(0, whole.length / 2));
+  await processed(whole);
 
   expect(photoById(server.ctx, cut.id)).toMatchObject({ status: 'failed' });
   expect(await server.member('Ada').call(meApi.get, {})).toMatchObject({ reputation: 3 });
@@ -92,7 +92,7 @@ it('marks a file that was cut short as failed, and goes on to the next', async (
 describe('a photo that is pending at start', () => {
   it('is processed from the file that was received', async () => {
     const bytes = await aPicture().toBuffer();
-    const photo = await developed(bytes);
+    const photo = await processed(bytes);
     changeStatus(server.ctx, photo.id, 'visible', 'pending');
     removeMedia(server.ctx, photo.mediaId);
     writeFileSync(mediaFile(server.ctx, 'received', photo.mediaId), bytes);
@@ -105,7 +105,7 @@ describe('a photo that is pending at start', () => {
   });
 
   it('is shown when a backup has only its finished files', async () => {
-    const { id } = await developed(await aPicture().toBuffer());
+    const { id } = await processed(await aPicture().toBuffer());
     changeStatus(server.ctx, id, 'visible', 'pending');
 
     await restart();
@@ -119,7 +119,7 @@ describe('a photo that is pending at start', () => {
 describe.runIf(SAMPLES_DIR)('the sample photos', () => {
   const folder = join(SAMPLES_DIR, 'photos');
   const sample = async (name: string): Promise<Buffer> =>
-    served(await developed(readFileSync(join(folder, name))));
+    served(await processed(readFileSync(join(folder, name))));
 
   it('come out in their true shape, with no metadata', async () => {
     for (const name of readdirSync(folder)) {
