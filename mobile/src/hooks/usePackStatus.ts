@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { bytesOf, type Holding, holdingsOf, savedAtOf } from '../lib/packs/inventory';
+import { bytesOf, type PartStatus, partStatusesOf, savedAtOf } from '../lib/packs/inventory';
 import { useCatalogue } from './useCatalogue';
 import { useFormat } from './useFormat';
 import { useOnline } from './useOnline';
@@ -11,8 +11,8 @@ import { useServices } from './useServices';
 
 export interface PackStatus {
   phase: 'ready' | 'saving' | 'waiting' | 'stopped';
-  /** A route that is newer than the phone's catalogue has no holdings yet. */
-  routes: { routeId: string; holdings: Holding[]; whole: boolean }[];
+  /** A route that is newer than the phone's catalogue has no parts yet. */
+  routes: { routeId: string; partStatuses: PartStatus[]; whole: boolean }[];
   /** From 0 to 1, counted in parts. */
   share: number;
   bytes: number;
@@ -25,19 +25,19 @@ export function usePackStatus(routeIds: string[]): PackStatus {
   const { packs } = useRuntime();
   const { mapPacks } = useServices();
   const { byId } = useCatalogue();
-  const { parts } = useStore(packs.shelf.stock);
+  const { parts } = useStore(packs.store.summary);
   const { fetching, failure } = useStore(packs.activity);
   const online = useOnline();
 
   const routes = routeIds.map((routeId) => {
     const route = byId.get(routeId);
-    const holdings = route ? holdingsOf(route, parts, mapPacks.available) : [];
-    const whole = route !== undefined && holdings.every(({ state }) => state !== 'missing');
+    const partStatuses = route ? partStatusesOf(route, parts, mapPacks.available) : [];
+    const whole = route !== undefined && partStatuses.every(({ state }) => state !== 'missing');
 
-    return { routeId, holdings, whole };
+    return { routeId, partStatuses, whole };
   });
 
-  const all = routes.flatMap(({ holdings }) => holdings);
+  const all = routes.flatMap(({ partStatuses }) => partStatuses);
   const savedCount = all.filter(({ state }) => state === 'saved').length;
   const underWay = fetching && routeIds.includes(fetching.routeId) ? fetching.share : 0;
 

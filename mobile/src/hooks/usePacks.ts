@@ -10,7 +10,7 @@ import { useRuntime } from './useRuntime';
 
 /** The packs of whoever is using the app, with those that were saved as a guest. */
 export function usePacks(): Pack[] {
-  const all = useStore(useRuntime().packs.shelf.stock, ({ packs }) => packs);
+  const all = useStore(useRuntime().packs.store.summary, ({ packs }) => packs);
   const owners = [ANYONE, useAccount()?.id];
   const seen = all.filter(({ ownerId }) => owners.includes(ownerId));
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { onReturnToApp } from '../lib/device/appState';
 import {
   findWhereabouts,
   isLocationOn,
@@ -38,9 +38,8 @@ export async function locate(): Promise<Whereabouts> {
 export function useWhereabouts(): Whereabouts {
   useEffect(() => {
     recall();
-    const watch = AppState.addEventListener('change', (state) => state === 'active' && recall());
 
-    return () => watch.remove();
+    return onReturnToApp(recall);
   }, []);
 
   return useLatest();

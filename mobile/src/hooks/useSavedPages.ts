@@ -33,13 +33,13 @@ export function useSavedPages<Name extends Collection>(
   const query = useRemotePages(endpoint, input);
 
   const savedAt = useStore(
-    packs.shelf.stock,
+    packs.store.summary,
     ({ parts }) => parts.get(routeId)?.find(({ part }) => part === name)?.savedAt,
   );
 
   /** A copy that an earlier release saved in another shape counts as none. */
   async function readCopy(): Promise<Data | null> {
-    const saved = await packs.shelf.readPart(routeId, name);
+    const saved = await packs.store.readPart(routeId, name);
     const copy = saved && endpoint.reply.safeParse(JSON.parse(saved.content)).data;
 
     return (copy ?? null) as Data | null;

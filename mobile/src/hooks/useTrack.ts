@@ -12,7 +12,7 @@ export function useTrack(route: Route): UseQueryResult<TrackFile> {
   const { call, packs } = useRuntime();
 
   async function load(): Promise<TrackFile> {
-    const file = await fetchTrackText(call, packs.shelf, route);
+    const file = await fetchTrackText(call, packs.store, route);
 
     return { ...file, ...readGpx(file.text) };
   }

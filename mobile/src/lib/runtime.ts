@@ -10,7 +10,7 @@ import { deviceMigrations } from './db/migrations';
 import { Preferences } from './db/preferences';
 import { followLists } from './packs/followLists';
 import { Packs } from './packs/packs';
-import { Shelf } from './packs/shelf';
+import { PackStore } from './packs/store';
 import type { Services } from './services';
 
 /** The app's long-lived parts, opened once at launch. */
@@ -34,7 +34,8 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const queries = createQueryClient(services.connection);
   const http = createHttp(services.apiUrl);
   const callAsGuest = createClient(http);
-  const packs = new Packs({ ...services, callAsGuest, catalogue, shelf: await Shelf.load(device) });
+  const packStore = await PackStore.load(device);
+  const packs = new Packs({ ...services, callAsGuest, catalogue, store: packStore });
 
   const host = {
     ...services,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCatalogue } from '../../hooks/useCatalogue';
-import type { Holding } from '../../lib/packs/inventory';
+import type { PartStatus } from '../../lib/packs/inventory';
 import { RouteSummary } from '../route/RouteRow';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -12,10 +12,10 @@ import { PartTags } from './PartTags';
 
 interface Props {
   routeId: string;
-  holdings: Holding[];
+  partStatuses: PartStatus[];
 }
 
-export function PackedRoute({ routeId, holdings }: Props): ReactNode {
+export function PackedRoute({ routeId, partStatuses }: Props): ReactNode {
   const { t } = useTranslation();
   const route = useCatalogue().byId.get(routeId);
 
@@ -38,7 +38,7 @@ export function PackedRoute({ routeId, holdings }: Props): ReactNode {
           )}
         </RouteSummary>
       </View>
-      <PartTags holdings={holdings} />
+      <PartTags partStatuses={partStatuses} />
     </Card>
   );
 }

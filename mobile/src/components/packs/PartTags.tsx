@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Holding } from '../../lib/packs/inventory';
+import type { PartStatus } from '../../lib/packs/inventory';
 import { Tag } from '../ui/Tag';
 
 const LOOKS = {
@@ -21,18 +21,18 @@ const LOOKS = {
 const ICONS = { track: RouteIcon, conditions: CloudSun, tips: Lightbulb, map: MapIcon };
 
 interface Props {
-  holdings: Holding[];
+  partStatuses: PartStatus[];
   /** Nothing has been asked for yet, so nothing is missing: it only names the parts. */
   offered?: boolean;
 }
 
 /** What of one route is on the phone, and what is not. */
-export function PartTags({ holdings, offered }: Props): ReactNode {
+export function PartTags({ partStatuses, offered }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {holdings.map(({ part, state }) => {
+      {partStatuses.map(({ part, state }) => {
         const name = t(`packs.part.${part}`);
         if (offered) return <Tag key={part} icon={ICONS[part]} label={name} />;
 

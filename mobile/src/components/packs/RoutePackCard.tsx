@@ -18,10 +18,10 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const pack = { id: `route-${route.id}`, name: route.name, routeIds: [route.id] };
   const status = usePackStatus(pack.routeIds);
-  const holdings = status.routes.flatMap((each) => each.holdings);
+  const partStatuses = status.routes.flatMap((each) => each.partStatuses);
 
-  const keepers = usePacks().filter(({ routeIds }) => routeIds.includes(route.id));
-  const lists = keepers.filter(({ id }) => id !== pack.id);
+  const savedIn = usePacks().filter(({ routeIds }) => routeIds.includes(route.id));
+  const lists = savedIn.filter(({ id }) => id !== pack.id);
 
   return (
     <Card className="gap-2.5">
@@ -29,12 +29,12 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
         {t('packs.cardTitle')}
       </Text>
 
-      {keepers.length === 0 ? (
-        <PartTags holdings={holdings} offered />
+      {savedIn.length === 0 ? (
+        <PartTags partStatuses={partStatuses} offered />
       ) : (
         <>
           <PackSummary status={status} />
-          <PartTags holdings={holdings} />
+          <PartTags partStatuses={partStatuses} />
         </>
       )}
 
@@ -47,7 +47,7 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
         />
       ))}
 
-      {keepers.length > lists.length ? (
+      {savedIn.length > lists.length ? (
         <PackControls pack={pack} status={status} />
       ) : (
         <SavePackButton pack={pack} label={lists.length > 0 ? t('packs.saveAlone') : undefined} />

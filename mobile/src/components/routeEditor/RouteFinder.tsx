@@ -18,9 +18,9 @@ import { Icon } from '../ui/Icon';
 import { RadioChips } from '../ui/RadioChips';
 import { Signpost } from '../ui/Signpost';
 
-const SHELVES = ['listed', 'withClosure', 'retired'] as const;
+const FILTERS = ['listed', 'withClosure', 'retired'] as const;
 
-function useShelves(query: string): Record<(typeof SHELVES)[number], readonly Route[]> {
+function useRoutesByFilter(query: string): Record<(typeof FILTERS)[number], readonly Route[]> {
   const { byId } = useCatalogue();
   const listed = useRouteSearch(query);
 
@@ -41,8 +41,8 @@ function useShelves(query: string): Record<(typeof SHELVES)[number], readonly Ro
 export function RouteFinder(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('listed');
-  const routes = useShelves(query)[shelf];
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('listed');
+  const routes = useRoutesByFilter(query)[filter];
 
   return (
     <>
@@ -50,15 +50,15 @@ export function RouteFinder(): ReactNode {
         <SearchField value={query} onChange={setQuery} />
         <RadioChips
           label={t('moderation.tabs.routes')}
-          options={SHELVES}
-          labelOf={(each) => t(`routeEditor.shelf.${each}`)}
-          value={shelf}
-          onChange={setShelf}
+          options={FILTERS}
+          labelOf={(each) => t(`routeEditor.filter.${each}`)}
+          value={filter}
+          onChange={setFilter}
         />
       </View>
 
       <CardList
-        key={shelf}
+        key={filter}
         data={routes}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { RuntimeContext } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
+import { onReturnToApp } from '../../lib/device/appState';
 import { launcherOf } from '../../lib/launcher';
 import type { Runtime } from '../../lib/runtime';
 import { loadFonts } from '../../theme/loadFonts';
@@ -31,14 +31,12 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
     if (!runtime) return;
 
     const stopWatchingSignal = services.connection.subscribe(runtime.refresh);
-    const appWatch = AppState.addEventListener('change', (state) => {
-      if (state === 'active') runtime.refresh();
-    });
+    const stopWatchingApp = onReturnToApp(runtime.refresh);
     runtime.refresh();
 
     return () => {
       stopWatchingSignal();
-      appWatch.remove();
+      stopWatchingApp();
     };
   }, [runtime, services]);
 

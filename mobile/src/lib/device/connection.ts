@@ -1,8 +1,8 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 
 import type { Connection } from '../services/connection';
+import { onReturnToApp } from './appState';
 
 export function watchConnection(apiUrl: string): Connection {
   const online = createStore(() => true);
@@ -19,9 +19,7 @@ export function watchConnection(apiUrl: string): Connection {
   });
 
   // iOS tells a suspended app nothing, and the signal comes back while the phone is in a pocket.
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active') void refresh();
-  });
+  onReturnToApp(refresh);
 
   return { isOnline: online.getState, subscribe: online.subscribe };
 }

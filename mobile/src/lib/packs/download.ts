@@ -8,7 +8,7 @@ import type { MapPacks, Transfer } from '../services/mapPacks';
 import { downloadTrackText } from '../tracks/trackText';
 import { type Collection, fetchCollection } from './collections';
 import { editionOf } from './inventory';
-import type { Shelf } from './shelf';
+import type { PackStore } from './store';
 import type { Part } from './tables';
 
 /** Room for the approach and the way down: in the Alps, over 2 km on every side. */
@@ -18,14 +18,14 @@ export interface Sources {
   /** Asks as a guest, so that nothing saved depends on who was signed in. */
   callAsGuest: CallApi;
   mapPacks: MapPacks;
-  shelf: Shelf;
+  store: PackStore;
 }
 
 /** The map was refused or broke off. Mapbox says why only in English, and in no fixed words. */
 export class MapFailure extends Error {}
 
-async function areaOf(shelf: Shelf, route: Route): Promise<Bounds> {
-  const track = await shelf.readPart(route.id, 'track');
+async function areaOf(store: PackStore, route: Route): Promise<Bounds> {
+  const track = await store.readPart(route.id, 'track');
   const line = track ? readGpx(track.content).segments.flat() : [];
   const parking = parkingOf(route) ?? route;
 
@@ -36,7 +36,7 @@ async function areaOf(shelf: Shelf, route: Route): Promise<Bounds> {
 }
 
 function keep(
-  { shelf }: Sources,
+  { store }: Sources,
   { route, part }: { route: Route; part: Part },
   content: string,
   bytes = new TextEncoder().encode(content).length,
@@ -44,7 +44,7 @@ function keep(
   const edition = editionOf(route, part);
   const savedAt = new Date().toISOString();
 
-  return shelf.putPart({ routeId: route.id, part, edition, bytes, savedAt, content });
+  return store.putPart({ routeId: route.id, part, edition, bytes, savedAt, content });
 }
 
 async function saveCollection(sources: Sources, route: Route, part: Collection): Promise<void> {
@@ -62,7 +62,7 @@ async function saveTrack(sources: Sources, route: Route): Promise<void> {
 }
 
 async function saveMap(sources: Sources, route: Route, transfer: Transfer): Promise<void> {
-  const area = await areaOf(sources.shelf, route);
+  const area = await areaOf(sources.store, route);
   const bytes = await sources.mapPacks.save(route.id, area, transfer).catch((cause: unknown) => {
     throw new MapFailure('The map could not be saved', { cause });
   });
@@ -70,7 +70,7 @@ async function saveMap(sources: Sources, route: Route, transfer: Transfer): Prom
   await keep(sources, { route, part: 'map' }, '', bytes);
 }
 
-/** Fetches one part of a route, and puts it on the shelf once it is whole. */
+/** Fetches one part of a route, and stores it once it is whole. */
 export function savePart(
   sources: Sources,
   { route, part }: { route: Route; part: Part },

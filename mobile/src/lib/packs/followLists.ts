@@ -25,7 +25,7 @@ async function current(draft: Draft, pack: Pack): Promise<Pack> {
 export async function followLists(packs: Packs, account: Account, topics: string[]): Promise<void> {
   if (!topics.some((topic) => LIST_TOPICS.includes(topic))) return;
 
-  for (const { ownerId, ...saved } of packs.shelf.stock.getState().packs) {
+  for (const { ownerId, ...saved } of packs.store.summary.getState().packs) {
     if (ownerId !== account.id) continue;
 
     const pack = await account.store.read((draft) => current(draft, saved));

@@ -1,14 +1,14 @@
 import type { Route } from '@cengia/core/routes';
 
-import type { Stock } from './shelf';
-import { type Part, type PartLabel, PARTS } from './tables';
+import type { Summary } from './store';
+import { type Part, type PartInfo, PARTS } from './tables';
 
-export interface Holding {
+export interface PartStatus {
   route: Route;
   part: Part;
   /** An outdated part can be used, and will be fetched again. */
   state: 'saved' | 'outdated' | 'missing';
-  label?: PartLabel;
+  info?: PartInfo;
 }
 
 /** The facts of a route that a part depends on. When they change, it is fetched again. */
@@ -20,27 +20,31 @@ export function editionOf(route: Route, part: Part): string {
 }
 
 /** Each part that the route can have, and whether it is on the phone. */
-export function holdingsOf(route: Route, parts: Stock['parts'], withMap: boolean): Holding[] {
+export function partStatusesOf(
+  route: Route,
+  parts: Summary['parts'],
+  withMap: boolean,
+): PartStatus[] {
   const exists = { track: route.gpxUrl !== null, conditions: true, tips: true, map: withMap };
 
   return PARTS.filter((part) => exists[part]).map((part) => {
-    const label = parts.get(route.id)?.find((saved) => saved.part === part);
-    if (!label) return { route, part, state: 'missing' };
+    const info = parts.get(route.id)?.find((saved) => saved.part === part);
+    if (!info) return { route, part, state: 'missing' };
 
-    const isCurrent = label.edition === editionOf(route, part);
+    const isCurrent = info.edition === editionOf(route, part);
 
-    return { route, part, label, state: isCurrent ? 'saved' : 'outdated' };
+    return { route, part, info, state: isCurrent ? 'saved' : 'outdated' };
   });
 }
 
-export function bytesOf(holdings: Holding[]): number {
-  return holdings.reduce((sum, { label }) => sum + (label?.bytes ?? 0), 0);
+export function bytesOf(partStatuses: PartStatus[]): number {
+  return partStatuses.reduce((sum, { info }) => sum + (info?.bytes ?? 0), 0);
 }
 
 /** A pack is as old as its oldest tips or conditions. Tracks and maps do not age. */
-export function savedAtOf(holdings: Holding[]): string | undefined {
-  return holdings
+export function savedAtOf(partStatuses: PartStatus[]): string | undefined {
+  return partStatuses
     .filter(({ part }) => part === 'tips' || part === 'conditions')
-    .flatMap(({ label }) => label?.savedAt ?? [])
+    .flatMap(({ info }) => info?.savedAt ?? [])
     .sort()[0];
 }

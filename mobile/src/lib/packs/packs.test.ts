@@ -21,7 +21,7 @@ import { Preferences } from '../db/preferences';
 import { fetchTrackText } from '../tracks/trackText';
 import { MapFailure } from './download';
 import { Packs } from './packs';
-import { Shelf } from './shelf';
+import { PackStore } from './store';
 import { ANYONE } from './tables';
 
 const { tower, ledges } = DEMO_ROUTES;
@@ -44,13 +44,13 @@ beforeEach(async () => {
 });
 
 async function launch(callAsGuest = server.guest): Promise<Packs> {
-  const shelf = await Shelf.load(database);
+  const store = await PackStore.load(database);
 
-  return new Packs({ callAsGuest, catalogue, connection: switchableConnection(), mapPacks, shelf });
+  return new Packs({ callAsGuest, catalogue, connection: switchableConnection(), mapPacks, store });
 }
 
-function partsOf({ shelf }: Packs, routeId: string): string[] {
-  return (shelf.stock.getState().parts.get(routeId) ?? []).map(({ part }) => part).sort();
+function partsOf({ store }: Packs, routeId: string): string[] {
+  return (store.summary.getState().parts.get(routeId) ?? []).map(({ part }) => part).sort();
 }
 
 it('goes on after a relaunch where the signal gave out, and fetches nothing twice', async () => {
@@ -133,7 +133,7 @@ it('saves tips past the first page, and keeps them through an update that fails'
   await atTheHut.update(WEEKEND.routeIds);
   await atTheHut.resume();
 
-  const saved = await atTheHut.shelf.readPart(tower.id, 'tips');
+  const saved = await atTheHut.store.readPart(tower.id, 'tips');
   expect(saved?.content.match(/Tip number/g)).toHaveLength(25);
 });
 
@@ -145,12 +145,12 @@ it('drops a saved tip that has been taken down, once the route is seen with a si
   await packs.save(WEEKEND);
   await packs.resume();
 
-  expect((await packs.shelf.readPart(tower.id, 'tips'))?.content).toContain(body.text);
+  expect((await packs.store.readPart(tower.id, 'tips'))?.content).toContain(body.text);
 
   await ada.call(tipApi.remove, { params: { id: body.id } });
   await packs.freshen(await server.guest(routeApi.get, { params: { id: tower.id } }), 'tips');
 
-  expect((await packs.shelf.readPart(tower.id, 'tips'))?.content).not.toContain(body.text);
+  expect((await packs.store.readPart(tower.id, 'tips'))?.content).not.toContain(body.text);
 });
 
 it('marks the saved track when a newer one is out of reach, and replaces it when it can', async () => {
@@ -163,9 +163,9 @@ it('marks the saved track when a newer one is out of reach, and replaces it when
   await catalogue.sync(server.guest);
   const route = await server.guest(routeApi.get, { params: { id: tower.id } });
 
-  const older = await fetchTrackText(unreachable, packs.shelf, route);
+  const older = await fetchTrackText(unreachable, packs.store, route);
   await packs.resume();
-  const newer = await fetchTrackText(unreachable, packs.shelf, route);
+  const newer = await fetchTrackText(unreachable, packs.store, route);
 
   expect([older.outdated, newer.outdated]).toEqual([true, false]);
   expect(newer.text).not.toBe(older.text);

@@ -7,8 +7,8 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { Connection } from '../services/connection';
 import type { Collection } from './collections';
 import { savePart, type Sources } from './download';
-import { type Holding, holdingsOf } from './inventory';
-import type { Shelf } from './shelf';
+import { type PartStatus, partStatusesOf } from './inventory';
+import type { PackStore } from './store';
 import type { OwnedPack } from './tables';
 
 interface Host extends Sources {
@@ -29,13 +29,13 @@ interface Activity {
  */
 export class Packs {
   readonly activity = createStore<Activity>(() => ({ fetching: null, failure: null }));
-  readonly shelf: Shelf;
+  readonly store: PackStore;
 
   private readonly rounds = new Mutex();
   private round = new AbortController();
 
   constructor(private readonly host: Host) {
-    this.shelf = host.shelf;
+    this.store = host.store;
 
     host.connection.subscribe(() => {
       if (!host.connection.isOnline()) this.round.abort();
@@ -43,23 +43,23 @@ export class Packs {
   }
 
   async save(pack: OwnedPack): Promise<void> {
-    await this.shelf.putPack(pack);
+    await this.store.putPack(pack);
     this.startOver();
   }
 
   async update(routeIds: string[]): Promise<void> {
-    await this.shelf.expireParts(routeIds);
+    await this.store.expireParts(routeIds);
     this.startOver();
   }
 
   async remove(ownerId: string, id: string): Promise<void> {
-    await this.shelf.dropPack(ownerId, id);
+    await this.store.dropPack(ownerId, id);
     this.startOver();
   }
 
   /** A pack names a member's lists and plans, so it leaves the phone with them. */
   async forget(memberId: string): Promise<void> {
-    await this.shelf.dropOwner(memberId);
+    await this.store.dropOwner(memberId);
     this.startOver();
   }
 
@@ -103,28 +103,30 @@ export class Packs {
   }
 
   private wantedRouteIds(): Set<string> {
-    return new Set(this.shelf.stock.getState().packs.flatMap(({ routeIds }) => routeIds));
+    return new Set(this.store.summary.getState().packs.flatMap(({ routeIds }) => routeIds));
   }
 
   private async sweep(): Promise<void> {
     const { mapPacks } = this.host;
     const wanted = this.wantedRouteIds();
-    const unwanted = [...this.shelf.stock.getState().parts.keys()].filter((id) => !wanted.has(id));
+    const unwanted = [...this.store.summary.getState().parts.keys()].filter(
+      (id) => !wanted.has(id),
+    );
     if (unwanted.length === 0) return;
 
     // The rows go last, so that a sweep that breaks off is finished by the next.
     if (mapPacks.available) for (const routeId of unwanted) await mapPacks.remove(routeId);
-    await this.shelf.dropParts(unwanted);
+    await this.store.dropParts(unwanted);
   }
 
   /** Maps come last: a weak signal should bring every route's track before any large download. */
-  private lacking(): Holding[] {
+  private lacking(): PartStatus[] {
     const { catalogue, mapPacks } = this.host;
-    const { parts } = this.shelf.stock.getState();
+    const { parts } = this.store.summary.getState();
 
     const lacking = [...this.wantedRouteIds()]
       .flatMap((id) => catalogue.routes.getState().byId.get(id) ?? [])
-      .flatMap((route) => holdingsOf(route, parts, mapPacks.available))
+      .flatMap((route) => partStatusesOf(route, parts, mapPacks.available))
       .filter(({ state }) => state !== 'saved');
 
     return [
@@ -134,14 +136,14 @@ export class Packs {
   }
 
   private async fetchLacking(signal: AbortSignal): Promise<void> {
-    for (const holding of this.lacking()) {
+    for (const wanted of this.lacking()) {
       if (signal.aborted) return;
 
       const onProgress = (share: number): void =>
-        this.activity.setState({ fetching: { routeId: holding.route.id, share } });
+        this.activity.setState({ fetching: { routeId: wanted.route.id, share } });
       onProgress(0);
 
-      await savePart(this.host, holding, { signal, onProgress }).catch((failure: unknown) => {
+      await savePart(this.host, wanted, { signal, onProgress }).catch((failure: unknown) => {
         // A refusal concerns one route. Anything else would befall the others too.
         if (!isRefusal(failure)) throw failure;
 

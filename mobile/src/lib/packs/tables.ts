@@ -30,4 +30,4 @@ export const savedParts = sqliteTable('saved_parts', {
 });
 
 export type SavedPart = typeof savedParts.$inferSelect;
-export type PartLabel = Omit<SavedPart, 'content'>;
+export type PartInfo = Omit<SavedPart, 'content'>;

@@ -2,7 +2,7 @@ import type { Route } from '@cengia/core/routes';
 import { trackApi } from '@cengia/core/tracks';
 
 import type { CallApi } from '../api/client';
-import type { Shelf } from '../packs/shelf';
+import type { PackStore } from '../packs/store';
 
 export interface TrackText {
   text: string;
@@ -17,10 +17,10 @@ export function downloadTrackText(call: CallApi, route: Route): Promise<string> 
 /** A route's GPX file, from a pack if one has it. Whatever draws or exports a track gets it here. */
 export async function fetchTrackText(
   call: CallApi,
-  shelf: Shelf,
+  store: PackStore,
   route: Route,
 ): Promise<TrackText> {
-  const saved = await shelf.readPart(route.id, 'track');
+  const saved = await store.readPart(route.id, 'track');
   if (saved?.edition === route.gpxUrl) return { text: saved.content, outdated: false };
 
   try {

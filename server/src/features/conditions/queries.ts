@@ -1,8 +1,8 @@
 import type { ConditionReport, NewConditionReport, Sighting } from '@cengia/core/conditions';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
 import { refuseFuture } from '../checkins/queries';
 import { checkIns } from '../checkins/tables';
@@ -11,16 +11,9 @@ import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { conditionReports, hiddenSightings } from './tables';
 
-const reportById = prepared((db) =>
-  db
-    .select()
-    .from(conditionReports)
-    .where(eq(conditionReports.id, sql.placeholder('id'))),
-);
-
 export const ownConditionReport = new Ownership<ConditionReport>(
   'conditionReport',
-  (ctx, id) => reportById(ctx.db).get({ id }),
+  finderBy(conditionReports, conditionReports.id),
   (report, userId) => report.userId === userId,
 );
 

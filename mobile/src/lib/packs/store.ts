@@ -7,24 +7,24 @@ import {
   type OwnedPack,
   packs,
   type Part,
-  type PartLabel,
+  type PartInfo,
   type SavedPart,
   savedParts,
 } from './tables';
 
-const { content: _content, ...labelColumns } = getTableColumns(savedParts);
+const { content: _content, ...infoColumns } = getTableColumns(savedParts);
 
-export interface Stock {
+export interface Summary {
   packs: OwnedPack[];
   /** By route. The contents stay in the database until a screen asks for them. */
-  parts: ReadonlyMap<string, PartLabel[]>;
+  parts: ReadonlyMap<string, PartInfo[]>;
 }
 
-async function readStock(sql: Sql): Promise<Stock> {
-  const parts = new Map<string, PartLabel[]>();
+async function readSummary(sql: Sql): Promise<Summary> {
+  const parts = new Map<string, PartInfo[]>();
 
-  for (const label of await sql.select(labelColumns).from(savedParts)) {
-    parts.set(label.routeId, [...(parts.get(label.routeId) ?? []), label]);
+  for (const info of await sql.select(infoColumns).from(savedParts)) {
+    parts.set(info.routeId, [...(parts.get(info.routeId) ?? []), info]);
   }
 
   return { parts, packs: await sql.select().from(packs).orderBy(packs.name) };
@@ -35,16 +35,16 @@ function seenBy(ownerId: string, id: string): SQL | undefined {
 }
 
 /** The packs and their parts in the phone's database, and a summary of them for the screens. */
-export class Shelf {
-  readonly stock = createStore<Stock>(() => ({ packs: [], parts: new Map() }));
+export class PackStore {
+  readonly summary = createStore<Summary>(() => ({ packs: [], parts: new Map() }));
 
   private constructor(private readonly database: Database) {}
 
-  static async load(database: Database): Promise<Shelf> {
-    const shelf = new Shelf(database);
-    shelf.stock.setState(await database.use(readStock));
+  static async load(database: Database): Promise<PackStore> {
+    const store = new PackStore(database);
+    store.summary.setState(await database.use(readSummary));
 
-    return shelf;
+    return store;
   }
 
   putPack(pack: OwnedPack): Promise<void> {
@@ -69,19 +69,19 @@ export class Shelf {
     return saved;
   }
 
-  async putPart({ content, ...label }: SavedPart): Promise<void> {
-    const row = { ...label, content };
+  async putPart({ content, ...info }: SavedPart): Promise<void> {
+    const row = { ...info, content };
     const target = [savedParts.routeId, savedParts.part];
 
     await this.database.use((sql) =>
       sql.insert(savedParts).values(row).onConflictDoUpdate({ target, set: row }),
     );
 
-    // A long list has hundreds of parts, so the stock is not read again for each.
-    this.stock.setState(({ parts }) => {
-      const others = parts.get(label.routeId)?.filter(({ part }) => part !== label.part) ?? [];
+    // A long list has hundreds of parts, so the summary is not read again for each.
+    this.summary.setState(({ parts }) => {
+      const others = parts.get(info.routeId)?.filter(({ part }) => part !== info.part) ?? [];
 
-      return { parts: new Map(parts).set(label.routeId, [...others, label]) };
+      return { parts: new Map(parts).set(info.routeId, [...others, info]) };
     });
   }
 
@@ -99,12 +99,12 @@ export class Shelf {
   }
 
   private async change(work: (sql: Sql) => PromiseLike<unknown>): Promise<void> {
-    const stock = await this.database.transaction(async (sql) => {
+    const summary = await this.database.transaction(async (sql) => {
       await work(sql);
 
-      return readStock(sql);
+      return readSummary(sql);
     });
 
-    this.stock.setState(stock);
+    this.summary.setState(summary);
   }
 }
