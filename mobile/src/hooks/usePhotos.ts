@@ -1,3 +1,4 @@
+import { latestFirst } from '@cengia/core/days';
 import { type Photo, photoApi, type SharedPhoto } from '@cengia/core/photos';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -46,7 +47,7 @@ export function useOwnPhotos(
     const newestFirst = records
       .filter((photo) => routeId === undefined || photo.routeId === routeId)
       .filter((photo) => checkInId === undefined || photo.checkInId === checkInId)
-      .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1))
+      .sort(latestFirst(({ createdAt, id }) => createdAt + id))
       .map((photo) => ({ ...photo, author, liked: liked.has(photo.id) }));
 
     return checkInId === undefined ? newestFirst : newestFirst.reverse();

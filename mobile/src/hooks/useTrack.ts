@@ -1,8 +1,11 @@
 import type { Route } from '@cengia/core/routes';
-import { readGpx, type Track } from '@cengia/core/tracks';
+import { readGpx, type Track, TrackFault } from '@cengia/core/tracks';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
+import { describeError } from '../lib/i18n/lookUp';
 import { fetchTrackText, type TrackText } from '../lib/tracks/trackText';
+import { useOnline } from './useOnline';
 import { useRuntime } from './useRuntime';
 
 /** A GPX file that has been checked, and the line in it. */
@@ -27,4 +30,16 @@ export function useTrack(route: Route): UseQueryResult<TrackFile> {
     refetchOnReconnect: true,
     retry: false,
   });
+}
+
+/** Says why a track did not load. */
+export function useTrackFailure(): (error: unknown) => string {
+  const { t } = useTranslation();
+  const online = useOnline();
+
+  return (error) => {
+    if (!online) return t('tracks.offline');
+
+    return error instanceof TrackFault ? t('tracks.damaged') : describeError(t, error);
+  };
 }

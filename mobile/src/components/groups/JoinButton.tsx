@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useJoining } from '../../hooks/useJoining';
-import { fromAnyArea } from '../../lib/i18n/lookUp';
+import { describeRefusal } from '../../lib/i18n/lookUp';
 import { askToSignIn } from '../../store/signInRequest';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
@@ -28,7 +28,7 @@ export function JoinButton({ inviteCode, invite }: Props): ReactNode {
 
   return (
     <>
-      <FieldError message={failure && fromAnyArea(t, `refusal.${failure.code}`, failure.message)} />
+      <FieldError message={failure && describeRefusal(t, failure)} />
       {request && !failure && <Note icon={CloudUpload} text={t('groups.join.waiting')} />}
       <Button
         kind="main"

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
 import type { ShownPhoto } from '../../hooks/usePhotos';
+import { useRouteName } from '../../hooks/useRouteName';
 import { ConditionTags } from '../conditions/ConditionTags';
 import { UnsentMark } from '../outbox/UnsentMark';
 import { PhotoMosaic } from '../photos/PhotoMosaic';
@@ -26,9 +27,10 @@ interface Props {
 export const LogbookEntry = memo(function LogbookEntry({ checkIn, photos }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const routeName = useRouteName();
   const route = useCatalogue().byId.get(checkIn.routeId);
 
-  const name = route?.name ?? t('logbook.unsyncedRoute');
+  const name = routeName(checkIn.routeId);
   const day = format.day(checkIn.date);
 
   return (

@@ -7,7 +7,8 @@ import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { fromAnyArea } from '../../lib/i18n/lookUp';
+import { useQueueActions } from '../../hooks/useQueueActions';
+import { describeRefusal, writeName } from '../../lib/i18n/lookUp';
 import { MAX_ATTEMPTS } from '../../lib/sync/backoff';
 import type { PendingWrite } from '../../lib/sync/tables';
 import { GradeTile } from '../route/GradeTile';
@@ -15,8 +16,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
 import { Text } from '../ui/Text';
-import { useQueueActions } from './useQueueActions';
-import { writeName } from './writeName';
 
 interface Props {
   write: PendingWrite;
@@ -28,9 +27,7 @@ function Progress({ write: { state, attempts, error }, held }: Props): ReactNode
   const { t } = useTranslation();
 
   if (state === 'failed' && error) {
-    const reason = fromAnyArea(t, `refusal.${error.code}`, error.message);
-
-    return <Note icon={CloudAlert} tone="alarm" text={reason} />;
+    return <Note icon={CloudAlert} tone="alarm" text={describeRefusal(t, error)} />;
   }
 
   if (held) return <Note icon={Hourglass} text={t('outbox.held')} />;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOnline } from '../../hooks/useOnline';
+import { useQueueActions } from '../../hooks/useQueueActions';
 import { useSignInNeeded, useUnsent } from '../../hooks/useUnsent';
 import { heldByFailures } from '../../lib/sync/order';
 import { goBack } from '../../utils/goBack';
@@ -15,7 +16,6 @@ import { Placeholders } from '../ui/Placeholders';
 import { Screen } from '../ui/Screen';
 import { Signpost } from '../ui/Signpost';
 import { UnsentCard } from './UnsentCard';
-import { useQueueActions } from './useQueueActions';
 import { useQueueNews } from './useQueueNews';
 
 /** Every write that the server does not have yet, with the failed ones first. */

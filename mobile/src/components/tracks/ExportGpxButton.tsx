@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices';
-import { useTrack } from '../../hooks/useTrack';
+import { useTrack, useTrackFailure } from '../../hooks/useTrack';
 import { showToast } from '../../store/toasts';
 import { Button } from '../ui/Button';
-import { useTrackFailure } from './useTrackFailure';
 
 const GPX_TYPE = { mimeType: GPX_MIME_TYPE, uti: 'com.topografix.gpx' };
 

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
-import { type TrackFile, useTrack } from '../../hooks/useTrack';
+import { type TrackFile, useTrack, useTrackFailure } from '../../hooks/useTrack';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
@@ -18,7 +18,6 @@ import { Placeholders } from '../ui/Placeholders';
 import { Text } from '../ui/Text';
 import { HeightChart } from './HeightChart';
 import { TRACK_MAP_HEIGHT, TrackMap } from './TrackMap';
-import { useTrackFailure } from './useTrackFailure';
 
 /** A line on a map is shorter than the climb, but one far shorter has stretches missing. */
 const WHOLE_TRACK_SHARE = 0.7;

@@ -1,6 +1,7 @@
 import type { ParseKeys, TFunction } from 'i18next';
 
 import { ApiError } from '../api/errors';
+import type { WriteName } from '../sync/kinds';
 import { areas } from './text';
 
 /** Text that any area may hold: `refusal.<code>` for the server's errors, `write.<kind>` for the queue. */
@@ -10,9 +11,20 @@ export function fromAnyArea(t: TFunction, key: string, otherwise: string): strin
   return t(keys, { defaultValue: '{{otherwise}}', otherwise });
 }
 
-/** An error in words. A refusal that this release does not know keeps the server's message. */
+/** A refusal that this release does not know keeps the server's message. */
+export function describeRefusal(
+  t: TFunction,
+  { code, message }: Pick<ApiError, 'code' | 'message'>,
+): string {
+  return fromAnyArea(t, `refusal.${code}`, message);
+}
+
 export function describeError(t: TFunction, error: unknown): string {
   if (!(error instanceof ApiError)) return t('common.refusal.unknown');
 
-  return fromAnyArea(t, `refusal.${error.code}`, error.message);
+  return describeRefusal(t, error);
+}
+
+export function writeName(t: TFunction, kind: WriteName): string {
+  return fromAnyArea(t, `write.${kind}`, kind);
 }

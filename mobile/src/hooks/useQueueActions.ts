@@ -1,15 +1,14 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useUnsent } from '../../hooks/useUnsent';
-import { describeError } from '../../lib/i18n/lookUp';
-import { discard, retry, withDependents } from '../../lib/sync/queue';
-import type { OwnStore } from '../../lib/sync/store';
-import type { PendingWrite } from '../../lib/sync/tables';
-import { askToConfirm } from '../../store/confirmation';
-import { showToast } from '../../store/toasts';
-import { writeName } from './writeName';
+import { describeError, writeName } from '../lib/i18n/lookUp';
+import { discard, retry, withDependents } from '../lib/sync/queue';
+import type { OwnStore } from '../lib/sync/store';
+import type { PendingWrite } from '../lib/sync/tables';
+import { askToConfirm } from '../store/confirmation';
+import { showToast } from '../store/toasts';
+import { useAccount } from './useAccount';
+import { useUnsent } from './useUnsent';
 
 interface QueueActions {
   retry: (writes: PendingWrite[]) => Promise<void>;
