@@ -39,6 +39,10 @@ it.each(['Dolomites', 'Dolomiten', 'Dolomiti'])('finds %s, and not Lake Garda', 
   expect(found(query, 'massif')).not.toContain('Alpi di Ledro');
 });
 
+it('keeps the Dolomiti Lucane, in the far south, out of the Dolomites', () => {
+  expect(found('Dolomites', 'region')).not.toContain('Basilicata');
+});
+
 it('names only places that the catalogue has', () => {
   const places = new Set(
     bundledRoutes.flatMap(({ region, municipality, massif }) => [region, municipality, massif]),

@@ -71,7 +71,7 @@ const SOUTH_TYROL = [
   'Val di Vizze',
 ];
 
-/** The massifs of the Dolomites, and the few ranges elsewhere that bear their name. */
+/** The massifs of the Dolomites, without the ranges elsewhere that only borrow the name. */
 const DOLOMITES = [
   'Antelao',
   'Cadini di Misurina',
@@ -82,16 +82,13 @@ const DOLOMITES = [
   'Dolomiti di Brenta',
   'Dolomiti di Sesto',
   'Dolomiti Friulane',
-  'Dolomiti Lucane',
   'Fanes-Lagazuoi',
   'Latemar',
-  'Lienzer Dolomiten',
   'Marmarole',
   'Marmolada',
   'Nuvolau',
   'Odle-Puez',
   'Pale di San Martino',
-  'Piccole Dolomiti',
   'Pomagagnon',
   'Sassolungo',
   'Schiara',

@@ -43,6 +43,13 @@ describe('an operator', () => {
     expect(server.member('Ada').id).toBe(ada.id);
   });
 
+  it('replaces an offensive name', async () => {
+    expect(members('rename', ada.id, ' ').stderr).toContain('A name has 1 to 40 characters');
+
+    members('rename', ada.id, 'A', 'climber');
+    expect(await ada.call(meApi.get, {})).toMatchObject({ displayName: 'A climber' });
+  });
+
   it('deletes an account on request, but only when told twice', () => {
     expect(members('delete', ada.id).stderr).toContain('--yes');
     expect(server.member('Ada').id).toBe(ada.id);

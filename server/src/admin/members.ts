@@ -1,3 +1,4 @@
+import { DISPLAY_NAME_MAX, meChangesSchema } from '@cengia/core/members';
 import { wordsOf } from '@cengia/core/search';
 import type { Command } from 'commander';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -82,6 +83,14 @@ function requireMember(ctx: Context, id: string): Member {
   return member;
 }
 
+function renameMember(ctx: Context, id: string, displayName: string): void {
+  const changes = meChangesSchema.safeParse({ displayName }).data;
+  if (!changes) throw new Error(`A name has 1 to ${DISPLAY_NAME_MAX} characters`);
+
+  inTransaction(ctx.db, () => changeMember(ctx, requireMember(ctx, id).id, changes));
+  console.log(describeMember(requireMember(ctx, id)));
+}
+
 function deleteMember(ctx: Context, id: string, isConfirmed = false): void {
   const member = describeMember(requireMember(ctx, id));
   if (!isConfirmed) throw new Error(`This cannot be undone. Add --yes to delete ${member}`);
@@ -93,7 +102,7 @@ function deleteMember(ctx: Context, id: string, isConfirmed = false): void {
 export function addMemberCommands(program: Command): void {
   const members = program
     .command('members')
-    .description('find, promote, suspend and delete members');
+    .description('find, promote, suspend, rename and delete members');
 
   members
     .command('find')
@@ -122,6 +131,15 @@ export function addMemberCommands(program: Command): void {
         }),
       );
   }
+
+  members
+    .command('rename')
+    .description("replace a member's name. Unless suspended, they can change it again")
+    .argument('<id>', "the member's id")
+    .argument('<name...>', 'the new name')
+    .action((id: string, words: string[]) =>
+      withStorage((ctx) => renameMember(ctx, id, words.join(' '))),
+    );
 
   members
     .command('delete')

@@ -80,13 +80,17 @@ describe('joining', () => {
     });
   });
 
-  it('lets in again someone who left, but not someone who was removed', async () => {
+  it('lets in again someone who left, and someone who was removed only by a new link', async () => {
     await joinGroup(bea, group);
     await bea.call(groupApi.leave, { params: group });
     await joinGroup(bea, group);
     await ada.call(groupApi.removeMember, { params: { id: group.id, userId: bea.id } });
 
     await expect(joinGroup(bea, group)).rejects.toMatchObject({ code: 'removed_from_group' });
+
+    const renewed = await ada.call(groupApi.renewInvite, { params: group });
+    await expect(joinGroup(bea, group)).rejects.toMatchObject({ status: 404 });
+    expect(await joinGroup(bea, renewed)).toMatchObject({ memberCount: 2 });
   });
 });
 

@@ -75,6 +75,8 @@ export function renewInvite(ctx: Context, userId: string, id: string): Group {
   const inviteCode = newInviteCode();
 
   ctx.db.update(groups).set({ inviteCode }).where(eq(groups.id, id)).run();
+  // Those who were removed know only the old code. Giving them the new one asks them back.
+  ctx.db.delete(groupRemovals).where(eq(groupRemovals.groupId, id)).run();
   markGroup(ctx, id);
 
   return { ...group, inviteCode };

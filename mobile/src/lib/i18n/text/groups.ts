@@ -40,7 +40,8 @@ export const groups = defineText({
       notYet: 'You can invite others once the group has reached the server.',
       renew: 'Make a new link',
       renewTitle: 'Replace the invite link?',
-      renewMessage: 'Nobody will be able to join with the old one. All members stay in the group.',
+      renewMessage:
+        'The old one stops working, and all members stay. The new one also lets in anyone you removed, if they are given it.',
       renewed: 'The old link no longer works',
       copy: 'Copy link',
       copied: 'Link copied',
@@ -61,7 +62,7 @@ export const groups = defineText({
       since: 'Since {{day}}',
       removeTitle: 'Remove {{name}}?',
       removeMessage:
-        'They lose the group’s list and feed, and cannot come back by the invite link.',
+        'They lose the group’s list and feed, and can come back only with a new invite link.',
     },
     next: {
       title: 'What next',
@@ -134,7 +135,8 @@ export const groups = defineText({
       notYet: 'Potrai invitare altri quando il gruppo sarà arrivato al server.',
       renew: 'Crea un nuovo link',
       renewTitle: 'Sostituire il link di invito?',
-      renewMessage: 'Nessuno potrà più entrare con quello vecchio. I membri restano nel gruppo.',
+      renewMessage:
+        'Quello vecchio smette di funzionare e i membri restano. Con il nuovo può rientrare anche chi hai rimosso, se lo riceve.',
       renewed: 'Il vecchio link non funziona più',
       copy: 'Copia il link',
       copied: 'Link copiato',
@@ -155,7 +157,7 @@ export const groups = defineText({
       since: 'Dal giorno {{day}}',
       removeTitle: 'Rimuovere {{name}}?',
       removeMessage:
-        'Perderà la lista e l’attività del gruppo, e non potrà rientrare con il link d’invito.',
+        'Perderà la lista e l’attività del gruppo, e potrà rientrare solo con un nuovo link d’invito.',
     },
     next: {
       title: 'La prossima',
@@ -231,7 +233,8 @@ export const groups = defineText({
       notYet: 'Du kannst andere einladen, sobald die Gruppe auf dem Server ist.',
       renew: 'Neuen Link erstellen',
       renewTitle: 'Einladungslink ersetzen?',
-      renewMessage: 'Mit dem alten kann niemand mehr beitreten. Alle Mitglieder bleiben dabei.',
+      renewMessage:
+        'Der alte gilt dann nicht mehr, alle Mitglieder bleiben. Auch wer entfernt wurde, kann mit dem neuen wieder beitreten.',
       renewed: 'Der alte Link funktioniert nicht mehr',
       copy: 'Link kopieren',
       copied: 'Link kopiert',
@@ -252,7 +255,7 @@ export const groups = defineText({
       since: 'Seit {{day}}',
       removeTitle: '{{name}} entfernen?',
       removeMessage:
-        'Die Person verliert Liste und Aktivität der Gruppe und kann per Einladungslink nicht zurückkommen.',
+        'Die Person verliert Liste und Aktivität der Gruppe und kommt nur mit einem neuen Einladungslink zurück.',
     },
     next: {
       title: 'Was als Nächstes?',
