@@ -13,12 +13,11 @@ import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { checkIns } from './tables';
 
-const checkInById = prepared((db) =>
-  db
-    .select()
-    .from(checkIns)
-    .where(eq(checkIns.id, sql.placeholder('id'))),
-);
+const hasId = eq(checkIns.id, sql.placeholder('id'));
+
+const checkInById = prepared((db) => db.select().from(checkIns).where(hasId));
+
+const deleteCheckIn = prepared((db) => db.delete(checkIns).where(hasId));
 
 const insertCheckIn = prepared((db) =>
   db.insert(checkIns).values({
@@ -103,7 +102,7 @@ export function editCheckIn(
 }
 
 function erase(ctx: Context, checkIn: CheckIn): void {
-  ctx.db.delete(checkIns).where(eq(checkIns.id, checkIn.id)).run();
+  deleteCheckIn(ctx.db).run(checkIn);
 
   adjustTotals(ctx, checkIn.routeId, { checkinCount: -1 });
   refreshVote(ctx, checkIn);

@@ -31,6 +31,18 @@ const addEvent = prepared((db) =>
     .onConflictDoNothing(),
 );
 
+const takeEvent = prepared((db) =>
+  db
+    .delete(scoreEvents)
+    .where(
+      and(
+        eq(scoreEvents.kind, sql.placeholder('kind')),
+        eq(scoreEvents.sourceId, sql.placeholder('sourceId')),
+      ),
+    )
+    .returning(),
+);
+
 const addReputation = prepared((db) =>
   db
     .update(users)
@@ -59,11 +71,7 @@ export function award(
 
 /** Takes back the points of something hidden or deleted, if it has any. */
 export function withdraw(ctx: Context, kind: Contribution, sourceId: string): void {
-  const event = ctx.db
-    .delete(scoreEvents)
-    .where(and(eq(scoreEvents.kind, kind), eq(scoreEvents.sourceId, sourceId)))
-    .returning()
-    .get();
+  const event = takeEvent(ctx.db).get({ kind, sourceId });
   if (!event) return;
 
   changeReputation(ctx, event.userId, -POINTS[kind]);
