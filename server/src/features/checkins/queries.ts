@@ -3,6 +3,7 @@ import { latestDay } from '@cengia/core/days';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { finderBy } from '../../db/finder';
 import { prepared } from '../../db/prepared';
 import { Refusal } from '../../http/refusal';
 import { adjustTotals, requireRoute } from '../routes/queries';
@@ -13,11 +14,9 @@ import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { checkIns } from './tables';
 
-const hasId = eq(checkIns.id, sql.placeholder('id'));
-
-const checkInById = prepared((db) => db.select().from(checkIns).where(hasId));
-
-const deleteCheckIn = prepared((db) => db.delete(checkIns).where(hasId));
+const deleteCheckIn = prepared((db) =>
+  db.delete(checkIns).where(eq(checkIns.id, sql.placeholder('id'))),
+);
 
 const insertCheckIn = prepared((db) =>
   db.insert(checkIns).values({
@@ -35,7 +34,7 @@ const insertCheckIn = prepared((db) =>
 
 export const ownCheckIn = new Ownership<CheckIn>(
   'checkIn',
-  (ctx, id) => checkInById(ctx.db).get({ id }),
+  finderBy(checkIns, checkIns.id),
   (checkIn, userId) => checkIn.userId === userId,
 );
 

@@ -1,8 +1,8 @@
 import { DISPLAY_NAME_MAX, type Me } from '@cengia/core/members';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
 import { badgesOf } from '../scores/badges';
 import { markChanged } from '../sync/changes';
@@ -10,12 +10,7 @@ import { users } from './tables';
 
 const NAMELESS = 'Climber';
 
-const userById = prepared((db) =>
-  db
-    .select()
-    .from(users)
-    .where(eq(users.id, sql.placeholder('id'))),
-);
+const userById = finderBy(users, users.id);
 
 /** Adds a member, who accepted the terms by signing in. */
 export function createMember(ctx: Context, id: string, name: string): void {
@@ -39,7 +34,7 @@ export function changeMember(
 }
 
 export function loadMe(ctx: Context, id: string): Me {
-  const user = found(userById(ctx.db).get({ id }));
+  const user = found(userById(ctx, id));
   const { completedCount, maxAltitudeM, totalGainM, regionsCount } = user;
 
   return {

@@ -1,4 +1,5 @@
 import { type Page, PAGE_SIZE } from '@cengia/core/api';
+import { latestFirst } from '@cengia/core/days';
 import { type Activity, activitySchema } from '@cengia/core/profiles';
 import type { Contribution } from '@cengia/core/scores';
 import { and, type Column, desc, eq, type SQL, sql } from 'drizzle-orm';
@@ -75,7 +76,7 @@ export function loadTimeline(ctx: Context, userId: string, cursor?: string): Pag
     .all({ userId, ...mark })
     .map((row) => activitySchema.parse(row));
   const badges = badgeSteps(ctx, userId).filter((badge) => sortKey(badge) < sortKey(mark));
-  const steps = [...contributions, ...badges].sort((a, b) => (sortKey(a) < sortKey(b) ? 1 : -1));
+  const steps = [...contributions, ...badges].sort(latestFirst(sortKey));
 
   return toPage(steps, PAGE_SIZE, (last) => writeCursor(last.date, last.createdAt, last.id));
 }
