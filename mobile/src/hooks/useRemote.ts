@@ -38,15 +38,17 @@ function joinPages<Each extends Page<unknown>>({ pages }: { pages: Each[] }): Ea
 /** A paged collection. Its data is the first page's reply, with the items of all pages so far. */
 export function useRemotePages<E extends PagedEndpoint>(
   endpoint: E,
-  input: Sent<E>,
+  input: Sent<E> | null,
 ): UseInfiniteQueryResult<Reply<E>> {
   const { call } = useRuntime();
-  const { query } = input as { query?: object };
+  const { query } = (input ?? {}) as { query?: object };
 
   return useInfiniteQuery({
     queryKey: [REMOTE, endpoint.path, input, useAccount()?.id, 'pages'],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      call(endpoint, { ...input, query: { ...query, cursor } }, { signal }),
+    queryFn: input
+      ? ({ pageParam: cursor, signal }) =>
+          call(endpoint, { ...input, query: { ...query, cursor } }, { signal })
+      : skipToken,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     select: joinPages,

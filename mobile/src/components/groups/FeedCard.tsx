@@ -1,6 +1,6 @@
 import type { FeedEntry } from '@cengia/core/groups';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { Stars } from '../ui/Stars';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
-export function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
+export const FeedCard = memo(function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
   const route = useCatalogue().byId.get(entry.routeId);
@@ -40,4 +40,4 @@ export function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
       <ConditionTags conditions={entry.conditions} />
     </Card>
   );
-}
+});

@@ -1,12 +1,19 @@
+import { type FeedEntry, groupApi } from '@cengia/core/groups';
+import type { ListItem } from '@cengia/core/lists';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/useAccount';
-import { EditableItems } from '../lists/EditableItems';
+import { useRemotePages } from '../../hooks/useRemote';
 import { KeeperActions } from '../lists/KeeperActions';
+import { useEditableItems } from '../lists/useEditableItems';
+import { CardList } from '../ui/CardList';
+import { MoreButton } from '../ui/Remote';
 import { Screen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
-import { GroupFeed } from './GroupFeed';
+import { FeedCard } from './FeedCard';
+import { FeedStatus } from './FeedStatus';
 import { GroupHero } from './GroupHero';
 import { GroupMembers } from './GroupMembers';
 import { GroupMenu } from './GroupMenu';
@@ -27,6 +34,14 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
   const onServer = group.inviteCode !== null;
   const options = TABS.map((value) => ({ value, label: t(`groups.tabs.${value}`) }));
 
+  const { rowOf, menuSheet } = useEditableItems(items);
+  const showsFeed = tab === 'feed' && onServer;
+  const feed = useRemotePages(
+    groupApi.feed,
+    showsFeed ? { params: { id: group.id }, query: {} } : null,
+  );
+  const rows = { list: items, feed: feed.data?.items, members: [] };
+
   // Others edit this list too, so opening it does not wait for the next regular pull.
   useEffect(() => void account?.sync.soon(), [account, tab]);
 
@@ -40,22 +55,30 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
         </>
       }
     >
-      <EditableItems
-        items={tab === 'list' ? items : []}
-        footer={
+      <CardList<ListItem | FeedEntry>
+        data={rows[tab]}
+        keyExtractor={(row) => ('author' in row ? row.id : row.routeId)}
+        renderItem={({ item }) => ('author' in item ? <FeedCard entry={item} /> : rowOf(item))}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <GroupHero {...joined} />
+            <Segments options={options} value={tab} onChange={setTab} />
+
+            {tab === 'list' && <KeeperActions list={list} routeIds={routeIds} />}
+            {tab !== 'list' && !onServer && <UnsentGroupBanner />}
+            {showsFeed && <FeedStatus query={feed} />}
+            {tab === 'members' && onServer && <GroupMembers group={group} />}
+          </View>
+        }
+        ListFooterComponent={
           tab === 'list' && onServer ? (
             <GroupSuggestions groupId={group.id} planned={routeIds} />
-          ) : null
+          ) : (
+            <MoreButton query={feed} />
+          )
         }
-      >
-        <GroupHero {...joined} />
-        <Segments options={options} value={tab} onChange={setTab} />
-
-        {tab === 'list' && <KeeperActions list={list} routeIds={routeIds} />}
-        {tab !== 'list' && !onServer && <UnsentGroupBanner />}
-        {tab === 'feed' && onServer && <GroupFeed groupId={group.id} />}
-        {tab === 'members' && onServer && <GroupMembers group={group} />}
-      </EditableItems>
+      />
+      {menuSheet}
     </Screen>
   );
 }

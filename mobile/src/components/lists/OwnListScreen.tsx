@@ -3,19 +3,22 @@ import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { UnsentMark } from '../outbox/UnsentMark';
+import { CardList } from '../ui/CardList';
 import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
-import { EditableItems } from './EditableItems';
 import { KeeperActions } from './KeeperActions';
 import { ListHero } from './ListHero';
 import { ListMenu } from './ListMenu';
 import { ShareListButton } from './ShareListButton';
+import { useEditableItems } from './useEditableItems';
 import type { KeptList } from './WithList';
 
 export function OwnListScreen({ list, items }: KeptList): ReactNode {
   const { t } = useTranslation();
+  const { rowOf, menuSheet } = useEditableItems(items);
   const routeIds = items.map(({ routeId }) => routeId);
 
   if (list.groupId) return <Redirect href={`/group/${list.groupId}`} />;
@@ -30,16 +33,24 @@ export function OwnListScreen({ list, items }: KeptList): ReactNode {
         </>
       }
     >
-      <EditableItems items={items}>
-        <ListHero list={list} routeIds={routeIds}>
-          <Note
-            icon={list.shared ? Link : Lock}
-            text={t(list.shared ? 'lists.sharing.shared' : 'lists.sharing.private')}
-          />
-          <UnsentMark record={`list:${list.id}`} />
-        </ListHero>
-        <KeeperActions list={list} routeIds={routeIds} />
-      </EditableItems>
+      <CardList
+        data={items}
+        keyExtractor={({ routeId }) => routeId}
+        renderItem={({ item }) => rowOf(item)}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <ListHero list={list} routeIds={routeIds}>
+              <Note
+                icon={list.shared ? Link : Lock}
+                text={t(list.shared ? 'lists.sharing.shared' : 'lists.sharing.private')}
+              />
+              <UnsentMark record={`list:${list.id}`} />
+            </ListHero>
+            <KeeperActions list={list} routeIds={routeIds} />
+          </View>
+        }
+      />
+      {menuSheet}
     </Screen>
   );
 }

@@ -7,6 +7,19 @@ import { PhotoTile } from './PhotoTile';
 
 const WIDTHS = { wide: 'w-full', square: 'w-[33.33%]', small: 'w-1/5' };
 
+const SQUARES_IN_A_ROW = 3;
+
+/** For a list that draws only the rows in view, each as a mosaic of its own. */
+export function inRows(photos: ShownPhoto[]): ShownPhoto[][] {
+  return Array.from({ length: Math.ceil(photos.length / SQUARES_IN_A_ROW) }, (_, row) =>
+    photos.slice(row * SQUARES_IN_A_ROW, (row + 1) * SQUARES_IN_A_ROW),
+  );
+}
+
+export function MosaicGap(): ReactNode {
+  return <View className="h-1" />;
+}
+
 interface Props {
   photos: ShownPhoto[];
   album: AlbumName;

@@ -1,19 +1,17 @@
+import type { CheckIn } from '@cengia/core/checkins';
 import type { Me } from '@cengia/core/members';
-import { router } from 'expo-router';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAchievements, useLogbook } from '../../hooks/useLogbook';
-import { usePhotosByCheckIn } from '../../hooks/usePhotos';
+import { type ShownPhoto, useOwnPhotos, usePhotosByCheckIn } from '../../hooks/usePhotos';
 import { LogbookEntry } from '../logbook/LogbookEntry';
 import { UnsentBanner } from '../outbox/UnsentBanner';
-import { OwnPhotos } from '../photos/OwnPhotos';
-import { Button } from '../ui/Button';
+import { inRows, MosaicGap, PhotoMosaic } from '../photos/PhotoMosaic';
 import { CardList } from '../ui/CardList';
 import { Segments } from '../ui/Segments';
-import { Signpost } from '../ui/Signpost';
+import { EmptyTab } from './EmptyTab';
 import { OwnStats } from './OwnStats';
 import { ProfileHero } from './ProfileHero';
 
@@ -22,16 +20,25 @@ const TABS = ['stats', 'logbook', 'photos'] as const;
 export function OwnProfile({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();
   const logbook = useLogbook();
-  const photos = usePhotosByCheckIn();
+  const photos = useOwnPhotos();
+  const albums = usePhotosByCheckIn();
   const { tally } = useAchievements();
   const [tab, setTab] = useState<(typeof TABS)[number]>('stats');
   const options = TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }));
+  const rows = { stats: [], logbook, photos: photos && inRows(photos) }[tab];
 
   return (
-    <CardList
-      data={tab === 'logbook' ? logbook : []}
-      keyExtractor={(checkIn) => checkIn.id}
-      renderItem={({ item }) => <LogbookEntry checkIn={item} photos={photos.get(item.id)} />}
+    <CardList<CheckIn | ShownPhoto[]>
+      data={rows}
+      keyExtractor={(row, index) => (Array.isArray(row) ? `photos:${index}` : row.id)}
+      renderItem={({ item }) =>
+        Array.isArray(item) ? (
+          <PhotoMosaic photos={item} album={{}} />
+        ) : (
+          <LogbookEntry checkIn={item} photos={albums.get(item.id)} />
+        )
+      }
+      {...(tab === 'photos' && { ItemSeparatorComponent: MosaicGap })}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <UnsentBanner />
@@ -39,16 +46,7 @@ export function OwnProfile({ me }: { me: Me }): ReactNode {
           <Segments options={options} value={tab} onChange={setTab} />
 
           {tab === 'stats' && <OwnStats me={me} />}
-          {tab === 'photos' && <OwnPhotos />}
-          {tab === 'logbook' && logbook?.length === 0 && (
-            <Signpost
-              icon={NotebookPen}
-              title={t('logbook.empty')}
-              message={t('logbook.emptyMessage')}
-            >
-              <Button label={t('common.findRoute')} onPress={() => router.navigate('/')} />
-            </Signpost>
-          )}
+          {tab !== 'stats' && rows?.length === 0 && <EmptyTab tab={tab} />}
         </View>
       }
     />

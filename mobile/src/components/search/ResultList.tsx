@@ -2,7 +2,7 @@ import type { Route } from '@cengia/core/routes';
 import { type FilteredRoutes, metresBetween, type Spot } from '@cengia/core/search';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -14,6 +14,10 @@ import { RouteRow } from '../route/RouteRow';
 import { CardList } from '../ui/CardList';
 import { Text } from '../ui/Text';
 import { LeftOutNote, NoMatch } from './Shortfall';
+
+/** Each letter redraws every row that is kept, so a list at its top keeps few beyond the screen. */
+const AT_TOP = { drawDistance: 20 };
+const SPARE_ROWS = 1;
 
 interface RowProps {
   route: Route;
@@ -45,6 +49,7 @@ export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
   const timesClimbed = useTimesClimbed();
   const mapTrouble = useFinder((finder) => finder.mapTrouble);
   const list = useRef<FlashListRef<Route>>(null);
+  const [atTop, setAtTop] = useState(true);
 
   useEffect(
     () => onNewSearch(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
@@ -63,6 +68,9 @@ export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
       ref={list}
       data={found.routes}
       keyExtractor={({ id }) => id}
+      {...(atTop && AT_TOP)}
+      maxItemsInRecyclePool={SPARE_ROWS}
+      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={mapTrouble || found.notRecorded > 0 ? notices : null}
       ListEmptyComponent={NoMatch}

@@ -1,0 +1,84 @@
+import { type ListItem, listItemId } from '@cengia/core/lists';
+import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListMinus from 'lucide-react-native/icons/list-minus';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListWrites } from '../../hooks/useListWrites';
+import { useTimesClimbed } from '../../hooks/useLogbook';
+import { useRouteName } from '../../hooks/useRouteName';
+import { showToast } from '../../store/toasts';
+import { UnsentMark } from '../outbox/UnsentMark';
+import { IconButton } from '../ui/IconButton';
+import { MenuSheet } from '../ui/MenuSheet';
+import { ListedRoute } from './ListedRoute';
+
+interface EditableItems {
+  rowOf: (item: ListItem) => ReactElement;
+  /** Goes beside the list: all rows share it. */
+  menuSheet: ReactNode;
+}
+
+/** The routes of a member's own list or of a group's, each with its menu. */
+export function useEditableItems(items: ListItem[]): EditableItems {
+  const { t } = useTranslation();
+  const routeName = useRouteName();
+  const timesClimbed = useTimesClimbed();
+  const { removeItem } = useListWrites();
+  // The item stays after the menu closes, so that its words do while the sheet slides away.
+  const [menu, setMenu] = useState<{ item: ListItem; open: boolean }>();
+
+  async function remove(item: ListItem): Promise<void> {
+    if (await removeItem(item)) showToast(t('lists.itemRemoved'));
+  }
+
+  const rowOf = (item: ListItem): ReactElement => (
+    <ListedRoute
+      routeId={item.routeId}
+      note={item.note}
+      timesClimbed={timesClimbed.get(item.routeId)}
+      end={
+        <IconButton
+          shape="bare"
+          tone="faint"
+          icon={EllipsisVertical}
+          label={`${t('common.more')}: ${routeName(item.routeId)}`}
+          onPress={() => setMenu({ item, open: true })}
+        />
+      }
+    >
+      <UnsentMark record={`listItem:${listItemId(item)}`} />
+    </ListedRoute>
+  );
+
+  const menuSheet = menu && (
+    <MenuSheet
+      open={menu.open}
+      title={routeName(menu.item.routeId)}
+      onClose={() => setMenu({ ...menu, open: false })}
+      choices={[
+        {
+          icon: PenLine,
+          label: t(menu.item.note ? 'lists.editNote' : 'lists.addNote'),
+          onPress: () => router.push(`/list/${menu.item.listId}/note/${menu.item.routeId}`),
+        },
+        items.length > 1 && {
+          icon: ArrowUpDown,
+          label: t('lists.order.routes'),
+          onPress: () => router.push(`/list/${menu.item.listId}/order`),
+        },
+        {
+          icon: ListMinus,
+          tone: 'alarm',
+          label: t('lists.removeItem'),
+          onPress: () => remove(menu.item),
+        },
+      ]}
+    />
+  );
+
+  return { rowOf, menuSheet };
+}
