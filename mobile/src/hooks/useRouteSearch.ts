@@ -23,9 +23,8 @@ export function useRouteSearch(
   from: Spot | null = null,
 ): Route[] {
   const { listed } = useCatalogue();
-  const [paused] = useDebounce(query, TYPING_PAUSE_MS);
-  // Emptying the field is not typing, and needs no pause.
-  const sought = query === '' ? '' : paused;
+  // Emptying the field needs no pause. It only lets the empty field be drawn before the routes.
+  const [sought] = useDebounce(query, query === '' ? 0 : TYPING_PAUSE_MS);
 
   // Built in the pause after the first letter, so that neither a launch nor the results wait for it.
   const typing = query !== '';

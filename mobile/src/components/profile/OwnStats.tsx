@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { BadgeShelf } from '../badges/BadgeShelf';
 import { WhatNext } from '../suggestions/WhatNext';
 import { Card } from '../ui/Card';
+import { FurtherDown } from '../ui/FurtherDown';
 import { Row } from '../ui/Row';
 import { GradeSpread } from './GradeSpread';
 import { MonthlyChart } from './MonthlyChart';
@@ -37,7 +38,9 @@ export function OwnStats({ me }: { me: Me }): ReactNode {
         />
       </Card>
 
-      <WhatNext />
+      <FurtherDown>
+        <WhatNext />
+      </FurtherDown>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { OwnSuggestions } from '../corrections/OwnSuggestions';
 import { FavouriteButton } from '../lists/FavouriteButton';
 import { HeaderPhoto } from '../photos/HeaderPhoto';
 import { Banner } from '../ui/Banner';
+import { FurtherDown } from '../ui/FurtherDown';
 import { IconButton } from '../ui/IconButton';
 import { Scene } from '../ui/Scene';
 import { AccessCard } from './AccessCard';
@@ -61,8 +62,10 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
       <RouteActions route={route} />
       <OwnSuggestions route={route} />
       <AccessCard route={route} />
-      <RouteTabs route={route} />
-      <SourcesLine route={route} />
+      <FurtherDown>
+        <RouteTabs route={route} />
+        <SourcesLine route={route} />
+      </FurtherDown>
     </PicturePage>
   );
 }
