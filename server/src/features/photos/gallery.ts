@@ -64,10 +64,10 @@ const newestFirst = listing(
 );
 
 export function galleryOf(ctx: Context, routeId: string, reader: Reader): Page<GalleryPhoto> {
-  requireRoute(ctx, routeId);
-
   const [likeCount, createdAt, id] = readCursor(reader.cursor, galleryKey) ?? [Infinity, '', ''];
   const rows = byLikes(ctx, { ...reader, routeId, likeCount, createdAt, id });
+  if (rows.length === 0) requireRoute(ctx, routeId);
+
   const featured = featuredPhotoIds(ctx, routeId);
 
   return toPage(

@@ -31,6 +31,8 @@ interface Standing extends Mark {
   shown: boolean;
 }
 
+const routeName = sql`(select facts ->> 'name' from ${routes} where id = ${entries.subjectId})`;
+
 function standingsWhere(condition: SQL): (ctx: Context, board: Board, mark?: Mark) => Standing[] {
   const query = prepared((db) =>
     db
@@ -38,13 +40,12 @@ function standingsWhere(condition: SQL): (ctx: Context, board: Board, mark?: Mar
         score: entries.score,
         reachedAt: entries.reachedAt,
         subjectId: entries.subjectId,
-        name: sql<string>`coalesce(${users.displayName}, ${routes.facts} ->> 'name')`,
+        name: sql<string>`coalesce(${users.displayName}, ${routeName})`,
         avatarUrl: users.avatarUrl,
         shown: notBlockedBy(sql.placeholder('viewerId'), entries.subjectId).mapWith(Boolean),
       })
       .from(entries)
       .leftJoin(users, eq(users.id, entries.subjectId))
-      .leftJoin(routes, eq(routes.id, entries.subjectId))
       .where(
         and(
           eq(entries.periodKey, sql.placeholder('periodKey')),

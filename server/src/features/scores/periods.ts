@@ -16,13 +16,29 @@ const CALENDAR = {
   month: { keyFormat: 'yyyy-MM', start: startOfMonth, end: endOfMonth },
 };
 
-const DAYS_REMEMBERED = 1000;
+const HOUR_MS = 3_600_000;
+const ANSWERS_REMEMBERED = 1000;
 
-const knownPeriods = new LruMap<Period>(DAYS_REMEMBERED);
+/** Calendar work is slow, and nearly every request asks about the same few days. */
+function memory<Answer>(): (key: string | number, find: () => Answer) => Answer {
+  const answers = new LruMap<Answer>(ANSWERS_REMEMBERED);
+
+  return (key, find) => {
+    const answer = answers.get(key) ?? find();
+    answers.set(key, answer);
+
+    return answer;
+  };
+}
+
+const recallDay = memory<string>();
+const recallPeriod = memory<Period>();
 
 /** The calendar day in Rome, whose clock the rankings and daily limits follow. */
 export function romeDay(moment: Date | string): string {
-  return formatISO(moment, { representation: 'date', in: ROME });
+  const hour = Math.floor(new Date(moment).getTime() / HOUR_MS);
+
+  return recallDay(hour, () => formatISO(moment, { representation: 'date', in: ROME }));
 }
 
 function findPeriod(period: Period['period'], day: string): Period {
@@ -39,8 +55,5 @@ function findPeriod(period: Period['period'], day: string): Period {
 
 /** The ISO week or the month that holds a day. */
 export function periodOf(period: Period['period'], day: string): Readonly<Period> {
-  const known = knownPeriods.get(period + day) ?? findPeriod(period, day);
-  knownPeriods.set(period + day, known);
-
-  return known;
+  return recallPeriod(period + day, () => findPeriod(period, day));
 }
