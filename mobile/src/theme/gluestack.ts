@@ -1,42 +1,34 @@
 import { createStyle } from '@gluestack-style/react';
 import { config } from '@gluestack-ui/config';
 
-import { type Palette, palettes } from './tokens';
-
-/** A style that follows the theme, written once. */
-function themed(style: (palette: Palette) => object): object {
-  return createStyle({ ...style(palettes.light), _dark: style(palettes.dark) });
-}
+import { palettes } from './tokens';
 
 const { Actionsheet, ActionsheetBackdrop, ActionsheetIndicatorWrapper } = config.components;
 
-/** gluestack's behaviour in Cengia's colours. Only the components that the app uses are styled. */
+/**
+ * gluestack's behaviour in Cengia's shapes, for the components that the app uses. Colours that
+ * follow the theme are set where they are drawn: `_dark` styles miss a change while the app is open.
+ */
 export const gluestackConfig = {
   ...config,
   components: {
     Actionsheet,
     ActionsheetBackdrop,
     ActionsheetIndicatorWrapper,
-    ActionsheetContent: themed((palette) => ({
-      backgroundColor: palette.card,
+    ActionsheetContent: createStyle({
       borderTopLeftRadius: 24,
       borderTopRightRadius: 24,
       maxHeight: '90%',
       paddingTop: 6,
       _web: { pointerEvents: 'auto', outlineWidth: 0 },
-    })),
-    ActionsheetDragIndicator: themed((palette) => ({
-      backgroundColor: palette.contour,
+    }),
+    ActionsheetDragIndicator: createStyle({
+      backgroundColor: palettes.light.contour,
       borderRadius: 2,
       height: 4,
       width: 40,
-    })),
-    Progress: themed((palette) => ({
-      backgroundColor: palette.line,
-      borderRadius: 3,
-      height: 6,
-      overflow: 'hidden',
-    })),
-    ProgressFilledTrack: themed((palette) => ({ backgroundColor: palette.pine, height: 6 })),
+    }),
+    Progress: createStyle({ borderRadius: 3, height: 6, overflow: 'hidden' }),
+    ProgressFilledTrack: createStyle({ height: 6 }),
   },
 };

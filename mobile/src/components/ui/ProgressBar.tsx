@@ -1,6 +1,8 @@
 import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
 import type { ReactNode } from 'react';
 
+import { usePalette } from '../../theme/usePalette';
+
 interface Props {
   label: string;
   /** From 0 to 1. */
@@ -8,9 +10,15 @@ interface Props {
 }
 
 export function ProgressBar({ label, share }: Props): ReactNode {
+  const palette = usePalette();
+
   return (
-    <Progress aria-label={label} value={Math.round(share * 100)}>
-      <ProgressFilledTrack />
+    <Progress
+      aria-label={label}
+      value={Math.round(share * 100)}
+      style={{ backgroundColor: palette.line }}
+    >
+      <ProgressFilledTrack style={{ backgroundColor: palette.pine }} />
     </Progress>
   );
 }

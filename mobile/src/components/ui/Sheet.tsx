@@ -12,6 +12,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlay } from '../../hooks/useOverlay';
+import { usePalette } from '../../theme/usePalette';
 import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -33,6 +34,7 @@ interface Props {
 export function Sheet({ open, title, onClose, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const palette = usePalette();
 
   useOverlay(title, open);
 
@@ -45,7 +47,12 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.overBackdrop, { paddingTop: insets.top }]}
       >
-        <ActionsheetContent aria-label={title} aria-modal onAccessibilityEscape={onClose}>
+        <ActionsheetContent
+          aria-label={title}
+          aria-modal
+          style={{ backgroundColor: palette.card }}
+          onAccessibilityEscape={onClose}
+        >
           <ActionsheetDragIndicatorWrapper>
             <ActionsheetDragIndicator />
           </ActionsheetDragIndicatorWrapper>
