@@ -54,7 +54,7 @@
 }
 
 /* Tailwind would otherwise draw placeholders in a grey of too little contrast. */
-#root input::placeholder,
-#root textarea::placeholder {
+#root ::placeholder,
+#root :placeholder-shown {
   color: var(--faint);
 }

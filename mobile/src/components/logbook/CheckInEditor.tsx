@@ -1,5 +1,6 @@
 import { CHECK_IN_NOTE_MAX, type CheckInForm, checkInFormSchema } from '@cengia/core/checkins';
 import type { Route } from '@cengia/core/routes';
+import Eye from 'lucide-react-native/icons/eye';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -16,6 +17,7 @@ import { RouteRow } from '../route/RouteRow';
 import { Card } from '../ui/Card';
 import { FormScreen } from '../ui/FormScreen';
 import { Icon } from '../ui/Icon';
+import { Note } from '../ui/Note';
 import { Section } from '../ui/Section';
 import { StarPicker } from '../ui/Stars';
 import { Text } from '../ui/Text';
@@ -99,6 +101,8 @@ export function CheckInEditor({ id, title, route, initial, toWrite, onDelete }: 
           </Text>
         </Card>
       )}
+
+      <Note icon={Eye} text={t('logbook.onProfile')} />
     </FormScreen>
   );
 }

@@ -17,7 +17,7 @@ export function MapTroubleBanner(): ReactNode {
     <Banner icon={CloudOff} title={t(`map.trouble.${trouble}`)}>
       {inList && trouble === 'offline' && (
         <Touch
-          className="-my-1 min-h-11 max-w-[45%] justify-center"
+          className="-my-1 min-h-11 max-w-[35%] justify-center"
           onPress={() => useFinder.setState({ view: 'map' })}
         >
           <Text variant="smallStrong" tone="pine" className="text-right">

@@ -23,6 +23,11 @@ export function MonthlyChart({ months }: { months: MonthCount[] }): ReactNode {
       </Text>
 
       <View className="min-h-[118px] flex-row items-end gap-1.5">
+        {months.every(({ count }) => count === 0) && (
+          <Text variant="small" tone="faint" className="absolute inset-x-0 top-8 text-center">
+            {t('profile.quietYear')}
+          </Text>
+        )}
         {months.map(({ month, count }) => (
           <View
             key={month}

@@ -27,11 +27,8 @@ export function RouteActions({ route }: { route: Route }): ReactNode {
         label={t('logbook.checkIn')}
         onPress={checkIn}
       />
-      {/* On a narrow phone these two go to the next line together. */}
-      <View className="grow flex-row gap-2">
-        <AddToListButton route={route} />
-        <ExportGpxButton route={route} />
-      </View>
+      <AddToListButton route={route} />
+      <ExportGpxButton route={route} />
     </View>
   );
 }
