@@ -1,0 +1,99 @@
+import { DEMO_ROUTES } from '../../../dev/demo/routes';
+import { demoId } from '../../../dev/demo/stage';
+import { DEMO_ACCOUNTS } from '../../../dev/server/accounts';
+import type { Phone } from './phone';
+import type { Stop } from './tour';
+
+const { seasoned, moderator } = DEMO_ACCOUNTS;
+
+const ROUTE = `/route/${DEMO_ROUTES.tower.id}`;
+const LIST = `/list/${demoId('list', 'Demo weekend')}`;
+const SHARED_LIST = `/list/${demoId('list', 'A week in the Brenta')}`;
+const GROUP = `/group/${demoId('group', 'Demo Rope Team')}`;
+
+/** Starts at a first launch on the profile. The map is last, as it slows all that follows it. */
+const GUEST_SCREENS: Stop[] = [
+  { name: 'welcome', shows: 'Skip' },
+  { name: 'welcome sign-in', taps: ['Skip'], shows: 'Ready to clip in?' },
+  { name: 'guest profile', taps: ['Continue as a guest'], shows: 'Keep a logbook' },
+  { name: 'route rankings', taps: ['Rankings'], shows: 'Most climbed' },
+  { name: 'shared list', path: SHARED_LIST, shows: 'Save a copy' },
+  { name: 'sign-in prompt', taps: ['Save a copy'], shows: 'Sign in to keep lists', leave: 'Close' },
+  { name: 'emergency', path: '/emergency', shows: 'Call 112' },
+  { name: 'latest start', path: `${ROUTE}/daylight`, shows: 'Set off by' },
+  { name: 'about', path: '/settings/about', shows: 'Data credits' },
+  { name: 'not found', path: '/route/nowhere', shows: 'Not found' },
+  { name: 'route', path: ROUTE, shows: 'Height profile' },
+  { name: 'map', path: '/', shows: /^\d+ routes$/ },
+  { name: 'grades', taps: ['What the grades mean'], shows: 'Easy', leave: 'Close' },
+  { name: 'results', taps: [/^List of/], shows: 'Region' },
+  { name: 'filters', taps: ['Filters'], shows: /^Show \d+ routes$/ },
+];
+
+/** Starts on the profile of the member with several seasons. */
+const MEMBER_SCREENS: Stop[] = [
+  { name: 'profile', shows: /^K\d·\d+$/ },
+  { name: 'logbook', taps: ['Logbook'], shows: /^\d+ \w+ \d{4}$/ },
+  { name: 'edit check-in', taps: [/^Edit check-in/], shows: 'Save check-in', leave: 'Close' },
+  { name: 'own photos', taps: ['Photos'], shows: /^\d$/ },
+  { name: 'lists', taps: ['Lists'], shows: 'Demo weekend' },
+  { name: 'groups', taps: ['Groups'], shows: 'Demo Rope Team' },
+  { name: 'member rankings', taps: ['Rankings', 'Users'], shows: 'Most active' },
+  { name: 'another member', taps: [/Most active/], shows: 'Check-ins per month' },
+  { name: 'inbox', path: '/inbox', shows: /joined Demo Rope Team/ },
+  { name: 'favourites', path: '/favourites', shows: 'Show on map' },
+  { name: 'new list', path: '/list/new', shows: 'Create list' },
+  { name: 'add routes', path: `${LIST}/add`, shows: 'Add routes' },
+  { name: 'reorder', path: `${LIST}/order`, shows: DEMO_ROUTES.tower.name },
+  { name: 'route note', path: `${LIST}/note/${DEMO_ROUTES.tower.id}`, shows: 'Save' },
+  { name: 'list', path: LIST, taps: ['Save for offline'], shows: 'Ready with no signal' },
+  { name: 'list sharing', taps: ['Share'], shows: 'Share this list', leave: 'Close' },
+  { name: 'packs', path: '/offline', shows: 'Saved for offline' },
+  { name: 'pack', taps: [/Demo weekend/], shows: 'Update' },
+  { name: 'group', path: GROUP, shows: 'Show on map' },
+  { name: 'group feed', taps: ['Feed'], shows: 'Demo Anna' },
+  { name: 'group members', taps: ['Members'], shows: 'Owner' },
+  { name: 'invite', taps: ['Invite'], shows: 'Copy link', leave: 'Close' },
+  { name: 'group menu', taps: ['More'], shows: 'Rename group', leave: 'Close' },
+  { name: 'new group', path: '/group/new', shows: 'Create group' },
+  { name: 'settings', path: '/settings', shows: 'Sign out' },
+  { name: 'name', path: '/settings/name', shows: 'Display name' },
+  { name: 'delete account', path: '/settings/delete-account', shows: 'Delete my account' },
+  { name: 'unsent', path: '/unsent', shows: 'Everything is sent' },
+  { name: 'blocked', path: '/blocked', shows: 'You have blocked no one' },
+  { name: 'reviews', path: `${ROUTE}?tab=reviews`, shows: /\d+ ratings/ },
+  { name: 'add to list', taps: ['Add to list'], shows: 'The hard ones', leave: 'Close' },
+  { name: 'tips', taps: ['Tips'], shows: 'Add a tip' },
+  { name: 'gallery', taps: ['Gallery'], shows: 'Featured' },
+  { name: 'photo', taps: [/^Photo by/], shows: 'Featured: a recent favourite' },
+  { name: 'review form', path: `${ROUTE}/review`, shows: 'Your review' },
+  { name: 'tip form', path: `${ROUTE}/tip`, shows: 'Post tip' },
+  { name: 'conditions form', path: `${ROUTE}/conditions`, shows: 'Post conditions' },
+  { name: 'correction form', path: `${ROUTE}/suggest`, shows: 'Send suggestion' },
+  { name: 'check-in', path: `${ROUTE}/check-in`, taps: ['4 stars'], shows: 'Save check-in' },
+  { name: 'discard question', taps: ['Close'], shows: 'Keep editing' },
+];
+
+/** The moderator keeps nothing of their own, and so sees the empty states too. */
+const MODERATOR_SCREENS: Stop[] = [
+  { name: 'no lists', taps: ['Lists'], shows: 'No lists yet' },
+  { name: 'no groups', taps: ['Groups'], shows: 'No groups yet' },
+  { name: 'reports', path: '/moderation', shows: 'Dismiss' },
+  { name: 'corrections', taps: [/^Corrections/], shows: 'Accept' },
+  { name: 'catalogue', taps: ['Routes'], shows: 'With a closure' },
+  { name: 'route editor', path: `${ROUTE}/edit`, shows: 'Name and place' },
+  { name: 'new route', path: '/moderation/new-route', shows: 'Add a route' },
+];
+
+interface Round {
+  who: string;
+  start: (phone: Phone) => Promise<void>;
+  stops: Stop[];
+}
+
+/** Every screen, for the checks that hold on all of them. They need all the demo data. */
+export const ROUNDS: Round[] = [
+  { who: 'a guest', start: (phone) => phone.launch('/profile'), stops: GUEST_SCREENS },
+  { who: 'a member', start: (phone) => phone.signIn(seasoned.name), stops: MEMBER_SCREENS },
+  { who: 'a moderator', start: (phone) => phone.signIn(moderator.name), stops: MODERATOR_SCREENS },
+];

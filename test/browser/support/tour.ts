@@ -1,0 +1,53 @@
+import type { Phone } from './phone';
+
+/** A screen, a sheet or a dialog of the demo data, and the way to it from the one before. */
+export interface Stop {
+  name: string;
+  path?: string;
+  /** The names of buttons, tabs or choices. */
+  taps?: (string | RegExp)[];
+  /** A text that is there once it has loaded. */
+  shows: string | RegExp;
+  /** The button that puts it away, where it would cover the next. */
+  leave?: string;
+}
+
+/** Moves as the browser's own buttons do, which is much quicker than a launch. */
+function jumpTo({ page }: Phone, path: string): Promise<void> {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
+export async function goTo(phone: Phone, { path, taps = [], shows }: Stop): Promise<void> {
+  const { page } = phone;
+
+  if (path) await jumpTo(phone, path);
+
+  for (const name of taps) {
+    const choice = page.getByRole('radio', { name, exact: true });
+
+    await phone.button(name).or(phone.tab(name)).or(choice).first().click();
+  }
+
+  await phone.text(shows).first().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+}
+
+/** Goes to each stop in turn, and has it looked at. */
+export async function tour(
+  phone: Phone,
+  stops: Stop[],
+  look: (name: string) => Promise<void>,
+): Promise<void> {
+  for (const stop of stops) {
+    await goTo(phone, stop);
+    await look(stop.name);
+
+    if (stop.leave) {
+      await phone.button(stop.leave).last().click();
+      await phone.text(stop.shows).first().waitFor({ state: 'hidden' });
+    }
+  }
+}
