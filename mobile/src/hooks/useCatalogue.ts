@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { RouteSet } from '../lib/catalogue/catalogue';
@@ -5,4 +6,12 @@ import { useRuntime } from './useRuntime';
 
 export function useCatalogue(): RouteSet {
   return useStore(useRuntime().catalogue.routes);
+}
+
+/** Names a route, even one that is newer than this phone's catalogue. */
+export function useRouteName(): (routeId: string) => string {
+  const { t } = useTranslation();
+  const { byId } = useCatalogue();
+
+  return (routeId) => byId.get(routeId)?.name ?? t('logbook.unsyncedRoute');
 }

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useExport } from '../../hooks/useExport';
+import { useExport } from '../../hooks/useSharing';
 import { everythingAsJson } from '../../lib/export/everything';
 import { logbookAsCsv } from '../../lib/export/logbook';
 import { Icon } from '../ui/Icon';

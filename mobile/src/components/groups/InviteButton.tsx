@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
-import { useShareLink } from '../../hooks/useShareLink';
+import { useShareLink } from '../../hooks/useSharing';
 import { showToast } from '../../store/toasts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';

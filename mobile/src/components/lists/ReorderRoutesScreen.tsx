@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useRouteName } from '../../hooks/useRouteName';
+import { useCatalogue, useRouteName } from '../../hooks/useCatalogue';
 import { useWrite } from '../../hooks/useWrite';
 import { GradeTile } from '../route/GradeTile';
 import { ReorderScreen } from './ReorderScreen';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListSharing } from '../../hooks/useListSharing';
 import { useOnline } from '../../hooks/useOnline';
-import { useShareLink } from '../../hooks/useShareLink';
+import { useShareLink } from '../../hooks/useSharing';
 import { showToast } from '../../store/toasts';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -7,9 +7,9 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRouteName } from '../../hooks/useCatalogue';
 import { useListWrites } from '../../hooks/useListWrites';
 import { useTimesClimbed } from '../../hooks/useLogbook';
-import { useRouteName } from '../../hooks/useRouteName';
 import { showToast } from '../../store/toasts';
 import { UnsentMark } from '../outbox/UnsentMark';
 import { IconButton } from '../ui/IconButton';

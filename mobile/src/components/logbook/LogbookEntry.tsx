@@ -5,10 +5,9 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
+import { useCatalogue, useRouteName } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
 import type { ShownPhoto } from '../../hooks/usePhotos';
-import { useRouteName } from '../../hooks/useRouteName';
 import { ConditionTags } from '../conditions/ConditionTags';
 import { UnsentMark } from '../outbox/UnsentMark';
 import { PhotoMosaic } from '../photos/PhotoMosaic';

@@ -10,8 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useRouteName } from '../../hooks/useRouteName';
+import { useCatalogue, useRouteName } from '../../hooks/useCatalogue';
 import type { Tone } from '../../theme/tokens';
 import type { Step } from '../../utils/gatherPhotos';
 import { openContribution } from '../../utils/openContribution';

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
+import { useRouteName } from '../../hooks/useCatalogue';
 import { useDecide } from '../../hooks/useModeration';
-import { useRouteName } from '../../hooks/useRouteName';
 import { askToConfirm } from '../../store/confirmation';
 import { MemberLink } from '../members/MemberLink';
 import { Button } from '../ui/Button';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAge } from '../../hooks/useAge';
+import { useRouteName } from '../../hooks/useCatalogue';
 import { usePhotoMark } from '../../hooks/usePhotoMark';
 import type { ShownPhoto } from '../../hooks/usePhotos';
-import { useRouteName } from '../../hooks/useRouteName';
 import { MemberLink } from '../members/MemberLink';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

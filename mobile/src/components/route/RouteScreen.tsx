@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShareLink } from '../../hooks/useShareLink';
+import { useShareLink } from '../../hooks/useSharing';
 import { goBack } from '../../utils/goBack';
 import { OwnSuggestions } from '../corrections/OwnSuggestions';
 import { FavouriteButton } from '../lists/FavouriteButton';

@@ -6,6 +6,17 @@ import { useAccount } from './useAccount';
 import { useCatalogue } from './useCatalogue';
 import { useServices } from './useServices';
 
+/** Offers one of `linkPaths` as an https link, since chat apps do not link an app's own scheme. */
+export function useShareLink(): (title: string, path: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { apiUrl, share } = useServices();
+
+  return (title, path) =>
+    share
+      .link({ title, url: apiUrl + path })
+      .catch(() => showToast(t('common.notShared'), 'error'));
+}
+
 /** Makes a file from the phone's own data, and offers it. It needs no signal. */
 export function useExport(): (exporter: Exporter) => Promise<void> {
   const { t, i18n } = useTranslation();
