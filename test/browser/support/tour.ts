@@ -20,7 +20,7 @@ function jumpTo({ page }: Phone, path: string): Promise<void> {
   }, path);
 }
 
-export async function goTo(phone: Phone, { path, taps = [], shows }: Stop): Promise<void> {
+async function goTo(phone: Phone, { path, taps = [], shows }: Stop): Promise<void> {
   const { page } = phone;
 
   if (path) await jumpTo(phone, path);
