@@ -9,7 +9,8 @@ async function preview(): Promise<void> {
   // The window in which a sign-in ends only hands its answer to the one that opened it.
   if (window.opener && maybeCompleteAuthSession().type === 'success') return;
   if (wantsDesk()) return showDesk();
-  if (!(await claimTab())) return;
+
+  await claimTab();
 
   // Written by whatever started the dev server, which alone knows its port.
   const { apiUrl } = (await (await fetch('/preview.json')).json()) as { apiUrl: string };

@@ -2,7 +2,7 @@ import './desk.css';
 
 import { loadFonts } from '@cengia/mobile/src/theme/loadFonts';
 import { type ReactNode, useState } from 'react';
-import { createRoot } from 'react-dom/client';
+import { createRoot, type Root } from 'react-dom/client';
 
 import { isSignalCut, setSignalCut } from '../standIns/connection';
 import { sendTestPush } from '../standIns/push';
@@ -40,12 +40,16 @@ export function wantsDesk(): boolean {
 }
 
 /** Draws a page of the preview's own, in the place of the app. */
-export async function showPage(page: ReactNode): Promise<void> {
+export async function showPage(page: ReactNode): Promise<Root> {
   await loadFonts();
-  createRoot(document.getElementById('root') ?? document.body).render(page);
+
+  const root = createRoot(document.getElementById('root') ?? document.body);
+  root.render(page);
+
+  return root;
 }
 
 /** On a desktop, the app runs in a phone-sized frame beside a few controls. */
-export function showDesk(): Promise<void> {
-  return showPage(<Desk />);
+export async function showDesk(): Promise<void> {
+  await showPage(<Desk />);
 }

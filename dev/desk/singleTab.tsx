@@ -1,28 +1,30 @@
 import { showPage } from './desk';
 
-/** Long enough for the page before a reload to let go. */
+/** Long enough, as a rule, for the page before a reload to let go. */
 const PATIENCE_MS = 1500;
 
-/** A browser lets one tab at a time open the app's SQLite files. False if another has them. */
-export async function claimTab(): Promise<boolean> {
-  const claimed = await new Promise<boolean>((resolve) => {
+/** A browser lets one tab at a time open the app's SQLite files. Waits until this one may. */
+export async function claimTab(): Promise<void> {
+  const claimed = new Promise<boolean>((resolve) => {
     const holdForever = (): Promise<never> => new Promise(() => resolve(true));
 
-    navigator.locks
-      .request('cengia', { signal: AbortSignal.timeout(PATIENCE_MS) }, holdForever)
-      .catch(() => resolve(false));
+    void navigator.locks.request('cengia', holdForever);
   });
+  const patience = new Promise<boolean>((resolve) => setTimeout(resolve, PATIENCE_MS, false));
 
-  if (!claimed) {
-    await showPage(
-      <main className="desk">
-        <aside>
-          <h1>Cengia</h1>
-          <p>The preview is already open in another tab. Close that one, then reload this page.</p>
-        </aside>
-      </main>,
-    );
-  }
+  if (await Promise.race([claimed, patience])) return;
 
-  return claimed;
+  const page = await showPage(
+    <main className="desk">
+      <aside>
+        <h1>Cengia</h1>
+        <p>
+          The preview is already open in another tab. It will start here when you close that one.
+        </p>
+      </aside>
+    </main>,
+  );
+
+  await claimed;
+  page.unmount();
 }
