@@ -1,7 +1,12 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { TRIDENTINA } from '../support/factories';
+import { startGroup } from '../support/groups';
 import { expect, test } from './support/fixtures';
+import { answerPrompt, turnLockOn } from './support/lock';
+import { searchFor, switchToMap, tapDisc } from './support/map';
+import type { Phone } from './support/phone';
 import { ROUNDS } from './support/screens';
 import { tour } from './support/tour';
 
@@ -20,30 +25,65 @@ async function seriousFaults(page: Page, runOnly?: string[]): Promise<string[]> 
 }
 
 async function changeTheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
-  const text = page.locator('.text-ink:not(input, textarea)').first();
+  const text = page.locator('.text-ink:not(input, textarea, [style*=color])').first();
   const before = await text.evaluate((element) => getComputedStyle(element).color);
 
   await page.emulateMedia({ colorScheme });
   await expect(text).not.toHaveCSS('color', before);
 }
 
+/** Checks what is showing in both themes. Only colours differ, and it stays in the second. */
+async function expectAccessible({ page }: Phone, name: string): Promise<void> {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+
+  expect.soft(await seriousFaults(page), name).toEqual([]);
+  await changeTheme(page, isDark ? 'light' : 'dark');
+  expect.soft(await seriousFaults(page, ['color-contrast']), `${name}, other theme`).toEqual([]);
+}
+
 for (const { who, start, stops } of ROUNDS) {
   test(`axe finds nothing serious on the screens of ${who}, in either theme`, async ({ phone }) => {
     test.slow();
 
-    const { page } = phone;
-    let theme: 'light' | 'dark' = 'light';
-
     await start(phone);
-
-    await tour(phone, stops, async (name) => {
-      expect.soft(await seriousFaults(page), `${name}, ${theme}`).toEqual([]);
-
-      // Only colours differ between the themes. The next screen begins where this one ends.
-      theme = theme === 'light' ? 'dark' : 'light';
-      await changeTheme(page, theme);
-
-      expect.soft(await seriousFaults(page, ['color-contrast']), `${name}, ${theme}`).toEqual([]);
-    });
+    await tour(phone, stops, (name) => expectAccessible(phone, name));
   });
 }
+
+test('axe finds nothing serious from an invitation to the lock', async ({ phone, server }) => {
+  const { inviteCode } = await startGroup(server.member('Ada'));
+
+  await phone.open('/profile');
+  await phone.chooseAccount('Nina');
+  await tour(
+    phone,
+    [
+      { name: 'import step', shows: 'Skip this step', leave: 'Skip this step' },
+      { name: 'invitation', path: `/group/join/${inviteCode}`, shows: 'Sunday club' },
+    ],
+    (name) => expectAccessible(phone, name),
+  );
+
+  await phone.open('/profile');
+  await turnLockOn(phone);
+  await phone.open('/profile');
+  await answerPrompt(phone, 'Cancel');
+  await phone.button('Try again').waitFor();
+  await expectAccessible(phone, 'lock');
+
+  await phone.button('Try again').click();
+  await answerPrompt(phone, 'Cancel');
+  await phone.button('Sign in with Google').waitFor();
+  await expectAccessible(phone, 'sign-in after the lock');
+});
+
+test("axe finds nothing serious on a marker's card", async ({ phone }) => {
+  await phone.open();
+  await searchFor(phone, 'tridentina');
+  await phone.text('1 route · by name').waitFor();
+
+  await switchToMap(phone);
+  await tapDisc(phone, `K4 ${TRIDENTINA.name}`);
+  await expect(phone.button('Open route')).toBeInViewport();
+  await expectAccessible(phone, 'marker card');
+});
