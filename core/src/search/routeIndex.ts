@@ -78,11 +78,23 @@ export class RouteIndex {
     const words = telling.length > 0 ? telling : typed;
 
     const found = this.withOneOfEach(words.map((word) => this.vocabulary.startingWith(word)));
-    if (found.length === 0) {
-      return this.withOneOfEach(words.map((word) => this.vocabulary.nearlyStartingWith(word)));
-    }
 
-    return this.exactNamesFirst(found, query);
+    return found.length > 0 ? this.exactNamesFirst(found, query) : this.withTypos(words);
+  }
+
+  /** The slip is mostly in a word that nothing starts with, so the others are first taken as typed. */
+  private withTypos(words: string[]): Route[] {
+    const nearly = (word: string): string[] => this.vocabulary.nearlyStartingWith(word);
+
+    const found = this.withOneOfEach(
+      words.map((word) => {
+        const asTyped = this.vocabulary.startingWith(word);
+
+        return asTyped.length > 0 ? asTyped : nearly(word);
+      }),
+    );
+
+    return found.length > 0 ? found : this.withOneOfEach(words.map(nearly));
   }
 
   /** Brings to the front the routes of just that name, then those also known by it. */
