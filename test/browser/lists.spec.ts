@@ -86,11 +86,15 @@ test('lists are reordered with the arrows, and routes by dragging', async ({ pho
   const topOf = async (row: number): Promise<number> =>
     Number((await handles.nth(row).boundingBox())?.y);
 
-  await handles.first().hover();
+  // A row can be picked up only once the list has measured itself. The other rows then dim.
+  await expect(async () => {
+    await mouse.up();
+    await handles.first().hover();
+    await mouse.down();
+    await expect(phone.page.locator('[style*="opacity: 0.8;"]')).toHaveCount(2, { timeout: 4000 });
+  }).toPass({ timeout: 30_000 });
+
   const lastTop = await topOf(2);
-  await mouse.down();
-  // The other rows dim once the first has been picked up.
-  await expect(phone.page.locator('[style*="opacity: 0.8;"]')).toHaveCount(2);
   await mouse.move(40, lastTop + 60, { steps: 20 });
   await expect.poll(() => topOf(2)).toBeLessThan(lastTop - 40);
   await mouse.up();
