@@ -1,15 +1,13 @@
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
+import { memberIdColumn } from '../members/tables';
 
 export const identities = sqliteTable(
   'identities',
   {
     provider: text().notNull(),
     subject: text().notNull(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.provider, table.subject] }),
@@ -21,9 +19,7 @@ export const sessions = sqliteTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
     expiresAt: text().notNull(),
   },
   (table) => [index('sessions_user').on(table.userId)],

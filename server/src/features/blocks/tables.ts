@@ -1,16 +1,12 @@
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
+import { memberIdColumn } from '../members/tables';
 
 export const blocks = sqliteTable(
   'blocks',
   {
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    blockedId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
+    blockedId: memberIdColumn(),
     createdAt: text().notNull(),
   },
   (table) => [

@@ -2,8 +2,8 @@ import { type Condition, HAZARDS } from '@cengia/core/conditions';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { memberIdColumn } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 const hazardTests = HAZARDS.map((hazard) => `instr(conditions, '${hazard}')`);
 
@@ -14,12 +14,8 @@ export const checkIns = sqliteTable(
   'check_ins',
   {
     id: text().primaryKey(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    userId: memberIdColumn(),
+    routeId: routeIdColumn(),
     date: text().notNull(),
     note: text(),
     rating: integer(),

@@ -1,19 +1,15 @@
 import type { Condition } from '@cengia/core/conditions';
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { memberIdColumn } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 export const conditionReports = sqliteTable(
   'condition_reports',
   {
     id: text().primaryKey(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    userId: memberIdColumn(),
+    routeId: routeIdColumn(),
     date: text().notNull(),
     conditions: text({ mode: 'json' }).$type<Condition[]>().notNull(),
     createdAt: text().notNull(),
@@ -28,9 +24,7 @@ export const conditionReports = sqliteTable(
 export const hiddenSightings = sqliteTable(
   'hidden_sightings',
   {
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
     id: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],

@@ -2,19 +2,15 @@ import { CORRECTION_STATUSES } from '@cengia/core/corrections';
 import type { FactChanges } from '@cengia/core/routes';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { memberIdColumn } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 export const corrections = sqliteTable(
   'corrections',
   {
     id: text().primaryKey(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    userId: memberIdColumn(),
+    routeId: routeIdColumn(),
     changes: text({ mode: 'json' }).$type<FactChanges>().notNull(),
     note: text(),
     status: text({ enum: CORRECTION_STATUSES }).notNull(),

@@ -1,17 +1,13 @@
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { memberIdColumn } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 export const favourites = sqliteTable(
   'favourites',
   {
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    userId: memberIdColumn(),
+    routeId: routeIdColumn(),
     createdAt: text().notNull(),
   },
   (table) => [

@@ -1,15 +1,13 @@
 import { GROUP_ROLES } from '@cengia/core/groups';
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
+import { memberIdColumn } from '../members/tables';
 
 export const groups = sqliteTable(
   'groups',
   {
     id: text().primaryKey(),
-    ownerId: text()
-      .notNull()
-      .references(() => users.id),
+    ownerId: memberIdColumn(),
     name: text().notNull(),
     inviteCode: text().notNull().unique('groups_invite_code'),
     createdAt: text().notNull(),
@@ -21,9 +19,7 @@ const groupAndUser = {
   groupId: text()
     .notNull()
     .references(() => groups.id),
-  userId: text()
-    .notNull()
-    .references(() => users.id),
+  userId: memberIdColumn(),
 };
 
 export const groupMembers = sqliteTable(

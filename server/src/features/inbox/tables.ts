@@ -1,15 +1,13 @@
 import type { News } from '@cengia/core/inbox';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
+import { memberIdColumn, users } from '../members/tables';
 
 export const notices = sqliteTable(
   'notices',
   {
     id: text().primaryKey(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
     news: text({ mode: 'json' }).$type<News>().notNull(),
     actorId: text().references(() => users.id),
     read: integer({ mode: 'boolean' }).notNull().default(false),

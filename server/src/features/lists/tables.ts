@@ -1,16 +1,14 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { groups } from '../groups/tables';
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { memberIdColumn } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 export const lists = sqliteTable(
   'lists',
   {
     id: text().primaryKey(),
-    ownerId: text()
-      .notNull()
-      .references(() => users.id),
+    ownerId: memberIdColumn(),
     groupId: text().references(() => groups.id),
     name: text().notNull(),
     note: text(),
@@ -30,9 +28,7 @@ export const listItems = sqliteTable(
     listId: text()
       .notNull()
       .references(() => lists.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    routeId: routeIdColumn(),
     note: text(),
     position: integer().notNull(),
   },

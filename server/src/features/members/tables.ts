@@ -2,6 +2,8 @@ import { ROLES } from '@cengia/core/members';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { RequiredText } from '../../db/columns';
+
 export const users = sqliteTable(
   'users',
   {
@@ -33,3 +35,10 @@ export const authorColumns = {
   displayName: users.displayName,
   avatarUrl: users.avatarUrl,
 };
+
+/** A column that names a member. */
+export function memberIdColumn(): RequiredText {
+  return text()
+    .notNull()
+    .references(() => users.id);
+}

@@ -2,8 +2,8 @@ import { PHOTO_STATUSES } from '@cengia/core/photos';
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { memberIdColumn, users } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 // SQLite uses a partial index only for a query that repeats its condition, with no parameter.
 export const hasRecentLikes = sql`recent_like_count > 0`;
@@ -13,12 +13,8 @@ export const photos = sqliteTable(
   'photos',
   {
     id: text().primaryKey(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    userId: memberIdColumn(),
+    routeId: routeIdColumn(),
     checkInId: text(),
     mediaId: text().notNull().unique('photos_media'),
     width: integer().notNull(),
@@ -57,9 +53,7 @@ export const photoLikes = sqliteTable(
     photoId: text()
       .notNull()
       .references(() => photos.id),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
     /** Whether it still counts towards Featured. */
     recent: integer({ mode: 'boolean' }).notNull().default(true),
     createdAt: text().notNull(),

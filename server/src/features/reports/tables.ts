@@ -2,15 +2,13 @@ import { type Report, REPORT_STATUSES, REPORT_TARGETS, type TargetKey } from '@c
 import { and, eq, type SQL } from 'drizzle-orm';
 import { index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
+import { memberIdColumn } from '../members/tables';
 
 export const reports = sqliteTable(
   'reports',
   {
     id: text().primaryKey(),
-    reporterId: text()
-      .notNull()
-      .references(() => users.id),
+    reporterId: memberIdColumn(),
     targetType: text({ enum: REPORT_TARGETS }).notNull(),
     targetId: text().notNull(),
     reason: text().notNull(),

@@ -1,7 +1,8 @@
 import type { RouteFacts } from '@cengia/core/routes';
 import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
+import type { RequiredText } from '../../db/columns';
+import { memberIdColumn } from '../members/tables';
 
 export const routes = sqliteTable(
   'routes',
@@ -27,12 +28,8 @@ export const routes = sqliteTable(
 export const votes = sqliteTable(
   'votes',
   {
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    userId: memberIdColumn(),
+    routeId: routeIdColumn(),
     rating: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.routeId] })],
@@ -42,11 +39,16 @@ export const votes = sqliteTable(
 export const voteCounts = sqliteTable(
   'vote_counts',
   {
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    routeId: routeIdColumn(),
     rating: integer().notNull(),
     count: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.routeId, table.rating] })],
 );
+
+/** A column that names a route. */
+export function routeIdColumn(): RequiredText {
+  return text()
+    .notNull()
+    .references(() => routes.id);
+}

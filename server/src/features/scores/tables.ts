@@ -3,8 +3,8 @@ import { BADGE_CODES, type Contribution } from '@cengia/core/scores';
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
-import { routes } from '../routes/tables';
+import { memberIdColumn } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 /** One row for each contribution that counts right now. Reputation and rankings are its sums. */
 export const scoreEvents = sqliteTable(
@@ -12,12 +12,8 @@ export const scoreEvents = sqliteTable(
   {
     kind: text().$type<Contribution>().notNull(),
     sourceId: text().notNull(),
-    userId: text()
-      .notNull()
-      .references(() => users.id),
-    routeId: text()
-      .notNull()
-      .references(() => routes.id),
+    userId: memberIdColumn(),
+    routeId: routeIdColumn(),
     /** The day that decides its week and month. */
     day: text().notNull(),
     /** When the server received it, which decides ties. */
@@ -72,9 +68,7 @@ export const figureEditions = sqliteTable('figure_editions', { id: text().primar
 export const userBadges = sqliteTable(
   'user_badges',
   {
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
     code: text({ enum: BADGE_CODES }).notNull(),
     earnedAt: text().notNull(),
   },

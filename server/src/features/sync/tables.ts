@@ -1,15 +1,13 @@
 import type { RecordType } from '@cengia/core/sync';
 import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { users } from '../members/tables';
+import { memberIdColumn } from '../members/tables';
 
 /** For each member, when each of their records last changed. A row outlives its record. */
 export const changes = sqliteTable(
   'changes',
   {
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
     type: text().$type<RecordType>().notNull(),
     id: text().notNull(),
     seq: integer().notNull(),
@@ -27,9 +25,7 @@ export const epochs = sqliteTable('epochs', { epoch: integer().primaryKey() });
 export const receipts = sqliteTable(
   'receipts',
   {
-    userId: text()
-      .notNull()
-      .references(() => users.id),
+    userId: memberIdColumn(),
     key: text().notNull(),
     request: text().notNull(),
     reply: text().notNull(),
