@@ -14,6 +14,7 @@ export const auth = defineText({
       sign_in_refused: 'Google did not confirm this sign-in',
       google_unreachable: 'Google cannot be reached. Try again shortly.',
       suspended: 'This account is suspended',
+      unknown_return_url: 'This server does not let this version of the app sign in',
     },
   },
   it: {
@@ -29,6 +30,7 @@ export const auth = defineText({
       sign_in_refused: 'Google non ha confermato l’accesso',
       google_unreachable: 'Google non è raggiungibile. Riprova tra poco.',
       suspended: 'Questo account è sospeso',
+      unknown_return_url: 'Questo server non consente l’accesso da questa versione dell’app',
     },
   },
   de: {
@@ -44,6 +46,7 @@ export const auth = defineText({
       sign_in_refused: 'Google hat die Anmeldung nicht bestätigt',
       google_unreachable: 'Google ist nicht erreichbar. Versuch es gleich noch einmal.',
       suspended: 'Dieses Konto ist gesperrt',
+      unknown_return_url: 'Dieser Server erlaubt keine Anmeldung mit dieser App-Version',
     },
   },
 });

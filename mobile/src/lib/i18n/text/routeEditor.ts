@@ -1,3 +1,5 @@
+import type { Conflict } from '@cengia/core/routes';
+
 import { defineText } from './define';
 
 export const routeEditor = defineText({
@@ -43,7 +45,7 @@ export const routeEditor = defineText({
       parking_incomplete: 'The parking needs a latitude and a longitude',
       parking_too_far: 'The parking would be more than 25 km from the route',
       checked_in_future: 'The closure is dated in the future. Check your phone’s date.',
-    },
+    } satisfies Record<Conflict['code'] | 'checked_in_future', string>,
   },
   it: {
     edit: 'Modifica la ferrata',

@@ -1,3 +1,5 @@
+import type { TrackFault } from '@cengia/core/tracks';
+
 import { defineText } from './define';
 
 export const tracks = defineText({
@@ -22,7 +24,7 @@ export const tracks = defineText({
       gpx_no_line: 'The file holds no track or route',
       track_in_pieces: 'The track is in too many separate pieces',
       track_too_far: 'The track lies too far from this route',
-    },
+    } satisfies Record<TrackFault['code'], string>,
   },
   it: {
     title: 'Traccia',
