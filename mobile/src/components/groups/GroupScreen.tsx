@@ -32,7 +32,6 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
   const { group, list, items } = joined;
   const routeIds = items.map(({ routeId }) => routeId);
   const onServer = group.inviteCode !== null;
-  const options = TABS.map((value) => ({ value, label: t(`groups.tabs.${value}`) }));
 
   const { rowOf, menuSheet } = useEditableItems(items);
   const showsFeed = tab === 'feed' && onServer;
@@ -62,7 +61,12 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <GroupHero {...joined} />
-            <Segments options={options} value={tab} onChange={setTab} />
+            <Segments
+              options={TABS}
+              labelOf={(option) => t(`groups.tabs.${option}`)}
+              value={tab}
+              onChange={setTab}
+            />
 
             {tab === 'list' && <KeeperActions list={list} routeIds={routeIds} />}
             {tab !== 'list' && !onServer && <UnsentGroupBanner />}

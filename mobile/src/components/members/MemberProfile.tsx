@@ -31,7 +31,6 @@ interface Props {
 export function MemberProfile({ profile, firstTab, status }: Props): ReactNode {
   const { t } = useTranslation();
   const [tab, setTab] = useState(TABS.find((each) => each === firstTab) ?? 'stats');
-  const options = TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }));
 
   const isBlocked = useBlocks().isBlocked(profile.id);
   const view = isBlocked && tab !== 'stats' ? 'blocked' : tab;
@@ -48,7 +47,12 @@ export function MemberProfile({ profile, firstTab, status }: Props): ReactNode {
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <ProfileHero member={profile} stats={profile.stats} />
-          <Segments options={options} value={tab} onChange={setTab} />
+          <Segments
+            options={TABS}
+            labelOf={(option) => t(`profile.tabs.${option}`)}
+            value={tab}
+            onChange={setTab}
+          />
 
           {view === 'stats' && (
             <>

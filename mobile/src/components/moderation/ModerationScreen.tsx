@@ -12,11 +12,16 @@ const TABS = ['reports', 'corrections', 'routes'] as const;
 export function ModerationScreen(): ReactNode {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('reports');
-  const options = TABS.map((value) => ({ value, label: t(`moderation.tabs.${value}`) }));
 
   return (
     <Screen title={t('moderation.title')} scrolls={false}>
-      <Segments className="mx-4 mb-3" options={options} value={tab} onChange={setTab} />
+      <Segments
+        className="mx-4 mb-3"
+        options={TABS}
+        labelOf={(option) => t(`moderation.tabs.${option}`)}
+        value={tab}
+        onChange={setTab}
+      />
       {tab === 'reports' && <ReportQueue />}
       {tab === 'corrections' && <CorrectionQueue />}
       {tab === 'routes' && <RouteFinder />}

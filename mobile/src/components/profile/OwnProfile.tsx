@@ -24,7 +24,6 @@ export function OwnProfile({ me }: { me: Me }): ReactNode {
   const albums = usePhotosByCheckIn();
   const { tally } = useAchievements();
   const [tab, setTab] = useState<(typeof TABS)[number]>('stats');
-  const options = TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }));
   const rows = { stats: [], logbook, photos: photos && inRows(photos) }[tab];
 
   return (
@@ -43,7 +42,12 @@ export function OwnProfile({ me }: { me: Me }): ReactNode {
         <View className="gap-3 pb-3">
           <UnsentBanner />
           <ProfileHero member={me} stats={tally} />
-          <Segments options={options} value={tab} onChange={setTab} />
+          <Segments
+            options={TABS}
+            labelOf={(option) => t(`profile.tabs.${option}`)}
+            value={tab}
+            onChange={setTab}
+          />
 
           {tab === 'stats' && <OwnStats me={me} />}
           {tab !== 'stats' && rows?.length === 0 && <EmptyTab tab={tab} />}

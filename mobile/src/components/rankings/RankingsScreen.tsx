@@ -47,14 +47,16 @@ export function RankingsScreen(): ReactNode {
           <Segments
             sharesRow
             className="grow"
-            options={PERIODS.map((value) => ({ value, label: t(`rankings.period.${value}`) }))}
+            options={PERIODS}
+            labelOf={(option) => t(`rankings.period.${option}`)}
             value={period}
             onChange={choosePeriod}
           />
           <Segments
             sharesRow
             className="grow"
-            options={SUBJECT_TYPES.map((value) => ({ value, label: t(`rankings.type.${value}`) }))}
+            options={SUBJECT_TYPES}
+            labelOf={(option) => t(`rankings.type.${option}`)}
             value={type}
             onChange={setType}
           />

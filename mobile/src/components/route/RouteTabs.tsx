@@ -16,12 +16,16 @@ export function RouteTabs({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const linked = useLocalSearchParams().tab;
   const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? 'plan');
-  const options = TABS.map((value) => ({ value, label: t(`route.tabs.${value}`) }));
 
   // The least height keeps the page from jumping while a tab loads.
   return (
     <View className="min-h-80 gap-3">
-      <Segments options={options} value={tab} onChange={setTab} />
+      <Segments
+        options={TABS}
+        labelOf={(option) => t(`route.tabs.${option}`)}
+        value={tab}
+        onChange={setTab}
+      />
       {tab === 'plan' && <RoutePlan route={route} />}
       {tab === 'gallery' && <RouteGallery route={route} />}
       {tab === 'reviews' && <RouteReviews route={route} />}

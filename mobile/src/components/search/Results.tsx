@@ -42,7 +42,8 @@ export const Results = memo(function Results({ found, onOpenFilter }: Props): Re
         {mapTrouble !== 'unsupported' && (
           <Segments
             sharesRow
-            options={VIEWS.map((value) => ({ value, label: t(`search.view.${value}`) }))}
+            options={VIEWS}
+            labelOf={(option) => t(`search.view.${option}`)}
             value="list"
             onChange={(view) => useFinder.setState({ view })}
           />

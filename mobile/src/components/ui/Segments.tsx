@@ -8,8 +8,9 @@ import { Touch } from './Touch';
 const ONE_WORD_WIDTH = 76;
 
 interface Props<Value> {
-  options: readonly { value: Value; label: string }[];
-  value: Value;
+  options: readonly Value[];
+  labelOf: (option: Value) => string;
+  value: NoInfer<Value>;
   onChange: (value: NoInfer<Value>) => void;
   /** Gives it a width. With none, a phone lets it take its whole row. */
   sharesRow?: boolean;
@@ -27,16 +28,16 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
       className={`max-w-full flex-row flex-wrap rounded-xl bg-well ${props.className ?? ''}`}
       style={props.sharesRow && { width }}
     >
-      {props.options.map(({ value, label }) => {
-        const selected = value === props.value;
+      {props.options.map((option) => {
+        const selected = option === props.value;
 
         return (
           <Touch
-            key={value}
+            key={option}
             role="tab"
             aria-selected={selected}
             className="min-h-11 flex-auto p-[3px]"
-            onPress={() => props.onChange(value)}
+            onPress={() => props.onChange(option)}
           >
             <View
               className={`grow justify-center rounded-[9px] px-1 ${selected ? 'bg-raised' : 'bg-well'}`}
@@ -47,7 +48,7 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
                 tone={selected ? 'ink' : 'faint'}
                 className="text-center"
               >
-                {label}
+                {props.labelOf(option)}
               </Text>
             </View>
           </Touch>
