@@ -2,6 +2,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { type Context, openContext } from './context';
+import { scheduleCheckpoints } from './db/checkpoints';
 import { features } from './features';
 import { shareDataFolder } from './features/backups/folderLock';
 import { scheduleHousekeeping } from './housekeeping';
@@ -10,7 +11,7 @@ import { JSON_BODY_MAX_BYTES, readJsonBodies, refuseSlowBodies } from './http/bo
 import { CONNECTION_TIMEOUTS, drainOnClose } from './http/connections';
 import { answerError, answerErrors } from './http/errors';
 import { addSecurityHeaders } from './http/headers';
-import { loggerOptions } from './http/logging';
+import { loggerOptions, RequestLog } from './http/logging';
 import { describeApi } from './http/openapi';
 import { limitRates } from './http/rateLimits';
 import { writeReplies } from './http/replies';
@@ -28,6 +29,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   const app = Fastify({
     ...CONNECTION_TIMEOUTS,
     logger: loggerOptions(options.logLevel),
+    logController: new RequestLog(),
     bodyLimit: JSON_BODY_MAX_BYTES,
     trustProxy: options.trustedProxies ?? false,
     frameworkErrors: answerError,
@@ -44,7 +46,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   answerErrors(app);
 
   // A request passes these in order.
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   identifyCallers(app, ctx);
   refuseSlowBodies(app, options.bodyTimeoutMs);
   await limitRates(app, options);
@@ -56,6 +58,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   const api = new Api(app, ctx, options, features);
   for (const feature of features) await feature.serve?.(api);
 
+  scheduleCheckpoints(app, ctx.db);
   scheduleHousekeeping(app, ctx, features);
 
   return { app, ctx };

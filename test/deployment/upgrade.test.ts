@@ -1,24 +1,37 @@
-import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { checkInApi } from '@cengia/core/checkins';
+import { meApi } from '@cengia/core/members';
 import { profileApi } from '@cengia/core/profiles';
-import { DATABASE_FILE } from '@cengia/server/db/open';
+import { rankingApi } from '@cengia/core/rankings';
+import { DATABASE_FILE, type Db } from '@cengia/server/db/open';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import journal from '../../server/migrations/meta/_journal.json';
+import { expectTotalsToEqualRecount } from '../simulation/recount';
+import { aCheckIn } from '../support/factories';
 import { Host } from './host';
 
-const ADA = '6f1d1c52-7c0b-4c57-9d5e-0a4a1f0b2c11';
+type Row = Record<string, unknown>;
 
-/** In the first migration's own columns. A migration that moves data adds rows of that kind here. */
-const FIRST_ROWS = `
-  insert into users (id, display_name, created_at) values ('${ADA}', 'Ada', '2026-06-01T08:00:00.000Z');
-`;
+/** Ada's check-ins: an imported one, two in August, and one that she has deleted. */
+const climb = (number: 1 | 2 | 3 | 4): string => `00000000-0000-4000-8000-00000000000${number}`;
 
-it('opens a database that the first migration made, and keeps its data', async () => {
-  const host = await Host.install();
+const TABLES =
+  "select name from sqlite_schema where type = 'table' and name != '__drizzle_migrations'";
+
+function contentsOf({ $client }: Db): Record<string, Row[]> {
+  const tables = $client.prepare<[], string>(TABLES).pluck().all();
+  const rowsOf = (table: string): Row[] => $client.prepare<[], Row>(`select * from ${table}`).all();
+
+  return Object.fromEntries(tables.map((table) => [table, rowsOf(table)]));
+}
+
+/** Gives the host a database of the first release, and returns what is in it. */
+function installFirstFormat(host: Host): Record<string, Row[]> {
   const migrationsFolder = join(host.folder, 'first-migration');
   const firstJournal = { ...journal, entries: journal.entries.slice(0, 1) };
 
@@ -28,9 +41,54 @@ it('opens a database that the first migration made, and keeps its data', async (
 
   const old = drizzle(join(host.dataDir, DATABASE_FILE));
   migrate(old, { migrationsFolder });
-  old.$client.exec(FIRST_ROWS).close();
 
-  const call = (await host.start()).clientFor(host.signIn('Ben'));
+  old.$client.pragma('foreign_keys = OFF');
+  old.$client.exec(readFileSync(join(__dirname, 'released/0000_initial.sql'), 'utf8'));
 
-  expect(await call(profileApi.get, { params: { id: ADA } })).toMatchObject({ displayName: 'Ada' });
+  const contents = contentsOf(old);
+  old.$client.close();
+
+  return contents;
+}
+
+describe('a database of the first release', () => {
+  it('keeps every row, but the score events that repeated a check-in', async () => {
+    const host = await Host.install();
+    const { score_events: events = [], ...others } = installFirstFormat(host);
+    const expected = { ...others, score_events: events.filter(({ kind }) => kind !== 'checkIn') };
+
+    host.inDatabase((ctx) => {
+      const upgraded = contentsOf(ctx.db);
+
+      for (const [table, rows] of Object.entries(expected)) {
+        expect(upgraded[table], table).toHaveLength(rows.length);
+        for (const row of rows)
+          expect(upgraded[table]).toContainEqual(expect.objectContaining(row));
+      }
+
+      expect(ctx.db.$client.pragma('foreign_key_check')).toEqual([]);
+      expectTotalsToEqualRecount(ctx);
+    });
+  });
+
+  it('shows its check-ins, remembers its writes, and takes back old points', async () => {
+    const host = await Host.install();
+    installFirstFormat(host);
+
+    const call = (await host.start()).clientFor(host.signIn('Ada'));
+    const ada = await call(meApi.get, {});
+    expect(ada).toMatchObject({ reputation: 25, stats: { completedCount: 2 } });
+
+    const { items } = await call(profileApi.activity, { params: ada, query: {} });
+    const climbs = items.filter(({ kind }) => kind === 'checkIn');
+    expect(climbs).toMatchObject([{ id: climb(3) }, { id: climb(2) }]);
+
+    const replay = { headers: { 'Idempotency-Key': 'sent-before' } };
+    await call(checkInApi.create, { body: aCheckIn({ id: climb(4) }) }, replay);
+    await call(checkInApi.remove, { params: { id: climb(3) } });
+
+    const query = { period: 'month', type: 'user', day: '2026-08-01' } as const;
+    expect((await call(rankingApi.list, { query })).own).toMatchObject({ score: 10, position: 1 });
+    host.inDatabase(expectTotalsToEqualRecount);
+  });
 });

@@ -1,4 +1,6 @@
 import type { Context } from '@cengia/server/context';
+import { users } from '@cengia/server/features/members/tables';
+import { catchUpStats } from '@cengia/server/features/scores/stats';
 import { expect } from 'vitest';
 
 // Plain SQL over the content tables, which shares no code with the server's own counting.
@@ -61,6 +63,9 @@ const TOTALS = {
 };
 
 export function expectTotalsToEqualRecount(ctx: Context): void {
+  // As any read of them does. It recounts only where a route's figures have changed since.
+  for (const { id } of ctx.db.select().from(users).all()) catchUpStats(ctx, id);
+
   for (const [name, queries] of Object.entries(TOTALS)) {
     const [kept, recounted] = queries.map((query) =>
       ctx.db.$client.prepare(`${query} order by 1, 2`).raw().all(),

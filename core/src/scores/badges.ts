@@ -71,7 +71,7 @@ export const BADGES: Record<BadgeCode, Badge> = {
 export function tallyOf(climbed: readonly ClimbedRoute[], visiblePhotos: number): Tally {
   const hardRoutes = climbed.filter((route) => route.difficulty >= EXPERT_GRADE).length;
 
-  return { ...statsOf(climbed), hardRoutes, visiblePhotos };
+  return { hardRoutes, visiblePhotos, ...statsOf(climbed) };
 }
 
 /** The badges whose goal the tally meets today. One that was earned before is never taken back. */

@@ -18,16 +18,21 @@ export function openDatabase(dataDir: string): Db {
   client.pragma('journal_mode = WAL');
   // A phone forgets a write once it is acknowledged, so it must be on the disk by then.
   client.pragma('synchronous = FULL');
-  // A longer log costs no durability, and copies a page that many writes touch back only once.
-  client.pragma('wal_autocheckpoint = 8000');
+  // A last resort, since the server copies a much shorter log back in another thread.
+  client.pragma('wal_autocheckpoint = 40000');
+  // Or the log would stay as large as the largest migration made it.
+  client.pragma('journal_size_limit = 200000000');
   // In kB: room for the members' names and sessions, which nearly every request reads.
   client.pragma('cache_size = -32000');
-  client.pragma('foreign_keys = ON');
   // Deleted rows are overwritten, not left in free pages.
   client.pragma('secure_delete = ON');
 
   const db = drizzle({ client, casing: 'snake_case' });
+
+  // A migration may rebuild a table that others point to, and cannot set this in its transaction.
+  client.pragma('foreign_keys = OFF');
   migrate(db, { migrationsFolder: shippedPath('migrations') });
+  client.pragma('foreign_keys = ON');
 
   return db;
 }

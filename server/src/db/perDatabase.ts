@@ -5,8 +5,8 @@ export function perDatabase<Value>(make: (db: Db) => Value): (db: Db) => Value {
   const values = new WeakMap<Db, Value>();
 
   return (db) => {
-    const value = values.get(db) ?? make(db);
-    values.set(db, value);
+    let value = values.get(db);
+    if (value === undefined) values.set(db, (value = make(db)));
 
     return value;
   };

@@ -1,26 +1,11 @@
-import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { Worker } from 'node:worker_threads';
-
 import type { Db } from './open';
+import { inOtherThread } from './thread';
 
-// As text, so that it runs alike from the source and from the bundle.
-const WORKER = `
-  const { driver, file } = require('node:worker_threads').workerData;
-  const client = require(driver)(file);
+const REWRITE = `
+  client.exec('VACUUM');
 
-  try {
-    client.pragma('synchronous = FULL');
-    client.exec('VACUUM');
-
-    const [{ busy }] = client.pragma('wal_checkpoint(TRUNCATE)');
-    if (busy) throw new Error('A long read kept the log from being emptied');
-  } catch (error) {
-    // The driver's own errors lose their message between threads.
-    throw new Error(error.message);
-  } finally {
-    client.close();
-  }
+  const [{ busy }] = client.pragma('wal_checkpoint(TRUNCATE)');
+  if (busy) throw new Error('A long read kept the log from being emptied');
 `;
 
 const running = new WeakMap<Db, Promise<unknown>>();
@@ -36,14 +21,12 @@ export function runningRewrite(db: Db): Promise<unknown> | undefined {
  */
 export async function rewriteDatabase(db: Db): Promise<void> {
   const client = db.$client;
-  const driver = createRequire(__filename).resolve('better-sqlite3');
-  const worker = new Worker(WORKER, { eval: true, workerData: { driver, file: client.name } });
 
   // A write that waited inside SQLite would stop this whole thread, so it fails at once.
   const usualWaitMs = Number(client.pragma('busy_timeout', { simple: true }));
   client.pragma('busy_timeout = 0');
 
-  const ended = once(worker, 'exit').finally(() => {
+  const ended = inOtherThread(db, REWRITE).finally(() => {
     running.delete(db);
     client.pragma(`busy_timeout = ${usualWaitMs}`);
   });

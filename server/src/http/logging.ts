@@ -1,4 +1,11 @@
-import type { FastifyError, FastifyServerOptions } from 'fastify';
+import {
+  type FastifyError,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
+import { destination } from 'pino';
 
 import { Refusal } from './refusal';
 
@@ -13,10 +20,28 @@ function framesOf({ stack = '', message }: FastifyError): string {
   return lines.filter((line) => line.startsWith('    at ')).join('\n');
 }
 
+/** One line for each request, once it is answered. Fastify's own log has two. */
+export class RequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    req: FastifyRequest,
+    res: FastifyReply,
+  ): void {
+    const line = { req, res, responseTime: res.elapsedTime };
+
+    if (err) res.log.error({ ...line, err }, 'request errored');
+    else res.log.info(line, 'request completed');
+  }
+}
+
 /** Logs a request's pattern and never its address, which can hold a sign-in code or an invite. */
 export function loggerOptions(level = 'info'): FastifyServerOptions['logger'] {
   return {
     level,
+    // Handing each line to another thread would cost more than writing it.
+    stream: destination({ sync: true }),
     serializers: {
       req: (request) => ({ method: request.method, url: request.routeOptions.url }),
       err: (error) => ({

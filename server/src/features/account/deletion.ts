@@ -16,6 +16,7 @@ function blankRow(deletedAt: string): Omit<typeof users.$inferSelect, 'id'> {
     maxAltitudeM: 0,
     totalGainM: 0,
     regionsCount: 0,
+    statsEdition: '',
     onboarded: false,
     createdAt: deletedAt,
     termsAcceptedAt: null,

@@ -1,7 +1,7 @@
 import { ACCOUNT_DELETED } from '@cengia/core/account';
 import type { Access } from '@cengia/core/api';
 import type { Role } from '@cengia/core/members';
-import { subDays } from 'date-fns/subDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
@@ -10,7 +10,7 @@ import { prepared } from '../../db/prepared';
 import { runningRewrite } from '../../db/rewrite';
 import { notAllowed, Refusal } from '../../http/refusal';
 import { users } from '../members/tables';
-import { expiryAfter } from './sessions';
+import { expiryAfter, SESSION_DAYS } from './sessions';
 import { sha256 } from './sha256';
 import { deletedSessions, sessions } from './tables';
 
@@ -42,10 +42,13 @@ export function identify(ctx: Context, authorization: string | undefined): Calle
 
   const now = ctx.now();
   const session = sessionByHash(ctx.db).get({ tokenHash });
-  if (!session || session.expiresAt <= now.toISOString()) return null;
+  const daysLeft = session
+    ? (Date.parse(session.expiresAt) - now.getTime()) / millisecondsInDay
+    : 0;
+  if (!session || daysLeft <= 0) return null;
 
   // Sliding the expiry once a day keeps all other reads off the disk.
-  if (session.expiresAt < expiryAfter(subDays(now, 1)) && !runningRewrite(ctx.db)) {
+  if (daysLeft < SESSION_DAYS - 1 && !runningRewrite(ctx.db)) {
     const expiresAt = expiryAfter(now);
     ctx.db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash)).run();
   }

@@ -13,7 +13,7 @@ import { sha256 } from './sha256';
 import { deletedSessions, identities, sessions } from './tables';
 
 /** Long enough to last from one climbing season to the next. */
-const SESSION_DAYS = 365;
+export const SESSION_DAYS = 365;
 
 export interface Identity {
   provider: string;

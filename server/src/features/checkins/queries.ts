@@ -6,10 +6,11 @@ import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { prepared } from '../../db/prepared';
 import { Refusal } from '../../http/refusal';
-import { adjustTotals, requireRoute } from '../routes/queries';
+import { adjustTotals } from '../routes/queries';
 import { refreshVote } from '../routes/votes';
-import { award, withdraw } from '../scores/ledger';
-import { refreshStats } from '../scores/stats';
+import { eventOfClimb } from '../scores/events';
+import { addPoints, takePoints } from '../scores/ledger';
+import { catchUpStats, refreshStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { checkIns } from './tables';
@@ -52,27 +53,21 @@ function anyCheckInOn(ctx: Context, userId: string, routeId: string): CheckIn | 
     .get();
 }
 
-/** It ranks by the day of the climb, however much later it was sent. */
-function awardPoints(ctx: Context, checkIn: CheckIn): void {
-  if (!checkIn.imported) award(ctx, 'checkIn', checkIn, checkIn.date);
-}
-
 export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): CheckIn {
   const existing =
     ownCheckIn.beforeCreate(ctx, userId, input.id) ??
     (input.imported ? anyCheckInOn(ctx, userId, input.routeId) : undefined);
   if (existing) return existing;
 
-  requireRoute(ctx, input.routeId);
+  adjustTotals(ctx, input.routeId, { checkinCount: 1 });
   refuseFuture(ctx, input.date);
 
-  const checkIn = { ...input, userId, createdAt: ctx.now().toISOString() };
+  const checkIn = { userId, createdAt: ctx.now().toISOString(), ...input };
   insertCheckIn(ctx.db).run(checkIn);
   markChanged(ctx, userId, 'checkIn', checkIn.id);
 
-  adjustTotals(ctx, checkIn.routeId, { checkinCount: 1 });
   if (checkIn.rating !== null) refreshVote(ctx, checkIn);
-  awardPoints(ctx, checkIn);
+  if (!checkIn.imported) addPoints(ctx, eventOfClimb(checkIn));
   refreshStats(ctx, userId);
 
   return checkIn;
@@ -92,9 +87,9 @@ export function editCheckIn(
   markChanged(ctx, userId, 'checkIn', id);
   refreshVote(ctx, checkIn);
 
-  if (checkIn.date !== before.date) {
-    withdraw(ctx, 'checkIn', id);
-    awardPoints(ctx, checkIn);
+  if (checkIn.date !== before.date && !checkIn.imported) {
+    takePoints(ctx, eventOfClimb(before));
+    addPoints(ctx, eventOfClimb(checkIn));
   }
 
   return checkIn;
@@ -104,14 +99,16 @@ function erase(ctx: Context, checkIn: CheckIn): void {
   deleteCheckIn(ctx.db).run(checkIn);
 
   adjustTotals(ctx, checkIn.routeId, { checkinCount: -1 });
-  refreshVote(ctx, checkIn);
-  withdraw(ctx, 'checkIn', checkIn.id);
+  if (checkIn.rating !== null) refreshVote(ctx, checkIn);
+  if (!checkIn.imported) takePoints(ctx, eventOfClimb(checkIn));
 }
 
 export function removeCheckIn(ctx: Context, userId: string, id: string): void {
   const checkIn = ownCheckIn.beforeRemove(ctx, userId, id);
   if (!checkIn) return;
 
+  // A badge that this climb has earned since its route was corrected is kept.
+  catchUpStats(ctx, userId);
   erase(ctx, checkIn);
   refreshStats(ctx, userId);
 }

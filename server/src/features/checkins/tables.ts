@@ -7,8 +7,9 @@ import { routeIdColumn } from '../routes/tables';
 
 const hazardTests = HAZARDS.map((hazard) => `instr(conditions, '${hazard}')`);
 
-/** A query must repeat this, with no parameter, to search only the few check-ins that meet it. */
+// SQLite uses a partial index only for a query that repeats its condition, with no parameter.
 export const namesHazard = sql.raw(`${hazardTests.join(' + ')} > 0`);
+export const notImported = sql`imported = 0`;
 
 export const checkIns = sqliteTable(
   'check_ins',
@@ -24,9 +25,15 @@ export const checkIns = sqliteTable(
     createdAt: text().notNull(),
   },
   (table) => [
-    index('check_ins_user_route').on(table.userId, table.routeId, table.date),
-    index('check_ins_user_date').on(table.userId, table.imported, table.date, table.createdAt),
-    index('check_ins_route_date').on(table.routeId, table.date, table.createdAt),
+    // With the route, so that statistics are recounted from this index alone.
+    index('check_ins_logbook').on(
+      table.userId,
+      table.imported,
+      table.date,
+      table.createdAt,
+      table.routeId,
+    ),
+    index('check_ins_route_date').on(table.routeId, table.date, table.createdAt).where(notImported),
     index('check_ins_hazards')
       .on(table.routeId, table.date, table.createdAt, table.id)
       .where(namesHazard),

@@ -15,7 +15,7 @@ import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { notBlockedBy } from '../blocks/visibility';
-import { checkIns, namesHazard } from '../checkins/tables';
+import { checkIns, namesHazard, notImported } from '../checkins/tables';
 import { authorColumns, users } from '../members/tables';
 import { requireRoute } from '../routes/queries';
 import { conditionReports, hiddenSightings } from './tables';
@@ -80,7 +80,7 @@ function finderIn(
 function finderOf(limit: number, onlyCheckIns?: SQL): Finder {
   const finders = [
     // An imported check-in is dated the day it was ticked, not the day its climber was there.
-    finderIn('checkIn', checkIns, limit, and(eq(checkIns.imported, false), onlyCheckIns)),
+    finderIn('checkIn', checkIns, limit, and(notImported, onlyCheckIns)),
     finderIn('conditionReport', conditionReports, limit),
   ];
 

@@ -8,21 +8,24 @@ import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { notBlockedBy } from '../blocks/visibility';
-import { checkIns } from '../checkins/tables';
+import { checkIns, notImported } from '../checkins/tables';
 import { authorColumns, users } from '../members/tables';
 import { inGroup } from './roster';
 import { groupMembers } from './tables';
 
 const ENTRIES_PER_PAGE = 30;
 
-const sortKey = z.tuple([z.string(), z.string(), z.int()]);
-const AFTER_ALL: z.infer<typeof sortKey> = ['9999', '', 0];
+const sortKey = z.tuple([z.string(), z.string(), z.string(), z.int()]);
+const AFTER_ALL: z.infer<typeof sortKey> = ['9999', '', '', 0];
 
-// The row's number breaks ties, since every index holds it and none holds the id.
+const given = sql.placeholder;
+
+// The order of the logbooks' index, whose route and row number break ties.
 const row = sql<number>`${checkIns}.rowid`;
-const latestFirst = [desc(checkIns.date), desc(checkIns.createdAt), desc(row)];
-const beforeCursor = sql`(${checkIns.date}, ${checkIns.createdAt}, ${row})
-  < (${sql.placeholder('date')}, ${sql.placeholder('createdAt')}, ${sql.placeholder('row')})`;
+const order = [checkIns.date, checkIns.createdAt, checkIns.routeId, row];
+const latestFirst = order.map(desc);
+const beforeCursor = sql`${order}
+  < (${given('date')}, ${given('createdAt')}, ${given('routeId')}, ${given('row')})`;
 
 // The page is picked from the index alone, and SQLite leaves each member's logbook as soon as it
 // is too old to make the page. Only the chosen rows are then read.
@@ -35,7 +38,7 @@ const entriesBefore = prepared((db) => {
   const page = db
     .select({ row })
     .from(checkIns)
-    .where(and(inArray(checkIns.userId, authors), eq(checkIns.imported, false), beforeCursor))
+    .where(and(inArray(checkIns.userId, authors), notImported, beforeCursor))
     .orderBy(...latestFirst)
     .limit(fixedLimit(ENTRIES_PER_PAGE + 1));
 
@@ -65,8 +68,11 @@ export function readFeed(
   groupId: string,
   cursor: string | undefined,
 ): Page<FeedEntry> {
-  const [date, createdAt, lastRow] = readCursor(cursor, sortKey) ?? AFTER_ALL;
-  const rows = entriesBefore(ctx.db).all({ groupId, viewerId, date, createdAt, row: lastRow });
+  const [date, createdAt, routeId, lastRow] = readCursor(cursor, sortKey) ?? AFTER_ALL;
+  const mark = { date, createdAt, routeId, row: lastRow };
+  const rows = entriesBefore(ctx.db).all({ groupId, viewerId, ...mark });
 
-  return toPage(rows, ENTRIES_PER_PAGE, (last) => writeCursor(last.date, last.createdAt, last.row));
+  return toPage(rows, ENTRIES_PER_PAGE, (last) =>
+    writeCursor(last.date, last.createdAt, last.routeId, last.row),
+  );
 }

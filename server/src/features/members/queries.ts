@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
 import { badgesOf } from '../scores/badges';
+import { catchUpStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
 import { users } from './tables';
 
@@ -34,6 +35,8 @@ export function changeMember(
 }
 
 export function loadMe(ctx: Context, id: string): Me {
+  catchUpStats(ctx, id);
+
   const user = found(userById(ctx, id));
   const { completedCount, maxAltitudeM, totalGainM, regionsCount } = user;
 

@@ -16,6 +16,8 @@ export const users = sqliteTable(
     maxAltitudeM: integer().notNull().default(0),
     totalGainM: integer().notNull().default(0),
     regionsCount: integer().notNull().default(0),
+    /** The edition of the routes' figures by which the statistics were counted. */
+    statsEdition: text().notNull().default(''),
     onboarded: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
     termsAcceptedAt: text(),

@@ -19,7 +19,7 @@ interface Reader {
   cursor?: string;
 }
 
-type Listing = (ctx: Context, values: Record<string, unknown>) => SharedPhoto[];
+type Listing = (ctx: Context, values: object, featuredIds?: string[]) => GalleryPhoto[];
 
 const galleryKey = z.tuple([z.number(), z.string(), z.string()]);
 const memberKey = z.tuple([z.string(), z.string()]);
@@ -29,16 +29,25 @@ const likes = sql.placeholder('likeCount');
 const age = sql`(${photos.createdAt}, ${photos.id})`;
 const cursorAge = sql`(${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
 
-const liked = sql`exists (
+const viewerLikes = sql<number>`exists (
   select 1 from ${photoLikes} where photo_id = ${photos.id} and user_id = ${viewer}
-)`.mapWith(Boolean);
+)`;
 
 const { recentLikeCount, ...photoColumns } = getTableColumns(photos);
+
+/** In place, since copying each row would take as long as reading it. */
+function withFlags(
+  row: Omit<SharedPhoto, 'liked'>,
+  liked: boolean,
+  featured: boolean,
+): GalleryPhoto {
+  return Object.assign(row, { liked, featured });
+}
 
 function listing(filters: SQL[], order: SQL[]): Listing {
   const query = prepared((db) =>
     db
-      .select({ ...photoColumns, author: authorColumns, liked })
+      .select({ ...photoColumns, author: authorColumns, liked: viewerLikes })
       .from(photos)
       .innerJoin(users, eq(users.id, photos.userId))
       .where(and(eq(photos.status, 'visible'), notBlockedBy(viewer, photos.userId), ...filters))
@@ -46,7 +55,10 @@ function listing(filters: SQL[], order: SQL[]): Listing {
       .limit(fixedLimit(PAGE_SIZE + 1)),
   );
 
-  return (ctx, values) => query(ctx.db).all(values);
+  return (ctx, values, featuredIds = []) =>
+    query(ctx.db)
+      .all(values)
+      .map((row) => withFlags(row, row.liked === 1, featuredIds.includes(row.id)));
 }
 
 const byLikes = listing(
@@ -65,16 +77,12 @@ const newestFirst = listing(
 
 export function galleryOf(ctx: Context, routeId: string, reader: Reader): Page<GalleryPhoto> {
   const [likeCount, createdAt, id] = readCursor(reader.cursor, galleryKey) ?? [Infinity, '', ''];
-  const rows = byLikes(ctx, { ...reader, routeId, likeCount, createdAt, id });
+  const mark = { viewerId: reader.viewerId, routeId, likeCount, createdAt, id };
+
+  const rows = byLikes(ctx, mark, featuredPhotoIds(ctx, routeId));
   if (rows.length === 0) requireRoute(ctx, routeId);
 
-  const featured = featuredPhotoIds(ctx, routeId);
-
-  return toPage(
-    rows.map((photo) => ({ featured: featured.includes(photo.id), ...photo })),
-    PAGE_SIZE,
-    (last) => writeCursor(last.likeCount, last.createdAt, last.id),
-  );
+  return toPage(rows, PAGE_SIZE, (last) => writeCursor(last.likeCount, last.createdAt, last.id));
 }
 
 export function photosOf(ctx: Context, userId: string, reader: Reader): Page<SharedPhoto> {

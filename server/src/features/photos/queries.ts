@@ -1,8 +1,18 @@
 import type { Photo } from '@cengia/core/photos';
+import { and, count, eq, sql } from 'drizzle-orm';
 
+import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
+import { prepared } from '../../db/prepared';
 import { Ownership } from '../sync/ownership';
 import { photos } from './tables';
+
+const visibleCount = prepared((db) =>
+  db
+    .select({ count: count() })
+    .from(photos)
+    .where(and(eq(photos.userId, sql.placeholder('userId')), eq(photos.status, 'visible'))),
+);
 
 export const photoById = finderBy(photos, photos.id);
 export const photoByMedia = finderBy(photos, photos.mediaId);
@@ -12,3 +22,7 @@ export const ownPhoto = new Ownership<Photo>(
   photoById,
   (photo, userId) => photo.userId === userId,
 );
+
+export function countVisiblePhotos(ctx: Context, userId: string): number {
+  return visibleCount(ctx.db).get({ userId })?.count ?? 0;
+}

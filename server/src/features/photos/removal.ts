@@ -7,7 +7,6 @@ import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
 import { dropReports } from '../reports/drop';
 import { withdraw } from '../scores/ledger';
-import { refreshStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
 import { unlikePhoto } from './likes';
 import { ownPhoto, photoByMedia } from './queries';
@@ -29,10 +28,8 @@ function erase(ctx: Context, { id, mediaId }: Photo): void {
 
 export function removePhoto(ctx: Context, userId: string, id: string): void {
   const photo = ownPhoto.beforeRemove(ctx, userId, id);
-  if (!photo) return;
 
-  erase(ctx, photo);
-  refreshStats(ctx, userId);
+  if (photo) erase(ctx, photo);
 }
 
 export function forgetPhotos(ctx: Context, userId: string): void {

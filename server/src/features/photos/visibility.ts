@@ -1,11 +1,12 @@
 import type { Photo } from '@cengia/core/photos';
+import { tallyOf } from '@cengia/core/scores';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { grantBadges } from '../scores/badges';
 import { award, withdraw } from '../scores/ledger';
-import { refreshStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
-import { photoById } from './queries';
+import { countVisiblePhotos, photoById } from './queries';
 import { photos } from './tables';
 
 type Status = Photo['status'];
@@ -21,7 +22,7 @@ export function changeStatus(ctx: Context, id: string, from: Status, to: Status)
   if (to === 'visible') award(ctx, 'photo', photo);
   else withdraw(ctx, 'photo', id);
 
-  refreshStats(ctx, photo.userId);
+  grantBadges(ctx, photo.userId, tallyOf([], countVisiblePhotos(ctx, photo.userId)));
 }
 
 export function setPhotoHidden(ctx: Context, id: string, hidden: boolean): void {

@@ -1,7 +1,7 @@
 import { shiftDay } from '@cengia/core/days';
 import type { userSchema } from '@cengia/core/members';
 import type { Profile } from '@cengia/core/profiles';
-import { checkInsPerMonth, routesPerGrade } from '@cengia/core/scores';
+import { checkInsPerMonth, routesPerGrade, tallyOf } from '@cengia/core/scores';
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
@@ -10,9 +10,11 @@ import { prepared } from '../../db/prepared';
 import { found } from '../../http/refusal';
 import { checkIns } from '../checkins/tables';
 import { authorColumns, users } from '../members/tables';
+import { countVisiblePhotos } from '../photos/queries';
 import { badgesOf } from '../scores/badges';
+import { routesClimbedBy } from '../scores/climbed';
 import { romeDay } from '../scores/periods';
-import { recount } from '../scores/stats';
+import { catchUpStats } from '../scores/stats';
 
 const LONGEST_YEAR_DAYS = 366;
 
@@ -51,12 +53,14 @@ export function requireMember(
   ctx: Context,
   id: string,
 ): Omit<z.infer<typeof userSchema>, 'badges'> {
+  catchUpStats(ctx, id);
+
   return found(memberById(ctx.db).get({ id }));
 }
 
 export function loadProfile(ctx: Context, id: string): Profile {
   const member = requireMember(ctx, id);
-  const { climbed, tally } = recount(ctx, id);
+  const climbed = routesClimbedBy(ctx, id);
 
   const today = romeDay(ctx.now());
   const lastYear = climbsSince(ctx.db).all({ id, since: shiftDay(today, -LONGEST_YEAR_DAYS) });
@@ -66,6 +70,6 @@ export function loadProfile(ctx: Context, id: string): Profile {
     badges: badgesOf(ctx, id),
     checkInsPerMonth: checkInsPerMonth(lastYear, today),
     routesPerGrade: routesPerGrade(climbed),
-    progress: tally,
+    progress: tallyOf(climbed, countVisiblePhotos(ctx, id)),
   };
 }

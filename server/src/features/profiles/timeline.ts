@@ -13,8 +13,8 @@ import { checkIns } from '../checkins/tables';
 import { photos } from '../photos/tables';
 import { reviews } from '../reviews/tables';
 import { badgesOf } from '../scores/badges';
+import { events } from '../scores/events';
 import { romeDay } from '../scores/periods';
-import { scoreEvents as events } from '../scores/tables';
 import { tips } from '../tips/tables';
 
 const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
@@ -24,7 +24,7 @@ function isSource(kind: Contribution, id: Column): SQL | undefined {
   return and(eq(events.kind, kind), eq(id, events.sourceId));
 }
 
-// The ledger holds just what is public: nothing hidden, and no imported climb, which has no date.
+// What counts is just what is public: nothing hidden, and no imported climb, which has no date.
 const contributionsBefore = prepared((db) =>
   db
     .select({

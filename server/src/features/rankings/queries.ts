@@ -7,8 +7,8 @@ import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { notBlockedBy } from '../blocks/visibility';
 import { users } from '../members/tables';
-import { routes } from '../routes/tables';
-import { rankingEntries as entries } from '../scores/tables';
+import { currentFigures } from '../scores/figures';
+import { rankingEntries as entries, ranksMember } from '../scores/tables';
 
 /** One ranking, as one person sees it. A guest's id is null. */
 export interface Board {
@@ -24,41 +24,69 @@ interface Mark {
   subjectId: string;
 }
 
-interface Standing extends Mark {
+export interface Standing extends Mark {
   name: string;
   avatarUrl: string | null;
-  /** False for a member whom the viewer has blocked. */
-  shown: boolean;
+  /** 0 for a member whom the viewer has blocked. */
+  shown: number;
 }
 
-const routeName = sql`(select facts ->> 'name' from ${routes} where id = ${entries.subjectId})`;
+type Finder = (ctx: Context, given: Board & Partial<Mark>) => Standing[];
 
-function standingsWhere(condition: SQL): (ctx: Context, board: Board, mark?: Mark) => Standing[] {
+const mark = { score: entries.score, reachedAt: entries.reachedAt, subjectId: entries.subjectId };
+const inPeriod = eq(entries.periodKey, sql.placeholder('periodKey'));
+const bestFirst = [desc(entries.score), entries.reachedAt, entries.subjectId];
+
+function membersWhere(condition: SQL): Finder {
   const query = prepared((db) =>
     db
       .select({
-        score: entries.score,
-        reachedAt: entries.reachedAt,
-        subjectId: entries.subjectId,
-        name: sql<string>`coalesce(${users.displayName}, ${routeName})`,
+        ...mark,
+        name: users.displayName,
         avatarUrl: users.avatarUrl,
-        shown: notBlockedBy(sql.placeholder('viewerId'), entries.subjectId).mapWith(Boolean),
+        shown: sql<number>`${notBlockedBy(sql.placeholder('viewerId'), entries.subjectId)}`,
       })
       .from(entries)
-      .leftJoin(users, eq(users.id, entries.subjectId))
-      .where(
-        and(
-          eq(entries.periodKey, sql.placeholder('periodKey')),
-          eq(entries.subjectType, sql.placeholder('subjectType')),
-          condition,
-        ),
-      )
-      .orderBy(desc(entries.score), entries.reachedAt, entries.subjectId)
+      .innerJoin(users, eq(users.id, entries.subjectId))
+      .where(and(inPeriod, ranksMember, condition))
+      .orderBy(...bestFirst)
       .limit(fixedLimit(PAGE_SIZE + 1)),
   );
 
-  return (ctx, board, mark) => query(ctx.db).all({ ...board, ...mark });
+  return (ctx, given) => query(ctx.db).all(given);
 }
+
+/** Routes are few enough to be sorted as they are read. */
+function routesWhere(condition: SQL): Finder {
+  const query = prepared((db) =>
+    db
+      .select(mark)
+      .from(entries)
+      .where(and(inPeriod, sql`subject_type = 'route'`, condition))
+      .orderBy(...bestFirst)
+      .limit(fixedLimit(PAGE_SIZE + 1)),
+  );
+
+  return (ctx, given) => {
+    const figures = currentFigures(ctx);
+
+    return query(ctx.db)
+      .all(given)
+      .map(({ score, reachedAt, subjectId }) => {
+        const { name } = figures.of(subjectId);
+
+        return { score, reachedAt, subjectId, name, avatarUrl: null, shown: 1 };
+      });
+  };
+}
+
+function standingsWhere(condition: SQL): Finder {
+  const finders = { user: membersWhere(condition), route: routesWhere(condition) };
+
+  return (ctx, given) => finders[given.subjectType](ctx, given);
+}
+
+const leading = standingsWhere(sql`true`);
 
 const tiedBehind = standingsWhere(
   sql`${entries.score} = ${sql.placeholder('score')}
@@ -68,13 +96,16 @@ const tiedBehind = standingsWhere(
 
 const scoringLess = standingsWhere(lt(entries.score, sql.placeholder('score')));
 
-const ofViewer = standingsWhere(eq(entries.subjectId, sql.placeholder('viewerId')));
+const ofViewer = membersWhere(eq(entries.subjectId, sql.placeholder('viewerId')));
 
-/** More than a page, if there is as much. Scores fall while times rise, so it takes two seeks. */
-export function standingsBehind(ctx: Context, board: Board, mark: Mark): Standing[] {
-  const tied = tiedBehind(ctx, board, mark);
+/** More than a page, if there is as much. Scores fall while times rise, so a mark takes two seeks. */
+export function standingsBehind(ctx: Context, board: Board, last: Mark | undefined): Standing[] {
+  if (!last) return leading(ctx, board);
 
-  return tied.length > PAGE_SIZE ? tied : [...tied, ...scoringLess(ctx, board, mark)];
+  const given = { ...board, ...last };
+  const tied = tiedBehind(ctx, given);
+
+  return tied.length > PAGE_SIZE ? tied : [...tied, ...scoringLess(ctx, given)];
 }
 
 export function viewerStanding(ctx: Context, board: Board): Standing | undefined {

@@ -1,42 +1,51 @@
 import { PAGE_SIZE, type Received } from '@cengia/core/api';
-import { rankedDay, type Ranking, type rankingApi } from '@cengia/core/rankings';
+import { rankedDay, type Ranking, type rankingApi, type RankingEntry } from '@cengia/core/rankings';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { periodOf, romeDay } from '../scores/periods';
 import { positionOf } from '../scores/tiers';
-import { standingsBehind, viewerStanding } from './queries';
+import { type Standing, standingsBehind, viewerStanding } from './queries';
 
 type Query = Received<typeof rankingApi.list>['query'];
 
 // It holds its day, so that a page fetched after midnight still belongs to the same period.
-const cursorKey = z.tuple([rankedDay, z.int32(), z.int(), z.string(), z.string()]);
+const cursorKey = z
+  .tuple([rankedDay, z.int32(), z.int(), z.string(), z.string()])
+  .transform(([day, position, score, reachedAt, subjectId]) => {
+    return { day, position, score, reachedAt, subjectId };
+  });
 
 export function loadRanking(ctx: Context, viewerId: string | null, query: Query): Ranking {
   const today = romeDay(ctx.now());
-  const top = [query.day ?? today, 0, Infinity, '', ''] as const;
-  const [day, passed, score, reachedAt, subjectId] = readCursor(query.cursor, cursorKey) ?? top;
+  const last = readCursor(query.cursor, cursorKey);
+  const { day = query.day ?? today, position: passed = 0 } = last ?? {};
 
-  const period = periodOf(query.period, day);
-  const board = { ...period, subjectType: query.type, viewerId };
+  const { period, periodKey, firstDay, lastDay } = periodOf(query.period, day);
+  const subjectType = query.type;
+  const board = { periodKey, subjectType, viewerId };
 
-  const rows = standingsBehind(ctx, board, { score, reachedAt, subjectId }).map((row, index) => ({
-    position: passed + index + 1,
-    ...board,
-    ...row,
-  }));
-  const { items, next } = toPage(rows, PAGE_SIZE, (last) =>
-    writeCursor(day, last.position, last.score, last.reachedAt, last.subjectId),
+  function entryAt(position: number, standing: Standing): RankingEntry {
+    const { subjectId, score, name, avatarUrl } = standing;
+
+    return { period, periodKey, subjectType, subjectId, score, position, name, avatarUrl };
+  }
+
+  const page = toPage(standingsBehind(ctx, board, last), PAGE_SIZE, (end) =>
+    writeCursor(day, passed + PAGE_SIZE, end.score, end.reachedAt, end.subjectId),
   );
   const own = viewerStanding(ctx, board);
 
   return {
-    ...period,
-    ended: period.lastDay < today,
+    period,
+    periodKey,
+    firstDay,
+    lastDay,
+    ended: lastDay < today,
     // A blocked member keeps their place, so that everyone sees the same positions.
-    items: items.filter(({ shown }) => shown),
-    next,
-    own: own ? { ...board, ...own, position: positionOf(ctx, { ...board, ...own }) } : null,
+    items: page.items.flatMap((row, index) => (row.shown ? entryAt(passed + index + 1, row) : [])),
+    next: page.next,
+    own: own ? entryAt(positionOf(ctx, { periodKey, ...own }), own) : null,
   };
 }

@@ -7,11 +7,9 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
 import { announceClosure } from '../inbox/closures';
-import { refreshClimbersOf } from '../scores/stats';
+import { noteChangedFigures } from '../scores/figures';
 import { nextUpdatedAt, requireRoute } from './queries';
 import { routes } from './tables';
-
-const COUNTED_FACTS = ['country', 'region', 'difficulty', 'gainM', 'altMaxM'] as const;
 
 /** A closure that has only been checked again is no news. */
 function hasNewClosure(before: RouteFacts, { closure }: RouteFacts): boolean {
@@ -26,7 +24,7 @@ function replaceFacts(ctx: Context, id: string, before: RouteFacts, facts: Route
   const updatedAt = nextUpdatedAt(ctx);
   ctx.db.update(routes).set({ facts, updatedAt }).where(eq(routes.id, id)).run();
 
-  if (COUNTED_FACTS.some((name) => before[name] !== facts[name])) refreshClimbersOf(ctx, id);
+  noteChangedFigures(ctx, before, facts);
   if (hasNewClosure(before, facts)) announceClosure(ctx, id);
 }
 

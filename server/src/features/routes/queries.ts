@@ -3,10 +3,11 @@ import { eq, max, min, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { found } from '../../http/refusal';
+import { found, notFound } from '../../http/refusal';
 import { routes } from './tables';
 
 type RouteRow = typeof routes.$inferSelect;
+type Totals = Pick<RouteRow, 'checkinCount' | 'ratingSum' | 'ratingCount'>;
 
 const hasId = eq(routes.id, sql.placeholder('id'));
 
@@ -48,14 +49,15 @@ export function nextUpdatedAt(ctx: Context): string {
   return new Date(Math.max(ctx.now().getTime(), earliest)).toISOString();
 }
 
+/** Throws a 404 for an unknown route. */
 export function adjustTotals(
   ctx: Context,
   id: string,
-  by: Partial<Pick<RouteRow, 'checkinCount' | 'ratingSum' | 'ratingCount'>>,
+  { checkinCount = 0, ratingSum = 0, ratingCount = 0 }: Partial<Totals>,
 ): void {
-  const unchanged = { checkinCount: 0, ratingSum: 0, ratingCount: 0 };
+  const change = { id, checkinCount, ratingSum, ratingCount, updatedAt: nextUpdatedAt(ctx) };
 
-  addToTotals(ctx.db).run({ ...unchanged, ...by, id, updatedAt: nextUpdatedAt(ctx) });
+  if (addToTotals(ctx.db).run(change).changes === 0) throw notFound();
 }
 
 export function presentRoute(row: RouteRow, publicUrl: string): Route {

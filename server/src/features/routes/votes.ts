@@ -31,12 +31,10 @@ const latestRatedCheckIn = prepared((db) =>
     .limit(fixedLimit(1)),
 );
 
-const takeVote = prepared((db) =>
-  db
-    .delete(votes)
-    .where(and(eq(votes.userId, userId), eq(votes.routeId, routeId)))
-    .returning({ rating: votes.rating }),
-);
+const isVote = and(eq(votes.userId, userId), eq(votes.routeId, routeId));
+
+const findVote = prepared((db) => db.select({ rating: votes.rating }).from(votes).where(isVote));
+const dropVote = prepared((db) => db.delete(votes).where(isVote));
 
 const castVote = prepared((db) =>
   db.insert(votes).values({ userId, routeId, rating: sql.placeholder('rating') }),
@@ -54,15 +52,19 @@ const adjustCount = prepared((db) =>
 
 /** A member has one vote on a route: their visible review, else their latest rated check-in. */
 export function refreshVote(ctx: Context, voter: { userId: string; routeId: string }): void {
-  const before = takeVote(ctx.db).get(voter)?.rating ?? 0;
+  const before = findVote(ctx.db).get(voter)?.rating ?? 0;
   const source = visibleReview(ctx.db).get(voter) ?? latestRatedCheckIn(ctx.db).get(voter);
   const rating = source?.rating ?? 0;
-
-  if (rating > 0) castVote(ctx.db).run({ ...voter, rating });
   if (rating === before) return;
 
-  if (before > 0) adjustCount(ctx.db).run({ routeId: voter.routeId, rating: before, step: -1 });
-  if (rating > 0) adjustCount(ctx.db).run({ routeId: voter.routeId, rating, step: 1 });
+  if (before > 0) {
+    dropVote(ctx.db).run(voter);
+    adjustCount(ctx.db).run({ routeId: voter.routeId, rating: before, step: -1 });
+  }
+  if (rating > 0) {
+    castVote(ctx.db).run({ userId: voter.userId, routeId: voter.routeId, rating });
+    adjustCount(ctx.db).run({ routeId: voter.routeId, rating, step: 1 });
+  }
 
   adjustTotals(ctx, voter.routeId, {
     ratingSum: rating - before,

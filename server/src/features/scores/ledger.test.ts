@@ -1,12 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { shiftDay } from '@cengia/core/days';
 import { type Period, PERIODS, SUBJECT_TYPES, type SubjectType } from '@cengia/core/rankings';
 import type { Contribution } from '@cengia/core/scores';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
+import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { Context } from '../../context';
+import { createCheckIn, removeCheckIn } from '../checkins/queries';
 import { loadMe } from '../members/queries';
 import { loadRanking } from '../rankings/ranking';
 import { award, withdraw } from './ledger';
@@ -84,6 +87,18 @@ function histories(members: string[]): fc.Arbitrary<{ deed: Deed; counts: boolea
     });
 }
 
+function give(ctx: Context, { kind, day: date, ...deed }: Deed): void {
+  if (kind !== 'checkIn') return award(ctx, kind, deed);
+
+  const then = { ...ctx, now: (): Date => new Date(deed.createdAt) };
+  createCheckIn(then, deed.userId, aCheckIn({ id: deed.id, routeId: deed.routeId, date }));
+}
+
+function takeBack(ctx: Context, { kind, userId, id }: Deed): void {
+  if (kind === 'checkIn') removeCheckIn(ctx, userId, id);
+  else withdraw(ctx, kind, id);
+}
+
 function expectRankings(ctx: Context, viewerId: string, day: string, deeds: Deed[]): void {
   for (const period of PERIODS) {
     const within = deeds.filter((deed) => firstDayOf(period, deed.day) === firstDayOf(period, day));
@@ -104,14 +119,20 @@ it('keeps reputation, rankings and own places equal to a plain recount', async (
 
   const agrees = fc.property(histories(members), (history) => {
     const counting = new Set<Deed>();
+    const newIds = new Map<Deed, string>();
 
     for (const { deed, counts } of history) {
+      const id = newIds.get(deed) ?? deed.id;
+
       if (counts) {
-        award(ctx, deed.kind, deed, deed.kind === 'checkIn' ? deed.day : undefined);
+        give(ctx, { ...deed, id });
         counting.add(deed);
       } else {
-        withdraw(ctx, deed.kind, deed.id);
+        takeBack(ctx, { ...deed, id });
         counting.delete(deed);
+
+        // A deleted check-in comes back only as a new one.
+        if (deed.kind === 'checkIn') newIds.set(deed, randomUUID());
       }
     }
 

@@ -5,11 +5,14 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { users } from '../members/tables';
 import { markChanged } from '../sync/changes';
+import type { ScoreEvent } from './events';
 import { romeDay } from './periods';
 import { addToStandings, takeFromStandings } from './standings';
 import { scoreEvents } from './tables';
 
-/** A check-in, review, photo or tip. */
+type PostKind = Exclude<Contribution, 'checkIn'>;
+
+/** A review, photo or tip. */
 interface Source {
   id: string;
   userId: string;
@@ -31,17 +34,13 @@ const addEvent = prepared((db) =>
     .onConflictDoNothing(),
 );
 
-const takeEvent = prepared((db) =>
-  db
-    .delete(scoreEvents)
-    .where(
-      and(
-        eq(scoreEvents.kind, sql.placeholder('kind')),
-        eq(scoreEvents.sourceId, sql.placeholder('sourceId')),
-      ),
-    )
-    .returning(),
+const isEvent = and(
+  eq(scoreEvents.kind, sql.placeholder('kind')),
+  eq(scoreEvents.sourceId, sql.placeholder('sourceId')),
 );
+
+const findEvent = prepared((db) => db.select().from(scoreEvents).where(isEvent));
+const dropEvent = prepared((db) => db.delete(scoreEvents).where(isEvent));
 
 const addReputation = prepared((db) =>
   db
@@ -50,30 +49,37 @@ const addReputation = prepared((db) =>
     .where(eq(users.id, sql.placeholder('userId'))),
 );
 
-function changeReputation(ctx: Context, userId: string, points: number): void {
-  addReputation(ctx.db).run({ userId, points });
-  markChanged(ctx, userId, 'me', userId);
-}
-
-/** Gives a contribution its points, in reputation and rankings. A second call does nothing. */
-export function award(
-  ctx: Context,
-  kind: Contribution,
-  { id: sourceId, userId, routeId, createdAt }: Source,
-  day = romeDay(createdAt),
-): void {
-  const event = { kind, sourceId, userId, routeId, day, createdAt };
-  if (addEvent(ctx.db).run(event).changes === 0) return;
-
-  changeReputation(ctx, userId, POINTS[kind]);
+/** Call it once for an event that has begun to count, and then mark the member as changed. */
+export function addPoints(ctx: Context, event: ScoreEvent): void {
+  addReputation(ctx.db).run({ userId: event.userId, points: POINTS[event.kind] });
   addToStandings(ctx, event);
 }
 
-/** Takes back the points of something hidden or deleted, if it has any. */
-export function withdraw(ctx: Context, kind: Contribution, sourceId: string): void {
-  const event = takeEvent(ctx.db).get({ kind, sourceId });
+/** Likewise, for an event that no longer counts. */
+export function takePoints(ctx: Context, event: ScoreEvent): void {
+  addReputation(ctx.db).run({ userId: event.userId, points: -POINTS[event.kind] });
+  takeFromStandings(ctx, event);
+}
+
+/** Gives a post its points, in reputation and rankings. A second call does nothing. */
+export function award(
+  ctx: Context,
+  kind: PostKind,
+  { id: sourceId, userId, routeId, createdAt }: Source,
+): void {
+  const event = { kind, sourceId, userId, routeId, day: romeDay(createdAt), createdAt };
+  if (addEvent(ctx.db).run(event).changes === 0) return;
+
+  addPoints(ctx, event);
+  markChanged(ctx, userId, 'me', userId);
+}
+
+/** Takes back the points of a post that is hidden or deleted, if it has any. */
+export function withdraw(ctx: Context, kind: PostKind, sourceId: string): void {
+  const event = findEvent(ctx.db).get({ kind, sourceId });
   if (!event) return;
 
-  changeReputation(ctx, event.userId, -POINTS[kind]);
-  takeFromStandings(ctx, event);
+  dropEvent(ctx.db).run(event);
+  takePoints(ctx, event);
+  markChanged(ctx, event.userId, 'me', event.userId);
 }

@@ -4,11 +4,11 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
+import { checkIns, notImported } from '../checkins/tables';
+import { events, type ScoreEvent } from './events';
 import { periodOf } from './periods';
-import { rankingEntries, scoreEvents } from './tables';
+import { rankingEntries } from './tables';
 import { keepingTiers } from './tiers';
-
-type ScoreEvent = typeof scoreEvents.$inferSelect;
 
 /** What one event is worth in one ranking. */
 type Share = Period & typeof rankingEntries.$inferSelect;
@@ -25,7 +25,8 @@ const [firstDay, lastDay] = [sql.placeholder('firstDay'), sql.placeholder('lastD
 
 const isEntry = and(
   eq(rankingEntries.periodKey, given.periodKey),
-  eq(rankingEntries.subjectType, given.subjectType),
+  // The `+` stops SQLite from compiling anew for each value, in case the members' index fits it.
+  eq(rankingEntries.subjectType, sql`+${given.subjectType}`),
   eq(rankingEntries.subjectId, given.subjectId),
 );
 
@@ -63,7 +64,7 @@ function shareTaker(lastEventTime: SQL): (ctx: Context, share: Share) => void {
 
 const takeShare = {
   user: shareTaker(sql`
-    select max(created_at) from ${scoreEvents}
+    select max(created_at) from ${events}
     where user_id = ${given.subjectId} and day between ${firstDay} and ${lastDay}`),
 
   // One seek for each day, since a popular route has thousands of check-ins in a month.
@@ -72,8 +73,8 @@ const takeShare = {
       select ${firstDay} union all select date(day, '+1 day') from days where day < ${lastDay}
     )
     select max((
-      select max(created_at) from ${scoreEvents}
-      where route_id = ${given.subjectId} and kind = 'checkIn' and day = days.day
+      select max(created_at) from ${checkIns}
+      where route_id = ${given.subjectId} and date = days.day and ${notImported}
     )) from days`),
 };
 
@@ -83,9 +84,13 @@ function sharesOf({ kind, userId, routeId, day, createdAt: reachedAt }: ScoreEve
   const route = { subjectType: 'route', subjectId: routeId, score: 1 } as const;
   const subjects = kind === 'checkIn' ? [member, route] : [member];
 
-  return PERIODS.flatMap((period) =>
-    subjects.map((subject) => ({ reachedAt, ...subject, ...periodOf(period, day) })),
-  );
+  return PERIODS.flatMap((period) => {
+    const { periodKey, firstDay, lastDay } = periodOf(period, day);
+
+    return subjects.map(({ subjectType, subjectId, score }) => {
+      return { period, periodKey, firstDay, lastDay, subjectType, subjectId, score, reachedAt };
+    });
+  });
 }
 
 export function addToStandings(ctx: Context, event: ScoreEvent): void {

@@ -1,23 +1,18 @@
-import { type ClimbedRoute, type Tally, tallyOf } from '@cengia/core/scores';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { tallyOf } from '@cengia/core/scores';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { checkIns } from '../checkins/tables';
+import { runningRewrite } from '../../db/rewrite';
+import { inTransaction } from '../../db/transaction';
 import { users } from '../members/tables';
-import { photos } from '../photos/tables';
 import { markChanged } from '../sync/changes';
 import { grantBadges } from './badges';
-import { figuresChanged, routesClimbedBy } from './climbed';
+import { routesClimbedBy } from './climbed';
+import { currentFigures } from './figures';
+import { figureEditions } from './tables';
 
-const member = sql.placeholder('userId');
-
-const visiblePhotos = prepared((db) =>
-  db
-    .select({ count: count() })
-    .from(photos)
-    .where(and(eq(photos.userId, member), eq(photos.status, 'visible'))),
-);
+const isMember = eq(users.id, sql.placeholder('userId'));
 
 const saveStats = prepared((db) =>
   db
@@ -27,35 +22,35 @@ const saveStats = prepared((db) =>
       maxAltitudeM: sql`${sql.placeholder('maxAltitudeM')}`,
       totalGainM: sql`${sql.placeholder('totalGainM')}`,
       regionsCount: sql`${sql.placeholder('regionsCount')}`,
+      statsEdition: sql`${sql.placeholder('edition')}`,
     })
-    .where(eq(users.id, member)),
+    .where(isMember),
 );
 
-export function recount(ctx: Context, userId: string): { climbed: ClimbedRoute[]; tally: Tally } {
-  const climbed = routesClimbedBy(ctx, userId);
-  const photoCount = visiblePhotos(ctx.db).get({ userId })?.count ?? 0;
+const ifOutdated = prepared((db) =>
+  db
+    .select({ id: users.id })
+    .from(figureEditions)
+    .crossJoin(users)
+    .where(and(isMember, ne(users.statsEdition, figureEditions.id), isNull(users.deletedAt))),
+);
 
-  return { climbed, tally: tallyOf(climbed, photoCount) };
-}
-
-/** Recounts a member's statistics, and grants the badges that they now reach. */
+/** Recounts a member's statistics, and grants the badges that their climbs now reach. */
 export function refreshStats(ctx: Context, userId: string): void {
-  const { tally } = recount(ctx, userId);
+  const figures = currentFigures(ctx);
+  const tally = tallyOf(routesClimbedBy(ctx, userId, figures), 0);
 
-  saveStats(ctx.db).run({ ...tally, userId });
+  saveStats(ctx.db).run({ userId, edition: figures.edition, ...tally });
   grantBadges(ctx, userId, tally);
   markChanged(ctx, userId, 'me', userId);
 }
 
-/** Call it once a figure that statistics count has changed. */
-export function refreshClimbersOf(ctx: Context, routeId: string): void {
-  figuresChanged(ctx);
+/**
+ * Call it before statistics or badges are read. After a route's figures change, each member is
+ * recounted when they are next looked at: a busy route has too many climbers to do at once.
+ */
+export function catchUpStats(ctx: Context, userId: string): void {
+  if (runningRewrite(ctx.db) || !ifOutdated(ctx.db).get({ userId })) return;
 
-  const climbers = ctx.db
-    .selectDistinct({ userId: checkIns.userId })
-    .from(checkIns)
-    .where(eq(checkIns.routeId, routeId))
-    .all();
-
-  for (const { userId } of climbers) refreshStats(ctx, userId);
+  inTransaction(ctx.db, () => refreshStats(ctx, userId));
 }

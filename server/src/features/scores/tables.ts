@@ -6,7 +6,10 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import { memberIdColumn } from '../members/tables';
 import { routeIdColumn } from '../routes/tables';
 
-/** One row for each contribution that counts right now. Reputation and rankings are its sums. */
+/** A query must repeat this, with no parameter, to use the index of members' places. */
+export const ranksMember = sql`subject_type = 'user'`;
+
+/** One row for each review, photo and tip that counts right now. A check-in is its own event. */
 export const scoreEvents = sqliteTable(
   'score_events',
   {
@@ -21,8 +24,7 @@ export const scoreEvents = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.kind, table.sourceId] }),
-    index('score_events_user').on(table.userId, table.day),
-    index('score_events_route').on(table.routeId, table.kind, table.day, table.createdAt),
+    index('score_events_user').on(table.userId, table.day, table.createdAt),
   ],
 );
 
@@ -40,13 +42,9 @@ export const rankingEntries = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.periodKey, table.subjectType, table.subjectId] }),
-    index('ranking_entries_order').on(
-      table.periodKey,
-      table.subjectType,
-      sql`score desc`,
-      table.reachedAt,
-      table.subjectId,
-    ),
+    index('ranking_entries_order')
+      .on(table.periodKey, table.subjectType, sql`score desc`, table.reachedAt, table.subjectId)
+      .where(ranksMember),
   ],
 );
 
@@ -62,7 +60,7 @@ export const rankingTiers = sqliteTable(
   (table) => [primaryKey({ columns: [table.periodKey, table.score, table.reachedOn] })],
 );
 
-/** At most one row, which is replaced whenever a figure that statistics count is edited. */
+/** At most one row, which is replaced whenever a route's name or a counted figure is edited. */
 export const figureEditions = sqliteTable('figure_editions', { id: text().primaryKey() });
 
 export const userBadges = sqliteTable(

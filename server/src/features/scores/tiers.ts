@@ -2,7 +2,7 @@ import { and, count, eq, gt, gte, lt, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { rankingEntries as entries, rankingTiers as tiers } from './tables';
+import { rankingEntries as entries, rankingTiers as tiers, ranksMember } from './tables';
 
 type Entry = typeof entries.$inferSelect;
 type EntryKey = Pick<Entry, 'periodKey' | 'subjectType' | 'subjectId'>;
@@ -15,7 +15,7 @@ const given = {
 };
 
 const reachedOn = sql`date(${given.reachedAt})`;
-const amongMembers = and(eq(entries.periodKey, given.periodKey), eq(entries.subjectType, 'user'));
+const amongMembers = and(eq(entries.periodKey, given.periodKey), ranksMember);
 
 const adjustTier = prepared((db) =>
   db
@@ -68,9 +68,11 @@ const aheadInOwnTier = prepared((db) =>
 export function keepingTiers(ctx: Context, entry: EntryKey, change: () => void): void {
   if (entry.subjectType === 'route') return change();
 
-  adjustTier(ctx.db).run({ ...entry, change: -1 });
+  const { periodKey, subjectId } = entry;
+
+  adjustTier(ctx.db).run({ periodKey, subjectId, change: -1 });
   change();
-  adjustTier(ctx.db).run({ ...entry, change: 1 });
+  adjustTier(ctx.db).run({ periodKey, subjectId, change: 1 });
 }
 
 /** A member's place in a ranking, found without walking past everyone who is ahead. */

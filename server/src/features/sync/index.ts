@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import { inSnapshot } from '../../db/transaction';
 import type { Feature } from '../feature';
+import { catchUpStats } from '../scores/stats';
 import { currentEpoch } from './changes';
 import { loadersOf, pull } from './pull';
 import { changes, receipts } from './tables';
@@ -12,10 +13,14 @@ export const syncFeature: Feature = {
     const { ctx } = api;
     const loaders = loadersOf(api.features);
 
-    api.handle(syncApi.pull, ({ caller, query }) => ({
-      ...inSnapshot(ctx.db, () => pull(ctx, loaders, caller.id, query.cursor)),
-      epoch: currentEpoch(ctx),
-    }));
+    api.handle(syncApi.pull, ({ caller, query }) => {
+      catchUpStats(ctx, caller.id);
+
+      return inSnapshot(ctx.db, () => ({
+        epoch: currentEpoch(ctx),
+        ...pull(ctx, loaders, caller.id, query.cursor),
+      }));
+    });
   },
 
   forget(ctx, userId) {

@@ -53,14 +53,14 @@ export function changeOnce<Result>(
     throw new Refusal(400, 'invalid', `Idempotency-Key: at most ${KEY_MAX_LENGTH} characters`);
   }
 
-  const write = { userId: caller.id, key, request: `${method} ${url}` };
-  const receipt = receiptByKey(ctx.db).get(write);
+  const [userId, request] = [caller.id, `${method} ${url}`];
+  const receipt = receiptByKey(ctx.db).get({ userId, key });
 
-  if (receipt?.request === write.request) return JSON.parse(receipt.reply) as Result;
+  if (receipt?.request === request) return JSON.parse(receipt.reply) as Result;
   if (receipt) throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
 
   const result = change();
-  saveReceipt(ctx.db).run({ ...write, reply: JSON.stringify(result) });
+  saveReceipt(ctx.db).run({ userId, key, request, reply: JSON.stringify(result) });
 
   return result;
 }

@@ -1,0 +1,48 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { Db } from './open';
+import { runningRewrite } from './rewrite';
+import { inOtherThread } from './thread';
+
+const CHECK_EVERY_MS = 100;
+
+/** A longer log costs no durability, and a page that many writes touch is copied only once. */
+export const LONG_LOG_PAGES = 8000;
+
+// Each pass copies what was written during the one before, and so is shorter.
+const COPY_BACK = `
+  for (let pass = 0; pass < 3; pass++) client.pragma('wal_checkpoint(PASSIVE)');
+`;
+
+export function pagesToCopyBack({ $client }: Db): number {
+  const [state] = $client.pragma('wal_checkpoint(NOOP)') as [{ log: number; checkpointed: number }];
+
+  return state.log - state.checkpointed;
+}
+
+async function copyBack(db: Db): Promise<void> {
+  await inOtherThread(db, COPY_BACK);
+
+  // The log starts again only once all of it is copied, which needs a pause between two writes.
+  if (!runningRewrite(db)) db.$client.pragma('wal_checkpoint(PASSIVE)');
+}
+
+/** Copies a long log back into the database in another thread, so that no request waits for it. */
+export function scheduleCheckpoints(app: FastifyInstance, db: Db): void {
+  let copying: Promise<void> | undefined;
+
+  function copyIfLong(): void {
+    if (copying || runningRewrite(db) || pagesToCopyBack(db) < LONG_LOG_PAGES) return;
+
+    copying = copyBack(db)
+      .catch((error: unknown) => app.log.error(error, 'A checkpoint failed'))
+      .finally(() => (copying = undefined));
+  }
+
+  const timer = setInterval(copyIfLong, CHECK_EVERY_MS).unref();
+
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await copying;
+  });
+}

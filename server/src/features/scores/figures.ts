@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import type { RouteFacts } from '@cengia/core/routes';
+
+import type { Context } from '../../context';
+import { perDatabase } from '../../db/perDatabase';
+import { prepared } from '../../db/prepared';
+import { requireRoute } from '../routes/queries';
+import { figureEditions } from './tables';
+
+const FIGURES = ['name', 'country', 'region', 'difficulty', 'gainM', 'altMaxM'] as const;
+
+type RouteFigures = Pick<RouteFacts, (typeof FIGURES)[number]>;
+
+/** What statistics and rankings need of each route. */
+export interface Figures {
+  edition: string;
+  /** Throws a 404 for an unknown route. */
+  of: (routeId: string) => RouteFigures;
+}
+
+const currentEdition = prepared((db) => db.select().from(figureEditions));
+
+const remembered = perDatabase(() => ({ edition: '', figures: new Map<string, RouteFigures>() }));
+
+/** They are read at every check-in and hardly ever change, so they stay in memory. */
+export function currentFigures(ctx: Context): Figures {
+  const memory = remembered(ctx.db);
+  const edition = currentEdition(ctx.db).get()?.id ?? '';
+
+  if (memory.edition !== edition) memory.figures.clear();
+  memory.edition = edition;
+
+  function read(routeId: string): RouteFigures {
+    const { name, country, region, difficulty, gainM, altMaxM } = requireRoute(ctx, routeId).facts;
+    const figures = { name, country, region, difficulty, gainM, altMaxM };
+    memory.figures.set(routeId, figures);
+
+    return figures;
+  }
+
+  return { edition, of: (routeId) => memory.figures.get(routeId) ?? read(routeId) };
+}
+
+/** A changed figure outdates what every process remembers, and every member's statistics. */
+export function noteChangedFigures(ctx: Context, before: RouteFacts, after: RouteFacts): void {
+  if (FIGURES.every((name) => before[name] === after[name])) return;
+
+  ctx.db.delete(figureEditions).run();
+  ctx.db.insert(figureEditions).values({ id: randomUUID() }).run();
+}
