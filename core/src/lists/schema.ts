@@ -40,12 +40,6 @@ export function listItemId(key: ListItemKey): string {
   return `${key.listId}/${key.routeId}`;
 }
 
-export function listItemKeyOf(id: string): ListItemKey {
-  const slash = id.indexOf('/');
-
-  return { listId: id.slice(0, slash), routeId: id.slice(slash + 1) };
-}
-
 export const listWithItemsSchema = listSchema.extend({
   owner: authorSchema,
   items: z.array(listItemSchema),

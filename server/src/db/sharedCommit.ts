@@ -8,6 +8,8 @@ interface Job {
   fail: (error: unknown) => void;
 }
 
+const ENOUGH_JOBS = 32;
+
 const waitingJobs = perDatabase((): Job[] => []);
 
 function commit(db: Db, jobs: Job[]): void {
@@ -23,14 +25,22 @@ function commit(db: Db, jobs: Job[]): void {
   }
 }
 
+/** Looks again after each turn of the event loop that has brought more, and never waits idle. */
+function commitOnceQuiet(db: Db, waiting: Job[], seen = 0): void {
+  const count = waiting.length;
+
+  if (count > seen && count < ENOUGH_JOBS) setImmediate(() => commitOnceQuiet(db, waiting, count));
+  else commit(db, waiting.splice(0));
+}
+
 /**
- * Runs work in one transaction with whatever else arrives in this turn of the event loop, so that
+ * Runs work in one transaction with whatever else is arriving at the same time, so that
  * they wait for the disk once. It settles only after that commit. The work may be rolled back and
  * run again, so it must change nothing but the database.
  */
 export function inSharedCommit<Result>(db: Db, work: () => Result): Promise<Result> {
   const waiting = waitingJobs(db);
-  if (waiting.length === 0) setImmediate(() => commit(db, waiting.splice(0)));
+  if (waiting.length === 0) setImmediate(() => commitOnceQuiet(db, waiting));
 
   return new Promise((resolve, fail) => {
     function run(): () => void {

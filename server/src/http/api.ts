@@ -59,7 +59,7 @@ export class Api {
   /** For reads, and for writes that await something before they `commit`. */
   handle<E extends Endpoint>(
     endpoint: E,
-    handler: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
+    handler: (call: Call<E>) => Reply<E> | Promise<Reply<E>> | FastifyReply,
   ): void {
     this.app.route({
       method: endpoint.method,

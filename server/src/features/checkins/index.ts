@@ -1,7 +1,9 @@
 import { checkInApi } from '@cengia/core/checkins';
 
 import type { Feature } from '../feature';
-import { createCheckIn, editCheckIn, forgetCheckIns, ownCheckIn, removeCheckIn } from './queries';
+import { ownRow } from '../sync/sources';
+import { checkIns } from './tables';
+import { createCheckIn, editCheckIn, forgetCheckIns, removeCheckIn } from './queries';
 
 export const checkinsFeature: Feature = {
   serve(api) {
@@ -20,6 +22,6 @@ export const checkinsFeature: Feature = {
     });
   },
 
-  records: { checkIn: ownCheckIn.load },
+  records: { checkIn: ownRow(checkIns, checkIns.userId, checkIns.id) },
   forget: forgetCheckIns,
 };

@@ -1,11 +1,12 @@
 import { conditionApi } from '@cengia/core/conditions';
 
 import type { Feature } from '../feature';
+import { ownRow } from '../sync/sources';
+import { conditionReports } from './tables';
 import {
   createConditionReport,
   forgetConditionReports,
   hideSighting,
-  ownConditionReport,
   removeConditionReport,
 } from './queries';
 import { listSightings } from './sightings';
@@ -33,6 +34,6 @@ export const conditionsFeature: Feature = {
     });
   },
 
-  records: { conditionReport: ownConditionReport.load },
+  records: { conditionReport: ownRow(conditionReports, conditionReports.userId, conditionReports.id) },
   forget: forgetConditionReports,
 };

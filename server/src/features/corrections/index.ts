@@ -1,11 +1,12 @@
 import { correctionApi } from '@cengia/core/corrections';
 
 import type { Feature } from '../feature';
+import { ownRow } from '../sync/sources';
+import { corrections } from './tables';
 import {
   createCorrection,
   decideCorrection,
   forgetCorrections,
-  ownCorrection,
   withdrawCorrection,
 } from './queries';
 import { waitingCorrections } from './waiting';
@@ -29,6 +30,6 @@ export const correctionsFeature: Feature = {
     api.write(correctionApi.decide, ({ params, body }) => decideCorrection(ctx, params.id, body));
   },
 
-  records: { correction: ownCorrection.load },
+  records: { correction: ownRow(corrections, corrections.userId, corrections.id) },
   forget: forgetCorrections,
 };

@@ -1,7 +1,9 @@
 import { favouriteApi } from '@cengia/core/favourites';
 
 import type { Feature } from '../feature';
-import { addFavourite, findFavourite, forgetFavourites, removeFavourite } from './queries';
+import { ownRow } from '../sync/sources';
+import { favourites } from './tables';
+import { addFavourite, forgetFavourites, removeFavourite } from './queries';
 
 export const favouritesFeature: Feature = {
   serve(api) {
@@ -16,6 +18,6 @@ export const favouritesFeature: Feature = {
     });
   },
 
-  records: { favourite: findFavourite },
+  records: { favourite: ownRow(favourites, favourites.userId, favourites.routeId) },
   forget: forgetFavourites,
 };

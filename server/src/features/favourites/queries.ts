@@ -14,7 +14,7 @@ const hasKey = and(
 
 const favouriteByKey = prepared((db) => db.select().from(favourites).where(hasKey));
 
-export function findFavourite(
+function findFavourite(
   ctx: Context,
   userId: string,
   routeId: string,

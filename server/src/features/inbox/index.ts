@@ -1,7 +1,7 @@
 import { inboxApi } from '@cengia/core/inbox';
 
 import type { Feature } from '../feature';
-import { clearOldNotices, forgetNotices, loadNotice, markRead } from './queries';
+import { clearOldNotices, forgetNotices, noticeSource, markRead } from './queries';
 
 export const inboxFeature: Feature = {
   serve(api) {
@@ -12,7 +12,7 @@ export const inboxFeature: Feature = {
     });
   },
 
-  records: { notice: loadNotice },
+  records: { notice: noticeSource },
   forget: forgetNotices,
   tidy: clearOldNotices,
 };

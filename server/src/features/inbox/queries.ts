@@ -1,39 +1,23 @@
-import { type Notice, NOTICE_KEPT_DAYS } from '@cengia/core/inbox';
+import { NOTICE_KEPT_DAYS } from '@cengia/core/inbox';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
 import { inTransaction } from '../../db/transaction';
 import { users } from '../members/tables';
 import { markChanged } from '../sync/changes';
+import { ownRow } from '../sync/sources';
 import { notices } from './tables';
 
 const address = { id: notices.id, userId: notices.userId };
 
-const noticeById = prepared((db) =>
-  db
-    .select({
-      id: notices.id,
-      news: notices.news,
-      actorId: notices.actorId,
-      actorName: users.displayName,
-      read: notices.read,
-      createdAt: notices.createdAt,
-    })
-    .from(notices)
-    .leftJoin(users, eq(users.id, notices.actorId))
-    .where(
-      and(eq(notices.id, sql.placeholder('id')), eq(notices.userId, sql.placeholder('userId'))),
-    ),
-);
+const ownNotice = ownRow(notices, notices.userId, notices.id);
+const actorName = sql`(select display_name from ${users} where id = ${notices.actorId})`;
+
+export const noticeSource = { ...ownNotice, fields: { ...ownNotice.fields, actorName } };
 
 function tellPhones(ctx: Context, changed: { id: string; userId: string }[]): void {
   for (const { id, userId } of changed) markChanged(ctx, userId, 'notice', id);
-}
-
-export function loadNotice(ctx: Context, userId: string, id: string): Notice | undefined {
-  return noticeById(ctx.db).get({ userId, id });
 }
 
 export function markRead(ctx: Context, userId: string, ids: string[]): void {

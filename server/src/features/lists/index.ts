@@ -1,7 +1,8 @@
 import { listApi, listItemApi } from '@cengia/core/lists';
 
 import type { Feature } from '../feature';
-import { addItem, editItem, loadItem, removeItem, reorderItems } from './items';
+import { itemSource, listSource } from './sources';
+import { addItem, editItem, removeItem, reorderItems } from './items';
 import { keptList } from './keepers';
 import { createList, editList, forgetLists, readList, removeList, reorderLists } from './queries';
 
@@ -50,6 +51,6 @@ export const listsFeature: Feature = {
     });
   },
 
-  records: { list: keptList.load, listItem: loadItem },
+  records: { list: listSource, listItem: itemSource },
   forget: forgetLists,
 };

@@ -2,7 +2,6 @@ import {
   type List,
   type ListItem,
   type ListItemKey,
-  listItemKeyOf,
   type NewListItem,
   nextPosition,
   repositioned,
@@ -25,12 +24,6 @@ const itemByKey = prepared((db) => db.select().from(listItems).where(hasKey));
 
 export function itemsOf(ctx: Context, listId: string): ListItem[] {
   return itemsInList(ctx.db).all({ listId });
-}
-
-export function loadItem(ctx: Context, userId: string, id: string): ListItem | undefined {
-  const key = listItemKeyOf(id);
-
-  return keptList.load(ctx, userId, key.listId) && itemByKey(ctx.db).get(key);
 }
 
 export function addItem(ctx: Context, list: List, input: NewListItem): ListItem {

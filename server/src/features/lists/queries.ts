@@ -15,7 +15,7 @@ import { prepared } from '../../db/prepared';
 import { found, Refusal } from '../../http/refusal';
 import { authorColumns, users } from '../members/tables';
 import { itemsOf } from './items';
-import { keptList } from './keepers';
+import { isKeeper, keptList } from './keepers';
 import { eraseList, insertList, updateList } from './storage';
 import { lists } from './tables';
 
@@ -43,7 +43,7 @@ function belongsToGroup(): Refusal {
 export function readList(ctx: Context, viewerId: string | null, id: string): ListWithItems {
   const { list, owner } = found(listWithOwner(ctx.db).get({ id }));
 
-  const readable = list.shared || (viewerId !== null && keptList.load(ctx, viewerId, id));
+  const readable = list.shared || (viewerId !== null && isKeeper(list, viewerId, ctx));
   if (!readable) throw new Refusal(403, 'list_private', 'This list is private');
 
   return { ...list, owner, items: sortListItems(itemsOf(ctx, id)) };

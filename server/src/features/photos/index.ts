@@ -2,11 +2,12 @@ import { photoApi } from '@cengia/core/photos';
 import multipart from '@fastify/multipart';
 
 import type { Feature } from '../feature';
+import { ownRow } from '../sync/sources';
+import { photoLikes, photos } from './tables';
 import { servePhoto } from './download';
 import { galleryOf, photosOf } from './gallery';
-import { likePhoto, loadLike, unlikePhoto } from './likes';
+import { likePhoto, unlikePhoto } from './likes';
 import { PhotoProcessor } from './processor';
-import { ownPhoto } from './queries';
 import { forgetPhotos, removePhoto, sweepAbandoned, sweepDiscarded } from './removal';
 import { makeMediaFolders } from './storage';
 import { receivePhoto } from './upload';
@@ -57,7 +58,7 @@ export const photosFeature: Feature = {
     );
   },
 
-  records: { photo: ownPhoto.load, photoLike: loadLike },
+  records: { photo: ownRow(photos, photos.userId, photos.id), photoLike: ownRow(photoLikes, photoLikes.userId, photoLikes.photoId) },
   forget: forgetPhotos,
 
   tidy(ctx) {

@@ -1,4 +1,3 @@
-import type { PhotoLike } from '@cengia/core/photos';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -33,14 +32,10 @@ function countLike(ctx: Context, { userId, photoId, recent }: LikeRow, step: 1 |
   markChanged(ctx, photo.userId, 'photo', photoId);
 }
 
-export function loadLike(ctx: Context, userId: string, photoId: string): PhotoLike | undefined {
-  return likeByKey(ctx.db).get({ userId, photoId });
-}
-
 export function likePhoto(ctx: Context, userId: string, photoId: string): void {
   const photo = photoById(ctx, photoId);
   if (photo?.status !== 'visible' && photo?.status !== 'pending') throw notFound();
-  if (loadLike(ctx, userId, photoId)) return;
+  if (likeByKey(ctx.db).get({ userId, photoId })) return;
 
   const { routeId } = photo;
   const like = { photoId, userId, recent: true, createdAt: ctx.now().toISOString() };

@@ -1,13 +1,15 @@
 import { reportApi } from '@cengia/core/reports';
 
 import type { Feature } from '../feature';
-import { createReport, forgetReports, ownReport } from './queries';
+import { ownRow } from '../sync/sources';
+import { reports } from './tables';
+import { createReport, forgetReports } from './queries';
 
 export const reportsFeature: Feature = {
   serve(api) {
     api.write(reportApi.create, ({ caller, body }) => createReport(api.ctx, caller.id, body));
   },
 
-  records: { report: ownReport.load },
+  records: { report: ownRow(reports, reports.reporterId, reports.id) },
   forget: forgetReports,
 };

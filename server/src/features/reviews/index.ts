@@ -1,8 +1,10 @@
 import { reviewApi } from '@cengia/core/reviews';
 
 import type { Feature } from '../feature';
+import { ownRow } from '../sync/sources';
+import { not } from 'drizzle-orm';
 import { listingOf } from '../posts/listing';
-import { countVotes, ownReview } from './queries';
+import { countVotes } from './queries';
 import { reviews } from './tables';
 import { editReview, forgetReviews, postReview, removeReview } from './writes';
 
@@ -30,6 +32,6 @@ export const reviewsFeature: Feature = {
     });
   },
 
-  records: { review: ownReview },
+  records: { review: ownRow(reviews, reviews.userId, reviews.routeId, not(reviews.deleted)) },
   forget: forgetReviews,
 };

@@ -4,22 +4,20 @@ import { eq } from 'drizzle-orm';
 import { inSnapshot } from '../../db/transaction';
 import type { Feature } from '../feature';
 import { catchUpStats } from '../scores/stats';
-import { currentEpoch } from './changes';
-import { loadersOf, pull } from './pull';
+import { pullFrom } from './pull';
 import { changes, receipts } from './tables';
 
 export const syncFeature: Feature = {
   serve(api) {
     const { ctx } = api;
-    const loaders = loadersOf(api.features);
+    const pull = pullFrom(api.features);
 
-    api.handle(syncApi.pull, ({ caller, query }) => {
+    api.handle(syncApi.pull, ({ caller, query, response }) => {
       catchUpStats(ctx, caller.id);
 
-      return inSnapshot(ctx.db, () => ({
-        epoch: currentEpoch(ctx),
-        ...pull(ctx, loaders, caller.id, query.cursor),
-      }));
+      const json = inSnapshot(ctx.db, () => pull(ctx, caller.id, query.cursor));
+
+      return response.type('application/json; charset=utf-8').send(json);
     });
   },
 

@@ -12,13 +12,6 @@ export class Ownership<Row> {
     private readonly owns: (row: Row, userId: string, ctx: Context) => boolean,
   ) {}
 
-  /** For sync: the record, if it is this member's. */
-  readonly load = (ctx: Context, userId: string, id: string): Row | undefined => {
-    const row = this.find(ctx, id);
-
-    return row && this.owns(row, userId, ctx) ? row : undefined;
-  };
-
   /** The record if this member has made it already, or nothing if the id is free. */
   beforeCreate(ctx: Context, userId: string, id: string): Row | undefined {
     const row = this.find(ctx, id);

@@ -1,57 +1,51 @@
-import type { Page } from '@cengia/core/api';
-import { type Change, recordSchemas, type RecordType } from '@cengia/core/sync';
+import { recordSchemas, type RecordType } from '@cengia/core/sync';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 
 import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { toPage } from '../../http/paging';
-import type { Feature, RecordLoaders } from '../feature';
+import type { Feature } from '../feature';
+import { currentEpoch } from './changes';
+import { recordJson } from './recordJson';
+import { type RecordSources, wanted } from './sources';
 import { changes } from './tables';
 
 const CHANGES_PER_PAGE = 500;
 
-const changesAfter = prepared((db) =>
-  db
-    .select({ seq: changes.seq, type: changes.type, id: changes.id })
-    .from(changes)
-    .where(
-      and(eq(changes.userId, sql.placeholder('userId')), gt(changes.seq, sql.placeholder('seq'))),
-    )
-    .orderBy(changes.seq)
-    .limit(fixedLimit(CHANGES_PER_PAGE + 1)),
-);
+/** As JSON text: a member's records that changed after the cursor, each as it stands now. */
+type Pull = (ctx: Context, userId: string, cursor: number) => string;
 
-const compiledSchemas: Partial<Record<RecordType, z.ZodType>> = {};
+export function pullFrom(features: readonly Feature[]): Pull {
+  const sources = features.reduce<RecordSources>((all, { records }) => ({ ...all, ...records }), {});
 
-function compiledSchemaOf(type: RecordType): z.ZodType {
-  return (compiledSchemas[type] ??= z.compile(recordSchemas[type]));
-}
-
-export function loadersOf(features: readonly Feature[]): RecordLoaders {
-  return features.reduce<RecordLoaders>(
-    (loaders, feature) => ({ ...loaders, ...feature.records }),
-    {},
+  const changesAfter = prepared((db) =>
+    db
+      .select({ seq: changes.seq, type: changes.type, id: changes.id, json: recordJson(sources) })
+      .from(changes)
+      .where(and(eq(changes.userId, wanted.userId), gt(changes.seq, sql.placeholder('cursor'))))
+      .orderBy(changes.seq)
+      .limit(fixedLimit(CHANGES_PER_PAGE + 1)),
   );
-}
 
-/** A member's records that changed after the cursor, each as it stands now. */
-export function pull(
-  ctx: Context,
-  loaders: RecordLoaders,
-  userId: string,
-  cursor: number,
-): Page<Change> {
-  const rows = changesAfter(ctx.db).all({ userId, seq: cursor });
-  const page = toPage(rows, CHANGES_PER_PAGE, (last) => String(last.seq));
+  function loadJson(ctx: Context, userId: string, type: RecordType, id: string): string {
+    const source = sources[type];
+    const record = typeof source === 'function' && source(ctx, userId, id);
 
-  const items = page.items.map(({ seq, type, id }) => {
-    const row = loaders[type]?.(ctx, userId, id);
+    // Parsing drops any field that is not part of the record.
+    return JSON.stringify(record ? recordSchemas[type].parse(record) : null);
+  }
 
-    // Parsing drops any column that is not part of the record.
-    return { seq, type, id, record: row ? compiledSchemaOf(type).parse(row) : null };
-  });
+  return (ctx, userId, cursor) => {
+    const rows = changesAfter(ctx.db).all({ userId, cursor });
+    const page = toPage(rows, CHANGES_PER_PAGE, (last) => String(last.seq));
 
-  return { items, next: page.next };
+    const items = page.items.map(({ seq, type, id, json }) => {
+      const record = json ?? loadJson(ctx, userId, type, id);
+
+      return `{"seq":${seq},"type":"${type}","id":${JSON.stringify(id)},"record":${record}}`;
+    });
+
+    return `{"items":[${items.join()}],"next":${JSON.stringify(page.next)},"epoch":${currentEpoch(ctx)}}`;
+  };
 }

@@ -1,8 +1,9 @@
 import { tipApi } from '@cengia/core/tips';
 
 import type { Feature } from '../feature';
+import { ownRow } from '../sync/sources';
 import { listingOf } from '../posts/listing';
-import { createTip, editTip, forgetTips, ownTip, removeTip } from './queries';
+import { createTip, editTip, forgetTips, removeTip } from './queries';
 import { tips } from './tables';
 
 const listTips = listingOf(tips);
@@ -26,6 +27,6 @@ export const tipsFeature: Feature = {
     });
   },
 
-  records: { tip: ownTip.load },
+  records: { tip: ownRow(tips, tips.userId, tips.id) },
   forget: forgetTips,
 };
