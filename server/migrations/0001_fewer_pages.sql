@@ -112,6 +112,19 @@ INSERT INTO `new_favourites` SELECT * FROM `favourites` NOT INDEXED ORDER BY `us
 DROP TABLE `favourites`;--> statement-breakpoint
 ALTER TABLE `new_favourites` RENAME TO `favourites`;--> statement-breakpoint
 CREATE INDEX `favourites_route` ON `favourites` (`route_id`);--> statement-breakpoint
+CREATE TABLE `new_list_items` (
+	`list_id` text NOT NULL,
+	`route_id` text NOT NULL,
+	`note` text,
+	`position` integer NOT NULL,
+	PRIMARY KEY(`list_id`, `route_id`),
+	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
+) WITHOUT ROWID;--> statement-breakpoint
+INSERT INTO `new_list_items` SELECT * FROM `list_items` NOT INDEXED ORDER BY `list_id`, `route_id`;--> statement-breakpoint
+DROP TABLE `list_items`;--> statement-breakpoint
+ALTER TABLE `new_list_items` RENAME TO `list_items`;--> statement-breakpoint
+CREATE INDEX `list_items_route` ON `list_items` (`route_id`);--> statement-breakpoint
 CREATE TABLE `new_sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -142,5 +155,13 @@ INSERT INTO `new_users` SELECT * FROM `users` NOT INDEXED ORDER BY `id`;--> stat
 DROP TABLE `users`;--> statement-breakpoint
 ALTER TABLE `new_users` RENAME TO `users`;--> statement-breakpoint
 CREATE INDEX `users_deleted` ON `users` (`deleted_at`) WHERE deleted_at is not null;--> statement-breakpoint
+-- Members catch up with corrections and closures when they are next read. All are up to date.
 ALTER TABLE `users` ADD `stats_edition` text DEFAULT '' NOT NULL;--> statement-breakpoint
-UPDATE `users` SET `stats_edition` = `figure_editions`.`id` FROM `figure_editions`;
+UPDATE `users` SET `stats_edition` = `figure_editions`.`id` FROM `figure_editions`;--> statement-breakpoint
+ALTER TABLE `users` ADD `closures_heard` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+CREATE TABLE `closures` (
+	`number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`route_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
+);

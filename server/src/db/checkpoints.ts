@@ -7,7 +7,7 @@ import { inOtherThread } from './thread';
 const CHECK_EVERY_MS = 100;
 
 /** A longer log costs no durability, and a page that many writes touch is copied only once. */
-export const LONG_LOG_PAGES = 8000;
+export const LONG_LOG_PAGES = 20_000;
 
 // Each pass copies what was written during the one before, and so is shorter.
 const COPY_BACK = `

@@ -10,6 +10,7 @@ it('stores these tables WITHOUT ROWID, in the order of their key', async () => {
   expect(tables.pluck().all()).toEqual([
     'changes',
     'favourites',
+    'list_items',
     'photo_likes',
     'ranking_entries',
     'ranking_tiers',

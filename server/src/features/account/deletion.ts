@@ -17,6 +17,7 @@ function blankRow(deletedAt: string): Omit<typeof users.$inferSelect, 'id'> {
     totalGainM: 0,
     regionsCount: 0,
     statsEdition: '',
+    closuresHeard: 0,
     onboarded: false,
     createdAt: deletedAt,
     termsAcceptedAt: null,

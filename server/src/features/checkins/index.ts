@@ -2,8 +2,8 @@ import { checkInApi } from '@cengia/core/checkins';
 
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
-import { checkIns } from './tables';
 import { createCheckIn, editCheckIn, forgetCheckIns, removeCheckIn } from './queries';
+import { checkIns } from './tables';
 
 export const checkinsFeature: Feature = {
   serve(api) {

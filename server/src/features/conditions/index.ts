@@ -2,7 +2,6 @@ import { conditionApi } from '@cengia/core/conditions';
 
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
-import { conditionReports } from './tables';
 import {
   createConditionReport,
   forgetConditionReports,
@@ -10,6 +9,7 @@ import {
   removeConditionReport,
 } from './queries';
 import { listSightings } from './sightings';
+import { conditionReports } from './tables';
 
 export const conditionsFeature: Feature = {
   serve(api) {
@@ -34,6 +34,8 @@ export const conditionsFeature: Feature = {
     });
   },
 
-  records: { conditionReport: ownRow(conditionReports, conditionReports.userId, conditionReports.id) },
+  records: {
+    conditionReport: ownRow(conditionReports, conditionReports.userId, conditionReports.id),
+  },
   forget: forgetConditionReports,
 };

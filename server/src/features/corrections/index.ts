@@ -2,13 +2,13 @@ import { correctionApi } from '@cengia/core/corrections';
 
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
-import { corrections } from './tables';
 import {
   createCorrection,
   decideCorrection,
   forgetCorrections,
   withdrawCorrection,
 } from './queries';
+import { corrections } from './tables';
 import { waitingCorrections } from './waiting';
 
 export const correctionsFeature: Feature = {

@@ -2,8 +2,8 @@ import { favouriteApi } from '@cengia/core/favourites';
 
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
-import { favourites } from './tables';
 import { addFavourite, forgetFavourites, removeFavourite } from './queries';
+import { favourites } from './tables';
 
 export const favouritesFeature: Feature = {
   serve(api) {

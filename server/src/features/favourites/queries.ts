@@ -14,11 +14,7 @@ const hasKey = and(
 
 const favouriteByKey = prepared((db) => db.select().from(favourites).where(hasKey));
 
-function findFavourite(
-  ctx: Context,
-  userId: string,
-  routeId: string,
-): Favourite | undefined {
+function findFavourite(ctx: Context, userId: string, routeId: string): Favourite | undefined {
   return favouriteByKey(ctx.db).get({ userId, routeId });
 }
 

@@ -1,33 +1,84 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import { union } from 'drizzle-orm/sqlite-core';
+import { and, eq, gt, isNull, max, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { runningRewrite } from '../../db/rewrite';
+import { inTransaction } from '../../db/transaction';
 import { favourites } from '../favourites/tables';
 import { groupMembers } from '../groups/tables';
 import { listItems, lists } from '../lists/tables';
-import { notify } from './notify';
+import { users } from '../members/tables';
+import { addNotice } from './notify';
+import { closures } from './tables';
 
-/** Tells everyone who has the route among their favourites, their lists or their groups' lists. */
+const unheardClosures = prepared((db) =>
+  db
+    .select({ routeId: closures.routeId, createdAt: closures.createdAt })
+    .from(users)
+    .innerJoin(closures, gt(closures.number, users.closuresHeard))
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
+/** The routes among a member's favourites, their lists and their groups' lists. */
+function routesPlannedBy({ db }: Context, userId: string): Set<string> {
+  const { routeId } = listItems;
+  const listed = eq(listItems.listId, lists.id);
+
+  const rows = db
+    .select({ routeId: favourites.routeId })
+    .from(favourites)
+    .where(eq(favourites.userId, userId))
+    .union(
+      db
+        .select({ routeId })
+        .from(lists)
+        .innerJoin(listItems, listed)
+        .where(and(eq(lists.ownerId, userId), isNull(lists.groupId))),
+    )
+    .union(
+      db
+        .select({ routeId })
+        .from(groupMembers)
+        .innerJoin(lists, eq(lists.groupId, groupMembers.groupId))
+        .innerJoin(listItems, listed)
+        .where(eq(groupMembers.userId, userId)),
+    )
+    .all();
+
+  return new Set(rows.map((row) => row.routeId));
+}
+
+export function latestClosure({ db }: Context): number {
+  return (
+    db
+      .select({ number: max(closures.number) })
+      .from(closures)
+      .get()?.number ?? 0
+  );
+}
+
+/** Each member hears of it at their next sync, since thousands can be planning one route. */
 export function announceClosure(ctx: Context, routeId: string): void {
+  ctx.db.insert(closures).values({ routeId, createdAt: ctx.now().toISOString() }).run();
+}
+
+/** Tells a member which of the routes that they plan have closed since they last synced. */
+export function catchUpClosures(ctx: Context, userId: string): void {
   const { db } = ctx;
-  const listed = and(eq(listItems.listId, lists.id), eq(listItems.routeId, routeId));
+  if (runningRewrite(db) || !unheardClosures(db).get({ userId })) return;
 
-  const planners = union(
-    db
-      .select({ userId: favourites.userId })
-      .from(favourites)
-      .where(eq(favourites.routeId, routeId)),
-    db
-      .select({ userId: lists.ownerId })
-      .from(lists)
-      .innerJoin(listItems, listed)
-      .where(isNull(lists.groupId)),
-    db
-      .select({ userId: groupMembers.userId })
-      .from(lists)
-      .innerJoin(listItems, listed)
-      .innerJoin(groupMembers, eq(groupMembers.groupId, lists.groupId)),
-  ).all();
+  inTransaction(db, () => {
+    const planned = routesPlannedBy(ctx, userId);
 
-  for (const { userId } of planners) notify(ctx, userId, { kind: 'route_closed', routeId });
+    for (const { routeId, createdAt } of unheardClosures(db).all({ userId })) {
+      if (!planned.has(routeId)) continue;
+
+      addNotice(ctx, { userId, news: { kind: 'route_closed', routeId }, createdAt });
+    }
+
+    db.update(users)
+      .set({ closuresHeard: latestClosure(ctx) })
+      .where(eq(users.id, userId))
+      .run();
+  });
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { blockApi } from '@cengia/core/blocks';
 import { inboxApi, type Notice } from '@cengia/core/inbox';
+import { addDays } from 'date-fns/addDays';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
@@ -110,6 +111,22 @@ describe('a closure', () => {
     expect(await inboxOf(ada)).toMatchObject(announced);
     expect(await inboxOf(bea)).toMatchObject(announced);
     expect(await inboxOf(cleo)).toEqual([]);
+  });
+
+  it('is dated when the route closed, and is no news to those who plan it later', async () => {
+    server.setTime(createdAt);
+    plan(ada, TRIDENTINA.id);
+    editRoute(server.ctx, TRIDENTINA.id, { closure: ROCKFALL });
+    await inboxOf(bea);
+
+    server.setTime(addDays(createdAt, 3).toISOString());
+    const newcomer = server.member('Cleo');
+    for (const member of [bea, newcomer]) plan(member, TRIDENTINA.id);
+
+    await inboxOf(ada);
+    expect(await inboxOf(ada)).toMatchObject([{ ...announced[0], createdAt }]);
+    expect(await inboxOf(bea)).toEqual([]);
+    expect(await inboxOf(newcomer)).toEqual([]);
   });
 
   it("reaches the members of a group that has it on the group's list", async () => {

@@ -1,7 +1,7 @@
 import { inboxApi } from '@cengia/core/inbox';
 
 import type { Feature } from '../feature';
-import { clearOldNotices, forgetNotices, noticeSource, markRead } from './queries';
+import { clearOldNotices, forgetNotices, markRead, noticeSource } from './queries';
 
 export const inboxFeature: Feature = {
   serve(api) {

@@ -27,14 +27,20 @@ function isRepeatedLike(ctx: Context, userId: string, news: News, actorId: strin
   return ctx.db.select().from(notices).where(same).get() !== undefined;
 }
 
+export function addNotice(ctx: Context, notice: Omit<typeof notices.$inferInsert, 'id'>): void {
+  const id = randomUUID();
+
+  ctx.db
+    .insert(notices)
+    .values({ id, ...notice })
+    .run();
+  markChanged(ctx, notice.userId, 'notice', id);
+}
+
 /** Puts news in a member's inbox. `actorId` is the member who did it, where one did. */
 export function notify(ctx: Context, userId: string, news: News, actorId?: string): void {
   if (actorId && hasBlocked(ctx, userId, actorId)) return;
   if (actorId && isRepeatedLike(ctx, userId, news, actorId)) return;
 
-  const id = randomUUID();
-  const createdAt = ctx.now().toISOString();
-
-  ctx.db.insert(notices).values({ id, userId, news, actorId, createdAt }).run();
-  markChanged(ctx, userId, 'notice', id);
+  addNotice(ctx, { userId, news, actorId, createdAt: ctx.now().toISOString() });
 }

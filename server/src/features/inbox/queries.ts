@@ -7,7 +7,7 @@ import { inTransaction } from '../../db/transaction';
 import { users } from '../members/tables';
 import { markChanged } from '../sync/changes';
 import { ownRow } from '../sync/sources';
-import { notices } from './tables';
+import { closures, notices } from './tables';
 
 const address = { id: notices.id, userId: notices.userId };
 
@@ -42,7 +42,13 @@ export function forgetNotices(ctx: Context, userId: string): void {
 
 export function clearOldNotices(ctx: Context): void {
   const { db } = ctx;
-  const old = lt(notices.createdAt, subDays(ctx.now(), NOTICE_KEPT_DAYS).toISOString());
+  const cutOff = subDays(ctx.now(), NOTICE_KEPT_DAYS).toISOString();
 
-  inTransaction(db, () => tellPhones(ctx, db.delete(notices).where(old).returning(address).all()));
+  inTransaction(db, () => {
+    db.delete(closures).where(lt(closures.createdAt, cutOff)).run();
+    tellPhones(
+      ctx,
+      db.delete(notices).where(lt(notices.createdAt, cutOff)).returning(address).all(),
+    );
+  });
 }

@@ -2,6 +2,7 @@ import type { News } from '@cengia/core/inbox';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { memberIdColumn, users } from '../members/tables';
+import { routeIdColumn } from '../routes/tables';
 
 export const notices = sqliteTable(
   'notices',
@@ -19,3 +20,10 @@ export const notices = sqliteTable(
     index('notices_age').on(table.createdAt),
   ],
 );
+
+/** Each time that a route was closed, for as long as a notice of it would be kept. */
+export const closures = sqliteTable('closures', {
+  number: integer().primaryKey({ autoIncrement: true }),
+  routeId: routeIdColumn(),
+  createdAt: text().notNull(),
+});

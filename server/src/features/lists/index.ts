@@ -1,10 +1,10 @@
 import { listApi, listItemApi } from '@cengia/core/lists';
 
 import type { Feature } from '../feature';
-import { itemSource, listSource } from './sources';
 import { addItem, editItem, removeItem, reorderItems } from './items';
 import { keptList } from './keepers';
 import { createList, editList, forgetLists, readList, removeList, reorderLists } from './queries';
+import { itemSource, listSource } from './sources';
 
 export const listsFeature: Feature = {
   serve(api) {

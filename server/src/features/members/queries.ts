@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
+import { latestClosure } from '../inbox/closures';
 import { badgesOf } from '../scores/badges';
 import { catchUpStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
@@ -19,7 +20,16 @@ export function createMember(ctx: Context, id: string, name: string): void {
   const letters = Array.from(name.trim().normalize('NFC'));
   const displayName = letters.slice(0, DISPLAY_NAME_MAX).join('') || NAMELESS;
 
-  ctx.db.insert(users).values({ id, displayName, createdAt, termsAcceptedAt: createdAt }).run();
+  ctx.db
+    .insert(users)
+    .values({
+      id,
+      displayName,
+      createdAt,
+      termsAcceptedAt: createdAt,
+      closuresHeard: latestClosure(ctx),
+    })
+    .run();
   markChanged(ctx, id, 'me', id);
 }
 

@@ -18,6 +18,8 @@ export const users = sqliteTable(
     regionsCount: integer().notNull().default(0),
     /** The edition of the routes' figures by which the statistics were counted. */
     statsEdition: text().notNull().default(''),
+    /** The number of the last closure that was checked against the member's plans. */
+    closuresHeard: integer().notNull().default(0),
     onboarded: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
     termsAcceptedAt: text(),

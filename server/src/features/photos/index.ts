@@ -3,13 +3,13 @@ import multipart from '@fastify/multipart';
 
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
-import { photoLikes, photos } from './tables';
 import { servePhoto } from './download';
 import { galleryOf, photosOf } from './gallery';
 import { likePhoto, unlikePhoto } from './likes';
 import { PhotoProcessor } from './processor';
 import { forgetPhotos, removePhoto, sweepAbandoned, sweepDiscarded } from './removal';
 import { makeMediaFolders } from './storage';
+import { photoLikes, photos } from './tables';
 import { receivePhoto } from './upload';
 
 export const photosFeature: Feature = {
@@ -58,7 +58,10 @@ export const photosFeature: Feature = {
     );
   },
 
-  records: { photo: ownRow(photos, photos.userId, photos.id), photoLike: ownRow(photoLikes, photoLikes.userId, photoLikes.photoId) },
+  records: {
+    photo: ownRow(photos, photos.userId, photos.id),
+    photoLike: ownRow(photoLikes, photoLikes.userId, photoLikes.photoId),
+  },
   forget: forgetPhotos,
 
   tidy(ctx) {

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { notFound } from '../../http/refusal';
+import { found, notFound } from '../../http/refusal';
 import { notify } from '../inbox/notify';
 import { everHad, markChanged } from '../sync/changes';
 import { photoById } from './queries';
@@ -16,17 +16,21 @@ const hasKey = and(
 );
 
 const likeByKey = prepared((db) => db.select().from(photoLikes).where(hasKey));
+const dropLike = prepared((db) => db.delete(photoLikes).where(hasKey));
 
-function countLike(ctx: Context, { userId, photoId, recent }: LikeRow, step: 1 | -1): void {
-  const photo = ctx.db
+const adjustCounts = prepared((db) =>
+  db
     .update(photos)
     .set({
-      likeCount: sql`${photos.likeCount} + ${step}`,
-      recentLikeCount: sql`${photos.recentLikeCount} + ${recent ? step : 0}`,
+      likeCount: sql`${photos.likeCount} + ${sql.placeholder('step')}`,
+      recentLikeCount: sql`${photos.recentLikeCount} + ${sql.placeholder('recentStep')}`,
     })
-    .where(eq(photos.id, photoId))
-    .returning({ userId: photos.userId })
-    .get();
+    .where(eq(photos.id, sql.placeholder('photoId'))),
+);
+
+function countLike(ctx: Context, { userId, photoId, recent }: LikeRow, step: 1 | -1): void {
+  const photo = found(photoById(ctx, photoId));
+  adjustCounts(ctx.db).run({ photoId, step, recentStep: recent ? step : 0 });
 
   markChanged(ctx, userId, 'photoLike', photoId);
   markChanged(ctx, photo.userId, 'photo', photoId);
@@ -50,7 +54,9 @@ export function likePhoto(ctx: Context, userId: string, photoId: string): void {
 }
 
 export function unlikePhoto(ctx: Context, userId: string, photoId: string): void {
-  const like = ctx.db.delete(photoLikes).where(hasKey).returning().get({ userId, photoId });
+  const like = likeByKey(ctx.db).get({ userId, photoId });
+  if (!like) return;
 
-  if (like) countLike(ctx, like, -1);
+  dropLike(ctx.db).run(like);
+  countLike(ctx, like, -1);
 }

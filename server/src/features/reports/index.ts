@@ -2,8 +2,8 @@ import { reportApi } from '@cengia/core/reports';
 
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
-import { reports } from './tables';
 import { createReport, forgetReports } from './queries';
+import { reports } from './tables';
 
 export const reportsFeature: Feature = {
   serve(api) {

@@ -1,9 +1,9 @@
 import { reviewApi } from '@cengia/core/reviews';
+import { not } from 'drizzle-orm';
 
 import type { Feature } from '../feature';
-import { ownRow } from '../sync/sources';
-import { not } from 'drizzle-orm';
 import { listingOf } from '../posts/listing';
+import { ownRow } from '../sync/sources';
 import { countVotes } from './queries';
 import { reviews } from './tables';
 import { editReview, forgetReviews, postReview, removeReview } from './writes';

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { checkIns } from '../checkins/tables';
-import { currentFigures } from './figures';
+import { currentFigures, type Figures } from './figures';
 
 type LoggedRoute = ClimbedRoute & { id: string };
 
@@ -16,19 +16,26 @@ const climbsBy = prepared((db) =>
     .where(eq(checkIns.userId, sql.placeholder('userId'))),
 );
 
+function firstClimb(id: string, figures: Figures): LoggedRoute {
+  const { country, region, difficulty, gainM, altMaxM } = figures.of(id);
+
+  return { id, times: 1, country, region, difficulty, gainM, altMaxM };
+}
+
 export function routesClimbedBy(
   ctx: Context,
   userId: string,
   figures = currentFigures(ctx),
 ): LoggedRoute[] {
   const routeIds = JSON.parse(climbsBy(ctx.db).get({ userId })?.routeIds ?? '[]') as string[];
+  const climbed = new Map<string, LoggedRoute>();
 
-  const timesByRoute = new Map<string, number>();
-  for (const id of routeIds) timesByRoute.set(id, (timesByRoute.get(id) ?? 0) + 1);
+  for (const id of routeIds) {
+    const known = climbed.get(id);
 
-  return [...timesByRoute].map(([id, times]) => {
-    const { country, region, difficulty, gainM, altMaxM } = figures.of(id);
+    if (known) known.times += 1;
+    else climbed.set(id, firstClimb(id, figures));
+  }
 
-    return { id, times, country, region, difficulty, gainM, altMaxM };
-  });
+  return [...climbed.values()];
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import { inSnapshot } from '../../db/transaction';
 import type { Feature } from '../feature';
+import { catchUpClosures } from '../inbox/closures';
 import { catchUpStats } from '../scores/stats';
 import { pullFrom } from './pull';
 import { changes, receipts } from './tables';
@@ -14,6 +15,7 @@ export const syncFeature: Feature = {
 
     api.handle(syncApi.pull, ({ caller, query, response }) => {
       catchUpStats(ctx, caller.id);
+      catchUpClosures(ctx, caller.id);
 
       const json = inSnapshot(ctx.db, () => pull(ctx, caller.id, query.cursor));
 

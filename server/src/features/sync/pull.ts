@@ -17,7 +17,10 @@ const CHANGES_PER_PAGE = 500;
 type Pull = (ctx: Context, userId: string, cursor: number) => string;
 
 export function pullFrom(features: readonly Feature[]): Pull {
-  const sources = features.reduce<RecordSources>((all, { records }) => ({ ...all, ...records }), {});
+  const sources = features.reduce<RecordSources>(
+    (all, { records }) => ({ ...all, ...records }),
+    {},
+  );
 
   const changesAfter = prepared((db) =>
     db

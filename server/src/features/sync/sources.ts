@@ -17,8 +17,7 @@ type Loader<Record> = (ctx: Context, userId: string, id: string) => Record | und
 /** Each finds a record as this member's phones should hold it, or nothing if they should not. */
 export type RecordSources = {
   [Type in RecordType]?:
-    | RowSource<Record<keyof OwnRecord<Type>, SQLWrapper>>
-    | Loader<OwnRecord<Type>>;
+    RowSource<Record<keyof OwnRecord<Type>, SQLWrapper>> | Loader<OwnRecord<Type>>;
 };
 
 /** For a source's condition: who is pulling, and the id of the record. */

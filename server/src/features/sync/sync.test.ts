@@ -1,8 +1,9 @@
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
-import { EPOCH_HEADER, syncApi } from '@cengia/core/sync';
+import { EPOCH_HEADER, recordSchemas, syncApi } from '@cengia/core/sync';
 import { expect, it } from 'vitest';
 
+import { doEverything } from '../../../../test/support/busyMember';
 import { aCheckIn } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import { inTransaction } from '../../db/transaction';
@@ -21,6 +22,25 @@ it("pages a member's changes, with deletions, and sends nobody else's", async ()
 
   expect(first.items.filter(({ record }) => record)).toMatchObject([{ type: 'me', id: ada.id }]);
   expect(second).toMatchObject({ items: [{ id: 'gone-499', record: null }], next: null });
+});
+
+it('sends every type of record with just the fields of its schema', async () => {
+  const server = await serverForTest();
+  const name = 'Zoë "\\ \u2028 🧗';
+  await doEverything(server, name);
+
+  const pulls = [name, 'Moderator'].map((each) =>
+    server.member(each).call(syncApi.pull, { query: {} }),
+  );
+  const changes = (await Promise.all(pulls)).flatMap(({ items }) => items);
+
+  for (const [type, schema] of Object.entries(recordSchemas)) {
+    const records = changes.flatMap((change) => (change.type === type && change.record) || []);
+
+    expect(records, type).not.toEqual([]);
+    expect(records).toStrictEqual(records.map((record) => schema.parse(record)));
+  }
+  expect(changes.find(({ type }) => type === 'checkIn')?.record).toMatchObject({ note: name });
 });
 
 it('answers a repeat as it did the first time, and does not undo what came between', async () => {

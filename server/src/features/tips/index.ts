@@ -1,8 +1,8 @@
 import { tipApi } from '@cengia/core/tips';
 
 import type { Feature } from '../feature';
-import { ownRow } from '../sync/sources';
 import { listingOf } from '../posts/listing';
+import { ownRow } from '../sync/sources';
 import { createTip, editTip, forgetTips, removeTip } from './queries';
 import { tips } from './tables';
 
