@@ -1,10 +1,11 @@
 import type { Route } from '@cengia/core/routes';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { boundsAround, ITALY } from '../lib/map/framing';
 import type { Bounds } from '../lib/services/map';
-import { useFinder } from '../store/finder';
+import { type RouteChoice, useFinder } from '../store/finder';
 import { useServices } from './useServices';
 
 /**
@@ -33,15 +34,34 @@ export function useMapAttempt(): number {
 /** In degrees. A lone route is shown with its valley. */
 const LEAST_REACH = 0.08;
 
+/** What the map is to show, and what was asked for. */
+export interface MapSubject {
+  routes: Route[];
+  only: RouteChoice | null;
+  seeksPlace: boolean;
+}
+
+/** It stands still while the list is open, so that typing there never redraws the map. */
+export function useMapSubject(routes: Route[]): MapSubject {
+  const { view, only, query, filters } = useFinder();
+  const latest = { routes, only, seeksPlace: query !== '' || filters.regions.length > 0 };
+  const [subject, setSubject] = useState(latest);
+
+  if (view === 'map' && !shallow(subject, latest)) setSubject(latest);
+
+  return subject;
+}
+
 /**
  * What the map should frame. It follows a search for a name, a region or a list. Other filters
  * leave it where it is, since they ask what there is in the place already in view.
  */
-export function useMapBounds(routes: Route[], hidden: boolean): [Bounds, (bounds: Bounds) => void] {
+export function useMapBounds(
+  { routes, only, seeksPlace }: MapSubject,
+  hidden: boolean,
+): [Bounds, (bounds: Bounds) => void] {
   // A map that is out of sight may have no size to fit anything into.
   const inSight = useIsFocused() && !hidden;
-  const only = useFinder((finder) => finder.only);
-  const seeksPlace = useFinder(({ query, filters }) => query !== '' || filters.regions.length > 0);
 
   const found = useMemo(
     () => ((only || seeksPlace) && routes.length > 0 ? boundsAround(routes, LEAST_REACH) : null),

@@ -26,10 +26,14 @@ export function useRouteSearch(
   // Emptying the field needs no pause. It only lets the empty field be drawn before the routes.
   const [sought] = useDebounce(query, query === '' ? 0 : TYPING_PAUSE_MS);
 
-  // Built in the pause after the first letter, so that neither a launch nor the results wait for it.
+  // Built in the pause after the first letter, so that no launch, letter or result waits for it.
   const typing = query !== '';
   useEffect(() => {
-    if (typing) indexOf(listed);
+    if (!typing) return;
+
+    const timer = setTimeout(() => indexOf(listed));
+
+    return () => clearTimeout(timer);
   }, [typing, listed]);
 
   const sorted = useMemo(() => sortRoutes(listed, order, from), [listed, order, from]);

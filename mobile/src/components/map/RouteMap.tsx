@@ -1,10 +1,9 @@
-import type { Route } from '@cengia/core/routes';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTimesClimbed } from '../../hooks/useLogbook';
-import { useMapAttempt, useMapBounds } from '../../hooks/useMap';
+import { type MapSubject, useMapAttempt, useMapBounds } from '../../hooks/useMap';
 import { useKnownPosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
@@ -17,18 +16,19 @@ import { MarkerSheet } from './MarkerSheet';
 const CONTROLS_HEIGHT = 116;
 
 interface Props {
-  routes: Route[];
+  subject: MapSubject;
   hidden: boolean;
 }
 
-export const RouteMap = memo(function RouteMap({ routes, hidden }: Props): ReactNode {
+export const RouteMap = memo(function RouteMap({ subject, hidden }: Props): ReactNode {
+  const { routes } = subject;
   const { MapView } = useServices();
   const insets = useSafeAreaInsets();
   const today = useToday();
   const timesClimbed = useTimesClimbed();
   const position = useKnownPosition();
   const attempt = useMapAttempt();
-  const [bounds, setBounds] = useMapBounds(routes, hidden);
+  const [bounds, setBounds] = useMapBounds(subject, hidden);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [sheetHeight, setSheetHeight] = useState(0);
 

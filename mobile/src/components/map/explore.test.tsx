@@ -33,3 +33,15 @@ it('opens the list when the map fails, and searches there', async () => {
   fireEvent.changeText(screen.getByLabelText('Search routes'), 'pisciadu');
   expect(await screen.findByText(TRIDENTINA.name)).toBeOnTheScreen();
 });
+
+it('leaves the map as it is while a search is typed over it', async () => {
+  await launchApp('/');
+  const map = await screen.findByTestId('map');
+  const { bounds, markers } = map.props;
+
+  fireEvent.changeText(screen.getByLabelText('Search routes'), 'pisciadu');
+  await screen.findByText(TRIDENTINA.name);
+
+  expect(map.props.bounds).toBe(bounds);
+  expect(map.props.markers).toBe(markers);
+});

@@ -1,82 +1,77 @@
 import type { Route } from '@cengia/core/routes';
-import { type FilteredRoutes, metresBetween, type Spot } from '@cengia/core/search';
+import type { FilteredRoutes } from '@cengia/core/search';
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
-import { useFormat } from '../../hooks/useFormat';
 import { useTimesClimbed } from '../../hooks/useLogbook';
 import { useKnownPosition } from '../../hooks/usePosition';
-import { onNewSearch, useFinder } from '../../store/finder';
+import { useRowByRow } from '../../hooks/useRowByRow';
+import { useRowsBelow } from '../../hooks/useRowsBelow';
+import { onNewSearch } from '../../store/finder';
 import { MapTroubleBanner } from '../map/MapTroubleBanner';
-import { RouteRow } from '../route/RouteRow';
-import { CardList } from '../ui/CardList';
-import { Text } from '../ui/Text';
+import { CardList, DRAW_DISTANCE } from '../ui/CardList';
+import { ResultRow } from './ResultRow';
 import { LeftOutNote, NoMatch } from './Shortfall';
 
-/** Each letter redraws every row that is kept, so a list at its top keeps few beyond the screen. */
-const AT_TOP = { drawDistance: 20 };
-const SPARE_ROWS = 1;
+/** The least that the controls and the tab bar take, and that a row with its gap does. */
+const CONTROLS_HEIGHT = 270;
+const ROW_HEIGHT = 76;
 
-interface RowProps {
-  route: Route;
-  timesClimbed?: number;
-  position: Spot | null;
-}
-
-const ResultRow = memo(function ResultRow({ route, timesClimbed, position }: RowProps): ReactNode {
-  const format = useFormat();
-
-  return (
-    <RouteRow
-      route={route}
-      timesClimbed={timesClimbed}
-      end={
-        position && (
-          <Text variant="digits" tone="faint">
-            {format.distance(metresBetween(position, route))}
-          </Text>
-        )
-      }
-      onPress={() => router.push(`/route/${route.id}`)}
-    />
-  );
-});
-
+/**
+ * FlashList draws and measures a whole screen of rows in one go, which would hold up the next
+ * letter. So the first screenful is its header, which is drawn row by row and can be interrupted.
+ */
 export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
   const position = useKnownPosition();
   const timesClimbed = useTimesClimbed();
-  const mapTrouble = useFinder((finder) => finder.mapTrouble);
   const list = useRef<FlashListRef<Route>>(null);
   const [atTop, setAtTop] = useState(true);
+
+  const room = useWindowDimensions().height - CONTROLS_HEIGHT;
+  const screenful = Math.max(1, Math.ceil(room / ROW_HEIGHT));
+  const first = useMemo(() => found.routes.slice(0, screenful), [found, screenful]);
+  const shown = useRowByRow(first);
+  const below = useRowsBelow(found.routes, { screenful, drawn: shallow(shown, first), atTop });
 
   useEffect(
     () => onNewSearch(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
     [],
   );
 
-  const notices = (
+  if (!shown) return null;
+
+  // Keyed by place, a row is reused for another route, as FlashList's own are.
+  const rowFor = (route: Route, place?: number): ReactElement => (
+    <ResultRow
+      key={place}
+      route={route}
+      timesClimbed={timesClimbed.get(route.id)}
+      position={position}
+    />
+  );
+
+  const header = (
     <View className="gap-2.5 pb-2.5">
       <MapTroubleBanner />
       <LeftOutNote count={found.notRecorded} />
+      {shown.map(rowFor)}
+      {shown.length === 0 && <NoMatch />}
     </View>
   );
 
   return (
     <CardList
       ref={list}
-      data={found.routes}
+      data={below}
       keyExtractor={({ id }) => id}
-      {...(atTop && AT_TOP)}
-      maxItemsInRecyclePool={SPARE_ROWS}
+      // Fixed, or the rows beyond the edge would be saved up and drawn together after all.
+      drawDistance={DRAW_DISTANCE}
       onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
       onScrollBeginDrag={Keyboard.dismiss}
-      ListHeaderComponent={mapTrouble || found.notRecorded > 0 ? notices : null}
-      ListEmptyComponent={NoMatch}
-      renderItem={({ item: route }) => (
-        <ResultRow route={route} timesClimbed={timesClimbed.get(route.id)} position={position} />
-      )}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => rowFor(item)}
     />
   );
 }

@@ -1,0 +1,37 @@
+import type { Route } from '@cengia/core/routes';
+import { metresBetween, type Spot } from '@cengia/core/search';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+
+import { useFormat } from '../../hooks/useFormat';
+import { RouteRow } from '../route/RouteRow';
+import { Text } from '../ui/Text';
+
+interface Props {
+  route: Route;
+  timesClimbed?: number;
+  position: Spot | null;
+}
+
+export const ResultRow = memo(function ResultRow({
+  route,
+  timesClimbed,
+  position,
+}: Props): ReactNode {
+  const format = useFormat();
+
+  return (
+    <RouteRow
+      route={route}
+      timesClimbed={timesClimbed}
+      end={
+        position && (
+          <Text variant="digits" tone="faint">
+            {format.distance(metresBetween(position, route))}
+          </Text>
+        )
+      }
+      onPress={() => router.push(`/route/${route.id}`)}
+    />
+  );
+});
