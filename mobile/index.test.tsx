@@ -1,7 +1,8 @@
 import './index';
 
 import { setAccessToken } from '@rnmapbox/maps';
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { QueryClient } from '@tanstack/react-query';
+import { cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getLinkingURL } from 'expo-linking';
 import { createElement } from 'react';
@@ -47,6 +48,14 @@ jest.mock('axios', () => {
 
 const [Cengia] = jest.mocked(registerRootComponent).mock.lastCall ?? [];
 const ROUTE = { path: 'route/it-50-del-clap', name: 'Ferrata dei 50 del Clap' };
+
+const mountCache = jest.spyOn(QueryClient.prototype, 'mount');
+
+// A query that no screen shows has a timer of five minutes, which would keep Jest's worker alive.
+afterAll(async () => {
+  await cleanupAsync();
+  for (const cache of mountCache.mock.contexts as QueryClient[]) cache.clear();
+});
 
 async function launchFrom(link: string | null): Promise<void> {
   jest.mocked(getLinkingURL).mockReturnValue(link);
