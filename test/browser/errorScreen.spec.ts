@@ -1,6 +1,7 @@
 import { checkInApi } from '@cengia/core/checkins';
 
 import { aCheckIn, TRIDENTINA } from '../support/factories';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
 
@@ -40,6 +41,7 @@ test('a screen that keeps crashing can be left for the map', async ({ page, serv
 
   await page.goto(`${server.appUrl}/route/${TRIDENTINA.id}/check-in`);
   await expect(phone.text('Something went wrong')).toBeVisible();
+  await expectAccessible(phone, 'crash');
 
   await phone.button('Open the map').click();
   await phone.tab('Profile').click();
@@ -74,6 +76,7 @@ test('a damaged database can be reset, and signing in refills it', async ({ page
   await phone.launch('/profile');
   await phone.button('Retry').click();
   await expect(phone.text('Data on this phone is damaged')).toBeVisible();
+  await expectAccessible(phone, 'damaged data');
 
   await phone.button('Reset the damaged data').click();
   await phone.tab('Profile').click();

@@ -88,6 +88,30 @@ const MODERATOR_SCREENS: Stop[] = [
   { name: 'new route', path: '/moderation/new-route', shows: 'Add a route' },
 ];
 
+function breakServer({ page }: Phone): Promise<unknown> {
+  const json = { code: 'server_error', message: 'Something went wrong on the server' };
+
+  return page.route('**/rankings?*', (route) => route.fulfill({ status: 500, json }));
+}
+
+function cutSignal(phone: Phone): Promise<void> {
+  return phone.setOffline(true);
+}
+
+/** With a server that fails, and then with no signal. */
+const TROUBLED_SCREENS: Stop[] = [
+  { name: 'failed load', first: breakServer, path: '/rankings', shows: 'This did not load' },
+  { name: 'offline rankings', first: cutSignal, shows: 'Waiting for a signal' },
+  { name: 'offline reports', path: '/moderation', shows: 'This needs a connection' },
+  { name: 'offline route editor', path: `${ROUTE}/edit`, shows: 'This needs a connection' },
+  { name: 'offline gallery', path: `${ROUTE}?tab=gallery`, shows: 'You are offline' },
+  { name: 'offline tip form', path: `${ROUTE}/tip`, shows: /^No signal/ },
+  { name: 'offline route', path: ROUTE, taps: ['Favourite'], shows: 'You are offline' },
+  { name: 'offline profile', path: '/profile', shows: '1 change is waiting' },
+  { name: 'waiting changes', path: '/unsent', shows: 'Waiting to send' },
+  { name: 'offline map', path: '/', shows: 'Map unavailable offline' },
+];
+
 interface Round {
   who: string;
   start: (phone: Phone) => Promise<void>;
@@ -98,5 +122,9 @@ interface Round {
 export const ROUNDS: Round[] = [
   { who: 'a guest', start: (phone) => phone.launch('/profile'), stops: GUEST_SCREENS },
   { who: 'a member', start: (phone) => phone.signIn(seasoned.name), stops: MEMBER_SCREENS },
-  { who: 'a moderator', start: (phone) => phone.signIn(moderator.name), stops: MODERATOR_SCREENS },
+  {
+    who: 'a moderator',
+    start: (phone) => phone.signIn(moderator.name),
+    stops: [...MODERATOR_SCREENS, ...TROUBLED_SCREENS],
+  },
 ];

@@ -3,6 +3,8 @@ import type { Phone } from './phone';
 /** A screen, a sheet or a dialog of the demo data, and the way to it from the one before. */
 export interface Stop {
   name: string;
+  /** Sets the scene for this stop and those after it. */
+  first?: (phone: Phone) => Promise<unknown>;
   path?: string;
   /** The names of buttons, tabs or choices. */
   taps?: (string | RegExp)[];
@@ -20,9 +22,10 @@ function jumpTo({ page }: Phone, path: string): Promise<void> {
   }, path);
 }
 
-async function goTo(phone: Phone, { path, taps = [], shows }: Stop): Promise<void> {
+async function goTo(phone: Phone, { first, path, taps = [], shows }: Stop): Promise<void> {
   const { page } = phone;
 
+  await first?.(phone);
   if (path) await jumpTo(phone, path);
 
   for (const name of taps) {
