@@ -5,10 +5,12 @@ import { type GalleryPhoto, photoApi } from '@cengia/core/photos';
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { aPicture, photosProcessed, sharePhoto } from '../support/photos';
 import type { TestServer } from '../support/testServer';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { choosePhotos, photoTiles, pictures } from './support/photos';
 
 const ROUTE_PAGE = `/route/${TRIDENTINA.id}?tab=gallery`;
+const TWO_DAYS_MS = 48 * 3_600_000;
 
 async function gallery(server: TestServer): Promise<GalleryPhoto[]> {
   return (await server.guest(photoApi.gallery, { params: TRIDENTINA, query: {} })).items;
@@ -105,7 +107,7 @@ test("a member swaps one of a check-in's five photos for another", async ({ phon
   expect((await gallery(server)).map(({ id }) => id)).not.toContain(first.id);
 });
 
-test('a photo over the daily limit stays on the phone until it is deleted', async ({
+test('photos over the daily limit stay on the phone, to be deleted or sent on another day', async ({
   phone,
   server,
 }) => {
@@ -120,20 +122,29 @@ test('a photo over the daily limit stays on the phone until it is deleted', asyn
   await phone.open(ROUTE_PAGE);
 
   const refused = phone.button('Photo by Ada, Not sent');
-  await choosePhotos(phone.button('Add a photo'), await pictures(1));
-  await expect(refused).toBeVisible();
+  await choosePhotos(phone.button('Add a photo'), await pictures(3));
+  await expect(refused).toHaveCount(3);
+  await expect(phone.text(/^They are safe on this phone.*tomorrow/i)).toBeVisible();
 
   await phone.open(ROUTE_PAGE);
-  await refused.scrollIntoViewIfNeeded();
-  await expect(refused.locator('img')).toHaveJSProperty('naturalWidth', 64);
+  await refused.first().scrollIntoViewIfNeeded();
+  await expect(refused.first().locator('img')).toHaveJSProperty('naturalWidth', 64);
 
-  await refused.click();
+  await refused.first().click();
+  await expect(phone.page.getByRole('link', { name: /sent the next day/ })).toBeVisible();
   await phone.button('Delete photo').click();
   const deletion = phone.page.waitForRequest((request) => request.method() === 'DELETE');
   await phone.button('Delete').click();
-
   await deletion;
-  await expect(phone.text('No photos yet')).toBeVisible();
+
+  await phone.button('2 photos are over the daily limit').first().click();
+  await phone.button('Retry all').waitFor();
+  await expectAccessible(phone, 'failed changes');
+
+  server.setTime(new Date(Date.now() + TWO_DAYS_MS).toISOString());
+  await phone.button('Retry all').click();
+  await expect(phone.text('Everything is sent')).toBeVisible();
+  await expect.poll(() => gallery(server)).toHaveLength(2);
 });
 
 test('a guest turns to a photo, signs in to like it, and stays on it', async ({

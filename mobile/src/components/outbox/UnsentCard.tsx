@@ -1,3 +1,4 @@
+import { idParams } from '@cengia/core/fields';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -11,6 +12,7 @@ import { useQueueActions } from '../../hooks/useQueueActions';
 import { describeRefusal, writeName } from '../../lib/i18n/lookUp';
 import { MAX_ATTEMPTS } from '../../lib/sync/backoff';
 import type { PendingWrite } from '../../lib/sync/tables';
+import { PhotoFrame } from '../photos/PhotoFrame';
 import { GradeTile } from '../route/GradeTile';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -36,6 +38,15 @@ function Progress({ write: { state, attempts, error }, held }: Props): ReactNode
   return <Note icon={CloudUpload} text={t('outbox.retrying', { attempts, most: MAX_ATTEMPTS })} />;
 }
 
+/** Several photos of one route could not be told apart without it. */
+function Thumbnail({ write }: Pick<Props, 'write'>): ReactNode {
+  return (
+    <View className="h-14 w-14">
+      <PhotoFrame photo={idParams.parse(write.payload)} />
+    </View>
+  );
+}
+
 export function UnsentCard({ write, held }: Props): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
@@ -47,7 +58,11 @@ export function UnsentCard({ write, held }: Props): ReactNode {
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center gap-3">
-        {route && <GradeTile grade={route.difficulty} />}
+        {write.kind === 'uploadPhoto' ? (
+          <Thumbnail write={write} />
+        ) : (
+          route && <GradeTile grade={route.difficulty} />
+        )}
         <View className="flex-1 gap-0.5">
           <Text variant="name">{name}</Text>
           {route && (

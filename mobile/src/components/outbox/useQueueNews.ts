@@ -1,4 +1,6 @@
+import { localDay } from '@cengia/core/days';
 import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -7,6 +9,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOnline } from '../../hooks/useOnline';
+import { useToday } from '../../hooks/useToday';
 import { useSignInNeeded, useUnsent } from '../../hooks/useUnsent';
 import { askToSignIn } from '../../store/signInRequest';
 import type { Banner } from '../ui/Banner';
@@ -24,9 +27,11 @@ export function useQueueNews(): QueueNews | null {
   const { t } = useTranslation();
   const online = useOnline();
   const signInNeeded = useSignInNeeded();
+  const today = useToday();
   const queue = useUnsent() ?? [];
 
-  const failed = queue.filter(({ state }) => state === 'failed').length;
+  const failures = queue.filter(({ state }) => state === 'failed');
+  const failed = failures.length;
   const follow = (): void => router.push('/unsent');
 
   if (signInNeeded) {
@@ -36,6 +41,19 @@ export function useQueueNews(): QueueNews | null {
       banner: { icon: LogIn, tone: 'rust', title, message: t('outbox.signInMessage') },
       troubles: failed + 1,
       follow: () => askToSignIn({ reason: t('outbox.signInAgain') }),
+    };
+  }
+
+  if (failed > 0 && failures.every(({ error }) => error?.code === 'photo_quota')) {
+    const title = t('photos.overLimit', { count: failed });
+    // A photo from an earlier day may have been refused today or then.
+    const isToday = failures.some(({ createdAt }) => localDay(new Date(createdAt)) === today);
+    const message = t(isToday ? 'photos.sendTomorrow' : 'photos.sendAnotherDay', { count: failed });
+
+    return {
+      banner: { icon: CalendarClock, tone: 'rust', title, message },
+      troubles: failed,
+      follow,
     };
   }
 

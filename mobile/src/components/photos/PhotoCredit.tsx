@@ -17,6 +17,7 @@ import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { LikeButton } from './LikeButton';
 import { MARK_LOOKS } from './marks';
+import { RefusalLink } from './RefusalLink';
 import { UploadProgress } from './UploadProgress';
 
 /** Who shared a photo and of which route, with its likes or what keeps it from the gallery. */
@@ -33,7 +34,11 @@ export function PhotoCredit({ photo }: { photo: ShownPhoto }): ReactNode {
         {photo.status === 'visible' && <LikeButton photo={photo} />}
       </View>
 
-      {mark && <Note {...MARK_LOOKS[mark]} text={t(`photos.why.${mark}`)} />}
+      {mark === 'refused' ? (
+        <RefusalLink photoId={photo.id} />
+      ) : (
+        mark && <Note {...MARK_LOOKS[mark]} text={t(`photos.why.${mark}`)} />
+      )}
       {mark === 'sending' && <UploadProgress />}
 
       <Touch

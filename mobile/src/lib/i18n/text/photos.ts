@@ -42,6 +42,14 @@ export const photos = defineText({
     deleteTitle: 'Delete this photo?',
     deleteMessage: 'It leaves the gallery and your profile, with its likes and points.',
     deleted: 'Photo deleted',
+    overLimit_one: '{{count}} photo is over the daily limit',
+    overLimit_other: '{{count}} photos are over the daily limit',
+    sendTomorrow_one: 'It is safe on this phone. Tomorrow, one tap on “Retry” sends it.',
+    sendTomorrow_other: 'They are safe on this phone. Tomorrow, one tap on “Retry all” sends them.',
+    sendAnotherDay_one:
+      'It is safe on this phone. Tap “Retry” now, or tomorrow if today’s limit is used up.',
+    sendAnotherDay_other:
+      'They are safe on this phone. Tap “Retry all” now, or tomorrow if today’s limit is used up.',
     mark: {
       featured: 'Featured',
       waiting: 'Waiting',
@@ -55,14 +63,13 @@ export const photos = defineText({
       featured: 'Featured: a recent favourite',
       waiting: 'It is safe on your phone, and will be sent when there is a signal.',
       sending: 'It is on its way to the gallery.',
-      refused: 'It is still on your phone. You can try again from your unsent changes.',
       pending: 'It will be in the gallery in a moment.',
       failed: 'The file could not be read. Delete it and add the photo again.',
       hidden: 'It was reported, and others cannot see it.',
     },
     write: { uploadPhoto: 'Photo', removePhoto: 'Deletion of a photo', setPhotoLike: 'Like' },
     refusal: {
-      photo_quota: `You can upload at most ${PHOTOS_PER_DAY} photos a day. Retry tomorrow.`,
+      photo_quota: `Over the limit of ${PHOTOS_PER_DAY} photos a day. It can be sent the next day.`,
       photo_size: `A photo can be at most ${PHOTO_MAX_MB} MB`,
       photo_memory: 'This photo is too large for a PNG or a progressive JPEG',
       photo_pixels: `A photo can have at most ${PHOTO_MAX_MEGAPIXELS} megapixels`,
@@ -106,6 +113,15 @@ export const photos = defineText({
     deleteTitle: 'Eliminare questa foto?',
     deleteMessage: 'Sparirà dalla galleria e dal tuo profilo, con i suoi mi piace e i suoi punti.',
     deleted: 'Foto eliminata',
+    overLimit_one: '{{count}} foto supera il limite giornaliero',
+    overLimit_other: '{{count}} foto superano il limite giornaliero',
+    sendTomorrow_one: 'È al sicuro sul telefono. Domani basta toccare «Riprova» per inviarla.',
+    sendTomorrow_other:
+      'Sono al sicuro sul telefono. Domani basta toccare «Riprova tutto» per inviarle.',
+    sendAnotherDay_one:
+      'È al sicuro sul telefono. Tocca «Riprova» ora, o domani se il limite di oggi è esaurito.',
+    sendAnotherDay_other:
+      'Sono al sicuro sul telefono. Tocca «Riprova tutto» ora, o domani se il limite di oggi è esaurito.',
     mark: {
       featured: 'In evidenza',
       waiting: 'In attesa',
@@ -119,7 +135,6 @@ export const photos = defineText({
       featured: 'In evidenza: tra le più apprezzate di recente',
       waiting: 'È al sicuro sul telefono e partirà appena c’è segnale.',
       sending: 'È in viaggio verso la galleria.',
-      refused: 'È ancora sul telefono. Puoi riprovare dalle modifiche non inviate.',
       pending: 'Tra un attimo sarà nella galleria.',
       failed: 'Il file non è leggibile. Eliminalo e aggiungi di nuovo la foto.',
       hidden: 'È stata segnalata e gli altri non la vedono.',
@@ -130,7 +145,7 @@ export const photos = defineText({
       setPhotoLike: 'Mi piace',
     },
     refusal: {
-      photo_quota: `Puoi caricare al massimo ${PHOTOS_PER_DAY} foto al giorno. Riprova domani.`,
+      photo_quota: `Oltre il limite di ${PHOTOS_PER_DAY} foto al giorno. Puoi inviarla il giorno dopo.`,
       photo_size: `Una foto può pesare al massimo ${PHOTO_MAX_MB} MB`,
       photo_memory: 'Questa foto è troppo grande per un PNG o un JPEG progressivo',
       photo_pixels: `Una foto può avere al massimo ${PHOTO_MAX_MEGAPIXELS} megapixel`,
@@ -175,6 +190,14 @@ export const photos = defineText({
     deleteTitle: 'Dieses Foto löschen?',
     deleteMessage: 'Es verschwindet aus der Galerie und deinem Profil, samt Likes und Punkten.',
     deleted: 'Foto gelöscht',
+    overLimit_one: '{{count}} Foto über dem Tageslimit',
+    overLimit_other: '{{count}} Fotos über dem Tageslimit',
+    sendTomorrow_one: 'Es bleibt auf dem Handy. Morgen sendest du es mit „Wiederholen“.',
+    sendTomorrow_other: 'Sie bleiben auf dem Handy. Morgen sendest du sie mit „Alle wiederholen“.',
+    sendAnotherDay_one:
+      'Es bleibt auf dem Handy. Tippe auf „Wiederholen“: jetzt, oder morgen, falls das heutige Limit erreicht ist.',
+    sendAnotherDay_other:
+      'Sie bleiben auf dem Handy. Tippe auf „Alle wiederholen“: jetzt, oder morgen, falls das heutige Limit erreicht ist.',
     mark: {
       featured: 'Highlight',
       waiting: 'Wartet',
@@ -188,14 +211,13 @@ export const photos = defineText({
       featured: 'Highlight: zuletzt besonders beliebt',
       waiting: 'Es liegt sicher auf deinem Handy und wird gesendet, sobald du Empfang hast.',
       sending: 'Es ist auf dem Weg in die Galerie.',
-      refused: 'Es ist noch auf deinem Handy. Versuch es bei den ungesendeten Änderungen erneut.',
       pending: 'Gleich ist es in der Galerie.',
       failed: 'Die Datei ließ sich nicht lesen. Lösche sie und füge das Foto erneut hinzu.',
       hidden: 'Es wurde gemeldet, und andere können es nicht sehen.',
     },
     write: { uploadPhoto: 'Foto', removePhoto: 'Löschen eines Fotos', setPhotoLike: 'Like' },
     refusal: {
-      photo_quota: `Pro Tag gehen höchstens ${PHOTOS_PER_DAY} Fotos. Versuch es morgen erneut.`,
+      photo_quota: `Mehr als ${PHOTOS_PER_DAY} Fotos an einem Tag. Am nächsten kannst du es senden.`,
       photo_size: `Ein Foto darf höchstens ${PHOTO_MAX_MB} MB groß sein`,
       photo_memory: 'Für ein PNG oder ein progressives JPEG ist dieses Foto zu groß',
       photo_pixels: `Ein Foto darf höchstens ${PHOTO_MAX_MEGAPIXELS} Megapixel haben`,

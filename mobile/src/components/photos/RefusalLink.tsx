@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useUnsent } from '../../hooks/useUnsent';
+import { describeRefusal } from '../../lib/i18n/lookUp';
+import { kindOf } from '../../lib/sync/kinds';
+import { Icon } from '../ui/Icon';
+import { Note } from '../ui/Note';
+import { Touch } from '../ui/Touch';
+import { MARK_LOOKS } from './marks';
+
+/** Says why a photo was not sent, and leads to where it can be tried again. */
+export function RefusalLink({ photoId }: { photoId: string }): ReactNode {
+  const { t } = useTranslation();
+  const upload = useUnsent()?.find(
+    (write) => kindOf(write).target(write.payload) === `photo:${photoId}`,
+  );
+  if (!upload?.error) return null;
+
+  return (
+    <Touch
+      role="link"
+      className="min-h-11 flex-row items-center gap-1.5"
+      onPress={() => router.push('/unsent')}
+    >
+      <View className="flex-1">
+        <Note {...MARK_LOOKS.refused} text={describeRefusal(t, upload.error)} />
+      </View>
+      <Icon as={ChevronRight} tone="faint" size={18} />
+    </Touch>
+  );
+}
