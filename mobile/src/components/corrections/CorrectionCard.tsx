@@ -30,14 +30,16 @@ function OldBesideNew({ route, changes }: Pick<WaitingCorrection, 'route' | 'cha
       aria-label={t('corrections.change', { label, before, after })}
     >
       <Text variant="label">{label}</Text>
-      <View className="flex-row gap-2">
-        <Text variant="small" tone="faint" className="flex-1">
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text variant="small" tone="faint" className="max-w-full">
           {before}
         </Text>
-        <Icon as={ArrowRight} tone="faint" size={18} />
-        <Text selectable variant="smallStrong" className="flex-1">
-          {after}
-        </Text>
+        <View className="max-w-full flex-row gap-2">
+          <Icon as={ArrowRight} tone="faint" size={18} />
+          <Text selectable variant="smallStrong" className="shrink">
+            {after}
+          </Text>
+        </View>
       </View>
     </View>
   ));

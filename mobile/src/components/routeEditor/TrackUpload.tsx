@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
 
 export function TrackUpload({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
@@ -84,6 +85,9 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
           />
         )}
       </View>
+      <Text variant="caption" tone="faint">
+        {t('routeEditor.track.hint')}
+      </Text>
     </Section>
   );
 }

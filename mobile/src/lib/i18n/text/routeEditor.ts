@@ -29,6 +29,7 @@ export const routeEditor = defineText({
       done: 'The route is back in the catalogue',
     },
     track: {
+      hint: 'A GPX file. It is public as soon as you choose it.',
       attach: 'Attach a GPX file',
       replace: 'Replace the track',
       attached: 'Track attached',
@@ -72,6 +73,7 @@ export const routeEditor = defineText({
       done: 'La ferrata è di nuovo in catalogo',
     },
     track: {
+      hint: 'Un file GPX. Diventa pubblico appena lo scegli.',
       attach: 'Allega un file GPX',
       replace: 'Sostituisci la traccia',
       attached: 'Traccia allegata',
@@ -115,6 +117,7 @@ export const routeEditor = defineText({
       done: 'Der Steig ist wieder im Katalog',
     },
     track: {
+      hint: 'Eine GPX-Datei. Sie ist öffentlich, sobald du sie wählst.',
       attach: 'GPX-Datei anhängen',
       replace: 'Track ersetzen',
       attached: 'Track angehängt',
