@@ -33,7 +33,8 @@ export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
   const screenful = Math.max(1, Math.ceil(room / ROW_HEIGHT));
   const first = useMemo(() => found.routes.slice(0, screenful), [found, screenful]);
   const shown = useRowByRow(first);
-  const below = useRowsBelow(found.routes, { screenful, drawn: shallow(shown, first), atTop });
+  const drawn = shallow(shown, first);
+  const below = useRowsBelow(found.routes, { screenful, drawn, atTop });
 
   useEffect(
     () => onNewSearch(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
@@ -53,7 +54,7 @@ export function ResultList({ found }: { found: FilteredRoutes }): ReactNode {
   );
 
   const header = (
-    <View className="gap-2.5 pb-2.5">
+    <View aria-busy={!drawn} className="gap-2.5 pb-2.5">
       <MapTroubleBanner />
       <LeftOutNote count={found.notRecorded} />
       {shown.map(rowFor)}
