@@ -4,7 +4,6 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { answerPrompt, turnLockOn } from './support/lock';
 import { searchFor, switchToMap, tapDisc } from './support/map';
-import type { Phone } from './support/phone';
 import { ROUNDS } from './support/screens';
 import { tour } from './support/tour';
 

@@ -3,11 +3,14 @@ import { shallow } from 'zustand/shallow';
 
 import { stepTowards } from '../utils/stepTowards';
 
-const NEW_ROWS_A_FRAME = 2;
+const NEW_ROWS_A_STEP = 2;
+
+/** Leaves room for a frame, but does not wait for one: a loading map can hold frames back. */
+const BETWEEN_STEPS_MS = 8;
 
 /**
  * Brings rows on screen a few at a time, from the top, so that a key or a tap never waits for them
- * all. Undefined during the first frame, which is left to the rest of the screen.
+ * all. Undefined at first, so that the rest of the screen is drawn ahead of them.
  */
 export function useRowByRow<Row>(wanted: Row[]): Row[] | undefined {
   const [shown, setShown] = useState<Row[]>();
@@ -15,11 +18,11 @@ export function useRowByRow<Row>(wanted: Row[]): Row[] | undefined {
   useEffect(() => {
     if (shallow(shown, wanted)) return;
 
-    const frame = requestAnimationFrame(() => {
-      startTransition(() => setShown(stepTowards(wanted, shown ?? [], NEW_ROWS_A_FRAME)));
-    });
+    const timer = setTimeout(() => {
+      startTransition(() => setShown(stepTowards(wanted, shown ?? [], NEW_ROWS_A_STEP)));
+    }, BETWEEN_STEPS_MS);
 
-    return () => cancelAnimationFrame(frame);
+    return () => clearTimeout(timer);
   }, [wanted, shown]);
 
   return shown;
