@@ -1,10 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { metroConfigFor } = require('../mobile/metro.shared');
 
-const { withStyles } = require('../mobile/metro.styles');
-
-const config = getDefaultConfig(__dirname);
+const config = metroConfigFor(__dirname);
 
 // In a browser, expo-sqlite runs as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
-module.exports = withStyles(config);
+module.exports = config;

@@ -1,5 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { metroConfigFor } = require('./metro.shared');
 
-const { withStyles } = require('./metro.styles');
-
-module.exports = withStyles(getDefaultConfig(__dirname));
+module.exports = metroConfigFor(__dirname);
