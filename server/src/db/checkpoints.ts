@@ -20,26 +20,30 @@ export function pagesToCopyBack({ $client }: Db): number {
   return state.log - state.checkpointed;
 }
 
-async function copyBack(db: Db): Promise<void> {
+function isFree(db: Db): boolean {
+  return !db.$client.inTransaction && !runningRewrite(db);
+}
+
+async function copyBackIfLong(db: Db): Promise<void> {
+  if (!isFree(db) || pagesToCopyBack(db) < LONG_LOG_PAGES) return;
+
   await inOtherThread(db, COPY_BACK);
 
   // The log starts again only once all of it is copied, which needs a pause between two writes.
-  if (!runningRewrite(db)) db.$client.pragma('wal_checkpoint(PASSIVE)');
+  if (isFree(db)) db.$client.pragma('wal_checkpoint(PASSIVE)');
 }
 
 /** Copies a long log back into the database in another thread, so that no request waits for it. */
 export function scheduleCheckpoints(app: FastifyInstance, db: Db): void {
   let copying: Promise<void> | undefined;
 
-  function copyIfLong(): void {
-    if (copying || runningRewrite(db) || pagesToCopyBack(db) < LONG_LOG_PAGES) return;
-
-    copying = copyBack(db)
+  function check(): void {
+    copying ??= copyBackIfLong(db)
       .catch((error: unknown) => app.log.error(error, 'A checkpoint failed'))
       .finally(() => (copying = undefined));
   }
 
-  const timer = setInterval(copyIfLong, CHECK_EVERY_MS).unref();
+  const timer = setInterval(check, CHECK_EVERY_MS).unref();
 
   app.addHook('onClose', async () => {
     clearInterval(timer);

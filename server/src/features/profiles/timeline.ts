@@ -20,29 +20,12 @@ import { tips } from '../tips/tables';
 const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
 const END_OF_TIME = ['9999-12-31', '', ''] as const;
 
-function isSource(kind: Contribution, id: Column): SQL | undefined {
-  return and(eq(events.kind, kind), eq(id, events.sourceId));
-}
-
 // What counts is just what is public: nothing hidden, and no imported climb, which has no date.
-const contributionsBefore = prepared((db) =>
-  db
-    .select({
-      kind: events.kind,
-      id: events.sourceId,
-      date: events.day,
-      createdAt: events.createdAt,
-      routeId: events.routeId,
-      rating: sql`coalesce(${checkIns.rating}, ${reviews.rating})`,
-      conditions: checkIns.conditions,
-      text: sql`coalesce(${reviews.text}, ${tips.text})`,
-      mediaId: photos.mediaId,
-    })
+// The page is picked before anything is joined, or SQLite would read the member's whole history.
+const contributionsBefore = prepared((db) => {
+  const page = db
+    .select()
     .from(events)
-    .leftJoin(checkIns, isSource('checkIn', checkIns.id))
-    .leftJoin(reviews, isSource('review', reviews.id))
-    .leftJoin(tips, isSource('tip', tips.id))
-    .leftJoin(photos, isSource('photo', photos.id))
     .where(
       and(
         eq(events.userId, sql.placeholder('userId')),
@@ -51,8 +34,30 @@ const contributionsBefore = prepared((db) =>
       ),
     )
     .orderBy(desc(events.day), desc(events.createdAt), desc(events.sourceId))
-    .limit(fixedLimit(PAGE_SIZE + 1)),
-);
+    .limit(fixedLimit(PAGE_SIZE + 1))
+    .as('page');
+
+  const isSource = (kind: Contribution, id: Column): SQL | undefined =>
+    and(eq(page.kind, kind), eq(id, page.sourceId));
+
+  return db
+    .select({
+      kind: page.kind,
+      id: page.sourceId,
+      date: page.day,
+      createdAt: page.createdAt,
+      routeId: page.routeId,
+      rating: sql`coalesce(${checkIns.rating}, ${reviews.rating})`,
+      conditions: checkIns.conditions,
+      text: sql`coalesce(${reviews.text}, ${tips.text})`,
+      mediaId: photos.mediaId,
+    })
+    .from(page)
+    .leftJoin(checkIns, isSource('checkIn', checkIns.id))
+    .leftJoin(reviews, isSource('review', reviews.id))
+    .leftJoin(tips, isSource('tip', tips.id))
+    .leftJoin(photos, isSource('photo', photos.id));
+});
 
 function sortKey({ date, createdAt, id }: Pick<Activity, 'date' | 'createdAt' | 'id'>): string {
   return date + createdAt + id;

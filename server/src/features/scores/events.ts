@@ -20,7 +20,8 @@ export const events = unionAll(
   query.select().from(scoreEvents),
   query
     .select({
-      kind: sql<Contribution>`'checkIn'`,
+      // With a column's type, or SQLite would not merge the two in the order of their indexes.
+      kind: sql<Contribution>`cast('checkIn' as text)`,
       sourceId: checkIns.id,
       userId: checkIns.userId,
       routeId: checkIns.routeId,
