@@ -3,9 +3,6 @@ const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-// The app has no native tabs, so it needs none of their icons. Gradle reads this file too.
-process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
-
 /** How Metro bundles the app, whichever project starts it. */
 exports.metroConfigFor = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
