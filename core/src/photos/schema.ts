@@ -48,4 +48,3 @@ export const photoLikeSchema = z.object({
   userId: z.string(),
   createdAt: instant,
 });
-export type PhotoLike = z.infer<typeof photoLikeSchema>;

@@ -33,7 +33,7 @@ const insertCheckIn = prepared((db) =>
   }),
 );
 
-export const ownCheckIn = new Ownership<CheckIn>(
+const ownCheckIn = new Ownership<CheckIn>(
   'checkIn',
   finderBy(checkIns, checkIns.id),
   (checkIn, userId) => checkIn.userId === userId,

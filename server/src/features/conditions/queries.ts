@@ -11,7 +11,7 @@ import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { conditionReports, hiddenSightings } from './tables';
 
-export const ownConditionReport = new Ownership<ConditionReport>(
+const ownConditionReport = new Ownership<ConditionReport>(
   'conditionReport',
   finderBy(conditionReports, conditionReports.id),
   (report, userId) => report.userId === userId,

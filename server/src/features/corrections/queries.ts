@@ -18,7 +18,7 @@ import { corrections } from './tables';
 
 const findCorrection = finderBy(corrections, corrections.id);
 
-export const ownCorrection = new Ownership(
+const ownCorrection = new Ownership(
   'correction',
   findCorrection,
   (correction, userId) => correction.userId === userId,

@@ -9,7 +9,7 @@ import { Ownership } from '../sync/ownership';
 import { reports, reportsOn } from './tables';
 import { findTarget, hideTarget, restoreTarget } from './targets';
 
-export const ownReport = new Ownership<Report>(
+const ownReport = new Ownership<Report>(
   'report',
   finderBy(reports, reports.id),
   (report, userId) => report.reporterId === userId,

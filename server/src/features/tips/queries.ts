@@ -14,7 +14,7 @@ import { tips } from './tables';
 
 export const findTip = finderBy(tips, tips.id);
 
-export const ownTip = new Ownership('tip', findTip, (tip, userId) => tip.userId === userId);
+const ownTip = new Ownership('tip', findTip, (tip, userId) => tip.userId === userId);
 
 function save(ctx: Context, tip: Tip): Tip {
   ctx.db.insert(tips).values(tip).onConflictDoUpdate({ target: tips.id, set: tip }).run();
