@@ -20,7 +20,7 @@ export function serveTestLogins({ app, ctx }: Server, authorizeUrl: string): voi
     { schema: { hide: true } },
     ({ query }, response) => {
       // Its form ends up in the app, which the server's policy would forbid.
-      response.raw.removeHeader('Content-Security-Policy');
+      response.removeHeader('Content-Security-Policy');
 
       return response.type('text/html').send(
         templates.render('chooser', {
