@@ -1,37 +1,40 @@
+import { compileFunction } from 'node:vm';
+
 import { Column, getTableColumns, is, isSQLWrapper, Table } from 'drizzle-orm';
 
-type Reader = (cells: unknown[]) => unknown;
+type Shaper = (cells: unknown[], columns: Column[]) => unknown;
 
 /**
  * Shapes the cells of a result like the selection that asked for them. A column converts its own
  * values. An expression comes as SQLite gives it, whatever its `mapWith` says.
  */
-export function rowReader(selection: object): Reader {
+export function rowReader(selection: object): (cells: unknown[]) => unknown {
+  const columns: Column[] = [];
   let cellCount = 0;
 
-  function readerOf(field: object): Reader {
-    if (is(field, Table)) return groupReader(getTableColumns(field));
-    if (!isSQLWrapper(field)) return groupReader(field);
+  function codeFor(field: object): string {
+    if (is(field, Table)) return objectCode(getTableColumns(field));
+    if (!isSQLWrapper(field)) return objectCode(field);
 
     const index = cellCount++;
-    if (!is(field, Column)) return (cells) => cells[index];
+    const cell = `cells[${index}]`;
+    if (!is(field, Column)) return cell;
 
-    return (cells) => (cells[index] === null ? null : field.mapFromDriverValue(cells[index]));
+    columns[index] = field;
+
+    return `${cell} === null ? null : columns[${index}].mapFromDriverValue(${cell})`;
   }
 
-  function groupReader(group: object): Reader {
-    const parts = Object.entries(group).map(([name, field]) => ({
-      name,
-      read: readerOf(field as object),
-    }));
+  function objectCode(group: object): string {
+    const properties = Object.entries(group).map(
+      ([name, field]) => `${JSON.stringify(name)}: ${codeFor(field as object)}`,
+    );
 
-    return (cells) => {
-      const row: Record<string, unknown> = {};
-      for (const { name, read } of parts) row[name] = read(cells);
-
-      return row;
-    };
+    return `{ ${properties.join(', ')} }`;
   }
 
-  return groupReader(selection);
+  // One object literal, made from the query's own names, is far quicker than a loop over them.
+  const shape = compileFunction(`return ${objectCode(selection)}`, ['cells', 'columns']) as Shaper;
+
+  return (cells) => shape(cells, columns);
 }

@@ -5,7 +5,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context';
 import { changes } from './tables';
 
-/** A record that is one row of a table. SQLite writes it as JSON, which halves a pull's time. */
+/** A record that is one row of a table. SQLite writes it as JSON, which is quicker than loading it. */
 export interface RowSource<Fields = Record<string, SQLWrapper>> {
   table: SQLiteTable;
   fields: Fields;

@@ -23,8 +23,8 @@ function rowJson(type: RecordType, { table, fields, where }: RowSource): SQL {
   return sql`select json_object(${sql.join(pairs, sql`, `)}) from ${table} where ${where}`;
 }
 
-/** A change's record as JSON text. It is null if there is none, or its source is not a row. */
-export function recordJson(sources: RecordSources): SQL<string | null> {
+/** A change as JSON text. Its record is null if there is none, or if its source is not a row. */
+export function changeJson(sources: RecordSources): SQL<string> {
   const cases = (Object.keys(sources) as RecordType[]).flatMap((type) => {
     const source = sources[type];
     if (typeof source !== 'object') return [];
@@ -32,5 +32,10 @@ export function recordJson(sources: RecordSources): SQL<string | null> {
     return sql`when ${literal(type)} then (${rowJson(type, source)})`;
   });
 
-  return sql`case ${changes}.type ${sql.join(cases, sql` `)} end`;
+  const record = sql`case ${changes}.type ${sql.join(cases, sql` `)} end`;
+
+  return sql`concat(
+    '{"seq":', seq, ',"type":"', type, '","id":', json_quote(id),
+    ',"record":', coalesce(${record}, 'null'), '}'
+  )`;
 }
