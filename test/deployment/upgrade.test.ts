@@ -6,6 +6,7 @@ import { meApi } from '@cengia/core/members';
 import { profileApi } from '@cengia/core/profiles';
 import { rankingApi } from '@cengia/core/rankings';
 import { DATABASE_FILE, type Db } from '@cengia/server/db/open';
+import { backupName, backupsFolder } from '@cengia/server/features/backups/folders';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { describe, expect, it } from 'vitest';
@@ -31,15 +32,15 @@ function contentsOf({ $client }: Db): Record<string, Row[]> {
 }
 
 /** Gives the host a database of the first release, and returns what is in it. */
-function installFirstFormat(host: Host): Record<string, Row[]> {
+function installFirstFormat(host: Host, folder = host.dataDir): Record<string, Row[]> {
   const migrationsFolder = join(host.folder, 'first-migration');
   const firstJournal = { ...journal, entries: journal.entries.slice(0, 1) };
 
   cpSync(join(host.folder, 'migrations'), migrationsFolder, { recursive: true });
   writeFileSync(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify(firstJournal));
-  mkdirSync(host.dataDir);
+  mkdirSync(folder, { recursive: true });
 
-  const old = drizzle(join(host.dataDir, DATABASE_FILE));
+  const old = drizzle(join(folder, DATABASE_FILE));
   migrate(old, { migrationsFolder });
 
   old.$client.pragma('foreign_keys = OFF');
@@ -90,5 +91,15 @@ describe('a database of the first release', () => {
     const query = { period: 'month', type: 'user', day: '2026-08-01' } as const;
     expect((await call(rankingApi.list, { query })).own).toMatchObject({ score: 10, position: 1 });
     host.inDatabase(expectTotalsToEqualRecount);
+  });
+
+  it('is restored from a backup', async () => {
+    const host = await Host.install();
+    installFirstFormat(host, join(backupsFolder(host.dataDir), backupName(new Date())));
+
+    await host.admin('restore', 'latest', '--allow-missing-photos');
+
+    const call = (await host.start()).clientFor(host.signIn('Ada'));
+    expect(await call(meApi.get, {})).toMatchObject({ reputation: 25 });
   });
 });
