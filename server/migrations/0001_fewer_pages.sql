@@ -13,7 +13,8 @@ CREATE TABLE `new_score_events` (
 	`created_at` text NOT NULL,
 	PRIMARY KEY(`kind`, `source_id`),
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "score_events_kind" CHECK(kind != 'checkIn')
 ) WITHOUT ROWID;--> statement-breakpoint
 INSERT INTO `new_score_events` SELECT * FROM `score_events` NOT INDEXED WHERE `kind` != 'checkIn' ORDER BY `kind`, `source_id`;--> statement-breakpoint
 DROP TABLE `score_events`;--> statement-breakpoint
@@ -111,7 +112,6 @@ CREATE TABLE `new_favourites` (
 INSERT INTO `new_favourites` SELECT * FROM `favourites` NOT INDEXED ORDER BY `user_id`, `route_id`;--> statement-breakpoint
 DROP TABLE `favourites`;--> statement-breakpoint
 ALTER TABLE `new_favourites` RENAME TO `favourites`;--> statement-breakpoint
-CREATE INDEX `favourites_route` ON `favourites` (`route_id`);--> statement-breakpoint
 CREATE TABLE `new_list_items` (
 	`list_id` text NOT NULL,
 	`route_id` text NOT NULL,
@@ -124,7 +124,6 @@ CREATE TABLE `new_list_items` (
 INSERT INTO `new_list_items` SELECT * FROM `list_items` NOT INDEXED ORDER BY `list_id`, `route_id`;--> statement-breakpoint
 DROP TABLE `list_items`;--> statement-breakpoint
 ALTER TABLE `new_list_items` RENAME TO `list_items`;--> statement-breakpoint
-CREATE INDEX `list_items_route` ON `list_items` (`route_id`);--> statement-breakpoint
 CREATE TABLE `new_sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,

@@ -38,6 +38,7 @@ function parameterReader(parameter: unknown): (values: Values) => unknown {
 /**
  * For hot paths. Drizzle builds the query, once for each database, and the driver runs it:
  * Drizzle's own `prepare` works out how to convert each value anew, which takes as long as SQLite.
+ * Unlike there, `mapWith` does nothing, and a group from a left join is never null as a whole.
  */
 export function prepared<Row>(
   build: (db: Db) => { toSQL: () => Query; _: { selectedFields: unknown; result: Row[] } },

@@ -59,6 +59,7 @@ export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): 
     (input.imported ? anyCheckInOn(ctx, userId, input.routeId) : undefined);
   if (existing) return existing;
 
+  // First, since it also refuses an unknown route. A later refusal rolls it back.
   adjustTotals(ctx, input.routeId, { checkinCount: 1 });
   refuseFuture(ctx, input.date);
 

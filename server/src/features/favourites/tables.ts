@@ -1,4 +1,4 @@
-import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { memberIdColumn } from '../members/tables';
 import { routeIdColumn } from '../routes/tables';
@@ -10,8 +10,5 @@ export const favourites = sqliteTable(
     routeId: routeIdColumn(),
     createdAt: text().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.routeId] }),
-    index('favourites_route').on(table.routeId),
-  ],
+  (table) => [primaryKey({ columns: [table.userId, table.routeId] })],
 );

@@ -113,7 +113,7 @@ describe('a closure', () => {
     expect(await inboxOf(cleo)).toEqual([]);
   });
 
-  it('is dated when the route closed, and is no news to those who plan it later', async () => {
+  it('is dated when the route closed, and is no news to those who have synced or joined since', async () => {
     server.setTime(createdAt);
     plan(ada, TRIDENTINA.id);
     editRoute(server.ctx, TRIDENTINA.id, { closure: ROCKFALL });

@@ -32,8 +32,5 @@ export const listItems = sqliteTable(
     note: text(),
     position: integer().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.listId, table.routeId] }),
-    index('list_items_route').on(table.routeId),
-  ],
+  (table) => [primaryKey({ columns: [table.listId, table.routeId] })],
 );

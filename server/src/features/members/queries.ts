@@ -44,9 +44,8 @@ export function changeMember(
   markChanged(ctx, id, 'me', id);
 }
 
-export function loadMe(ctx: Context, id: string): Me {
-  catchUpStats(ctx, id);
-
+/** For a pull, which has caught up already and must not write while it reads. */
+export function readMe(ctx: Context, id: string): Me {
   const user = found(userById(ctx, id));
   const { completedCount, maxAltitudeM, totalGainM, regionsCount } = user;
 
@@ -62,4 +61,10 @@ export function loadMe(ctx: Context, id: string): Me {
     termsAcceptedAt: user.termsAcceptedAt,
     onboarded: user.onboarded,
   };
+}
+
+export function loadMe(ctx: Context, id: string): Me {
+  catchUpStats(ctx, id);
+
+  return readMe(ctx, id);
 }

@@ -99,7 +99,7 @@ export function addToStandings(ctx: Context, event: ScoreEvent): void {
   }
 }
 
-/** Call it once the event has left the ledger. */
+/** Call it once the event is gone, or has moved to another day. */
 export function takeFromStandings(ctx: Context, event: ScoreEvent): void {
   for (const share of sharesOf(event)) {
     keepingTiers(ctx, share, () => {

@@ -38,6 +38,7 @@ const ifOutdated = prepared((db) =>
 /** Recounts a member's statistics, and grants the badges that their climbs now reach. */
 export function refreshStats(ctx: Context, userId: string): void {
   const figures = currentFigures(ctx);
+  // Photos grant their own badge, when one becomes visible.
   const tally = tallyOf(routesClimbedBy(ctx, userId, figures), 0);
 
   saveStats(ctx.db).run({ userId, edition: figures.edition, ...tally });

@@ -1,7 +1,7 @@
 import { PERIODS, SUBJECT_TYPES } from '@cengia/core/rankings';
 import { BADGE_CODES, type Contribution } from '@cengia/core/scores';
 import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { memberIdColumn } from '../members/tables';
 import { routeIdColumn } from '../routes/tables';
@@ -25,6 +25,7 @@ export const scoreEvents = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.kind, table.sourceId] }),
     index('score_events_user').on(table.userId, table.day, table.createdAt),
+    check('score_events_kind', sql`kind != 'checkIn'`),
   ],
 );
 
