@@ -42,10 +42,10 @@ export function identify(ctx: Context, authorization: string | undefined): Calle
 
   const now = ctx.now();
   const session = sessionByHash(ctx.db).get({ tokenHash });
-  const daysLeft = session
-    ? (Date.parse(session.expiresAt) - now.getTime()) / millisecondsInDay
-    : 0;
-  if (!session || daysLeft <= 0) return null;
+  if (!session) return null;
+
+  const daysLeft = (Date.parse(session.expiresAt) - now.getTime()) / millisecondsInDay;
+  if (daysLeft <= 0) return null;
 
   // Sliding the expiry once a day keeps all other reads off the disk.
   if (daysLeft < SESSION_DAYS - 1 && !runningRewrite(ctx.db)) {

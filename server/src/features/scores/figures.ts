@@ -32,11 +32,10 @@ export function currentFigures(ctx: Context): Figures {
   memory.edition = edition;
 
   function read(routeId: string): RouteFigures {
-    const { name, country, region, difficulty, gainM, altMaxM } = requireRoute(ctx, routeId).facts;
-    const figures = { name, country, region, difficulty, gainM, altMaxM };
-    memory.figures.set(routeId, figures);
+    const { facts } = requireRoute(ctx, routeId);
+    memory.figures.set(routeId, facts);
 
-    return figures;
+    return facts;
   }
 
   return { edition, of: (routeId) => memory.figures.get(routeId) ?? read(routeId) };

@@ -48,6 +48,7 @@ export function pullFrom(features: readonly Feature[]): Pull {
     const rows = changesAfter(ctx.db).all({ userId, cursor });
     const page = toPage(rows, CHANGES_PER_PAGE, (last) => String(parseChange(last.json).seq));
 
+    // SQLite leaves the record null where its source is a loader, and not a row.
     const items = page.items.map(({ json }) =>
       json.endsWith('"record":null}') ? withLoadedRecord(ctx, userId, json) : json,
     );
