@@ -1,3 +1,4 @@
+import { isFromLaterRelease } from './db/migrations';
 import { type Db, openDatabase } from './db/open';
 
 /** What every query needs. The server and the admin commands each open one. */
@@ -9,5 +10,12 @@ export interface Context {
 }
 
 export function openContext(dataDir: string, now = (): Date => new Date()): Context {
-  return { db: openDatabase(dataDir), dataDir, now };
+  const db = openDatabase(dataDir);
+
+  if (isFromLaterRelease(db)) {
+    db.$client.close();
+    throw new Error('The database is from a later release. Run that, or restore an older backup');
+  }
+
+  return { db, dataDir, now };
 }

@@ -3,9 +3,8 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
-import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
-import { shippedPath } from '../paths';
+import { runMigrations } from './migrations';
 
 export type Db = BetterSQLite3Database & { $client: Sqlite.Database };
 
@@ -28,11 +27,7 @@ export function openDatabase(dataDir: string): Db {
   client.pragma('secure_delete = ON');
 
   const db = drizzle({ client, casing: 'snake_case' });
-
-  // A migration may rebuild a table that others point to, and cannot set this in its transaction.
-  client.pragma('foreign_keys = OFF');
-  migrate(db, { migrationsFolder: shippedPath('migrations') });
-  client.pragma('foreign_keys = ON');
+  runMigrations(db);
 
   return db;
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { eq, isNotNull } from 'drizzle-orm';
 
 import { type Context, openContext } from '../../context';
-import { DATABASE_FILE } from '../../db/open';
+import { DATABASE_FILE, openDatabase } from '../../db/open';
 import { inTransaction } from '../../db/transaction';
 import { flushFolder } from '../../disk';
 import { features } from '..';
@@ -43,7 +43,8 @@ function readLastKnown(dataDir: string): LastKnown {
   let old: Context | undefined;
 
   try {
-    old = openContext(dataDir);
+    // Not by `openContext`, since going back a release replaces the later one's database.
+    old = { db: openDatabase(dataDir), dataDir, now: () => new Date() };
     const deleted = old.db.select().from(users).where(isNotNull(users.deletedAt)).all();
 
     return { deletedIds: new Set(deleted.map(({ id }) => id)), time: new Date(nextUpdatedAt(old)) };
