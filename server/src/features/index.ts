@@ -26,13 +26,17 @@ import { syncFeature } from './sync';
 import { tipsFeature } from './tips';
 import { tracksFeature } from './tracks';
 
-/** An account is forgotten in this order. Sync is last, since the others mark changes as they go. */
+/**
+ * An account is forgotten in this order. Scores come before the contributions by which its rankings
+ * are found. Sync is last, since the others mark changes as they go.
+ */
 export const features: readonly Feature[] = [
   healthFeature,
   authFeature,
   membersFeature,
   routesFeature,
   tracksFeature,
+  scoresFeature,
   checkinsFeature,
   conditionsFeature,
   correctionsFeature,
@@ -51,7 +55,6 @@ export const features: readonly Feature[] = [
   pagesFeature,
   accountFeature,
   backupsFeature,
-  scoresFeature,
   inboxFeature,
   syncFeature,
 ];

@@ -6,6 +6,7 @@ import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
 import { latestClosure } from '../inbox/closures';
 import { badgesOf } from '../scores/badges';
+import { currentFigures } from '../scores/figures';
 import { catchUpStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
 import { users } from './tables';
@@ -27,6 +28,7 @@ export function createMember(ctx: Context, id: string, name: string): void {
       displayName,
       createdAt,
       termsAcceptedAt: createdAt,
+      statsEdition: currentFigures(ctx).edition,
       closuresHeard: latestClosure(ctx),
     })
     .run();

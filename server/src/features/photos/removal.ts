@@ -1,9 +1,10 @@
 import { readdirSync, rmSync, statSync } from 'node:fs';
 
 import type { Photo } from '@cengia/core/photos';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { inTransaction } from '../../db/transaction';
 import { dropReports } from '../reports/drop';
 import { withdraw } from '../scores/ledger';
@@ -16,12 +17,22 @@ import { discardedMedia, photoLikes, photoQuotas, photos } from './tables';
 /** A file that has not grown for this long is no longer being uploaded. */
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
-function erase(ctx: Context, { id, mediaId }: Photo): void {
-  const likes = ctx.db.delete(photoLikes).where(eq(photoLikes.photoId, id)).returning().all();
-  for (const { userId } of likes) markChanged(ctx, userId, 'photoLike', id);
+const isOnPhoto = eq(photoLikes.photoId, sql.placeholder('id'));
 
-  ctx.db.delete(photos).where(eq(photos.id, id)).run();
-  ctx.db.insert(discardedMedia).values({ mediaId }).run();
+const likesOn = prepared((db) => db.select().from(photoLikes).where(isOnPhoto));
+const dropLikes = prepared((db) => db.delete(photoLikes).where(isOnPhoto));
+const dropPhoto = prepared((db) => db.delete(photos).where(eq(photos.id, sql.placeholder('id'))));
+
+const discardMedia = prepared((db) =>
+  db.insert(discardedMedia).values({ mediaId: sql.placeholder('mediaId') }),
+);
+
+function erase(ctx: Context, { id, mediaId }: Photo): void {
+  for (const { userId } of likesOn(ctx.db).all({ id })) markChanged(ctx, userId, 'photoLike', id);
+
+  dropLikes(ctx.db).run({ id });
+  dropPhoto(ctx.db).run({ id });
+  discardMedia(ctx.db).run({ mediaId });
   withdraw(ctx, 'photo', id);
   dropReports(ctx, { targetType: 'photo', targetId: id });
 }

@@ -1,3 +1,4 @@
+import { accountApi } from '@cengia/core/account';
 import { checkInApi } from '@cengia/core/checkins';
 import { rankingApi } from '@cengia/core/rankings';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -62,6 +63,35 @@ describe('a ranking', () => {
 
     await server.member('Bea').call(checkInApi.remove, { params: { id } });
     expect(await weekOf()).toEqual(['1. Ada 20', '2. Bea 10', '3. Cleo 10']);
+  });
+
+  it('closes up behind a deleted account, in every period', async () => {
+    const ada = server.member('Ada');
+    const tip = {
+      id: 'tip',
+      userId: ada.id,
+      routeId: BENINI.id,
+      createdAt: '2026-05-05T10:00:00Z',
+    };
+    award(server.ctx, 'tip', tip);
+    for (const date of [THURSDAY, THURSDAY, '2026-06-02']) climb('Ada', { date });
+    climb('Bea');
+
+    await ada.call(accountApi.remove, {});
+
+    for (const period of ['week', 'month'] as const) {
+      const query = { period, type: 'user' } as const;
+
+      expect(await server.member('Bea').call(rankingApi.list, { query })).toMatchObject({
+        items: [{ name: 'Bea' }],
+        own: { position: 1 },
+      });
+    }
+    expect(await weekOf('2026-06-02')).toEqual([]);
+    expect(await weekOf('2026-05-05')).toEqual([]);
+    expect(await server.guest(rankingApi.list, { query: { period: 'week' } })).toMatchObject({
+      items: [{ subjectId: TRIDENTINA.id, score: 1 }],
+    });
   });
 
   it('numbers its pages through, also past midnight, and shows a place far down', async () => {

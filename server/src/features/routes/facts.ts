@@ -2,14 +2,24 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { type RouteFacts, routeFactsSchema } from '@cengia/core/routes';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { inTransaction } from '../../db/transaction';
 import { announceClosure } from '../inbox/closures';
 import { noteChangedFigures } from '../scores/figures';
 import { nextUpdatedAt, requireRoute } from './queries';
 import { routes } from './tables';
+
+const insertRoute = prepared((db) =>
+  db.insert(routes).values({
+    id: sql.placeholder('id'),
+    facts: sql.placeholder('facts'),
+    addedByModerator: sql.placeholder('addedByModerator'),
+    updatedAt: sql.placeholder('updatedAt'),
+  }),
+);
 
 /** A closure that has only been checked again is no news. */
 function hasNewClosure(before: RouteFacts, { closure }: RouteFacts): boolean {
@@ -43,7 +53,7 @@ export function addRoute(
 ): void {
   const updatedAt = nextUpdatedAt(ctx);
 
-  ctx.db.insert(routes).values({ id, facts, addedByModerator, updatedAt }).run();
+  insertRoute(ctx.db).run({ id, facts, addedByModerator, updatedAt });
 }
 
 /** A moderator's change. It is remembered apart, so that it outlasts a newer bundled catalogue. */

@@ -43,8 +43,17 @@ const addShare = prepared((db) =>
     }),
 );
 
-const dropEntry = prepared((db) =>
+const dropEntry = prepared((db) => db.delete(rankingEntries).where(isEntry));
+
+const dropIfWhole = prepared((db) =>
   db.delete(rankingEntries).where(and(isEntry, eq(rankingEntries.score, given.score))),
+);
+
+const daysWithEvents = prepared((db) =>
+  db
+    .select({ day: events.day })
+    .from(events)
+    .where(eq(events.userId, sql.placeholder('userId'))),
 );
 
 /** The ledger is searched only if the event that goes was the entry's last. */
@@ -103,8 +112,21 @@ export function addToStandings(ctx: Context, event: ScoreEvent): void {
 export function takeFromStandings(ctx: Context, event: ScoreEvent): void {
   for (const share of sharesOf(event)) {
     keepingTiers(ctx, share, () => {
-      const wasAll = dropEntry(ctx.db).run(share).changes > 0;
+      const wasAll = dropIfWhole(ctx.db).run(share).changes > 0;
       if (!wasAll) takeShare[share.subjectType](ctx, share);
     });
+  }
+}
+
+/** Takes a member out of every ranking at once. Their events then have no place left to lower. */
+export function leaveStandings(ctx: Context, userId: string): void {
+  const periodKeys = daysWithEvents(ctx.db)
+    .all({ userId })
+    .flatMap(({ day }) => PERIODS.map((period) => periodOf(period, day).periodKey));
+
+  for (const periodKey of new Set(periodKeys)) {
+    const entry = { periodKey, subjectType: 'user', subjectId: userId } as const;
+
+    keepingTiers(ctx, entry, () => dropEntry(ctx.db).run(entry));
   }
 }
