@@ -4,7 +4,7 @@ import {
   hasServicesEnabledAsync,
   type LocationObject,
 } from 'expo-location';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 import { launchApp } from '../../../../test/screens/launchApp';
 import { share } from '../../lib/device/share';
@@ -28,7 +28,8 @@ const FIX: LocationObject = {
     latitude: 46.543,
     longitude: 11.82494,
     accuracy: 5,
-    altitude: 2310.4,
+    // Android measures the same place from lower down.
+    altitude: Platform.OS === 'android' ? 2356 : 2310.4,
     altitudeAccuracy: 9,
     heading: null,
     speed: null,

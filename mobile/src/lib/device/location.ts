@@ -6,18 +6,21 @@ import {
   hasServicesEnabledAsync,
   LocationAccuracy,
   type LocationObject,
+  type LocationObjectCoords,
   type LocationPermissionResponse,
   PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { Platform } from 'react-native';
 
+import { seaLevelAt } from './seaLevel';
+
 /** Under a wall a fix may never come, and the library sets no limit of its own. */
 const FIX_TIMEOUT_MS = 20_000;
 
 export interface Position extends Spot {
   accuracyM: number | null;
-  /** Above sea level on iOS. Android gives it above the WGS 84 ellipsoid. */
+  /** Above sea level. */
   altitudeM: number | null;
   takenAt: string;
 }
@@ -30,15 +33,22 @@ export interface Whereabouts {
 
 export const NOWHERE: Whereabouts = { denied: false, position: null };
 
-function toPosition({ coords, timestamp }: LocationObject): Position {
-  // With no height, Android reports a zero and iOS a negative accuracy.
-  const hasHeight = coords.altitude !== 0 && (coords.altitudeAccuracy ?? 0) >= 0;
+function altitudeOf(coords: LocationObjectCoords): number | null {
+  const { latitude: lat, longitude: lng, altitude, altitudeAccuracy } = coords;
 
+  // With no height, Android reports a zero and iOS a negative accuracy.
+  if (!altitude || (altitudeAccuracy ?? 0) < 0) return null;
+
+  // Android measures from the WGS 84 ellipsoid, which in the Alps lies 50 m under sea level.
+  return Platform.OS === 'android' ? altitude - seaLevelAt({ lat, lng }) : altitude;
+}
+
+function toPosition({ coords, timestamp }: LocationObject): Position {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
     accuracyM: coords.accuracy,
-    altitudeM: hasHeight ? coords.altitude : null,
+    altitudeM: altitudeOf(coords),
     takenAt: new Date(timestamp).toISOString(),
   };
 }
