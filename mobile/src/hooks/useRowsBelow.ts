@@ -18,29 +18,40 @@ interface FirstScreen {
   atTop: boolean;
 }
 
+interface RowsBelow<Row> {
+  rows: Row[];
+  /** How many more will come one at a time. */
+  toCome: number;
+}
+
 /**
  * The rows under a list's first screen. FlashList draws the first that it is given, in sight or
  * not. So they come one at a time: a few when typing rests, and the others with the first scroll.
  */
-export function useRowsBelow<Row>(rows: Row[], { screenful, drawn, atTop }: FirstScreen): Row[] {
-  const [given, setGiven] = useState({ rows, count: 0 });
-  if (given.rows !== rows) setGiven({ rows, count: atTop ? 0 : given.count });
+export function useRowsBelow<Row>(
+  wanted: readonly Row[],
+  { screenful, drawn, atTop }: FirstScreen,
+): RowsBelow<Row> {
+  const [{ rows, count }, setGiven] = useState({ rows: wanted, count: 0 });
 
-  const { count } = given;
-  const isWhole = count > screenful * SCREENS_DRAWN;
-  const isEnough = isWhole || screenful + count >= rows.length || (atTop && count >= ROWS_AT_REST);
+  const singly = Math.min(screenful * SCREENS_DRAWN + 1, rows.length - screenful);
+  const toCome = Math.max(0, singly - count);
+  const isEnough = toCome === 0 || (atTop && count >= ROWS_AT_REST);
 
+  // Always from a timer, so that the list's data never changes in a deferred render.
   useEffect(() => {
-    if (!drawn || isEnough) return;
+    function give(count: number, waitMs = 0): () => void {
+      const timer = setTimeout(() => setGiven({ rows: wanted, count }), waitMs);
 
-    const waitMs = atTop && count === 0 ? REST_MS : 0;
-    const timer = setTimeout(() => setGiven({ rows, count: count + 1 }), waitMs);
+      return () => clearTimeout(timer);
+    }
 
-    return () => clearTimeout(timer);
-  }, [rows, count, isEnough, drawn, atTop]);
+    if (rows !== wanted) return give(atTop ? 0 : count);
+    if (drawn && !isEnough) return give(count + 1, atTop && count === 0 ? REST_MS : 0);
+  }, [wanted, rows, count, isEnough, drawn, atTop]);
 
   return useMemo(
-    () => rows.slice(screenful, isWhole ? undefined : screenful + count),
-    [rows, screenful, count, isWhole],
+    () => ({ rows: rows.slice(screenful, toCome > 0 ? screenful + count : undefined), toCome }),
+    [rows, screenful, count, toCome],
   );
 }

@@ -21,7 +21,6 @@ interface Finder {
 }
 
 const EVERY_ROUTE = { query: '', filters: NO_FILTERS, only: null };
-const SEARCH_TERMS = ['query', 'filters', 'only', 'order'] as const;
 
 /** What the Map tab is looking for, and how it shows what it finds. */
 export const useFinder = create<Finder>(() => ({
@@ -73,9 +72,7 @@ export function noteMapTrouble(mapTrouble: MapTrouble | null): void {
   }));
 }
 
-/** Returns the way to stop listening. */
-export function onNewSearch(listener: () => void): () => void {
-  return useFinder.subscribe((now, before) => {
-    if (SEARCH_TERMS.some((term) => now[term] !== before[term])) listener();
-  });
+/** All that decides which routes are listed and in what order, as one text. */
+export function searchOf({ query, filters, only, order }: Finder): string {
+  return JSON.stringify([query, filters, only, order]);
 }

@@ -8,9 +8,9 @@ import { useTimesClimbed } from '../../hooks/useLogbook';
 import { useRouteSearch } from '../../hooks/useRouteSearch';
 import { goBack } from '../../utils/goBack';
 import { RouteSummary } from '../route/RouteRow';
+import { FoundRoutes } from '../search/FoundRoutes';
 import { SearchField } from '../search/SearchField';
 import { Button } from '../ui/Button';
-import { CardList } from '../ui/CardList';
 import { Screen } from '../ui/Screen';
 import { Signpost } from '../ui/Signpost';
 import { Text } from '../ui/Text';
@@ -39,13 +39,10 @@ export function AddRoutesScreen({ list, items }: KeptList): ReactNode {
         </Text>
       </View>
 
-      <CardList
-        // New results start at their top.
-        key={routes.length}
-        data={routes}
-        keyExtractor={({ id }) => id}
-        keyboardDismissMode="on-drag"
-        renderItem={({ item: route }) => (
+      <FoundRoutes
+        routes={routes}
+        search={query}
+        rowFor={(route) => (
           <ItemCheckbox
             item={{ listId: list.id, routeId: route.id }}
             listed={listed.has(route.id)}
@@ -55,7 +52,7 @@ export function AddRoutesScreen({ list, items }: KeptList): ReactNode {
             <RouteSummary route={route} timesClimbed={timesClimbed.get(route.id)} />
           </ItemCheckbox>
         )}
-        ListEmptyComponent={
+        empty={
           <Signpost icon={SearchX} title={t('lists.noMatch')} message={t('lists.noMatchMessage')} />
         }
       />

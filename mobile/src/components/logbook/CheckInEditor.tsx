@@ -19,7 +19,7 @@ import { FormScreen } from '../ui/FormScreen';
 import { Icon } from '../ui/Icon';
 import { Note } from '../ui/Note';
 import { Section } from '../ui/Section';
-import { StarPicker } from '../ui/Stars';
+import { StarPicker } from '../ui/StarPicker';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { PastDayField } from './PastDayField';

@@ -12,12 +12,13 @@ import { RouteMap } from './RouteMap';
 
 /** The Map tab. The map stays under the list, and so keeps its place. */
 export function ExploreScreen(): ReactNode {
-  const found = useFoundRoutes();
-  const subject = useMapSubject(found.routes);
+  const latest = useFoundRoutes();
+  const subject = useMapSubject(latest.routes);
   const [topic, setTopic] = useState<FilterTopic | null>(null);
   const closeFilters = useCallback(() => setTopic(null), []);
 
-  // The first letter opens the list, and must show in the field without waiting for it.
+  // A letter opens or changes the list, and must show in the field without waiting for it.
+  const found = useDeferredValue(latest);
   const onMap = useDeferredValue(useFinder(({ view }) => view === 'map'));
 
   return (

@@ -17,7 +17,7 @@ import { changedFields } from '../../utils/changedFields';
 import { PostEditor } from '../posts/PostEditor';
 import { FieldError } from '../ui/FieldError';
 import { Section } from '../ui/Section';
-import { StarPicker } from '../ui/Stars';
+import { StarPicker } from '../ui/StarPicker';
 import { TextField } from '../ui/TextField';
 
 function Editor({ route, found }: { route: Route; found?: Review }): ReactNode {

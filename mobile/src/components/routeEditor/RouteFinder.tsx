@@ -11,9 +11,9 @@ import { View } from 'react-native';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useRouteSearch } from '../../hooks/useRouteSearch';
 import { RouteRow } from '../route/RouteRow';
+import { FoundRoutes } from '../search/FoundRoutes';
 import { SearchField } from '../search/SearchField';
 import { Button } from '../ui/Button';
-import { CardList } from '../ui/CardList';
 import { Icon } from '../ui/Icon';
 import { RadioChips } from '../ui/RadioChips';
 import { Signpost } from '../ui/Signpost';
@@ -30,11 +30,14 @@ function useRoutesByFilter(query: string): Record<(typeof FILTERS)[number], read
     [byId],
   );
 
-  return {
-    listed,
-    withClosure: listed.filter((route) => route.closure),
-    retired: query === '' ? retired.routes : retired.search(query),
-  };
+  return useMemo(
+    () => ({
+      listed,
+      withClosure: listed.filter((route) => route.closure),
+      retired: query === '' ? retired.routes : retired.search(query),
+    }),
+    [listed, retired, query],
+  );
 }
 
 /** Where a moderator finds the route to edit, a retired one too, or adds one. */
@@ -57,18 +60,17 @@ export function RouteFinder(): ReactNode {
         />
       </View>
 
-      <CardList
-        key={filter}
-        data={routes}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+      <FoundRoutes
+        routes={routes}
+        search={`${filter} ${query}`}
+        rowFor={(route) => (
           <RouteRow
-            route={item}
+            route={route}
             end={<Icon as={Pencil} tone="faint" size={16} />}
-            onPress={() => router.push(`/route/${item.id}/edit`)}
+            onPress={() => router.push(`/route/${route.id}/edit`)}
           />
         )}
-        ListEmptyComponent={
+        empty={
           <Signpost
             icon={SearchX}
             title={t('routeEditor.noneFound')}

@@ -1,12 +1,13 @@
 import type { FilteredRoutes } from '@cengia/core/search';
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import type { FilterName } from '../../hooks/useFilterSummaries';
 import { useFinder } from '../../store/finder';
+import { inLaterStep } from '../../utils/inLaterStep';
 import { Segments } from '../ui/Segments';
 import { FilterChips } from './FilterChips';
 import { GradeChips } from './GradeChips';
@@ -30,6 +31,10 @@ export const Results = memo(function Results({ found, onOpenFilter }: Props): Re
   const mapTrouble = useFinder((finder) => finder.mapTrouble);
   useBackButton(useIsFocused() && !mapTrouble ? backToMap : null);
 
+  // The controls are drawn ahead of the list.
+  const [showsList, setShowsList] = useState(false);
+  useEffect(() => inLaterStep(() => setShowsList(true)), []);
+
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-paper">
       <View className="px-4 pb-2">
@@ -50,7 +55,7 @@ export const Results = memo(function Results({ found, onOpenFilter }: Props): Re
         )}
       </View>
 
-      <ResultList found={found} />
+      {showsList && <ResultList found={found} />}
     </KeyboardAvoidingView>
   );
 });

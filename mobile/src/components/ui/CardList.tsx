@@ -11,7 +11,10 @@ function Gap(): ReactNode {
   return <View className="h-2.5" />;
 }
 
-/** A long list of cards, with the screen's margins. Only the rows in view are drawn. */
+/**
+ * A long list of cards, with the screen's margins. Only the rows in view are drawn. Never change
+ * its data in a transition: FlashList keeps what it is given in a render that React abandons.
+ */
 export function CardList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Tone } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
+
+/** A phone takes these for granted, and a browser does not. */
+const LIKE_A_VIEW = { flexShrink: 0, position: 'relative' } as const;
 
 interface Props {
   as: LucideIcon;
@@ -21,8 +23,12 @@ export const Icon = memo(function Icon({
   const colour = usePalette()[tone];
 
   return (
-    <View aria-hidden>
-      <Glyph color={colour} fill={filled ? colour : 'none'} size={size} />
-    </View>
+    <Glyph
+      aria-hidden
+      color={colour}
+      fill={filled ? colour : 'none'}
+      size={size}
+      style={LIKE_A_VIEW}
+    />
   );
 });

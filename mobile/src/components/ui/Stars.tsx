@@ -1,54 +1,32 @@
-import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { Icon } from './Icon';
-import { Touch } from './Touch';
+import { usePalette } from '../../theme/usePalette';
 
-const STEPS = [1, 2, 3, 4, 5];
+/** Round a star from its top point. */
+const OUTLINE = 'l1.8 3.6 3.9.5-2.8 2.8.6 3.9-3.5-1.8-3.5 1.8.6-3.9-2.8-2.8 3.9-.5z';
 
+const STARS = [7, 23, 39, 55, 71].map((middle) => `M${middle} 1.4${OUTLINE}`);
+
+/** One drawing, which is less work for a list's row than five icons. */
 export const Stars = memo(function Stars({ rating }: { rating: number }): ReactNode {
   const { t } = useTranslation();
+  const { rust } = usePalette();
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('common.stars', { count: rating })}
-      className="flex-row gap-0.5"
-    >
-      {STEPS.map((step) => (
-        <Icon key={step} as={Star} tone="rust" size={14} filled={step <= rating} />
-      ))}
+    <View accessible role="img" aria-label={t('common.stars', { count: rating })}>
+      <Svg width={78} height={14}>
+        <Path d={STARS.slice(0, rating).join('')} fill={rust} />
+        <Path
+          d={STARS.join('')}
+          fill="none"
+          stroke={rust}
+          strokeWidth={1.2}
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
 });
-
-interface PickerProps {
-  label: string;
-  value: number | null;
-  /** Tapping the chosen star again gives null. */
-  onChange: (rating: number | null) => void;
-}
-
-export function StarPicker({ label, value, onChange }: PickerProps): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <View role="radiogroup" aria-label={label} className="-ml-1.5 flex-row">
-      {STEPS.map((step) => (
-        <Touch
-          key={step}
-          role="radio"
-          aria-label={t('common.stars', { count: step })}
-          aria-checked={step === value}
-          className="h-11 w-11 items-center justify-center"
-          onPress={() => onChange(step === value ? null : step)}
-        >
-          <Icon as={Star} tone="rust" size={30} filled={step <= (value ?? 0)} />
-        </Touch>
-      ))}
-    </View>
-  );
-}

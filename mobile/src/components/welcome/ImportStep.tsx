@@ -9,9 +9,9 @@ import { useTimesClimbed } from '../../hooks/useLogbook';
 import { useRouteSearch } from '../../hooks/useRouteSearch';
 import { useFinishImport } from '../../hooks/useWelcome';
 import { OfflineHint } from '../outbox/OfflineHint';
+import { FoundRoutes } from '../search/FoundRoutes';
 import { SearchField } from '../search/SearchField';
 import { Button } from '../ui/Button';
-import { CardList } from '../ui/CardList';
 import { Signpost } from '../ui/Signpost';
 import { Text } from '../ui/Text';
 import { TickRow } from './TickRow';
@@ -41,28 +41,25 @@ export function ImportStep(): ReactNode {
           <SearchField value={query} onChange={setQuery} />
         </View>
 
-        <CardList
-          // New results start at the top.
-          key={`${routes[0]?.id} ${routes.length}`}
-          data={routes}
-          keyExtractor={(route) => route.id}
-          keyboardDismissMode="on-drag"
-          renderItem={({ item }) => (
+        <FoundRoutes
+          routes={routes}
+          search={query}
+          rowFor={(route) => (
             <TickRow
-              route={item}
-              ticked={ticked.includes(item.id)}
-              timesClimbed={timesClimbed.get(item.id)}
-              onToggle={() => toggle(item)}
+              route={route}
+              ticked={ticked.includes(route.id)}
+              timesClimbed={timesClimbed.get(route.id)}
+              onToggle={() => toggle(route)}
             />
           )}
-          ListHeaderComponent={
-            query === '' ? (
-              <Text variant="small" tone="faint" className="pb-3">
+          header={
+            query === '' && (
+              <Text variant="small" tone="faint">
                 {t('welcome.import.message')}
               </Text>
-            ) : null
+            )
           }
-          ListEmptyComponent={
+          empty={
             <Signpost
               icon={SearchX}
               title={t('welcome.import.noMatch')}
