@@ -8,7 +8,12 @@ const NEVER_SHIPPED = {
   message: 'Code that ships knows nothing of dev/ or test/. An entry point hands stand-ins in.',
 };
 
-const WHOLE_LIBRARIES = ['lucide-react-native', '@gluestack-ui/themed', 'date-fns'].map((name) => ({
+const WHOLE_LIBRARIES = [
+  'lucide-react-native',
+  '@gluestack-ui/config',
+  '@gluestack-ui/themed',
+  'date-fns',
+].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import the one module that you need: Metro would bundle all of this library.',

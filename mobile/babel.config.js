@@ -1,5 +1,9 @@
 module.exports = {
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-  // Marks each of the thousands of modules with an assignment, which is shorter than a call.
-  assumptions: { enumerableModuleMeta: true },
+  // These shorten each of the thousands of modules. docs/releasing.md says what they rest on.
+  assumptions: {
+    constantReexports: true,
+    enumerableModuleMeta: true,
+    noIncompleteNsImportDetection: true,
+  },
 };

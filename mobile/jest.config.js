@@ -10,12 +10,17 @@ const UNTRANSPILED = [
   '@gorhom',
   '@shopify/flash-list',
   'nativewind',
-  'd3-',
   'suncalc',
 ];
 
+const SCRIPTS = '\\.[jt]sx?$';
+
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, { caller }] = transform[SCRIPTS];
+
+  // As Metro compiles for a phone, which leaves Babel less to rewrite.
+  const forHermes = [transformer, { caller: { ...caller, engine: 'hermes' } }];
 
   return {
     displayName: platform,
@@ -25,7 +30,7 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/../test/screens/setup.ts'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPTS]: forHermes, '\\.mjs$': forHermes },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')}|.*\\.mjs$)`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/../test/screens/stylesheet.ts',
@@ -36,4 +41,8 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  maxWorkers: '100%',
+  testTimeout: 180_000,
+};

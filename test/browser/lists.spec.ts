@@ -86,13 +86,10 @@ test('lists are reordered with the arrows, and routes by dragging', async ({ pho
   const topOf = async (row: number): Promise<number> =>
     Number((await handles.nth(row).boundingBox())?.y);
 
-  // A row can be picked up only once the list has measured itself. The other rows then dim.
-  await expect(async () => {
-    await mouse.up();
-    await handles.first().hover();
-    await mouse.down();
-    await expect(phone.page.locator('[style*="opacity: 0.8;"]')).toHaveCount(2, { timeout: 4000 });
-  }).toPass({ timeout: 30_000 });
+  // The other rows dim once one is picked up.
+  await handles.first().hover();
+  await mouse.down();
+  await expect(phone.page.locator('[style*="opacity: 0.8;"]')).toHaveCount(2);
 
   const lastTop = await topOf(2);
   await mouse.move(40, lastTop + 60, { steps: 20 });

@@ -9,8 +9,8 @@ const sources = [
   '/node_modules/zod/index.js',
 ];
 
-it('passes an export of the app and its libraries that just fits under the ceiling', () => {
-  expect(faultsOf('android', { bytes: 9_200_000, sources })).toEqual([]);
+it('passes an export of the app and its libraries that just fits its budget', () => {
+  expect(faultsOf('android', { bytes: 8_100_000, sources })).toEqual([]);
 });
 
 it.each([
@@ -26,8 +26,8 @@ it.each([
 });
 
 it('does not pass an empty source map, or an Android export that has grown too large', () => {
-  expect(faultsOf('android', { bytes: 9_200_500, sources: [] })).toEqual([
+  expect(faultsOf('android', { bytes: 8_100_500, sources: [] })).toEqual([
     'was not built from /mobile/index.ts',
-    'is 500 bytes over its ceiling',
+    'is 500 bytes over its budget',
   ]);
 });

@@ -16,9 +16,6 @@ interface Metadata {
 
 export const ANDROID_BUDGET_BYTES = 8_100_000;
 
-/** The export is over its budget. Until it fits, this stops it from growing much further. */
-const ANDROID_CEILING_BYTES = 9_200_000;
-
 const ENTRY = '/mobile/index.ts';
 
 /** Metro names the modules that it makes itself with no leading slash. */
@@ -50,8 +47,8 @@ export function faultsOf(platform: Platform, { bytes, sources }: Export): string
 
   if (!sources.includes(ENTRY)) faults.push(`was not built from ${ENTRY}`);
 
-  if (platform === 'android' && bytes > ANDROID_CEILING_BYTES) {
-    faults.push(`is ${bytes - ANDROID_CEILING_BYTES} bytes over its ceiling`);
+  if (platform === 'android' && bytes > ANDROID_BUDGET_BYTES) {
+    faults.push(`is ${bytes - ANDROID_BUDGET_BYTES} bytes over its budget`);
   }
 
   return faults;

@@ -1,15 +1,11 @@
 // Checks what `npm run build` left in mobile/dist.
 import { join } from 'node:path';
 
-import { ANDROID_BUDGET_BYTES, faultsOf, readExport } from './bundles';
+import { faultsOf, readExport } from './bundles';
 
 for (const platform of ['ios', 'android'] as const) {
   const built = readExport(join(__dirname, '../../mobile/dist'), platform);
   console.log(`${platform}: ${(built.bytes / 1e6).toFixed(2)} MB, ${built.sources.length} modules`);
-
-  if (platform === 'android' && built.bytes > ANDROID_BUDGET_BYTES) {
-    console.warn(`It misses its budget by ${built.bytes - ANDROID_BUDGET_BYTES} bytes`);
-  }
 
   for (const fault of faultsOf(platform, built)) {
     console.error(`The ${platform} export ${fault}`);

@@ -1,10 +1,13 @@
-import { curveBasisClosed, lineRadial } from 'd3-shape';
-
+import { loopPath, type Point } from './paths';
 import { seededRandom } from './seededRandom';
 
 const SPOKES = 12;
 
-const closedCurve = lineRadial().curve(curveBasisClosed);
+function onSpoke(spoke: number, radius: number): Point {
+  const angle = (spoke / SPOKES) * 2 * Math.PI;
+
+  return [radius * Math.sin(angle), -radius * Math.cos(angle)];
+}
 
 /** The contour lines of one imaginary hill at the origin, as a single SVG path. */
 export function contourPath(seed: string, rings: number, spacing: number): string {
@@ -15,9 +18,7 @@ export function contourPath(seed: string, rings: number, spacing: number): strin
   return Array.from({ length: rings }, (_, ring) => {
     const radius = (ring + 1) * spacing;
 
-    return closedCurve(
-      outline.map((reach, spoke) => [(spoke / SPOKES) * 2 * Math.PI, reach * radius]),
-    );
+    return loopPath(outline.map((reach, spoke) => onSpoke(spoke, reach * radius)));
   }).join('');
 }
 

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { AccessibilityInfo } from 'react-native';
 
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { OfflineHint } from '../outbox/OfflineHint';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { DragList } from './DragList';
 import { type Entry, ReorderRow } from './ReorderRow';
 
 interface Props {
@@ -21,10 +20,11 @@ interface Props {
 /** Rows are dragged by their handles or stepped with arrows, and saved as one write. */
 export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
   const { t } = useTranslation();
-  const scroller = useAnimatedRef<Animated.ScrollView>();
-  const [opened] = useState(entries);
-  const [order, setOrder] = useState(opened);
-  const changed = order.some(({ id }, index) => id !== opened[index]?.id);
+
+  // Until a row is moved, the screen follows what a sync brings.
+  const [ownOrder, setOrder] = useState<Entry[]>();
+  const order = ownOrder ?? entries;
+  const changed = order.some(({ id }, index) => id !== entries[index]?.id);
   const leave = useLeaveGuard(changed);
 
   function move(entry: Entry, to: number): void {
@@ -52,32 +52,24 @@ export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
         </>
       }
     >
-      <Animated.ScrollView ref={scroller}>
-        <View className="gap-3 px-4 pb-6">
+      <DragList
+        header={
           <Text variant="small" tone="faint">
             {t('lists.order.hint')}
           </Text>
-          <Sortable.Grid
-            data={order}
-            rowGap={8}
-            customHandle
-            overDrag="vertical"
-            dragActivationDelay={0}
-            activeItemScale={1.02}
-            inactiveItemOpacity={0.8}
-            scrollableRef={scroller}
-            onDragEnd={({ data }) => setOrder(data)}
-            renderItem={({ item, index }) => (
-              <ReorderRow
-                entry={item}
-                isFirst={index === 0}
-                isLast={index === order.length - 1}
-                onMove={(by) => move(item, index + by)}
-              />
-            )}
+        }
+        rows={order}
+        onMove={move}
+        renderRow={(entry, index, handle) => (
+          <ReorderRow
+            entry={entry}
+            handle={handle}
+            isFirst={index === 0}
+            isLast={index === order.length - 1}
+            onMove={(by) => move(entry, index + by)}
           />
-        </View>
-      </Animated.ScrollView>
+        )}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { line } from 'd3-shape';
 import type { MultiLineString, Position } from 'geojson';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Bounds } from '../../lib/services/map';
 import { usePalette } from '../../theme/usePalette';
+import { linePath, type Point } from '../../utils/paths';
 import { Text } from '../ui/Text';
 
 const WIDTH = 300;
@@ -23,12 +23,12 @@ function sketchPath(track: MultiLineString, [west, south, east, north]: Bounds):
     (HEIGHT - 2 * MARGIN) / (north - south),
   );
 
-  const draw = line<Position>(
-    ([lng = 0]) => (lng - middle.lng) * narrowing * scale,
-    ([, lat = 0]) => (middle.lat - lat) * scale,
-  );
+  const place = ([lng = 0, lat = 0]: Position): Point => [
+    (lng - middle.lng) * narrowing * scale,
+    (middle.lat - lat) * scale,
+  ];
 
-  return track.coordinates.map((piece) => draw(piece)).join('');
+  return track.coordinates.map((piece) => linePath(piece.map(place))).join('');
 }
 
 export function TrackSketch({
