@@ -1,9 +1,27 @@
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
+
+function isSlow({ moduleId }: TestSpecification): boolean {
+  return /\/(test\/simulation|test\/deployment|src\/admin)\//.test(moduleId);
+}
+
+/** Vitest starts with the largest files. These are small, and would run on alone at the end. */
+class SlowFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const sorted = await super.sort(files);
+
+    return [...sorted.filter(isSlow), ...sorted.filter((file) => !isSlow(file))];
+  }
+}
 
 // Plain logic and the API. What needs React Native is a `.test.tsx`, which Jest runs.
 export default defineConfig({
   test: {
     include: ['{core,server,mobile,dev,test,bench}/**/*.test.ts'],
+    // A worker loads the server once for all its files, so a test must undo what it fakes.
+    isolate: false,
+    maxWorkers: '100%',
+    sequence: { sequencer: SlowFirst },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,13 +1,28 @@
 import type { IncomingMessage } from 'node:http';
 
 import type { IdentityProvider } from '@cengia/server/features/auth/provider';
-import { type MutableRedirectUri, type MutableToken, OAuth2Server } from 'oauth2-mock-server';
+import {
+  type JWK,
+  JWKStore,
+  type MutableRedirectUri,
+  type MutableToken,
+  OAuth2Server,
+} from 'oauth2-mock-server';
 
 import { subjectOf } from './accounts';
 
 export interface StandInProvider {
   settings: IdentityProvider;
   stop: () => Promise<void>;
+}
+
+let sharedKey: Promise<JWK> | undefined;
+
+/** An RSA key takes longer to make than a server takes to start, so a process makes only one. */
+function signingKey(): Promise<JWK> {
+  sharedKey ??= new JWKStore().generate('RS256');
+
+  return sharedKey;
 }
 
 /** A real OpenID provider on loopback, which signs in whoever `login_hint` names. */
@@ -31,7 +46,7 @@ export async function startIdentityProvider(): Promise<StandInProvider> {
     },
   );
 
-  await server.issuer.keys.generate('RS256');
+  await server.issuer.keys.add(await signingKey());
   await server.start(0, '127.0.0.1');
 
   const url = `http://127.0.0.1:${server.address().port}`;

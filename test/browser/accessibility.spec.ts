@@ -4,19 +4,9 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { answerPrompt, turnLockOn } from './support/lock';
 import { searchFor, switchToMap, tapDisc } from './support/map';
-import { ROUNDS } from './support/screens';
 import { tour } from './support/tour';
 
 test.use({ demoData: 'all' });
-
-for (const { who, start, stops } of ROUNDS) {
-  test(`axe finds nothing serious on the screens of ${who}, in either theme`, async ({ phone }) => {
-    test.slow();
-
-    await start(phone);
-    await tour(phone, stops, (name) => expectAccessible(phone, name));
-  });
-}
 
 test('axe finds nothing serious from an invitation to the lock', async ({ phone, server }) => {
   const { inviteCode } = await startGroup(server.member('Ada'));

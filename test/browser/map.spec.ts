@@ -6,6 +6,8 @@ import { discs, readResults, routesInView, searchFor, switchToMap, tapDisc } fro
 
 const PISCIADU_CAR_PARK = { latitude: 46.54763, longitude: 11.82115 };
 
+test.use({ basemap: true });
+
 test('a mistyped name leads to its marker, its card and its page', async ({ phone }) => {
   await phone.open();
   await searchFor(phone, 'tridnetina');

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { launchOptions } from './support/chromium';
+import { leanLaunchOptions } from './support/chromium';
 
 export default defineConfig({
   testDir: '.',
@@ -8,12 +8,12 @@ export default defineConfig({
   globalSetup: './support/exportPreview.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions,
+    launchOptions: leanLaunchOptions,
     // Each frame of a gliding map is costly where WebGL is drawn in software.
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,

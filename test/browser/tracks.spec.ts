@@ -8,6 +8,8 @@ const WITH_HEIGHTS = aGpxTrack(`
   <trkpt lat="46.545" lon="11.825"><ele>1965</ele></trkpt>
   <trkpt lat="46.537" lon="11.825"><ele>2475</ele></trkpt>`);
 
+test.use({ basemap: true });
+
 test('a route shows a track and its export only once it has one', async ({ phone, server }) => {
   await phone.open(ROUTE_PAGE);
   await expect(phone.button('Check in')).toBeVisible();

@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
 import { discs, routesInView, tapDisc } from '../support/map';
 
+test.use({ basemap: true });
+
 test('a cluster on the map of Italy splits into markers that add up to it', async ({ phone }) => {
   await phone.open();
 

@@ -1,4 +1,5 @@
 import { BENINI } from '../../support/factories';
+import { letTimePass } from '../support/clock';
 import { expect, test } from '../support/fixtures';
 import { searchFor } from '../support/map';
 
@@ -17,7 +18,7 @@ test('a fresh install with no signal finds the Brenta within a second', async ({
   // The app gets one second on its own clock, however busy this machine is.
   await page.clock.pauseAt('2026-07-01T09:00:00Z');
   await searchFor(phone, 'Brenta');
-  await page.clock.runFor(1000);
+  await letTimePass(page, 1000);
 
   await expect(phone.text('20 routes · by name')).toBeVisible();
   await expect(phone.text(BENINI.name)).toBeVisible();

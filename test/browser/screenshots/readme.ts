@@ -45,6 +45,8 @@ async function photograph({ page }: Phone): Promise<Buffer> {
   return latest;
 }
 
+test.use({ basemap: true });
+
 for (const { name, colorScheme, scenes } of STRIPS) {
   test(`docs/images/${name}.webp`, async ({ newPhone, server }) => {
     const phone = await newPhone({ colorScheme, ...ON_THE_DEMO_TOWER });

@@ -3,9 +3,14 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Phone } from './phone';
 
+const EMPTY_SCRIPT = 'void 0';
+
 async function seriousFaults(page: Page, runOnly?: string[]): Promise<string[]> {
+  // Left alone, the builder sends all of axe to the page again for each check.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? EMPTY_SCRIPT : undefined;
+
   // The app has no frames, so axe can do without the extra page that it opens for them.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ runOnly, resultTypes: ['violations'], preload: false })
     .analyze();

@@ -13,8 +13,8 @@ export interface Box {
   naturalWidth: number;
 }
 
-/** Runs in the page. */
-function readBoxes(root: Element): Box {
+/** Runs in the page. It answers in JSON, since Playwright is slow to carry over so many values. */
+function readBoxes(root: Element): string {
   const ofLayout =
     /^(flex|align|justify|margin|padding|overflow|position$|aspect)|(gap|width|height|left|top|right|bottom)$/;
 
@@ -55,9 +55,9 @@ function readBoxes(root: Element): Box {
     ofLayout.test(name),
   );
 
-  return read(root);
+  return JSON.stringify(read(root));
 }
 
-export function boxesOf(page: Page): Promise<Box> {
-  return page.locator('#root').evaluate(readBoxes);
+export async function boxesOf(page: Page): Promise<Box> {
+  return JSON.parse(await page.locator('#root').evaluate(readBoxes)) as Box;
 }

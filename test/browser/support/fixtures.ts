@@ -11,6 +11,8 @@ import { type Site, startSite } from './site';
 interface Fixtures {
   /** `test.use({ demoData: true })` adds the made-up routes, and `'all'` their community too. */
   demoData: boolean | 'all';
+  /** A test of a map asks for the whole basemap. Others have routes and tracks on bare relief. */
+  basemap: boolean;
   server: Site;
   phone: Phone;
   /** Another phone, with storage of its own. */
@@ -34,9 +36,13 @@ function watch(context: BrowserContext, faults: string[]): void {
 
 export const test = base.extend<Fixtures>({
   demoData: [false, { option: true }],
+  basemap: [false, { option: true }],
 
-  async server({ demoData }, provide) {
-    const site = await startSite({ demoData: demoData === true ? 'routes' : demoData === 'all' });
+  async server({ demoData, basemap }, provide) {
+    const site = await startSite({
+      demoData: demoData === true ? 'routes' : demoData === 'all',
+      basemap,
+    });
     await provide(site);
     await site.stop();
   },

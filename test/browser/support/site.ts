@@ -11,12 +11,20 @@ export interface Site extends TestServer {
   appUrl: string;
 }
 
+interface SiteOptions extends TestServerOptions {
+  /** False leaves out the map's contours, borders, water and towns, which are slow to load. */
+  basemap?: boolean;
+}
+
+const NO_FEATURES = { type: 'FeatureCollection', features: [] };
+
 /** A fresh server, and the built preview pointed at it. */
-export async function startSite(options: TestServerOptions): Promise<Site> {
+export async function startSite({ basemap = true, ...options }: SiteOptions): Promise<Site> {
   const preview = Fastify({ forceCloseConnections: true });
 
   await preview.register(serveFiles, { root: join(PREVIEW_ROOT, 'dist'), maxAge: '1h' });
   preview.get('/preview.json', () => ({ apiUrl: server.url }));
+  if (!basemap) preview.get('/basemap/:name.json', () => NO_FEATURES);
   preview.setNotFoundHandler((_request, response) => response.sendFile('index.html'));
 
   const appUrl = await preview.listen({ host: '127.0.0.1', port: 0 });
