@@ -7,7 +7,7 @@ import { stepTowards } from '../utils/stepTowards';
 const NEW_ROWS_A_STEP = 2;
 
 /** Brings rows on screen a few at a time, from the top, so that no key or tap waits for them all. */
-export function useRowByRow<Row>(wanted: readonly Row[]): readonly Row[] {
+export function useRowByRow<Row extends { id: string }>(wanted: readonly Row[]): readonly Row[] {
   const [shown, setShown] = useState<readonly Row[]>([]);
 
   useEffect(() => {
