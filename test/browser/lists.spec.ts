@@ -7,6 +7,12 @@ import { expect, test } from './support/fixtures';
 
 const SOSAT = 'it-sosat';
 
+/** The other rows, once one is picked up. */
+const DIMMED = '[style*="opacity: 0.8;"]';
+
+/** For a pull to be stored, where the screen must show no sign of it. */
+const STORING_MS = 500;
+
 test('a guest marks a favourite, and starts a list from the route', async ({ phone, server }) => {
   await server.member('Ada').call(checkInApi.create, { body: aCheckIn() });
 
@@ -86,10 +92,9 @@ test('lists are reordered with the arrows, and routes by dragging', async ({ pho
   const topOf = async (row: number): Promise<number> =>
     Number((await handles.nth(row).boundingBox())?.y);
 
-  // The other rows dim once one is picked up.
   await handles.first().hover();
   await mouse.down();
-  await expect(phone.page.locator('[style*="opacity: 0.8;"]')).toHaveCount(2);
+  await expect(phone.page.locator(DIMMED)).toHaveCount(2);
 
   const lastTop = await topOf(2);
   await mouse.move(40, lastTop + 60, { steps: 20 });
@@ -98,6 +103,29 @@ test('lists are reordered with the arrows, and routes by dragging', async ({ pho
 
   await phone.button('Save order').click();
   await expect.poll(() => routesOn(ada, list)).toEqual([BENINI.id, SOSAT, TRIDENTINA.id]);
+});
+
+test('a held row stays, though a sync has removed its route', async ({ phone, server }) => {
+  const { page } = phone;
+  const ada = server.member('Ada');
+  const list = await makeList(ada, 'Summer', [TRIDENTINA.id, BENINI.id, SOSAT]);
+  await phone.signIn('Ada');
+  await phone.launch(`/list/${list.id}`);
+  await phone.button('More').click();
+  await phone.button('Reorder routes').click();
+
+  await page.getByTestId('drag-handle').first().hover();
+  await page.mouse.down();
+  await expect(page.locator(DIMMED)).toHaveCount(2);
+
+  await phone.setOffline(true);
+  await ada.call(listItemApi.remove, { params: { listId: list.id, routeId: TRIDENTINA.id } });
+  await Promise.all([page.waitForResponse(/\/sync/), phone.setOffline(false)]);
+  await page.waitForTimeout(STORING_MS);
+  await expect(page.getByTestId('drag-handle')).toHaveCount(3);
+
+  await page.mouse.up();
+  await expect(page.locator(DIMMED)).toHaveCount(0);
 });
 
 test('a list is private until it is shared, and can be made so again', async ({

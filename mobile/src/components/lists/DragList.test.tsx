@@ -15,6 +15,7 @@ function pullFirstRow(translationY: number): jest.Mock {
       header={<Text>Drag</Text>}
       rows={rows}
       renderRow={(_row, _index, handle) => handle}
+      onPickUp={jest.fn()}
       onMove={onMove}
     />,
     { wrapper: GestureHandlerRootView },

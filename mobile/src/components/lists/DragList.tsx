@@ -10,6 +10,8 @@ interface Props<Row> {
   header: ReactNode;
   rows: Row[];
   renderRow: (row: Row, index: number, handle: ReactNode) => ReactNode;
+  /** From here to the drop, the rows must not change. */
+  onPickUp: () => void;
   onMove: (row: Row, to: number) => void;
 }
 
@@ -18,6 +20,7 @@ export function DragList<Row extends { id: string }>({
   header,
   rows,
   renderRow,
+  onPickUp,
   onMove,
 }: Props<Row>): ReactNode {
   const scroller = useRef<ScrollView>(null);
@@ -38,6 +41,11 @@ export function DragList<Row extends { id: string }>({
       frame ??= requestAnimationFrame(followHeldRow);
     });
   }, [drag]);
+
+  function pickUp(row: Row): void {
+    onPickUp();
+    drag.pickUp(row.id, order);
+  }
 
   function drop(row: Row, from: number): void {
     const to = drag.drop(row.id) ?? from;
@@ -67,7 +75,7 @@ export function DragList<Row extends { id: string }>({
             row,
             index,
             <DragHandle
-              onPickUp={() => drag.pickUp(row.id, order)}
+              onPickUp={() => pickUp(row)}
               onPull={(pulled) => drag.pull(row.id, pulled)}
               onDrop={() => drop(row, index)}
             />,
