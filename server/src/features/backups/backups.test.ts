@@ -109,6 +109,15 @@ describe('a restore', () => {
     expect(readdirSync(join(dataDir, 'media/full'))).toEqual([]);
   });
 
+  it("learns of deleted accounts from a later release's database too", async () => {
+    const { folder } = await backUp(server.ctx);
+    await ada.call(accountApi.remove, {});
+    rmSync(join(folder, 'deleted-since'));
+    server.ctx.db.$client.exec('update __drizzle_migrations set created_at = created_at + 1');
+
+    expect((await restartFrom(folder)).member('Ada').id).not.toBe(ada.id);
+  });
+
   it.each<[string, (folder: string) => void]>([
     ['not a database', (folder) => writeFileSync(join(folder, DATABASE_FILE), 'Half a download')],
     ['damaged', (folder) => writeFileSync(join(folder, DATABASE_FILE), '')],
