@@ -1,4 +1,6 @@
 import type { CheckIn } from '@cengia/core/checkins';
+import { latestFirst } from '@cengia/core/days';
+import { oncePer } from '@cengia/core/memo';
 import {
   type BadgeCode,
   badgesReached,
@@ -8,18 +10,13 @@ import {
 } from '@cengia/core/scores';
 import { useMemo } from 'react';
 
-import { oncePer } from '../utils/oncePer';
 import { useCatalogue } from './useCatalogue';
 import { useMe, useRecords } from './useRecords';
 
 const NOTHING_CLIMBED: ReadonlyMap<string, number> = new Map();
 
-function isEarlier(a: CheckIn, b: CheckIn): boolean {
-  return a.date === b.date ? a.createdAt < b.createdAt : a.date < b.date;
-}
-
-const latestFirst = oncePer((checkIns: CheckIn[]) =>
-  checkIns.slice().sort((a, b) => (isEarlier(a, b) ? 1 : -1)),
+const inLogbookOrder = oncePer((checkIns: CheckIn[]) =>
+  checkIns.slice().sort(latestFirst(({ date, createdAt }) => date + createdAt)),
 );
 
 const timesByRoute = oncePer((checkIns: CheckIn[]) => {
@@ -33,7 +30,7 @@ const timesByRoute = oncePer((checkIns: CheckIn[]) => {
 export function useLogbook(): CheckIn[] | undefined {
   const checkIns = useRecords('checkIn');
 
-  return checkIns && latestFirst(checkIns);
+  return checkIns && inLogbookOrder(checkIns);
 }
 
 /** How often the member has climbed each route. */

@@ -1,3 +1,4 @@
+import { oncePer } from '@cengia/core/memo';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { kindOf } from '../lib/sync/kinds';
@@ -5,7 +6,6 @@ import type { RecordKey } from '../lib/sync/kinds/kind';
 import { unsentWrites } from '../lib/sync/queue';
 import { QUEUE } from '../lib/sync/store';
 import type { PendingWrite } from '../lib/sync/tables';
-import { oncePer } from '../utils/oncePer';
 import { useAccount } from './useAccount';
 import { useOwnRows } from './useRecords';
 

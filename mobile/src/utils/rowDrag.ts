@@ -26,7 +26,7 @@ interface Grip {
   scrolledAtFirst: number;
 }
 
-export interface Arrangement {
+interface Arrangement {
   heldId: string;
   /** The index at which the held row would land. */
   to: number;

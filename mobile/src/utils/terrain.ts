@@ -1,4 +1,4 @@
-import { loopPath, type Point } from './paths';
+import { areaPath, loopPath, type Point } from './paths';
 import { seededRandom } from './seededRandom';
 
 const SPOKES = 12;
@@ -34,13 +34,13 @@ export function ridgePath(seed: string, { peaks, top, bottom }: Skyline): string
   const random = seededRandom(seed);
   const steps = peaks * 2;
 
-  const points = Array.from({ length: steps + 1 }, (_, step) => {
+  const points = Array.from({ length: steps + 1 }, (_, step): Point => {
     const atEdge = step === 0 || step === steps;
     const x = ((step + (atEdge ? 0 : (random() - 0.5) * 0.7)) / steps) * 100;
     const depth = step % 2 === 1 ? random() * 0.55 : 0.55 + random() * 0.45;
 
-    return `${x.toFixed(1)},${(top + depth * (bottom - top)).toFixed(1)}`;
+    return [x, top + depth * (bottom - top)];
   });
 
-  return `M0,100 L${points.join(' L')} L100,100 Z`;
+  return areaPath(points, 100);
 }

@@ -1,9 +1,9 @@
+import { oncePer } from '@cengia/core/memo';
 import type { RunResult } from 'better-sqlite3';
 import { is, Param, Placeholder, type Query } from 'drizzle-orm';
 import { SQLiteSelectBase } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './open';
-import { perDatabase } from './perDatabase';
 import { rowReader } from './rowReader';
 
 type Values = Record<string, unknown>;
@@ -47,7 +47,7 @@ export function prepared(build: (db: Db) => { toSQL: () => Query }): (db: Db) =>
 export function prepared(
   build: (db: Db) => { toSQL: () => Query },
 ): (db: Db) => Read<unknown> | Write {
-  return perDatabase((db) => {
+  return oncePer((db: Db) => {
     const query = build(db);
     const { sql, params } = query.toSQL();
 

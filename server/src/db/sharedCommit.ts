@@ -1,5 +1,6 @@
+import { oncePer } from '@cengia/core/memo';
+
 import type { Db } from './open';
-import { perDatabase } from './perDatabase';
 import { inTransaction } from './transaction';
 
 interface Job {
@@ -10,7 +11,7 @@ interface Job {
 
 const ENOUGH_JOBS = 32;
 
-const waitingJobs = perDatabase((): Job[] => []);
+const waitingJobs = oncePer((_db: Db): Job[] => []);
 
 function commit(db: Db, jobs: Job[]): void {
   try {

@@ -1,7 +1,8 @@
-import type { Db } from './open';
-import { perDatabase } from './perDatabase';
+import { oncePer } from '@cengia/core/memo';
 
-const transaction = perDatabase((db) => db.$client.transaction((work: () => unknown) => work()));
+import type { Db } from './open';
+
+const transaction = oncePer((db: Db) => db.$client.transaction((work: () => unknown) => work()));
 
 /** All of the work or none. It takes the write lock first, since admin commands share the file. */
 export function inTransaction<Result>(db: Db, work: () => Result): Result {

@@ -1,6 +1,6 @@
 /**
- * As much of `Intl.PluralRules` as i18next calls. English, Italian and German all have one form
- * for 1 and another for the rest. A language with more would need a whole polyfill.
+ * As much of `Intl.PluralRules` as i18next calls. Below a million, English, Italian and German
+ * have one form for 1 and another for the rest. A language with more would need a whole polyfill.
  */
 class OneOrOther {
   select(count: number): Intl.LDMLPluralRule {

@@ -16,7 +16,7 @@ async function current(draft: Draft, pack: Pack): Promise<Pack> {
   const list = await draft.get('list', pack.id);
   if (!list) return pack;
 
-  const items = (await draft.all('listItem')).filter(({ listId }) => listId === list.id);
+  const items = await draft.where('listItem', 'listId', list.id);
 
   return { ...pack, name: list.name, routeIds: sortListItems(items).map(({ routeId }) => routeId) };
 }

@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { found } from '../../http/refusal';
-import { checkIns } from '../checkins/tables';
+import { checkIns, notImported } from '../checkins/tables';
 import { authorColumns, users } from '../members/tables';
 import { countVisiblePhotos } from '../photos/queries';
 import { badgesOf } from '../scores/badges';
@@ -43,7 +43,7 @@ const climbsSince = prepared((db) =>
     .where(
       and(
         eq(checkIns.userId, sql.placeholder('id')),
-        eq(checkIns.imported, false),
+        notImported,
         gte(checkIns.date, sql.placeholder('since')),
       ),
     ),

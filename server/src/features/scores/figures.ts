@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { oncePer } from '@cengia/core/memo';
 import type { RouteFacts } from '@cengia/core/routes';
 
 import type { Context } from '../../context';
-import { perDatabase } from '../../db/perDatabase';
+import type { Db } from '../../db/open';
 import { prepared } from '../../db/prepared';
 import { requireRoute } from '../routes/queries';
 import { figureEditions } from './tables';
@@ -21,7 +22,10 @@ export interface Figures {
 
 const currentEdition = prepared((db) => db.select().from(figureEditions));
 
-const remembered = perDatabase(() => ({ edition: '', figures: new Map<string, RouteFigures>() }));
+const remembered = oncePer((_db: Db) => ({
+  edition: '',
+  figures: new Map<string, RouteFigures>(),
+}));
 
 /** They are read at every check-in and hardly ever change, so they stay in memory. */
 export function currentFigures(ctx: Context): Figures {

@@ -1,4 +1,4 @@
-/** Shares what is worked out from an object, which `useMemo` would redo in each component. */
+/** Works a value out once for each object, and keeps it for as long as that object lives. */
 export function oncePer<Source extends object, Result extends object>(
   derive: (source: Source) => Result,
 ): (source: Source) => Result {
