@@ -56,6 +56,27 @@ test('a correction made with no signal is accepted, and reaches another phone', 
   await expect(ada.text(WAITING)).toBeHidden();
 });
 
+test('a double tap on Accept does not accept the next correction too', async ({
+  phone,
+  server,
+}) => {
+  const ada = server.member('Ada');
+  await suggest(ada, { durationMin: 135 });
+  await suggest(ada, { gainM: 400 });
+  server.member('Mara', 'moderator');
+
+  await phone.signIn('Mara');
+  await phone.open('/moderation');
+  await phone.tab('Corrections').click();
+  await phone.button('Accept').first().dblclick({ delay: 120 });
+
+  await expect(phone.button('Accept')).toHaveCount(1);
+  expect(await server.guest(routeApi.get, { params: TRIDENTINA })).toMatchObject({
+    durationMin: 135,
+    gainM: TRIDENTINA.gainM,
+  });
+});
+
 test('a guest signs in to report a closure, and withdraws the report', async ({
   phone,
   server,

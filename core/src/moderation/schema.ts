@@ -25,5 +25,9 @@ export const reportedItemSchema = targetKeySchema.extend({
 });
 export type ReportedItem = z.infer<typeof reportedItemSchema>;
 
-export const verdictSchema = targetKeySchema.extend({ action: z.enum(['hide', 'dismiss']) });
+export const verdictSchema = targetKeySchema.extend({
+  action: z.enum(['hide', 'dismiss']),
+  /** For a verdict from the queue, which another moderator may have worked on since it was read. */
+  onlyIfOpen: z.boolean().optional(),
+});
 export type Verdict = z.infer<typeof verdictSchema>;

@@ -7,6 +7,9 @@ import { showToast } from '../store/toasts';
 import { type Explain, useAttempt } from './useAttempt';
 import { useRuntime } from './useRuntime';
 
+/** The next card slides under the finger, so a decided one stays until a double tap is over. */
+const DOUBLE_TAP_MS = 600;
+
 type Decide = (request: (call: CallApi) => Promise<unknown>, done: string) => Promise<void>;
 
 /** Sends a moderator's decision, says how it went, and reloads whatever it may have changed. */
@@ -15,12 +18,16 @@ export function useDecide(): Decide {
   const { call, queries, refresh } = useRuntime();
 
   return async (request, done) => {
+    const tapsOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+
     try {
       await request(call);
       showToast(done);
     } catch (error) {
       showToast(describeError(t, error), 'error');
     }
+
+    await tapsOver;
 
     // After a refusal too: the item's author may have deleted it meanwhile.
     refresh();

@@ -35,7 +35,7 @@ export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
   const kind = t(`moderation.kind.${targetType}`);
 
   function sendVerdict(action: Verdict['action']): Promise<void> {
-    const body = { targetType, targetId, action };
+    const body = { targetType, targetId, action, onlyIfOpen: true };
 
     return decide((call) => call(moderationApi.decide, { body }), t(`moderation.done.${action}`));
   }

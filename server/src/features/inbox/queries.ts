@@ -1,6 +1,6 @@
-import { NOTICE_KEPT_DAYS } from '@cengia/core/inbox';
+import { type News, NOTICE_KEPT_DAYS } from '@cengia/core/inbox';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
@@ -30,6 +30,14 @@ export function clearNoticesFrom(ctx: Context, userId: string, actorId: string):
   const theirs = and(eq(notices.actorId, actorId), eq(notices.userId, userId));
 
   tellPhones(ctx, ctx.db.delete(notices).where(theirs).returning(address).all());
+}
+
+/** Removes the latest notice of news that no longer holds. */
+export function retractNotice(ctx: Context, userId: string, news: News): void {
+  const same = and(eq(notices.userId, userId), eq(notices.news, news));
+  const latest = ctx.db.delete(notices).where(same).orderBy(desc(notices.createdAt)).limit(1);
+
+  tellPhones(ctx, latest.returning(address).all());
 }
 
 /** Their own inbox goes, and so does every notice that names them in someone else's. */

@@ -1,7 +1,8 @@
 import type { Verdict } from '@cengia/core/moderation';
 
 import type { Context } from '../../context';
-import { found } from '../../http/refusal';
+import { found, Refusal } from '../../http/refusal';
+import { countOpenReports } from '../reports/queries';
 import { reports, reportsOn } from '../reports/tables';
 import { findTarget, hideTarget, restoreTarget } from '../reports/targets';
 import { markChanged } from '../sync/changes';
@@ -10,6 +11,10 @@ import { markChanged } from '../sync/changes';
 export function applyVerdict(ctx: Context, verdict: Verdict): void {
   const target = found(findTarget(ctx, verdict));
   const status = verdict.action === 'hide' ? 'hidden' : 'dismissed';
+
+  if (verdict.onlyIfOpen && countOpenReports(ctx, verdict) === 0) {
+    throw new Refusal(409, 'already_decided', 'These reports have already been decided');
+  }
 
   const closed = ctx.db.update(reports).set({ status }).where(reportsOn(verdict)).returning().all();
   for (const { id, reporterId } of closed) markChanged(ctx, reporterId, 'report', id);

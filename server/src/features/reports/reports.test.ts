@@ -136,9 +136,22 @@ describe('moderating', () => {
 
     await expectReview('visible');
     expect(await queue()).toEqual([]);
+    expect(server.ctx.db.select().from(notices).all()).toEqual([]);
 
     await author.call(reviewApi.edit, { params: TRIDENTINA, body: { text: 'Buy my ropes here.' } });
     await reportBy(reporters, review);
+    await expectReview('hidden');
+  });
+
+  it('does not undo a Hide from a queue that was read before it', async () => {
+    await reportBy(reporters, review);
+    await moderator.call(moderationApi.decide, { body: { ...review, action: 'hide' } });
+
+    const late = moderator.call(moderationApi.decide, {
+      body: { ...review, action: 'dismiss', onlyIfOpen: true },
+    });
+
+    await expect(late).rejects.toMatchObject({ code: 'already_decided' });
     await expectReview('hidden');
   });
 

@@ -1,9 +1,11 @@
+import type { News } from '@cengia/core/inbox';
 import type { ReportedContent } from '@cengia/core/moderation';
 import type { Photo } from '@cengia/core/photos';
 import type { ReportTarget, TargetKey } from '@cengia/core/reports';
 
 import type { Context } from '../../context';
 import { notify } from '../inbox/notify';
+import { retractNotice } from '../inbox/queries';
 import { photoById } from '../photos/queries';
 import { setPhotoHidden } from '../photos/visibility';
 import { findReview } from '../reviews/queries';
@@ -49,14 +51,21 @@ export function findTarget(ctx: Context, { targetType, targetId }: TargetKey): T
   return kinds[targetType].find(ctx, targetId);
 }
 
-/** Takes an item and its points away, and tells its author. */
-export function hideTarget(ctx: Context, { type, id, userId, routeId, status }: Target): void {
-  if (status === 'hidden') return;
-
-  kinds[type].setHidden(ctx, id, true);
-  notify(ctx, userId, { kind: 'content_hidden', targetType: type, routeId });
+function newsOfHiding({ type, routeId }: Target): News {
+  return { kind: 'content_hidden', targetType: type, routeId };
 }
 
-export function restoreTarget(ctx: Context, { type, id, status }: Target): void {
-  if (status === 'hidden') kinds[type].setHidden(ctx, id, false);
+/** Takes an item and its points away, and tells its author. */
+export function hideTarget(ctx: Context, target: Target): void {
+  if (target.status === 'hidden') return;
+
+  kinds[target.type].setHidden(ctx, target.id, true);
+  notify(ctx, target.userId, newsOfHiding(target));
+}
+
+export function restoreTarget(ctx: Context, target: Target): void {
+  if (target.status !== 'hidden') return;
+
+  kinds[target.type].setHidden(ctx, target.id, false);
+  retractNotice(ctx, target.userId, newsOfHiding(target));
 }

@@ -33,7 +33,7 @@ export const corrections = defineText({
     },
     refusal: {
       too_many_corrections: 'Too many of your suggestions are waiting. Retry once one is decided.',
-      already_decided: 'This suggestion has already been decided',
+      already_decided: 'A moderator has already decided this',
     },
   },
   it: {
@@ -66,7 +66,7 @@ export const corrections = defineText({
     refusal: {
       too_many_corrections:
         'Hai troppe proposte in attesa. Riprova quando una sarà stata valutata.',
-      already_decided: 'Questa proposta è già stata valutata',
+      already_decided: 'Un moderatore ha già deciso',
     },
   },
   de: {
@@ -103,7 +103,7 @@ export const corrections = defineText({
     refusal: {
       too_many_corrections:
         'Zu viele deiner Vorschläge warten. Versuche es, sobald einer entschieden ist.',
-      already_decided: 'Über diesen Vorschlag wurde schon entschieden',
+      already_decided: 'Darüber wurde schon entschieden',
     },
   },
 });
