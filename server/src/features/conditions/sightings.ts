@@ -108,8 +108,9 @@ export function listSightings(
 
   return {
     ...toPage(listed, SIGHTINGS_A_PAGE, (last) => writeCursor(last.date, last.createdAt, last.id)),
+    // A banner names nobody, and a block must not hide a damaged cable.
     hazards: HAZARDS.flatMap((condition) =>
-      findHazard(ctx, { ...scope, before: AFTER_EVERY_SIGHTING, condition }),
+      findHazard(ctx, { ...scope, viewerId: null, before: AFTER_EVERY_SIGHTING, condition }),
     ),
   };
 }
