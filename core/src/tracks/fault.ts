@@ -6,6 +6,7 @@ type TrackFaultCode =
   | 'gpx_bad_point'
   | 'gpx_no_line'
   | 'track_in_pieces'
+  | 'track_strays'
   | 'track_too_far';
 
 /** Why a file cannot be a route's track. The code is also the API's, and the app translates it. */

@@ -1,45 +1,19 @@
 import { hash } from 'node:crypto';
 
-import type { RouteFacts } from '@cengia/core/routes';
-import {
-  closestApproach,
-  type Segment,
-  type Track,
-  trackApi,
-  TrackFault,
-} from '@cengia/core/tracks';
+import { type Segment, type Track, trackApi } from '@cengia/core/tracks';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { nextUpdatedAt, requireRoute } from '../routes/queries';
 import { routes } from '../routes/tables';
+import { checkNearRoute } from './nearness';
 import { tracks } from './tables';
 import { thin } from './thin';
 
 type TrackRow = typeof tracks.$inferSelect;
 
-/** A route's recorded position can be rough. */
-const POSITION_SLACK_M = 2000;
-
-/** What a route is taken to be when its length is not recorded. */
-const LONG_ROUTE_M = 8000;
-
 export const findTrack = finderBy(tracks, tracks.routeId);
-
-/** Any part of a route lies within its length of its position. A line further off is another's. */
-function checkNearRoute(segments: Segment[], route: RouteFacts): void {
-  const distanceM = closestApproach(segments, route);
-  const reachM = (route.lengthM ?? LONG_ROUTE_M) + POSITION_SLACK_M;
-  if (distanceM <= reachM) return;
-
-  const inKilometres = (metres: number): string => `${(metres / 1000).toFixed(1)} km`;
-
-  throw new TrackFault(
-    'track_too_far',
-    `The line lies ${inKilometres(distanceM)} from the route, and must come within ${inKilometres(reachM)}`,
-  );
-}
 
 /** The path names the line by its hash, so that a phone can tell when its copy is out of date. */
 function gpxPathOf(routeId: string, track: Track): string {

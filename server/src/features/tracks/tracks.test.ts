@@ -59,6 +59,12 @@ describe("a moderator's track", () => {
     expect(await download()).not.toMatch(/Huber|author|time|171|A watch/);
   });
 
+  it('is refused if it begins at a home a hundred kilometres away', async () => {
+    const fromHome = aGpxTrack(pointsAt([47.5, 46.545, 46.54]));
+
+    await expect(attachGpx(mara, id, fromHome)).rejects.toMatchObject({ code: 'track_strays' });
+  });
+
   it('is thinned when it is long, and keeps its ends and its summit', async () => {
     const points = Array.from({ length: 10_000 }, (_, step) => {
       const height = 3000 - Math.abs(step - 7001) / 10;
