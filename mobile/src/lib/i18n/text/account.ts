@@ -47,13 +47,14 @@ export const account = defineText({
       what: {
         own: 'Logbook, lists and badges',
         posted: 'Photos, reviews and tips',
-        groups: 'Groups that you own',
+        groups: 'Your groups',
         traces: 'Any last trace',
       },
       fate: {
         own: 'Deleted at once, from this phone too',
         posted: 'Removed at once, with your likes and ranks',
-        groups: 'Pass to their longest-standing member',
+        groups:
+          'Keep their lists, with your notes. One that you own passes to its longest-standing member',
         traces: 'Erased from the server within 30 days',
       },
       word: 'DELETE',
@@ -112,13 +113,14 @@ export const account = defineText({
       what: {
         own: 'Diario, liste e distintivi',
         posted: 'Foto, recensioni e consigli',
-        groups: 'I gruppi che gestisci',
+        groups: 'I tuoi gruppi',
         traces: 'Ogni ultima traccia',
       },
       fate: {
         own: 'Eliminati subito, anche da questo telefono',
         posted: 'Rimossi subito, con i «mi piace» e i piazzamenti',
-        groups: 'Passano a chi ne fa parte da più tempo',
+        groups:
+          'Tengono le loro liste, con le tue note. Uno che gestisci passa a chi ne fa parte da più tempo',
         traces: 'Cancellata dal server entro 30 giorni',
       },
       word: 'ELIMINA',
@@ -178,13 +180,14 @@ export const account = defineText({
       what: {
         own: 'Tourenbuch, Listen, Abzeichen',
         posted: 'Fotos, Bewertungen, Tipps',
-        groups: 'Gruppen, die du leitest',
+        groups: 'Deine Gruppen',
         traces: 'Jede letzte Spur',
       },
       fate: {
         own: 'Sofort gelöscht, auch auf diesem Handy',
         posted: 'Sofort entfernt, samt Likes und Platzierungen',
-        groups: 'Gehen an das Mitglied, das am längsten dabei ist',
+        groups:
+          'Behalten ihre Listen samt deinen Notizen. Leitest du eine, übernimmt sie, wer am längsten dabei ist',
         traces: 'Binnen 30 Tagen vom Server gelöscht',
       },
       word: 'LÖSCHEN',
