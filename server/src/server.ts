@@ -32,6 +32,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     logController: new RequestLog(),
     bodyLimit: JSON_BODY_MAX_BYTES,
     trustProxy: options.trustedProxies ?? false,
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: answerError,
   });
 

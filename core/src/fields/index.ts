@@ -15,10 +15,20 @@ export const instant = z.iso.datetime();
 export const rating = z.int().min(1).max(5);
 
 /** Any id in a path is well formed: one that names nothing is "Not found", not a bad request. */
-export const idParams = z.object({ id: z.string() });
+export const idParams = z.object({ id: z.string().toLowerCase() });
+
+/** Spaces, and the marks of no width or no ink that pass for a name. */
+const UNSEEN = /^[ \u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
 
 function tidy(value: string): string {
   return value.trim().normalize('NFC');
+}
+
+/** On one line, and empty if none of it can be seen. */
+export function tidyName(value: string): string {
+  const line = tidy(value).replace(/\s+/g, ' ');
+
+  return UNSEEN.test(line) ? '' : line;
 }
 
 /** Counts as the limits do: code points, after trimming and composing accents. */
@@ -26,11 +36,8 @@ export function textLength(value: string): number {
   return Array.from(tidy(value)).length;
 }
 
-/** Text that a person types, with limits that form and server count alike. */
-export function text(minimum: number, maximum: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(tidy)
+function limited(tidied: z.ZodString, minimum: number, maximum: number): z.ZodString {
+  return tidied
     .check(({ value: input, issues }) => {
       const length = textLength(input);
       const limit = { origin: 'string', inclusive: true, input };
@@ -39,6 +46,16 @@ export function text(minimum: number, maximum: number): z.ZodString {
       if (length > maximum) issues.push({ code: 'too_big', maximum, ...limit });
     })
     .meta({ minLength: minimum, maxLength: maximum });
+}
+
+/** Text that a person types, with limits that form and server count alike. */
+export function text(minimum: number, maximum: number): z.ZodString {
+  return limited(z.string().overwrite(tidy), minimum, maximum);
+}
+
+/** The same for a name, which other members see in rows and headings. */
+export function nameText(minimum: number, maximum: number): z.ZodString {
+  return limited(z.string().overwrite(tidyName), minimum, maximum);
 }
 
 /** Text that may be left blank. Blank is stored as null. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { checkInSchema } from '../checkins';
-import { instant, recordId, routeId, text } from '../fields';
+import { instant, nameText, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 import { GRADES } from '../routes';
 
@@ -22,7 +22,7 @@ export const groupSchema = z.object({
 });
 export type Group = z.infer<typeof groupSchema>;
 
-export const groupFormSchema = z.object({ name: text(3, GROUP_NAME_MAX) });
+export const groupFormSchema = z.object({ name: nameText(3, GROUP_NAME_MAX) });
 
 export const newGroupSchema = groupFormSchema.extend({ id: recordId });
 export type NewGroup = z.infer<typeof newGroupSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { blankableText, instant, recordId, routeId, text } from '../fields';
+import { blankableText, instant, nameText, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 
 export const LIST_NAME_MAX = 50;
@@ -46,7 +46,7 @@ export const listWithItemsSchema = listSchema.extend({
 });
 export type ListWithItems = z.infer<typeof listWithItemsSchema>;
 
-export const listFormSchema = z.object({ name: text(1, LIST_NAME_MAX), note });
+export const listFormSchema = z.object({ name: nameText(1, LIST_NAME_MAX), note });
 export type ListForm = z.infer<typeof listFormSchema>;
 
 export const newListSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, text } from '../fields';
+import { instant, nameText } from '../fields';
 import { earnedBadgeSchema, statsSchema } from '../scores';
 
 export const ROLES = ['member', 'moderator'] as const;
@@ -34,5 +34,5 @@ export const meSchema = userSchema.extend({
 export type Me = z.infer<typeof meSchema>;
 
 export const meChangesSchema = z
-  .object({ displayName: text(1, DISPLAY_NAME_MAX), onboarded: z.literal(true) })
+  .object({ displayName: nameText(1, DISPLAY_NAME_MAX), onboarded: z.literal(true) })
   .partial();

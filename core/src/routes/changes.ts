@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { blankableText, recordId, text } from '../fields';
+import { blankableText, nameText, recordId, text } from '../fields';
 import { closureSchema, GRADES, ROUTE_FEATURES } from './schema';
 
 export const ACCESS_TEXT_MAX = 1000;
@@ -28,14 +28,14 @@ const altitude = z.int().min(0).max(4810).nullable();
 
 /** The facts that a moderator can set and a member can suggest, with the values that make sense. */
 export const editableFactsSchema = z.strictObject({
-  name: text(3, NAME_MAX),
-  altNames: z.array(text(1, NAME_MAX)).max(10),
+  name: nameText(3, NAME_MAX),
+  altNames: z.array(nameText(1, NAME_MAX)).max(10),
   country: z
     .string()
     .trim()
     .toUpperCase()
     .regex(/^[A-Z]{2}$/),
-  region: text(1, NAME_MAX),
+  region: nameText(1, NAME_MAX),
   municipality: place,
   massif: place,
   ...europeanSpotSchema.shape,
@@ -50,7 +50,7 @@ export const editableFactsSchema = z.strictObject({
   parkingLng: longitude.nullable(),
   access: blankableText(ACCESS_TEXT_MAX),
   trailhead: place,
-  trails: z.array(text(1, NAME_MAX)).max(10),
+  trails: z.array(nameText(1, NAME_MAX)).max(10),
   startsAt: place,
   endsAt: place,
   hut: place,

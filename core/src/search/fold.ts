@@ -1,4 +1,4 @@
-const plainLetters = new Map([['ß', 'ss']]);
+const plainLetters = new Map(Object.entries({ ß: 'ss', ł: 'l', ø: 'o', đ: 'd' }));
 
 /** `normalize` is slow on Android, so it sees each letter once. */
 function plainLetter(letter: string): string {

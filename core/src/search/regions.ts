@@ -1,4 +1,6 @@
 import type { Route } from '../routes';
+import { wordsOf } from './fold';
+import { PLACE_NAMES } from './placeNames';
 
 interface CountryRegions {
   country: string;
@@ -14,4 +16,13 @@ export function regionsByCountry(routes: readonly Route[]): CountryRegions[] {
   }
 
   return [...countries].map(([country, regions]) => ({ country, regions: [...regions].sort() }));
+}
+
+/** Whether typed words mean this region, in whatever case, spelling or language. */
+export function namesRegion(typed: string, region: string): boolean {
+  const words = wordsOf(typed).join();
+
+  return [region, ...(PLACE_NAMES.get(region) ?? [])].some(
+    (name) => wordsOf(name).join() === words,
+  );
 }

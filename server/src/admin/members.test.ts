@@ -24,6 +24,12 @@ describe('an operator', () => {
     expect(members('find', 'jorg').stdout).toMatch(new RegExp(`^${id} .* Jörg \\[2J Huber\n$`));
   });
 
+  it('finds a member by their names in any order', () => {
+    const { id } = server.member('Łukasz Wałęsa');
+
+    expect(members('find', 'walesa', 'lukasz').stdout).toContain(id);
+  });
+
   it('grants the moderator role by id, and takes it away', async () => {
     expect(members('promote', 'Ada').stderr).toContain('No member has the id "Ada"');
 

@@ -54,12 +54,13 @@ function describeMember(member: Member): string {
 }
 
 function isCalled({ displayName }: Member, text: string): boolean {
-  const wanted = wordsOf(text).join(' ');
+  const wanted = wordsOf(text);
+  const name = wordsOf(displayName).join(' ');
 
   // Search's words hold Latin letters only.
-  if (wanted === '') return displayName.toLowerCase().includes(text.toLowerCase());
+  if (wanted.length === 0) return displayName.toLowerCase().includes(text.toLowerCase());
 
-  return wordsOf(displayName).join(' ').includes(wanted);
+  return wanted.every((word) => name.includes(word));
 }
 
 function findMembers(ctx: Context, text: string, filters: Filters): Member[] {

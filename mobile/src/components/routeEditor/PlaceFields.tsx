@@ -1,4 +1,4 @@
-import { regionsByCountry, wordsOf } from '@cengia/core/search';
+import { namesRegion, regionsByCountry, wordsOf } from '@cengia/core/search';
 import { type ReactNode, useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,9 +26,11 @@ function RegionField(): ReactNode {
       ),
     [listed],
   );
-  const isNew = typed !== '' && !known.some(({ region }) => region === typed);
-  const alike = known.filter(({ region }) =>
-    wordsOf(region).join().includes(wordsOf(typed).join()),
+  const isUnlisted = typed !== '' && !known.some(({ region }) => region === typed);
+  const isNew = isUnlisted && !known.some(({ region }) => namesRegion(typed, region));
+  const alike = known.filter(
+    ({ region }) =>
+      namesRegion(typed, region) || wordsOf(region).join().includes(wordsOf(typed).join()),
   );
 
   function choose({ region, country }: (typeof known)[number]): void {
@@ -41,7 +43,7 @@ function RegionField(): ReactNode {
   return (
     <View className="gap-2">
       <FactField name="region" remark={() => (isNew ? t('routeForm.hint.newRegion') : undefined)} />
-      {isNew && (
+      {isUnlisted && (
         <View className="flex-row flex-wrap gap-1.5">
           {alike.slice(0, REGIONS_OFFERED).map((each) => (
             <Chip

@@ -10,6 +10,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useRouteForm } from '../../hooks/useRouteForm';
 import type { CallApi } from '../../lib/api/client';
 import type { RouteFormResult } from '../../lib/routeForm/schema';
+import { type Topic, TOPICS, touches } from '../../lib/routeForm/values';
 import { RouteRow } from '../route/RouteRow';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -44,6 +45,10 @@ export function RouteEditor({ route, request, onSaved, children }: Props): React
     onSaved?.();
   });
 
+  // The field may be a screen away from the button.
+  const faulty = (Object.keys(TOPICS) as Topic[]).find((topic) => touches(topic, errors));
+  const fault = faulty && t('routeForm.fault.any', { section: t(`routeForm.topic.${faulty}`) });
+
   const footer = (
     <>
       {!online && (
@@ -53,7 +58,7 @@ export function RouteEditor({ route, request, onSaved, children }: Props): React
           message={t('routeEditor.offline')}
         />
       )}
-      <FieldError message={Object.keys(errors).length > 0 ? t('routeForm.fault.any') : error} />
+      <FieldError message={fault ?? error} />
       <Button kind="main" label={t('common.save')} disabled={!online} onPress={save} />
     </>
   );

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RouteFormResult } from '../../lib/routeForm/schema';
-import { type RouteFormValues, type Topic, TOPICS } from '../../lib/routeForm/values';
+import { type RouteFormValues, type Topic, touches } from '../../lib/routeForm/values';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -35,9 +35,9 @@ function FoldingSection({ topic, icon, Fields, startsOpen }: SectionProps): Reac
   const { errors, dirtyFields } = useFormState<RouteFormValues>();
   const [open, setOpen] = useState(startsOpen);
 
-  const changed = TOPICS[topic].some((name) => name in dirtyFields);
+  const changed = touches(topic, dirtyFields);
   // An error is never folded away.
-  if (!open && TOPICS[topic].some((name) => name in errors)) setOpen(true);
+  if (!open && touches(topic, errors)) setOpen(true);
 
   return (
     <Card className="gap-0 p-0">

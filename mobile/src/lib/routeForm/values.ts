@@ -18,6 +18,11 @@ export const TOPICS = {
 } as const;
 export type Topic = keyof typeof TOPICS;
 
+/** Whether the form's errors, or its changed fields, name one of the topic's. */
+export function touches(topic: Topic, fields: object): boolean {
+  return TOPICS[topic].some((name) => name in fields);
+}
+
 export const CLOSURE_KINDS = ['none', 'lasting', 'yearly'] as const;
 
 export interface ClosureValues {

@@ -17,6 +17,15 @@ beforeEach(async () => {
 });
 
 describe('checking in', () => {
+  it('can be undone by an id in capitals, as `uuidgen` prints it', async () => {
+    const id = aCheckIn().id.toUpperCase();
+
+    await ada.call(checkInApi.create, { body: aCheckIn({ id }) });
+    await ada.call(checkInApi.remove, { params: { id } });
+
+    expect(await ada.call(meApi.get, {})).toMatchObject({ reputation: 0 });
+  });
+
   it('counts a repeat once as a route, and twice as gain and points', async () => {
     await ada.call(checkInApi.create, { body: aCheckIn() });
     await ada.call(checkInApi.create, { body: aCheckIn() });

@@ -35,6 +35,10 @@ describe('a link opened in a browser', () => {
     });
   });
 
+  it('may end in a slash', async () => {
+    expect((await visit(`/route/${BENINI.id}/`)).body).toContain(BENINI.name);
+  });
+
   it.each([
     ['de-AT', 'In Cengia öffnen'],
     ['fr-CH, fr;q=0.9, en;q=0.5, it;q=0.8', 'Apri in Cengia'],

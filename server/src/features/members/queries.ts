@@ -1,3 +1,4 @@
+import { tidyName } from '@cengia/core/fields';
 import { DISPLAY_NAME_MAX, type Me } from '@cengia/core/members';
 import { eq } from 'drizzle-orm';
 
@@ -18,7 +19,7 @@ const userById = finderBy(users, users.id);
 /** Adds a member, who accepted the terms by signing in. */
 export function createMember(ctx: Context, id: string, name: string): void {
   const createdAt = ctx.now().toISOString();
-  const letters = Array.from(name.trim().normalize('NFC'));
+  const letters = Array.from(tidyName(name));
   const displayName = letters.slice(0, DISPLAY_NAME_MAX).join('') || NAMELESS;
 
   ctx.db

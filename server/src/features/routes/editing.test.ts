@@ -57,6 +57,19 @@ describe('a moderator', () => {
     expect(await server.guest(routeApi.get, { params: { id: body.id } })).toEqual(added);
   });
 
+  it.each([
+    ['veneto', 'Veneto'],
+    ['Carinzia', 'Kärnten'],
+    ['Trentino Alto Adige', 'Trentino-Alto Adige'],
+    ['Sicilia', 'Sicilia'],
+  ])('types the region %s, which is stored as %s', async (region, stored) => {
+    const server = await serverForTest();
+    const { call } = server.member('Mara', 'moderator');
+
+    expect((await call(routeApi.create, { body: { ...aNewRoute(), region } })).region).toBe(stored);
+    expect((await edit(server, { region })).region).toBe(stored);
+  });
+
   it('is told why changes make no sense, and the route stays as it was', async () => {
     const server = await serverForTest();
     const before = await server.guest(routeApi.get, { params });

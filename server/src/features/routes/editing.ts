@@ -1,3 +1,4 @@
+import { bundledRoutes } from '@cengia/core/catalogue';
 import { latestDay } from '@cengia/core/days';
 import {
   conflictsOf,
@@ -6,6 +7,7 @@ import {
   type RouteChanges,
   type RouteFacts,
 } from '@cengia/core/routes';
+import { namesRegion } from '@cengia/core/search';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -39,6 +41,13 @@ const NOTHING_RECORDED = {
   modelLabelled: [],
 } satisfies Partial<RouteFacts>;
 
+/** As the catalogue spells it, since filters and badges would count "veneto" as another region. */
+function spelledAsKnown(typed: string): string {
+  const known = new Set(bundledRoutes.map(({ region }) => region));
+
+  return [...known].find((region) => namesRegion(typed, region)) ?? typed;
+}
+
 /** Refuses changes that are each in range, but make no sense in the route as it would be. */
 export function checkChanges(ctx: Context, facts: RouteFacts, changes: FactChanges): void {
   const [conflict] = conflictsOf(facts, changes);
@@ -52,7 +61,7 @@ export function checkChanges(ctx: Context, facts: RouteFacts, changes: FactChang
 export function createRoute(ctx: Context, { id, ...given }: NewRoute): void {
   if (findRoute(ctx, id)) return;
 
-  const facts = { ...NOTHING_RECORDED, ...given };
+  const facts = { ...NOTHING_RECORDED, ...given, region: spelledAsKnown(given.region) };
 
   checkChanges(ctx, facts, given);
   addRoute(ctx, id, facts);
@@ -60,6 +69,7 @@ export function createRoute(ctx: Context, { id, ...given }: NewRoute): void {
 
 export function changeRoute(ctx: Context, id: string, { retired, ...changes }: RouteChanges): void {
   const route = requireRoute(ctx, id);
+  if (changes.region) changes.region = spelledAsKnown(changes.region);
 
   checkChanges(ctx, route.facts, changes);
   editRoute(ctx, id, changes);

@@ -44,7 +44,7 @@ export const routeForm = defineText({
       reason: 'Everyone will read this on the route',
     },
     fault: {
-      any: 'Check the marked fields',
+      any: 'Check the marked fields under “{{section}}”',
       metres: 'Give one figure in metres, like 2800',
       minutes: 'Write it like 2h 15 or 45 min',
       spot: 'Give a position in Europe with the latitude first, like 46.5457, 11.8249',
@@ -95,7 +95,7 @@ export const routeForm = defineText({
       reason: 'Tutti lo leggeranno nella scheda della ferrata',
     },
     fault: {
-      any: 'Controlla i campi segnati',
+      any: 'Controlla i campi segnati in «{{section}}»',
       metres: 'Scrivi un solo numero in metri, come 2800',
       minutes: 'Scrivi per esempio 2h 15 o 45 min',
       spot: 'Indica un punto in Europa, prima la latitudine, come 46.5457, 11.8249',
@@ -148,7 +148,7 @@ export const routeForm = defineText({
       reason: 'Das lesen alle beim Steig',
     },
     fault: {
-      any: 'Prüfe die markierten Felder',
+      any: 'Prüfe die markierten Felder unter „{{section}}“',
       metres: 'Gib eine Zahl in Metern an, etwa 2800',
       minutes: 'Schreib zum Beispiel 2h 15 oder 45 min',
       spot: 'Gib einen Punkt in Europa an, die Breite zuerst, etwa 46.5457, 11.8249',
