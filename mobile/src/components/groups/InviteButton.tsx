@@ -32,8 +32,8 @@ export function InviteButton({ group }: { group: Group }): ReactNode {
   async function copy(url: string): Promise<void> {
     const copied = await setStringAsync(url).catch(() => false);
 
-    if (copied) showToast(t('groups.invite.copied'));
-    else showToast(t('groups.invite.notCopied'), 'error');
+    if (copied) showToast(t('invite.copied'));
+    else showToast(t('invite.notCopied'), 'error');
   }
 
   return (
@@ -41,14 +41,14 @@ export function InviteButton({ group }: { group: Group }): ReactNode {
       <Chip
         role="button"
         icon={UserPlus}
-        label={t('groups.invite.open')}
+        label={t('invite.open')}
         selected={false}
         onPress={() => setOpen(true)}
       />
 
-      <Sheet open={open} title={t('groups.invite.title')} onClose={() => setOpen(false)}>
+      <Sheet open={open} title={t('invite.title')} onClose={() => setOpen(false)}>
         <Text tone="faint">
-          {places > 0 ? t('groups.invite.places', { count: places }) : t('groups.join.fullMessage')}
+          {places > 0 ? t('invite.places', { count: places }) : t('invite.join.fullMessage')}
         </Text>
 
         {path === null ? (
@@ -66,11 +66,7 @@ export function InviteButton({ group }: { group: Group }): ReactNode {
               label={t('lists.sharing.start')}
               onPress={() => shareLink(group.name, path)}
             />
-            <Button
-              icon={Copy}
-              label={t('groups.invite.copy')}
-              onPress={() => copy(apiUrl + path)}
-            />
+            <Button icon={Copy} label={t('invite.copy')} onPress={() => copy(apiUrl + path)} />
             {isOwner && <NewInviteButton groupId={group.id} />}
           </>
         )}

@@ -23,7 +23,7 @@ export function InviteCard({ invite }: { invite: Invite }): ReactNode {
           {invite.name}
         </Text>
         <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
-          <Note icon={UserRound} text={t('groups.join.runBy', { name: invite.ownerName })} />
+          <Note icon={UserRound} text={t('invite.join.runBy', { name: invite.ownerName })} />
           <Note icon={Users} text={t('groups.memberCount', { count: invite.memberCount })} />
         </View>
       </View>

@@ -19,12 +19,12 @@ export function InviteRefusal({ standing }: { standing: keyof typeof CODES }): R
         icon={Ban}
         tone="alarm"
         title={t(`groups.refusal.${CODES[standing]}`)}
-        message={t(`groups.join.${standing}Message`)}
+        message={t(`invite.join.${standing}Message`)}
       />
       {!account && (
         <Button
-          label={t('groups.join.ifMember')}
-          onPress={() => askToSignIn({ reason: t('groups.join.ifMember') })}
+          label={t('invite.join.ifMember')}
+          onPress={() => askToSignIn({ reason: t('invite.join.ifMember') })}
         />
       )}
     </>

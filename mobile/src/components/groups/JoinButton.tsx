@@ -24,12 +24,12 @@ export function JoinButton({ inviteCode, invite }: Props): ReactNode {
   const failure = request?.state === 'failed' ? request.error : null;
 
   const action = (): Promise<void> => join(invite);
-  const signInFirst = (): void => askToSignIn({ reason: t('groups.join.signInReason'), action });
+  const signInFirst = (): void => askToSignIn({ reason: t('invite.join.signInReason'), action });
 
   return (
     <>
       <FieldError message={failure && describeRefusal(t, failure)} />
-      {request && !failure && <Note icon={CloudUpload} text={t('groups.join.waiting')} />}
+      {request && !failure && <Note icon={CloudUpload} text={t('invite.join.waiting')} />}
       <Button
         kind="main"
         label={t('groups.write.joinGroup')}

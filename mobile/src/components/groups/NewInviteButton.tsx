@@ -18,9 +18,9 @@ export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode
 
   async function renew(): Promise<void> {
     const confirmed = await askToConfirm({
-      title: t('groups.invite.renewTitle'),
-      message: t('groups.invite.renewMessage'),
-      confirmLabel: t('groups.invite.renew'),
+      title: t('invite.renewTitle'),
+      message: t('invite.renewMessage'),
+      confirmLabel: t('invite.renew'),
       destructive: true,
     });
     if (!confirmed) return;
@@ -28,13 +28,13 @@ export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode
     await attempt(async () => {
       await call(groupApi.renewInvite, { params: { id } });
       await session.account?.sync.aheadOfUploads();
-      showToast(t('groups.invite.renewed'));
+      showToast(t('invite.renewed'));
     });
   }
 
   return (
     <>
-      <Button icon={RefreshCw} label={t('groups.invite.renew')} onPress={renew} />
+      <Button icon={RefreshCw} label={t('invite.renew')} onPress={renew} />
       <FieldError message={error} />
     </>
   );

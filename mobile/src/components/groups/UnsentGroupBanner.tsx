@@ -8,11 +8,5 @@ import { Banner } from '../ui/Banner';
 export function UnsentGroupBanner(): ReactNode {
   const { t } = useTranslation();
 
-  return (
-    <Banner
-      icon={CloudUpload}
-      title={t('common.needsSignal')}
-      message={t('groups.invite.notYet')}
-    />
-  );
+  return <Banner icon={CloudUpload} title={t('common.needsSignal')} message={t('invite.notYet')} />;
 }

@@ -5,6 +5,7 @@ import { useFirstFound } from '../../hooks/useFirstFound';
 import { useRecords } from '../../hooks/useRecords';
 import { MembersOnly } from '../auth/MembersOnly';
 import { type KeptList, WithList } from '../lists/WithList';
+import { GroupNotFound } from './GroupNotFound';
 
 export interface JoinedGroup extends KeptList {
   group: Group;
@@ -25,7 +26,7 @@ export function WithGroup({ id, screen: GroupPage, isForm }: Props): ReactNode {
 
   return (
     <MembersOnly>
-      <WithList id={id} isForm={isForm}>
+      <WithList id={id} isForm={isForm} otherwise={<GroupNotFound />}>
         {(kept) => group && <GroupPage group={group} {...kept} />}
       </WithList>
     </MembersOnly>

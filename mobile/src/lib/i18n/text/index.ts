@@ -11,6 +11,7 @@ import { emergency } from './emergency';
 import { facts } from './facts';
 import { groups } from './groups';
 import { inbox } from './inbox';
+import { invite } from './invite';
 import { lists } from './lists';
 import { lock } from './lock';
 import { logbook } from './logbook';
@@ -49,6 +50,7 @@ export const areas = {
   facts,
   groups,
   inbox,
+  invite,
   lists,
   lock,
   logbook,
