@@ -1,3 +1,5 @@
+import { routeApi } from '@cengia/core/routes';
+
 import { BENINI, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 import { field } from './support/forms';
@@ -88,4 +90,22 @@ test('a recorded time is filled in, and typed times are kept for their route', a
 
   await phone.open(`/route/${TRIDENTINA.id}/daylight`);
   await expect(field(phone, 'Approach')).toHaveValue('');
+});
+
+test('a winter closure counts from the planned day, and not from today', async ({
+  phone,
+  server,
+}) => {
+  const closure = { reason: 'Test winter', checkedOn: '2025-10-01', from: '11-01', until: '05-15' };
+  const flag = phone.text('Closed · checked 1 Oct 2025');
+  const mara = server.member('Mara', 'moderator');
+  await mara.call(routeApi.edit, { params: TRIDENTINA, body: { closure } });
+
+  await phone.page.clock.setSystemTime('2025-10-31T09:30:00Z');
+  await phone.open(`/route/${TRIDENTINA.id}/daylight`);
+  await expect(phone.text(/^Closed every year/)).toBeVisible();
+  await expect(flag).toBeHidden();
+
+  await phone.page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await expect(flag).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOutingForm } from '../../hooks/useOutingForm';
 import { useToday } from '../../hooks/useToday';
-import { ClosureBanner } from '../route/Closure';
+import { ClosureBanner, ClosureNote } from '../route/Closure';
 import { RouteRow } from '../route/RouteRow';
 import { DayField } from '../ui/DayField';
 import { Screen } from '../ui/Screen';
@@ -26,7 +26,7 @@ export function DaylightScreen({ route }: { route: Route }): ReactNode {
   return (
     <Screen title={t('daylight.title')}>
       <RouteRow route={{ ...route, closure: null }} />
-      {route.closure && <ClosureBanner closure={route.closure} />}
+      {route.closure && <ClosureBanner closure={route.closure} on={day} />}
 
       <DayField
         label={t('daylight.day')}
@@ -43,6 +43,7 @@ export function DaylightScreen({ route }: { route: Route }): ReactNode {
       {daylight ? (
         <>
           <OutingFields route={route} control={control} />
+          {route.closure && <ClosureNote closure={route.closure} on={day} />}
           <PlanCard daylight={daylight} outing={outing} />
         </>
       ) : (

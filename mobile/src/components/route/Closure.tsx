@@ -10,11 +10,18 @@ import { closureText } from '../../lib/i18n/closureText';
 import { Banner } from '../ui/Banner';
 import { Note } from '../ui/Note';
 
+interface Props {
+  closure: Closure;
+  /** The day that is being planned, where it may not be today. */
+  on?: string;
+}
+
 /** One line for a row or a card, while the closure is in force. */
-export function ClosureNote({ closure }: { closure: Closure }): ReactNode {
+export function ClosureNote({ closure, on }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!isClosedOn(closure, useToday())) return null;
+  const today = useToday();
+  if (!isClosedOn(closure, on ?? today)) return null;
 
   const text = t('route.closure.short', { day: format.day(closure.checkedOn) });
 
@@ -22,10 +29,11 @@ export function ClosureNote({ closure }: { closure: Closure }): ReactNode {
 }
 
 /** The whole closure. A yearly one shows out of season too, for those who plan ahead. */
-export function ClosureBanner({ closure }: { closure: Closure }): ReactNode {
+export function ClosureBanner({ closure, on }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const closed = isClosedOn(closure, useToday());
+  const today = useToday();
+  const closed = isClosedOn(closure, on ?? today);
 
   return (
     <Banner
