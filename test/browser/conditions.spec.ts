@@ -1,3 +1,4 @@
+import { blockApi } from '@cengia/core/blocks';
 import { checkInApi } from '@cengia/core/checkins';
 import { conditionApi } from '@cengia/core/conditions';
 import type { Locator } from '@playwright/test';
@@ -39,7 +40,7 @@ test('a guest sees a month of conditions, with a hazard above the fair days', as
 
   await openInLateJuly(server, phone);
   await expect(reports(phone)).toHaveText([/Yesterday.*Dry/, /3 days ago/, /6 days ago/]);
-  await expect(phone.text('Damaged cable')).toBeVisible();
+  await expect(phone.text('Damaged cable')).toBeInViewport();
   await expect(phone.text('Latest report: 30 days ago')).toBeVisible();
 
   await phone.button('Show earlier reports').click();
@@ -74,6 +75,20 @@ test('a member who turned back posts with no signal, and later deletes it', asyn
   await phone.button('Delete').click();
   await expect(phone.text('No recent reports')).toBeVisible();
   await expect.poll(published).toEqual([]);
+});
+
+test('a block hides the reporter, and not their hazard', async ({ server, phone }) => {
+  const ben = server.member('Ben');
+  const body = aConditionReport({ date: '2025-07-30', conditions: ['rockfall'] });
+  await ben.call(conditionApi.create, { body });
+  await server.member('Ada').call(blockApi.create, { body: { blockedId: ben.id } });
+
+  await phone.signIn('Ada');
+  await openInLateJuly(server, phone);
+
+  await expect(phone.text('Rockfall')).toBeVisible();
+  await expect(phone.button('Report conditions')).toBeVisible();
+  await expect(phone.text(/^(Ben|No recent reports)$/)).toBeHidden();
 });
 
 test('conditions that did not load are not shown as no reports', async ({ phone }) => {

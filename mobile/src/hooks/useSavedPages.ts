@@ -20,14 +20,13 @@ interface SavedPages<Data> {
 }
 
 /** A route's tips or conditions: live where the server answers, and else as they were saved. */
-export function useSavedPages<Name extends Collection>(
+export function useLiveOrSaved<Name extends Collection>(
   name: Name,
   routeId: string,
 ): SavedPages<Reply<EndpointOf<Name>>> {
   type Data = Reply<EndpointOf<Name>>;
 
   const { packs } = useRuntime();
-  const route = useCatalogue().byId.get(routeId);
   const endpoint = COLLECTIONS[name];
   const input = { params: { id: routeId }, query: {} } as Sent<EndpointOf<Name>>;
   const query = useRemotePages(endpoint, input);
@@ -50,9 +49,22 @@ export function useSavedPages<Name extends Collection>(
     queryFn: savedAt ? readCopy : skipToken,
   });
 
-  useEffect(() => {
-    if (route && query.dataUpdatedAt > 0) void packs.freshen(route, name);
-  }, [packs, route, name, query.dataUpdatedAt]);
-
   return !query.data && copy ? { query, data: copy, savedAt } : { query, data: query.data };
+}
+
+/** The same for the one list that shows them, which also keeps a pack's copy fresh. */
+export function useSavedPages<Name extends Collection>(
+  name: Name,
+  routeId: string,
+): SavedPages<Reply<EndpointOf<Name>>> {
+  const { packs } = useRuntime();
+  const route = useCatalogue().byId.get(routeId);
+  const pages = useLiveOrSaved(name, routeId);
+  const { dataUpdatedAt } = pages.query;
+
+  useEffect(() => {
+    if (route && dataUpdatedAt > 0) void packs.freshen(route, name);
+  }, [packs, route, name, dataUpdatedAt]);
+
+  return pages;
 }

@@ -1,12 +1,13 @@
 import {
   type ConditionReport,
   firstRecentDay,
+  hazardsIn,
   newestFirst,
   type Sighting,
 } from '@cengia/core/conditions';
 
-import { useBlocks } from './useBlocks';
 import { useMe, useRecords } from './useRecords';
+import { useLiveOrSaved } from './useSavedPages';
 import { useToday } from './useToday';
 
 /** The member's own come from the phone, so that they show with no signal and before they are sent. */
@@ -30,10 +31,16 @@ function useOwnSightings(routeId: string): Sighting[] {
 export function useSightings(routeId: string, published: Sighting[] = []): Sighting[] {
   const me = useMe();
   const own = useOwnSightings(routeId);
-  const { isBlocked } = useBlocks();
   const since = firstRecentDay(useToday());
 
-  const others = published.filter(({ author }) => author.id !== me?.id && !isBlocked(author.id));
+  const others = published.filter(({ author }) => author.id !== me?.id);
 
   return [...own, ...others].filter(({ date }) => date >= since).sort(newestFirst);
+}
+
+/** Whoever reported them: a block must not hide a damaged cable. */
+export function useHazards(routeId: string): ReturnType<typeof hazardsIn> {
+  const { data } = useLiveOrSaved('conditions', routeId);
+
+  return hazardsIn(useSightings(routeId, data && [...data.items, ...data.hazards]));
 }

@@ -1,16 +1,16 @@
-import { hazardsIn, type Sighting } from '@cengia/core/conditions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAge } from '../../hooks/useAge';
+import { useHazards } from '../../hooks/useSightings';
 import { Banner } from '../ui/Banner';
 import { conditionIcons } from './conditionIcons';
 
-export function HazardBanners({ sightings }: { sightings: Sighting[] }): ReactNode {
+export function HazardBanners({ routeId }: { routeId: string }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
 
-  return hazardsIn(sightings).map(({ hazard, date }) => (
+  return useHazards(routeId).map(({ hazard, date }) => (
     <Banner
       key={hazard}
       icon={conditionIcons[hazard]}

@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAsMember } from '../../hooks/useAsMember';
+import { useBlocks } from '../../hooks/useBlocks';
 import { useSavedPages } from '../../hooks/useSavedPages';
-import { useSightings } from '../../hooks/useSightings';
+import { useHazards, useSightings } from '../../hooks/useSightings';
 import { SavedStatus } from '../packs/SavedStatus';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Placeholders } from '../ui/Placeholders';
 import { MoreButton } from '../ui/Remote';
 import { Text } from '../ui/Text';
-import { HazardBanners } from './HazardBanners';
 import { SightingRow } from './SightingRow';
 
 const SHOWN_AT_FIRST = 3;
@@ -23,15 +23,18 @@ const SHOWN_AT_FIRST = 3;
 export function RecentConditions({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const asMember = useAsMember();
+  const { isBlocked } = useBlocks();
   const [unfolded, setUnfolded] = useState(false);
 
   const { query, data, savedAt } = useSavedPages('conditions', route.id);
-  const sightings = useSightings(route.id, data?.items);
-  const withHazards = useSightings(route.id, data && [...data.items, ...data.hazards]);
+  const sightings = useSightings(route.id, data?.items).filter(
+    ({ author }) => !isBlocked(author.id),
+  );
+  const hazards = useHazards(route.id);
 
   const shown = unfolded ? sightings : sightings.slice(0, SHOWN_AT_FIRST);
   // Until the server has answered, nobody knows that there are none.
-  const noneReported = data?.next === null && withHazards.length === 0;
+  const noneReported = data?.next === null && sightings.length + hazards.length === 0;
 
   function report(): void {
     asMember(t('conditions.signInReason'), () => router.push(`/route/${route.id}/conditions`));
@@ -47,7 +50,6 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
       ) : (
         <SavedStatus query={query} savedAt={savedAt} />
       )}
-      <HazardBanners sightings={withHazards} />
 
       {shown.length > 0 && (
         <View role="list" aria-label={t('conditions.reports')} className="gap-2.5">

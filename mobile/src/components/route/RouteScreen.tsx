@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { useShareLink } from '../../hooks/useSharing';
 import { goBack } from '../../utils/goBack';
+import { HazardBanners } from '../conditions/HazardBanners';
 import { OwnSuggestions } from '../corrections/OwnSuggestions';
 import { FavouriteButton } from '../lists/FavouriteButton';
 import { HeaderPhoto } from '../photos/HeaderPhoto';
@@ -60,6 +61,8 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
       )}
       {route.closure && <ClosureBanner closure={route.closure} />}
       <RouteActions route={route} />
+      {/* Below the buttons, which would otherwise jump as these load. */}
+      <HazardBanners routeId={route.id} />
       <OwnSuggestions route={route} />
       <AccessCard route={route} />
       <FurtherDown>
