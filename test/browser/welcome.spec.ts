@@ -61,6 +61,9 @@ test('a guest gets to tick routes at first sign-in, and then their action goes o
   await phone.chooseAccount('Nina');
 
   await expect(phone.text(IMPORT_TITLE)).toBeVisible();
+  await phone.page.getByRole('searchbox').fill(TRIDENTINA.name);
+  await expect(phone.text('Your check-in follows next')).toBeVisible();
+  await expect(phone.page.getByRole('checkbox', { name: TRIDENTINA.name })).toBeHidden();
   await phone.button('Skip this step').click();
 
   await expect(phone.button('Save check-in')).toBeVisible();

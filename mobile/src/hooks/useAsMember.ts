@@ -2,11 +2,15 @@ import { askToSignIn } from '../store/signInRequest';
 import { useRuntime } from './useRuntime';
 
 /** Runs an action at once for a member. A guest is told why to sign in, and it goes on after. */
-export function useAsMember(): (reason: string, action: () => unknown) => void {
+export function useAsMember(): (
+  reason: string,
+  action: () => unknown,
+  routeToLog?: string,
+) => void {
   const { session } = useRuntime();
 
-  return (reason, action) => {
+  return (reason, action, routeToLog) => {
     if (session.account) action();
-    else askToSignIn({ reason, action });
+    else askToSignIn({ reason, action, routeToLog });
   };
 }

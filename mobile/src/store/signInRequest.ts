@@ -5,6 +5,8 @@ interface SignInRequest {
   reason: string;
   /** What the guest was about to do. */
   action?: () => unknown;
+  /** The route that they were about to check in, which the welcome must not log as well. */
+  routeToLog?: string;
 }
 
 /** The request stays after it closes, so that its words do while the sheet slides away. */
@@ -18,5 +20,5 @@ export function askToSignIn(request: SignInRequest): void {
 }
 
 export function closeSignInRequest(): void {
-  useSignInRequest.setState({ open: false });
+  useSignInRequest.setState({ open: false, routeToLog: undefined });
 }

@@ -14,8 +14,12 @@ export function SignInSheet(): ReactNode {
   const afterWelcome = useAfterWelcome();
 
   function goOn(): void {
-    closeSignInRequest();
-    if (action) afterWelcome(action);
+    useSignInRequest.setState({ open: false });
+
+    afterWelcome(() => {
+      closeSignInRequest();
+      action?.();
+    });
   }
 
   return (

@@ -15,7 +15,7 @@ export function RouteActions({ route }: { route: Route }): ReactNode {
   const asMember = useAsMember();
 
   function checkIn(): void {
-    asMember(t('logbook.signInReason'), () => router.push(`/route/${route.id}/check-in`));
+    asMember(t('logbook.signInReason'), () => router.push(`/route/${route.id}/check-in`), route.id);
   }
 
   return (

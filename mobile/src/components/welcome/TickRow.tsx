@@ -1,11 +1,15 @@
 import type { Route } from '@cengia/core/routes';
 import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSignInRequest } from '../../store/signInRequest';
 import { RouteRow, RouteSummary } from '../route/RouteRow';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Note } from '../ui/Note';
 import { Touch } from '../ui/Touch';
 
 interface Props {
@@ -17,7 +21,16 @@ interface Props {
 }
 
 export function TickRow({ route, ticked, timesClimbed, onToggle }: Props): ReactNode {
-  if (timesClimbed) return <RouteRow route={route} timesClimbed={timesClimbed} />;
+  const { t } = useTranslation();
+  const isLoggedNext = useSignInRequest(({ routeToLog }) => routeToLog === route.id);
+
+  if (timesClimbed || isLoggedNext) {
+    return (
+      <RouteRow route={route} timesClimbed={timesClimbed}>
+        {isLoggedNext && <Note icon={Flag} tone="pine" text={t('welcome.import.loggedNext')} />}
+      </RouteRow>
+    );
+  }
 
   const box = ticked ? 'border-pine bg-pine' : 'border-faint';
 

@@ -27,6 +27,7 @@ export const welcome = defineText({
       title: 'Which have you climbed?',
       message:
         'Tick the routes that you have already done. They count for your statistics and badges, but not for the rankings.',
+      loggedNext: 'Your check-in follows next',
       noMatch: 'No route by that name',
       noMatchMessage: 'Try the mountain group, the town or the region.',
       none: 'Skip this step',
@@ -63,6 +64,7 @@ export const welcome = defineText({
       title: 'Quali hai già salito?',
       message:
         'Spunta le ferrate che hai già fatto. Contano per statistiche e distintivi, ma non per le classifiche.',
+      loggedNext: 'La registri subito dopo',
       noMatch: 'Nessuna ferrata con questo nome',
       noMatchMessage: 'Prova con il gruppo montuoso, il comune o la regione.',
       none: 'Salta questo passaggio',
@@ -86,7 +88,7 @@ export const welcome = defineText({
     log: {
       title: 'Eintragen ohne Empfang',
       message: 'Auf der Hütte zweimal tippen, fertig. Gesendet wird, sobald du wieder Netz hast.',
-      fact: 'Tourenbuch und Listen gehen offline',
+      fact: 'Tourenbuch und Listen funktionieren offline',
     },
     share: {
       title: 'In guter Gesellschaft',
@@ -99,6 +101,7 @@ export const welcome = defineText({
       title: 'Welche kennst du schon?',
       message:
         'Hake die Steige ab, die du schon gegangen bist. Sie zählen für Statistik und Abzeichen, aber nicht für die Ranglisten.',
+      loggedNext: 'Diesen trägst du gleich ein',
       noMatch: 'Kein Steig mit diesem Namen',
       noMatchMessage: 'Versuche es mit Gebirgsgruppe, Ort oder Region.',
       none: 'Schritt überspringen',
