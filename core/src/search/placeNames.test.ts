@@ -28,6 +28,28 @@ it.each(['Südtirol', 'suedtirol', 'South Tyrol'])('keeps Trentino out of %s', (
   expect(found(query, 'municipality')).not.toContain('Arco');
 });
 
+it.each([
+  ['Austria', 'AT'],
+  ['Österreich', 'AT'],
+  ['Schweiz', 'CH'],
+  ['Germany', 'DE'],
+  ['Italia', 'IT'],
+])('finds every route of %s', (query, code) => {
+  const there = bundledRoutes.filter(({ country }) => country === code);
+
+  expect(index.search(query).filter(({ country }) => country === code)).toHaveLength(there.length);
+});
+
+it('does not bring a whole country for the first letters of its name', () => {
+  expect(index.search('schwe').length).toBeLessThan(index.search('Schweiz').length / 4);
+});
+
+it('finds a massif under its German name', () => {
+  expect(index.search('Rosengarten')).toEqual(
+    expect.arrayContaining(bundledRoutes.filter(({ massif }) => massif === 'Catinaccio')),
+  );
+});
+
 it('finds Tyrol on both sides of the border', () => {
   expect(found('Tyrol', 'region')).toEqual(['Tirol', 'Trentino-Alto Adige']);
 });

@@ -1,5 +1,12 @@
 // What people call a place in English, Italian and German. Model-labelled, and never shown.
 
+export const COUNTRY_NAMES: Record<string, string[]> = {
+  IT: ['Italy', 'Italia', 'Italien'],
+  AT: ['Austria', 'Österreich'],
+  CH: ['Switzerland', 'Svizzera', 'Schweiz'],
+  DE: ['Germany', 'Germania', 'Deutschland'],
+};
+
 const REGIONS: Record<string, string[]> = {
   Abruzzo: ['Abruzzen'],
   Basilicata: ['Basilikata'],
@@ -98,13 +105,29 @@ const DOLOMITES = [
   'Tofane',
 ];
 
-function allKnownAs(places: string[], names: string[]): [string, string[]][] {
-  return places.map((place) => [place, names]);
+const MASSIFS: Record<string, string[]> = {
+  Catinaccio: ['Rosengarten'],
+  'Dolomiti di Braies': ['Pragser'],
+  'Dolomiti di Sesto': ['Sextner', 'Sexten'],
+  'Gruppo di Tessa': ['Texelgruppe'],
+  'Monte Bianco': ['Mont Blanc'],
+  'Odle-Puez': ['Geisler'],
+  'Ortles-Cevedale': ['Ortler'],
+  Sassolungo: ['Langkofel'],
+  Sciliar: ['Schlern'],
+};
+
+function otherNamesOf(place: string): string[] {
+  return [
+    ...(REGIONS[place] ?? MASSIFS[place] ?? []),
+    ...(SOUTH_TYROL.includes(place) ? ['South Tyrol', 'Sudtirolo', 'Südtirol'] : []),
+    ...(DOLOMITES.includes(place) ? ['Dolomites', 'Dolomiti', 'Dolomiten'] : []),
+  ];
 }
 
+const PLACES = [...Object.keys({ ...REGIONS, ...MASSIFS }), ...SOUTH_TYROL, ...DOLOMITES];
+
 /** For a region, municipality or massif of the catalogue: the other names that find its routes. */
-export const PLACE_NAMES: ReadonlyMap<string, string[]> = new Map([
-  ...Object.entries(REGIONS),
-  ...allKnownAs(SOUTH_TYROL, ['South Tyrol', 'Sudtirolo', 'Südtirol']),
-  ...allKnownAs(DOLOMITES, ['Dolomites', 'Dolomiti', 'Dolomiten']),
-]);
+export const PLACE_NAMES: ReadonlyMap<string, string[]> = new Map(
+  PLACES.map((place) => [place, otherNamesOf(place)]),
+);

@@ -1,6 +1,6 @@
 import type { Route } from '../routes';
 import { wordsOf } from './fold';
-import { PLACE_NAMES } from './placeNames';
+import { COUNTRY_NAMES, PLACE_NAMES } from './placeNames';
 import { Vocabulary } from './vocabulary';
 
 /** What is typed beyond this many characters is not read. */
@@ -33,7 +33,7 @@ function positionsByText(routes: readonly Route[]): Map<string, Positions> {
   return positions;
 }
 
-/** Finds routes by their names, massif, municipality and region, and those places' other names. */
+/** Finds routes by their names, massif, municipality, region and country, in three languages. */
 export class RouteIndex {
   private readonly folded = new Map<string, string[]>();
   private readonly byPhrase = new Map<string, Positions[]>();
@@ -62,6 +62,13 @@ export class RouteIndex {
     });
 
     this.vocabulary = new Vocabulary(this.byWord.keys());
+
+    // After the vocabulary, so that it takes a country's whole name to bring all of its routes.
+    for (const [code, names] of Object.entries(COUNTRY_NAMES)) {
+      const positions = [...routes.keys()].filter((position) => routes[position]?.country === code);
+
+      for (const word of names.flatMap(fold)) append(this.byWord, word, positions);
+    }
   }
 
   /**
@@ -77,9 +84,15 @@ export class RouteIndex {
     const telling = typed.filter((word) => !GENERIC_WORDS.has(word));
     const words = telling.length > 0 ? telling : typed;
 
-    const found = this.withOneOfEach(words.map((word) => this.vocabulary.startingWith(word)));
+    const found = this.withOneOfEach(words.map((word) => this.matching(word)));
 
     return found.length > 0 ? this.exactNamesFirst(found, query) : this.withTypos(words);
+  }
+
+  private matching(typed: string): string[] {
+    const words = this.vocabulary.startingWith(typed);
+
+    return this.byWord.has(typed) && !words.includes(typed) ? [typed, ...words] : words;
   }
 
   /** The slip is mostly in a word that nothing starts with, so the others are first taken as typed. */
@@ -88,7 +101,7 @@ export class RouteIndex {
 
     const found = this.withOneOfEach(
       words.map((word) => {
-        const asTyped = this.vocabulary.startingWith(word);
+        const asTyped = this.matching(word);
 
         return asTyped.length > 0 ? asTyped : nearly(word);
       }),
