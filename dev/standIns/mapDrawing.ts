@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { GLIDE_MS, paddingFor, ZOOM_LIMITS } from '@cengia/mobile/src/lib/map/framing';
+import { CHOSEN_LIFT, GLIDE_MS, paddingFor, ZOOM_LIMITS } from '@cengia/mobile/src/lib/map/framing';
 import { MARKERS_ID } from '@cengia/mobile/src/lib/map/overlays';
 import { answerTap, type TappedMap } from '@cengia/mobile/src/lib/map/tap';
 import type { Bounds } from '@cengia/mobile/src/lib/services/map';
@@ -111,7 +111,7 @@ export class MapDrawing {
     const tapped: TappedMap = {
       markersIn: ({ properties }, count) =>
         source.getClusterLeaves(properties?.cluster_id, count, 0),
-      centreOn: (center) => map.easeTo({ center, duration: GLIDE_MS }),
+      centreOn: (center) => map.easeTo({ center, offset: [0, -CHOSEN_LIFT], duration: GLIDE_MS }),
       fit: (bounds) => this.fit(bounds),
       choose: (routeIds) => this.scene.onChoose?.(routeIds),
     };

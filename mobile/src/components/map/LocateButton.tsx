@@ -11,7 +11,7 @@ import { showToast } from '../../store/toasts';
 import { IconButton } from '../ui/IconButton';
 
 /** In degrees: the valleys within a short drive. */
-const NEARBY = 0.2;
+const NEARBY = 0.17;
 
 export function LocateButton({ onMove }: { onMove: (bounds: Bounds) => void }): ReactNode {
   const { t } = useTranslation();

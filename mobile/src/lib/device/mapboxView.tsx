@@ -4,7 +4,7 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
 import { usePalette, useThemeName } from '../../theme/usePalette';
-import { GLIDE_MS, paddingFor, ZOOM_LIMITS } from '../map/framing';
+import { CHOSEN_LIFT, GLIDE_MS, paddingFor, ZOOM_LIMITS } from '../map/framing';
 import { MARKERS_ID, overlaysFor } from '../map/overlays';
 import { answerTap, type TappedMap } from '../map/tap';
 import type { Bounds, MapViewProps } from '../services/map';
@@ -22,6 +22,7 @@ const FONTS = {
 };
 
 const GLIDE: CameraStop = { animationMode: 'easeTo', animationDuration: GLIDE_MS };
+const LIFTED = { paddingTop: 0, paddingRight: 0, paddingBottom: 2 * CHOSEN_LIFT, paddingLeft: 0 };
 const FILL = { flex: 1 };
 
 function fitting([west, south, east, north]: Bounds, covered: MapViewProps['covered']): CameraStop {
@@ -53,7 +54,7 @@ export function MapboxView(props: MapViewProps): ReactNode {
       markersIn: async (cluster, count) =>
         ((await source.getClusterLeaves(cluster, count, 0)) as FeatureCollection).features,
       centreOn: ({ lat, lng }) =>
-        camera.current?.setCamera({ centerCoordinate: [lng, lat], ...GLIDE }),
+        camera.current?.setCamera({ centerCoordinate: [lng, lat], padding: LIFTED, ...GLIDE }),
       fit,
       choose: (routeIds) => props.onChoose?.(routeIds),
     };

@@ -3,13 +3,19 @@ import type { Spot } from '@cengia/core/search';
 import type { Bounds, MapViewProps } from '../services/map';
 
 /** With the margin around them, these show the whole country. */
-export const ITALY: Bounds = [7.7, 36.6, 17.4, 47.1];
+export const ITALY: Bounds = [7.7, 38.1, 16.15, 47.1];
 
 export const ZOOM_LIMITS = { min: 3, max: 17 };
 export const GLIDE_MS = 500;
 
+/** A tapped marker goes this far above the middle, where its card leaves it free on a small phone. */
+export const CHOSEN_LIFT = 100;
+
 /** Room for a marker that stands on the edge of the bounds. */
 const MARGIN = 40;
+
+/** What more it takes to clear the buttons that float over a map with controls. */
+const BUTTONS = { right: 40, bottom: 64 };
 
 /** The box that holds the spots, and reaches at least so many degrees from its middle. */
 export function boundsAround(spots: readonly Spot[], leastReach: number): Bounds {
@@ -27,12 +33,14 @@ export function boundsAround(spots: readonly Spot[], leastReach: number): Bounds
 }
 
 export function paddingFor(
-  covered: MapViewProps['covered'] = { top: 0, bottom: 0 },
+  covered: MapViewProps['covered'],
 ): Record<'top' | 'right' | 'bottom' | 'left', number> {
+  if (!covered) return { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
+
   return {
     top: covered.top + MARGIN,
-    right: MARGIN,
-    bottom: covered.bottom + MARGIN,
+    right: BUTTONS.right + MARGIN,
+    bottom: Math.max(covered.bottom, BUTTONS.bottom) + MARGIN,
     left: MARGIN,
   };
 }
