@@ -73,6 +73,11 @@ test('with location refused, the map says so and a fruitless search can be clear
   await searchFor(phone, 'kilimanjaro');
   await expect(phone.text('No routes match; clear filters')).toBeVisible();
 
+  await phone.page.getByRole('checkbox', { name: /^K1/ }).click();
+  await phone.button('Clear filters').click();
+  await expect(phone.page.getByRole('checkbox', { name: /^K1/ })).not.toBeChecked();
+  await expect(phone.page.getByRole('searchbox')).toHaveValue('kilimanjaro');
+
   await phone.button('Clear filters').click();
   await expect(phone.text('753 routes · by name')).toBeVisible();
 });

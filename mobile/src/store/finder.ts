@@ -1,4 +1,4 @@
-import { NO_FILTERS, type RouteFilters, type RouteOrder } from '@cengia/core/search';
+import { countFilters, NO_FILTERS, type RouteFilters, type RouteOrder } from '@cengia/core/search';
 import { create } from 'zustand';
 
 import type { MapTrouble } from '../lib/services/map';
@@ -54,8 +54,12 @@ export function clearFilter(name: keyof RouteFilters): void {
   changeFilters({ [name]: NO_FILTERS[name] });
 }
 
+/** The typed words go only once there is no filter left to blame. */
 export function clearFinder(): void {
-  useFinder.setState(EVERY_ROUTE);
+  useFinder.setState(({ query, filters, only }) => ({
+    ...EVERY_ROUTE,
+    query: only || countFilters(filters) > 0 ? query : '',
+  }));
 }
 
 export function showOnly(only: RouteChoice): void {
