@@ -178,3 +178,18 @@ test("a member's blocks hold in saved tips, and their packs leave with them", as
   await expect(phone.text(tower.name)).toBeVisible();
   await expect(phone.text('Hut week')).toBeHidden();
 });
+
+test('deleting a list removes what was saved for it', async ({ phone, server }) => {
+  const id = await makeList(server.member('Ada'), [tower.id]);
+  await phone.signIn('Ada');
+  await phone.launch(`/list/${id}`);
+  await save(phone);
+
+  await phone.button('More').click();
+  await phone.button('Delete list').click();
+  await phone.button('Delete').click();
+  await expect(phone.text('List deleted')).toBeVisible();
+
+  await phone.launch('/offline');
+  await expect(phone.text('Nothing saved yet')).toBeVisible();
+});

@@ -6,15 +6,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAskToDelete } from '../../hooks/useAskToDelete';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useWrite } from '../../hooks/useWrite';
 import { showToast } from '../../store/toasts';
 import { goBack } from '../../utils/goBack';
 import { MenuButton } from '../ui/MenuButton';
 import type { KeptList } from './WithList';
 
-export function ListMenu({ list: { id, name }, items }: KeptList): ReactNode {
+export function ListMenu({ list: { id, name, ownerId }, items }: KeptList): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
+  const { packs } = useRuntime();
   const askToDelete = useAskToDelete('lists');
 
   async function remove(): Promise<void> {
@@ -22,7 +24,10 @@ export function ListMenu({ list: { id, name }, items }: KeptList): ReactNode {
 
     // First, or the screen would go looking for the list on the server.
     goBack();
-    if (await write({ kind: 'removeList', payload: { id } })) showToast(t('lists.deleted'));
+    if (!(await write({ kind: 'removeList', payload: { id } }))) return;
+
+    await packs.remove(ownerId, id);
+    showToast(t('lists.deleted'));
   }
 
   return (
