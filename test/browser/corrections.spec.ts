@@ -73,7 +73,7 @@ test('a double tap on Accept does not accept the next correction too', async ({
   await expect(phone.button('Accept')).toHaveCount(1);
   expect(await server.guest(routeApi.get, { params: TRIDENTINA })).toMatchObject({
     durationMin: 135,
-    gainM: TRIDENTINA.gainM,
+    gainM: 510,
   });
 });
 

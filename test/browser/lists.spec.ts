@@ -110,7 +110,8 @@ test('a held row stays, though a sync has removed its route', async ({ phone, se
   const ada = server.member('Ada');
   const list = await makeList(ada, 'Summer', [TRIDENTINA.id, BENINI.id, SOSAT]);
   await phone.signIn('Ada');
-  await phone.launch(`/list/${list.id}`);
+  await phone.tab('Lists').click();
+  await phone.button(/^Summer/).click();
   await phone.button('More').click();
   await phone.button('Reorder routes').click();
 
@@ -119,7 +120,7 @@ test('a held row stays, though a sync has removed its route', async ({ phone, se
   await expect(page.locator(DIMMED)).toHaveCount(2);
 
   await phone.setOffline(true);
-  await ada.call(listItemApi.remove, { params: { listId: list.id, routeId: TRIDENTINA.id } });
+  await ada.call(listItemApi.remove, { params: { id: list.id, routeId: TRIDENTINA.id } });
   await Promise.all([page.waitForResponse(/\/sync/), phone.setOffline(false)]);
   await page.waitForTimeout(STORING_MS);
   await expect(page.getByTestId('drag-handle')).toHaveCount(3);

@@ -1,7 +1,8 @@
+import { checkInApi } from '@cengia/core/checkins';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 
-import { TRIDENTINA } from '../support/factories';
+import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { aReview, aTip, reputationOf } from '../support/posts';
 import { expect, test } from './support/fixtures';
 
@@ -90,4 +91,14 @@ test("a blocked member's tip goes, and is back once they are unblocked", async (
   await phone.open(ROUTE_PAGE);
   await phone.tab('Tips').click();
   await expect(phone.text(tip.text)).toBeVisible();
+});
+
+test("a review starts from the stars of the member's check-in", async ({ phone, server }) => {
+  await server.member('Ada').call(checkInApi.create, { body: aCheckIn({ rating: 4 }) });
+  await phone.signIn('Ada');
+  await expect(phone.figure('Routes')).toHaveText(/1$/);
+
+  await phone.launch(`${ROUTE_PAGE}/review`);
+
+  await expect(phone.page.getByRole('radio', { name: '4 stars' })).toBeChecked();
 });

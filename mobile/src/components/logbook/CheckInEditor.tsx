@@ -30,12 +30,15 @@ interface Props {
   title: string;
   route: Route;
   initial: CheckInForm;
+  /** Other members see neither an imported climb nor its conditions. */
+  imported?: boolean;
   toWrite: (values: CheckInForm) => Write;
   /** Gives true once it is done, and the form then closes. */
   onDelete?: () => Promise<boolean>;
 }
 
-export function CheckInEditor({ id, title, route, initial, toWrite, onDelete }: Props): ReactNode {
+export function CheckInEditor(props: Props): ReactNode {
+  const { id, title, route, initial, imported, toWrite, onDelete } = props;
   const { t } = useTranslation();
   const write = useWrite();
   const today = useToday();
@@ -82,7 +85,7 @@ export function CheckInEditor({ id, title, route, initial, toWrite, onDelete }: 
         <StarPicker label={t('logbook.rating')} value={rating.value} onChange={rating.onChange} />
       </Section>
 
-      <ConditionChips value={conditions.value} onChange={conditions.onChange} />
+      {!imported && <ConditionChips value={conditions.value} onChange={conditions.onChange} />}
 
       {noteOpen ? (
         <TextField
@@ -102,7 +105,7 @@ export function CheckInEditor({ id, title, route, initial, toWrite, onDelete }: 
         </Card>
       )}
 
-      <Note icon={Eye} text={t('logbook.onProfile')} />
+      {!imported && <Note icon={Eye} text={t('logbook.onProfile')} />}
     </FormScreen>
   );
 }

@@ -39,6 +39,7 @@ function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
       title={t('logbook.edit')}
       route={route}
       initial={initial}
+      imported={checkIn.imported}
       toWrite={toWrite}
       onDelete={remove}
     />

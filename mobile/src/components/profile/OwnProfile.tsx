@@ -1,14 +1,17 @@
 import type { CheckIn } from '@cengia/core/checkins';
 import type { Me } from '@cengia/core/members';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAchievements, useLogbook } from '../../hooks/useLogbook';
+import { useOnline } from '../../hooks/useOnline';
 import { type ShownPhoto, useOwnPhotos, usePhotosByCheckIn } from '../../hooks/usePhotos';
 import { LogbookEntry } from '../logbook/LogbookEntry';
 import { UnsentBanner } from '../outbox/UnsentBanner';
 import { inRows, MosaicGap, PhotoMosaic } from '../photos/PhotoMosaic';
+import { Banner } from '../ui/Banner';
 import { CardList } from '../ui/CardList';
 import { Segments } from '../ui/Segments';
 import { EmptyTab } from './EmptyTab';
@@ -19,6 +22,7 @@ const TABS = ['stats', 'logbook', 'photos'] as const;
 
 export function OwnProfile({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();
+  const online = useOnline();
   const logbook = useLogbook();
   const photos = useOwnPhotos();
   const albums = usePhotosByCheckIn();
@@ -50,6 +54,9 @@ export function OwnProfile({ me }: { me: Me }): ReactNode {
           />
 
           {tab === 'stats' && <OwnStats me={me} />}
+          {tab === 'photos' && photos?.length !== 0 && !online && (
+            <Banner icon={CloudOff} title={t('common.offline')} />
+          )}
           {tab !== 'stats' && rows?.length === 0 && <EmptyTab tab={tab} />}
         </View>
       }

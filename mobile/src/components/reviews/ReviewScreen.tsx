@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useLogbook } from '../../hooks/useLogbook';
 import { useNewId } from '../../hooks/useNewId';
 import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -20,7 +21,14 @@ import { Section } from '../ui/Section';
 import { StarPicker } from '../ui/StarPicker';
 import { TextField } from '../ui/TextField';
 
-function Editor({ route, found }: { route: Route; found?: Review }): ReactNode {
+interface Props {
+  route: Route;
+  found?: Review;
+  /** The stars that the member last gave the route in a check-in. */
+  rated?: number;
+}
+
+function Editor({ route, found, rated }: Props): ReactNode {
   const { t } = useTranslation();
   // Fixed as the form opens, whatever a sync brings meanwhile.
   const [review] = useState(found);
@@ -28,7 +36,7 @@ function Editor({ route, found }: { route: Route; found?: Review }): ReactNode {
   const routeId = route.id;
 
   const form = useSchemaForm(reviewFormSchema, {
-    rating: review?.rating,
+    rating: review?.rating ?? rated,
     text: review?.text ?? '',
   });
   const { field, fieldState } = useController({ control: form.control, name: 'rating' });
@@ -66,7 +74,11 @@ function Editor({ route, found }: { route: Route; found?: Review }): ReactNode {
 /** Writes the member's review of a route, or edits the one that they have. */
 export function ReviewScreen({ route }: { route: Route }): ReactNode {
   const reviews = useRecords('review');
-  if (!reviews) return null;
+  const logbook = useLogbook();
+  if (!reviews || !logbook) return null;
 
-  return <Editor route={route} found={reviews.find(({ routeId }) => routeId === route.id)} />;
+  const review = reviews.find(({ routeId }) => routeId === route.id);
+  const climb = logbook.find(({ routeId, rating }) => routeId === route.id && rating !== null);
+
+  return <Editor route={route} found={review} rated={climb?.rating ?? undefined} />;
 }
