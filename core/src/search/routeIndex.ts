@@ -9,6 +9,13 @@ export const MAX_QUERY_LENGTH = 100;
 /** People put these before any name, whether or not the catalogue does. */
 const GENERIC_WORDS = new Set(['via', 'ferrata', 'klettersteig']);
 
+/** It takes a country's whole name to bring all of its routes. */
+const COUNTRY_CODES = new Map(
+  Object.entries(COUNTRY_NAMES).flatMap(([code, names]) =>
+    names.flatMap(wordsOf).map((word) => [word, code]),
+  ),
+);
+
 /** Where the routes that share one name or place stand in the catalogue. */
 type Positions = number[];
 
@@ -63,11 +70,10 @@ export class RouteIndex {
 
     this.vocabulary = new Vocabulary(this.byWord.keys());
 
-    // After the vocabulary, so that it takes a country's whole name to bring all of its routes.
-    for (const [code, names] of Object.entries(COUNTRY_NAMES)) {
-      const positions = [...routes.keys()].filter((position) => routes[position]?.country === code);
-
-      for (const word of names.flatMap(fold)) append(this.byWord, word, positions);
+    // Outside the vocabulary, and in capitals, which no word has.
+    for (const code of Object.keys(COUNTRY_NAMES)) {
+      const there = [...routes.keys()].filter((position) => routes[position]?.country === code);
+      this.byWord.set(code, [there]);
     }
   }
 
@@ -90,9 +96,7 @@ export class RouteIndex {
   }
 
   private matching(typed: string): string[] {
-    const words = this.vocabulary.startingWith(typed);
-
-    return this.byWord.has(typed) && !words.includes(typed) ? [typed, ...words] : words;
+    return this.vocabulary.startingWith(typed).concat(COUNTRY_CODES.get(typed) ?? []);
   }
 
   /** The slip is mostly in a word that nothing starts with, so the others are first taken as typed. */
