@@ -126,6 +126,7 @@ test('a held row stays, though a sync has removed its route', async ({ phone, se
   await expect(page.getByTestId('drag-handle')).toHaveCount(3);
 
   await page.mouse.up();
+  await expect(page.getByTestId('drag-handle')).toHaveCount(2);
   await expect(page.locator(DIMMED)).toHaveCount(0);
 });
 

@@ -15,7 +15,6 @@ function pullFirstRow(translationY: number): jest.Mock {
       header={<Text>Drag</Text>}
       rows={rows}
       renderRow={(_row, _index, handle) => handle}
-      onPickUp={jest.fn()}
       onMove={onMove}
     />,
     { wrapper: GestureHandlerRootView },

@@ -10,21 +10,22 @@ interface Props<Row> {
   header: ReactNode;
   rows: Row[];
   renderRow: (row: Row, index: number, handle: ReactNode) => ReactNode;
-  /** From here to the drop, the rows must not change. */
-  onPickUp: () => void;
   onMove: (row: Row, to: number) => void;
 }
 
 /** Rows that are put in order by their handles. It scrolls when one is held at an edge. */
 export function DragList<Row extends { id: string }>({
   header,
-  rows,
+  rows: latest,
   renderRow,
-  onPickUp,
   onMove,
 }: Props<Row>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [drag] = useState(() => new RowDrag());
+
+  // A sync must not move the rows, or take one away, while one is held.
+  const [atPickUp, setAtPickUp] = useState<Row[]>();
+  const rows = atPickUp ?? latest;
   const order = rows.map(({ id }) => id);
 
   useEffect(() => {
@@ -43,12 +44,13 @@ export function DragList<Row extends { id: string }>({
   }, [drag]);
 
   function pickUp(row: Row): void {
-    onPickUp();
+    setAtPickUp(rows);
     drag.pickUp(row.id, order);
   }
 
   function drop(row: Row, from: number): void {
     const to = drag.drop(row.id) ?? from;
+    setAtPickUp(undefined);
     if (to !== from) onMove(row, to);
   }
 

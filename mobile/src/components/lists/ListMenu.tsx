@@ -26,8 +26,10 @@ export function ListMenu({ list: { id, name, ownerId }, items }: KeptList): Reac
     goBack();
     if (!(await write({ kind: 'removeList', payload: { id } }))) return;
 
-    await packs.remove(ownerId, id);
-    showToast(t('lists.deleted'));
+    await packs.remove(ownerId, id).then(
+      () => showToast(t('lists.deleted')),
+      () => showToast(t('common.notSaved'), 'error'),
+    );
   }
 
   return (

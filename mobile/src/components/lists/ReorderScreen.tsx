@@ -21,7 +21,7 @@ interface Props {
 export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
   const { t } = useTranslation();
 
-  // Until a row is picked up or moved, the screen follows what a sync brings.
+  // Until a row is moved, the screen follows what a sync brings.
   const [ownOrder, setOrder] = useState<Entry[]>();
   const order = ownOrder ?? entries;
   const changed = order.some(({ id }, index) => id !== entries[index]?.id);
@@ -59,7 +59,6 @@ export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
           </Text>
         }
         rows={order}
-        onPickUp={() => setOrder(order)}
         onMove={move}
         renderRow={(entry, index, handle) => (
           <ReorderRow
