@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { displayNameSchema } from '../members';
 import { blankableText, nameText, text } from '.';
 
 describe('typed text', () => {
@@ -22,8 +23,17 @@ describe('a name', () => {
     expect(nameText(1, 9).parse('Ada\r\n\n\tRossi')).toBe('Ada Rossi');
   });
 
-  it('needs something that can be seen, and keeps what joins an emoji', () => {
-    expect(nameText(1, 9).safeParse('\u200b \u3164').error?.issues[0]?.code).toBe('too_small');
-    expect(nameText(1, 9).parse('🧗\u200d♀')).toBe('🧗\u200d♀');
+  // After a restore, phones send their stored names through it again.
+  it('can be anything that plain text of its length can', () => {
+    expect(['a\n\nb', '\u3164'.repeat(3)].map((name) => nameText(3, 9).parse(name))).toEqual([
+      'a b',
+      '\u3164'.repeat(3),
+    ]);
+  });
+
+  it('of a member can be seen, and keeps what joins an emoji', () => {
+    expect(displayNameSchema.parse('\u200b \u3164')).toBe('Climber');
+    expect(displayNameSchema.parse('🧗\u200d♀')).toBe('🧗\u200d♀');
+    expect(displayNameSchema.safeParse(' ').success).toBe(false);
   });
 });

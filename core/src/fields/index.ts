@@ -15,20 +15,16 @@ export const instant = z.iso.datetime();
 export const rating = z.int().min(1).max(5);
 
 /** Any id in a path is well formed: one that names nothing is "Not found", not a bad request. */
-export const idParams = z.object({ id: z.string().toLowerCase() });
+export const pathId = z.string().toLowerCase();
 
-/** Spaces, and the marks of no width or no ink that pass for a name. */
-const UNSEEN = /^[ \u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
+export const idParams = z.object({ id: pathId });
 
 function tidy(value: string): string {
   return value.trim().normalize('NFC');
 }
 
-/** On one line, and empty if none of it can be seen. */
-export function tidyName(value: string): string {
-  const line = tidy(value).replace(/\s+/g, ' ');
-
-  return UNSEEN.test(line) ? '' : line;
+function onOneLine(value: string): string {
+  return tidy(value).replace(/\s+/g, ' ');
 }
 
 /** Counts as the limits do: code points, after trimming and composing accents. */
@@ -55,7 +51,7 @@ export function text(minimum: number, maximum: number): z.ZodString {
 
 /** The same for a name, which other members see in rows and headings. */
 export function nameText(minimum: number, maximum: number): z.ZodString {
-  return limited(z.string().overwrite(tidyName), minimum, maximum);
+  return limited(z.string().overwrite(onOneLine), minimum, maximum);
 }
 
 /** Text that may be left blank. Blank is stored as null. */

@@ -1,7 +1,5 @@
-import { z } from 'zod';
-
 import { doneSchema, type Endpoints, pageOf, pageQuery } from '../api';
-import { idParams } from '../fields';
+import { idParams, pathId } from '../fields';
 import {
   feedEntrySchema,
   groupExperienceSchema,
@@ -84,7 +82,7 @@ export const groupApi = {
     path: '/groups/:id/members/:userId',
     summary: 'Remove a member, as the owner. The invite no longer lets them in.',
     access: 'owner',
-    params: idParams.extend({ userId: z.string() }),
+    params: idParams.extend({ userId: pathId }),
     reply: doneSchema,
   },
   feed: {

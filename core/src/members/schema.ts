@@ -33,6 +33,16 @@ export const meSchema = userSchema.extend({
 });
 export type Me = z.infer<typeof meSchema>;
 
+/** For a member who gives no name, or none that can be seen. */
+export const NAMELESS = 'Climber';
+
+/** Spaces, and the marks of no width or no ink that pass for a name. */
+const UNSEEN = /^[ \u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
+
+export const displayNameSchema = nameText(1, DISPLAY_NAME_MAX).overwrite((name) =>
+  UNSEEN.test(name) ? NAMELESS : name,
+);
+
 export const meChangesSchema = z
-  .object({ displayName: nameText(1, DISPLAY_NAME_MAX), onboarded: z.literal(true) })
+  .object({ displayName: displayNameSchema, onboarded: z.literal(true) })
   .partial();

@@ -1,5 +1,4 @@
-import { tidyName } from '@cengia/core/fields';
-import { DISPLAY_NAME_MAX, type Me } from '@cengia/core/members';
+import { DISPLAY_NAME_MAX, displayNameSchema, type Me, NAMELESS } from '@cengia/core/members';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -12,15 +11,15 @@ import { catchUpStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
 import { users } from './tables';
 
-const NAMELESS = 'Climber';
-
 const userById = finderBy(users, users.id);
 
 /** Adds a member, who accepted the terms by signing in. */
 export function createMember(ctx: Context, id: string, name: string): void {
   const createdAt = ctx.now().toISOString();
-  const letters = Array.from(tidyName(name));
-  const displayName = letters.slice(0, DISPLAY_NAME_MAX).join('') || NAMELESS;
+  const letters = Array.from(name.trim().normalize('NFC'));
+  const displayName = displayNameSchema.parse(
+    letters.slice(0, DISPLAY_NAME_MAX).join('') || NAMELESS,
+  );
 
   ctx.db
     .insert(users)
