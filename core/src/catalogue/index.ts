@@ -4,7 +4,10 @@ import switzerland from './data/ch.json';
 import germany from './data/de.json';
 import italy from './data/it.json';
 
-type CatalogueRow = { id: string } & Omit<RouteFacts, 'access'>;
+/** Each is one text in the files, since Hermes would add code to the app for every array. */
+type ListFact = 'altNames' | 'features' | 'trails' | 'osm' | 'modelLabelled';
+
+type CatalogueRow = Record<'id' | ListFact, string> & Omit<RouteFacts, 'access' | ListFact>;
 
 // A test checks every row against the schema, so that no launch has to.
 const rows = [...italy, ...austria, ...switzerland, ...germany] as CatalogueRow[];
@@ -19,5 +22,17 @@ const beforeAnySync = {
   updatedAt: new Date(0).toISOString(),
 };
 
+function listOf<Item extends string>(text: string): Item[] {
+  return text === '' ? [] : (text.split('; ') as Item[]);
+}
+
 /** The routes that ship inside the app and the server. */
-export const bundledRoutes: readonly Route[] = rows.map((row) => ({ ...row, ...beforeAnySync }));
+export const bundledRoutes: readonly Route[] = rows.map((row) => ({
+  ...row,
+  altNames: listOf(row.altNames),
+  features: listOf(row.features),
+  trails: listOf(row.trails),
+  osm: listOf(row.osm),
+  modelLabelled: listOf(row.modelLabelled),
+  ...beforeAnySync,
+}));
