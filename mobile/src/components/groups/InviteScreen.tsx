@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords';
 import { useRemote } from '../../hooks/useRemote';
 import { hasStatus } from '../../lib/api/errors';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { RemoteStatus } from '../ui/Remote';
 import { Screen } from '../ui/Screen';
-import { GroupNotFound } from './GroupNotFound';
 import { GroupTerms } from './GroupTerms';
 import { InviteCard } from './InviteCard';
 import { InviteRefusal } from './InviteRefusal';
@@ -20,7 +20,7 @@ export function InviteScreen({ inviteCode }: { inviteCode: string }): ReactNode 
   const query = useRemote(groupApi.invite, { params: { inviteCode } });
 
   if (joined) return <Redirect href={`/group/${joined.id}`} />;
-  if (hasStatus(query.error, 404)) return <GroupNotFound />;
+  if (hasStatus(query.error, 404)) return <NotFoundScreen kind="group" />;
 
   const invite = query.data;
   const standing = invite?.standing;

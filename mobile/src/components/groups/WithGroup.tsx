@@ -5,7 +5,7 @@ import { useFirstFound } from '../../hooks/useFirstFound';
 import { useRecords } from '../../hooks/useRecords';
 import { MembersOnly } from '../auth/MembersOnly';
 import { type KeptList, WithList } from '../lists/WithList';
-import { GroupNotFound } from './GroupNotFound';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
 
 export interface JoinedGroup extends KeptList {
   group: Group;
@@ -26,7 +26,7 @@ export function WithGroup({ id, screen: GroupPage, isForm }: Props): ReactNode {
 
   return (
     <MembersOnly>
-      <WithList id={id} isForm={isForm} otherwise={<GroupNotFound />}>
+      <WithList id={id} isForm={isForm} otherwise={<NotFoundScreen kind="group" />}>
         {(kept) => group && <GroupPage group={group} {...kept} />}
       </WithList>
     </MembersOnly>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,17 +8,20 @@ import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Signpost } from '../ui/Signpost';
 
-export function NotFoundScreen(): ReactNode {
+const KINDS = {
+  link: { icon: MapPinOff, message: 'common.notFoundMessage', label: 'common.openMap', next: '/' },
+  // The server does not say which it is: a removal, a deleted group or a replaced invite.
+  group: { icon: Users, message: 'groups.gone', label: 'groups.showMine', next: '/groups' },
+} as const;
+
+export function NotFoundScreen({ kind = 'link' }: { kind?: keyof typeof KINDS }): ReactNode {
   const { t } = useTranslation();
+  const { icon, message, label, next } = KINDS[kind];
 
   return (
     <Screen>
-      <Signpost
-        icon={MapPinOff}
-        title={t('common.refusal.not_found')}
-        message={t('common.notFoundMessage')}
-      >
-        <Button label={t('common.openMap')} onPress={() => router.dismissTo('/')} />
+      <Signpost icon={icon} title={t('common.refusal.not_found')} message={t(message)}>
+        <Button label={t(label)} onPress={() => router.dismissTo(next)} />
       </Signpost>
     </Screen>
   );
