@@ -71,10 +71,9 @@ export class RouteIndex {
     this.vocabulary = new Vocabulary(this.byWord.keys());
 
     // Outside the vocabulary, and in capitals, which no word has.
-    for (const code of Object.keys(COUNTRY_NAMES)) {
-      const there = [...routes.keys()].filter((position) => routes[position]?.country === code);
-      this.byWord.set(code, [there]);
-    }
+    const byCountry = new Map<string, Positions>();
+    routes.forEach(({ country }, position) => append(byCountry, country, position));
+    byCountry.forEach((positions, code) => append(this.byWord, code, positions));
   }
 
   /**
