@@ -1,7 +1,7 @@
 import { correctionApi } from '@cengia/core/corrections';
 import { routeApi } from '@cengia/core/routes';
 
-import { suggest } from '../support/corrections';
+import { closeEveryWinter, suggest } from '../support/corrections';
 import { TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 import { choose, field, fillIn } from './support/forms';
@@ -122,7 +122,6 @@ test('with no signal, a winter closure is flagged until 15 May, and a climb can 
   phone,
   server,
 }) => {
-  const closure = { reason: 'Test winter', checkedOn: '2025-10-01', from: '11-01', until: '05-15' };
   const flag = phone.text('Closed · checked 1 Oct 2025');
 
   async function pickUpOn(day: string): Promise<void> {
@@ -130,9 +129,7 @@ test('with no signal, a winter closure is flagged until 15 May, and a climb can 
     await phone.page.locator('html').dispatchEvent('visibilitychange');
   }
 
-  await server
-    .member('Mara', 'moderator')
-    .call(routeApi.edit, { params: TRIDENTINA, body: { closure } });
+  await closeEveryWinter(server.member('Mara', 'moderator'));
   await phone.page.clock.setSystemTime('2026-01-15T10:00:00Z');
   await phone.signIn('Ada');
   await phone.open(`/route/${TRIDENTINA.id}`);

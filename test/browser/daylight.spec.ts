@@ -1,5 +1,4 @@
-import { routeApi } from '@cengia/core/routes';
-
+import { closeEveryWinter } from '../support/corrections';
 import { BENINI, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 import { field } from './support/forms';
@@ -96,10 +95,8 @@ test('a winter closure counts from the planned day, and not from today', async (
   phone,
   server,
 }) => {
-  const closure = { reason: 'Test winter', checkedOn: '2025-10-01', from: '11-01', until: '05-15' };
   const flag = phone.text('Closed · checked 1 Oct 2025');
-  const mara = server.member('Mara', 'moderator');
-  await mara.call(routeApi.edit, { params: TRIDENTINA, body: { closure } });
+  await closeEveryWinter(server.member('Mara', 'moderator'));
 
   await phone.page.clock.setSystemTime('2025-10-31T09:30:00Z');
   await phone.open(`/route/${TRIDENTINA.id}/daylight`);

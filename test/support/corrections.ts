@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type Correction, correctionApi, type NewCorrection } from '@cengia/core/corrections';
-import type { FactChanges, NewRoute } from '@cengia/core/routes';
+import { type FactChanges, type NewRoute, routeApi } from '@cengia/core/routes';
 
 import { TRIDENTINA } from './factories';
 import type { TestMember } from './testServer';
@@ -24,4 +24,11 @@ export function aCorrection(changes: FactChanges = { durationMin: 135 }): NewCor
 
 export function suggest(member: TestMember, changes?: FactChanges): Promise<Correction> {
   return member.call(correctionApi.create, { body: aCorrection(changes) });
+}
+
+/** From 1 November to 15 May, as checked on 1 October 2025. */
+export async function closeEveryWinter(moderator: TestMember): Promise<void> {
+  const closure = { reason: 'Test winter', checkedOn: '2025-10-01', from: '11-01', until: '05-15' };
+
+  await moderator.call(routeApi.edit, { params: TRIDENTINA, body: { closure } });
 }

@@ -109,6 +109,7 @@ describe('reading the conditions of a route', () => {
     expect(await ada.call(conditionApi.ofRoute, FIRST_PAGE)).toMatchObject({
       items: [],
       hazards: [{ conditions: ['rockfall'] }],
+      next: null,
     });
     expect((await server.guest(conditionApi.ofRoute, FIRST_PAGE)).items).toHaveLength(2);
   });
