@@ -9,7 +9,7 @@ import { photoApi } from '@cengia/core/photos';
 import { PERIODS, rankingApi, SUBJECT_TYPES } from '@cengia/core/rankings';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
-import { checkIns } from '@cengia/server/features/checkins/tables';
+import { checkIns } from '@cengia/server/tables/checkins';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { recordsOf } from '../../test/support/records';

@@ -3,9 +3,9 @@ import { lengthOf } from '@cengia/core/tracks';
 import type { Context } from '@cengia/server/context';
 import { inTransaction } from '@cengia/server/db/transaction';
 import { addRoute } from '@cengia/server/features/routes/facts';
-import { routes } from '@cengia/server/features/routes/tables';
 import { attachTrack } from '@cengia/server/features/tracks/queries';
 import type { Server } from '@cengia/server/server';
+import { routes } from '@cengia/server/tables/routes';
 
 import { type Climb, drawClimb } from './tracks';
 

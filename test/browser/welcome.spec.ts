@@ -5,7 +5,7 @@ import { groupApi } from '@cengia/core/groups';
 import { meApi } from '@cengia/core/members';
 import { createList } from '@cengia/server/features/lists/queries';
 import { changeMember } from '@cengia/server/features/members/queries';
-import { rankingEntries } from '@cengia/server/features/scores/tables';
+import { rankingEntries } from '@cengia/server/tables/scores';
 
 import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';

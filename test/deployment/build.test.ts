@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type IncomingMessage, request } from 'node:http';
 
 import { checkInApi } from '@cengia/core/checkins';
-import { receipts } from '@cengia/server/features/sync/tables';
+import { receipts } from '@cengia/server/tables/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { aCheckIn } from '../support/factories';

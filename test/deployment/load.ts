@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { checkInApi } from '@cengia/core/checkins';
 import { photoApi } from '@cengia/core/photos';
-import { checkIns } from '@cengia/server/features/checkins/tables';
-import { photos } from '@cengia/server/features/photos/tables';
 import { requireRoute } from '@cengia/server/features/routes/queries';
+import { checkIns } from '@cengia/server/tables/checkins';
+import { photos } from '@cengia/server/tables/photos';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 

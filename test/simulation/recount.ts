@@ -1,6 +1,6 @@
 import type { Context } from '@cengia/server/context';
-import { users } from '@cengia/server/features/members/tables';
 import { catchUpStats } from '@cengia/server/features/scores/stats';
+import { users } from '@cengia/server/tables/members';
 import { expect } from 'vitest';
 
 // Plain SQL over the content tables, which shares no code with the server's own counting.

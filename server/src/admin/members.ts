@@ -9,7 +9,7 @@ import { features } from '../features';
 import { deleteAccount } from '../features/account/deletion';
 import { closeAllSessions } from '../features/auth/sessions';
 import { changeMember } from '../features/members/queries';
-import { users } from '../features/members/tables';
+import { users } from '../tables/members';
 import { withStorage } from './storage';
 import { forTerminal } from './terminal';
 

@@ -4,12 +4,12 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { inTransaction } from '../db/transaction';
-import { routes } from '../features/routes/tables';
 import { importOsmTracks } from '../features/tracks/osm/importTracks';
 import { overpassQuery } from '../features/tracks/osm/overpass';
 import { readOsmExport } from '../features/tracks/osm/readExport';
 import { attachTrack } from '../features/tracks/queries';
 import { thin } from '../features/tracks/thin';
+import { routes } from '../tables/routes';
 import { readInput } from './readInput';
 import { withCatalogue } from './storage';
 import { describeImport, describeRoute } from './tracksReport';

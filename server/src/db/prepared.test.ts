@@ -4,8 +4,8 @@ import { expect, it } from 'vitest';
 
 import { aCheckIn } from '../../../test/support/factories';
 import { serverForTest } from '../../../test/support/serverForTest';
-import { checkIns } from '../features/checkins/tables';
-import { authorColumns, users } from '../features/members/tables';
+import { checkIns } from '../tables/checkins';
+import { authorColumns, users } from '../tables/members';
 import { prepared } from './prepared';
 
 it('gives the rows that Drizzle gives, and misses no value in silence', async () => {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { photos } from '@cengia/server/features/photos/tables';
 import { startEpoch } from '@cengia/server/features/sync/changes';
-import { changes } from '@cengia/server/features/sync/tables';
+import { photos } from '@cengia/server/tables/photos';
+import { changes } from '@cengia/server/tables/sync';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import { TRIDENTINA } from '../../../../test/support/factories';

@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
+import { users } from '../../tables/members';
 import type { Feature } from '../feature';
-import { users } from '../members/tables';
 
 /** Every column is named, so that a new one cannot be overlooked. */
 function blankRow(deletedAt: string): Omit<typeof users.$inferSelect, 'id'> {

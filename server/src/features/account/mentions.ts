@@ -4,8 +4,8 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { users } from '../members/tables';
-import { changes, receipts } from '../sync/tables';
+import { users } from '../../tables/members';
+import { changes, receipts } from '../../tables/sync';
 
 const ownReceipt = eq(receipts.userId, sql.placeholder('userId'));
 const ownBlock = and(eq(changes.userId, sql.placeholder('userId')), eq(changes.type, 'block'));

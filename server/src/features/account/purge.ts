@@ -8,8 +8,8 @@ import { eq, lte } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { rewriteDatabase } from '../../db/rewrite';
 import { inTransaction } from '../../db/transaction';
+import { users } from '../../tables/members';
 import type { Feature } from '../feature';
-import { users } from '../members/tables';
 import { removeMentions } from './mentions';
 
 /** Time for other members' phones to pull the tombstones that the purge removes. */

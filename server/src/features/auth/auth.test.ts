@@ -10,7 +10,7 @@ import {
 } from '../../../../dev/server/identityProvider';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
-import { sessions } from './tables';
+import { sessions } from '../../tables/auth';
 
 const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 19_0 like Mac OS X)';
 const ANDROID = 'Mozilla/5.0 (Linux; Android 16)';

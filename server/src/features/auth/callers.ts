@@ -9,10 +9,10 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { runningRewrite } from '../../db/rewrite';
 import { notAllowed, Refusal } from '../../http/refusal';
-import { users } from '../members/tables';
+import { deletedSessions, sessions } from '../../tables/auth';
+import { users } from '../../tables/members';
 import { expiryAfter, SESSION_DAYS } from './sessions';
 import { sha256 } from './sha256';
-import { deletedSessions, sessions } from './tables';
 
 /** The member behind a request. */
 export interface Caller {

@@ -2,12 +2,12 @@ import { authApi } from '@cengia/core/auth';
 import { eq, lt } from 'drizzle-orm';
 
 import { inTransaction } from '../../db/transaction';
+import { identities, sessions, spentNonces } from '../../tables/auth';
 import type { Feature } from '../feature';
 import { CALLBACK_PATH, serveBrowserHop } from './browserHop';
 import { GoogleClient, signInRefused } from './google';
 import { ensureIdKey, retireMemberId } from './memberIds';
 import { closeSession, closeSessionsOfDeleted, openSession } from './sessions';
-import { identities, sessions, spentNonces } from './tables';
 
 export const authFeature: Feature = {
   serve(api) {

@@ -3,9 +3,9 @@ import { createHmac, randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { idKeys, retiredPrefixes } from '../../tables/auth';
 import { readDeletions } from '../backups/deletions';
 import { finishedBackups } from '../backups/folders';
-import { idKeys, retiredPrefixes } from './tables';
 
 /** Enough to keep an id from being given again. Thousands of Google accounts lead to each. */
 const PREFIX_LENGTH = 5;

@@ -5,6 +5,7 @@ import { ne } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { flushFolder } from '../../disk';
+import { photos } from '../../tables/photos';
 import {
   makeMediaFolders,
   mediaFile,
@@ -12,7 +13,6 @@ import {
   type Version,
   VERSIONS,
 } from '../photos/storage';
-import { photos } from '../photos/tables';
 
 interface Sources {
   /** The data folder, or the backup, to copy from. */

@@ -3,10 +3,10 @@ import { and, eq, or, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found, notFound, Refusal } from '../../http/refusal';
+import { blocks } from '../../tables/blocks';
+import { users } from '../../tables/members';
 import { clearNoticesFrom } from '../inbox/queries';
-import { users } from '../members/tables';
 import { markChanged } from '../sync/changes';
-import { blocks } from './tables';
 
 function between(userId: string, blockedId: string): SQL | undefined {
   return and(eq(blocks.userId, userId), eq(blocks.blockedId, blockedId));

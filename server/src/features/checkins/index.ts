@@ -1,9 +1,9 @@
 import { checkInApi } from '@cengia/core/checkins';
 
+import { checkIns } from '../../tables/checkins';
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
 import { createCheckIn, editCheckIn, forgetCheckIns, removeCheckIn } from './queries';
-import { checkIns } from './tables';
 
 export const checkinsFeature: Feature = {
   serve(api) {

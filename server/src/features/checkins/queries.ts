@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { prepared } from '../../db/prepared';
 import { Refusal } from '../../http/refusal';
+import { checkIns } from '../../tables/checkins';
 import { adjustTotals } from '../routes/queries';
 import { refreshVote } from '../routes/votes';
 import { eventOfClimb } from '../scores/events';
@@ -13,7 +14,6 @@ import { addPoints, takePoints } from '../scores/ledger';
 import { catchUpStats, refreshStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
-import { checkIns } from './tables';
 
 const deleteCheckIn = prepared((db) =>
   db.delete(checkIns).where(eq(checkIns.id, sql.placeholder('id'))),

@@ -1,5 +1,6 @@
 import { conditionApi } from '@cengia/core/conditions';
 
+import { conditionReports } from '../../tables/conditions';
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
 import {
@@ -9,7 +10,6 @@ import {
   removeConditionReport,
 } from './queries';
 import { listSightings } from './sightings';
-import { conditionReports } from './tables';
 
 export const conditionsFeature: Feature = {
   serve(api) {

@@ -4,12 +4,12 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
+import { checkIns } from '../../tables/checkins';
+import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFuture } from '../checkins/queries';
-import { checkIns } from '../checkins/tables';
 import { requireRoute } from '../routes/queries';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
-import { conditionReports, hiddenSightings } from './tables';
 
 const ownConditionReport = new Ownership<ConditionReport>(
   'conditionReport',

@@ -14,11 +14,11 @@ import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { checkIns, namesHazard, notImported } from '../../tables/checkins';
+import { conditionReports, hiddenSightings } from '../../tables/conditions';
+import { authorColumns, users } from '../../tables/members';
 import { notBlockedBy } from '../blocks/visibility';
-import { checkIns, namesHazard, notImported } from '../checkins/tables';
-import { authorColumns, users } from '../members/tables';
 import { requireRoute } from '../routes/queries';
-import { conditionReports, hiddenSightings } from './tables';
 
 const SIGHTINGS_A_PAGE = 30;
 const ANY_CONDITION = '%';

@@ -1,5 +1,6 @@
 import { correctionApi } from '@cengia/core/corrections';
 
+import { corrections } from '../../tables/corrections';
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
 import {
@@ -8,7 +9,6 @@ import {
   forgetCorrections,
   withdrawCorrection,
 } from './queries';
-import { corrections } from './tables';
 import { waitingCorrections } from './waiting';
 
 export const correctionsFeature: Feature = {

@@ -9,12 +9,12 @@ import { and, count, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { found, Refusal } from '../../http/refusal';
+import { corrections } from '../../tables/corrections';
 import { notify } from '../inbox/notify';
 import { changeRoute, checkChanges } from '../routes/editing';
 import { requireRoute } from '../routes/queries';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
-import { corrections } from './tables';
 
 const findCorrection = finderBy(corrections, corrections.id);
 

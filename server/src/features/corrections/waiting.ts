@@ -5,9 +5,9 @@ import { z } from 'zod';
 
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
-import { authorColumns, users } from '../members/tables';
+import { corrections } from '../../tables/corrections';
+import { authorColumns, users } from '../../tables/members';
 import { presentRoute, requireRoute } from '../routes/queries';
-import { corrections } from './tables';
 
 const CORRECTIONS_A_PAGE = 20;
 

@@ -1,9 +1,9 @@
 import { favouriteApi } from '@cengia/core/favourites';
 
+import { favourites } from '../../tables/favourites';
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
 import { addFavourite, forgetFavourites, removeFavourite } from './queries';
-import { favourites } from './tables';
 
 export const favouritesFeature: Feature = {
   serve(api) {

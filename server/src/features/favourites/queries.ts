@@ -3,9 +3,9 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
+import { favourites } from '../../tables/favourites';
 import { requireRoute } from '../routes/queries';
 import { markChanged } from '../sync/changes';
-import { favourites } from './tables';
 
 const hasKey = and(
   eq(favourites.userId, sql.placeholder('userId')),

@@ -4,10 +4,10 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { found } from '../../http/refusal';
+import { groupMembers, groups } from '../../tables/groups';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
 import { inGroup, isMember, memberIdsOf } from './roster';
-import { groupMembers, groups } from './tables';
 
 const groupById = prepared((db) =>
   db

@@ -7,11 +7,11 @@ import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { checkIns, notImported } from '../../tables/checkins';
+import { groupMembers } from '../../tables/groups';
+import { authorColumns, users } from '../../tables/members';
 import { notBlockedBy } from '../blocks/visibility';
-import { checkIns, notImported } from '../checkins/tables';
-import { authorColumns, users } from '../members/tables';
 import { inGroup } from './roster';
-import { groupMembers } from './tables';
 
 const ENTRIES_PER_PAGE = 30;
 

@@ -9,7 +9,7 @@ import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { joinGroup, startGroup } from '../../../../test/support/groups';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
-import { notices } from '../inbox/tables';
+import { notices } from '../../tables/inbox';
 import { forgetGroups } from './leaving';
 
 let server: TestServer;

@@ -4,12 +4,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { found, Refusal } from '../../http/refusal';
+import { groupRemovals, groups } from '../../tables/groups';
+import { users } from '../../tables/members';
 import { notify } from '../inbox/notify';
-import { users } from '../members/tables';
 import { requireGroup } from './access';
 import { enrol } from './queries';
 import { memberIdsOf } from './roster';
-import { groupRemovals, groups } from './tables';
 
 const groupByCode = prepared((db) =>
   db

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { groupMembers, groupRemovals, groups } from '../../tables/groups';
 import { markWholeList, updateList } from '../lists/storage';
 import { loadGroup, markGroup, ownedGroup } from './access';
 import { groupIdsOf, removeGroup } from './queries';
 import { isMember, isMembership, memberIdsOf } from './roster';
-import { groupMembers, groupRemovals, groups } from './tables';
 
 function dropMember(ctx: Context, groupId: string, userId: string): void {
   markGroup(ctx, groupId);

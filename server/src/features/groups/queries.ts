@@ -10,10 +10,10 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { idTaken, Refusal } from '../../http/refusal';
+import { groupMembers, groupRemovals, groups } from '../../tables/groups';
 import { findList } from '../lists/keepers';
 import { eraseList, insertList, markWholeList, updateList } from '../lists/storage';
 import { markGroup, ownedGroup, requireGroup } from './access';
-import { groupMembers, groupRemovals, groups } from './tables';
 
 /** 80 bits, far too many to guess. */
 const INVITE_CODE_BYTES = 10;

@@ -3,8 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { authorColumns, users } from '../members/tables';
-import { groupMembers } from './tables';
+import { groupMembers } from '../../tables/groups';
+import { authorColumns, users } from '../../tables/members';
 
 export const inGroup = eq(groupMembers.groupId, sql.placeholder('groupId'));
 export const isMembership = and(inGroup, eq(groupMembers.userId, sql.placeholder('userId')));

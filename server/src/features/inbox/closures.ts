@@ -4,12 +4,12 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { runningRewrite } from '../../db/rewrite';
 import { inTransaction } from '../../db/transaction';
-import { favourites } from '../favourites/tables';
-import { groupMembers } from '../groups/tables';
-import { listItems, lists } from '../lists/tables';
-import { users } from '../members/tables';
+import { favourites } from '../../tables/favourites';
+import { groupMembers } from '../../tables/groups';
+import { closures } from '../../tables/inbox';
+import { listItems, lists } from '../../tables/lists';
+import { users } from '../../tables/members';
 import { addNotice } from './notify';
-import { closures } from './tables';
 
 const unheardClosures = prepared((db) =>
   db

@@ -4,9 +4,9 @@ import type { News } from '@cengia/core/inbox';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { blocks } from '../blocks/tables';
+import { blocks } from '../../tables/blocks';
+import { notices } from '../../tables/inbox';
 import { markChanged } from '../sync/changes';
-import { notices } from './tables';
 
 function hasBlocked(ctx: Context, userId: string, actorId: string): boolean {
   const block = and(eq(blocks.userId, userId), eq(blocks.blockedId, actorId));

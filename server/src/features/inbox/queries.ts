@@ -4,10 +4,10 @@ import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
-import { users } from '../members/tables';
+import { closures, notices } from '../../tables/inbox';
+import { users } from '../../tables/members';
 import { markChanged } from '../sync/changes';
 import { ownRow } from '../sync/sources';
-import { closures, notices } from './tables';
 
 const address = { id: notices.id, userId: notices.userId };
 

@@ -12,9 +12,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { alreadyDeleted, Refusal } from '../../http/refusal';
+import { listItems } from '../../tables/lists';
 import { requireRoute } from '../routes/queries';
 import { findList, keepersOf, keptList, markItems } from './keepers';
-import { listItems } from './tables';
 
 const inList = eq(listItems.listId, sql.placeholder('listId'));
 const hasKey = and(inList, eq(listItems.routeId, sql.placeholder('routeId')));

@@ -4,11 +4,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { prepared } from '../../db/prepared';
+import { groupMembers } from '../../tables/groups';
+import { lists } from '../../tables/lists';
 import { memberIdsOf } from '../groups/roster';
-import { groupMembers } from '../groups/tables';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
-import { lists } from './tables';
 
 const member = sql.placeholder('userId');
 

@@ -13,11 +13,11 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { found, Refusal } from '../../http/refusal';
-import { authorColumns, users } from '../members/tables';
+import { lists } from '../../tables/lists';
+import { authorColumns, users } from '../../tables/members';
 import { itemsOf } from './items';
 import { isKeeper, keptList } from './keepers';
 import { eraseList, insertList, updateList } from './storage';
-import { lists } from './tables';
 
 const listWithOwner = prepared((db) =>
   db

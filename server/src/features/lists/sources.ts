@@ -1,8 +1,8 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { listItems, lists } from '../../tables/lists';
 import { wanted } from '../sync/sources';
 import { isKept } from './keepers';
-import { listItems, lists } from './tables';
 
 // An item's id is its list's and its route's, with a slash between them.
 const slash = sql`instr(${wanted.id}, '/')`;

@@ -3,9 +3,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
+import { listItems, lists } from '../../tables/lists';
 import { itemsOf } from './items';
 import { findList, keepersOf, markItems, markList } from './keepers';
-import { listItems, lists } from './tables';
 
 /** For members who gain or lose a list: their phones fetch, or drop, it and all that is on it. */
 export function markWholeList(ctx: Context, userIds: string[], id: string): void {

@@ -4,12 +4,12 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
+import { users } from '../../tables/members';
 import { latestClosure } from '../inbox/closures';
 import { badgesOf } from '../scores/badges';
 import { currentFigures } from '../scores/figures';
 import { catchUpStats } from '../scores/stats';
 import { markChanged } from '../sync/changes';
-import { users } from './tables';
 
 const userById = finderBy(users, users.id);
 

@@ -8,11 +8,11 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { authorColumns, users } from '../members/tables';
+import { authorColumns, users } from '../../tables/members';
+import { reports, reportsOn } from '../../tables/reports';
+import { reviews } from '../../tables/reviews';
 import { countOpenReports } from '../reports/queries';
-import { reports, reportsOn } from '../reports/tables';
 import { findTarget, type Target } from '../reports/targets';
-import { reviews } from '../reviews/tables';
 
 const ITEMS_A_PAGE = 20;
 const REASONS_SHOWN = 10;

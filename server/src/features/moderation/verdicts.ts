@@ -2,8 +2,8 @@ import type { Verdict } from '@cengia/core/moderation';
 
 import type { Context } from '../../context';
 import { found, Refusal } from '../../http/refusal';
+import { reports, reportsOn } from '../../tables/reports';
 import { countOpenReports } from '../reports/queries';
-import { reports, reportsOn } from '../reports/tables';
 import { findTarget, hideTarget, restoreTarget } from '../reports/targets';
 import { markChanged } from '../sync/changes';
 

@@ -6,7 +6,7 @@ import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { runningRewrite } from '../../db/rewrite';
 import { inTransaction } from '../../db/transaction';
-import { hasRecentLikes, isRecentLike, photoLikes, photos } from './tables';
+import { hasRecentLikes, isRecentLike, photoLikes, photos } from '../../tables/photos';
 
 const FEATURED_COUNT = 3;
 const FEATURED_DAYS = 90;

@@ -6,7 +6,7 @@ import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
-import { notices } from '../inbox/tables';
+import { notices } from '../../tables/inbox';
 import { setPhotoHidden } from './visibility';
 
 const NEW_YEAR = Date.parse('2026-01-01T00:00:00Z');

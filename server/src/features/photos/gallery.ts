@@ -7,11 +7,11 @@ import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { authorColumns, users } from '../../tables/members';
+import { photoLikes, photos } from '../../tables/photos';
 import { notBlockedBy } from '../blocks/visibility';
-import { authorColumns, users } from '../members/tables';
 import { requireRoute } from '../routes/queries';
 import { featuredPhotoIds } from './featured';
-import { photoLikes, photos } from './tables';
 
 interface Reader {
   /** Null for a guest. */

@@ -1,6 +1,7 @@
 import { photoApi } from '@cengia/core/photos';
 import multipart from '@fastify/multipart';
 
+import { photoLikes, photos } from '../../tables/photos';
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
 import { servePhoto } from './download';
@@ -9,7 +10,6 @@ import { likePhoto, unlikePhoto } from './likes';
 import { PhotoProcessor } from './processor';
 import { forgetPhotos, removePhoto, sweepAbandoned, sweepDiscarded } from './removal';
 import { makeMediaFolders } from './storage';
-import { photoLikes, photos } from './tables';
 import { receivePhoto } from './upload';
 
 export const photosFeature: Feature = {

@@ -3,10 +3,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { found, notFound } from '../../http/refusal';
+import { photoLikes, photos } from '../../tables/photos';
 import { notify } from '../inbox/notify';
 import { everHad, markChanged } from '../sync/changes';
 import { photoById } from './queries';
-import { photoLikes, photos } from './tables';
 
 type LikeRow = typeof photoLikes.$inferSelect;
 

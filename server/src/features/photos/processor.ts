@@ -8,10 +8,10 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
 import { writeDurably } from '../../disk';
+import { photos } from '../../tables/photos';
 import { renderImage } from './images';
 import { photoByMedia } from './queries';
 import { mediaFile, removeMedia } from './storage';
-import { photos } from './tables';
 import { changeStatus } from './visibility';
 
 const RETRY_MS = 60_000;

@@ -4,8 +4,8 @@ import { and, count, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { prepared } from '../../db/prepared';
+import { photos } from '../../tables/photos';
 import { Ownership } from '../sync/ownership';
-import { photos } from './tables';
 
 const visibleCount = prepared((db) =>
   db

@@ -9,9 +9,9 @@ import { beforeEach, expect, it } from 'vitest';
 import { aPicture, photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { discardedMedia, photoLikes, photoQuotas, photos } from '../../tables/photos';
 import { photosFeature } from '.';
 import { mediaFile } from './storage';
-import { discardedMedia, photoLikes, photoQuotas, photos } from './tables';
 import { setPhotoHidden } from './visibility';
 
 const LIKE = { liked: true };

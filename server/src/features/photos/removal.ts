@@ -6,13 +6,13 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { inTransaction } from '../../db/transaction';
+import { discardedMedia, photoLikes, photoQuotas, photos } from '../../tables/photos';
 import { dropReports } from '../reports/drop';
 import { withdraw } from '../scores/ledger';
 import { markChanged } from '../sync/changes';
 import { unlikePhoto } from './likes';
 import { ownPhoto, photoByMedia } from './queries';
 import { mediaFile, mediaFolder, removeMedia } from './storage';
-import { discardedMedia, photoLikes, photoQuotas, photos } from './tables';
 
 /** A file that has not grown for this long is no longer being uploaded. */
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;

@@ -10,8 +10,8 @@ import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories
 import { aPicture, photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { photos } from '../../tables/photos';
 import { mediaFolder } from './storage';
-import { photos } from './tables';
 
 const MB = 1024 * 1024;
 

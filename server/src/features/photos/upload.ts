@@ -11,8 +11,9 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
 import { notAllowed, Refusal } from '../../http/refusal';
+import { checkIns } from '../../tables/checkins';
+import { photoQuotas, photos } from '../../tables/photos';
 import { recheckAccess } from '../auth/callers';
-import { checkIns } from '../checkins/tables';
 import { requireRoute } from '../routes/queries';
 import { romeDay } from '../scores/periods';
 import { markChanged } from '../sync/changes';
@@ -20,7 +21,6 @@ import { receiveForm } from './form';
 import { inspectImage } from './images';
 import { ownPhoto } from './queries';
 import { mediaFile, removeMedia } from './storage';
-import { photoQuotas, photos } from './tables';
 
 function spendQuota(ctx: Context, { userId, createdAt }: Photo): void {
   const day = romeDay(createdAt);

@@ -3,11 +3,11 @@ import { tallyOf } from '@cengia/core/scores';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { photos } from '../../tables/photos';
 import { grantBadges } from '../scores/badges';
 import { award, withdraw } from '../scores/ledger';
 import { markChanged } from '../sync/changes';
 import { countVisiblePhotos, photoById } from './queries';
-import { photos } from './tables';
 
 type Status = Photo['status'];
 

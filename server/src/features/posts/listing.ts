@@ -7,11 +7,11 @@ import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { authorColumns, users } from '../../tables/members';
+import type { reviews } from '../../tables/reviews';
+import type { tips } from '../../tables/tips';
 import { notBlockedBy } from '../blocks/visibility';
-import { authorColumns, users } from '../members/tables';
-import type { reviews } from '../reviews/tables';
 import { requireRoute } from '../routes/queries';
-import type { tips } from '../tips/tables';
 
 const POSTS_A_PAGE = 20;
 const AFTER_EVERY_POST = ['9999', ''];

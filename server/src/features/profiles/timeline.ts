@@ -9,13 +9,13 @@ import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
-import { checkIns } from '../checkins/tables';
-import { photos } from '../photos/tables';
-import { reviews } from '../reviews/tables';
+import { checkIns } from '../../tables/checkins';
+import { photos } from '../../tables/photos';
+import { reviews } from '../../tables/reviews';
+import { tips } from '../../tables/tips';
 import { badgesOf } from '../scores/badges';
 import { events } from '../scores/events';
 import { romeDay } from '../scores/periods';
-import { tips } from '../tips/tables';
 
 const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
 const END_OF_TIME = ['9999-12-31', '', ''] as const;

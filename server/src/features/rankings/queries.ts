@@ -5,10 +5,10 @@ import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
+import { users } from '../../tables/members';
+import { rankingEntries as entries, ranksMember } from '../../tables/scores';
 import { notBlockedBy } from '../blocks/visibility';
-import { users } from '../members/tables';
 import { currentFigures } from '../scores/figures';
-import { rankingEntries as entries, ranksMember } from '../scores/tables';
 
 /** One ranking, as one person sees it. A guest's id is null. */
 export interface Board {

@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
-import { blocks } from '../blocks/tables';
+import { blocks } from '../../tables/blocks';
 import { createCheckIn } from '../checkins/queries';
 import { award } from '../scores/ledger';
 

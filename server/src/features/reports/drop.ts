@@ -1,8 +1,8 @@
 import type { TargetKey } from '@cengia/core/reports';
 
 import type { Context } from '../../context';
+import { reports, reportsOn } from '../../tables/reports';
 import { markChanged } from '../sync/changes';
-import { reports, reportsOn } from './tables';
 
 /**
  * Removes the reports on an item that is deleted. One that is reworded loses only those that were

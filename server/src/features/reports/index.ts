@@ -1,9 +1,9 @@
 import { reportApi } from '@cengia/core/reports';
 
+import { reports } from '../../tables/reports';
 import type { Feature } from '../feature';
 import { ownRow } from '../sync/sources';
 import { createReport, forgetReports } from './queries';
-import { reports } from './tables';
 
 export const reportsFeature: Feature = {
   serve(api) {

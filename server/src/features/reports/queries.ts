@@ -4,9 +4,9 @@ import { and, count, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { found, Refusal } from '../../http/refusal';
+import { reports, reportsOn } from '../../tables/reports';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
-import { reports, reportsOn } from './tables';
 import { findTarget, hideTarget, restoreTarget } from './targets';
 
 const ownReport = new Ownership<Report>(

@@ -12,9 +12,9 @@ import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { aReview, aTip, reportBy, reputationOf } from '../../../../test/support/posts';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
-import { notices } from '../inbox/tables';
-import { reviews } from '../reviews/tables';
-import { reports } from './tables';
+import { notices } from '../../tables/inbox';
+import { reports } from '../../tables/reports';
+import { reviews } from '../../tables/reviews';
 
 let server: TestServer;
 let author: TestMember;

@@ -1,11 +1,11 @@
 import { reviewApi } from '@cengia/core/reviews';
 import { not } from 'drizzle-orm';
 
+import { reviews } from '../../tables/reviews';
 import type { Feature } from '../feature';
 import { listingOf } from '../posts/listing';
 import { ownRow } from '../sync/sources';
 import { countVotes } from './queries';
-import { reviews } from './tables';
 import { editReview, forgetReviews, postReview, removeReview } from './writes';
 
 const listReviews = listingOf(reviews);

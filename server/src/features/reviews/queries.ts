@@ -3,8 +3,8 @@ import { and, eq, gt, not, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { voteCounts } from '../routes/tables';
-import { reviews } from './tables';
+import { reviews } from '../../tables/reviews';
+import { voteCounts } from '../../tables/routes';
 
 export type ReviewRow = typeof reviews.$inferSelect;
 

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { alreadyDeleted, found, idTaken, notAllowed, notFound } from '../../http/refusal';
+import { reviews } from '../../tables/reviews';
 import { settlePoints } from '../posts/points';
 import { dropReports } from '../reports/drop';
 import { requireRoute } from '../routes/queries';
@@ -10,7 +11,6 @@ import { refreshVote } from '../routes/votes';
 import { withdraw } from '../scores/ledger';
 import { everHad, markChanged } from '../sync/changes';
 import { findReview, ownReview, type ReviewRow, reviewRow } from './queries';
-import { reviews } from './tables';
 
 function save(ctx: Context, review: ReviewRow): Review {
   ctx.db

@@ -12,9 +12,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
+import { routes } from '../../tables/routes';
 import { addRoute, editRoute } from './facts';
 import { findRoute, nextUpdatedAt, requireRoute } from './queries';
-import { routes } from './tables';
 
 const NOTHING_RECORDED = {
   altNames: [],

@@ -7,10 +7,10 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { inTransaction } from '../../db/transaction';
+import { routes } from '../../tables/routes';
 import { announceClosure } from '../inbox/closures';
 import { noteChangedFigures } from '../scores/figures';
 import { nextUpdatedAt, requireRoute } from './queries';
-import { routes } from './tables';
 
 const insertRoute = prepared((db) =>
   db.insert(routes).values({

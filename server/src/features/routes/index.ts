@@ -2,11 +2,11 @@ import { type Route, routeApi } from '@cengia/core/routes';
 import { gt } from 'drizzle-orm';
 
 import { toPage } from '../../http/paging';
+import { routes } from '../../tables/routes';
 import type { Feature } from '../feature';
 import { changeRoute, createRoute } from './editing';
 import { loadCatalogue } from './facts';
 import { earliestUpdate, presentRoute, requireRoute } from './queries';
-import { routes } from './tables';
 
 const ROUTES_PER_PAGE = 1000;
 

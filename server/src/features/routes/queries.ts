@@ -4,7 +4,7 @@ import { eq, max, min, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { found, notFound } from '../../http/refusal';
-import { routes } from './tables';
+import { routes } from '../../tables/routes';
 
 type RouteRow = typeof routes.$inferSelect;
 type Totals = Pick<RouteRow, 'checkinCount' | 'ratingSum' | 'ratingCount'>;

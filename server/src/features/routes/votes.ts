@@ -3,10 +3,10 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
-import { checkIns } from '../checkins/tables';
-import { reviews } from '../reviews/tables';
+import { checkIns } from '../../tables/checkins';
+import { reviews } from '../../tables/reviews';
+import { voteCounts, votes } from '../../tables/routes';
 import { adjustTotals } from './queries';
-import { voteCounts, votes } from './tables';
 
 const userId = sql.placeholder('userId');
 const routeId = sql.placeholder('routeId');

@@ -3,8 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
+import { userBadges } from '../../tables/scores';
 import { notify } from '../inbox/notify';
-import { userBadges } from './tables';
 
 const heldBy = prepared((db) =>
   db

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { checkIns } from '../checkins/tables';
+import { checkIns } from '../../tables/checkins';
 import { currentFigures, type Figures } from './figures';
 
 type LoggedRoute = ClimbedRoute & { id: string };

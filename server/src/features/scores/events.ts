@@ -3,8 +3,8 @@ import type { Contribution } from '@cengia/core/scores';
 import { sql } from 'drizzle-orm';
 import { QueryBuilder, unionAll } from 'drizzle-orm/sqlite-core';
 
-import { checkIns, notImported } from '../checkins/tables';
-import { scoreEvents } from './tables';
+import { checkIns, notImported } from '../../tables/checkins';
+import { scoreEvents } from '../../tables/scores';
 
 export type ScoreEvent = typeof scoreEvents.$inferSelect;
 

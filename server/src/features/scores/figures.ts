@@ -6,8 +6,8 @@ import type { RouteFacts } from '@cengia/core/routes';
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { prepared } from '../../db/prepared';
+import { figureEditions } from '../../tables/scores';
 import { requireRoute } from '../routes/queries';
-import { figureEditions } from './tables';
 
 const FIGURES = ['name', 'country', 'region', 'difficulty', 'gainM', 'altMaxM'] as const;
 

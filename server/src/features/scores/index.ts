@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
+import { userBadges } from '../../tables/scores';
 import type { Feature } from '../feature';
 import { leaveStandings } from './standings';
-import { userBadges } from './tables';
 import { clearEmptyTiers } from './tiers';
 
 export const scoresFeature: Feature = {

@@ -3,12 +3,12 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { users } from '../members/tables';
+import { users } from '../../tables/members';
+import { scoreEvents } from '../../tables/scores';
 import { markChanged } from '../sync/changes';
 import type { ScoreEvent } from './events';
 import { romeDay } from './periods';
 import { addToStandings, takeFromStandings } from './standings';
-import { scoreEvents } from './tables';
 
 type PostKind = Exclude<Contribution, 'checkIn'>;
 

@@ -4,10 +4,10 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { checkIns, notImported } from '../checkins/tables';
+import { checkIns, notImported } from '../../tables/checkins';
+import { rankingEntries } from '../../tables/scores';
 import { events, type ScoreEvent } from './events';
 import { periodOf } from './periods';
-import { rankingEntries } from './tables';
 import { keepingTiers } from './tiers';
 
 /** What one event is worth in one ranking. */

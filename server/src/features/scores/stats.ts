@@ -5,12 +5,12 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { runningRewrite } from '../../db/rewrite';
 import { inTransaction } from '../../db/transaction';
-import { users } from '../members/tables';
+import { users } from '../../tables/members';
+import { figureEditions } from '../../tables/scores';
 import { markChanged } from '../sync/changes';
 import { grantBadges } from './badges';
 import { routesClimbedBy } from './climbed';
 import { currentFigures } from './figures';
-import { figureEditions } from './tables';
 
 const isMember = eq(users.id, sql.placeholder('userId'));
 

@@ -2,7 +2,7 @@ import { and, count, eq, gt, gte, lt, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { rankingEntries as entries, rankingTiers as tiers, ranksMember } from './tables';
+import { rankingEntries as entries, rankingTiers as tiers, ranksMember } from '../../tables/scores';
 
 type Entry = typeof entries.$inferSelect;
 type EntryKey = Pick<Entry, 'periodKey' | 'subjectType' | 'subjectId'>;

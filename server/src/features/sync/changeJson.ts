@@ -2,8 +2,8 @@ import { recordSchemas, type RecordType } from '@cengia/core/sync';
 import { is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { SQLiteBoolean, SQLiteTextJson } from 'drizzle-orm/sqlite-core';
 
+import { changes } from '../../tables/sync';
 import type { RecordSources, RowSource } from './sources';
-import { changes } from './tables';
 
 function literal(text: string): SQL {
   return sql`${text}`.inlineParams();

@@ -3,7 +3,7 @@ import { and, eq, max, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { changes, epochs } from './tables';
+import { changes, epochs } from '../../tables/sync';
 
 const key = {
   userId: sql.placeholder('userId'),

@@ -2,11 +2,11 @@ import { syncApi } from '@cengia/core/sync';
 import { eq } from 'drizzle-orm';
 
 import { inSnapshot } from '../../db/transaction';
+import { changes, receipts } from '../../tables/sync';
 import type { Feature } from '../feature';
 import { catchUpClosures } from '../inbox/closures';
 import { catchUpStats } from '../scores/stats';
 import { pullFrom } from './pull';
-import { changes, receipts } from './tables';
 
 export const syncFeature: Feature = {
   serve(api) {

@@ -5,11 +5,11 @@ import type { Context } from '../../context';
 import { fixedLimit } from '../../db/limit';
 import { prepared } from '../../db/prepared';
 import { toPage } from '../../http/paging';
+import { changes } from '../../tables/sync';
 import type { Feature } from '../feature';
 import { changeJson } from './changeJson';
 import { currentEpoch } from './changes';
 import { type RecordSources, wanted } from './sources';
-import { changes } from './tables';
 
 const CHANGES_PER_PAGE = 500;
 

@@ -5,8 +5,8 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { Refusal } from '../../http/refusal';
+import { receipts } from '../../tables/sync';
 import { currentEpoch } from './changes';
-import { receipts } from './tables';
 
 const KEY_MAX_LENGTH = 200;
 

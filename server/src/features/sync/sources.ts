@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzl
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Context } from '../../context';
-import { changes } from './tables';
+import { changes } from '../../tables/sync';
 
 /** A record that is one row of a table. SQLite writes it as JSON, which is quicker than loading it. */
 export interface RowSource<Fields = Record<string, SQLWrapper>> {

@@ -1,10 +1,10 @@
 import { tipApi } from '@cengia/core/tips';
 
+import { tips } from '../../tables/tips';
 import type { Feature } from '../feature';
 import { listingOf } from '../posts/listing';
 import { ownRow } from '../sync/sources';
 import { createTip, editTip, forgetTips, removeTip } from './queries';
-import { tips } from './tables';
 
 const listTips = listingOf(tips);
 

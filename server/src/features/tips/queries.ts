@@ -4,13 +4,13 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
+import { tips } from '../../tables/tips';
 import { settlePoints } from '../posts/points';
 import { dropReports } from '../reports/drop';
 import { requireRoute } from '../routes/queries';
 import { withdraw } from '../scores/ledger';
 import { markChanged } from '../sync/changes';
 import { Ownership } from '../sync/ownership';
-import { tips } from './tables';
 
 export const findTip = finderBy(tips, tips.id);
 

@@ -5,10 +5,10 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
+import { routes } from '../../tables/routes';
+import { tracks } from '../../tables/tracks';
 import { nextUpdatedAt, requireRoute } from '../routes/queries';
-import { routes } from '../routes/tables';
 import { checkNearRoute } from './nearness';
-import { tracks } from './tables';
 import { thin } from './thin';
 
 type TrackRow = typeof tracks.$inferSelect;

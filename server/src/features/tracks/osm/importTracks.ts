@@ -2,7 +2,7 @@ import { lengthOf, type Segment, TrackFault } from '@cengia/core/tracks';
 
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/transaction';
-import { routes } from '../../routes/tables';
+import { routes } from '../../../tables/routes';
 import { type Attachment, attachTrack, findTrack } from '../queries';
 import { joinWays } from './joinWays';
 import { gatherLines, type Shape, shapesById } from './shapes';

@@ -1,8 +1,8 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { groups } from '../groups/tables';
-import { memberIdColumn } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { groups } from './groups';
+import { memberIdColumn } from './members';
+import { routeIdColumn } from './routes';
 
 export const lists = sqliteTable(
   'lists',

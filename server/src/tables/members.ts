@@ -2,7 +2,7 @@ import { ROLES } from '@cengia/core/members';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { RequiredText } from '../../db/columns';
+import type { RequiredText } from '../db/columns';
 
 export const users = sqliteTable(
   'users',

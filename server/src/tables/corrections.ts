@@ -2,8 +2,8 @@ import { CORRECTION_STATUSES } from '@cengia/core/corrections';
 import type { FactChanges } from '@cengia/core/routes';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { memberIdColumn } from './members';
+import { routeIdColumn } from './routes';
 
 export const corrections = sqliteTable(
   'corrections',

@@ -1,7 +1,7 @@
 import type { Track } from '@cengia/core/tracks';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { routes } from '../routes/tables';
+import { routes } from './routes';
 
 export const tracks = sqliteTable('tracks', {
   routeId: text()

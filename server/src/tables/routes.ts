@@ -1,8 +1,8 @@
 import type { RouteFacts } from '@cengia/core/routes';
 import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { RequiredText } from '../../db/columns';
-import { memberIdColumn } from '../members/tables';
+import type { RequiredText } from '../db/columns';
+import { memberIdColumn } from './members';
 
 export const routes = sqliteTable(
   'routes',

@@ -2,7 +2,7 @@ import { type Report, REPORT_STATUSES, REPORT_TARGETS, type TargetKey } from '@c
 import { and, eq, type SQL } from 'drizzle-orm';
 import { index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
+import { memberIdColumn } from './members';
 
 export const reports = sqliteTable(
   'reports',

@@ -1,7 +1,7 @@
 import { GROUP_ROLES } from '@cengia/core/groups';
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
+import { memberIdColumn } from './members';
 
 export const groups = sqliteTable(
   'groups',

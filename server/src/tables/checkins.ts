@@ -2,8 +2,8 @@ import { type Condition, HAZARDS } from '@cengia/core/conditions';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { memberIdColumn } from './members';
+import { routeIdColumn } from './routes';
 
 const hazardTests = HAZARDS.map((hazard) => `instr(conditions, '${hazard}')`);
 

@@ -1,8 +1,8 @@
 import type { Condition } from '@cengia/core/conditions';
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { memberIdColumn } from './members';
+import { routeIdColumn } from './routes';
 
 export const conditionReports = sqliteTable(
   'condition_reports',

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { postColumns } from '../posts/columns';
+import { postColumns } from './posts';
 
 export const reviews = sqliteTable(
   'reviews',

@@ -3,8 +3,8 @@ import { BADGE_CODES, type Contribution } from '@cengia/core/scores';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { memberIdColumn } from './members';
+import { routeIdColumn } from './routes';
 
 /** A query must repeat this, with no parameter, to use the index of members' places. */
 export const ranksMember = sql`subject_type = 'user'`;

@@ -1,8 +1,8 @@
 import type { News } from '@cengia/core/inbox';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn, users } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { memberIdColumn, users } from './members';
+import { routeIdColumn } from './routes';
 
 export const notices = sqliteTable(
   'notices',

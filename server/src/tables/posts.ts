@@ -1,8 +1,8 @@
 import { POST_STATUSES } from '@cengia/core/posts';
 import { text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { memberIdColumn } from './members';
+import { routeIdColumn } from './routes';
 
 /** The columns that reviews and tips share. */
 export const postColumns = {

@@ -1,7 +1,7 @@
 import type { RecordType } from '@cengia/core/sync';
 import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
+import { memberIdColumn } from './members';
 
 /** For each member, when each of their records last changed. A row outlives its record. */
 export const changes = sqliteTable(

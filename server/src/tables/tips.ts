@@ -1,6 +1,6 @@
 import { index, sqliteTable } from 'drizzle-orm/sqlite-core';
 
-import { postColumns } from '../posts/columns';
+import { postColumns } from './posts';
 
 export const tips = sqliteTable('tips', postColumns, (table) => [
   index('tips_user').on(table.userId, table.status, table.createdAt),

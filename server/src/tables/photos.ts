@@ -2,8 +2,8 @@ import { PHOTO_STATUSES } from '@cengia/core/photos';
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn, users } from '../members/tables';
-import { routeIdColumn } from '../routes/tables';
+import { memberIdColumn, users } from './members';
+import { routeIdColumn } from './routes';
 
 // SQLite uses a partial index only for a query that repeats its condition, with no parameter.
 export const hasRecentLikes = sql`recent_like_count > 0`;

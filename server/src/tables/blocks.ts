@@ -1,6 +1,6 @@
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { memberIdColumn } from '../members/tables';
+import { memberIdColumn } from './members';
 
 export const blocks = sqliteTable(
   'blocks',
