@@ -1,4 +1,4 @@
-import type { RouteFacts } from '@cengia/core/routes';
+import { type Grade, NOTHING_RECORDED, type RouteFacts } from '@cengia/core/routes';
 import { lengthOf } from '@cengia/core/tracks';
 import type { Context } from '@cengia/server/context';
 import { inTransaction } from '@cengia/server/db/transaction';
@@ -10,20 +10,19 @@ import { routes } from '@cengia/server/tables/routes';
 import { type Climb, drawClimb } from './tracks';
 
 const SHARED_FACTS = {
+  ...NOTHING_RECORDED,
   country: 'IT',
   municipality: 'Demo village',
   massif: 'Demo mountains',
   trailhead: 'Demo pass',
   hut: 'Demo hut',
-  osm: [],
-  sat: null,
-  modelLabelled: [],
 } satisfies Partial<RouteFacts>;
 
-type MeasuredFact = 'lat' | 'lng' | 'lengthM' | 'gainM' | 'altMinM' | 'altMaxM';
-
-interface DemoRoute extends Omit<RouteFacts, keyof typeof SHARED_FACTS | MeasuredFact> {
+interface DemoRoute extends Partial<RouteFacts> {
   id: string;
+  name: string;
+  region: string;
+  difficulty: Grade;
   climb: Climb;
 }
 

@@ -1,2 +1,3 @@
 export * from './endpoint';
+export * from './known';
 export * from './replies';

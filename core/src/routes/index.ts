@@ -1,8 +1,11 @@
 export * from './api';
+export * from './blank';
 export * from './changes';
 export * from './closure';
 export * from './conflicts';
 export * from './duration';
+export * from './edits';
+export { ASPECTS } from './guide';
 export * from './parking';
 export * from './schema';
 export * from './typed';

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { listOfKnown } from '../api';
 import { day, instant, routeId } from '../fields';
+import { dayFactsSchema, figure, place, siteFactsSchema } from './guide';
 
 /** Hüsler's K1 to K6. */
 export const GRADES = [1, 2, 3, 4, 5, 6] as const;
@@ -27,8 +29,7 @@ export const closureSchema = z.object({
 });
 export type Closure = z.infer<typeof closureSchema>;
 
-const place = z.string().nullable();
-const figure = z.int().nullable();
+const factNames = z.array(z.string());
 
 /** What is known of a route. Null means "not recorded": never zero, and never "open". */
 export const routeFactsSchema = z.object({
@@ -47,7 +48,7 @@ export const routeFactsSchema = z.object({
   altMinM: figure,
   altMaxM: figure,
   durationMin: figure,
-  features: z.array(z.enum(ROUTE_FEATURES)),
+  features: listOfKnown(z.enum(ROUTE_FEATURES)),
   /** A moderator's own words on how to get there. */
   access: z.string().nullable(),
   trailhead: place,
@@ -60,8 +61,18 @@ export const routeFactsSchema = z.object({
   closure: closureSchema.nullable(),
   osm: z.array(z.string()),
   sat: z.string().nullable(),
-  /** The names of the fields that a model supplied, where no open source did. */
-  modelLabelled: z.array(z.string()),
+  ...siteFactsSchema.shape,
+  ...dayFactsSchema.shape,
+  /** The addresses of the pages that the reported facts were read in. */
+  reading: z.array(z.string()),
+  /** The fields that were read in published pages. */
+  reported: factNames,
+  /** The fields that were worked out from a map and a terrain model. */
+  measured: factNames,
+  /** The day's figures, and the aspect, where no report confirms them. */
+  estimated: factNames,
+  /** The fields that a model supplied or read, where no open source has them. */
+  modelLabelled: factNames,
 });
 export type RouteFacts = z.infer<typeof routeFactsSchema>;
 
@@ -77,7 +88,7 @@ export const routeSchema = z.object({
   /** Present on a route that is not from the bundled catalogue. */
   addedByModerator: z.literal(true).optional(),
   /** The names of the facts that moderators have set, where there are any. */
-  editedFacts: z.array(z.string()).optional(),
+  editedFacts: factNames.optional(),
   updatedAt: instant,
 });
 export type Route = z.infer<typeof routeSchema>;

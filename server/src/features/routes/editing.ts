@@ -4,6 +4,7 @@ import {
   conflictsOf,
   type FactChanges,
   type NewRoute,
+  NOTHING_RECORDED,
   type RouteChanges,
   type RouteFacts,
 } from '@cengia/core/routes';
@@ -15,31 +16,6 @@ import { Refusal } from '../../http/refusal';
 import { routes } from '../../tables/routes';
 import { addRoute, editRoute } from './facts';
 import { findRoute, nextUpdatedAt, requireRoute } from './queries';
-
-const NOTHING_RECORDED = {
-  altNames: [],
-  municipality: null,
-  massif: null,
-  sourceGrade: null,
-  lengthM: null,
-  gainM: null,
-  altMinM: null,
-  altMaxM: null,
-  durationMin: null,
-  features: [],
-  access: null,
-  trailhead: null,
-  startsAt: null,
-  endsAt: null,
-  trails: [],
-  hut: null,
-  parkingLat: null,
-  parkingLng: null,
-  closure: null,
-  osm: [],
-  sat: null,
-  modelLabelled: [],
-} satisfies Partial<RouteFacts>;
 
 /** As the catalogue spells it, since filters and badges would count "veneto" as another region. */
 function spelledAsKnown(typed: string): string {

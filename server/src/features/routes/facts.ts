@@ -1,7 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { bundledRoutes } from '@cengia/core/catalogue';
-import { type RouteFacts, routeFactsSchema } from '@cengia/core/routes';
+import {
+  NOTHING_RECORDED,
+  type RouteFacts,
+  routeFactsSchema,
+  withEdits,
+} from '@cengia/core/routes';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -38,13 +43,6 @@ function replaceFacts(ctx: Context, id: string, before: RouteFacts, facts: Route
   if (hasNewClosure(before, facts)) announceClosure(ctx, id);
 }
 
-/** A fact that a moderator has set is no longer model-labelled. */
-function withEdits(facts: RouteFacts, edits: Partial<RouteFacts>): RouteFacts {
-  const modelLabelled = facts.modelLabelled.filter((name) => !(name in edits));
-
-  return { ...facts, ...edits, modelLabelled };
-}
-
 export function addRoute(
   ctx: Context,
   id: string,
@@ -77,6 +75,13 @@ export function loadCatalogue(ctx: Context, catalogue = bundledRoutes): void {
 
       if (row) replaceFacts(ctx, row.id, row.facts, withEdits(facts, row.edits));
       else addRoute(ctx, route.id, facts, { addedByModerator: false });
+
+      stored.delete(route.id);
+    }
+
+    // The others may have been stored before this release's kinds of fact existed.
+    for (const { id, facts } of stored.values()) {
+      replaceFacts(ctx, id, facts, { ...NOTHING_RECORDED, ...facts });
     }
   });
 }
