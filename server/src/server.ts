@@ -1,7 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
-import { type Context, openContext } from './context';
+import { type Context, openAndMigrate } from './context';
 import { scheduleCheckpoints } from './db/checkpoints';
 import { features } from './features';
 import { shareDataFolder } from './features/backups/folderLock';
@@ -24,7 +24,7 @@ export interface Server {
 
 export async function buildServer(options: ServerOptions): Promise<Server> {
   const releaseFolder = shareDataFolder(options.dataDir);
-  const ctx = openContext(options.dataDir, options.now);
+  const ctx = openAndMigrate(options.dataDir, options.now);
 
   const app = Fastify({
     ...CONNECTION_TIMEOUTS,

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { type Context, openContext } from '../context';
+import { type Context, openAndMigrate, openContext } from '../context';
 import { DATABASE_FILE } from '../db/open';
 import { shareDataFolder } from '../features/backups/folderLock';
 import { loadCatalogue } from '../features/routes/facts';
@@ -18,9 +18,9 @@ function hasDatabase(): boolean {
   return existsSync(resolve(readDataDir(), DATABASE_FILE));
 }
 
-async function run(work: Work): Promise<void> {
+async function run(work: Work, open: typeof openContext): Promise<void> {
   const release = shareDataFolder(readDataDir());
-  const ctx = openContext(readDataDir());
+  const ctx = open(readDataDir());
 
   try {
     await work(ctx);
@@ -31,19 +31,21 @@ async function run(work: Work): Promise<void> {
 }
 
 /** Runs a command on the server's database, whether the server is running or not. */
-export function withStorage(work: Work): Promise<void> {
+export function withStorage(work: Work, open = openContext): Promise<void> {
   if (!hasDatabase()) throw new Error(`There is no database in ${readDataDir()}. Check DATA_DIR`);
 
-  return run(work);
+  return run(work, open);
 }
 
 /** Runs a command that needs only the routes, and so can come before the server's first start. */
 export function withCatalogue(work: Work): Promise<void> {
-  if (!hasDatabase()) console.warn(`Starting a new database in ${readDataDir()}`);
+  if (hasDatabase()) return withStorage(work);
+
+  console.warn(`Starting a new database in ${readDataDir()}`);
 
   return run((ctx) => {
     loadCatalogue(ctx);
 
     return work(ctx);
-  });
+  }, openAndMigrate);
 }

@@ -13,9 +13,15 @@ export function runMigrations(db: Db): void {
   db.$client.pragma('foreign_keys = ON');
 }
 
-/** Whether it has had a migration that this release lacks. Writing to it could then damage it. */
-export function isFromLaterRelease({ $client }: Db): boolean {
-  const latest = $client.prepare('select max(created_at) from __drizzle_migrations').pluck().get();
+/** The release whose migrations a database has had. An empty one counts as earlier. */
+export function releaseOf({ $client }: Db): 'earlier' | 'this' | 'later' {
+  if (!$client.prepare("select 1 from pragma_table_list('__drizzle_migrations')").get()) {
+    return 'earlier';
+  }
 
-  return readMigrationFiles(config).every(({ folderMillis }) => folderMillis < Number(latest));
+  const had = $client.prepare('select max(created_at) from __drizzle_migrations').pluck().get();
+  const known = Math.max(...readMigrationFiles(config).map(({ folderMillis }) => folderMillis));
+  if (had === known) return 'this';
+
+  return Number(had) < known ? 'earlier' : 'later';
 }

@@ -4,8 +4,6 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 
-import { runMigrations } from './migrations';
-
 export type Db = BetterSQLite3Database & { $client: Sqlite.Database };
 
 export const DATABASE_FILE = 'cengia.db';
@@ -26,8 +24,5 @@ export function openDatabase(dataDir: string): Db {
   // Deleted rows are overwritten, not left in free pages.
   client.pragma('secure_delete = ON');
 
-  const db = drizzle({ client, casing: 'snake_case' });
-  runMigrations(db);
-
-  return db;
+  return drizzle({ client, casing: 'snake_case' });
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { eq, isNotNull } from 'drizzle-orm';
 
-import { type Context, openContext } from '../../context';
+import { type Context, openAndMigrate } from '../../context';
 import { DATABASE_FILE, openDatabase } from '../../db/open';
 import { inTransaction } from '../../db/transaction';
 import { flushFolder } from '../../disk';
@@ -96,7 +96,7 @@ async function stage(
   const staging = stagingFolder(dataDir);
   mkdirSync(staging);
   copyFileSync(join(backup, DATABASE_FILE), join(staging, DATABASE_FILE));
-  const ctx = openContext(staging, () => time);
+  const ctx = openAndMigrate(staging, () => time);
 
   try {
     checkDatabase(ctx);
