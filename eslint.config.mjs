@@ -4,8 +4,13 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
 const NEVER_SHIPPED = {
-  regex: '(^|/)(dev|test|bench)(/|$)',
+  regex: '(^@?|/)(dev|test|bench)(/|$)',
   message: 'Code that ships knows nothing of dev/ or test/. An entry point hands stand-ins in.',
+};
+
+const NO_CLIMBING = {
+  selector: ':matches(ImportDeclaration, ExportNamedDeclaration)[source.value=/^[.][.]/]',
+  message: 'Import from another folder as @/src/…, or @test/… in a test.',
 };
 
 const WHOLE_LIBRARIES = [
@@ -22,7 +27,7 @@ const WHOLE_LIBRARIES = [
 /** Imports go one way: routes, components, hooks, lib, core. */
 function layer(folder, ...above) {
   const patterns = above.map((name) => ({
-    regex: `(^@cengia/|\\.\\./)${name}/`,
+    regex: `(^@cengia/|^@/(src/)?|\\.\\./)${name}/`,
     message: `${folder} lies below ${name}, and cannot import it.`,
   }));
 
@@ -80,10 +85,11 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['mobile/{app,src}/**'], rules: { 'no-restricted-syntax': ['error', NO_CLIMBING] } },
   layer('core', 'mobile', 'server'),
   layer('server', 'mobile'),
   layer('mobile', 'server'),
   layer('mobile/src', 'server', 'app'),
   layer('mobile/src/{hooks,store,theme,utils}', 'server', 'app', 'components'),
-  layer('mobile/src/lib', 'server', 'app', 'components', 'hooks', '../store'),
+  layer('mobile/src/lib', 'server', 'app', 'components', 'hooks', 'store'),
 );

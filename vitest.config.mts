@@ -16,6 +16,9 @@ class SlowFirst extends BaseSequencer {
 
 // Plain logic and the API. What needs React Native is a `.test.tsx`, which Jest runs.
 export default defineConfig({
+  // The app's own would choose each library's build for React Native.
+  tsconfig: 'tsconfig.json',
+  resolve: { tsconfigPaths: true },
   test: {
     include: ['{core,server,mobile,dev,test,bench}/**/*.test.ts'],
     // A worker loads the server once for all its files, so a test must undo what it fakes.

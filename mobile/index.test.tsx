@@ -17,7 +17,7 @@ jest.mock('./src/screens', () => ({
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('expo-sqlite', () => jest.requireActual('../test/release/expoSqlite'));
+jest.mock('expo-sqlite', () => jest.requireActual('@test/release/expoSqlite'));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(),

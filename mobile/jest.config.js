@@ -1,3 +1,5 @@
+const { dirname } = require('node:path');
+
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -20,23 +22,28 @@ function project(platform) {
   const [transformer, { caller }] = transform[SCRIPTS];
 
   // As Metro compiles for a phone, which leaves Babel less to rewrite.
-  const forHermes = [transformer, { caller: { ...caller, engine: 'hermes' } }];
+  const forHermes = [
+    transformer,
+    { configFile: require.resolve('./babel.config'), caller: { ...caller, engine: 'hermes' } },
+  ];
 
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: __dirname,
-    testMatch: ['<rootDir>/**/*.test.tsx'],
+    // The preset looks for the paths of tsconfig.json from here.
+    rootDir: dirname(__dirname),
+    roots: [__dirname],
+    testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/../test/screens/setup.ts'],
+    setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/test/screens/setup.ts'],
     transform: { [SCRIPTS]: forHermes, '\\.mjs$': forHermes },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')}|.*\\.mjs$)`],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/../test/screens/stylesheet.ts',
+      '\\.css$': '<rootDir>/test/screens/stylesheet.ts',
       // There is no XHR here, so axios calls the fake API through Node.
       '^axios$': require.resolve('axios'),
-      '^@gorhom/bottom-sheet$': '<rootDir>/../node_modules/@gorhom/bottom-sheet/src/index.ts',
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },
   };
 }

@@ -1,1 +1,1 @@
-export { EmergencyScreen as default } from '../src/components/emergency/EmergencyScreen';
+export { EmergencyScreen as default } from '@/src/components/emergency/EmergencyScreen';

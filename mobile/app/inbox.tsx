@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { MembersOnly } from '../src/components/auth/MembersOnly';
-import { InboxScreen } from '../src/components/inbox/InboxScreen';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { InboxScreen } from '@/src/components/inbox/InboxScreen';
 
 export default function InboxPage(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { MembersOnly } from '../src/components/auth/MembersOnly';
-import { UnsentScreen } from '../src/components/outbox/UnsentScreen';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { UnsentScreen } from '@/src/components/outbox/UnsentScreen';
 
 export default function UnsentRoute(): ReactNode {
   return (

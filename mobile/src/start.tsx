@@ -6,7 +6,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext } from './hooks/runtime/useServices';
 import type { Services } from './lib/services';
 import { screens } from './screens';
 

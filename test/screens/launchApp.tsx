@@ -6,7 +6,7 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
 import { welcomeSeen } from '../../mobile/src/components/welcome/welcomeSeen';
-import { ServicesContext } from '../../mobile/src/hooks/useServices';
+import { ServicesContext } from '../../mobile/src/hooks/runtime/useServices';
 import * as runtimeModule from '../../mobile/src/lib/runtime';
 import type { Services } from '../../mobile/src/lib/services';
 import { closeSignInRequest } from '../../mobile/src/store/signInRequest';

@@ -4,7 +4,8 @@ import { Database, type Sql } from '../../mobile/src/lib/db/database';
 import { memberMigrations } from '../../mobile/src/lib/db/migrations';
 import { Draft } from '../../mobile/src/lib/sync/draft';
 import { kindOf } from '../../mobile/src/lib/sync/kinds';
-import { type PendingWrite, records } from '../../mobile/src/lib/sync/tables';
+import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
+import { records } from '../../mobile/src/lib/sync/tables';
 import { memoryDatabases } from '../support/memoryDevice';
 import { actions } from './actions';
 

@@ -1,6 +1,6 @@
 import type { InternalAxiosRequestConfig } from 'axios';
 
-import type { PendingWrite } from '../../mobile/src/lib/sync/tables';
+import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import type { Answer } from '../support/memoryHost';
 import type { Dice } from './dice';
 import type { SimulatedServer } from './server';

@@ -5,8 +5,8 @@ import { vi } from 'vitest';
 
 import { Account } from '../../mobile/src/lib/auth/account';
 import type { Write } from '../../mobile/src/lib/sync/kinds';
+import { type PendingWrite, pendingWrites } from '../../mobile/src/lib/sync/pendingWrites';
 import { discard, enqueue, retry, withDependents } from '../../mobile/src/lib/sync/queue';
-import { type PendingWrite, pendingWrites } from '../../mobile/src/lib/sync/tables';
 import { type MemoryHost, memoryHost, type Wire } from '../support/memoryHost';
 import type { Dice } from './dice';
 import type { Network } from './network';

@@ -2,7 +2,7 @@ import { errorSchema } from '@cengia/core/api';
 import { STALE_EPOCH_STATUS } from '@cengia/core/sync';
 
 import { kindOf } from '../../mobile/src/lib/sync/kinds';
-import type { PendingWrite } from '../../mobile/src/lib/sync/tables';
+import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import type { Answer } from '../support/memoryHost';
 import { actions } from './actions';
 import type { StoredRecord } from './model';

@@ -3,8 +3,8 @@ import type { InternalAxiosRequestConfig } from 'axios';
 
 import { Account } from '../../mobile/src/lib/auth/account';
 import type { Write } from '../../mobile/src/lib/sync/kinds';
+import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import { enqueue, unsentWrites } from '../../mobile/src/lib/sync/queue';
-import type { PendingWrite } from '../../mobile/src/lib/sync/tables';
 import { aCheckIn } from './factories';
 import { type Answer, memoryHost, type Wire } from './memoryHost';
 

@@ -1,1 +1,1 @@
-export { MainTabs as default } from '../../src/components/shell/MainTabs';
+export { MainTabs as default } from '@/src/components/shell/MainTabs';

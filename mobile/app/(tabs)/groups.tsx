@@ -1,1 +1,1 @@
-export { GroupsScreen as default } from '../../src/components/groups/GroupsScreen';
+export { GroupsScreen as default } from '@/src/components/groups/GroupsScreen';

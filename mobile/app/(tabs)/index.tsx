@@ -1,1 +1,1 @@
-export { ExploreScreen as default } from '../../src/components/map/ExploreScreen';
+export { ExploreScreen as default } from '@/src/components/map/ExploreScreen';

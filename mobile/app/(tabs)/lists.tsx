@@ -1,1 +1,1 @@
-export { ListsScreen as default } from '../../src/components/lists/ListsScreen';
+export { ListsScreen as default } from '@/src/components/lists/ListsScreen';

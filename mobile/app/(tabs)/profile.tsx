@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '../../src/components/profile/ProfileScreen';
+export { ProfileScreen as default } from '@/src/components/profile/ProfileScreen';

@@ -1,1 +1,1 @@
-export { RankingsScreen as default } from '../../src/components/rankings/RankingsScreen';
+export { RankingsScreen as default } from '@/src/components/rankings/RankingsScreen';

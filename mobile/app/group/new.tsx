@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { MembersOnly } from '../../src/components/auth/MembersOnly';
-import { NewGroupScreen } from '../../src/components/groups/NewGroupScreen';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { NewGroupScreen } from '@/src/components/groups/NewGroupScreen';
 
 export default function NewGroupPage(): ReactNode {
   return (

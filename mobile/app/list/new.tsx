@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MembersOnly } from '../../src/components/auth/MembersOnly';
-import { NewListScreen } from '../../src/components/lists/NewListScreen';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { NewListScreen } from '@/src/components/lists/NewListScreen';
 
 export default function NewListPage(): ReactNode {
   const { routeId } = useLocalSearchParams<{ routeId?: string }>();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ModeratorsOnly } from '../../src/components/moderation/ModeratorsOnly';
-import { NewRouteScreen } from '../../src/components/routeEditor/NewRouteScreen';
+import { ModeratorsOnly } from '@/src/components/moderation/ModeratorsOnly';
+import { NewRouteScreen } from '@/src/components/routeEditor/NewRouteScreen';
 
 export default function NewRoutePage(): ReactNode {
   return (

@@ -1,1 +1,1 @@
-export { PacksScreen as default } from '../../src/components/packs/PacksScreen';
+export { PacksScreen as default } from '@/src/components/packs/PacksScreen';

@@ -1,1 +1,1 @@
-export { AboutScreen as default } from '../../src/components/about/AboutScreen';
+export { AboutScreen as default } from '@/src/components/about/AboutScreen';

@@ -1,1 +1,1 @@
-export { NameScreen as default } from '../../src/components/account/NameScreen';
+export { NameScreen as default } from '@/src/components/account/NameScreen';

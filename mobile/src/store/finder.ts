@@ -1,7 +1,7 @@
 import { countFilters, NO_FILTERS, type RouteFilters, type RouteOrder } from '@cengia/core/search';
 import { create } from 'zustand';
 
-import type { MapTrouble } from '../lib/services/map';
+import type { MapTrouble } from '@/src/lib/services/map';
 
 /** Some routes under a name, such as those of a list. */
 export interface RouteChoice {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { type RouteChoice, showOnly } from '../store/finder';
+import { type RouteChoice, showOnly } from '@/src/store/finder';
 
 /** Goes to the Map tab, which shows only these routes until their chip is cleared. */
 export function showOnMap(only: RouteChoice): void {

@@ -3,7 +3,7 @@ import type { OwnRecord, RecordType } from '@cengia/core/sync';
 import type { Folder } from '../../../mobile/src/lib/services/files';
 import type { Draft } from '../../../mobile/src/lib/sync/draft';
 import type { Write, WriteName } from '../../../mobile/src/lib/sync/kinds';
-import type { PendingWrite } from '../../../mobile/src/lib/sync/tables';
+import type { PendingWrite } from '../../../mobile/src/lib/sync/pendingWrites';
 import { BENINI, TRIDENTINA } from '../../support/factories';
 import type { Dice } from '../dice';
 import type { Neighbour } from '../neighbour';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { GroupScreen } from '../../../src/components/groups/GroupScreen';
-import { WithGroup } from '../../../src/components/groups/WithGroup';
+import { GroupScreen } from '@/src/components/groups/GroupScreen';
+import { WithGroup } from '@/src/components/groups/WithGroup';
 
 export default function GroupPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

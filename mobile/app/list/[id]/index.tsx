@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { OwnListScreen } from '../../../src/components/lists/OwnListScreen';
-import { SharedListScreen } from '../../../src/components/lists/SharedListScreen';
-import { WithList } from '../../../src/components/lists/WithList';
+import { OwnListScreen } from '@/src/components/lists/OwnListScreen';
+import { SharedListScreen } from '@/src/components/lists/SharedListScreen';
+import { WithList } from '@/src/components/lists/WithList';
 
 export default function ListPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ReorderRoutesScreen } from '../../../src/components/lists/ReorderRoutesScreen';
-import { WithList } from '../../../src/components/lists/WithList';
+import { ReorderRoutesScreen } from '@/src/components/lists/ReorderRoutesScreen';
+import { WithList } from '@/src/components/lists/WithList';
 
 export default function ReorderRoutesPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -9,16 +9,17 @@ import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../hooks/useServices';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Icon } from '../ui/Icon';
-import { Ridge } from '../ui/Ridge';
-import { Row } from '../ui/Row';
-import { RowGroup } from '../ui/RowGroup';
-import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
-import { Wordmark } from '../ui/Wordmark';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Icon } from '@/src/components/ui/Icon';
+import { Ridge } from '@/src/components/ui/Ridge';
+import { Row } from '@/src/components/ui/Row';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+import { Screen } from '@/src/components/ui/Screen';
+import { Text } from '@/src/components/ui/Text';
+import { Wordmark } from '@/src/components/ui/Wordmark';
+import { useServices } from '@/src/hooks/runtime/useServices';
+
 import { CATALOGUE_LICENCE } from './credits';
 import { DataCredits } from './DataCredits';
 

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../ui/Card';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+
 import { CREDITS } from './credits';
 
 const CAVEATS = ['unchecked', 'modelLabelled', 'figures', 'closures'] as const;

@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { SignInButton } from '../auth/SignInButton';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { IconButton } from '../ui/IconButton';
-import { Portrait } from '../ui/Portrait';
-import { Text } from '../ui/Text';
+import { SignInButton } from '@/src/components/auth/SignInButton';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Portrait } from '@/src/components/ui/Portrait';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 export function AccountCard({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();

@@ -4,17 +4,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useAttempt } from '../../hooks/useAttempt';
-import { useOnline } from '../../hooks/useOnline';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { askToSignIn } from '../../store/signInRequest';
-import { showToast } from '../../store/toasts';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { Screen } from '../ui/Screen';
-import { TextField } from '../ui/TextField';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Screen } from '@/src/components/ui/Screen';
+import { TextField } from '@/src/components/ui/TextField';
+import { useAttempt } from '@/src/hooks/remote/useAttempt';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { askToSignIn } from '@/src/store/signInRequest';
+import { showToast } from '@/src/store/toasts';
+
 import { DeletionEffects } from './DeletionEffects';
 import { ExportRows } from './ExportRows';
 

@@ -5,9 +5,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Row } from '@/src/components/ui/Row';
+import { Text } from '@/src/components/ui/Text';
 
 const EFFECTS = [
   { name: 'own', icon: BookOpen },

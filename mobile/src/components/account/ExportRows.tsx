@@ -4,12 +4,12 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useExport } from '../../hooks/useSharing';
-import { everythingAsJson } from '../../lib/export/everything';
-import { logbookAsCsv } from '../../lib/export/logbook';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
-import { RowGroup } from '../ui/RowGroup';
+import { Icon } from '@/src/components/ui/Icon';
+import { Row } from '@/src/components/ui/Row';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+import { useExport } from '@/src/hooks/ui/useSharing';
+import { everythingAsJson } from '@/src/lib/export/everything';
+import { logbookAsCsv } from '@/src/lib/export/logbook';
 
 const FILES = [
   { name: 'logbook', icon: FileSpreadsheet, exporter: logbookAsCsv },

@@ -2,13 +2,13 @@ import { DISPLAY_NAME_MAX, meChangesSchema } from '@cengia/core/members';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMe } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useWrite } from '../../hooks/useWrite';
-import { MembersOnly } from '../auth/MembersOnly';
-import { FormScreen } from '../ui/FormScreen';
-import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { FormScreen } from '@/src/components/ui/FormScreen';
+import { Text } from '@/src/components/ui/Text';
+import { TextField } from '@/src/components/ui/TextField';
+import { useMe } from '@/src/hooks/sync/useRecords';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 
 const nameSchema = meChangesSchema.pick({ displayName: true }).required();
 

@@ -3,12 +3,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { useUnsent } from '../../hooks/useUnsent';
-import { describeError } from '../../lib/i18n/lookUp';
-import { askToConfirm } from '../../store/confirmation';
-import { showToast } from '../../store/toasts';
-import { Row } from '../ui/Row';
+import { Row } from '@/src/components/ui/Row';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useUnsent } from '@/src/hooks/sync/useUnsent';
+import { describeError } from '@/src/lib/i18n/lookUp';
+import { askToConfirm } from '@/src/store/confirmation';
+import { showToast } from '@/src/store/toasts';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../ui/Card';
-import { Scene } from '../ui/Scene';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Scene } from '@/src/components/ui/Scene';
+import { Text } from '@/src/components/ui/Text';
+
 import { SignInButton } from './SignInButton';
 
 /** What a guest sees where a member's own things would be. */

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { Screen } from '../ui/Screen';
+import { Screen } from '@/src/components/ui/Screen';
+import { useAccount } from '@/src/hooks/account/useAccount';
+
 import { GuestInvitation } from './GuestInvitation';
 
 /** For a screen that a guest reaches only by its address. */

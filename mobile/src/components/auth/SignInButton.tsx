@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useServices } from '../../hooks/useServices';
-import { useSignIn } from '../../hooks/useSignIn';
-import { BackToUnlock } from '../lock/BackToUnlock';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { BackToUnlock } from '@/src/components/lock/BackToUnlock';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useSignIn } from '@/src/hooks/account/useSignIn';
+import { useServices } from '@/src/hooks/runtime/useServices';
 
 /** The one way in, with the terms that signing in accepts. */
 export function SignInButton({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {

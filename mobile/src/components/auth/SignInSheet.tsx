@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAfterWelcome } from '../../hooks/useWelcome';
-import { closeSignInRequest, useSignInRequest } from '../../store/signInRequest';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+import { useAfterWelcome } from '@/src/hooks/account/useWelcome';
+import { closeSignInRequest, useSignInRequest } from '@/src/store/signInRequest';
+
 import { SignInButton } from './SignInButton';
 
 /** Meets a guest at any write, and carries the write on once they are in. */

@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useNewBadge } from '../../hooks/useNewBadge';
-import { useMe } from '../../hooks/useRecords';
-import { BELOW_HEADER, shadows } from '../../theme/tokens';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Text } from '@/src/components/ui/Text';
+import { useNewBadge } from '@/src/hooks/logbook/useNewBadge';
+import { useMe } from '@/src/hooks/sync/useRecords';
+import { useAnnouncement } from '@/src/hooks/ui/useAnnouncement';
+import { BELOW_HEADER, shadows } from '@/src/theme/tokens';
+
 import { Medal } from './Medal';
 import { Sunburst } from './Sunburst';
 

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Note } from '../ui/Note';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Note } from '@/src/components/ui/Note';
+import { ProgressBar } from '@/src/components/ui/ProgressBar';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { Medal } from './Medal';
 
 function Standing({ done, goal, earnedAt }: BadgeProgress): ReactNode {

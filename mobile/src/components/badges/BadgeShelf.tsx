@@ -9,9 +9,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+
 import { BadgeSheet } from './BadgeSheet';
 import { Medal } from './Medal';
 

@@ -8,8 +8,8 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../ui/Icon';
-import { Ring } from '../ui/Ring';
+import { Icon } from '@/src/components/ui/Icon';
+import { Ring } from '@/src/components/ui/Ring';
 
 const RIM = 11;
 

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '@/src/theme/usePalette';
 
 const SPAN = 140;
 const RAY = 'M0 -18 L2.6 -28 L0 -50 L-2.6 -28 Z';

@@ -4,9 +4,9 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useBlocks } from '../../hooks/useBlocks';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useBlocks } from '@/src/hooks/community/useBlocks';
 
 /** An icon button that blocks or unblocks another member. */
 export function BlockButton({ member }: { member: Author }): ReactNode {

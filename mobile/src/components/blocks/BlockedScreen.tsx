@@ -4,17 +4,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useBlocks } from '../../hooks/useBlocks';
-import { useRecords } from '../../hooks/useRecords';
-import { MemberLink } from '../members/MemberLink';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { CardList } from '../ui/CardList';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
-import { Text } from '../ui/Text';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { CardList } from '@/src/components/ui/CardList';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { Text } from '@/src/components/ui/Text';
+import { useBlocks } from '@/src/hooks/community/useBlocks';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useAge } from '@/src/hooks/time/useAge';
 
 function BlockedMember({ block }: { block: Block }): ReactNode {
   const { t } = useTranslation();

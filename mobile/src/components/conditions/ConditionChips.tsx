@@ -2,8 +2,8 @@ import { type Condition, CONDITIONS } from '@cengia/core/conditions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CheckboxChips } from '../ui/CheckboxChips';
-import { Section } from '../ui/Section';
+import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
+import { Section } from '@/src/components/ui/Section';
 
 interface Props {
   value: Condition[];

@@ -7,17 +7,18 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { useNewId } from '../../hooks/useNewId';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToday } from '../../hooks/useToday';
-import { useWrite } from '../../hooks/useWrite';
-import { showToast } from '../../store/toasts';
-import { PastDayField } from '../logbook/PastDayField';
-import { RouteRow } from '../route/RouteRow';
-import { Banner } from '../ui/Banner';
-import { FieldError } from '../ui/FieldError';
-import { FormScreen } from '../ui/FormScreen';
-import { Note } from '../ui/Note';
+import { PastDayField } from '@/src/components/logbook/PastDayField';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { Banner } from '@/src/components/ui/Banner';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { FormScreen } from '@/src/components/ui/FormScreen';
+import { Note } from '@/src/components/ui/Note';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useToday } from '@/src/hooks/time/useToday';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { showToast } from '@/src/store/toasts';
+
 import { ConditionChips } from './ConditionChips';
 
 export function ConditionReportScreen({ route }: { route: Route }): ReactNode {

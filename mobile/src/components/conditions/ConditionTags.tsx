@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Tag } from '../ui/Tag';
+import { Tag } from '@/src/components/ui/Tag';
+
 import { conditionIcons } from './conditionIcons';
 
 /** Hazards are red. Nothing is green: "dry" must not read as "safe". */

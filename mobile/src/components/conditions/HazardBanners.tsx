@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAge } from '../../hooks/useAge';
-import { useHazards } from '../../hooks/useSightings';
-import { Banner } from '../ui/Banner';
+import { Banner } from '@/src/components/ui/Banner';
+import { useHazards } from '@/src/hooks/routes/useSightings';
+import { useAge } from '@/src/hooks/time/useAge';
+
 import { conditionIcons } from './conditionIcons';
 
 export function HazardBanners({ routeId }: { routeId: string }): ReactNode {

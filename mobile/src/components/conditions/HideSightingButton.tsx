@@ -3,13 +3,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMe } from '../../hooks/useRecords';
-import { useRuntime } from '../../hooks/useRuntime';
-import { readAgain, REMOTE } from '../../lib/api/queries';
-import { describeError } from '../../lib/i18n/lookUp';
-import { askToConfirm } from '../../store/confirmation';
-import { showToast } from '../../store/toasts';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useMe } from '@/src/hooks/sync/useRecords';
+import { readAgain, REMOTE } from '@/src/lib/api/queries';
+import { describeError } from '@/src/lib/i18n/lookUp';
+import { askToConfirm } from '@/src/store/confirmation';
+import { showToast } from '@/src/store/toasts';
 
 /** For moderators only. Like all moderation, it needs a connection. */
 export function HideSightingButton({

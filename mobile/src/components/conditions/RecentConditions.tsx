@@ -6,16 +6,17 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { useBlocks } from '../../hooks/useBlocks';
-import { useSavedPages } from '../../hooks/useSavedPages';
-import { useHazards, useSightings } from '../../hooks/useSightings';
-import { SavedStatus } from '../packs/SavedStatus';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Placeholders } from '../ui/Placeholders';
-import { MoreButton } from '../ui/Remote';
-import { Text } from '../ui/Text';
+import { SavedStatus } from '@/src/components/packs/SavedStatus';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { MoreButton } from '@/src/components/ui/Remote';
+import { Text } from '@/src/components/ui/Text';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useBlocks } from '@/src/hooks/community/useBlocks';
+import { useSavedPages } from '@/src/hooks/remote/useSavedPages';
+import { useHazards, useSightings } from '@/src/hooks/routes/useSightings';
+
 import { SightingRow } from './SightingRow';
 
 const SHOWN_AT_FIRST = 3;

@@ -6,14 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useAge } from '../../hooks/useAge';
-import { useAskToDelete } from '../../hooks/useAskToDelete';
-import { useWrite } from '../../hooks/useWrite';
-import { showToast } from '../../store/toasts';
-import { MemberLink } from '../members/MemberLink';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { IconButton } from '../ui/IconButton';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useAge } from '@/src/hooks/time/useAge';
+import { showToast } from '@/src/store/toasts';
+
 import { ConditionTags } from './ConditionTags';
 import { HideSightingButton } from './HideSightingButton';
 

@@ -6,17 +6,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useFormat } from '../../hooks/useFormat';
-import { useDecide } from '../../hooks/useModeration';
-import { changeTexts } from '../../lib/i18n/factText';
-import { MemberLink } from '../members/MemberLink';
-import { RouteSummary } from '../route/RouteRow';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { RouteSummary } from '@/src/components/route/RouteRow';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useDecide } from '@/src/hooks/moderation/useModeration';
+import { useAge } from '@/src/hooks/time/useAge';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { changeTexts } from '@/src/lib/i18n/factText';
 
 function OldBesideNew({ route, changes }: Pick<WaitingCorrection, 'route' | 'changes'>): ReactNode {
   const { t } = useTranslation();

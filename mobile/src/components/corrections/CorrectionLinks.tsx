@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCorrectRoute } from '../../hooks/useCorrections';
-import { Note } from '../ui/Note';
-import { Touch } from '../ui/Touch';
+import { Note } from '@/src/components/ui/Note';
+import { Touch } from '@/src/components/ui/Touch';
+import { useCorrectRoute } from '@/src/hooks/moderation/useCorrections';
 
 export function CorrectionLinks({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();

@@ -2,8 +2,9 @@ import { correctionApi } from '@cengia/core/corrections';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRemotePages } from '../../hooks/useRemote';
-import { QueueList } from '../moderation/QueueList';
+import { QueueList } from '@/src/components/moderation/QueueList';
+import { useRemotePages } from '@/src/hooks/remote/useRemote';
+
 import { CorrectionCard } from './CorrectionCard';
 
 export function CorrectionQueue(): ReactNode {

@@ -2,10 +2,10 @@ import type { Route } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCorrectRoute } from '../../hooks/useCorrections';
-import type { Topic } from '../../lib/routeForm/values';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useCorrectRoute } from '@/src/hooks/moderation/useCorrections';
+import type { Topic } from '@/src/lib/routeForm/values';
 
 interface Props {
   route: Route;

@@ -6,15 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOpenCorrections } from '../../hooks/useCorrections';
-import { useFormat } from '../../hooks/useFormat';
-import { useWrite } from '../../hooks/useWrite';
-import { changeTexts } from '../../lib/i18n/factText';
-import { askToConfirm } from '../../store/confirmation';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { IconButton } from '../ui/IconButton';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { useOpenCorrections } from '@/src/hooks/moderation/useCorrections';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { changeTexts } from '@/src/lib/i18n/factText';
+import { askToConfirm } from '@/src/store/confirmation';
 
 function Suggestion({
   route,

@@ -5,19 +5,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenCorrections } from '../../hooks/useCorrections';
-import { useNewId } from '../../hooks/useNewId';
-import { useRouteForm } from '../../hooks/useRouteForm';
-import { useWrite } from '../../hooks/useWrite';
-import type { RouteFormResult } from '../../lib/routeForm/schema';
-import { showToast } from '../../store/toasts';
-import { RouteRow } from '../route/RouteRow';
-import { RouteFields } from '../routeEditor/RouteFields';
-import { Banner } from '../ui/Banner';
-import { FormScreen } from '../ui/FormScreen';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { RouteFields } from '@/src/components/routeEditor/RouteFields';
+import { Banner } from '@/src/components/ui/Banner';
+import { FormScreen } from '@/src/components/ui/FormScreen';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { TextField } from '@/src/components/ui/TextField';
+import { useOpenCorrections } from '@/src/hooks/moderation/useCorrections';
+import { useRouteForm } from '@/src/hooks/moderation/useRouteForm';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import type { RouteFormResult } from '@/src/lib/routeForm/schema';
+import { showToast } from '@/src/store/toasts';
 
 export function SuggestScreen({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { correctionApi } from '@cengia/core/corrections';
+import { FakeApi } from '@test/screens/fakeApi';
+import { ADA, launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA } from '@test/support/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeApi } from '../../../../test/screens/fakeApi';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
-import { TRIDENTINA } from '../../../../test/support/factories';
-import * as location from '../../lib/device/location';
+import * as location from '@/src/lib/device/location';
 
 const FORM = `/route/${TRIDENTINA.id}/suggest`;
 

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { usePalette } from '../../theme/usePalette';
-import { Icon } from '../ui/Icon';
+import { Icon } from '@/src/components/ui/Icon';
+import { usePalette } from '@/src/theme/usePalette';
+
 import { stageColours } from './stageColours';
 
 /** How much night shows at either end, as a share of the day. */

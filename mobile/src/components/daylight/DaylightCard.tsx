@@ -5,11 +5,12 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useToday } from '../../hooks/useToday';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Text } from '@/src/components/ui/Text';
+import { useToday } from '@/src/hooks/time/useToday';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { SunTimes } from './SunTimes';
 
 export function DaylightCard({ route }: { route: Route }): ReactNode {

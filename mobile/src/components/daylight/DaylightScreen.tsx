@@ -5,13 +5,14 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOutingForm } from '../../hooks/useOutingForm';
-import { useToday } from '../../hooks/useToday';
-import { ClosureBanner, ClosureNote } from '../route/Closure';
-import { RouteRow } from '../route/RouteRow';
-import { DayField } from '../ui/DayField';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
+import { ClosureBanner, ClosureNote } from '@/src/components/route/Closure';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { DayField } from '@/src/components/ui/DayField';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useOutingForm } from '@/src/hooks/routes/useOutingForm';
+import { useToday } from '@/src/hooks/time/useToday';
+
 import { OutingFields } from './OutingFields';
 import { PlanCard } from './PlanCard';
 

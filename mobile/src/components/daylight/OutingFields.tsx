@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import type { OutingForm } from '../../hooks/useOutingForm';
-import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { Text } from '@/src/components/ui/Text';
+import { TextField } from '@/src/components/ui/TextField';
+import type { OutingForm } from '@/src/hooks/routes/useOutingForm';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 interface Props extends Pick<OutingForm, 'control'> {
   route: Route;

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Text } from '@/src/components/ui/Text';
+
 import { DayBar } from './DayBar';
 import { SunTimes } from './SunTimes';
 import { Timetable } from './Timetable';

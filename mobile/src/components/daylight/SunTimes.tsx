@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 export function SunTimes({ daylight: { sunrise, sunset } }: { daylight: Daylight }): ReactNode {
   const { t } = useTranslation();

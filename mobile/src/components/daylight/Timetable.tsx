@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Text } from '../ui/Text';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { stageColours } from './stageColours';
 
 /** When each stage begins, and how its time was understood. A day that is too short has no times. */

@@ -9,10 +9,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { useNow } from '@/src/hooks/time/useNow';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 function StartTime({ daylight, plan }: { daylight: Daylight; plan: Schedule }): ReactNode {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shadows } from '../../theme/tokens';
-import { FieldError } from '../ui/FieldError';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { shadows } from '@/src/theme/tokens';
 
 /** Hands 112 to the phone's dialler, which asks for one more tap before it calls. */
 export function CallButton(): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
 
 const POINTS = ['where', 'what', 'weather', 'stay'] as const;
 

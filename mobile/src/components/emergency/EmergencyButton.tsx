@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shadows } from '../../theme/tokens';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { shadows } from '@/src/theme/tokens';
 
 interface Props {
   /** Over a map or a picture. */

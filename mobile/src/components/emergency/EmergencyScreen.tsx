@@ -3,16 +3,17 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
-import { useFix } from '../../hooks/usePosition';
-import { useServices } from '../../hooks/useServices';
-import { positionMessage, type Readout, readOut } from '../../lib/emergency/readout';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { Placeholders } from '../ui/Placeholders';
-import { Screen } from '../ui/Screen';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Screen } from '@/src/components/ui/Screen';
+import { useFix } from '@/src/hooks/map/usePosition';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { useNow } from '@/src/hooks/time/useNow';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { positionMessage, type Readout, readOut } from '@/src/lib/emergency/readout';
+
 import { CallButton } from './CallButton';
 import { CallGuide } from './CallGuide';
 import { NearestRouteCard } from './NearestRouteCard';

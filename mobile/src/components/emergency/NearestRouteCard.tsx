@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Readout } from '../../lib/emergency/readout';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Text } from '@/src/components/ui/Text';
+import type { Readout } from '@/src/lib/emergency/readout';
 
 export function NearestRouteCard({ nearest }: Pick<Readout, 'nearest'>): ReactNode {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Readout } from '../../lib/emergency/readout';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Figure, Figures } from '../ui/Figure';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Figure, Figures } from '@/src/components/ui/Figure';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import type { Readout } from '@/src/lib/emergency/readout';
 
 function LargeFigure({ label, value }: { label: string; value: string | null }): ReactNode {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FixTrouble } from '../../hooks/usePosition';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import type { FixTrouble } from '@/src/hooks/map/usePosition';
 
 export function TroubleBanner({ trouble }: { trouble: FixTrouble }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { launchApp } from '@test/screens/launchApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   getCurrentPositionAsync,
@@ -6,8 +7,7 @@ import {
 } from 'expo-location';
 import { Linking, Platform, Share } from 'react-native';
 
-import { launchApp } from '../../../../test/screens/launchApp';
-import { share } from '../../lib/device/share';
+import { share } from '@/src/lib/device/share';
 
 jest.mock('expo-location', () => {
   const allow = async (): Promise<object> => ({ granted: true, status: 'granted' });

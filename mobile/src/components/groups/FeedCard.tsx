@@ -4,15 +4,15 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { ConditionTags } from '../conditions/ConditionTags';
-import { MemberLink } from '../members/MemberLink';
-import { RouteSummary } from '../route/RouteRow';
-import { Card } from '../ui/Card';
-import { Stars } from '../ui/Stars';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { ConditionTags } from '@/src/components/conditions/ConditionTags';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { RouteSummary } from '@/src/components/route/RouteRow';
+import { Card } from '@/src/components/ui/Card';
+import { Stars } from '@/src/components/ui/Stars';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useAge } from '@/src/hooks/time/useAge';
 
 export const FeedCard = memo(function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../ui/Button';
-import { RemoteStatus } from '../ui/Remote';
-import { Signpost } from '../ui/Signpost';
+import { Button } from '@/src/components/ui/Button';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { Signpost } from '@/src/components/ui/Signpost';
 
 /** Says when a group's feed is loading, out of reach or empty. */
 export function FeedStatus({ query }: { query: UseInfiniteQueryResult<Page<unknown>> }): ReactNode {

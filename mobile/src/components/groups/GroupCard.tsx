@@ -4,11 +4,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradeStrip } from '../lists/GradeStrip';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Scene } from '../ui/Scene';
-import { Text } from '../ui/Text';
+import { GradeStrip } from '@/src/components/lists/GradeStrip';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Scene } from '@/src/components/ui/Scene';
+import { Text } from '@/src/components/ui/Text';
+
 import { GroupFacts } from './GroupFacts';
 
 export function GroupCard({ group, routeIds }: { group: Group; routeIds: string[] }): ReactNode {

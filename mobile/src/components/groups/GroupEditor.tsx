@@ -2,9 +2,9 @@ import { GROUP_NAME_MAX, groupFormSchema } from '@cengia/core/groups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { FormScreen, type Saving } from '../ui/FormScreen';
-import { TextField } from '../ui/TextField';
+import { FormScreen, type Saving } from '@/src/components/ui/FormScreen';
+import { TextField } from '@/src/components/ui/TextField';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 
 interface Props extends Saving<{ name: string }> {
   name: string;

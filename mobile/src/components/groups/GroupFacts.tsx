@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UnsentMark } from '../outbox/UnsentMark';
-import { Note } from '../ui/Note';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Note } from '@/src/components/ui/Note';
 
 export function GroupFacts({ group, routeCount }: { group: Group; routeCount: number }): ReactNode {
   const { t } = useTranslation();

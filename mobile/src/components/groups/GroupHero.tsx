@@ -2,14 +2,15 @@ import { groupApi } from '@cengia/core/groups';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useMe } from '../../hooks/useRecords';
-import { useRemote } from '../../hooks/useRemote';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Portrait } from '../ui/Portrait';
-import { Ridge } from '../ui/Ridge';
-import { Text } from '../ui/Text';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Portrait } from '@/src/components/ui/Portrait';
+import { Ridge } from '@/src/components/ui/Ridge';
+import { Text } from '@/src/components/ui/Text';
+import { useRemote } from '@/src/hooks/remote/useRemote';
+import { useMe } from '@/src/hooks/sync/useRecords';
+
 import { GroupFacts } from './GroupFacts';
 import type { JoinedGroup } from './WithGroup';
 

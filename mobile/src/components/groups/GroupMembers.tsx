@@ -4,18 +4,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useFormat } from '../../hooks/useFormat';
-import { useRemote } from '../../hooks/useRemote';
-import { useWrite } from '../../hooks/useWrite';
-import { askToConfirm } from '../../store/confirmation';
-import { MemberLink } from '../members/MemberLink';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { RemoteStatus } from '../ui/Remote';
-import { Section } from '../ui/Section';
-import { Tag } from '../ui/Tag';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Card } from '@/src/components/ui/Card';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { Section } from '@/src/components/ui/Section';
+import { Tag } from '@/src/components/ui/Tag';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useRemote } from '@/src/hooks/remote/useRemote';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { askToConfirm } from '@/src/store/confirmation';
 
 function MemberRow({ group, member }: { group: Group; member: GroupMember }): ReactNode {
   const { t } = useTranslation();

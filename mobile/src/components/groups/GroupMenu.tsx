@@ -6,12 +6,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useWrite } from '../../hooks/useWrite';
-import { askToConfirm } from '../../store/confirmation';
-import { showToast } from '../../store/toasts';
-import { goBack } from '../../utils/goBack';
-import { MenuButton } from '../ui/MenuButton';
+import { MenuButton } from '@/src/components/ui/MenuButton';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { askToConfirm } from '@/src/store/confirmation';
+import { showToast } from '@/src/store/toasts';
+import { goBack } from '@/src/utils/goBack';
+
 import type { JoinedGroup } from './WithGroup';
 
 export function GroupMenu({ group, list }: JoinedGroup): ReactNode {

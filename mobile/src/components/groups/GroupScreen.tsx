@@ -4,14 +4,15 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useRemotePages } from '../../hooks/useRemote';
-import { KeeperActions } from '../lists/KeeperActions';
-import { useEditableItems } from '../lists/useEditableItems';
-import { CardList } from '../ui/CardList';
-import { MoreButton } from '../ui/Remote';
-import { Screen } from '../ui/Screen';
-import { Segments } from '../ui/Segments';
+import { KeeperActions } from '@/src/components/lists/KeeperActions';
+import { useEditableItems } from '@/src/components/lists/useEditableItems';
+import { CardList } from '@/src/components/ui/CardList';
+import { MoreButton } from '@/src/components/ui/Remote';
+import { Screen } from '@/src/components/ui/Screen';
+import { Segments } from '@/src/components/ui/Segments';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useRemotePages } from '@/src/hooks/remote/useRemote';
+
 import { FeedCard } from './FeedCard';
 import { FeedStatus } from './FeedStatus';
 import { GroupHero } from './GroupHero';

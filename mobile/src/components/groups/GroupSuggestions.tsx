@@ -4,15 +4,15 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useListWrites } from '../../hooks/useListWrites';
-import { useRemote } from '../../hooks/useRemote';
-import { useToday } from '../../hooks/useToday';
-import { ListedRoute } from '../lists/ListedRoute';
-import { IconButton } from '../ui/IconButton';
-import { RemoteStatus } from '../ui/Remote';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { ListedRoute } from '@/src/components/lists/ListedRoute';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+import { useListWrites } from '@/src/hooks/lists/useListWrites';
+import { useRemote } from '@/src/hooks/remote/useRemote';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useToday } from '@/src/hooks/time/useToday';
 
 const SHOWN = 3;
 

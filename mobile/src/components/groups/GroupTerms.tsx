@@ -4,8 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
+import { Card } from '@/src/components/ui/Card';
+import { Row } from '@/src/components/ui/Row';
 
 const TERMS = [
   { icon: ListChecks, key: 'list' },

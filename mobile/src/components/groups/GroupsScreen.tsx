@@ -4,16 +4,17 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useItemsOf } from '../../hooks/useLists';
-import { useRecords } from '../../hooks/useRecords';
-import { GuestInvitation } from '../auth/GuestInvitation';
-import { UnsentBanner } from '../outbox/UnsentBanner';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Placeholders } from '../ui/Placeholders';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
+import { GuestInvitation } from '@/src/components/auth/GuestInvitation';
+import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
+import { Button } from '@/src/components/ui/Button';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useItemsOf } from '@/src/hooks/lists/useLists';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+
 import { GroupCard } from './GroupCard';
 
 function startGroup(): void {

@@ -8,14 +8,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useServices } from '../../hooks/useServices';
-import { useShareLink } from '../../hooks/useSharing';
-import { showToast } from '../../store/toasts';
-import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Chip } from '@/src/components/ui/Chip';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { useShareLink } from '@/src/hooks/ui/useSharing';
+import { showToast } from '@/src/store/toasts';
+
 import { NewInviteButton } from './NewInviteButton';
 import { UnsentGroupBanner } from './UnsentGroupBanner';
 

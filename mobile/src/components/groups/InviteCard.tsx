@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../ui/Card';
-import { Note } from '../ui/Note';
-import { Scene } from '../ui/Scene';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Note } from '@/src/components/ui/Note';
+import { Scene } from '@/src/components/ui/Scene';
+import { Text } from '@/src/components/ui/Text';
 
 export function InviteCard({ invite }: { invite: Invite }): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { askToSignIn } from '../../store/signInRequest';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { askToSignIn } from '@/src/store/signInRequest';
 
 const CODES = { full: 'group_full', removed: 'removed_from_group' } as const;
 

@@ -3,12 +3,13 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecords } from '../../hooks/useRecords';
-import { useRemote } from '../../hooks/useRemote';
-import { hasStatus } from '../../lib/api/errors';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { RemoteStatus } from '../ui/Remote';
-import { Screen } from '../ui/Screen';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { Screen } from '@/src/components/ui/Screen';
+import { useRemote } from '@/src/hooks/remote/useRemote';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { hasStatus } from '@/src/lib/api/errors';
+
 import { GroupTerms } from './GroupTerms';
 import { InviteCard } from './InviteCard';
 import { InviteRefusal } from './InviteRefusal';

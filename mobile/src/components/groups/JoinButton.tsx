@@ -3,13 +3,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useJoining } from '../../hooks/useJoining';
-import { describeRefusal } from '../../lib/i18n/lookUp';
-import { askToSignIn } from '../../store/signInRequest';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { Note } from '../ui/Note';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Note } from '@/src/components/ui/Note';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useJoining } from '@/src/hooks/community/useJoining';
+import { describeRefusal } from '@/src/lib/i18n/lookUp';
+import { askToSignIn } from '@/src/store/signInRequest';
 
 interface Props {
   inviteCode: string;

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNewId } from '../../hooks/useNewId';
-import { useWrite } from '../../hooks/useWrite';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+
 import { GroupEditor } from './GroupEditor';
 import { GroupTerms } from './GroupTerms';
 

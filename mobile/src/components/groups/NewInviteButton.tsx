@@ -3,12 +3,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttempt } from '../../hooks/useAttempt';
-import { useRuntime } from '../../hooks/useRuntime';
-import { askToConfirm } from '../../store/confirmation';
-import { showToast } from '../../store/toasts';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { useAttempt } from '@/src/hooks/remote/useAttempt';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { askToConfirm } from '@/src/store/confirmation';
+import { showToast } from '@/src/store/toasts';
 
 /** Never queued: the old link must be dead when the app says so. */
 export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../hooks/useWrite';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+
 import { GroupEditor } from './GroupEditor';
 import type { JoinedGroup } from './WithGroup';
 

@@ -1,11 +1,11 @@
 import type { Group } from '@cengia/core/groups';
 import type { ComponentType, ReactNode } from 'react';
 
-import { useFirstFound } from '../../hooks/useFirstFound';
-import { useRecords } from '../../hooks/useRecords';
-import { MembersOnly } from '../auth/MembersOnly';
-import { type KeptList, WithList } from '../lists/WithList';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { type KeptList, WithList } from '@/src/components/lists/WithList';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { useFirstFound } from '@/src/hooks/search/useFirstFound';
+import { useRecords } from '@/src/hooks/sync/useRecords';
 
 export interface JoinedGroup extends KeptList {
   group: Group;

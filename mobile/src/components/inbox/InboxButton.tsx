@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useNotices } from '../../hooks/useNotices';
-import { CountBubble } from '../ui/CountBubble';
-import { IconButton } from '../ui/IconButton';
+import { CountBubble } from '@/src/components/ui/CountBubble';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { useNotices } from '@/src/hooks/community/useNotices';
 
 export function InboxButton(): ReactNode {
   const { t } = useTranslation();

@@ -4,14 +4,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMarkRead, useNotices } from '../../hooks/useNotices';
-import { useRuntime } from '../../hooks/useRuntime';
-import { CardList } from '../ui/CardList';
-import { IconButton } from '../ui/IconButton';
-import { Placeholders } from '../ui/Placeholders';
-import { Screen } from '../ui/Screen';
-import { Sheet } from '../ui/Sheet';
-import { Signpost } from '../ui/Signpost';
+import { CardList } from '@/src/components/ui/CardList';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Screen } from '@/src/components/ui/Screen';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useMarkRead, useNotices } from '@/src/hooks/community/useNotices';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+
 import { NoticeRow } from './NoticeRow';
 import { NoticeSwitches } from './NoticeSwitches';
 

@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useMarkRead } from '../../hooks/useNotices';
-import { openContribution } from '../../utils/openContribution';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useMarkRead } from '@/src/hooks/community/useNotices';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useAge } from '@/src/hooks/time/useAge';
+import { openContribution } from '@/src/utils/openContribution';
+
 import { NEWS_LOOKS } from './newsLooks';
 
 function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): string {

@@ -2,13 +2,14 @@ import { NEWS_KINDS, type NewsKind } from '@cengia/core/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { mutedNews } from '../../hooks/useNotices';
-import { usePreference } from '../../hooks/usePreference';
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
-import { Toggle } from '../ui/Toggle';
+import { Card } from '@/src/components/ui/Card';
+import { Row } from '@/src/components/ui/Row';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+import { Toggle } from '@/src/components/ui/Toggle';
+import { mutedNews } from '@/src/hooks/community/useNotices';
+import { usePreference } from '@/src/hooks/runtime/usePreference';
+
 import { NEWS_LOOKS } from './newsLooks';
 
 /** The section of the settings that chooses what the inbox shows. */

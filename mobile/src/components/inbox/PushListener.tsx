@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { useAccount } from '../../hooks/useAccount';
-import { usePreference } from '../../hooks/usePreference';
-import { useRecords } from '../../hooks/useRecords';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useServices } from '../../hooks/useServices';
-import { changePushed, pushedNotices, receivePush } from '../../lib/inbox/pushed';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { usePreference } from '@/src/hooks/runtime/usePreference';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { changePushed, pushedNotices, receivePush } from '@/src/lib/inbox/pushed';
 
 /** Puts the push service's messages into the inbox of whoever is signed in. */
 export function PushListener(): ReactNode {

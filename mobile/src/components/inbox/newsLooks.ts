@@ -7,7 +7,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 
-import type { Tone } from '../../theme/tokens';
+import type { Tone } from '@/src/theme/tokens';
 
 export const NEWS_LOOKS: Record<NewsKind, { icon: LucideIcon; tone: Tone }> = {
   route_closed: { icon: TriangleAlert, tone: 'alarm' },

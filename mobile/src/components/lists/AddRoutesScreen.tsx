@@ -3,17 +3,18 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useListWrites } from '../../hooks/useListWrites';
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { useRouteSearch } from '../../hooks/useRouteSearch';
-import { goBack } from '../../utils/goBack';
-import { RouteSummary } from '../route/RouteRow';
-import { FoundRoutes } from '../search/FoundRoutes';
-import { SearchField } from '../search/SearchField';
-import { Button } from '../ui/Button';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
-import { Text } from '../ui/Text';
+import { RouteSummary } from '@/src/components/route/RouteRow';
+import { FoundRoutes } from '@/src/components/search/FoundRoutes';
+import { SearchField } from '@/src/components/search/SearchField';
+import { Button } from '@/src/components/ui/Button';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { Text } from '@/src/components/ui/Text';
+import { useListWrites } from '@/src/hooks/lists/useListWrites';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useRouteSearch } from '@/src/hooks/search/useRouteSearch';
+import { goBack } from '@/src/utils/goBack';
+
 import { ItemCheckbox } from './ItemCheckbox';
 import type { KeptList } from './WithList';
 

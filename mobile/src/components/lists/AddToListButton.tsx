@@ -4,9 +4,10 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { useRecords } from '../../hooks/useRecords';
-import { Button } from '../ui/Button';
+import { Button } from '@/src/components/ui/Button';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+
 import { ChooseListsSheet } from './ChooseListsSheet';
 
 export function AddToListButton({ route }: { route: Route }): ReactNode {

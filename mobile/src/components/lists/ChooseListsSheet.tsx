@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useItemsOf, usePersonalLists } from '../../hooks/useLists';
-import { useListWrites } from '../../hooks/useListWrites';
-import { useRecords } from '../../hooks/useRecords';
-import { Button } from '../ui/Button';
-import { Note } from '../ui/Note';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Note } from '@/src/components/ui/Note';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+import { useItemsOf, usePersonalLists } from '@/src/hooks/lists/useLists';
+import { useListWrites } from '@/src/hooks/lists/useListWrites';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+
 import { ItemCheckbox } from './ItemCheckbox';
 
 interface Props {

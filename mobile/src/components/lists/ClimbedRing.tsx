@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../ui/Icon';
-import { Ring } from '../ui/Ring';
-import { Text } from '../ui/Text';
+import { Icon } from '@/src/components/ui/Icon';
+import { Ring } from '@/src/components/ui/Ring';
+import { Text } from '@/src/components/ui/Text';
 
 interface Props {
   icon: LucideIcon;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Icon } from '../ui/Icon';
+import { Icon } from '@/src/components/ui/Icon';
 
 interface Props {
   onPickUp: () => void;

@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { RowDrag } from '../../utils/rowDrag';
+import { RowDrag } from '@/src/utils/rowDrag';
+
 import { DragHandle } from './DragHandle';
 import { DragSlot } from './DragSlot';
 

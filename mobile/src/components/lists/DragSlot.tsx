@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { RowDrag } from '../../utils/rowDrag';
+import type { RowDrag } from '@/src/utils/rowDrag';
 
 const SLIDE = LinearTransition.duration(200);
 const LIFTED = { transform: [{ scale: 1.02 }] };

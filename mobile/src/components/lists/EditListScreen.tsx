@@ -2,8 +2,9 @@ import type { List, ListForm } from '@cengia/core/lists';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../../hooks/useWrite';
-import { changedFields } from '../../utils/changedFields';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { changedFields } from '@/src/utils/changedFields';
+
 import { ListEditor } from './ListEditor';
 import { NoteAudience } from './NoteAudience';
 

@@ -3,11 +3,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { useRecords } from '../../hooks/useRecords';
-import { useWrite } from '../../hooks/useWrite';
-import { showToast } from '../../store/toasts';
-import { IconButton, type IconButtonProps } from '../ui/IconButton';
+import { IconButton, type IconButtonProps } from '@/src/components/ui/IconButton';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { showToast } from '@/src/store/toasts';
 
 interface Props extends Pick<IconButtonProps, 'shape'> {
   route: Pick<Route, 'id'>;

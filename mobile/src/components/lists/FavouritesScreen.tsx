@@ -4,14 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFavourites } from '../../hooks/useLists';
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { Button } from '../ui/Button';
-import { CardList } from '../ui/CardList';
-import { Placeholders } from '../ui/Placeholders';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Button } from '@/src/components/ui/Button';
+import { CardList } from '@/src/components/ui/CardList';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useFavourites } from '@/src/hooks/lists/useLists';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+
 import { FavouriteButton } from './FavouriteButton';
 import { ListActions } from './ListActions';
 import { ListedRoute } from './ListedRoute';

@@ -2,8 +2,8 @@ import { GRADES } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { GradeTile } from '../route/GradeTile';
+import { GradeTile } from '@/src/components/route/GradeTile';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 
 /** The grades that occur among some routes, easiest first. */
 export function GradeStrip({ routeIds }: { routeIds: string[] }): ReactNode {

@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Touch } from '../ui/Touch';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Touch } from '@/src/components/ui/Touch';
 
 interface Props {
   item: ListItemKey;

@@ -2,13 +2,14 @@ import { LIST_NOTE_MAX, listItemFormSchema } from '@cengia/core/lists';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useWrite } from '../../hooks/useWrite';
-import { RouteRow } from '../route/RouteRow';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { FormScreen } from '../ui/FormScreen';
-import { TextField } from '../ui/TextField';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { FormScreen } from '@/src/components/ui/FormScreen';
+import { TextField } from '@/src/components/ui/TextField';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+
 import { NoteAudience } from './NoteAudience';
 import type { KeptList } from './WithList';
 

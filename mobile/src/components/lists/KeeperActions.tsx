@@ -5,8 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../ui/Button';
-import { Signpost } from '../ui/Signpost';
+import { Button } from '@/src/components/ui/Button';
+import { Signpost } from '@/src/components/ui/Signpost';
+
 import { ListActions } from './ListActions';
 
 /** The actions of a list that the member can edit. An empty one has only its first step. */

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { showOnMap } from '../../utils/showOnMap';
-import { ListPack } from '../packs/ListPack';
-import { Button } from '../ui/Button';
+import { ListPack } from '@/src/components/packs/ListPack';
+import { Button } from '@/src/components/ui/Button';
+import { showOnMap } from '@/src/utils/showOnMap';
 
 interface Props {
   list: { id: string; name: string };

@@ -2,9 +2,10 @@ import { type Href, router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+
 import { ClimbedRing } from './ClimbedRing';
 import { GradeStrip } from './GradeStrip';
 

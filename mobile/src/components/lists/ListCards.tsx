@@ -9,15 +9,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFavourites, useItemsOf } from '../../hooks/useLists';
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { UnsentBanner } from '../outbox/UnsentBanner';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { Button } from '../ui/Button';
-import { CardList } from '../ui/CardList';
-import { Note } from '../ui/Note';
-import { Placeholders } from '../ui/Placeholders';
-import { Signpost } from '../ui/Signpost';
+import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Button } from '@/src/components/ui/Button';
+import { CardList } from '@/src/components/ui/CardList';
+import { Note } from '@/src/components/ui/Note';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useFavourites, useItemsOf } from '@/src/hooks/lists/useLists';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+
 import { ListCard } from './ListCard';
 
 /** Favourites, and then the member's own lists. */

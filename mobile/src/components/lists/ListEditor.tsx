@@ -2,9 +2,9 @@ import { LIST_NAME_MAX, LIST_NOTE_MAX, type ListForm, listFormSchema } from '@ce
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { FormScreen, type Saving } from '../ui/FormScreen';
-import { TextField } from '../ui/TextField';
+import { FormScreen, type Saving } from '@/src/components/ui/FormScreen';
+import { TextField } from '@/src/components/ui/TextField';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 
 interface Props extends Saving<ListForm> {
   initial: ListForm;

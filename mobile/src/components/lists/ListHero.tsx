@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
 
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Ridge } from '../ui/Ridge';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Ridge } from '@/src/components/ui/Ridge';
+import { Text } from '@/src/components/ui/Text';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+
 import { ClimbedRing } from './ClimbedRing';
 import { ListTotals } from './ListTotals';
 

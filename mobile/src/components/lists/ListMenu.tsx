@@ -5,12 +5,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAskToDelete } from '../../hooks/useAskToDelete';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useWrite } from '../../hooks/useWrite';
-import { showToast } from '../../store/toasts';
-import { goBack } from '../../utils/goBack';
-import { MenuButton } from '../ui/MenuButton';
+import { MenuButton } from '@/src/components/ui/MenuButton';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { showToast } from '@/src/store/toasts';
+import { goBack } from '@/src/utils/goBack';
+
 import type { KeptList } from './WithList';
 
 export function ListMenu({ list: { id, name, ownerId }, items }: KeptList): ReactNode {

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useFormat } from '../../hooks/useFormat';
-import { Figure, Figures } from '../ui/Figure';
-import { Text } from '../ui/Text';
+import { Figure, Figures } from '@/src/components/ui/Figure';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 /** What climbing each route once adds up to. It says how many routes the sum leaves out. */
 export function ListTotals({ routeIds }: { routeIds: string[] }): ReactNode {

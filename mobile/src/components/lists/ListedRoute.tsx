@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { RouteSummary } from '../route/RouteRow';
-import { Card } from '../ui/Card';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { RouteSummary } from '@/src/components/route/RouteRow';
+import { Card } from '@/src/components/ui/Card';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 
 interface Props {
   routeId: string;

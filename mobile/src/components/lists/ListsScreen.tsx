@@ -4,11 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { usePersonalLists } from '../../hooks/useLists';
-import { GuestInvitation } from '../auth/GuestInvitation';
-import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
+import { GuestInvitation } from '@/src/components/auth/GuestInvitation';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Screen } from '@/src/components/ui/Screen';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { usePersonalLists } from '@/src/hooks/lists/useLists';
+
 import { ListCards } from './ListCards';
 
 export function ListsScreen(): ReactNode {

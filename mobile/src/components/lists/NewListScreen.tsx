@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useListWrites } from '../../hooks/useListWrites';
-import { useNewId } from '../../hooks/useNewId';
-import { showToast } from '../../store/toasts';
-import { RouteRow } from '../route/RouteRow';
-import { Section } from '../ui/Section';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { Section } from '@/src/components/ui/Section';
+import { useListWrites } from '@/src/hooks/lists/useListWrites';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { showToast } from '@/src/store/toasts';
+
 import { ListEditor } from './ListEditor';
 
 /** Begun from a route's page, the list starts with that route and the member returns there. */

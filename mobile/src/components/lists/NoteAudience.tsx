@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '../ui/Note';
+import { Note } from '@/src/components/ui/Note';
 
 /** Says who will read a note on this list, while it is being written. */
 export function NoteAudience({ list }: { list: List }): ReactNode {

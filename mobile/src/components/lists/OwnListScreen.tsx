@@ -5,10 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UnsentMark } from '../outbox/UnsentMark';
-import { CardList } from '../ui/CardList';
-import { Note } from '../ui/Note';
-import { Screen } from '../ui/Screen';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { CardList } from '@/src/components/ui/CardList';
+import { Note } from '@/src/components/ui/Note';
+import { Screen } from '@/src/components/ui/Screen';
+
 import { KeeperActions } from './KeeperActions';
 import { ListHero } from './ListHero';
 import { ListMenu } from './ListMenu';

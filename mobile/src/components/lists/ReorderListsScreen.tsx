@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePersonalLists } from '../../hooks/useLists';
-import { useWrite } from '../../hooks/useWrite';
+import { usePersonalLists } from '@/src/hooks/lists/useLists';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+
 import { ReorderScreen } from './ReorderScreen';
 
 export function ReorderListsScreen(): ReactNode {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogue, useRouteName } from '../../hooks/useCatalogue';
-import { useWrite } from '../../hooks/useWrite';
-import { GradeTile } from '../route/GradeTile';
+import { GradeTile } from '@/src/components/route/GradeTile';
+import { useCatalogue, useRouteName } from '@/src/hooks/routes/useCatalogue';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+
 import { ReorderScreen } from './ReorderScreen';
 import type { KeptList } from './WithList';
 

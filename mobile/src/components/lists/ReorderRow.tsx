@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Text } from '@/src/components/ui/Text';
 
 export interface Entry {
   id: string;

@@ -2,11 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { OfflineHint } from '../outbox/OfflineHint';
-import { Button } from '../ui/Button';
-import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { OfflineHint } from '@/src/components/outbox/OfflineHint';
+import { Button } from '@/src/components/ui/Button';
+import { Screen } from '@/src/components/ui/Screen';
+import { Text } from '@/src/components/ui/Text';
+import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
+
 import { DragList } from './DragList';
 import { type Entry, ReorderRow } from './ReorderRow';
 

@@ -6,16 +6,16 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListSharing } from '../../hooks/useListSharing';
-import { useOnline } from '../../hooks/useOnline';
-import { useShareLink } from '../../hooks/useSharing';
-import { showToast } from '../../store/toasts';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { IconButton } from '../ui/IconButton';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+import { useListSharing } from '@/src/hooks/lists/useListSharing';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useShareLink } from '@/src/hooks/ui/useSharing';
+import { showToast } from '@/src/store/toasts';
 
 export function ShareListButton({ list }: { list: List }): ReactNode {
   const { t } = useTranslation();

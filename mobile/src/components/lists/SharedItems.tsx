@@ -5,14 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { useListWrites } from '../../hooks/useListWrites';
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { useNewId } from '../../hooks/useNewId';
-import { showToast } from '../../store/toasts';
-import { MemberLink } from '../members/MemberLink';
-import { Button } from '../ui/Button';
-import { CardList } from '../ui/CardList';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { Button } from '@/src/components/ui/Button';
+import { CardList } from '@/src/components/ui/CardList';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useListWrites } from '@/src/hooks/lists/useListWrites';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { showToast } from '@/src/store/toasts';
+
 import { ListActions } from './ListActions';
 import { ListedRoute } from './ListedRoute';
 import { ListHero } from './ListHero';

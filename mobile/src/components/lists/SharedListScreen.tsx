@@ -4,15 +4,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useRemote } from '../../hooks/useRemote';
-import { hasStatus } from '../../lib/api/errors';
-import { askToSignIn } from '../../store/signInRequest';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { Button } from '../ui/Button';
-import { RemoteStatus } from '../ui/Remote';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { Button } from '@/src/components/ui/Button';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useRemote } from '@/src/hooks/remote/useRemote';
+import { hasStatus } from '@/src/lib/api/errors';
+import { askToSignIn } from '@/src/store/signInRequest';
+
 import { SharedItems } from './SharedItems';
 
 function PrivateListScreen(): ReactNode {

@@ -1,12 +1,12 @@
 import type { List, ListItem } from '@cengia/core/lists';
 import type { ReactNode } from 'react';
 
-import { useFirstFound } from '../../hooks/useFirstFound';
-import { useItemsOf } from '../../hooks/useLists';
-import { useRecords } from '../../hooks/useRecords';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { Placeholders } from '../ui/Placeholders';
-import { Screen } from '../ui/Screen';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Screen } from '@/src/components/ui/Screen';
+import { useItemsOf } from '@/src/hooks/lists/useLists';
+import { useFirstFound } from '@/src/hooks/search/useFirstFound';
+import { useRecords } from '@/src/hooks/sync/useRecords';
 
 export interface KeptList {
   list: List;

@@ -1,11 +1,10 @@
 import { groupApi } from '@cengia/core/groups';
 import { type List, listItemApi, listItemId } from '@cengia/core/lists';
 import { syncApi } from '@cengia/core/sync';
+import { FakeApi } from '@test/screens/fakeApi';
+import { ADA, launchApp } from '@test/screens/launchApp';
+import { BENINI, TRIDENTINA } from '@test/support/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import { FakeApi } from '../../../../test/screens/fakeApi';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
-import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
 
 const SUMMER: List = {
   id: 'summer',

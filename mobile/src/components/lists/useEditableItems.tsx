@@ -7,13 +7,14 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteName } from '../../hooks/useCatalogue';
-import { useListWrites } from '../../hooks/useListWrites';
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { showToast } from '../../store/toasts';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { IconButton } from '../ui/IconButton';
-import { MenuSheet } from '../ui/MenuSheet';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { MenuSheet } from '@/src/components/ui/MenuSheet';
+import { useListWrites } from '@/src/hooks/lists/useListWrites';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useRouteName } from '@/src/hooks/routes/useCatalogue';
+import { showToast } from '@/src/store/toasts';
+
 import { ListedRoute } from './ListedRoute';
 
 interface EditableItems {

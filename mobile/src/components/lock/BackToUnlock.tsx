@@ -2,9 +2,9 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLock } from '../../hooks/useLock';
-import { useRuntime } from '../../hooks/useRuntime';
-import { Button } from '../ui/Button';
+import { Button } from '@/src/components/ui/Button';
+import { useLock } from '@/src/hooks/account/useLock';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 
 /** For a guest whose locked account waits on this phone: the way back in that needs no signal. */
 export function BackToUnlock({ onUnlocked }: { onUnlocked?: () => void }): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Scene } from '../ui/Scene';
-import { Wordmark } from '../ui/Wordmark';
+import { Scene } from '@/src/components/ui/Scene';
+import { Wordmark } from '@/src/components/ui/Wordmark';
 
 interface Props {
   /** A button opposite the name. */

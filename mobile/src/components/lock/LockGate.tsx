@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { useLock, useLockOnReturn } from '../../hooks/useLock';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useOpenQuestion } from '../../store/confirmation';
-import { hideToast } from '../../store/toasts';
+import { useLock, useLockOnReturn } from '@/src/hooks/account/useLock';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useOpenQuestion } from '@/src/store/confirmation';
+import { hideToast } from '@/src/store/toasts';
+
 import { Cover } from './Cover';
 import { UnlockScreen } from './UnlockScreen';
 

@@ -2,11 +2,15 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBiometricPrompt, useBiometricsAvailability, useLock } from '../../hooks/useLock';
-import { useRuntime } from '../../hooks/useRuntime';
-import { showToast } from '../../store/toasts';
-import { Row } from '../ui/Row';
-import { Toggle } from '../ui/Toggle';
+import { Row } from '@/src/components/ui/Row';
+import { Toggle } from '@/src/components/ui/Toggle';
+import {
+  useBiometricPrompt,
+  useBiometricsAvailability,
+  useLock,
+} from '@/src/hooks/account/useLock';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { showToast } from '@/src/store/toasts';
 
 export function LockSwitch(): ReactNode {
   const { t } = useTranslation();

@@ -5,17 +5,18 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 
-import { useBackButton } from '../../hooks/useBackButton';
-import { useUnlock } from '../../hooks/useLock';
-import { useRuntime } from '../../hooks/useRuntime';
-import { shadows } from '../../theme/tokens';
-import { SignInButton } from '../auth/SignInButton';
-import { EmergencyButton } from '../emergency/EmergencyButton';
-import { EmergencyScreen } from '../emergency/EmergencyScreen';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { SignInButton } from '@/src/components/auth/SignInButton';
+import { EmergencyButton } from '@/src/components/emergency/EmergencyButton';
+import { EmergencyScreen } from '@/src/components/emergency/EmergencyScreen';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useUnlock } from '@/src/hooks/account/useLock';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useBackButton } from '@/src/hooks/ui/useBackButton';
+import { shadows } from '@/src/theme/tokens';
+
 import { Cover } from './Cover';
 
 export function UnlockScreen(): ReactNode {

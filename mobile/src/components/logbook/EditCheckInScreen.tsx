@@ -2,13 +2,14 @@ import type { CheckIn, CheckInForm } from '@cengia/core/checkins';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAskToDelete } from '../../hooks/useAskToDelete';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useRecords } from '../../hooks/useRecords';
-import { useWrite } from '../../hooks/useWrite';
-import type { Write } from '../../lib/sync/kinds';
-import { changedFields } from '../../utils/changedFields';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import type { Write } from '@/src/lib/sync/kinds';
+import { changedFields } from '@/src/utils/changedFields';
+
 import { CheckInEditor } from './CheckInEditor';
 
 function Editor({ found }: { found: CheckIn | undefined }): ReactNode {

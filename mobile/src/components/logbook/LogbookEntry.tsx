@@ -5,18 +5,18 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue, useRouteName } from '../../hooks/useCatalogue';
-import { useFormat } from '../../hooks/useFormat';
-import type { ShownPhoto } from '../../hooks/usePhotos';
-import { ConditionTags } from '../conditions/ConditionTags';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { PhotoMosaic } from '../photos/PhotoMosaic';
-import { GradeTile } from '../route/GradeTile';
-import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { Stars } from '../ui/Stars';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { ConditionTags } from '@/src/components/conditions/ConditionTags';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { PhotoMosaic } from '@/src/components/photos/PhotoMosaic';
+import { GradeTile } from '@/src/components/route/GradeTile';
+import { Card } from '@/src/components/ui/Card';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Stars } from '@/src/components/ui/Stars';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
+import { useCatalogue, useRouteName } from '@/src/hooks/routes/useCatalogue';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 interface Props {
   checkIn: CheckIn;

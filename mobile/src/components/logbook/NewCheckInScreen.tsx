@@ -2,8 +2,9 @@ import type { Route } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNewId } from '../../hooks/useNewId';
-import { useToday } from '../../hooks/useToday';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useToday } from '@/src/hooks/time/useToday';
+
 import { CheckInEditor } from './CheckInEditor';
 
 export function NewCheckInScreen({ route }: { route: Route }): ReactNode {

@@ -3,8 +3,8 @@ import { shiftDay } from '@cengia/core/days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '../../hooks/useToday';
-import { DayField } from '../ui/DayField';
+import { DayField } from '@/src/components/ui/DayField';
+import { useToday } from '@/src/hooks/time/useToday';
 
 interface Props {
   value: string;

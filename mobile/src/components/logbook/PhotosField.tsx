@@ -6,14 +6,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import type { CheckInPhotos } from '../../hooks/useCheckInPhotos';
-import { usePalette } from '../../theme/usePalette';
-import { PhotoFrame } from '../photos/PhotoFrame';
-import { Icon } from '../ui/Icon';
-import { Note } from '../ui/Note';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { PhotoFrame } from '@/src/components/photos/PhotoFrame';
+import { Icon } from '@/src/components/ui/Icon';
+import { Note } from '@/src/components/ui/Note';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import type { CheckInPhotos } from '@/src/hooks/logbook/useCheckInPhotos';
+import { usePalette } from '@/src/theme/usePalette';
 
 export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,7 @@
 import { checkInApi } from '@cengia/core/checkins';
+import { FakeApi } from '@test/screens/fakeApi';
+import { ADA, launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA } from '@test/support/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   getMediaLibraryPermissionsAsync,
@@ -6,10 +9,6 @@ import {
   PermissionStatus,
 } from 'expo-image-picker';
 import { Linking } from 'react-native';
-
-import { FakeApi } from '../../../../test/screens/fakeApi';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
-import { TRIDENTINA } from '../../../../test/support/factories';
 
 jest.mock('expo-image-picker');
 

@@ -1,12 +1,13 @@
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
-import { useFoundRoutes } from '../../hooks/useFoundRoutes';
-import { useMapSubject } from '../../hooks/useMap';
-import { useFinder } from '../../store/finder';
-import { FilterSheet, type FilterTopic } from '../search/FilterSheet';
-import { Results } from '../search/Results';
-import { SearchBar } from '../search/SearchBar';
+import { FilterSheet, type FilterTopic } from '@/src/components/search/FilterSheet';
+import { Results } from '@/src/components/search/Results';
+import { SearchBar } from '@/src/components/search/SearchBar';
+import { useMapSubject } from '@/src/hooks/map/useMap';
+import { useFoundRoutes } from '@/src/hooks/search/useFoundRoutes';
+import { useFinder } from '@/src/store/finder';
+
 import { MapNotices } from './MapNotices';
 import { RouteMap } from './RouteMap';
 

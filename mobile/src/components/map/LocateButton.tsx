@@ -4,11 +4,11 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { locate, useWhereabouts } from '../../hooks/usePosition';
-import { boundsAround, ITALY } from '../../lib/map/framing';
-import type { Bounds } from '../../lib/services/map';
-import { showToast } from '../../store/toasts';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { locate, useWhereabouts } from '@/src/hooks/map/usePosition';
+import { boundsAround, ITALY } from '@/src/lib/map/framing';
+import type { Bounds } from '@/src/lib/services/map';
+import { showToast } from '@/src/store/toasts';
 
 /** In degrees: the valleys within a short drive. */
 const NEARBY = 0.17;

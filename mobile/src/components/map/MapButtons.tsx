@@ -4,15 +4,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Bounds } from '../../lib/services/map';
-import { useFinder } from '../../store/finder';
-import { shadows } from '../../theme/tokens';
-import { EmergencyButton } from '../emergency/EmergencyButton';
-import { GradeLegend } from '../route/GradeLegend';
-import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { EmergencyButton } from '@/src/components/emergency/EmergencyButton';
+import { GradeLegend } from '@/src/components/route/GradeLegend';
+import { Icon } from '@/src/components/ui/Icon';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import type { Bounds } from '@/src/lib/services/map';
+import { useFinder } from '@/src/store/finder';
+import { shadows } from '@/src/theme/tokens';
+
 import { LocateButton } from './LocateButton';
 
 /** The map's logo and credits lie along its foot. */

@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useWhereabouts } from '../../hooks/usePosition';
-import { useFinder } from '../../store/finder';
-import { SetFilterChips } from '../search/FilterChips';
-import { LeftOutNote, NoMatch } from '../search/Shortfall';
-import { Banner } from '../ui/Banner';
-import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
+import { SetFilterChips } from '@/src/components/search/FilterChips';
+import { LeftOutNote, NoMatch } from '@/src/components/search/Shortfall';
+import { Banner } from '@/src/components/ui/Banner';
+import { Card } from '@/src/components/ui/Card';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { useWhereabouts } from '@/src/hooks/map/usePosition';
+import { useFinder } from '@/src/store/finder';
+
 import { MapTroubleBanner } from './MapTroubleBanner';
 
 function LocationHint(): ReactNode {

@@ -2,10 +2,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFinder } from '../../store/finder';
-import { Banner } from '../ui/Banner';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Banner } from '@/src/components/ui/Banner';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useFinder } from '@/src/store/finder';
 
 export function MapTroubleBanner(): ReactNode {
   const { t } = useTranslation();

@@ -5,15 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { FavouriteButton } from '../lists/FavouriteButton';
-import { ClimbedNote } from '../route/ClimbedNote';
-import { ClosureNote } from '../route/Closure';
-import { GradeTile } from '../route/GradeTile';
-import { Button } from '../ui/Button';
-import { Figure, Figures } from '../ui/Figure';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { FavouriteButton } from '@/src/components/lists/FavouriteButton';
+import { ClimbedNote } from '@/src/components/route/ClimbedNote';
+import { ClosureNote } from '@/src/components/route/Closure';
+import { GradeTile } from '@/src/components/route/GradeTile';
+import { Button } from '@/src/components/ui/Button';
+import { Figure, Figures } from '@/src/components/ui/Figure';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 interface Props {
   route: Route;

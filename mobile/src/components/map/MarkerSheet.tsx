@@ -8,12 +8,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useBackButton } from '../../hooks/useBackButton';
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { shadows } from '../../theme/tokens';
-import { RouteRow } from '../route/RouteRow';
-import { Contours } from '../ui/Contours';
-import { Text } from '../ui/Text';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { Contours } from '@/src/components/ui/Contours';
+import { Text } from '@/src/components/ui/Text';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useBackButton } from '@/src/hooks/ui/useBackButton';
+import { shadows } from '@/src/theme/tokens';
+
 import { MarkerCard } from './MarkerCard';
 
 const MOST_OF_THE_SCREEN = 0.55;

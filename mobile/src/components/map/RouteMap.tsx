@@ -2,13 +2,14 @@ import { memo, type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { type MapSubject, useMapAttempt, useMapBounds } from '../../hooks/useMap';
-import { useKnownPosition } from '../../hooks/usePosition';
-import { useServices } from '../../hooks/useServices';
-import { useToday } from '../../hooks/useToday';
-import { markersFor } from '../../lib/map/markers';
-import { noteMapTrouble } from '../../store/finder';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { type MapSubject, useMapAttempt, useMapBounds } from '@/src/hooks/map/useMap';
+import { useKnownPosition } from '@/src/hooks/map/usePosition';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { useToday } from '@/src/hooks/time/useToday';
+import { markersFor } from '@/src/lib/map/markers';
+import { noteMapTrouble } from '@/src/store/finder';
+
 import { MapButtons } from './MapButtons';
 import { MarkerSheet } from './MarkerSheet';
 

@@ -1,9 +1,9 @@
+import { launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA } from '@test/support/factories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp } from '../../../../test/screens/launchApp';
-import { TRIDENTINA } from '../../../../test/support/factories';
-import { useFinder } from '../../store/finder';
-import { showOnMap } from '../../utils/showOnMap';
+import { useFinder } from '@/src/store/finder';
+import { showOnMap } from '@/src/utils/showOnMap';
 
 const ALWAYS_CLOSED = 'it-50-del-clap';
 

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Portrait } from '../ui/Portrait';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Portrait } from '@/src/components/ui/Portrait';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
 
 interface Props {
   member: Author;

@@ -5,18 +5,19 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useBlocks } from '../../hooks/useBlocks';
-import { useRemotePages } from '../../hooks/useRemote';
-import { gatherPhotos } from '../../utils/gatherPhotos';
-import { BadgeShelf } from '../badges/BadgeShelf';
-import { MemberPhotos } from '../photos/MemberPhotos';
-import { GradeSpread } from '../profile/GradeSpread';
-import { MonthlyChart } from '../profile/MonthlyChart';
-import { ProfileHero } from '../profile/ProfileHero';
-import { CardList } from '../ui/CardList';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
-import { Segments } from '../ui/Segments';
-import { Signpost } from '../ui/Signpost';
+import { BadgeShelf } from '@/src/components/badges/BadgeShelf';
+import { MemberPhotos } from '@/src/components/photos/MemberPhotos';
+import { GradeSpread } from '@/src/components/profile/GradeSpread';
+import { MonthlyChart } from '@/src/components/profile/MonthlyChart';
+import { ProfileHero } from '@/src/components/profile/ProfileHero';
+import { CardList } from '@/src/components/ui/CardList';
+import { MoreButton, RemoteStatus } from '@/src/components/ui/Remote';
+import { Segments } from '@/src/components/ui/Segments';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useBlocks } from '@/src/hooks/community/useBlocks';
+import { useRemotePages } from '@/src/hooks/remote/useRemote';
+import { gatherPhotos } from '@/src/utils/gatherPhotos';
+
 import { TimelineStep } from './TimelineStep';
 
 const TABS = ['stats', 'activity', 'photos'] as const;

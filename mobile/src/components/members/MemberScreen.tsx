@@ -2,13 +2,14 @@ import { profileApi } from '@cengia/core/profiles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useRemote } from '../../hooks/useRemote';
-import { hasStatus } from '../../lib/api/errors';
-import { BlockButton } from '../blocks/BlockButton';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { RemoteStatus } from '../ui/Remote';
-import { Screen } from '../ui/Screen';
+import { BlockButton } from '@/src/components/blocks/BlockButton';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { Screen } from '@/src/components/ui/Screen';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useRemote } from '@/src/hooks/remote/useRemote';
+import { hasStatus } from '@/src/lib/api/errors';
+
 import { MemberProfile } from './MemberProfile';
 
 export function MemberScreen({ id, firstTab }: { id: string; firstTab?: string }): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Step } from '../../utils/gatherPhotos';
-import { ConditionTags } from '../conditions/ConditionTags';
-import { PhotoFrame } from '../photos/PhotoFrame';
-import { Stars } from '../ui/Stars';
-import { Text } from '../ui/Text';
+import { ConditionTags } from '@/src/components/conditions/ConditionTags';
+import { PhotoFrame } from '@/src/components/photos/PhotoFrame';
+import { Stars } from '@/src/components/ui/Stars';
+import { Text } from '@/src/components/ui/Text';
+import type { Step } from '@/src/utils/gatherPhotos';
 
 const PHOTOS_SHOWN = 3;
 

@@ -9,16 +9,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useCatalogue, useRouteName } from '../../hooks/useCatalogue';
-import type { Tone } from '../../theme/tokens';
-import type { Step } from '../../utils/gatherPhotos';
-import { openContribution } from '../../utils/openContribution';
-import { Medal } from '../badges/Medal';
-import { GradeTile } from '../route/GradeTile';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Medal } from '@/src/components/badges/Medal';
+import { GradeTile } from '@/src/components/route/GradeTile';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogue, useRouteName } from '@/src/hooks/routes/useCatalogue';
+import { useAge } from '@/src/hooks/time/useAge';
+import type { Tone } from '@/src/theme/tokens';
+import type { Step } from '@/src/utils/gatherPhotos';
+import { openContribution } from '@/src/utils/openContribution';
+
 import { StepContent } from './StepContent';
 
 const MARKERS: Record<Step['kind'], { as: LucideIcon; tone: Tone }> = {

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CorrectionQueue } from '../corrections/CorrectionQueue';
-import { RouteFinder } from '../routeEditor/RouteFinder';
-import { Screen } from '../ui/Screen';
-import { Segments } from '../ui/Segments';
+import { CorrectionQueue } from '@/src/components/corrections/CorrectionQueue';
+import { RouteFinder } from '@/src/components/routeEditor/RouteFinder';
+import { Screen } from '@/src/components/ui/Screen';
+import { Segments } from '@/src/components/ui/Segments';
+
 import { ReportQueue } from './ReportQueue';
 
 const TABS = ['reports', 'corrections', 'routes'] as const;

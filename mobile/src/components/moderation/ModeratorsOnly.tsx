@@ -2,10 +2,10 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMe } from '../../hooks/useRecords';
-import { MembersOnly } from '../auth/MembersOnly';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useMe } from '@/src/hooks/sync/useRecords';
 
 /** For a screen that anyone but a moderator reaches only by its address. */
 export function ModeratorsOnly({ children }: { children: ReactNode }): ReactNode {

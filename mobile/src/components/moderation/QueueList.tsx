@@ -6,11 +6,11 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOnline } from '../../hooks/useOnline';
-import { CardList } from '../ui/CardList';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
-import { Signpost } from '../ui/Signpost';
-import { Text } from '../ui/Text';
+import { CardList } from '@/src/components/ui/CardList';
+import { MoreButton, RemoteStatus } from '@/src/components/ui/Remote';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { Text } from '@/src/components/ui/Text';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<Page<Item>>;

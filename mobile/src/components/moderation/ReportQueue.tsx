@@ -2,7 +2,8 @@ import { moderationApi } from '@cengia/core/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRemotePages } from '../../hooks/useRemote';
+import { useRemotePages } from '@/src/hooks/remote/useRemote';
+
 import { QueueList } from './QueueList';
 import { ReportedCard } from './ReportedCard';
 

@@ -6,15 +6,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useRouteName } from '../../hooks/useCatalogue';
-import { useDecide } from '../../hooks/useModeration';
-import { askToConfirm } from '../../store/confirmation';
-import { MemberLink } from '../members/MemberLink';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Note } from '../ui/Note';
-import { Tag } from '../ui/Tag';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Note } from '@/src/components/ui/Note';
+import { Tag } from '@/src/components/ui/Tag';
+import { useDecide } from '@/src/hooks/moderation/useModeration';
+import { useRouteName } from '@/src/hooks/routes/useCatalogue';
+import { useAge } from '@/src/hooks/time/useAge';
+import { askToConfirm } from '@/src/store/confirmation';
+
 import { ReportedContentView } from './ReportedContentView';
 
 function ReasonTag({ reason, count }: ReportedItem['reasons'][number]): ReactNode {

@@ -2,9 +2,9 @@ import type { ReportedContent } from '@cengia/core/moderation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ReportedPhoto } from '../photos/ReportedPhoto';
-import { Stars } from '../ui/Stars';
-import { Text } from '../ui/Text';
+import { ReportedPhoto } from '@/src/components/photos/ReportedPhoto';
+import { Stars } from '@/src/components/ui/Stars';
+import { Text } from '@/src/components/ui/Text';
 
 export function ReportedContentView({ content }: { content: ReportedContent }): ReactNode {
   if (content.type === 'photo') return <ReportedPhoto photo={content} />;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOnline } from '../../hooks/useOnline';
-import { Note } from '../ui/Note';
+import { Note } from '@/src/components/ui/Note';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
 
 /** Goes above a form's Save button, to say that saving works with no signal too. */
 export function OfflineHint(): ReactNode {

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { BELOW_HEADER, shadows } from '../../theme/tokens';
-import { Banner } from '../ui/Banner';
-import { IconButton } from '../ui/IconButton';
-import { Touch } from '../ui/Touch';
+import { Banner } from '@/src/components/ui/Banner';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Touch } from '@/src/components/ui/Touch';
+import { useAnnouncement } from '@/src/hooks/ui/useAnnouncement';
+import { BELOW_HEADER, shadows } from '@/src/theme/tokens';
+
 import { useQueueNews } from './useQueueNews';
 
 const SCREENS_THAT_TELL = ['/profile', '/unsent'];

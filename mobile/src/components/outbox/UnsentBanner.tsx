@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { Banner } from '../ui/Banner';
-import { Icon } from '../ui/Icon';
-import { Touch } from '../ui/Touch';
+import { Banner } from '@/src/components/ui/Banner';
+import { Icon } from '@/src/components/ui/Icon';
+import { Touch } from '@/src/components/ui/Touch';
+
 import { useQueueNews } from './useQueueNews';
 
 /** Stands on the profile for as long as anything is unsent. */

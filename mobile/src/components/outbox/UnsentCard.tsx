@@ -6,18 +6,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useQueueActions } from '../../hooks/useQueueActions';
-import { describeRefusal, writeName } from '../../lib/i18n/lookUp';
-import { MAX_ATTEMPTS } from '../../lib/sync/backoff';
-import type { PendingWrite } from '../../lib/sync/tables';
-import { PhotoFrame } from '../photos/PhotoFrame';
-import { GradeTile } from '../route/GradeTile';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
+import { PhotoFrame } from '@/src/components/photos/PhotoFrame';
+import { GradeTile } from '@/src/components/route/GradeTile';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useQueueActions } from '@/src/hooks/sync/useQueueActions';
+import { useAge } from '@/src/hooks/time/useAge';
+import { describeRefusal, writeName } from '@/src/lib/i18n/lookUp';
+import { MAX_ATTEMPTS } from '@/src/lib/sync/backoff';
+import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
 
 interface Props {
   write: PendingWrite;

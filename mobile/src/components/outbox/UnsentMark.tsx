@@ -3,9 +3,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnsentState } from '../../hooks/useUnsent';
-import type { RecordKey } from '../../lib/sync/kinds/kind';
-import { Note } from '../ui/Note';
+import { Note } from '@/src/components/ui/Note';
+import { useUnsentState } from '@/src/hooks/sync/useUnsent';
+import type { RecordKey } from '@/src/lib/sync/kinds/kind';
 
 /** Marks a record whose latest change the server does not have yet. */
 export function UnsentMark({ record }: { record: RecordKey }): ReactNode {

@@ -3,18 +3,19 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOnline } from '../../hooks/useOnline';
-import { useQueueActions } from '../../hooks/useQueueActions';
-import { useSignInNeeded, useUnsent } from '../../hooks/useUnsent';
-import { heldByFailures } from '../../lib/sync/order';
-import { goBack } from '../../utils/goBack';
-import { SignInButton } from '../auth/SignInButton';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { CardList } from '../ui/CardList';
-import { Placeholders } from '../ui/Placeholders';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
+import { SignInButton } from '@/src/components/auth/SignInButton';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { CardList } from '@/src/components/ui/CardList';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useQueueActions } from '@/src/hooks/sync/useQueueActions';
+import { useSignInNeeded, useUnsent } from '@/src/hooks/sync/useUnsent';
+import { heldByFailures } from '@/src/lib/sync/order';
+import { goBack } from '@/src/utils/goBack';
+
 import { UnsentCard } from './UnsentCard';
 import { useQueueNews } from './useQueueNews';
 

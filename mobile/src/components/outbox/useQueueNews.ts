@@ -8,11 +8,11 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOnline } from '../../hooks/useOnline';
-import { useToday } from '../../hooks/useToday';
-import { useSignInNeeded, useUnsent } from '../../hooks/useUnsent';
-import { askToSignIn } from '../../store/signInRequest';
-import type { Banner } from '../ui/Banner';
+import type { Banner } from '@/src/components/ui/Banner';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useSignInNeeded, useUnsent } from '@/src/hooks/sync/useUnsent';
+import { useToday } from '@/src/hooks/time/useToday';
+import { askToSignIn } from '@/src/store/signInRequest';
 
 interface QueueNews {
   banner: ComponentProps<typeof Banner>;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { usePacks } from '../../hooks/usePacks';
-import type { Pack } from '../../lib/packs/tables';
+import { usePacks } from '@/src/hooks/packs/usePacks';
+import type { Pack } from '@/src/lib/packs/tables';
+
 import { PackCard } from './PackCard';
 import { SavePackButton } from './SavePackButton';
 

@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { usePackStatus } from '../../hooks/usePackStatus';
-import type { Pack } from '../../lib/packs/tables';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
+import type { Pack } from '@/src/lib/packs/tables';
+
 import { PackSummary } from './PackSummary';
 
 /** A pack at a glance. It opens the pack route by route. */

@@ -8,16 +8,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePackActions } from '../../hooks/usePacks';
-import type { PackStatus } from '../../hooks/usePackStatus';
-import { useServices } from '../../hooks/useServices';
-import { ApiError } from '../../lib/api/errors';
-import { describeError } from '../../lib/i18n/lookUp';
-import { MapFailure } from '../../lib/packs/download';
-import type { Pack } from '../../lib/packs/tables';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Note } from '../ui/Note';
+import { Button } from '@/src/components/ui/Button';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Note } from '@/src/components/ui/Note';
+import { usePackActions } from '@/src/hooks/packs/usePacks';
+import type { PackStatus } from '@/src/hooks/packs/usePackStatus';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { ApiError } from '@/src/lib/api/errors';
+import { describeError } from '@/src/lib/i18n/lookUp';
+import { MapFailure } from '@/src/lib/packs/download';
+import type { Pack } from '@/src/lib/packs/tables';
 
 function describeFailure(t: TFunction, failure: unknown): string {
   if (failure instanceof ApiError) return describeError(t, failure);

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePacks } from '../../hooks/usePacks';
-import { usePackStatus } from '../../hooks/usePackStatus';
-import { goBack } from '../../utils/goBack';
-import { Card } from '../ui/Card';
-import { CardList } from '../ui/CardList';
-import { Contours } from '../ui/Contours';
-import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { CardList } from '@/src/components/ui/CardList';
+import { Contours } from '@/src/components/ui/Contours';
+import { Screen } from '@/src/components/ui/Screen';
+import { Text } from '@/src/components/ui/Text';
+import { usePacks } from '@/src/hooks/packs/usePacks';
+import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
+import { goBack } from '@/src/utils/goBack';
+
 import { PackControls } from './PackControls';
 import { PackedRoute } from './PackedRoute';
 import { PacksScreen } from './PacksScreen';

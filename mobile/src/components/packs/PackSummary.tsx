@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useFormat } from '../../hooks/useFormat';
-import type { PackStatus } from '../../hooks/usePackStatus';
-import { Icon } from '../ui/Icon';
-import { Ring } from '../ui/Ring';
-import { Text } from '../ui/Text';
+import { Icon } from '@/src/components/ui/Icon';
+import { Ring } from '@/src/components/ui/Ring';
+import { Text } from '@/src/components/ui/Text';
+import type { PackStatus } from '@/src/hooks/packs/usePackStatus';
+import { useAge } from '@/src/hooks/time/useAge';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 const LOOKS = {
   ready: { icon: Check, tone: 'pine' },

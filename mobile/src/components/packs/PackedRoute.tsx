@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import type { PartStatus } from '../../lib/packs/inventory';
-import { RouteSummary } from '../route/RouteRow';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { RouteSummary } from '@/src/components/route/RouteRow';
+import { Card } from '@/src/components/ui/Card';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import type { PartStatus } from '@/src/lib/packs/inventory';
+
 import { PartTags } from './PartTags';
 
 interface Props {

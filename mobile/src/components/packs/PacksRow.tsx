@@ -3,8 +3,8 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePacksTotal } from '../../hooks/usePackStatus';
-import { Row } from '../ui/Row';
+import { Row } from '@/src/components/ui/Row';
+import { usePacksTotal } from '@/src/hooks/packs/usePackStatus';
 
 /** The way from the settings to the packs. */
 export function PacksRow(): ReactNode {

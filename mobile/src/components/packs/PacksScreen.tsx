@@ -3,17 +3,18 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePacks } from '../../hooks/usePacks';
-import { usePacksTotal } from '../../hooks/usePackStatus';
-import { useServices } from '../../hooks/useServices';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { CardList } from '../ui/CardList';
-import { Contours } from '../ui/Contours';
-import { Ridge } from '../ui/Ridge';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { CardList } from '@/src/components/ui/CardList';
+import { Contours } from '@/src/components/ui/Contours';
+import { Ridge } from '@/src/components/ui/Ridge';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { Text } from '@/src/components/ui/Text';
+import { usePacks } from '@/src/hooks/packs/usePacks';
+import { usePacksTotal } from '@/src/hooks/packs/usePackStatus';
+import { useServices } from '@/src/hooks/runtime/useServices';
+
 import { PackCard } from './PackCard';
 
 function Total(): ReactNode {

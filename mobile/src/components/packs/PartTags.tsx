@@ -9,8 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PartStatus } from '../../lib/packs/inventory';
-import { Tag } from '../ui/Tag';
+import { Tag } from '@/src/components/ui/Tag';
+import type { PartStatus } from '@/src/lib/packs/inventory';
 
 const LOOKS = {
   saved: { icon: Check, tone: 'ink' },

@@ -4,11 +4,12 @@ import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePacks } from '../../hooks/usePacks';
-import { usePackStatus } from '../../hooks/usePackStatus';
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Row } from '@/src/components/ui/Row';
+import { Text } from '@/src/components/ui/Text';
+import { usePacks } from '@/src/hooks/packs/usePacks';
+import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
+
 import { PackControls } from './PackControls';
 import { PackSummary } from './PackSummary';
 import { PartTags } from './PartTags';

@@ -2,9 +2,9 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePackActions } from '../../hooks/usePacks';
-import type { Pack } from '../../lib/packs/tables';
-import { Button } from '../ui/Button';
+import { Button } from '@/src/components/ui/Button';
+import { usePackActions } from '@/src/hooks/packs/usePacks';
+import type { Pack } from '@/src/lib/packs/tables';
 
 export function SavePackButton({ pack, label }: { pack: Pack; label?: string }): ReactNode {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAge } from '../../hooks/useAge';
-import { useOnline } from '../../hooks/useOnline';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { RemoteStatus } from '../ui/Remote';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useAge } from '@/src/hooks/time/useAge';
 
 interface Props {
   query: UseInfiniteQueryResult;

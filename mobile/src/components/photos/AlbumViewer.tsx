@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import type { Album, ShownPhoto } from '../../hooks/usePhotos';
-import { goBack } from '../../utils/goBack';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { RemoteStatus } from '../ui/Remote';
-import { Screen } from '../ui/Screen';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { Screen } from '@/src/components/ui/Screen';
+import type { Album, ShownPhoto } from '@/src/hooks/photos/usePhotos';
+import { goBack } from '@/src/utils/goBack';
+
 import { PhotoViewer } from './PhotoViewer';
 
 const LOAD_MORE_WITHIN = 3;

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGallery } from '../../hooks/usePhotos';
-import { Touch } from '../ui/Touch';
+import { Touch } from '@/src/components/ui/Touch';
+import { useGallery } from '@/src/hooks/photos/usePhotos';
+
 import { openPhoto } from './album';
 import { PhotoImage } from './PhotoImage';
 

@@ -2,13 +2,13 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { useFormat } from '../../hooks/useFormat';
-import { type ShownPhoto, useLikes } from '../../hooks/usePhotos';
-import { useWrite } from '../../hooks/useWrite';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { type ShownPhoto, useLikes } from '@/src/hooks/photos/usePhotos';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 export function LikeButton({ photo }: { photo: ShownPhoto }): ReactNode {
   const { t } = useTranslation();

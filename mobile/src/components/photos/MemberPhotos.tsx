@@ -2,9 +2,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMemberPhotos } from '../../hooks/usePhotos';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
-import { Signpost } from '../ui/Signpost';
+import { MoreButton, RemoteStatus } from '@/src/components/ui/Remote';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useMemberPhotos } from '@/src/hooks/photos/usePhotos';
+
 import { PhotoMosaic } from './PhotoMosaic';
 
 export function MemberPhotos({ userId }: { userId: string }): ReactNode {

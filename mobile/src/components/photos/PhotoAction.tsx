@@ -2,13 +2,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useAskToDelete } from '../../hooks/useAskToDelete';
-import type { ShownPhoto } from '../../hooks/usePhotos';
-import { useWrite } from '../../hooks/useWrite';
-import { showToast } from '../../store/toasts';
-import { ReportButton } from '../reports/ReportButton';
-import { IconButton } from '../ui/IconButton';
+import { ReportButton } from '@/src/components/reports/ReportButton';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
+import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { showToast } from '@/src/store/toasts';
 
 /** Delete on one's own photo, and report on another member's. */
 export function PhotoAction({ photo: { id, author } }: { photo: ShownPhoto }): ReactNode {

@@ -5,16 +5,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAge } from '../../hooks/useAge';
-import { useRouteName } from '../../hooks/useCatalogue';
-import { usePhotoMark } from '../../hooks/usePhotoMark';
-import type { ShownPhoto } from '../../hooks/usePhotos';
-import { MemberLink } from '../members/MemberLink';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { usePhotoMark } from '@/src/hooks/photos/usePhotoMark';
+import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
+import { useRouteName } from '@/src/hooks/routes/useCatalogue';
+import { useAge } from '@/src/hooks/time/useAge';
+
 import { LikeButton } from './LikeButton';
 import { MARK_LOOKS } from './marks';
 import { RefusalLink } from './RefusalLink';

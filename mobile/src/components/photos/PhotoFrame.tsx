@@ -3,7 +3,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../ui/Icon';
+import { Icon } from '@/src/components/ui/Icon';
+
 import { PhotoImage, type PhotoSource } from './PhotoImage';
 
 interface Props {

@@ -4,11 +4,11 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useOnline } from '../../hooks/useOnline';
-import { useServices } from '../../hooks/useServices';
-import { OWN } from '../../lib/api/queries';
-import { photoFileName } from '../../lib/photos/fileName';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { OWN } from '@/src/lib/api/queries';
+import { photoFileName } from '@/src/lib/photos/fileName';
 
 /** A photo that is still in a form has only an id. */
 export type PhotoSource = Pick<Photo, 'id'> & Partial<Photo>;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ShownPhoto } from '../../hooks/usePhotos';
+import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
+
 import { type AlbumName, openPhoto } from './album';
 import { PhotoTile } from './PhotoTile';
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useGallery, useMemberPhotos, useOwnPhotos } from '../../hooks/usePhotos';
-import { MembersOnly } from '../auth/MembersOnly';
+import { MembersOnly } from '@/src/components/auth/MembersOnly';
+import { useGallery, useMemberPhotos, useOwnPhotos } from '@/src/hooks/photos/usePhotos';
+
 import type { AlbumName } from './album';
 import { AlbumViewer } from './AlbumViewer';
 

@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { usePhotoMark } from '../../hooks/usePhotoMark';
-import { type ShownPhoto, useLikes } from '../../hooks/usePhotos';
-import type { Tone } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { usePhotoMark } from '@/src/hooks/photos/usePhotoMark';
+import { type ShownPhoto, useLikes } from '@/src/hooks/photos/usePhotos';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import type { Tone } from '@/src/theme/tokens';
+
 import { MARK_LOOKS } from './marks';
 import { PhotoFrame } from './PhotoFrame';
 import { UploadProgress } from './UploadProgress';

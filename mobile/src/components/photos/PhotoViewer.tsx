@@ -11,9 +11,10 @@ import {
   type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 
-import type { ShownPhoto } from '../../hooks/usePhotos';
-import { palettes } from '../../theme/tokens';
-import { goBack } from '../../utils/goBack';
+import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
+import { palettes } from '@/src/theme/tokens';
+import { goBack } from '@/src/utils/goBack';
+
 import { PhotoFrame } from './PhotoFrame';
 import { PhotoImage } from './PhotoImage';
 import { ViewerControls } from './ViewerControls';

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useUnsent } from '../../hooks/useUnsent';
-import { describeRefusal } from '../../lib/i18n/lookUp';
-import { kindOf } from '../../lib/sync/kinds';
-import { Icon } from '../ui/Icon';
-import { Note } from '../ui/Note';
-import { Touch } from '../ui/Touch';
+import { Icon } from '@/src/components/ui/Icon';
+import { Note } from '@/src/components/ui/Note';
+import { Touch } from '@/src/components/ui/Touch';
+import { useUnsent } from '@/src/hooks/sync/useUnsent';
+import { describeRefusal } from '@/src/lib/i18n/lookUp';
+import { kindOf } from '@/src/lib/sync/kinds';
+
 import { MARK_LOOKS } from './marks';
 
 /** Says why a photo was not sent, and leads to where it can be tried again. */

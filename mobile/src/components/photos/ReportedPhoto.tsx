@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import type { CallApi } from '../../lib/api/client';
-import { REMOTE } from '../../lib/api/queries';
-import { RemoteStatus } from '../ui/Remote';
+import { RemoteStatus } from '@/src/components/ui/Remote';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import type { CallApi } from '@/src/lib/api/client';
+import { REMOTE } from '@/src/lib/api/queries';
 
 async function download(call: CallApi, mediaId: string): Promise<string> {
   const input = { params: { mediaId }, query: {} };

@@ -4,14 +4,15 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useGallery } from '../../hooks/usePhotos';
-import { useWrite } from '../../hooks/useWrite';
-import type { Write } from '../../lib/sync/kinds';
-import { Button } from '../ui/Button';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
-import { Signpost } from '../ui/Signpost';
+import { Button } from '@/src/components/ui/Button';
+import { MoreButton, RemoteStatus } from '@/src/components/ui/Remote';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { usePhotoPicker } from '@/src/hooks/photos/usePhotoPicker';
+import { useGallery } from '@/src/hooks/photos/usePhotos';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import type { Write } from '@/src/lib/sync/kinds';
+
 import { PhotoMosaic } from './PhotoMosaic';
 
 const PHOTOS_AT_ONCE = 10;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { currentUpload } from '../../lib/photos/upload';
-import { ProgressBar } from '../ui/ProgressBar';
+import { ProgressBar } from '@/src/components/ui/ProgressBar';
+import { currentUpload } from '@/src/lib/photos/upload';
 
 export function UploadProgress(): ReactNode {
   const { t } = useTranslation();

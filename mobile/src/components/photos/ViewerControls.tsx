@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ShownPhoto } from '../../hooks/usePhotos';
-import { goBack } from '../../utils/goBack';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Text } from '@/src/components/ui/Text';
+import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
+import { goBack } from '@/src/utils/goBack';
+
 import { PhotoAction } from './PhotoAction';
 import { PhotoCredit } from './PhotoCredit';
 

@@ -6,8 +6,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import type { Mark } from '../../hooks/usePhotoMark';
-import type { Tone } from '../../theme/tokens';
+import type { Mark } from '@/src/hooks/photos/usePhotoMark';
+import type { Tone } from '@/src/theme/tokens';
 
 export const MARK_LOOKS: Record<Mark, { icon: LucideIcon; tone: Tone }> = {
   featured: { icon: Sparkles, tone: 'rust' },

@@ -5,16 +5,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import type { Signed } from '../../hooks/useRoutePosts';
-import type { RecordKey } from '../../lib/sync/kinds/kind';
-import { MemberLink } from '../members/MemberLink';
-import { UnsentMark } from '../outbox/UnsentMark';
-import { ReportButton } from '../reports/ReportButton';
-import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
+import { MemberLink } from '@/src/components/members/MemberLink';
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { ReportButton } from '@/src/components/reports/ReportButton';
+import { Card } from '@/src/components/ui/Card';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import type { Signed } from '@/src/hooks/routes/useRoutePosts';
+import type { RecordKey } from '@/src/lib/sync/kinds/kind';
 
 interface Props {
   type: 'review' | 'tip';

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAskToDelete } from '../../hooks/useAskToDelete';
-import { useWrite } from '../../hooks/useWrite';
-import type { Write } from '../../lib/sync/kinds';
-import { showToast } from '../../store/toasts';
-import { RouteRow } from '../route/RouteRow';
-import { FormScreen } from '../ui/FormScreen';
-import { Note } from '../ui/Note';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { FormScreen } from '@/src/components/ui/FormScreen';
+import { Note } from '@/src/components/ui/Note';
+import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import type { Write } from '@/src/lib/sync/kinds';
+import { showToast } from '@/src/store/toasts';
 
 interface Props<Values extends FieldValues> {
   area: 'reviews' | 'tips';

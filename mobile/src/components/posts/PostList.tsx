@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { SavedStatus } from '../packs/SavedStatus';
-import { Button } from '../ui/Button';
-import { MoreButton } from '../ui/Remote';
-import { Signpost } from '../ui/Signpost';
+import { SavedStatus } from '@/src/components/packs/SavedStatus';
+import { Button } from '@/src/components/ui/Button';
+import { MoreButton } from '@/src/components/ui/Remote';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
 
 interface Props {
   area: 'reviews' | 'tips';

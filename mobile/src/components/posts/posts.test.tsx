@@ -1,12 +1,11 @@
 import { reportApi } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
+import { FakeApi } from '@test/screens/fakeApi';
+import { ADA, launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA } from '@test/support/factories';
+import { aTip } from '@test/support/posts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import { FakeApi } from '../../../../test/screens/fakeApi';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
-import { TRIDENTINA } from '../../../../test/support/factories';
-import { aTip } from '../../../../test/support/posts';
 
 it('keeps the words of a review that lacks its stars, and then sends both', async () => {
   const api = new FakeApi();

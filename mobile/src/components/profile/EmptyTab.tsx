@@ -4,8 +4,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../ui/Button';
-import { Signpost } from '../ui/Signpost';
+import { Button } from '@/src/components/ui/Button';
+import { Signpost } from '@/src/components/ui/Signpost';
 
 const SIGNS = {
   logbook: { icon: NotebookPen, title: 'logbook.empty', message: 'logbook.emptyMessage' },

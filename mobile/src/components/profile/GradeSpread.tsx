@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { gradeColours } from '../../theme/tokens';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Text } from '@/src/components/ui/Text';
+import { gradeColours } from '@/src/theme/tokens';
 
 /** How many of the climbed routes have each grade. */
 export function GradeSpread({ counts }: { counts: GradeCount[] }): ReactNode {

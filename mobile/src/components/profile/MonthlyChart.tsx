@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 const TALLEST_BAR = 78;
 const EMPTY_BAR = 2;

@@ -5,15 +5,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAchievements, useLogbook } from '../../hooks/useLogbook';
-import { useOnline } from '../../hooks/useOnline';
-import { type ShownPhoto, useOwnPhotos, usePhotosByCheckIn } from '../../hooks/usePhotos';
-import { LogbookEntry } from '../logbook/LogbookEntry';
-import { UnsentBanner } from '../outbox/UnsentBanner';
-import { inRows, MosaicGap, PhotoMosaic } from '../photos/PhotoMosaic';
-import { Banner } from '../ui/Banner';
-import { CardList } from '../ui/CardList';
-import { Segments } from '../ui/Segments';
+import { LogbookEntry } from '@/src/components/logbook/LogbookEntry';
+import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
+import { inRows, MosaicGap, PhotoMosaic } from '@/src/components/photos/PhotoMosaic';
+import { Banner } from '@/src/components/ui/Banner';
+import { CardList } from '@/src/components/ui/CardList';
+import { Segments } from '@/src/components/ui/Segments';
+import { useAchievements, useLogbook } from '@/src/hooks/logbook/useLogbook';
+import { type ShownPhoto, useOwnPhotos, usePhotosByCheckIn } from '@/src/hooks/photos/usePhotos';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+
 import { EmptyTab } from './EmptyTab';
 import { OwnStats } from './OwnStats';
 import { ProfileHero } from './ProfileHero';

@@ -6,14 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAchievements } from '../../hooks/useLogbook';
-import { useRecords } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
-import { BadgeShelf } from '../badges/BadgeShelf';
-import { WhatNext } from '../suggestions/WhatNext';
-import { Card } from '../ui/Card';
-import { FurtherDown } from '../ui/FurtherDown';
-import { Row } from '../ui/Row';
+import { BadgeShelf } from '@/src/components/badges/BadgeShelf';
+import { WhatNext } from '@/src/components/suggestions/WhatNext';
+import { Card } from '@/src/components/ui/Card';
+import { FurtherDown } from '@/src/components/ui/FurtherDown';
+import { Row } from '@/src/components/ui/Row';
+import { useAchievements } from '@/src/hooks/logbook/useLogbook';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useToday } from '@/src/hooks/time/useToday';
+
 import { GradeSpread } from './GradeSpread';
 import { MonthlyChart } from './MonthlyChart';
 

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Figure, Figures } from '../ui/Figure';
-import { Portrait } from '../ui/Portrait';
-import { Ridge } from '../ui/Ridge';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Figure, Figures } from '@/src/components/ui/Figure';
+import { Portrait } from '@/src/components/ui/Portrait';
+import { Ridge } from '@/src/components/ui/Ridge';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 interface Props {
   member: Author & { reputation: number };

@@ -3,13 +3,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useMe } from '../../hooks/useRecords';
-import { GuestInvitation } from '../auth/GuestInvitation';
-import { EmergencyButton } from '../emergency/EmergencyButton';
-import { InboxButton } from '../inbox/InboxButton';
-import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
+import { GuestInvitation } from '@/src/components/auth/GuestInvitation';
+import { EmergencyButton } from '@/src/components/emergency/EmergencyButton';
+import { InboxButton } from '@/src/components/inbox/InboxButton';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Screen } from '@/src/components/ui/Screen';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useMe } from '@/src/hooks/sync/useRecords';
+
 import { OwnProfile } from './OwnProfile';
 
 export function ProfileScreen(): ReactNode {

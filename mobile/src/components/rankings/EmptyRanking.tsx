@@ -3,8 +3,8 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../ui/Button';
-import { Signpost } from '../ui/Signpost';
+import { Button } from '@/src/components/ui/Button';
+import { Signpost } from '@/src/components/ui/Signpost';
 
 interface Props {
   ranking: Ranking;

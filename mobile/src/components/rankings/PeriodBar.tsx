@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useOnline } from '../../hooks/useOnline';
-import type { Format } from '../../lib/i18n/format';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Text } from '@/src/components/ui/Text';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import type { Format } from '@/src/lib/i18n/format';
 
 function datesOf({ period, firstDay, lastDay }: Period, format: Format): string {
   if (period === 'month') return format.day(firstDay, 'month');

@@ -3,9 +3,10 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { shadows } from '../../theme/tokens';
-import { CardList } from '../ui/CardList';
-import { MoreButton, RemoteStatus } from '../ui/Remote';
+import { CardList } from '@/src/components/ui/CardList';
+import { MoreButton, RemoteStatus } from '@/src/components/ui/Remote';
+import { shadows } from '@/src/theme/tokens';
+
 import { EmptyRanking } from './EmptyRanking';
 import { RankingRow } from './RankingRow';
 import { ScoringRules } from './ScoringRules';

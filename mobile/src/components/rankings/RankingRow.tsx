@@ -5,16 +5,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useFormat } from '../../hooks/useFormat';
-import { GradeTile } from '../route/GradeTile';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Icon } from '../ui/Icon';
-import { Portrait } from '../ui/Portrait';
-import { Ridge } from '../ui/Ridge';
-import { Text } from '../ui/Text';
+import { GradeTile } from '@/src/components/route/GradeTile';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Icon } from '@/src/components/ui/Icon';
+import { Portrait } from '@/src/components/ui/Portrait';
+import { Ridge } from '@/src/components/ui/Ridge';
+import { Text } from '@/src/components/ui/Text';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 function openSubject({ subjectType, subjectId }: RankingEntry): void {
   router.push(subjectType === 'route' ? `/route/${subjectId}` : `/member/${subjectId}`);

@@ -11,9 +11,10 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRemotePages } from '../../hooks/useRemote';
-import { Screen } from '../ui/Screen';
-import { Segments } from '../ui/Segments';
+import { Screen } from '@/src/components/ui/Screen';
+import { Segments } from '@/src/components/ui/Segments';
+import { useRemotePages } from '@/src/hooks/remote/useRemote';
+
 import { PeriodBar } from './PeriodBar';
 import { RankingList } from './RankingList';
 

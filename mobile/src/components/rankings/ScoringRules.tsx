@@ -3,7 +3,7 @@ import { POINTS } from '@cengia/core/scores';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../ui/Text';
+import { Text } from '@/src/components/ui/Text';
 
 export function ScoringRules({ type }: { type: SubjectType }): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,8 @@
 import { type Ranking, rankingApi, type RankingEntry } from '@cengia/core/rankings';
+import { FakeApi } from '@test/screens/fakeApi';
+import { ADA, launchApp } from '@test/screens/launchApp';
+import { BENINI, TRIDENTINA } from '@test/support/factories';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-import { FakeApi } from '../../../../test/screens/fakeApi';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
-import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
 
 const WEEK = { period: 'week', periodKey: '2026-W28' } as const;
 

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../ui/Button';
-import { RadioChips } from '../ui/RadioChips';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { RadioChips } from '@/src/components/ui/RadioChips';
+import { Text } from '@/src/components/ui/Text';
 
 export function ReasonPicker({
   onReport,

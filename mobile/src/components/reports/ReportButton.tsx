@@ -7,16 +7,17 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useAsMember } from '../../hooks/useAsMember';
-import { useBlocks } from '../../hooks/useBlocks';
-import { useRecords } from '../../hooks/useRecords';
-import { useWrite } from '../../hooks/useWrite';
-import { showToast } from '../../store/toasts';
-import { Banner } from '../ui/Banner';
-import { IconButton, type IconButtonProps } from '../ui/IconButton';
-import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
+import { Banner } from '@/src/components/ui/Banner';
+import { IconButton, type IconButtonProps } from '@/src/components/ui/IconButton';
+import { Row } from '@/src/components/ui/Row';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useBlocks } from '@/src/hooks/community/useBlocks';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { showToast } from '@/src/store/toasts';
+
 import { ReasonPicker } from './ReasonPicker';
 
 interface Props extends Pick<IconButtonProps, 'shape' | 'tone' | 'floating'> {

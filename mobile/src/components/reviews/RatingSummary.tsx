@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Card } from '../ui/Card';
-import { Stars } from '../ui/Stars';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Stars } from '@/src/components/ui/Stars';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 const BEST_FIRST = [5, 4, 3, 2, 1];
 

@@ -9,17 +9,17 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLogbook } from '../../hooks/useLogbook';
-import { useNewId } from '../../hooks/useNewId';
-import { useRecords } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import type { Write } from '../../lib/sync/kinds';
-import { changedFields } from '../../utils/changedFields';
-import { PostEditor } from '../posts/PostEditor';
-import { FieldError } from '../ui/FieldError';
-import { Section } from '../ui/Section';
-import { StarPicker } from '../ui/StarPicker';
-import { TextField } from '../ui/TextField';
+import { PostEditor } from '@/src/components/posts/PostEditor';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Section } from '@/src/components/ui/Section';
+import { StarPicker } from '@/src/components/ui/StarPicker';
+import { TextField } from '@/src/components/ui/TextField';
+import { useLogbook } from '@/src/hooks/logbook/useLogbook';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import type { Write } from '@/src/lib/sync/kinds';
+import { changedFields } from '@/src/utils/changedFields';
 
 interface Props {
   route: Route;

@@ -5,14 +5,15 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useAge } from '../../hooks/useAge';
-import { useRecords } from '../../hooks/useRecords';
-import { useRemotePages } from '../../hooks/useRemote';
-import { useRoutePosts } from '../../hooks/useRoutePosts';
-import { PostCard } from '../posts/PostCard';
-import { PostList } from '../posts/PostList';
-import { Stars } from '../ui/Stars';
+import { PostCard } from '@/src/components/posts/PostCard';
+import { PostList } from '@/src/components/posts/PostList';
+import { Stars } from '@/src/components/ui/Stars';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useRemotePages } from '@/src/hooks/remote/useRemote';
+import { useRoutePosts } from '@/src/hooks/routes/useRoutePosts';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useAge } from '@/src/hooks/time/useAge';
+
 import { RatingSummary } from './RatingSummary';
 
 export function RouteReviews({ route }: { route: Route }): ReactNode {

@@ -5,15 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { openInMapApp } from '../../lib/device/mapApp';
-import { showToast } from '../../store/toasts';
-import { accessText } from '../../utils/accessText';
-import { NotRecorded } from '../corrections/NotRecorded';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { NotRecorded } from '@/src/components/corrections/NotRecorded';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { openInMapApp } from '@/src/lib/device/mapApp';
+import { showToast } from '@/src/store/toasts';
+import { accessText } from '@/src/utils/accessText';
 
 function Parking({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();

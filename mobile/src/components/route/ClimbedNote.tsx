@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '../ui/Note';
+import { Note } from '@/src/components/ui/Note';
 
 export const ClimbedNote = memo(function ClimbedNote({ times = 0 }: { times?: number }): ReactNode {
   const { t } = useTranslation();

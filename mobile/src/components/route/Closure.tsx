@@ -4,11 +4,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useToday } from '../../hooks/useToday';
-import { closureText } from '../../lib/i18n/closureText';
-import { Banner } from '../ui/Banner';
-import { Note } from '../ui/Note';
+import { Banner } from '@/src/components/ui/Banner';
+import { Note } from '@/src/components/ui/Note';
+import { useToday } from '@/src/hooks/time/useToday';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { closureText } from '@/src/lib/i18n/closureText';
 
 interface Props {
   closure: Closure;

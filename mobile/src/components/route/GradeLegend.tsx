@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+
 import { GradeTile } from './GradeTile';
 
 const EQUIVALENTS: Record<Grade, { italian: string; letters: string }> = {

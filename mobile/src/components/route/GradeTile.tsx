@@ -2,8 +2,8 @@ import type { Grade } from '@cengia/core/routes';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { gradeColours } from '../../theme/tokens';
-import { Text } from '../ui/Text';
+import { Text } from '@/src/components/ui/Text';
+import { gradeColours } from '@/src/theme/tokens';
 
 export const GradeTile = memo(function GradeTile({
   grade,

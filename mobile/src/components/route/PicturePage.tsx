@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from '../ui/Text';
+import { Text } from '@/src/components/ui/Text';
 
 const PICTURE_HEIGHT = 190;
 

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAsMember } from '../../hooks/useAsMember';
-import { AddToListButton } from '../lists/AddToListButton';
-import { ExportGpxButton } from '../tracks/ExportGpxButton';
-import { Button } from '../ui/Button';
+import { AddToListButton } from '@/src/components/lists/AddToListButton';
+import { ExportGpxButton } from '@/src/components/tracks/ExportGpxButton';
+import { Button } from '@/src/components/ui/Button';
+import { useAsMember } from '@/src/hooks/account/useAsMember';
 
 export function RouteActions({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();

@@ -5,15 +5,16 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { NotRecorded } from '../corrections/NotRecorded';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Figure, Figures } from '../ui/Figure';
-import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { NotRecorded } from '@/src/components/corrections/NotRecorded';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Figure, Figures } from '@/src/components/ui/Figure';
+import { Tag } from '@/src/components/ui/Tag';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { ClimbedNote } from './ClimbedNote';
 import { GradeLegend } from './GradeLegend';
 import { GradeTile } from './GradeTile';

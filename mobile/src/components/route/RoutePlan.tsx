@@ -1,10 +1,10 @@
 import type { Route } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 
-import { RecentConditions } from '../conditions/RecentConditions';
-import { DaylightCard } from '../daylight/DaylightCard';
-import { RoutePackCard } from '../packs/RoutePackCard';
-import { TrackCard } from '../tracks/TrackCard';
+import { RecentConditions } from '@/src/components/conditions/RecentConditions';
+import { DaylightCard } from '@/src/components/daylight/DaylightCard';
+import { RoutePackCard } from '@/src/components/packs/RoutePackCard';
+import { TrackCard } from '@/src/components/tracks/TrackCard';
 
 /** What to know, and to have on the phone, before setting off. */
 export function RoutePlan({ route }: { route: Route }): ReactNode {

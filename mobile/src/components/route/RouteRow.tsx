@@ -6,10 +6,11 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { ClimbedNote } from './ClimbedNote';
 import { ClosureNote } from './Closure';
 import { GradeTile } from './GradeTile';

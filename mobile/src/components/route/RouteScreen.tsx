@@ -7,16 +7,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShareLink } from '../../hooks/useSharing';
-import { goBack } from '../../utils/goBack';
-import { HazardBanners } from '../conditions/HazardBanners';
-import { OwnSuggestions } from '../corrections/OwnSuggestions';
-import { FavouriteButton } from '../lists/FavouriteButton';
-import { HeaderPhoto } from '../photos/HeaderPhoto';
-import { Banner } from '../ui/Banner';
-import { FurtherDown } from '../ui/FurtherDown';
-import { IconButton } from '../ui/IconButton';
-import { Scene } from '../ui/Scene';
+import { HazardBanners } from '@/src/components/conditions/HazardBanners';
+import { OwnSuggestions } from '@/src/components/corrections/OwnSuggestions';
+import { FavouriteButton } from '@/src/components/lists/FavouriteButton';
+import { HeaderPhoto } from '@/src/components/photos/HeaderPhoto';
+import { Banner } from '@/src/components/ui/Banner';
+import { FurtherDown } from '@/src/components/ui/FurtherDown';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Scene } from '@/src/components/ui/Scene';
+import { useShareLink } from '@/src/hooks/ui/useSharing';
+import { goBack } from '@/src/utils/goBack';
+
 import { AccessCard } from './AccessCard';
 import { ClosureBanner } from './Closure';
 import { PicturePage } from './PicturePage';

@@ -4,10 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RouteGallery } from '../photos/RouteGallery';
-import { RouteReviews } from '../reviews/RouteReviews';
-import { RouteTips } from '../tips/RouteTips';
-import { Segments } from '../ui/Segments';
+import { RouteGallery } from '@/src/components/photos/RouteGallery';
+import { RouteReviews } from '@/src/components/reviews/RouteReviews';
+import { RouteTips } from '@/src/components/tips/RouteTips';
+import { Segments } from '@/src/components/ui/Segments';
+
 import { RoutePlan } from './RoutePlan';
 
 const TABS = ['plan', 'gallery', 'reviews', 'tips'] as const;

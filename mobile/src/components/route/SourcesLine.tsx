@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CorrectionLinks } from '../corrections/CorrectionLinks';
-import { Text } from '../ui/Text';
+import { CorrectionLinks } from '@/src/components/corrections/CorrectionLinks';
+import { Text } from '@/src/components/ui/Text';
 
 /** Where the facts come from, which of them are model-labelled, and how to put them right. */
 export function SourcesLine({ route }: { route: Route }): ReactNode {

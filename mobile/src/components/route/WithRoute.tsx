@@ -2,11 +2,11 @@ import type { Route } from '@cengia/core/routes';
 import { useQuery } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useRuntime } from '../../hooks/useRuntime';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { Placeholders } from '../ui/Placeholders';
-import { Screen } from '../ui/Screen';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Screen } from '@/src/components/ui/Screen';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 
 interface Props {
   id: string;

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/useFormat';
-import { readAs } from '../../lib/routeForm/readAs';
-import { CLOSURE_KINDS, type RouteFormValues } from '../../lib/routeForm/values';
-import { RadioChips } from '../ui/RadioChips';
-import { Row } from '../ui/Row';
-import { Toggle } from '../ui/Toggle';
+import { RadioChips } from '@/src/components/ui/RadioChips';
+import { Row } from '@/src/components/ui/Row';
+import { Toggle } from '@/src/components/ui/Toggle';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { readAs } from '@/src/lib/routeForm/readAs';
+import { CLOSURE_KINDS, type RouteFormValues } from '@/src/lib/routeForm/values';
+
 import { FieldPairs, TypedField } from './FactField';
 
 const ENDS = ['from', 'until'] as const;

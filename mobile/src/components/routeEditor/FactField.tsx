@@ -3,9 +3,9 @@ import { type FieldPathByValue, useFormContext, useWatch } from 'react-hook-form
 import { useTranslation } from 'react-i18next';
 import { type TextInputProps, View } from 'react-native';
 
-import type { RouteFormValues, TypedFact } from '../../lib/routeForm/values';
-import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { Text } from '@/src/components/ui/Text';
+import { TextField } from '@/src/components/ui/TextField';
+import type { RouteFormValues, TypedFact } from '@/src/lib/routeForm/values';
 
 interface Props extends TextInputProps {
   name: FieldPathByValue<RouteFormValues, string | null>;

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/useFormat';
-import { readAs } from '../../lib/routeForm/readAs';
-import type { RouteFormValues } from '../../lib/routeForm/values';
-import { CheckboxChips } from '../ui/CheckboxChips';
-import { FieldError } from '../ui/FieldError';
-import { RadioChips } from '../ui/RadioChips';
-import { Section } from '../ui/Section';
+import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { RadioChips } from '@/src/components/ui/RadioChips';
+import { Section } from '@/src/components/ui/Section';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { readAs } from '@/src/lib/routeForm/readAs';
+import type { RouteFormValues } from '@/src/lib/routeForm/values';
+
 import { FactField, FieldPairs, TypedField } from './FactField';
 
 const IN_METRES = ['gainM', 'altMinM', 'altMaxM', 'lengthM'] as const;

@@ -2,10 +2,11 @@ import { routeApi } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useNewId } from '../../hooks/useNewId';
-import type { CallApi } from '../../lib/api/client';
-import type { RouteFormResult } from '../../lib/routeForm/schema';
-import { changedFields } from '../../utils/changedFields';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import type { CallApi } from '@/src/lib/api/client';
+import type { RouteFormResult } from '@/src/lib/routeForm/schema';
+import { changedFields } from '@/src/utils/changedFields';
+
 import { RouteEditor } from './RouteEditor';
 
 export function NewRouteScreen(): ReactNode {

@@ -4,9 +4,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import type { RouteFormValues } from '../../lib/routeForm/values';
-import { Chip } from '../ui/Chip';
+import { Chip } from '@/src/components/ui/Chip';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import type { RouteFormValues } from '@/src/lib/routeForm/values';
+
 import { FactField } from './FactField';
 import { SpotField } from './SpotField';
 

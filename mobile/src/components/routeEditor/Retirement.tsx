@@ -4,12 +4,12 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogueChange } from '../../hooks/useModeration';
-import { useOnline } from '../../hooks/useOnline';
-import { askToConfirm } from '../../store/confirmation';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { Section } from '../ui/Section';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Section } from '@/src/components/ui/Section';
+import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { askToConfirm } from '@/src/store/confirmation';
 
 /** Takes a route off the map and out of search, or brings it back. */
 export function Retirement({ route: { id, retired } }: { route: Route }): ReactNode {

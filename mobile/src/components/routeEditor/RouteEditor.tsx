@@ -4,19 +4,20 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useCatalogueChange } from '../../hooks/useModeration';
-import { useOnline } from '../../hooks/useOnline';
-import { useRouteForm } from '../../hooks/useRouteForm';
-import type { CallApi } from '../../lib/api/client';
-import type { RouteFormResult } from '../../lib/routeForm/schema';
-import { type Topic, TOPICS, touches } from '../../lib/routeForm/values';
-import { RouteRow } from '../route/RouteRow';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Screen } from '@/src/components/ui/Screen';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
+import { useRouteForm } from '@/src/hooks/moderation/useRouteForm';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
+import type { CallApi } from '@/src/lib/api/client';
+import type { RouteFormResult } from '@/src/lib/routeForm/schema';
+import { type Topic, TOPICS, touches } from '@/src/lib/routeForm/values';
+
 import { RouteFields } from './RouteFields';
 
 interface Props {

@@ -10,12 +10,13 @@ import { FormProvider, type UseFormReturn, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { RouteFormResult } from '../../lib/routeForm/schema';
-import { type RouteFormValues, type Topic, touches } from '../../lib/routeForm/values';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import type { RouteFormResult } from '@/src/lib/routeForm/schema';
+import { type RouteFormValues, type Topic, touches } from '@/src/lib/routeForm/values';
+
 import { AccessFields } from './AccessFields';
 import { ClosureFields } from './ClosureFields';
 import { FigureFields } from './FigureFields';

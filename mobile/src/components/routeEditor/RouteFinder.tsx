@@ -8,15 +8,15 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useRouteSearch } from '../../hooks/useRouteSearch';
-import { RouteRow } from '../route/RouteRow';
-import { FoundRoutes } from '../search/FoundRoutes';
-import { SearchField } from '../search/SearchField';
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { RadioChips } from '../ui/RadioChips';
-import { Signpost } from '../ui/Signpost';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { FoundRoutes } from '@/src/components/search/FoundRoutes';
+import { SearchField } from '@/src/components/search/SearchField';
+import { Button } from '@/src/components/ui/Button';
+import { Icon } from '@/src/components/ui/Icon';
+import { RadioChips } from '@/src/components/ui/RadioChips';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useRouteSearch } from '@/src/hooks/search/useRouteSearch';
 
 const FILTERS = ['listed', 'withClosure', 'retired'] as const;
 

@@ -4,11 +4,12 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { locate } from '../../hooks/usePosition';
-import type { RouteFormValues } from '../../lib/routeForm/values';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { locate } from '@/src/hooks/map/usePosition';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import type { RouteFormValues } from '@/src/lib/routeForm/values';
+
 import { TypedField } from './FactField';
 
 /** A phone that shares only an approximate location can be out by kilometres. */

@@ -7,17 +7,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useCatalogueChange } from '../../hooks/useModeration';
-import { useOnline } from '../../hooks/useOnline';
-import { TrackTooFar, uploadTrack } from '../../lib/tracks/upload';
-import { askToConfirm } from '../../store/confirmation';
-import { showToast } from '../../store/toasts';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { IconButton } from '../ui/IconButton';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { TrackTooFar, uploadTrack } from '@/src/lib/tracks/upload';
+import { askToConfirm } from '@/src/store/confirmation';
+import { showToast } from '@/src/store/toasts';
 
 export function TrackUpload({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();

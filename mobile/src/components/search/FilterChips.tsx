@@ -5,9 +5,9 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { type FilterName, useFilterSummaries } from '../../hooks/useFilterSummaries';
-import { clearFilter, useFinder } from '../../store/finder';
-import { Chip } from '../ui/Chip';
+import { Chip } from '@/src/components/ui/Chip';
+import { type FilterName, useFilterSummaries } from '@/src/hooks/search/useFilterSummaries';
+import { clearFilter, useFinder } from '@/src/store/finder';
 
 /** Starts with the chip of the routes that another screen has asked for, if one has. */
 function ChipRow({ children }: { children: ReactNode[] }): ReactNode {

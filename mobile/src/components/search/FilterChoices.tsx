@@ -4,11 +4,11 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { fromAnyArea } from '../../lib/i18n/lookUp';
-import { changeFilters, toggleFilter, useFinder } from '../../store/finder';
-import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
+import { Chip } from '@/src/components/ui/Chip';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { fromAnyArea } from '@/src/lib/i18n/lookUp';
+import { changeFilters, toggleFilter, useFinder } from '@/src/store/finder';
 
 export function FeatureChoices(): ReactNode {
   const { t } = useTranslation();

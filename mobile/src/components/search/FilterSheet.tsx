@@ -3,11 +3,12 @@ import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { type FilterName, useFilterSummaries } from '../../hooks/useFilterSummaries';
-import { clearFilter } from '../../store/finder';
-import { Button } from '../ui/Button';
-import { Section } from '../ui/Section';
-import { Sheet } from '../ui/Sheet';
+import { Button } from '@/src/components/ui/Button';
+import { Section } from '@/src/components/ui/Section';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { type FilterName, useFilterSummaries } from '@/src/hooks/search/useFilterSummaries';
+import { clearFilter } from '@/src/store/finder';
+
 import { ClimbedChoices, FeatureChoices, RegionChoices } from './FilterChoices';
 import { GradeChips } from './GradeChips';
 import { RangeFields } from './RangeFields';

@@ -3,7 +3,7 @@ import { Fragment, memo, type ReactElement, type ReactNode, useEffect } from 're
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { useRowByRow } from '../../hooks/useRowByRow';
+import { useRowByRow } from '@/src/hooks/search/useRowByRow';
 
 export interface RoutesToDraw {
   routes: readonly Route[];

@@ -12,8 +12,9 @@ import {
 } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
-import { useRowsBelow } from '../../hooks/useRowsBelow';
-import { CardList, DRAW_DISTANCE } from '../ui/CardList';
+import { CardList, DRAW_DISTANCE } from '@/src/components/ui/CardList';
+import { useRowsBelow } from '@/src/hooks/search/useRowsBelow';
+
 import { FirstRoutes, type RoutesToDraw } from './FirstRoutes';
 
 /** The least that a screen's controls take, and that a row with its gap does. */

@@ -2,10 +2,10 @@ import { GRADES } from '@cengia/core/routes';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { toggleFilter, useFinder } from '../../store/finder';
-import { gradeColours } from '../../theme/tokens';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { toggleFilter, useFinder } from '@/src/store/finder';
+import { gradeColours } from '@/src/theme/tokens';
 
 /** A chosen grade takes the colour of its markers. */
 export const GradeChips = memo(function GradeChips(): ReactNode {

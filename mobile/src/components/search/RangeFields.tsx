@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { describeRange } from '../../hooks/useFilterSummaries';
-import { useFormat } from '../../hooks/useFormat';
-import { changeFilters, useFinder } from '../../store/finder';
-import { usePalette } from '../../theme/usePalette';
-import { Chip } from '../ui/Chip';
-import { FieldError } from '../ui/FieldError';
-import { LARGEST_SCALE, Text } from '../ui/Text';
+import { Chip } from '@/src/components/ui/Chip';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { LARGEST_SCALE, Text } from '@/src/components/ui/Text';
+import { describeRange } from '@/src/hooks/search/useFilterSummaries';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { changeFilters, useFinder } from '@/src/store/finder';
+import { usePalette } from '@/src/theme/usePalette';
 
 const ENDS = ['min', 'max'] as const;
 const MAX_DIGITS = 4;

@@ -1,10 +1,11 @@
 import type { FilteredRoutes } from '@cengia/core/search';
 import type { ReactNode } from 'react';
 
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { useKnownPosition } from '../../hooks/usePosition';
-import { searchOf, useFinder } from '../../store/finder';
-import { MapTroubleBanner } from '../map/MapTroubleBanner';
+import { MapTroubleBanner } from '@/src/components/map/MapTroubleBanner';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useKnownPosition } from '@/src/hooks/map/usePosition';
+import { searchOf, useFinder } from '@/src/store/finder';
+
 import { FoundRoutes } from './FoundRoutes';
 import { ResultRow } from './ResultRow';
 import { LeftOutNote, NoMatch } from './Shortfall';

@@ -3,9 +3,9 @@ import { metresBetween, type Spot } from '@cengia/core/search';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
-import { useFormat } from '../../hooks/useFormat';
-import { RouteRow } from '../route/RouteRow';
-import { Text } from '../ui/Text';
+import { RouteRow } from '@/src/components/route/RouteRow';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 interface Props {
   route: Route;

@@ -4,11 +4,12 @@ import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 
-import { useBackButton } from '../../hooks/useBackButton';
-import type { FilterName } from '../../hooks/useFilterSummaries';
-import { useFinder } from '../../store/finder';
-import { inLaterStep } from '../../utils/inLaterStep';
-import { Segments } from '../ui/Segments';
+import { Segments } from '@/src/components/ui/Segments';
+import type { FilterName } from '@/src/hooks/search/useFilterSummaries';
+import { useBackButton } from '@/src/hooks/ui/useBackButton';
+import { useFinder } from '@/src/store/finder';
+import { inLaterStep } from '@/src/utils/inLaterStep';
+
 import { FilterChips } from './FilterChips';
 import { GradeChips } from './GradeChips';
 import { ResultList } from './ResultList';

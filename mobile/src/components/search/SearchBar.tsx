@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { changeQuery, useFinder } from '../../store/finder';
-import { EmergencyButton } from '../emergency/EmergencyButton';
-import { CountBubble } from '../ui/CountBubble';
-import { IconButton } from '../ui/IconButton';
+import { EmergencyButton } from '@/src/components/emergency/EmergencyButton';
+import { CountBubble } from '@/src/components/ui/CountBubble';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { changeQuery, useFinder } from '@/src/store/finder';
+
 import { SearchField } from './SearchField';
 
 interface Props {

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { shadows } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
-import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
-import { LARGEST_SCALE } from '../ui/Text';
+import { Icon } from '@/src/components/ui/Icon';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { LARGEST_SCALE } from '@/src/components/ui/Text';
+import { shadows } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
 
 interface Props {
   value: string;

@@ -3,10 +3,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { clearFinder } from '../../store/finder';
-import { Button } from '../ui/Button';
-import { Note } from '../ui/Note';
-import { Signpost } from '../ui/Signpost';
+import { Button } from '@/src/components/ui/Button';
+import { Note } from '@/src/components/ui/Note';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { clearFinder } from '@/src/store/finder';
 
 export function NoMatch(): ReactNode {
   const { t } = useTranslation();

@@ -4,14 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { locate, useKnownPosition } from '../../hooks/usePosition';
-import { useFinder } from '../../store/finder';
-import { showToast } from '../../store/toasts';
-import { usePalette } from '../../theme/usePalette';
-import { Icon } from '../ui/Icon';
-import { RadioSheet } from '../ui/RadioSheet';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Icon } from '@/src/components/ui/Icon';
+import { RadioSheet } from '@/src/components/ui/RadioSheet';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { locate, useKnownPosition } from '@/src/hooks/map/usePosition';
+import { useFinder } from '@/src/store/finder';
+import { showToast } from '@/src/store/toasts';
+import { usePalette } from '@/src/theme/usePalette';
 
 /** Says how many routes there are and in what order, and lets that order be changed. */
 export function SortButton({ count }: { count: number }): ReactNode {

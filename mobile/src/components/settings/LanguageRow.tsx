@@ -2,12 +2,12 @@ import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePreference } from '../../hooks/usePreference';
-import { chosenLanguage } from '../../lib/i18n/language';
-import { type Language, LANGUAGES } from '../../lib/i18n/text/define';
-import { showToast } from '../../store/toasts';
-import { RadioSheet } from '../ui/RadioSheet';
-import { Row } from '../ui/Row';
+import { RadioSheet } from '@/src/components/ui/RadioSheet';
+import { Row } from '@/src/components/ui/Row';
+import { usePreference } from '@/src/hooks/runtime/usePreference';
+import { chosenLanguage } from '@/src/lib/i18n/language';
+import { type Language, LANGUAGES } from '@/src/lib/i18n/text/define';
+import { showToast } from '@/src/store/toasts';
 
 /** Each in its own words, so that it can be found from any other. */
 const OWN_NAMES: Record<Language, string> = { en: 'English', it: 'Italiano', de: 'Deutsch' };

@@ -6,16 +6,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useMe } from '../../hooks/useRecords';
-import { AccountCard, GuestCard } from '../account/AccountCard';
-import { ExportRows } from '../account/ExportRows';
-import { SignOutRow } from '../account/SignOutRow';
-import { NoticeSwitches } from '../inbox/NoticeSwitches';
-import { LockSwitch } from '../lock/LockSwitch';
-import { Row } from '../ui/Row';
-import { RowGroup } from '../ui/RowGroup';
-import { Screen } from '../ui/Screen';
+import { AccountCard, GuestCard } from '@/src/components/account/AccountCard';
+import { ExportRows } from '@/src/components/account/ExportRows';
+import { SignOutRow } from '@/src/components/account/SignOutRow';
+import { NoticeSwitches } from '@/src/components/inbox/NoticeSwitches';
+import { LockSwitch } from '@/src/components/lock/LockSwitch';
+import { Row } from '@/src/components/ui/Row';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+import { Screen } from '@/src/components/ui/Screen';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useMe } from '@/src/hooks/sync/useRecords';
+
 import { LanguageRow } from './LanguageRow';
 import { OfflineData } from './OfflineData';
 

@@ -1,8 +1,7 @@
+import { fakeBiometrics } from '@test/screens/fakes/biometrics';
+import { ADA, launchApp } from '@test/screens/launchApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, Switch, type SwitchProps } from 'react-native';
-
-import { fakeBiometrics } from '../../../../test/screens/fakes/biometrics';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
 
 /** Read from the component, since each platform's native switch names its props differently. */
 function lockSwitch(): SwitchProps | undefined {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsOverlaid } from '../../hooks/useOverlay';
+import { useIsOverlaid } from '@/src/hooks/ui/useOverlay';
 
 /** Does for VoiceOver and TalkBack what `aria-modal` promises, since a `View` ignores that. */
 export function BehindOverlays({ children }: { children: ReactNode }): ReactNode {

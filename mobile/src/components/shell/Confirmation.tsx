@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOpenQuestion } from '../../store/confirmation';
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Dialog } from '@/src/components/ui/Dialog';
+import { Text } from '@/src/components/ui/Text';
+import { useOpenQuestion } from '@/src/store/confirmation';
 
 /** Shows the question of `askToConfirm`. */
 export function Confirmation(): ReactNode {

@@ -4,12 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useServices } from '../../hooks/useServices';
-import { launcherOf } from '../../lib/launcher';
-import { Button } from '../ui/Button';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { Text } from '@/src/components/ui/Text';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { launcherOf } from '@/src/lib/launcher';
 
 /** Takes the whole app's place after a crash. It needs nothing that the launch opens. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {

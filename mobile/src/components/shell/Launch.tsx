@@ -2,12 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { RuntimeContext } from '../../hooks/useRuntime';
-import { useServices } from '../../hooks/useServices';
-import { onReturnToApp } from '../../lib/device/appState';
-import { launcherOf } from '../../lib/launcher';
-import type { Runtime } from '../../lib/runtime';
-import { loadFonts } from '../../theme/loadFonts';
+import { RuntimeContext } from '@/src/hooks/runtime/useRuntime';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { onReturnToApp } from '@/src/lib/device/appState';
+import { launcherOf } from '@/src/lib/launcher';
+import type { Runtime } from '@/src/lib/runtime';
+import { loadFonts } from '@/src/theme/loadFonts';
 
 /** Keeps the splash screen up until the phone's own data is open. It waits for no server. */
 export function Launch({ children }: { children: ReactNode }): ReactNode {

@@ -4,9 +4,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../ui/Button';
-import { Screen } from '../ui/Screen';
-import { Signpost } from '../ui/Signpost';
+import { Button } from '@/src/components/ui/Button';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
 
 const KINDS = {
   link: { icon: MapPinOff, message: 'common.notFoundMessage', label: 'common.openMap', next: '/' },

@@ -3,13 +3,14 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { hideGoodNews } from '../../store/toasts';
-import { SignInSheet } from '../auth/SignInSheet';
-import { BadgeCelebration } from '../badges/BadgeCelebration';
-import { PushListener } from '../inbox/PushListener';
-import { LockGate } from '../lock/LockGate';
-import { UnsentAlert } from '../outbox/UnsentAlert';
-import { WelcomeGate } from '../welcome/WelcomeGate';
+import { SignInSheet } from '@/src/components/auth/SignInSheet';
+import { BadgeCelebration } from '@/src/components/badges/BadgeCelebration';
+import { PushListener } from '@/src/components/inbox/PushListener';
+import { LockGate } from '@/src/components/lock/LockGate';
+import { UnsentAlert } from '@/src/components/outbox/UnsentAlert';
+import { WelcomeGate } from '@/src/components/welcome/WelcomeGate';
+import { hideGoodNews } from '@/src/store/toasts';
+
 import { BehindOverlays } from './BehindOverlays';
 import { Confirmation } from './Confirmation';
 import { Launch } from './Launch';

@@ -4,8 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 
-import { gluestackConfig } from '../../theme/gluestack';
-import { usePalette, useThemeName } from '../../theme/usePalette';
+import { gluestackConfig } from '@/src/theme/gluestack';
+import { usePalette, useThemeName } from '@/src/theme/usePalette';
 
 /** Hands the palette to the parts that do not read classes: navigation, gluestack and the system. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {

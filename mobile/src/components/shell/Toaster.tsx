@@ -5,10 +5,10 @@ import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, type Toast, useCurrentToast } from '../../store/toasts';
-import { shadows } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { hideToast, type Toast, useCurrentToast } from '@/src/store/toasts';
+import { shadows } from '@/src/theme/tokens';
 
 const ABOVE_TAB_BAR = 84;
 

@@ -1,12 +1,13 @@
+import { applyStyles } from '@test/screens/applyStyles';
+import { ADA, launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA } from '@test/support/factories';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
 import { AccessibilityInfo, DeviceEventEmitter, View } from 'react-native';
 
-import { applyStyles } from '../../../../test/screens/applyStyles';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
-import { TRIDENTINA } from '../../../../test/support/factories';
-import { showToast } from '../../store/toasts';
-import { palettes } from '../../theme/tokens';
+import { showToast } from '@/src/store/toasts';
+import { palettes } from '@/src/theme/tokens';
+
 import { Toaster } from './Toaster';
 
 const FORM = `/route/${TRIDENTINA.id}/check-in`;

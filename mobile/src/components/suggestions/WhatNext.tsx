@@ -5,15 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useSuggestions } from '../../hooks/useSuggestions';
-import { RouteRow, RouteSummary } from '../route/RouteRow';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Ridge } from '../ui/Ridge';
-import { Row } from '../ui/Row';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { RouteRow, RouteSummary } from '@/src/components/route/RouteRow';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Ridge } from '@/src/components/ui/Ridge';
+import { Row } from '@/src/components/ui/Row';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+import { useSuggestions } from '@/src/hooks/routes/useSuggestions';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 
 function Distance({ metres }: { metres: number }): ReactNode {
   return (

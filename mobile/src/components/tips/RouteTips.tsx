@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 
-import { useAge } from '../../hooks/useAge';
-import { useRecords } from '../../hooks/useRecords';
-import { useRoutePosts } from '../../hooks/useRoutePosts';
-import { useSavedPages } from '../../hooks/useSavedPages';
-import { PostCard } from '../posts/PostCard';
-import { PostList } from '../posts/PostList';
+import { PostCard } from '@/src/components/posts/PostCard';
+import { PostList } from '@/src/components/posts/PostList';
+import { useSavedPages } from '@/src/hooks/remote/useSavedPages';
+import { useRoutePosts } from '@/src/hooks/routes/useRoutePosts';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useAge } from '@/src/hooks/time/useAge';
 
 export function RouteTips({ route }: { route: Route }): ReactNode {
   const age = useAge();

@@ -4,12 +4,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNewId } from '../../hooks/useNewId';
-import { useRecords } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import type { Write } from '../../lib/sync/kinds';
-import { PostEditor } from '../posts/PostEditor';
-import { TextField } from '../ui/TextField';
+import { PostEditor } from '@/src/components/posts/PostEditor';
+import { TextField } from '@/src/components/ui/TextField';
+import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import type { Write } from '@/src/lib/sync/kinds';
 
 function Editor({ route, found }: { route: Route; found?: Tip }): ReactNode {
   const { t } = useTranslation();

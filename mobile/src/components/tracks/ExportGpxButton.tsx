@@ -4,10 +4,10 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../hooks/useServices';
-import { useTrack, useTrackFailure } from '../../hooks/useTrack';
-import { showToast } from '../../store/toasts';
-import { Button } from '../ui/Button';
+import { Button } from '@/src/components/ui/Button';
+import { useTrack, useTrackFailure } from '@/src/hooks/routes/useTrack';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { showToast } from '@/src/store/toasts';
 
 const GPX_TYPE = { mimeType: GPX_MIME_TYPE, uti: 'com.topografix.gpx' };
 

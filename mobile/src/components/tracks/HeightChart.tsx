@@ -3,8 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { Text } from '../ui/Text';
+import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { HeightPlot, PLOT_HEIGHT } from './HeightPlot';
 
 interface Props {

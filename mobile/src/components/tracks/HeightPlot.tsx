@@ -2,8 +2,8 @@ import type { HeightProfile, HeightSample } from '@cengia/core/tracks';
 import { type ReactNode, useId, useMemo } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { usePalette } from '../../theme/usePalette';
-import { areaPath, linePath, type Point } from '../../utils/paths';
+import { usePalette } from '@/src/theme/usePalette';
+import { areaPath, linePath, type Point } from '@/src/utils/paths';
 
 export const PLOT_HEIGHT = 112;
 

@@ -8,14 +8,15 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useOnline } from '../../hooks/useOnline';
-import { type TrackFile, useTrack, useTrackFailure } from '../../hooks/useTrack';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Note } from '../ui/Note';
-import { Placeholders } from '../ui/Placeholders';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Note } from '@/src/components/ui/Note';
+import { Placeholders } from '@/src/components/ui/Placeholders';
+import { Text } from '@/src/components/ui/Text';
+import { type TrackFile, useTrack, useTrackFailure } from '@/src/hooks/routes/useTrack';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { HeightChart } from './HeightChart';
 import { TRACK_MAP_HEIGHT, TrackMap } from './TrackMap';
 

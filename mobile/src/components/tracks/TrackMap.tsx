@@ -4,8 +4,9 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useServices } from '../../hooks/useServices';
-import { boundsAround } from '../../lib/map/framing';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { boundsAround } from '@/src/lib/map/framing';
+
 import { TrackSketch } from './TrackSketch';
 
 export const TRACK_MAP_HEIGHT = 200;

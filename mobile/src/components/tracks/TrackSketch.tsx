@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Bounds } from '../../lib/services/map';
-import { usePalette } from '../../theme/usePalette';
-import { linePath, type Point } from '../../utils/paths';
-import { Text } from '../ui/Text';
+import { Text } from '@/src/components/ui/Text';
+import type { Bounds } from '@/src/lib/services/map';
+import { usePalette } from '@/src/theme/usePalette';
+import { linePath, type Point } from '@/src/utils/paths';
 
 const WIDTH = 300;
 const HEIGHT = 160;

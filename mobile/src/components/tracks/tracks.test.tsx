@@ -1,14 +1,14 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { routeApi } from '@cengia/core/routes';
 import { trackApi } from '@cengia/core/tracks';
+import { FakeApi } from '@test/screens/fakeApi';
+import { launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA } from '@test/support/factories';
+import { aGpxTrack, pointsAt } from '@test/support/gpx';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
-import { FakeApi } from '../../../../test/screens/fakeApi';
-import { launchApp } from '../../../../test/screens/launchApp';
-import { TRIDENTINA } from '../../../../test/support/factories';
-import { aGpxTrack, pointsAt } from '../../../../test/support/gpx';
-import type { MapViewProps } from '../../lib/services/map';
+import type { MapViewProps } from '@/src/lib/services/map';
 
 const ROUTE_PAGE = `/route/${TRIDENTINA.id}`;
 const FILE = aGpxTrack(pointsAt([46.545, 46.537]));

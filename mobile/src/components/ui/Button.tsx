@@ -4,8 +4,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { shadows, type Tone } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import { shadows, type Tone } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';

@@ -2,7 +2,8 @@ import { tva } from '@gluestack-ui/nativewind-utils/tva';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { shadows } from '../../theme/tokens';
+import { shadows } from '@/src/theme/tokens';
+
 import { Touch } from './Touch';
 
 const cardStyle = tva({

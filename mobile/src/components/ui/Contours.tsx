@@ -2,8 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { usePalette } from '../../theme/usePalette';
-import { contourPath } from '../../utils/terrain';
+import { usePalette } from '@/src/theme/usePalette';
+import { contourPath } from '@/src/utils/terrain';
 
 /** Contour rings in the top right corner of a hero card. */
 export function Contours({ seed }: { seed: string }): ReactNode {

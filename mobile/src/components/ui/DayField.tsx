@@ -3,8 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
 import { Chip } from './Chip';
 import { FieldError } from './FieldError';
 import { Section } from './Section';

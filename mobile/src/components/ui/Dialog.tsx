@@ -4,9 +4,10 @@ import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '../../hooks/useBackButton';
-import { useOverlay } from '../../hooks/useOverlay';
-import { shadows } from '../../theme/tokens';
+import { useBackButton } from '@/src/hooks/ui/useBackButton';
+import { useOverlay } from '@/src/hooks/ui/useOverlay';
+import { shadows } from '@/src/theme/tokens';
+
 import { Text } from './Text';
 
 const ABOVE_SHEETS = { zIndex: 10_000 };

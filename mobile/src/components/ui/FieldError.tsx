@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '@/src/hooks/ui/useAnnouncement';
+
 import { Note } from './Note';
 
 export function FieldError({ message }: { message?: string | null }): ReactNode {

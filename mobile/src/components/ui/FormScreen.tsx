@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { OfflineHint } from '../outbox/OfflineHint';
+import { OfflineHint } from '@/src/components/outbox/OfflineHint';
+import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
+
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';

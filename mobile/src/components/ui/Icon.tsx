@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 
-import type { Tone } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import type { Tone } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
 
 /** A phone takes these for granted, and a browser does not. */
 const LIKE_A_VIEW = { flexShrink: 0, position: 'relative' } as const;

@@ -2,7 +2,8 @@ import { tva } from '@gluestack-ui/nativewind-utils/tva';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
-import { shadows, type Tone } from '../../theme/tokens';
+import { shadows, type Tone } from '@/src/theme/tokens';
+
 import { Icon } from './Icon';
 import { Touch } from './Touch';
 

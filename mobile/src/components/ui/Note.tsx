@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '../../theme/tokens';
+import type { Tone } from '@/src/theme/tokens';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -3,7 +3,8 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { seededRandom } from '../../utils/seededRandom';
+import { seededRandom } from '@/src/utils/seededRandom';
+
 import { Text } from './Text';
 
 const GROUNDS = ['bg-sky', 'bg-pine', 'bg-rust', 'bg-faint'];

@@ -1,7 +1,7 @@
 import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
 import type { ReactNode } from 'react';
 
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '@/src/theme/usePalette';
 
 interface Props {
   label: string;

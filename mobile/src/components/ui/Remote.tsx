@@ -5,8 +5,9 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOnline } from '../../hooks/useOnline';
-import { describeError } from '../../lib/i18n/lookUp';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { describeError } from '@/src/lib/i18n/lookUp';
+
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Placeholders } from './Placeholders';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Palette } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
-import { ridgePath } from '../../utils/terrain';
+import type { Palette } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
+import { ridgePath } from '@/src/utils/terrain';
 
 const LAYERS = [
   { peaks: 9, top: 0, bottom: 45 },

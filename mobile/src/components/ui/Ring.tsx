@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { Tone } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import type { Tone } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
 
 const STROKE = 3.5;
 

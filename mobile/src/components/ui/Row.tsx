@@ -3,7 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '../../theme/tokens';
+import type { Tone } from '@/src/theme/tokens';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';

@@ -2,9 +2,9 @@ import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { sceneColours } from '../../theme/tokens';
-import { useThemeName } from '../../theme/usePalette';
-import { ridgePath } from '../../utils/terrain';
+import { sceneColours } from '@/src/theme/tokens';
+import { useThemeName } from '@/src/theme/usePalette';
+import { ridgePath } from '@/src/utils/terrain';
 
 const LAYERS = [
   { peaks: 9, top: 22, bottom: 50 },

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '../../utils/goBack';
+import { goBack } from '@/src/utils/goBack';
+
 import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

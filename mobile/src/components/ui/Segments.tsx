@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { shadows } from '../../theme/tokens';
+import { shadows } from '@/src/theme/tokens';
+
 import { Text } from './Text';
 import { Touch } from './Touch';
 

@@ -11,8 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlay } from '../../hooks/useOverlay';
-import { usePalette } from '../../theme/usePalette';
+import { useOverlay } from '@/src/hooks/ui/useOverlay';
+import { usePalette } from '@/src/theme/usePalette';
+
 import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '@/src/theme/usePalette';
 
 /** Round a star from its top point. */
 const OUTLINE = 'l1.8 3.6 3.9.5-2.8 2.8.6 3.9-3.5-1.8-3.5 1.8.6-3.9-2.8-2.8 3.9-.5z';

@@ -2,7 +2,7 @@ import { tva } from '@gluestack-ui/nativewind-utils/tva';
 import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import type { Tone } from '../../theme/tokens';
+import type { Tone } from '@/src/theme/tokens';
 
 const variants = {
   title: 'font-strong text-[30px] leading-[38px]',

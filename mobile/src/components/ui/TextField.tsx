@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { usePalette } from '../../theme/usePalette';
+import { usePalette } from '@/src/theme/usePalette';
+
 import { FieldError } from './FieldError';
 import { LARGEST_SCALE, Text } from './Text';
 

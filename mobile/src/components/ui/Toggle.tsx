@@ -1,8 +1,8 @@
 import { Switch } from '@gluestack-ui/themed/build/components/Switch';
 import type { ReactNode } from 'react';
 
-import { palettes } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import { palettes } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
 
 interface Props {
   label: string;

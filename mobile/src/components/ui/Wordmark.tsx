@@ -9,7 +9,7 @@ const ICON_STYLE = { width: 44, height: 44, borderRadius: 10 };
 export function Wordmark(): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
-      <Image aria-hidden source={require('../../../assets/icon-small.png')} style={ICON_STYLE} />
+      <Image aria-hidden source={require('@/assets/icon-small.png')} style={ICON_STYLE} />
       <Text variant="title">Cengia</Text>
     </View>
   );

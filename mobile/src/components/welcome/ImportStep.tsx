@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTimesClimbed } from '../../hooks/useLogbook';
-import { useRouteSearch } from '../../hooks/useRouteSearch';
-import { useFinishImport } from '../../hooks/useWelcome';
-import { OfflineHint } from '../outbox/OfflineHint';
-import { FoundRoutes } from '../search/FoundRoutes';
-import { SearchField } from '../search/SearchField';
-import { Button } from '../ui/Button';
-import { Signpost } from '../ui/Signpost';
-import { Text } from '../ui/Text';
+import { OfflineHint } from '@/src/components/outbox/OfflineHint';
+import { FoundRoutes } from '@/src/components/search/FoundRoutes';
+import { SearchField } from '@/src/components/search/SearchField';
+import { Button } from '@/src/components/ui/Button';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { Text } from '@/src/components/ui/Text';
+import { useFinishImport } from '@/src/hooks/account/useWelcome';
+import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useRouteSearch } from '@/src/hooks/search/useRouteSearch';
+
 import { TickRow } from './TickRow';
 
 /** A new member ticks the routes that they climbed before they had the app. */

@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '../../hooks/useBackButton';
+import { useBackButton } from '@/src/hooks/ui/useBackButton';
+
 import { SignInStep } from './SignInStep';
 import { Tour } from './Tour';
 

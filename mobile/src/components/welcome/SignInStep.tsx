@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { SignInButton } from '../auth/SignInButton';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { SignInButton } from '@/src/components/auth/SignInButton';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Text } from '@/src/components/ui/Text';
+
 import { LedgePicture } from './pictures/LedgePicture';
 
 export function SignInStep({ onGuest }: { onGuest: () => unknown }): ReactNode {

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSignInRequest } from '../../store/signInRequest';
-import { RouteRow, RouteSummary } from '../route/RouteRow';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Note } from '../ui/Note';
-import { Touch } from '../ui/Touch';
+import { RouteRow, RouteSummary } from '@/src/components/route/RouteRow';
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Note } from '@/src/components/ui/Note';
+import { Touch } from '@/src/components/ui/Touch';
+import { useSignInRequest } from '@/src/store/signInRequest';
 
 interface Props {
   route: Route;

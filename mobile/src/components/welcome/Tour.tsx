@@ -2,9 +2,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useBackButton } from '../../hooks/useBackButton';
-import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { Text } from '@/src/components/ui/Text';
+import { useBackButton } from '@/src/hooks/ui/useBackButton';
+
 import { TOPICS, TourCard } from './TourCard';
 
 function Dots({ current }: { current: number }): ReactNode {

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { Card } from '../ui/Card';
-import { Contours } from '../ui/Contours';
-import { Note } from '../ui/Note';
-import { Text } from '../ui/Text';
+import { Card } from '@/src/components/ui/Card';
+import { Contours } from '@/src/components/ui/Contours';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+
 import { HutPicture } from './pictures/HutPicture';
 import { MapPicture } from './pictures/MapPicture';
 import { SummitPicture } from './pictures/SummitPicture';

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, View } from 'react-native';
 
-import { useBackButton } from '../../hooks/useBackButton';
-import { usePreference } from '../../hooks/usePreference';
-import { useMe } from '../../hooks/useRecords';
+import { usePreference } from '@/src/hooks/runtime/usePreference';
+import { useMe } from '@/src/hooks/sync/useRecords';
+import { useBackButton } from '@/src/hooks/ui/useBackButton';
+
 import { ImportStep } from './ImportStep';
 import { Introduction } from './Introduction';
 import { welcomeSeen } from './welcomeSeen';

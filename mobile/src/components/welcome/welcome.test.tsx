@@ -1,11 +1,10 @@
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 import { syncApi } from '@cengia/core/sync';
+import { FakeApi } from '@test/screens/fakeApi';
+import { ADA, launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA } from '@test/support/factories';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-import { FakeApi } from '../../../../test/screens/fakeApi';
-import { ADA, launchApp } from '../../../../test/screens/launchApp';
-import { TRIDENTINA } from '../../../../test/support/factories';
 
 const LINK = `/route/${TRIDENTINA.id}`;
 

@@ -1,7 +1,8 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import type { Connection } from '../services/connection';
+import type { Connection } from '@/src/lib/services/connection';
+
 import { isRefusal } from './errors';
 
 /** The first part of every query key: read from the member's database, or from the server. */

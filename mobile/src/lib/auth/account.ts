@@ -1,17 +1,17 @@
 import type { Me } from '@cengia/core/members';
 import type { AxiosInstance } from 'axios';
 
-import { type CallApi, createClient } from '../api/client';
-import { Database } from '../db/database';
-import { memberMigrations } from '../db/migrations';
-import { Preferences } from '../db/preferences';
-import { tidyPhotoFiles } from '../photos/tidy';
-import type { Services } from '../services';
-import type { Write } from '../sync/kinds';
-import { seedMember } from '../sync/pull';
-import { enqueue, requeueInterrupted } from '../sync/queue';
-import { OwnStore } from '../sync/store';
-import { Syncer } from '../sync/syncer';
+import { type CallApi, createClient } from '@/src/lib/api/client';
+import { Database } from '@/src/lib/db/database';
+import { memberMigrations } from '@/src/lib/db/migrations';
+import { Preferences } from '@/src/lib/db/preferences';
+import { tidyPhotoFiles } from '@/src/lib/photos/tidy';
+import type { Services } from '@/src/lib/services';
+import type { Write } from '@/src/lib/sync/kinds';
+import { seedMember } from '@/src/lib/sync/pull';
+import { enqueue, requeueInterrupted } from '@/src/lib/sync/queue';
+import { OwnStore } from '@/src/lib/sync/store';
+import { Syncer } from '@/src/lib/sync/syncer';
 
 export interface Credentials {
   memberId: string;

@@ -1,10 +1,10 @@
 import { accountApi } from '@cengia/core/account';
 import { authApi } from '@cengia/core/auth';
+import { serverForTest } from '@test/support/serverForTest';
+import { SessionOnPhone } from '@test/support/sessionOnPhone';
+import type { TestServer } from '@test/support/testServer';
 import { beforeEach, expect, it } from 'vitest';
 
-import { serverForTest } from '../../../../test/support/serverForTest';
-import { SessionOnPhone } from '../../../../test/support/sessionOnPhone';
-import type { TestServer } from '../../../../test/support/testServer';
 import type { Session } from './session';
 
 let server: TestServer;

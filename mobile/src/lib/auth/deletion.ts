@@ -1,7 +1,8 @@
 import { ACCOUNT_DELETED, accountApi } from '@cengia/core/account';
 import { meApi } from '@cengia/core/members';
 
-import { ApiError, hasStatus } from '../api/errors';
+import { ApiError, hasStatus } from '@/src/lib/api/errors';
+
 import type { Account } from './account';
 
 export type DeletionOutcome = 'deleted' | 'unconfirmed' | 'signInNeeded';

@@ -3,9 +3,9 @@ import { APP_SCHEME } from '@cengia/core/links';
 import { AuthRequest } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
-import type { CallApi } from '../api/client';
-import { ApiError } from '../api/errors';
-import type { Services } from '../services';
+import type { CallApi } from '@/src/lib/api/client';
+import { ApiError } from '@/src/lib/api/errors';
+import type { Services } from '@/src/lib/services';
 
 /** Takes the person through Google in the browser. Gives null if they turn back. */
 export async function signInWithGoogle(

@@ -1,7 +1,8 @@
+import { fakeBiometrics } from '@test/screens/fakes/biometrics';
 import { expect, it } from 'vitest';
 
-import { fakeBiometrics } from '../../../../test/screens/fakes/biometrics';
-import type { PromptOutcome } from '../services/biometrics';
+import type { PromptOutcome } from '@/src/lib/services/biometrics';
+
 import { promptAlone, stepAfter, type UnlockStep, wasAwayTooLong } from './lock';
 
 it.each<[PromptOutcome[], UnlockStep]>([

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
-import type { Preference } from '../db/preferences';
-import type { Biometrics, PromptOutcome, PromptRequest } from '../services/biometrics';
+import type { Preference } from '@/src/lib/db/preferences';
+import type { Biometrics, PromptOutcome, PromptRequest } from '@/src/lib/services/biometrics';
 
 const LOCK_AFTER_MS = 5 * 60_000;
 

@@ -2,12 +2,11 @@ import { accountApi } from '@cengia/core/account';
 import { meApi } from '@cengia/core/members';
 import { backUp } from '@cengia/server/features/backups/backUp';
 import { restore } from '@cengia/server/features/backups/restore';
+import { aCheckIn } from '@test/support/factories';
+import { serverForTest } from '@test/support/serverForTest';
+import { SessionOnPhone } from '@test/support/sessionOnPhone';
+import type { TestServer } from '@test/support/testServer';
 import { beforeEach, expect, it } from 'vitest';
-
-import { aCheckIn } from '../../../../test/support/factories';
-import { serverForTest } from '../../../../test/support/serverForTest';
-import { SessionOnPhone } from '../../../../test/support/sessionOnPhone';
-import type { TestServer } from '../../../../test/support/testServer';
 
 let server: TestServer;
 let phone: SessionOnPhone;

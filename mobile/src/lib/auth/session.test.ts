@@ -1,8 +1,9 @@
+import { serverForTest } from '@test/support/serverForTest';
+import { SessionOnPhone } from '@test/support/sessionOnPhone';
 import { beforeEach, expect, it, vi } from 'vitest';
 
-import { serverForTest } from '../../../../test/support/serverForTest';
-import { SessionOnPhone } from '../../../../test/support/sessionOnPhone';
-import { unsentWrites } from '../sync/queue';
+import { unsentWrites } from '@/src/lib/sync/queue';
+
 import type { Session } from './session';
 
 const RENAME = { kind: 'editMe', payload: { displayName: 'Ada Rossi' } } as const;

@@ -2,8 +2,9 @@ import { authApi, type SignIn } from '@cengia/core/auth';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { Preferences } from '../db/preferences';
-import type { Secrets } from '../services/secrets';
+import type { Preferences } from '@/src/lib/db/preferences';
+import type { Secrets } from '@/src/lib/services/secrets';
+
 import { Account, type AccountHost, type Credentials } from './account';
 import { type DeletionOutcome, requestDeletion, watchForDeletion } from './deletion';
 import { type Lock, membersWithLock } from './lock';

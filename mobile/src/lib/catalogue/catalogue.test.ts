@@ -4,13 +4,14 @@ import { bundledRoutes } from '@cengia/core/catalogue';
 import { routeApi } from '@cengia/core/routes';
 import { backUp } from '@cengia/server/features/backups/backUp';
 import { restore } from '@cengia/server/features/backups/restore';
+import { memoryDatabases } from '@test/support/memoryDevice';
+import { serverForTest } from '@test/support/serverForTest';
 import { expect, it } from 'vitest';
 
-import { memoryDatabases } from '../../../../test/support/memoryDevice';
-import { serverForTest } from '../../../../test/support/serverForTest';
-import { Database } from '../db/database';
-import { deviceMigrations } from '../db/migrations';
-import { Preferences } from '../db/preferences';
+import { Database } from '@/src/lib/db/database';
+import { deviceMigrations } from '@/src/lib/db/migrations';
+import { Preferences } from '@/src/lib/db/preferences';
+
 import { Catalogue } from './catalogue';
 
 it('takes a route that a restored server has lost off the map, and keeps its name', async () => {

@@ -4,9 +4,10 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { CallApi } from '../api/client';
-import type { Database } from '../db/database';
-import type { Preference, Preferences } from '../db/preferences';
+import type { CallApi } from '@/src/lib/api/client';
+import type { Database } from '@/src/lib/db/database';
+import type { Preference, Preferences } from '@/src/lib/db/preferences';
+
 import { latestUpdate, readRoutes, saveRoutes } from './storedRoutes';
 
 export const catalogueSyncedAt: Preference<string | null> = {

@@ -2,7 +2,7 @@ import type { Route } from '@cengia/core/routes';
 import { max, sql as raw } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Sql } from '../db/database';
+import type { Sql } from '@/src/lib/db/database';
 
 const routes = sqliteTable('routes', {
   id: text().primaryKey(),

@@ -3,7 +3,7 @@ import { readMinutes } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import type { Preference } from '../db/preferences';
+import type { Preference } from '@/src/lib/db/preferences';
 
 const LONGEST_STAGE_MINUTES = 24 * 60;
 const NOTHING_TYPED = {};

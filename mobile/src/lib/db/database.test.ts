@@ -1,12 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { memoryDatabases } from '@test/support/memoryDevice';
 import { sql as raw } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { z } from 'zod';
 
-import { memoryDatabases } from '../../../../test/support/memoryDevice';
-import type { SqlFile } from '../services/databases';
-import { pendingWrites, records, syncPosition } from '../sync/tables';
+import type { SqlFile } from '@/src/lib/services/databases';
+import { pendingWrites } from '@/src/lib/sync/pendingWrites';
+import { records, syncPosition } from '@/src/lib/sync/tables';
+
 import { Database } from './database';
 import { deviceMigrations, memberMigrations } from './migrations';
 import { type Preference, Preferences } from './preferences';

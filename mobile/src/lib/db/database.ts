@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { SqlFile, SqlValue } from '../services/databases';
+import type { SqlFile, SqlValue } from '@/src/lib/services/databases';
 
 export type Sql = SqliteRemoteDatabase;
 

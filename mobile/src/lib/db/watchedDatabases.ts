@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { Databases, SqlFile } from '../services/databases';
+import type { Databases, SqlFile } from '@/src/lib/services/databases';
 
 /** SQLite's own words for a damaged file. A full disk or a lock is no damage. */
 const DAMAGE = /disk image is malformed|malformed database schema|file is not a database/;

@@ -1,4 +1,4 @@
-import '../i18n';
+import '@/src/lib/i18n';
 
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';

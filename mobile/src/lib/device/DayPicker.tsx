@@ -4,8 +4,8 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { usePalette } from '../../theme/usePalette';
-import type { DayPickerProps } from '../services/dayPicker';
+import type { DayPickerProps } from '@/src/lib/services/dayPicker';
+import { usePalette } from '@/src/theme/usePalette';
 
 interface Dates {
   value: Date;

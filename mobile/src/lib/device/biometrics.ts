@@ -1,6 +1,6 @@
 import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local-authentication';
 
-import type { Biometrics, PromptOutcome } from '../services/biometrics';
+import type { Biometrics, PromptOutcome } from '@/src/lib/services/biometrics';
 
 /** Any other code is a failure. The native side sends more of them than the library's type names. */
 const MILD_ERRORS = new Map<string, PromptOutcome>([

@@ -1,6 +1,7 @@
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
-import type { Connection } from '../services/connection';
+import type { Connection } from '@/src/lib/services/connection';
+
 import { watchConnection } from './connection';
 
 // The library's own JavaScript runs, over a native side that the tests play.

@@ -1,7 +1,8 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { createStore } from 'zustand';
 
-import type { Connection } from '../services/connection';
+import type { Connection } from '@/src/lib/services/connection';
+
 import { onReturnToApp } from './appState';
 
 export function watchConnection(apiUrl: string): Connection {

@@ -1,8 +1,10 @@
-import { unfinalizedStatements } from '../../../../test/release/expoSqlite';
-import type { SqlFile } from '../services/databases';
+import { unfinalizedStatements } from '@test/release/expoSqlite';
+
+import type { SqlFile } from '@/src/lib/services/databases';
+
 import { databases } from './databases';
 
-jest.mock('expo-sqlite', () => jest.requireActual('../../../../test/release/expoSqlite'));
+jest.mock('expo-sqlite', () => jest.requireActual('@test/release/expoSqlite'));
 
 const INSERT = 'INSERT INTO climbs VALUES (?, ?, ?)';
 const CLIMB = ["Ferrata dell'Amicizia", 650, null];

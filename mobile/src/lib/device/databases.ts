@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Databases, SqlFile } from '../services/databases';
+import type { Databases, SqlFile } from '@/src/lib/services/databases';
 
 async function open(name: string): Promise<SqlFile> {
   const database = await openDatabaseAsync(name);

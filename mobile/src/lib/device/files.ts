@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { Files, Folder } from '../services/files';
+import type { Files, Folder } from '@/src/lib/services/files';
 
 /** The folder in the cache for files that go to the share sheet. */
 export const SHARED_FOLDER = 'shared';

@@ -2,7 +2,8 @@ import { SIGNED_IN_PATH } from '@cengia/core/auth';
 import { APP_SCHEME } from '@cengia/core/links';
 import { Platform } from 'react-native';
 
-import type { Services } from '../services';
+import type { Services } from '@/src/lib/services';
+
 import { biometrics } from './biometrics';
 import { readBuildSettings } from './buildSettings';
 import { watchConnection } from './connection';

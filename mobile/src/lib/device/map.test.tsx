@@ -5,8 +5,9 @@ import type { Feature, GeoJsonProperties } from 'geojson';
 import type { Ref } from 'react';
 import { Platform, View } from 'react-native';
 
-import { ITALY } from '../map/framing';
-import { pointAt } from '../map/markers';
+import { ITALY } from '@/src/lib/map/framing';
+import { pointAt } from '@/src/lib/map/markers';
+
 import { createMapView } from './map';
 
 const mockSetCamera = jest.fn();

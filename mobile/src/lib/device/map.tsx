@@ -1,7 +1,8 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { type ComponentType, useEffect } from 'react';
 
-import type { MapViewProps } from '../services/map';
+import type { MapViewProps } from '@/src/lib/services/map';
+
 import { MapboxView } from './mapboxView';
 
 function NoMap({ onUnavailable }: MapViewProps): null {

@@ -1,7 +1,8 @@
 import { offlineManager } from '@rnmapbox/maps';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-import type { Bounds } from '../services/map';
+import type { Bounds } from '@/src/lib/services/map';
+
 import { createMapPacks } from './mapPacks';
 
 const AREA: Bounds = [11.8, 46.5, 11.9, 46.6];

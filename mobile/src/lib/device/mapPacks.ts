@@ -1,6 +1,7 @@
 import { offlineManager } from '@rnmapbox/maps';
 
-import type { MapPacks } from '../services/mapPacks';
+import type { MapPacks } from '@/src/lib/services/mapPacks';
+
 import { downloadRegion } from './mapboxRegion';
 import { MAPBOX_STYLES } from './mapboxView';
 

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import type { MapViewProps } from '../services/map';
+import type { MapViewProps } from '@/src/lib/services/map';
 
 const PATIENCE_MS = 6000;
 

@@ -3,8 +3,8 @@ import { CircleLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps
 import type { Feature } from 'geojson';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 
-import type { Layer } from '../map/layer';
-import type { Overlay } from '../map/overlays';
+import type { Layer } from '@/src/lib/map/layer';
+import type { Overlay } from '@/src/lib/map/overlays';
 
 /** Not a component: a source hands its id only to layers that are its own children. */
 function drawLayer({ id, filter, type, style }: Layer): ReactElement {

@@ -1,8 +1,8 @@
 import { offlineManager } from '@rnmapbox/maps';
 
-import { ZOOM_LIMITS } from '../map/framing';
-import type { Bounds } from '../services/map';
-import type { Transfer } from '../services/mapPacks';
+import { ZOOM_LIMITS } from '@/src/lib/map/framing';
+import type { Bounds } from '@/src/lib/services/map';
+import type { Transfer } from '@/src/lib/services/mapPacks';
 
 /** Closer views are drawn from these tiles. */
 const MAX_ZOOM = 14;

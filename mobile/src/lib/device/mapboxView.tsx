@@ -3,11 +3,12 @@ import { Camera, type CameraStop, MapView, type ShapeSource } from '@rnmapbox/ma
 import type { Feature, FeatureCollection } from 'geojson';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
-import { usePalette, useThemeName } from '../../theme/usePalette';
-import { CHOSEN_LIFT, GLIDE_MS, paddingFor, ZOOM_LIMITS } from '../map/framing';
-import { MARKERS_ID, overlaysFor } from '../map/overlays';
-import { answerTap, type TappedMap } from '../map/tap';
-import type { Bounds, MapViewProps } from '../services/map';
+import { CHOSEN_LIFT, GLIDE_MS, paddingFor, ZOOM_LIMITS } from '@/src/lib/map/framing';
+import { MARKERS_ID, overlaysFor } from '@/src/lib/map/overlays';
+import { answerTap, type TappedMap } from '@/src/lib/map/tap';
+import type { Bounds, MapViewProps } from '@/src/lib/services/map';
+import { usePalette, useThemeName } from '@/src/theme/usePalette';
+
 import { useLoadingWatch } from './mapboxLoading';
 import { MapboxOverlay } from './mapboxOverlay';
 

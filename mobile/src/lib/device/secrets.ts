@@ -5,7 +5,7 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
-import type { Secrets } from '../services/secrets';
+import type { Secrets } from '@/src/lib/services/secrets';
 
 /** iOS can start the app while the phone is locked, and no backup may carry a sign-in away. */
 const STAYS_HERE = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -2,7 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import type { ShareSheet } from '../services/share';
+import type { ShareSheet } from '@/src/lib/services/share';
+
 import { SHARED_FOLDER } from './files';
 
 export const share: ShareSheet = {

@@ -2,7 +2,8 @@ import { localDay } from '@cengia/core/days';
 import { mediaPath } from '@cengia/core/photos';
 import { isRecordType, recordSchemas } from '@cengia/core/sync';
 
-import { unsentWrites } from '../sync/queue';
+import { unsentWrites } from '@/src/lib/sync/queue';
+
 import type { ExportContext, Exporter } from './exporter';
 
 /** Adds what an id stands for, so that the file can be read without the app. */

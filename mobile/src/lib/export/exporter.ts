@@ -1,8 +1,8 @@
 import type { Route } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 
-import type { SharedFile } from '../services/share';
-import type { Draft } from '../sync/draft';
+import type { SharedFile } from '@/src/lib/services/share';
+import type { Draft } from '@/src/lib/sync/draft';
 
 export interface ExportContext {
   t: TFunction;

@@ -1,7 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import type { Preferences } from '../db/preferences';
+import type { Preferences } from '@/src/lib/db/preferences';
+
 import { chosenLanguage, localeFor } from './language';
 import { providePluralRules } from './pluralRules';
 import { areas } from './text';

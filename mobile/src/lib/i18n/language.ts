@@ -1,7 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
-import type { Preference } from '../db/preferences';
+import type { Preference } from '@/src/lib/db/preferences';
+
 import { type Language, LANGUAGES } from './text/define';
 
 const USUAL_LOCALES: Record<Language, string> = { en: 'en-GB', it: 'it-IT', de: 'de-DE' };

@@ -1,7 +1,8 @@
 import type { ParseKeys, TFunction } from 'i18next';
 
-import { ApiError } from '../api/errors';
-import type { WriteName } from '../sync/kinds';
+import { ApiError } from '@/src/lib/api/errors';
+import type { WriteName } from '@/src/lib/sync/kinds';
+
 import { areas } from './text';
 
 /** Text that any area may hold: `refusal.<code>` for the server's errors, `write.<kind>` for the queue. */

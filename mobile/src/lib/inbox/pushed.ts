@@ -2,8 +2,8 @@ import { type Notice, noticeSchema, pushMessageSchema } from '@cengia/core/inbox
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
-import type { Account } from '../auth/account';
-import type { Preference } from '../db/preferences';
+import type { Account } from '@/src/lib/auth/account';
+import type { Preference } from '@/src/lib/db/preferences';
 
 const PUSHED_KEPT = 50;
 

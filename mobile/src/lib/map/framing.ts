@@ -1,6 +1,6 @@
 import type { Spot } from '@cengia/core/search';
 
-import type { Bounds, MapViewProps } from '../services/map';
+import type { Bounds, MapViewProps } from '@/src/lib/services/map';
 
 /** With the margin around them, these show the whole country. */
 export const ITALY: Bounds = [7.7, 38.1, 16.15, 47.1];

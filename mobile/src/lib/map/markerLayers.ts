@@ -1,6 +1,7 @@
 import { GRADES } from '@cengia/core/routes';
 
-import { gradeColours, type Palette, palettes } from '../../theme/tokens';
+import { gradeColours, type Palette, palettes } from '@/src/theme/tokens';
+
 import type { Expression, Layer, MapFonts } from './layer';
 
 const IS_CLUSTER: Expression = ['has', 'point_count'];

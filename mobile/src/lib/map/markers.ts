@@ -2,7 +2,7 @@ import { isClosedOn, type Route } from '@cengia/core/routes';
 import type { Spot } from '@cengia/core/search';
 import type { Point } from 'geojson';
 
-import type { Markers } from '../services/map';
+import type { Markers } from '@/src/lib/services/map';
 
 export function pointAt({ lat, lng }: Spot): Point {
   return { type: 'Point', coordinates: [lng, lat] };

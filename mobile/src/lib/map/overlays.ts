@@ -1,7 +1,8 @@
 import type { FeatureCollection, Geometry } from 'geojson';
 
-import type { Palette } from '../../theme/tokens';
-import type { MapViewProps } from '../services/map';
+import type { MapViewProps } from '@/src/lib/services/map';
+import type { Palette } from '@/src/theme/tokens';
+
 import { ZOOM_LIMITS } from './framing';
 import type { Layer, MapFonts } from './layer';
 import { markerLayers } from './markerLayers';

@@ -1,7 +1,8 @@
 import { metresBetween, type Spot } from '@cengia/core/search';
 import type { Feature } from 'geojson';
 
-import type { Bounds } from '../services/map';
+import type { Bounds } from '@/src/lib/services/map';
+
 import { boundsAround } from './framing';
 
 /** Routes that start this close to their cluster's middle are offered together. */

@@ -2,7 +2,7 @@ import type { Page } from '@cengia/core/api';
 import { conditionApi } from '@cengia/core/conditions';
 import { tipApi } from '@cengia/core/tips';
 
-import type { CallApi } from '../api/client';
+import type { CallApi } from '@/src/lib/api/client';
 
 const MOST_PAGES = 5;
 

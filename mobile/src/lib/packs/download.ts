@@ -1,11 +1,12 @@
 import { parkingOf, type Route } from '@cengia/core/routes';
 import { readGpx } from '@cengia/core/tracks';
 
-import type { CallApi } from '../api/client';
-import { boundsAround } from '../map/framing';
-import type { Bounds } from '../services/map';
-import type { MapPacks, Transfer } from '../services/mapPacks';
-import { downloadTrackText } from '../tracks/trackText';
+import type { CallApi } from '@/src/lib/api/client';
+import { boundsAround } from '@/src/lib/map/framing';
+import type { Bounds } from '@/src/lib/services/map';
+import type { MapPacks, Transfer } from '@/src/lib/services/mapPacks';
+import { downloadTrackText } from '@/src/lib/tracks/trackText';
+
 import { type Collection, fetchCollection } from './collections';
 import { editionOf } from './inventory';
 import type { PackStore } from './store';

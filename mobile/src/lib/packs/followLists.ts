@@ -1,7 +1,8 @@
 import { sortListItems } from '@cengia/core/lists';
 
-import type { Account } from '../auth/account';
-import type { Draft } from '../sync/draft';
+import type { Account } from '@/src/lib/auth/account';
+import type { Draft } from '@/src/lib/sync/draft';
+
 import type { Packs } from './packs';
 import type { Pack } from './tables';
 

@@ -2,23 +2,24 @@ import { randomUUID } from 'node:crypto';
 
 import { routeApi } from '@cengia/core/routes';
 import { tipApi } from '@cengia/core/tips';
+import { DEMO_ROUTES } from '@cengia/dev/demo/routes';
+import { drawClimb } from '@cengia/dev/demo/tracks';
 import { attachTrack } from '@cengia/server/features/tracks/queries';
+import { fakeMapPacks } from '@test/screens/fakes/mapPacks';
+import { TRIDENTINA } from '@test/support/factories';
+import { memoryDatabases, switchableConnection } from '@test/support/memoryDevice';
+import { serverForTest } from '@test/support/serverForTest';
+import type { TestServer } from '@test/support/testServer';
 import { beforeEach, expect, it, vi } from 'vitest';
 
-import { DEMO_ROUTES } from '../../../../dev/demo/routes';
-import { drawClimb } from '../../../../dev/demo/tracks';
-import { fakeMapPacks } from '../../../../test/screens/fakes/mapPacks';
-import { TRIDENTINA } from '../../../../test/support/factories';
-import { memoryDatabases, switchableConnection } from '../../../../test/support/memoryDevice';
-import { serverForTest } from '../../../../test/support/serverForTest';
-import type { TestServer } from '../../../../test/support/testServer';
-import type { CallApi } from '../api/client';
-import { ApiError } from '../api/errors';
-import { Catalogue } from '../catalogue/catalogue';
-import { Database } from '../db/database';
-import { deviceMigrations } from '../db/migrations';
-import { Preferences } from '../db/preferences';
-import { fetchTrackText } from '../tracks/trackText';
+import type { CallApi } from '@/src/lib/api/client';
+import { ApiError } from '@/src/lib/api/errors';
+import { Catalogue } from '@/src/lib/catalogue/catalogue';
+import { Database } from '@/src/lib/db/database';
+import { deviceMigrations } from '@/src/lib/db/migrations';
+import { Preferences } from '@/src/lib/db/preferences';
+import { fetchTrackText } from '@/src/lib/tracks/trackText';
+
 import { MapFailure } from './download';
 import { Packs } from './packs';
 import { PackStore } from './store';

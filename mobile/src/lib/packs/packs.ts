@@ -2,9 +2,10 @@ import type { Route } from '@cengia/core/routes';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import { isRefusal } from '../api/errors';
-import type { Catalogue } from '../catalogue/catalogue';
-import type { Connection } from '../services/connection';
+import { isRefusal } from '@/src/lib/api/errors';
+import type { Catalogue } from '@/src/lib/catalogue/catalogue';
+import type { Connection } from '@/src/lib/services/connection';
+
 import type { Collection } from './collections';
 import { savePart, type Sources } from './download';
 import { type PartStatus, partStatusesOf } from './inventory';

@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, inArray, ne, type SQL } from 'drizzle-orm';
 import { createStore } from 'zustand';
 
-import type { Database, Sql } from '../db/database';
+import type { Database, Sql } from '@/src/lib/db/database';
+
 import {
   ANYONE,
   type OwnedPack,

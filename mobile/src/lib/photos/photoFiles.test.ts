@@ -5,13 +5,9 @@ import { photos } from '@cengia/server/tables/photos';
 import { changes } from '@cengia/server/tables/sync';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 
-import { TRIDENTINA } from '../../../../test/support/factories';
-import { memoryHostAt } from '../../../../test/support/memoryHost';
-import { aPicture, photosProcessed } from '../../../../test/support/photos';
-import { serverForTest } from '../../../../test/support/serverForTest';
-import type { TestServer } from '../../../../test/support/testServer';
-import { Account } from '../auth/account';
-import { unsentWrites } from '../sync/queue';
+import { Account } from '@/src/lib/auth/account';
+import { unsentWrites } from '@/src/lib/sync/queue';
+
 import { photoFileName } from './fileName';
 import { tidyPhotoFiles } from './tidy';
 

@@ -2,7 +2,8 @@ import { daysBetween } from '@cengia/core/days';
 import type { Photo } from '@cengia/core/photos';
 import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
 
-import type { OwnStore } from '../sync/store';
+import type { OwnStore } from '@/src/lib/sync/store';
+
 import { isPhotoFile, photoFileName } from './fileName';
 
 /** Once every backup holds a photo, no restore can lose it. */

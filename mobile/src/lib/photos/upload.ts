@@ -1,7 +1,7 @@
 import { type Photo, photoApi } from '@cengia/core/photos';
 import { createStore } from 'zustand';
 
-import type { CallApi } from '../api/client';
+import type { CallApi } from '@/src/lib/api/client';
 
 /** Long enough for 750 kB at 20 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;

@@ -3,7 +3,8 @@ import { type FactChanges, type Route, routeSchema } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 import { describe, expect, it } from 'vitest';
 
-import { Format } from '../i18n/format';
+import { Format } from '@/src/lib/i18n/format';
+
 import { routeFormSchema } from './schema';
 import { formValues, type RouteFormValues } from './values';
 

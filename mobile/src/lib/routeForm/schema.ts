@@ -9,7 +9,8 @@ import {
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
-import { changedFields } from '../../utils/changedFields';
+import { changedFields } from '@/src/utils/changedFields';
+
 import { type ClosureTerms, fieldsSchema } from './fields';
 import type { RouteFormValues, TypedFact } from './values';
 

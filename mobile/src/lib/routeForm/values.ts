@@ -7,7 +7,7 @@ import {
   type RouteFeature,
 } from '@cengia/core/routes';
 
-import type { Format } from '../i18n/format';
+import type { Format } from '@/src/lib/i18n/format';
 
 /** The form's sections, and the fields in each. */
 export const TOPICS = {

@@ -1,7 +1,8 @@
 import type { OwnRecord, RecordType } from '@cengia/core/sync';
 import { and, eq, type SQL, sql as raw } from 'drizzle-orm';
 
-import type { Sql } from '../db/database';
+import type { Sql } from '@/src/lib/db/database';
+
 import { records } from './tables';
 
 /** The member's records as screens show them, to read and change within one transaction. */

@@ -1,6 +1,6 @@
 import { MAX_ATTEMPTS } from './backoff';
 import { kindOf } from './kinds';
-import type { PendingWrite } from './tables';
+import type { PendingWrite } from './pendingWrites';
 
 /** Writes that have not been sent, and what therefore has to wait. Feed it the queue in order. */
 export class Holds {

@@ -1,4 +1,5 @@
-import { ApiError } from '../api/errors';
+import { ApiError } from '@/src/lib/api/errors';
+
 import { backoffMs } from './backoff';
 import type { Round } from './round';
 

@@ -1,15 +1,8 @@
 import type { Change } from '@cengia/core/sync';
+import { aCheckIn } from '@test/support/factories';
+import type { Answer } from '@test/support/memoryHost';
+import { accepted, MADE, noAnswer, refusal, ScriptedPhone } from '@test/support/scriptedPhone';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-
-import { aCheckIn } from '../../../../test/support/factories';
-import type { Answer } from '../../../../test/support/memoryHost';
-import {
-  accepted,
-  MADE,
-  noAnswer,
-  refusal,
-  ScriptedPhone,
-} from '../../../../test/support/scriptedPhone';
 
 let phone: ScriptedPhone;
 

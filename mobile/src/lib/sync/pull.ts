@@ -3,13 +3,15 @@ import type { Me } from '@cengia/core/members';
 import { type Change, isRecordType, recordSchemas, syncApi } from '@cengia/core/sync';
 import { eq, sql as raw } from 'drizzle-orm';
 
-import type { CallApi } from '../api/client';
+import type { CallApi } from '@/src/lib/api/client';
+
 import type { Draft } from './draft';
+import { pendingWrites } from './pendingWrites';
 import { type Position, readPosition, savePosition } from './position';
 import { rebase } from './rebase';
 import { resendLost } from './restore';
 import type { OwnStore } from './store';
-import { pendingWrites, records } from './tables';
+import { records } from './tables';
 
 type ChangePage = Reply<typeof syncApi.pull>;
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { aCheckIn, TRIDENTINA } from '@test/support/factories';
+import { accepted, refusal, ScriptedPhone } from '@test/support/scriptedPhone';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 
-import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
-import { accepted, refusal, ScriptedPhone } from '../../../../test/support/scriptedPhone';
-import { areas } from '../i18n/text';
+import { areas } from '@/src/lib/i18n/text';
+
 import { type Write, writeNames } from './kinds';
 import { heldByFailures } from './order';
 import { discard, retry } from './queue';

@@ -1,13 +1,14 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 
-import { UNREACHABLE } from '../api/errors';
+import { UNREACHABLE } from '@/src/lib/api/errors';
+
 import type { Draft } from './draft';
 import { kindOf, type Write, type WriteName } from './kinds';
 import type { RecordKey } from './kinds/kind';
 import { Holds } from './order';
+import { type PendingWrite, pendingWrites } from './pendingWrites';
 import { rebase } from './rebase';
 import type { OwnStore } from './store';
-import { type PendingWrite, pendingWrites } from './tables';
 
 export const UNTRIED = { state: 'queued', attempts: 0, error: null } as const;
 

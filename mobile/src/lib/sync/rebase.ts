@@ -2,7 +2,8 @@ import { and, isNull, sql as raw } from 'drizzle-orm';
 
 import type { Draft } from './draft';
 import { kindOf } from './kinds';
-import { pendingWrites, records } from './tables';
+import { pendingWrites } from './pendingWrites';
+import { records } from './tables';
 
 /** Works out afresh what screens show: the server's records, with each pending write on top. */
 export async function rebase(draft: Draft, userId: string): Promise<void> {

@@ -4,10 +4,11 @@ import { and, isNotNull, min, ne } from 'drizzle-orm';
 import type { Draft } from './draft';
 import { kindOf, writeNames } from './kinds';
 import type { LostRecords } from './kinds/kind';
+import { pendingWrites } from './pendingWrites';
 import { savePosition } from './position';
 import { addWrite, UNTRIED } from './queue';
 import type { OwnStore } from './store';
-import { pendingWrites, records } from './tables';
+import { records } from './tables';
 
 /**
  * The server has gone back to a backup, and has been pulled from start to end. Queues again

@@ -1,15 +1,16 @@
 import { EPOCH_HEADER, STALE_EPOCH_STATUS } from '@cengia/core/sync';
 import { eq } from 'drizzle-orm';
 
-import type { CallApi } from '../api/client';
-import { ApiError, hasStatus, isRefusal } from '../api/errors';
+import type { CallApi } from '@/src/lib/api/client';
+import { ApiError, hasStatus, isRefusal } from '@/src/lib/api/errors';
+
 import { MAX_ATTEMPTS } from './backoff';
 import { kindOf } from './kinds';
 import { Holds, nextTurn, turnOf, UPLOADS_TURN } from './order';
+import { type PendingWrite, pendingWrites } from './pendingWrites';
 import { readPosition } from './position';
 import { unsentWrites } from './queue';
 import { type OwnStore, QUEUE } from './store';
-import { type PendingWrite, pendingWrites } from './tables';
 import { GaveWay, type UploadLane } from './uploadLane';
 
 /** Screens read the whole queue when they hear of it, so a long run tells them only this often. */

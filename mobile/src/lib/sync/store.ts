@@ -1,5 +1,6 @@
-import type { Database } from '../db/database';
-import type { Folder } from '../services/files';
+import type { Database } from '@/src/lib/db/database';
+import type { Folder } from '@/src/lib/services/files';
+
 import { Draft } from './draft';
 
 /** The topic that listeners hear when the queue changes. Each record type is a topic too. */

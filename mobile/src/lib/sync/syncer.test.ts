@@ -1,7 +1,7 @@
+import { aCheckIn } from '@test/support/factories';
+import { accepted, noAnswer, refusal, ScriptedPhone } from '@test/support/scriptedPhone';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { aCheckIn } from '../../../../test/support/factories';
-import { accepted, noAnswer, refusal, ScriptedPhone } from '../../../../test/support/scriptedPhone';
 import type { Write } from './kinds';
 
 const HOUR_MS = 3_600_000;

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { CallApi } from '../api/client';
-import { hasStatus } from '../api/errors';
-import type { Connection } from '../services/connection';
+import type { CallApi } from '@/src/lib/api/client';
+import { hasStatus } from '@/src/lib/api/errors';
+import type { Connection } from '@/src/lib/services/connection';
+
 import { FailedWrites } from './failedWrites';
 import { Pace } from './pace';
 import { type Link, Round } from './round';

@@ -1,8 +1,5 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { WriteName } from './kinds';
-import type { Subject } from './kinds/kind';
-
 /** The member's own data. Both copies are JSON, and null where the record does not exist. */
 export const records = sqliteTable(
   'records',
@@ -19,22 +16,6 @@ export const records = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.type, table.id] })],
 );
-
-export const pendingWrites = sqliteTable('pending_writes', {
-  seq: integer().primaryKey({ autoIncrement: true }),
-  /** Sent as the `Idempotency-Key`. */
-  id: text().notNull(),
-  kind: text().$type<WriteName>().notNull(),
-  payload: text({ mode: 'json' }).notNull(),
-  subject: text({ mode: 'json' }).$type<Subject>().notNull(),
-  /** A `delivered` write is on the server, and stays on top until a pull has brought its result. */
-  state: text({ enum: ['queued', 'sending', 'failed', 'delivered'] }).notNull(),
-  attempts: integer().notNull(),
-  error: text({ mode: 'json' }).$type<{ code: string; message: string }>(),
-  createdAt: text().notNull(),
-});
-
-export type PendingWrite = typeof pendingWrites.$inferSelect;
 
 /** One row: how far this phone has pulled. */
 export const syncPosition = sqliteTable('sync_position', {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { aCheckIn, TRIDENTINA } from '@test/support/factories';
+import { accepted, ScriptedPhone } from '@test/support/scriptedPhone';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
-import { accepted, ScriptedPhone } from '../../../../test/support/scriptedPhone';
-import { photoFileName } from '../photos/fileName';
+import { photoFileName } from '@/src/lib/photos/fileName';
+
 import type { Write } from './kinds';
 
 let phone: ScriptedPhone;

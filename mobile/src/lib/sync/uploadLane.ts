@@ -1,4 +1,5 @@
-import type { CallApi } from '../api/client';
+import type { CallApi } from '@/src/lib/api/client';
+
 import { nextTurn, UPLOADS_TURN } from './order';
 import { unsentWrites } from './queue';
 import type { OwnStore } from './store';

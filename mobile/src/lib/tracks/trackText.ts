@@ -1,8 +1,8 @@
 import type { Route } from '@cengia/core/routes';
 import { trackApi } from '@cengia/core/tracks';
 
-import type { CallApi } from '../api/client';
-import type { PackStore } from '../packs/store';
+import type { CallApi } from '@/src/lib/api/client';
+import type { PackStore } from '@/src/lib/packs/store';
 
 export interface TrackText {
   text: string;

@@ -1,8 +1,8 @@
 import type { Route } from '@cengia/core/routes';
 import { closestApproach, GPX_MIME_TYPE, readGpx, trackApi } from '@cengia/core/tracks';
 
-import type { CallApi } from '../api/client';
-import { ApiError } from '../api/errors';
+import type { CallApi } from '@/src/lib/api/client';
+import { ApiError } from '@/src/lib/api/errors';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 

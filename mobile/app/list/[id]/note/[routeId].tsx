@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ItemNoteScreen } from '../../../../src/components/lists/ItemNoteScreen';
-import { WithList } from '../../../../src/components/lists/WithList';
+import { ItemNoteScreen } from '@/src/components/lists/ItemNoteScreen';
+import { WithList } from '@/src/components/lists/WithList';
 
 export default function ItemNotePage(): ReactNode {
   const { id, routeId } = useLocalSearchParams<{ id: string; routeId: string }>();

@@ -2,7 +2,7 @@ import type { Grade } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { gradeColours, palettes, sceneColours } from '../../../theme/tokens';
+import { gradeColours, palettes, sceneColours } from '@/src/theme/tokens';
 
 const POSES = {
   walking: { legs: 'M-7 -1 L-3 -11 L-1 -21 L6 -12 L7 -1', arms: 'M1 -34 L8 -27 L16 -30' },

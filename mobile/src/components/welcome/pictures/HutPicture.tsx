@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
-import { gradeColours, palettes, sceneColours } from '../../../theme/tokens';
-import { useThemeName } from '../../../theme/usePalette';
+import { gradeColours, palettes, sceneColours } from '@/src/theme/tokens';
+import { useThemeName } from '@/src/theme/usePalette';
+
 import { Climber } from './Climber';
 import { Stage } from './Stage';
 

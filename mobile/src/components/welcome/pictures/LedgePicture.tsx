@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, Path, Polyline } from 'react-native-svg';
 
-import { gradeColours, palettes } from '../../../theme/tokens';
+import { gradeColours, palettes } from '@/src/theme/tokens';
+
 import { Climber } from './Climber';
 import { Stage } from './Stage';
 import { useRock } from './useRock';

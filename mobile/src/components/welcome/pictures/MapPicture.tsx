@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
-import { fonts, gradeColours } from '../../../theme/tokens';
-import { usePalette } from '../../../theme/usePalette';
-import { contourPath } from '../../../utils/terrain';
+import { fonts, gradeColours } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
+import { contourPath } from '@/src/utils/terrain';
 
 const HILLS = [
   { x: 62, y: 78, rings: contourPath('west', 9, 11) },

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { palettes } from '../../../theme/tokens';
-import { Scene } from '../../ui/Scene';
+import { Scene } from '@/src/components/ui/Scene';
+import { palettes } from '@/src/theme/tokens';
 
 /** A drawing of 320 by 280 that stands before mountains. Its ground must run on past both sides. */
 export function Stage({ seed, children }: { seed: string; children: ReactNode }): ReactNode {

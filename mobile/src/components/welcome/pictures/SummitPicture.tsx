@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { palettes } from '../../../theme/tokens';
+import { palettes } from '@/src/theme/tokens';
+
 import { Climber } from './Climber';
 import { Stage } from './Stage';
 import { useRock } from './useRock';

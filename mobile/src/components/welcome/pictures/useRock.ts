@@ -1,5 +1,5 @@
-import { sceneColours } from '../../../theme/tokens';
-import { useThemeName } from '../../../theme/usePalette';
+import { sceneColours } from '@/src/theme/tokens';
+import { useThemeName } from '@/src/theme/usePalette';
 
 const { light, dark } = sceneColours;
 

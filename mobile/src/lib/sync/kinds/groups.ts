@@ -2,7 +2,8 @@ import { idParams } from '@cengia/core/fields';
 import { groupApi, inviteCodeSchema, newGroupSchema } from '@cengia/core/groups';
 import { z } from 'zod';
 
-import type { Draft } from '../draft';
+import type { Draft } from '@/src/lib/sync/draft';
+
 import { type RecordKey, type Subject, writeKind } from './kind';
 import { dropList, listSubject } from './lists';
 

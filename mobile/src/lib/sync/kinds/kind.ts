@@ -1,9 +1,9 @@
 import type { OwnRecord, RecordType } from '@cengia/core/sync';
 import type { z } from 'zod';
 
-import type { CallApi } from '../../api/client';
-import type { Folder } from '../../services/files';
-import type { Draft } from '../draft';
+import type { CallApi } from '@/src/lib/api/client';
+import type { Folder } from '@/src/lib/services/files';
+import type { Draft } from '@/src/lib/sync/draft';
 
 /** Names a record, as `checkIn:…`. */
 export type RecordKey = `${RecordType}:${string}`;

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { Holds } from '../order';
-import type { PendingWrite } from '../tables';
+import { Holds } from '@/src/lib/sync/order';
+import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
+
 import type { Write } from '.';
 
 const id = 'summer';

@@ -10,7 +10,8 @@ import {
 } from '@cengia/core/lists';
 import { z } from 'zod';
 
-import type { Draft } from '../draft';
+import type { Draft } from '@/src/lib/sync/draft';
+
 import { type RecordKey, type Subject, writeKind } from './kind';
 import { listSubject, makersOfList } from './lists';
 

@@ -8,7 +8,8 @@ import {
   repositioned,
 } from '@cengia/core/lists';
 
-import type { Draft } from '../draft';
+import type { Draft } from '@/src/lib/sync/draft';
+
 import { type RecordKey, type Subject, writeKind } from './kind';
 
 function target({ id }: { id: string }): RecordKey {

@@ -2,9 +2,10 @@ import { idParams } from '@cengia/core/fields';
 import { photoApi, photoSchema } from '@cengia/core/photos';
 import { z } from 'zod';
 
-import { ApiError } from '../../api/errors';
-import { photoFileName } from '../../photos/fileName';
-import { uploadPhoto } from '../../photos/upload';
+import { ApiError } from '@/src/lib/api/errors';
+import { photoFileName } from '@/src/lib/photos/fileName';
+import { uploadPhoto } from '@/src/lib/photos/upload';
+
 import { type RecordKey, writeKind } from './kind';
 import { unlessGone } from './unlessGone';
 

@@ -1,7 +1,8 @@
 import { idParams } from '@cengia/core/fields';
 import { newTipSchema, tipApi, tipFormSchema } from '@cengia/core/tips';
 
-import type { Draft } from '../draft';
+import type { Draft } from '@/src/lib/sync/draft';
+
 import { type RecordKey, type Subject, writeKind } from './kind';
 
 function target({ id }: { id: string }): RecordKey {

@@ -1,4 +1,4 @@
-import { hasStatus } from '../../api/errors';
+import { hasStatus } from '@/src/lib/api/errors';
 
 /** For a write about another member or their post: if that is gone, nothing is left to do. */
 export async function unlessGone(sending: Promise<unknown>): Promise<void> {

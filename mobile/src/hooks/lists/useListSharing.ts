@@ -1,0 +1,43 @@
+import { listApi } from '@cengia/core/lists';
+import { useTranslation } from 'react-i18next';
+
+import { useAttempt } from '@/src/hooks/remote/useAttempt';
+import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { kindOf } from '@/src/lib/sync/kinds';
+import { unsentWrites } from '@/src/lib/sync/queue';
+
+interface Sharing {
+  /** Gives true once the server has it. */
+  setShared: (shared: boolean) => Promise<boolean>;
+  error: string | null;
+}
+
+/** Never queued: a link must work when it is handed out, and be dead when the app says so. */
+export function useListSharing(id: string): Sharing {
+  const { t } = useTranslation();
+  const { call, session } = useRuntime();
+  const { attempt, error, setError } = useAttempt();
+
+  /** Others must get what the member sees, and not a note that was deleted with no signal. */
+  async function bringServerUpToDate(): Promise<boolean> {
+    await session.account?.sync.aheadOfUploads();
+    const unsent = (await session.account?.store.read(unsentWrites)) ?? [];
+
+    const behind = unsent.some((write) => kindOf(write).target(write.payload).includes(id));
+    if (behind) setError(t('lists.sharing.notSent'));
+
+    return !behind;
+  }
+
+  async function setShared(shared: boolean): Promise<boolean> {
+    setError(null);
+    if (shared && !(await bringServerUpToDate())) return false;
+
+    return await attempt(async () => {
+      await call(listApi.edit, { params: { id }, body: { shared } });
+      await session.account?.sync.aheadOfUploads();
+    });
+  }
+
+  return { setShared, error };
+}

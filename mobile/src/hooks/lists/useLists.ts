@@ -1,0 +1,47 @@
+import { latestFirst } from '@cengia/core/days';
+import { type List, type ListItem, sortListItems, sortLists } from '@cengia/core/lists';
+import { useMemo } from 'react';
+
+import { useRecords } from '@/src/hooks/sync/useRecords';
+
+const NO_ITEMS: ListItem[] = [];
+
+/** The member's own lists in their order, without those of their groups. */
+export function usePersonalLists(): List[] | undefined {
+  const lists = useRecords('list');
+
+  return useMemo(() => lists && sortLists(lists.filter(({ groupId }) => !groupId)), [lists]);
+}
+
+/** Gives the items of any list on the phone, in order. Call it once for a screen. */
+export function useItemsOf(): (listId: string) => ListItem[] {
+  const items = useRecords('listItem');
+
+  const byList = useMemo(() => {
+    const lists = new Map<string, ListItem[]>();
+
+    for (const item of sortListItems(items ?? [])) {
+      const siblings = lists.get(item.listId) ?? [];
+      siblings.push(item);
+      lists.set(item.listId, siblings);
+    }
+
+    return lists;
+  }, [items]);
+
+  return (listId) => byList.get(listId) ?? NO_ITEMS;
+}
+
+/** The ids of the member's favourite routes, latest first. */
+export function useFavourites(): string[] | undefined {
+  const favourites = useRecords('favourite');
+
+  return useMemo(
+    () =>
+      favourites
+        ?.slice()
+        .sort(latestFirst(({ createdAt, routeId }) => createdAt + routeId))
+        .map(({ routeId }) => routeId),
+    [favourites],
+  );
+}

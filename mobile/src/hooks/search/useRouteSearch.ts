@@ -1,0 +1,52 @@
+import type { Route } from '@cengia/core/routes';
+import { RouteIndex, type RouteOrder, sortRoutes, type Spot } from '@cengia/core/search';
+import { useEffect, useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+
+const TYPING_PAUSE_MS = 150;
+
+let latestIndex: RouteIndex | undefined;
+
+/** All screens share one index. */
+function indexOf(routes: Route[]): RouteIndex {
+  if (latestIndex?.routes !== routes) latestIndex = new RouteIndex(routes, latestIndex);
+
+  return latestIndex;
+}
+
+/** The routes that match once typing pauses, with an exact name first. No text matches them all. */
+export function useRouteSearch(
+  query: string,
+  order: RouteOrder = 'name',
+  from: Spot | null = null,
+): Route[] {
+  const { listed } = useCatalogue();
+  // Emptying the field needs no pause. It only lets the empty field be drawn before the routes.
+  const [sought] = useDebounce(query, query === '' ? 0 : TYPING_PAUSE_MS);
+
+  // Built in the pause after the first letter, so that no launch, letter or result waits for it.
+  const typing = query !== '';
+  useEffect(() => {
+    if (!typing) return;
+
+    const timer = setTimeout(() => indexOf(listed));
+
+    return () => clearTimeout(timer);
+  }, [typing, listed]);
+
+  const sorted = useMemo(() => sortRoutes(listed, order, from), [listed, order, from]);
+
+  return useMemo(() => {
+    if (sought === '') return sorted;
+
+    const index = indexOf(listed);
+    const found = new Set(index.search(sought));
+
+    return index.exactNamesFirst(
+      sorted.filter((route) => found.has(route)),
+      sought,
+    );
+  }, [listed, sorted, sought]);
+}

@@ -1,0 +1,51 @@
+import { oncePer } from '@cengia/core/memo';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { kindOf } from '@/src/lib/sync/kinds';
+import type { RecordKey } from '@/src/lib/sync/kinds/kind';
+import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
+import { unsentWrites } from '@/src/lib/sync/queue';
+import { QUEUE } from '@/src/lib/sync/store';
+
+import { useOwnRows } from './useRecords';
+
+type UnsentState = 'waiting' | 'failed';
+
+// Every row of a list asks about its record, so each reading of the queue is gone through once.
+const statesOf = oncePer((queue: PendingWrite[]) => {
+  const states = new Map<RecordKey, UnsentState>();
+
+  for (const write of queue) {
+    const record = kindOf(write).target(write.payload);
+
+    if (write.state === 'failed') states.set(record, 'failed');
+    else if (!states.has(record)) states.set(record, 'waiting');
+  }
+
+  return states;
+});
+
+/** The member's writes that the server does not have yet, oldest first. */
+export function useUnsent(): PendingWrite[] | undefined {
+  return useOwnRows(QUEUE, unsentWrites);
+}
+
+/** Undefined once the server has every change to the record. */
+export function useUnsentState(record: RecordKey): UnsentState | undefined {
+  const queue = useUnsent();
+
+  return queue && statesOf(queue).get(record);
+}
+
+/** Whether the server has stopped accepting this phone's sign-in. */
+export function useSignInNeeded(): boolean {
+  const status = useAccount()?.sync.status;
+
+  const subscribe = useCallback(
+    (listener: () => void) => status?.subscribe(listener) ?? (() => undefined),
+    [status],
+  );
+
+  return useSyncExternalStore(subscribe, () => status?.getState().signInNeeded ?? false);
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { Format } from '@/src/lib/i18n/format';
+
+const formats = new Map<string, Format>();
+
+function formatFor(locale: string): Format {
+  const format = formats.get(locale) ?? new Format(locale);
+  formats.set(locale, format);
+
+  return format;
+}
+
+export function useFormat(): Format {
+  return formatFor(useTranslation().i18n.language);
+}
