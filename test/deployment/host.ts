@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { type Context, openContext } from '@cengia/server/context';
+import { type Context, openAndMigrate } from '@cengia/server/context';
 import { onTestFinished } from 'vitest';
 
 import { signInByName } from '../../dev/server/accounts';
@@ -100,7 +100,7 @@ export class Host {
   }
 
   inDatabase<Result>(work: (ctx: Context) => Result): Result {
-    const ctx = openContext(this.dataDir);
+    const ctx = openAndMigrate(this.dataDir);
 
     try {
       return work(ctx);
