@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { tidyName, tidyText } from './tidy';
+
+export { tidyName };
+
 /** A record's id: a UUID that the phone makes, so that it can be saved with no signal. */
 export const recordId = z.uuid().toLowerCase();
 
@@ -19,23 +23,15 @@ export const pathId = z.string().toLowerCase();
 
 export const idParams = z.object({ id: pathId });
 
-function tidy(value: string): string {
-  return value.trim().normalize('NFC');
-}
-
-function onOneLine(value: string): string {
-  return tidy(value).replace(/\s+/g, ' ');
-}
-
-/** Counts as the limits do: code points, after trimming and composing accents. */
+/** Counts as the limits do: code points, once the text is tidied. */
 export function textLength(value: string): number {
-  return Array.from(tidy(value)).length;
+  return Array.from(tidyText(value)).length;
 }
 
 function limited(tidied: z.ZodString, minimum: number, maximum: number): z.ZodString {
   return tidied
     .check(({ value: input, issues }) => {
-      const length = textLength(input);
+      const { length } = Array.from(input);
       const limit = { origin: 'string', inclusive: true, input };
 
       if (length < minimum) issues.push({ code: 'too_small', minimum, ...limit });
@@ -46,12 +42,12 @@ function limited(tidied: z.ZodString, minimum: number, maximum: number): z.ZodSt
 
 /** Text that a person types, with limits that form and server count alike. */
 export function text(minimum: number, maximum: number): z.ZodString {
-  return limited(z.string().overwrite(tidy), minimum, maximum);
+  return limited(z.string().overwrite(tidyText), minimum, maximum);
 }
 
 /** The same for a name, which other members see in rows and headings. */
 export function nameText(minimum: number, maximum: number): z.ZodString {
-  return limited(z.string().overwrite(onOneLine), minimum, maximum);
+  return limited(z.string().overwrite(tidyName), minimum, maximum);
 }
 
 /** Text that may be left blank. Blank is stored as null. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, nameText } from '../fields';
+import { instant, nameText, tidyName } from '../fields';
 import { earnedBadgeSchema, statsSchema } from '../scores';
 
 export const ROLES = ['member', 'moderator'] as const;
@@ -33,15 +33,12 @@ export const meSchema = userSchema.extend({
 });
 export type Me = z.infer<typeof meSchema>;
 
-/** For a member who gives no name, or none that can be seen. */
-export const NAMELESS = 'Climber';
+export const displayNameSchema = nameText(1, DISPLAY_NAME_MAX);
 
-/** Spaces, and the marks of no width or no ink that pass for a name. */
-const UNSEEN = /^[ \u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
-
-export const displayNameSchema = nameText(1, DISPLAY_NAME_MAX).overwrite((name) =>
-  UNSEEN.test(name) ? NAMELESS : name,
-);
+/** A new member's name, from the one that their sign-in gives: that may be too long, or blank. */
+export function firstDisplayName(given: string): string {
+  return tidyName(Array.from(tidyName(given)).slice(0, DISPLAY_NAME_MAX).join('')) || 'Climber';
+}
 
 export const meChangesSchema = z
   .object({ displayName: displayNameSchema, onboarded: z.literal(true) })

@@ -21,7 +21,7 @@ describe('an operator', () => {
   it('finds a member through accents, and the name cannot steer the terminal', () => {
     const { id } = server.member('Jörg\u001b[2J\nHuber');
 
-    expect(members('find', 'jorg').stdout).toMatch(new RegExp(`^${id} .* Jörg \\[2J Huber\n$`));
+    expect(members('find', 'jorg').stdout).toMatch(new RegExp(`^${id} .* Jörg\\[2J Huber\n$`));
   });
 
   it('finds a member by their names in any order', () => {

@@ -1,4 +1,4 @@
-import { DISPLAY_NAME_MAX, displayNameSchema, type Me, NAMELESS } from '@cengia/core/members';
+import { firstDisplayName, type Me } from '@cengia/core/members';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -16,16 +16,12 @@ const userById = finderBy(users, users.id);
 /** Adds a member, who accepted the terms by signing in. */
 export function createMember(ctx: Context, id: string, name: string): void {
   const createdAt = ctx.now().toISOString();
-  const letters = Array.from(name.trim().normalize('NFC'));
-  const displayName = displayNameSchema.parse(
-    letters.slice(0, DISPLAY_NAME_MAX).join('') || NAMELESS,
-  );
 
   ctx.db
     .insert(users)
     .values({
       id,
-      displayName,
+      displayName: firstDisplayName(name),
       createdAt,
       termsAcceptedAt: createdAt,
       statsEdition: currentFigures(ctx).edition,
