@@ -42,7 +42,7 @@ export class Catalogue {
   ) {}
 
   static async load(database: Database, preferences: Preferences): Promise<Catalogue> {
-    const routes = routeSet([...bundledRoutes, ...(await database.use(readRoutes))]);
+    const routes = routeSet([...bundledRoutes, ...(await database.transaction(readRoutes))]);
 
     return new Catalogue(
       database,
@@ -54,17 +54,18 @@ export class Catalogue {
   /** Fetches what has changed. Each page is kept as it comes, so a lost signal loses little. */
   sync(call: CallApi): Promise<void> {
     return this.syncing.runExclusive(async () => {
-      for (let more = true; more;) {
-        const since = await this.database.use(latestUpdate);
-        const { items, next, earliestUpdate } = await call(routeApi.changed, { query: { since } });
-
-        if (items.length > 0) await this.add(items);
-        more = next !== null;
-        if (!more && earliestUpdate) await this.retireLost(earliestUpdate);
-      }
-
+      await this.fetchChanges(call, await this.database.use(latestUpdate));
       await this.preferences.set(catalogueSyncedAt, new Date().toISOString());
     });
+  }
+
+  private async fetchChanges(call: CallApi, since?: string): Promise<void> {
+    const { items, next, earliestUpdate } = await call(routeApi.changed, { query: { since } });
+
+    if (items.length > 0) await this.add(items);
+
+    if (next !== null) await this.fetchChanges(call, next);
+    else if (earliestUpdate) await this.retireLost(earliestUpdate);
   }
 
   /** A restore dates every route afresh, so one that is still older is no longer on the server. */

@@ -1,19 +1,29 @@
-import type { Route } from '@cengia/core/routes';
+import { type Route, routeSchema } from '@cengia/core/routes';
 import { max, sql as raw } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Sql } from '@/src/lib/db/database';
 
+import { carryOver } from './carryOver';
+
 const routes = sqliteTable('routes', {
   id: text().primaryKey(),
   updatedAt: text().notNull(),
-  route: text().notNull(),
+  route: text({ mode: 'json' }).$type<object>().notNull(),
 });
 
 export async function readRoutes(sql: Sql): Promise<Route[]> {
   const rows = await sql.select({ route: routes.route }).from(routes);
+  const stored = rows.map(({ route }) => route);
 
-  return rows.map(({ route }) => JSON.parse(route) as Route);
+  const current = routeSchema.array().safeParse(stored);
+  if (current.success) return current.data;
+
+  const carried = carryOver(stored);
+  await sql.delete(routes);
+  await saveRoutes(sql, carried);
+
+  return carried;
 }
 
 /** The server's own time of the latest change that this phone holds. */

@@ -1,0 +1,28 @@
+import { bundledRoutes } from '@cengia/core/catalogue';
+import {
+  NOTHING_RECORDED,
+  type Route,
+  routeFactsSchema,
+  routeSchema,
+  withEdits,
+} from '@cengia/core/routes';
+
+const NEVER_SYNCED = new Date(0).toISOString();
+
+/** This release's facts, under what only the server knew: edits, a closure, a track and ratings. */
+function withBundledFacts(earlier: Route): Route {
+  const bundled = bundledRoutes.find(({ id }) => id === earlier.id);
+  if (!bundled) return earlier;
+
+  const edits = Object.entries(earlier).filter(([name]) => earlier.editedFacts?.includes(name));
+  const facts = withEdits(routeFactsSchema.parse(bundled), Object.fromEntries(edits));
+
+  return { ...earlier, ...facts, closure: facts.closure ?? earlier.closure };
+}
+
+/** Routes that an earlier release stored, dated so that the next sync fetches them all again. */
+export function carryOver(stored: object[]): Route[] {
+  return stored
+    .flatMap((route) => routeSchema.safeParse({ ...NOTHING_RECORDED, ...route }).data ?? [])
+    .map((route) => ({ ...withBundledFacts(route), updatedAt: NEVER_SYNCED }));
+}
