@@ -1,4 +1,4 @@
-import { type OwnRecord, recordSchemas, type RecordType, syncApi } from '@cengia/core/sync';
+import { type OwnRecord, parseRecord, type RecordType, syncApi } from '@cengia/core/sync';
 
 import type { TestMember } from './testServer';
 
@@ -11,7 +11,7 @@ export async function recordsOf<Type extends RecordType>(
   const { items, next } = await member.call(syncApi.pull, { query: { cursor } });
   const records = items
     .filter((change) => change.type === type && change.record !== null)
-    .map(({ record }) => recordSchemas[type].parse(record) as OwnRecord<Type>);
+    .map(({ record }) => parseRecord(type, record));
 
   return next === null ? records : [...records, ...(await recordsOf(member, type, next))];
 }

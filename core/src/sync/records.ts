@@ -40,3 +40,8 @@ export type OwnRecord<Type extends RecordType> = z.output<(typeof recordSchemas)
 export function isRecordType(type: string): type is RecordType {
   return Object.hasOwn(recordSchemas, type);
 }
+
+/** Phones parse what they stored, so a field that is new since a release needs a default. */
+export function parseRecord<Type extends RecordType>(type: Type, record: unknown): OwnRecord<Type> {
+  return recordSchemas[type].parse(record) as OwnRecord<Type>;
+}

@@ -1,5 +1,6 @@
 import type { Me } from '@cengia/core/members';
 import type { AxiosInstance } from 'axios';
+import { z } from 'zod';
 
 import { type CallApi, createClient } from '@/src/lib/api/client';
 import { Database } from '@/src/lib/db/database';
@@ -13,10 +14,9 @@ import { enqueue, requeueInterrupted } from '@/src/lib/sync/queue';
 import { OwnStore } from '@/src/lib/sync/store';
 import { Syncer } from '@/src/lib/sync/syncer';
 
-export interface Credentials {
-  memberId: string;
-  token: string;
-}
+export const credentialsSchema = z.object({ memberId: z.string(), token: z.string() });
+
+export type Credentials = z.output<typeof credentialsSchema>;
 
 /** What an account needs of the app around it. */
 export interface AccountHost extends Pick<Services, 'connection' | 'databases' | 'files'> {

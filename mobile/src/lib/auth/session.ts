@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import type { Preferences } from '@/src/lib/db/preferences';
 import type { Secrets } from '@/src/lib/services/secrets';
 
-import { Account, type AccountHost, type Credentials } from './account';
+import { Account, type AccountHost, type Credentials, credentialsSchema } from './account';
 import { type DeletionOutcome, requestDeletion, watchForDeletion } from './deletion';
 import { type Lock, membersWithLock } from './lock';
 
@@ -159,7 +159,7 @@ export class Session {
   private async storedCredentials(): Promise<Credentials | null> {
     const stored = await this.secrets.get(CREDENTIALS_KEY);
 
-    return stored ? (JSON.parse(stored) as Credentials) : null;
+    return stored ? credentialsSchema.parse(JSON.parse(stored)) : null;
   }
 
   private hasLock(memberId: string): boolean {

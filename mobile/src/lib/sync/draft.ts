@@ -1,4 +1,4 @@
-import type { OwnRecord, RecordType } from '@cengia/core/sync';
+import { type OwnRecord, parseRecord, type RecordType } from '@cengia/core/sync';
 import { and, eq, type SQL, sql as raw } from 'drizzle-orm';
 
 import type { Sql } from '@/src/lib/db/database';
@@ -31,7 +31,8 @@ export class Draft {
   }
 
   put<Type extends RecordType>(type: Type, id: string, record: OwnRecord<Type>): Promise<void> {
-    return this.show(type, id, JSON.stringify(record));
+    // Parsed here too, so that no write can store what would not load.
+    return this.show(type, id, JSON.stringify(parseRecord(type, record)));
   }
 
   /** Leaves a record that is already there as it is, as the server does. */
@@ -67,7 +68,9 @@ export class Draft {
       .from(records)
       .where(and(eq(records.type, type), filter));
 
-    return JSON.parse(`[${result?.list ?? ''}]`) as OwnRecord<Type>[];
+    const stored: unknown[] = JSON.parse(`[${result?.list ?? ''}]`);
+
+    return stored.map((record) => parseRecord(type, record));
   }
 
   private async show(type: RecordType, id: string, shown: string | null): Promise<void> {

@@ -1,7 +1,12 @@
+import { errorSchema } from '@cengia/core/api';
+import type { SQL } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { WriteName } from './kinds';
-import type { Subject } from './kinds/kind';
+import type { Sql } from '@/src/lib/db/database';
+import { jsonColumn } from '@/src/lib/db/jsonColumn';
+
+import { kindOf, type WriteName } from './kinds';
+import { subjectSchema } from './kinds/kind';
 
 /** The queue. It knows the kinds of write, which know only the tables of records. */
 export const pendingWrites = sqliteTable('pending_writes', {
@@ -10,12 +15,23 @@ export const pendingWrites = sqliteTable('pending_writes', {
   id: text().notNull(),
   kind: text().$type<WriteName>().notNull(),
   payload: text({ mode: 'json' }).notNull(),
-  subject: text({ mode: 'json' }).$type<Subject>().notNull(),
+  subject: jsonColumn(subjectSchema).notNull(),
   /** A `delivered` write is on the server, and stays on top until a pull has brought its result. */
   state: text({ enum: ['queued', 'sending', 'failed', 'delivered'] }).notNull(),
   attempts: integer().notNull(),
-  error: text({ mode: 'json' }).$type<{ code: string; message: string }>(),
+  error: jsonColumn(errorSchema),
   createdAt: text().notNull(),
 });
 
 export type PendingWrite = typeof pendingWrites.$inferSelect;
+
+/** Oldest first, with each payload as this release's schema of its kind reads it. */
+export async function loadWrites(sql: Sql, filter?: SQL): Promise<PendingWrite[]> {
+  const writes = await sql.select().from(pendingWrites).where(filter).orderBy(pendingWrites.seq);
+
+  return writes.map((write) => ({
+    ...write,
+    // One that breaks a newer limit is still the member's work. The server will say what is wrong.
+    payload: kindOf(write).payload.safeParse(write.payload).data ?? write.payload,
+  }));
+}

@@ -6,19 +6,15 @@ import type { Draft } from './draft';
 import { kindOf, type Write, type WriteName } from './kinds';
 import type { RecordKey } from './kinds/kind';
 import { Holds } from './order';
-import { type PendingWrite, pendingWrites } from './pendingWrites';
+import { loadWrites, type PendingWrite, pendingWrites } from './pendingWrites';
 import { rebase } from './rebase';
 import type { OwnStore } from './store';
 
 export const UNTRIED = { state: 'queued', attempts: 0, error: null } as const;
 
 /** The writes that the server does not have yet, oldest first. */
-export async function unsentWrites({ sql }: Draft): Promise<PendingWrite[]> {
-  return await sql
-    .select()
-    .from(pendingWrites)
-    .where(ne(pendingWrites.state, 'delivered'))
-    .orderBy(pendingWrites.seq);
+export function unsentWrites({ sql }: Draft): Promise<PendingWrite[]> {
+  return loadWrites(sql, ne(pendingWrites.state, 'delivered'));
 }
 
 async function drop({ sql }: Draft, writes: PendingWrite[]): Promise<void> {

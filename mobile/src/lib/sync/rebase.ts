@@ -2,7 +2,7 @@ import { and, isNull, sql as raw } from 'drizzle-orm';
 
 import type { Draft } from './draft';
 import { kindOf } from './kinds';
-import { pendingWrites } from './pendingWrites';
+import { loadWrites } from './pendingWrites';
 import { records } from './tables';
 
 /** Works out afresh what screens show: the server's records, with each pending write on top. */
@@ -16,7 +16,7 @@ export async function rebase(draft: Draft, userId: string): Promise<void> {
     .returning({ type: records.type });
   for (const { type } of reset) draft.touched.add(type);
 
-  for (const write of await sql.select().from(pendingWrites).orderBy(pendingWrites.seq)) {
+  for (const write of await loadWrites(sql)) {
     await kindOf(write).apply(write.payload, draft, { userId, createdAt: write.createdAt });
   }
 

@@ -1,4 +1,4 @@
-import type { OwnRecord } from '@cengia/core/sync';
+import { parseRecord } from '@cengia/core/sync';
 import { and, isNotNull, min, ne } from 'drizzle-orm';
 
 import type { Draft } from './draft';
@@ -26,7 +26,7 @@ export async function resendLost(store: OwnStore, draft: Draft, epoch: number): 
   const lost: LostRecords = (type) =>
     rows
       .filter((row) => row.type === type)
-      .map((row) => JSON.parse(String(row.confirmed)) as OwnRecord<typeof type>);
+      .map((row) => parseRecord(type, JSON.parse(String(row.confirmed))));
 
   const writes = writeNames.flatMap((kind) => {
     const payloads = kindOf({ kind }).resend?.(lost, store.memberId) ?? [];

@@ -1,5 +1,5 @@
 import type { OwnRecord, RecordType } from '@cengia/core/sync';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { CallApi } from '@/src/lib/api/client';
 import type { Folder } from '@/src/lib/services/files';
@@ -9,10 +9,9 @@ import type { Draft } from '@/src/lib/sync/draft';
 export type RecordKey = `${RecordType}:${string}`;
 
 /** What the list of unsent changes says a write is about. */
-export interface Subject {
-  routeId?: string;
-  text?: string;
-}
+export const subjectSchema = z.object({ routeId: z.string(), text: z.string() }).partial();
+
+export type Subject = z.output<typeof subjectSchema>;
 
 /** The records of a type that this phone holds and a restored server has lost. */
 export type LostRecords = <Type extends RecordType>(type: Type) => OwnRecord<Type>[];
