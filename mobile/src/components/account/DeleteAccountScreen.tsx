@@ -13,6 +13,7 @@ import { useAttempt } from '@/src/hooks/remote/useAttempt';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { ExplainedError } from '@/src/lib/i18n/lookUp';
 import { askToSignIn } from '@/src/store/signInRequest';
 import { showToast } from '@/src/store/toasts';
 
@@ -28,7 +29,6 @@ export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const online = useOnline();
-  const { attempt, error, setError } = useAttempt();
 
   const word = t('account.deletion.word');
   const typed = z
@@ -46,11 +46,12 @@ export function DeleteAccountScreen(): ReactNode {
       // The word is asked for again, since the sign-in may be to another account.
       askToSignIn({ reason: t('account.deletion.signInAgain'), action: () => reset() });
     } else {
-      setError(t('account.deletion.unconfirmed'));
+      throw new ExplainedError(t('account.deletion.unconfirmed'));
     }
   }
 
-  const submit = handleSubmit(() => attempt(deleteAccount));
+  const { attempt, error } = useAttempt({ mutationFn: deleteAccount });
+  const submit = handleSubmit(() => attempt());
 
   return (
     <Screen

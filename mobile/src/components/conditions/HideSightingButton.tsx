@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/src/components/ui/IconButton';
+import { useAttempt } from '@/src/hooks/remote/useAttempt';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { useMe } from '@/src/hooks/sync/useRecords';
 import { readAgain, REMOTE } from '@/src/lib/api/queries';
@@ -19,6 +20,11 @@ export function HideSightingButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { call, queries } = useRuntime();
+  const { attempt } = useAttempt({
+    mutationFn: () => call(conditionApi.hide, { body: { id, source } }),
+    onSuccess: () => readAgain(queries, [REMOTE], 'active'),
+    onError: (failure) => showToast(describeError(t, failure), 'error'),
+  });
   if (useMe()?.role !== 'moderator') return null;
 
   async function hide(): Promise<void> {
@@ -28,14 +34,7 @@ export function HideSightingButton({
       confirmLabel: t('conditions.hide'),
       destructive: true,
     });
-    if (!confirmed) return;
-
-    try {
-      await call(conditionApi.hide, { body: { id, source } });
-      await readAgain(queries, [REMOTE], 'active');
-    } catch (failure) {
-      showToast(describeError(t, failure), 'error');
-    }
+    if (confirmed) await attempt();
   }
 
   return (

@@ -51,11 +51,11 @@ export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode
   const decide = useDecide();
   const { id, route } = item;
 
-  function answer(status: Decision['status']): Promise<void> {
-    return decide(
-      (call) => call(correctionApi.decide, { params: { id }, body: { status } }),
-      t(`corrections.done.${status}`),
-    );
+  function answer(status: Decision['status']): Promise<boolean> {
+    return decide({
+      request: (call) => call(correctionApi.decide, { params: { id }, body: { status } }),
+      done: t(`corrections.done.${status}`),
+    });
   }
 
   return (

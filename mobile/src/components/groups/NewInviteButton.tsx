@@ -14,7 +14,13 @@ import { showToast } from '@/src/store/toasts';
 export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
   const { call, session } = useRuntime();
-  const { attempt, error } = useAttempt();
+  const { attempt, error } = useAttempt({
+    mutationFn: () => call(groupApi.renewInvite, { params: { id } }),
+    async onSuccess() {
+      await session.account?.sync.aheadOfUploads();
+      showToast(t('invite.renewed'));
+    },
+  });
 
   async function renew(): Promise<void> {
     const confirmed = await askToConfirm({
@@ -23,13 +29,7 @@ export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode
       confirmLabel: t('invite.renew'),
       destructive: true,
     });
-    if (!confirmed) return;
-
-    await attempt(async () => {
-      await call(groupApi.renewInvite, { params: { id } });
-      await session.account?.sync.aheadOfUploads();
-      showToast(t('invite.renewed'));
-    });
+    if (confirmed) await attempt();
   }
 
   return (

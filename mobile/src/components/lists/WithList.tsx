@@ -5,7 +5,7 @@ import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Placeholders } from '@/src/components/ui/Placeholders';
 import { Screen } from '@/src/components/ui/Screen';
 import { useItemsOf } from '@/src/hooks/lists/useLists';
-import { useFirstFound } from '@/src/hooks/search/useFirstFound';
+import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 
 export interface KeptList {

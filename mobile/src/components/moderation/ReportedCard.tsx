@@ -35,10 +35,13 @@ export function ReportedCard({ item }: { item: ReportedItem }): ReactNode {
   const { targetType, targetId, reportCount: count } = item;
   const kind = t(`moderation.kind.${targetType}`);
 
-  function sendVerdict(action: Verdict['action']): Promise<void> {
+  function sendVerdict(action: Verdict['action']): Promise<boolean> {
     const body = { targetType, targetId, action, onlyIfOpen: true };
 
-    return decide((call) => call(moderationApi.decide, { body }), t(`moderation.done.${action}`));
+    return decide({
+      request: (call) => call(moderationApi.decide, { body }),
+      done: t(`moderation.done.${action}`),
+    });
   }
 
   async function hide(): Promise<void> {

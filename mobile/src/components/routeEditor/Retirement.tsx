@@ -15,7 +15,7 @@ import { askToConfirm } from '@/src/store/confirmation';
 export function Retirement({ route: { id, retired } }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { send, error } = useCatalogueChange();
+  const { attempt, error } = useCatalogueChange();
   const step = retired ? 'bringBack' : 'retire';
 
   async function takeStep(): Promise<void> {
@@ -27,7 +27,8 @@ export function Retirement({ route: { id, retired } }: { route: Route }): ReactN
     });
     if (!confirmed) return;
 
-    await send((call) => call(routeApi.edit, { params: { id }, body: { retired: !retired } }), {
+    await attempt({
+      request: (call) => call(routeApi.edit, { params: { id }, body: { retired: !retired } }),
       done: t(`routeEditor.${step}.done`),
     });
   }

@@ -34,13 +34,16 @@ interface Props {
 export function RouteEditor({ route, request, onSaved, children }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { send, error } = useCatalogueChange();
+  const { attempt, error } = useCatalogueChange();
   const form = useRouteForm(route);
   const { isDirty, errors } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
 
   const save = form.handleSubmit(async (result) => {
-    if (!(await send((call) => request(call, result), { done: t('routeEditor.saved') }))) return;
+    if (
+      !(await attempt({ request: (call) => request(call, result), done: t('routeEditor.saved') }))
+    )
+      return;
 
     leave();
     onSaved?.();

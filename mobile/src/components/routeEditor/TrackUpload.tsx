@@ -15,6 +15,7 @@ import { Text } from '@/src/components/ui/Text';
 import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import { ExplainedError } from '@/src/lib/i18n/lookUp';
 import { TrackTooFar, uploadTrack } from '@/src/lib/tracks/upload';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
@@ -23,12 +24,14 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const { send, error } = useCatalogueChange();
+  const { attempt, error } = useCatalogueChange();
 
-  function explain(failure: unknown): string | undefined {
-    if (!(failure instanceof TrackTooFar)) return undefined;
+  function explain(failure: unknown): never {
+    if (!(failure instanceof TrackTooFar)) throw failure;
 
-    return t('routeEditor.track.tooFar', { distance: format.distance(failure.distanceM) });
+    const distance = format.distance(failure.distanceM);
+
+    throw new ExplainedError(t('routeEditor.track.tooFar', { distance }));
   }
 
   async function attach(): Promise<void> {
@@ -43,9 +46,9 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
       return showToast(t('routeEditor.track.tooLarge', { megabytes: GPX_MAX_MEGABYTES }), 'error');
     }
 
-    await send((call) => uploadTrack(call, route, file.uri), {
+    await attempt({
+      request: (call) => uploadTrack(call, route, file.uri).catch(explain),
       done: t('routeEditor.track.attached'),
-      explain,
     });
   }
 
@@ -58,7 +61,8 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
     });
     if (!confirmed) return;
 
-    await send((call) => call(trackApi.remove, { params: { id: route.id } }), {
+    await attempt({
+      request: (call) => call(trackApi.remove, { params: { id: route.id } }),
       done: t('routeEditor.track.removed'),
     });
   }

@@ -13,6 +13,7 @@ import { Figure, Figures } from '@/src/components/ui/Figure';
 import { Row } from '@/src/components/ui/Row';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { useAccount } from '@/src/hooks/account/useAccount';
+import { useAttempt } from '@/src/hooks/remote/useAttempt';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
@@ -22,7 +23,7 @@ import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { catalogueSyncedAt } from '@/src/lib/catalogue/catalogue';
-import { describeError } from '@/src/lib/i18n/lookUp';
+import { describeError, ExplainedError } from '@/src/lib/i18n/lookUp';
 import { showToast } from '@/src/store/toasts';
 
 function UnsentRow(): ReactNode {
@@ -48,21 +49,19 @@ function RefreshButton(): ReactNode {
   const { call, catalogue, session } = useRuntime();
   const online = useOnline();
 
-  async function refresh(): Promise<void> {
-    if (!online) return showToast(t('common.needsSignal'), 'error');
+  const { attempt: refresh } = useAttempt({
+    async mutationFn() {
+      if (!online) throw new ExplainedError(t('common.needsSignal'));
 
-    try {
       const sync = session.account?.sync;
       await Promise.all([catalogue.sync(call), sync?.now()]);
 
       const syncError = sync?.status.getState().error;
       if (syncError) throw syncError;
-
-      showToast(t('settings.upToDate'));
-    } catch (error) {
-      showToast(describeError(t, error), 'error');
-    }
-  }
+    },
+    onSuccess: () => showToast(t('settings.upToDate')),
+    onError: (error) => showToast(describeError(t, error), 'error'),
+  });
 
   return (
     <Button icon={RefreshCw} label={t('settings.refresh')} className="mb-1" onPress={refresh} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAttempt } from '@/src/hooks/remote/useAttempt';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { ExplainedError } from '@/src/lib/i18n/lookUp';
 import { kindOf } from '@/src/lib/sync/kinds';
 import { unsentWrites } from '@/src/lib/sync/queue';
 
@@ -16,28 +17,24 @@ interface Sharing {
 export function useListSharing(id: string): Sharing {
   const { t } = useTranslation();
   const { call, session } = useRuntime();
-  const { attempt, error, setError } = useAttempt();
 
   /** Others must get what the member sees, and not a note that was deleted with no signal. */
-  async function bringServerUpToDate(): Promise<boolean> {
+  async function bringServerUpToDate(): Promise<void> {
     await session.account?.sync.aheadOfUploads();
     const unsent = (await session.account?.store.read(unsentWrites)) ?? [];
 
     const behind = unsent.some((write) => kindOf(write).target(write.payload).includes(id));
-    if (behind) setError(t('lists.sharing.notSent'));
-
-    return !behind;
+    if (behind) throw new ExplainedError(t('lists.sharing.notSent'));
   }
 
-  async function setShared(shared: boolean): Promise<boolean> {
-    setError(null);
-    if (shared && !(await bringServerUpToDate())) return false;
+  const { attempt, error } = useAttempt({
+    async mutationFn(shared: boolean) {
+      if (shared) await bringServerUpToDate();
 
-    return await attempt(async () => {
-      await call(listApi.edit, { params: { id }, body: { shared } });
-      await session.account?.sync.aheadOfUploads();
-    });
-  }
+      return await call(listApi.edit, { params: { id }, body: { shared } });
+    },
+    onSuccess: () => session.account?.sync.aheadOfUploads(),
+  });
 
-  return { setShared, error };
+  return { setShared: attempt, error };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Explain, useAttempt } from '@/src/hooks/remote/useAttempt';
+import { type Attempts, useAttempt } from '@/src/hooks/remote/useAttempt';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import type { CallApi } from '@/src/lib/api/client';
 import { REMOTE } from '@/src/lib/api/queries';
@@ -10,55 +10,43 @@ import { showToast } from '@/src/store/toasts';
 /** The next card slides under the finger, so a decided one stays until a double tap is over. */
 const DOUBLE_TAP_MS = 600;
 
-type Decide = (request: (call: CallApi) => Promise<unknown>, done: string) => Promise<void>;
+interface Action {
+  request: (call: CallApi) => Promise<unknown>;
+  /** What the toast says once the server has it. */
+  done: string;
+}
 
 /** Sends a moderator's decision, says how it went, and reloads whatever it may have changed. */
-export function useDecide(): Decide {
+export function useDecide(): (action: Action) => Promise<boolean> {
   const { t } = useTranslation();
   const { call, queries, refresh } = useRuntime();
 
-  return async (request, done) => {
-    const tapsOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-
-    try {
-      await request(call);
-      showToast(done);
-    } catch (error) {
-      showToast(describeError(t, error), 'error');
-    }
-
-    await tapsOver;
-
+  const { attempt } = useAttempt({
+    onMutate: () => ({ tapsOver: new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)) }),
+    mutationFn: ({ request }: Action) => request(call),
+    onSuccess: (_reply, { done }) => showToast(done),
+    onError: (error) => showToast(describeError(t, error), 'error'),
     // After a refusal too: the item's author may have deleted it meanwhile.
-    refresh();
-    await queries.invalidateQueries({ queryKey: [REMOTE] });
-  };
-}
+    async onSettled(_reply, _error, _action, started) {
+      await started?.tapsOver;
+      refresh();
+      await queries.invalidateQueries({ queryKey: [REMOTE] });
+    },
+  });
 
-interface CatalogueChange {
-  /** Gives true once the server has the change. */
-  send: (
-    request: (call: CallApi) => Promise<unknown>,
-    words: { done: string; explain?: Explain },
-  ) => Promise<boolean>;
-  /** Why the latest one failed. */
-  error: string | null;
+  return attempt;
 }
 
 /** A moderator's change to a route. It is never queued, and this phone shows it at once. */
-export function useCatalogueChange(): CatalogueChange {
+export function useCatalogueChange(): Attempts<Action> {
   const { call, catalogue, refresh } = useRuntime();
-  const { attempt, error } = useAttempt();
 
-  const send: CatalogueChange['send'] = async (request, { done, explain }) => {
-    if (!(await attempt(() => request(call), explain))) return false;
-
-    // Storing only the reply would move the sync's cursor past other routes' changes.
-    await catalogue.sync(call).catch(refresh);
-    showToast(done);
-
-    return true;
-  };
-
-  return { send, error };
+  return useAttempt({
+    mutationFn: ({ request }: Action) => request(call),
+    async onSuccess(_reply, { done }) {
+      // Storing only the reply would move the sync's cursor past other routes' changes.
+      await catalogue.sync(call).catch(refresh);
+      showToast(done);
+    },
+  });
 }

@@ -22,7 +22,8 @@ export function createQueryClient(connection: Connection): QueryClient {
     return () => watch.remove();
   });
 
-  const client = new QueryClient();
+  // With no signal a mutation fails at once. By default it would wait, and run when long forgotten.
+  const client = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
 
   client.setQueryDefaults([OWN], { networkMode: 'always', staleTime: Infinity, retry: false });
   client.setQueryDefaults([REMOTE], {

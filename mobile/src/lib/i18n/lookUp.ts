@@ -20,7 +20,11 @@ export function describeRefusal(
   return fromAnyArea(t, `refusal.${code}`, message);
 }
 
+/** A failure whose message is already written for the member, in their language. */
+export class ExplainedError extends Error {}
+
 export function describeError(t: TFunction, error: unknown): string {
+  if (error instanceof ExplainedError) return error.message;
   if (!(error instanceof ApiError)) return t('common.refusal.unknown');
 
   return describeRefusal(t, error);
