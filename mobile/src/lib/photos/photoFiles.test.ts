@@ -3,6 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { startEpoch } from '@cengia/server/features/sync/changes';
 import { photos } from '@cengia/server/tables/photos';
 import { changes } from '@cengia/server/tables/sync';
+import { TRIDENTINA } from '@test/support/factories';
+import { memoryHostAt } from '@test/support/memoryHost';
+import { aPicture, photosProcessed } from '@test/support/photos';
+import { serverForTest } from '@test/support/serverForTest';
+import type { TestServer } from '@test/support/testServer';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import { Account } from '@/src/lib/auth/account';
