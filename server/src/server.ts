@@ -2,11 +2,11 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { type Context, openAndMigrate } from './context';
-import { scheduleCheckpoints } from './db/checkpoints';
 import { features } from './features';
 import { shareDataFolder } from './features/backups/folderLock';
+import { gateTo, identifyCallers } from './gate';
 import { scheduleHousekeeping } from './housekeeping';
-import { Api, identifyCallers } from './http/api';
+import { Api } from './http/api';
 import { JSON_BODY_MAX_BYTES, readJsonBodies, refuseSlowBodies } from './http/bodies';
 import { CONNECTION_TIMEOUTS, drainOnClose } from './http/connections';
 import { answerError, answerErrors } from './http/errors';
@@ -56,10 +56,9 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   await writeReplies(app);
   await describeApi(app);
 
-  const api = new Api(app, ctx, options, features);
-  for (const feature of features) await feature.serve?.(api);
+  const api = new Api(app, ctx, options, gateTo(ctx, features));
+  for (const feature of features) await feature.serve?.(api, features);
 
-  scheduleCheckpoints(app, ctx.db);
   scheduleHousekeeping(app, ctx, features);
 
   return { app, ctx };

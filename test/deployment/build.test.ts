@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { type IncomingMessage, request } from 'node:http';
 
 import { checkInApi } from '@cengia/core/checkins';
-import { receipts } from '@cengia/server/tables/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { aCheckIn } from '../support/factories';
@@ -78,7 +77,9 @@ describe("the server's build", () => {
 
     // The parser's error will quote this text.
     await checkIn();
-    host.inDatabase(({ db }) => db.update(receipts).set({ reply: 'A secret note' }).run());
+    host.inDatabase(({ db }) =>
+      db.$client.exec("update check_ins set conditions = 'A secret note'"),
+    );
     await expect(checkIn()).rejects.toMatchObject({ status: 500 });
 
     server.process.kill('SIGTERM');

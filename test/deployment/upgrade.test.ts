@@ -53,10 +53,17 @@ function installFirstFormat(host: Host, folder = host.dataDir): Record<string, R
 }
 
 describe('a database of the first release', () => {
-  it('keeps every row, but the score events that repeated a check-in', async () => {
+  it('keeps every row, but no total that is now counted and no stored reply', async () => {
     const host = await Host.install();
-    const { score_events: events = [], ...others } = installFirstFormat(host);
-    const expected = { ...others, score_events: events.filter(({ kind }) => kind !== 'checkIn') };
+    const { score_events, ranking_tiers, vote_counts, ...kept } = installFirstFormat(host);
+    const expected = {
+      ...kept,
+      users: kept.users.map(
+        ({ reputation, completed_count, max_altitude_m, total_gain_m, regions_count, ...user }) =>
+          user,
+      ),
+      receipts: kept.receipts.map(({ reply, ...receipt }) => receipt),
+    };
 
     host.inDatabase((ctx) => {
       const upgraded = contentsOf(ctx.db);
@@ -85,7 +92,8 @@ describe('a database of the first release', () => {
     expect(climbs).toMatchObject([{ id: climb(3) }, { id: climb(2) }]);
 
     const replay = { headers: { 'Idempotency-Key': 'sent-before' } };
-    await call(checkInApi.create, { body: aCheckIn({ id: climb(4) }) }, replay);
+    const repeat = call(checkInApi.create, { body: aCheckIn({ id: climb(4) }) }, replay);
+    await expect(repeat).rejects.toMatchObject({ code: 'deleted_since' });
     await call(checkInApi.remove, { params: { id: climb(3) } });
 
     const query = { period: 'month', type: 'user', day: '2026-08-01' } as const;

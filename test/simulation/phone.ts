@@ -1,5 +1,5 @@
 import { closeSession } from '@cengia/server/features/auth/sessions';
-import { sha256 } from '@cengia/server/features/auth/sha256';
+import { sha256 } from '@cengia/server/sha256';
 import { eq } from 'drizzle-orm';
 import { vi } from 'vitest';
 

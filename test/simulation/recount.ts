@@ -1,6 +1,5 @@
 import type { Context } from '@cengia/server/context';
-import { catchUpStats } from '@cengia/server/features/scores/stats';
-import { users } from '@cengia/server/tables/members';
+import { loadMe } from '@cengia/server/features/members/queries';
 import { expect } from 'vitest';
 
 // Plain SQL over the content tables, which shares no code with the server's own counting.
@@ -12,19 +11,15 @@ const CONTRIBUTIONS = `
     union all select user_id, route_id, 2, null from tips where status = 'visible'
   )`;
 
+const MEMBERS = `${CONTRIBUTIONS}
+  select users.id, (select total(points) from contributions where user_id = users.id) as reputation,
+    count(distinct route_id) as completedCount, coalesce(max(facts ->> 'altMaxM'), 0) as maxAltitudeM,
+    total(facts ->> 'gainM') as totalGainM, count(distinct facts ->> 'region') as regionsCount
+  from users left join check_ins on user_id = users.id left join routes on routes.id = route_id
+  group by 1`;
+
 /** For each total, the rows that the server keeps and the rows of a recount. */
 const TOTALS = {
-  reputation: [
-    'select id, reputation from users where reputation != 0',
-    `${CONTRIBUTIONS} select user_id, sum(points) from contributions group by 1`,
-  ],
-  statistics: [
-    `select id, completed_count, max_altitude_m, total_gain_m, regions_count from users
-     where completed_count + max_altitude_m + total_gain_m + regions_count != 0`,
-    `select user_id, count(distinct route_id), coalesce(max(facts ->> 'altMaxM'), 0),
-       coalesce(sum(facts ->> 'gainM'), 0), count(distinct facts ->> 'region')
-     from check_ins join routes on routes.id = route_id group by 1`,
-  ],
   'rankings of members': [
     `select subject_id, period, sum(score) from ranking_entries
      where subject_type = 'user' group by 1, 2`,
@@ -52,10 +47,7 @@ const TOTALS = {
        ) group by user_id, route_id
      ) group by 1`,
   ],
-  'votes for each rating': [
-    'select route_id, rating, count from vote_counts where count != 0',
-    'select route_id, rating, count(*) from votes group by 1, 2',
-  ],
+
   'likes of photos': [
     'select id, like_count, recent_like_count from photos where like_count or recent_like_count',
     'select photo_id, count(*), sum(recent) from photo_likes group by 1',
@@ -63,8 +55,10 @@ const TOTALS = {
 };
 
 export function expectTotalsToEqualRecount(ctx: Context): void {
-  // As any read of them does. It recounts only where a route's figures have changed since.
-  for (const { id } of ctx.db.select().from(users).all()) catchUpStats(ctx, id);
+  for (const { id, ...recounted } of ctx.db.$client.prepare<[], { id: string }>(MEMBERS).all()) {
+    const { reputation, stats } = loadMe(ctx, id);
+    expect({ reputation, ...stats }, 'A recount differs: a member').toEqual(recounted);
+  }
 
   for (const [name, queries] of Object.entries(TOTALS)) {
     const [kept, recounted] = queries.map((query) =>

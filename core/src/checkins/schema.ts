@@ -11,7 +11,7 @@ export const checkInSchema = z.object({
   userId: z.string(),
   routeId,
   date: day,
-  /** Private: no one but its author is ever sent it. */
+
   note: z.string().nullable(),
   rating: rating.nullable(),
   conditions: conditionListSchema,
@@ -20,6 +20,17 @@ export const checkInSchema = z.object({
   createdAt: instant,
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
+
+/** All that others see of a check-in. A new field is private until it is named here. */
+export const publicCheckInSchema = checkInSchema.pick({
+  id: true,
+  userId: true,
+  routeId: true,
+  date: true,
+  rating: true,
+  conditions: true,
+  createdAt: true,
+});
 
 /** What the check-in form holds. */
 export const checkInFormSchema = z.object({

@@ -34,10 +34,20 @@ export const correctionSchema = z.object({
 export type Correction = z.infer<typeof correctionSchema>;
 
 /** As a moderator sees it: with who suggests it, and the route as it stands. */
-export const waitingCorrectionSchema = correctionSchema.extend({
-  author: authorSchema,
-  route: routeSchema,
-});
+export const waitingCorrectionSchema = correctionSchema
+  .pick({
+    id: true,
+    userId: true,
+    routeId: true,
+    changes: true,
+    note: true,
+    status: true,
+    createdAt: true,
+  })
+  .extend({
+    author: authorSchema,
+    route: routeSchema,
+  });
 export type WaitingCorrection = z.infer<typeof waitingCorrectionSchema>;
 
 export const decisionSchema = z.object({ status: correctionSchema.shape.status.exclude(['open']) });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { checkInSchema } from '../checkins';
+import { publicCheckInSchema } from '../checkins';
 import { instant, nameText, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 import { GRADES } from '../routes';
@@ -45,10 +45,7 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-/** A member's check-in as the group sees it: without its note. */
-export const feedEntrySchema = checkInSchema
-  .omit({ note: true, imported: true })
-  .extend({ author: authorSchema });
+export const feedEntrySchema = publicCheckInSchema.extend({ author: authorSchema });
 export type FeedEntry = z.infer<typeof feedEntrySchema>;
 
 export const groupExperienceSchema = z.object({

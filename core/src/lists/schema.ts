@@ -40,10 +40,24 @@ export function listItemId(key: ListItemKey): string {
   return `${key.listId}/${key.routeId}`;
 }
 
-export const listWithItemsSchema = listSchema.extend({
-  owner: authorSchema,
-  items: z.array(listItemSchema),
-});
+/** All that a list's link shows. A new field is for its keepers until it is named here. */
+export const listWithItemsSchema = listSchema
+  .pick({
+    id: true,
+    ownerId: true,
+    groupId: true,
+    name: true,
+    note: true,
+    shared: true,
+    position: true,
+    createdAt: true,
+  })
+  .extend({
+    owner: authorSchema,
+    items: z.array(
+      listItemSchema.pick({ listId: true, routeId: true, note: true, position: true }),
+    ),
+  });
 export type ListWithItems = z.infer<typeof listWithItemsSchema>;
 
 export const listFormSchema = z.object({ name: nameText(1, LIST_NAME_MAX), note });

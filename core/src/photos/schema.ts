@@ -32,7 +32,20 @@ export const newPhotoSchema = z.object({
 });
 export type NewPhoto = z.infer<typeof newPhotoSchema>;
 
-export const sharedPhotoSchema = photoSchema.extend({
+const publicPhotoSchema = photoSchema.pick({
+  id: true,
+  userId: true,
+  routeId: true,
+  checkInId: true,
+  mediaId: true,
+  width: true,
+  height: true,
+  likeCount: true,
+  status: true,
+  createdAt: true,
+});
+
+export const sharedPhotoSchema = publicPhotoSchema.extend({
   author: authorSchema,
   /** Whether `likeCount` includes a like from whoever asked. */
   liked: z.boolean(),

@@ -13,4 +13,15 @@ export const postSchema = z.object({
   status: z.enum(POST_STATUSES),
   createdAt: instant,
 });
+
+/** The fields that others see. A new one is its author's alone until it is named here. */
+export const PUBLIC_POST_FIELDS = {
+  id: true,
+  userId: true,
+  routeId: true,
+  text: true,
+  status: true,
+  createdAt: true,
+} as const;
+
 export type Post = z.infer<typeof postSchema>;

@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { doneSchema, type Endpoints, pageOf, pageQuery } from '../api';
 import { idParams, rating } from '../fields';
 import { authorSchema } from '../members';
+import { PUBLIC_POST_FIELDS } from '../posts';
 import { newReviewSchema, reviewChangesSchema, reviewSchema } from './schema';
+
+const publicReviewSchema = reviewSchema.pick({
+  ...PUBLIC_POST_FIELDS,
+  rating: true,
+  editedAt: true,
+});
 
 const voteCountSchema = z.object({ rating, count: z.int() });
 export type VoteCount = z.infer<typeof voteCountSchema>;
@@ -16,7 +23,7 @@ export const reviewApi = {
     access: 'public',
     params: idParams,
     query: pageQuery,
-    reply: pageOf(reviewSchema.extend({ author: authorSchema })).extend({
+    reply: pageOf(publicReviewSchema.extend({ author: authorSchema })).extend({
       votes: z.array(voteCountSchema),
     }),
   },

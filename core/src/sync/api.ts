@@ -8,6 +8,9 @@ export const EPOCH_HEADER = 'sync-epoch';
 /** The answer to a write from another epoch. The phone must pull before it sends. */
 export const STALE_EPOCH_STATUS = 412;
 
+/** The answer to a repeat of a write that was made, if its record has gone since. */
+export const DELETED_SINCE = 'deleted_since';
+
 /** No backup is kept for longer, as members are promised when they delete their account. */
 export const BACKUP_MAX_DAYS = 30;
 

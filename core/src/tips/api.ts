@@ -1,6 +1,7 @@
 import { doneSchema, type Endpoints, pageOf, pageQuery } from '../api';
 import { idParams } from '../fields';
 import { authorSchema } from '../members';
+import { PUBLIC_POST_FIELDS } from '../posts';
 import { newTipSchema, tipFormSchema, tipSchema } from './schema';
 
 export const tipApi = {
@@ -11,7 +12,7 @@ export const tipApi = {
     access: 'public',
     params: idParams,
     query: pageQuery,
-    reply: pageOf(tipSchema.extend({ author: authorSchema })),
+    reply: pageOf(tipSchema.pick(PUBLIC_POST_FIELDS).extend({ author: authorSchema })),
   },
   create: {
     method: 'POST',

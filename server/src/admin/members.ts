@@ -4,11 +4,12 @@ import type { Command } from 'commander';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Context } from '../context';
-import { inTransaction } from '../db/transaction';
+import { inSteps, inTransaction, type Steps } from '../db/transaction';
 import { features } from '../features';
 import { deleteAccount } from '../features/account/deletion';
-import { closeAllSessions } from '../features/auth/sessions';
+import { reinstate, suspend } from '../features/account/suspension';
 import { changeMember } from '../features/members/queries';
+import { pointsOf } from '../features/scores/points';
 import { users } from '../tables/members';
 import { withStorage } from './storage';
 import { forTerminal } from './terminal';
@@ -20,35 +21,37 @@ interface Filters {
   suspended?: boolean;
 }
 
-const CHANGES: Record<string, { about: string; make: (ctx: Context, id: string) => void }> = {
+function* giveRole(ctx: Context, id: string, role: Member['role']): Steps {
+  yield changeMember(ctx, id, { role });
+}
+
+const CHANGES: Record<string, { about: string; make: (ctx: Context, id: string) => Steps }> = {
   promote: {
     about: 'grant the moderator role',
-    make: (ctx, id) => changeMember(ctx, id, { role: 'moderator' }),
+    make: (ctx, id) => giveRole(ctx, id, 'moderator'),
   },
   demote: {
     about: 'take the moderator role away',
-    make: (ctx, id) => changeMember(ctx, id, { role: 'member' }),
+    make: (ctx, id) => giveRole(ctx, id, 'member'),
   },
   suspend: {
-    about: 'sign a member out, refuse their sign-ins and hide their conditions. Posts stay',
-    make(ctx, id) {
-      changeMember(ctx, id, { suspendedAt: ctx.now().toISOString() });
-      closeAllSessions(ctx, id);
-    },
+    about:
+      'sign a member out, refuse their sign-ins and take them out of rankings, posts and the queue',
+    make: suspend,
   },
   reinstate: {
-    about: 'let a suspended member sign in again',
-    make: (ctx, id) => changeMember(ctx, id, { suspendedAt: null }),
+    about: 'let a suspended member sign in again, and show their posts and ranks',
+    make: reinstate,
   },
 };
 
 /** The name comes last, so that it cannot pass for one of the other facts. */
-function describeMember(member: Member): string {
+function describeMember(ctx: Context, member: Member): string {
   return [
     member.id,
     member.suspendedAt ? `${member.role} (suspended)` : member.role,
     `joined ${member.createdAt.slice(0, 10)}`,
-    `reputation ${member.reputation}`,
+    `reputation ${pointsOf(ctx, member.id).score}`,
     forTerminal(member.displayName),
   ].join('  ');
 }
@@ -89,14 +92,14 @@ function renameMember(ctx: Context, id: string, displayName: string): void {
   if (!changes) throw new Error(`A name has 1 to ${DISPLAY_NAME_MAX} characters`);
 
   inTransaction(ctx.db, () => changeMember(ctx, requireMember(ctx, id).id, changes));
-  console.log(describeMember(requireMember(ctx, id)));
+  console.log(describeMember(ctx, requireMember(ctx, id)));
 }
 
-function deleteMember(ctx: Context, id: string, isConfirmed = false): void {
-  const member = describeMember(requireMember(ctx, id));
+async function deleteMember(ctx: Context, id: string, isConfirmed = false): Promise<void> {
+  const member = describeMember(ctx, requireMember(ctx, id));
   if (!isConfirmed) throw new Error(`This cannot be undone. Add --yes to delete ${member}`);
 
-  deleteAccount(ctx, features, id);
+  await deleteAccount(ctx, features, id);
   console.log(`Deleted ${member}`);
 }
 
@@ -113,7 +116,9 @@ export function addMemberCommands(program: Command): void {
     .option('--suspended', 'only suspended members')
     .action((words: string[], filters: Filters) =>
       withStorage((ctx) => {
-        const lines = findMembers(ctx, words.join(' '), filters).map(describeMember);
+        const lines = findMembers(ctx, words.join(' '), filters).map((member) =>
+          describeMember(ctx, member),
+        );
 
         console.log(lines.join('\n') || 'No member matches');
       }),
@@ -125,10 +130,10 @@ export function addMemberCommands(program: Command): void {
       .description(about)
       .argument('<id>', "the member's id")
       .action((id: string) =>
-        withStorage((ctx) => {
-          inTransaction(ctx.db, () => make(ctx, requireMember(ctx, id).id));
+        withStorage(async (ctx) => {
+          await inSteps(ctx.db, make(ctx, requireMember(ctx, id).id));
 
-          console.log(describeMember(requireMember(ctx, id)));
+          console.log(describeMember(ctx, requireMember(ctx, id)));
         }),
       );
   }

@@ -15,8 +15,7 @@ export function openDatabase(dataDir: string): Db {
   client.pragma('journal_mode = WAL');
   // A phone forgets a write once it is acknowledged, so it must be on the disk by then.
   client.pragma('synchronous = FULL');
-  // A last resort, since the server copies a much shorter log back in another thread.
-  client.pragma('wal_autocheckpoint = 50000');
+
   // Or the log would stay as large as the largest migration made it.
   client.pragma('journal_size_limit = 250000000');
   // In kB: room for the members' names and sessions, which nearly every request reads.

@@ -18,7 +18,6 @@ import { pagesFeature } from './pages';
 import { photosFeature } from './photos';
 import { profilesFeature } from './profiles';
 import { rankingsFeature } from './rankings';
-import { reportsFeature } from './reports';
 import { reviewsFeature } from './reviews';
 import { routesFeature } from './routes';
 import { scoresFeature } from './scores';
@@ -26,10 +25,7 @@ import { syncFeature } from './sync';
 import { tipsFeature } from './tips';
 import { tracksFeature } from './tracks';
 
-/**
- * An account is forgotten in this order. Scores come before the contributions by which its rankings
- * are found. Sync is last, since the others mark changes as they go.
- */
+/** Their order has no meaning. */
 export const features: readonly Feature[] = [
   healthFeature,
   authFeature,
@@ -43,7 +39,6 @@ export const features: readonly Feature[] = [
   favouritesFeature,
   groupsFeature,
   listsFeature,
-  reportsFeature,
   photosFeature,
   reviewsFeature,
   tipsFeature,

@@ -1,13 +1,23 @@
-import { type Endpoint, errorSchema, type Received, type Reply } from '@cengia/core/api';
+import {
+  type Access,
+  type doneSchema,
+  type Endpoint,
+  errorSchema,
+  type Received,
+  type Reply,
+} from '@cengia/core/api';
+import type { Role } from '@cengia/core/members';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 
 import type { Context } from '../context';
-import { inSharedCommit } from '../db/sharedCommit';
-import { inTransaction } from '../db/transaction';
-import { type Caller, checkAccess, identify } from '../features/auth/callers';
-import type { Feature } from '../features/feature';
-import { changeOnce } from '../features/sync/receipts';
 import type { ServerOptions } from '../options';
+
+/** The member behind a request. */
+export interface Caller {
+  id: string;
+  role: Role;
+  tokenHash: string;
+}
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,19 +30,27 @@ export type Call<E extends Endpoint> = Received<E> & {
   caller: E['access'] extends 'public' ? Caller | null : Caller;
   request: FastifyRequest;
   response: FastifyReply;
-  /** Runs a change in one transaction, once for each `Idempotency-Key`. */
-  commit: (change: () => Reply<E>) => Reply<E>;
+  /**
+   * Runs a change in one transaction, once for each `Idempotency-Key`. `again` answers a repeat,
+   * and is needed unless the reply is empty or one of the caller's own records.
+   */
+  commit: (change: () => Reply<E>, again?: () => Reply<E>) => Reply<E>;
 };
 
-/** Sets `request.caller` before anything else looks at a request, since limits depend on it. */
-export function identifyCallers(app: FastifyInstance, ctx: Context): void {
-  app.decorateRequest('caller', null);
-
-  app.addHook('onRequest', (request, _response, done) => {
-    request.caller = identify(ctx, request.headers.authorization);
-    done();
-  });
+export interface Write {
+  endpoint: Endpoint;
+  request: FastifyRequest;
+  change: () => unknown;
+  again?: () => unknown;
 }
+
+/** What every request passes, whichever feature serves it. */
+export interface Gate {
+  admit: (request: FastifyRequest, access: Access) => void;
+  commit: (write: Write) => unknown;
+}
+
+type Handler<E extends Endpoint, Result = Reply<E>> = (call: Call<E>) => Result;
 
 function schemaOf({ summary, access, params, query, body, form, reply }: Endpoint): FastifySchema {
   return {
@@ -53,27 +71,29 @@ export class Api {
     readonly app: FastifyInstance,
     readonly ctx: Context,
     readonly options: ServerOptions,
-    readonly features: readonly Feature[],
+    private readonly gate: Gate,
   ) {}
 
   /** For reads, and for writes that await something before they `commit`. */
   handle<E extends Endpoint>(
     endpoint: E,
-    handler: (call: Call<E>) => Reply<E> | Promise<Reply<E>> | FastifyReply,
+    handler: Handler<E, Reply<E> | Promise<Reply<E>> | FastifyReply>,
   ): void {
     this.app.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
+
       // Before the body is read, so that a stranger's upload costs nothing.
       onRequest: (request, _response, done) => {
-        checkAccess(this.ctx, request, endpoint.access);
+        this.gate.admit(request, endpoint.access);
         done();
       },
+
       handler: async (request, response) => {
         const { params, query, body, caller } = request;
-        const commit = (change: () => Reply<E>): Reply<E> =>
-          inTransaction(this.ctx.db, () => changeOnce(this.ctx, request, change));
+        const commit = (change: Write['change'], again: Write['again']): unknown =>
+          this.gate.commit({ endpoint, request, change, again });
         const call = { params, query, body, caller, request, response, commit };
 
         // Fastify has checked each part against the endpoint's own schemas.
@@ -82,10 +102,20 @@ export class Api {
     });
   }
 
-  /** For a write that changes nothing but the database. Several can share a commit. */
-  write<E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Reply<E>): void {
-    this.handle(endpoint, (call) =>
-      inSharedCommit(this.ctx.db, () => changeOnce(this.ctx, call.request, () => handler(call))),
-    );
+  /** For a write that is one `commit` and nothing else. */
+  write<E extends Endpoint>(endpoint: E, change: Handler<E>, again?: Handler<E>): void {
+    this.handle(endpoint, (call) => call.commit(() => change(call), again && (() => again(call))));
+  }
+
+  /** For such a write that has nothing to reply. */
+  act<E extends Endpoint & { reply: typeof doneSchema }>(
+    endpoint: E,
+    change: (call: Call<E>) => void,
+  ): void {
+    this.write(endpoint, (call) => {
+      change(call);
+
+      return {} as Reply<E>;
+    });
   }
 }

@@ -2,6 +2,9 @@ import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from
 
 import { notFound, Refusal } from './refusal';
 
+/** A phone's five retries then outlast the rewrite of a large database. */
+const RETRY_AFTER_SECONDS = 30;
+
 const CODES_BY_STATUS: Record<number, string> = {
   413: 'too_large',
   415: 'wrong_type',
@@ -10,6 +13,10 @@ const CODES_BY_STATUS: Record<number, string> = {
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
+
+  if (error.code === 'SQLITE_READONLY' || error.code === 'SQLITE_BUSY') {
+    return new Refusal(503, 'busy', 'The server cannot save anything just now. Try again shortly');
+  }
 
   if (error.validation) {
     const faults = error.validation.slice(0, 5).map(({ instancePath, message }) => {
@@ -32,6 +39,7 @@ export function answerError(
   response: FastifyReply,
 ): void {
   const { status, code, message } = asRefusal(error);
+  if (status === 503) response.header('Retry-After', RETRY_AFTER_SECONDS);
   if (status >= 500) request.log.error(error, 'A request failed');
 
   response.status(status).type('application/json').send({ code, message });

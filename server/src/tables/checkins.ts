@@ -9,7 +9,9 @@ const hazardTests = HAZARDS.map((hazard) => `instr(conditions, '${hazard}')`);
 
 // SQLite uses a partial index only for a query that repeats its condition, with no parameter.
 export const namesHazard = sql.raw(`${hazardTests.join(' + ')} > 0`);
-export const notImported = sql`imported = 0`;
+
+/** The check-ins that others see and rankings count. An imported one may have no true date. */
+export const isPublicClimb = sql`imported = 0`;
 
 export const checkIns = sqliteTable(
   'check_ins',
@@ -25,17 +27,19 @@ export const checkIns = sqliteTable(
     createdAt: text().notNull(),
   },
   (table) => [
-    // With the route, so that statistics are recounted from this index alone.
-    index('check_ins_logbook').on(
-      table.userId,
-      table.imported,
-      table.date,
-      table.createdAt,
-      table.routeId,
-    ),
-    index('check_ins_route_date').on(table.routeId, table.date, table.createdAt).where(notImported),
+    index('check_ins_logbook').on(table.userId, table.imported, table.date, table.createdAt),
+    index('check_ins_climbed').on(table.userId, table.routeId, table.date),
+    // With the member, so that a route's ranking is counted from this index alone.
+    index('check_ins_route_date')
+      .on(table.routeId, table.date, table.createdAt, table.userId)
+      .where(isPublicClimb),
     index('check_ins_hazards')
       .on(table.routeId, table.date, table.createdAt, table.id)
       .where(namesHazard),
   ],
 );
+
+const { id, userId, routeId, date, rating, conditions, createdAt } = checkIns;
+
+/** All that a reply to someone else may read of a check-in. A new column is private. */
+export const publicClimbColumns = { id, userId, routeId, date, rating, conditions, createdAt };

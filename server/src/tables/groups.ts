@@ -1,6 +1,10 @@
 import { GROUP_ROLES } from '@cengia/core/groups';
+import { oncePer } from '@cengia/core/memo';
+import { eq, sql } from 'drizzle-orm';
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Context } from '../context';
+import type { Db } from '../db/open';
 import { memberIdColumn } from './members';
 
 export const groups = sqliteTable(
@@ -40,3 +44,20 @@ export const groupRemovals = sqliteTable('group_removals', groupAndUser, (table)
   primaryKey({ columns: [table.groupId, table.userId] }),
   index('group_removals_user').on(table.userId),
 ]);
+
+export const longestStandingFirst = [groupMembers.joinedAt, sql`${groupMembers}.rowid`];
+
+const roster = oncePer((db: Db) =>
+  db
+    .select({ userId: groupMembers.userId })
+    .from(groupMembers)
+    .where(eq(groupMembers.groupId, sql.placeholder('groupId')))
+    .orderBy(...longestStandingFirst)
+    .prepare(),
+);
+
+export function memberIdsOf(ctx: Context, groupId: string): string[] {
+  return roster(ctx.db)
+    .all({ groupId })
+    .map(({ userId }) => userId);
+}

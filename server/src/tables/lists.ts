@@ -1,3 +1,4 @@
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { groups } from './groups';
@@ -34,3 +35,8 @@ export const listItems = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.listId, table.routeId] })],
 );
+
+/** A condition for a member's lists, without those of the groups that they own. */
+export function personalListsOf(userId: string): SQL | undefined {
+  return and(eq(lists.ownerId, userId), isNull(lists.groupId));
+}

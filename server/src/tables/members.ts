@@ -2,7 +2,15 @@ import { ROLES } from '@cengia/core/members';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Context } from '../context';
 import type { RequiredText } from '../db/columns';
+import { finderBy } from '../db/finder';
+
+// SQLite uses a partial index only for a query that repeats its condition, with no parameter.
+export const isInactive = sql`coalesce(suspended_at, deleted_at) is not null`;
+
+/** Others see nothing of a member who is suspended, or whose account is being erased. */
+export const isActive = sql`not (${isInactive})`;
 
 export const users = sqliteTable(
   'users',
@@ -11,12 +19,8 @@ export const users = sqliteTable(
     displayName: text().notNull(),
     avatarUrl: text(),
     role: text({ enum: ROLES }).notNull().default('member'),
-    reputation: integer().notNull().default(0),
-    completedCount: integer().notNull().default(0),
-    maxAltitudeM: integer().notNull().default(0),
-    totalGainM: integer().notNull().default(0),
-    regionsCount: integer().notNull().default(0),
-    /** The edition of the routes' figures by which the statistics were counted. */
+
+    /** The edition of the routes' figures by which the member's badges were last checked. */
     statsEdition: text().notNull().default(''),
     /** The number of the last closure that was checked against the member's plans. */
     closuresHeard: integer().notNull().default(0),
@@ -26,11 +30,7 @@ export const users = sqliteTable(
     suspendedAt: text(),
     deletedAt: text(),
   },
-  (table) => [
-    index('users_deleted')
-      .on(table.deletedAt)
-      .where(sql`deleted_at is not null`),
-  ],
+  (table) => [index('users_inactive').on(table.id).where(isInactive)],
 );
 
 /** The columns that name a member beside something that they posted. */
@@ -45,4 +45,12 @@ export function memberIdColumn(): RequiredText {
   return text()
     .notNull()
     .references(() => users.id);
+}
+
+export const findUser = finderBy(users, users.id);
+
+export function isActiveMember(ctx: Context, id: string): boolean {
+  const user = findUser(ctx, id);
+
+  return user !== undefined && !user.suspendedAt && !user.deletedAt;
 }

@@ -1,5 +1,12 @@
 import type { RouteFacts } from '@cengia/core/routes';
-import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import type { RequiredText } from '../db/columns';
 import { memberIdColumn } from './members';
@@ -32,18 +39,10 @@ export const votes = sqliteTable(
     routeId: routeIdColumn(),
     rating: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.routeId] })],
-);
-
-/** How many votes a route has for each rating. */
-export const voteCounts = sqliteTable(
-  'vote_counts',
-  {
-    routeId: routeIdColumn(),
-    rating: integer().notNull(),
-    count: integer().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.routeId, table.rating] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.routeId] }),
+    index('votes_route').on(table.routeId, table.rating),
+  ],
 );
 
 /** A column that names a route. */

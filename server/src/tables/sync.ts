@@ -21,14 +21,15 @@ export const changes = sqliteTable(
 /** One row for each restore from a backup. */
 export const epochs = sqliteTable('epochs', { epoch: integer().primaryKey() });
 
-/** The reply to each keyed write, to give again if the write is repeated. */
+/** Each keyed write that was made, so that a repeat changes nothing. It holds nobody's words. */
 export const receipts = sqliteTable(
   'receipts',
   {
     userId: memberIdColumn(),
     key: text().notNull(),
     request: text().notNull(),
-    reply: text().notNull(),
+    /** The record that it replied with, or empty. */
+    recordId: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],
 );

@@ -1,4 +1,4 @@
-import { EPOCH_HEADER, STALE_EPOCH_STATUS } from '@cengia/core/sync';
+import { DELETED_SINCE, EPOCH_HEADER, STALE_EPOCH_STATUS } from '@cengia/core/sync';
 import { eq } from 'drizzle-orm';
 
 import type { CallApi } from '@/src/lib/api/client';
@@ -59,10 +59,16 @@ function withHeader(call: CallApi, name: string, value: string): CallApi {
     call(endpoint, input, { ...options, headers: { ...options?.headers, [name]: value } });
 }
 
+/** Its reply was lost, and then another phone deleted its record. Nothing has failed. */
+function passIfMadeBefore(error: unknown): void {
+  if (!(error instanceof ApiError && error.code === DELETED_SINCE)) throw error;
+}
+
 /** False if the server refused the write. Any other failure is thrown, to pause the queue. */
 async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promise<boolean> {
   const kind = kindOf(write);
-  const send = (call: CallApi): Promise<unknown> => kind.send(write.payload, call, store.folder);
+  const send = (call: CallApi): Promise<unknown> =>
+    kind.send(write.payload, call, store.folder).catch(passIfMadeBefore);
   const keyed = withHeader(link.call, 'Idempotency-Key', write.id);
 
   if (!(await mark(store, write.id, { state: 'sending' }))) return true;

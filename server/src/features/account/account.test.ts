@@ -13,9 +13,7 @@ import { doEverything } from '../../../../test/support/busyMember';
 import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
-import { runningRewrite } from '../../db/rewrite';
 import { features } from '..';
-import { markChanged } from '../sync/changes';
 
 const NAME = 'Zenobia';
 
@@ -88,8 +86,7 @@ it('leaves nothing of the member in any table or file after the purge', async ()
   expect(filesWithTraces().length).toBeGreaterThan(2);
 
   await member.call(accountApi.remove, {});
-  // As a write does that was let in just before.
-  markChanged(server.ctx, member.id, 'favourite', TRIDENTINA.id);
+
   await keepHouseOn('2027-07-15');
 
   expect(tablesWithTraces()).toEqual([]);
@@ -124,19 +121,23 @@ function startLongRead(): Sqlite.Database {
   return new Sqlite(server.ctx.db.$client.name).exec('BEGIN; SELECT * FROM users');
 }
 
-it('answers reads while the purge rewrites the database, and writes once it has ended', async () => {
+it('answers reads while the purge rewrites the database, and tells writes when to come back', async () => {
   const ada = server.member('Ada');
   await member.call(accountApi.remove, {});
 
   const longRead = startLongRead();
   const purge = keepHouseOn('2027-07-15');
-  await vi.waitUntil(() => runningRewrite(server.ctx.db) !== undefined, { timeout: 10_000 });
+  await vi.waitUntil(() => server.ctx.db.$client.pragma('query_only', { simple: true }), {
+    timeout: 10_000,
+  });
 
-  const checkIn = ada.call(checkInApi.create, { body: aCheckIn() });
+  const checkIn = (): Promise<unknown> => ada.call(checkInApi.create, { body: aCheckIn() });
+  await expect(checkIn()).rejects.toMatchObject({ status: 503, retryAfterMs: 30_000 });
   expect(await ada.call(meApi.get, {})).toMatchObject({ reputation: 0 });
 
   longRead.close();
-  await Promise.all([purge, checkIn]);
+  await purge;
+  await checkIn();
   expect(await ada.call(meApi.get, {})).toMatchObject({ reputation: 10 });
 });
 

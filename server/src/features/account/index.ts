@@ -1,23 +1,23 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import { accountApi } from '@cengia/core/account';
 
-import { runningRewrite } from '../../db/rewrite';
 import type { Feature } from '../feature';
 import { deleteAccount } from './deletion';
 import { purgeDeleted } from './purge';
 
+/** Nearly every account is erased by then. A larger one is hidden, and need not be waited for. */
+const ERASURE_AWAITED_MS = 1000;
+
 export const accountFeature: Feature = {
-  serve(api) {
-    // While a purge rewrites the database, writes wait here and reads go on.
-    api.app.addHook('preHandler', ({ method }, _response, done) => {
-      const rewrite = runningRewrite(api.ctx.db);
-
-      if (rewrite && method !== 'GET' && method !== 'HEAD') void rewrite.then(() => done());
-      else done();
-    });
-
+  serve(api, features) {
     // Not through `commit`, whose receipt would be a new row of the member's.
-    api.handle(accountApi.remove, ({ caller }) => {
-      deleteAccount(api.ctx, api.features, caller.id);
+    api.handle(accountApi.remove, async ({ caller, request }) => {
+      const erased = deleteAccount(api.ctx, features, caller.id).catch((error: unknown) =>
+        request.log.error(error, 'Erasing an account has paused'),
+      );
+
+      await Promise.race([erased, pause(ERASURE_AWAITED_MS, null, { ref: false })]);
 
       return {};
     });

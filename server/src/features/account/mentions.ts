@@ -1,40 +1,39 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
-
-import { and, eq, sql } from 'drizzle-orm';
+import { and, between, max, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { users } from '../../tables/members';
+import type { Steps } from '../../db/transaction';
 import { changes, receipts } from '../../tables/sync';
 
-const ownReceipt = eq(receipts.userId, sql.placeholder('userId'));
-const ownBlock = and(eq(changes.userId, sql.placeholder('userId')), eq(changes.type, 'block'));
+const COMPARISONS_A_STEP = 10_000;
 
-const receiptsOf = prepared((db) => db.select().from(receipts).where(ownReceipt));
-const everBlockedBy = prepared((db) => db.select({ id: changes.id }).from(changes).where(ownBlock));
+/** No index finds them, so it goes through the whole table, a stretch at a time. */
+function* removeRowsNaming(
+  { db }: Context,
+  userIds: string[],
+  table: SQLiteTable,
+  text: SQL,
+): Steps {
+  const rowid = sql`${table}.rowid`;
+  const last = Number(
+    db
+      .select({ rowid: max(rowid) })
+      .from(table)
+      .get()?.rowid,
+  );
+  const stretch = Math.ceil(COMPARISONS_A_STEP / userIds.length);
+  const namesOne = sql`exists (select 1 from json_each(${JSON.stringify(userIds)}) where instr(${text}, value))`;
 
-/**
- * What sync keeps for other members can name these: someone's block, or a group's old owner. It
- * goes one member at a time, since there is a receipt for every write ever made.
- */
-export async function removeMentions({ db }: Context, userIds: string[]): Promise<void> {
-  const anyOfThem = new RegExp(userIds.join('|'));
-
-  for (const member of db.select({ userId: users.id }).from(users).all()) {
-    await letRequestsIn();
-
-    for (const { key, request, reply } of receiptsOf(db).all(member)) {
-      if (!anyOfThem.test(request + reply)) continue;
-
-      const mention = and(ownReceipt, eq(receipts.key, key));
-      db.delete(receipts).where(mention).run(member);
-    }
-
-    for (const { id } of everBlockedBy(db).all(member)) {
-      if (!anyOfThem.test(id)) continue;
-
-      const tombstone = and(ownBlock, eq(changes.id, id));
-      db.delete(changes).where(tombstone).run(member);
-    }
+  for (let first = 0; first <= last; first += stretch) {
+    db.delete(table)
+      .where(and(between(rowid, first, first + stretch), namesOne))
+      .run();
+    yield;
   }
+}
+
+/** What sync keeps for other members can name these: someone's block, or a removal from a group. */
+export function* removeMentions(ctx: Context, userIds: string[]): Steps {
+  yield* removeRowsNaming(ctx, userIds, receipts, sql`${receipts.request} || ${receipts.recordId}`);
+  yield* removeRowsNaming(ctx, userIds, changes, sql`${changes.id}`);
 }

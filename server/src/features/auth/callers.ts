@@ -1,32 +1,27 @@
 import { ACCOUNT_DELETED } from '@cengia/core/account';
 import type { Access } from '@cengia/core/api';
-import type { Role } from '@cengia/core/members';
+import { oncePer } from '@cengia/core/memo';
 import { millisecondsInDay } from 'date-fns/constants';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { runningRewrite } from '../../db/rewrite';
+import type { Db } from '../../db/open';
+import { ifWritable } from '../../db/transaction';
+import type { Caller } from '../../http/api';
 import { notAllowed, Refusal } from '../../http/refusal';
+import { sha256 } from '../../sha256';
 import { deletedSessions, sessions } from '../../tables/auth';
 import { users } from '../../tables/members';
 import { expiryAfter, SESSION_DAYS } from './sessions';
-import { sha256 } from './sha256';
 
-/** The member behind a request. */
-export interface Caller {
-  id: string;
-  role: Role;
-  tokenHash: string;
-}
-
-const sessionByHash = prepared((db) =>
+const sessionByHash = oncePer((db: Db) =>
   db
     .select({ id: users.id, role: users.role, expiresAt: sessions.expiresAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare(),
 );
 
 function hashOfToken(authorization = ''): string | undefined {
@@ -48,9 +43,13 @@ export function identify(ctx: Context, authorization: string | undefined): Calle
   if (daysLeft <= 0) return null;
 
   // Sliding the expiry once a day keeps all other reads off the disk.
-  if (daysLeft < SESSION_DAYS - 1 && !runningRewrite(ctx.db)) {
+  if (daysLeft < SESSION_DAYS - 1) {
     const expiresAt = expiryAfter(now);
-    ctx.db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash)).run();
+    const slide = ctx.db
+      .update(sessions)
+      .set({ expiresAt })
+      .where(eq(sessions.tokenHash, tokenHash));
+    ifWritable(ctx.db, () => slide.run());
   }
 
   return { id: session.id, role: session.role, tokenHash };
@@ -73,13 +72,4 @@ export function checkAccess(
 
   if (!caller) throw notSignedIn(ctx, hashOfToken(headers.authorization));
   if (access === 'moderator' && caller.role !== 'moderator') throw notAllowed();
-}
-
-/** Checks a sign-in anew, for a request that has taken long. */
-export function recheckAccess(
-  ctx: Context,
-  authorization: string | undefined,
-  access: Access,
-): void {
-  checkAccess(ctx, { caller: identify(ctx, authorization), headers: { authorization } }, access);
 }

@@ -2,8 +2,8 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jos
 import { z } from 'zod';
 
 import { Refusal } from '../../http/refusal';
+import { sha256 } from '../../sha256';
 import type { IdentityProvider } from './provider';
-import { sha256 } from './sha256';
 
 /** Under the app's own 15 s, so that it hears why a sign-in failed. */
 const TIMEOUT_MS = 10_000;

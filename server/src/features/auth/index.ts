@@ -34,11 +34,7 @@ export const authFeature: Feature = {
       });
     });
 
-    api.write(authApi.signOut, ({ caller }) => {
-      closeSession(ctx, caller.tokenHash);
-
-      return {};
-    });
+    api.act(authApi.signOut, ({ caller }) => closeSession(ctx, caller.tokenHash));
   },
 
   forget(ctx, userId) {

@@ -6,11 +6,11 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
+import { sha256 } from '../../sha256';
 import { deletedSessions, identities, sessions } from '../../tables/auth';
 import { users } from '../../tables/members';
 import { createMember, loadMe } from '../members/queries';
 import { newMemberId } from './memberIds';
-import { sha256 } from './sha256';
 
 /** Long enough to last from one climbing season to the next. */
 export const SESSION_DAYS = 365;

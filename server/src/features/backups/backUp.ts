@@ -11,7 +11,8 @@ import { flushFolder } from '../../disk';
 import { features } from '..';
 import { purgeDeleted } from '../account/purge';
 import { photoByMedia } from '../photos/queries';
-import { removePhoto, sweepDiscarded } from '../photos/removal';
+import { photoRecords } from '../photos/records';
+import { sweepMedia } from '../photos/removal';
 import {
   backupName,
   backupsFolder,
@@ -42,13 +43,13 @@ async function fillBackup(live: Context, folder: string): Promise<number> {
     for (const photo of missing) {
       const deletedMeanwhile = !photoByMedia(live, photo.mediaId);
 
-      if (deletedMeanwhile) inTransaction(copy.db, () => removePhoto(copy, photo.userId, photo.id));
+      if (deletedMeanwhile) inTransaction(copy.db, () => photoRecords.remove(copy, photo));
       else if (photo.status !== 'pending') photosWithoutFiles++;
     }
 
     // No purge will visit the copy later, so it gets the one that is due by its last day.
     await purgeDeleted({ ...copy, now: () => addDays(live.now(), BACKUP_MAX_DAYS) }, features);
-    sweepDiscarded(copy);
+    await sweepMedia(copy);
 
     return photosWithoutFiles;
   } finally {

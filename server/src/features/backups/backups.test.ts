@@ -14,7 +14,8 @@ import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 import { DATABASE_FILE } from '../../db/open';
-import { removePhoto, sweepDiscarded } from '../photos/removal';
+import { photoRecords } from '../photos/records';
+import { sweepMedia } from '../photos/removal';
 import { backUp } from './backUp';
 import { replacedFolder } from './folderLock';
 import { restore } from './restore';
@@ -48,8 +49,8 @@ describe('a backup', () => {
     await photosProcessed(server);
 
     const backup = backUp(server.ctx);
-    removePhoto(server.ctx, ada.id, deleted.id);
-    sweepDiscarded(server.ctx);
+    photoRecords.remove(server.ctx, deleted);
+    await sweepMedia(server.ctx);
 
     expect(await galleryOn(await restartFrom((await backup).folder))).toEqual([kept.id]);
   });

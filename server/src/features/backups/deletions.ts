@@ -2,7 +2,7 @@ import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Context } from '../../context';
-import { sha256 } from '../auth/sha256';
+import { sha256 } from '../../sha256';
 import { listBackups } from './folders';
 
 /** In a backup's folder: a hash of the id of each account that has been deleted since. */

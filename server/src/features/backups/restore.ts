@@ -11,7 +11,7 @@ import { users } from '../../tables/members';
 import { routes } from '../../tables/routes';
 import { features } from '..';
 import { deleteAccount } from '../account/deletion';
-import { sweepDiscarded } from '../photos/removal';
+import { sweepMedia } from '../photos/removal';
 import { nextUpdatedAt } from '../routes/queries';
 import { startEpoch } from '../sync/changes';
 import { readDeletions } from './deletions';
@@ -109,8 +109,8 @@ async function stage(
 
     const members = ctx.db.select({ id: users.id }).from(users).all();
     const deleted = members.filter(({ id }) => deletedIds.has(id) || isNotedAsDeleted(id));
-    for (const { id } of deleted) deleteAccount(ctx, features, id);
-    sweepDiscarded(ctx);
+    for (const { id } of deleted) await deleteAccount(ctx, features, id);
+    await sweepMedia(ctx);
 
     inTransaction(ctx.db, () => outdatePhones(ctx));
 

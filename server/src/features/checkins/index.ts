@@ -1,9 +1,8 @@
 import { checkInApi } from '@cengia/core/checkins';
 
-import { checkIns } from '../../tables/checkins';
 import type { Feature } from '../feature';
-import { ownRow } from '../sync/sources';
-import { createCheckIn, editCheckIn, forgetCheckIns, removeCheckIn } from './queries';
+import { createCheckIn, editCheckIn, removeCheckIn } from './queries';
+import { checkInRecords } from './records';
 
 export const checkinsFeature: Feature = {
   serve(api) {
@@ -15,13 +14,8 @@ export const checkinsFeature: Feature = {
       editCheckIn(ctx, caller.id, params.id, body),
     );
 
-    api.write(checkInApi.remove, ({ caller, params }) => {
-      removeCheckIn(ctx, caller.id, params.id);
-
-      return {};
-    });
+    api.act(checkInApi.remove, ({ caller, params }) => removeCheckIn(ctx, caller.id, params.id));
   },
 
-  records: { checkIn: ownRow(checkIns, checkIns.userId, checkIns.id) },
-  forget: forgetCheckIns,
+  records: [checkInRecords],
 };

@@ -1,13 +1,12 @@
 import { conditionApi } from '@cengia/core/conditions';
 
-import { conditionReports } from '../../tables/conditions';
+import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
-import { ownRow } from '../sync/sources';
 import {
+  conditionRecords,
   createConditionReport,
-  forgetConditionReports,
+  forgetHiddenSightings,
   hideSighting,
-  removeConditionReport,
 } from './queries';
 import { listSightings } from './sightings';
 
@@ -21,21 +20,13 @@ export const conditionsFeature: Feature = {
       createConditionReport(ctx, caller.id, body),
     );
 
-    api.write(conditionApi.hide, ({ body }) => {
-      hideSighting(ctx, body);
+    api.act(conditionApi.hide, ({ body }) => hideSighting(ctx, body));
 
-      return {};
-    });
-
-    api.write(conditionApi.remove, ({ caller, params }) => {
-      removeConditionReport(ctx, caller.id, params.id);
-
-      return {};
-    });
+    api.act(conditionApi.remove, ({ caller, params }) =>
+      removeOwn(ctx, conditionRecords, caller.id, params.id),
+    );
   },
 
-  records: {
-    conditionReport: ownRow(conditionReports, conditionReports.userId, conditionReports.id),
-  },
-  forget: forgetConditionReports,
+  records: [conditionRecords],
+  forget: forgetHiddenSightings,
 };

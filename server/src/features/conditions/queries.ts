@@ -2,43 +2,33 @@ import type { ConditionReport, NewConditionReport, Sighting } from '@cengia/core
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { finderBy } from '../../db/finder';
 import { found } from '../../http/refusal';
+import { madeBefore } from '../../records/ownership';
+import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFuture } from '../checkins/queries';
 import { requireRoute } from '../routes/queries';
-import { markChanged } from '../sync/changes';
-import { Ownership } from '../sync/ownership';
 
-const ownConditionReport = new Ownership<ConditionReport>(
-  'conditionReport',
-  finderBy(conditionReports, conditionReports.id),
-  (report, userId) => report.userId === userId,
-);
+export const conditionRecords = new SyncedRecords({
+  type: 'conditionReport',
+  table: conditionReports,
+  key: ['id'],
+  owner: 'userId',
+});
 
 export function createConditionReport(
   ctx: Context,
   userId: string,
   input: NewConditionReport,
 ): ConditionReport {
-  const existing = ownConditionReport.beforeCreate(ctx, userId, input.id);
+  const existing = madeBefore(ctx, conditionRecords, userId, input.id);
   if (existing) return existing;
 
   requireRoute(ctx, input.routeId);
   refuseFuture(ctx, input.date);
 
-  const report = { ...input, userId, createdAt: ctx.now().toISOString() };
-  ctx.db.insert(conditionReports).values(report).run();
-  markChanged(ctx, userId, 'conditionReport', report.id);
-
-  return report;
-}
-
-export function removeConditionReport(ctx: Context, userId: string, id: string): void {
-  if (!ownConditionReport.beforeRemove(ctx, userId, id)) return;
-
-  ctx.db.delete(conditionReports).where(eq(conditionReports.id, id)).run();
+  return conditionRecords.insert(ctx, { ...input, userId, createdAt: ctx.now().toISOString() });
 }
 
 export function hideSighting(
@@ -53,7 +43,6 @@ export function hideSighting(
   db.insert(hiddenSightings).values({ userId, id }).onConflictDoNothing().run();
 }
 
-export function forgetConditionReports(ctx: Context, userId: string): void {
+export function forgetHiddenSightings(ctx: Context, userId: string): void {
   ctx.db.delete(hiddenSightings).where(eq(hiddenSightings.userId, userId)).run();
-  ctx.db.delete(conditionReports).where(eq(conditionReports.userId, userId)).run();
 }

@@ -7,17 +7,17 @@ import {
   type Sighting,
 } from '@cengia/core/conditions';
 import { latestDay, shiftDay } from '@cengia/core/days';
-import { and, desc, eq, gte, isNull, like, notExists, type SQL, sql } from 'drizzle-orm';
+import { oncePer } from '@cengia/core/memo';
+import { and, desc, eq, gte, like, notExists, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
-import { checkIns, namesHazard, notImported } from '../../tables/checkins';
+import { checkIns, isPublicClimb, namesHazard } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { authorColumns, users } from '../../tables/members';
-import { notBlockedBy } from '../blocks/visibility';
+import { authorIsShown } from '../blocks/visibility';
 import { requireRoute } from '../routes/queries';
 
 const SIGHTINGS_A_PAGE = 30;
@@ -50,7 +50,7 @@ function finderIn(
   const given = sql.placeholder;
   const hiding = and(eq(hiddenSightings.userId, table.userId), eq(hiddenSightings.id, id));
 
-  const newest = prepared((db) =>
+  const newest = oncePer((db: Db) =>
     db
       .select({ id, date, conditions, createdAt, author: authorColumns })
       .from(table)
@@ -61,14 +61,14 @@ function finderIn(
           gte(date, given('since')),
           sql`(${date}, ${createdAt}, ${id}) < (${given('date')}, ${given('at')}, ${given('id')})`,
           like(conditions, sql`'%"' || ${given('condition')} || '"%'`),
-          notBlockedBy(given('viewerId'), table.userId),
-          isNull(users.suspendedAt),
+          authorIsShown,
           notExists(db.select().from(hiddenSightings).where(hiding)),
           only,
         ),
       )
       .orderBy(desc(date), desc(createdAt), desc(id))
-      .limit(fixedLimit(limit)),
+      .limit(limit)
+      .prepare(),
   );
 
   return (ctx, { before, ...search }) =>
@@ -79,8 +79,7 @@ function finderIn(
 
 function finderOf(limit: number, onlyCheckIns?: SQL): Finder {
   const finders = [
-    // An imported check-in is dated the day it was ticked, not the day its climber was there.
-    finderIn('checkIn', checkIns, limit, and(notImported, onlyCheckIns)),
+    finderIn('checkIn', checkIns, limit, and(isPublicClimb, onlyCheckIns)),
     finderIn('conditionReport', conditionReports, limit),
   ];
 

@@ -1,14 +1,9 @@
-import { correctionApi } from '@cengia/core/corrections';
+import type { Received } from '@cengia/core/api';
+import { type Correction, correctionApi } from '@cengia/core/corrections';
 
-import { corrections } from '../../tables/corrections';
+import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
-import { ownRow } from '../sync/sources';
-import {
-  createCorrection,
-  decideCorrection,
-  forgetCorrections,
-  withdrawCorrection,
-} from './queries';
+import { correctionRecords, createCorrection, decideCorrection } from './queries';
 import { waitingCorrections } from './waiting';
 
 export const correctionsFeature: Feature = {
@@ -17,19 +12,20 @@ export const correctionsFeature: Feature = {
 
     api.write(correctionApi.create, ({ caller, body }) => createCorrection(ctx, caller.id, body));
 
-    api.write(correctionApi.withdraw, ({ caller, params }) => {
-      withdrawCorrection(ctx, caller.id, params.id);
-
-      return {};
-    });
+    api.act(correctionApi.withdraw, ({ caller, params }) =>
+      removeOwn(ctx, correctionRecords, caller.id, params.id),
+    );
 
     api.handle(correctionApi.waiting, ({ query }) =>
       waitingCorrections(ctx, options.publicUrl, query.cursor),
     );
 
-    api.write(correctionApi.decide, ({ params, body }) => decideCorrection(ctx, params.id, body));
+    // A decision that is made again changes nothing, so it is also the answer to a repeat.
+    const decide = ({ params, body }: Received<typeof correctionApi.decide>): Correction =>
+      decideCorrection(ctx, params.id, body);
+
+    api.write(correctionApi.decide, decide, decide);
   },
 
-  records: { correction: ownRow(corrections, corrections.userId, corrections.id) },
-  forget: forgetCorrections,
+  records: [correctionRecords],
 };

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { corrections } from '../../tables/corrections';
-import { authorColumns, users } from '../../tables/members';
+import { authorColumns, isActive, users } from '../../tables/members';
 import { presentRoute, requireRoute } from '../routes/queries';
 
 const CORRECTIONS_A_PAGE = 20;
@@ -25,7 +25,7 @@ export function waitingCorrections(
     .select({ ...getTableColumns(corrections), author: authorColumns })
     .from(corrections)
     .innerJoin(users, eq(users.id, corrections.userId))
-    .where(and(eq(corrections.status, 'open'), pastCursor))
+    .where(and(eq(corrections.status, 'open'), isActive, pastCursor))
     .orderBy(corrections.createdAt, corrections.id)
     .limit(CORRECTIONS_A_PAGE + 1)
     .all()

@@ -1,23 +1,32 @@
 import { favouriteApi } from '@cengia/core/favourites';
 
+import { SyncedRecords } from '../../records/syncedRecords';
 import { favourites } from '../../tables/favourites';
 import type { Feature } from '../feature';
-import { ownRow } from '../sync/sources';
-import { addFavourite, forgetFavourites, removeFavourite } from './queries';
+import { requireRoute } from '../routes/queries';
+
+const favouriteRecords = new SyncedRecords({
+  type: 'favourite',
+  table: favourites,
+  key: ['userId', 'routeId'],
+  owner: 'userId',
+});
 
 export const favouritesFeature: Feature = {
   serve(api) {
     const { ctx } = api;
 
-    api.write(favouriteApi.add, ({ caller, body }) => addFavourite(ctx, caller.id, body.routeId));
+    api.write(favouriteApi.add, ({ caller, body }) => {
+      const routeId = requireRoute(ctx, body.routeId).id;
+      const favourite = { userId: caller.id, routeId, createdAt: ctx.now().toISOString() };
 
-    api.write(favouriteApi.remove, ({ caller, params }) => {
-      removeFavourite(ctx, caller.id, params.routeId);
-
-      return {};
+      return favouriteRecords.find(ctx, favourite) ?? favouriteRecords.insert(ctx, favourite);
     });
+
+    api.act(favouriteApi.remove, ({ caller, params }) =>
+      favouriteRecords.remove(ctx, { userId: caller.id, routeId: params.routeId }),
+    );
   },
 
-  records: { favourite: ownRow(favourites, favourites.userId, favourites.routeId) },
-  forget: forgetFavourites,
+  records: [favouriteRecords],
 };

@@ -2,8 +2,8 @@ import type { GroupExperience } from '@cengia/core/groups';
 import { GRADES } from '@cengia/core/routes';
 
 import type { Context } from '../../context';
+import { memberIdsOf } from '../../tables/groups';
 import { routesClimbedBy } from '../scores/climbed';
-import { memberIdsOf } from './roster';
 
 export function readExperience(ctx: Context, groupId: string): GroupExperience {
   const logbooks = memberIdsOf(ctx, groupId).map((userId) => routesClimbedBy(ctx, userId));

@@ -1,65 +1,53 @@
 import type { Page } from '@cengia/core/api';
 import type { FeedEntry } from '@cengia/core/groups';
+import { oncePer } from '@cengia/core/memo';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
-import { checkIns, notImported } from '../../tables/checkins';
+import { checkIns, isPublicClimb, publicClimbColumns } from '../../tables/checkins';
 import { groupMembers } from '../../tables/groups';
 import { authorColumns, users } from '../../tables/members';
-import { notBlockedBy } from '../blocks/visibility';
-import { inGroup } from './roster';
+import { authorIsShown } from '../blocks/visibility';
 
 const ENTRIES_PER_PAGE = 30;
 
-const sortKey = z.tuple([z.string(), z.string(), z.string(), z.int()]);
-const AFTER_ALL: z.infer<typeof sortKey> = ['9999', '', '', 0];
+const sortKey = z.tuple([z.string(), z.string(), z.int()]);
+const AFTER_ALL: z.infer<typeof sortKey> = ['9999', '', 0];
 
 const given = sql.placeholder;
 
-// The order of the logbooks' index, whose route and row number break ties.
+// The order of the logbooks' index, whose row number breaks ties.
 const row = sql<number>`${checkIns}.rowid`;
-const order = [checkIns.date, checkIns.createdAt, checkIns.routeId, row];
+const order = [checkIns.date, checkIns.createdAt, row];
 const latestFirst = order.map(desc);
-const beforeCursor = sql`${order}
-  < (${given('date')}, ${given('createdAt')}, ${given('routeId')}, ${given('row')})`;
+const beforeCursor = sql`${order} < (${given('date')}, ${given('createdAt')}, ${given('row')})`;
 
 // The page is picked from the index alone, and SQLite leaves each member's logbook as soon as it
 // is too old to make the page. Only the chosen rows are then read.
-const entriesBefore = prepared((db) => {
+const entriesBefore = oncePer((db: Db) => {
   const authors = db
-    .select({ userId: groupMembers.userId })
+    .select({ userId: users.id })
     .from(groupMembers)
-    .where(and(inGroup, notBlockedBy(sql.placeholder('viewerId'), groupMembers.userId)));
+    .innerJoin(users, eq(users.id, groupMembers.userId))
+    .where(and(eq(groupMembers.groupId, given('groupId')), authorIsShown));
 
   const page = db
     .select({ row })
     .from(checkIns)
-    .where(and(inArray(checkIns.userId, authors), notImported, beforeCursor))
+    .where(and(inArray(checkIns.userId, authors), isPublicClimb, beforeCursor))
     .orderBy(...latestFirst)
-    .limit(fixedLimit(ENTRIES_PER_PAGE + 1));
-
-  const { id, userId, routeId, date, rating, conditions, createdAt } = checkIns;
+    .limit(ENTRIES_PER_PAGE + 1);
 
   return db
-    .select({
-      id,
-      userId,
-      routeId,
-      date,
-      rating,
-      conditions,
-      createdAt,
-      row,
-      author: authorColumns,
-    })
+    .select({ ...publicClimbColumns, row, author: authorColumns })
     .from(checkIns)
-    .innerJoin(users, eq(users.id, userId))
+    .innerJoin(users, eq(users.id, checkIns.userId))
     .where(inArray(row, page))
-    .orderBy(...latestFirst);
+    .orderBy(...latestFirst)
+    .prepare();
 });
 
 export function readFeed(
@@ -68,11 +56,8 @@ export function readFeed(
   groupId: string,
   cursor: string | undefined,
 ): Page<FeedEntry> {
-  const [date, createdAt, routeId, lastRow] = readCursor(cursor, sortKey) ?? AFTER_ALL;
-  const mark = { date, createdAt, routeId, row: lastRow };
-  const rows = entriesBefore(ctx.db).all({ groupId, viewerId, ...mark });
+  const [date, createdAt, lastRow] = readCursor(cursor, sortKey) ?? AFTER_ALL;
+  const rows = entriesBefore(ctx.db).all({ groupId, viewerId, date, createdAt, row: lastRow });
 
-  return toPage(rows, ENTRIES_PER_PAGE, (last) =>
-    writeCursor(last.date, last.createdAt, last.routeId, last.row),
-  );
+  return toPage(rows, ENTRIES_PER_PAGE, (last) => writeCursor(last.date, last.createdAt, last.row));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountApi } from '@cengia/core/account';
 import { type Group, groupApi } from '@cengia/core/groups';
 import { listApi, listItemApi } from '@cengia/core/lists';
 import { syncApi } from '@cengia/core/sync';
@@ -10,7 +11,6 @@ import { joinGroup, startGroup } from '../../../../test/support/groups';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 import { notices } from '../../tables/inbox';
-import { forgetGroups } from './leaving';
 
 let server: TestServer;
 let ada: TestMember;
@@ -159,7 +159,7 @@ describe('losing access', () => {
     const carla = server.member('Carla');
     await joinGroup(carla, group);
 
-    expect(await newsFor(carla, () => forgetGroups(server.ctx, ada.id))).toMatchObject({
+    expect(await newsFor(carla, () => ada.call(accountApi.remove, {}))).toMatchObject({
       group: { ownerId: bea.id, memberCount: 2 },
       list: { ownerId: bea.id },
     });

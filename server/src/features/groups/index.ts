@@ -1,12 +1,13 @@
 import { groupApi } from '@cengia/core/groups';
 
+import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
-import { loadGroup, requireGroup } from './access';
 import { readExperience } from './experience';
 import { readFeed } from './feed';
 import { joinGroup, readInvite } from './joining';
-import { forgetGroups, leaveGroup, removeMember } from './leaving';
-import { createGroup, removeGroup, renameGroup, renewInvite } from './queries';
+import { leaveAllGroups, leaveGroup, removeMember } from './leaving';
+import { createGroup, renameGroup, renewInvite } from './queries';
+import { groupRecords, requireGroup } from './records';
 import { membersOf } from './roster';
 
 export const groupsFeature: Feature = {
@@ -40,25 +41,17 @@ export const groupsFeature: Feature = {
 
     api.write(groupApi.renewInvite, ({ caller, params }) => renewInvite(ctx, caller.id, params.id));
 
-    api.write(groupApi.remove, ({ caller, params }) => {
-      removeGroup(ctx, caller.id, params.id);
+    api.act(groupApi.remove, ({ caller, params }) =>
+      removeOwn(ctx, groupRecords, caller.id, params.id),
+    );
 
-      return {};
-    });
+    api.act(groupApi.leave, ({ caller, params }) => leaveGroup(ctx, caller.id, params.id));
 
-    api.write(groupApi.leave, ({ caller, params }) => {
-      leaveGroup(ctx, caller.id, params.id);
-
-      return {};
-    });
-
-    api.write(groupApi.removeMember, ({ caller, params }) => {
-      removeMember(ctx, caller.id, params.id, params.userId);
-
-      return {};
-    });
+    api.act(groupApi.removeMember, ({ caller, params }) =>
+      removeMember(ctx, caller.id, params.id, params.userId),
+    );
   },
 
-  records: { group: loadGroup },
-  forget: forgetGroups,
+  records: [groupRecords],
+  leave: leaveAllGroups,
 };

@@ -1,22 +1,23 @@
 import { type Group, type Invite, MEMBERS_PER_GROUP } from '@cengia/core/groups';
+import { oncePer } from '@cengia/core/memo';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { found, Refusal } from '../../http/refusal';
-import { groupRemovals, groups } from '../../tables/groups';
+import { groupRemovals, groups, memberIdsOf } from '../../tables/groups';
 import { users } from '../../tables/members';
 import { notify } from '../inbox/notify';
-import { requireGroup } from './access';
-import { enrol } from './queries';
-import { memberIdsOf } from './roster';
+import { requireGroup } from './records';
+import { enrol } from './roster';
 
-const groupByCode = prepared((db) =>
+const groupByCode = oncePer((db: Db) =>
   db
     .select({ groupId: groups.id, name: groups.name, ownerName: users.displayName })
     .from(groups)
     .innerJoin(users, eq(users.id, groups.ownerId))
-    .where(eq(groups.inviteCode, sql.placeholder('inviteCode'))),
+    .where(eq(groups.inviteCode, sql.placeholder('inviteCode')))
+    .prepare(),
 );
 
 function wasRemoved(ctx: Context, groupId: string, userId: string): boolean {

@@ -1,36 +1,58 @@
-import type { GroupMember } from '@cengia/core/groups';
-import { and, eq, sql } from 'drizzle-orm';
+import { type GroupMember, GROUPS_PER_MEMBER } from '@cengia/core/groups';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { groupMembers } from '../../tables/groups';
+import { found, Refusal } from '../../http/refusal';
+import { groupMembers, longestStandingFirst, memberIdsOf } from '../../tables/groups';
 import { authorColumns, users } from '../../tables/members';
+import { touchWholeList } from '../lists/records';
+import { groupRecords } from './records';
 
-export const inGroup = eq(groupMembers.groupId, sql.placeholder('groupId'));
-export const isMembership = and(inGroup, eq(groupMembers.userId, sql.placeholder('userId')));
+export function membership(groupId: string, userId: string): SQL | undefined {
+  return and(eq(groupMembers.groupId, groupId), eq(groupMembers.userId, userId));
+}
 
-const membership = prepared((db) =>
-  db.select({ userId: groupMembers.userId }).from(groupMembers).where(isMembership),
-);
-
-const roster = prepared((db) =>
-  db
+export function membersOf(ctx: Context, groupId: string): GroupMember[] {
+  return ctx.db
     .select({ ...authorColumns, role: groupMembers.role, joinedAt: groupMembers.joinedAt })
     .from(groupMembers)
     .innerJoin(users, eq(users.id, groupMembers.userId))
-    .where(inGroup)
-    .orderBy(groupMembers.joinedAt, sql`${groupMembers}.rowid`),
-);
-
-export function isMember(ctx: Context, groupId: string, userId: string): boolean {
-  return membership(ctx.db).get({ groupId, userId }) !== undefined;
+    .where(eq(groupMembers.groupId, groupId))
+    .orderBy(...longestStandingFirst)
+    .all();
 }
 
-/** Longest-standing first. */
-export function membersOf(ctx: Context, groupId: string): GroupMember[] {
-  return roster(ctx.db).all({ groupId });
+export function groupIdsOf(ctx: Context, userId: string): string[] {
+  const rows = ctx.db.select().from(groupMembers).where(eq(groupMembers.userId, userId)).all();
+
+  return rows.map(({ groupId }) => groupId);
 }
 
-export function memberIdsOf(ctx: Context, groupId: string): string[] {
-  return membersOf(ctx, groupId).map(({ id }) => id);
+/** Whoever came or went gains or loses the group and its list. The rest see a new head count. */
+function touchForRoster(ctx: Context, id: string, userId: string): void {
+  const concerned = new Set([...memberIdsOf(ctx, id), userId]);
+
+  groupRecords.touch(ctx, found(groupRecords.find(ctx, { id })), [...concerned]);
+  touchWholeList(ctx, id, userId);
+}
+
+export function enrol(
+  ctx: Context,
+  groupId: string,
+  userId: string,
+  role: GroupMember['role'],
+): void {
+  if (groupIdsOf(ctx, userId).length >= GROUPS_PER_MEMBER) {
+    throw new Refusal(409, 'too_many_groups', `You can be in at most ${GROUPS_PER_MEMBER} groups`);
+  }
+
+  const joinedAt = ctx.now().toISOString();
+
+  ctx.db.insert(groupMembers).values({ groupId, userId, role, joinedAt }).run();
+  touchForRoster(ctx, groupId, userId);
+}
+
+export function dropMember(ctx: Context, groupId: string, userId: string): void {
+  ctx.db.delete(groupMembers).where(membership(groupId, userId)).run();
+  touchForRoster(ctx, groupId, userId);
 }

@@ -1,9 +1,9 @@
+import { oncePer } from '@cengia/core/memo';
 import { and, eq, gt, isNull, max, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { runningRewrite } from '../../db/rewrite';
-import { inTransaction } from '../../db/transaction';
+import type { Db } from '../../db/open';
+import { ifWritable } from '../../db/transaction';
 import { favourites } from '../../tables/favourites';
 import { groupMembers } from '../../tables/groups';
 import { closures } from '../../tables/inbox';
@@ -11,12 +11,13 @@ import { listItems, lists } from '../../tables/lists';
 import { users } from '../../tables/members';
 import { addNotice } from './notify';
 
-const unheardClosures = prepared((db) =>
+const unheardClosures = oncePer((db: Db) =>
   db
     .select({ routeId: closures.routeId, createdAt: closures.createdAt })
     .from(users)
     .innerJoin(closures, gt(closures.number, users.closuresHeard))
-    .where(eq(users.id, sql.placeholder('userId'))),
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare(),
 );
 
 /** The routes among a member's favourites, their lists and their groups' lists. */
@@ -65,9 +66,9 @@ export function announceClosure(ctx: Context, routeId: string): void {
 /** Tells a member which of the routes that they plan have closed since they last synced. */
 export function catchUpClosures(ctx: Context, userId: string): void {
   const { db } = ctx;
-  if (runningRewrite(db) || !unheardClosures(db).get({ userId })) return;
+  if (!unheardClosures(db).get({ userId })) return;
 
-  inTransaction(db, () => {
+  ifWritable(db, () => {
     const planned = routesPlannedBy(ctx, userId);
 
     for (const { routeId, createdAt } of unheardClosures(db).all({ userId })) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountApi } from '@cengia/core/account';
 import { blockApi } from '@cengia/core/blocks';
 import { inboxApi, type Notice } from '@cengia/core/inbox';
 import { addDays } from 'date-fns/addDays';
@@ -11,6 +12,7 @@ import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 import { favourites } from '../../tables/favourites';
 import { groupMembers, groups } from '../../tables/groups';
+import { notices } from '../../tables/inbox';
 import { listItems, lists } from '../../tables/lists';
 import { editRoute } from '../routes/facts';
 import { inboxFeature } from '.';
@@ -77,9 +79,9 @@ describe('the inbox', () => {
     notify(server.ctx, ada.id, LIKE, bea.id);
     notify(server.ctx, bea.id, LIKE, ada.id);
 
-    inboxFeature.forget?.(server.ctx, bea.id);
+    await bea.call(accountApi.remove, {});
 
-    expect([await inboxOf(ada), await inboxOf(bea)]).toEqual([[], []]);
+    expect(server.ctx.db.select().from(notices).all()).toEqual([]);
   });
 
   it.each([
@@ -89,7 +91,7 @@ describe('the inbox', () => {
     notify(server.ctx, ada.id, LIKE, bea.id);
 
     server.setTime(later);
-    inboxFeature.tidy?.(server.ctx, []);
+    await inboxFeature.tidy?.(server.ctx, []);
 
     expect(await inboxOf(server.member('Ada'))).toHaveLength(held);
   });

@@ -1,18 +1,16 @@
 import { inboxApi } from '@cengia/core/inbox';
 
+import { inSteps } from '../../db/transaction';
 import type { Feature } from '../feature';
-import { clearOldNotices, forgetNotices, markRead, noticeSource } from './queries';
+import { catchUpClosures } from './closures';
+import { clearOldNotices, markRead, noticeRecords } from './queries';
 
 export const inboxFeature: Feature = {
   serve(api) {
-    api.write(inboxApi.markRead, ({ caller, body }) => {
-      markRead(api.ctx, caller.id, body.ids);
-
-      return {};
-    });
+    api.act(inboxApi.markRead, ({ caller, body }) => markRead(api.ctx, caller.id, body.ids));
   },
 
-  records: { notice: noticeSource },
-  forget: forgetNotices,
-  tidy: clearOldNotices,
+  records: [noticeRecords],
+  catchUp: catchUpClosures,
+  tidy: (ctx) => inSteps(ctx.db, clearOldNotices(ctx)),
 };

@@ -6,7 +6,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { blocks } from '../../tables/blocks';
 import { notices } from '../../tables/inbox';
-import { markChanged } from '../sync/changes';
+import { noticeRecords } from './queries';
 
 function hasBlocked(ctx: Context, userId: string, actorId: string): boolean {
   const block = and(eq(blocks.userId, userId), eq(blocks.blockedId, actorId));
@@ -28,13 +28,7 @@ function isRepeatedLike(ctx: Context, userId: string, news: News, actorId: strin
 }
 
 export function addNotice(ctx: Context, notice: Omit<typeof notices.$inferInsert, 'id'>): void {
-  const id = randomUUID();
-
-  ctx.db
-    .insert(notices)
-    .values({ id, ...notice })
-    .run();
-  markChanged(ctx, notice.userId, 'notice', id);
+  noticeRecords.insert(ctx, { id: randomUUID(), ...notice });
 }
 
 /** Puts news in a member's inbox. `actorId` is the member who did it, where one did. */

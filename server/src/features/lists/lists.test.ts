@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountApi } from '@cengia/core/account';
 import { bundledRoutes } from '@cengia/core/catalogue';
 import {
   type List,
@@ -17,7 +18,7 @@ import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 import { inTransaction } from '../../db/transaction';
 import { addItem } from './items';
-import { createList, forgetLists } from './queries';
+import { createList } from './queries';
 
 const SOSAT = 'it-sosat';
 const PRIVATE = { status: 403, message: 'This list is private' };
@@ -142,8 +143,8 @@ describe('lists', () => {
     const { items } = await ada.call(syncApi.pull, { query: {} });
 
     expect(items.filter(({ type }) => type.startsWith('list'))).toMatchObject([
-      { type: 'list', record: null },
       { type: 'listItem', record: null },
+      { type: 'list', record: null },
     ]);
     await expect(
       ada.call(listApi.create, { body: { id: params.id, name: params.name } }),
@@ -153,7 +154,7 @@ describe('lists', () => {
 
   it("ends a shared list with its owner's account", async () => {
     await ada.call(listApi.edit, { params, body: { shared: true } });
-    forgetLists(server.ctx, ada.id);
+    await ada.call(accountApi.remove, {});
 
     await expect(server.guest(listApi.get, { params })).rejects.toMatchObject(NOT_FOUND);
   });

@@ -8,31 +8,28 @@ import {
   repositioned,
   sortListItems,
 } from '@cengia/core/lists';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { oncePer } from '@cengia/core/memo';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { found, Refusal } from '../../http/refusal';
-import { lists } from '../../tables/lists';
-import { authorColumns, users } from '../../tables/members';
-import { itemsOf } from './items';
-import { isKeeper, keptList } from './keepers';
-import { eraseList, insertList, updateList } from './storage';
+import { madeBefore, removeOwn } from '../../records/ownership';
+import { lists, personalListsOf } from '../../tables/lists';
+import { authorColumns, isActiveMember, users } from '../../tables/members';
+import { itemsOf, listRecords } from './records';
 
-const listWithOwner = prepared((db) =>
+const listWithOwner = oncePer((db: Db) =>
   db
     .select({ list: lists, owner: authorColumns })
     .from(lists)
     .innerJoin(users, eq(users.id, lists.ownerId))
-    .where(eq(lists.id, sql.placeholder('id'))),
+    .where(eq(lists.id, sql.placeholder('id')))
+    .prepare(),
 );
 
 function personalLists(ctx: Context, userId: string): List[] {
-  return ctx.db
-    .select()
-    .from(lists)
-    .where(and(eq(lists.ownerId, userId), isNull(lists.groupId)))
-    .all();
+  return ctx.db.select().from(lists).where(personalListsOf(userId)).all();
 }
 
 function belongsToGroup(): Refusal {
@@ -43,14 +40,16 @@ function belongsToGroup(): Refusal {
 export function readList(ctx: Context, viewerId: string | null, id: string): ListWithItems {
   const { list, owner } = found(listWithOwner(ctx.db).get({ id }));
 
-  const readable = list.shared || (viewerId !== null && isKeeper(list, viewerId, ctx));
-  if (!readable) throw new Refusal(403, 'list_private', 'This list is private');
+  const isKept = viewerId !== null && listRecords.isHeldBy(ctx, list, viewerId);
+  const isPublic = list.shared && isActiveMember(ctx, owner.id);
+
+  if (!isKept && !isPublic) throw new Refusal(403, 'list_private', 'This list is private');
 
   return { ...list, owner, items: sortListItems(itemsOf(ctx, id)) };
 }
 
 export function createList(ctx: Context, ownerId: string, input: NewList): List {
-  const existing = keptList.beforeCreate(ctx, ownerId, input.id);
+  const existing = madeBefore(ctx, listRecords, ownerId, input.id);
   if (existing) return existing;
 
   const siblings = personalLists(ctx, ownerId);
@@ -59,29 +58,26 @@ export function createList(ctx: Context, ownerId: string, input: NewList): List 
   }
 
   const position = input.position ?? nextPosition(siblings);
+  const createdAt = ctx.now().toISOString();
 
-  return insertList(ctx, { ...input, ownerId, groupId: null, position });
+  return listRecords.insert(ctx, { ...input, ownerId, position, createdAt });
 }
 
 export function editList(ctx: Context, list: List, changes: ListChanges): List {
   if (list.groupId && (changes.name !== undefined || changes.shared)) throw belongsToGroup();
 
-  return updateList(ctx, list.id, changes);
+  return listRecords.update(ctx, list, changes);
 }
 
 export function reorderLists(ctx: Context, userId: string, ids: string[]): void {
   const moved = repositioned(personalLists(ctx, userId), ({ id }) => id, ids);
 
-  for (const { id, position } of moved) updateList(ctx, id, { position });
+  for (const { id, position } of moved) listRecords.update(ctx, { id }, { position });
 }
 
 export function removeList(ctx: Context, userId: string, id: string): void {
-  const list = keptList.beforeRemove(ctx, userId, id);
-
+  const list = listRecords.read(ctx, userId, id);
   if (list?.groupId) throw belongsToGroup();
-  if (list) eraseList(ctx, id);
-}
 
-export function forgetLists(ctx: Context, userId: string): void {
-  for (const { id } of personalLists(ctx, userId)) eraseList(ctx, id);
+  removeOwn(ctx, listRecords, userId, id);
 }

@@ -1,7 +1,7 @@
 import { meApi } from '@cengia/core/members';
 
 import type { Feature } from '../feature';
-import { changeMember, loadMe, readMe } from './queries';
+import { changeMember, loadMe, meRecords } from './queries';
 
 export const membersFeature: Feature = {
   serve(api) {
@@ -16,5 +16,5 @@ export const membersFeature: Feature = {
     });
   },
 
-  records: { me: readMe },
+  records: [meRecords],
 };

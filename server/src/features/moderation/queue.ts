@@ -8,11 +8,13 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { authorColumns, users } from '../../tables/members';
+import { authorColumns, isInactive, users } from '../../tables/members';
+import { photos } from '../../tables/photos';
 import { reports, reportsOn } from '../../tables/reports';
 import { reviews } from '../../tables/reviews';
-import { countOpenReports } from '../reports/queries';
-import { findTarget, type Target } from '../reports/targets';
+import { tips } from '../../tables/tips';
+import { countOpenReports } from './reporting';
+import { findTarget, type Target } from './targets';
 
 const ITEMS_A_PAGE = 20;
 const REASONS_SHOWN = 10;
@@ -37,6 +39,14 @@ function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[]
     eq(reviews.deleted, true),
   );
 
+  const bySuspendedAuthor = [photos, reviews, tips].map((posts) =>
+    db
+      .select({ id: posts.id })
+      .from(posts)
+      .innerJoin(users, eq(users.id, posts.userId))
+      .where(and(eq(posts.id, reports.targetId), isInactive)),
+  );
+
   return db
     .select()
     .from(reports)
@@ -46,6 +56,7 @@ function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[]
         sql`${place} > (${createdAt}, ${id})`,
         notExists(db.select().from(other).where(earlier)),
         notExists(db.select().from(reviews).where(deletedReview)),
+        ...bySuspendedAuthor.map(notExists),
       ),
     )
     .orderBy(reports.createdAt, reports.id)

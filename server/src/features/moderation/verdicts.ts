@@ -3,9 +3,9 @@ import type { Verdict } from '@cengia/core/moderation';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../http/refusal';
 import { reports, reportsOn } from '../../tables/reports';
-import { countOpenReports } from '../reports/queries';
-import { findTarget, hideTarget, restoreTarget } from '../reports/targets';
-import { markChanged } from '../sync/changes';
+import { reportRecords } from '../posts/reports';
+import { countOpenReports } from './reporting';
+import { findTarget, hideTarget, restoreTarget } from './targets';
 
 /** Closes all of an item's reports. A later verdict replaces an earlier one. */
 export function applyVerdict(ctx: Context, verdict: Verdict): void {
@@ -16,8 +16,9 @@ export function applyVerdict(ctx: Context, verdict: Verdict): void {
     throw new Refusal(409, 'already_decided', 'These reports have already been decided');
   }
 
-  const closed = ctx.db.update(reports).set({ status }).where(reportsOn(verdict)).returning().all();
-  for (const { id, reporterId } of closed) markChanged(ctx, reporterId, 'report', id);
+  for (const report of ctx.db.select().from(reports).where(reportsOn(verdict)).all()) {
+    reportRecords.update(ctx, report, { status });
+  }
 
   if (verdict.action === 'hide') hideTarget(ctx, target);
   else restoreTarget(ctx, target);

@@ -6,6 +6,7 @@ import type { photoApi } from '@cengia/core/photos';
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
 import { found, notFound } from '../../http/refusal';
+import { isActiveMember } from '../../tables/members';
 import { photoByMedia } from './queries';
 import { mediaFile } from './storage';
 
@@ -13,10 +14,11 @@ export async function servePhoto(
   ctx: Context,
   { caller, params, query, response }: Call<typeof photoApi.file>,
 ): Promise<Readable> {
-  const { mediaId, status } = found(photoByMedia(ctx, params.mediaId));
-
+  const { mediaId, status, userId } = found(photoByMedia(ctx, params.mediaId));
   const isUnderReview = status === 'hidden' && caller?.role === 'moderator';
+
   if (status !== 'visible' && !isUnderReview) throw notFound();
+  if (!isActiveMember(ctx, userId)) throw notFound();
 
   const file = await open(mediaFile(ctx, query.size, mediaId));
 

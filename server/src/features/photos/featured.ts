@@ -1,60 +1,63 @@
+import { oncePer } from '@cengia/core/memo';
 import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
-import { runningRewrite } from '../../db/rewrite';
-import { inTransaction } from '../../db/transaction';
+import type { Db } from '../../db/open';
+import { ifWritable, inTransaction, type Steps } from '../../db/transaction';
+import { isActive, users } from '../../tables/members';
 import { hasRecentLikes, isRecentLike, photoLikes, photos } from '../../tables/photos';
+import { likeRecords } from './records';
 
 const FEATURED_COUNT = 3;
 const FEATURED_DAYS = 90;
+const LIKES_AGED_AT_ONCE = 100;
 
 const hasAged = and(isRecentLike, lt(photoLikes.createdAt, sql.placeholder('since')));
 
-const agedLikes = prepared((db) =>
-  db.select({ photoId: photoLikes.photoId }).from(photoLikes).where(hasAged),
+const agedLikes = oncePer((db: Db) =>
+  db.select().from(photoLikes).where(hasAged).limit(LIKES_AGED_AT_ONCE).prepare(),
 );
 
-const markAged = prepared((db) => db.update(photoLikes).set({ recent: false }).where(hasAged));
-
-const dropRecentLike = prepared((db) =>
-  db
-    .update(photos)
-    .set({ recentLikeCount: sql`${photos.recentLikeCount} - 1` })
-    .where(eq(photos.id, sql.placeholder('photoId'))),
-);
-
-const mostLikedOfLate = prepared((db) =>
+const mostLikedOfLate = oncePer((db: Db) =>
   db
     .select({ id: photos.id })
     .from(photos)
+    .innerJoin(users, eq(users.id, photos.userId))
     .where(
       and(
         eq(photos.status, 'visible'),
         eq(photos.routeId, sql.placeholder('routeId')),
         hasRecentLikes,
+        isActive,
       ),
     )
     .orderBy(desc(photos.recentLikeCount), photos.createdAt, photos.id)
-    .limit(fixedLimit(FEATURED_COUNT)),
+    .limit(FEATURED_COUNT)
+    .prepare(),
 );
 
-/** Takes the likes that have grown too old out of their photos' counts. Mostly there are none. */
-function ageLikes({ db, now }: Context): void {
-  const since = subHours(now(), FEATURED_DAYS * 24).toISOString();
-  if (!agedLikes(db).get({ since })) return;
+/** Takes some likes that have grown too old out of their photos' counts. Mostly there are none. */
+function ageLikes(ctx: Context, write: typeof ifWritable): number {
+  const since = subHours(ctx.now(), FEATURED_DAYS * 24).toISOString();
+  const likes = agedLikes(ctx.db).all({ since });
+  if (likes.length === 0) return 0;
 
-  inTransaction(db, () => {
-    for (const like of agedLikes(db).all({ since })) dropRecentLike(db).run(like);
-    markAged(db).run({ since });
+  write(ctx.db, () => {
+    for (const like of likes) likeRecords.update(ctx, like, { recent: false });
   });
+
+  return likes.length;
+}
+
+/** For housekeeping, so that a gallery finds at most an hour's likes left to age. */
+export function* ageAllLikes(ctx: Context): Steps {
+  while (ageLikes(ctx, inTransaction) > 0) yield;
 }
 
 /** The visible photos of a route that were liked most of late. Each has at least one such like. */
 export function featuredPhotoIds(ctx: Context, routeId: string): string[] {
-  if (!runningRewrite(ctx.db)) ageLikes(ctx);
+  ageLikes(ctx, ifWritable);
 
   return mostLikedOfLate(ctx.db)
     .all({ routeId })

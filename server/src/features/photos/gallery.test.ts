@@ -7,7 +7,7 @@ import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
 import { notices } from '../../tables/inbox';
-import { setPhotoHidden } from './visibility';
+import { photoRecords } from './records';
 
 const NEW_YEAR = Date.parse('2026-01-01T00:00:00Z');
 const HOUR_MS = 3_600_000;
@@ -80,7 +80,7 @@ it('features the three oldest of a tie, and passes on the place of a hidden one'
   }
 
   expect(await featured()).toEqual(ids.slice(0, 3));
-  setPhotoHidden(server.ctx, ids[0], true);
+  photoRecords.update(server.ctx, { id: ids[0] }, { status: 'hidden' });
   expect(await featured()).toEqual(ids.slice(1));
 });
 

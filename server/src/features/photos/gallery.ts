@@ -1,15 +1,15 @@
 import { type Page, PAGE_SIZE } from '@cengia/core/api';
+import { oncePer } from '@cengia/core/memo';
 import type { GalleryPhoto, SharedPhoto } from '@cengia/core/photos';
-import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { authorColumns, users } from '../../tables/members';
 import { photoLikes, photos } from '../../tables/photos';
-import { notBlockedBy } from '../blocks/visibility';
+import { authorIsShown } from '../blocks/visibility';
 import { requireRoute } from '../routes/queries';
 import { featuredPhotoIds } from './featured';
 
@@ -19,7 +19,11 @@ interface Reader {
   cursor?: string;
 }
 
-type Listing = (ctx: Context, values: object, featuredIds?: string[]) => GalleryPhoto[];
+type Listing = (
+  ctx: Context,
+  values: Record<string, unknown>,
+  featuredIds?: string[],
+) => GalleryPhoto[];
 
 const galleryKey = z.tuple([z.number(), z.string(), z.string()]);
 const memberKey = z.tuple([z.string(), z.string()]);
@@ -33,32 +37,24 @@ const viewerLikes = sql<number>`exists (
   select 1 from ${photoLikes} where photo_id = ${photos.id} and user_id = ${viewer}
 )`;
 
-const { recentLikeCount, ...photoColumns } = getTableColumns(photos);
-
-/** In place, since copying each row would take as long as reading it. */
-function withFlags(
-  row: Omit<SharedPhoto, 'liked'>,
-  liked: boolean,
-  featured: boolean,
-): GalleryPhoto {
-  return Object.assign(row, { liked, featured });
-}
-
 function listing(filters: SQL[], order: SQL[]): Listing {
-  const query = prepared((db) =>
+  const query = oncePer((db: Db) =>
     db
-      .select({ ...photoColumns, author: authorColumns, liked: viewerLikes })
+      .select({ photo: photos, author: authorColumns, liked: viewerLikes })
       .from(photos)
       .innerJoin(users, eq(users.id, photos.userId))
-      .where(and(eq(photos.status, 'visible'), notBlockedBy(viewer, photos.userId), ...filters))
+      .where(and(eq(photos.status, 'visible'), authorIsShown, ...filters))
       .orderBy(...order)
-      .limit(fixedLimit(PAGE_SIZE + 1)),
+      .limit(PAGE_SIZE + 1)
+      .prepare(),
   );
 
   return (ctx, values, featuredIds = []) =>
     query(ctx.db)
       .all(values)
-      .map((row) => withFlags(row, row.liked === 1, featuredIds.includes(row.id)));
+      .map(({ photo, author, liked }) => {
+        return { author, liked: liked === 1, featured: featuredIds.includes(photo.id), ...photo };
+      });
 }
 
 const byLikes = listing(

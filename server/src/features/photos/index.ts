@@ -1,14 +1,18 @@
 import { photoApi } from '@cengia/core/photos';
 import multipart from '@fastify/multipart';
+import { eq } from 'drizzle-orm';
 
-import { photoLikes, photos } from '../../tables/photos';
+import { inSteps } from '../../db/transaction';
+import { removeOwn } from '../../records/ownership';
+import { photoQuotas } from '../../tables/photos';
 import type { Feature } from '../feature';
-import { ownRow } from '../sync/sources';
 import { servePhoto } from './download';
+import { ageAllLikes } from './featured';
 import { galleryOf, photosOf } from './gallery';
-import { likePhoto, unlikePhoto } from './likes';
+import { likePhoto } from './likes';
 import { PhotoProcessor } from './processor';
-import { forgetPhotos, removePhoto, sweepAbandoned, sweepDiscarded } from './removal';
+import { likeRecords, photoRecords } from './records';
+import { sweepAbandoned, sweepMedia } from './removal';
 import { makeMediaFolders } from './storage';
 import { receivePhoto } from './upload';
 
@@ -31,22 +35,21 @@ export const photosFeature: Feature = {
 
     api.handle(photoApi.file, (call) => servePhoto(ctx, call));
 
-    api.handle(photoApi.remove, ({ caller, params, commit }) => {
+    api.handle(photoApi.remove, async ({ caller, params, commit }) => {
       const done = commit(() => {
-        removePhoto(ctx, caller.id, params.id);
+        removeOwn(ctx, photoRecords, caller.id, params.id);
 
         return {};
       });
-      sweepDiscarded(ctx);
+
+      await sweepMedia(ctx);
 
       return done;
     });
 
-    api.write(photoApi.setLike, ({ caller, params, body }) => {
+    api.act(photoApi.setLike, ({ caller, params, body }) => {
       if (body.liked) likePhoto(ctx, caller.id, params.id);
-      else unlikePhoto(ctx, caller.id, params.id);
-
-      return {};
+      else likeRecords.remove(ctx, { userId: caller.id, photoId: params.id });
     });
 
     api.handle(photoApi.gallery, ({ caller, params, query }) =>
@@ -58,14 +61,15 @@ export const photosFeature: Feature = {
     );
   },
 
-  records: {
-    photo: ownRow(photos, photos.userId, photos.id),
-    photoLike: ownRow(photoLikes, photoLikes.userId, photoLikes.photoId),
-  },
-  forget: forgetPhotos,
+  records: [photoRecords, likeRecords],
 
-  tidy(ctx) {
-    sweepDiscarded(ctx);
+  forget(ctx, userId) {
+    ctx.db.delete(photoQuotas).where(eq(photoQuotas.userId, userId)).run();
+  },
+
+  async tidy(ctx) {
+    await inSteps(ctx.db, ageAllLikes(ctx));
+    await sweepMedia(ctx);
     sweepAbandoned(ctx);
   },
 };

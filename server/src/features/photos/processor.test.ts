@@ -10,9 +10,8 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { aPicture, photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
-import { photoById } from './queries';
+import { photoRecords } from './records';
 import { mediaFile, removeMedia } from './storage';
-import { changeStatus } from './visibility';
 
 const SAMPLES_DIR = process.env.SAMPLES_DIR ?? '';
 
@@ -85,7 +84,7 @@ it('marks a file that was cut short as failed, and goes on to the next', async (
   const cut = await processed(whole.subarray(0, whole.length / 2));
   await processed(whole);
 
-  expect(photoById(server.ctx, cut.id)).toMatchObject({ status: 'failed' });
+  expect(photoRecords.find(server.ctx, cut)).toMatchObject({ status: 'failed' });
   expect(await server.member('Ada').call(meApi.get, {})).toMatchObject({ reputation: 3 });
 });
 
@@ -93,7 +92,7 @@ describe('a photo that is pending at start', () => {
   it('is processed from the file that was received', async () => {
     const bytes = await aPicture().toBuffer();
     const photo = await processed(bytes);
-    changeStatus(server.ctx, photo.id, 'visible', 'pending');
+    photoRecords.update(server.ctx, photo, { status: 'pending' });
     removeMedia(server.ctx, photo.mediaId);
     writeFileSync(mediaFile(server.ctx, 'received', photo.mediaId), bytes);
 
@@ -106,12 +105,12 @@ describe('a photo that is pending at start', () => {
 
   it('is shown when a backup has only its finished files', async () => {
     const { id } = await processed(await aPicture().toBuffer());
-    changeStatus(server.ctx, id, 'visible', 'pending');
+    photoRecords.update(server.ctx, { id }, { status: 'pending' });
 
     await restart();
 
     await expect
-      .poll(() => photoById(server.ctx, id), { timeout: 30_000 })
+      .poll(() => photoRecords.find(server.ctx, { id }), { timeout: 30_000 })
       .toMatchObject({ status: 'visible' });
   });
 });

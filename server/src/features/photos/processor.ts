@@ -11,8 +11,8 @@ import { writeDurably } from '../../disk';
 import { photos } from '../../tables/photos';
 import { renderImage } from './images';
 import { photoByMedia } from './queries';
+import { photoRecords } from './records';
 import { mediaFile, removeMedia } from './storage';
-import { changeStatus } from './visibility';
 
 const RETRY_MS = 60_000;
 
@@ -66,7 +66,7 @@ export class PhotoProcessor {
     const deletedMeanwhile = !photoByMedia(ctx, photo.mediaId);
     if (deletedMeanwhile) return removeMedia(ctx, photo.mediaId);
 
-    inTransaction(ctx.db, () => changeStatus(ctx, photo.id, 'pending', status));
+    inTransaction(ctx.db, () => photoRecords.update(ctx, photo, { status }));
     await rm(mediaFile(ctx, 'received', photo.mediaId), { force: true });
   }
 

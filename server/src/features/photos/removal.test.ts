@@ -1,6 +1,7 @@
 import { readdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { accountApi } from '@cengia/core/account';
 import { meApi } from '@cengia/core/members';
 import { mediaPath, type Photo, photoApi } from '@cengia/core/photos';
 import { syncApi } from '@cengia/core/sync';
@@ -11,8 +12,8 @@ import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 import { discardedMedia, photoLikes, photoQuotas, photos } from '../../tables/photos';
 import { photosFeature } from '.';
+import { photoRecords } from './records';
 import { mediaFile } from './storage';
-import { setPhotoHidden } from './visibility';
 
 const LIKE = { liked: true };
 
@@ -43,14 +44,14 @@ function mediaOnDisk(): string[] {
 }
 
 it('serves a hidden photo to moderators only, and takes its points until it is shown', async () => {
-  setPhotoHidden(server.ctx, photo.id, true);
+  photoRecords.update(server.ctx, photo, { status: 'hidden' });
 
   expect(await fileStatus()).toBe(404);
   expect(await fileStatus(ada)).toBe(404);
   expect(await fileStatus(server.member('Mo', 'moderator'))).toBe(200);
   expect(await ada.call(meApi.get, {})).toMatchObject({ reputation: 0 });
 
-  setPhotoHidden(server.ctx, photo.id, false);
+  photoRecords.update(server.ctx, photo, { status: 'visible' });
 
   expect(await fileStatus()).toBe(200);
   expect(await ada.call(meApi.get, {})).toMatchObject({ reputation: 3 });
@@ -89,10 +90,10 @@ it('keeps no row or file of a member who is forgotten', async () => {
   await ada.call(photoApi.setLike, { params: other, body: LIKE });
   await bea.call(photoApi.setLike, { params: photo, body: LIKE });
 
-  photosFeature.forget?.(ctx, ada.id);
+  await ada.call(accountApi.remove, {});
   expect(await fileStatus()).toBe(404);
 
-  photosFeature.tidy?.(ctx, []);
+  await photosFeature.tidy?.(ctx, []);
   expect(mediaOnDisk()).toEqual([other.mediaId]);
   expect(ctx.db.select().from(photos).all()).toMatchObject([{ id: other.id, likeCount: 0 }]);
   expect(ctx.db.select().from(photoQuotas).all()).toMatchObject([{ userId: bea.id }]);
@@ -100,13 +101,13 @@ it('keeps no row or file of a member who is forgotten', async () => {
   expect(ctx.db.select().from(discardedMedia).all()).toEqual([]);
 });
 
-it('clears an upload that a crash left behind, and spares one that is still arriving', () => {
+it('clears an upload that a crash left behind, and spares one that is still arriving', async () => {
   const path = (name: string): string => mediaFile(server.ctx, 'received', name);
   writeFileSync(path('arriving'), '');
   writeFileSync(path('abandoned'), '');
   utimesSync(path('abandoned'), 0, 0);
 
-  photosFeature.tidy?.(server.ctx, []);
+  await photosFeature.tidy?.(server.ctx, []);
 
   expect(mediaOnDisk().sort()).toEqual(['arriving', photo.mediaId].sort());
 });

@@ -11,15 +11,14 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
 import { notAllowed, Refusal } from '../../http/refusal';
+import { madeBefore } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { photoQuotas, photos } from '../../tables/photos';
-import { recheckAccess } from '../auth/callers';
 import { requireRoute } from '../routes/queries';
 import { romeDay } from '../scores/periods';
-import { markChanged } from '../sync/changes';
 import { receiveForm } from './form';
 import { inspectImage } from './images';
-import { ownPhoto } from './queries';
+import { photoRecords } from './records';
 import { mediaFile, removeMedia } from './storage';
 
 function spendQuota(ctx: Context, { userId, createdAt }: Photo): void {
@@ -60,17 +59,14 @@ function checkInToJoin(ctx: Context, { checkInId, userId, routeId }: Photo): str
 }
 
 function createPhoto(ctx: Context, sent: Photo): Photo {
-  const existing = ownPhoto.beforeCreate(ctx, sent.userId, sent.id);
+  const existing = madeBefore(ctx, photoRecords, sent.userId, sent.id);
   if (existing) return existing;
 
   requireRoute(ctx, sent.routeId);
   const photo = { ...sent, checkInId: checkInToJoin(ctx, sent) };
   spendQuota(ctx, photo);
 
-  ctx.db.insert(photos).values(photo).run();
-  markChanged(ctx, photo.userId, 'photo', photo.id);
-
-  return photo;
+  return photoRecords.insert(ctx, photo);
 }
 
 /** The file is on the disk before its row, so a photo that was acknowledged is never lost. */
@@ -85,9 +81,6 @@ export async function receivePhoto(
   try {
     const { id = randomUUID(), routeId, checkInId = null } = await receiveForm(request, path);
     const size = await inspectImage(path);
-
-    // An upload can take minutes, in which the account may have been deleted.
-    recheckAccess(ctx, request.headers.authorization, 'member');
 
     photo = commit(() =>
       createPhoto(ctx, {

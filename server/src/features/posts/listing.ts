@@ -1,16 +1,16 @@
 import type { Page } from '@cengia/core/api';
 import type { Author } from '@cengia/core/members';
+import { oncePer } from '@cengia/core/memo';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { authorColumns, users } from '../../tables/members';
 import type { reviews } from '../../tables/reviews';
 import type { tips } from '../../tables/tips';
-import { notBlockedBy } from '../blocks/visibility';
+import { authorIsShown } from '../blocks/visibility';
 import { requireRoute } from '../routes/queries';
 
 const POSTS_A_PAGE = 20;
@@ -33,7 +33,7 @@ export function listingOf<Table extends PostTable>(table: Table): Listing<Table[
   const posts: PostTable = table;
   const before = sql`(${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
 
-  const newest = prepared((db) =>
+  const newest = oncePer((db: Db) =>
     db
       .select({ post: posts, author: authorColumns })
       .from(posts)
@@ -43,11 +43,12 @@ export function listingOf<Table extends PostTable>(table: Table): Listing<Table[
           eq(posts.routeId, sql.placeholder('routeId')),
           eq(posts.status, 'visible'),
           sql`(${posts.createdAt}, ${posts.id}) < ${before}`,
-          notBlockedBy(sql.placeholder('viewerId'), posts.userId),
+          authorIsShown,
         ),
       )
       .orderBy(desc(posts.createdAt), desc(posts.id))
-      .limit(fixedLimit(POSTS_A_PAGE + 1)),
+      .limit(POSTS_A_PAGE + 1)
+      .prepare(),
   );
 
   return (ctx, { params, query, caller }) => {

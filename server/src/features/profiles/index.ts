@@ -1,7 +1,7 @@
 import { profileApi } from '@cengia/core/profiles';
 
 import type { Feature } from '../feature';
-import { loadProfile, requireMember } from './queries';
+import { loadProfile } from './queries';
 import { loadTimeline } from './timeline';
 
 export const profilesFeature: Feature = {
@@ -11,7 +11,7 @@ export const profilesFeature: Feature = {
     api.handle(profileApi.get, ({ params }) => loadProfile(ctx, params.id));
 
     api.handle(profileApi.activity, ({ params, query }) =>
-      loadTimeline(ctx, requireMember(ctx, params.id).id, query.cursor),
+      loadTimeline(ctx, params.id, query.cursor),
     );
   },
 };

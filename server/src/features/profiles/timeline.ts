@@ -1,63 +1,79 @@
 import { type Page, PAGE_SIZE } from '@cengia/core/api';
 import { latestFirst } from '@cengia/core/days';
-import { type Activity, activitySchema } from '@cengia/core/profiles';
-import type { Contribution } from '@cengia/core/scores';
-import { and, type Column, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { oncePer } from '@cengia/core/memo';
+import type { Activity } from '@cengia/core/profiles';
+import { and, desc, eq, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
-import { checkIns } from '../../tables/checkins';
+import { checkIns, isPublicClimb, publicClimbColumns } from '../../tables/checkins';
 import { photos } from '../../tables/photos';
 import { reviews } from '../../tables/reviews';
 import { tips } from '../../tables/tips';
 import { badgesOf } from '../scores/badges';
-import { events } from '../scores/events';
-import { romeDay } from '../scores/periods';
+import { ALL_TIME, romeDay, spanOf } from '../scores/periods';
+import { requireMember } from './queries';
 
-const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
-const END_OF_TIME = ['9999-12-31', '', ''] as const;
+type PostTable = typeof reviews | typeof photos | typeof tips;
+type Search = Record<'userId' | 'date' | 'createdAt' | 'id' | 'startsAt' | 'endsAt', string>;
 
-// What counts is just what is public: nothing hidden, and no imported climb, which has no date.
-// The page is picked before anything is joined, or SQLite would read the member's whole history.
-const contributionsBefore = prepared((db) => {
-  const page = db
-    .select()
-    .from(events)
-    .where(
-      and(
-        eq(events.userId, sql.placeholder('userId')),
-        sql`(${events.day}, ${events.createdAt}, ${events.sourceId})
-          < (${sql.placeholder('date')}, ${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
-      ),
-    )
-    .orderBy(desc(events.day), desc(events.createdAt), desc(events.sourceId))
-    .limit(fixedLimit(PAGE_SIZE + 1))
-    .as('page');
+const cursorKey = z.tuple([z.iso.date(), z.string(), z.string()]);
 
-  const isSource = (kind: Contribution, id: Column): SQL | undefined =>
-    and(eq(page.kind, kind), eq(id, page.sourceId));
+const END_OF_TIME = [ALL_TIME.lastDay, ALL_TIME.endsAt, ''] as const;
+
+const given = sql.placeholder;
+
+const climbsBefore = oncePer((db: Db) => {
+  const order = [checkIns.date, checkIns.createdAt, checkIns.id];
+  const beforeCursor = sql`${order} < (${given('date')}, ${given('createdAt')}, ${given('id')})`;
 
   return db
-    .select({
-      kind: page.kind,
-      id: page.sourceId,
-      date: page.day,
-      createdAt: page.createdAt,
-      routeId: page.routeId,
-      rating: sql`coalesce(${checkIns.rating}, ${reviews.rating})`,
-      conditions: checkIns.conditions,
-      text: sql`coalesce(${reviews.text}, ${tips.text})`,
-      mediaId: photos.mediaId,
-    })
-    .from(page)
-    .leftJoin(checkIns, isSource('checkIn', checkIns.id))
-    .leftJoin(reviews, isSource('review', reviews.id))
-    .leftJoin(tips, isSource('tip', tips.id))
-    .leftJoin(photos, isSource('photo', photos.id));
+    .select(publicClimbColumns)
+    .from(checkIns)
+    .where(and(eq(checkIns.userId, given('userId')), isPublicClimb, beforeCursor))
+    .orderBy(...order.map(desc))
+    .limit(PAGE_SIZE + 1)
+    .prepare();
 });
+
+/** Finds visible posts from before the cursor's day, or from earlier on it. */
+function postsBefore<const Kind, Table extends PostTable>(
+  kind: Kind,
+  table: Table,
+): (ctx: Context, search: Search) => (Table['$inferSelect'] & { kind: Kind; date: string })[] {
+  const posts: PostTable = table;
+  const cameEarlier = sql`(${posts.createdAt}, ${posts.id}) < (${given('createdAt')}, ${given('id')})`;
+
+  const query = oncePer((db: Db) =>
+    db
+      .select()
+      .from(posts)
+      .where(
+        and(
+          eq(posts.userId, given('userId')),
+          eq(posts.status, 'visible'),
+          lt(posts.createdAt, given('endsAt')),
+          or(lt(posts.createdAt, given('startsAt')), cameEarlier),
+        ),
+      )
+      .orderBy(desc(posts.createdAt), desc(posts.id))
+      .limit(PAGE_SIZE + 1)
+      .prepare(),
+  );
+
+  return (ctx, search) =>
+    query(ctx.db)
+      .all(search)
+      .map((post) => ({ ...post, kind, date: romeDay(post.createdAt) }));
+}
+
+const POSTS = [
+  postsBefore('review', reviews),
+  postsBefore('tip', tips),
+  postsBefore('photo', photos),
+];
 
 function sortKey({ date, createdAt, id }: Pick<Activity, 'date' | 'createdAt' | 'id'>): string {
   return date + createdAt + id;
@@ -74,14 +90,20 @@ function badgeSteps(ctx: Context, userId: string): Activity[] {
 }
 
 export function loadTimeline(ctx: Context, userId: string, cursor?: string): Page<Activity> {
+  if (requireMember(ctx, userId).suspendedAt) return { items: [], next: null };
+
   const [date, createdAt, id] = readCursor(cursor, cursorKey) ?? END_OF_TIME;
-  const mark = { date, createdAt, id };
+  const search = { userId, date, createdAt, id, ...(cursor ? spanOf(date, date) : ALL_TIME) };
 
-  const contributions = contributionsBefore(ctx.db)
-    .all({ userId, ...mark })
-    .map((row) => activitySchema.parse(row));
-  const badges = badgeSteps(ctx, userId).filter((badge) => sortKey(badge) < sortKey(mark));
-  const steps = [...contributions, ...badges].sort(latestFirst(sortKey));
+  const steps: Activity[] = [
+    ...climbsBefore(ctx.db)
+      .all(search)
+      .map((climb) => ({ ...climb, kind: 'checkIn' as const })),
+    ...POSTS.flatMap((find): Activity[] => find(ctx, search)),
+    ...badgeSteps(ctx, userId).filter((badge) => sortKey(badge) < sortKey(search)),
+  ];
 
-  return toPage(steps, PAGE_SIZE, (last) => writeCursor(last.date, last.createdAt, last.id));
+  return toPage(steps.sort(latestFirst(sortKey)), PAGE_SIZE, (last) =>
+    writeCursor(last.date, last.createdAt, last.id),
+  );
 }

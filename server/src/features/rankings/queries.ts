@@ -1,17 +1,16 @@
 import { PAGE_SIZE } from '@cengia/core/api';
+import { oncePer } from '@cengia/core/memo';
 import type { SubjectType } from '@cengia/core/rankings';
-import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { users } from '../../tables/members';
-import { rankingEntries as entries, ranksMember } from '../../tables/scores';
-import { notBlockedBy } from '../blocks/visibility';
-import { currentFigures } from '../scores/figures';
+import { rankingEntries as entries } from '../../tables/scores';
+import { authorIsShown } from '../blocks/visibility';
 
 /** One ranking, as one person sees it. A guest's id is null. */
-export interface Board {
+interface Board {
   periodKey: string;
   subjectType: SubjectType;
   viewerId: string | null;
@@ -25,89 +24,72 @@ interface Mark {
 }
 
 export interface Standing extends Mark {
-  name: string;
+  /** Null for a route. */
+  displayName: string | null;
   avatarUrl: string | null;
   /** 0 for a member whom the viewer has blocked. */
-  shown: number;
+  shown: number | null;
 }
 
-type Finder = (ctx: Context, given: Board & Partial<Mark>) => Standing[];
+const given = sql.placeholder;
 
-const mark = { score: entries.score, reachedAt: entries.reachedAt, subjectId: entries.subjectId };
-const inPeriod = eq(entries.periodKey, sql.placeholder('periodKey'));
-const bestFirst = [desc(entries.score), entries.reachedAt, entries.subjectId];
-
-function membersWhere(condition: SQL): Finder {
-  const query = prepared((db) =>
-    db
-      .select({
-        ...mark,
-        name: users.displayName,
-        avatarUrl: users.avatarUrl,
-        shown: sql<number>`${notBlockedBy(sql.placeholder('viewerId'), entries.subjectId)}`,
-      })
-      .from(entries)
-      .innerJoin(users, eq(users.id, entries.subjectId))
-      .where(and(inPeriod, ranksMember, condition))
-      .orderBy(...bestFirst)
-      .limit(fixedLimit(PAGE_SIZE + 1)),
-  );
-
-  return (ctx, given) => query(ctx.db).all(given);
-}
-
-/** Routes are few enough to be sorted as they are read. */
-function routesWhere(condition: SQL): Finder {
-  const query = prepared((db) =>
-    db
-      .select(mark)
-      .from(entries)
-      .where(and(inPeriod, sql`subject_type = 'route'`, condition))
-      .orderBy(...bestFirst)
-      .limit(fixedLimit(PAGE_SIZE + 1)),
-  );
-
-  return (ctx, given) => {
-    const figures = currentFigures(ctx);
-
-    return query(ctx.db)
-      .all(given)
-      .map(({ score, reachedAt, subjectId }) => {
-        const { name } = figures.of(subjectId);
-
-        return { score, reachedAt, subjectId, name, avatarUrl: null, shown: 1 };
-      });
-  };
-}
-
-function standingsWhere(condition: SQL): Finder {
-  const finders = { user: membersWhere(condition), route: routesWhere(condition) };
-
-  return (ctx, given) => finders[given.subjectType](ctx, given);
-}
-
-const leading = standingsWhere(sql`true`);
-
-const tiedBehind = standingsWhere(
-  sql`${entries.score} = ${sql.placeholder('score')}
-    and (${entries.reachedAt}, ${entries.subjectId})
-      > (${sql.placeholder('reachedAt')}, ${sql.placeholder('subjectId')})`,
+const onBoard = and(
+  eq(entries.periodKey, given('periodKey')),
+  eq(entries.subjectType, given('subjectType')),
 );
 
-const scoringLess = standingsWhere(lt(entries.score, sql.placeholder('score')));
+// Scores fall while times rise, so each side of a mark is two stretches of the index.
+const isTied = eq(entries.score, given('score'));
+const arrival = sql`(${entries.reachedAt}, ${entries.subjectId})`;
+const givenArrival = sql`(${given('reachedAt')}, ${given('subjectId')})`;
 
-const ofViewer = membersWhere(eq(entries.subjectId, sql.placeholder('viewerId')));
+function standingsWhere(condition?: SQL): (ctx: Context, board: Board, mark?: Mark) => Standing[] {
+  const { score, reachedAt, subjectId } = entries;
+  const { displayName, avatarUrl } = users;
 
-/** More than a page, if there is as much. Scores fall while times rise, so a mark takes two seeks. */
+  const query = oncePer((db: Db) =>
+    db
+      .select({ score, reachedAt, subjectId, displayName, avatarUrl, shown: authorIsShown })
+      .from(entries)
+      .leftJoin(users, and(eq(entries.subjectType, 'user'), eq(users.id, subjectId)))
+      .where(and(onBoard, condition))
+      .orderBy(desc(score), reachedAt, subjectId)
+      .limit(PAGE_SIZE + 1)
+      .prepare(),
+  );
+
+  return (ctx, board, mark) => query(ctx.db).all({ ...board, ...mark });
+}
+
+function countWhere(condition?: SQL): (ctx: Context, board: Board, mark: Mark) => number {
+  const query = oncePer((db: Db) =>
+    db.select({ count: count() }).from(entries).where(and(onBoard, condition)).prepare(),
+  );
+
+  return (ctx, board, mark) => query(ctx.db).get({ ...board, ...mark })?.count ?? 0;
+}
+
+const leading = standingsWhere();
+const tiedBehind = standingsWhere(and(isTied, gt(arrival, givenArrival)));
+const scoringLess = standingsWhere(lt(entries.score, given('score')));
+const ofViewer = standingsWhere(eq(entries.subjectId, given('viewerId')));
+
+const countTiedAhead = countWhere(and(isTied, lt(arrival, givenArrival)));
+const countScoringMore = countWhere(gt(entries.score, given('score')));
+
+/** More than a page, if there is as much. */
 export function standingsBehind(ctx: Context, board: Board, last: Mark | undefined): Standing[] {
   if (!last) return leading(ctx, board);
 
-  const given = { ...board, ...last };
-  const tied = tiedBehind(ctx, given);
+  const tied = tiedBehind(ctx, board, last);
 
-  return tied.length > PAGE_SIZE ? tied : [...tied, ...scoringLess(ctx, given)];
+  return tied.length > PAGE_SIZE ? tied : [...tied, ...scoringLess(ctx, board, last)];
 }
 
 export function viewerStanding(ctx: Context, board: Board): Standing | undefined {
   return board.subjectType === 'user' ? ofViewer(ctx, board)[0] : undefined;
+}
+
+export function positionOf(ctx: Context, board: Board, mark: Mark): number {
+  return 1 + countScoringMore(ctx, board, mark) + countTiedAhead(ctx, board, mark);
 }

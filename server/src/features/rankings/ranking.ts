@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
+import { currentFigures } from '../routes/figures';
 import { periodOf, romeDay } from '../scores/periods';
-import { positionOf } from '../scores/tiers';
-import { type Standing, standingsBehind, viewerStanding } from './queries';
+import { positionOf, type Standing, standingsBehind, viewerStanding } from './queries';
 
 type Query = Received<typeof rankingApi.list>['query'];
 
@@ -25,9 +25,11 @@ export function loadRanking(ctx: Context, viewerId: string | null, query: Query)
   const { period, periodKey, firstDay, lastDay } = periodOf(query.period, day);
   const subjectType = query.type;
   const board = { periodKey, subjectType, viewerId };
+  const figures = currentFigures(ctx);
 
   function entryAt(position: number, standing: Standing): RankingEntry {
-    const { subjectId, score, name, avatarUrl } = standing;
+    const { subjectId, score, avatarUrl } = standing;
+    const name = standing.displayName ?? figures.of(subjectId).name;
 
     return { period, periodKey, subjectType, subjectId, score, position, name, avatarUrl };
   }
@@ -44,8 +46,10 @@ export function loadRanking(ctx: Context, viewerId: string | null, query: Query)
     lastDay,
     ended: lastDay < today,
     // A blocked member keeps their place, so that everyone sees the same positions.
-    items: page.items.flatMap((row, index) => (row.shown ? entryAt(passed + index + 1, row) : [])),
+    items: page.items.flatMap((row, index) =>
+      row.shown === 0 ? [] : entryAt(passed + index + 1, row),
+    ),
     next: page.next,
-    own: own ? entryAt(positionOf(ctx, { periodKey, ...own }), own) : null,
+    own: own ? entryAt(positionOf(ctx, board, own), own) : null,
   };
 }

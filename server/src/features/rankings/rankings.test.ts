@@ -4,11 +4,12 @@ import { rankingApi } from '@cengia/core/rankings';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories';
+import { aTip } from '../../../../test/support/posts';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
 import { blocks } from '../../tables/blocks';
 import { createCheckIn } from '../checkins/queries';
-import { award } from '../scores/ledger';
+import { tipRecords } from '../tips/queries';
 
 const THURSDAY = '2026-07-09';
 const MEMBERS = { query: { period: 'week', type: 'user' } } as const;
@@ -22,6 +23,10 @@ function climb(name: string, changes: Parameters<typeof aCheckIn>[0] = {}): stri
   const checkIn = aCheckIn({ date: THURSDAY, ...changes });
 
   return createCheckIn(server.ctx, server.member(name).id, checkIn).id;
+}
+
+function postTip(userId: string, createdAt: string): void {
+  tipRecords.insert(server.ctx, { ...aTip(), userId, status: 'visible', createdAt });
 }
 
 async function weekOf(day?: string): Promise<string[]> {
@@ -67,13 +72,7 @@ describe('a ranking', () => {
 
   it('closes up behind a deleted account, in every period', async () => {
     const ada = server.member('Ada');
-    const tip = {
-      id: 'tip',
-      userId: ada.id,
-      routeId: BENINI.id,
-      createdAt: '2026-05-05T10:00:00Z',
-    };
-    award(server.ctx, 'tip', tip);
+    postTip(ada.id, '2026-05-05T10:00:00.000Z');
     for (const date of [THURSDAY, THURSDAY, '2026-06-02']) climb('Ada', { date });
     climb('Bea');
 
@@ -142,7 +141,7 @@ describe('midnight in Rome', () => {
     for (const [offsetMs, periodKey] of [[-1, keyBefore] as const, [0, keyAfter] as const]) {
       const createdAt = new Date(Date.parse(midnight) + offsetMs).toISOString();
       server.setTime(createdAt);
-      award(server.ctx, 'tip', { id: periodKey, userId, routeId: BENINI.id, createdAt });
+      postTip(userId, createdAt);
 
       const ranking = await server.guest(rankingApi.list, { query: { period, type: 'user' } });
       expect(ranking).toMatchObject({ periodKey, ended: false, items: [{ score: 2 }] });

@@ -1,12 +1,11 @@
 import { reviewApi } from '@cengia/core/reviews';
-import { not } from 'drizzle-orm';
 
 import { reviews } from '../../tables/reviews';
 import type { Feature } from '../feature';
 import { listingOf } from '../posts/listing';
-import { ownRow } from '../sync/sources';
-import { countVotes } from './queries';
-import { editReview, forgetReviews, postReview, removeReview } from './writes';
+import { countVotes } from '../scores/votes';
+import { reviewRecords } from './records';
+import { editReview, postReview, removeReview } from './writes';
 
 const listReviews = listingOf(reviews);
 
@@ -25,13 +24,8 @@ export const reviewsFeature: Feature = {
       editReview(ctx, caller.id, params.id, body),
     );
 
-    api.write(reviewApi.remove, ({ caller, params }) => {
-      removeReview(ctx, caller.id, params.id);
-
-      return {};
-    });
+    api.act(reviewApi.remove, ({ caller, params }) => removeReview(ctx, caller.id, params.id));
   },
 
-  records: { review: ownRow(reviews, reviews.userId, reviews.routeId, not(reviews.deleted)) },
-  forget: forgetReviews,
+  records: [reviewRecords],
 };

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { bundledRoutes } from '@cengia/core/catalogue';
+import { oncePer } from '@cengia/core/memo';
 import {
   NOTHING_RECORDED,
   type RouteFacts,
@@ -10,20 +11,23 @@ import {
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { inTransaction } from '../../db/transaction';
 import { routes } from '../../tables/routes';
 import { announceClosure } from '../inbox/closures';
-import { noteChangedFigures } from '../scores/figures';
+import { noteChangedFigures } from './figures';
 import { nextUpdatedAt, requireRoute } from './queries';
 
-const insertRoute = prepared((db) =>
-  db.insert(routes).values({
-    id: sql.placeholder('id'),
-    facts: sql.placeholder('facts'),
-    addedByModerator: sql.placeholder('addedByModerator'),
-    updatedAt: sql.placeholder('updatedAt'),
-  }),
+const insertRoute = oncePer((db: Db) =>
+  db
+    .insert(routes)
+    .values({
+      id: sql.placeholder('id'),
+      facts: sql.placeholder('facts'),
+      addedByModerator: sql.placeholder('addedByModerator'),
+      updatedAt: sql.placeholder('updatedAt'),
+    })
+    .prepare(),
 );
 
 /** A closure that has only been checked again is no news. */

@@ -20,17 +20,25 @@ export const routesFeature: Feature = {
 
     api.handle(routeApi.get, ({ params }) => present(params.id));
 
-    api.write(routeApi.create, ({ body }) => {
-      createRoute(ctx, body);
+    api.write(
+      routeApi.create,
+      ({ body }) => {
+        createRoute(ctx, body);
 
-      return present(body.id);
-    });
+        return present(body.id);
+      },
+      ({ body }) => present(body.id),
+    );
 
-    api.write(routeApi.edit, ({ params, body }) => {
-      changeRoute(ctx, params.id, body);
+    api.write(
+      routeApi.edit,
+      ({ params, body }) => {
+        changeRoute(ctx, params.id, body);
 
-      return present(params.id);
-    });
+        return present(params.id);
+      },
+      ({ params }) => present(params.id),
+    );
 
     api.handle(routeApi.changed, ({ query }) => {
       const changed = ctx.db

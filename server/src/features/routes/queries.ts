@@ -1,8 +1,9 @@
+import { oncePer } from '@cengia/core/memo';
 import type { Route } from '@cengia/core/routes';
 import { eq, max, min, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { found, notFound } from '../../http/refusal';
 import { routes } from '../../tables/routes';
 
@@ -11,12 +12,22 @@ type Totals = Pick<RouteRow, 'checkinCount' | 'ratingSum' | 'ratingCount'>;
 
 const hasId = eq(routes.id, sql.placeholder('id'));
 
-const routeById = prepared((db) => db.select().from(routes).where(hasId));
+const routeById = oncePer((db: Db) => db.select().from(routes).where(hasId).prepare());
 
-const firstUpdate = prepared((db) => db.select({ at: min(routes.updatedAt) }).from(routes));
-const latestUpdate = prepared((db) => db.select({ at: max(routes.updatedAt) }).from(routes));
+const firstUpdate = oncePer((db: Db) =>
+  db
+    .select({ at: min(routes.updatedAt) })
+    .from(routes)
+    .prepare(),
+);
+const latestUpdate = oncePer((db: Db) =>
+  db
+    .select({ at: max(routes.updatedAt) })
+    .from(routes)
+    .prepare(),
+);
 
-const addToTotals = prepared((db) =>
+const addToTotals = oncePer((db: Db) =>
   db
     .update(routes)
     .set({
@@ -25,7 +36,8 @@ const addToTotals = prepared((db) =>
       ratingCount: sql`${routes.ratingCount} + ${sql.placeholder('ratingCount')}`,
       updatedAt: sql`${sql.placeholder('updatedAt')}`,
     })
-    .where(hasId),
+    .where(hasId)
+    .prepare(),
 );
 
 export function findRoute(ctx: Context, id: string): RouteRow | undefined {

@@ -1,17 +1,19 @@
+import { oncePer } from '@cengia/core/memo';
 import { BADGES, badgesReached, type EarnedBadge, type Tally } from '@cengia/core/scores';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { userBadges } from '../../tables/scores';
 import { notify } from '../inbox/notify';
 
-const heldBy = prepared((db) =>
+const heldBy = oncePer((db: Db) =>
   db
     .select({ code: userBadges.code, earnedAt: userBadges.earnedAt })
     .from(userBadges)
     .where(eq(userBadges.userId, sql.placeholder('userId')))
-    .orderBy(userBadges.earnedAt),
+    .orderBy(userBadges.earnedAt)
+    .prepare(),
 );
 
 export function badgesOf(ctx: Context, userId: string): EarnedBadge[] {

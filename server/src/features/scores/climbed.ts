@@ -1,41 +1,29 @@
+import { oncePer } from '@cengia/core/memo';
 import type { ClimbedRoute } from '@cengia/core/scores';
-import { eq, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { checkIns } from '../../tables/checkins';
-import { currentFigures, type Figures } from './figures';
+import { currentFigures } from '../routes/figures';
 
-type LoggedRoute = ClimbedRoute & { id: string };
-
-// As one value, since handing over a row costs more than finding it.
-const climbsBy = prepared((db) =>
+const climbsByRoute = oncePer((db: Db) =>
   db
-    .select({ routeIds: sql<string>`json_group_array(${checkIns.routeId})` })
+    .select({ id: checkIns.routeId, times: count() })
     .from(checkIns)
-    .where(eq(checkIns.userId, sql.placeholder('userId'))),
+    .where(eq(checkIns.userId, sql.placeholder('userId')))
+    .groupBy(checkIns.routeId)
+    .prepare(),
 );
 
-function firstClimb(id: string, figures: Figures): LoggedRoute {
-  const { country, region, difficulty, gainM, altMaxM } = figures.of(id);
+export function routesClimbedBy(ctx: Context, userId: string): (ClimbedRoute & { id: string })[] {
+  const figures = currentFigures(ctx);
 
-  return { id, times: 1, country, region, difficulty, gainM, altMaxM };
-}
+  return climbsByRoute(ctx.db)
+    .all({ userId })
+    .map(({ id, times }) => {
+      const { country, region, difficulty, gainM, altMaxM } = figures.of(id);
 
-export function routesClimbedBy(
-  ctx: Context,
-  userId: string,
-  figures = currentFigures(ctx),
-): LoggedRoute[] {
-  const routeIds = JSON.parse(climbsBy(ctx.db).get({ userId })?.routeIds ?? '[]') as string[];
-  const climbed = new Map<string, LoggedRoute>();
-
-  for (const id of routeIds) {
-    const known = climbed.get(id);
-
-    if (known) known.times += 1;
-    else climbed.set(id, firstClimb(id, figures));
-  }
-
-  return [...climbed.values()];
+      return { id, times, country, region, difficulty, gainM, altMaxM };
+    });
 }

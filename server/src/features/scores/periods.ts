@@ -1,3 +1,4 @@
+import { shiftDay } from '@cengia/core/days';
 import type { Period } from '@cengia/core/rankings';
 import { tz } from '@date-fns/tz';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
@@ -16,6 +17,11 @@ const CALENDAR = {
   month: { keyFormat: 'yyyy-MM', start: startOfMonth, end: endOfMonth },
 };
 
+/** Whole days in Rome, and the instants at which the first begins and the last is over. */
+export type Span = Record<'firstDay' | 'lastDay' | 'startsAt' | 'endsAt', string>;
+
+export const ALL_TIME: Span = { firstDay: '', lastDay: '9999', startsAt: '', endsAt: '9999' };
+
 const HOUR_MS = 3_600_000;
 const ANSWERS_REMEMBERED = 1000;
 
@@ -32,7 +38,7 @@ function memory<Answer>(): (key: string | number, find: () => Answer) => Answer 
 }
 
 const recallDay = memory<string>();
-const recallPeriod = memory<Period>();
+const recallPeriod = memory<Period & Span>();
 
 /** The calendar day in Rome, whose clock the rankings and daily limits follow. */
 export function romeDay(moment: Date | string): string {
@@ -41,19 +47,26 @@ export function romeDay(moment: Date | string): string {
   return recallDay(hour, () => formatISO(moment, { representation: 'date', in: ROME }));
 }
 
-function findPeriod(period: Period['period'], day: string): Period {
+function midnightBefore(day: string): string {
+  return new Date(parseISO(day, { in: ROME }).getTime()).toISOString();
+}
+
+export function spanOf(firstDay: string, lastDay: string): Span {
+  const [startsAt, endsAt] = [midnightBefore(firstDay), midnightBefore(shiftDay(lastDay, 1))];
+
+  return { firstDay, lastDay, startsAt, endsAt };
+}
+
+function findPeriod(period: Period['period'], day: string): Period & Span {
   const { keyFormat, start, end } = CALENDAR[period];
   const date = parseISO(day);
+  const firstDay = formatISO(start(date), { representation: 'date' });
+  const lastDay = formatISO(end(date), { representation: 'date' });
 
-  return {
-    period,
-    periodKey: format(date, keyFormat),
-    firstDay: formatISO(start(date), { representation: 'date' }),
-    lastDay: formatISO(end(date), { representation: 'date' }),
-  };
+  return { period, periodKey: format(date, keyFormat), ...spanOf(firstDay, lastDay) };
 }
 
 /** The ISO week or the month that holds a day. */
-export function periodOf(period: Period['period'], day: string): Readonly<Period> {
+export function periodOf(period: Period['period'], day: string): Readonly<Period & Span> {
   return recallPeriod(period + day, () => findPeriod(period, day));
 }

@@ -1,57 +1,38 @@
-import { tallyOf } from '@cengia/core/scores';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { type Tally, tallyOf } from '@cengia/core/scores';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { runningRewrite } from '../../db/rewrite';
-import { inTransaction } from '../../db/transaction';
-import { users } from '../../tables/members';
-import { figureEditions } from '../../tables/scores';
-import { markChanged } from '../sync/changes';
+import { ifWritable } from '../../db/transaction';
+import { markChanged } from '../../records/marks';
+import { findUser, users } from '../../tables/members';
+import { currentFigures } from '../routes/figures';
 import { grantBadges } from './badges';
 import { routesClimbedBy } from './climbed';
-import { currentFigures } from './figures';
 
-const isMember = eq(users.id, sql.placeholder('userId'));
+/** What a member's climbs add up to. Photos grant their own badge, when one becomes visible. */
+export function statsOf(ctx: Context, userId: string): Tally {
+  return tallyOf(routesClimbedBy(ctx, userId), 0);
+}
 
-const saveStats = prepared((db) =>
-  db
-    .update(users)
-    .set({
-      completedCount: sql`${sql.placeholder('completedCount')}`,
-      maxAltitudeM: sql`${sql.placeholder('maxAltitudeM')}`,
-      totalGainM: sql`${sql.placeholder('totalGainM')}`,
-      regionsCount: sql`${sql.placeholder('regionsCount')}`,
-      statsEdition: sql`${sql.placeholder('edition')}`,
-    })
-    .where(isMember),
-);
-
-const ifOutdated = prepared((db) =>
-  db
-    .select({ id: users.id })
-    .from(figureEditions)
-    .crossJoin(users)
-    .where(and(isMember, ne(users.statsEdition, figureEditions.id), isNull(users.deletedAt))),
-);
-
-/** Recounts a member's statistics, and grants the badges that their climbs now reach. */
+/** Grants the badges that a member's climbs now reach, and has their phones fetch the new totals. */
 export function refreshStats(ctx: Context, userId: string): void {
-  const figures = currentFigures(ctx);
-  // Photos grant their own badge, when one becomes visible.
-  const tally = tallyOf(routesClimbedBy(ctx, userId, figures), 0);
+  if (findUser(ctx, userId)?.deletedAt) return;
 
-  saveStats(ctx.db).run({ userId, edition: figures.edition, ...tally });
-  grantBadges(ctx, userId, tally);
+  grantBadges(ctx, userId, statsOf(ctx, userId));
   markChanged(ctx, userId, 'me', userId);
 }
 
 /**
- * Call it before statistics or badges are read. After a route's figures change, each member is
- * recounted when they are next looked at: a busy route has too many climbers to do at once.
+ * Call it before badges are read. After a route's figures change, each member is refreshed when
+ * they are next looked at: a busy route has too many climbers to do at once.
  */
 export function catchUpStats(ctx: Context, userId: string): void {
-  if (runningRewrite(ctx.db) || !ifOutdated(ctx.db).get({ userId })) return;
+  const statsEdition = currentFigures(ctx).edition;
+  const user = findUser(ctx, userId);
+  if (!user || user.statsEdition === statsEdition) return;
 
-  inTransaction(ctx.db, () => refreshStats(ctx, userId));
+  ifWritable(ctx.db, () => {
+    ctx.db.update(users).set({ statsEdition }).where(eq(users.id, userId)).run();
+    refreshStats(ctx, userId);
+  });
 }

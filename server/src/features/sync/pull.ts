@@ -1,58 +1,46 @@
-import { type Change, recordSchemas, type RecordType } from '@cengia/core/sync';
+import type { Reply } from '@cengia/core/api';
+import { oncePer } from '@cengia/core/memo';
+import type { syncApi } from '@cengia/core/sync';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { fixedLimit } from '../../db/limit';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
 import { toPage } from '../../http/paging';
 import { changes } from '../../tables/sync';
-import type { Feature } from '../feature';
-import { changeJson } from './changeJson';
+import { type Feature, recordsOf } from '../feature';
 import { currentEpoch } from './changes';
-import { type RecordSources, wanted } from './sources';
 
 const CHANGES_PER_PAGE = 500;
 
-/** As JSON text: a member's records that changed after the cursor, each as it stands now. */
-type Pull = (ctx: Context, userId: string, cursor: number) => string;
+/** A member's records that changed after the cursor, each as it stands now. */
+type Pull = (ctx: Context, userId: string, cursor: number) => Reply<typeof syncApi.pull>;
 
-function parseChange(json: string): Change & { type: RecordType } {
-  return JSON.parse(json) as Change & { type: RecordType };
-}
+const changesAfter = oncePer((db: Db) =>
+  db
+    .select({ seq: changes.seq, type: changes.type, id: changes.id })
+    .from(changes)
+    .where(
+      and(
+        eq(changes.userId, sql.placeholder('userId')),
+        gt(changes.seq, sql.placeholder('cursor')),
+      ),
+    )
+    .orderBy(changes.seq)
+    .limit(CHANGES_PER_PAGE + 1)
+    .prepare(),
+);
 
 export function pullFrom(features: readonly Feature[]): Pull {
-  const sources = features.reduce<RecordSources>(
-    (all, { records }) => ({ ...all, ...records }),
-    {},
-  );
-
-  const changesAfter = prepared((db) =>
-    db
-      .select({ json: changeJson(sources) })
-      .from(changes)
-      .where(and(eq(changes.userId, wanted.userId), gt(changes.seq, sql.placeholder('cursor'))))
-      .orderBy(changes.seq)
-      .limit(fixedLimit(CHANGES_PER_PAGE + 1)),
-  );
-
-  function withLoadedRecord(ctx: Context, userId: string, json: string): string {
-    const { seq, type, id } = parseChange(json);
-    const source = sources[type];
-    const row = typeof source === 'function' && source(ctx, userId, id);
-
-    // Parsing drops any field that is not part of the record.
-    return row ? JSON.stringify({ seq, type, id, record: recordSchemas[type].parse(row) }) : json;
-  }
+  const byType = new Map(recordsOf(features).map((records) => [records.type, records]));
 
   return (ctx, userId, cursor) => {
     const rows = changesAfter(ctx.db).all({ userId, cursor });
-    const page = toPage(rows, CHANGES_PER_PAGE, (last) => String(parseChange(last.json).seq));
+    const page = toPage(rows, CHANGES_PER_PAGE, (last) => String(last.seq));
 
-    // SQLite leaves the record null where its source is a loader, and not a row.
-    const items = page.items.map(({ json }) =>
-      json.endsWith('"record":null}') ? withLoadedRecord(ctx, userId, json) : json,
-    );
+    const items = page.items.map(({ seq, type, id }) => {
+      return { seq, type, id, record: byType.get(type)?.read(ctx, userId, id) ?? null };
+    });
 
-    return `{"items":[${items.join()}],"next":${JSON.stringify(page.next)},"epoch":${currentEpoch(ctx)}}`;
+    return { items, next: page.next, epoch: currentEpoch(ctx) };
   };
 }

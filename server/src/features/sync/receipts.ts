@@ -1,10 +1,14 @@
-import { EPOCH_HEADER, STALE_EPOCH_STATUS } from '@cengia/core/sync';
+import { doneSchema, type Endpoint } from '@cengia/core/api';
+import { oncePer } from '@cengia/core/memo';
+import { DELETED_SINCE, EPOCH_HEADER, recordSchemas, STALE_EPOCH_STATUS } from '@cengia/core/sync';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
+import type { Db } from '../../db/open';
+import type { Write } from '../../http/api';
 import { Refusal } from '../../http/refusal';
+import type { AnyRecords } from '../../records/syncedRecords';
 import { receipts } from '../../tables/sync';
 import { currentEpoch } from './changes';
 
@@ -14,17 +18,38 @@ const slots = {
   userId: sql.placeholder('userId'),
   key: sql.placeholder('key'),
   request: sql.placeholder('request'),
-  reply: sql.placeholder('reply'),
+  recordId: sql.placeholder('recordId'),
 };
 
-const saveReceipt = prepared((db) => db.insert(receipts).values(slots));
+const hasKey = and(eq(receipts.userId, slots.userId), eq(receipts.key, slots.key));
 
-const receiptByKey = prepared((db) =>
-  db
-    .select()
-    .from(receipts)
-    .where(and(eq(receipts.userId, slots.userId), eq(receipts.key, slots.key))),
-);
+const receiptByKey = oncePer((db: Db) => db.select().from(receipts).where(hasKey).prepare());
+const saveReceipt = oncePer((db: Db) => db.insert(receipts).values(slots).prepare());
+
+/** What a receipt notes of a reply, and how a repeat is answered from that. */
+interface Replies {
+  recordIdOf: (reply: unknown) => string;
+  again: (ctx: Context, receipt: typeof receipts.$inferSelect) => unknown;
+}
+
+function repliesOf(kinds: AnyRecords[], { path, reply }: Endpoint, again?: () => unknown): Replies {
+  if (again) return { recordIdOf: () => '', again };
+  if (reply === doneSchema) return { recordIdOf: () => '', again: () => ({}) };
+
+  const records = kinds.find(({ type }) => recordSchemas[type] === reply);
+  if (!records) throw new Error(`${path} replies with no record, so it must be given \`again\``);
+
+  return {
+    recordIdOf: (record) => records.idOf(record as object),
+
+    again(ctx, { userId, recordId }) {
+      const record = records.read(ctx, userId, recordId);
+      if (!record) throw new Refusal(410, DELETED_SINCE, 'This was saved, and deleted since');
+
+      return record;
+    },
+  };
+}
 
 /** A write from before a restore may build on records that are not back yet. */
 function refuseStaleEpoch(ctx: Context, headers: FastifyRequest['headers']): void {
@@ -36,18 +61,18 @@ function refuseStaleEpoch(ctx: Context, headers: FastifyRequest['headers']): voi
 }
 
 /**
- * Runs a change, and remembers its `Idempotency-Key` in the caller's transaction. A repeat gets the
- * first reply and changes nothing, so it cannot undo what came in between.
+ * Runs a change, and remembers its `Idempotency-Key` in the caller's transaction. A repeat changes
+ * nothing, so it cannot undo what came in between. It gets the record as that stands now: a stored
+ * reply would keep words that their author has since replaced or deleted.
  */
-export function changeOnce<Result>(
-  ctx: Context,
-  { caller, headers, method, url }: FastifyRequest,
-  change: () => Result,
-): Result {
+export function changeOnce(ctx: Context, kinds: AnyRecords[], write: Write): unknown {
+  const { caller, headers, method, url } = write.request;
+  const replies = repliesOf(kinds, write.endpoint, write.again);
+
   refuseStaleEpoch(ctx, headers);
 
   const key = headers['idempotency-key'];
-  if (!caller || !key) return change();
+  if (!caller || !key) return write.change();
 
   if (key.length > KEY_MAX_LENGTH) {
     throw new Refusal(400, 'invalid', `Idempotency-Key: at most ${KEY_MAX_LENGTH} characters`);
@@ -56,11 +81,11 @@ export function changeOnce<Result>(
   const [userId, request] = [caller.id, `${method} ${url}`];
   const receipt = receiptByKey(ctx.db).get({ userId, key });
 
-  if (receipt?.request === request) return JSON.parse(receipt.reply) as Result;
+  if (receipt?.request === request) return replies.again(ctx, receipt);
   if (receipt) throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
 
-  const result = change();
-  saveReceipt(ctx.db).run({ userId, key, request, reply: JSON.stringify(result) });
+  const reply = write.change();
+  saveReceipt(ctx.db).run({ userId, key, request, recordId: replies.recordIdOf(reply) });
 
-  return result;
+  return reply;
 }

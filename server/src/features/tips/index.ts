@@ -1,10 +1,10 @@
 import { tipApi } from '@cengia/core/tips';
 
+import { removeOwn } from '../../records/ownership';
 import { tips } from '../../tables/tips';
 import type { Feature } from '../feature';
 import { listingOf } from '../posts/listing';
-import { ownRow } from '../sync/sources';
-import { createTip, editTip, forgetTips, removeTip } from './queries';
+import { createTip, editTip, tipRecords } from './queries';
 
 const listTips = listingOf(tips);
 
@@ -20,13 +20,10 @@ export const tipsFeature: Feature = {
       editTip(ctx, caller.id, params.id, body.text),
     );
 
-    api.write(tipApi.remove, ({ caller, params }) => {
-      removeTip(ctx, caller.id, params.id);
-
-      return {};
-    });
+    api.act(tipApi.remove, ({ caller, params }) =>
+      removeOwn(ctx, tipRecords, caller.id, params.id),
+    );
   },
 
-  records: { tip: ownRow(tips, tips.userId, tips.id) },
-  forget: forgetTips,
+  records: [tipRecords],
 };

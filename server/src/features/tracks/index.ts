@@ -33,20 +33,27 @@ export const tracksFeature: Feature = {
       try {
         const track = await receiveGpx(request);
 
-        return commit(() => {
-          attachTrack(ctx, { routeId: params.id, source: 'gpx', track });
+        return commit(
+          () => {
+            attachTrack(ctx, { routeId: params.id, source: 'gpx', track });
 
-          return present(params.id);
-        });
+            return present(params.id);
+          },
+          () => present(params.id),
+        );
       } catch (error) {
         throw error instanceof TrackFault ? new Refusal(422, error.code, error.message) : error;
       }
     });
 
-    api.write(trackApi.remove, ({ params }) => {
-      removeTrack(ctx, params.id);
+    api.write(
+      trackApi.remove,
+      ({ params }) => {
+        removeTrack(ctx, params.id);
 
-      return present(params.id);
-    });
+        return present(params.id);
+      },
+      ({ params }) => present(params.id),
+    );
   },
 };

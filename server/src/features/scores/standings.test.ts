@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { bundledRoutes } from '@cengia/core/catalogue';
 import { shiftDay } from '@cengia/core/days';
 import { type Period, PERIODS, SUBJECT_TYPES, type SubjectType } from '@cengia/core/rankings';
 import type { Contribution } from '@cengia/core/scores';
@@ -7,12 +6,15 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories';
+import { aReview } from '../../../../test/support/posts';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { Context } from '../../context';
-import { createCheckIn, removeCheckIn } from '../checkins/queries';
+import { checkInRecords } from '../checkins/records';
 import { loadMe } from '../members/queries';
+import { photoRecords } from '../photos/records';
 import { loadRanking } from '../rankings/ranking';
-import { award, withdraw } from './ledger';
+import { reviewRecords } from '../reviews/records';
+import { tipRecords } from '../tips/queries';
 
 interface Deed {
   id: string;
@@ -87,16 +89,36 @@ function histories(members: string[]): fc.Arbitrary<{ deed: Deed; counts: boolea
     });
 }
 
-function give(ctx: Context, { kind, day: date, ...deed }: Deed): void {
-  if (kind !== 'checkIn') return award(ctx, kind, deed);
+const RECORDS = {
+  checkIn: checkInRecords,
+  review: reviewRecords,
+  photo: photoRecords,
+  tip: tipRecords,
+};
 
-  const then = { ...ctx, now: (): Date => new Date(deed.createdAt) };
-  createCheckIn(then, deed.userId, aCheckIn({ id: deed.id, routeId: deed.routeId, date }));
+/** With the columns of all four tables. A member has one review a route, so each gets its own. */
+function rowOf(deed: Deed, place: number): object {
+  const routeId = deed.kind === 'review' ? bundledRoutes[place].id : deed.routeId;
+  const photo = { mediaId: deed.id, width: 1, height: 1 };
+
+  return {
+    ...aCheckIn(),
+    ...aReview(),
+    ...photo,
+    ...deed,
+    routeId,
+    date: deed.day,
+    status: 'visible',
+  };
 }
 
-function takeBack(ctx: Context, { kind, userId, id }: Deed): void {
-  if (kind === 'checkIn') removeCheckIn(ctx, userId, id);
-  else withdraw(ctx, kind, id);
+function setCounting(ctx: Context, kind: Contribution, row: object, counts: boolean): void {
+  const records = RECORDS[kind];
+
+  if (!records.find(ctx, row)) records.insert(ctx, row);
+
+  if (kind !== 'checkIn') records.update(ctx, row, { status: counts ? 'visible' : 'hidden' });
+  else if (!counts) records.remove(ctx, row);
 }
 
 function expectRankings(ctx: Context, viewerId: string, day: string, deeds: Deed[]): void {
@@ -119,21 +141,13 @@ it('keeps reputation, rankings and own places equal to a plain recount', async (
 
   const agrees = fc.property(histories(members), (history) => {
     const counting = new Set<Deed>();
-    const newIds = new Map<Deed, string>();
 
     for (const { deed, counts } of history) {
-      const id = newIds.get(deed) ?? deed.id;
+      const place = history.findIndex((step) => step.deed === deed);
+      setCounting(ctx, deed.kind, rowOf(deed, place), counts);
 
-      if (counts) {
-        give(ctx, { ...deed, id });
-        counting.add(deed);
-      } else {
-        takeBack(ctx, { ...deed, id });
-        counting.delete(deed);
-
-        // A deleted check-in comes back only as a new one.
-        if (deed.kind === 'checkIn') newIds.set(deed, randomUUID());
-      }
+      if (counts) counting.add(deed);
+      else counting.delete(deed);
     }
 
     const deeds = [...counting];

@@ -6,11 +6,9 @@ import type { ReportTarget, TargetKey } from '@cengia/core/reports';
 import type { Context } from '../../context';
 import { notify } from '../inbox/notify';
 import { retractNotice } from '../inbox/queries';
-import { photoById } from '../photos/queries';
-import { setPhotoHidden } from '../photos/visibility';
-import { findReview } from '../reviews/queries';
-import { setReviewHidden } from '../reviews/writes';
-import { findTip, setTipHidden } from '../tips/queries';
+import { photoRecords } from '../photos/records';
+import { findReview, reviewRecords } from '../reviews/records';
+import { tipRecords } from '../tips/queries';
 
 /** A photo, review or tip that has been published. */
 export type Target = ReportedContent & {
@@ -22,11 +20,11 @@ export type Target = ReportedContent & {
 
 interface TargetKind {
   find: (ctx: Context, id: string) => Target | undefined;
-  setHidden: (ctx: Context, id: string, hidden: boolean) => void;
+  setStatus: (ctx: Context, target: Target, status: 'visible' | 'hidden') => void;
 }
 
 function findPublishedPhoto(ctx: Context, id: string): Photo | undefined {
-  const photo = photoById(ctx, id);
+  const photo = photoRecords.find(ctx, { id });
 
   return photo?.status === 'visible' || photo?.status === 'hidden' ? photo : undefined;
 }
@@ -41,10 +39,16 @@ function typed<const Type, Row extends object>(
 const kinds: Record<ReportTarget, TargetKind> = {
   photo: {
     find: (ctx, id) => typed('photo', findPublishedPhoto(ctx, id)),
-    setHidden: setPhotoHidden,
+    setStatus: (ctx, photo, status) => photoRecords.update(ctx, photo, { status }),
   },
-  review: { find: (ctx, id) => typed('review', findReview(ctx, id)), setHidden: setReviewHidden },
-  tip: { find: (ctx, id) => typed('tip', findTip(ctx, id)), setHidden: setTipHidden },
+  review: {
+    find: (ctx, id) => typed('review', findReview(ctx, id)),
+    setStatus: (ctx, review, status) => reviewRecords.update(ctx, review, { status }),
+  },
+  tip: {
+    find: (ctx, id) => typed('tip', tipRecords.find(ctx, { id })),
+    setStatus: (ctx, tip, status) => tipRecords.update(ctx, tip, { status }),
+  },
 };
 
 export function findTarget(ctx: Context, { targetType, targetId }: TargetKey): Target | undefined {
@@ -59,13 +63,13 @@ function newsOfHiding({ type, routeId }: Target): News {
 export function hideTarget(ctx: Context, target: Target): void {
   if (target.status === 'hidden') return;
 
-  kinds[target.type].setHidden(ctx, target.id, true);
+  kinds[target.type].setStatus(ctx, target, 'hidden');
   notify(ctx, target.userId, newsOfHiding(target));
 }
 
 export function restoreTarget(ctx: Context, target: Target): void {
   if (target.status !== 'hidden') return;
 
-  kinds[target.type].setHidden(ctx, target.id, false);
+  kinds[target.type].setStatus(ctx, target, 'visible');
   retractNotice(ctx, target.userId, newsOfHiding(target));
 }

@@ -2,18 +2,12 @@ import { type NewReport, type Report, REPORTS_TO_HIDE, type TargetKey } from '@c
 import { and, count, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { finderBy } from '../../db/finder';
+import type { Steps } from '../../db/transaction';
 import { found, Refusal } from '../../http/refusal';
+import { madeBefore } from '../../records/ownership';
 import { reports, reportsOn } from '../../tables/reports';
-import { markChanged } from '../sync/changes';
-import { Ownership } from '../sync/ownership';
+import { reportRecords } from '../posts/reports';
 import { findTarget, hideTarget, restoreTarget } from './targets';
-
-const ownReport = new Ownership<Report>(
-  'report',
-  finderBy(reports, reports.id),
-  (report, userId) => report.reporterId === userId,
-);
 
 export function countOpenReports(ctx: Context, key: TargetKey): number {
   const open = ctx.db.select({ count: count() }).from(reports).where(reportsOn(key, 'open')).get();
@@ -31,7 +25,7 @@ function earlierReport(ctx: Context, reporterId: string, key: TargetKey): Report
 
 export function createReport(ctx: Context, reporterId: string, input: NewReport): Report {
   const existing =
-    ownReport.beforeCreate(ctx, reporterId, input.id) ?? earlierReport(ctx, reporterId, input);
+    madeBefore(ctx, reportRecords, reporterId, input.id) ?? earlierReport(ctx, reporterId, input);
   if (existing) return existing;
 
   const target = found(findTarget(ctx, input));
@@ -43,23 +37,28 @@ export function createReport(ctx: Context, reporterId: string, input: NewReport)
   const openBefore = countOpenReports(ctx, input);
   const status = target.status === 'hidden' && openBefore === 0 ? 'hidden' : 'open';
 
-  const report: Report = { ...input, reporterId, status, createdAt: ctx.now().toISOString() };
-  ctx.db.insert(reports).values(report).run();
-  markChanged(ctx, reporterId, 'report', report.id);
+  const createdAt = ctx.now().toISOString();
+  const report = reportRecords.insert(ctx, { ...input, reporterId, status, createdAt });
 
   if (openBefore + 1 >= REPORTS_TO_HIDE) hideTarget(ctx, target);
 
   return report;
 }
 
-export function forgetReports(ctx: Context, userId: string): void {
-  const made = ctx.db.delete(reports).where(eq(reports.reporterId, userId)).returning().all();
+/** Takes back the open reports of a member who is suspended or deleted. */
+export function* withdrawReports(ctx: Context, userId: string): Steps {
+  const theirs = and(eq(reports.reporterId, userId), eq(reports.status, 'open'));
 
-  // An item that has lost its last open report leaves the queue, so it cannot stay hidden.
-  for (const report of made) {
-    const leftQueue = report.status === 'open' && countOpenReports(ctx, report) === 0;
-    const target = leftQueue && findTarget(ctx, report);
+  for (const { id } of ctx.db.select({ id: reports.id }).from(reports).where(theirs).all()) {
+    // A moderator may have ruled since the last step.
+    const report = reportRecords.find(ctx, { id });
+    if (report?.status !== 'open') continue;
 
+    reportRecords.remove(ctx, report);
+
+    // An item that has lost its last open report leaves the queue, so it cannot stay hidden.
+    const target = countOpenReports(ctx, report) === 0 && findTarget(ctx, report);
     if (target) restoreTarget(ctx, target);
+    yield;
   }
 }

@@ -5,9 +5,8 @@ import type { RouteFacts } from '@cengia/core/routes';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
-import { prepared } from '../../db/prepared';
 import { figureEditions } from '../../tables/scores';
-import { requireRoute } from '../routes/queries';
+import { requireRoute } from './queries';
 
 const FIGURES = ['name', 'country', 'region', 'difficulty', 'gainM', 'altMaxM'] as const;
 
@@ -20,7 +19,7 @@ export interface Figures {
   of: (routeId: string) => RouteFigures;
 }
 
-const currentEdition = prepared((db) => db.select().from(figureEditions));
+const currentEdition = oncePer((db: Db) => db.select().from(figureEditions).prepare());
 
 const remembered = oncePer((_db: Db) => ({
   edition: '',

@@ -1,0 +1,24 @@
+import type { Context } from '../../context';
+import type { Steps } from '../../db/transaction';
+import { closeAllSessions } from '../auth/sessions';
+import { changeMember } from '../members/queries';
+import { withdrawReports } from '../moderation/reporting';
+import { recountMember } from '../scores/recount';
+import { leaveStandings } from '../scores/standings';
+
+/** Its first step signs the member out and hides them. The rest takes them out of every count. */
+export function* suspend(ctx: Context, userId: string): Steps {
+  changeMember(ctx, userId, { suspendedAt: ctx.now().toISOString() });
+  closeAllSessions(ctx, userId);
+  leaveStandings(ctx, userId);
+  yield;
+
+  yield* withdrawReports(ctx, userId);
+  yield* recountMember(ctx, userId);
+}
+
+export function* reinstate(ctx: Context, userId: string): Steps {
+  changeMember(ctx, userId, { suspendedAt: null });
+
+  yield* recountMember(ctx, userId);
+}

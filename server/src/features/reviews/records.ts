@@ -1,0 +1,37 @@
+import { and, eq, not } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { markChanged } from '../../records/marks';
+import { SyncedRecords } from '../../records/syncedRecords';
+import { reviews } from '../../tables/reviews';
+import { dropReports } from '../posts/reports';
+import { rankAuthor } from '../scores/standings';
+import { refreshVote } from '../scores/votes';
+
+export type ReviewRow = typeof reviews.$inferSelect;
+
+/** Phones name a review by its route, since two of them may have given it different ids. */
+export const reviewRecords = new SyncedRecords({
+  type: 'review',
+  table: reviews,
+  key: ['userId', 'routeId'],
+  owner: 'userId',
+  present: (_ctx, review) => (review.deleted ? undefined : review),
+  beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'review', targetId: id }),
+
+  afterChange(ctx, review, { after }) {
+    refreshVote(ctx, review);
+    rankAuthor(ctx, review);
+
+    // The route can be reviewed anew, so it is this id that a late create must find spent.
+    if (!after || after.deleted) markChanged(ctx, review.userId, 'review', review.id);
+  },
+});
+
+export function findReview(ctx: Context, id: string): ReviewRow | undefined {
+  return ctx.db
+    .select()
+    .from(reviews)
+    .where(and(eq(reviews.id, id), not(reviews.deleted)))
+    .get();
+}

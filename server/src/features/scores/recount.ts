@@ -1,0 +1,38 @@
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import type { Steps } from '../../db/transaction';
+import { checkIns } from '../../tables/checkins';
+import { photos } from '../../tables/photos';
+import { reviews } from '../../tables/reviews';
+import { tips } from '../../tables/tips';
+import { rankAuthor, rankMember, rankRoute } from './standings';
+import { refreshVote } from './votes';
+
+/** Every ranking and rating in which a member has a part, once they are suspended or let back. */
+export function* recountMember(ctx: Context, userId: string): Steps {
+  const climbs = ctx.db
+    .selectDistinct({ routeId: checkIns.routeId, date: checkIns.date })
+    .from(checkIns)
+    .where(eq(checkIns.userId, userId));
+
+  for (const { routeId, date } of climbs.all()) {
+    rankMember(ctx, userId, date);
+    rankRoute(ctx, routeId, date);
+    refreshVote(ctx, { userId, routeId });
+    yield;
+  }
+
+  for (const table of [reviews, photos, tips]) {
+    const posts = ctx.db
+      .select({ routeId: table.routeId, createdAt: table.createdAt })
+      .from(table)
+      .where(eq(table.userId, userId));
+
+    for (const { routeId, createdAt } of posts.all()) {
+      rankAuthor(ctx, { userId, createdAt });
+      refreshVote(ctx, { userId, routeId });
+      yield;
+    }
+  }
+}

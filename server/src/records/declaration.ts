@@ -1,0 +1,51 @@
+import type { OwnRecord, RecordType } from '@cengia/core/sync';
+import type { SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Context } from '../context';
+
+export type Row<Table extends SQLiteTable> = Table['$inferSelect'];
+export type Column<Table extends SQLiteTable> = keyof Row<Table> & string;
+
+/** A new row has no `before`, and a removed one no `after`. */
+export interface RowChange<Row> {
+  before?: Row;
+  after?: Row;
+}
+
+interface Storage<Type, Table extends SQLiteTable, Key> {
+  /** Its name in core's `recordSchemas`. Phones get the fields of that schema, and no others. */
+  type: Type;
+  table: Table;
+  /**
+   * The columns that tell its rows apart. Phones know a record by their values, with a slash
+   * between them. If only its owner holds it, that column goes without saying.
+   */
+  key: Key[];
+  /** The column that names its member. Their phones hold it, and it is erased with their account. */
+  owner?: Column<Table>;
+  /** Everyone whose phones hold it, if not just its owner. When they change, `touch` it. */
+  holders?: (ctx: Context, row: Row<Table>) => string[];
+  /** Who may edit or delete it, if not all who hold it. */
+  mayChange?: (row: Row<Table>, userId: string) => boolean;
+  /** The rows that are erased with an account, if not just those that it owns. */
+  erasedWith?: (userId: string) => SQL | undefined;
+  /** Removes the rows that cannot be without it. */
+  beforeRemove?: (ctx: Context, row: Row<Table>) => void;
+  /** Updates what is derived from it, after every insert, update and removal. */
+  afterChange?: (ctx: Context, row: Row<Table>, change: RowChange<Row<Table>>) => void;
+}
+
+interface Presentation<Type extends RecordType, Table extends SQLiteTable> {
+  /** Makes the record from its row. Phones drop one for which it gives nothing. */
+  present: (ctx: Context, row: Row<Table>) => OwnRecord<Type> | undefined;
+}
+
+/** Without `present`, it compiles only if the table has a column for each field of the schema. */
+export type Declaration<Type extends RecordType, Table extends SQLiteTable, Key> = Storage<
+  Type,
+  Table,
+  Key
+> &
+  Partial<Presentation<Type, Table>> &
+  (Row<Table> extends OwnRecord<Type> ? unknown : Presentation<Type, Table>);

@@ -1,0 +1,176 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { oncePer } from '@cengia/core/memo';
+import { type OwnRecord, recordSchemas, type RecordType } from '@cengia/core/sync';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Context } from '../context';
+import type { Db } from '../db/open';
+import type { Steps } from '../db/transaction';
+import { found } from '../http/refusal';
+import type { Column, Declaration, Row, RowChange } from './declaration';
+import { markChanged } from './marks';
+
+const ROWS_READ_AT_ONCE = 200;
+
+/** What pulls, receipts and account deletion need of a kind of record. */
+export interface AnyRecords {
+  type: RecordType;
+  idOf: (record: object) => string;
+  read: (ctx: Context, userId: string, id: string) => object | undefined;
+  erase: (ctx: Context, userId: string) => Steps;
+}
+
+/**
+ * A table whose rows phones keep a copy of. Change it only through this class, which tells those
+ * phones and runs the declaration's hooks. Read it in any way.
+ */
+export class SyncedRecords<
+  Type extends RecordType,
+  Table extends SQLiteTable,
+  Key extends Column<Table>,
+> implements AnyRecords {
+  readonly type: Type;
+
+  private readonly table: SQLiteTable;
+  private readonly idColumns: Key[];
+  private readonly hasKey: SQL | undefined;
+
+  private readonly byKey = oncePer((db: Db) => ({
+    select: db.select().from(this.table).where(this.hasKey).prepare(),
+    delete: db.delete(this.table).where(this.hasKey).prepare(),
+  }));
+
+  constructor(private readonly declared: Declaration<Type, Table, Key>) {
+    const { type, table, key, owner, holders } = declared;
+
+    this.type = type;
+    this.table = table;
+    this.idColumns = holders ? key : key.filter((name) => name !== owner);
+    this.hasKey = and(...key.map((name) => eq(this.column(name), sql.placeholder(name))));
+  }
+
+  /** The id by which phones know a record, or its row. */
+  idOf(record: object): string {
+    return this.idColumns.map((name) => (record as Row<Table>)[name]).join('/');
+  }
+
+  find(ctx: Context, key: Pick<Row<Table>, Key>): Row<Table> | undefined {
+    return this.byKey(ctx.db).select.get(key);
+  }
+
+  /** The record as this member's phones should hold it, or nothing if they should not. */
+  read(ctx: Context, userId: string, id: string): OwnRecord<Type> | undefined {
+    const row = this.find(ctx, this.keyOf(userId, id));
+    if (!row || !this.isHeldBy(ctx, row, userId)) return undefined;
+
+    const record = this.declared.present ? this.declared.present(ctx, row) : row;
+
+    return record && (recordSchemas[this.type].parse(record) as OwnRecord<Type>);
+  }
+
+  isHeldBy(ctx: Context, row: Row<Table>, userId: string): boolean {
+    return this.holdersOf(ctx, row).includes(userId);
+  }
+
+  mayChange(ctx: Context, row: Row<Table>, userId: string): boolean {
+    return this.declared.mayChange?.(row, userId) ?? this.isHeldBy(ctx, row, userId);
+  }
+
+  insert(ctx: Context, values: Table['$inferInsert']): Row<Table> {
+    const after: Row<Table> = ctx.db.insert(this.table).values(values).returning().get();
+    this.changed(ctx, after, { after });
+
+    return after;
+  }
+
+  /** Sets the given columns, or throws a 404. */
+  update(ctx: Context, key: Pick<Row<Table>, Key>, changes: Partial<Row<Table>>): Row<Table> {
+    const before = found(this.find(ctx, key));
+    const news = Object.entries(changes).filter(
+      ([name, value]) => value !== undefined && !isDeepStrictEqual(value, before[name]),
+    );
+    const values = Object.fromEntries(news);
+    const after = { ...before, ...values };
+
+    if (news.length > 0) ctx.db.update(this.table).set(values).where(this.hasKey).run(key);
+    this.changed(ctx, after, { before, after });
+
+    return after;
+  }
+
+  /** Does nothing if there is no such row. */
+  remove(ctx: Context, key: Pick<Row<Table>, Key>): void {
+    const before = this.find(ctx, key);
+    if (!before) return;
+
+    // Asked first, since the rows that say who holds it may go with it.
+    const holders = this.holdersOf(ctx, before);
+
+    this.declared.beforeRemove?.(ctx, before);
+    this.byKey(ctx.db).delete.run(key);
+    this.changed(ctx, before, { before }, holders);
+  }
+
+  removeWhere(ctx: Context, condition: SQL | undefined): void {
+    Array.from(this.removeInSteps(ctx, condition));
+  }
+
+  /** For more rows than one request should remove. */
+  *removeInSteps(ctx: Context, condition: SQL | undefined): Steps {
+    let rows: Row<Table>[];
+
+    do {
+      rows = ctx.db.select().from(this.table).where(condition).limit(ROWS_READ_AT_ONCE).all();
+      for (const row of rows) yield this.remove(ctx, row);
+    } while (rows.length === ROWS_READ_AT_ONCE);
+  }
+
+  /** Removes the rows that go with a member's account. */
+  *erase(ctx: Context, userId: string): Steps {
+    const { owner, erasedWith } = this.declared;
+    const theirs = erasedWith?.(userId) ?? (owner && eq(this.column(owner), userId));
+
+    if (theirs) yield* this.removeInSteps(ctx, theirs);
+  }
+
+  /**
+   * Has phones fetch a record again although its row is the same: because `present` now gives
+   * something else, or because the given members have gained or lost it.
+   */
+  touch(ctx: Context, row: Row<Table>, userIds = this.holdersOf(ctx, row)): void {
+    for (const userId of userIds) markChanged(ctx, userId, this.type, this.idOf(row));
+  }
+
+  /** Every change of a row passes here. */
+  private changed(
+    ctx: Context,
+    row: Row<Table>,
+    change: RowChange<Row<Table>>,
+    holders?: string[],
+  ): void {
+    this.touch(ctx, row, holders);
+    this.declared.afterChange?.(ctx, row, change);
+  }
+
+  private holdersOf(ctx: Context, row: Row<Table>): string[] {
+    const { owner, holders } = this.declared;
+
+    return holders?.(ctx, row) ?? (owner ? [String(row[owner])] : []);
+  }
+
+  private keyOf(userId: string, id: string): Pick<Row<Table>, Key> {
+    const parts = id.split('/');
+    const values = this.declared.key.map((name) => [
+      name,
+      parts[this.idColumns.indexOf(name)] ?? userId,
+    ]);
+
+    return Object.fromEntries(values) as Pick<Row<Table>, Key>;
+  }
+
+  private column(name: string): SQLiteColumn {
+    return getTableColumns(this.table)[name] as SQLiteColumn;
+  }
+}
