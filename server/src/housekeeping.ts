@@ -1,28 +1,37 @@
 import type { FastifyInstance } from 'fastify';
 
+import type { SteadyClock } from './clock';
 import type { Context } from './context';
 import type { Feature } from './features/feature';
 
 const INTERVAL_MS = 60 * 60 * 1000;
 
-/** Runs every feature's `tidy` at start, and then hourly. One that fails stops no other. */
+/** Runs every feature's `tidy` in turn, at start and then hourly. One that fails stops no other. */
 export function scheduleHousekeeping(
   app: FastifyInstance,
   ctx: Context,
   features: readonly Feature[],
+  clock: SteadyClock,
 ): void {
-  let round: Promise<unknown> | undefined;
+  let round = Promise.resolve();
 
-  async function tidy(feature: Feature): Promise<void> {
+  async function tidy(feature: Feature, time: Date): Promise<void> {
     try {
-      await feature.tidy?.(ctx, features);
+      await feature.tidy?.({ ...ctx, now: () => time }, features);
     } catch (error) {
       app.log.error(error, 'Housekeeping failed');
     }
   }
 
   function tidyAll(): void {
-    round = Promise.all(features.map(tidy));
+    const time = clock.read();
+    if (clock.hasJumped) {
+      app.log.warn(
+        `The clock has jumped. Until it has held for a week, ages count up to ${time.toISOString()}`,
+      );
+    }
+
+    for (const feature of features) round = round.then(() => tidy(feature, time));
   }
 
   const timer = setInterval(tidyAll, INTERVAL_MS).unref();

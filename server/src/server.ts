@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
+import { SteadyClock } from './clock';
 import { type Context, openAndMigrate } from './context';
 import { features } from './features';
 import { shareDataFolder } from './features/backups/folderLock';
@@ -24,6 +25,7 @@ export interface Server {
 
 export async function buildServer(options: ServerOptions): Promise<Server> {
   const releaseFolder = shareDataFolder(options.dataDir);
+  const clock = new SteadyClock(options.dataDir, options.now);
   const ctx = openAndMigrate(options.dataDir, options.now);
 
   const app = Fastify({
@@ -59,7 +61,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   const api = new Api(app, ctx, options, gateTo(ctx, features));
   for (const feature of features) await feature.serve?.(api, features);
 
-  scheduleHousekeeping(app, ctx, features);
+  scheduleHousekeeping(app, ctx, features, clock);
 
   return { app, ctx };
 }

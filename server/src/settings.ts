@@ -1,3 +1,5 @@
+import { isAbsolute } from 'node:path';
+
 import { APP_ID } from '@cengia/core/links';
 import { z } from 'zod';
 
@@ -23,7 +25,9 @@ function listOf(item: z.ZodType<string, string>): z.ZodType<string[]> {
 
 export const storageSettings = z.object({ DATA_DIR: required });
 
-export const serverSettings = storageSettings.extend({
+export const serverSettings = z.object({
+  // Started from another folder, the server would otherwise begin an empty database.
+  DATA_DIR: required.refine(isAbsolute, 'must be an absolute path'),
   PUBLIC_URL: required
     .pipe(z.url({ protocol: /^https$/, error: 'must be an https address' }))
     .transform((address) => new URL(address))

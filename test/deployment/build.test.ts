@@ -16,13 +16,14 @@ beforeEach(async () => {
 describe("the server's build", () => {
   it('refuses to start, and names each setting that is missing or wrong', async () => {
     const settings = {
+      DATA_DIR: 'data',
       PUBLIC_URL: 'cengia.example',
       GOOGLE_CLIENT_ID: undefined,
       OPERATOR_NAME: ' ',
     };
 
     await expect(host.start(settings)).rejects.toThrow(
-      'Exit 1: Check the settings: PUBLIC_URL must be an https address; GOOGLE_CLIENT_ID is not set; OPERATOR_NAME is not set.',
+      'Exit 1: Check the settings: DATA_DIR must be an absolute path; PUBLIC_URL must be an https address; GOOGLE_CLIENT_ID is not set; OPERATOR_NAME is not set.',
     );
   });
 

@@ -26,6 +26,13 @@ const SETTINGS = {
 
 const run = promisify(execFile);
 
+/** A command that first runs a line of shell, whose mounts no other process sees. */
+export function withOwnMounts(mounts: string, ...command: string[]): [string, string[]] {
+  const line = `${mounts} && exec "$@"`;
+
+  return ['unshare', ['--map-root-user', '--mount', 'sh', '-c', line, 'sh', ...command]];
+}
+
 export interface RunningServer {
   url: string;
   process: ChildProcess;
@@ -39,6 +46,8 @@ export interface RunningServer {
 export class Host {
   readonly folder = mkdtempSync(join(tmpdir(), 'cengia-host-'));
   readonly dataDir = join(this.folder, 'data');
+  /** A line of shell that mounts disks for the programs that are started from now on. */
+  mounts?: string;
 
   /** It is removed when the running test ends. */
   static async install(): Promise<Host> {
@@ -66,7 +75,7 @@ export class Host {
   /** Rejects with what the server printed, if it ends before it listens. */
   async start(settings: NodeJS.ProcessEnv = {}): Promise<RunningServer> {
     const env = { ...SETTINGS, DATA_DIR: this.dataDir, ...settings };
-    const server = spawn(process.execPath, ['dist/main.js'], { cwd: this.folder, env });
+    const server = spawn(...this.node('dist/main.js'), { cwd: this.folder, env });
     const ended = once(server, 'close');
     let log = '';
 
@@ -94,7 +103,7 @@ export class Host {
   /** Gives what the command printed. */
   async admin(...args: string[]): Promise<string> {
     const options = { cwd: this.folder, env: { DATA_DIR: this.dataDir } };
-    const { stdout } = await run(process.execPath, ['dist/admin.js', ...args], options);
+    const { stdout } = await run(...this.node('dist/admin.js', ...args), options);
 
     return stdout.trim();
   }
@@ -112,5 +121,11 @@ export class Host {
   /** The build has no way in but Google, so the session is put into its database. */
   signIn(name: string): string {
     return this.inDatabase((ctx) => signInByName(ctx, name).token);
+  }
+
+  private node(...args: string[]): [string, string[]] {
+    return this.mounts
+      ? withOwnMounts(this.mounts, process.execPath, ...args)
+      : [process.execPath, args];
   }
 }

@@ -1,4 +1,4 @@
-import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { checkInApi } from '@cengia/core/checkins';
@@ -7,6 +7,7 @@ import { profileApi } from '@cengia/core/profiles';
 import { rankingApi } from '@cengia/core/rankings';
 import { DATABASE_FILE, type Db } from '@cengia/server/db/open';
 import { backupName, backupsFolder } from '@cengia/server/features/backups/folders';
+import { makeMediaFolders } from '@cengia/server/features/photos/storage';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { describe, expect, it } from 'vitest';
@@ -38,7 +39,7 @@ function installFirstFormat(host: Host, folder = host.dataDir): Record<string, R
 
   cpSync(join(host.folder, 'migrations'), migrationsFolder, { recursive: true });
   writeFileSync(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify(firstJournal));
-  mkdirSync(folder, { recursive: true });
+  makeMediaFolders({ dataDir: folder });
 
   const old = drizzle(join(folder, DATABASE_FILE));
   migrate(old, { migrationsFolder });

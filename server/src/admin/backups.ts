@@ -3,10 +3,10 @@ import { basename, resolve } from 'node:path';
 import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
 import type { Command } from 'commander';
 
-import type { Context } from '../context';
-import { backUp } from '../features/backups/backUp';
+import { type Context, openAsItIs } from '../context';
 import { backupsFolder, finishedBackups } from '../features/backups/folders';
-import { restore } from '../features/backups/restore';
+import { backUp } from '../recovery/backUp';
+import { restore } from '../recovery/restore';
 import { readDataDir, withStorage } from './storage';
 
 async function makeBackup(ctx: Context): Promise<void> {
@@ -34,7 +34,7 @@ export function addBackupCommands(program: Command): void {
   program
     .command('backup')
     .description(`copy the database and media to DATA_DIR/backups, for ${BACKUP_MAX_DAYS} days`)
-    .action(() => withStorage(makeBackup));
+    .action(() => withStorage(makeBackup, openAsItIs));
 
   program
     .command('restore')

@@ -8,6 +8,9 @@ export type Db = BetterSQLite3Database & { $client: Sqlite.Database };
 
 export const DATABASE_FILE = 'cengia.db';
 
+/** With those that SQLite keeps beside it. */
+export const DATABASE_FILES = [DATABASE_FILE, `${DATABASE_FILE}-wal`, `${DATABASE_FILE}-shm`];
+
 export function openDatabase(dataDir: string): Db {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
 

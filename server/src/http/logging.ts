@@ -5,7 +5,6 @@ import {
   type FastifyServerOptions,
   LogController,
 } from 'fastify';
-import { destination } from 'pino';
 
 import { Refusal } from './refusal';
 
@@ -40,8 +39,8 @@ export class RequestLog extends LogController {
 export function loggerOptions(level = 'info'): FastifyServerOptions['logger'] {
   return {
     level,
-    // Handing each line to another thread would cost more than writing it.
-    stream: destination({ sync: true }),
+    // On a full disk, pino's own stream would keep every line in memory.
+    stream: process.stdout,
     serializers: {
       req: (request) => ({ method: request.method, url: request.routeOptions.url }),
       err: (error) => ({

@@ -1,7 +1,7 @@
 import { accountApi } from '@cengia/core/account';
 import { meApi } from '@cengia/core/members';
-import { backUp } from '@cengia/server/features/backups/backUp';
-import { restore } from '@cengia/server/features/backups/restore';
+import { backUp } from '@cengia/server/recovery/backUp';
+import { restore } from '@cengia/server/recovery/restore';
 import { aCheckIn } from '@test/support/factories';
 import { serverForTest } from '@test/support/serverForTest';
 import { SessionOnPhone } from '@test/support/sessionOnPhone';

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { type Route, routeApi } from '@cengia/core/routes';
-import { backUp } from '@cengia/server/features/backups/backUp';
-import { restore } from '@cengia/server/features/backups/restore';
+import { backUp } from '@cengia/server/recovery/backUp';
+import { restore } from '@cengia/server/recovery/restore';
 import { memoryDatabases } from '@test/support/memoryDevice';
 import { serverForTest } from '@test/support/serverForTest';
 import { beforeEach, expect, it } from 'vitest';

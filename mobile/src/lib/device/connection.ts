@@ -11,7 +11,8 @@ export function watchConnection(apiUrl: string): Connection {
   // Before any listener, or NetInfo polls an address of Google's.
   configure({
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
+    // A server with a full disk says 503 there, and still answers reads.
+    reachabilityTest: ({ ok, status }) => Promise.resolve(ok || status === 503),
   });
 
   // Null means "not known yet", and a send is then worth a try.

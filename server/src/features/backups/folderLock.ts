@@ -3,6 +3,10 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { DATABASE_FILES } from '../../db/open';
+import { checkWritable } from '../../disk';
+import { backupsFolder } from './folders';
+
 type Release = () => void;
 
 /** Where a restore prepares the new data. */
@@ -18,6 +22,13 @@ export function replacedFolder(dataDir: string): string {
 /** A transaction on an empty database, because the system frees its lock however a process ends. */
 function lock(dataDir: string, transaction: string, whenTaken: string): Release {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // SQLite would open such a file for reading, and say nothing until a member writes.
+  checkWritable([
+    dataDir,
+    backupsFolder(dataDir),
+    ...DATABASE_FILES.map((name) => join(dataDir, name)),
+  ]);
+
   const file = new Sqlite(join(dataDir, 'in-use.lock'), { timeout: 0 });
 
   try {

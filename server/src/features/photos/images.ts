@@ -1,13 +1,15 @@
 import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
 import { keptSize, type MediaSize, PHOTO_MAX_MEGAPIXELS, type Size } from '@cengia/core/photos';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type FailOnOptions, type Metadata } from 'sharp';
 
 import { Refusal } from '../../http/refusal';
 
 const THUMB_EDGE = 480;
 const JPEG_OR_PNG = /^(ffd8ff|89504e47)/;
+const JPEG_END = Buffer.from('ffd9', 'hex');
 
 /** Enough for a phone's 12-megapixel photo as a progressive JPEG. Rendering adds some 45 MB. */
 const DECODING_MAX_BYTES = 80_000_000;
@@ -63,17 +65,30 @@ export async function inspectImage(path: string): Promise<Size> {
   return keptSize(image.autoOrient);
 }
 
-/** Upright sRGB JPEGs. sharp writes no metadata unless it is asked to. */
-export async function renderImage(
-  received: Buffer,
-  { width, height }: Size,
-): Promise<Record<MediaSize, Buffer>> {
-  // Many cameras write JPEGs that draw a harmless warning, which sharp refuses by default.
-  const full = await sharp(received, { autoOrient: true, failOn: 'truncated' })
-    .resize(width, height, { fit: 'fill' })
+/** An upright sRGB JPEG. sharp writes no metadata unless it is asked to. */
+function shrink(image: string | Buffer, size: Size, failOn: FailOnOptions): Promise<Buffer> {
+  return sharp(image, { autoOrient: true, failOn })
+    .resize(size.width, size.height, { fit: 'fill' })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82, progressive: true })
     .toBuffer();
+}
+
+/** For a JPEG that lacks its end marker. If more is missing, the added one draws a warning. */
+async function shrinkUnfinished(path: string, size: Size): Promise<Buffer | undefined> {
+  const finished = Buffer.concat([await readFile(path), JPEG_END]);
+
+  return shrink(finished, size, 'warning').catch(() => undefined);
+}
+
+/** Nothing if the file cannot be decoded. It rejects if the file cannot be read. */
+export async function renderImage(
+  path: string,
+  size: Size,
+): Promise<Record<MediaSize, Buffer> | undefined> {
+  // Many cameras write JPEGs that draw a harmless warning, which sharp refuses by default.
+  const full = await shrink(path, size, 'truncated').catch(() => shrinkUnfinished(path, size));
+  if (!full) return undefined;
 
   const thumb = await sharp(full)
     .resize(THUMB_EDGE, THUMB_EDGE, { withoutEnlargement: true })

@@ -13,7 +13,7 @@ import { likePhoto } from './likes';
 import { PhotoProcessor } from './processor';
 import { likeRecords, photoRecords } from './records';
 import { sweepAbandoned, sweepMedia } from './removal';
-import { makeMediaFolders } from './storage';
+import { prepareMedia } from './storage';
 import { receivePhoto } from './upload';
 
 export const photosFeature: Feature = {
@@ -21,7 +21,7 @@ export const photosFeature: Feature = {
     const { app, ctx } = api;
     const processor = new PhotoProcessor(ctx, app.log);
 
-    await makeMediaFolders(ctx);
+    prepareMedia(ctx);
     await app.register(multipart);
     app.addHook('onReady', () => processor.wake());
     app.addHook('onClose', () => processor.stop());

@@ -88,7 +88,24 @@ it('marks a file that was cut short as failed, and goes on to the next', async (
   expect(await server.member('Ada').call(meApi.get, {})).toMatchObject({ reputation: 3 });
 });
 
+it.each([false, true])('takes a JPEG that lacks only its end marker', async (progressive) => {
+  const whole = await aPicture(800, 600).jpeg({ progressive }).toBuffer();
+
+  const file = await served(await processed(whole.subarray(0, -2)));
+
+  expect(file).toEqual(await served(await processed(whole)));
+});
+
 describe('a photo that is pending at start', () => {
+  it('keeps the server from starting while the folder of photos is missing', async () => {
+    const { dataDir } = server.ctx;
+    await processed(await aPicture().toBuffer());
+    rmSync(join(dataDir, 'media'), { recursive: true });
+
+    expect((await fetch(`${server.url}/health`)).status).toBe(503);
+    await expect(restart()).rejects.toThrow('The photos are missing');
+  });
+
   it('is processed from the file that was received', async () => {
     const bytes = await aPicture().toBuffer();
     const photo = await processed(bytes);

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 
 import { MEDIA_SIZES, type Photo } from '@cengia/core/photos';
 import { eq } from 'drizzle-orm';
@@ -12,7 +12,7 @@ import { photos } from '../../tables/photos';
 import { renderImage } from './images';
 import { photoByMedia } from './queries';
 import { photoRecords } from './records';
-import { mediaFile, removeMedia } from './storage';
+import { mediaFile, removeMedia, requireMedia } from './storage';
 
 const RETRY_MS = 60_000;
 
@@ -77,13 +77,17 @@ export class PhotoProcessor {
 
     // A backup can hold a row from before its photo was processed, and the files from after.
     if (!existsSync(received)) {
+      requireMedia(ctx);
+
       return MEDIA_SIZES.every((size) => existsSync(mediaFile(ctx, size, photo.mediaId)));
     }
 
-    const images = await renderImage(await readFile(received), photo).catch((error: unknown) =>
-      this.log.warn(error, 'A photo cannot be decoded'),
-    );
-    if (!images) return false;
+    const images = await renderImage(received, photo);
+    if (!images) {
+      this.log.warn('A photo cannot be decoded');
+
+      return false;
+    }
 
     for (const size of MEDIA_SIZES) {
       await writeDurably(mediaFile(ctx, size, photo.mediaId), images[size]);

@@ -1,25 +1,29 @@
-import { copyFileSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
+import { copyFileSync, existsSync, lstatSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { eq, isNotNull } from 'drizzle-orm';
 
-import { type Context, openAndMigrate } from '../../context';
-import { DATABASE_FILE, openDatabase } from '../../db/open';
-import { inTransaction } from '../../db/transaction';
-import { flushFolder } from '../../disk';
-import { users } from '../../tables/members';
-import { routes } from '../../tables/routes';
-import { features } from '..';
-import { deleteAccount } from '../account/deletion';
-import { sweepMedia } from '../photos/removal';
-import { nextUpdatedAt } from '../routes/queries';
-import { startEpoch } from '../sync/changes';
-import { readDeletions } from './deletions';
-import { claimDataFolder, replacedFolder, stagingFolder } from './folderLock';
-import { backupName, finishedBackups, UNFINISHED } from './folders';
-import { copyMedia } from './media';
-
-const DATA_NAMES = [DATABASE_FILE, `${DATABASE_FILE}-wal`, `${DATABASE_FILE}-shm`, 'media'];
+import { type Context, openAndMigrate } from '../context';
+import { DATABASE_FILE, DATABASE_FILES, openDatabase } from '../db/open';
+import { inTransaction } from '../db/transaction';
+import { flushFolder } from '../disk';
+import { features } from '../features';
+import { deleteAccount } from '../features/account/deletion';
+import { readDeletions } from '../features/backups/deletions';
+import { claimDataFolder, replacedFolder, stagingFolder } from '../features/backups/folderLock';
+import { backupName, finishedBackups, UNFINISHED } from '../features/backups/folders';
+import { nextUpdatedAt } from '../features/routes/queries';
+import { startEpoch } from '../features/sync/changes';
+import { users } from '../tables/members';
+import { routes } from '../tables/routes';
+import {
+  copyMedia,
+  lacksFiles,
+  listMedia,
+  removeOtherMedia,
+  type StoredPhoto,
+  storedPhotos,
+} from './media';
 
 /** What the database that is being replaced knows of the time since the backup. */
 interface LastKnown {
@@ -35,6 +39,8 @@ interface RestoreOptions {
 interface RestoreReport {
   accountsKeptDeleted: number;
 }
+
+type Staged = RestoreReport & { photos: StoredPhoto[] };
 
 function readLastKnown(dataDir: string): LastKnown {
   const nothing = { deletedIds: new Set<string>(), time: new Date() };
@@ -84,12 +90,8 @@ function checkDatabase({ db }: Context): void {
   if (!isSound) throw new Error('its database is damaged');
 }
 
-/** Makes the restored data beside the present data, which it does not touch. */
-async function stage(
-  dataDir: string,
-  backup: string,
-  { allowMissingPhotos }: RestoreOptions,
-): Promise<RestoreReport> {
+/** Makes the restored database beside the present one, which it does not touch. */
+async function stage(dataDir: string, backup: string): Promise<Staged> {
   const { deletedIds, time } = readLastKnown(dataDir);
   const isNotedAsDeleted = readDeletions([backup, ...finishedBackups(dataDir)]);
 
@@ -101,39 +103,72 @@ async function stage(
   try {
     checkDatabase(ctx);
 
-    const missing = await copyMedia(ctx, { from: backup });
-    const lost = missing.filter((photo) => photo.status !== 'pending').length;
-    if (lost > 0 && !allowMissingPhotos) {
-      throw new Error(`photos lack their files (${lost}). --allow-missing-photos accepts that`);
-    }
-
     const members = ctx.db.select({ id: users.id }).from(users).all();
     const deleted = members.filter(({ id }) => deletedIds.has(id) || isNotedAsDeleted(id));
     for (const { id } of deleted) await deleteAccount(ctx, features, id);
-    await sweepMedia(ctx);
 
     inTransaction(ctx.db, () => outdatePhones(ctx));
 
-    return { accountsKeptDeleted: deleted.length };
+    return { accountsKeptDeleted: deleted.length, photos: storedPhotos(ctx) };
   } finally {
     ctx.db.$client.close();
   }
 }
 
-function moveData(from: string, to: string): void {
+/**
+ * Adds the backup's photos to the present ones, all or none. No two photos have one name, so the
+ * folder itself stays, wherever it is mounted or linked.
+ */
+async function addMedia(dataDir: string, backup: string, photos: StoredPhoto[]): Promise<void> {
+  const before = new Set(listMedia({ dataDir }));
+
+  try {
+    await copyMedia(photos, { from: { dataDir: backup }, to: { dataDir } });
+  } catch (error) {
+    for (const path of listMedia({ dataDir })) if (!before.has(path)) rmSync(path);
+
+    throw error;
+  }
+}
+
+/** All that can fail, done while the present data is still whole. */
+async function prepare(
+  dataDir: string,
+  backup: string,
+  { allowMissingPhotos }: RestoreOptions,
+): Promise<Staged> {
+  const database = join(dataDir, DATABASE_FILE);
+  if (lstatSync(database, { throwIfNoEntry: false })?.isSymbolicLink()) {
+    throw new Error(`${database} is a link. Put the file itself there`);
+  }
+
+  const staged = await stage(dataDir, backup);
+
+  const lost = staged.photos.filter((photo) => lacksFiles({ dataDir: backup }, photo)).length;
+  if (lost > 0 && !allowMissingPhotos) {
+    throw new Error(`photos lack their files (${lost}). --allow-missing-photos accepts that`);
+  }
+
+  await addMedia(dataDir, backup, staged.photos);
+
+  return staged;
+}
+
+function moveDatabase(from: string, to: string): void {
   mkdirSync(to, { recursive: true });
 
-  for (const name of DATA_NAMES) {
+  for (const name of DATABASE_FILES) {
     if (existsSync(join(from, name))) renameSync(join(from, name), join(to, name));
   }
 }
 
 /** While the folder of replaced data exists, no server starts on what may be half of each. */
-async function swap(dataDir: string): Promise<void> {
-  moveData(dataDir, join(replacedFolder(dataDir), backupName(new Date())));
-  moveData(stagingFolder(dataDir), dataDir);
+async function swap(dataDir: string, photos: StoredPhoto[]): Promise<void> {
+  moveDatabase(dataDir, join(replacedFolder(dataDir), backupName(new Date())));
+  moveDatabase(stagingFolder(dataDir), dataDir);
   await flushFolder(dataDir);
 
+  removeOtherMedia({ dataDir }, photos);
   rmSync(replacedFolder(dataDir), { recursive: true });
 }
 
@@ -150,10 +185,10 @@ export async function restore(
 
   try {
     clearStaging();
-    const report = await stage(dataDir, backup, options).catch((error: Error) => {
-      throw new Error(`Nothing was changed, since the backup cannot be used: ${error.message}`);
+    const { photos, ...report } = await prepare(dataDir, backup, options).catch((error: Error) => {
+      throw new Error(`Nothing was changed, since the backup cannot be restored: ${error.message}`);
     });
-    await swap(dataDir);
+    await swap(dataDir, photos);
 
     return report;
   } finally {

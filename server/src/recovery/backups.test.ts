@@ -1,4 +1,14 @@
-import { existsSync, mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 
 import { accountApi } from '@cengia/core/account';
@@ -9,15 +19,18 @@ import { routeApi } from '@cengia/core/routes';
 import { syncApi } from '@cengia/core/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
-import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
-import { serverForTest } from '../../../../test/support/serverForTest';
-import type { TestMember, TestServer } from '../../../../test/support/testServer';
-import { DATABASE_FILE } from '../../db/open';
-import { photoRecords } from '../photos/records';
-import { sweepMedia } from '../photos/removal';
+import { aCheckIn, TRIDENTINA } from '../../../test/support/factories';
+import { photosProcessed, sharePhoto } from '../../../test/support/photos';
+import { runAdmin } from '../../../test/support/runAdmin';
+import { serverForTest } from '../../../test/support/serverForTest';
+import type { TestMember, TestServer } from '../../../test/support/testServer';
+import { openContext } from '../context';
+import { DATABASE_FILE } from '../db/open';
+import { replacedFolder } from '../features/backups/folderLock';
+import { finishedBackups } from '../features/backups/folders';
+import { photoRecords } from '../features/photos/records';
+import { sweepMedia } from '../features/photos/removal';
 import { backUp } from './backUp';
-import { replacedFolder } from './folderLock';
 import { restore } from './restore';
 
 let server: TestServer;
@@ -65,6 +78,17 @@ describe('a backup', () => {
     expect(statSync(join(folder, 'media/full', mediaId)).nlink).toBe(2);
   });
 
+  it("migrates neither an earlier release's database nor its copy", async () => {
+    const { $client } = server.ctx.db;
+    $client.exec('delete from __drizzle_migrations order by created_at desc limit 1');
+
+    const folder = runAdmin(dataDir, 'backup').stdout.trim();
+
+    expect(finishedBackups(dataDir)).toEqual([folder]);
+    expect(() => openContext(dataDir)).toThrow('from an earlier release');
+    expect(() => openContext(folder)).toThrow('from an earlier release');
+  });
+
   it.each([
     ['is kept for 29 days', '2026-03-30T12:00:00Z', true],
     ['is gone before 30 days are over, although no other was made', '2026-03-31T11:00:00Z', false],
@@ -72,7 +96,10 @@ describe('a backup', () => {
     server.setTime('2026-03-01T12:00:00Z');
     const { folder } = await backUp(server.ctx);
 
-    await serverForTest({ dataDir, now: () => new Date(later) });
+    // It has run all the while.
+    writeFileSync(join(dataDir, 'clock.json'), `{ "time": ${Date.parse(later)}, "doubtedMs": 0 }`);
+    const { app } = await serverForTest({ dataDir, now: () => new Date(later) });
+    await app.close();
 
     expect(existsSync(folder)).toBe(isKept);
   });
@@ -132,6 +159,25 @@ describe('a restore', () => {
 
     await expect(restartFrom(folder)).rejects.toThrow(reason);
     expect((await serverForTest({ dataDir })).member('Ben').id).toBe(ben.id);
+  });
+
+  it('puts the photos right in the folder that media links to', async () => {
+    const { mediaId } = await sharePhoto(ada);
+    await photosProcessed(server);
+    const { folder } = await backUp(server.ctx);
+    await sharePhoto(ada);
+    await photosProcessed(server);
+
+    const elsewhere = join(dataDir, 'elsewhere');
+    renameSync(join(dataDir, 'media'), elsewhere);
+    symlinkSync(elsewhere, join(dataDir, 'media'));
+    const sound = readFileSync(join(elsewhere, 'full', mediaId));
+    writeFileSync(join(elsewhere, 'full', mediaId), 'What a failing disk left of it');
+
+    await restartFrom(folder);
+
+    expect(readdirSync(join(elsewhere, 'full'))).toEqual([mediaId]);
+    expect(readFileSync(join(elsewhere, 'full', mediaId))).toEqual(sound);
   });
 
   it('keeps the server from starting when it was cut short, until it is run again', async () => {

@@ -1,0 +1,74 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { checkInApi } from '@cengia/core/checkins';
+import { syncApi } from '@cengia/core/sync';
+import { addYears } from 'date-fns/addYears';
+import { millisecondsInDay } from 'date-fns/constants';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { createClient, createHttp } from '../../mobile/src/lib/api/client';
+import { aCheckIn } from '../../test/support/factories';
+import { serverForTest } from '../../test/support/serverForTest';
+import { SteadyClock } from './clock';
+import { finishedBackups } from './features/backups/folders';
+import { backUp } from './recovery/backUp';
+
+it.each([1, -1])('loses no backup, session or notice to a clock %i year ahead', async (years) => {
+  const server = await serverForTest();
+  const { dataDir } = server.ctx;
+  const { call, token } = server.member('Ada');
+  await call(checkInApi.create, { body: aCheckIn() });
+  const records = await call(syncApi.pull, { query: {} });
+  const before = await backUp(server.ctx);
+  await server.app.close();
+
+  const now = (): Date => addYears(new Date(), years);
+  const misled = await serverForTest({ dataDir, now, logLevel: 'error' });
+  const meanwhile = await backUp(misled.ctx);
+  await misled.app.close();
+
+  const { ctx, url } = await serverForTest({ dataDir });
+  const after = await backUp(ctx);
+  const samePhone = createClient(createHttp(url), () => token);
+
+  expect(finishedBackups(dataDir)).toEqual([after, meanwhile, before].map(({ folder }) => folder));
+  expect(await samePhone(syncApi.pull, { query: {} })).toEqual(records);
+});
+
+describe('the time by which things grow old', () => {
+  let dataDir: string;
+
+  function startOn(day: string): SteadyClock {
+    vi.setSystemTime(day);
+
+    return new SteadyClock(dataDir);
+  }
+
+  function dayAfter(days: number, clock: SteadyClock): string {
+    vi.advanceTimersByTime(days * millisecondsInDay);
+
+    return clock.read().toISOString().slice(0, 10);
+  }
+
+  beforeEach(() => {
+    vi.useFakeTimers({ toFake: ['Date', 'performance'] });
+    dataDir = mkdtempSync(join(tmpdir(), 'cengia-test-'));
+    startOn('2026-03-01').read();
+  });
+
+  afterEach(() => {
+    vi.useRealTimers();
+    rmSync(dataDir, { recursive: true });
+  });
+
+  it('counts a short stop', () => {
+    expect(dayAfter(0, startOn('2026-03-03'))).toBe('2026-03-03');
+  });
+
+  it('counts a long one after a week of running, over any number of starts', () => {
+    expect(dayAfter(4, startOn('2026-04-01'))).toBe('2026-03-05');
+    expect(dayAfter(3, startOn('2026-04-05'))).toBe('2026-04-08');
+  });
+});
