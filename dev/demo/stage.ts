@@ -60,7 +60,7 @@ export class Stage {
       url,
       query,
       body,
-      headers: { authorization: `Bearer ${this.tokenOf(by, on)}` },
+      headers: { authorization: `Bearer ${this.tokenOf(by)}` },
     });
     if (response.statusCode >= 400) throw new Error(`Demo data, ${url}: ${response.body}`);
 
@@ -81,11 +81,14 @@ export class Stage {
     this.server.ctx.now = () => new Date(start + earlierCalls);
   }
 
-  /** A sign-in lasts a year, so a member signs in again in each month that they act in. */
-  private tokenOf({ name, role }: Actor, day: string): string {
-    const key = name + day.slice(0, 7);
-    const token = this.tokens.get(key) ?? signInByName(this.server.ctx, name, role).token;
-    this.tokens.set(key, token);
+  private tokenOf({ name, role }: Actor): string {
+    const known = this.tokens.get(name);
+    if (known) return known;
+
+    // They join on that day, but sign in today too: housekeeping clears a sign-in after a year.
+    signInByName(this.server.ctx, name, role);
+    const { token } = signInByName({ ...this.server.ctx, now: this.realClock }, name, role);
+    this.tokens.set(name, token);
 
     return token;
   }

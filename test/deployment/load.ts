@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { checkInApi } from '@cengia/core/checkins';
+import { shiftDay } from '@cengia/core/days';
 import { photoApi } from '@cengia/core/photos';
 import { requireRoute } from '@cengia/server/features/routes/queries';
 import { checkIns } from '@cengia/server/tables/checkins';
@@ -14,7 +15,7 @@ import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { sharePhoto } from '../support/photos';
 import type { Host, RunningServer } from './host';
 
-const ALLOWANCE_SPENT = ['photo_quota', 'too_many_requests'];
+const ALLOWANCE_SPENT = ['day_full', 'photo_quota', 'too_many_requests'];
 
 /** Members who write as fast as the server answers, and remember what it acknowledged. */
 export class Load {
@@ -55,7 +56,8 @@ export class Load {
   }
 
   private readonly checkIn = async (call: CallApi): Promise<void> => {
-    this.acknowledged.push((await call(checkInApi.create, { body: aCheckIn() })).id);
+    const body = aCheckIn({ date: shiftDay('2026-08-01', -(this.acknowledged.length % 1000)) });
+    this.acknowledged.push((await call(checkInApi.create, { body })).id);
   };
 
   private readonly sharePhotos = async (call: CallApi): Promise<void> => {

@@ -6,6 +6,10 @@ import { blankableText, day, instant, rating, recordId, routeId } from '../field
 export const CHECK_IN_NOTE_MAX = 500;
 export const EARLIEST_CLIMB = '1900-01-01';
 
+export const CHECK_INS_MAX = 25_000;
+/** These are counted apart from the others. */
+export const IMPORTED_CHECK_INS_MAX = 10_000;
+
 export const checkInSchema = z.object({
   id: z.string(),
   userId: z.string(),

@@ -8,10 +8,8 @@ export function firstRecentDay(today: string): string {
   return shiftDay(today, -RECENT_DAYS);
 }
 
-/** By the day on the route, however much later it was sent. */
-export const newestFirst = latestFirst<Sighting>(
-  ({ date, createdAt, id }) => date + createdAt + id,
-);
+/** By the day on the route, however much later it was sent. Ties keep the server's order. */
+export const newestFirst = latestFirst<Sighting>(({ date, createdAt }) => date + createdAt);
 
 /** When each hazard was last seen, given sightings newest first. */
 export function hazardsIn(sightings: Sighting[]): { hazard: Condition; date: string }[] {

@@ -1,5 +1,6 @@
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
+const MIDNIGHT = 'T00:00:00.000Z';
 
 /** Kiritimati, at UTC+14, is the first place to begin each day. */
 const EARLIEST_ZONE_MS = 14 * HOUR_MS;
@@ -11,6 +12,16 @@ function utcDay(time: number): string {
 /** The calendar day on this device's own clock. */
 export function localDay(moment: Date): string {
   return utcDay(Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()));
+}
+
+/** Stands in an instant's place where only the day is told. */
+export function asInstant(day: string): string {
+  return day + MIDNIGHT;
+}
+
+/** The day on which an instant fell by this device's clock, or the day that it stands for. */
+export function dayOf(instant: string): string {
+  return instant.endsWith(MIDNIGHT) ? instant.slice(0, 10) : localDay(new Date(instant));
 }
 
 /** The latest day that has begun anywhere on Earth. Later days are in everyone's future. */
@@ -29,5 +40,9 @@ export function daysBetween(earlier: string, later: string): number {
 
 /** A comparer for `sort`. The key begins with a day or an instant, and its end settles ties. */
 export function latestFirst<Item>(keyOf: (item: Item) => string): (a: Item, b: Item) => number {
-  return (a, b) => (keyOf(a) < keyOf(b) ? 1 : -1);
+  return (a, b) => {
+    const [first, second] = [keyOf(a), keyOf(b)];
+
+    return Number(first < second) - Number(first > second);
+  };
 }

@@ -14,6 +14,9 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 /** So many members' open reports hide an item until a moderator has looked at it. */
 export const REPORTS_TO_HIDE = 3;
 
+/** Of one member. */
+export const REPORTS_PER_DAY = 30;
+
 /** Names the photo, review or tip that a report is about. */
 export const targetKeySchema = z.object({
   targetType: z.enum(REPORT_TARGETS),

@@ -5,6 +5,10 @@ import { postSchema } from '../posts';
 
 export const TIP_TEXT_MAX = 300;
 
+/** Of one member. */
+export const TIPS_PER_ROUTE = 10;
+export const TIPS_PER_DAY = 30;
+
 export const tipSchema = postSchema;
 export type Tip = z.infer<typeof tipSchema>;
 

@@ -12,7 +12,7 @@ export const checkIns: Area = {
         conditions: dice.oneIn(2) ? ['dry'] : [],
         imported: dice.oneIn(4),
       }),
-      refusals: ['future_date'],
+      refusals: ['future_date', 'day_full'],
     },
     editCheckIn: {
       ...onSome('checkIn', ({ id }, { dice, today }) => ({
@@ -23,7 +23,7 @@ export const checkIns: Area = {
           { date: dice.pick([today, '2025-07-12']) },
         ]),
       })),
-      refusals: ['future_date'],
+      refusals: ['future_date', 'day_full'],
     },
     removeCheckIn: onSome('checkIn', ({ id }) => ({ id })),
   },

@@ -11,7 +11,7 @@ export const conditions: Area = {
         date: today,
         conditions: [dice.pick(CONDITIONS)],
       }),
-      refusals: ['future_date'],
+      refusals: ['future_date', 'day_full'],
     },
     removeConditionReport: onSome('conditionReport', ({ id }) => ({ id })),
   },

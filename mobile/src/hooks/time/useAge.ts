@@ -1,4 +1,4 @@
-import { daysBetween, localDay } from '@cengia/core/days';
+import { dayOf, daysBetween } from '@cengia/core/days';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/src/hooks/ui/useFormat';
@@ -14,7 +14,7 @@ export function useAge(): (dayOrInstant: string) => string {
   const today = useToday();
 
   return (dayOrInstant) => {
-    const day = dayOrInstant.includes('T') ? localDay(new Date(dayOrInstant)) : dayOrInstant;
+    const day = dayOrInstant.includes('T') ? dayOf(dayOrInstant) : dayOrInstant;
     const count = daysBetween(day, today);
 
     if (count <= 0) return t('common.today');

@@ -1,4 +1,4 @@
-import { localDay } from '@cengia/core/days';
+import { dayOf } from '@cengia/core/days';
 import type { TimeOnRoute } from '@cengia/core/routes';
 import type { Spot } from '@cengia/core/search';
 
@@ -67,7 +67,7 @@ export class Format {
 
   /** The day on which an instant fell, by this phone's clock. */
   dayOf(instant: string, style?: DayStyle): string {
-    return this.day(localDay(new Date(instant)), style);
+    return this.day(dayOf(instant), style);
   }
 
   /** With a decimal point in every language, as map apps and rescue services expect. */

@@ -2,11 +2,11 @@ import { authApi } from '@cengia/core/auth';
 import { eq, lt } from 'drizzle-orm';
 
 import { inTransaction } from '../../db/transaction';
-import { identities, sessions, spentNonces } from '../../tables/auth';
+import { ensureIdKey, identities, sessions, spentNonces } from '../../tables/auth';
 import type { Feature } from '../feature';
 import { CALLBACK_PATH, serveBrowserHop } from './browserHop';
 import { GoogleClient, signInRefused } from './google';
-import { ensureIdKey, retireMemberId } from './memberIds';
+import { retireMemberId } from './memberIds';
 import { closeSession, closeSessionsOfDeleted, openSession } from './sessions';
 
 export const authFeature: Feature = {
@@ -14,7 +14,7 @@ export const authFeature: Feature = {
     const { ctx, options } = api;
     const google = new GoogleClient(options.identity, options.publicUrl + CALLBACK_PATH);
 
-    ensureIdKey(ctx);
+    ensureIdKey(ctx.db);
     serveBrowserHop(api);
 
     api.handle(authApi.exchange, async ({ body }) => ({

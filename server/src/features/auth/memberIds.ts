@@ -1,25 +1,14 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { idKeys, retiredPrefixes } from '../../tables/auth';
+import { ensureIdKey, retiredPrefixes } from '../../tables/auth';
 import { readDeletions } from '../backups/deletions';
 import { finishedBackups } from '../backups/folders';
 
 /** Enough to keep an id from being given again. Thousands of Google accounts lead to each. */
 const PREFIX_LENGTH = 5;
-
-/** Made at the first start, so that every backup holds it. */
-export function ensureIdKey({ db }: Context): string {
-  const stored = db.select().from(idKeys).get();
-  if (stored) return stored.key;
-
-  const key = randomBytes(32).toString('hex');
-  db.insert(idKeys).values({ key }).run();
-
-  return key;
-}
 
 /** Version 8 is the one for UUIDs that are made from a hash of one's own choice. */
 function asUuid(hex: string): string {
@@ -38,7 +27,7 @@ function isRetired({ db }: Context, id: string): boolean {
  * deletion the identity moves on to its next id.
  */
 export function newMemberId(ctx: Context, provider: string, subject: string): string {
-  const key = ensureIdKey(ctx);
+  const key = ensureIdKey(ctx.db);
   // Of an account that came and went after a backup, the restored database knows nothing.
   const isNotedAsDeleted = readDeletions(finishedBackups(ctx.dataDir));
 

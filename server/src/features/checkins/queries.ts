@@ -1,20 +1,13 @@
 import type { CheckIn, CheckInChanges, NewCheckIn } from '@cengia/core/checkins';
-import { latestDay } from '@cengia/core/days';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { Refusal } from '../../http/refusal';
 import { madeBefore, removeOwn, requireOwn } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { requireRoute } from '../routes/queries';
 import { catchUpStats } from '../scores/stats';
+import { checkDate, checkRoomInLogbook } from './limits';
 import { checkInRecords } from './records';
-
-export function refuseFuture(ctx: Context, date: string): void {
-  if (date > latestDay(ctx.now())) {
-    throw new Refusal(422, 'future_date', 'The date cannot be in the future');
-  }
-}
 
 function anyCheckInOn(ctx: Context, userId: string, routeId: string): CheckIn | undefined {
   return ctx.db
@@ -30,10 +23,13 @@ export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): 
     (input.imported ? anyCheckInOn(ctx, userId, input.routeId) : undefined);
   if (existing) return existing;
 
-  requireRoute(ctx, input.routeId);
-  refuseFuture(ctx, input.date);
+  const checkIn = { ...input, userId, createdAt: ctx.now().toISOString() };
 
-  return checkInRecords.insert(ctx, { ...input, userId, createdAt: ctx.now().toISOString() });
+  requireRoute(ctx, input.routeId);
+  checkDate(ctx, checkIn);
+  checkRoomInLogbook(ctx, checkIn);
+
+  return checkInRecords.insert(ctx, checkIn);
 }
 
 export function editCheckIn(
@@ -43,7 +39,9 @@ export function editCheckIn(
   changes: CheckInChanges,
 ): CheckIn {
   const checkIn = requireOwn(ctx, checkInRecords, userId, id);
-  if (changes.date) refuseFuture(ctx, changes.date);
+  const { date = checkIn.date } = changes;
+
+  if (date !== checkIn.date) checkDate(ctx, { ...checkIn, date });
 
   return checkInRecords.update(ctx, checkIn, changes);
 }

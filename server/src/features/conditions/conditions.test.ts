@@ -85,8 +85,9 @@ describe('reading the conditions of a route', () => {
     await checkIn(ada, { date: '2025-07-05', conditions: ['dry', 'damaged_cable'] });
 
     for (let pair = 0; pair < 20; pair += 1) {
-      await report(ada, { date: '2025-07-25', conditions: ['dry'] });
-      await checkIn(ada, { date: '2025-07-25', conditions: ['dry'] });
+      const climber = server.member(`Climber ${pair}`);
+      await report(climber, { date: '2025-07-25', conditions: ['dry'] });
+      await checkIn(climber, { date: '2025-07-25', conditions: ['dry'] });
     }
 
     const first = await server.guest(conditionApi.ofRoute, FIRST_PAGE);

@@ -1,5 +1,5 @@
 import type { ConditionReport, NewConditionReport, Sighting } from '@cengia/core/conditions';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
@@ -7,7 +7,7 @@ import { madeBefore } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
-import { refuseFuture } from '../checkins/queries';
+import { refuseFullDay, refuseFuture } from '../checkins/limits';
 import { requireRoute } from '../routes/queries';
 
 export const conditionRecords = new SyncedRecords({
@@ -25,8 +25,11 @@ export function createConditionReport(
   const existing = madeBefore(ctx, conditionRecords, userId, input.id);
   if (existing) return existing;
 
+  const sameDay = and(eq(conditionReports.userId, userId), eq(conditionReports.date, input.date));
+
   requireRoute(ctx, input.routeId);
   refuseFuture(ctx, input.date);
+  refuseFullDay(ctx.db.select().from(conditionReports).where(sameDay).all(), input.routeId);
 
   return conditionRecords.insert(ctx, { ...input, userId, createdAt: ctx.now().toISOString() });
 }

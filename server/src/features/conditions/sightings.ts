@@ -1,12 +1,6 @@
 import type { Received, Reply } from '@cengia/core/api';
-import {
-  type conditionApi,
-  firstRecentDay,
-  HAZARDS,
-  newestFirst,
-  type Sighting,
-} from '@cengia/core/conditions';
-import { latestDay, shiftDay } from '@cengia/core/days';
+import { type conditionApi, firstRecentDay, HAZARDS, type Sighting } from '@cengia/core/conditions';
+import { latestDay, latestFirst, shiftDay } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
 import { and, desc, eq, gte, like, notExists, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -18,6 +12,7 @@ import { checkIns, isPublicClimb, namesHazard } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { authorColumns, users } from '../../tables/members';
 import { authorIsShown } from '../blocks/visibility';
+import { withDayOnly, withDaysOnly } from '../posts/dayOnly';
 import { requireRoute } from '../routes/queries';
 
 const SIGHTINGS_A_PAGE = 30;
@@ -86,7 +81,7 @@ function finderOf(limit: number, onlyCheckIns?: SQL): Finder {
   return (ctx, search) =>
     finders
       .flatMap((finder) => finder(ctx, search))
-      .sort(newestFirst)
+      .sort(latestFirst(({ date, createdAt, id }) => date + createdAt + id))
       .slice(0, limit);
 }
 
@@ -101,15 +96,17 @@ export function listSightings(
   const routeId = requireRoute(ctx, params.id).id;
   // The reader's today can be a day behind the latest on Earth. Their phone makes the exact cut.
   const scope = { routeId, viewerId, since: firstRecentDay(shiftDay(latestDay(ctx.now()), -1)) };
-  const before = readCursor(query.cursor, cursorKey) ?? AFTER_EVERY_SIGHTING;
+  const before = readCursor(ctx, query.cursor, cursorKey) ?? AFTER_EVERY_SIGHTING;
 
   const listed = findPage(ctx, { ...scope, before, condition: ANY_CONDITION });
+  const page = toPage(listed, SIGHTINGS_A_PAGE, (last) =>
+    writeCursor(ctx, last.date, last.createdAt, last.id),
+  );
 
-  return {
-    ...toPage(listed, SIGHTINGS_A_PAGE, (last) => writeCursor(last.date, last.createdAt, last.id)),
-    // A banner names nobody, and a block must not hide a damaged cable.
-    hazards: HAZARDS.flatMap((condition) =>
-      findHazard(ctx, { ...scope, viewerId: null, before: AFTER_EVERY_SIGHTING, condition }),
-    ),
-  };
+  // A banner names nobody, and a block must not hide a damaged cable.
+  const hazards = HAZARDS.flatMap((condition) =>
+    findHazard(ctx, { ...scope, viewerId: null, before: AFTER_EVERY_SIGHTING, condition }),
+  );
+
+  return { ...withDaysOnly(page), hazards: hazards.map(withDayOnly) };
 }

@@ -4,9 +4,10 @@ import {
   type NewCorrection,
   OPEN_CORRECTIONS_MAX,
 } from '@cengia/core/corrections';
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { countRows } from '../../db/count';
 import { found, Refusal } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
@@ -25,8 +26,7 @@ export const correctionRecords = new SyncedRecords({
 
 function checkRoomForMore(ctx: Context, userId: string): void {
   const waiting = and(eq(corrections.userId, userId), eq(corrections.status, 'open'));
-  const open = ctx.db.select({ count: count() }).from(corrections).where(waiting).get()?.count ?? 0;
-  if (open < OPEN_CORRECTIONS_MAX) return;
+  if (countRows(ctx.db, corrections, waiting) < OPEN_CORRECTIONS_MAX) return;
 
   const message = `You already have ${OPEN_CORRECTIONS_MAX} suggestions waiting for a moderator`;
   throw new Refusal(409, 'too_many_corrections', message);

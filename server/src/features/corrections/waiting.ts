@@ -18,7 +18,7 @@ export function waitingCorrections(
   publicUrl: string,
   cursor?: string,
 ): Page<WaitingCorrection> {
-  const [createdAt, id] = readCursor(cursor, cursorKey) ?? ['', ''];
+  const [createdAt, id] = readCursor(ctx, cursor, cursorKey) ?? ['', ''];
   const pastCursor = sql`(${corrections.createdAt}, ${corrections.id}) > (${createdAt}, ${id})`;
 
   const rows = ctx.db
@@ -31,5 +31,5 @@ export function waitingCorrections(
     .all()
     .map((row) => ({ ...row, route: presentRoute(requireRoute(ctx, row.routeId), publicUrl) }));
 
-  return toPage(rows, CORRECTIONS_A_PAGE, (last) => writeCursor(last.createdAt, last.id));
+  return toPage(rows, CORRECTIONS_A_PAGE, (last) => writeCursor(ctx, last.createdAt, last.id));
 }

@@ -8,6 +8,7 @@ import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories
 import { joinGroup, startGroup } from '../../../../test/support/groups';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { checkInRecords } from '../checkins/records';
 
 let server: TestServer;
 let owner: TestMember;
@@ -56,7 +57,13 @@ describe('the feed', () => {
     server.setTime('2025-08-10T10:00:00Z');
     const ids: string[] = [];
     for (let count = 0; count < 45; count += 1) {
-      ids.unshift((await climb(count % 3 ? friend : owner, { date: '2025-08-01' })).id);
+      const made = {
+        userId: (count % 3 ? friend : owner).id,
+        createdAt: '2025-08-10T10:00:00.000Z',
+      };
+      ids.unshift(
+        checkInRecords.insert(server.ctx, { ...aCheckIn({ date: '2025-08-01' }), ...made }).id,
+      );
     }
 
     const first = await owner.call(groupApi.feed, { params, query: {} });

@@ -11,6 +11,7 @@ import { checkIns, isPublicClimb, publicClimbColumns } from '../../tables/checki
 import { groupMembers } from '../../tables/groups';
 import { authorColumns, users } from '../../tables/members';
 import { authorIsShown } from '../blocks/visibility';
+import { withDaysOnly } from '../posts/dayOnly';
 
 const ENTRIES_PER_PAGE = 30;
 
@@ -56,8 +57,12 @@ export function readFeed(
   groupId: string,
   cursor: string | undefined,
 ): Page<FeedEntry> {
-  const [date, createdAt, lastRow] = readCursor(cursor, sortKey) ?? AFTER_ALL;
+  const [date, createdAt, lastRow] = readCursor(ctx, cursor, sortKey) ?? AFTER_ALL;
   const rows = entriesBefore(ctx.db).all({ groupId, viewerId, date, createdAt, row: lastRow });
 
-  return toPage(rows, ENTRIES_PER_PAGE, (last) => writeCursor(last.date, last.createdAt, last.row));
+  const page = toPage(rows, ENTRIES_PER_PAGE, (last) =>
+    writeCursor(ctx, last.date, last.createdAt, last.row),
+  );
+
+  return withDaysOnly(page);
 }

@@ -92,8 +92,8 @@ function present(ctx: Context, first: Report, target: Target): ReportedItem {
 }
 
 export function reportedItems(ctx: Context, cursor?: string): Page<ReportedItem> {
-  const rows = firstOpenReports(ctx, readCursor(cursor, cursorKey));
-  const page = toPage(rows, ITEMS_A_PAGE, (last) => writeCursor(last.createdAt, last.id));
+  const rows = firstOpenReports(ctx, readCursor(ctx, cursor, cursorKey));
+  const page = toPage(rows, ITEMS_A_PAGE, (last) => writeCursor(ctx, last.createdAt, last.id));
 
   const items = page.items.flatMap((first) => {
     const target = findTarget(ctx, first);

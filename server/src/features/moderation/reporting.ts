@@ -1,18 +1,24 @@
-import { type NewReport, type Report, REPORTS_TO_HIDE, type TargetKey } from '@cengia/core/reports';
-import { and, count, eq } from 'drizzle-orm';
+import {
+  type NewReport,
+  type Report,
+  REPORTS_PER_DAY,
+  REPORTS_TO_HIDE,
+  type TargetKey,
+} from '@cengia/core/reports';
+import { and, between, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { countRows } from '../../db/count';
 import type { Steps } from '../../db/transaction';
 import { found, Refusal } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { reports, reportsOn } from '../../tables/reports';
 import { reportRecords } from '../posts/reports';
+import { romeDay, spanOf } from '../scores/periods';
 import { findTarget, hideTarget, restoreTarget } from './targets';
 
 export function countOpenReports(ctx: Context, key: TargetKey): number {
-  const open = ctx.db.select({ count: count() }).from(reports).where(reportsOn(key, 'open')).get();
-
-  return open?.count ?? 0;
+  return countRows(ctx.db, reports, reportsOn(key, 'open'));
 }
 
 function earlierReport(ctx: Context, reporterId: string, key: TargetKey): Report | undefined {
@@ -21,6 +27,19 @@ function earlierReport(ctx: Context, reporterId: string, key: TargetKey): Report
     .from(reports)
     .where(and(eq(reports.reporterId, reporterId), reportsOn(key)))
     .get();
+}
+
+function checkQuota(ctx: Context, reporterId: string): void {
+  const today = romeDay(ctx.now());
+  const { startsAt, endsAt } = spanOf(today, today);
+  const todays = and(
+    eq(reports.reporterId, reporterId),
+    between(reports.createdAt, startsAt, endsAt),
+  );
+
+  if (countRows(ctx.db, reports, todays) >= REPORTS_PER_DAY) {
+    throw new Refusal(403, 'report_quota', `You can send at most ${REPORTS_PER_DAY} reports a day`);
+  }
 }
 
 export function createReport(ctx: Context, reporterId: string, input: NewReport): Report {
@@ -32,6 +51,8 @@ export function createReport(ctx: Context, reporterId: string, input: NewReport)
   if (target.userId === reporterId) {
     throw new Refusal(403, 'own_content', 'You cannot report what you posted yourself');
   }
+
+  checkQuota(ctx, reporterId);
 
   // Hidden with no open report means that a moderator has ruled, and need not be asked again.
   const openBefore = countOpenReports(ctx, input);

@@ -169,7 +169,7 @@ describe('moderating', () => {
 
     for (const [index, body] of tips.entries()) {
       server.setTime(`2025-07-01T08:${10 + index}:00Z`);
-      await author.call(tipApi.create, { body });
+      await server.member(`Author ${index}`).call(tipApi.create, { body });
       await reportBy(reporters.slice(0, 2), { targetType: 'tip', targetId: body.id });
     }
 

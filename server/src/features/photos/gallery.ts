@@ -10,6 +10,7 @@ import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { authorColumns, users } from '../../tables/members';
 import { photoLikes, photos } from '../../tables/photos';
 import { authorIsShown } from '../blocks/visibility';
+import { withDaysOnly } from '../posts/dayOnly';
 import { requireRoute } from '../routes/queries';
 import { featuredPhotoIds } from './featured';
 
@@ -72,18 +73,28 @@ const newestFirst = listing(
 );
 
 export function galleryOf(ctx: Context, routeId: string, reader: Reader): Page<GalleryPhoto> {
-  const [likeCount, createdAt, id] = readCursor(reader.cursor, galleryKey) ?? [Infinity, '', ''];
+  const [likeCount, createdAt, id] = readCursor(ctx, reader.cursor, galleryKey) ?? [
+    Infinity,
+    '',
+    '',
+  ];
   const mark = { viewerId: reader.viewerId, routeId, likeCount, createdAt, id };
 
   const rows = byLikes(ctx, mark, featuredPhotoIds(ctx, routeId));
   if (rows.length === 0) requireRoute(ctx, routeId);
 
-  return toPage(rows, PAGE_SIZE, (last) => writeCursor(last.likeCount, last.createdAt, last.id));
+  const page = toPage(rows, PAGE_SIZE, (last) =>
+    writeCursor(ctx, last.likeCount, last.createdAt, last.id),
+  );
+
+  return withDaysOnly(page);
 }
 
 export function photosOf(ctx: Context, userId: string, reader: Reader): Page<SharedPhoto> {
-  const [createdAt, id] = readCursor(reader.cursor, memberKey) ?? ['9999', ''];
+  const [createdAt, id] = readCursor(ctx, reader.cursor, memberKey) ?? ['9999', ''];
   const rows = newestFirst(ctx, { ...reader, userId, createdAt, id });
 
-  return toPage(rows, PAGE_SIZE, (last) => writeCursor(last.createdAt, last.id));
+  const page = toPage(rows, PAGE_SIZE, (last) => writeCursor(ctx, last.createdAt, last.id));
+
+  return withDaysOnly(page);
 }

@@ -12,6 +12,7 @@ import type { reviews } from '../../tables/reviews';
 import type { tips } from '../../tables/tips';
 import { authorIsShown } from '../blocks/visibility';
 import { requireRoute } from '../routes/queries';
+import { withDaysOnly } from './dayOnly';
 
 const POSTS_A_PAGE = 20;
 const AFTER_EVERY_POST = ['9999', ''];
@@ -53,11 +54,13 @@ export function listingOf<Table extends PostTable>(table: Table): Listing<Table[
 
   return (ctx, { params, query, caller }) => {
     const routeId = requireRoute(ctx, params.id).id;
-    const [createdAt, id] = readCursor(query.cursor, cursorKey) ?? AFTER_EVERY_POST;
+    const [createdAt, id] = readCursor(ctx, query.cursor, cursorKey) ?? AFTER_EVERY_POST;
 
     const rows = newest(ctx.db).all({ routeId, createdAt, id, viewerId: caller?.id ?? null });
     const signed = rows.map(({ post, author }) => ({ ...post, author }));
 
-    return toPage(signed, POSTS_A_PAGE, (last) => writeCursor(last.createdAt, last.id));
+    const page = toPage(signed, POSTS_A_PAGE, (last) => writeCursor(ctx, last.createdAt, last.id));
+
+    return withDaysOnly(page);
   };
 }

@@ -11,6 +11,7 @@ import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
 import { createCheckIn } from '../checkins/queries';
 import { changeMember } from '../members/queries';
+import { tipRecords } from '../tips/queries';
 
 const TODAY = '2026-07-09';
 
@@ -85,7 +86,17 @@ describe('a timeline', () => {
   });
 
   it('pages through every step once, latest first', async () => {
-    const ids = Array.from({ length: 60 }, (_, n) => climb({ date: shiftDay(TODAY, -(n % 3)) }));
+    const ids = Array.from({ length: 42 }, (_, n) => {
+      const date = shiftDay(TODAY, -(n % 14));
+      // Late on the day before in UTC, which is this day in Rome.
+      const tip = {
+        ...aTip(),
+        userId: params.id,
+        createdAt: `${shiftDay(date, -1)}T23:00:00.000Z`,
+      };
+
+      return [climb({ date }), tipRecords.insert(server.ctx, { ...tip, status: 'visible' }).id];
+    }).flat();
 
     const first = await server.guest(profileApi.activity, { params, query: {} });
     const query = { cursor: String(first.next) };

@@ -10,6 +10,7 @@ import { notFound } from '../../http/refusal';
 import { checkIns, isPublicClimb } from '../../tables/checkins';
 import { findUser, type users } from '../../tables/members';
 import { countVisiblePhotos } from '../photos/queries';
+import { dayOnly } from '../posts/dayOnly';
 import { badgesOf } from '../scores/badges';
 import { routesClimbedBy } from '../scores/climbed';
 import { romeDay } from '../scores/periods';
@@ -54,10 +55,11 @@ export function loadProfile(ctx: Context, id: string): Profile {
     displayName,
     avatarUrl,
     role,
-    createdAt,
+    // Many join in order to check in.
+    createdAt: dayOnly(createdAt),
     reputation: pointsOf(ctx, id).score,
     stats: tally,
-    badges: badgesOf(ctx, id),
+    badges: badgesOf(ctx, id).map((badge) => ({ ...badge, earnedAt: dayOnly(badge.earnedAt) })),
     checkInsPerMonth: checkInsPerMonth(lastYear, today),
     routesPerGrade: routesPerGrade(climbed),
     progress: tally,

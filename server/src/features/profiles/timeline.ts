@@ -12,6 +12,7 @@ import { checkIns, isPublicClimb, publicClimbColumns } from '../../tables/checki
 import { photos } from '../../tables/photos';
 import { reviews } from '../../tables/reviews';
 import { tips } from '../../tables/tips';
+import { withDaysOnly } from '../posts/dayOnly';
 import { badgesOf } from '../scores/badges';
 import { ALL_TIME, romeDay, spanOf } from '../scores/periods';
 import { requireMember } from './queries';
@@ -92,7 +93,7 @@ function badgeSteps(ctx: Context, userId: string): Activity[] {
 export function loadTimeline(ctx: Context, userId: string, cursor?: string): Page<Activity> {
   if (requireMember(ctx, userId).suspendedAt) return { items: [], next: null };
 
-  const [date, createdAt, id] = readCursor(cursor, cursorKey) ?? END_OF_TIME;
+  const [date, createdAt, id] = readCursor(ctx, cursor, cursorKey) ?? END_OF_TIME;
   const search = { userId, date, createdAt, id, ...(cursor ? spanOf(date, date) : ALL_TIME) };
 
   const steps: Activity[] = [
@@ -103,7 +104,9 @@ export function loadTimeline(ctx: Context, userId: string, cursor?: string): Pag
     ...badgeSteps(ctx, userId).filter((badge) => sortKey(badge) < sortKey(search)),
   ];
 
-  return toPage(steps.sort(latestFirst(sortKey)), PAGE_SIZE, (last) =>
-    writeCursor(last.date, last.createdAt, last.id),
+  const page = toPage(steps.sort(latestFirst(sortKey)), PAGE_SIZE, (last) =>
+    writeCursor(ctx, last.date, last.createdAt, last.id),
   );
+
+  return withDaysOnly(page);
 }

@@ -19,7 +19,7 @@ const cursorKey = z
 
 export function loadRanking(ctx: Context, viewerId: string | null, query: Query): Ranking {
   const today = romeDay(ctx.now());
-  const last = readCursor(query.cursor, cursorKey);
+  const last = readCursor(ctx, query.cursor, cursorKey);
   const { day = query.day ?? today, position: passed = 0 } = last ?? {};
 
   const { period, periodKey, firstDay, lastDay } = periodOf(query.period, day);
@@ -35,7 +35,7 @@ export function loadRanking(ctx: Context, viewerId: string | null, query: Query)
   }
 
   const page = toPage(standingsBehind(ctx, board, last), PAGE_SIZE, (end) =>
-    writeCursor(day, passed + PAGE_SIZE, end.score, end.reachedAt, end.subjectId),
+    writeCursor(ctx, day, passed + PAGE_SIZE, end.score, end.reachedAt, end.subjectId),
   );
   const own = viewerStanding(ctx, board);
 

@@ -19,6 +19,20 @@ beforeEach(async () => {
 });
 
 describe('reviewing a route', () => {
+  it('lets no late create bring a deleted review back, or replace the next one', async () => {
+    const late = { body: aReview() };
+    await ada.call(reviewApi.create, late);
+    await ada.call(reviewApi.remove, { params: TRIDENTINA });
+    await expect(ada.call(reviewApi.create, late)).rejects.toMatchObject({ code: 'deleted' });
+
+    const { text } = await ada.call(reviewApi.create, {
+      body: aReview({ text: 'Second thoughts.' }),
+    });
+    await expect(ada.call(reviewApi.create, late)).rejects.toMatchObject({ code: 'deleted' });
+
+    expect((await server.guest(reviewApi.ofRoute, FIRST_PAGE)).items).toMatchObject([{ text }]);
+  });
+
   it('edits the one review when a member posts again, for no further points', async () => {
     const first = await ada.call(reviewApi.create, { body: aReview() });
     await ada.call(reviewApi.create, { body: aReview({ rating: 2, text: 'Crowded in August.' }) });

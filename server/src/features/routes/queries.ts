@@ -54,11 +54,11 @@ export function earliestUpdate(ctx: Context): string | undefined {
 }
 
 /** Later than every `updatedAt` so far, whatever the clock does, so that no sync skips a change. */
-export function nextUpdatedAt(ctx: Context): string {
+export function nextUpdatedAt(ctx: Context, time = ctx.now().getTime()): string {
   const latest = latestUpdate(ctx.db).get()?.at;
   const earliest = latest ? Date.parse(latest) + 1 : 0;
 
-  return new Date(Math.max(ctx.now().getTime(), earliest)).toISOString();
+  return new Date(Math.max(time, earliest)).toISOString();
 }
 
 /** Throws a 404 for an unknown route. */
@@ -67,7 +67,9 @@ export function adjustTotals(
   id: string,
   { checkinCount = 0, ratingSum = 0, ratingCount = 0 }: Partial<Totals>,
 ): void {
-  const change = { id, checkinCount, ratingSum, ratingCount, updatedAt: nextUpdatedAt(ctx) };
+  // From the start of the day, or the route would tell everyone when it was last checked in.
+  const updatedAt = nextUpdatedAt(ctx, new Date(ctx.now()).setUTCHours(0, 0, 0, 0));
+  const change = { id, checkinCount, ratingSum, ratingCount, updatedAt };
 
   if (addToTotals(ctx.db).run(change).changes === 0) throw notFound();
 }

@@ -10,7 +10,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { LruMap } from 'toad-cache';
 
-const ROME = tz('Europe/Rome');
+const ROME = 'Europe/Rome';
 
 const CALENDAR = {
   week: { keyFormat: "RRRR-'W'II", start: startOfISOWeek, end: endOfISOWeek },
@@ -22,33 +22,19 @@ export type Span = Record<'firstDay' | 'lastDay' | 'startsAt' | 'endsAt', string
 
 export const ALL_TIME: Span = { firstDay: '', lastDay: '9999', startsAt: '', endsAt: '9999' };
 
-const HOUR_MS = 3_600_000;
-const ANSWERS_REMEMBERED = 1000;
+// Sweden writes a day as YYYY-MM-DD.
+const dayInRome = new Intl.DateTimeFormat('sv-SE', { timeZone: ROME });
 
 /** Calendar work is slow, and nearly every request asks about the same few days. */
-function memory<Answer>(): (key: string | number, find: () => Answer) => Answer {
-  const answers = new LruMap<Answer>(ANSWERS_REMEMBERED);
-
-  return (key, find) => {
-    const answer = answers.get(key) ?? find();
-    answers.set(key, answer);
-
-    return answer;
-  };
-}
-
-const recallDay = memory<string>();
-const recallPeriod = memory<Period & Span>();
+const knownPeriods = new LruMap<Period & Span>(1000);
 
 /** The calendar day in Rome, whose clock the rankings and daily limits follow. */
 export function romeDay(moment: Date | string): string {
-  const hour = Math.floor(new Date(moment).getTime() / HOUR_MS);
-
-  return recallDay(hour, () => formatISO(moment, { representation: 'date', in: ROME }));
+  return dayInRome.format(new Date(moment));
 }
 
 function midnightBefore(day: string): string {
-  return new Date(parseISO(day, { in: ROME }).getTime()).toISOString();
+  return new Date(parseISO(day, { in: tz(ROME) }).getTime()).toISOString();
 }
 
 export function spanOf(firstDay: string, lastDay: string): Span {
@@ -68,5 +54,8 @@ function findPeriod(period: Period['period'], day: string): Period & Span {
 
 /** The ISO week or the month that holds a day. */
 export function periodOf(period: Period['period'], day: string): Readonly<Period & Span> {
-  return recallPeriod(period + day, () => findPeriod(period, day));
+  const found = knownPeriods.get(period + day) ?? findPeriod(period, day);
+  knownPeriods.set(period + day, found);
+
+  return found;
 }

@@ -16,7 +16,7 @@ const HEART_OF_STEEL = expect.arrayContaining([
 const RECOUNTED = { stats: { totalGainM: 10_000 }, badges: HEART_OF_STEEL };
 
 describe("once a route's gain is corrected", () => {
-  const climbs = Array.from({ length: 5 }, () => aCheckIn({ date: '2026-08-01' }));
+  const climbs = Array.from({ length: 5 }, (_, n) => aCheckIn({ date: `2026-08-0${1 + (n % 2)}` }));
   let server: TestServer;
   let ada: TestMember;
   let cursor: number | undefined;

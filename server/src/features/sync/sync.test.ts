@@ -61,6 +61,25 @@ it('answers a repeat with the record as it stands, and does not undo what came b
   });
 });
 
+it('keeps no copy of words that were replaced or deleted', async () => {
+  const { ctx, member } = await serverForTest();
+  const { call } = member('Ada');
+  const body = aCheckIn({ note: 'First secret' });
+  const keyed = (key: string): object => ({ headers: { 'Idempotency-Key': key } });
+
+  await call(checkInApi.create, { body }, keyed('create'));
+  await call(checkInApi.edit, { params: body, body: { note: 'Second secret' } }, keyed('edit'));
+  expect(ctx.db.$client.serialize().includes('First secret')).toBe(false);
+
+  await call(checkInApi.remove, { params: body }, keyed('remove'));
+  expect(ctx.db.$client.serialize().includes('Second secret')).toBe(false);
+
+  await expect(call(checkInApi.create, { body }, keyed('create'))).rejects.toMatchObject({
+    status: 410,
+    code: 'deleted_since',
+  });
+});
+
 it('takes no write after a restore from a phone that has not heard of it', async () => {
   const server = await serverForTest();
   const ada = server.member('Ada');

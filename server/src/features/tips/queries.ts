@@ -1,11 +1,14 @@
-import type { NewTip, Tip } from '@cengia/core/tips';
+import { type NewTip, type Tip, TIPS_PER_DAY, TIPS_PER_ROUTE } from '@cengia/core/tips';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { Refusal } from '../../http/refusal';
 import { madeBefore, requireOwn } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { tips } from '../../tables/tips';
 import { dropReports } from '../posts/reports';
 import { requireRoute } from '../routes/queries';
+import { romeDay } from '../scores/periods';
 import { rankAuthor } from '../scores/standings';
 
 export const tipRecords = new SyncedRecords({
@@ -17,11 +20,33 @@ export const tipRecords = new SyncedRecords({
   afterChange: rankAuthor,
 });
 
+function checkRoomForTip(ctx: Context, userId: string, routeId: string): void {
+  const own = ctx.db
+    .select({ routeId: tips.routeId, createdAt: tips.createdAt })
+    .from(tips)
+    .where(eq(tips.userId, userId))
+    .all();
+  const today = romeDay(ctx.now());
+
+  if (own.filter((tip) => tip.routeId === routeId).length >= TIPS_PER_ROUTE) {
+    throw new Refusal(
+      409,
+      'too_many_tips',
+      `You can have at most ${TIPS_PER_ROUTE} tips on a route`,
+    );
+  }
+
+  if (own.filter((tip) => romeDay(tip.createdAt) === today).length >= TIPS_PER_DAY) {
+    throw new Refusal(403, 'tip_quota', `You can post at most ${TIPS_PER_DAY} tips a day`);
+  }
+}
+
 export function createTip(ctx: Context, userId: string, input: NewTip): Tip {
   const existing = madeBefore(ctx, tipRecords, userId, input.id);
   if (existing) return existing;
 
   requireRoute(ctx, input.routeId);
+  checkRoomForTip(ctx, userId, input.routeId);
 
   const createdAt = ctx.now().toISOString();
 

@@ -29,7 +29,7 @@ describe('posting tips', () => {
 
     for (const [index, text] of texts.entries()) {
       server.setTime(index === 24 ? '2025-07-02T08:00:00Z' : '2025-07-01T08:00:00Z');
-      await ada.call(tipApi.create, { body: aTip({ text }) });
+      await server.member(text).call(tipApi.create, { body: aTip({ text }) });
     }
 
     const params = TRIDENTINA;

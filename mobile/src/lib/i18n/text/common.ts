@@ -53,6 +53,7 @@ export const common = defineText({
     refusal: {
       unknown: 'Something went wrong. Try again.',
       unreachable: 'The server cannot be reached',
+      busy: 'The server cannot save anything just now. Try again in a minute.',
       server_error: 'Something went wrong on the server',
       too_many_requests: 'Too many requests. Try again shortly.',
       not_found: 'Not found',
@@ -119,6 +120,7 @@ export const common = defineText({
     refusal: {
       unknown: 'Qualcosa è andato storto. Riprova.',
       unreachable: 'Il server non è raggiungibile',
+      busy: 'Il server ora non può salvare nulla. Riprova tra un minuto.',
       server_error: 'Si è verificato un errore sul server',
       too_many_requests: 'Troppe richieste. Riprova tra poco.',
       not_found: 'Non trovato',
@@ -185,6 +187,7 @@ export const common = defineText({
     refusal: {
       unknown: 'Etwas ist schiefgegangen. Versuch es erneut.',
       unreachable: 'Der Server ist nicht erreichbar',
+      busy: 'Der Server kann gerade nichts speichern. Versuch es in einer Minute erneut.',
       server_error: 'Auf dem Server ist ein Fehler aufgetreten',
       too_many_requests: 'Zu viele Anfragen. Versuch es gleich noch einmal.',
       not_found: 'Nicht gefunden',

@@ -1,3 +1,5 @@
+import { VISITS_A_DATE, VISITS_A_ROUTE_AND_DATE } from '@cengia/core/conditions';
+
 import { defineText } from './define';
 
 export const logbook = defineText({
@@ -24,7 +26,11 @@ export const logbook = defineText({
       editCheckIn: 'Change to a check-in',
       removeCheckIn: 'Deletion of a check-in',
     },
-    refusal: { future_date: 'The date cannot be in the future' },
+    refusal: {
+      future_date: 'The date cannot be in the future',
+      day_full: `One day takes at most ${VISITS_A_DATE} entries, and ${VISITS_A_ROUTE_AND_DATE} of the same route. Check the date.`,
+      logbook_full: 'Your logbook is full. Delete some climbs to add more.',
+    },
   },
   it: {
     checkIn: 'Registra',
@@ -49,7 +55,11 @@ export const logbook = defineText({
       editCheckIn: 'Modifica di una salita',
       removeCheckIn: 'Eliminazione di una salita',
     },
-    refusal: { future_date: 'La data non può essere nel futuro' },
+    refusal: {
+      future_date: 'La data non può essere nel futuro',
+      day_full: `Un giorno può avere al massimo ${VISITS_A_DATE} voci, e ${VISITS_A_ROUTE_AND_DATE} della stessa ferrata. Controlla la data.`,
+      logbook_full: 'Il tuo diario è pieno. Elimina qualche salita per aggiungerne altre.',
+    },
   },
   de: {
     checkIn: 'Eintragen',
@@ -74,6 +84,10 @@ export const logbook = defineText({
       editCheckIn: 'Änderung einer Begehung',
       removeCheckIn: 'Löschen einer Begehung',
     },
-    refusal: { future_date: 'Das Datum darf nicht in der Zukunft liegen' },
+    refusal: {
+      future_date: 'Das Datum darf nicht in der Zukunft liegen',
+      day_full: `Pro Tag sind höchstens ${VISITS_A_DATE} Einträge möglich, davon ${VISITS_A_ROUTE_AND_DATE} für denselben Steig. Prüfe das Datum.`,
+      logbook_full: 'Dein Tourenbuch ist voll. Lösche einige Touren, um weitere einzutragen.',
+    },
   },
 });

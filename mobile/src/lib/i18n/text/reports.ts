@@ -19,7 +19,10 @@ export const reports = defineText({
     already: 'You have reported this',
     hidden: 'Hidden after reports. Others cannot see it.',
     write: { createReport: 'Report' },
-    refusal: { own_content: 'You cannot report what you posted yourself' },
+    refusal: {
+      own_content: 'You cannot report what you posted yourself',
+      report_quota: 'You have sent many reports today. Retry tomorrow.',
+    },
   },
   it: {
     open: 'Segnala o blocca {{name}}',
@@ -43,7 +46,10 @@ export const reports = defineText({
     already: 'Hai già inviato una segnalazione',
     hidden: 'Contenuto nascosto dopo le segnalazioni. Gli altri non lo vedono.',
     write: { createReport: 'Segnalazione' },
-    refusal: { own_content: 'Non puoi segnalare ciò che hai pubblicato tu' },
+    refusal: {
+      own_content: 'Non puoi segnalare ciò che hai pubblicato tu',
+      report_quota: 'Oggi hai inviato molte segnalazioni. Riprova domani.',
+    },
   },
   de: {
     open: '{{name}} melden oder blockieren',
@@ -63,6 +69,9 @@ export const reports = defineText({
     already: 'Du hast diesen Beitrag gemeldet',
     hidden: 'Nach Meldungen ausgeblendet. Andere sehen den Beitrag nicht.',
     write: { createReport: 'Meldung' },
-    refusal: { own_content: 'Eigene Beiträge kannst du nicht melden' },
+    refusal: {
+      own_content: 'Eigene Beiträge kannst du nicht melden',
+      report_quota: 'Du hast heute schon viel gemeldet. Versuch es morgen erneut.',
+    },
   },
 });

@@ -1,3 +1,5 @@
+import { TIPS_PER_ROUTE } from '@cengia/core/tips';
+
 import { defineText } from './define';
 
 export const tips = defineText({
@@ -17,6 +19,10 @@ export const tips = defineText({
     deleteMessage: 'It leaves the route’s page, and its points leave your reputation.',
     deleted: 'Tip deleted',
     write: { createTip: 'Tip', editTip: 'Change to a tip', removeTip: 'Deletion of a tip' },
+    refusal: {
+      too_many_tips: `You can have at most ${TIPS_PER_ROUTE} tips on a route`,
+      tip_quota: 'You have posted many tips today. Retry tomorrow.',
+    },
   },
   it: {
     add: 'Aggiungi un consiglio',
@@ -38,6 +44,10 @@ export const tips = defineText({
       editTip: 'Modifica di un consiglio',
       removeTip: 'Eliminazione di un consiglio',
     },
+    refusal: {
+      too_many_tips: `Puoi dare al massimo ${TIPS_PER_ROUTE} consigli per ferrata`,
+      tip_quota: 'Oggi hai pubblicato molti consigli. Riprova domani.',
+    },
   },
   de: {
     add: 'Tipp geben',
@@ -58,6 +68,10 @@ export const tips = defineText({
       createTip: 'Tipp',
       editTip: 'Änderung eines Tipps',
       removeTip: 'Löschung eines Tipps',
+    },
+    refusal: {
+      too_many_tips: `Du kannst pro Steig höchstens ${TIPS_PER_ROUTE} Tipps geben`,
+      tip_quota: 'Du hast heute schon viele Tipps gegeben. Versuch es morgen erneut.',
     },
   },
 });
