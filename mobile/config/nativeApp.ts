@@ -52,7 +52,10 @@ export function nativeApp(assets: string): ExpoConfig {
     },
 
     plugins: [
+      // Built with Xcode 27, an app that has no scene manifest stops at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-router',
+      'expo-background-task',
       'expo-font',
       'expo-image',
       'expo-sqlite',
@@ -70,7 +73,8 @@ export function nativeApp(assets: string): ExpoConfig {
       ],
       [
         '@react-native-community/datetimepicker',
-        { android: { datePicker: { colorAccent: { light: light.pine, dark: dark.pine } } } },
+        // The plugin's dialog is a light one in both themes.
+        { android: { datePicker: { colorAccent: { light: light.pine } } } },
       ],
       ...permissionPlugins,
     ],

@@ -10,6 +10,8 @@ const reasons = defineText({
     NSFaceIDUsageDescription: 'Cengia uses Face ID to unlock your account.',
     NSPhotoLibraryUsageDescription:
       'Cengia reads only the photos that you choose for a check-in or a route.',
+    NSMotionUsageDescription:
+      'Cengia does not read your motion or fitness activity. Its location library is able to, and Cengia works fully if you decline.',
   },
   it: {
     NSLocationWhenInUseUsageDescription:
@@ -17,6 +19,8 @@ const reasons = defineText({
     NSFaceIDUsageDescription: 'Cengia usa Face ID per sbloccare il tuo account.',
     NSPhotoLibraryUsageDescription:
       'Cengia legge solo le foto che scegli per una salita o una ferrata.',
+    NSMotionUsageDescription:
+      'Cengia non legge i tuoi dati di movimento e fitness. La sua libreria di localizzazione potrebbe farlo, e Cengia funziona anche se rifiuti.',
   },
   de: {
     NSLocationWhenInUseUsageDescription:
@@ -24,6 +28,8 @@ const reasons = defineText({
     NSFaceIDUsageDescription: 'Cengia nutzt Face ID, um dein Konto zu entsperren.',
     NSPhotoLibraryUsageDescription:
       'Cengia liest nur die Fotos, die du für eine Begehung oder einen Steig auswählst.',
+    NSMotionUsageDescription:
+      'Cengia liest keine Bewegungs- und Fitnessdaten. Die Ortungsbibliothek der App könnte es, und Cengia funktioniert auch, wenn du ablehnst.',
   },
 });
 
@@ -33,7 +39,7 @@ export const translatedReasons = Object.fromEntries(
 
 const faceIDPermission = reasons.en.NSFaceIDUsageDescription;
 
-/** Left to themselves, these ask for the camera, the microphone, motion and constant location. */
+/** Left to themselves, these ask for the camera, the microphone and constant location. */
 export const permissionPlugins: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-location',
@@ -41,7 +47,8 @@ export const permissionPlugins: NonNullable<ExpoConfig['plugins']> = [
       locationWhenInUsePermission: reasons.en.NSLocationWhenInUseUsageDescription,
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
-      motionUsagePermission: false,
+      // Never asked. The library links Core Motion, and the App Store refuses that with no text.
+      motionUsagePermission: reasons.en.NSMotionUsageDescription,
     },
   ],
   [

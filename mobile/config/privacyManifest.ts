@@ -8,8 +8,17 @@ const API_REASONS = {
   UserDefaults: ['CA92.1'],
 };
 
-/** What the server keeps of a member. The logbook counts as fitness data. */
-const COLLECTED = ['Name', 'UserID', 'PhotosorVideos', 'OtherUserContent', 'Fitness'];
+/** What the server keeps of a member. */
+const COLLECTED = [
+  'Name',
+  'UserID',
+  'PhotosorVideos',
+  'OtherUserContent',
+  // The logbook.
+  'Fitness',
+  // A parking place that is suggested from where the member stands.
+  'PreciseLocation',
+];
 
 export const privacyManifests: NonNullable<ExpoConfig['ios']>['privacyManifests'] = {
   NSPrivacyTracking: false,

@@ -51,14 +51,37 @@ describe('on iOS', () => {
   const QUESTIONS = [
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // Never asked, but the App Store refuses an upload that links Core Motion without it.
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ];
 
-  it('asks for Face ID, location while in use and photos, and for nothing else', () => {
+  it('has reasons for Face ID, location while in use, motion and photos, and no others', () => {
     const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
     expect(asked.sort()).toEqual(QUESTIONS);
-    expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+  });
+
+  it('may run the sync task in the background, and nothing else', () => {
+    expect(ios.infoPlist).toMatchObject({
+      UIBackgroundModes: ['processing'],
+      BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
+    });
+  });
+
+  it('has the scene manifest without which iOS 27 stops it at launch', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty(
+      'UISceneConfigurations.UIWindowSceneSessionRoleApplication.0.UISceneDelegateClassName',
+      'EXExpoAppSceneDelegate',
+    );
+  });
+
+  it('declares the location that a suggested parking place sends', () => {
+    expect(config.ios?.privacyManifests?.NSPrivacyCollectedDataTypes).toContainEqual(
+      expect.objectContaining({
+        NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypePreciseLocation',
+      }),
+    );
   });
 
   it.each(QUESTIONS)('words %s in each language', (question) => {
@@ -119,6 +142,14 @@ describe('on Android', () => {
       { ...server, 'android:pathPrefix': '/group/join/' },
       { ...server, 'android:path': '/signed-in' },
     ]);
+  });
+
+  it("keeps the light accent at night, since the calendar's dialog stays white", () => {
+    const { colors, colorsNight } = config._internal?.modResults.android;
+    const accent = expect.objectContaining({ $: { name: 'datePicker_colorAccent' } });
+
+    expect(colors.resources.color).toContainEqual(accent);
+    expect(colorsNight.resources.color).not.toContainEqual(accent);
   });
 
   it("keeps the member's data out of backups and transfers", () => {
