@@ -13,6 +13,8 @@ import { subjectOf } from './accounts';
 
 export interface StandInProvider {
   settings: IdentityProvider;
+  /** Has the next exchange of a code refused, with this body. */
+  refuseNext: (body: Record<string, string>) => void;
   stop: () => Promise<void>;
 }
 
@@ -60,6 +62,11 @@ export async function startIdentityProvider(): Promise<StandInProvider> {
       issuers: [url],
       clientId: 'cengia-preview',
       clientSecret: 'not-a-secret',
+    },
+    refuseNext(body) {
+      server.service.once('beforeResponse', (reply: object) =>
+        Object.assign(reply, { statusCode: 401, body }),
+      );
     },
     stop: () => server.stop(),
   };

@@ -37,7 +37,7 @@ runUntilStopped(async () => {
     app.log.warn('APPLE_TEAM_ID is not set, so links open in the browser on iPhones');
   }
   if (!settings.ANDROID_CERT_FINGERPRINTS) {
-    app.log.warn('ANDROID_CERT_FINGERPRINTS is not set, so no one can sign in on Android');
+    app.log.warn('ANDROID_CERT_FINGERPRINTS is not set, so links open in the browser on Android');
   }
 
   await app.listen({ host: settings.HOST, port: settings.PORT });

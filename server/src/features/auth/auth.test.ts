@@ -2,7 +2,7 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 import { authApi, AUTHORIZE_PATH } from '@cengia/core/auth';
 import { meApi } from '@cengia/core/members';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import {
   type StandInProvider,
@@ -73,6 +73,15 @@ describe('signing in with Google', () => {
     ).rejects.toMatchObject(refused);
     await server.guest(authApi.signIn, { body });
     await expect(server.guest(authApi.signIn, { body })).rejects.toMatchObject(refused);
+  });
+
+  it("logs Google's reason for a refusal, so that a wrong secret can be told", async () => {
+    const warn = vi.spyOn(server.app.log, 'warn').mockReturnValue();
+    const reason = { error: 'invalid_client', error_description: 'Unauthorized' };
+    provider.refuseNext(reason);
+
+    await expect(idTokenFor('Ada')).rejects.toMatchObject({ code: 'sign_in_refused' });
+    expect(warn).toHaveBeenCalledWith({ status: 401, ...reason }, 'Google refused a sign-in');
   });
 
   it('refuses an ID token that has expired', async () => {

@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 
@@ -9,6 +10,9 @@ import type { IdentityProvider } from './provider';
 const TIMEOUT_MS = 10_000;
 
 const tokenReply = z.object({ id_token: z.string() });
+
+/** `invalid_client` is a wrong id or secret, and `invalid_grant` a code that is spent or stale. */
+const refusalReply = z.object({ error: z.string(), error_description: z.string().optional() });
 
 const claimsSchema = z.object({
   sub: z.string(),
@@ -33,6 +37,7 @@ export class GoogleClient {
   constructor(
     private readonly provider: IdentityProvider,
     private readonly callbackUrl: string,
+    private readonly log: FastifyBaseLogger,
   ) {
     this.keySet = createRemoteJWKSet(new URL(provider.keysUrl), { timeoutDuration: TIMEOUT_MS });
   }
@@ -52,7 +57,13 @@ export class GoogleClient {
     }).catch(() => null);
 
     if (!response || response.status >= 500) throw unreachable();
-    if (!response.ok) throw signInRefused();
+
+    if (!response.ok) {
+      const reason = refusalReply.safeParse(await response.json().catch(() => null)).data;
+      this.log.warn({ status: response.status, ...reason }, 'Google refused a sign-in');
+
+      throw signInRefused();
+    }
 
     return tokenReply.parse(await response.json()).id_token;
   }

@@ -11,8 +11,8 @@ import { closeSession, closeSessionsOfDeleted, openSession } from './sessions';
 
 export const authFeature: Feature = {
   serve(api) {
-    const { ctx, options } = api;
-    const google = new GoogleClient(options.identity, options.publicUrl + CALLBACK_PATH);
+    const { app, ctx, options } = api;
+    const google = new GoogleClient(options.identity, options.publicUrl + CALLBACK_PATH, app.log);
 
     ensureIdKey(ctx.db);
     serveBrowserHop(api);

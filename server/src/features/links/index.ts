@@ -4,8 +4,8 @@ import type { Feature } from '../feature';
 import { serveAssociations } from './associations';
 import { serveFonts } from './fonts';
 import { servePage, servePreviewPicture } from './layout';
-import { linkPage, messagePage } from './linkPages';
-import { WORDS } from './words';
+import { linkPage } from './linkPages';
+import { signInPage } from './signInPage';
 
 const LINKS = [
   { kind: 'route', path: '/route/:id' },
@@ -19,8 +19,9 @@ export const linksFeature: Feature = {
       servePage(api, path, (language, { params }) => linkPage(api.ctx, language, kind, params.id));
     }
 
-    // The query holds a sign-in code. Any Android app can claim our scheme, so it is never passed on.
-    servePage(api, `/${SIGNED_IN_PATH}`, (language) => messagePage(WORDS[language].signInStuck));
+    servePage(api, `/${SIGNED_IN_PATH}`, (language, { query }) =>
+      signInPage(api.options, language, query),
+    );
 
     servePreviewPicture(api);
     serveFonts(api);

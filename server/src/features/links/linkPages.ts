@@ -24,7 +24,7 @@ function inOneLine(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function messagePage(message: Words['notFound'], appPath = '/'): Page {
+function messagePage(message: Words['notFound'], appPath = '/'): Page {
   return { template: 'message', ...message, content: { appUrl: inApp(appPath) } };
 }
 

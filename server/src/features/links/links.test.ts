@@ -84,11 +84,15 @@ describe('a link opened in a browser', () => {
     }
   });
 
-  it('never passes a sign-in code on', async () => {
-    const { body, headers } = await visit('/signed-in?code=SECRET&state=SECRET');
+  it("hands a sign-in's answer to our own package, and to nobody else", async () => {
+    const answer = new URLSearchParams({ state: '#Intent;package=other;end"', code: '4/SECRET' });
+    const { body, headers } = await visit(`/signed-in?${answer}&extra=1`);
+    const address = `${new URL(server.url).host}/signed-in?${answer}`.replace('&', '&amp;');
 
-    expect(body).toContain('href="cengia://"');
-    expect(body + JSON.stringify(headers)).not.toContain('SECRET');
+    expect(body).toContain(
+      `href="intent://${address}#Intent;scheme=https;package=app.cengia.mobile;end"`,
+    );
+    expect(body.match(/SECRET/g)).toHaveLength(1);
     expect(headers).toMatchObject({
       'referrer-policy': 'no-referrer',
       'cache-control': 'no-store',

@@ -26,10 +26,9 @@ const en = {
     title: 'This list is private',
     description: 'Its owner has not shared it. If it is yours, open it in the app.',
   },
-  signInStuck: {
-    title: 'The app did not open',
-    description:
-      'A sign-in cannot be finished in the browser. In Android’s settings, go to Apps, Cengia, Open by default, and turn on supported links. Then sign in again.',
+  finishSignIn: {
+    title: 'One more tap',
+    description: 'Open Cengia to finish signing in.',
   },
 };
 
@@ -63,10 +62,9 @@ const it: Words = {
     title: 'Questa lista è privata',
     description: 'Chi l’ha creata non l’ha condivisa. Se è tua, aprila nell’app.',
   },
-  signInStuck: {
-    title: 'L’app non si è aperta',
-    description:
-      'L’accesso non si può completare nel browser. Nelle impostazioni di Android vai su App, Cengia, Apri per impostazione predefinita, e attiva i link supportati. Poi accedi di nuovo.',
+  finishSignIn: {
+    title: 'Ancora un tocco',
+    description: 'Apri Cengia per completare l’accesso.',
   },
 };
 
@@ -103,10 +101,9 @@ const de: Words = {
     title: 'Diese Liste ist privat',
     description: 'Sie wurde nicht geteilt. Wenn sie dir gehört, öffne sie in der App.',
   },
-  signInStuck: {
-    title: 'Die App hat sich nicht geöffnet',
-    description:
-      'Die Anmeldung lässt sich im Browser nicht abschließen. Geh in den Android-Einstellungen zu Apps, Cengia, Standardmäßig öffnen, und erlaube unterstützte Links. Melde dich dann erneut an.',
+  finishSignIn: {
+    title: 'Nur noch ein Schritt',
+    description: 'Öffne Cengia, um die Anmeldung abzuschließen.',
   },
 };
 
