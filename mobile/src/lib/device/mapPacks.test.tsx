@@ -1,142 +1,126 @@
 import { offlineManager } from '@rnmapbox/maps';
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { FakeMapboxOffline } from '@test/native/mapboxOffline';
+import { NativeModules, Platform } from 'react-native';
 
 import type { Bounds } from '@/src/lib/services/map';
 
 import { createMapPacks } from './mapPacks';
 
 const AREA: Bounds = [11.8, 46.5, 11.9, 46.6];
+const STOPPED = 'The download of the map has stopped';
 
 const mapPacks = createMapPacks('pk.token');
+const onProgress = jest.fn();
 
-// All above the native module is the library's own JavaScript.
-const native = {
-  createPack: jest.fn(),
-  deletePack: jest.fn(),
-  getPacks: jest.fn(),
-  getPackStatus: jest.fn(),
-  pausePackDownload: jest.fn(),
-  resumePackDownload: jest.fn(),
-  resetDatabase: jest.fn(),
-};
-Object.assign(NativeModules.RNMBXOfflineModule as object, native);
+let mapbox: FakeMapboxOffline;
 
-/** Both platforms call a region complete whenever the two counts are equal. */
-function status(done: number, required: number): object {
-  return {
-    state: done === required ? 'complete' : 'active',
-    completedResourceCount: done,
-    completedResourceSize: done * 1000,
-    requiredResourceCount: required,
-  };
+/** Gives the size, or why it failed. */
+function startSaving(area = AREA, { signal } = new AbortController()): Promise<number | string> {
+  return mapPacks
+    .save('tower', area, { signal, onProgress })
+    .catch(({ message }: Error) => message);
 }
 
-function startSaving(area = AREA): { outcome: Promise<unknown>; shares: number[]; stop(): void } {
-  const stopper = new AbortController();
-  const shares: number[] = [];
-  const outcome = mapPacks
-    .save('tower', area, { signal: stopper.signal, onProgress: (share) => shares.push(share) })
-    .catch((error: Error) => error.message);
+/** Lets time pass until the outcome, and no longer. */
+async function outcomeOf<Outcome>(saving: Promise<Outcome>): Promise<Outcome> {
+  const ended = jest.fn();
+  void saving.then(ended);
+  while (ended.mock.calls.length === 0) await jest.advanceTimersByTimeAsync(500);
 
-  return { outcome, shares, stop: () => stopper.abort() };
-}
-
-async function announce(event: 'Progress' | 'Error', theme: string, news: object): Promise<void> {
-  await jest.advanceTimersByTimeAsync(0);
-  DeviceEventEmitter.emit(event, { payload: { name: `tower/${theme}`, ...news } });
-  await jest.advanceTimersByTimeAsync(500);
-}
-
-async function saveWithNoEvents(area = AREA): Promise<unknown> {
-  const { outcome } = startSaving(area);
-  await jest.runAllTimersAsync();
-
-  return outcome;
+  return saving;
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  for (const call of Object.values(native)) call.mockReset().mockResolvedValue(null);
+  onProgress.mockClear();
 
-  native.getPacks.mockResolvedValue([]);
-  native.getPackStatus.mockRejectedValue(new Error('Tile region does not exist'));
-  native.createPack.mockImplementation(async (options: unknown) => options);
+  mapbox = new FakeMapboxOffline(Platform.OS);
+  Object.assign(NativeModules.RNMBXOfflineModule as object, mapbox.module);
   await offlineManager.resetDatabase();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.clearAllTimers());
 
-it('saves an area in the day and the night style, and adds up what Mapbox measured', async () => {
-  const { outcome, shares } = startSaving();
+it('saves the close zooms of an area in both styles, and adds up what Mapbox measured', async () => {
+  expect(await outcomeOf(startSaving())).toBe(8000);
 
-  await announce('Progress', 'light', status(0, 0));
-  await announce('Progress', 'light', status(2, 4));
-  await announce('Progress', 'light', status(4, 4));
-  await announce('Progress', 'dark', status(1, 2));
-  await announce('Progress', 'dark', status(2, 2));
-
-  expect(await outcome).toBe(6000);
-  expect(shares).toEqual([0.25, 0.75]);
-  expect(native.createPack.mock.calls).toMatchObject([
-    [{ styleURL: expect.stringContaining('outdoors') }],
-    [{ styleURL: expect.stringContaining('dark') }],
+  expect(onProgress.mock.calls.flat()).toEqual([0.125, 0.25, 0.625, 0.75]);
+  expect([...mapbox.regions.values()]).toMatchObject([
+    { styleURL: expect.stringContaining('outdoors'), minZoom: 11 },
+    { styleURL: expect.stringContaining('dark'), minZoom: 11 },
   ]);
-  expect(native.createPack.mock.lastCall[0].bounds).toMatch(/\[11.9,46.6].*\[11.8,46.5]/);
+  expect(mapbox.regions.get('tower/dark')?.bounds).toMatch(/\[11.9,46.6].*\[11.8,46.5]/);
 });
 
 it('finishes when the tiles were there already, and Mapbox announces nothing', async () => {
-  native.getPackStatus.mockResolvedValue(status(3, 3));
+  await outcomeOf(startSaving());
 
-  expect(await saveWithNoEvents()).toBe(6000);
+  expect(await outcomeOf(startSaving())).toBe(8000);
 });
 
-it('fails when Mapbox refuses, even if the download then cannot be paused', async () => {
-  native.pausePackDownload.mockRejectedValue(new Error('Offline pack: already cancelled'));
-  const { outcome } = startSaving();
+it.each([
+  ['stays with a download that takes a minute a pack', 60_000, 8000],
+  ['gives up on one that has gone silent', 600_000, STOPPED],
+])('%s', async (_what, msAPack, outcome) => {
+  mapbox.msAPack = msAPack;
 
-  await announce('Error', 'light', { message: 'Tile count limit exceeded' });
-
-  expect(await outcome).toBe('Tile count limit exceeded');
+  expect(await outcomeOf(startSaving())).toBe(outcome);
+  expect(mapbox.running.size).toBe(0);
 });
 
-it('gives up on a download that has gone silent', async () => {
-  native.getPackStatus.mockResolvedValue(status(1, 3));
+it('fails with the reason when Mapbox refuses', async () => {
+  mapbox.refusals.tiles = 'Tile count limit exceeded';
 
-  expect(await saveWithNoEvents()).toBe('The download of the map has stopped');
+  expect(await outcomeOf(startSaving())).toBe('Tile count limit exceeded');
 });
 
-it('pauses when it is stopped, and goes on later with the same region', async () => {
-  const { stop } = startSaving();
-  await announce('Progress', 'light', status(1, 4));
-  stop();
-  await jest.advanceTimersByTimeAsync(500);
+it('is not ready before the style, its fonts and its sprites are', async () => {
+  mapbox.msAStyle = 25_000;
 
-  expect(native.pausePackDownload.mock.calls).toEqual([['tower/light']]);
+  expect(await outcomeOf(startSaving())).toBe(8000);
+  expect(mapbox.styles.size).toBe(2);
+});
 
-  native.getPackStatus.mockResolvedValue(status(4, 4));
+it('fails on iOS when the style breaks off after the tiles are in', async () => {
+  Object.assign(mapbox, { msAStyle: 6000, refusals: { style: 'The connection was lost' } });
 
-  expect(await saveWithNoEvents()).toBe(8000);
-  expect(native.resumePackDownload.mock.calls).toEqual([['tower/light']]);
-  expect(native.deletePack).not.toHaveBeenCalled();
+  expect(await outcomeOf(startSaving())).toBe(
+    Platform.OS === 'ios' ? 'The connection was lost' : 8000,
+  );
+});
+
+it('really stops on a slow link, and goes on at once from where it was', async () => {
+  mapbox.msAPack = 5000;
+  const stopper = new AbortController();
+  setTimeout(() => stopper.abort(), 8000);
+
+  // As when another route is saved or removed meanwhile.
+  const restarted = startSaving(AREA, stopper).then(async (first) => ({
+    first,
+    running: mapbox.running.size,
+    kept: mapbox.regions.get('tower/light'),
+    second: await startSaving(),
+  }));
+  const { kept, ...outcomes } = await outcomeOf(restarted);
+
+  expect(outcomes).toEqual({ first: STOPPED, running: 0, second: 8000 });
+  expect(mapbox.regions.get('tower/light')).toBe(kept);
 });
 
 it('replaces an area whose bounds have changed', async () => {
-  native.getPackStatus.mockResolvedValue(status(3, 3));
-  await saveWithNoEvents();
-  await saveWithNoEvents([11.7, 46.5, 11.9, 46.6]);
+  await outcomeOf(startSaving());
+  await outcomeOf(startSaving([11.7, 46.5, 11.9, 46.6]));
 
-  expect(native.deletePack.mock.calls).toEqual([['tower/light'], ['tower/dark']]);
-  expect(native.createPack).toHaveBeenCalledTimes(4);
+  expect(mapbox.regions.get('tower/light')?.bounds).toContain('[11.7,46.5]');
 });
 
 it('removes both styles, also when Mapbox has deleted one before', async () => {
-  native.getPackStatus.mockResolvedValue(status(3, 3));
-  await saveWithNoEvents();
-  native.deletePack.mockRejectedValueOnce(new Error('Pack: tower/light has already been deleted'));
+  await outcomeOf(startSaving());
+  mapbox.regions.delete('tower/light');
 
   await mapPacks.remove('tower');
 
-  expect(native.deletePack.mock.calls).toEqual([['tower/light'], ['tower/dark']]);
+  expect(mapbox.regions.size).toBe(0);
 });
 
 it('offers no maps in a build with no token', () => {

@@ -1,100 +1,107 @@
 import { offlineManager } from '@rnmapbox/maps';
+import { z } from 'zod';
 
-import { ZOOM_LIMITS } from '@/src/lib/map/framing';
 import type { Bounds } from '@/src/lib/services/map';
-import type { Transfer } from '@/src/lib/services/mapPacks';
 
-/** Closer views are drawn from these tiles. */
-const MAX_ZOOM = 14;
-const LOOK_EVERY_MS = 500;
-/** Two minutes of silence. */
-const MOST_SILENT_LOOKS = 240;
+/**
+ * Mapbox stores zooms 0–5, 6–10 and 11–14 only as whole bands, so anything under 11 brings a square
+ * of 430 km. Closer views are drawn from the tiles of 14.
+ */
+const ZOOMS = { minZoom: 11, maxZoom: 14 };
 
-interface Region {
-  name: string;
-  styleURL: string;
-  bounds: Bounds;
-}
+const countsSchema = z.object({
+  requiredResourceCount: z.number(),
+  completedResourceCount: z.number(),
+  completedResourceSize: z.number(),
+});
+
+export type Counts = z.infer<typeof countsSchema>;
+
+/** What `getPack` has read. Its `status()` would tell the same, but loses the way to cancel. */
+const listedSchema = z.object({ pack: countsSchema });
 
 type Handle = Awaited<ReturnType<typeof offlineManager.getPack>>;
-type Status = Awaited<ReturnType<NonNullable<Handle>['status']>>;
 
-/** What Mapbox has announced since the last look. */
-interface Heard {
-  status?: Status;
-  error?: string;
-}
+/** One style of one area in Mapbox's store, with the library's quirks smoothed over. */
+export class Region {
+  /** Why Mapbox has given up. */
+  failure: string | null = null;
+  /** Loads that have ended because they were paused or replaced. */
+  cancellations = 0;
 
-/** Goes on with the region if it was begun for the same bounds, and else starts it afresh. */
-async function begin({ name, styleURL, bounds }: Region, heard: Heard): Promise<Handle> {
-  const onStatus = (_: unknown, status: Status): void => void (heard.status = status);
-  const onError = (_: unknown, error: { message: string }): void =>
-    void (heard.error = error.message);
+  private handle: Handle;
+  private announced: Counts | undefined;
 
-  const area = bounds.join();
-  const begun = await offlineManager.getPack(name);
+  constructor(private readonly name: string) {}
 
-  if (begun && (begun.metadata as { area?: string }).area === area) {
-    await offlineManager.subscribe(name, onStatus, onError);
-    await begun.resume();
+  /** Goes on with the region if it was begun for the same area, and else starts it afresh. */
+  async begin(styleURL: string, bounds: Bounds): Promise<void> {
+    const [west, south, east, north] = bounds;
+    const area = [...bounds, ZOOMS.minZoom].join();
 
-    return begun;
+    this.handle = await offlineManager.getPack(this.name);
+
+    if ((this.handle?.metadata as { area?: string } | undefined)?.area === area) {
+      await this.listen();
+
+      return this.resume();
+    }
+
+    const northEast = [east, north];
+    const southWest = [west, south];
+
+    await this.remove();
+    await offlineManager.createPack(
+      { ...ZOOMS, name: this.name, styleURL, bounds: [northEast, southWest], metadata: { area } },
+      this.onCounts,
+      this.onError,
+    );
+    this.handle = await offlineManager.getPack(this.name);
   }
 
-  const [west, south, east, north] = bounds;
-  const options = { name, styleURL, minZoom: ZOOM_LIMITS.min, maxZoom: MAX_ZOOM };
-  const northEast = [east, north];
-  const southWest = [west, south];
+  /** Undefined until the region is stored. One whose tiles are all there ends with no event. */
+  async counts(): Promise<Counts | undefined> {
+    const { announced } = this;
+    this.announced = undefined;
 
-  await offlineManager.deletePack(name);
-  await offlineManager.createPack(
-    { ...options, bounds: [northEast, southWest], metadata: { area } },
-    onStatus,
-    onError,
-  );
-
-  return offlineManager.getPack(name);
-}
-
-async function follow(handle: Handle, heard: Heard, transfer: Transfer): Promise<number> {
-  for (let silentLooks = 0; silentLooks < MOST_SILENT_LOOKS; silentLooks++) {
-    await new Promise((resolve) => setTimeout(resolve, LOOK_EVERY_MS));
-
-    if (heard.error !== undefined) throw new Error(heard.error);
-    if (transfer.signal.aborted) break;
-
-    const announced = heard.status;
-    heard.status = undefined;
-    if (announced) silentLooks = 0;
-
-    // A region whose tiles are all there ends with no event. Asking fails until it is stored.
-    const status = announced ?? (await handle?.status().catch(() => undefined));
-    // Its `state` is no guide: it reads "complete" at 0 of 0, before the tiles are counted.
-    if (!status?.requiredResourceCount) continue;
-
-    const share = status.completedResourceCount / status.requiredResourceCount;
-    if (share >= 1) return status.completedResourceSize;
-
-    transfer.onProgress(share);
+    return announced ?? listedSchema.safeParse(await offlineManager.getPack(this.name)).data?.pack;
   }
 
-  throw new Error('The download of the map has stopped');
-}
-
-/** Downloads one style of one area, and gives its size in bytes. */
-export async function downloadRegion(region: Region, transfer: Transfer): Promise<number> {
-  const heard: Heard = {};
-  let handle: Handle;
-
-  try {
-    handle = await begin(region, heard);
-
-    return await follow(handle, heard, transfer);
-  } catch (error) {
-    // Android refuses to pause a region once it has been asked for its status.
-    await handle?.pause().catch(() => undefined);
-    throw error;
-  } finally {
-    offlineManager.unsubscribe(region.name);
+  async pause(): Promise<void> {
+    // Android refuses to pause what is paused already.
+    await this.handle?.pause().catch(() => undefined);
   }
+
+  async resume(): Promise<void> {
+    await this.handle?.resume();
+  }
+
+  async remove(): Promise<void> {
+    await offlineManager.deletePack(this.name).catch((error: Error) => {
+      // The library can go on listing a region that it has deleted, and then refuses to delete it.
+      if (!error.message.includes('already been deleted')) throw error;
+    });
+  }
+
+  stopListening(): void {
+    offlineManager.unsubscribe(this.name);
+  }
+
+  private listen(): Promise<void> {
+    return offlineManager.subscribe(this.name, this.onCounts, this.onError);
+  }
+
+  private readonly onCounts = (_: unknown, counts: Counts): void => {
+    this.announced = counts;
+
+    // The library now drops both listeners, even at 0 of 0 or while iOS still loads the style.
+    if (counts.completedResourceCount === counts.requiredResourceCount) {
+      void Promise.resolve().then(() => this.listen());
+    }
+  };
+
+  private readonly onError = (_: unknown, { message }: { message: string }): void => {
+    if (/cancel/i.test(message)) this.cancellations += 1;
+    else this.failure = message;
+  };
 }
