@@ -36,6 +36,7 @@
 }
 
 .desk label,
+.desk select,
 .desk button {
   display: flex;
   align-items: center;

@@ -6,6 +6,7 @@ import { createRoot, type Root } from 'react-dom/client';
 
 import { isSignalCut, setSignalCut } from '../standIns/connection';
 import { sendTestPush } from '../standIns/push';
+import { WalkControl } from './WalkControl';
 
 const DESK_MIN_WIDTH = 760;
 
@@ -30,6 +31,7 @@ function Desk(): ReactNode {
         <p>Check in or make a list with it cut, then bring it back and watch them go.</p>
         <button onClick={sendTestPush}>Send a test notification</button>
         <p>It lands in the inbox, on the profile of whoever is signed in.</p>
+        <WalkControl />
       </aside>
     </main>
   );

@@ -6,6 +6,7 @@ import { biometrics } from './biometrics';
 import { watchConnection } from './connection';
 import { DayPicker } from './DayPicker';
 import { files } from './files';
+import { locator } from './locator';
 import { MapView } from './map';
 import { mapPacks } from './mapPacks';
 import { push } from './push';
@@ -22,6 +23,7 @@ export function standIns(apiUrl: string): Services {
     databases,
     DayPicker,
     files,
+    locator,
     MapView,
     mapPacks,
     push,

@@ -53,6 +53,10 @@ test('with location refused, the card says so and still offers the call', async 
 
   await expect(phone.text(/This position is only rough/)).toBeVisible();
   await expect(phone.text('Location is off for Cengia')).toBeHidden();
+
+  await phone.page.context().setGeolocation({ latitude: 46.55, longitude: 11.83, accuracy: 5 });
+  await expect(phone.figure('Latitude')).toContainText('46.55000° N');
+  await expect(phone.text(/This position is only rough/)).toBeHidden();
 });
 
 test('the card opens over the lock, and gives nothing of the member away', async ({ newPhone }) => {

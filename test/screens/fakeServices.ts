@@ -2,6 +2,7 @@ import type { Services } from '../../mobile/src/lib/services';
 import { memoryDatabases, memorySecrets, switchableConnection } from '../support/memoryDevice';
 import { memoryFiles } from '../support/memoryFiles';
 import { fakeBiometrics } from './fakes/biometrics';
+import { fakeLocator } from './fakes/locator';
 import { FakeMapView } from './fakes/map';
 import { fakeMapPacks } from './fakes/mapPacks';
 
@@ -14,6 +15,7 @@ export function fakeServices(apiUrl: string): Services {
     databases: memoryDatabases(),
     DayPicker: () => null,
     files: memoryFiles(),
+    locator: fakeLocator(),
     MapView: FakeMapView,
     mapPacks: fakeMapPacks(),
     push: { register: jest.fn(async () => undefined), onMessage: () => jest.fn() },

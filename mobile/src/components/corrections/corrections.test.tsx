@@ -1,10 +1,9 @@
 import { correctionApi } from '@cengia/core/corrections';
 import { FakeApi } from '@test/screens/fakeApi';
+import { fakeLocator } from '@test/screens/fakes/locator';
 import { ADA, launchApp } from '@test/screens/launchApp';
 import { TRIDENTINA } from '@test/support/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import * as location from '@/src/lib/device/location';
 
 const FORM = `/route/${TRIDENTINA.id}/suggest`;
 
@@ -28,11 +27,11 @@ it('asks about a time that could mean two things, and then sends that fact alone
 
 it('says why it takes no parking from a denied or approximate location', async () => {
   const rough = { lat: 46.5, lng: 11.8, accuracyM: 3000, altitudeM: null, takenAt: ADA.createdAt };
-  jest
-    .spyOn(location, 'findWhereabouts')
-    .mockResolvedValueOnce({ denied: true, position: null })
-    .mockResolvedValueOnce({ denied: false, position: rough });
-  await launchApp(`${FORM}?topic=access`, { member: ADA });
+  const locator = fakeLocator({
+    ask: jest.fn().mockResolvedValueOnce('denied').mockResolvedValue('granted'),
+    newPosition: async () => rough,
+  });
+  await launchApp(`${FORM}?topic=access`, { member: ADA, services: { locator } });
 
   fireEvent.press(await screen.findByText('Where I am now'));
   expect(await screen.findByText(/^Location is off for Cengia/)).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
 import { Placeholders } from '@/src/components/ui/Placeholders';
 import { Screen } from '@/src/components/ui/Screen';
-import { useFix } from '@/src/hooks/map/usePosition';
+import { useFix } from '@/src/hooks/map/useFix';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useNow } from '@/src/hooks/time/useNow';
@@ -16,9 +15,9 @@ import { positionMessage, type Readout, readOut } from '@/src/lib/emergency/read
 
 import { CallButton } from './CallButton';
 import { CallGuide } from './CallGuide';
+import { FixNotice } from './FixNotice';
 import { NearestRouteCard } from './NearestRouteCard';
 import { PositionCard } from './PositionCard';
-import { TroubleBanner } from './TroubleBanner';
 
 function ShareButton({ readout }: { readout: Readout }): ReactNode {
   const { t } = useTranslation();
@@ -48,14 +47,14 @@ export function EmergencyScreen({ onBack }: { onBack?: () => void }): ReactNode 
   const format = useFormat();
   const now = useNow();
   const routes = useCatalogue().listed;
-  const { position, seeking, trouble, seek } = useFix();
+  const { position, status, askAgain } = useFix();
 
   const readout = position && readOut(position, { routes, now, t, format });
 
   return (
     <Screen title={t('emergency.title')} onBack={onBack} footer={<CallButton />}>
-      {trouble && <TroubleBanner trouble={trouble} />}
-      {seeking && !readout && <Placeholders count={1} height={160} />}
+      <FixNotice status={status} onRetry={askAgain} />
+      {status === 'seeking' && !readout && <Placeholders count={1} height={160} />}
 
       {readout && (
         <>
@@ -64,12 +63,6 @@ export function EmergencyScreen({ onBack }: { onBack?: () => void }): ReactNode 
           <ShareButton readout={readout} />
         </>
       )}
-      <Button
-        icon={LocateFixed}
-        label={t(seeking ? 'emergency.seeking' : 'emergency.seek')}
-        disabled={seeking}
-        onPress={seek}
-      />
 
       <CallGuide />
     </Screen>

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/src/components/ui/IconButton';
-import { locate, useWhereabouts } from '@/src/hooks/map/usePosition';
+import { useLocate, useWhereabouts } from '@/src/hooks/map/usePosition';
 import { boundsAround, ITALY } from '@/src/lib/map/framing';
 import type { Bounds } from '@/src/lib/services/map';
 import { showToast } from '@/src/store/toasts';
@@ -15,28 +15,30 @@ const NEARBY = 0.17;
 
 export function LocateButton({ onMove }: { onMove: (bounds: Bounds) => void }): ReactNode {
   const { t } = useTranslation();
+  const locate = useLocate();
   const known = useWhereabouts();
   const [seeking, setSeeking] = useState(false);
 
   async function moveToMe(): Promise<void> {
     setSeeking(true);
-    const { position, denied } = await locate();
+    const { position, access } = await locate();
     setSeeking(false);
 
     if (position) onMove(boundsAround([position], NEARBY));
-    else if (denied) onMove([...ITALY]);
+    else if (access === 'denied') onMove([...ITALY]);
     else showToast(t('map.noFix'), 'error');
   }
 
+  const denied = known.access === 'denied';
   const allowedIcon = seeking ? Locate : LocateFixed;
 
   return (
     <IconButton
       floating
-      icon={known.denied ? LocateOff : allowedIcon}
+      icon={denied ? LocateOff : allowedIcon}
       tone={known.position ? 'sky' : 'ink'}
       label={t('map.locate')}
-      disabled={known.denied || seeking}
+      disabled={denied || seeking}
       onPress={moveToMe}
     />
   );

@@ -17,9 +17,9 @@ import { MapTroubleBanner } from './MapTroubleBanner';
 
 function LocationHint(): ReactNode {
   const { t } = useTranslation();
-  const { denied } = useWhereabouts();
+  const { access } = useWhereabouts();
   const closed = useFinder(({ locationHintClosed }) => locationHintClosed);
-  if (!denied || closed) return null;
+  if (access !== 'denied' || closed) return null;
 
   return (
     <Banner icon={LocateOff} title={t('map.denied')} message={t('map.deniedHint')}>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
-import { locate } from '@/src/hooks/map/usePosition';
+import { useLocate } from '@/src/hooks/map/usePosition';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import type { RouteFormValues } from '@/src/lib/routeForm/values';
 
@@ -24,6 +24,7 @@ export function SpotField({
   label: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const locate = useLocate();
   const format = useFormat();
   const { setValue } = useFormContext<RouteFormValues>();
   const [trouble, setTrouble] = useState<string | null>(null);
@@ -31,8 +32,9 @@ export function SpotField({
   async function takeFix(): Promise<void> {
     setTrouble(null);
 
-    const { denied, position } = await locate();
-    if (!position) return setTrouble(t(denied ? 'routeForm.here.denied' : 'map.noFix'));
+    const { access, position } = await locate();
+    if (access === 'denied') return setTrouble(t('routeForm.here.denied'));
+    if (!position) return setTrouble(t('map.noFix'));
 
     const { accuracyM } = position;
     if (accuracyM !== null && accuracyM > ROUGHEST_FIX_M) {

@@ -8,7 +8,7 @@ import { Icon } from '@/src/components/ui/Icon';
 import { RadioSheet } from '@/src/components/ui/RadioSheet';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
-import { locate, useKnownPosition } from '@/src/hooks/map/usePosition';
+import { useKnownPosition, useLocate } from '@/src/hooks/map/usePosition';
 import { useFinder } from '@/src/store/finder';
 import { showToast } from '@/src/store/toasts';
 import { usePalette } from '@/src/theme/usePalette';
@@ -16,6 +16,7 @@ import { usePalette } from '@/src/theme/usePalette';
 /** Says how many routes there are and in what order, and lets that order be changed. */
 export function SortButton({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
+  const locate = useLocate();
   const palette = usePalette();
   const known = useKnownPosition();
   const wanted = useFinder((finder) => finder.order);
@@ -29,10 +30,11 @@ export function SortButton({ count }: { count: number }): ReactNode {
     if (order !== 'distance') return;
 
     setSeeking(true);
-    const { position, denied } = await locate();
+    const { position, access } = await locate();
     setSeeking(false);
+    if (position) return;
 
-    if (!position) showToast(t(denied ? 'search.needsLocation' : 'map.noFix'), 'error');
+    showToast(t(access === 'denied' ? 'search.needsLocation' : 'map.noFix'), 'error');
   }
 
   return (

@@ -10,6 +10,7 @@ import { watchConnection } from './connection';
 import { databases } from './databases';
 import { DayPicker } from './DayPicker';
 import { files } from './files';
+import { locator } from './locator';
 import { createMapView } from './map';
 import { createMapPacks } from './mapPacks';
 import { push } from './push';
@@ -28,6 +29,7 @@ export function realServices({ apiUrl, mapboxToken } = readBuildSettings()): Ser
     databases,
     DayPicker,
     files,
+    locator,
     MapView: createMapView(mapboxToken),
     mapPacks: createMapPacks(mapboxToken),
     push,

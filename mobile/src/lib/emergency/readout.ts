@@ -2,8 +2,8 @@ import type { Route } from '@cengia/core/routes';
 import { metresBetween, type Spot } from '@cengia/core/search';
 import type { TFunction } from 'i18next';
 
-import type { Position } from '@/src/lib/device/location';
 import type { Format } from '@/src/lib/i18n/format';
+import type { Position } from '@/src/lib/services/locator';
 
 const MINUTE_MS = 60_000;
 const OLD_AFTER_MINUTES = 5;

@@ -5,6 +5,7 @@ import type { Connection } from './connection';
 import type { Databases } from './databases';
 import type { DayPickerProps } from './dayPicker';
 import type { Files } from './files';
+import type { Locator } from './locator';
 import type { MapViewProps } from './map';
 import type { MapPacks } from './mapPacks';
 import type { PushService } from './push';
@@ -22,6 +23,7 @@ export interface Services {
   databases: Databases;
   DayPicker: ComponentType<DayPickerProps>;
   files: Files;
+  locator: Locator;
   MapView: ComponentType<MapViewProps>;
   mapPacks: MapPacks;
   push: PushService;

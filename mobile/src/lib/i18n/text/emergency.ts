@@ -17,7 +17,7 @@ export const emergency = defineText({
     justNow: 'Just now',
     ago: '{{time}} ago',
     doubt: {
-      old: 'This position is old. Update it if you have moved.',
+      old: 'This position is old. Say so if you have moved since.',
       rough: 'This position is only rough. Read out its accuracy too.',
     },
     nearest: 'Nearest route',
@@ -26,6 +26,7 @@ export const emergency = defineText({
     share: 'Share my position',
     seek: 'Update my position',
     seeking: 'Finding your position…',
+    following: 'Your position updates by itself',
     openSettings: 'Open settings',
     noSettings: 'The settings did not open. Open them from your home screen.',
     trouble: {
@@ -38,9 +39,9 @@ export const emergency = defineText({
         message: 'Switch it on in your phone’s settings, then update. You can still call 112.',
       },
       noFix: {
-        title: 'No GPS fix',
+        title: 'No GPS fix yet',
         message:
-          'Try again with the phone towards open sky, if you safely can. You can still call 112.',
+          'Still looking. Hold the phone towards open sky, if you safely can. You can still call 112.',
       },
     },
     say: {
@@ -72,7 +73,7 @@ export const emergency = defineText({
     justNow: 'Adesso',
     ago: '{{time}} fa',
     doubt: {
-      old: 'Questa posizione è vecchia. Aggiornala se non sei più lì.',
+      old: 'Questa posizione è vecchia. Se non sei più lì, dillo.',
       rough: 'Questa posizione è approssimativa. Comunica anche la precisione.',
     },
     nearest: 'Ferrata più vicina',
@@ -81,6 +82,7 @@ export const emergency = defineText({
     share: 'Condividi la posizione',
     seek: 'Aggiorna la posizione',
     seeking: 'Ricerca della posizione…',
+    following: 'La posizione si aggiorna da sola',
     openSettings: 'Apri le impostazioni',
     noSettings: 'Le impostazioni non si sono aperte. Aprile dalla schermata iniziale.',
     trouble: {
@@ -94,9 +96,9 @@ export const emergency = defineText({
           'Attivala nelle impostazioni del telefono, poi aggiorna. Puoi comunque chiamare il 112.',
       },
       noFix: {
-        title: 'Nessun segnale GPS',
+        title: 'Ancora nessun segnale GPS',
         message:
-          'Riprova con il telefono verso il cielo aperto, se puoi farlo in sicurezza. Puoi comunque chiamare il 112.',
+          'La ricerca continua. Tieni il telefono verso il cielo aperto, se puoi farlo in sicurezza. Puoi comunque chiamare il 112.',
       },
     },
     say: {
@@ -128,7 +130,7 @@ export const emergency = defineText({
     justNow: 'Soeben',
     ago: 'vor {{time}}',
     doubt: {
-      old: 'Dieser Standort ist alt. Aktualisiere ihn, wenn du dich bewegt hast.',
+      old: 'Dieser Standort ist alt. Sag es dazu, wenn du dich seither bewegt hast.',
       rough: 'Dieser Standort ist ungenau. Nenne auch die Genauigkeit.',
     },
     nearest: 'Nächster Klettersteig',
@@ -137,6 +139,7 @@ export const emergency = defineText({
     share: 'Standort teilen',
     seek: 'Standort aktualisieren',
     seeking: 'Standort wird gesucht…',
+    following: 'Dein Standort aktualisiert sich von selbst',
     openSettings: 'Einstellungen öffnen',
     noSettings: 'Die Einstellungen gingen nicht auf. Öffne sie über den Startbildschirm.',
     trouble: {
@@ -151,9 +154,9 @@ export const emergency = defineText({
           'Schalte sie in den Einstellungen des Handys ein und aktualisiere dann. 112 kannst du trotzdem anrufen.',
       },
       noFix: {
-        title: 'Kein GPS-Empfang',
+        title: 'Noch kein GPS-Empfang',
         message:
-          'Versuch es mit freier Sicht zum Himmel noch einmal, wenn das gefahrlos geht. 112 kannst du trotzdem anrufen.',
+          'Die Suche läuft weiter. Halte das Handy zum freien Himmel, wenn das gefahrlos geht. 112 kannst du trotzdem anrufen.',
       },
     },
     say: {
