@@ -4,7 +4,7 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
 const NEVER_SHIPPED = {
-  regex: '(^@?|/)(dev|test|bench)(/|$)',
+  regex: '(^@?|/)(dev|test|bench|survey)(/|$)',
   message: 'Code that ships knows nothing of dev/ or test/. An entry point hands stand-ins in.',
 };
 

@@ -20,7 +20,7 @@ export default defineConfig({
   tsconfig: 'tsconfig.json',
   resolve: { tsconfigPaths: true },
   test: {
-    include: ['{core,server,mobile,dev,test,bench}/**/*.test.ts'],
+    include: ['{core,server,mobile,dev,test,bench,survey}/**/*.test.ts'],
     // A worker loads the server once for all its files, so a test must undo what it fakes.
     isolate: false,
     maxWorkers: '100%',

@@ -1,2 +1,3 @@
 export * from './bundled';
+export type { RouteRows } from './merge';
 export * from './schema';

@@ -51,6 +51,21 @@ export const reportedRowSchema = routeFactsSchema
   });
 export type ReportedRow = z.infer<typeof reportedRowSchema>;
 
+/** The first five stand in where a row lacks the fact of that name. */
+const roughSchema = z.object({
+  lengthM: z.int(),
+  gainM: z.int(),
+  approachMin: z.int(),
+  approachLengthM: z.int(),
+  approachAscentM: z.int(),
+  /** From the exit on to the summit among the landmarks. */
+  summitLengthM: z.int(),
+  summitAscentM: z.int(),
+  /** From that summit, or else the exit, to where the approach began. It is no way down. */
+  backMin: z.int(),
+  backAscentM: z.int(),
+});
+
 /** What the survey works out. */
 export const measuredRowSchema = routeFactsSchema
   .pick({
@@ -78,6 +93,6 @@ export const measuredRowSchema = routeFactsSchema
   .extend({
     id: routeId,
     /** Figures that are good enough to estimate the day from, but not to show. */
-    rough: z.object({ gainM: z.int(), approachAscentM: z.int() }).partial().optional(),
+    rough: roughSchema.partial().optional(),
   });
 export type MeasuredRow = z.infer<typeof measuredRowSchema>;

@@ -1,0 +1,64 @@
+import type { RouteRows } from '@cengia/core/catalogue';
+import { extent } from 'd3-array';
+
+import { betterPositionOf, type Cable } from '../lines/cable';
+import { greatestRise, isFine, profileOf, withoutSpikes } from '../terrain/profile';
+import { type Facts, figure, positionOf } from './figures';
+
+/** On coarse terrain, a ferrata's height comes out a third too small. */
+const COARSE_GAIN_FACTOR = 1.5;
+
+function endsOf(rows: RouteRows, cable: Cable): Facts {
+  const { measured } = rows;
+  const better = betterPositionOf(rows, cable);
+  const position = better && positionOf(better);
+  if (!cable.endsKnown) return { ...position };
+
+  const { start, exit } = cable.course;
+  const { lat: exitLat, lng: exitLng } = positionOf(exit);
+  const earlier =
+    measured?.lat === position?.lat && measured?.exitLat === exitLat ? measured : null;
+
+  return {
+    ...position,
+    startKnown: true,
+    startAltM: figure(start.fine) ?? earlier?.startAltM,
+    exitLat,
+    exitLng,
+    exitAltM: figure(exit.fine) ?? earlier?.exitAltM,
+  };
+}
+
+/** New heights come only from fine terrain under a whole line. Otherwise the last ones stay. */
+function sizeOf({ measured }: RouteRows, cable: Cable | null): Facts {
+  const { lengthM, gainM, altMinM, altMaxM } = measured ?? {};
+  const earlier = { lengthM, gainM, altMinM, altMaxM };
+  if (!cable || cable.fragment) return earlier;
+
+  const { grounds } = cable.course;
+  const length = { lengthM: figure(cable.course.lengthM, 10) };
+  if (!isFine(grounds)) return { ...earlier, ...length };
+
+  const heights = withoutSpikes(grounds.map((ground) => ground.fine)).map(Math.round);
+  const [lowest, highest] = extent(heights);
+
+  return { ...length, gainM: greatestRise(heights), altMinM: lowest, altMaxM: highest };
+}
+
+function roughSizeOf({ course }: Cable, size: Facts): Facts['rough'] {
+  const profile = profileOf(course.grounds);
+  const factor = isFine(course.grounds) ? 1 : COARSE_GAIN_FACTOR;
+
+  return {
+    ...(size.lengthM === undefined && { lengthM: figure(course.lengthM, 10) }),
+    ...(size.gainM === undefined &&
+      profile && { gainM: figure(greatestRise(profile) * factor, 10) }),
+  };
+}
+
+/** The ferrata's own ends, length and heights. */
+export function cableFacts(rows: RouteRows, cable: Cable | null): Facts {
+  const size = sizeOf(rows, cable);
+
+  return cable ? { ...endsOf(rows, cable), ...size, rough: roughSizeOf(cable, size) } : size;
+}

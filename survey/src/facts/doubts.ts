@@ -1,0 +1,131 @@
+import { ASPECTS, parkingOf } from '@cengia/core/routes';
+import { metresBetween } from '@cengia/core/search';
+
+import type { Day } from '../day/day';
+import type { Site } from '../day/site';
+import type { Cable } from '../lines/cable';
+
+import { metresOn } from '../paths/network';
+import { heightOf } from '../terrain/profile';
+import type { Facts } from './figures';
+
+type Doubt = string | false | null | undefined;
+type Figure = number | null | undefined;
+
+const { round } = Math;
+
+const HEIGHT_SLACK_M = 150;
+
+/** Two guides differ by a sixth, so only a figure that is nearly double the other is doubted. */
+function atOdds(what: string, reported: Figure, measured: Figure, slack: number): Doubt {
+  if (typeof reported !== 'number' || typeof measured !== 'number') return null;
+
+  const [less, more] = [Math.min(reported, measured), Math.max(reported, measured)];
+
+  return (
+    more > 1.7 * less + slack &&
+    `${what} is reported as ${reported}, measured as ${round(measured)}`
+  );
+}
+
+function heightsAtOdds(what: string, reported: Figure, measured: Figure): Doubt {
+  const isOff = Math.abs((reported ?? NaN) - (measured ?? NaN)) > HEIGHT_SLACK_M;
+
+  return isOff && `${what} is reported at ${reported} m, measured at ${round(measured ?? NaN)} m`;
+}
+
+function ofLine({ listed }: Site, cable: Cable | null): Doubt[] {
+  if (!cable) return [];
+
+  const { line, course, fragment } = cable;
+  if (fragment) return [`its line seems to be a fragment: ${fragment}`];
+
+  const gapsM = course.lengthM - metresOn(course.legs);
+  const offM = Math.min(...course.grounds.map((ground) => metresBetween(ground, listed)));
+
+  return [
+    line.foundBy === 'position' && 'its line was found by position alone',
+    line.mappedM > 3 * course.lengthM &&
+      `its line branches: ${round(course.lengthM)} m of ${round(line.mappedM)} m were measured`,
+    gapsM > 100 && `its line has ${round(gapsM)} m of gaps`,
+    offM > Math.max(300, listed.lengthM ?? 0) && `it is listed ${round(offM)} m from its line`,
+  ];
+}
+
+function ofWall({ reported }: Site, facts: Facts): Doubt[] {
+  const [said, found] = [reported?.aspect, facts.aspect];
+  const turn = said && found ? Math.abs(ASPECTS.indexOf(said) - ASPECTS.indexOf(found)) : 0;
+
+  return [
+    turn > 1 && turn < 7 && `its aspect is reported as ${said}, measured as ${found}`,
+    heightsAtOdds('its start', reported?.cable?.startAltM, facts.startAltM),
+    heightsAtOdds('its exit', reported?.cable?.exitAltM, facts.exitAltM),
+  ];
+}
+
+async function ofParking({ district, listed, reported }: Site, day: Day): Promise<Doubt[]> {
+  const parking = parkingOf({ ...listed, ...reported });
+  if (!parking) return [];
+
+  if (day.approach?.from.kind === 'lift' && day.lift) {
+    const metres = round(metresBetween(parking, day.lift.first.bottom));
+
+    return [metres > 1000 && `its car park lies ${metres} m from its lift`];
+  }
+
+  if (reported?.dayFrom && reported.dayFrom.kind !== 'road') return [];
+  if (!day.fromConfirmedParking) return ['no mapped path leads to it from its car park'];
+
+  const [ground] = await district.terrain.groundAt([parking]);
+
+  return [heightsAtOdds('its car park', reported?.dayFrom?.altM, ground && heightOf(ground))];
+}
+
+function ofDay(
+  { listed, reported, ways }: Site,
+  { approach, summit, back }: Day,
+  facts: Facts,
+): Doubt[] {
+  if (!approach) return ['no mapped path leads to it from any car park'];
+  if (!approach.isTheDays) return [];
+
+  const { walk } = approach;
+  const cabledM = round(
+    metresOn(walk.legs, (way) => way.going === 'ferrata' && !ways.includes(way)),
+  );
+  const crossing = cabledM > 200 && `its approach runs over ${cabledM} m of another ferrata`;
+  if (!facts.startKnown || !walk.climb) return [crossing];
+
+  const gainM = listed.gainM ?? facts.gainM ?? facts.rough?.gainM ?? 0;
+  const leastAscentM = walk.climb.upM + gainM;
+  const ascentM = leastAscentM + (summit?.onward?.climb?.upM ?? 0) + (back?.climb?.upM ?? 0);
+  const dayAscentM = reported?.dayAscentM;
+
+  return [
+    crossing,
+    atOdds('its approach in minutes', reported?.approachMin, walk.minutes, 15),
+    atOdds(
+      "its day's ascent",
+      dayAscentM,
+      (dayAscentM ?? 0) < leastAscentM ? leastAscentM : Math.min(ascentM, dayAscentM ?? 0),
+      100,
+    ),
+    (reported?.dayMin ?? Infinity) < 1.5 * walk.minutes &&
+      `its day is reported as ${reported?.dayMin} minutes, and its approach alone takes ${round(walk.minutes)}`,
+  ];
+}
+
+/** What someone should look at: a line that may be wrong, or a report that the map contradicts. */
+export async function doubtsOf(
+  site: Site,
+  cable: Cable | null,
+  day: Day,
+  facts: Facts,
+): Promise<string[]> {
+  return [
+    ...ofLine(site, cable),
+    ...ofWall(site, facts),
+    ...(await ofParking(site, day)),
+    ...ofDay(site, day, facts),
+  ].flatMap((doubt) => doubt || []);
+}

@@ -1,0 +1,43 @@
+import { type MeasuredRow, measuredRowSchema, type RouteRows } from '@cengia/core/catalogue';
+
+import { dayOf } from '../day/day';
+import { siteOf } from '../day/site';
+import { cableOf } from '../lines/cable';
+import type { Line } from '../lines/findLines';
+import type { District } from '../paths/districts';
+import { cableFacts } from './cableFacts';
+import { dayFacts } from './dayFacts';
+import { doubtsOf } from './doubts';
+import { wallFacts } from './wallFacts';
+
+export interface Measurement {
+  row: MeasuredRow;
+  doubts: string[];
+}
+
+export async function measureRoute(
+  district: District,
+  rows: RouteRows,
+  line: Line | undefined,
+): Promise<Measurement> {
+  const cable = await cableOf(district, rows, line);
+  const site = siteOf(district, rows, cable);
+  const day = await dayOf(site);
+
+  const ofCable = cableFacts(rows, cable);
+  const ofWall = await wallFacts(district.terrain, rows.listed, cable);
+  const ofDay = await dayFacts(district.terrain, day, cable?.endsKnown ?? false);
+  const rough = { ...ofCable.rough, ...ofDay.rough };
+  const hasRough = Object.values(rough).some((figure) => figure !== undefined);
+
+  // Parsing also puts the fields in the schema's order.
+  const row = measuredRowSchema.parse({
+    id: rows.listed.id,
+    ...ofCable,
+    ...ofWall,
+    ...ofDay,
+    rough: hasRough ? rough : undefined,
+  });
+
+  return { row, doubts: await doubtsOf(site, cable, day, row) };
+}

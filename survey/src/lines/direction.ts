@@ -1,0 +1,74 @@
+import type { RouteRows } from '@cengia/core/catalogue';
+import { metresBetween } from '@cengia/core/search';
+import { extent, sum } from 'd3-array';
+
+import { heightOf, isFine, profileOf, riseBetween } from '../terrain/profile';
+import { type Course, startingNear, turned } from './course';
+
+/** The least difference in height by which two ends can be told apart. */
+const CLEAR_RISE_M = { fine: 10, coarse: 30 };
+
+/** A climb rises by these shares of its length, and of its whole range of heights. */
+const CLIMB = { ofLength: 0.2, ofRange: 0.6 };
+
+/** Each witness gives the course as it is walked, or nothing if it cannot tell. */
+type Witness = (upwards: Course, rows: RouteRows) => Course | undefined;
+
+/** How much higher the exit is, or 0 where the terrain cannot tell. */
+function clearRiseOf({ start, exit }: Course): number {
+  const riseM = riseBetween(start, exit);
+
+  return riseM >= CLEAR_RISE_M[isFine([start, exit]) ? 'fine' : 'coarse'] ? riseM : 0;
+}
+
+const reportedHeights: Witness = (upwards, { reported }) => {
+  const { startAltM, exitAltM } = reported?.cable ?? {};
+  const riseM = clearRiseOf(upwards);
+  if (!startAltM || riseM === 0) return undefined;
+
+  const misfitOf = ({ start, exit }: Course): number =>
+    Math.abs(heightOf(start) - startAltM) + (exitAltM ? Math.abs(heightOf(exit) - exitAltM) : 0);
+
+  // A page's height is often 50 m out, so it settles only what is well beyond that.
+  return [upwards, turned(upwards)].find(
+    (course) => 2 * misfitOf(course) + 50 < misfitOf(turned(course)),
+  );
+};
+
+const reportedDescent: Witness = (upwards, { reported }) =>
+  reported?.direction === 'down' && clearRiseOf(upwards) > 0 ? turned(upwards) : undefined;
+
+const mappedOneWay: Witness = (upwards) => {
+  const forwardsM = sum(upwards.legs, ({ way, forwards, metres }) =>
+    way.oneway ? metres * (forwards ? 1 : -1) : 0,
+  );
+  if (Math.abs(forwardsM) < upwards.lengthM / 2) return undefined;
+
+  return forwardsM > 0 ? upwards : turned(upwards);
+};
+
+const plainClimb: Witness = (upwards, { reported }) => {
+  const riseM = clearRiseOf(upwards);
+  const [lowest = 0, highest = 0] = extent(profileOf(upwards.grounds) ?? []);
+  const leastM = Math.max(CLIMB.ofLength * upwards.lengthM, CLIMB.ofRange * (highest - lowest));
+
+  return riseM >= leastM && reported?.direction !== 'across' ? upwards : undefined;
+};
+
+/** A row that names the route's ends is placed at the first of them. */
+const listedEnds: Witness = (upwards, { listed }) => {
+  const course = startingNear(listed, upwards);
+  const isAtStart = 2 * metresBetween(listed, course.start) < metresBetween(listed, course.exit);
+
+  return isAtStart && (listed.startsAt ?? listed.endsAt) ? course : undefined;
+};
+
+const WITNESSES = [reportedDescent, reportedHeights, mappedOneWay, plainClimb, listedEnds];
+
+/** Turns a course the way that it is walked. Where that is not known, it goes uphill. */
+export function orient(course: Course, rows: RouteRows): { course: Course; isKnown: boolean } {
+  const upwards = riseBetween(course.start, course.exit) < 0 ? turned(course) : course;
+  const [walked] = WITNESSES.flatMap((witness) => witness(upwards, rows) ?? []);
+
+  return { course: walked ?? upwards, isKnown: walked !== undefined };
+}
