@@ -38,8 +38,10 @@ export function answerError(
   request: FastifyRequest,
   response: FastifyReply,
 ): void {
-  const { status, code, message } = asRefusal(error);
-  if (status === 503) response.header('Retry-After', RETRY_AFTER_SECONDS);
+  const { status, code, message, retryAfterSeconds } = asRefusal(error);
+  const wait = status === 503 ? RETRY_AFTER_SECONDS : retryAfterSeconds;
+
+  if (wait !== undefined) response.header('Retry-After', wait);
   if (status >= 500) request.log.error(error, 'A request failed');
 
   response.status(status).type('application/json').send({ code, message });

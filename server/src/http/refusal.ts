@@ -7,6 +7,8 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
+    /** For one that lasts only so long. Phones then send the write again by themselves. */
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
   }

@@ -1,4 +1,3 @@
-import { localDay } from '@cengia/core/days';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -11,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import type { Banner } from '@/src/components/ui/Banner';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useSignInNeeded, useUnsent } from '@/src/hooks/sync/useUnsent';
-import { useToday } from '@/src/hooks/time/useToday';
 import { askToSignIn } from '@/src/store/signInRequest';
 
 interface QueueNews {
@@ -27,7 +25,6 @@ export function useQueueNews(): QueueNews | null {
   const { t } = useTranslation();
   const online = useOnline();
   const signInNeeded = useSignInNeeded();
-  const today = useToday();
   const queue = useUnsent() ?? [];
 
   const failures = queue.filter(({ state }) => state === 'failed');
@@ -46,9 +43,7 @@ export function useQueueNews(): QueueNews | null {
 
   if (failed > 0 && failures.every(({ error }) => error?.code === 'photo_quota')) {
     const title = t('photos.overLimit', { count: failed });
-    // A photo from an earlier day may have been refused today or then.
-    const isToday = failures.some(({ createdAt }) => localDay(new Date(createdAt)) === today);
-    const message = t(isToday ? 'photos.sendTomorrow' : 'photos.sendAnotherDay', { count: failed });
+    const message = t('photos.sendTomorrow', { count: failed });
 
     return {
       banner: { icon: CalendarClock, tone: 'rust', title, message },

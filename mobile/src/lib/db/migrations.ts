@@ -55,4 +55,9 @@ export const memberMigrations = [
   );
   INSERT INTO sync_position VALUES (0, 0, 0);
   `,
+  `
+  ALTER TABLE pending_writes ADD retry_at TEXT;
+  UPDATE pending_writes SET retry_at = created_at WHERE error ->> 'code' = 'photo_quota';
+  INSERT INTO preferences SELECT 'filled', 'true' FROM sync_position WHERE cursor > 0;
+  `,
 ];

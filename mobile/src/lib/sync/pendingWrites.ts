@@ -20,6 +20,8 @@ export const pendingWrites = sqliteTable('pending_writes', {
   state: text({ enum: ['queued', 'sending', 'failed', 'delivered'] }).notNull(),
   attempts: integer().notNull(),
   error: jsonColumn(errorSchema),
+  /** For a refusal that lasts only so long, such as a daily limit's: when it ends. */
+  retryAt: text(),
   createdAt: text().notNull(),
 });
 

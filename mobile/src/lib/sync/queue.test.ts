@@ -6,11 +6,13 @@ import { afterEach, beforeEach, expect, it } from 'vitest';
 
 import { areas } from '@/src/lib/i18n/text';
 
+import { MAX_ATTEMPTS } from './backoff';
 import { type Write, writeNames } from './kinds';
 import { heldByFailures } from './order';
 import { discard, retry } from './queue';
 
-const checkIn = aCheckIn();
+// The edit corrects nothing, so it cannot repair the create.
+const checkIn = aCheckIn({ rating: 5 });
 const create: Write = { kind: 'createCheckIn', payload: checkIn };
 const edit: Write = { kind: 'editCheckIn', payload: { id: checkIn.id, changes: { rating: 5 } } };
 
@@ -59,7 +61,9 @@ it('keeps the note of a route that was added again, when the first try is discar
   const add: Write = { kind: 'addListItem', payload: { ...key, note: null, position: 0 } };
   const note: Write = { kind: 'editListItem', payload: { ...key, note: 'In June' } };
 
+  phone.onSend = () => refusal(500);
   await phone.write(add, { kind: 'removeListItem', payload: key }, add, note);
+  for (let attempt = 1; attempt < MAX_ATTEMPTS; attempt += 1) await phone.account.sync.now();
   await discard(phone.account.store, await failedId());
 
   expect(await phone.unsent()).toMatchObject([{ kind: 'removeListItem' }, add, note]);

@@ -1,16 +1,17 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 
-import { UNREACHABLE } from '@/src/lib/api/errors';
-
 import type { Draft } from './draft';
 import { kindOf, type Write, type WriteName } from './kinds';
 import type { RecordKey } from './kinds/kind';
 import { Holds } from './order';
 import { loadWrites, type PendingWrite, pendingWrites } from './pendingWrites';
 import { rebase } from './rebase';
+import { bearsOn } from './remedies';
 import type { OwnStore } from './store';
 
-export const UNTRIED = { state: 'queued', attempts: 0, error: null } as const;
+export const UNTRIED = { state: 'queued', attempts: 0, error: null, retryAt: null } as const;
+
+const hasFailed = eq(pendingWrites.state, 'failed');
 
 /** The writes that the server does not have yet, oldest first. */
 export function unsentWrites({ sql }: Draft): Promise<PendingWrite[]> {
@@ -54,33 +55,30 @@ export async function addWrite(
   await kind.apply(payload, draft, { userId: store.memberId, createdAt });
 }
 
+async function requeue({ sql }: Draft, ids: string[]): Promise<void> {
+  await sql
+    .update(pendingWrites)
+    .set(UNTRIED)
+    .where(and(hasFailed, inArray(pendingWrites.id, ids)));
+}
+
 /** Saves writes on the phone: all of them, or none. */
 export function enqueue(store: OwnStore, writes: readonly Write[]): Promise<void> {
   return store.change(async (draft) => {
     for (const write of writes) await addWrite(store, draft, write);
+
+    // A failed write in their way goes again. If it is refused, they replace or repair it.
+    const inTheWay = (await loadWrites(draft.sql, hasFailed))
+      .filter((failed) => writes.some((write) => bearsOn(write, failed)))
+      .map(({ id }) => id);
+
+    if (inTheWay.length > 0) await requeue(draft, inTheWay);
   });
 }
 
 /** Gives failed writes a fresh set of attempts. */
 export function retry(store: OwnStore, ids: string[]): Promise<void> {
-  return store.change(async ({ sql }) => {
-    await sql
-      .update(pendingWrites)
-      .set(UNTRIED)
-      .where(and(eq(pendingWrites.state, 'failed'), inArray(pendingWrites.id, ids)));
-  });
-}
-
-/** Retries the writes that failed for want of an answer. False if there were none. */
-export async function retryUnanswered(store: OwnStore, except: Set<string>): Promise<boolean> {
-  const ids = (await store.read(unsentWrites))
-    .filter(({ state, error }) => state === 'failed' && error?.code === UNREACHABLE)
-    .map(({ id }) => id)
-    .filter((id) => !except.has(id));
-
-  if (ids.length > 0) await retry(store, ids);
-
-  return ids.length > 0;
+  return store.change((draft) => requeue(draft, ids));
 }
 
 /** A failed write, and the later ones that cannot stand without it. */

@@ -62,7 +62,7 @@ export class Round {
 
     // After a recovery, what the restored server lacks is in the queue.
     const { recovered } = await pullChanges(this.store, this.link.call);
-    const retried = await this.failedWrites.retryFromEarlierLinks();
+    const retried = await this.failedWrites.retryDue();
 
     if (recovered || retried) this.queuedMore = true;
   }

@@ -10,6 +10,7 @@ import { Holds, nextTurn, turnOf, UPLOADS_TURN } from './order';
 import { type PendingWrite, pendingWrites } from './pendingWrites';
 import { readPosition } from './position';
 import { unsentWrites } from './queue';
+import { settleRefusal } from './refusals';
 import { type OwnStore, QUEUE } from './store';
 import { GaveWay, type UploadLane } from './uploadLane';
 
@@ -40,15 +41,14 @@ async function mark(store: OwnStore, id: string, changes: Partial<PendingWrite>)
 
 function afterFailure(write: PendingWrite, error: unknown, link: Link): Partial<PendingWrite> {
   const isHeldBack = hasStatus(error, 401) || hasStatus(error, STALE_EPOCH_STATUS);
-  const wentOffline = !link.isUp() && !isRefusal(error);
-  if (isHeldBack || wentOffline || error instanceof GaveWay) return { state: 'queued' };
+  if (isHeldBack || !link.isUp() || error instanceof GaveWay) return { state: 'queued' };
 
   const attempts = write.attempts + 1;
   const { code, message } =
     error instanceof ApiError ? error : { code: 'unknown', message: String(error) };
 
   return {
-    state: isRefusal(error) || attempts >= MAX_ATTEMPTS ? 'failed' : 'queued',
+    state: attempts >= MAX_ATTEMPTS ? 'failed' : 'queued',
     attempts,
     error: { code, message },
   };
@@ -76,11 +76,16 @@ async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promis
   try {
     await (kind.upload ? link.uploads.run(keyed, send) : send(keyed));
   } catch (error) {
+    if (error instanceof ApiError && isRefusal(error) && error.status !== STALE_EPOCH_STATUS) {
+      await settleRefusal(store, write, error);
+
+      return false;
+    }
+
     const outcome = afterFailure(write, error, link);
     await mark(store, write.id, outcome);
     if (outcome.state === 'failed') link.onFailed(write.id);
 
-    if (outcome.state === 'failed' && isRefusal(error)) return false;
     throw error;
   }
 
@@ -90,7 +95,7 @@ async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promis
   return true;
 }
 
-/** Goes through the queue once, and sends the writes whose turn it is. */
+/** Sends the writes whose turn it is. It ends at a refusal, which can change the queue. */
 async function sendPass(
   store: OwnStore,
   link: Link,
@@ -104,7 +109,7 @@ async function sendPass(
     const waits = write.state === 'failed' || turnOf(write) > turn || holds.delays(write);
 
     if (waits || !link.isUp()) holds.add(write);
-    else if (!(await deliver(store, link, write))) holds.add({ ...write, state: 'failed' });
+    else if (!(await deliver(store, link, write))) return;
 
     if (performance.now() - announcedAt > ANNOUNCE_EVERY_MS) {
       await store.announce([QUEUE]);

@@ -173,7 +173,10 @@ describe('thirty a day', () => {
     expect(await sharePhoto(ada, { id: first.id })).toMatchObject({ mediaId: first.mediaId });
 
     await ada.call(photoApi.remove, { params: { id: first.id } });
-    await expect(sharePhoto(ada)).rejects.toMatchObject({ code: 'photo_quota' });
+    await expect(sharePhoto(ada)).rejects.toMatchObject({
+      code: 'photo_quota',
+      retryAfterMs: 60_000,
+    });
 
     server.setTime('2026-07-10T22:00:00Z');
     expect(await sharePhoto(ada)).toMatchObject({ status: 'pending' });

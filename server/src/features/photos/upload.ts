@@ -15,7 +15,7 @@ import { madeBefore } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { photoQuotas, photos } from '../../tables/photos';
 import { requireRoute } from '../routes/queries';
-import { romeDay } from '../scores/periods';
+import { romeDay, secondsLeftInRomeDay } from '../scores/periods';
 import { receiveForm } from './form';
 import { inspectImage } from './images';
 import { photoRecords } from './records';
@@ -27,7 +27,8 @@ function spendQuota(ctx: Context, { userId, createdAt }: Photo): void {
   const used = (last?.day === day ? last.used : 0) + 1;
 
   if (used > PHOTOS_PER_DAY) {
-    throw new Refusal(403, 'photo_quota', `You can upload at most ${PHOTOS_PER_DAY} photos a day`);
+    const message = `You can upload at most ${PHOTOS_PER_DAY} photos a day`;
+    throw new Refusal(403, 'photo_quota', message, secondsLeftInRomeDay(createdAt));
   }
 
   ctx.db

@@ -43,6 +43,13 @@ export function spanOf(firstDay: string, lastDay: string): Span {
   return { firstDay, lastDay, startsAt, endsAt };
 }
 
+/** How long a daily limit that is reached at this instant will last. */
+export function secondsLeftInRomeDay(instant: string): number {
+  const day = romeDay(instant);
+
+  return Math.ceil((Date.parse(spanOf(day, day).endsAt) - Date.parse(instant)) / 1000);
+}
+
 function findPeriod(period: Period['period'], day: string): Period & Span {
   const { keyFormat, start, end } = CALENDAR[period];
   const date = parseISO(day);

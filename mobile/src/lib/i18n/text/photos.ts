@@ -44,12 +44,8 @@ export const photos = defineText({
     deleted: 'Photo deleted',
     overLimit_one: '{{count}} photo is over the daily limit',
     overLimit_other: '{{count}} photos are over the daily limit',
-    sendTomorrow_one: 'It is safe on this phone. Tomorrow, one tap on “Retry” sends it.',
-    sendTomorrow_other: 'They are safe on this phone. Tomorrow, one tap on “Retry all” sends them.',
-    sendAnotherDay_one:
-      'It is safe on this phone. Tap “Retry” now, or tomorrow if today’s limit is used up.',
-    sendAnotherDay_other:
-      'They are safe on this phone. Tap “Retry all” now, or tomorrow if today’s limit is used up.',
+    sendTomorrow_one: 'It is safe on this phone, and goes by itself the next day.',
+    sendTomorrow_other: 'They are safe on this phone, and go by themselves the next day.',
     mark: {
       featured: 'Featured',
       waiting: 'Waiting',
@@ -69,7 +65,7 @@ export const photos = defineText({
     },
     write: { uploadPhoto: 'Photo', removePhoto: 'Deletion of a photo', setPhotoLike: 'Like' },
     refusal: {
-      photo_quota: `Over the limit of ${PHOTOS_PER_DAY} photos a day. It can be sent the next day.`,
+      photo_quota: `Over the limit of ${PHOTOS_PER_DAY} photos a day. It goes by itself the next day.`,
       photo_size: `A photo can be at most ${PHOTO_MAX_MB} MB`,
       photo_memory: 'This photo is too large for a PNG or a progressive JPEG',
       photo_pixels: `A photo can have at most ${PHOTO_MAX_MEGAPIXELS} megapixels`,
@@ -115,13 +111,8 @@ export const photos = defineText({
     deleted: 'Foto eliminata',
     overLimit_one: '{{count}} foto supera il limite giornaliero',
     overLimit_other: '{{count}} foto superano il limite giornaliero',
-    sendTomorrow_one: 'È al sicuro sul telefono. Domani basta toccare «Riprova» per inviarla.',
-    sendTomorrow_other:
-      'Sono al sicuro sul telefono. Domani basta toccare «Riprova tutto» per inviarle.',
-    sendAnotherDay_one:
-      'È al sicuro sul telefono. Tocca «Riprova» ora, o domani se il limite di oggi è esaurito.',
-    sendAnotherDay_other:
-      'Sono al sicuro sul telefono. Tocca «Riprova tutto» ora, o domani se il limite di oggi è esaurito.',
+    sendTomorrow_one: 'È al sicuro sul telefono e parte da sola il giorno dopo.',
+    sendTomorrow_other: 'Sono al sicuro sul telefono e partono da sole il giorno dopo.',
     mark: {
       featured: 'In evidenza',
       waiting: 'In attesa',
@@ -145,7 +136,7 @@ export const photos = defineText({
       setPhotoLike: 'Mi piace',
     },
     refusal: {
-      photo_quota: `Oltre il limite di ${PHOTOS_PER_DAY} foto al giorno. Puoi inviarla il giorno dopo.`,
+      photo_quota: `Oltre il limite di ${PHOTOS_PER_DAY} foto al giorno. Parte da sola il giorno dopo.`,
       photo_size: `Una foto può pesare al massimo ${PHOTO_MAX_MB} MB`,
       photo_memory: 'Questa foto è troppo grande per un PNG o un JPEG progressivo',
       photo_pixels: `Una foto può avere al massimo ${PHOTO_MAX_MEGAPIXELS} megapixel`,
@@ -192,12 +183,8 @@ export const photos = defineText({
     deleted: 'Foto gelöscht',
     overLimit_one: '{{count}} Foto über dem Tageslimit',
     overLimit_other: '{{count}} Fotos über dem Tageslimit',
-    sendTomorrow_one: 'Es bleibt auf dem Handy. Morgen sendest du es mit „Wiederholen“.',
-    sendTomorrow_other: 'Sie bleiben auf dem Handy. Morgen sendest du sie mit „Alle wiederholen“.',
-    sendAnotherDay_one:
-      'Es bleibt auf dem Handy. Tippe auf „Wiederholen“: jetzt, oder morgen, falls das heutige Limit erreicht ist.',
-    sendAnotherDay_other:
-      'Sie bleiben auf dem Handy. Tippe auf „Alle wiederholen“: jetzt, oder morgen, falls das heutige Limit erreicht ist.',
+    sendTomorrow_one: 'Es bleibt auf dem Handy und wird am nächsten Tag von selbst gesendet.',
+    sendTomorrow_other: 'Sie bleiben auf dem Handy und werden am nächsten Tag von selbst gesendet.',
     mark: {
       featured: 'Highlight',
       waiting: 'Wartet',
@@ -217,7 +204,7 @@ export const photos = defineText({
     },
     write: { uploadPhoto: 'Foto', removePhoto: 'Löschen eines Fotos', setPhotoLike: 'Like' },
     refusal: {
-      photo_quota: `Mehr als ${PHOTOS_PER_DAY} Fotos an einem Tag. Am nächsten kannst du es senden.`,
+      photo_quota: `Mehr als ${PHOTOS_PER_DAY} Fotos an einem Tag. Am nächsten wird es von selbst gesendet.`,
       photo_size: `Ein Foto darf höchstens ${PHOTO_MAX_MB} MB groß sein`,
       photo_memory: 'Für ein PNG oder ein progressives JPEG ist dieses Foto zu groß',
       photo_pixels: `Ein Foto darf höchstens ${PHOTO_MAX_MEGAPIXELS} Megapixel haben`,

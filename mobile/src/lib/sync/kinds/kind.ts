@@ -23,6 +23,8 @@ export interface WriteKind<Payload> {
   effect: 'create' | 'change' | 'remove';
   /** For a removal: drops the record's unsent create, which must not go out only to be undone. */
   cancelsCreate?: true;
+  /** For a change: if it is refused, a later create does not replace it, but gives it a record. */
+  outlastsCreate?: true;
   /** Carries a file, and so lets every other write go first. */
   upload?: true;
   /** The record that it is about. Writes to one record are sent in order. */

@@ -44,6 +44,7 @@ export const listItemKinds = {
   editListItem: writeKind({
     payload: listItemKeySchema.extend(listItemFormSchema.shape),
     effect: 'change',
+    outlastsCreate: true,
     target,
     parents,
     subject: ({ routeId, note }) => ({ routeId, text: note ?? undefined }),
