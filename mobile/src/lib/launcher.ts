@@ -1,4 +1,4 @@
-import { CREDENTIALS_KEY } from './auth/session';
+import { CREDENTIALS_KEY } from './auth/credentials';
 import { WatchedDatabases } from './db/watchedDatabases';
 import { followLanguage } from './i18n';
 import { openRuntime, type Runtime } from './runtime';

@@ -62,6 +62,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     if (!services.connection.isOnline()) return;
 
     void session.account?.sync.now();
+    void session.endFormerSignIns();
     refreshCatalogue();
   }
 

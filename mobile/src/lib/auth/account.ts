@@ -1,22 +1,30 @@
 import type { Me } from '@cengia/core/members';
+import type { OwnRecord, RecordType } from '@cengia/core/sync';
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
 import { type CallApi, createClient } from '@/src/lib/api/client';
 import { Database } from '@/src/lib/db/database';
 import { memberMigrations } from '@/src/lib/db/migrations';
-import { Preferences } from '@/src/lib/db/preferences';
+import { type Preference, Preferences } from '@/src/lib/db/preferences';
 import { tidyPhotoFiles } from '@/src/lib/photos/tidy';
 import type { Services } from '@/src/lib/services';
 import type { Write } from '@/src/lib/sync/kinds';
 import { seedMember } from '@/src/lib/sync/pull';
 import { enqueue, requeueInterrupted } from '@/src/lib/sync/queue';
+import { keepReply } from '@/src/lib/sync/reply';
 import { OwnStore } from '@/src/lib/sync/store';
 import { Syncer } from '@/src/lib/sync/syncer';
 
-export const credentialsSchema = z.object({ memberId: z.string(), token: z.string() });
+import type { Credentials } from './credentials';
 
-export type Credentials = z.output<typeof credentialsSchema>;
+/** Until one pull has gone all the way through, a record that the phone lacks may well exist. */
+export const filled: Preference<boolean> = {
+  key: 'filled',
+  scope: 'member',
+  schema: z.boolean(),
+  initial: false,
+};
 
 /** What an account needs of the app around it. */
 export interface AccountHost extends Pick<Services, 'connection' | 'databases' | 'files'> {
@@ -53,7 +61,14 @@ export class Account {
     this.token = token;
     this.call = createClient(host.http, () => this.token);
     this.store = new OwnStore({ ...host, memberId, database, folder });
-    this.sync = new Syncer({ ...host, store: this.store, call: this.call });
+    this.sync = new Syncer({
+      ...host,
+      store: this.store,
+      call: this.call,
+      onPulled: async () => {
+        if (!this.isFilled()) await preferences.set(filled, true);
+      },
+    });
   }
 
   static async open(host: AccountHost, credentials: Credentials): Promise<Account> {
@@ -62,15 +77,32 @@ export class Account {
     const account = new Account(host, database, await Preferences.load(database), credentials);
 
     await requeueInterrupted(account.store);
-    await tidyPhotoFiles(account.store);
+    if (account.isFilled()) await tidyPhotoFiles(account.store);
 
     return account;
+  }
+
+  /** Nothing may be exported, overwritten or erased for want of a record before this is true. */
+  isFilled(): boolean {
+    return this.preferences.get(filled);
   }
 
   /** Saves writes on the phone, and sends them when it can. */
   async write(...writes: Write[]): Promise<void> {
     await enqueue(this.store, writes);
     void this.sync.soon();
+  }
+
+  /** Changes a record by a call that is never queued, and shows it as the reply has it. */
+  changeNow<Type extends RecordType>(
+    type: Type,
+    id: string,
+    send: (call: CallApi) => Promise<OwnRecord<Type>>,
+  ): Promise<void> {
+    // A pull that was under way would put the older record back.
+    return this.sync.betweenRounds(async () => {
+      await keepReply(this.store, type, id, await send(this.call));
+    });
   }
 
   /** Takes a fresh sign-in of this member, which also lets a paused queue go on. */

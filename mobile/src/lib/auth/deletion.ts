@@ -8,7 +8,7 @@ import type { Account } from './account';
 export type DeletionOutcome = 'deleted' | 'unconfirmed' | 'signInNeeded';
 
 /** Any other 401 is a lapsed sign-in, and says nothing of the account. */
-function saysDeleted(error: unknown): boolean {
+export function saysDeleted(error: unknown): boolean {
   return error instanceof ApiError && error.code === ACCOUNT_DELETED;
 }
 

@@ -1,26 +1,22 @@
 import { authApi, type SignIn } from '@cengia/core/auth';
+import { meApi } from '@cengia/core/members';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { Preferences } from '@/src/lib/db/preferences';
+import { createClient } from '@/src/lib/api/client';
+import { hasStatus } from '@/src/lib/api/errors';
 import type { Secrets } from '@/src/lib/services/secrets';
 
-import { Account, type AccountHost, type Credentials, credentialsSchema } from './account';
-import { type DeletionOutcome, requestDeletion, watchForDeletion } from './deletion';
-import { type Lock, membersWithLock } from './lock';
-
-export const CREDENTIALS_KEY = 'credentials';
+import type { Account } from './account';
+import { type Credentials, StoredCredentials } from './credentials';
+import { type DeletionOutcome, requestDeletion, saysDeleted, watchForDeletion } from './deletion';
+import type { Lock } from './lock';
+import { MemberStorage, type StorageHost } from './memberStorage';
 
 interface SessionState {
   /** Null for a guest, and at launch until the lock is opened. */
   account: Account | null;
   lock: Lock;
-}
-
-interface SessionHost extends AccountHost {
-  devicePreferences: Preferences;
-  /** Removes what the phone holds of a member outside their own database. */
-  onErased?: (memberId: string) => Promise<void>;
 }
 
 const GUEST: SessionState = { account: null, lock: 'off' };
@@ -31,11 +27,16 @@ export class Session {
 
   /** Changes of identity take turns, so that no database is opened or erased twice. */
   private readonly turns = new Mutex();
+  private readonly credentials: StoredCredentials;
+  private readonly storage: MemberStorage;
 
   constructor(
-    private readonly host: SessionHost,
-    private readonly secrets: Secrets,
-  ) {}
+    private readonly host: StorageHost,
+    secrets: Secrets,
+  ) {
+    this.credentials = new StoredCredentials(secrets);
+    this.storage = new MemberStorage(host);
+  }
 
   get account(): Account | null {
     return this.state.getState().account;
@@ -43,10 +44,11 @@ export class Session {
 
   /** At launch: opens the account that was signed in, unless it is locked. It needs no signal. */
   async resume(): Promise<void> {
-    const credentials = await this.storedCredentials();
+    const credentials = await this.credentials.current();
+    await this.storage.keepOnly(credentials?.memberId);
     if (!credentials) return;
 
-    if (this.hasLock(credentials.memberId)) this.state.setState({ lock: 'shut' });
+    if (this.storage.hasLock(credentials.memberId)) this.state.setState({ lock: 'shut' });
     else await this.unlock();
   }
 
@@ -57,23 +59,28 @@ export class Session {
       const account = before?.id === user.id ? before : await this.open(credentials);
 
       await account.renew(token, user);
-      await this.secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials));
+      await this.credentials.replace(credentials);
       this.letIn(account);
 
       if (before !== account) await before?.close();
       void account.sync.now();
+
+      await this.storage.keepOnly(user.id);
+      void this.endFormerSignIns();
     });
   }
 
   /** Removes the member's data from the phone, unsent writes included. */
   async signOut(): Promise<void> {
-    const { account } = this;
-    if (!account) return;
+    if (this.account) await this.erase(this.account);
+  }
 
-    await this.erase(account);
+  /** Tells the server of the sign-ins that have ended here. What fails waits for the next call. */
+  async endFormerSignIns(): Promise<void> {
+    if (!this.host.connection.isOnline()) return;
 
-    // With no signal the server is not told. The token is gone from the phone all the same.
-    account.call(authApi.signOut, {}).catch(() => undefined);
+    const former = await this.credentials.former().catch(() => []);
+    await Promise.allSettled(former.map((credentials) => this.end(credentials)));
   }
 
   /** The phone is cleared only once the server is known to have deleted the account. */
@@ -90,7 +97,7 @@ export class Session {
   async setLockEnabled(enabled: boolean): Promise<void> {
     if (!this.account) return;
 
-    await this.storeLock(this.account.id, enabled);
+    await this.storage.setLock(this.account.id, enabled);
     this.state.setState({ lock: enabled ? 'open' : 'off' });
   }
 
@@ -120,26 +127,26 @@ export class Session {
   }
 
   private letIn(account: Account): void {
-    this.state.setState({ account, lock: this.hasLock(account.id) ? 'open' : 'off' });
+    this.state.setState({ account, lock: this.storage.hasLock(account.id) ? 'open' : 'off' });
   }
 
   private async open(credentials: Credentials): Promise<Account> {
-    const account = await Account.open(this.host, credentials);
+    const account = await this.storage.open(credentials);
     watchForDeletion(account, () => this.erase(account));
 
     return account;
   }
 
   private async openStored(): Promise<Account | null> {
-    const credentials = await this.storedCredentials();
+    const credentials = await this.credentials.current();
     if (!credentials) return null;
 
     const account = await this.open(credentials);
     if (await account.store.read((draft) => draft.get('me', account.id))) return account;
 
     // The keychain can outlive the app. A token with no data behind it is from an old install.
-    await this.secrets.remove(CREDENTIALS_KEY);
-    await account.erase();
+    await this.credentials.replace(null);
+    await this.storage.erase(account);
 
     return null;
   }
@@ -148,28 +155,37 @@ export class Session {
     return this.turns.runExclusive(async () => {
       if (this.account !== account) return;
 
-      await this.secrets.remove(CREDENTIALS_KEY);
+      await this.credentials.replace(null);
       this.state.setState(GUEST);
-      await account.erase();
-      await this.storeLock(account.id, false);
-      await this.host.onErased?.(account.id);
+      await this.storage.erase(account);
+      void this.endFormerSignIns();
     });
   }
 
-  private async storedCredentials(): Promise<Credentials | null> {
-    const stored = await this.secrets.get(CREDENTIALS_KEY);
+  /** While a member's unsent work waits, their sign-in is kept to hear of their account's deletion. */
+  private async end(former: Credentials): Promise<void> {
+    const call = createClient(this.host.http, () => former.token);
 
-    return stored ? credentialsSchema.parse(JSON.parse(stored)) : null;
+    try {
+      if (await this.isWaiting(former)) return void (await call(meApi.get, {}));
+      await call(authApi.signOut, {});
+    } catch (error) {
+      if (!hasStatus(error, 401)) throw error;
+      if (saysDeleted(error)) await this.eraseWaiting(former);
+    }
+
+    await this.turns.runExclusive(() => this.credentials.forget(former));
   }
 
-  private hasLock(memberId: string): boolean {
-    return this.host.devicePreferences.get(membersWithLock).includes(memberId);
+  private async isWaiting({ memberId }: Credentials): Promise<boolean> {
+    return (
+      this.storage.holds(memberId) && (await this.credentials.current())?.memberId !== memberId
+    );
   }
 
-  private storeLock(memberId: string, enabled: boolean): Promise<void> {
-    const { devicePreferences } = this.host;
-    const others = devicePreferences.get(membersWithLock).filter((id) => id !== memberId);
-
-    return devicePreferences.set(membersWithLock, enabled ? [...others, memberId] : others);
+  private eraseWaiting(former: Credentials): Promise<void> {
+    return this.turns.runExclusive(async () => {
+      if (await this.isWaiting(former)) await this.storage.erase(await this.storage.open(former));
+    });
   }
 }

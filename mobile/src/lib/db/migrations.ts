@@ -22,6 +22,9 @@ export const deviceMigrations = [
     PRIMARY KEY (route_id, part)
   );
   `,
+  `
+  INSERT INTO preferences SELECT 'membersOnPhone', value FROM preferences WHERE key = 'membersWithLock';
+  `,
 ];
 
 /** The database of one member. */

@@ -23,6 +23,7 @@ export class Round {
     private readonly store: OwnStore,
     private readonly link: Link,
     private readonly failedWrites: FailedWrites,
+    private readonly onPulled: () => Promise<void>,
   ) {}
 
   /** Never rejects. */
@@ -62,6 +63,7 @@ export class Round {
 
     // After a recovery, what the restored server lacks is in the queue.
     const { recovered } = await pullChanges(this.store, this.link.call);
+    await this.onPulled();
     const retried = await this.failedWrites.retryDue();
 
     if (recovered || retried) this.queuedMore = true;

@@ -24,6 +24,8 @@ interface SyncerOptions {
   connection: Connection;
   /** Called after a round in which the server took a write. */
   onDelivered: () => void;
+  /** Awaited after each pull that has gone all the way through. */
+  onPulled: () => Promise<void>;
 }
 
 /** Decides when to send and pull, and runs one round at a time. */
@@ -70,6 +72,15 @@ export class Syncer {
     void this.soon();
   }
 
+  /** Runs work while no round does, ahead of any uploads. A round follows it. */
+  async betweenRounds(work: () => Promise<void>): Promise<void> {
+    try {
+      await this.link.uploads.holdDuring(() => this.rounds.runExclusive(work));
+    } finally {
+      void this.soon();
+    }
+  }
+
   /** After a new write. It keeps to a pause, so that quick taps do not use up the retries. */
   soon(): Promise<void> {
     // A queue that cannot be read is for the round to report.
@@ -102,7 +113,8 @@ export class Syncer {
   }
 
   private async runRound(): Promise<void> {
-    const round = new Round(this.options.store, this.link, this.failedWrites);
+    const { store, onPulled } = this.options;
+    const round = new Round(store, this.link, this.failedWrites, onPulled);
     const signInsBefore = this.signIns;
 
     clearTimeout(this.timer);
