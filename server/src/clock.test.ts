@@ -11,8 +11,8 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createClient, createHttp } from '../../mobile/src/lib/api/client';
 import { aCheckIn } from '../../test/support/factories';
 import { serverForTest } from '../../test/support/serverForTest';
+import { finishedBackups } from './backupFolders';
 import { SteadyClock } from './clock';
-import { finishedBackups } from './features/backups/folders';
 import { backUp } from './recovery/backUp';
 
 it.each([1, -1])('loses no backup, session or notice to a clock %i year ahead', async (years) => {

@@ -7,6 +7,8 @@ export interface Context {
   /** The folder that holds the database and the media. */
   dataDir: string;
   now: () => Date;
+  /** Set by housekeeping while `now` cannot be trusted to tell what has grown old. */
+  clockHasJumped?: boolean;
 }
 
 /** Opens a data folder as it is, though an earlier release may have left it. */

@@ -25,6 +25,8 @@ export function scheduleHousekeeping(
 
   function tidyAll(): void {
     const time = clock.read();
+    ctx.clockHasJumped = clock.hasJumped;
+
     if (clock.hasJumped) {
       app.log.warn(
         `The clock has jumped. Until it has held for a week, ages count up to ${time.toISOString()}`,

@@ -17,6 +17,7 @@ import { describeApi } from './http/openapi';
 import { limitRates } from './http/rateLimits';
 import { writeReplies } from './http/replies';
 import type { ServerOptions } from './options';
+import { resume } from './recovery/catchUp';
 
 export interface Server {
   app: FastifyInstance;
@@ -27,6 +28,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   const releaseFolder = shareDataFolder(options.dataDir);
   const clock = new SteadyClock(options.dataDir, options.now);
   const ctx = openAndMigrate(options.dataDir, options.now);
+  await resume(ctx);
 
   const app = Fastify({
     ...CONNECTION_TIMEOUTS,

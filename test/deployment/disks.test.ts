@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 import { syncApi } from '@cengia/core/sync';
+import { sessions } from '@cengia/server/tables/auth';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { aCheckIn } from '../support/factories';
@@ -33,6 +34,10 @@ describe.runIf(canMount)('on its disks, the server', () => {
   });
 
   it('goes on reading when data and log fill one, says so, and recovers by itself', async () => {
+    // The first request of a member who returns writes a new expiry.
+    const expiresAt = new Date(Date.now() + 3_600_000).toISOString();
+    host.inDatabase(({ db }) => db.update(sessions).set({ expiresAt }).run());
+
     host.mounts = `mkdir small && mount -t tmpfs -o size=40m none small && cp -a data/. small &&
       mount --bind small data && touch data/log && (tail -f --pid=$$ data/log &) &&
       exec >> data/log 2>&1`;

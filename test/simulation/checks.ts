@@ -1,5 +1,5 @@
 import type { Me } from '@cengia/core/members';
-import { type RecordType, syncApi } from '@cengia/core/sync';
+import type { RecordType } from '@cengia/core/sync';
 import { expect } from 'vitest';
 
 import { kindOf } from '../../mobile/src/lib/sync/kinds';
@@ -19,9 +19,12 @@ function byKey(records: StoredRecord[]): Record<string, unknown> {
   return Object.fromEntries(records.map(({ type, id, record }) => [`${type}:${id}`, record]));
 }
 
-function chosenIn(records: StoredRecord[]): string[] {
+function chosenIn(records: StoredRecord[], { wasRestored }: Witness): string[] {
   const lines = records.flatMap((stored) => {
-    const chosen = ruleFor(stored)?.chosen(stored.record);
+    const rule = ruleFor(stored);
+    if (wasRestored && rule?.mayNotReturn?.(stored.record)) return [];
+
+    const chosen = (wasRestored && rule?.lasting?.(stored.record)) || rule?.chosen(stored.record);
 
     return chosen ? [`${stored.type} ${JSON.stringify(chosen)}`] : [];
   });
@@ -46,6 +49,14 @@ async function lostInRestores(
   return Object.keys(byKey(wanted)).filter((key) => !(key in present));
 }
 
+/** A restore brings back no deleted record, even before any phone has called. */
+export function expectNothingBack(before: StoredRecord[], after: StoredRecord[]): void {
+  const present = byKey(before);
+  const back = Object.keys(byKey(after.filter(ruleFor))).filter((key) => !(key in present));
+
+  expect(back, 'Back after a restore').toEqual([]);
+}
+
 /** Judges a history that has come to rest. `me` is the member as they were before it. */
 export async function checkOutcome(
   server: SimulatedServer,
@@ -53,8 +64,7 @@ export async function checkOutcome(
   witness: Witness,
   me: Me,
 ): Promise<void> {
-  const { items } = await server.lineFor(MEMBER)(syncApi.pull, { query: {} });
-  const onServer = items.filter(({ record }) => record !== null);
+  const onServer = await server.recordsOf(MEMBER);
 
   expect(witness.faults, 'Faults on the way').toEqual([]);
 
@@ -73,7 +83,9 @@ export async function checkOutcome(
 
   const start = [{ type: 'me', id: me.id, record: me }];
   const expected = await applyInTurn(start, witness.effective, me.id);
-  expect(chosenIn(onServer), 'A write was lost or counted twice').toEqual(chosenIn(expected));
+  expect(chosenIn(onServer, witness), 'A write was lost or counted twice').toEqual(
+    chosenIn(expected, witness),
+  );
 
   expectTotalsToEqualRecount(server.ctx);
 }

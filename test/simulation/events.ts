@@ -1,11 +1,15 @@
 import { localDay } from '@cengia/core/days';
+import { syncApi } from '@cengia/core/sync';
+import { latestRun } from '@cengia/server/records/sequence';
 
 import { MAX_ATTEMPTS } from '../../mobile/src/lib/sync/backoff';
 import type { Write, WriteName } from '../../mobile/src/lib/sync/kinds';
+import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import { actions } from './actions';
+import { expectNothingBack } from './checks';
 import { readRecords } from './model';
 import { type Neighbour, visit } from './neighbour';
-import type { SimulatedPhone, Surroundings } from './phone';
+import { MEMBER, type SimulatedPhone, type Surroundings } from './phone';
 
 const DAY_MS = 86_400_000;
 
@@ -31,6 +35,17 @@ export async function saveSomething(phone: SimulatedPhone, scene: Scene): Promis
   }
 }
 
+/** Tells the witness what the phones have as the server loses data. Gives their queues. */
+async function noteLoss({ witness, phones }: Scene): Promise<PendingWrite[]> {
+  const queued = await Promise.all(phones.map((phone) => phone.queue()));
+  const held = await Promise.all(
+    phones.map(({ account }) => account.store.read(({ sql }) => readRecords(sql, 'confirmed'))),
+  );
+  witness.restored(queued.flat(), held.flat());
+
+  return queued.flat();
+}
+
 export const WEIGHTS = {
   save: 64,
   loseSignal: 3,
@@ -45,6 +60,7 @@ export const WEIGHTS = {
   neighbourVisits: 3,
   backUp: 3,
   restore: 3,
+  rollBack: 2,
 };
 
 type Event = (phone: SimulatedPhone, scene: Scene) => unknown;
@@ -82,13 +98,23 @@ export const EVENTS: Record<keyof typeof WEIGHTS, Event> = {
     witness.backedUp();
   },
 
-  async restore(_phone, { server, witness, phones }) {
-    const queued = await Promise.all(phones.map((phone) => phone.queue()));
-    const held = await Promise.all(
-      phones.map(({ account }) => account.store.read(({ sql }) => readRecords(sql, 'confirmed'))),
-    );
+  async restore(_phone, scene) {
+    const before = await scene.server.recordsOf(MEMBER);
+    await noteLoss(scene);
+    await scene.server.restore();
 
-    server.restore();
-    witness.restored(queued.flat(), held.flat());
+    expectNothingBack(before, await scene.server.recordsOf(MEMBER));
+  },
+
+  async rollBack(_phone, scene) {
+    const { server, neighbour } = scene;
+    const cursor = latestRun(server.ctx).last;
+    const queued = await noteLoss(scene);
+    await server.rollBack();
+
+    // Nothing shows that a write is lost whose result was never pulled, but someone else's cursor.
+    if (queued.some(({ state }) => state === 'delivered')) {
+      await neighbour.call(syncApi.pull, { query: { cursor } });
+    }
   },
 };

@@ -1,10 +1,14 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { SignIn } from '@cengia/core/auth';
+import { type Change, syncApi } from '@cengia/core/sync';
+import { backupName, backupsFolder } from '@cengia/server/backupFolders';
 import { openSession } from '@cengia/server/features/auth/sessions';
-import { startEpoch } from '@cengia/server/features/sync/changes';
+import { readJournal } from '@cengia/server/journal';
+import { latestRun } from '@cengia/server/records/sequence';
+import { catchUp, resume } from '@cengia/server/recovery/catchUp';
 import type { Server } from '@cengia/server/server';
 import axios from 'axios';
 
@@ -61,6 +65,12 @@ export class SimulatedServer {
     return createClient(httpOver(this.answer), () => token);
   }
 
+  async recordsOf(name: string): Promise<Change[]> {
+    const { items } = await this.lineFor(name)(syncApi.pull, { query: {} });
+
+    return items.filter(({ record }) => record !== null);
+  }
+
   async undoAfter(history: () => Promise<void>): Promise<void> {
     this.clock.now = START;
     this.ctx.db.$client.exec('BEGIN');
@@ -74,15 +84,35 @@ export class SimulatedServer {
 
   backUp(): void {
     this.ctx.db.$client.exec('SAVEPOINT backup');
+    this.emptyJournal();
   }
 
-  restore(): void {
+  async restore(): Promise<void> {
+    const { ctx } = this;
+    ctx.db.$client.exec('ROLLBACK TO backup');
+
+    const withdrawals = readJournal([backupsFolder(ctx.dataDir)], latestRun(ctx).last);
+    await catchUp(ctx, { withdrawals, isDeleted: () => false });
+    await resume(ctx);
+  }
+
+  /** As when a host puts its snapshot of the whole folder back, and tells no one. */
+  async rollBack(): Promise<void> {
     this.ctx.db.$client.exec('ROLLBACK TO backup');
-    startEpoch(this.ctx);
+    this.emptyJournal();
+
+    await resume(this.ctx);
   }
 
   async stop(): Promise<void> {
     await this.app.close();
     rmSync(this.ctx.dataDir, { recursive: true });
+  }
+
+  private emptyJournal(): void {
+    const backups = backupsFolder(this.ctx.dataDir);
+
+    rmSync(backups, { recursive: true, force: true });
+    mkdirSync(join(backups, backupName(this.ctx.now())), { recursive: true });
   }
 }

@@ -20,15 +20,16 @@ export class Witness {
   readonly writes: PendingWrite[] = [];
   /** The writes that must still reach the server. */
   readonly owed = new Map<string, PendingWrite>();
-  /** The writes that should have taken effect, each once, in their order of arrival. */
-  effective: PendingWrite[] = [];
+  /** The writes that should have taken effect, in their order of arrival. No restore undoes one. */
+  readonly effective: PendingWrite[] = [];
   /** What the phones had pulled at each restore. */
   readonly heldAtRestore: StoredRecord[] = [];
   /** The ids of records whose creation the member gave up. */
   readonly givenUp = new Set<string>();
+  wasRestored = false;
 
   private accepted = new Set<string>();
-  private backup = { effective: [] as PendingWrite[], accepted: [] as string[] };
+  private acceptedAtBackup: string[] = [];
   private readonly latestSeq = new Map<string, number>();
 
   note(line: string): void {
@@ -57,7 +58,7 @@ export class Witness {
 
   answered(sender: string, write: PendingWrite | undefined, { status, data }: Answer): void {
     const code = status === 200 ? '' : errorSchema.parse(data).code;
-    const line = `${sender}: ${write ? `${write.kind} ${targetOf(write)}` : 'pull'} ${status} ${code}`;
+    const line = `${sender}: ${write ? `${write.kind} ${targetOf(write)}${write.stamp === null ? '' : ' again'}` : 'pull'} ${status} ${code}`;
     this.note(`  ${line}`);
 
     if (status === 400 || status >= 429) this.faults.push(line);
@@ -67,18 +68,21 @@ export class Witness {
     if (this.owed.delete(write.id)) this.checkOrder(sender, write);
     if (status === 200) this.accepted.add(write.id);
 
+    // It only gives back what an earlier write did.
+    if (write.stamp !== null) return;
+
     // Any other refusal is right only if the write would have changed nothing.
     const revives = code === 'deleted' && kindOf(write).effect === 'create';
     if (!revives && !actions[write.kind]?.refusals?.includes(code)) this.effective.push(write);
   }
 
   backedUp(): void {
-    this.backup = { effective: [...this.effective], accepted: [...this.accepted] };
+    this.acceptedAtBackup = [...this.accepted];
   }
 
   restored(queued: PendingWrite[], held: StoredRecord[]): void {
-    this.effective = [...this.backup.effective];
-    this.accepted = new Set(this.backup.accepted);
+    this.wasRestored = true;
+    this.accepted = new Set(this.acceptedAtBackup);
     this.heldAtRestore.push(...held);
     this.latestSeq.clear();
 

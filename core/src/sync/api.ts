@@ -5,6 +5,12 @@ import { type Endpoints, pageOf } from '../api';
 /** On a write: the epoch that the phone last pulled in. */
 export const EPOCH_HEADER = 'sync-epoch';
 
+/** On a write: how far the phone has pulled, from which the server can tell that it has lost data. */
+export const CURSOR_HEADER = 'sync-cursor';
+
+/** On a write that gives back what the server has lost: its stamp. It undoes nothing later. */
+export const STAMP_HEADER = 'sync-stamp';
+
 /** The answer to a write from another epoch. The phone must pull before it sends. */
 export const STALE_EPOCH_STATUS = 412;
 
@@ -14,13 +20,21 @@ export const DELETED_SINCE = 'deleted_since';
 /** No backup is kept for longer, as members are promised when they delete their account. */
 export const BACKUP_MAX_DAYS = 30;
 
+/**
+ * Where in the sequence a record was last `created` and `removed`, and each field last edited. After
+ * a restore, they tell which of two copies is the newer.
+ */
+export const stampsSchema = z.record(z.string(), z.int());
+export type Stamps = z.infer<typeof stampsSchema>;
+
 // The type is open, so that an older app keeps what a newer server sends until it can read it.
-const changeSchema = z.object({
+export const changeSchema = z.object({
   seq: z.int(),
   type: z.string(),
   id: z.string(),
   /** Null when the record was deleted, or the member may no longer see it. */
   record: z.unknown(),
+  stamps: stampsSchema.optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 

@@ -3,8 +3,8 @@ import { basename, resolve } from 'node:path';
 import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
 import type { Command } from 'commander';
 
+import { backupsFolder, finishedBackups } from '../backupFolders';
 import { type Context, openAsItIs } from '../context';
-import { backupsFolder, finishedBackups } from '../features/backups/folders';
 import { backUp } from '../recovery/backUp';
 import { restore } from '../recovery/restore';
 import { readDataDir, withStorage } from './storage';

@@ -8,7 +8,7 @@ import { inSteps, inTransaction, type Steps } from '../db/transaction';
 import { features } from '../features';
 import { deleteAccount } from '../features/account/deletion';
 import { reinstate, suspend } from '../features/account/suspension';
-import { changeMember } from '../features/members/queries';
+import { changeMember, withdrawName } from '../features/members/queries';
 import { pointsOf } from '../features/scores/points';
 import { users } from '../tables/members';
 import { withStorage } from './storage';
@@ -91,7 +91,10 @@ function renameMember(ctx: Context, id: string, displayName: string): void {
   const changes = meChangesSchema.safeParse({ displayName }).data;
   if (!changes) throw new Error(`A name has 1 to ${DISPLAY_NAME_MAX} characters`);
 
-  inTransaction(ctx.db, () => changeMember(ctx, requireMember(ctx, id).id, changes));
+  inTransaction(ctx.db, () => {
+    withdrawName(ctx, requireMember(ctx, id).id);
+    changeMember(ctx, id, changes);
+  });
   console.log(describeMember(ctx, requireMember(ctx, id)));
 }
 

@@ -12,9 +12,37 @@ const SLICE_MS = 20;
 
 const transaction = oncePer((db: Db) => db.$client.transaction((work: () => unknown) => work()));
 
+type Handler<Item> = (items: Item[]) => void;
+
+/** What the running transaction leaves to do. None ever awaits, so there is one at a time. */
+let left: [Handler<never>, unknown][] | undefined;
+
+/** Once the running transaction is committed, `handle` gets all the items that it left for it. */
+export function afterCommit<Item>(handle: Handler<Item>, item: Item): void {
+  if (left) left.push([handle, item]);
+  else handle([item]);
+}
+
 /** All of the work or none. It takes the write lock first, since admin commands share the file. */
 export function inTransaction<Result>(db: Db, work: () => Result): Result {
-  return transaction(db).immediate(work) as Result;
+  const outer = left;
+  const own: typeof left = (left = []);
+  let result;
+
+  try {
+    result = transaction(db).immediate(work) as Result;
+  } finally {
+    left = outer;
+  }
+
+  if (outer) own.forEach((each) => outer.push(each));
+  else {
+    for (const handle of new Set(own.map(([handle]) => handle))) {
+      handle(own.filter(([other]) => other === handle).map(([, item]) => item as never));
+    }
+  }
+
+  return result;
 }
 
 /** For many reads in a row: they see one state of the file, and lock it once between them. */

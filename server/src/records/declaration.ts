@@ -13,6 +13,9 @@ export interface RowChange<Row> {
   after?: Row;
 }
 
+/** Which changes of a column count: all, or those that pass the test. */
+export type Guard<Value> = true | ((next: Value, present: Value) => boolean);
+
 interface Storage<Type, Table extends SQLiteTable, Key> {
   /** Its name in core's `recordSchemas`. Phones get the fields of that schema, and no others. */
   type: Type;
@@ -30,6 +33,13 @@ interface Storage<Type, Table extends SQLiteTable, Key> {
   mayChange?: (row: Row<Table>, userId: string) => boolean;
   /** The rows that are erased with an account, if not just those that it owns. */
   erasedWith?: (userId: string) => SQL | undefined;
+  /**
+   * The columns that take access or content away. A restore does not undo their changes, as it
+   * undoes no removal and refills no column that was cleared. They must hold nobody's words.
+   */
+  guards?: { [Name in Column<Table>]?: Guard<Row<Table>[Name]> };
+  /** For a row that itself takes access away, and holds nobody's words. A restore keeps it. */
+  restricts?: true;
   /** Removes the rows that cannot be without it. */
   beforeRemove?: (ctx: Context, row: Row<Table>) => void;
   /** Updates what is derived from it, after every insert, update and removal. */

@@ -4,7 +4,10 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Db } from '../db/open';
-import { changes, epochs } from '../tables/sync';
+import { Refusal } from '../http/refusal';
+import { changes } from '../tables/sync';
+import { redoing } from './redoing';
+import { nextSeq } from './sequence';
 
 const key = {
   userId: sql.placeholder('userId'),
@@ -12,33 +15,53 @@ const key = {
   id: sql.placeholder('id'),
 };
 
-const nextSeq = sql`1 + max(
-  coalesce((select max(seq) from ${changes} where user_id = ${key.userId}), 0),
-  coalesce((select max(epoch) from ${epochs}), 0)
-)`;
-
 const saveChange = oncePer((db: Db) =>
   db
     .insert(changes)
-    .values({ ...key, seq: nextSeq })
+    .values({ ...key, seq: sql.placeholder('seq'), stamps: sql.placeholder('stamps') })
     .onConflictDoUpdate({
       target: [changes.userId, changes.type, changes.id],
-      set: { seq: sql`excluded.seq` },
+      set: {
+        seq: sql`excluded.seq`,
+        stamps: sql`json_patch(coalesce(stamps, '{}'), excluded.stamps)`,
+      },
     })
     .prepare(),
 );
 
 const changeByKey = oncePer((db: Db) =>
   db
-    .select({ seq: changes.seq })
+    .select({ stamps: changes.stamps })
     .from(changes)
     .where(and(eq(changes.userId, key.userId), eq(changes.type, key.type), eq(changes.id, key.id)))
     .prepare(),
 );
 
-/** Has the member's phones fetch this record again, or drop it if they no longer find it. */
-export function markChanged(ctx: Context, userId: string, type: RecordType, id: string): void {
-  saveChange(ctx.db).run({ userId, type, id });
+/**
+ * Has the member's phones fetch this record again, or drop it if they no longer find it. `events`
+ * are stamped: the fields that were set, or that it was `created` or `removed`.
+ */
+export function markChanged(
+  ctx: Context,
+  userId: string,
+  type: RecordType,
+  id: string,
+  events: string[] = [],
+): void {
+  const seq = nextSeq(ctx);
+  const stamps = Object.fromEntries(events.map((event) => [event, redoing()?.stamp ?? seq]));
+
+  saveChange(ctx.db).run({ userId, type, id, seq, stamps });
+}
+
+/** Refuses a write that a phone sends again after a restore, if one of these events came later. */
+export function yieldTo(ctx: Context, type: RecordType, id: string, events: string[]): void {
+  const { stamp = 0, yieldsTo: userId } = redoing() ?? {};
+  const stamps = userId && changeByKey(ctx.db).get({ userId, type, id })?.stamps;
+
+  if (stamps && events.some((event) => (stamps[event] ?? 0) > stamp)) {
+    throw new Refusal(410, 'outdated', 'This has been changed again since');
+  }
 }
 
 /** Whether the member ever had this record. If so and it is missing now, it was deleted. */

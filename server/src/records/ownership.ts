@@ -3,11 +3,13 @@ import type { RecordType } from '@cengia/core/sync';
 import type { Context } from '../context';
 import { alreadyDeleted, idTaken, notAllowed, notFound } from '../http/refusal';
 import { everHad, markChanged } from './marks';
+import type { RecordWithdrawals } from './recordWithdrawals';
 
 // The rules that all records with an id from the phone share, when a write repeats or is late.
 
 interface RecordsById<Row> {
   type: RecordType;
+  withdrawals: RecordWithdrawals;
   find: (ctx: Context, key: { id: string }) => Row | undefined;
   mayChange: (ctx: Context, row: Row, userId: string) => boolean;
   remove: (ctx: Context, key: { id: string }) => void;
@@ -24,6 +26,7 @@ export function madeBefore<Row>(
 
   if (row && !records.mayChange(ctx, row, userId)) throw idTaken();
   if (!row && everHad(ctx, userId, records.type, id)) throw alreadyDeleted();
+  if (!row && records.withdrawals.wasRemoved(ctx, { id })) throw alreadyDeleted();
 
   return row;
 }
@@ -51,7 +54,7 @@ export function removeOwn<Row>(
   id: string,
 ): void {
   const row = records.find(ctx, { id });
-  if (!row) return markChanged(ctx, userId, records.type, id);
+  if (!row) return markChanged(ctx, userId, records.type, id, ['removed']);
 
   if (!records.mayChange(ctx, row, userId)) throw notAllowed();
   records.remove(ctx, { id });

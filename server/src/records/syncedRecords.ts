@@ -8,9 +8,11 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
 import type { Steps } from '../db/transaction';
-import { found } from '../http/refusal';
+import { alreadyDeleted, found } from '../http/refusal';
 import type { Column, Declaration, Row, RowChange } from './declaration';
-import { markChanged } from './marks';
+import { markChanged, yieldTo } from './marks';
+import { RecordWithdrawals } from './recordWithdrawals';
+import { inConsequence, redoing } from './redoing';
 
 const ROWS_READ_AT_ONCE = 200;
 
@@ -32,10 +34,13 @@ export class SyncedRecords<
   Key extends Column<Table>,
 > implements AnyRecords {
   readonly type: Type;
+  readonly withdrawals: RecordWithdrawals;
 
   private readonly table: SQLiteTable;
   private readonly idColumns: Key[];
   private readonly hasKey: SQL | undefined;
+  /** A record with no id of its own can be made anew, which outdates all that came before. */
+  private readonly renewal: string[];
 
   private readonly byKey = oncePer((db: Db) => ({
     select: db.select().from(this.table).where(this.hasKey).prepare(),
@@ -49,6 +54,8 @@ export class SyncedRecords<
     this.table = table;
     this.idColumns = holders ? key : key.filter((name) => name !== owner);
     this.hasKey = and(...key.map((name) => eq(this.column(name), sql.placeholder(name))));
+    this.renewal = key.length > 1 ? ['created'] : [];
+    this.withdrawals = new RecordWithdrawals(declared, this);
   }
 
   /** The id by which phones know a record, or its row. */
@@ -80,7 +87,12 @@ export class SyncedRecords<
 
   insert(ctx: Context, values: Table['$inferInsert']): Row<Table> {
     const after: Row<Table> = ctx.db.insert(this.table).values(values).returning().get();
-    this.changed(ctx, after, { after });
+
+    const { stamp, yieldsTo } = redoing() ?? {};
+    if (yieldsTo && this.withdrawals.wasRemoved(ctx, after, stamp)) throw alreadyDeleted();
+
+    yieldTo(ctx, this.type, this.idOf(after), ['removed']);
+    this.changed(ctx, after, { after }, ['created']);
 
     return after;
   }
@@ -88,14 +100,16 @@ export class SyncedRecords<
   /** Sets the given columns, or throws a 404. */
   update(ctx: Context, key: Pick<Row<Table>, Key>, changes: Partial<Row<Table>>): Row<Table> {
     const before = found(this.find(ctx, key));
-    const news = Object.entries(changes).filter(
-      ([name, value]) => value !== undefined && !isDeepStrictEqual(value, before[name]),
-    );
+    const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+    const fields = given.map(([name]) => name);
+    yieldTo(ctx, this.type, this.idOf(before), [...fields, ...this.renewal]);
+
+    const news = given.filter(([name, value]) => !isDeepStrictEqual(value, before[name]));
     const values = Object.fromEntries(news);
     const after = { ...before, ...values };
 
     if (news.length > 0) ctx.db.update(this.table).set(values).where(this.hasKey).run(key);
-    this.changed(ctx, after, { before, after });
+    this.changed(ctx, after, { before, after }, fields);
 
     return after;
   }
@@ -103,14 +117,16 @@ export class SyncedRecords<
   /** Does nothing if there is no such row. */
   remove(ctx: Context, key: Pick<Row<Table>, Key>): void {
     const before = this.find(ctx, key);
-    if (!before) return;
+    if (!before) return this.markLostRemoval(ctx, key);
+
+    yieldTo(ctx, this.type, this.idOf(before), this.renewal);
 
     // Asked first, since the rows that say who holds it may go with it.
     const holders = this.holdersOf(ctx, before);
 
-    this.declared.beforeRemove?.(ctx, before);
+    inConsequence(() => this.declared.beforeRemove?.(ctx, before));
     this.byKey(ctx.db).delete.run(key);
-    this.changed(ctx, before, { before }, holders);
+    this.changed(ctx, before, { before }, ['removed'], holders);
   }
 
   removeWhere(ctx: Context, condition: SQL | undefined): void {
@@ -148,10 +164,24 @@ export class SyncedRecords<
     ctx: Context,
     row: Row<Table>,
     change: RowChange<Row<Table>>,
-    holders?: string[],
+    events: string[],
+    holders = this.holdersOf(ctx, row),
   ): void {
-    this.touch(ctx, row, holders);
-    this.declared.afterChange?.(ctx, row, change);
+    for (const userId of holders) markChanged(ctx, userId, this.type, this.idOf(row), events);
+
+    inConsequence(() => {
+      this.declared.afterChange?.(ctx, row, change);
+      this.withdrawals.follow(ctx, row, change);
+    });
+  }
+
+  /** A restore has lost both a row and its removal. Another phone may yet send the row. */
+  private markLostRemoval(ctx: Context, key: object): void {
+    const userId = redoing()?.yieldsTo;
+    if (!userId) return;
+
+    yieldTo(ctx, this.type, this.idOf(key), ['removed']);
+    markChanged(ctx, userId, this.type, this.idOf(key), ['removed']);
   }
 
   private holdersOf(ctx: Context, row: Row<Table>): string[] {

@@ -4,6 +4,14 @@ import { join } from 'node:path';
 import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
 import { addDays } from 'date-fns/addDays';
 
+import {
+  backupName,
+  backupsFolder,
+  finishedBackups,
+  listBackups,
+  removeExpiredBackups,
+  UNFINISHED,
+} from '../backupFolders';
 import { SteadyClock } from '../clock';
 import { type Context, openAsItIs } from '../context';
 import { releaseOf } from '../db/migrations';
@@ -12,14 +20,6 @@ import { inTransaction } from '../db/transaction';
 import { flushFolder } from '../disk';
 import { features } from '../features';
 import { purgeDeleted } from '../features/account/purge';
-import {
-  backupName,
-  backupsFolder,
-  finishedBackups,
-  listBackups,
-  removeExpiredBackups,
-  UNFINISHED,
-} from '../features/backups/folders';
 import { photoRecords } from '../features/photos/records';
 import { sweepMedia } from '../features/photos/removal';
 import { copyMedia, lacksFiles, storedPhotos } from './media';

@@ -1,21 +1,20 @@
 import { copyFileSync, existsSync, lstatSync, mkdirSync, renameSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
-import { eq, isNotNull } from 'drizzle-orm';
+import { isNotNull } from 'drizzle-orm';
 
+import { backupName, backupsFolder, finishedBackups, UNFINISHED } from '../backupFolders';
 import { type Context, openAndMigrate } from '../context';
 import { DATABASE_FILE, DATABASE_FILES, openDatabase } from '../db/open';
-import { inTransaction } from '../db/transaction';
 import { flushFolder } from '../disk';
-import { features } from '../features';
-import { deleteAccount } from '../features/account/deletion';
 import { readDeletions } from '../features/backups/deletions';
 import { claimDataFolder, replacedFolder, stagingFolder } from '../features/backups/folderLock';
-import { backupName, finishedBackups, UNFINISHED } from '../features/backups/folders';
 import { nextUpdatedAt } from '../features/routes/queries';
-import { startEpoch } from '../features/sync/changes';
+import { readJournal } from '../journal';
+import { latestRun } from '../records/sequence';
 import { users } from '../tables/members';
 import { routes } from '../tables/routes';
+import { catchUp, type CatchUpReport } from './catchUp';
 import {
   copyMedia,
   lacksFiles,
@@ -36,11 +35,7 @@ interface RestoreOptions {
   allowMissingPhotos?: boolean;
 }
 
-interface RestoreReport {
-  accountsKeptDeleted: number;
-}
-
-type Staged = RestoreReport & { photos: StoredPhoto[] };
+type Staged = CatchUpReport & { photos: StoredPhoto[] };
 
 function readLastKnown(dataDir: string): LastKnown {
   const nothing = { deletedIds: new Set<string>(), time: new Date() };
@@ -70,17 +65,6 @@ function checkIsBackup(folder: string): void {
   }
 }
 
-/** Phones hold routes and records from after the backup, and must fetch them all again. */
-function outdatePhones(ctx: Context): void {
-  startEpoch(ctx);
-
-  for (const { id } of ctx.db.select({ id: routes.id }).from(routes).all()) {
-    const updatedAt = nextUpdatedAt(ctx);
-
-    ctx.db.update(routes).set({ updatedAt }).where(eq(routes.id, id)).run();
-  }
-}
-
 function checkDatabase({ db }: Context): void {
   // An empty file opens as a sound database.
   const isSound =
@@ -103,13 +87,12 @@ async function stage(dataDir: string, backup: string): Promise<Staged> {
   try {
     checkDatabase(ctx);
 
-    const members = ctx.db.select({ id: users.id }).from(users).all();
-    const deleted = members.filter(({ id }) => deletedIds.has(id) || isNotedAsDeleted(id));
-    for (const { id } of deleted) await deleteAccount(ctx, features, id);
+    const report = await catchUp(ctx, {
+      withdrawals: readJournal([backupsFolder(dataDir), dirname(backup)], latestRun(ctx).last),
+      isDeleted: (id) => deletedIds.has(id) || isNotedAsDeleted(id),
+    });
 
-    inTransaction(ctx.db, () => outdatePhones(ctx));
-
-    return { accountsKeptDeleted: deleted.length, photos: storedPhotos(ctx) };
+    return { ...report, photos: storedPhotos(ctx) };
   } finally {
     ctx.db.$client.close();
   }
@@ -177,7 +160,7 @@ export async function restore(
   dataDir: string,
   backup: string,
   options: RestoreOptions = {},
-): Promise<RestoreReport> {
+): Promise<CatchUpReport> {
   checkIsBackup(backup);
 
   const release = claimDataFolder(dataDir);

@@ -1,4 +1,4 @@
-import type { RecordType } from '@cengia/core/sync';
+import type { RecordType, Stamps } from '@cengia/core/sync';
 import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { memberIdColumn } from './members';
@@ -11,12 +11,30 @@ export const changes = sqliteTable(
     type: text().$type<RecordType>().notNull(),
     id: text().notNull(),
     seq: integer().notNull(),
+    stamps: text({ mode: 'json' }).$type<Stamps>(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.type, table.id] }),
     uniqueIndex('changes_order').on(table.userId, table.seq),
   ],
 );
+
+/** The numbers of the sequence that were given out after each start. */
+export const runs = sqliteTable('runs', {
+  first: integer().primaryKey(),
+  last: integer().notNull(),
+  /** The time of the start, in microseconds. */
+  clock: integer().notNull(),
+});
+
+/** What was taken away from rows that a restore has lost, and that a phone may send again. */
+export const awaitedRows = sqliteTable('awaited_rows', {
+  /** Of the row's type and key, so that it names nobody. */
+  hash: text().primaryKey(),
+  /** The stamp of its removal. */
+  removed: integer(),
+  guards: text({ mode: 'json' }).$type<Record<string, unknown>>(),
+});
 
 /** One row for each restore from a backup. */
 export const epochs = sqliteTable('epochs', { epoch: integer().primaryKey() });

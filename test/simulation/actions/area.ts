@@ -33,6 +33,8 @@ export interface Action<Payload> {
 export interface RecordRule<Row> {
   /** The values that members choose, on which the server must agree with a write's `apply`. */
   chosen(record: Row): unknown[];
+  /** Those of them that no restore changes, if not all. */
+  lasting?(record: Row): unknown[];
   /** Whether a restored server may be right not to take it back. */
   mayNotReturn?(record: Row): boolean;
 }

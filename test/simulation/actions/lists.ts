@@ -47,10 +47,15 @@ export const lists: Area = {
     removeListItem: onSome('listItem', ({ listId, routeId }) => ({ listId, routeId })),
   },
 
+  // A lost order is sent again, which numbers the positions anew.
   records: {
-    list: { chosen: ({ id, name, note, position }) => [id, name, note, position] },
+    list: {
+      chosen: ({ id, name, note, position }) => [id, name, note, position],
+      lasting: ({ id, name, note }) => [id, name, note],
+    },
     listItem: {
       chosen: ({ listId, routeId, note, position }) => [listId, routeId, note, position],
+      lasting: ({ listId, routeId, note }) => [listId, routeId, note],
     },
   },
 };

@@ -63,4 +63,11 @@ export const memberMigrations = [
   UPDATE pending_writes SET retry_at = created_at WHERE error ->> 'code' = 'photo_quota';
   INSERT INTO preferences SELECT 'filled', 'true' FROM sync_position WHERE cursor > 0;
   `,
+  `
+  ALTER TABLE pending_writes ADD stamp INTEGER;
+  ALTER TABLE records ADD stamps TEXT;
+  ALTER TABLE records ADD restored TEXT;
+  ALTER TABLE records DROP epoch;
+  UPDATE sync_position SET cursor = 0 WHERE recovering;
+  `,
 ];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { startEpoch } from '@cengia/server/features/sync/changes';
+import { startEpoch } from '@cengia/server/features/sync/epochs';
 import { photos } from '@cengia/server/tables/photos';
 import { changes } from '@cengia/server/tables/sync';
 import { TRIDENTINA } from '@test/support/factories';

@@ -23,6 +23,8 @@ export const pendingWrites = sqliteTable('pending_writes', {
   /** For a refusal that lasts only so long, such as a daily limit's: when it ends. */
   retryAt: text(),
   createdAt: text().notNull(),
+  /** For one that gives a restored server back what it has lost: when that was first written. */
+  stamp: integer(),
 });
 
 export type PendingWrite = typeof pendingWrites.$inferSelect;

@@ -9,7 +9,7 @@ import type { Draft } from './draft';
 import { pendingWrites } from './pendingWrites';
 import { type Position, readPosition, savePosition } from './position';
 import { rebase } from './rebase';
-import { resendLost } from './restore';
+import { finishRecovery, startRecovery } from './restore';
 import type { OwnStore } from './store';
 import { records } from './tables';
 
@@ -21,15 +21,24 @@ function canKeep({ type, record }: Change): boolean {
 }
 
 /** Stores records as sent, so that a later release can read fields that this one does not know. */
-async function confirm({ sql }: Draft, { items, epoch }: ChangePage): Promise<void> {
-  // Only a restored server can send a deletion that is older than the phone's copy.
+async function confirm({ sql }: Draft, changes: Change[]): Promise<void> {
   await sql.run(raw`
-    insert into ${records} (type, id, confirmed, seq, epoch)
-    select value ->> 'type', value ->> 'id', value ->> 'record', value ->> 'seq', ${epoch}
-    from json_each(${JSON.stringify(items.filter(canKeep))}) where true
+    insert into ${records} (type, id, confirmed, seq, stamps)
+    select value ->> 'type', value ->> 'id', value ->> 'record', value ->> 'seq',
+      coalesce(value ->> 'stamps', '{}')
+    from json_each(${JSON.stringify(changes)}) where true
     on conflict do update
-    set confirmed = excluded.confirmed, seq = excluded.seq, epoch = excluded.epoch
-    where excluded.confirmed is not null or excluded.seq >= records.seq
+    set confirmed = excluded.confirmed, seq = excluded.seq, stamps = excluded.stamps
+  `);
+}
+
+/** Until a recovery ends, screens go on showing the phone's own copies, which may be the newer. */
+async function setAside({ sql }: Draft, changes: Change[]): Promise<void> {
+  await sql.run(raw`
+    insert into ${records} (type, id, restored)
+    select value ->> 'type', value ->> 'id', value
+    from json_each(${JSON.stringify(changes)}) where true
+    on conflict do update set restored = excluded.restored
   `);
 }
 
@@ -50,11 +59,11 @@ function keepPage(store: OwnStore, page: ChangePage, from: Position): Promise<vo
 
   return store.change(async (draft) => {
     if (latest) {
-      await confirm(draft, page);
+      await (from.recovering ? setAside : confirm)(draft, page.items.filter(canKeep));
       await savePosition(draft, { cursor: latest.seq });
     }
 
-    if (endsRecovery) await resendLost(store, draft, page.epoch);
+    if (endsRecovery) await finishRecovery(store, draft);
     const dropped = isLast && (await dropDelivered(draft));
 
     if (latest || endsRecovery || dropped) await rebase(draft, store.memberId);
@@ -71,8 +80,7 @@ export async function pullChanges(store: OwnStore, call: CallApi): Promise<{ rec
     const page = await call(syncApi.pull, { query: { cursor: from.cursor } });
 
     if (page.epoch !== from.epoch) {
-      const afresh = { epoch: page.epoch, cursor: 0, recovering: true };
-      await store.read((draft) => savePosition(draft, afresh));
+      await store.read((draft) => startRecovery(draft, page.epoch));
       continue;
     }
 

@@ -38,11 +38,15 @@ async function cancelCreate(draft: Draft, target: RecordKey): Promise<void> {
 export async function addWrite(
   store: OwnStore,
   draft: Draft,
-  write: { kind: WriteName; payload: unknown; seq?: number },
+  write: { kind: WriteName; payload: unknown; seq?: number; stamp?: number },
 ): Promise<void> {
   const kind = kindOf(write);
   // Through JSON, so that it is applied now exactly as it will be when read back.
-  const payload = kind.payload.parse(JSON.parse(JSON.stringify(write.payload)));
+  const given: unknown = JSON.parse(JSON.stringify(write.payload));
+  // What a server once took may break a newer rule. It will say so, and hold up no other write.
+  const payload = (write.stamp === undefined ? kind.payload : kind.payload.catch(given)).parse(
+    given,
+  );
   const subject = (await kind.subject?.(payload, draft)) ?? {};
   const createdAt = new Date().toISOString();
 

@@ -1,4 +1,4 @@
-import { and, isNull, sql as raw } from 'drizzle-orm';
+import { and, eq, isNull, sql as raw } from 'drizzle-orm';
 
 import type { Draft } from './draft';
 import { kindOf } from './kinds';
@@ -20,5 +20,7 @@ export async function rebase(draft: Draft, userId: string): Promise<void> {
     await kindOf(write).apply(write.payload, draft, { userId, createdAt: write.createdAt });
   }
 
-  await sql.delete(records).where(and(isNull(records.shown), isNull(records.confirmed)));
+  // One that the server has deleted keeps its row, to tell a restored server of that.
+  const neverPulled = and(eq(records.seq, 0), isNull(records.restored));
+  await sql.delete(records).where(and(isNull(records.shown), neverPulled));
 }

@@ -1,4 +1,10 @@
-import { DELETED_SINCE, EPOCH_HEADER, STALE_EPOCH_STATUS } from '@cengia/core/sync';
+import {
+  CURSOR_HEADER,
+  DELETED_SINCE,
+  EPOCH_HEADER,
+  STALE_EPOCH_STATUS,
+  STAMP_HEADER,
+} from '@cengia/core/sync';
 import { eq } from 'drizzle-orm';
 
 import type { CallApi } from '@/src/lib/api/client';
@@ -54,22 +60,36 @@ function afterFailure(write: PendingWrite, error: unknown, link: Link): Partial<
   };
 }
 
-function withHeader(call: CallApi, name: string, value: string): CallApi {
+function withHeader(call: CallApi, name: string, value: string | number | null): CallApi {
+  if (value === null) return call;
+
   return (endpoint, input, options) =>
-    call(endpoint, input, { ...options, headers: { ...options?.headers, [name]: value } });
+    call(endpoint, input, { ...options, headers: { ...options?.headers, [name]: String(value) } });
 }
 
-/** Its reply was lost, and then another phone deleted its record. Nothing has failed. */
-function passIfMadeBefore(error: unknown): void {
-  if (!(error instanceof ApiError && error.code === DELETED_SINCE)) throw error;
+/** Whether a refusal only says that nothing is left to do. */
+function isSettled(write: PendingWrite, error: unknown): boolean {
+  // Its reply was lost, and then another phone deleted its record.
+  if (write.stamp === null) return error instanceof ApiError && error.code === DELETED_SINCE;
+
+  // Sent again after a restore, it is outdated, or about a record that is no longer the member's.
+  const statuses = kindOf(write).effect === 'create' ? [410] : [403, 404, 410];
+
+  return statuses.some((status) => hasStatus(error, status));
 }
 
 /** False if the server refused the write. Any other failure is thrown, to pause the queue. */
 async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promise<boolean> {
   const kind = kindOf(write);
   const send = (call: CallApi): Promise<unknown> =>
-    kind.send(write.payload, call, store.folder).catch(passIfMadeBefore);
-  const keyed = withHeader(link.call, 'Idempotency-Key', write.id);
+    kind.send(write.payload, call, store.folder).catch((error: unknown) => {
+      if (!isSettled(write, error)) throw error;
+    });
+  const keyed = withHeader(
+    withHeader(link.call, STAMP_HEADER, write.stamp),
+    'Idempotency-Key',
+    write.id,
+  );
 
   if (!(await mark(store, write.id, { state: 'sending' }))) return true;
 
@@ -123,10 +143,10 @@ async function sendPass(
  * short of any uploads, so that their results can be pulled first.
  */
 export async function sendQueued(store: OwnStore, link: Link): Promise<'done' | 'uploadsLeft'> {
-  const { epoch, recovering } = await store.read(readPosition);
+  const { epoch, cursor, recovering } = await store.read(readPosition);
   if (recovering) return 'done';
 
-  const call = withHeader(link.call, EPOCH_HEADER, String(epoch));
+  const call = withHeader(withHeader(link.call, EPOCH_HEADER, epoch), CURSOR_HEADER, cursor);
   let sentSmall = false;
 
   while (link.isUp()) {

@@ -1,4 +1,7 @@
+import { changeSchema, stampsSchema } from '@cengia/core/sync';
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { jsonColumn } from '@/src/lib/db/jsonColumn';
 
 /** The member's own data. Both copies are JSON, and null where the record does not exist. */
 export const records = sqliteTable(
@@ -10,9 +13,12 @@ export const records = sqliteTable(
     shown: text(),
     /** What the server last sent. */
     confirmed: text(),
-    /** Where `confirmed` stood in the server's sequence, and the epoch in which it was sent. */
+    /** Where `confirmed` stood in the server's sequence. */
     seq: integer().notNull().default(0),
-    epoch: integer().notNull().default(0),
+    /** Null if a release that kept none pulled it. They outlive the record. */
+    stamps: jsonColumn(stampsSchema),
+    /** During a recovery: what the restored server has in its place. */
+    restored: jsonColumn(changeSchema),
   },
   (table) => [primaryKey({ columns: [table.type, table.id] })],
 );

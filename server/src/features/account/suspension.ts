@@ -1,16 +1,23 @@
 import type { Context } from '../../context';
 import type { Steps } from '../../db/transaction';
+import { onRestore } from '../../records/withdrawals';
 import { closeAllSessions } from '../auth/sessions';
 import { changeMember } from '../members/queries';
 import { withdrawReports } from '../moderation/reporting';
 import { recountMember } from '../scores/recount';
 import { leaveStandings } from '../scores/standings';
 
+const recountOnRestore = onRestore('member recounted', (ctx, userId: string) => {
+  leaveStandings(ctx, userId);
+  Array.from(recountMember(ctx, userId));
+});
+
 /** Its first step signs the member out and hides them. The rest takes them out of every count. */
 export function* suspend(ctx: Context, userId: string): Steps {
   changeMember(ctx, userId, { suspendedAt: ctx.now().toISOString() });
   closeAllSessions(ctx, userId);
   leaveStandings(ctx, userId);
+  recountOnRestore(ctx, userId);
   yield;
 
   yield* withdrawReports(ctx, userId);
@@ -19,6 +26,7 @@ export function* suspend(ctx: Context, userId: string): Steps {
 
 export function* reinstate(ctx: Context, userId: string): Steps {
   changeMember(ctx, userId, { suspendedAt: null });
+  recountOnRestore(ctx, userId);
 
   yield* recountMember(ctx, userId);
 }

@@ -2,10 +2,10 @@ import { createHmac } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
+import { finishedBackups } from '../../backupFolders';
 import type { Context } from '../../context';
 import { ensureIdKey, retiredPrefixes } from '../../tables/auth';
 import { readDeletions } from '../backups/deletions';
-import { finishedBackups } from '../backups/folders';
 
 /** Enough to keep an id from being given again. Thousands of Google accounts lead to each. */
 const PREFIX_LENGTH = 5;

@@ -6,9 +6,10 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
+import { withdrawal } from '../../records/withdrawals';
 import { sha256 } from '../../sha256';
 import { deletedSessions, identities, sessions } from '../../tables/auth';
-import { users } from '../../tables/members';
+import { findUser } from '../../tables/members';
 import { createMember, loadMe } from '../members/queries';
 import { newMemberId } from './memberIds';
 
@@ -27,13 +28,11 @@ export function expiryAfter(lastUse: Date): string {
 
 function memberFor(ctx: Context, { provider, subject, name }: Identity): string {
   const known = ctx.db
-    .select({ id: users.id, suspendedAt: users.suspendedAt })
+    .select({ id: identities.userId })
     .from(identities)
-    .innerJoin(users, eq(users.id, identities.userId))
     .where(and(eq(identities.provider, provider), eq(identities.subject, subject)))
     .get();
 
-  if (known?.suspendedAt) throw new Refusal(403, 'suspended', 'This account is suspended');
   if (known) return known.id;
 
   const userId = newMemberId(ctx, provider, subject);
@@ -46,6 +45,10 @@ function memberFor(ctx: Context, { provider, subject, name }: Identity): string 
 /** Signs a verified identity in, as a new member if it is the first time. */
 export function openSession(ctx: Context, identity: Identity): SignIn {
   const userId = memberFor(ctx, identity);
+  // A new account too, if a restore has lost it after its suspension.
+  if (findUser(ctx, userId)?.suspendedAt)
+    throw new Refusal(403, 'suspended', 'This account is suspended');
+
   const token = randomBytes(32).toString('base64url');
 
   ctx.db
@@ -56,13 +59,13 @@ export function openSession(ctx: Context, identity: Identity): SignIn {
   return { token, user: loadMe(ctx, userId) };
 }
 
-export function closeSession(ctx: Context, tokenHash: string): void {
+export const closeSession = withdrawal('signed out', (ctx, tokenHash: string) => {
   ctx.db.delete(sessions).where(eq(sessions.tokenHash, tokenHash)).run();
-}
+});
 
-export function closeAllSessions(ctx: Context, userId: string): void {
+export const closeAllSessions = withdrawal('signed out everywhere', (ctx, userId: string) => {
   ctx.db.delete(sessions).where(eq(sessions.userId, userId)).run();
-}
+});
 
 /** Closes them in a way that tells each of the member's phones to clear itself. */
 export function closeSessionsOfDeleted(ctx: Context, userId: string): void {

@@ -1,9 +1,9 @@
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { listBackups } from '../../backupFolders';
 import type { Context } from '../../context';
 import { sha256 } from '../../sha256';
-import { listBackups } from './folders';
 
 /** In a backup's folder: a hash of the id of each account that has been deleted since. */
 const DELETIONS_FILE = 'deleted-since';
@@ -11,8 +11,8 @@ const DELETIONS_FILE = 'deleted-since';
 /** Written into the backups themselves, so that it outlives the database and expires with them. */
 export function noteDeletion(ctx: Context, userId: string): void {
   try {
-    for (const { folder } of listBackups(ctx.dataDir)) {
-      appendFileSync(join(folder, DELETIONS_FILE), `${sha256(userId)}\n`, { flush: true });
+    for (const { path } of listBackups(ctx.dataDir)) {
+      appendFileSync(join(path, DELETIONS_FILE), `${sha256(userId)}\n`, { flush: true });
     }
   } catch (error) {
     // A full or missing backup disk must not keep a member from leaving.

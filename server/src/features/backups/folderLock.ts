@@ -3,9 +3,9 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { backupsFolder } from '../../backupFolders';
 import { DATABASE_FILES } from '../../db/open';
 import { checkWritable } from '../../disk';
-import { backupsFolder } from './folders';
 
 type Release = () => void;
 

@@ -1,9 +1,9 @@
 import { rmSync } from 'node:fs';
 
+import { removeExpiredBackups } from '../../backupFolders';
 import type { Feature } from '../feature';
 import { noteDeletion } from './deletions';
 import { stagingFolder } from './folderLock';
-import { removeExpiredBackups } from './folders';
 
 export const backupsFeature: Feature = {
   forget: noteDeletion,

@@ -19,6 +19,7 @@ const blockRecords = new SyncedRecords({
   key: ['userId', 'blockedId'],
   owner: 'userId',
   erasedWith: (userId) => or(eq(blocks.userId, userId), eq(blocks.blockedId, userId)),
+  restricts: true,
   present,
   afterChange: (ctx, { userId, blockedId }) => clearNoticesFrom(ctx, userId, blockedId),
 });

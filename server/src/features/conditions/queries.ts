@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { found } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
+import { withdrawal } from '../../records/withdrawals';
 import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFullDay, refuseFuture } from '../checkins/limits';
@@ -34,16 +35,17 @@ export function createConditionReport(
   return conditionRecords.insert(ctx, { ...input, userId, createdAt: ctx.now().toISOString() });
 }
 
-export function hideSighting(
-  { db }: Context,
-  { id, source }: Pick<Sighting, 'id' | 'source'>,
-): void {
+const hide = withdrawal('sighting hidden', ({ db }, userId: string, id: string) => {
+  db.insert(hiddenSightings).values({ userId, id }).onConflictDoNothing().run();
+});
+
+export function hideSighting(ctx: Context, { id, source }: Pick<Sighting, 'id' | 'source'>): void {
   const table = source === 'checkIn' ? checkIns : conditionReports;
   const { userId } = found(
-    db.select({ userId: table.userId }).from(table).where(eq(table.id, id)).get(),
+    ctx.db.select({ userId: table.userId }).from(table).where(eq(table.id, id)).get(),
   );
 
-  db.insert(hiddenSightings).values({ userId, id }).onConflictDoNothing().run();
+  hide(ctx, userId, id);
 }
 
 export function forgetHiddenSightings(ctx: Context, userId: string): void {

@@ -2,8 +2,13 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Steps } from '../../db/transaction';
+import { markChanged, yieldTo } from '../../records/marks';
 import { requireOwn } from '../../records/ownership';
+import { redoing } from '../../records/redoing';
+import { withdrawal } from '../../records/withdrawals';
 import { groupMembers, groupRemovals, memberIdsOf } from '../../tables/groups';
+import { findUser } from '../../tables/members';
+import { newInviteCode } from './queries';
 import { groupRecords } from './records';
 import { dropMember, groupIdsOf, membership } from './roster';
 
@@ -13,16 +18,32 @@ function passOn(ctx: Context, id: string, ownerId: string): void {
 }
 
 /** An owner passes the group to its longest-standing member. The last one out deletes it. */
-export function leaveGroup(ctx: Context, userId: string, id: string): void {
+const leave = withdrawal('group left', (ctx, userId: string, id: string) => {
   const group = groupRecords.read(ctx, userId, id);
-  if (!group) return;
+  // A restore has lost their joining too, which a phone must not send again.
+  if (!group) return markChanged(ctx, userId, 'group', id, ['left']);
 
   const heirId = memberIdsOf(ctx, id).find((memberId) => memberId !== userId);
   if (!heirId) return groupRecords.remove(ctx, { id });
 
   dropMember(ctx, id, userId);
   if (group.ownerId === userId) passOn(ctx, id, heirId);
+});
+
+export function leaveGroup(ctx: Context, userId: string, id: string): void {
+  yieldTo(ctx, 'group', id, ['created']);
+
+  if (redoing() ?? groupRecords.read(ctx, userId, id)) leave(ctx, userId, id);
 }
+
+const keepOut = withdrawal('kept out of group', (ctx, userId: string, groupId: string) => {
+  // One whose account a restore has lost can be kept out only by a new invite.
+  if (findUser(ctx, userId)) {
+    ctx.db.insert(groupRemovals).values({ groupId, userId }).onConflictDoNothing().run();
+  } else {
+    groupRecords.update(ctx, { id: groupId }, { inviteCode: newInviteCode() });
+  }
+});
 
 export function removeMember(ctx: Context, ownerId: string, groupId: string, userId: string): void {
   requireOwn(ctx, groupRecords, ownerId, groupId);
@@ -30,8 +51,8 @@ export function removeMember(ctx: Context, ownerId: string, groupId: string, use
   if (userId === ownerId) return leaveGroup(ctx, ownerId, groupId);
   if (!memberIdsOf(ctx, groupId).includes(userId)) return;
 
-  dropMember(ctx, groupId, userId);
-  ctx.db.insert(groupRemovals).values({ groupId, userId }).run();
+  leave(ctx, userId, groupId);
+  keepOut(ctx, userId, groupId);
 }
 
 export function* leaveAllGroups(ctx: Context, userId: string): Steps {

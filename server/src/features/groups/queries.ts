@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { idTaken } from '../../http/refusal';
 import { madeBefore, requireOwn } from '../../records/ownership';
+import { withdrawal } from '../../records/withdrawals';
 import { groupRemovals } from '../../tables/groups';
 import { listRecords } from '../lists/records';
 import { groupRecords, requireGroup } from './records';
@@ -14,7 +15,7 @@ import { enrol } from './roster';
 /** 80 bits, far too many to guess. */
 const INVITE_CODE_BYTES = 10;
 
-function newInviteCode(): string {
+export function newInviteCode(): string {
   return randomBytes(INVITE_CODE_BYTES).toString('hex');
 }
 
@@ -36,12 +37,15 @@ export function renameGroup(ctx: Context, userId: string, id: string, name: stri
   return requireGroup(ctx, userId, id);
 }
 
+/** Those who were removed know only the old code. Giving them the new one asks them back. */
+const forgetRemovals = withdrawal('invite replaced', (ctx, id: string) => {
+  ctx.db.delete(groupRemovals).where(eq(groupRemovals.groupId, id)).run();
+});
+
 export function renewInvite(ctx: Context, userId: string, id: string): Group {
   const group = requireOwn(ctx, groupRecords, userId, id);
   groupRecords.update(ctx, group, { inviteCode: newInviteCode() });
-
-  // Those who were removed know only the old code. Giving them the new one asks them back.
-  ctx.db.delete(groupRemovals).where(eq(groupRemovals.groupId, id)).run();
+  forgetRemovals(ctx, id);
 
   return requireGroup(ctx, userId, id);
 }

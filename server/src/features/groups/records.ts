@@ -13,6 +13,7 @@ export const groupRecords = new SyncedRecords({
   key: ['id'],
   holders: (ctx, { id }) => memberIdsOf(ctx, id),
   mayChange: (group, userId) => group.ownerId === userId,
+  guards: { inviteCode: true },
   present: (ctx, group) => ({ ...group, memberCount: memberIdsOf(ctx, group.id).length }),
 
   beforeRemove(ctx, { id }) {

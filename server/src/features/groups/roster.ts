@@ -3,7 +3,8 @@ import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found, Refusal } from '../../http/refusal';
-import { groupMembers, longestStandingFirst, memberIdsOf } from '../../tables/groups';
+import { markChanged, yieldTo } from '../../records/marks';
+import { groupMembers, longestStandingFirst } from '../../tables/groups';
 import { authorColumns, users } from '../../tables/members';
 import { touchWholeList } from '../lists/records';
 import { groupRecords } from './records';
@@ -29,10 +30,9 @@ export function groupIdsOf(ctx: Context, userId: string): string[] {
 }
 
 /** Whoever came or went gains or loses the group and its list. The rest see a new head count. */
-function touchForRoster(ctx: Context, id: string, userId: string): void {
-  const concerned = new Set([...memberIdsOf(ctx, id), userId]);
-
-  groupRecords.touch(ctx, found(groupRecords.find(ctx, { id })), [...concerned]);
+function touchForRoster(ctx: Context, id: string, userId: string, event: string): void {
+  groupRecords.touch(ctx, found(groupRecords.find(ctx, { id })));
+  markChanged(ctx, userId, 'group', id, [event]);
   touchWholeList(ctx, id, userId);
 }
 
@@ -42,6 +42,8 @@ export function enrol(
   userId: string,
   role: GroupMember['role'],
 ): void {
+  yieldTo(ctx, 'group', groupId, ['left']);
+
   if (groupIdsOf(ctx, userId).length >= GROUPS_PER_MEMBER) {
     throw new Refusal(409, 'too_many_groups', `You can be in at most ${GROUPS_PER_MEMBER} groups`);
   }
@@ -49,10 +51,10 @@ export function enrol(
   const joinedAt = ctx.now().toISOString();
 
   ctx.db.insert(groupMembers).values({ groupId, userId, role, joinedAt }).run();
-  touchForRoster(ctx, groupId, userId);
+  touchForRoster(ctx, groupId, userId, 'created');
 }
 
 export function dropMember(ctx: Context, groupId: string, userId: string): void {
   ctx.db.delete(groupMembers).where(membership(groupId, userId)).run();
-  touchForRoster(ctx, groupId, userId);
+  touchForRoster(ctx, groupId, userId, 'left');
 }

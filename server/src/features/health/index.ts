@@ -4,8 +4,8 @@ import { statfs } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { backupsFolder } from '../../backupFolders';
 import { Refusal } from '../../http/refusal';
-import { backupsFolder } from '../backups/folders';
 import type { Feature } from '../feature';
 import { mediaFolder, requireMedia } from '../photos/storage';
 

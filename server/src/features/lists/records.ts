@@ -43,6 +43,8 @@ export const listRecords = new SyncedRecords({
   key: ['id'],
   holders: keepersOf,
   erasedWith: personalListsOf,
+  // A restore does not share it again, since its earlier notes may not be for others.
+  guards: { shared: (shared) => !shared },
   beforeRemove: (ctx, { id }) => itemRecords.removeWhere(ctx, eq(listItems.listId, id)),
 });
 

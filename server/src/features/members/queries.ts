@@ -3,6 +3,7 @@ import { firstDisplayName, type Me } from '@cengia/core/members';
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
 import { SyncedRecords } from '../../records/syncedRecords';
+import { onRestore } from '../../records/withdrawals';
 import { findUser, users } from '../../tables/members';
 import { latestClosure } from '../inbox/closures';
 import { currentFigures } from '../routes/figures';
@@ -36,6 +37,7 @@ export const meRecords = new SyncedRecords({
   table: users,
   key: ['id'],
   holders: (_ctx, user) => [user.id],
+  guards: { role: true, suspendedAt: true },
   present,
 });
 
@@ -56,6 +58,11 @@ export function createMember(ctx: Context, id: string, name: string): void {
 export function changeMember(ctx: Context, id: string, changes: Partial<UserRow>): void {
   meRecords.update(ctx, { id }, changes);
 }
+
+/** For a name that the operator replaces. The member's phones know the new one. */
+export const withdrawName = onRestore('name replaced', (ctx, id: string) =>
+  changeMember(ctx, id, { displayName: firstDisplayName('') }),
+);
 
 export function loadMe(ctx: Context, id: string): Me {
   catchUpStats(ctx, id);

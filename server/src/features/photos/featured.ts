@@ -57,7 +57,7 @@ export function* ageAllLikes(ctx: Context): Steps {
 
 /** The visible photos of a route that were liked most of late. Each has at least one such like. */
 export function featuredPhotoIds(ctx: Context, routeId: string): string[] {
-  ageLikes(ctx, ifWritable);
+  if (!ctx.clockHasJumped) ageLikes(ctx, ifWritable);
 
   return mostLikedOfLate(ctx.db)
     .all({ routeId })

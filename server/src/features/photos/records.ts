@@ -28,6 +28,8 @@ export const photoRecords = new SyncedRecords({
   table: photos,
   key: ['id'],
   owner: 'userId',
+  // One that is pending has no files to show or hide yet.
+  guards: { status: (_next, present) => present === 'visible' || present === 'hidden' },
 
   beforeRemove(ctx, { id, mediaId }): void {
     likeRecords.removeWhere(ctx, eq(photoLikes.photoId, id));

@@ -9,6 +9,7 @@ export const reportRecords = new SyncedRecords({
   table: reports,
   key: ['id'],
   owner: 'reporterId',
+  guards: { status: true },
 });
 
 /**

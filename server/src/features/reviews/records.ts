@@ -16,6 +16,7 @@ export const reviewRecords = new SyncedRecords({
   table: reviews,
   key: ['userId', 'routeId'],
   owner: 'userId',
+  guards: { status: true, deleted: true },
   present: (_ctx, review) => (review.deleted ? undefined : review),
   beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'review', targetId: id }),
 

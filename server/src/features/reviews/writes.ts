@@ -4,21 +4,24 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { alreadyDeleted, idTaken, notAllowed, notFound } from '../../http/refusal';
 import { everHad, markChanged } from '../../records/marks';
+import { inConsequence } from '../../records/redoing';
 import { reviews } from '../../tables/reviews';
 import { dropReports } from '../posts/reports';
 import { requireRoute } from '../routes/queries';
 import { findReview, reviewRecords, type ReviewRow } from './records';
 
 function revise(ctx: Context, before: ReviewRow, changes: Partial<ReviewForm>): Review {
-  const { rating = before.rating, text = before.text } = changes;
+  const given = { rating: changes.rating, text: changes.text };
+  const { rating = before.rating, text = before.text } = given;
   const reworded = text !== before.text;
-  if (!reworded && rating === before.rating) return before;
+  if (!reworded && rating === before.rating) return reviewRecords.update(ctx, before, given);
 
   if (reworded) dropReports(ctx, { targetType: 'review', targetId: before.id }, 'dismissed');
 
   const editedAt = ctx.now().toISOString();
+  inConsequence(() => reviewRecords.update(ctx, before, { deleted: false, editedAt }));
 
-  return reviewRecords.update(ctx, before, { rating, text, deleted: false, editedAt });
+  return reviewRecords.update(ctx, before, given);
 }
 
 /** `id` is the review's own, or its route's. */
@@ -62,7 +65,7 @@ export function removeReview(ctx: Context, userId: string, id: string): void {
   const review = findToChange(ctx, userId, id);
 
   // Its create may still be on the way.
-  if (!review) return markChanged(ctx, userId, 'review', id);
+  if (!review) return markChanged(ctx, userId, 'review', id, ['removed']);
 
   if (review.status === 'hidden') reviewRecords.update(ctx, review, { text: '', deleted: true });
   else reviewRecords.remove(ctx, review);

@@ -8,7 +8,7 @@ import type { Db } from '../../db/open';
 import { toPage } from '../../http/paging';
 import { changes } from '../../tables/sync';
 import { type Feature, recordsOf } from '../feature';
-import { currentEpoch } from './changes';
+import { currentEpoch } from './epochs';
 
 const CHANGES_PER_PAGE = 500;
 
@@ -17,7 +17,7 @@ type Pull = (ctx: Context, userId: string, cursor: number) => Reply<typeof syncA
 
 const changesAfter = oncePer((db: Db) =>
   db
-    .select({ seq: changes.seq, type: changes.type, id: changes.id })
+    .select({ seq: changes.seq, type: changes.type, id: changes.id, stamps: changes.stamps })
     .from(changes)
     .where(
       and(
@@ -37,8 +37,10 @@ export function pullFrom(features: readonly Feature[]): Pull {
     const rows = changesAfter(ctx.db).all({ userId, cursor });
     const page = toPage(rows, CHANGES_PER_PAGE, (last) => String(last.seq));
 
-    const items = page.items.map(({ seq, type, id }) => {
-      return { seq, type, id, record: byType.get(type)?.read(ctx, userId, id) ?? null };
+    const items = page.items.map(({ seq, type, id, stamps }) => {
+      const record = byType.get(type)?.read(ctx, userId, id) ?? null;
+
+      return { seq, type, id, record, stamps: stamps ?? undefined };
     });
 
     return { items, next: page.next, epoch: currentEpoch(ctx) };

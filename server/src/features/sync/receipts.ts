@@ -1,6 +1,12 @@
 import { doneSchema, type Endpoint } from '@cengia/core/api';
 import { oncePer } from '@cengia/core/memo';
-import { DELETED_SINCE, EPOCH_HEADER, recordSchemas, STALE_EPOCH_STATUS } from '@cengia/core/sync';
+import {
+  DELETED_SINCE,
+  EPOCH_HEADER,
+  recordSchemas,
+  STALE_EPOCH_STATUS,
+  STAMP_HEADER,
+} from '@cengia/core/sync';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
@@ -8,9 +14,11 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import type { Write } from '../../http/api';
 import { Refusal } from '../../http/refusal';
+import { redo } from '../../records/redoing';
+import { latestRun } from '../../records/sequence';
 import type { AnyRecords } from '../../records/syncedRecords';
 import { receipts } from '../../tables/sync';
-import { currentEpoch } from './changes';
+import { currentEpoch } from './epochs';
 
 const KEY_MAX_LENGTH = 200;
 
@@ -60,6 +68,20 @@ function refuseStaleEpoch(ctx: Context, headers: FastifyRequest['headers']): voi
   }
 }
 
+/** A write with a stamp was made before a restore, and yields to what its member has done since. */
+function change(ctx: Context, write: Write): unknown {
+  const { caller, headers } = write.request;
+  if (headers[STAMP_HEADER] === undefined) return write.change();
+
+  const stamp = Number(headers[STAMP_HEADER]);
+  if (!Number.isSafeInteger(stamp)) throw new Refusal(400, 'invalid', 'Sync-Stamp: not a number');
+
+  // One from the future would outrank every later change.
+  const past = Math.min(stamp, latestRun(ctx).last);
+
+  return redo({ stamp: past, source: 'phone', yieldsTo: caller?.id }, write.change);
+}
+
 /**
  * Runs a change, and remembers its `Idempotency-Key` in the caller's transaction. A repeat changes
  * nothing, so it cannot undo what came in between. It gets the record as that stands now: a stored
@@ -72,7 +94,7 @@ export function changeOnce(ctx: Context, kinds: AnyRecords[], write: Write): unk
   refuseStaleEpoch(ctx, headers);
 
   const key = headers['idempotency-key'];
-  if (!caller || !key) return write.change();
+  if (!caller || !key) return change(ctx, write);
 
   if (key.length > KEY_MAX_LENGTH) {
     throw new Refusal(400, 'invalid', `Idempotency-Key: at most ${KEY_MAX_LENGTH} characters`);
@@ -84,7 +106,7 @@ export function changeOnce(ctx: Context, kinds: AnyRecords[], write: Write): unk
   if (receipt?.request === request) return replies.again(ctx, receipt);
   if (receipt) throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
 
-  const reply = write.change();
+  const reply = change(ctx, write);
   saveReceipt(ctx.db).run({ userId, key, request, recordId: replies.recordIdOf(reply) });
 
   return reply;

@@ -8,7 +8,7 @@ import { aCheckIn } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import { inTransaction } from '../../db/transaction';
 import { markChanged } from '../../records/marks';
-import { startEpoch } from './changes';
+import { startEpoch } from './epochs';
 
 it("pages a member's changes, with deletions, and sends nobody else's", async () => {
   const { ctx, member } = await serverForTest();

@@ -16,6 +16,7 @@ export const tipRecords = new SyncedRecords({
   table: tips,
   key: ['id'],
   owner: 'userId',
+  guards: { status: true },
   beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'tip', targetId: id }),
   afterChange: rankAuthor,
 });
@@ -55,9 +56,7 @@ export function createTip(ctx: Context, userId: string, input: NewTip): Tip {
 
 export function editTip(ctx: Context, userId: string, id: string, text: string): Tip {
   const tip = requireOwn(ctx, tipRecords, userId, id);
-  if (text === tip.text) return tip;
-
-  dropReports(ctx, { targetType: 'tip', targetId: id }, 'dismissed');
+  if (text !== tip.text) dropReports(ctx, { targetType: 'tip', targetId: id }, 'dismissed');
 
   return tipRecords.update(ctx, tip, { text });
 }

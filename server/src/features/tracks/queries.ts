@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { finderBy } from '../../db/finder';
+import { withdrawal } from '../../records/withdrawals';
 import { routes } from '../../tables/routes';
 import { tracks } from '../../tables/tracks';
 import { nextUpdatedAt, requireRoute } from '../routes/queries';
@@ -60,9 +61,9 @@ export function attachTrack(
   return { outcome: route.gpxPath ? 'replaced' : 'added', segments };
 }
 
-export function removeTrack(ctx: Context, routeId: string): void {
+export const removeTrack = withdrawal('track removed', (ctx, routeId: string) => {
   if (requireRoute(ctx, routeId).gpxPath === null) return;
 
   ctx.db.delete(tracks).where(eq(tracks.routeId, routeId)).run();
   setGpxPath(ctx, routeId, null);
-}
+});

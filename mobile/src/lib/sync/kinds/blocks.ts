@@ -21,7 +21,7 @@ export const blockKinds = {
       }
     },
     send: ({ blockedId }, call) => unlessGone(call(blockApi.create, { body: { blockedId } })),
-    resend: (lost) => lost('block'),
+    resend: (lost) => lost.created('block', (block) => block),
   }),
 
   unblockMember: writeKind({
@@ -33,5 +33,6 @@ export const blockKinds = {
     }),
     apply: ({ blockedId }, draft) => draft.remove('block', blockedId),
     send: ({ blockedId }, call) => call(blockApi.remove, { params: { id: blockedId } }),
+    resend: (lost) => lost.removed('block', (blockedId) => ({ blockedId })),
   }),
 };

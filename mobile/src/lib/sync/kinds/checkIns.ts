@@ -27,8 +27,7 @@ export const checkInKinds = {
       if (logged.length === 0) await draft.add('checkIn', checkIn.id, { ...checkIn, ...made });
     },
     send: (body, call) => call(checkInApi.create, { body }),
-    // Imports first, since the server skips one of a route that is already logged.
-    resend: (lost) => lost('checkIn').sort((a, b) => Number(b.imported) - Number(a.imported)),
+    resend: (lost) => lost.created('checkIn', (checkIn) => checkIn),
   }),
 
   editCheckIn: writeKind({
@@ -41,6 +40,11 @@ export const checkInKinds = {
     }),
     apply: ({ id, changes }, draft) => draft.patch('checkIn', id, changes),
     send: ({ id, changes }, call) => call(checkInApi.edit, { params: { id }, body: changes }),
+    resend: (lost) =>
+      lost.edited('checkIn', checkInChangesSchema.keyof().options, ({ id }, changes) => ({
+        id,
+        changes,
+      })),
   }),
 
   removeCheckIn: writeKind({
@@ -50,5 +54,6 @@ export const checkInKinds = {
     subject,
     apply: ({ id }, draft) => draft.remove('checkIn', id),
     send: (params, call) => call(checkInApi.remove, { params }),
+    resend: (lost) => lost.removed('checkIn', (id) => ({ id })),
   }),
 };

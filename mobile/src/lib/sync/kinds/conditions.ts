@@ -15,7 +15,7 @@ export const conditionKinds = {
     subject: ({ routeId }) => ({ routeId }),
     apply: (report, draft, made) => draft.add('conditionReport', report.id, { ...report, ...made }),
     send: (body, call) => call(conditionApi.create, { body }),
-    resend: (lost) => lost('conditionReport'),
+    resend: (lost) => lost.created('conditionReport', (report) => report),
   }),
 
   removeConditionReport: writeKind({
@@ -27,5 +27,6 @@ export const conditionKinds = {
     }),
     apply: ({ id }, draft) => draft.remove('conditionReport', id),
     send: (params, call) => call(conditionApi.remove, { params }),
+    resend: (lost) => lost.removed('conditionReport', (id) => ({ id })),
   }),
 };

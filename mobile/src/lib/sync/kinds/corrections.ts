@@ -17,7 +17,8 @@ export const correctionKinds = {
       draft.add('correction', correction.id, { ...correction, ...made, status: 'open' }),
     send: (body, call) => call(correctionApi.create, { body }),
     // A server that has lost an accepted one has lost its changes too, so it waits again.
-    resend: (lost) => lost('correction').filter(({ status }) => status !== 'declined'),
+    resend: (lost) =>
+      lost.created('correction', (correction) => correction.status !== 'declined' && correction),
   }),
 
   withdrawCorrection: writeKind({
@@ -27,5 +28,6 @@ export const correctionKinds = {
     subject: async ({ id }, draft) => ({ routeId: (await draft.get('correction', id))?.routeId }),
     apply: ({ id }, draft) => draft.remove('correction', id),
     send: (params, call) => call(correctionApi.withdraw, { params }),
+    resend: (lost) => lost.removed('correction', (id) => ({ id })),
   }),
 };

@@ -18,7 +18,7 @@ export const favouriteKinds = {
     subject,
     apply: ({ routeId }, draft, made) => draft.add('favourite', routeId, { routeId, ...made }),
     send: (body, call) => call(favouriteApi.add, { body }),
-    resend: (lost) => lost('favourite'),
+    resend: (lost) => lost.created('favourite', (favourite) => favourite),
   }),
 
   removeFavourite: writeKind({
@@ -28,5 +28,6 @@ export const favouriteKinds = {
     subject,
     apply: ({ routeId }, draft) => draft.remove('favourite', routeId),
     send: (params, call) => call(favouriteApi.remove, { params }),
+    resend: (lost) => lost.removed('favourite', (routeId) => ({ routeId })),
   }),
 };

@@ -33,7 +33,8 @@ export const groupKinds = {
       await draft.add('list', id, { ...both, groupId: id, note: null, shared: false, position: 0 });
     },
     send: (body, call) => call(groupApi.create, { body }),
-    resend: (lost, memberId) => lost('group').filter(({ ownerId }) => ownerId === memberId),
+    resend: (lost, memberId) =>
+      lost.created('group', (group) => group.ownerId === memberId && group),
   }),
 
   joinGroup: writeKind({
@@ -46,8 +47,10 @@ export const groupKinds = {
     apply: () => Promise.resolve(),
     send: ({ inviteCode }, call) => call(groupApi.join, { body: { inviteCode } }),
     resend: (lost, memberId) =>
-      lost('group').flatMap(({ id, name, ownerId, inviteCode }) =>
-        inviteCode && ownerId !== memberId ? [{ id, name, inviteCode }] : [],
+      lost.created(
+        'group',
+        ({ id, name, ownerId, inviteCode }) =>
+          inviteCode !== null && ownerId !== memberId && { id, name, inviteCode },
       ),
   }),
 
@@ -61,6 +64,8 @@ export const groupKinds = {
       await draft.patch('list', id, { name });
     },
     send: ({ id, name }, call) => call(groupApi.rename, { params: { id }, body: { name } }),
+    resend: (lost, memberId) =>
+      lost.edited('group', ['name'], (group) => group.ownerId === memberId && group),
   }),
 
   removeGroupMember: writeKind({
@@ -81,6 +86,7 @@ export const groupKinds = {
     subject: listSubject,
     apply: dropGroup,
     send: (params, call) => call(groupApi.leave, { params }),
+    resend: (lost) => lost.left('group', (id) => ({ id })),
   }),
 
   removeGroup: writeKind({
@@ -90,5 +96,6 @@ export const groupKinds = {
     subject: listSubject,
     apply: dropGroup,
     send: (params, call) => call(groupApi.remove, { params }),
+    resend: (lost) => lost.removed('group', (id) => ({ id })),
   }),
 };

@@ -1,9 +1,10 @@
-import type { OwnRecord, RecordType } from '@cengia/core/sync';
+import type { RecordType } from '@cengia/core/sync';
 import { z } from 'zod';
 
 import type { CallApi } from '@/src/lib/api/client';
 import type { Folder } from '@/src/lib/services/files';
 import type { Draft } from '@/src/lib/sync/draft';
+import type { LostChanges, Resend } from '@/src/lib/sync/lost';
 
 /** Names a record, as `checkIn:…`. */
 export type RecordKey = `${RecordType}:${string}`;
@@ -12,9 +13,6 @@ export type RecordKey = `${RecordType}:${string}`;
 export const subjectSchema = z.object({ routeId: z.string(), text: z.string() }).partial();
 
 export type Subject = z.output<typeof subjectSchema>;
-
-/** The records of a type that this phone holds and a restored server has lost. */
-export type LostRecords = <Type extends RecordType>(type: Type) => OwnRecord<Type>[];
 
 /** All that the queue knows of one kind of write. */
 export interface WriteKind<Payload> {
@@ -39,8 +37,8 @@ export interface WriteKind<Payload> {
   send(payload: Payload, call: CallApi, folder: Folder): Promise<unknown>;
   /** Clears up after a write that the member has discarded. */
   discard?(payload: Payload, folder: Folder): Promise<void>;
-  /** The payloads that would put lost records back on the server. */
-  resend?(lost: LostRecords, memberId: string): Payload[];
+  /** The writes of this kind that give a restored server back what it has lost. */
+  resend?(lost: LostChanges, memberId: string): Resend<Payload>[];
 }
 
 /** Infers the payload's type from its schema. */

@@ -7,10 +7,12 @@ import {
   listItemOrderSchema,
   newListItemSchema,
   repositioned,
+  sortListItems,
 } from '@cengia/core/lists';
 import { z } from 'zod';
 
 import type { Draft } from '@/src/lib/sync/draft';
+import { latestOfEach } from '@/src/lib/sync/lost';
 
 import { type RecordKey, type Subject, writeKind } from './kind';
 import { listSubject, makersOfList } from './lists';
@@ -38,7 +40,7 @@ export const listItemKinds = {
       if (await draft.get('list', item.listId)) await draft.add('listItem', listItemId(item), item);
     },
     send: ({ listId: id, ...body }, call) => call(listItemApi.add, { params: { id }, body }),
-    resend: (lost) => lost('listItem'),
+    resend: (lost) => lost.created('listItem', (item) => item),
   }),
 
   editListItem: writeKind({
@@ -51,6 +53,7 @@ export const listItemKinds = {
     apply: (item, draft) => draft.patch('listItem', listItemId(item), { note: item.note }),
     send: ({ listId: id, routeId, note }, call) =>
       call(listItemApi.edit, { params: { id, routeId }, body: { note } }),
+    resend: (lost) => lost.edited('listItem', ['note'], (item) => item),
   }),
 
   reorderListItems: writeKind({
@@ -72,6 +75,16 @@ export const listItemKinds = {
     },
     send: ({ listId: id, routeIds }, call) =>
       call(listItemApi.reorder, { params: { id }, body: { routeIds } }),
+    resend(lost) {
+      const items = sortListItems(lost.held('listItem'));
+      const moves = lost.edited('listItem', ['position'], ({ listId }) => listId);
+
+      return latestOfEach(moves).map(({ payload: listId, stamp }) => {
+        const routeIds = items.filter((item) => item.listId === listId).map((item) => item.routeId);
+
+        return { payload: { listId, routeIds }, stamp };
+      });
+    },
   }),
 
   removeListItem: writeKind({
@@ -82,5 +95,11 @@ export const listItemKinds = {
     subject,
     apply: (key, draft) => draft.remove('listItem', listItemId(key)),
     send: ({ listId: id, routeId }, call) => call(listItemApi.remove, { params: { id, routeId } }),
+    resend: (lost) =>
+      lost.removed('listItem', (id) => {
+        const [listId = '', routeId = ''] = id.split('/');
+
+        return { listId, routeId };
+      }),
   }),
 };

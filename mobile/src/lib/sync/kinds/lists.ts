@@ -1,14 +1,16 @@
 import { idParams } from '@cengia/core/fields';
 import {
   listApi,
-  listFormSchema,
+  listChangesSchema,
   listItemId,
   listOrderSchema,
   newListSchema,
   repositioned,
+  sortLists,
 } from '@cengia/core/lists';
 
 import type { Draft } from '@/src/lib/sync/draft';
+import { latestOfEach } from '@/src/lib/sync/lost';
 
 import { type RecordKey, type Subject, writeKind } from './kind';
 
@@ -42,11 +44,11 @@ export const listKinds = {
     apply: (list, draft, { userId: ownerId, createdAt }) =>
       draft.add('list', list.id, { ...list, ownerId, groupId: null, shared: false, createdAt }),
     send: (body, call) => call(listApi.create, { body }),
-    resend: (lost) => lost('list').filter(({ groupId }) => groupId === null),
+    resend: (lost) => lost.created('list', (list) => list.groupId === null && list),
   }),
 
   editList: writeKind({
-    payload: idParams.extend({ changes: listFormSchema.partial() }),
+    payload: idParams.extend({ changes: listChangesSchema }),
     effect: 'change',
     target,
     parents: ({ id }) => makersOfList(id),
@@ -58,6 +60,14 @@ export const listKinds = {
     },
     apply: ({ id, changes }, draft) => draft.patch('list', id, changes),
     send: ({ id, changes }, call) => call(listApi.edit, { params: { id }, body: changes }),
+    // It is never shared again: this phone may have missed that it was made private.
+    resend: (lost) =>
+      lost.edited(
+        'list',
+        listChangesSchema.keyof().options,
+        ({ id, groupId }, changes) =>
+          !changes.shared && !(groupId && changes.name) && { id, changes },
+      ),
   }),
 
   reorderLists: writeKind({
@@ -72,6 +82,12 @@ export const listKinds = {
       for (const list of moved) await draft.put('list', list.id, list);
     },
     send: (body, call) => call(listApi.reorder, { body }),
+    resend(lost) {
+      const ids = sortLists(lost.held('list')).flatMap(({ id, groupId }) => (groupId ? [] : id));
+      const order = { ids };
+
+      return latestOfEach(lost.edited('list', ['position'], () => order));
+    },
   }),
 
   removeList: writeKind({
@@ -81,5 +97,6 @@ export const listKinds = {
     subject: listSubject,
     apply: dropList,
     send: (params, call) => call(listApi.remove, { params }),
+    resend: (lost) => lost.removed('list', (id) => ({ id })),
   }),
 };

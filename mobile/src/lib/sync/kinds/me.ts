@@ -10,5 +10,9 @@ export const meKinds = {
     subject: ({ displayName }) => ({ text: displayName }),
     apply: (changes, draft, { userId }) => draft.patch('me', userId, changes),
     send: (body, call) => call(meApi.edit, { body }),
+    resend: (lost) => [
+      ...lost.edited('me', ['displayName'], ({ displayName }) => ({ displayName })),
+      ...lost.edited('me', ['onboarded'], ({ onboarded }) => onboarded && { onboarded }),
+    ],
   }),
 };

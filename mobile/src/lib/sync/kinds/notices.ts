@@ -12,5 +12,6 @@ export const noticeKinds = {
       for (const id of ids) await draft.patch('notice', id, { read: true });
     },
     send: (body, call) => call(inboxApi.markRead, { body }),
+    resend: (lost) => lost.edited('notice', ['read'], ({ id }) => ({ ids: [id] })),
   }),
 };

@@ -38,9 +38,10 @@ export const photoKinds = {
     },
     discard: ({ id }, folder) => folder.remove(photoFileName(id)),
     resend: (lost) =>
-      lost('photo')
-        .filter(({ status }) => status === 'pending' || status === 'visible')
-        .map((photo) => ({ ...photo, resent: true })),
+      lost.created(
+        'photo',
+        (photo) => ['pending', 'visible'].includes(photo.status) && { ...photo, resent: true },
+      ),
   }),
 
   removePhoto: writeKind({
@@ -57,6 +58,7 @@ export const photoKinds = {
       await call(photoApi.remove, { params });
       await folder.remove(photoFileName(params.id));
     },
+    resend: (lost) => lost.removed('photo', (id) => ({ id })),
   }),
 
   setPhotoLike: writeKind({
@@ -76,6 +78,9 @@ export const photoKinds = {
     },
     send: ({ photoId, liked }, call) =>
       unlessGone(call(photoApi.setLike, { params: { id: photoId }, body: { liked } })),
-    resend: (lost) => lost('photoLike').map(({ photoId }) => ({ photoId, liked: true })),
+    resend: (lost) => [
+      ...lost.removed('photoLike', (photoId) => ({ photoId, liked: false })),
+      ...lost.created('photoLike', ({ photoId }) => ({ photoId, liked: true })),
+    ],
   }),
 };

@@ -11,6 +11,6 @@ export const reportKinds = {
     apply: (report, draft, { userId: reporterId, createdAt }) =>
       draft.add('report', report.id, { ...report, reporterId, createdAt, status: 'open' }),
     send: (body, call) => unlessGone(call(reportApi.create, { body })),
-    resend: (lost) => lost('report').filter(({ status }) => status !== 'dismissed'),
+    resend: (lost) => lost.created('report', (report) => report.status !== 'dismissed' && report),
   }),
 };

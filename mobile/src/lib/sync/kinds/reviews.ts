@@ -24,7 +24,7 @@ export const reviewKinds = {
       await draft.patch('review', routeId, { rating, text });
     },
     send: (body, call) => call(reviewApi.create, { body }),
-    resend: (lost) => lost('review').filter(({ status }) => status === 'visible'),
+    resend: (lost) => lost.created('review', (review) => review.status === 'visible' && review),
   }),
 
   editReview: writeKind({
@@ -35,6 +35,11 @@ export const reviewKinds = {
     apply: ({ routeId, changes }, draft) => draft.patch('review', routeId, changes),
     send: ({ routeId, changes }, call) =>
       call(reviewApi.edit, { params: { id: routeId }, body: changes }),
+    resend: (lost) =>
+      lost.edited('review', reviewChangesSchema.keyof().options, ({ routeId }, changes) => ({
+        routeId,
+        changes,
+      })),
   }),
 
   removeReview: writeKind({
@@ -44,5 +49,6 @@ export const reviewKinds = {
     subject: ({ routeId }) => ({ routeId }),
     apply: ({ routeId }, draft) => draft.remove('review', routeId),
     send: ({ routeId }, call) => call(reviewApi.remove, { params: { id: routeId } }),
+    resend: (lost) => lost.removed('review', (routeId) => ({ routeId })),
   }),
 };

@@ -26,7 +26,7 @@ export const tipKinds = {
     subject: ({ routeId, text }) => ({ routeId, text }),
     apply: (tip, draft, made) => draft.add('tip', tip.id, { ...tip, ...made, status: 'visible' }),
     send: (body, call) => call(tipApi.create, { body }),
-    resend: (lost) => lost('tip').filter(({ status }) => status === 'visible'),
+    resend: (lost) => lost.created('tip', (tip) => tip.status === 'visible' && tip),
   }),
 
   editTip: writeKind({
@@ -36,6 +36,7 @@ export const tipKinds = {
     subject,
     apply: ({ id, text }, draft) => draft.patch('tip', id, { text }),
     send: ({ id, text }, call) => call(tipApi.edit, { params: { id }, body: { text } }),
+    resend: (lost) => lost.edited('tip', ['text'], (tip) => tip),
   }),
 
   removeTip: writeKind({
@@ -45,5 +46,6 @@ export const tipKinds = {
     subject,
     apply: ({ id }, draft) => draft.remove('tip', id),
     send: (params, call) => call(tipApi.remove, { params }),
+    resend: (lost) => lost.removed('tip', (id) => ({ id })),
   }),
 };

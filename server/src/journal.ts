@@ -1,0 +1,51 @@
+import { appendFileSync, readFileSync } from 'node:fs';
+
+import { z } from 'zod';
+
+import { journalAfter, listBackups, listJournals } from './backupFolders';
+
+// The withdrawals since each backup, as lines of JSON in a file beside it. There they outlive the
+// database, and expire with the backups that need them.
+
+const entrySchema = z.object({
+  seq: z.int(),
+  /** Earlier than `seq` if a phone has sent it again after a restore. */
+  stamp: z.int(),
+  name: z.string(),
+  args: z.array(z.unknown()),
+});
+export type JournalEntry = z.infer<typeof entrySchema>;
+
+export function appendToJournal(dataDir: string, entries: JournalEntry[]): void {
+  // Each starts a line, so that half a line from a power cut spoils no other.
+  const lines = entries.map((entry) => `\n${JSON.stringify(entry)}`).join('');
+
+  try {
+    const [latest] = listBackups(dataDir);
+    if (latest) appendFileSync(journalAfter(latest), lines, { flush: true, mode: 0o600 });
+  } catch (error) {
+    // A full or missing backup disk must not keep a member from deleting or signing out.
+    process.emitWarning(`A change was not noted beside the backups: ${(error as Error).message}`);
+  }
+}
+
+function parseLine(line: string): JournalEntry[] {
+  try {
+    return [entrySchema.parse(JSON.parse(line))];
+  } catch {
+    return [];
+  }
+}
+
+/** What these folders of backups have noted after a number of the sequence, oldest first. */
+export function readJournal(folders: string[], after: number): JournalEntry[] {
+  const bySeq = new Map<number, JournalEntry>();
+
+  for (const { path } of folders.flatMap(listJournals)) {
+    for (const entry of readFileSync(path, 'utf8').split('\n').flatMap(parseLine)) {
+      if (entry.seq > after) bySeq.set(entry.seq, entry);
+    }
+  }
+
+  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+}
