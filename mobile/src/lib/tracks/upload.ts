@@ -1,5 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import { closestApproach, GPX_MIME_TYPE, readGpx, trackApi } from '@cengia/core/tracks';
+import { closestApproach, GPX_MIME_TYPE, GpxReader, trackApi } from '@cengia/core/tracks';
 
 import type { CallApi } from '@/src/lib/api/client';
 import { ApiError } from '@/src/lib/api/errors';
@@ -24,6 +24,6 @@ export async function uploadTrack(call: CallApi, route: Route, fileUri: string):
     if (!(error instanceof ApiError && error.code === 'track_too_far')) throw error;
 
     // The server gives the distance only inside an English sentence.
-    throw new TrackTooFar(closestApproach(readGpx(body).segments, route));
+    throw new TrackTooFar(closestApproach(new GpxReader().write(body).finish().segments, route));
   }
 }
