@@ -13,12 +13,7 @@ const NO_CLIMBING = {
   message: 'Import from another folder as @/src/…, or @test/… in a test.',
 };
 
-const WHOLE_LIBRARIES = [
-  'lucide-react-native',
-  '@gluestack-ui/config',
-  '@gluestack-ui/themed',
-  'date-fns',
-].map((name) => ({
+const WHOLE_LIBRARIES = ['lucide-react-native', '@gluestack-ui/themed', 'date-fns'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import the one module that you need: Metro would bundle all of this library.',

@@ -12,6 +12,7 @@ const UNTRANSPILED = [
   '@gorhom',
   '@shopify/flash-list',
   'nativewind',
+  'd3-',
   'suncalc',
 ];
 

@@ -7,14 +7,6 @@ const { withNativeWind } = require('nativewind/metro');
 exports.metroConfigFor = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
 
-  // Without `module`, the form resolvers bring a second, CommonJS copy of react-hook-form.
-  config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
-
-  // Leaves imports to Babel. Expo's own transform writes a getter function for every export.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: false },
-  });
-
   return withNativeWind(config, {
     input: join(__dirname, 'src/theme/global.css'),
     configPath: join(projectRoot, 'tailwind.config.ts'),

@@ -1,5 +1,6 @@
 import { checkInApi } from '@cengia/core/checkins';
 import { listApi, listItemApi } from '@cengia/core/lists';
+import type { Page } from '@playwright/test';
 
 import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
 import { listsOf, makeList, routesOn } from '../support/lists';
@@ -12,6 +13,16 @@ const DIMMED = '[style*="opacity: 0.8;"]';
 
 /** For a pull to be stored, where the screen must show no sign of it. */
 const STORING_MS = 500;
+
+/** A row can be picked up only once the list has measured itself. */
+async function pickUpFirstOfThree(page: Page): Promise<void> {
+  await expect(async () => {
+    await page.mouse.up();
+    await page.getByTestId('drag-handle').first().hover();
+    await page.mouse.down();
+    await expect(page.locator(DIMMED)).toHaveCount(2, { timeout: 4000 });
+  }).toPass({ timeout: 30_000 });
+}
 
 test('a guest marks a favourite, and starts a list from the route', async ({ phone, server }) => {
   await server.member('Ada').call(checkInApi.create, { body: aCheckIn() });
@@ -92,9 +103,7 @@ test('lists are reordered with the arrows, and routes by dragging', async ({ pho
   const topOf = async (row: number): Promise<number> =>
     Number((await handles.nth(row).boundingBox())?.y);
 
-  await handles.first().hover();
-  await mouse.down();
-  await expect(phone.page.locator(DIMMED)).toHaveCount(2);
+  await pickUpFirstOfThree(phone.page);
 
   const lastTop = await topOf(2);
   await mouse.move(40, lastTop + 60, { steps: 20 });
@@ -115,9 +124,7 @@ test('a held row stays, though a sync has removed its route', async ({ phone, se
   await phone.button('More').click();
   await phone.button('Reorder routes').click();
 
-  await page.getByTestId('drag-handle').first().hover();
-  await page.mouse.down();
-  await expect(page.locator(DIMMED)).toHaveCount(2);
+  await pickUpFirstOfThree(page);
 
   await phone.setOffline(true);
   await ada.call(listItemApi.remove, { params: { id: list.id, routeId: TRIDENTINA.id } });

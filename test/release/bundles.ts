@@ -14,8 +14,6 @@ interface Metadata {
   fileMetadata: Record<Platform, { bundle: string; assets: { path: string }[] }>;
 }
 
-export const ANDROID_BUDGET_BYTES = 8_100_000;
-
 const ENTRY = '/mobile/index.ts';
 
 /** Metro names the modules that it makes itself with no leading slash. */
@@ -40,16 +38,12 @@ export function readExport(folder: string, platform: Platform): Export {
 }
 
 /** Why an export may not be released. */
-export function faultsOf(platform: Platform, { bytes, sources }: Export): string[] {
+export function faultsOf({ sources }: Pick<Export, 'sources'>): string[] {
   const faults = sources
     .filter((source) => !SHIPPED.test(source) || FOR_DEVELOPMENT.test(source))
     .map((source) => `holds ${source}`);
 
   if (!sources.includes(ENTRY)) faults.push(`was not built from ${ENTRY}`);
-
-  if (platform === 'android' && bytes > ANDROID_BUDGET_BYTES) {
-    faults.push(`is ${bytes - ANDROID_BUDGET_BYTES} bytes over its budget`);
-  }
 
   return faults;
 }

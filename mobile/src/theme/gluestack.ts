@@ -1,26 +1,16 @@
-import { AnimationResolver } from '@gluestack-style/animation-resolver';
-import { MotionAnimationDriver } from '@gluestack-style/legend-motion-animation-driver';
 import { createStyle } from '@gluestack-style/react';
-import { Actionsheet } from '@gluestack-ui/config/build/theme/Actionsheet';
-import { ActionsheetBackdrop } from '@gluestack-ui/config/build/theme/ActionsheetBackdrop';
-import { ActionsheetIndicatorWrapper } from '@gluestack-ui/config/build/theme/ActionsheetIndicatorWrapper';
+import { config } from '@gluestack-ui/config';
 
 import { palettes } from './tokens';
 
-const BACKDROP = '#171717';
+const { Actionsheet, ActionsheetBackdrop, ActionsheetIndicatorWrapper } = config.components;
 
 /**
  * gluestack's behaviour in Cengia's shapes, for the components that the app uses. Colours that
  * follow the theme are set where they are drawn: `_dark` styles miss a change while the app is open.
  */
 export const gluestackConfig = {
-  // The aliases and tokens are those that the three stock styles name.
-  aliases: { bg: 'backgroundColor', py: 'paddingVertical', w: 'width' },
-  tokens: {
-    colors: { backgroundLight950: BACKDROP, backgroundDark950: BACKDROP },
-    space: { 1: 4, full: '100%' },
-  },
-  plugins: [new AnimationResolver(MotionAnimationDriver)],
+  ...config,
   components: {
     Actionsheet,
     ActionsheetBackdrop,

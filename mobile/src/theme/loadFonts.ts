@@ -1,12 +1,16 @@
+import { Fraunces_400Regular } from '@expo-google-fonts/fraunces/400Regular';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
+import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600SemiBold';
 import { loadAsync } from 'expo-font';
 
 import { fonts } from './tokens';
 
 export function loadFonts(): Promise<void> {
   return loadAsync({
-    [fonts.words]: require('@/assets/fonts/Fraunces_400Regular.ttf'),
-    [fonts.strong]: require('@/assets/fonts/Fraunces_600SemiBold.ttf'),
-    [fonts.digits]: require('@/assets/fonts/CengiaFigures_400Regular.ttf'),
-    [fonts.figure]: require('@/assets/fonts/CengiaFigures_600SemiBold.ttf'),
+    [fonts.words]: Fraunces_400Regular,
+    [fonts.strong]: Fraunces_600SemiBold,
+    [fonts.digits]: IBMPlexMono_400Regular,
+    [fonts.figure]: IBMPlexMono_600SemiBold,
   });
 }

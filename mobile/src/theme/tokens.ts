@@ -7,8 +7,8 @@ export type Tone = 'ink' | 'faint' | 'pine' | 'rust' | 'sky' | 'alarm' | 'invers
 export const fonts = {
   words: 'Fraunces_400Regular',
   strong: 'Fraunces_600SemiBold',
-  digits: 'CengiaFigures_400Regular',
-  figure: 'CengiaFigures_600SemiBold',
+  digits: 'IBMPlexMono_400Regular',
+  figure: 'IBMPlexMono_600SemiBold',
 };
 
 export const RADIUS = 12;

@@ -1,13 +1,13 @@
-import { areaPath, loopPath, type Point } from './paths';
+import { area, curveBasisClosed, lineRadial } from 'd3-shape';
+
 import { seededRandom } from './seededRandom';
 
 const SPOKES = 12;
 
-function onSpoke(spoke: number, radius: number): Point {
-  const angle = (spoke / SPOKES) * 2 * Math.PI;
-
-  return [radius * Math.sin(angle), -radius * Math.cos(angle)];
-}
+const closedCurve = lineRadial().curve(curveBasisClosed);
+const downToFloor = area()
+  .y0(100)
+  .y1(([, y]) => y);
 
 /** The contour lines of one imaginary hill at the origin, as a single SVG path. */
 export function contourPath(seed: string, rings: number, spacing: number): string {
@@ -18,7 +18,9 @@ export function contourPath(seed: string, rings: number, spacing: number): strin
   return Array.from({ length: rings }, (_, ring) => {
     const radius = (ring + 1) * spacing;
 
-    return loopPath(outline.map((reach, spoke) => onSpoke(spoke, reach * radius)));
+    return closedCurve(
+      outline.map((reach, spoke) => [(spoke / SPOKES) * 2 * Math.PI, reach * radius]),
+    );
   }).join('');
 }
 
@@ -34,7 +36,7 @@ export function ridgePath(seed: string, { peaks, top, bottom }: Skyline): string
   const random = seededRandom(seed);
   const steps = peaks * 2;
 
-  const points = Array.from({ length: steps + 1 }, (_, step): Point => {
+  const points = Array.from({ length: steps + 1 }, (_, step): [number, number] => {
     const atEdge = step === 0 || step === steps;
     const x = ((step + (atEdge ? 0 : (random() - 0.5) * 0.7)) / steps) * 100;
     const depth = step % 2 === 1 ? random() * 0.55 : 0.55 + random() * 0.45;
@@ -42,5 +44,5 @@ export function ridgePath(seed: string, { peaks, top, bottom }: Skyline): string
     return [x, top + depth * (bottom - top)];
   });
 
-  return areaPath(points, 100);
+  return downToFloor(points) ?? '';
 }

@@ -1,10 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
 
 import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 
@@ -17,24 +20,21 @@ export interface Entry {
 
 interface Props {
   entry: Entry;
-  handle: ReactNode;
   isFirst: boolean;
   isLast: boolean;
   onMove: (by: -1 | 1) => void;
 }
 
-export function ReorderRow({
-  entry: { name, emblem },
-  handle,
-  isFirst,
-  isLast,
-  onMove,
-}: Props): ReactNode {
+export function ReorderRow({ entry: { name, emblem }, isFirst, isLast, onMove }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
     <Card className="flex-row items-center gap-0 p-0 pr-1">
-      {handle}
+      <Sortable.Handle>
+        <View testID="drag-handle" className="h-14 w-11 items-center justify-center">
+          <Icon as={GripVertical} tone="faint" />
+        </View>
+      </Sortable.Handle>
 
       <View className="flex-1 flex-row items-center gap-2.5 py-2">
         {emblem}

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import { OfflineHint } from '@/src/components/outbox/OfflineHint';
 import { Button } from '@/src/components/ui/Button';
@@ -8,7 +10,6 @@ import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
 
-import { DragList } from './DragList';
 import { type Entry, ReorderRow } from './ReorderRow';
 
 interface Props {
@@ -21,10 +22,13 @@ interface Props {
 /** Rows are dragged by their handles or stepped with arrows, and saved as one write. */
 export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
   const { t } = useTranslation();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
 
   // Until a row is moved, the screen follows what a sync brings.
   const [ownOrder, setOrder] = useState<Entry[]>();
-  const order = ownOrder ?? entries;
+  // A sync must not take a row away while it is held.
+  const [whileHeld, setWhileHeld] = useState<Entry[]>();
+  const order = whileHeld ?? ownOrder ?? entries;
   const changed = order.some(({ id }, index) => id !== entries[index]?.id);
   const leave = useLeaveGuard(changed);
 
@@ -35,6 +39,13 @@ export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
     AccessibilityInfo.announceForAccessibility(
       t('lists.order.moved', { place: to + 1, total: order.length }),
     );
+  }
+
+  function drop({ fromIndex, toIndex }: SortableGridDragEndParams<Entry>): void {
+    const entry = order[fromIndex];
+
+    setWhileHeld(undefined);
+    if (entry && toIndex !== fromIndex) move(entry, toIndex);
   }
 
   async function save(): Promise<void> {
@@ -53,24 +64,33 @@ export function ReorderScreen({ title, entries, onSave }: Props): ReactNode {
         </>
       }
     >
-      <DragList
-        header={
+      <Animated.ScrollView ref={scroller}>
+        <View className="gap-3 px-4 pb-6">
           <Text variant="small" tone="faint">
             {t('lists.order.hint')}
           </Text>
-        }
-        rows={order}
-        onMove={move}
-        renderRow={(entry, index, handle) => (
-          <ReorderRow
-            entry={entry}
-            handle={handle}
-            isFirst={index === 0}
-            isLast={index === order.length - 1}
-            onMove={(by) => move(entry, index + by)}
+          <Sortable.Grid
+            data={order}
+            rowGap={8}
+            customHandle
+            overDrag="vertical"
+            dragActivationDelay={0}
+            activeItemScale={1.02}
+            inactiveItemOpacity={0.8}
+            scrollableRef={scroller}
+            onDragStart={() => setWhileHeld(order)}
+            onDragEnd={drop}
+            renderItem={({ item, index }) => (
+              <ReorderRow
+                entry={item}
+                isFirst={index === 0}
+                isLast={index === order.length - 1}
+                onMove={(by) => move(item, index + by)}
+              />
+            )}
           />
-        )}
-      />
+        </View>
+      </Animated.ScrollView>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { HeightProfile, HeightSample } from '@cengia/core/tracks';
+import { area } from 'd3-shape';
 import { type ReactNode, useId, useMemo } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { usePalette } from '@/src/theme/usePalette';
-import { areaPath, linePath, type Point } from '@/src/utils/paths';
 
 export const PLOT_HEIGHT = 112;
 
@@ -32,13 +32,14 @@ function plot({ runs, lowestM, highestM }: HeightProfile, lengthM: number, width
   const x: Plot['x'] = ({ alongM }) => (alongM / lengthM) * width;
   const y: Plot['y'] = ({ heightM }) => BOTTOM - ((heightM - lowestM) / spanM) * (BOTTOM - TOP);
 
-  const lines = runs.map((run) => run.map((sample): Point => [x(sample), y(sample)]));
+  const ground = area(x, PLOT_HEIGHT, y);
+  const skyline = ground.lineY1();
 
   return {
     x,
     y,
-    ground: lines.map((line) => areaPath(line, PLOT_HEIGHT)).join(''),
-    skyline: lines.map(linePath).join(''),
+    ground: runs.map((run) => ground(run)).join(''),
+    skyline: runs.map((run) => skyline(run)).join(''),
   };
 }
 

@@ -1,3 +1,4 @@
+import { line } from 'd3-shape';
 import type { MultiLineString, Position } from 'geojson';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/src/components/ui/Text';
 import type { Bounds } from '@/src/lib/services/map';
 import { usePalette } from '@/src/theme/usePalette';
-import { linePath, type Point } from '@/src/utils/paths';
 
 const WIDTH = 300;
 const HEIGHT = 160;
@@ -23,12 +23,12 @@ function sketchPath(track: MultiLineString, [west, south, east, north]: Bounds):
     (HEIGHT - 2 * MARGIN) / (north - south),
   );
 
-  const place = ([lng = 0, lat = 0]: Position): Point => [
-    (lng - middle.lng) * narrowing * scale,
-    (middle.lat - lat) * scale,
-  ];
+  const draw = line<Position>(
+    ([lng = 0]) => (lng - middle.lng) * narrowing * scale,
+    ([, lat = 0]) => (middle.lat - lat) * scale,
+  );
 
-  return track.coordinates.map((piece) => linePath(piece.map(place))).join('');
+  return track.coordinates.map((piece) => draw(piece)).join('');
 }
 
 export function TrackSketch({

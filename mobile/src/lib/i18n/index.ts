@@ -1,10 +1,12 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Preferences } from '@/src/lib/db/preferences';
 
 import { chosenLanguage, localeFor } from './language';
-import { providePluralRules } from './pluralRules';
 import { areas } from './text';
 import { type Language, LANGUAGES } from './text/define';
 
@@ -17,8 +19,6 @@ declare module 'i18next' {
 function textIn(language: Language): object {
   return Object.fromEntries(Object.entries(areas).map(([area, text]) => [area, text[language]]));
 }
-
-providePluralRules();
 
 const i18n = createInstance();
 
