@@ -4,7 +4,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import { nativeApp } from '../mobile/config/nativeApp';
 
-const { name, slug, scheme, version, userInterfaceStyle } = nativeApp('../mobile/assets');
+const { name, slug, scheme, version, userInterfaceStyle, experiments } =
+  nativeApp('../mobile/assets');
 
 const config: ExpoConfig = {
   name,
@@ -12,6 +13,7 @@ const config: ExpoConfig = {
   scheme,
   version,
   userInterfaceStyle,
+  experiments,
   platforms: ['web'],
   web: { bundler: 'metro', output: 'single' },
 };

@@ -17,15 +17,19 @@ const UNTRANSPILED = [
 ];
 
 const SCRIPTS = '\\.[jt]sx?$';
+const OWN_CODE = '/mobile/(app|src)/.*\\.tsx?$';
 
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, { caller }] = transform[SCRIPTS];
 
-  // As Metro compiles for a phone, which leaves Babel less to rewrite.
-  const forHermes = [
+  // As Metro compiles for a phone: for Hermes, with the React Compiler on the app's own code.
+  const babel = (supportsReactCompiler) => [
     transformer,
-    { configFile: require.resolve('./babel.config'), caller: { ...caller, engine: 'hermes' } },
+    {
+      configFile: require.resolve('./babel.config'),
+      caller: { ...caller, engine: 'hermes', supportsReactCompiler },
+    },
   ];
 
   return {
@@ -38,7 +42,7 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/test/screens/setup.ts'],
-    transform: { [SCRIPTS]: forHermes, '\\.mjs$': forHermes },
+    transform: { [OWN_CODE]: babel(true), [SCRIPTS]: babel(false), '\\.mjs$': babel(false) },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')}|.*\\.mjs$)`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/screens/stylesheet.ts',

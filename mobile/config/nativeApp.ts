@@ -28,6 +28,7 @@ export function nativeApp(assets: string): ExpoConfig {
     userInterfaceStyle: 'automatic',
     primaryColor: light.pine,
     icon: picture('icon'),
+    experiments: { reactCompiler: true },
     locales: translatedReasons,
 
     ios: {

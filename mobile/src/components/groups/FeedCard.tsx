@@ -1,6 +1,6 @@
 import type { FeedEntry } from '@cengia/core/groups';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { Touch } from '@/src/components/ui/Touch';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useAge } from '@/src/hooks/time/useAge';
 
-export const FeedCard = memo(function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
+export function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
   const route = useCatalogue().byId.get(entry.routeId);
@@ -40,4 +40,4 @@ export const FeedCard = memo(function FeedCard({ entry }: { entry: FeedEntry }):
       <ConditionTags conditions={entry.conditions} />
     </Card>
   );
-});
+}

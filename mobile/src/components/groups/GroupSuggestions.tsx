@@ -1,6 +1,6 @@
 import { groupApi, routesForGroup } from '@cengia/core/groups';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,10 +30,7 @@ export function GroupSuggestions({ groupId, planned }: Props): ReactNode {
   const query = useRemote(groupApi.experience, { params: { id: groupId } });
   const experience = query.data;
 
-  const fitting = useMemo(
-    () => (experience ? routesForGroup(listed, experience, today) : []),
-    [listed, experience, today],
-  );
+  const fitting = experience ? routesForGroup(listed, experience, today) : [];
   const routes = fitting.filter(({ id }) => !planned.includes(id)).slice(0, SHOWN);
 
   function explain(grade: number | null): string {

@@ -3,7 +3,7 @@ import type { Route } from '@cengia/core/routes';
 import Eye from 'lucide-react-native/icons/eye';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConditionChips } from '@/src/components/conditions/ConditionChips';
@@ -44,7 +44,8 @@ export function CheckInEditor(props: Props): ReactNode {
   const write = useWrite();
   const today = useToday();
   const form = useSchemaForm(checkInFormSchema, initial);
-  const { control, formState } = form;
+  const { control } = form;
+  const { errors } = useFormState({ control });
   const photos = useCheckInPhotos(id, route.id);
   const [noteOpen, setNoteOpen] = useState(initial.note !== null);
 
@@ -74,11 +75,7 @@ export function CheckInEditor(props: Props): ReactNode {
       onSaved={() => showToast(t('logbook.saved'))}
     >
       <RouteRow route={route} />
-      <PastDayField
-        value={date.value}
-        onChange={date.onChange}
-        error={formState.errors.date?.message}
-      />
+      <PastDayField value={date.value} onChange={date.onChange} error={errors.date?.message} />
 
       <PhotosField {...photos} />
 

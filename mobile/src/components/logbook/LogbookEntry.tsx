@@ -1,7 +1,7 @@
 import type { CheckIn } from '@cengia/core/checkins';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,7 @@ interface Props {
   photos?: ShownPhoto[];
 }
 
-export const LogbookEntry = memo(function LogbookEntry({ checkIn, photos }: Props): ReactNode {
+export function LogbookEntry({ checkIn, photos }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const routeName = useRouteName();
@@ -65,4 +65,4 @@ export const LogbookEntry = memo(function LogbookEntry({ checkIn, photos }: Prop
       <UnsentMark record={`checkIn:${checkIn.id}`} />
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { FilterSheet, type FilterTopic } from '@/src/components/search/FilterSheet';
@@ -13,13 +13,11 @@ import { RouteMap } from './RouteMap';
 
 /** The Map tab. The map stays under the list, and so keeps its place. */
 export function ExploreScreen(): ReactNode {
-  const latest = useFoundRoutes();
-  const subject = useMapSubject(latest.routes);
+  const found = useFoundRoutes();
+  const subject = useMapSubject(found.routes);
   const [topic, setTopic] = useState<FilterTopic | null>(null);
-  const closeFilters = useCallback(() => setTopic(null), []);
 
-  // A letter opens or changes the list, and must show in the field without waiting for it.
-  const found = useDeferredValue(latest);
+  // The first letter opens the list, and must show in the field without waiting for it.
   const onMap = useDeferredValue(useFinder(({ view }) => view === 'map'));
 
   return (
@@ -27,7 +25,7 @@ export function ExploreScreen(): ReactNode {
       <RouteMap subject={subject} hidden={!onMap} />
       <SearchBar floating={onMap} onOpenFilters={() => setTopic('all')} />
       {onMap ? <MapNotices found={found} /> : <Results found={found} onOpenFilter={setTopic} />}
-      <FilterSheet topic={topic} found={found} onClose={closeFilters} />
+      <FilterSheet topic={topic} found={found} onClose={() => setTopic(null)} />
     </View>
   );
 }

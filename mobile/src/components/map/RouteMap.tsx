@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,7 +21,7 @@ interface Props {
   hidden: boolean;
 }
 
-export const RouteMap = memo(function RouteMap({ subject, hidden }: Props): ReactNode {
+export function RouteMap({ subject, hidden }: Props): ReactNode {
   const { routes } = subject;
   const { MapView } = useServices();
   const insets = useSafeAreaInsets();
@@ -33,10 +33,7 @@ export const RouteMap = memo(function RouteMap({ subject, hidden }: Props): Reac
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const markers = useMemo(
-    () => markersFor(routes, today, timesClimbed),
-    [routes, today, timesClimbed],
-  );
+  const markers = markersFor(routes, today, timesClimbed);
 
   const chosen = hidden ? [] : routes.filter(({ id }) => chosenIds.includes(id));
   const bottom = chosen.length > 0 ? sheetHeight : 0;
@@ -73,4 +70,4 @@ export const RouteMap = memo(function RouteMap({ subject, hidden }: Props): Reac
       )}
     </View>
   );
-});
+}

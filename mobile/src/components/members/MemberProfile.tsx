@@ -1,7 +1,7 @@
 import { type Profile, profileApi } from '@cengia/core/profiles';
 import Ban from 'lucide-react-native/icons/ban';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -37,7 +37,7 @@ export function MemberProfile({ profile, firstTab, status }: Props): ReactNode {
   const view = isBlocked && tab !== 'stats' ? 'blocked' : tab;
 
   const timeline = useRemotePages(profileApi.activity, { params: { id: profile.id }, query: {} });
-  const steps = useMemo(() => timeline.data && gatherPhotos(timeline.data.items), [timeline.data]);
+  const steps = timeline.data && gatherPhotos(timeline.data.items);
 
   return (
     <CardList

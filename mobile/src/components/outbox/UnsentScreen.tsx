@@ -1,5 +1,5 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,7 +28,7 @@ export function UnsentScreen(): ReactNode {
   const news = useQueueNews();
   const actions = useQueueActions();
 
-  const held = useMemo(() => heldByFailures(queue ?? []), [queue]);
+  const held = heldByFailures(queue ?? []);
   const failed = queue?.filter(({ state }) => state === 'failed') ?? [];
   const waiting = queue?.filter(({ state }) => state !== 'failed') ?? [];
 

@@ -1,17 +1,11 @@
 import type { Grade } from '@cengia/core/routes';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui/Text';
 import { gradeColours } from '@/src/theme/tokens';
 
-export const GradeTile = memo(function GradeTile({
-  grade,
-  size = 40,
-}: {
-  grade: Grade;
-  size?: number;
-}): ReactNode {
+export function GradeTile({ grade, size = 40 }: { grade: Grade; size?: number }): ReactNode {
   const { fill, text } = gradeColours[grade];
 
   return (
@@ -28,4 +22,4 @@ export const GradeTile = memo(function GradeTile({
       </Text>
     </View>
   );
-});
+}

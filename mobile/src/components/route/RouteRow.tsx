@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Mountain from 'lucide-react-native/icons/mountain';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/src/components/ui/Card';
@@ -56,11 +56,7 @@ interface Props {
 }
 
 /** Grade, name, figures and closure, for a card that holds other controls beside them. */
-export const RouteSummary = memo(function RouteSummary({
-  route,
-  timesClimbed,
-  children,
-}: Props): ReactNode {
+export function RouteSummary({ route, timesClimbed, children }: Props): ReactNode {
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <GradeTile grade={route.difficulty} />
@@ -73,7 +69,7 @@ export const RouteSummary = memo(function RouteSummary({
       </View>
     </View>
   );
-});
+}
 
 interface RowProps extends Props {
   onPress?: () => void;

@@ -1,5 +1,5 @@
 import { namesRegion, regionsByCountry, wordsOf } from '@cengia/core/search';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,12 +20,8 @@ function RegionField(): ReactNode {
   const { control, setValue } = useFormContext<RouteFormValues>();
   const typed = useWatch({ control, name: 'region' })?.trim() ?? '';
 
-  const known = useMemo(
-    () =>
-      regionsByCountry(listed).flatMap(({ country, regions }) =>
-        regions.map((region) => ({ country, region })),
-      ),
-    [listed],
+  const known = regionsByCountry(listed).flatMap(({ country, regions }) =>
+    regions.map((region) => ({ country, region })),
   );
   const isUnlisted = typed !== '' && !known.some(({ region }) => region === typed);
   const isNew = isUnlisted && !known.some(({ region }) => namesRegion(typed, region));

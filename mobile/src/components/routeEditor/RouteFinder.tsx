@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,19 +25,13 @@ function useRoutesByFilter(query: string): Record<(typeof FILTERS)[number], read
   const listed = useRouteSearch(query);
 
   // The shared index leaves retired routes out.
-  const retired = useMemo(
-    () => new RouteIndex([...byId.values()].filter((route) => route.retired)),
-    [byId],
-  );
+  const retired = new RouteIndex([...byId.values()].filter((route) => route.retired));
 
-  return useMemo(
-    () => ({
-      listed,
-      withClosure: listed.filter((route) => route.closure),
-      retired: query === '' ? retired.routes : retired.search(query),
-    }),
-    [listed, retired, query],
-  );
+  return {
+    listed,
+    withClosure: listed.filter((route) => route.closure),
+    retired: query === '' ? retired.routes : retired.search(query),
+  };
 }
 
 /** Where a moderator finds the route to edit, a retired one too, or adds one. */

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -58,11 +58,7 @@ export function SetFilterChips(): ReactNode {
 }
 
 /** For the list: every filter but the grades, which have a row of their own. */
-export const FilterChips = memo(function FilterChips({
-  onOpen,
-}: {
-  onOpen: (name: FilterName) => void;
-}): ReactNode {
+export function FilterChips({ onOpen }: { onOpen: (name: FilterName) => void }): ReactNode {
   const { t } = useTranslation();
   const summaries = useFilterSummaries().filter(({ name }) => name !== 'grades');
 
@@ -84,4 +80,4 @@ export const FilterChips = memo(function FilterChips({
       )}
     </ChipRow>
   );
-});
+}

@@ -1,6 +1,6 @@
 import { ROUTE_FEATURES } from '@cengia/core/routes';
 import { regionsByCountry } from '@cengia/core/search';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,7 +32,7 @@ export function RegionChoices(): ReactNode {
   const { t } = useTranslation();
   const { listed } = useCatalogue();
   const chosen = useFinder(({ filters }) => filters.regions);
-  const countries = useMemo(() => regionsByCountry(listed), [listed]);
+  const countries = regionsByCountry(listed);
 
   return countries.map(({ country, regions }) => (
     <View key={country} className="gap-2 pb-1">

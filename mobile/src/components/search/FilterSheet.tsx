@@ -1,5 +1,5 @@
 import type { FilteredRoutes } from '@cengia/core/search';
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -33,7 +33,7 @@ interface Props {
 }
 
 /** One filter or all of them. A change takes effect at once, so closing loses nothing. */
-export const FilterSheet = memo(function FilterSheet({ topic, found, onClose }: Props): ReactNode {
+export function FilterSheet({ topic, found, onClose }: Props): ReactNode {
   const { t } = useTranslation();
 
   // The sheet keeps its content while it slides away.
@@ -84,4 +84,4 @@ export const FilterSheet = memo(function FilterSheet({ topic, found, onClose }: 
         : CONTROLS[shown]}
     </Sheet>
   );
-});
+}

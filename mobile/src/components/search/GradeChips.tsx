@@ -1,5 +1,5 @@
 import { GRADES } from '@cengia/core/routes';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui/Text';
@@ -8,7 +8,7 @@ import { toggleFilter, useFinder } from '@/src/store/finder';
 import { gradeColours } from '@/src/theme/tokens';
 
 /** A chosen grade takes the colour of its markers. */
-export const GradeChips = memo(function GradeChips(): ReactNode {
+export function GradeChips(): ReactNode {
   const grades = useFinder(({ filters }) => filters.grades);
 
   return (
@@ -38,4 +38,4 @@ export const GradeChips = memo(function GradeChips(): ReactNode {
       })}
     </View>
   );
-});
+}

@@ -1,7 +1,7 @@
 import type { Route } from '@cengia/core/routes';
 import { metresBetween, type Spot } from '@cengia/core/search';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { Text } from '@/src/components/ui/Text';
@@ -13,11 +13,7 @@ interface Props {
   position: Spot | null;
 }
 
-export const ResultRow = memo(function ResultRow({
-  route,
-  timesClimbed,
-  position,
-}: Props): ReactNode {
+export function ResultRow({ route, timesClimbed, position }: Props): ReactNode {
   const format = useFormat();
 
   return (
@@ -34,4 +30,4 @@ export const ResultRow = memo(function ResultRow({
       onPress={() => router.push(`/route/${route.id}`)}
     />
   );
-});
+}

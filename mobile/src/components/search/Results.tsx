@@ -1,6 +1,6 @@
 import type { FilteredRoutes } from '@cengia/core/search';
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { Segments } from '@/src/components/ui/Segments';
 import type { FilterName } from '@/src/hooks/search/useFilterSummaries';
 import { useBackButton } from '@/src/hooks/ui/useBackButton';
 import { useFinder } from '@/src/store/finder';
-import { inLaterStep } from '@/src/utils/inLaterStep';
 
 import { FilterChips } from './FilterChips';
 import { GradeChips } from './GradeChips';
@@ -27,14 +26,10 @@ interface Props {
 }
 
 /** The list view: filters above, routes below. */
-export const Results = memo(function Results({ found, onOpenFilter }: Props): ReactNode {
+export function Results({ found, onOpenFilter }: Props): ReactNode {
   const { t } = useTranslation();
   const mapTrouble = useFinder((finder) => finder.mapTrouble);
   useBackButton(useIsFocused() && !mapTrouble ? backToMap : null);
-
-  // The controls are drawn ahead of the list.
-  const [showsList, setShowsList] = useState(false);
-  useEffect(() => inLaterStep(() => setShowsList(true)), []);
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-paper">
@@ -56,7 +51,7 @@ export const Results = memo(function Results({ found, onOpenFilter }: Props): Re
         )}
       </View>
 
-      {showsList && <ResultList found={found} />}
+      <ResultList found={found} />
     </KeyboardAvoidingView>
   );
-});
+}

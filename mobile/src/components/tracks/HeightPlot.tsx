@@ -1,6 +1,6 @@
 import type { HeightProfile, HeightSample } from '@cengia/core/tracks';
 import { area } from 'd3-shape';
-import { type ReactNode, useId, useMemo } from 'react';
+import { type ReactNode, useId } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { usePalette } from '@/src/theme/usePalette';
@@ -13,54 +13,57 @@ const BOTTOM = PLOT_HEIGHT - 12;
 /** A level traverse must not be stretched into a wall. */
 const LEAST_SPAN_M = 50;
 
-interface Props {
+interface Plotted {
   profile: HeightProfile;
   lengthM: number;
   width: number;
+}
+
+interface Props extends Plotted {
   marked: HeightSample | null;
 }
 
-interface Plot {
-  x: (sample: HeightSample) => number;
-  y: (sample: HeightSample) => number;
-  ground: string;
-  skyline: string;
-}
+type Scale = (sample: HeightSample) => number;
 
-function plot({ runs, lowestM, highestM }: HeightProfile, lengthM: number, width: number): Plot {
-  const spanM = Math.max(highestM - lowestM, LEAST_SPAN_M);
-  const x: Plot['x'] = ({ alongM }) => (alongM / lengthM) * width;
-  const y: Plot['y'] = ({ heightM }) => BOTTOM - ((heightM - lowestM) / spanM) * (BOTTOM - TOP);
-
-  const ground = area(x, PLOT_HEIGHT, y);
-  const skyline = ground.lineY1();
+function scalesOf({ profile, lengthM, width }: Plotted): { x: Scale; y: Scale } {
+  const spanM = Math.max(profile.highestM - profile.lowestM, LEAST_SPAN_M);
 
   return {
-    x,
-    y,
-    ground: runs.map((run) => ground(run)).join(''),
-    skyline: runs.map((run) => skyline(run)).join(''),
+    x: ({ alongM }) => (alongM / lengthM) * width,
+    y: ({ heightM }) => BOTTOM - ((heightM - profile.lowestM) / spanM) * (BOTTOM - TOP),
   };
+}
+
+/** Apart from the mark, so that a moving finger does not trace it again. */
+function Ground(plotted: Plotted): ReactNode {
+  const { pine } = usePalette();
+  const fillId = useId();
+
+  const { x, y } = scalesOf(plotted);
+  const shape = area(x, PLOT_HEIGHT, y);
+  const ground = plotted.profile.runs.map((run) => shape(run)).join('');
+  const skyline = plotted.profile.runs.map((run) => shape.lineY1()(run)).join('');
+
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={pine} stopOpacity={0.35} />
+          <Stop offset="1" stopColor={pine} stopOpacity={0.04} />
+        </LinearGradient>
+      </Defs>
+      <Path d={ground} fill={`url(#${fillId})`} />
+      <Path d={skyline} fill="none" stroke={pine} strokeWidth={2} strokeLinejoin="round" />
+    </>
+  );
 }
 
 export function HeightPlot({ profile, lengthM, width, marked }: Props): ReactNode {
   const palette = usePalette();
-  const fillId = useId();
-
-  const { x, y, ground, skyline } = useMemo(
-    () => plot(profile, lengthM, width),
-    [profile, lengthM, width],
-  );
+  const { x, y } = scalesOf({ profile, lengthM, width });
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      <Defs>
-        <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={palette.pine} stopOpacity={0.35} />
-          <Stop offset="1" stopColor={palette.pine} stopOpacity={0.04} />
-        </LinearGradient>
-      </Defs>
-
       {[TOP, (TOP + BOTTOM) / 2, BOTTOM].map((level) => (
         <Line
           key={level}
@@ -72,8 +75,7 @@ export function HeightPlot({ profile, lengthM, width, marked }: Props): ReactNod
         />
       ))}
 
-      <Path d={ground} fill={`url(#${fillId})`} />
-      <Path d={skyline} fill="none" stroke={palette.pine} strokeWidth={2} strokeLinejoin="round" />
+      <Ground profile={profile} lengthM={lengthM} width={width} />
 
       {marked && (
         <>

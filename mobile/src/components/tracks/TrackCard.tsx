@@ -4,7 +4,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -43,8 +43,8 @@ function LoadedTrack({ route, track }: { route: Route; track: TrackFile }): Reac
   const { segments, creditsOsm, outdated } = track;
   const { t } = useTranslation();
   const format = useFormat();
-  const lengthM = useMemo(() => lengthOf(segments), [segments]);
-  const profile = useMemo(() => heightProfileOf(segments), [segments]);
+  const lengthM = lengthOf(segments);
+  const profile = heightProfileOf(segments);
   const isPartial = lengthM < (route.lengthM ?? 0) * WHOLE_TRACK_SHARE;
 
   return (

@@ -1,6 +1,6 @@
 import type { Segment } from '@cengia/core/tracks';
 import type { MultiLineString } from 'geojson';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,13 +26,10 @@ export function TrackMap({ segments }: { segments: Segment[] }): ReactNode {
   const { MapView } = useServices();
   const [unavailable, setUnavailable] = useState(false);
 
-  const line = useMemo(
-    () => ({
-      track: geometryOf(segments),
-      bounds: boundsAround(segments.flat(), LEAST_REACH_DEGREES),
-    }),
-    [segments],
-  );
+  const line = {
+    track: geometryOf(segments),
+    bounds: boundsAround(segments.flat(), LEAST_REACH_DEGREES),
+  };
 
   return (
     <View

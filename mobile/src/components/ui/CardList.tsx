@@ -5,7 +5,7 @@ import { View } from 'react-native';
 const MARGINS = { paddingHorizontal: 16, paddingBottom: 24 };
 
 /** How far rows are kept ready beyond each edge of the screen. */
-export const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE = 250;
 
 function Gap(): ReactNode {
   return <View className="h-2.5" />;

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,7 +8,7 @@ import { contourPath } from '@/src/utils/terrain';
 /** Contour rings in the top right corner of a hero card. */
 export function Contours({ seed }: { seed: string }): ReactNode {
   const { contour } = usePalette();
-  const path = useMemo(() => contourPath(seed, 11, 15), [seed]);
+  const path = contourPath(seed, 11, 15);
 
   return (
     <View aria-hidden className="pointer-events-none absolute right-0 top-0">

@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useCallback, useEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput, type View } from 'react-native';
 
 /** Room for the label above a field, and for an error below it. */
@@ -15,7 +15,7 @@ export function FieldScroller({ contentClassName, children }: Props): ReactNode 
   const content = useRef<View>(null);
   const inView = useRef({ top: 0, height: 0 });
 
-  const revealField = useCallback((): void => {
+  function revealField(): void {
     if (!Keyboard.isVisible() || !content.current) return;
 
     // A field that lies outside this content is not measured.
@@ -26,13 +26,15 @@ export function FieldScroller({ contentClassName, children }: Props): ReactNode 
         if (y > inView.current.top) scroller.current?.scrollTo({ y });
       },
     );
-  }, []);
+  }
+
+  const onKeyboard = useEffectEvent(revealField);
 
   useEffect(() => {
-    const watch = Keyboard.addListener('keyboardDidShow', revealField);
+    const watch = Keyboard.addListener('keyboardDidShow', () => onKeyboard());
 
     return () => watch.remove();
-  }, [revealField]);
+  }, []);
 
   return (
     <ScrollView

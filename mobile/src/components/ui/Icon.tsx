@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Tone } from '@/src/theme/tokens';
 import { usePalette } from '@/src/theme/usePalette';
@@ -14,12 +14,7 @@ interface Props {
   filled?: boolean;
 }
 
-export const Icon = memo(function Icon({
-  as: Glyph,
-  tone = 'ink',
-  size = 20,
-  filled,
-}: Props): ReactNode {
+export function Icon({ as: Glyph, tone = 'ink', size = 20, filled }: Props): ReactNode {
   const colour = usePalette()[tone];
 
   return (
@@ -31,4 +26,4 @@ export const Icon = memo(function Icon({
       style={LIKE_A_VIEW}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/src/theme/tokens';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** One short line with an icon, such as "Climbed twice". */
-export const Note = memo(function Note({ icon, text, tone = 'faint' }: Props): ReactNode {
+export function Note({ icon, text, tone = 'faint' }: Props): ReactNode {
   const weight = tone === 'faint' ? '' : 'font-strong';
 
   return (
@@ -25,4 +25,4 @@ export const Note = memo(function Note({ icon, text, tone = 'faint' }: Props): R
       </Text>
     </View>
   );
-});
+}

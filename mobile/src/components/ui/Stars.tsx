@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -11,7 +11,7 @@ const OUTLINE = 'l1.8 3.6 3.9.5-2.8 2.8.6 3.9-3.5-1.8-3.5 1.8.6-3.9-2.8-2.8 3.9-
 const STARS = [7, 23, 39, 55, 71].map((middle) => `M${middle} 1.4${OUTLINE}`);
 
 /** One drawing, which is less work for a list's row than five icons. */
-export const Stars = memo(function Stars({ rating }: { rating: number }): ReactNode {
+export function Stars({ rating }: { rating: number }): ReactNode {
   const { t } = useTranslation();
   const { rust } = usePalette();
 
@@ -29,4 +29,4 @@ export const Stars = memo(function Stars({ rating }: { rating: number }): ReactN
       </Svg>
     </View>
   );
-});
+}

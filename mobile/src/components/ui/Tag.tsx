@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/src/theme/tokens';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A small fact. Unlike a chip, it cannot be chosen. */
-export const Tag = memo(function Tag({ label, icon, tone }: Props): ReactNode {
+export function Tag({ label, icon, tone }: Props): ReactNode {
   return (
     <View className="max-w-full flex-row items-center gap-1 rounded-md bg-well px-2 py-1">
       {icon && <Icon as={icon} tone={tone} size={13} />}
@@ -23,4 +23,4 @@ export const Tag = memo(function Tag({ label, icon, tone }: Props): ReactNode {
       </Text>
     </View>
   );
-});
+}

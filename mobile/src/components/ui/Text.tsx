@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { Tone } from '@/src/theme/tokens';
@@ -40,12 +40,7 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export const Text = memo(function Text({
-  variant = 'body',
-  tone,
-  className,
-  ...props
-}: Props): ReactNode {
+export function Text({ variant = 'body', tone, className, ...props }: Props): ReactNode {
   const usualTone = variant === 'label' ? 'faint' : 'ink';
 
   return (
@@ -55,4 +50,4 @@ export const Text = memo(function Text({
       {...props}
     />
   );
-});
+}

@@ -1,6 +1,5 @@
 import { latestFirst } from '@cengia/core/days';
 import { NEWS_KINDS, type NewsKind, type Notice, NOTICES_PER_WRITE } from '@cengia/core/inbox';
-import { useMemo } from 'react';
 import { z } from 'zod';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
@@ -24,15 +23,13 @@ export function useNotices(): Notice[] | undefined {
   const [pushed] = usePreference(pushedNotices);
   const [muted] = usePreference(mutedNews);
 
-  return useMemo(() => {
-    if (!synced) return undefined;
+  if (!synced) return undefined;
 
-    const byId = new Map([...pushed, ...synced].map((notice) => [notice.id, notice]));
+  const byId = new Map([...pushed, ...synced].map((notice) => [notice.id, notice]));
 
-    return [...byId.values()]
-      .filter(({ news }) => !muted.includes(news.kind))
-      .sort(latestFirst(({ createdAt, id }) => createdAt + id));
-  }, [synced, pushed, muted]);
+  return [...byId.values()]
+    .filter(({ news }) => !muted.includes(news.kind))
+    .sort(latestFirst(({ createdAt, id }) => createdAt + id));
 }
 
 export function useMarkRead(): (notices: Notice[]) => Promise<void> {

@@ -1,6 +1,5 @@
 import { latestFirst } from '@cengia/core/days';
 import { type List, type ListItem, sortListItems, sortLists } from '@cengia/core/lists';
-import { useMemo } from 'react';
 
 import { useRecords } from '@/src/hooks/sync/useRecords';
 
@@ -10,24 +9,19 @@ const NO_ITEMS: ListItem[] = [];
 export function usePersonalLists(): List[] | undefined {
   const lists = useRecords('list');
 
-  return useMemo(() => lists && sortLists(lists.filter(({ groupId }) => !groupId)), [lists]);
+  return lists && sortLists(lists.filter(({ groupId }) => !groupId));
 }
 
 /** Gives the items of any list on the phone, in order. Call it once for a screen. */
 export function useItemsOf(): (listId: string) => ListItem[] {
   const items = useRecords('listItem');
+  const byList = new Map<string, ListItem[]>();
 
-  const byList = useMemo(() => {
-    const lists = new Map<string, ListItem[]>();
-
-    for (const item of sortListItems(items ?? [])) {
-      const siblings = lists.get(item.listId) ?? [];
-      siblings.push(item);
-      lists.set(item.listId, siblings);
-    }
-
-    return lists;
-  }, [items]);
+  for (const item of sortListItems(items ?? [])) {
+    const siblings = byList.get(item.listId) ?? [];
+    siblings.push(item);
+    byList.set(item.listId, siblings);
+  }
 
   return (listId) => byList.get(listId) ?? NO_ITEMS;
 }
@@ -36,12 +30,8 @@ export function useItemsOf(): (listId: string) => ListItem[] {
 export function useFavourites(): string[] | undefined {
   const favourites = useRecords('favourite');
 
-  return useMemo(
-    () =>
-      favourites
-        ?.slice()
-        .sort(latestFirst(({ createdAt, routeId }) => createdAt + routeId))
-        .map(({ routeId }) => routeId),
-    [favourites],
-  );
+  return favourites
+    ?.slice()
+    .sort(latestFirst(({ createdAt, routeId }) => createdAt + routeId))
+    .map(({ routeId }) => routeId);
 }

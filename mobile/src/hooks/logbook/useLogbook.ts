@@ -8,7 +8,6 @@ import {
   type Tally,
   tallyOf,
 } from '@cengia/core/scores';
-import { useMemo } from 'react';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useMe, useRecords } from '@/src/hooks/sync/useRecords';
@@ -54,19 +53,14 @@ export function useAchievements(): Achievements {
   const photos = useRecords('photo');
   const granted = useMe()?.badges;
 
-  return useMemo(() => {
-    const climbed = [...timesClimbed].flatMap(([routeId, times]) => {
-      const route = byId.get(routeId);
+  const climbed = [...timesClimbed].flatMap(([routeId, times]) => {
+    const route = byId.get(routeId);
 
-      return route ? [{ ...route, times }] : [];
-    });
+    return route ? [{ ...route, times }] : [];
+  });
 
-    const tally = tallyOf(
-      climbed,
-      photos?.filter(({ status }) => status === 'visible').length ?? 0,
-    );
-    const earned = new Set([...(granted ?? []).map(({ code }) => code), ...badgesReached(tally)]);
+  const tally = tallyOf(climbed, photos?.filter(({ status }) => status === 'visible').length ?? 0);
+  const earned = new Set([...(granted ?? []).map(({ code }) => code), ...badgesReached(tally)]);
 
-    return { climbed, tally, earned: [...earned] };
-  }, [byId, timesClimbed, photos, granted]);
+  return { climbed, tally, earned: [...earned] };
 }

@@ -1,5 +1,5 @@
 import { BADGE_CODES, type BadgeCode } from '@cengia/core/scores';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
@@ -37,5 +37,5 @@ export function useNewBadge(): [BadgeCode | undefined, () => void] {
       .then(() => setWaiting((before) => [...new Set([...before, ...fresh])]));
   }, [preferences, granted, earned]);
 
-  return [waiting[0], useCallback(() => setWaiting((before) => before.slice(1)), [])];
+  return [waiting[0], () => setWaiting((before) => before.slice(1))];
 }

@@ -1,6 +1,6 @@
 import type { Route } from '@cengia/core/routes';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useServices } from '@/src/hooks/runtime/useServices';
@@ -47,7 +47,8 @@ export function useMapSubject(routes: Route[]): MapSubject {
   const latest = { routes, only, seeksPlace: query !== '' || filters.regions.length > 0 };
   const [subject, setSubject] = useState(latest);
 
-  if (view === 'map' && !shallow(subject, latest)) setSubject(latest);
+  const isSame = shallow(subject.routes, routes) && shallow({ ...subject, routes }, latest);
+  if (view === 'map' && !isSame) setSubject(latest);
 
   return subject;
 }
@@ -63,10 +64,8 @@ export function useMapBounds(
   // A map that is out of sight may have no size to fit anything into.
   const inSight = useIsFocused() && !hidden;
 
-  const found = useMemo(
-    () => ((only || seeksPlace) && routes.length > 0 ? boundsAround(routes, LEAST_REACH) : null),
-    [only, seeksPlace, routes],
-  );
+  const found =
+    (only || seeksPlace) && routes.length > 0 ? boundsAround(routes, LEAST_REACH) : null;
 
   // Compared by value, so that a sync or a new order does not undo the member's own panning.
   const corners = String(found);

@@ -1,5 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,7 @@ export function useRouteForm(
   // Fixed as the form opens, so that saving does not undo what a sync has brought meanwhile.
   const [opened] = useState(route);
 
-  const schema = useMemo(() => routeFormSchema(t, today, opened), [t, today, opened]);
+  const schema = routeFormSchema(t, today, opened);
   const form = useSchemaForm(schema, formValues(format, opened));
   const { subscribe, trigger } = form;
   const { isSubmitted } = useFormState({ control: form.control });

@@ -1,7 +1,7 @@
 import { latestFirst } from '@cengia/core/days';
 import { type Photo, photoApi, type SharedPhoto } from '@cengia/core/photos';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useBlocks } from '@/src/hooks/community/useBlocks';
@@ -40,38 +40,32 @@ export function useOwnPhotos(
   const records = useRecords('photo');
   const likes = useRecords('photoLike');
 
-  const photos = useMemo(() => {
-    if (!author || !records || !likes) return undefined;
+  const liked = new Set(likes?.map(({ photoId }) => photoId));
+  const newestFirst = records
+    ?.filter((photo) => routeId === undefined || photo.routeId === routeId)
+    .filter((photo) => checkInId === undefined || photo.checkInId === checkInId)
+    .sort(latestFirst(({ createdAt, id }) => createdAt + id));
 
-    const liked = new Set(likes.map(({ photoId }) => photoId));
-    const newestFirst = records
-      .filter((photo) => routeId === undefined || photo.routeId === routeId)
-      .filter((photo) => checkInId === undefined || photo.checkInId === checkInId)
-      .sort(latestFirst(({ createdAt, id }) => createdAt + id))
-      .map((photo) => ({ ...photo, author, liked: liked.has(photo.id) }));
+  useSyncWhileProcessing(newestFirst);
+  if (!author || !newestFirst || !likes) return undefined;
 
-    return checkInId === undefined ? newestFirst : newestFirst.reverse();
-  }, [author, records, likes, routeId, checkInId]);
+  const photos = newestFirst.map((photo) => ({ ...photo, author, liked: liked.has(photo.id) }));
 
-  useSyncWhileProcessing(photos);
-
-  return photos;
+  return checkInId === undefined ? photos : photos.reverse();
 }
 
 /** Each check-in's photos as they were added. Call it once for a list, not in each row. */
 export function usePhotosByCheckIn(): ReadonlyMap<string, ShownPhoto[]> {
   const newestFirst = useOwnPhotos();
 
-  return useMemo(() => {
-    const albums = new Map<string, ShownPhoto[]>();
+  const albums = new Map<string, ShownPhoto[]>();
 
-    for (const photo of newestFirst ?? []) {
-      const { checkInId } = photo;
-      if (checkInId) albums.set(checkInId, [photo, ...(albums.get(checkInId) ?? [])]);
-    }
+  for (const photo of newestFirst ?? []) {
+    const { checkInId } = photo;
+    if (checkInId) albums.set(checkInId, [photo, ...(albums.get(checkInId) ?? [])]);
+  }
 
-    return albums;
-  }, [newestFirst]);
+  return albums;
 }
 
 /** A route's gallery as the server last sent it, with what the member has added or deleted since. */

@@ -1,6 +1,5 @@
 import type { Grade, Route } from '@cengia/core/routes';
 import { hardestGradeOf, type Suggestion, suggestRoutes } from '@cengia/core/suggestions';
-import { useMemo } from 'react';
 
 import { useAchievements, useLogbook, useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useKnownPosition } from '@/src/hooks/map/usePosition';
@@ -23,20 +22,19 @@ export function useSuggestions(): Suggestions | null {
   const position = useKnownPosition();
   const today = useToday();
   const timesClimbed = useTimesClimbed();
-  const hardestGrade = hardestGradeOf(useAchievements().climbed);
+  const { climbed } = useAchievements();
 
   // An imported climb bears the day on which it was ticked, so a logged one says more.
   const logbook = useLogbook() ?? [];
   const latestId = (logbook.find(({ imported }) => !imported) ?? logbook[0])?.routeId;
 
-  return useMemo(() => {
-    const origin = position || !latestId ? null : (byId.get(latestId) ?? null);
-    const from = position ?? origin;
-    if (!from || !hardestGrade) return null;
+  const hardestGrade = hardestGradeOf(climbed);
+  const origin = position || !latestId ? null : (byId.get(latestId) ?? null);
+  const from = position ?? origin;
+  if (!from || !hardestGrade) return null;
 
-    const experience = { hardestGrade, hasClimbed: (id: string) => timesClimbed.has(id) };
-    const nearest = suggestRoutes(listed, experience, from, today).slice(0, SUGGESTIONS_SHOWN);
+  const experience = { hardestGrade, hasClimbed: (id: string) => timesClimbed.has(id) };
+  const nearest = suggestRoutes(listed, experience, from, today).slice(0, SUGGESTIONS_SHOWN);
 
-    return { nearest, hardestGrade, origin };
-  }, [listed, byId, position, timesClimbed, hardestGrade, latestId, today]);
+  return { nearest, hardestGrade, origin };
 }

@@ -1,5 +1,4 @@
 import { type FilteredRoutes, filterRoutes } from '@cengia/core/search';
-import { useMemo } from 'react';
 
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useKnownPosition } from '@/src/hooks/map/usePosition';
@@ -13,10 +12,8 @@ export function useFoundRoutes(): FilteredRoutes {
   const matches = useRouteSearch(query, order, useKnownPosition());
   const timesClimbed = useTimesClimbed();
 
-  return useMemo(() => {
-    const asked = only && new Set(only.routeIds);
-    const routes = asked ? matches.filter(({ id }) => asked.has(id)) : matches;
+  const asked = only && new Set(only.routeIds);
+  const routes = asked ? matches.filter(({ id }) => asked.has(id)) : matches;
 
-    return filterRoutes(routes, filters, (routeId) => timesClimbed.has(routeId));
-  }, [matches, only, filters, timesClimbed]);
+  return filterRoutes(routes, filters, (routeId) => timesClimbed.has(routeId));
 }

@@ -1,6 +1,6 @@
 import type { Route } from '@cengia/core/routes';
 import { RouteIndex, type RouteOrder, sortRoutes, type Spot } from '@cengia/core/search';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
@@ -16,6 +16,10 @@ function indexOf(routes: Route[]): RouteIndex {
   return latestIndex;
 }
 
+function useSortedRoutes(order: RouteOrder, from: Spot | null): Route[] {
+  return sortRoutes(useCatalogue().listed, order, from);
+}
+
 /** The routes that match once typing pauses, with an exact name first. No text matches them all. */
 export function useRouteSearch(
   query: string,
@@ -23,6 +27,7 @@ export function useRouteSearch(
   from: Spot | null = null,
 ): Route[] {
   const { listed } = useCatalogue();
+  const sorted = useSortedRoutes(order, from);
   // Emptying the field needs no pause. It only lets the empty field be drawn before the routes.
   const [sought] = useDebounce(query, query === '' ? 0 : TYPING_PAUSE_MS);
 
@@ -36,17 +41,13 @@ export function useRouteSearch(
     return () => clearTimeout(timer);
   }, [typing, listed]);
 
-  const sorted = useMemo(() => sortRoutes(listed, order, from), [listed, order, from]);
+  if (sought === '') return sorted;
 
-  return useMemo(() => {
-    if (sought === '') return sorted;
+  const index = indexOf(listed);
+  const found = new Set(index.search(sought));
 
-    const index = indexOf(listed);
-    const found = new Set(index.search(sought));
-
-    return index.exactNamesFirst(
-      sorted.filter((route) => found.has(route)),
-      sought,
-    );
-  }, [listed, sorted, sought]);
+  return index.exactNamesFirst(
+    sorted.filter((route) => found.has(route)),
+    sought,
+  );
 }

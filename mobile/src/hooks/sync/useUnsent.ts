@@ -1,5 +1,5 @@
 import { oncePer } from '@cengia/core/memo';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { kindOf } from '@/src/lib/sync/kinds';
@@ -42,10 +42,8 @@ export function useUnsentState(record: RecordKey): UnsentState | undefined {
 export function useSignInNeeded(): boolean {
   const status = useAccount()?.sync.status;
 
-  const subscribe = useCallback(
-    (listener: () => void) => status?.subscribe(listener) ?? (() => undefined),
-    [status],
+  return useSyncExternalStore(
+    (listener) => status?.subscribe(listener) ?? (() => undefined),
+    () => status?.getState().signInNeeded ?? false,
   );
-
-  return useSyncExternalStore(subscribe, () => status?.getState().signInNeeded ?? false);
 }
