@@ -1,4 +1,5 @@
-import { appendFileSync, readFileSync } from 'node:fs';
+import { appendFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { z } from 'zod';
 
@@ -6,6 +7,9 @@ import { journalAfter, listBackups, listJournals } from './backupFolders';
 
 // The withdrawals since each backup, as lines of JSON in a file beside it. There they outlive the
 // database, and expire with the backups that need them.
+
+/** In a backup: how far the sequence had come. Tidying its database uses up further numbers. */
+const LAST_SEQ_FILE = 'last-seq';
 
 const entrySchema = z.object({
   seq: z.int(),
@@ -48,4 +52,15 @@ export function readJournal(folders: string[], after: number): JournalEntry[] {
   }
 
   return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+}
+
+export function noteLastSeq(backup: string, seq: number): void {
+  writeFileSync(join(backup, LAST_SEQ_FILE), String(seq), { flush: true });
+}
+
+/** Nothing for one whose database was not tidied. */
+export function lastSeqOf(backup: string): number | undefined {
+  const file = join(backup, LAST_SEQ_FILE);
+
+  return existsSync(file) ? Number(readFileSync(file, 'utf8')) : undefined;
 }

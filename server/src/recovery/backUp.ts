@@ -22,6 +22,8 @@ import { features } from '../features';
 import { purgeDeleted } from '../features/account/purge';
 import { photoRecords } from '../features/photos/records';
 import { sweepMedia } from '../features/photos/removal';
+import { noteLastSeq } from '../journal';
+import { latestRun } from '../records/sequence';
 import { copyMedia, lacksFiles, storedPhotos } from './media';
 
 interface BackupReport {
@@ -47,6 +49,8 @@ async function fillBackup(live: Context, folder: string): Promise<number> {
 
     // The copy of an earlier release's database stays as it is, for that release to restore.
     if (releaseOf(copy.db) === 'this') {
+      noteLastSeq(folder, latestRun(copy).last);
+
       for (const photo of deletedMeanwhile) {
         inTransaction(copy.db, () => photoRecords.remove(copy, photo));
       }

@@ -27,9 +27,11 @@ import type { TestMember, TestServer } from '../../../test/support/testServer';
 import { finishedBackups } from '../backupFolders';
 import { openContext } from '../context';
 import { DATABASE_FILE } from '../db/open';
+import { closeAllSessions } from '../features/auth/sessions';
 import { replacedFolder } from '../features/backups/folderLock';
 import { photoRecords } from '../features/photos/records';
 import { sweepMedia } from '../features/photos/removal';
+import { sessions } from '../tables/auth';
 import { backUp } from './backUp';
 import { restore } from './restore';
 
@@ -57,15 +59,19 @@ async function galleryOn({ guest }: TestServer): Promise<string[]> {
 }
 
 describe('a backup', () => {
-  it('leaves out a photo that is deleted between the copies of database and media', async () => {
+  it('leaves out what is taken away between the copies of database and media', async () => {
     const [kept, deleted] = [await sharePhoto(ada), await sharePhoto(ada)];
     await photosProcessed(server);
 
     const backup = backUp(server.ctx);
+    closeAllSessions(server.ctx, ada.id);
     photoRecords.remove(server.ctx, deleted);
     await sweepMedia(server.ctx);
 
-    expect(await galleryOn(await restartFrom((await backup).folder))).toEqual([kept.id]);
+    const restored = await restartFrom((await backup).folder);
+
+    expect(await galleryOn(restored)).toEqual([kept.id]);
+    expect(restored.ctx.db.select().from(sessions).all()).toEqual([]);
   });
 
   it('takes no more space for a photo that an earlier one holds', async () => {

@@ -10,7 +10,7 @@ import { flushFolder } from '../disk';
 import { readDeletions } from '../features/backups/deletions';
 import { claimDataFolder, replacedFolder, stagingFolder } from '../features/backups/folderLock';
 import { nextUpdatedAt } from '../features/routes/queries';
-import { readJournal } from '../journal';
+import { lastSeqOf, readJournal } from '../journal';
 import { latestRun } from '../records/sequence';
 import { users } from '../tables/members';
 import { routes } from '../tables/routes';
@@ -87,8 +87,9 @@ async function stage(dataDir: string, backup: string): Promise<Staged> {
   try {
     checkDatabase(ctx);
 
+    const lastSeq = lastSeqOf(backup) ?? latestRun(ctx).last;
     const report = await catchUp(ctx, {
-      withdrawals: readJournal([backupsFolder(dataDir), dirname(backup)], latestRun(ctx).last),
+      withdrawals: readJournal([backupsFolder(dataDir), dirname(backup)], lastSeq),
       isDeleted: (id) => deletedIds.has(id) || isNotedAsDeleted(id),
     });
 

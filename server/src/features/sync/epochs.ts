@@ -3,7 +3,7 @@ import { eq, max, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
-import { ifWritable } from '../../db/transaction';
+import { inTransaction } from '../../db/transaction';
 import { latestRun, startRun } from '../../records/sequence';
 import { routes } from '../../tables/routes';
 import { epochs } from '../../tables/sync';
@@ -45,5 +45,5 @@ export function checkCursor(ctx: Context, cursor: number): void {
   const isLost = cursor > epoch && cursor > latestRun(ctx, cursor).last;
 
   // Once for each start, so that made-up cursors cannot keep every phone pulling afresh.
-  if (isLost && epoch < latestRun(ctx).first) ifWritable(ctx.db, () => startEpoch(ctx));
+  if (isLost && epoch < latestRun(ctx).first) inTransaction(ctx.db, () => startEpoch(ctx));
 }
