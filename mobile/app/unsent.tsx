@@ -5,7 +5,7 @@ import { UnsentScreen } from '@/src/components/outbox/UnsentScreen';
 
 export default function UnsentRoute(): ReactNode {
   return (
-    <MembersOnly>
+    <MembersOnly needsNoRecords>
       <UnsentScreen />
     </MembersOnly>
   );

@@ -30,3 +30,11 @@ it.each([
 
   expect(toSpreadsheet(rows, locale)).toBe(csv);
 });
+
+it.each([
+  ['en-GB', 'x;=1+1'],
+  ['de-DE', 'x,=1+1'],
+  ['it-IT', 'x\t=1+1'],
+])('in %s, quotes %j against a spreadsheet that splits cells elsewhere', (locale, note) => {
+  expect(toSpreadsheet([[note]], locale)).toBe(`\uFEFF"${note}"`);
+});

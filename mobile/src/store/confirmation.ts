@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { personalStore } from './personal';
 
 interface Question {
   title: string;
@@ -12,7 +12,7 @@ interface OpenQuestion extends Question {
   answer: (confirmed: boolean) => void;
 }
 
-export const useOpenQuestion = create<OpenQuestion | null>(() => null);
+export const useOpenQuestion = personalStore<OpenQuestion | null>(null);
 
 /** Shows a dialog, and gives true if the person confirms. */
 export function askToConfirm(question: Question): Promise<boolean> {

@@ -1,7 +1,8 @@
 import { countFilters, NO_FILTERS, type RouteFilters, type RouteOrder } from '@cengia/core/search';
-import { create } from 'zustand';
 
 import type { MapTrouble } from '@/src/lib/services/map';
+
+import { personalStore } from './personal';
 
 /** Some routes under a name, such as those of a list. */
 export interface RouteChoice {
@@ -23,13 +24,13 @@ interface Finder {
 const EVERY_ROUTE = { query: '', filters: NO_FILTERS, only: null };
 
 /** What the Map tab is looking for, and how it shows what it finds. */
-export const useFinder = create<Finder>(() => ({
+export const useFinder = personalStore<Finder>({
   ...EVERY_ROUTE,
   view: 'map',
   order: 'name',
   mapTrouble: null,
   locationHintClosed: false,
-}));
+});
 
 /** The first letter opens the list, since the keyboard covers much of the map. */
 export function changeQuery(query: string): void {

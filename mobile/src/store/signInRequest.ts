@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { personalStore } from './personal';
 
 interface SignInRequest {
   /** A heading that says what signing in is for. */
@@ -10,10 +10,10 @@ interface SignInRequest {
 }
 
 /** The request stays after it closes, so that its words do while the sheet slides away. */
-export const useSignInRequest = create<SignInRequest & { open: boolean }>(() => ({
+export const useSignInRequest = personalStore<SignInRequest & { open: boolean }>({
   open: false,
   reason: '',
-}));
+});
 
 export function askToSignIn(request: SignInRequest): void {
   useSignInRequest.setState({ ...request, open: true }, true);

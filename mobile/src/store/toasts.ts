@@ -1,11 +1,11 @@
-import { create } from 'zustand';
+import { personalStore } from './personal';
 
 export interface Toast {
   message: string;
   kind: 'done' | 'error';
 }
 
-export const useCurrentToast = create<Toast | null>(() => null);
+export const useCurrentToast = personalStore<Toast | null>(null);
 
 /** Tells the result of an action. It takes the place of a toast that is still showing. */
 export function showToast(message: string, kind: Toast['kind'] = 'done'): void {

@@ -9,7 +9,7 @@ export default function ConditionReportPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   return (
-    <MembersOnly>
+    <MembersOnly needsNoRecords>
       <WithRoute id={id} screen={ConditionReportScreen} />
     </MembersOnly>
   );

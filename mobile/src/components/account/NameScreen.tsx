@@ -48,5 +48,5 @@ function NameForm({ current }: { current: string }): ReactNode {
 export function NameScreen(): ReactNode {
   const me = useMe();
 
-  return <MembersOnly>{me && <NameForm current={me.displayName} />}</MembersOnly>;
+  return <MembersOnly needsNoRecords>{me && <NameForm current={me.displayName} />}</MembersOnly>;
 }

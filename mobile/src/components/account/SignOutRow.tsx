@@ -5,27 +5,32 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/src/components/ui/Row';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
-import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { describeError } from '@/src/lib/i18n/lookUp';
+import { unsentWrites } from '@/src/lib/sync/queue';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
-  const count = useUnsent()?.length ?? 0;
 
-  async function signOut(): Promise<void> {
+  async function askFirst(): Promise<boolean> {
+    // Read at the tap: just after launch, the screens' copy of the queue is still loading.
+    const count = (await session.account?.store.read(unsentWrites))?.length ?? 0;
     const losesWork = count > 0;
-    const confirmed = await askToConfirm({
+
+    return await askToConfirm({
       title: t('account.signOut.question'),
       message: losesWork ? t('account.signOut.unsent', { count }) : t('account.signOut.safe'),
       confirmLabel: t(losesWork ? 'account.signOut.anyway' : 'account.signOut.action'),
       destructive: losesWork,
     });
-    if (!confirmed) return;
+  }
 
+  async function signOut(): Promise<void> {
     try {
+      if (!(await askFirst())) return;
+
       await session.signOut();
       router.dismissTo('/');
       showToast(t('account.signOut.done'));

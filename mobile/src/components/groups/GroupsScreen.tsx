@@ -4,11 +4,11 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FillStatus } from '@/src/components/account/FillStatus';
 import { GuestInvitation } from '@/src/components/auth/GuestInvitation';
 import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
-import { Placeholders } from '@/src/components/ui/Placeholders';
 import { Screen } from '@/src/components/ui/Screen';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { useAccount } from '@/src/hooks/account/useAccount';
@@ -36,7 +36,7 @@ export function GroupsScreen(): ReactNode {
       actions={!hasNone && <IconButton icon={Plus} label={t('groups.new')} onPress={startGroup} />}
     >
       <UnsentBanner />
-      {!groups && <Placeholders count={2} height={96} />}
+      {!groups && <FillStatus />}
       {byName?.map((group) => (
         <GroupCard
           key={group.id}

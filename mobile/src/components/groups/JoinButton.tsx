@@ -1,4 +1,5 @@
 import type { Invite } from '@cengia/core/groups';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,10 @@ export function JoinButton({ inviteCode, invite }: Props): ReactNode {
 
   const action = (): Promise<void> => join(invite);
   const signInFirst = (): void => askToSignIn({ reason: t('invite.join.signInReason'), action });
+
+  // The server has let them in, and the pull that brings the group has not got through yet.
+  if (invite?.standing === 'member')
+    return <Note icon={CloudDownload} text={t('invite.join.joined')} />;
 
   return (
     <>

@@ -13,13 +13,13 @@ import { showToast } from '@/src/store/toasts';
 /** Never queued: the old link must be dead when the app says so. */
 export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
-  const { call, session } = useRuntime();
+  const { session } = useRuntime();
   const { attempt, error } = useAttempt({
-    mutationFn: () => call(groupApi.renewInvite, { params: { id } }),
-    async onSuccess() {
-      await session.account?.sync.aheadOfUploads();
-      showToast(t('invite.renewed'));
-    },
+    mutationFn: async () =>
+      session.account?.changeNow('group', id, (call) =>
+        call(groupApi.renewInvite, { params: { id } }),
+      ),
+    onSuccess: () => showToast(t('invite.renewed')),
   });
 
   async function renew(): Promise<void> {

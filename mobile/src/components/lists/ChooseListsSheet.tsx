@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FillStatus } from '@/src/components/account/FillStatus';
 import { Button } from '@/src/components/ui/Button';
 import { Note } from '@/src/components/ui/Note';
 import { Sheet } from '@/src/components/ui/Sheet';
@@ -26,7 +27,8 @@ export function ChooseListsSheet({ routeId, open, onClose }: Props): ReactNode {
   const itemsOf = useItemsOf();
   const { addItem, removeItem } = useListWrites();
   const ofGroups = useRecords('list')?.filter(({ groupId }) => groupId) ?? [];
-  const lists = [...(usePersonalLists() ?? []), ...ofGroups];
+  const personal = usePersonalLists();
+  const lists = [...(personal ?? []), ...ofGroups];
 
   function startList(): void {
     onClose();
@@ -47,7 +49,8 @@ export function ChooseListsSheet({ routeId, open, onClose }: Props): ReactNode {
         </View>
       }
     >
-      {lists.length === 0 && <Text tone="faint">{t('lists.noneMessage')}</Text>}
+      {!personal && <FillStatus />}
+      {personal && lists.length === 0 && <Text tone="faint">{t('lists.noneMessage')}</Text>}
 
       {lists.map(({ id, name, groupId }) => (
         <ItemCheckbox

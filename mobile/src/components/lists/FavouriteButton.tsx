@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, type IconButtonProps } from '@/src/components/ui/IconButton';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
-import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useRecordsSoFar } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { showToast } from '@/src/store/toasts';
 
@@ -17,7 +17,7 @@ export function FavouriteButton({ route, shape }: Props): ReactNode {
   const { t } = useTranslation();
   const asMember = useAsMember();
   const write = useWrite();
-  const isFavourite = useRecords('favourite')?.some(({ routeId }) => routeId === route.id);
+  const isFavourite = useRecordsSoFar('favourite')?.some(({ routeId }) => routeId === route.id);
 
   async function change(): Promise<void> {
     const kind = isFavourite ? 'removeFavourite' : 'addFavourite';

@@ -9,17 +9,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FillStatus } from '@/src/components/account/FillStatus';
 import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
 import { UnsentMark } from '@/src/components/outbox/UnsentMark';
 import { Button } from '@/src/components/ui/Button';
 import { CardList } from '@/src/components/ui/CardList';
 import { Note } from '@/src/components/ui/Note';
-import { Placeholders } from '@/src/components/ui/Placeholders';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { useFavourites, useItemsOf } from '@/src/hooks/lists/useLists';
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 
 import { ListCard } from './ListCard';
+import { StaleLinks } from './StaleLinks';
 
 /** Favourites, and then the member's own lists. */
 export function ListCards({ lists }: { lists: List[] | undefined }): ReactNode {
@@ -30,8 +31,8 @@ export function ListCards({ lists }: { lists: List[] | undefined }): ReactNode {
 
   if (!lists || !favourites) {
     return (
-      <View className="px-4">
-        <Placeholders height={80} />
+      <View className="grow px-4">
+        <FillStatus />
       </View>
     );
   }
@@ -55,6 +56,7 @@ export function ListCards({ lists }: { lists: List[] | undefined }): ReactNode {
       ListHeaderComponent={
         <View className="gap-2.5 pb-2.5">
           <UnsentBanner />
+          <StaleLinks />
           <ListCard
             name={t('lists.favourites.title')}
             href="/favourites"

@@ -14,6 +14,7 @@ import { KeeperActions } from './KeeperActions';
 import { ListHero } from './ListHero';
 import { ListMenu } from './ListMenu';
 import { ShareListButton } from './ShareListButton';
+import { StaleLinks } from './StaleLinks';
 import { useEditableItems } from './useEditableItems';
 import type { KeptList } from './WithList';
 
@@ -40,6 +41,7 @@ export function OwnListScreen({ list, items }: KeptList): ReactNode {
         renderItem={({ item }) => rowOf(item)}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
+            <StaleLinks listId={list.id} />
             <ListHero list={list} routeIds={routeIds}>
               <Note
                 icon={list.shared ? Link : Lock}

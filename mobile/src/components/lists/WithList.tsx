@@ -1,8 +1,8 @@
 import type { List, ListItem } from '@cengia/core/lists';
 import type { ReactNode } from 'react';
 
+import { FillStatus } from '@/src/components/account/FillStatus';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
-import { Placeholders } from '@/src/components/ui/Placeholders';
 import { Screen } from '@/src/components/ui/Screen';
 import { useItemsOf } from '@/src/hooks/lists/useLists';
 import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
@@ -40,7 +40,7 @@ export function WithList({
   if (!lists || !itemsLoaded) {
     return (
       <Screen>
-        <Placeholders />
+        <FillStatus />
       </Screen>
     );
   }

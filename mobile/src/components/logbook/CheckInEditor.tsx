@@ -16,6 +16,7 @@ import { Section } from '@/src/components/ui/Section';
 import { StarPicker } from '@/src/components/ui/StarPicker';
 import { Text } from '@/src/components/ui/Text';
 import { TextField } from '@/src/components/ui/TextField';
+import { useAskIfRepeat } from '@/src/hooks/logbook/useAskIfRepeat';
 import { useCheckInPhotos } from '@/src/hooks/logbook/useCheckInPhotos';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useToday } from '@/src/hooks/time/useToday';
@@ -42,6 +43,7 @@ export function CheckInEditor(props: Props): ReactNode {
   const { id, title, route, initial, imported, toWrite, onDelete } = props;
   const { t } = useTranslation();
   const write = useWrite();
+  const askIfRepeat = useAskIfRepeat(id, route.id);
   const today = useToday();
   const form = useSchemaForm(checkInFormSchema, initial);
   const { control } = form;
@@ -60,7 +62,7 @@ export function CheckInEditor(props: Props): ReactNode {
       return false;
     }
 
-    return await write(toWrite(values), ...photos.writes);
+    return (await askIfRepeat(values.date)) && write(toWrite(values), ...photos.writes);
   }
 
   return (

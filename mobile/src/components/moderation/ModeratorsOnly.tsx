@@ -14,7 +14,7 @@ export function ModeratorsOnly({ children }: { children: ReactNode }): ReactNode
   if (me?.role === 'moderator') return children;
 
   return (
-    <MembersOnly>
+    <MembersOnly needsNoRecords>
       <Screen>
         {me && (
           <Signpost

@@ -1,4 +1,3 @@
-import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +8,17 @@ import { Banner } from '@/src/components/ui/Banner';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Touch } from '@/src/components/ui/Touch';
 import { useAnnouncement } from '@/src/hooks/ui/useAnnouncement';
+import { useBannersInSight } from '@/src/store/unsentBanners';
 import { BELOW_HEADER, shadows } from '@/src/theme/tokens';
 
 import { useQueueNews } from './useQueueNews';
-
-const SCREENS_THAT_TELL = ['/profile', '/unsent'];
 
 /** Tells of a failed write or a lapsed sign-in over any screen, until the member has seen it. */
 export function UnsentAlert(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const news = useQueueNews();
-  const toldByScreen = SCREENS_THAT_TELL.includes(usePathname());
+  const toldByScreen = useBannersInSight() > 0;
   const [seen, setSeen] = useState(0);
 
   const troubles = news?.troubles ?? 0;

@@ -1,4 +1,5 @@
 import { idParams } from '@cengia/core/fields';
+import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -14,9 +15,11 @@ import { Note } from '@/src/components/ui/Note';
 import { Text } from '@/src/components/ui/Text';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useQueueActions } from '@/src/hooks/sync/useQueueActions';
+import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useAge } from '@/src/hooks/time/useAge';
 import { describeRefusal, writeName } from '@/src/lib/i18n/lookUp';
 import { MAX_ATTEMPTS } from '@/src/lib/sync/backoff';
+import { kindOf } from '@/src/lib/sync/kinds';
 import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
 
 interface Props {
@@ -44,6 +47,22 @@ function Thumbnail({ write }: Pick<Props, 'write'>): ReactNode {
     <View className="h-14 w-14">
       <PhotoFrame photo={idParams.parse(write.payload)} />
     </View>
+  );
+}
+
+/** A refused check-in goes through once its date is put right. */
+function EditButton({ write }: Pick<Props, 'write'>): ReactNode {
+  const { t } = useTranslation();
+  const target = kindOf(write).target(write.payload);
+  const id = useRecords('checkIn')?.find((checkIn) => target === `checkIn:${checkIn.id}`)?.id;
+  if (!id) return null;
+
+  return (
+    <Button
+      className="grow"
+      label={t('logbook.edit')}
+      onPress={() => router.push(`/check-in/${id}`)}
+    />
   );
 }
 
@@ -93,6 +112,7 @@ export function UnsentCard({ write, held }: Props): ReactNode {
             label={t('common.discard')}
             onPress={() => void discard(write)}
           />
+          <EditButton write={write} />
           <Button className="grow" label={t('common.retry')} onPress={() => retry([write])} />
         </View>
       )}

@@ -1,8 +1,10 @@
+import { useFocusEffect } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FillStatus } from '@/src/components/account/FillStatus';
 import { SignInButton } from '@/src/components/auth/SignInButton';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
@@ -12,8 +14,11 @@ import { Screen } from '@/src/components/ui/Screen';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useQueueActions } from '@/src/hooks/sync/useQueueActions';
-import { useSignInNeeded, useUnsent } from '@/src/hooks/sync/useUnsent';
+import { useFilled } from '@/src/hooks/sync/useRecords';
+import { useSyncStatus } from '@/src/hooks/sync/useSyncStatus';
+import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { heldByFailures } from '@/src/lib/sync/order';
+import { countBannerInSight } from '@/src/store/unsentBanners';
 import { goBack } from '@/src/utils/goBack';
 
 import { UnsentCard } from './UnsentCard';
@@ -23,7 +28,8 @@ import { useQueueNews } from './useQueueNews';
 export function UnsentScreen(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const signInNeeded = useSignInNeeded();
+  const signInNeeded = useSyncStatus('signInNeeded');
+  const isFilled = useFilled();
   const queue = useUnsent();
   const news = useQueueNews();
   const actions = useQueueActions();
@@ -31,6 +37,8 @@ export function UnsentScreen(): ReactNode {
   const held = heldByFailures(queue ?? []);
   const failed = queue?.filter(({ state }) => state === 'failed') ?? [];
   const waiting = queue?.filter(({ state }) => state !== 'failed') ?? [];
+
+  useFocusEffect(countBannerInSight);
 
   function mainAction(): ReactNode {
     if (signInNeeded) return <SignInButton />;
@@ -50,9 +58,13 @@ export function UnsentScreen(): ReactNode {
     return (
       <Screen title={t('outbox.title')} footer={mainAction()}>
         {news && <Banner {...news.banner} />}
-        <Signpost icon={CloudCheck} title={t('outbox.empty')} message={t('outbox.emptyMessage')}>
-          <Button label={t('common.done')} onPress={goBack} />
-        </Signpost>
+        {isFilled ? (
+          <Signpost icon={CloudCheck} title={t('outbox.empty')} message={t('outbox.emptyMessage')}>
+            <Button label={t('common.done')} onPress={goBack} />
+          </Signpost>
+        ) : (
+          <FillStatus />
+        )}
       </Screen>
     );
   }

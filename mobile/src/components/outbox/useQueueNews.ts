@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Banner } from '@/src/components/ui/Banner';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
-import { useSignInNeeded, useUnsent } from '@/src/hooks/sync/useUnsent';
+import { useSyncStatus } from '@/src/hooks/sync/useSyncStatus';
+import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { askToSignIn } from '@/src/store/signInRequest';
 
 interface QueueNews {
@@ -24,7 +25,7 @@ interface QueueNews {
 export function useQueueNews(): QueueNews | null {
   const { t } = useTranslation();
   const online = useOnline();
-  const signInNeeded = useSignInNeeded();
+  const signInNeeded = useSyncStatus('signInNeeded');
   const queue = useUnsent() ?? [];
 
   const failures = queue.filter(({ state }) => state === 'failed');

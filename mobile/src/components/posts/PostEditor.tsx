@@ -1,5 +1,6 @@
 import type { Route } from '@cengia/core/routes';
 import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,8 @@ interface Props<Values extends FieldValues> {
   toWrite: (values: Values) => Write;
   /** The write that would delete it. A new post has none. */
   removal?: Write;
+  /** An edit does not bring a hidden post back. */
+  hidden: boolean;
   /** The form's fields. */
   children: ReactNode;
 }
@@ -57,7 +60,11 @@ export function PostEditor<Values extends FieldValues>(props: Props<Values>): Re
     >
       <RouteRow route={props.route} />
       {props.children}
-      <Note icon={Eye} text={t(`${area}.public`)} />
+      {props.hidden ? (
+        <Note icon={EyeOff} tone="alarm" text={t('reports.staysHidden')} />
+      ) : (
+        <Note icon={Eye} text={t(`${area}.public`)} />
+      )}
     </FormScreen>
   );
 }

@@ -14,7 +14,7 @@ import { Sheet } from '@/src/components/ui/Sheet';
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
 import { useBlocks } from '@/src/hooks/community/useBlocks';
-import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useRecordsSoFar } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { showToast } from '@/src/store/toasts';
 
@@ -32,7 +32,7 @@ export function ReportButton({ target, author, ...look }: Props): ReactNode {
   const write = useWrite();
   const { isBlocked, block } = useBlocks();
   const [open, setOpen] = useState(false);
-  const reported = useRecords('report')?.some(({ targetId }) => targetId === target.id);
+  const reported = useRecordsSoFar('report')?.some(({ targetId }) => targetId === target.id);
   const name = author.displayName;
 
   if (useAccount()?.id === author.id) return null;

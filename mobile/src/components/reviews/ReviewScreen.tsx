@@ -52,6 +52,7 @@ function Editor({ route, found, rated }: Props): ReactNode {
       area="reviews"
       route={route}
       form={form}
+      hidden={found?.status === 'hidden'}
       toWrite={toWrite}
       removal={review && { kind: 'removeReview', payload: { routeId } }}
     >

@@ -18,7 +18,7 @@ import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
-import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useFilled, useRecords } from '@/src/hooks/sync/useRecords';
 import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
@@ -28,10 +28,13 @@ import { showToast } from '@/src/store/toasts';
 
 function UnsentRow(): ReactNode {
   const { t } = useTranslation();
-  const unsent = useUnsent() ?? [];
+  const isFilled = useFilled();
+  const unsent = useUnsent();
+  if (!unsent) return null;
+
+  const idle = t(isFilled ? 'settings.allSent' : 'account.unfilled.title');
   const failed = unsent.filter(({ state }) => state === 'failed').length;
-  const waiting =
-    unsent.length > 0 ? t('settings.waiting', { count: unsent.length }) : t('settings.allSent');
+  const waiting = unsent.length > 0 ? t('settings.waiting', { count: unsent.length }) : idle;
 
   return (
     <Row
@@ -77,15 +80,15 @@ export function OfflineData(): ReactNode {
   const [syncedAt] = usePreference(catalogueSyncedAt);
 
   const routes = useCatalogue().listed;
-  const checkIns = useRecords('checkIn') ?? [];
-  const lists = useRecords('list') ?? [];
+  const checkIns = useRecords('checkIn');
+  const lists = useRecords('list');
 
   return (
     <RowGroup title={t('settings.offline')}>
       <View className="pt-1">
         <Figures>
           <Figure label={t('settings.routes')} value={format.number(routes.length)} />
-          {account && (
+          {account && checkIns && lists && (
             <>
               <Figure label={t('settings.checkIns')} value={format.number(checkIns.length)} />
               <Figure label={t('common.tabs.lists')} value={format.number(lists.length)} />

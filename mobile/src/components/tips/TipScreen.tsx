@@ -30,6 +30,7 @@ function Editor({ route, found }: { route: Route; found?: Tip }): ReactNode {
       area="tips"
       route={route}
       form={form}
+      hidden={found?.status === 'hidden'}
       toWrite={toWrite}
       removal={tip && { kind: 'removeTip', payload: { id } }}
     >

@@ -1,4 +1,3 @@
-import type { Route } from '@cengia/core/routes';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import { SearchField } from '@/src/components/search/SearchField';
 import { Button } from '@/src/components/ui/Button';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { Text } from '@/src/components/ui/Text';
-import { useFinishImport } from '@/src/hooks/account/useWelcome';
+import { useFinishImport, useTicks } from '@/src/hooks/account/useWelcome';
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useRouteSearch } from '@/src/hooks/search/useRouteSearch';
 
@@ -24,13 +23,9 @@ export function ImportStep(): ReactNode {
   const timesClimbed = useTimesClimbed();
   const finish = useFinishImport();
   const [query, setQuery] = useState('');
-  const [ticked, setTicked] = useState<string[]>([]);
+  const [ticked, toggle] = useTicks();
   const routes = useRouteSearch(query);
   const count = ticked.length;
-
-  function toggle({ id }: Route): void {
-    setTicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
-  }
 
   return (
     <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
@@ -50,7 +45,7 @@ export function ImportStep(): ReactNode {
               route={route}
               ticked={ticked.includes(route.id)}
               timesClimbed={timesClimbed.get(route.id)}
-              onToggle={() => toggle(route)}
+              onToggle={() => toggle(route.id)}
             />
           )}
           header={

@@ -2,7 +2,7 @@ import type { Author } from '@cengia/core/members';
 import { useTranslation } from 'react-i18next';
 
 import { useAsMember } from '@/src/hooks/account/useAsMember';
-import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useRecordsSoFar } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
@@ -17,7 +17,7 @@ interface Blocks {
 
 export function useBlocks(): Blocks {
   const { t } = useTranslation();
-  const blocks = useRecords('block') ?? [];
+  const blocks = useRecordsSoFar('block') ?? [];
   const asMember = useAsMember();
   const write = useWrite();
 

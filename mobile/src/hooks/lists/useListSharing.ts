@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/src/hooks/remote/useAttempt';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { ExplainedError } from '@/src/lib/i18n/lookUp';
-import { kindOf } from '@/src/lib/sync/kinds';
+import { changesList } from '@/src/lib/lists/staleLinks';
 import { unsentWrites } from '@/src/lib/sync/queue';
 
 interface Sharing {
@@ -16,14 +16,14 @@ interface Sharing {
 /** Never queued: a link must work when it is handed out, and be dead when the app says so. */
 export function useListSharing(id: string): Sharing {
   const { t } = useTranslation();
-  const { call, session } = useRuntime();
+  const { session } = useRuntime();
 
   /** Others must get what the member sees, and not a note that was deleted with no signal. */
   async function bringServerUpToDate(): Promise<void> {
     await session.account?.sync.aheadOfUploads();
     const unsent = (await session.account?.store.read(unsentWrites)) ?? [];
 
-    const behind = unsent.some((write) => kindOf(write).target(write.payload).includes(id));
+    const behind = unsent.some((write) => changesList(write, id));
     if (behind) throw new ExplainedError(t('lists.sharing.notSent'));
   }
 
@@ -31,9 +31,10 @@ export function useListSharing(id: string): Sharing {
     async mutationFn(shared: boolean) {
       if (shared) await bringServerUpToDate();
 
-      return await call(listApi.edit, { params: { id }, body: { shared } });
+      await session.account?.changeNow('list', id, (call) =>
+        call(listApi.edit, { params: { id }, body: { shared } }),
+      );
     },
-    onSuccess: () => session.account?.sync.aheadOfUploads(),
   });
 
   return { setShared: attempt, error };

@@ -42,10 +42,9 @@ export function useCatalogueChange(): Attempts<Action> {
   const { call, catalogue, refresh } = useRuntime();
 
   return useAttempt({
-    mutationFn: ({ request }: Action) => request(call),
-    async onSuccess(_reply, { done }) {
-      // Storing only the reply would move the sync's cursor past other routes' changes.
-      await catalogue.sync(call).catch(refresh);
+    mutationFn: ({ request }: Action) => request(catalogue.keepingReplies(call)),
+    onSuccess(_reply, { done }) {
+      refresh();
       showToast(done);
     },
   });

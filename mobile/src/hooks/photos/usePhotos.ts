@@ -73,14 +73,14 @@ export function useGallery(routeId: string): Album {
   const memberId = useAccount()?.id;
   const { isBlocked } = useBlocks();
   const query = useRemotePages(photoApi.gallery, { params: { id: routeId }, query: {} });
-  const own = useOwnPhotos({ routeId }) ?? [];
+  const own = useOwnPhotos({ routeId });
 
   const stays = ({ id, userId }: Photo): boolean =>
-    userId === memberId ? own.some((photo) => photo.id === id) : !isBlocked(userId);
+    own && userId === memberId ? own.some((photo) => photo.id === id) : !isBlocked(userId);
 
   // By id, since a photo that loses a like between two pages comes on both.
   const listed = new Map(query.data?.items.map((photo) => [photo.id, photo]));
-  const unlisted = own.filter(({ id }) => !listed.has(id));
+  const unlisted = own?.filter(({ id }) => !listed.has(id)) ?? [];
 
   const photos = [
     ...unlisted.filter(({ status }) => status === 'pending' || status === 'failed'),

@@ -13,12 +13,12 @@ export type Signed<Each extends Post> = Each & { author: Author };
  */
 export function useRoutePosts<Each extends Post>(
   routeId: string,
-  own: Each[] = [],
+  own: Each[] | undefined,
   published: Signed<Each>[] = [],
 ): Signed<Each>[] {
   const me = useMe();
   const { isBlocked } = useBlocks();
-  if (!me) return published;
+  if (!me || !own) return published;
 
   const mine = own
     .filter((post) => post.routeId === routeId)

@@ -11,11 +11,11 @@ import { useMe, useRecords } from '@/src/hooks/sync/useRecords';
 import { useToday } from '@/src/hooks/time/useToday';
 
 /** The member's own come from the phone, so that they show with no signal and before they are sent. */
-function useOwnSightings(routeId: string): Sighting[] {
+function useOwnSightings(routeId: string): Sighting[] | undefined {
   const author = useMe();
-  const checkIns = useRecords('checkIn') ?? [];
-  const reports = useRecords('conditionReport') ?? [];
-  if (!author) return [];
+  const checkIns = useRecords('checkIn');
+  const reports = useRecords('conditionReport');
+  if (!author || !checkIns || !reports) return undefined;
 
   const from = (source: Sighting['source'], records: ConditionReport[]): Sighting[] =>
     records
@@ -34,8 +34,9 @@ export function useSightings(routeId: string, published: Sighting[] = []): Sight
   const since = firstRecentDay(useToday());
 
   const others = published.filter(({ author }) => author.id !== me?.id);
+  const all = own ? [...own, ...others] : published;
 
-  return [...own, ...others].filter(({ date }) => date >= since).sort(newestFirst);
+  return all.filter(({ date }) => date >= since).sort(newestFirst);
 }
 
 /** Whoever reported them: a block must not hide a damaged cable. */

@@ -1,7 +1,5 @@
 import { oncePer } from '@cengia/core/memo';
-import { useSyncExternalStore } from 'react';
 
-import { useAccount } from '@/src/hooks/account/useAccount';
 import { kindOf } from '@/src/lib/sync/kinds';
 import type { RecordKey } from '@/src/lib/sync/kinds/kind';
 import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
@@ -28,7 +26,7 @@ const statesOf = oncePer((queue: PendingWrite[]) => {
 
 /** The member's writes that the server does not have yet, oldest first. */
 export function useUnsent(): PendingWrite[] | undefined {
-  return useOwnRows(QUEUE, unsentWrites);
+  return useOwnRows([QUEUE], unsentWrites);
 }
 
 /** Undefined once the server has every change to the record. */
@@ -36,14 +34,4 @@ export function useUnsentState(record: RecordKey): UnsentState | undefined {
   const queue = useUnsent();
 
   return queue && statesOf(queue).get(record);
-}
-
-/** Whether the server has stopped accepting this phone's sign-in. */
-export function useSignInNeeded(): boolean {
-  const status = useAccount()?.sync.status;
-
-  return useSyncExternalStore(
-    (listener) => status?.subscribe(listener) ?? (() => undefined),
-    () => status?.getState().signInNeeded ?? false,
-  );
 }

@@ -52,6 +52,24 @@ it('takes a route that a restored server has lost off the map, and keeps its nam
   }
 });
 
+it("keeps a moderator's new route from its reply, and still fetches the changes before it", async () => {
+  const { guest, member } = await serverForTest();
+  const { call } = member('Mo', 'moderator');
+  await (await launch()).sync(guest);
+  await call(routeApi.edit, { params: BUNDLED, body: { name: 'Renamed' } });
+
+  const facts = { name: 'Demo ferrata', country: 'IT', region: 'Veneto', lat: 46, lng: 12 };
+  const { id } = await (await launch()).keepingReplies(call)(routeApi.create, {
+    body: { ...facts, id: randomUUID(), difficulty: 2 },
+  });
+
+  const catalogue = await launch();
+  expect(catalogue.routes.getState().byId.get(id)).toMatchObject(facts);
+
+  await catalogue.sync(guest);
+  expect(catalogue.routes.getState().byId.get(BUNDLED.id)?.name).toBe('Renamed');
+});
+
 it('passes over the values that only a later release knows', async () => {
   const later = {
     ...BUNDLED,

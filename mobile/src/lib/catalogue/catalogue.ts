@@ -1,5 +1,5 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
-import { type Route, routeApi } from '@cengia/core/routes';
+import { type Route, routeApi, routeSchema } from '@cengia/core/routes';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
@@ -8,7 +8,7 @@ import type { CallApi } from '@/src/lib/api/client';
 import type { Database } from '@/src/lib/db/database';
 import type { Preference, Preferences } from '@/src/lib/db/preferences';
 
-import { latestUpdate, readRoutes, saveRoutes } from './storedRoutes';
+import { latestUpdate, readRoutes, saveAhead, saveRoutes } from './storedRoutes';
 
 export const catalogueSyncedAt: Preference<string | null> = {
   key: 'catalogueSyncedAt',
@@ -57,6 +57,25 @@ export class Catalogue {
       await this.fetchChanges(call, await this.database.use(latestUpdate));
       await this.preferences.set(catalogueSyncedAt, new Date().toISOString());
     });
+  }
+
+  /** A client that keeps each route with which the server answers, ahead of the next sync. */
+  keepingReplies(call: CallApi): CallApi {
+    return async (...request) => {
+      const reply = await call(...request);
+      const route = routeSchema.safeParse(reply).data;
+      if (route) await this.syncing.runExclusive(() => this.keepIfNewer(route));
+
+      return reply;
+    };
+  }
+
+  private async keepIfNewer(route: Route): Promise<void> {
+    const known = this.routes.getState().byId.get(route.id);
+    if (known && known.updatedAt > route.updatedAt) return;
+
+    await this.database.use((sql) => saveAhead(sql, route));
+    this.routes.setState(({ byId }) => routeSet([...byId.values(), route]));
   }
 
   private async fetchChanges(call: CallApi, since?: string): Promise<void> {

@@ -30,7 +30,15 @@ export async function readRoutes(sql: Sql): Promise<Route[]> {
 export async function latestUpdate(sql: Sql): Promise<string | undefined> {
   const [latest] = await sql.select({ at: max(routes.updatedAt) }).from(routes);
 
-  return latest?.at ?? undefined;
+  return latest?.at || undefined;
+}
+
+/** For a route that came outside a sync. It has no time, which would pass over others' changes. */
+export async function saveAhead(sql: Sql, route: Route): Promise<void> {
+  await sql
+    .insert(routes)
+    .values({ id: route.id, updatedAt: '', route })
+    .onConflictDoUpdate({ target: routes.id, set: { route } });
 }
 
 export async function saveRoutes(sql: Sql, changed: Route[]): Promise<void> {

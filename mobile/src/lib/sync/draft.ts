@@ -1,5 +1,5 @@
 import { type OwnRecord, parseRecord, type RecordType } from '@cengia/core/sync';
-import { and, eq, type SQL, sql as raw } from 'drizzle-orm';
+import { and, type Column, eq, type SQL, sql as raw } from 'drizzle-orm';
 
 import type { Sql } from '@/src/lib/db/database';
 
@@ -14,6 +14,11 @@ export class Draft {
 
   all<Type extends RecordType>(type: Type): Promise<OwnRecord<Type>[]> {
     return this.select(type);
+  }
+
+  /** As the server last sent them, without the pending writes. */
+  confirmed<Type extends RecordType>(type: Type): Promise<OwnRecord<Type>[]> {
+    return this.select(type, undefined, records.confirmed);
   }
 
   where<Type extends RecordType>(
@@ -61,10 +66,11 @@ export class Draft {
   private async select<Type extends RecordType>(
     type: Type,
     filter?: SQL,
+    copy: Column = records.shown,
   ): Promise<OwnRecord<Type>[]> {
     // As one string, which crosses from SQLite far faster than thousands of rows.
     const [result] = await this.sql
-      .select({ list: raw<string | null>`group_concat(${records.shown})` })
+      .select({ list: raw<string | null>`group_concat(${copy})` })
       .from(records)
       .where(and(eq(records.type, type), filter));
 

@@ -9,6 +9,11 @@ export const account = defineText({
       label: 'Display name',
       hint: 'Everyone can see it on your profile, in rankings and beside what you post.',
     },
+    unfilled: {
+      title: 'Your data is not on this phone yet',
+      offline: 'It is safe in your account, and will load as soon as you have a signal.',
+      failed: 'It is safe in your account, but could not be loaded just now.',
+    },
     signOut: {
       action: 'Sign out',
       question: 'Sign out?',
@@ -75,6 +80,11 @@ export const account = defineText({
       label: 'Nome pubblico',
       hint: 'Tutti lo vedono sul tuo profilo, nelle classifiche e accanto a ciò che pubblichi.',
     },
+    unfilled: {
+      title: 'I tuoi dati non sono ancora su questo telefono',
+      offline: 'Sono al sicuro nel tuo account e arriveranno appena c’è segnale.',
+      failed: 'Sono al sicuro nel tuo account, ma ora non è stato possibile caricarli.',
+    },
     signOut: {
       action: 'Esci',
       question: 'Vuoi uscire?',
@@ -140,6 +150,11 @@ export const account = defineText({
       title: 'Namen ändern',
       label: 'Anzeigename',
       hint: 'Alle sehen ihn in deinem Profil, in Ranglisten und neben deinen Beiträgen.',
+    },
+    unfilled: {
+      title: 'Deine Daten sind noch nicht auf diesem Handy',
+      offline: 'Sie sind sicher in deinem Konto und werden geladen, sobald du Empfang hast.',
+      failed: 'Sie sind sicher in deinem Konto, ließen sich aber gerade nicht laden.',
     },
     signOut: {
       action: 'Abmelden',

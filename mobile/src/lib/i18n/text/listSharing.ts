@@ -13,6 +13,9 @@ export const listSharing = defineText({
     stopped: 'The list is private again',
     needsSignal: 'Changing who can see a list needs a connection.',
     notSent: 'Not all of this list has reached the server yet. Look at your unsent changes.',
+    stale: 'The link still shows “{{name}}” as it was',
+    staleMessage:
+      'What you have deleted or changed stays visible there until this phone can send it.',
     privateMessage: 'Ask its owner to share it with you.',
     isYours: 'Sign in if it is yours',
     sharedBy: 'Shared this list',
@@ -31,6 +34,9 @@ export const listSharing = defineText({
     stopped: 'La lista è di nuovo privata',
     needsSignal: 'Per cambiare chi vede una lista serve una connessione.',
     notSent: 'La lista non è ancora arrivata tutta al server. Controlla le modifiche non inviate.',
+    stale: 'Il link mostra ancora «{{name}}» com’era',
+    staleMessage:
+      'Ciò che hai eliminato o cambiato resta visibile finché il telefono non riesce a inviarlo.',
     privateMessage: 'Chiedi a chi l’ha creata di condividerla con te.',
     isYours: 'Accedi se è tua',
     sharedBy: 'Ha condiviso questa lista',
@@ -50,6 +56,9 @@ export const listSharing = defineText({
     needsSignal: 'Wer eine Liste sieht, lässt sich nur mit Verbindung ändern.',
     notSent:
       'Die Liste ist noch nicht vollständig auf dem Server. Sieh dir die nicht gesendeten Änderungen an.',
+    stale: 'Der Link zeigt „{{name}}“ noch wie zuvor',
+    staleMessage:
+      'Was du gelöscht oder geändert hast, bleibt dort sichtbar, bis das Handy es senden kann.',
     privateMessage: 'Bitte die Person, der sie gehört, sie mit dir zu teilen.',
     isYours: 'Anmelden, falls es deine ist',
     sharedBy: 'Hat diese Liste geteilt',

@@ -4,6 +4,7 @@ export const outbox = defineText({
   en: {
     title: 'Unsent changes',
     sentLater: 'No signal. It will be sent when you are back online.',
+    lingers: 'No signal. What others can see of it stays until you are back online.',
     waiting: 'Waiting to send',
     failed: 'Not sent',
     held: 'Waits for a change that was not sent',
@@ -31,6 +32,7 @@ export const outbox = defineText({
   it: {
     title: 'Modifiche non inviate',
     sentLater: 'Nessun segnale. L’invio partirà quando torni online.',
+    lingers: 'Nessun segnale. Ciò che gli altri ne vedono resta finché non torni online.',
     waiting: 'In attesa di invio',
     failed: 'Invio non riuscito',
     held: 'Attende una modifica non inviata',
@@ -58,6 +60,7 @@ export const outbox = defineText({
   de: {
     title: 'Ungesendete Änderungen',
     sentLater: 'Kein Empfang. Wird gesendet, sobald du online bist.',
+    lingers: 'Kein Empfang. Was andere davon sehen, bleibt sichtbar, bis du online bist.',
     waiting: 'Wartet auf Versand',
     failed: 'Nicht gesendet',
     held: 'Wartet auf eine nicht gesendete Änderung',

@@ -17,6 +17,7 @@ export const reports = defineText({
     signInReason: 'Sign in to report this',
     thanks: 'Thank you. A moderator will look at it.',
     already: 'You have reported this',
+    staysHidden: 'Hidden from everyone else. Editing it does not bring it back.',
     hidden: 'Hidden after reports. Others cannot see it.',
     write: { createReport: 'Report' },
     refusal: {
@@ -44,6 +45,7 @@ export const reports = defineText({
     signInReason: 'Accedi per inviare la segnalazione',
     thanks: 'Grazie. Un moderatore controllerà.',
     already: 'Hai già inviato una segnalazione',
+    staysHidden: 'Nascosto a tutti gli altri. Resta nascosto anche se lo modifichi.',
     hidden: 'Contenuto nascosto dopo le segnalazioni. Gli altri non lo vedono.',
     write: { createReport: 'Segnalazione' },
     refusal: {
@@ -67,6 +69,7 @@ export const reports = defineText({
     signInReason: 'Melde dich an, um den Beitrag zu melden',
     thanks: 'Danke. Die Moderation sieht es sich an.',
     already: 'Du hast diesen Beitrag gemeldet',
+    staysHidden: 'Für alle anderen ausgeblendet. Das bleibt auch nach einer Änderung so.',
     hidden: 'Nach Meldungen ausgeblendet. Andere sehen den Beitrag nicht.',
     write: { createReport: 'Meldung' },
     refusal: {

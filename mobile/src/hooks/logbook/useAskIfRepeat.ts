@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { askToConfirm } from '@/src/store/confirmation';
+
+/** Asks before a check-in joins another of its route on one day. Gives true if it may be saved. */
+export function useAskIfRepeat(id: string, routeId: string): (date: string) => Promise<boolean> {
+  const { t } = useTranslation();
+  const account = useAccount();
+
+  return async (date) => {
+    const ofRoute = await account?.store.read((draft) =>
+      draft.where('checkIn', 'routeId', routeId),
+    );
+    const thatDay = ofRoute?.filter((checkIn) => checkIn.date === date) ?? [];
+    // A tick bears the day of the welcome, and not that of its climb.
+    const isFirst = thatDay.every(({ imported }) => imported);
+    if (isFirst || thatDay.some((checkIn) => checkIn.id === id)) return true;
+
+    return await askToConfirm({
+      title: t('logbook.repeatTitle'),
+      message: t('logbook.repeatMessage'),
+      confirmLabel: t('logbook.repeatConfirm'),
+    });
+  };
+}
