@@ -23,6 +23,11 @@ function folder(folderName: string): Folder {
 
       return blob ? URL.createObjectURL(blob) : null;
     },
+    async bytesOf(name) {
+      const blob = await read(name);
+
+      return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+    },
     async formPartOf(name, type) {
       const blob = await read(name);
 

@@ -1,7 +1,8 @@
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
@@ -13,11 +14,11 @@ async function rename(phone: Phone, name: string): Promise<void> {
   await phone.button('Save').click();
 }
 
-async function exported(phone: Phone, row: RegExp): Promise<string> {
+async function exported(phone: Phone, row: RegExp): Promise<Buffer> {
   const download = phone.page.waitForEvent('download');
   await phone.button(row).click();
 
-  return text(await (await download).createReadStream());
+  return buffer(await (await download).createReadStream());
 }
 
 test('a guest refreshes the routes, and chooses a language that stays', async ({ phone }) => {
@@ -75,12 +76,13 @@ test('a member exports their data with no signal, unsent changes too', async ({
   await phone.setOffline(true);
   await rename(phone, 'Ada Rossi');
 
-  const [headings, climb] = (await exported(phone, /^Logbook as CSV/)).split('\r\n');
+  const [headings, climb] = strFromU8(await exported(phone, /^Logbook as CSV/)).split('\r\n');
   expect(headings).toMatch(/^Date,Route,.*,Note,Imported$/);
   expect(climb).toContain(`2025-08-01,${TRIDENTINA.name},`);
   expect(climb).toContain(`,IT,K4,510,2475,4,Dry,"'=2+2\nwindy",No`);
 
-  expect(JSON.parse(await exported(phone, /^Everything as JSON/))).toMatchObject({
+  const archive = unzipSync(await exported(phone, /^Everything as ZIP/));
+  expect(JSON.parse(strFromU8(archive['data.json']))).toMatchObject({
     records: {
       me: [{ displayName: 'Ada Rossi' }],
       checkIn: [{ ...body, routeName: TRIDENTINA.name }],

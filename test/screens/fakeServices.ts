@@ -24,6 +24,7 @@ export function fakeServices(apiUrl: string): Services {
       link: jest.fn(async () => undefined),
       text: jest.fn(async () => undefined),
       file: jest.fn(async () => undefined),
+      stream: jest.fn((_file, fill) => fill(() => undefined)),
     },
   };
 }

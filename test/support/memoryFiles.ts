@@ -10,15 +10,21 @@ export function memoryFiles(): Files {
       const uris = folders.get(folderName) ?? new Map<string, string>();
       folders.set(folderName, uris);
 
+      async function bytesOf(name: string): Promise<Buffer<ArrayBuffer> | null> {
+        const uri = uris.get(name);
+
+        return uri === undefined ? null : Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
+      }
+
       return {
         keep: async (sourceUri, name) => void uris.set(name, sourceUri),
         names: async () => [...uris.keys()],
         uriOf: async (name) => uris.get(name) ?? null,
+        bytesOf,
         async formPartOf(name, type) {
-          const uri = uris.get(name);
-          if (uri === undefined) return null;
+          const bytes = await bytesOf(name);
 
-          return new Blob([Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64')], { type });
+          return bytes && new Blob([bytes], { type });
         },
         remove: async (name) => void uris.delete(name),
         erase: async () => uris.clear(),

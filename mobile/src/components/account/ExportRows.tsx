@@ -1,4 +1,4 @@
-import FileBraces from 'lucide-react-native/icons/file-braces';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
@@ -7,31 +7,48 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/src/components/ui/Icon';
 import { Row } from '@/src/components/ui/Row';
 import { RowGroup } from '@/src/components/ui/RowGroup';
-import { useExport } from '@/src/hooks/ui/useSharing';
-import { everythingAsJson } from '@/src/lib/export/everything';
-import { logbookAsCsv } from '@/src/lib/export/logbook';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useExport } from '@/src/hooks/account/useExport';
+import { useFilled } from '@/src/hooks/sync/useRecords';
+import type { Account } from '@/src/lib/auth/account';
 
-const FILES = [
-  { name: 'logbook', icon: FileSpreadsheet, exporter: logbookAsCsv },
-  { name: 'everything', icon: FileBraces, exporter: everythingAsJson },
-] as const;
+import { FillStatus } from './FillStatus';
+
+function Files({ account }: { account: Account }): ReactNode {
+  const { t } = useTranslation();
+  const { offerLogbook, offerArchive, progress } = useExport(account);
+  const end = <Icon as={Share} tone="faint" size={18} />;
+
+  return (
+    <>
+      <Row
+        icon={FileSpreadsheet}
+        label={t('account.export.logbook')}
+        detail={t('account.export.logbookDetail')}
+        end={end}
+        onPress={offerLogbook}
+      />
+      <Row
+        icon={FileArchive}
+        label={t('account.export.everything')}
+        detail={
+          progress ? t('account.export.progress', progress) : t('account.export.everythingDetail')
+        }
+        end={end}
+        onPress={offerArchive}
+      />
+    </>
+  );
+}
 
 export function ExportRows(): ReactNode {
   const { t } = useTranslation();
-  const offer = useExport();
+  const account = useAccount();
+  const isFilled = useFilled();
 
   return (
     <RowGroup title={t('account.export.title')}>
-      {FILES.map(({ name, icon, exporter }) => (
-        <Row
-          key={name}
-          icon={icon}
-          label={t(`account.export.${name}`)}
-          detail={t(`account.export.${name}Detail`)}
-          end={<Icon as={Share} tone="faint" size={18} />}
-          onPress={() => offer(exporter)}
-        />
-      ))}
+      {account && isFilled ? <Files account={account} /> : <FillStatus />}
     </RowGroup>
   );
 }

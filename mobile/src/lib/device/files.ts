@@ -24,6 +24,11 @@ function folder(folderName: string): Folder {
 
       return file.exists ? file.uri : null;
     },
+    async bytesOf(name) {
+      const file = new File(directory, name);
+
+      return file.exists ? await file.bytes() : null;
+    },
     async formPartOf(name, type) {
       const file = new File(directory, name);
 

@@ -43,6 +43,18 @@ it('hands over a file with its type, in the place of an earlier one', async () =
   );
 });
 
+it('writes a stream piece by piece, and keeps nothing of one that breaks off', async () => {
+  const file = new File(Paths.cache, SHARED_FOLDER, GPX.name);
+
+  await share.stream(GPX, async (write) =>
+    [[1, 2], [3]].forEach((bytes) => write(new Uint8Array(bytes))),
+  );
+  expect([...(await file.bytes())]).toEqual([1, 2, 3]);
+
+  await expect(share.stream(GPX, () => Promise.reject(new Error('Full')))).rejects.toThrow('Full');
+  expect(file.exists).toBe(false);
+});
+
 it('leaves no shared file behind once the cache is cleared', async () => {
   await share.file({ ...GPX, text: 'a track' });
   const file = new File(String(jest.mocked(shareAsync).mock.lastCall?.[0]));

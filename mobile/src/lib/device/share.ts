@@ -2,9 +2,26 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import type { ShareSheet } from '@/src/lib/services/share';
+import type { FileLabel, ShareSheet } from '@/src/lib/services/share';
 
 import { SHARED_FOLDER } from './files';
+
+async function offer(
+  { name, mimeType, uti }: FileLabel,
+  fill: (file: File) => Promise<void>,
+): Promise<void> {
+  const file = new File(Paths.cache, SHARED_FOLDER, name);
+  file.create({ intermediates: true, overwrite: true });
+
+  try {
+    await fill(file);
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+
+  await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+}
 
 export const share: ShareSheet = {
   async link({ title, url }) {
@@ -18,11 +35,12 @@ export const share: ShareSheet = {
     await Share.share({ message });
   },
 
-  async file({ name, text, mimeType, uti }) {
-    const file = new File(Paths.cache, SHARED_FOLDER, name);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+  file: ({ text, ...label }) => offer(label, async (file) => file.write(text)),
 
-    await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
-  },
+  stream: (label, fill) =>
+    offer(label, (file) => {
+      const handle = file.open();
+
+      return fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    }),
 };

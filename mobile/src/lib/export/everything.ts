@@ -1,28 +1,29 @@
-import { localDay } from '@cengia/core/days';
-import { mediaPath } from '@cengia/core/photos';
 import { isRecordType, recordSchemas } from '@cengia/core/sync';
 
 import { unsentWrites } from '@/src/lib/sync/queue';
 
-import type { ExportContext, Exporter } from './exporter';
+import type { Exporter } from './exporter';
 
-/** Adds what an id stands for, so that the file can be read without the app. */
-function explained(record: Record<string, unknown>, { apiUrl, routes }: ExportContext): object {
-  const { routeId, mediaId } = record;
+const FORMAT = 1;
 
-  return {
-    ...record,
-    routeName: routeId ? routes.get(String(routeId))?.name : undefined,
-    mediaUrl: mediaId ? apiUrl + mediaPath(String(mediaId), 'full') : undefined,
-  };
+/** Where in the archive a photo is. */
+export function photoPath({ id, routeId }: { id: string; routeId: string }): string {
+  return `photos/${encodeURIComponent(routeId)}/${encodeURIComponent(id)}.jpg`;
 }
 
 /** Every record by its type, as screens show it, and the writes that the server does not have yet. */
-export const everythingAsJson: Exporter = async (draft, context) => {
+export const everythingAsJson: Exporter = async (draft, { memberId, routes, now }) => {
   const records: Record<string, object[]> = {};
 
   for (const type of Object.keys(recordSchemas).filter(isRecordType)) {
-    records[type] = (await draft.all(type)).map((record) => explained(record, context));
+    records[type] = (await draft.all(type))
+      // The phone also holds what others have written in the member's groups.
+      .filter((record) => !('userId' in record) || record.userId === memberId)
+      .map((record) => ({
+        ...record,
+        routeName: 'routeId' in record ? routes.get(record.routeId)?.name : undefined,
+        file: 'mediaId' in record ? photoPath(record) : undefined,
+      }));
   }
 
   const queue = await unsentWrites(draft);
@@ -33,10 +34,5 @@ export const everythingAsJson: Exporter = async (draft, context) => {
     createdAt,
   }));
 
-  return {
-    name: `cengia-data-${localDay(context.now)}.json`,
-    text: JSON.stringify({ exportedAt: context.now, records, unsent }, null, 2),
-    mimeType: 'application/json',
-    uti: 'public.json',
-  };
+  return JSON.stringify({ format: FORMAT, exportedAt: now, records, unsent }, null, 2);
 };

@@ -1,6 +1,6 @@
 import { type Cell, toSpreadsheet } from '@cengia/core/account';
 import type { CheckIn } from '@cengia/core/checkins';
-import { latestFirst, localDay } from '@cengia/core/days';
+import { latestFirst } from '@cengia/core/days';
 
 import type { ExportContext, Exporter } from './exporter';
 
@@ -46,10 +46,5 @@ export const logbookAsCsv: Exporter = async (draft, context) => {
   const headings = COLUMNS.map((column) => context.t(`account.export.column.${column}`));
   const rows = checkIns.map((checkIn) => rowOf(checkIn, context));
 
-  return {
-    name: `cengia-logbook-${localDay(context.now)}.csv`,
-    text: toSpreadsheet([headings, ...rows], context.locale),
-    mimeType: 'text/csv',
-    uti: 'public.comma-separated-values-text',
-  };
+  return toSpreadsheet([headings, ...rows], context.locale);
 };

@@ -5,6 +5,8 @@ export interface Folder {
   names: () => Promise<string[]>;
   /** An address that an image can show, or null if there is no such file. */
   uriOf: (name: string) => Promise<string | null>;
+  /** Null if there is no such file. */
+  bytesOf: (name: string) => Promise<Uint8Array | null>;
   /** What a `FormData` takes to upload the file, or null if there is no such file. */
   formPartOf: (name: string, type: string) => Promise<Blob | null>;
   remove: (name: string) => Promise<void>;
