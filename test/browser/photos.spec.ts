@@ -124,14 +124,14 @@ test('photos over the daily limit stay on the phone, to be deleted or sent on an
   const refused = phone.button('Photo by Ada, Not sent');
   await choosePhotos(phone.button('Add a photo'), await pictures(3));
   await expect(refused).toHaveCount(3);
-  await expect(phone.text(/^They are safe on this phone.*tomorrow/i)).toBeVisible();
+  await expect(phone.text(/^They are safe on this phone.*by themselves/)).toBeVisible();
 
   await phone.open(ROUTE_PAGE);
   await refused.first().scrollIntoViewIfNeeded();
   await expect(refused.first().locator('img')).toHaveJSProperty('naturalWidth', 64);
 
   await refused.first().click();
-  await expect(phone.page.getByRole('link', { name: /sent the next day/ })).toBeVisible();
+  await expect(phone.page.getByRole('link', { name: /by itself the next day/ })).toBeVisible();
   await phone.button('Delete photo').click();
   const deletion = phone.page.waitForRequest((request) => request.method() === 'DELETE');
   await phone.button('Delete').click();

@@ -11,7 +11,7 @@ test('climbing a route twice counts one route and double the gain', async ({ pho
   await phone.signIn('Nora');
 
   await checkInAt(phone, DEMO_ROUTES.tower.id);
-  await checkInAt(phone, DEMO_ROUTES.tower.id);
+  await checkInAt(phone, DEMO_ROUTES.tower.id, { again: true });
   await phone.open('/profile');
 
   await expect(phone.figure('Routes')).toHaveText('Routes1');
