@@ -23,7 +23,7 @@ const LATEST_DAYS = 14;
 const QUIET_HOUR_UTC = 2;
 
 /** In the data folder until the rewrite has ended, so that one that was cut short is run again. */
-const REWRITE_DUE_FILE = 'rewrite-due';
+export const REWRITE_DUE_FILE = 'rewrite-due';
 
 function deletedDaysAgo(ctx: Context, days: number): string[] {
   const cutOff = subDays(ctx.now(), days).toISOString();
