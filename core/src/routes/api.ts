@@ -5,13 +5,26 @@ import { idParams, instant } from '../fields';
 import { newRouteSchema, routeChangesSchema } from './changes';
 import { routeSchema } from './schema';
 
+const ROUTES_PER_PAGE = 1000;
+
+/** A page this short holds nobody else up on the server, and gets through on one bar. */
+export const ROUTES_PER_SYNC_PAGE = 50;
+
 export const routeApi = {
   changed: {
     method: 'GET',
     path: '/routes',
     summary: 'Routes changed after `since`, oldest change first. `next` is the next `since`.',
     access: 'public',
-    query: z.object({ since: z.iso.datetime({ offset: true }).or(z.literal('')).optional() }),
+    query: z.object({
+      since: z.iso.datetime({ offset: true }).or(z.literal('')).optional(),
+      limit: z.coerce
+        .number<number | string>()
+        .int()
+        .min(1)
+        .max(ROUTES_PER_PAGE)
+        .default(ROUTES_PER_PAGE),
+    }),
     reply: pageOf(routeSchema).extend({
       /** Comes with any changes. A client's route that is older was lost in a restore. */
       earliestUpdate: instant.optional(),

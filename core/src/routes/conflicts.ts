@@ -1,5 +1,5 @@
-import { metresBetween } from '../search/distance';
 import type { EditableFacts, FactChanges } from './changes';
+import { metresBetween } from './distance';
 import { parkingOf } from './parking';
 
 const PARKING_REACH_M = 25_000;

@@ -1,4 +1,4 @@
-import type { Spot } from '../search/distance';
+import type { Spot } from './distance';
 import type { RouteFacts } from './schema';
 
 /** Null where no parking is recorded. */

@@ -1,5 +1,5 @@
 // Figures as people type and paste them. Each reader gives undefined where it would have to guess.
-import type { Spot } from '../search/distance';
+import type { Spot } from './distance';
 import { dayOfYear } from './schema';
 
 function tidy(text: string): string {

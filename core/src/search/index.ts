@@ -1,4 +1,4 @@
-export * from './distance';
+export * from '../routes/distance';
 export * from './filters';
 export { wordsOf } from './fold';
 export * from './order';

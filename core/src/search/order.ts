@@ -1,5 +1,5 @@
 import type { Route } from '../routes';
-import { metresBetween, type Spot } from './distance';
+import { metresBetween, type Spot } from '../routes/distance';
 import { plainText } from './fold';
 
 export const ROUTE_ORDERS = ['name', 'distance', 'grade', 'gain'] as const;

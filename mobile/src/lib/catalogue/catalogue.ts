@@ -1,5 +1,5 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
-import { type Route, routeApi, routeSchema } from '@cengia/core/routes';
+import { type Route, routeApi, ROUTES_PER_SYNC_PAGE, routeSchema } from '@cengia/core/routes';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
@@ -79,7 +79,8 @@ export class Catalogue {
   }
 
   private async fetchChanges(call: CallApi, since?: string): Promise<void> {
-    const { items, next, earliestUpdate } = await call(routeApi.changed, { query: { since } });
+    const query = { since, limit: ROUTES_PER_SYNC_PAGE };
+    const { items, next, earliestUpdate } = await call(routeApi.changed, { query });
 
     if (items.length > 0) await this.add(items);
 

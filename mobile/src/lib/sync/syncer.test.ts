@@ -57,6 +57,13 @@ it.each([403, 404, 409, 410, 422])(
   },
 );
 
+it('counts a write as sent if the server had it, and another phone has deleted its record', async () => {
+  phone.onSend = () => ({ status: 410, data: { code: 'deleted_since', message: '' } });
+  await phone.write(climb());
+
+  expect(await phone.unsent()).toEqual([]);
+});
+
 it.each([200, 403])("takes a hut Wi-Fi's login page with a %i for no answer", async (status) => {
   phone.onSend = () => ({ status, data: '<html>Welcome to the hut</html>' });
   await phone.write(climb());

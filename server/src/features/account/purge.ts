@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 
 import { subDays } from 'date-fns/subDays';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { rewriteDatabase } from '../../db/rewrite';
@@ -25,15 +25,16 @@ const QUIET_HOUR_UTC = 2;
 /** In the data folder until the rewrite has ended, so that one that was cut short is run again. */
 export const REWRITE_DUE_FILE = 'rewrite-due';
 
-function deletedDaysAgo(ctx: Context, days: number): string[] {
-  const cutOff = subDays(ctx.now(), days).toISOString();
-  const rows = ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(isInactive, lte(users.deletedAt, cutOff)))
-    .all();
+function idsOfDeleted({ db }: Context, which = isNotNull(users.deletedAt)): string[] {
+  const rows = db.select({ id: users.id }).from(users).where(and(isInactive, which)).all();
 
   return rows.map(({ id }) => id);
+}
+
+function deletedDaysAgo(ctx: Context, days: number): string[] {
+  const cutOff = subDays(ctx.now(), days).toISOString();
+
+  return idsOfDeleted(ctx, lte(users.deletedAt, cutOff));
 }
 
 function* removeRows(ctx: Context): Steps {
@@ -48,7 +49,7 @@ function* removeRows(ctx: Context): Steps {
 
 /** Removes the last traces of deleted members, from the tables and from the files' bytes. */
 export async function purgeDeleted(ctx: Context, features: readonly Feature[]): Promise<void> {
-  for (const userId of deletedDaysAgo(ctx, 0)) {
+  for (const userId of idsOfDeleted(ctx)) {
     await inSteps(ctx.db, eraseAccount(ctx, features, userId));
     await letRequestsIn();
   }

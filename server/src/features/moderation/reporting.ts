@@ -14,7 +14,7 @@ import { found, Refusal } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { reports, reportsOn } from '../../tables/reports';
 import { reportRecords } from '../posts/reports';
-import { romeDay, spanOf } from '../scores/periods';
+import { romeDay, secondsLeftInRomeDay, spanOf } from '../scores/periods';
 import { findTarget, hideTarget, restoreTarget } from './targets';
 
 export function countOpenReports(ctx: Context, key: TargetKey): number {
@@ -38,7 +38,8 @@ function checkQuota(ctx: Context, reporterId: string): void {
   );
 
   if (countRows(ctx.db, reports, todays) >= REPORTS_PER_DAY) {
-    throw new Refusal(403, 'report_quota', `You can send at most ${REPORTS_PER_DAY} reports a day`);
+    const message = `You can send at most ${REPORTS_PER_DAY} reports a day`;
+    throw new Refusal(403, 'report_quota', message, secondsLeftInRomeDay(ctx.now().toISOString()));
   }
 }
 

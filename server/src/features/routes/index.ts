@@ -8,8 +8,6 @@ import { changeRoute, createRoute } from './editing';
 import { loadCatalogue } from './facts';
 import { earliestUpdate, presentRoute, requireRoute } from './queries';
 
-const ROUTES_PER_PAGE = 1000;
-
 export const routesFeature: Feature = {
   serve(api) {
     const { ctx } = api;
@@ -46,11 +44,11 @@ export const routesFeature: Feature = {
         .from(routes)
         .where(gt(routes.updatedAt, new Date(query.since || 0).toISOString()))
         .orderBy(routes.updatedAt)
-        .limit(ROUTES_PER_PAGE + 1)
+        .limit(query.limit + 1)
         .all()
         .map((row) => presentRoute(row, publicUrl));
 
-      const page = toPage(changed, ROUTES_PER_PAGE, (last) => last.updatedAt);
+      const page = toPage(changed, query.limit, (last) => last.updatedAt);
 
       return changed.length > 0 ? { ...page, earliestUpdate: earliestUpdate(ctx) } : page;
     });

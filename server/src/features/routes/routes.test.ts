@@ -24,6 +24,17 @@ describe('the catalogue', () => {
     expect((await server.guest(routeApi.changed, { query })).items).toMatchObject([TRIDENTINA]);
   });
 
+  it('comes in shorter pages for a client that asks for them', async () => {
+    const { guest } = await serverForTest();
+    const whole = await guest(routeApi.changed, { query: {} });
+    const first = await guest(routeApi.changed, { query: { limit: 2 } });
+    const second = await guest(routeApi.changed, {
+      query: { limit: 2, since: String(first.next) },
+    });
+
+    expect([...first.items, ...second.items]).toEqual(whole.items.slice(0, 4));
+  });
+
   it("keeps a moderator's edit under a newer bundled copy, and takes the rest", async () => {
     const server = await serverForTest();
     const newer = bundledRoutes.map((route) => ({ ...route, hut: 'Bundled', massif: 'Bundled' }));

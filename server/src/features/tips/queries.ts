@@ -8,7 +8,7 @@ import { SyncedRecords } from '../../records/syncedRecords';
 import { tips } from '../../tables/tips';
 import { dropReports } from '../posts/reports';
 import { requireRoute } from '../routes/queries';
-import { romeDay } from '../scores/periods';
+import { romeDay, secondsLeftInRomeDay } from '../scores/periods';
 import { rankAuthor } from '../scores/standings';
 
 export const tipRecords = new SyncedRecords({
@@ -38,7 +38,8 @@ function checkRoomForTip(ctx: Context, userId: string, routeId: string): void {
   }
 
   if (own.filter((tip) => romeDay(tip.createdAt) === today).length >= TIPS_PER_DAY) {
-    throw new Refusal(403, 'tip_quota', `You can post at most ${TIPS_PER_DAY} tips a day`);
+    const message = `You can post at most ${TIPS_PER_DAY} tips a day`;
+    throw new Refusal(403, 'tip_quota', message, secondsLeftInRomeDay(ctx.now().toISOString()));
   }
 }
 

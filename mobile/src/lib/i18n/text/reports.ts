@@ -1,3 +1,5 @@
+import { REPORTS_PER_DAY } from '@cengia/core/reports';
+
 import { defineText } from './define';
 
 export const reports = defineText({
@@ -22,7 +24,7 @@ export const reports = defineText({
     write: { createReport: 'Report' },
     refusal: {
       own_content: 'You cannot report what you posted yourself',
-      report_quota: 'You have sent many reports today. Retry tomorrow.',
+      report_quota: `Over the limit of ${REPORTS_PER_DAY} reports a day. It goes by itself the next day.`,
     },
   },
   it: {
@@ -50,7 +52,7 @@ export const reports = defineText({
     write: { createReport: 'Segnalazione' },
     refusal: {
       own_content: 'Non puoi segnalare ciò che hai pubblicato tu',
-      report_quota: 'Oggi hai inviato molte segnalazioni. Riprova domani.',
+      report_quota: `Oltre il limite di ${REPORTS_PER_DAY} segnalazioni al giorno. Parte da sola il giorno dopo.`,
     },
   },
   de: {
@@ -74,7 +76,7 @@ export const reports = defineText({
     write: { createReport: 'Meldung' },
     refusal: {
       own_content: 'Eigene Beiträge kannst du nicht melden',
-      report_quota: 'Du hast heute schon viel gemeldet. Versuch es morgen erneut.',
+      report_quota: `Mehr als ${REPORTS_PER_DAY} Meldungen an einem Tag. Am nächsten wird sie von selbst gesendet.`,
     },
   },
 });

@@ -1,4 +1,4 @@
-import { TIPS_PER_ROUTE } from '@cengia/core/tips';
+import { TIPS_PER_DAY, TIPS_PER_ROUTE } from '@cengia/core/tips';
 
 import { defineText } from './define';
 
@@ -21,7 +21,7 @@ export const tips = defineText({
     write: { createTip: 'Tip', editTip: 'Change to a tip', removeTip: 'Deletion of a tip' },
     refusal: {
       too_many_tips: `You can have at most ${TIPS_PER_ROUTE} tips on a route`,
-      tip_quota: 'You have posted many tips today. Retry tomorrow.',
+      tip_quota: `Over the limit of ${TIPS_PER_DAY} tips a day. It goes by itself the next day.`,
     },
   },
   it: {
@@ -46,7 +46,7 @@ export const tips = defineText({
     },
     refusal: {
       too_many_tips: `Puoi dare al massimo ${TIPS_PER_ROUTE} consigli per ferrata`,
-      tip_quota: 'Oggi hai pubblicato molti consigli. Riprova domani.',
+      tip_quota: `Oltre il limite di ${TIPS_PER_DAY} consigli al giorno. Parte da solo il giorno dopo.`,
     },
   },
   de: {
@@ -71,7 +71,7 @@ export const tips = defineText({
     },
     refusal: {
       too_many_tips: `Du kannst pro Steig höchstens ${TIPS_PER_ROUTE} Tipps geben`,
-      tip_quota: 'Du hast heute schon viele Tipps gegeben. Versuch es morgen erneut.',
+      tip_quota: `Mehr als ${TIPS_PER_DAY} Tipps an einem Tag. Am nächsten wird er von selbst gesendet.`,
     },
   },
 });
