@@ -15,10 +15,15 @@ const key = {
   id: sql.placeholder('id'),
 };
 
+// One statement for all of a record's holders, since a group's list can have 10,000 marks.
 const saveChange = oncePer((db: Db) =>
   db
     .insert(changes)
-    .values({ ...key, seq: sql.placeholder('seq'), stamps: sql.placeholder('stamps') })
+    .select(
+      sql`
+      select value, ${key.type}, ${key.id}, ${sql.placeholder('seq')}, ${sql.placeholder('stamps')}
+      from json_each(${sql.placeholder('userIds')}) where true`,
+    )
     .onConflictDoUpdate({
       target: [changes.userId, changes.type, changes.id],
       set: {
@@ -38,20 +43,21 @@ const changeByKey = oncePer((db: Db) =>
 );
 
 /**
- * Has the member's phones fetch this record again, or drop it if they no longer find it. `events`
+ * Has these members' phones fetch this record again, or drop it if they no longer find it. `events`
  * are stamped: the fields that were set, or that it was `created` or `removed`.
  */
 export function markChanged(
   ctx: Context,
-  userId: string,
+  members: string | string[],
   type: RecordType,
   id: string,
   events: string[] = [],
 ): void {
   const seq = nextSeq(ctx);
   const stamps = Object.fromEntries(events.map((event) => [event, redoing()?.stamp ?? seq]));
+  const userIds = JSON.stringify([members].flat());
 
-  saveChange(ctx.db).run({ userId, type, id, seq, stamps });
+  saveChange(ctx.db).run({ userIds, type, id, seq, stamps: JSON.stringify(stamps) });
 }
 
 /** Refuses a write that a phone sends again after a restore, if one of these events came later. */

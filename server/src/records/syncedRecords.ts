@@ -156,7 +156,7 @@ export class SyncedRecords<
    * something else, or because the given members have gained or lost it.
    */
   touch(ctx: Context, row: Row<Table>, userIds = this.holdersOf(ctx, row)): void {
-    for (const userId of userIds) markChanged(ctx, userId, this.type, this.idOf(row));
+    markChanged(ctx, userIds, this.type, this.idOf(row));
   }
 
   /** Every change of a row passes here. */
@@ -167,7 +167,7 @@ export class SyncedRecords<
     events: string[],
     holders = this.holdersOf(ctx, row),
   ): void {
-    for (const userId of holders) markChanged(ctx, userId, this.type, this.idOf(row), events);
+    markChanged(ctx, holders, this.type, this.idOf(row), events);
 
     inConsequence(() => {
       this.declared.afterChange?.(ctx, row, change);
