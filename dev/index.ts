@@ -13,7 +13,8 @@ async function preview(): Promise<void> {
   await claimTab();
 
   // Written by whatever started the dev server, which alone knows its port.
-  const { apiUrl } = (await (await fetch('/preview.json')).json()) as { apiUrl: string };
+  const settings = await fetch(`/preview-${location.port}.json`);
+  const { apiUrl } = (await settings.json()) as { apiUrl: string };
 
   start(standIns(apiUrl));
 }

@@ -32,7 +32,7 @@ runUntilStopped(async () => {
 
   const server = await startDevServer({ ...(await readDevSettings()), extraReturnUrls });
   await writeFile(
-    join(PREVIEW_ROOT, 'public/preview.json'),
+    join(PREVIEW_ROOT, `public/preview-${port}.json`),
     JSON.stringify({ apiUrl: server.url }),
   );
 

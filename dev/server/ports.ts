@@ -3,6 +3,8 @@ import { type AddressInfo, createServer } from 'node:net';
 
 export const LOOPBACK = '127.0.0.1';
 
+const TWIN_OFFSET = 20_000;
+
 interface HeldPort {
   port: number;
   release: () => Promise<unknown>;
@@ -18,9 +20,14 @@ export async function holdPort(wanted: number): Promise<HeldPort> {
   return { port, release: () => once(holder.close(), 'close') };
 }
 
-/** The wanted port if it is free, else any free one. */
-export async function freePort(wanted = 0): Promise<number> {
-  const { port, release } = await holdPort(wanted).catch(() => holdPort(0));
+/**
+ * The wanted port if it is free, else any free one. Seconds pass before a server listens there, so
+ * its twin stays held for as long as this process runs. Another that starts meanwhile keeps away.
+ */
+export async function freePort(wanted: number): Promise<number> {
+  const { port, release } = await holdPort(wanted + TWIN_OFFSET)
+    .then(() => holdPort(wanted))
+    .catch(() => holdPort(0));
   await release();
 
   return port;

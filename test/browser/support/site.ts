@@ -23,7 +23,7 @@ export async function startSite({ basemap = true, ...options }: SiteOptions): Pr
   const preview = Fastify({ forceCloseConnections: true });
 
   await preview.register(serveFiles, { root: join(PREVIEW_ROOT, 'dist'), maxAge: '1h' });
-  preview.get('/preview.json', () => ({ apiUrl: server.url }));
+  preview.get('/preview-:port.json', () => ({ apiUrl: server.url }));
   if (!basemap) preview.get('/basemap/:name.json', () => NO_FEATURES);
   preview.setNotFoundHandler((_request, response) => response.sendFile('index.html'));
 
