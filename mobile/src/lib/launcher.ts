@@ -1,6 +1,5 @@
 import { CREDENTIALS_KEY } from './auth/credentials';
 import { WatchedDatabases } from './db/watchedDatabases';
-import { followLanguage } from './i18n';
 import { openRuntime, type Runtime } from './runtime';
 import type { Services } from './services';
 
@@ -33,10 +32,7 @@ class Launcher {
 
   private async open(): Promise<Runtime> {
     try {
-      const runtime = await openRuntime({ ...this.services, databases: this.databases });
-      followLanguage(runtime.preferences);
-
-      return runtime;
+      return await openRuntime({ ...this.services, databases: this.databases });
     } catch (error) {
       this.opening = null;
       throw error;

@@ -8,6 +8,7 @@ import { Catalogue } from './catalogue/catalogue';
 import { Database } from './db/database';
 import { deviceMigrations } from './db/migrations';
 import { Preferences } from './db/preferences';
+import { followLanguage } from './i18n';
 import { followLists } from './packs/followLists';
 import { Packs } from './packs/packs';
 import { PackStore } from './packs/store';
@@ -29,6 +30,9 @@ export interface Runtime {
 export async function openRuntime(services: Services): Promise<Runtime> {
   const device = await Database.open(await services.databases.open('device.db'), deviceMigrations);
   const preferences = await Preferences.load(device);
+  // At once, so that a failure further on is told in the chosen language.
+  followLanguage(preferences);
+
   const catalogue = await Catalogue.load(device, preferences);
 
   const queries = createQueryClient(services.connection);

@@ -1,4 +1,3 @@
-import { legalPaths } from '@cengia/core/links';
 import Constants from 'expo-constants';
 import { openBrowserAsync } from 'expo-web-browser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -18,19 +17,19 @@ import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import { Wordmark } from '@/src/components/ui/Wordmark';
-import { useServices } from '@/src/hooks/runtime/useServices';
+import { useLegalUrl } from '@/src/hooks/ui/useLegalUrl';
 
 import { CATALOGUE_LICENCE } from './credits';
 import { DataCredits } from './DataCredits';
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
+  const legalUrl = useLegalUrl();
 
   const pages = [
-    { icon: Mail, label: t('about.contact'), url: apiUrl + legalPaths.contact },
-    { icon: ScrollText, label: t('auth.terms'), url: apiUrl + legalPaths.terms },
-    { icon: Shield, label: t('auth.privacy'), url: apiUrl + legalPaths.privacy },
+    { icon: Mail, label: t('about.contact'), url: legalUrl('contact') },
+    { icon: ScrollText, label: t('auth.terms'), url: legalUrl('terms') },
+    { icon: Shield, label: t('auth.privacy'), url: legalUrl('privacy') },
     {
       icon: Scale,
       label: t('about.licence'),

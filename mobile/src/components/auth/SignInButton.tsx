@@ -1,4 +1,3 @@
-import { legalPaths } from '@cengia/core/links';
 import { openBrowserAsync } from 'expo-web-browser';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
@@ -11,12 +10,12 @@ import { FieldError } from '@/src/components/ui/FieldError';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useSignIn } from '@/src/hooks/account/useSignIn';
-import { useServices } from '@/src/hooks/runtime/useServices';
+import { useLegalUrl } from '@/src/hooks/ui/useLegalUrl';
 
 /** The one way in, with the terms that signing in accepts. */
 export function SignInButton({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
+  const legalUrl = useLegalUrl();
   const { signIn, error } = useSignIn();
 
   async function press(): Promise<void> {
@@ -39,7 +38,7 @@ export function SignInButton({ onSignedIn }: { onSignedIn?: () => void }): React
               key={page}
               role="link"
               className="min-h-11 justify-center"
-              onPress={() => void openBrowserAsync(apiUrl + legalPaths[page])}
+              onPress={() => void openBrowserAsync(legalUrl(page))}
             >
               <Text variant="caption" tone="pine" className="font-strong underline">
                 {t(`auth.${page}`)}

@@ -28,15 +28,19 @@ export interface Page {
   searchable?: boolean;
 }
 
-type PageRequest = FastifyRequest<{ Params: Record<string, string> }>;
+type PageRequest = FastifyRequest<{
+  Params: Record<string, string>;
+  Querystring: { lang?: unknown };
+}>;
 
-function languageOf(request: FastifyRequest): Language {
-  const preferred = new Negotiator(request).language(Object.keys(WORDS));
+function languageOf(request: PageRequest): Language {
+  const offered = Object.keys(WORDS);
+  const chosen = offered.find((language) => language === request.query.lang);
 
-  return (preferred ?? 'en') as Language;
+  return (chosen ?? new Negotiator(request).language(offered) ?? 'en') as Language;
 }
 
-/** Serves a web page in Cengia's layout, in the language that the browser asks for. */
+/** Serves a web page in Cengia's layout, in the language that `?lang=` or the browser asks for. */
 export function servePage(
   { app, options }: Api,
   path: string,

@@ -25,6 +25,21 @@ describe('the pages that the stores link to', () => {
     }
   });
 
+  it.each([
+    ['?lang=it', 'it'],
+    ['?lang=fr', 'de'],
+    ['?lang=it&lang=en', 'de'],
+  ])('answer %s from a German browser in %s, and keep to it', async (query, language) => {
+    const { app } = await serverForTest({ operator });
+    const { body } = await app.inject({
+      url: `/terms${query}`,
+      headers: { 'accept-language': 'de' },
+    });
+
+    expect(body).toContain(`<html lang="${language}">`);
+    expect(body).toContain(`href="/privacy?lang=${language}"`);
+  });
+
   it('leave out no paragraph in a translation', () => {
     const outline = (articles: Articles): number[][] =>
       Object.values(articles).map(({ sections }) => sections.map((section) => section.length));
@@ -38,7 +53,7 @@ describe('the pages that the stores link to', () => {
     const { body } = await app.inject('/');
     const paths = Array.from(body.matchAll(/(?:href="|url\()(\/[^")]+)/g), (found) => found[1]);
 
-    expect(paths).toEqual(expect.arrayContaining(Object.values(legalPaths)));
+    for (const path of Object.values(legalPaths)) expect(paths).toContain(`${path}?lang=en`);
     expect(paths).toContain('/fonts/Fraunces_400Regular.ttf');
     for (const url of paths) expect((await app.inject({ url })).statusCode).toBe(200);
   });
