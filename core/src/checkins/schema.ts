@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { conditionListSchema } from '../conditions';
-import { blankableText, day, instant, rating, recordId, routeId } from '../fields';
+import { blankableText, day, dayFromYear, instant, rating, recordId, routeId } from '../fields';
 
 export const CHECK_IN_NOTE_MAX = 500;
-export const EARLIEST_CLIMB = '1900-01-01';
+
+const EARLIEST_YEAR = 1900;
+export const EARLIEST_CLIMB = `${EARLIEST_YEAR}-01-01`;
 
 export const CHECK_INS_MAX = 25_000;
 /** These are counted apart from the others. */
@@ -38,7 +40,7 @@ export const publicCheckInSchema = checkInSchema.pick({
 
 /** What the check-in form holds. */
 export const checkInFormSchema = z.object({
-  date: day.refine((date) => date >= EARLIEST_CLIMB, `Expected ${EARLIEST_CLIMB} or later`),
+  date: dayFromYear(EARLIEST_YEAR),
   note: blankableText(CHECK_IN_NOTE_MAX),
   rating: rating.nullable(),
   conditions: conditionListSchema,

@@ -13,6 +13,15 @@ export const routeId = z.string().min(1).max(100);
 /** A calendar day, `YYYY-MM-DD`, with no time zone to shift it. */
 export const day = z.iso.date();
 
+/** It has no message of its own, which a form would show in place of its translated one. */
+export function dayFromYear(minimum: number): typeof day {
+  return day.check(({ value: input, issues }) => {
+    if (input >= String(minimum)) return;
+
+    issues.push({ code: 'too_small', origin: 'year', minimum, inclusive: true, input });
+  });
+}
+
 /** An instant in UTC, as `Date.toISOString` writes it. Such strings sort by time. */
 export const instant = z.iso.datetime();
 

@@ -7,6 +7,7 @@ import type { z } from 'zod';
 function describeIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
   if (issue.code === 'too_small') {
     const count = Number(issue.minimum);
+    if (issue.origin === 'year') return t('common.tooEarly', { year: count });
 
     return t(issue.origin === 'string' ? 'common.tooShort' : 'common.tooLow', { count });
   }

@@ -49,6 +49,7 @@ export const common = defineText({
     tooLong: 'Use at most {{count, number}} characters',
     tooLow: 'The least is {{count, number}}',
     tooHigh: 'The most is {{count, number}}',
+    tooEarly: 'Choose a date in {{year}} or later',
     notValid: 'Check this entry',
     refusal: {
       unknown: 'Something went wrong. Try again.',
@@ -116,6 +117,7 @@ export const common = defineText({
     tooLong: 'Usa al massimo {{count, number}} caratteri',
     tooLow: 'Il minimo è {{count, number}}',
     tooHigh: 'Il massimo è {{count, number}}',
+    tooEarly: 'Scegli una data dal {{year}} in poi',
     notValid: 'Controlla questo campo',
     refusal: {
       unknown: 'Qualcosa è andato storto. Riprova.',
@@ -183,6 +185,7 @@ export const common = defineText({
     tooLong: 'Höchstens {{count, number}} Zeichen',
     tooLow: 'Mindestens {{count, number}}',
     tooHigh: 'Höchstens {{count, number}}',
+    tooEarly: 'Wähle ein Datum ab {{year}}',
     notValid: 'Bitte Eingabe prüfen',
     refusal: {
       unknown: 'Etwas ist schiefgegangen. Versuch es erneut.',
