@@ -42,6 +42,8 @@ export const rankingSchema = pageOf(rankingEntrySchema).extend({
   ...periodSchema.shape,
   /** Whether the period's last day has passed. */
   ended: z.boolean(),
+  /** How many places this page passes over, since the caller has blocked their members. */
+  blockedCount: z.int().default(0),
   /** The caller's own place, however far down. Null without points, and for routes. */
   own: rankingEntrySchema.nullable(),
 });

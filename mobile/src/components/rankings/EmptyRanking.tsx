@@ -1,4 +1,5 @@
 import type { Ranking } from '@cengia/core/rankings';
+import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +12,21 @@ interface Props {
   onEarlier: () => void;
 }
 
-export function EmptyRanking({ ranking: { period, ended }, onEarlier }: Props): ReactNode {
+export function EmptyRanking({ ranking, onEarlier }: Props): ReactNode {
   const { t } = useTranslation();
+  const { period, ended, blockedCount } = ranking;
+
+  if (blockedCount > 0) {
+    return (
+      <Signpost
+        icon={Trophy}
+        title={t('rankings.allBlocked')}
+        message={t('rankings.allBlockedMessage')}
+      >
+        <Button label={t('blocks.title')} onPress={() => router.push('/blocked')} />
+      </Signpost>
+    );
+  }
 
   if (ended) {
     return (

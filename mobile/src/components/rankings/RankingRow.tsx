@@ -1,5 +1,6 @@
 import type { RankingEntry } from '@cengia/core/rankings';
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { GradeTile } from '@/src/components/route/GradeTile';
 import { Card } from '@/src/components/ui/Card';
 import { Contours } from '@/src/components/ui/Contours';
 import { Icon } from '@/src/components/ui/Icon';
+import { Note } from '@/src/components/ui/Note';
 import { Portrait } from '@/src/components/ui/Portrait';
 import { Ridge } from '@/src/components/ui/Ridge';
 import { Text } from '@/src/components/ui/Text';
@@ -62,12 +64,15 @@ export function RankingRow({ entry, pinned }: Props): ReactNode {
   const isOwn = useAccount()?.id === id;
 
   const detail = (route || isOwn) && (
-    <Text variant="small" tone={isOwn ? 'pine' : 'faint'}>
-      {route ? (route.massif ?? route.region) : t(pinned ? 'rankings.yourPlace' : 'rankings.you')}
-    </Text>
+    <>
+      <Text variant="small" tone={isOwn ? 'pine' : 'faint'}>
+        {route ? (route.massif ?? route.region) : t(pinned ? 'rankings.yourPlace' : 'rankings.you')}
+      </Text>
+      {route?.retired && <Note icon={Archive} tone="alarm" text={t('route.retired')} />}
+    </>
   );
 
-  if (entry.position === 1) return <Leader entry={entry}>{detail}</Leader>;
+  if (entry.position === 1 && !pinned) return <Leader entry={entry}>{detail}</Leader>;
 
   return (
     <Card

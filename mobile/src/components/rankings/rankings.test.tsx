@@ -17,6 +17,7 @@ const RANKING: Ranking = {
   ended: false,
   items: [place(1, TRIDENTINA, 24), place(2, BENINI, 19)],
   next: null,
+  blockedCount: 0,
   own: null,
 };
 
@@ -30,6 +31,14 @@ it('says when the rankings do not load, and shows them after a retry', async () 
 
   expect(await screen.findByText(TRIDENTINA.name)).toBeOnTheScreen();
   expect(screen.getByText('Most climbed')).toBeOnTheScreen();
+});
+
+it('does not call a week quiet when its only scorer is blocked', async () => {
+  const blocked = { ...RANKING, ended: true, items: [], blockedCount: 1 };
+  await launchApp('/rankings', { member: ADA, api: new FakeApi().reply(rankingApi.list, blocked) });
+
+  expect(await screen.findByText(/members you have blocked/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Nothing was logged/)).not.toBeOnTheScreen();
 });
 
 it('celebrates a first climb until the card is tapped', async () => {

@@ -50,6 +50,7 @@ export function loadRanking(ctx: Context, viewerId: string | null, query: Query)
       row.shown === 0 ? [] : entryAt(passed + index + 1, row),
     ),
     next: page.next,
+    blockedCount: page.items.filter((row) => row.shown === 0).length,
     own: own ? entryAt(positionOf(ctx, board, own), own) : null,
   };
 }

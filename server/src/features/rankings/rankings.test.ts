@@ -115,7 +115,10 @@ describe('a ranking', () => {
     const block = { userId: ada.id, blockedId: server.member('Bea').id, createdAt: THURSDAY };
     server.ctx.db.insert(blocks).values(block).run();
 
-    expect((await ada.call(rankingApi.list, MEMBERS)).items).toMatchObject([{ position: 2 }]);
+    expect(await ada.call(rankingApi.list, MEMBERS)).toMatchObject({
+      items: [{ position: 2 }],
+      blockedCount: 1,
+    });
   });
 
   it.each([{ cursor: 'nonsense' }, { day: '0001-01-01' }, { day: '9999-12-31' }])(

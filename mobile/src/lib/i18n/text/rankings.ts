@@ -16,6 +16,8 @@ export const rankings = defineText({
     lookBack: { week: 'See last week', month: 'See last month' },
     quiet: { week: 'A quiet week', month: 'A quiet month' },
     quietMessage: 'Nothing was logged for these days.',
+    allBlocked: 'Nobody to show',
+    allBlockedMessage: 'These places belong to members you have blocked.',
     rules: {
       route: 'A check-in counts on the day of the climb.',
       user: 'A check-in earns {{checkIn}} points, a review {{review}}, a photo {{photo}} and a tip {{tip}}.',
@@ -37,6 +39,8 @@ export const rankings = defineText({
     lookBack: { week: 'Vedi la settimana scorsa', month: 'Vedi il mese scorso' },
     quiet: { week: 'Una settimana tranquilla', month: 'Un mese tranquillo' },
     quietMessage: 'Per questi giorni non è stato registrato nulla.',
+    allBlocked: 'Nessuno da mostrare',
+    allBlockedMessage: 'Queste posizioni sono di utenti che hai bloccato.',
     rules: {
       route: 'Una salita conta per il giorno in cui è stata fatta.',
       user: 'Una salita vale {{checkIn}} punti, una recensione {{review}}, una foto {{photo}} e un consiglio {{tip}}.',
@@ -58,6 +62,8 @@ export const rankings = defineText({
     lookBack: { week: 'Letzte Woche ansehen', month: 'Letzten Monat ansehen' },
     quiet: { week: 'Eine ruhige Woche', month: 'Ein ruhiger Monat' },
     quietMessage: 'Für diese Tage wurde nichts eingetragen.',
+    allBlocked: 'Niemand zu sehen',
+    allBlockedMessage: 'Diese Plätze gehören Mitgliedern, die du blockiert hast.',
     rules: {
       route: 'Eine Begehung zählt für den Tag der Tour.',
       user: 'Eine Begehung bringt {{checkIn}} Punkte, eine Bewertung {{review}}, ein Foto {{photo}} und ein Tipp {{tip}}.',
