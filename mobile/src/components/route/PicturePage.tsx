@@ -39,7 +39,7 @@ export function PicturePage({ title, picture, start, end, children }: Props): Re
       <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: insets.top }}>
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeIn]}>
           <View className="flex-1 justify-end border-b border-line bg-paper">
-            <View className="h-16 justify-center pl-[72px] pr-[124px]">
+            <View className="h-16 justify-center pl-[72px] pr-[172px]">
               <Text variant="name" numberOfLines={1}>
                 {title}
               </Text>

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { HazardBanners } from '@/src/components/conditions/HazardBanners';
 import { OwnSuggestions } from '@/src/components/corrections/OwnSuggestions';
+import { EmergencyButton } from '@/src/components/emergency/EmergencyButton';
 import { FavouriteButton } from '@/src/components/lists/FavouriteButton';
 import { HeaderPhoto } from '@/src/components/photos/HeaderPhoto';
 import { Banner } from '@/src/components/ui/Banner';
@@ -42,6 +43,7 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
       start={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
       end={
         <View className="flex-row gap-2">
+          <EmergencyButton />
           <FavouriteButton route={route} />
           <IconButton
             icon={Share2}

@@ -22,15 +22,14 @@ export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const query = useFinder((finder) => finder.query);
   const filtersSet = useFinder(({ filters }) => countFilters(filters));
-  // With no signal the list takes the map's place, and the map's own SOS button goes with it.
-  const mapIsGone = useFinder(({ view, mapTrouble }) => view === 'list' && Boolean(mapTrouble));
 
   return (
     <View className="mx-4 mb-2 flex-row items-center gap-2" style={{ marginTop: insets.top + 12 }}>
       <View className="flex-1">
-        <SearchField floating={floating} narrow={mapIsGone} value={query} onChange={changeQuery} />
+        <SearchField floating={floating} narrow={!floating} value={query} onChange={changeQuery} />
       </View>
-      {mapIsGone && <EmergencyButton />}
+      {/* The map has its own, which the list covers. */}
+      {!floating && <EmergencyButton />}
       <IconButton
         shape="square"
         floating={floating}
