@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@cengia/core/api';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
@@ -8,8 +9,6 @@ import type { Album, ShownPhoto } from '@/src/hooks/photos/usePhotos';
 import { goBack } from '@/src/utils/goBack';
 
 import { PhotoViewer } from './PhotoViewer';
-
-const LOAD_MORE_WITHIN = 3;
 
 interface Props {
   firstId: string;
@@ -45,18 +44,33 @@ export function AlbumViewer({ firstId, photos, query }: Props): ReactNode {
     if (hasGone && focused) goBack();
   }, [hasGone, focused]);
 
+  // A page is kept ahead, so that most albums know their count from the first photo on.
+  const ahead = current ? shown.length - shown.indexOf(current) : Infinity;
+  const wantsMore = ahead <= PAGE_SIZE && query?.hasNextPage && !query.isFetching && !query.isError;
+  const loadMore = query?.fetchNextPage;
+
+  useEffect(() => {
+    if (wantsMore) void loadMore?.();
+  }, [wantsMore, loadMore]);
+
   function turn(index: number): void {
     setCurrentId(shown[index]?.id ?? currentId);
-
-    const nearEnd = shown.length - index <= LOAD_MORE_WITHIN;
-    if (nearEnd && query?.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    if (query?.isError && !query.isFetching) void loadMore?.();
   }
 
   if (current) {
     // The viewer counts by position, so it starts afresh when a photo drops out.
     const dropped = order.length - shown.length;
 
-    return <PhotoViewer key={dropped} photos={shown} current={current} onTurn={turn} />;
+    return (
+      <PhotoViewer
+        key={dropped}
+        photos={shown}
+        hasMore={query?.hasNextPage}
+        current={current}
+        onTurn={turn}
+      />
+    );
   }
 
   if (hasGone) return null;

@@ -42,12 +42,14 @@ function Slide({ photo, stage }: { photo: ShownPhoto; stage: Size }): ReactNode 
 
 interface Props {
   photos: ShownPhoto[];
+  /** The album goes on beyond these. */
+  hasMore?: boolean;
   current: ShownPhoto;
   onTurn: (index: number) => void;
 }
 
 /** Swipe to turn, pinch or tap twice to zoom, and tap once to clear the controls away. */
-export function PhotoViewer({ photos, current, onTurn }: Props): ReactNode {
+export function PhotoViewer({ photos, hasMore, current, onTurn }: Props): ReactNode {
   const focused = useIsFocused();
   const gallery = useRef<GalleryRefType>(null);
   const [stage, setStage] = useState<Size>(useWindowDimensions());
@@ -85,7 +87,8 @@ export function PhotoViewer({ photos, current, onTurn }: Props): ReactNode {
         <ViewerControls
           photo={current}
           index={index}
-          total={photos.length}
+          loaded={photos.length}
+          hasMore={hasMore}
           onTurnTo={(to) => gallery.current?.setIndex(to)}
         />
       )}

@@ -17,15 +17,17 @@ import { PhotoCredit } from './PhotoCredit';
 interface Props {
   photo: ShownPhoto;
   index: number;
-  total: number;
+  loaded: number;
+  hasMore?: boolean;
   onTurnTo: (index: number) => void;
 }
 
 /** What floats above and below the photo in the viewer. */
-export function ViewerControls({ photo, index, total, onTurnTo }: Props): ReactNode {
+export function ViewerControls({ photo, index, loaded, hasMore, onTurnTo }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const number = index + 1;
+  const total = hasMore ? `${loaded}+` : loaded;
 
   return (
     <>
@@ -56,7 +58,7 @@ export function ViewerControls({ photo, index, total, onTurnTo }: Props): ReactN
             shape="bare"
             icon={ChevronRight}
             label={t('photos.next')}
-            disabled={number === total}
+            disabled={number === loaded}
             onPress={() => onTurnTo(index + 1)}
           />
         </View>
