@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 
 import type { Me } from '@cengia/core/members';
+import { statsOf } from '@cengia/core/scores';
 import { cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -19,7 +20,7 @@ export const ADA: Me = {
   avatarUrl: null,
   role: 'member',
   reputation: 0,
-  stats: { completedCount: 0, maxAltitudeM: 0, totalGainM: 0, regionsCount: 0 },
+  stats: statsOf([]),
   badges: [],
   createdAt: '2025-06-01T08:00:00.000Z',
   termsAcceptedAt: '2025-06-01T08:00:00.000Z',

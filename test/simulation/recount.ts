@@ -14,7 +14,9 @@ const CONTRIBUTIONS = `
 const MEMBERS = `${CONTRIBUTIONS}
   select users.id, (select total(points) from contributions where user_id = users.id) as reputation,
     count(distinct route_id) as completedCount, coalesce(max(facts ->> 'altMaxM'), 0) as maxAltitudeM,
-    total(facts ->> 'gainM') as totalGainM, count(distinct facts ->> 'region') as regionsCount
+    total(facts ->> 'gainM') as totalGainM, count(distinct facts ->> 'region') as regionsCount,
+    count(distinct route_id) filter (where facts ->> 'gainM' is null) as withoutGainCount,
+    count(distinct route_id) filter (where facts ->> 'altMaxM' is null) as withoutAltitudeCount
   from users left join check_ins on user_id = users.id left join routes on routes.id = route_id
   group by 1`;
 

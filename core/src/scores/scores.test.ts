@@ -32,12 +32,16 @@ describe('statistics', () => {
       maxAltitudeM: 2800,
       totalGainM: 1200,
       regionsCount: 1,
+      withoutGainCount: 0,
+      withoutAltitudeCount: 0,
     });
   });
 
   it('add nothing for figures that are not recorded', () => {
     expect(statsOf([climbed(), climbed({ gainM: null, altMaxM: null })])).toMatchObject({
       completedCount: 2,
+      withoutGainCount: 1,
+      withoutAltitudeCount: 1,
       maxAltitudeM: 2000,
       totalGainM: 100,
     });

@@ -7,6 +7,9 @@ export const statsSchema = z.object({
   maxAltitudeM: z.int(),
   totalGainM: z.int(),
   regionsCount: z.int(),
+  /** How many of the routes have no recorded gain or top, and so are left out of that figure. */
+  withoutGainCount: z.int().default(0),
+  withoutAltitudeCount: z.int().default(0),
 });
 export type Stats = z.infer<typeof statsSchema>;
 
@@ -27,5 +30,7 @@ export function statsOf(climbed: readonly ClimbedRoute[]): Stats {
     maxAltitudeM: climbed.reduce((highest, route) => Math.max(highest, route.altMaxM ?? 0), 0),
     totalGainM: climbed.reduce((total, route) => total + (route.gainM ?? 0) * route.times, 0),
     regionsCount: regions.size,
+    withoutGainCount: climbed.filter(({ gainM }) => gainM === null).length,
+    withoutAltitudeCount: climbed.filter(({ altMaxM }) => altMaxM === null).length,
   };
 }

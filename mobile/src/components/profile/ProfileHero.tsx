@@ -6,11 +6,12 @@ import { View } from 'react-native';
 
 import { Card } from '@/src/components/ui/Card';
 import { Contours } from '@/src/components/ui/Contours';
-import { Figure, Figures } from '@/src/components/ui/Figure';
 import { Portrait } from '@/src/components/ui/Portrait';
 import { Ridge } from '@/src/components/ui/Ridge';
 import { Text } from '@/src/components/ui/Text';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+
+import { Totals } from './Totals';
 
 interface Props {
   member: Author & { reputation: number };
@@ -38,11 +39,7 @@ export function ProfileHero({ member, stats }: Props): ReactNode {
         </View>
       </View>
 
-      <Figures>
-        <Figure label={t('profile.routes')} value={format.number(stats.completedCount)} />
-        <Figure label={t('profile.highest')} value={format.number(stats.maxAltitudeM)} unit="m" />
-        <Figure label={t('profile.totalGain')} value={format.number(stats.totalGainM)} unit="m" />
-      </Figures>
+      <Totals stats={stats} />
     </Card>
   );
 }

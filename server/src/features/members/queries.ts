@@ -1,4 +1,5 @@
 import { firstDisplayName, type Me } from '@cengia/core/members';
+import { statsSchema } from '@cengia/core/scores';
 
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
@@ -15,7 +16,6 @@ type UserRow = typeof users.$inferSelect;
 
 function present(ctx: Context, user: UserRow): Me {
   const { id, displayName, avatarUrl, role, createdAt, termsAcceptedAt, onboarded } = user;
-  const { completedCount, maxAltitudeM, totalGainM, regionsCount } = statsOf(ctx, id);
 
   return {
     id,
@@ -23,7 +23,7 @@ function present(ctx: Context, user: UserRow): Me {
     avatarUrl,
     role,
     reputation: pointsOf(ctx, id).score,
-    stats: { completedCount, maxAltitudeM, totalGainM, regionsCount },
+    stats: statsSchema.parse(statsOf(ctx, id)),
     badges: badgesOf(ctx, id),
     createdAt,
     termsAcceptedAt,
