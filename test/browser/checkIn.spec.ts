@@ -63,6 +63,8 @@ test('at 00:30 in Rome today is accepted, and next week is not', async ({ phone,
   await phone.page.getByLabel('Date').fill('2025-07-22');
   await phone.button('Save check-in').click();
   await expect(phone.text('The date cannot be in the future')).toBeVisible();
+  await phone.page.getByLabel('Date').fill('1899-12-31');
+  await expect(phone.text('Choose a date in 1900 or later')).toBeVisible();
 
   await today.click();
   const reply = phone.page.waitForResponse('**/checkins');
