@@ -1,7 +1,9 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { readGpx, trackApi } from '@cengia/core/tracks';
+import { bundledRoutes } from '@cengia/core/catalogue';
+import type { Route } from '@cengia/core/routes';
+import { readGpx, trackApi, writeGpx } from '@cengia/core/tracks';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { TRIDENTINA } from '../../../test/support/factories';
@@ -40,6 +42,35 @@ describe('an operator, while the server runs', () => {
     expect(readGpx(await server.guest(trackApi.download, { params: { id } }))).toEqual(
       readGpx(file),
     );
+  });
+
+  it("loads the survey's folder, all or nothing, and never over a chosen file", async () => {
+    const { dataDir } = server.ctx;
+    const other = bundledRoutes[0] as Route;
+    mkdirSync(join(dataDir, 'lines'));
+
+    for (const id of [TRIDENTINA.id, other.id, 'it-nowhere']) {
+      const { lat, lng } = other;
+      const segments = [[lat, lat + 0.002].map((north) => ({ lat: north, lng, heightM: null }))];
+      writeFileSync(join(dataDir, `lines/${id}.gpx`), writeGpx(id, { segments, creditsOsm: true }));
+    }
+
+    importFile('lines/watch.gpx', aGpxTrack(pointsAt([46.545, 46.546])), '--route', TRIDENTINA.id);
+
+    expect(runAdmin(dataDir, 'tracks', 'import', 'lines')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining("watch.gpx: This line is not OpenStreetMap's"),
+    });
+
+    rmSync(join(dataDir, 'lines/watch.gpx'));
+    const report = runAdmin(dataDir, 'tracks', 'import', 'lines', '--verbose').stdout;
+
+    expect(report).toContain(`added     ${other.id}: 223 m`);
+    expect(report).toContain(`kept      ${TRIDENTINA.id}: it has a track from a GPX file`);
+    expect(report).toContain('Files that belong to no route: 1\n  it-nowhere\n');
+
+    const served = await server.guest(trackApi.download, { params: { id: other.id } });
+    expect(readGpx(served).creditsOsm).toBe(true);
   });
 
   it('gets the Overpass query, imports its answer and reads what matched', () => {

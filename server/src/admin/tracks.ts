@@ -1,17 +1,17 @@
-import { GPX_MAX_MEGABYTES, GpxReader } from '@cengia/core/tracks';
 import type { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { inTransaction } from '../db/transaction';
+import { importSurveyTracks } from '../features/tracks/osm/importSurvey';
 import { importOsmTracks } from '../features/tracks/osm/importTracks';
 import { overpassQuery } from '../features/tracks/osm/overpass';
 import { readOsmExport } from '../features/tracks/osm/readExport';
 import { attachTrack } from '../features/tracks/queries';
-import { thin } from '../features/tracks/thin';
 import { routes } from '../tables/routes';
 import { readInput } from './readInput';
 import { withCatalogue } from './storage';
+import { isFolder, readGpxFile, readSurveyFolder } from './tracksFolder';
 import { describeImport, describeRoute } from './tracksReport';
 
 const OSM_MAX_MEGABYTES = 200;
@@ -29,23 +29,45 @@ function importGpx(ctx: Context, files: string[], routeId: string, allowFar?: bo
   const route = ctx.db.select().from(routes).where(eq(routes.id, routeId)).get();
   if (!route) throw new Error(`No route has the id "${routeId}". A route's link ends in its id`);
 
-  const track = readInput(file, GPX_MAX_MEGABYTES, (text) =>
-    new GpxReader(thin).write(text).finish(),
-  );
+  const track = readGpxFile(file);
   const attachment = inTransaction(ctx.db, () =>
     attachTrack(ctx, { routeId, source: 'gpx', track }, { allowFar }),
   );
 
-  return describeRoute({ routeId, missing: [], ...attachment });
+  return describeRoute({ routeId, ...attachment });
 }
 
-function importFiles(ctx: Context, files: string[], options: ImportOptions): string {
-  if (options.route !== undefined) return importGpx(ctx, files, options.route, options.allowFar);
+function importFolders(ctx: Context, folders: string[], verbose?: boolean): string {
+  const result = importSurveyTracks(ctx, new Map(folders.flatMap(readSurveyFolder)));
 
-  // All files are read first: a bad one changes nothing, and a route's ways can lie in several.
+  const unmatched = {
+    'Routes with no file': result.withoutLine,
+    'Files that belong to no route': result.unclaimed,
+  };
+
+  return describeImport(result.matched, unmatched, verbose);
+}
+
+function importExports(ctx: Context, files: string[], verbose?: boolean): string {
   const shapes = files.flatMap((file) => readInput(file, OSM_MAX_MEGABYTES, readOsmExport));
+  const result = importOsmTracks(ctx, shapes);
 
-  return describeImport(importOsmTracks(ctx, shapes), options.verbose);
+  const unmatched = {
+    'Routes whose lines are not in these files': result.notInExport,
+    'Routes with no OpenStreetMap way or relation': result.withoutIds,
+    'Lines that belong to no route': result.unclaimed,
+  };
+
+  return describeImport(result.matched, unmatched, verbose);
+}
+
+/** All files are read first: a bad one changes nothing, and a route's ways can lie in several. */
+function importFiles(ctx: Context, paths: string[], options: ImportOptions): string {
+  if (options.route !== undefined) return importGpx(ctx, paths, options.route, options.allowFar);
+
+  return paths.every(isFolder)
+    ? importFolders(ctx, paths, options.verbose)
+    : importExports(ctx, paths, options.verbose);
 }
 
 function queryForAllRoutes(ctx: Context): string {
@@ -64,12 +86,15 @@ export function addTrackCommands(program: Command): void {
 
   tracks
     .command('import')
-    .description('attach lines to routes by their OpenStreetMap ids, or a GPX file to one route')
-    .argument('<files...>', 'Overpass JSON, overpass-turbo GeoJSON, or one GPX file')
+    .description("attach OpenStreetMap's lines to routes, or a GPX file to one route")
+    .argument(
+      '<paths...>',
+      "the survey's folder of tracks, Overpass JSON, overpass-turbo GeoJSON, or one GPX file",
+    )
     .option('--route <id>', 'the route that the GPX file belongs to')
     .option('--allow-far', 'attach the GPX file even if it lies far from the route')
     .option('--verbose', 'also name the routes and the lines that found no match')
-    .action((files: string[], options: ImportOptions) =>
-      withCatalogue((ctx) => console.log(importFiles(ctx, files, options))),
+    .action((paths: string[], options: ImportOptions) =>
+      withCatalogue((ctx) => console.log(importFiles(ctx, paths, options))),
     );
 }

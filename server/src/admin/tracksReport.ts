@@ -1,6 +1,7 @@
 import { lengthOf, type Segment } from '@cengia/core/tracks';
 
-import type { OsmImport, RouteImport } from '../features/tracks/osm/importTracks';
+import type { RouteImport } from '../features/tracks/osm/offerLine';
+import { forTerminal } from './terminal';
 
 const OUTCOMES: RouteImport['outcome'][] = ['added', 'replaced', 'unchanged', 'kept', 'refused'];
 
@@ -12,7 +13,7 @@ function describeLine(segments: Segment[]): string {
   return segments.length > 1 ? `${length} in ${segments.length} pieces` : length;
 }
 
-function describeMissing(ids: string[]): string {
+function describeMissing(ids: string[] = []): string {
   if (ids.length === 0) return '';
 
   const others = ids.length > IDS_NAMED ? ` and ${ids.length - IDS_NAMED} more` : '';
@@ -27,21 +28,20 @@ export function describeRoute(route: RouteImport): string {
 }
 
 /** A line for each route that matched, then the totals. `verbose` names what did not match. */
-export function describeImport(result: OsmImport, verbose = false): string {
-  const { matched, notInExport, withoutIds, unclaimed } = result;
-
+export function describeImport(
+  matched: RouteImport[],
+  unmatched: Record<string, string[]>,
+  verbose = false,
+): string {
   const totals = OUTCOMES.map(
     (outcome) => `${matched.filter((route) => route.outcome === outcome).length} ${outcome}`,
   );
 
-  const unmatched = (heading: string, ids: string[]): string =>
-    [`${heading}: ${ids.length}`, ...(verbose ? ids : [])].join('\n  ');
-
   return [
     ...matched.map(describeRoute),
     `Routes matched: ${matched.length} (${totals.join(', ')})`,
-    unmatched('Routes whose lines are not in these files', notInExport),
-    unmatched('Routes with no OpenStreetMap way or relation', withoutIds),
-    unmatched('Lines that belong to no route', unclaimed),
+    ...Object.entries(unmatched).map(([heading, ids]) =>
+      [`${heading}: ${ids.length}`, ...(verbose ? ids.map(forTerminal) : [])].join('\n  '),
+    ),
   ].join('\n');
 }

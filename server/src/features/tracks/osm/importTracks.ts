@@ -1,15 +1,10 @@
-import { lengthOf, type Segment, TrackFault } from '@cengia/core/tracks';
+import type { Segment } from '@cengia/core/tracks';
 
 import type { Context } from '../../../context';
-import { inTransaction } from '../../../db/transaction';
 import { routes } from '../../../tables/routes';
-import { type Attachment, attachTrack, findTrack } from '../queries';
 import { joinWays } from './joinWays';
+import { offerLine, type RouteImport } from './offerLine';
 import { gatherLines, type Shape, shapesById } from './shapes';
-
-type Outcome = Attachment | { outcome: 'kept' | 'refused'; reason: string };
-
-export type RouteImport = Outcome & { routeId: string; missing: string[] };
 
 export interface OsmImport {
   /** The routes for which the export has a line. */
@@ -20,26 +15,6 @@ export interface OsmImport {
   withoutIds: string[];
   /** The ways and relations with a line that no route names. */
   unclaimed: string[];
-}
-
-function reasonToKeep(stored: ReturnType<typeof findTrack>, part: Segment[] | null): string | null {
-  if (stored?.source === 'gpx') return 'it has a track from a GPX file';
-
-  const isShorter = stored && part && lengthOf(part) < lengthOf(stored.track.segments);
-
-  return isShorter ? 'it has a longer track than this part' : null;
-}
-
-function offerLine(ctx: Context, routeId: string, segments: Segment[], isWhole: boolean): Outcome {
-  const reason = reasonToKeep(findTrack(ctx, routeId), isWhole ? null : segments);
-  if (reason) return { outcome: 'kept', reason };
-
-  try {
-    return attachTrack(ctx, { routeId, source: 'osm', track: { segments, creditsOsm: true } });
-  } catch (error) {
-    if (error instanceof TrackFault) return { outcome: 'refused', reason: error.message };
-    throw error;
-  }
 }
 
 /** Gives each route the line of its OpenStreetMap ids, and tells what became of every route. */
@@ -57,9 +32,7 @@ export function importOsmTracks(ctx: Context, exported: Shape[]): OsmImport {
       continue;
     }
 
-    // A transaction for each route, so that a running server never waits long to write.
-    const segments = joinWays(lines, facts);
-    const outcome = inTransaction(ctx.db, () => offerLine(ctx, routeId, segments, isWhole));
+    const outcome = offerLine(ctx, routeId, joinWays(lines, facts), isWhole);
 
     result.matched.push({ routeId, missing, ...outcome });
     for (const line of lines) claimed.add(line);
