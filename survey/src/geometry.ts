@@ -8,7 +8,7 @@ export const RADIANS = Math.PI / 180;
 /** West, south, east and north, in degrees. */
 export type Box = [number, number, number, number];
 
-export function shifted({ lat, lng }: Spot, eastM: number, northM: number): Spot {
+function shifted({ lat, lng }: Spot, eastM: number, northM: number): Spot {
   return {
     lat: lat + northM / METRES_PER_DEGREE,
     lng: lng + eastM / (METRES_PER_DEGREE * Math.cos(lat * RADIANS)),
@@ -18,14 +18,6 @@ export function shifted({ lat, lng }: Spot, eastM: number, northM: number): Spot
 /** The bearing is in degrees, clockwise from north. */
 export function towards(from: Spot, bearing: number, metres: number): Spot {
   return shifted(from, metres * Math.sin(bearing * RADIANS), metres * Math.cos(bearing * RADIANS));
-}
-
-/** Metres east and north of an origin, which is true enough within a day's walk of it. */
-export function offsetFrom(origin: Spot, { lat, lng }: Spot): [number, number] {
-  return [
-    (lng - origin.lng) * METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS),
-    (lat - origin.lat) * METRES_PER_DEGREE,
-  ];
 }
 
 export function boxAround(centre: Spot, reachM: number): Box {

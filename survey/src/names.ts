@@ -1,5 +1,5 @@
 import { wordsOf } from '@cengia/core/search';
-import { cross, max } from 'd3-array';
+import { cross, greatest, max, mean } from 'd3-array';
 import { distance } from 'fastest-levenshtein';
 
 /** Words that say what a thing is, and not which one. */
@@ -41,11 +41,13 @@ function likenessOfWords(one: string[], other: string[]): number {
   return (fewer.length - slips / 100) / more.length;
 }
 
-/** A name, and each half of one in two languages. */
+/** The map often joins a place's names in two or three languages. */
+function partsOf(name: string): string[] {
+  return name.split(/ [-–/] |;/).map((part) => part.trim());
+}
+
 function readingsOf(names: string[]): string[][] {
-  return [...new Set(names.flatMap((name) => [name, ...name.split(/ [-–/] |;/)]))].map(
-    tellingWords,
-  );
+  return [...new Set(names.flatMap((name) => [name, ...partsOf(name)]))].map(tellingWords);
 }
 
 /**
@@ -54,6 +56,15 @@ function readingsOf(names: string[]): string[][] {
  */
 export function likeness(names: string[], others: string[]): number {
   return max(cross(readingsOf(names), readingsOf(others), likenessOfWords)) ?? 0;
+}
+
+/** Of the languages in a mapped name, the one that shares most words with what is written of a route. */
+export function familiarName(name: string, written: string): string {
+  const known = wordsOf(written);
+
+  return (
+    greatest(partsOf(name), (part) => mean(wordsOf(part), (word) => +known.includes(word))) ?? name
+  );
 }
 
 /** False for no name, and for one such as "Via ferrata". */

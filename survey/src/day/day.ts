@@ -4,7 +4,14 @@ import { parkingOf } from '@cengia/core/routes';
 import type { Place } from '../extract/mapData';
 import { type Walk, walk } from '../paths/walk';
 import { isByLift, type ServingLift, servingLift } from './lift';
-import { fromNamedHut, fromNearestParking, servingHut, servingSummit, type Summit } from './places';
+import {
+  familiar,
+  fromNamedHut,
+  fromNearestParking,
+  servingHut,
+  servingSummit,
+  type Summit,
+} from './places';
 import type { Site } from './site';
 
 interface Approach {
@@ -71,6 +78,7 @@ export async function dayOf(site: Site): Promise<Day> {
   const starts = { fromConfirmedParking: confirmed, fromNearestParking: nearest, lift };
 
   const approach = await approachOf(site, starts);
+  const hut = await servingHut(site);
   const summit = await servingSummit(site);
   const top = summit?.onward?.place ?? exit;
   const back = approach && (await walk(district, 'from', top, [approach.walk.place]));
@@ -78,8 +86,8 @@ export async function dayOf(site: Site): Promise<Day> {
   return {
     ...starts,
     approach,
-    summit,
-    hut: await servingHut(site),
+    summit: summit && { ...summit, place: familiar(summit.place, site) },
+    hut: hut && familiar(hut, site),
     back: back && { minutes: back.minutes, climb: back.climb },
   };
 }

@@ -3,6 +3,7 @@ import { sort } from 'd3-array';
 
 import type { Place } from '../extract/mapData';
 import { REACH_M } from '../extract/readExtract';
+import { familiarName } from '../names';
 import { type Walk, walk } from '../paths/walk';
 import { bestNamed, type Site } from './site';
 
@@ -16,8 +17,28 @@ const HUT = { reachM: 4000, minutes: 60 };
 const SUMMIT = { reachM: 3000, passedM: 250, slackM: 30 };
 const SUMMIT_MINUTES = { reported: 240, namesake: 100, other: 30 };
 
+const USUAL_WORDS: Record<string, string> = { IT: 'rifugio malga bivacco cima monte punta' };
+
 /** On the way to a summit, a ferrata is as good as a path. */
 const ANY_WAY = (): number => 1;
+
+/** The place under one name, in the language of the route's own facts. */
+export function familiar(place: Place, { listed, reported }: Site): Place {
+  const { name, altNames = [], endsAt, country } = listed;
+  const written = [
+    name,
+    ...altNames,
+    endsAt,
+    reported?.hut,
+    reported?.dayTop?.name,
+    USUAL_WORDS[country],
+  ];
+
+  return {
+    ...place,
+    names: place.names.slice(0, 1).map((each) => familiarName(each, written.join(' '))),
+  };
+}
 
 export function fromNearestParking({ district, start }: Site): Promise<Walk<Place> | null> {
   return walk(district, 'to', start, district.map.placesNear(start, REACH_M, 'parking'));

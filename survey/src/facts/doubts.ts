@@ -4,7 +4,6 @@ import { metresBetween } from '@cengia/core/search';
 import type { Day } from '../day/day';
 import type { Site } from '../day/site';
 import type { Cable } from '../lines/cable';
-
 import { metresOn } from '../paths/network';
 import { heightOf } from '../terrain/profile';
 import type { Facts } from './figures';

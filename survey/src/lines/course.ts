@@ -52,11 +52,19 @@ function heightBetween(one: Junction, other: Junction): number {
   return Math.abs(riseBetween(one.ground, other.ground) || 0);
 }
 
+function spanOf(one: Junction, other: Junction): number {
+  return metresBetween(one.ground, other.ground) + HEIGHT_WEIGHT * heightBetween(one, other);
+}
+
 /**
  * A climb runs from its foot to its top, and leaves out any cabled way down. A traverse takes in
- * as much cable as it can. Which end is the start is left open. Null for a tiny ring.
+ * as much cable as it can. Which end is the start is left open, unless the ends are given.
  */
-export async function courseOf(district: District, ways: Way[]): Promise<Course | null> {
+export async function courseOf(
+  district: District,
+  ways: Way[],
+  given?: [Spot, Spot],
+): Promise<Course | null> {
   const ends = await possibleEnds(district, ways);
   const couples = cross(ends, ends).filter(([one, other]) => one.node < other.node);
   const isOwn = (way: Way): boolean => ways.includes(way);
@@ -78,18 +86,21 @@ export async function courseOf(district: District, ways: Way[]): Promise<Course 
   const farthestFrom = (from: Junction): Junction =>
     greatest(ends, (to) => metresOn(legsBetween(from, to), isOwn)) ?? from;
 
-  let [start, exit] =
-    greatest(
-      couples,
-      ([one, other]) =>
-        metresBetween(one.ground, other.ground) + HEIGHT_WEIGHT * heightBetween(one, other),
-    ) ?? [];
-  if (!start || !exit) return null;
+  function mainEnds(): Junction[] {
+    const [one, other] = greatest(couples, (couple) => spanOf(...couple)) ?? [];
+    if (!one || !other) return [];
 
-  if (heightBetween(start, exit) < CLIMB_SLOPE * metresOn(legsBetween(start, exit))) {
-    exit = farthestFrom(start);
-    start = farthestFrom(exit);
+    const isClimb = heightBetween(one, other) >= CLIMB_SLOPE * metresOn(legsBetween(one, other));
+    if (isClimb) return [one, other];
+
+    const far = farthestFrom(one);
+
+    return [farthestFrom(far), far];
   }
+
+  const [start, exit] =
+    given?.map((spot) => least(ends, (end) => metresBetween(end.ground, spot))) ?? mainEnds();
+  if (!start || !exit) return null;
 
   const legs = legsBetween(start, exit);
   const line = [start.ground, ...legs.flatMap((leg) => leg.line), exit.ground];

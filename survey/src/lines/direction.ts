@@ -3,13 +3,13 @@ import { metresBetween } from '@cengia/core/search';
 import { extent, sum } from 'd3-array';
 
 import { heightOf, isFine, profileOf, riseBetween } from '../terrain/profile';
-import { type Course, startingNear, turned } from './course';
+import { CLIMB_SLOPE, type Course, startingNear, turned } from './course';
 
 /** The least difference in height by which two ends can be told apart. */
 const CLEAR_RISE_M = { fine: 10, coarse: 30 };
 
-/** A climb rises by these shares of its length, and of its whole range of heights. */
-const CLIMB = { ofLength: 0.2, ofRange: 0.6 };
+/** The share of its whole range of heights by which a climb ends higher than it began. */
+const CLIMB_SHARE = 0.6;
 
 /** Each witness gives the course as it is walked, or nothing if it cannot tell. */
 type Witness = (upwards: Course, rows: RouteRows) => Course | undefined;
@@ -50,7 +50,7 @@ const mappedOneWay: Witness = (upwards) => {
 const plainClimb: Witness = (upwards, { reported }) => {
   const riseM = clearRiseOf(upwards);
   const [lowest = 0, highest = 0] = extent(profileOf(upwards.grounds) ?? []);
-  const leastM = Math.max(CLIMB.ofLength * upwards.lengthM, CLIMB.ofRange * (highest - lowest));
+  const leastM = Math.max(CLIMB_SLOPE * upwards.lengthM, CLIMB_SHARE * (highest - lowest));
 
   return riseM >= leastM && reported?.direction !== 'across' ? upwards : undefined;
 };

@@ -7,6 +7,7 @@ import { joinWays } from '@cengia/server/features/tracks/osm/joinWays';
 import type { Way } from '../extract/mapData';
 import { courseOf } from '../lines/course';
 import type { Line } from '../lines/findLines';
+import { whyFragment } from '../lines/fragment';
 import type { District } from '../paths/districts';
 import { type Leg, metresOn } from '../paths/network';
 import { walk } from '../paths/walk';
@@ -33,22 +34,30 @@ async function approachOf(
   return legs.filter((leg) => isNamed(leg.way));
 }
 
-/** A route's mapped line, from its start. It has no way down, and nothing that nobody mapped. */
-export async function trackOf(district: District, rows: RouteRows, line: Line): Promise<Segment[]> {
-  const position = { ...rows.listed, ...rows.measured };
-  const course = await courseOf(district, line.ways);
-  const approach = position.startKnown ? await approachOf(district, rows, position) : [];
+function knownEndsOf({ measured }: RouteRows): [Spot, Spot] | undefined {
+  const { lat, lng, exitLat, exitLng } = measured ?? {};
+  if (!lat || !lng || !exitLat || !exitLng) return undefined;
 
-  const pieces = [
-    ...line.ways.map((way) => ({ way, line: district.map.nodes.lineOf(way.nodes) })),
-    ...(course?.legs ?? []),
-    ...approach,
+  return [
+    { lat, lng },
+    { lat: exitLat, lng: exitLng },
   ];
+}
 
-  return joinWays(
-    pieces
-      .filter(({ way }) => !way.inferred)
-      .map((piece) => piece.line.map((spot) => ({ ...spot, heightM: null }))),
-    approach.at(-1)?.line.at(-1) ?? position,
-  );
+/** A route's mapped line, from its start. No way down is worked out, and no gap is filled. */
+export async function trackOf(district: District, rows: RouteRows, line: Line): Promise<Segment[]> {
+  const ends = knownEndsOf(rows);
+  const course = await courseOf(district, line.ways, ends);
+  if (line.foundBy !== 'ids' && (!course || whyFragment(rows, line, course))) return [];
+
+  // Without known ends, a path between two pieces might be a shortcut downhill.
+  const links = ends && course ? course.legs : [];
+  const approach = ends ? await approachOf(district, rows, ends[0]) : [];
+  const own = line.ways.map((way) => ({ way, line: district.map.nodes.lineOf(way.nodes) }));
+
+  const pieces = [...links, ...approach, ...own]
+    .filter(({ way }) => !way.inferred)
+    .map((piece) => piece.line.map((spot) => ({ ...spot, heightM: null })));
+
+  return joinWays(pieces, approach.at(-1)?.line.at(-1) ?? ends?.[0] ?? rows.listed);
 }
