@@ -7,6 +7,7 @@ import { CROWD, nth, POPULAR, realRoutes, SEASONED } from './cast';
 import { DEMO_ROUTES } from './routes';
 import { type Actor, demoId, type Stage } from './stage';
 
+const MEMBER_NOTES = ['Demo note: I can drive.', 'Demo note: any Sunday suits me.'];
 const ITEM_NOTES = ['Demo note: this one first.', null, 'Demo note: ask Anna along.', null, null];
 
 const LISTS = [
@@ -76,6 +77,10 @@ export async function addGroups(stage: Stage): Promise<void> {
       const on = stage.daysAgo(1 + (members.length - 1 - index) * 9);
 
       await stage.call({ by, on }, groupApi.join, { body: { inviteCode: String(inviteCode) } });
+
+      const note = MEMBER_NOTES[index];
+      const params = { id, routeId: nth(routes, 8).id };
+      if (note) await stage.call({ by, on }, listItemApi.setOwnNote, { params, body: { note } });
     }
   }
 }

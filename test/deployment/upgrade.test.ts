@@ -5,6 +5,7 @@ import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 import { profileApi } from '@cengia/core/profiles';
 import { rankingApi } from '@cengia/core/rankings';
+import { syncApi } from '@cengia/core/sync';
 import { backupName, backupsFolder } from '@cengia/server/backupFolders';
 import { DATABASE_FILE, type Db } from '@cengia/server/db/open';
 import { makeMediaFolders } from '@cengia/server/features/photos/storage';
@@ -100,6 +101,23 @@ describe('a database of the first release', () => {
     const query = { period: 'month', type: 'user', day: '2026-08-01' } as const;
     expect((await call(rankingApi.list, { query })).own).toMatchObject({ score: 10, position: 1 });
     host.inDatabase(expectTotalsToEqualRecount);
+  });
+
+  it('tells a member of the conditions that were hidden before the upgrade', async () => {
+    const host = await Host.install();
+    installFirstFormat(host);
+    drizzle(join(host.dataDir, DATABASE_FILE))
+      .$client.exec(
+        `insert into hidden_sightings select user_id, id from check_ins where id = '${climb(2)}'`,
+      )
+      .close();
+
+    const call = (await host.start()).clientFor(host.signIn('Ada'));
+    const { items } = await call(syncApi.pull, { query: {} });
+
+    expect(items.filter(({ type }) => type === 'hiddenSighting')).toMatchObject([
+      { record: { id: climb(2) } },
+    ]);
   });
 
   it('is restored from a backup', async () => {

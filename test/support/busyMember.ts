@@ -54,6 +54,9 @@ async function postAndReport(member: TestMember, moderator: TestMember): Promise
   const otherTip = await moderator.call(tipApi.create, { body: aTip() });
   const hidden = { targetType: 'review', targetId: review.id } as const;
 
+  const { id } = await member.call(conditionApi.create, { body: aConditionReport() });
+  await moderator.call(conditionApi.hide, { body: { id, source: 'conditionReport' } });
+
   await reportBy([member], { targetType: 'tip', targetId: otherTip.id }, text);
   await reportBy([moderator], { targetType: 'tip', targetId: tip.id });
   await reportBy([moderator], hidden);
@@ -77,7 +80,11 @@ async function swapLikes(
 
 async function meetAndFallOut(member: TestMember, other: TestMember): Promise<void> {
   await startGroup(member, member.name);
-  await joinGroup(other, await startGroup(member));
+
+  const { id } = await joinGroup(other, await startGroup(member));
+  const params = { id, routeId: TRIDENTINA.id };
+  await other.call(listItemApi.add, { params, body: params });
+  await member.call(listItemApi.setOwnNote, { params, body: { note: member.name } });
 
   const theirs = await joinGroup(member, await startGroup(other));
   await other.call(groupApi.removeMember, { params: { id: theirs.id, userId: member.id } });

@@ -55,3 +55,6 @@ export const sightingSchema = z.object({
   author: authorSchema,
 });
 export type Sighting = z.infer<typeof sightingSchema>;
+
+/** Tells a member that a moderator has hidden the conditions of their check-in or report. */
+export const hiddenSightingSchema = sightingSchema.pick({ id: true });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { doneSchema, type Endpoints } from '../api';
 import { idParams, routeId } from '../fields';
 import {
+  groupNoteFormSchema,
   listChangesSchema,
   listItemFormSchema,
   listItemOrderSchema,
@@ -80,6 +81,15 @@ export const listItemApi = {
     params: itemParams,
     body: listItemFormSchema,
     reply: listItemSchema,
+  },
+  setOwnNote: {
+    method: 'PUT',
+    path: '/lists/:id/items/:routeId/note',
+    summary: "Set or clear the member's own note on a route of a group's list",
+    access: 'owner',
+    params: itemParams,
+    body: groupNoteFormSchema,
+    reply: doneSchema,
   },
   reorder: {
     method: 'PUT',

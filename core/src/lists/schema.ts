@@ -29,8 +29,17 @@ export type List = z.infer<typeof listSchema>;
 export const listItemKeySchema = z.object({ listId: z.string(), routeId });
 export type ListItemKey = z.infer<typeof listItemKeySchema>;
 
+/** A member's own note on a route of a group's list. It goes when they leave the group. */
+export const groupNoteSchema = listItemKeySchema.extend({ note: z.string().nullable() });
+
+const memberNoteSchema = z.object({ author: authorSchema, note: z.string() });
+export type MemberNote = z.infer<typeof memberNoteSchema>;
+
 export const listItemSchema = listItemKeySchema.extend({
+  /** On a group's list it is nobody's own. */
   note: z.string().nullable(),
+  /** Only on a group's list: each member's own note, as the whole group sees it. */
+  memberNotes: z.array(memberNoteSchema).optional(),
   position: z.int(),
 });
 export type ListItem = z.infer<typeof listItemSchema>;
@@ -78,6 +87,8 @@ export type ListChanges = z.infer<typeof listChangesSchema>;
 export const listOrderSchema = z.object({ ids: z.array(recordId).max(LISTS_PER_MEMBER) });
 
 export const listItemFormSchema = z.object({ note });
+
+export const groupNoteFormSchema = z.object({ note });
 
 export const newListItemSchema = z.object({
   routeId,

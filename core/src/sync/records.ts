@@ -2,12 +2,12 @@ import type { z } from 'zod';
 
 import { blockSchema } from '../blocks';
 import { checkInSchema } from '../checkins';
-import { conditionReportSchema } from '../conditions';
+import { conditionReportSchema, hiddenSightingSchema } from '../conditions';
 import { correctionSchema } from '../corrections';
 import { favouriteSchema } from '../favourites';
 import { groupSchema } from '../groups';
 import { noticeSchema } from '../inbox';
-import { listItemSchema, listSchema } from '../lists';
+import { groupNoteSchema, listItemSchema, listSchema } from '../lists';
 import { meSchema } from '../members';
 import { photoLikeSchema, photoSchema } from '../photos';
 import { reportSchema } from '../reports';
@@ -19,10 +19,12 @@ export const recordSchemas = {
   me: meSchema,
   checkIn: checkInSchema,
   conditionReport: conditionReportSchema,
+  hiddenSighting: hiddenSightingSchema,
   favourite: favouriteSchema,
   group: groupSchema,
   list: listSchema,
   listItem: listItemSchema,
+  groupNote: groupNoteSchema,
   photo: photoSchema,
   photoLike: photoLikeSchema,
   review: reviewSchema,

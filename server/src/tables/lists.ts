@@ -36,6 +36,22 @@ export const listItems = sqliteTable(
   (table) => [primaryKey({ columns: [table.listId, table.routeId] })],
 );
 
+export const groupNotes = sqliteTable(
+  'group_notes',
+  {
+    listId: text()
+      .notNull()
+      .references(() => lists.id),
+    routeId: routeIdColumn(),
+    userId: memberIdColumn(),
+    note: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.listId, table.routeId, table.userId] }),
+    index('group_notes_user').on(table.userId),
+  ],
+);
+
 /** A condition for a member's lists, without those of the groups that they own. */
 export function personalListsOf(userId: string): SQL | undefined {
   return and(eq(lists.ownerId, userId), isNull(lists.groupId));

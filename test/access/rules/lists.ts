@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { listApi, listItemApi } from '@cengia/core/lists';
 
 import { TRIDENTINA } from '../../support/factories';
+import { startGroup } from '../../support/groups';
 import { answers, anyMember, type Attempt, type Cast, ownerOnly, type Rules } from '../rule';
 
 const routeId = TRIDENTINA.id;
@@ -13,6 +14,13 @@ async function onPrivateList({ owner }: Cast, body?: object): Promise<Attempt> {
   await owner.call(listItemApi.add, { params: { id }, body: { routeId } });
 
   return { params: { id, routeId }, body };
+}
+
+async function onGroupList({ owner }: Cast): Promise<Attempt> {
+  const { id } = await startGroup(owner);
+  await owner.call(listItemApi.add, { params: { id }, body: { routeId } });
+
+  return { params: { id, routeId }, body: { note: 'I drive' } };
 }
 
 export const rules: Rules = {
@@ -28,5 +36,6 @@ export const rules: Rules = {
   'POST /lists/:id/items': ownerOnly((cast) => onPrivateList(cast, { routeId })),
   'PUT /lists/:id/order': ownerOnly((cast) => onPrivateList(cast, { routeIds: [routeId] })),
   'PUT /lists/:id/items/:routeId': ownerOnly((cast) => onPrivateList(cast, { note: 'In July' })),
+  'PUT /lists/:id/items/:routeId/note': ownerOnly(onGroupList),
   'DELETE /lists/:id/items/:routeId': ownerOnly(onPrivateList),
 };

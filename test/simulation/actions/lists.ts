@@ -39,6 +39,11 @@ export const lists: Area = {
       position: nextPosition(await draft.where('listItem', 'listId', id)),
     })),
     editListItem: onSome('listItem', (item, { dice }) => ({ ...item, note: dice.text() })),
+    setGroupNote: onSome('listItem', async ({ listId, routeId }, { dice, draft }) => {
+      const note = dice.oneIn(4) ? null : dice.text();
+
+      return (await draft.get('group', listId)) && { listId, routeId, note };
+    }),
     reorderListItems: onSome('listItem', async ({ listId }, { dice, draft }) => {
       const items = await draft.where('listItem', 'listId', listId);
 
@@ -53,6 +58,7 @@ export const lists: Area = {
       chosen: ({ id, name, note, position }) => [id, name, note, position],
       lasting: ({ id, name, note }) => [id, name, note],
     },
+    groupNote: { chosen: ({ listId, routeId, note }) => [listId, routeId, note] },
     listItem: {
       chosen: ({ listId, routeId, note, position }) => [listId, routeId, note, position],
       lasting: ({ listId, routeId, note }) => [listId, routeId, note],

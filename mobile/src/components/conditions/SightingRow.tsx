@@ -16,6 +16,7 @@ import { useAge } from '@/src/hooks/time/useAge';
 import { showToast } from '@/src/store/toasts';
 
 import { ConditionTags } from './ConditionTags';
+import { HiddenMark } from './HiddenMark';
 import { HideSightingButton } from './HideSightingButton';
 
 /** A report is deleted here. A check-in's conditions are changed in its form. */
@@ -57,6 +58,7 @@ export function SightingRow({ sighting }: { sighting: Sighting }): ReactNode {
       </View>
       <View className="gap-1.5 pl-[46px]">
         <ConditionTags conditions={conditions} />
+        {isOwn && <HiddenMark id={id} />}
         {isOwn && <UnsentMark record={`${source}:${id}`} />}
       </View>
     </View>

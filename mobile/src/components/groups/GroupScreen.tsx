@@ -34,7 +34,7 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
   const routeIds = items.map(({ routeId }) => routeId);
   const onServer = group.inviteCode !== null;
 
-  const { rowOf, menuSheet } = useEditableItems(items);
+  const { rowOf, menuSheet } = useEditableItems({ list, items });
   const showsFeed = tab === 'feed' && onServer;
   const feed = useRemotePages(
     groupApi.feed,

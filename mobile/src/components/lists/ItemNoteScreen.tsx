@@ -1,4 +1,4 @@
-import { LIST_NOTE_MAX, listItemFormSchema } from '@cengia/core/lists';
+import { LIST_NOTE_MAX } from '@cengia/core/lists';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,11 +6,13 @@ import { RouteRow } from '@/src/components/route/RouteRow';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { TextField } from '@/src/components/ui/TextField';
+import { useGroupNotes } from '@/src/hooks/lists/useGroupNotes';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 
 import { NoteAudience } from './NoteAudience';
+import { NOTE_FORMS } from './noteForms';
 import type { KeptList } from './WithList';
 
 export function ItemNoteScreen({
@@ -23,16 +25,19 @@ export function ItemNoteScreen({
   const route = useCatalogue().byId.get(routeId);
   // As the form opened: what is being typed stays even if someone else removes the route.
   const [item] = useState(() => items.find((each) => each.routeId === routeId));
-  const form = useSchemaForm(listItemFormSchema, { note: item?.note ?? '' });
+  const notesOn = useGroupNotes();
+  const { kind, schema, add, edit } = NOTE_FORMS[list.groupId ? 'group' : 'personal'];
+  const [opened] = useState(item && list.groupId ? notesOn(item).own : item?.note);
+  const form = useSchemaForm(schema, { note: opened ?? '' });
 
   if (!item) return <NotFoundScreen />;
 
   return (
     <FormScreen
       form={form}
-      title={t(item.note ? 'lists.editNote' : 'lists.addNote')}
+      title={t(opened ? edit : add)}
       onSave={async ({ note }) =>
-        note === item.note || (await write({ kind: 'editListItem', payload: { ...item, note } }))
+        note === opened || (await write({ kind, payload: { ...item, note } }))
       }
     >
       {route && <RouteRow route={route} />}
@@ -44,7 +49,7 @@ export function ItemNoteScreen({
         autoFocus
         multiline
       />
-      <NoteAudience list={list} />
+      <NoteAudience isOwn list={list} />
     </FormScreen>
   );
 }

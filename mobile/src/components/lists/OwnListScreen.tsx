@@ -20,7 +20,7 @@ import type { KeptList } from './WithList';
 
 export function OwnListScreen({ list, items }: KeptList): ReactNode {
   const { t } = useTranslation();
-  const { rowOf, menuSheet } = useEditableItems(items);
+  const { rowOf, menuSheet } = useEditableItems({ list, items });
   const routeIds = items.map(({ routeId }) => routeId);
 
   if (list.groupId) return <Redirect href={`/group/${list.groupId}`} />;

@@ -30,7 +30,7 @@ export function WithList({
   otherwise = <NotFoundScreen />,
 }: Props): ReactNode {
   const lists = useRecords('list');
-  const itemsLoaded = useRecords('listItem') !== undefined;
+  const itemsLoaded = [useRecords('listItem'), useRecords('groupNote')].every(Boolean);
   const itemsOf = useItemsOf();
 
   const list = lists?.find((each) => each.id === id);

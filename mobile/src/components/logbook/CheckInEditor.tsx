@@ -7,6 +7,7 @@ import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConditionChips } from '@/src/components/conditions/ConditionChips';
+import { HiddenMark } from '@/src/components/conditions/HiddenMark';
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { Card } from '@/src/components/ui/Card';
 import { FormScreen } from '@/src/components/ui/FormScreen';
@@ -86,6 +87,7 @@ export function CheckInEditor(props: Props): ReactNode {
       </Section>
 
       {!imported && <ConditionChips value={conditions.value} onChange={conditions.onChange} />}
+      <HiddenMark id={id} />
 
       {noteOpen ? (
         <TextField

@@ -33,7 +33,7 @@ export function useExport(account: Account): Exports {
   useEffect(() => () => running.current?.abort(), []);
 
   function contextNow(): ExportContext {
-    return { t, locale: i18n.language, memberId: account.id, routes, now: new Date() };
+    return { t, locale: i18n.language, routes, now: new Date() };
   }
 
   function sayFailed(error: unknown): void {

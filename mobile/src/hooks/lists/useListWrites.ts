@@ -14,6 +14,7 @@ import type { Write } from '@/src/lib/sync/kinds';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
 
+import { useGroupNotes } from './useGroupNotes';
 import { useItemsOf } from './useLists';
 
 /** Each gives true once it is saved on the phone. */
@@ -30,6 +31,7 @@ export function useListWrites(): ListWrites {
   const { session } = useRuntime();
   const write = useWrite();
   const itemsOf = useItemsOf();
+  const notesOn = useGroupNotes();
 
   function refuse(code: 'too_many_lists' | 'list_full'): false {
     showToast(t(`lists.refusal.${code}`), 'error');
@@ -73,7 +75,8 @@ export function useListWrites(): ListWrites {
 
     async removeItem(key) {
       const item = itemsOf(key.listId).find(({ routeId }) => routeId === key.routeId);
-      if (item?.note && !(await askToLoseNote())) return false;
+      const hasNotes = item && (item.note !== null || notesOn(item).all.length > 0);
+      if (hasNotes && !(await askToLoseNote())) return false;
 
       return await write({ kind: 'removeListItem', payload: key });
     },

@@ -46,7 +46,7 @@ async function exported(onUnreachable: (stop: () => void) => void): Promise<Unzi
 
   await writeArchive(
     account,
-    { t, locale: 'en-GB', memberId: account.id, routes, now: new Date() },
+    { t, locale: 'en-GB', routes, now: new Date() },
     {
       write: (bytes) => parts.push(bytes),
       signal: stopping.signal,

@@ -12,18 +12,17 @@ export function photoPath({ id, routeId }: { id: string; routeId: string }): str
 }
 
 /** Every record by its type, as screens show it, and the writes that the server does not have yet. */
-export const everythingAsJson: Exporter = async (draft, { memberId, routes, now }) => {
+export const everythingAsJson: Exporter = async (draft, { routes, now }) => {
   const records: Record<string, object[]> = {};
 
   for (const type of Object.keys(recordSchemas).filter(isRecordType)) {
-    records[type] = (await draft.all(type))
-      // The phone also holds what others have written in the member's groups.
-      .filter((record) => !('userId' in record) || record.userId === memberId)
-      .map((record) => ({
-        ...record,
-        routeName: 'routeId' in record ? routes.get(record.routeId)?.name : undefined,
-        file: 'mediaId' in record ? photoPath(record) : undefined,
-      }));
+    records[type] = (await draft.all(type)).map((record) => ({
+      ...record,
+      // Other people's words. The member's own are under `groupNote`.
+      memberNotes: undefined,
+      routeName: 'routeId' in record ? routes.get(record.routeId)?.name : undefined,
+      file: 'mediaId' in record ? photoPath(record) : undefined,
+    }));
   }
 
   const queue = await unsentWrites(draft);

@@ -6,7 +6,6 @@ import type { Draft } from '@/src/lib/sync/draft';
 export interface ExportContext {
   t: TFunction;
   locale: string;
-  memberId: string;
   routes: ReadonlyMap<string, Route>;
   now: Date;
 }

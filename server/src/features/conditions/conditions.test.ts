@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { aConditionReport } from '../../../../test/support/conditions';
 import { aCheckIn, BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { reputationOf } from '../../../../test/support/posts';
+import { recordsOf } from '../../../../test/support/records';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 import { changeMember } from '../members/queries';
@@ -67,6 +68,7 @@ describe('reading the conditions of a route', () => {
 
     for (const body of (await server.guest(conditionApi.ofRoute, FIRST_PAGE)).items) {
       await moderator.call(conditionApi.hide, { body });
+      expect(await recordsOf(ada, 'hiddenSighting')).toContainEqual({ id: body.id });
     }
 
     await report(ada, { date: '2025-07-31', conditions: ['dry'] });

@@ -2,12 +2,7 @@ import { conditionApi } from '@cengia/core/conditions';
 
 import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
-import {
-  conditionRecords,
-  createConditionReport,
-  forgetHiddenSightings,
-  hideSighting,
-} from './queries';
+import { conditionRecords, createConditionReport, hiddenRecords, hideSighting } from './queries';
 import { listSightings } from './sightings';
 
 export const conditionsFeature: Feature = {
@@ -27,6 +22,5 @@ export const conditionsFeature: Feature = {
     );
   },
 
-  records: [conditionRecords],
-  forget: forgetHiddenSightings,
+  records: [conditionRecords, hiddenRecords],
 };

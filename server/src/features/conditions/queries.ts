@@ -5,7 +5,6 @@ import type { Context } from '../../context';
 import { found } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
-import { withdrawal } from '../../records/withdrawals';
 import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFullDay, refuseFuture } from '../checkins/limits';
@@ -16,6 +15,14 @@ export const conditionRecords = new SyncedRecords({
   table: conditionReports,
   key: ['id'],
   owner: 'userId',
+});
+
+export const hiddenRecords = new SyncedRecords({
+  type: 'hiddenSighting',
+  table: hiddenSightings,
+  key: ['userId', 'id'],
+  owner: 'userId',
+  restricts: true,
 });
 
 export function createConditionReport(
@@ -35,19 +42,11 @@ export function createConditionReport(
   return conditionRecords.insert(ctx, { ...input, userId, createdAt: ctx.now().toISOString() });
 }
 
-const hide = withdrawal('sighting hidden', ({ db }, userId: string, id: string) => {
-  db.insert(hiddenSightings).values({ userId, id }).onConflictDoNothing().run();
-});
-
 export function hideSighting(ctx: Context, { id, source }: Pick<Sighting, 'id' | 'source'>): void {
   const table = source === 'checkIn' ? checkIns : conditionReports;
   const { userId } = found(
     ctx.db.select({ userId: table.userId }).from(table).where(eq(table.id, id)).get(),
   );
 
-  hide(ctx, userId, id);
-}
-
-export function forgetHiddenSightings(ctx: Context, userId: string): void {
-  ctx.db.delete(hiddenSightings).where(eq(hiddenSightings.userId, userId)).run();
+  if (!hiddenRecords.find(ctx, { userId, id })) hiddenRecords.insert(ctx, { userId, id });
 }

@@ -6,7 +6,7 @@ import { found, Refusal } from '../../http/refusal';
 import { markChanged, yieldTo } from '../../records/marks';
 import { groupMembers, longestStandingFirst } from '../../tables/groups';
 import { authorColumns, users } from '../../tables/members';
-import { touchWholeList } from '../lists/records';
+import { removeNotesBy, touchWholeList } from '../lists/records';
 import { groupRecords } from './records';
 
 export function membership(groupId: string, userId: string): SQL | undefined {
@@ -55,6 +55,7 @@ export function enrol(
 }
 
 export function dropMember(ctx: Context, groupId: string, userId: string): void {
+  removeNotesBy(ctx, groupId, userId);
   ctx.db.delete(groupMembers).where(membership(groupId, userId)).run();
   touchForRoster(ctx, groupId, userId, 'left');
 }

@@ -2,9 +2,9 @@ import { type List, listApi, listItemApi } from '@cengia/core/lists';
 
 import { requireOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
-import { addItem, editItem, removeItem, reorderItems } from './items';
+import { addItem, editItem, removeItem, reorderItems, setOwnNote } from './items';
 import { createList, editList, readList, removeList, reorderLists } from './queries';
-import { itemRecords, listRecords } from './records';
+import { itemRecords, listRecords, noteRecords } from './records';
 
 export const listsFeature: Feature = {
   serve(api) {
@@ -31,6 +31,10 @@ export const listsFeature: Feature = {
       editItem(ctx, kept(caller.id, params.id), params.routeId, body.note),
     );
 
+    api.act(listItemApi.setOwnNote, ({ caller, params: { id, routeId }, body }) =>
+      setOwnNote(ctx, { userId: caller.id, listId: id, routeId }, body.note),
+    );
+
     api.act(listItemApi.reorder, ({ caller, params, body }) =>
       reorderItems(ctx, kept(caller.id, params.id), body.routeIds),
     );
@@ -40,5 +44,5 @@ export const listsFeature: Feature = {
     );
   },
 
-  records: [listRecords, itemRecords],
+  records: [listRecords, itemRecords, noteRecords],
 };

@@ -1,6 +1,7 @@
 import {
   type List,
   type ListItem,
+  listItemId,
   type ListItemKey,
   type NewListItem,
   nextPosition,
@@ -9,15 +10,16 @@ import {
 } from '@cengia/core/lists';
 
 import type { Context } from '../../context';
-import { alreadyDeleted, Refusal } from '../../http/refusal';
+import { alreadyDeleted, notFound, Refusal } from '../../http/refusal';
+import { yieldTo } from '../../records/marks';
 import { requireOwn } from '../../records/ownership';
 import { requireRoute } from '../routes/queries';
-import { itemRecords, itemsOf, listRecords } from './records';
+import { itemRecords, itemsOf, listRecords, noteRecords, withMemberNotes } from './records';
 
 export function addItem(ctx: Context, list: List, input: NewListItem): ListItem {
   const siblings = itemsOf(ctx, list.id);
   const existing = siblings.find(({ routeId }) => routeId === input.routeId);
-  if (existing) return existing;
+  if (existing) return withMemberNotes(ctx, existing);
 
   requireRoute(ctx, input.routeId);
   if (siblings.length >= ROUTES_PER_LIST) {
@@ -33,7 +35,22 @@ export function editItem(ctx: Context, list: List, routeId: string, note: string
   const item = itemRecords.find(ctx, { listId: list.id, routeId });
   if (!item) throw alreadyDeleted();
 
-  return itemRecords.update(ctx, item, { note });
+  return withMemberNotes(ctx, itemRecords.update(ctx, item, { note }));
+}
+
+export function setOwnNote(
+  ctx: Context,
+  key: ListItemKey & { userId: string },
+  note: string | null,
+): void {
+  if (noteRecords.find(ctx, key)) return void noteRecords.update(ctx, key, { note });
+
+  if (!requireOwn(ctx, listRecords, key.userId, key.listId).groupId) throw notFound();
+  // A note that a restore lost must not come back on a route that was added anew since.
+  yieldTo(ctx, 'listItem', listItemId(key), ['created']);
+
+  if (itemRecords.find(ctx, key)) noteRecords.insert(ctx, { ...key, note });
+  else if (note !== null) throw alreadyDeleted();
 }
 
 export function reorderItems(ctx: Context, list: List, routeIds: string[]): void {

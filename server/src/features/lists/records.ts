@@ -1,19 +1,36 @@
-import type { List, ListItem } from '@cengia/core/lists';
+import type { List, ListItem, ListItemKey } from '@cengia/core/lists';
 import { oncePer } from '@cengia/core/memo';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { found } from '../../http/refusal';
+import { onAuthorChange } from '../../records/authors';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { memberIdsOf } from '../../tables/groups';
-import { listItems, lists, personalListsOf } from '../../tables/lists';
+import { groupNotes, listItems, lists, personalListsOf } from '../../tables/lists';
+import { authorColumns, isActiveMember, users } from '../../tables/members';
 
 const itemsInList = oncePer((db: Db) =>
   db
     .select()
     .from(listItems)
     .where(eq(listItems.listId, sql.placeholder('listId')))
+    .prepare(),
+);
+
+const notesOnItem = oncePer((db: Db) =>
+  db
+    .select({ author: authorColumns, note: groupNotes.note })
+    .from(groupNotes)
+    .innerJoin(users, eq(users.id, groupNotes.userId))
+    .where(
+      and(
+        eq(groupNotes.listId, sql.placeholder('listId')),
+        eq(groupNotes.routeId, sql.placeholder('routeId')),
+      ),
+    )
+    .orderBy(sql`${groupNotes}.rowid`)
     .prepare(),
 );
 
@@ -30,11 +47,47 @@ function requireList(ctx: Context, id: string): List {
   return found(listRecords.find(ctx, { id }));
 }
 
+// The notes travel with their item, so that a phone that syncs after months still loses those of
+// a member whose every trace is gone by then.
+export function withMemberNotes(ctx: Context, item: ListItem): ListItem {
+  const memberNotes = notesOnItem(ctx.db)
+    .all(item)
+    .flatMap(({ author, note }) =>
+      note && isActiveMember(ctx, author.id) ? { author, note } : [],
+    );
+
+  return memberNotes.length > 0 ? { ...item, memberNotes } : item;
+}
+
+function touchItem(ctx: Context, key: ListItemKey): void {
+  itemRecords.touch(ctx, found(itemRecords.find(ctx, key)));
+}
+
+export const noteRecords = new SyncedRecords({
+  type: 'groupNote',
+  table: groupNotes,
+  key: ['userId', 'listId', 'routeId'],
+  owner: 'userId',
+  afterChange: touchItem,
+});
+
+onAuthorChange((ctx, userId) => {
+  const theirs = ctx.db.select().from(groupNotes).where(eq(groupNotes.userId, userId)).all();
+
+  for (const note of theirs) touchItem(ctx, note);
+});
+
 export const itemRecords = new SyncedRecords({
   type: 'listItem',
   table: listItems,
   key: ['listId', 'routeId'],
   holders: (ctx, item) => keepersOf(ctx, requireList(ctx, item.listId)),
+  present: withMemberNotes,
+  beforeRemove: (ctx, { listId, routeId }) =>
+    noteRecords.removeWhere(
+      ctx,
+      and(eq(groupNotes.listId, listId), eq(groupNotes.routeId, routeId)),
+    ),
 });
 
 export const listRecords = new SyncedRecords({
@@ -47,6 +100,10 @@ export const listRecords = new SyncedRecords({
   guards: { shared: (shared) => !shared },
   beforeRemove: (ctx, { id }) => itemRecords.removeWhere(ctx, eq(listItems.listId, id)),
 });
+
+export function removeNotesBy(ctx: Context, listId: string, userId: string): void {
+  noteRecords.removeWhere(ctx, and(eq(groupNotes.listId, listId), eq(groupNotes.userId, userId)));
+}
 
 /** For a member who gains or loses a list: their phones fetch, or drop, it and all that is on it. */
 export function touchWholeList(ctx: Context, id: string, userId: string): void {

@@ -3,6 +3,7 @@ import { statsSchema } from '@cengia/core/scores';
 
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
+import { authorChanged } from '../../records/authors';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { onRestore } from '../../records/withdrawals';
 import { findUser, users } from '../../tables/members';
@@ -39,6 +40,7 @@ export const meRecords = new SyncedRecords({
   holders: (_ctx, user) => [user.id],
   guards: { role: true, suspendedAt: true },
   present,
+  afterChange: (ctx, { id }) => authorChanged(ctx, id),
 });
 
 /** Adds a member, who accepted the terms by signing in. */

@@ -66,7 +66,7 @@ export const account = defineText({
         own: 'Deleted at once, from this phone too',
         posted: 'Removed at once, with your likes and ranks',
         groups:
-          'Keep their lists, with your notes. One that you own passes to its longest-standing member',
+          'Keep their lists, without your own notes. One that you own passes to its longest-standing member',
         traces: 'Erased from the server within 30 days',
       },
       word: 'DELETE',
@@ -144,7 +144,7 @@ export const account = defineText({
         own: 'Eliminati subito, anche da questo telefono',
         posted: 'Rimossi subito, con i «mi piace» e i piazzamenti',
         groups:
-          'Tengono le loro liste, con le tue note. Uno che gestisci passa a chi ne fa parte da più tempo',
+          'Tengono le loro liste, senza le note a tuo nome. Uno che gestisci passa a chi ne fa parte da più tempo',
         traces: 'Cancellata dal server entro 30 giorni',
       },
       word: 'ELIMINA',
@@ -223,7 +223,7 @@ export const account = defineText({
         own: 'Sofort gelöscht, auch auf diesem Handy',
         posted: 'Sofort entfernt, samt Likes und Platzierungen',
         groups:
-          'Behalten ihre Listen samt deinen Notizen. Leitest du eine, übernimmt sie, wer am längsten dabei ist',
+          'Behalten ihre Listen, ohne deine eigenen Notizen. Leitest du eine, übernimmt sie, wer am längsten dabei ist',
         traces: 'Binnen 30 Tagen vom Server gelöscht',
       },
       word: 'LÖSCHEN',

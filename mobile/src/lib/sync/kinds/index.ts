@@ -3,6 +3,7 @@ import { checkInKinds } from './checkIns';
 import { conditionKinds } from './conditions';
 import { correctionKinds } from './corrections';
 import { favouriteKinds } from './favourites';
+import { groupNoteKinds } from './groupNotes';
 import { groupKinds } from './groups';
 import type { WriteKind } from './kind';
 import { listItemKinds } from './listItems';
@@ -24,6 +25,7 @@ const kinds = {
   ...groupKinds,
   ...listKinds,
   ...listItemKinds,
+  ...groupNoteKinds,
   ...reviewKinds,
   ...tipKinds,
   ...reportKinds,

@@ -15,7 +15,7 @@ import type { Draft } from '@/src/lib/sync/draft';
 import { latestOfEach } from '@/src/lib/sync/lost';
 
 import { type RecordKey, type Subject, writeKind } from './kind';
-import { listSubject, makersOfList } from './lists';
+import { dropItem, listSubject, makersOfList } from './lists';
 
 function target(key: ListItemKey): RecordKey {
   return `listItem:${listItemId(key)}`;
@@ -93,7 +93,7 @@ export const listItemKinds = {
     target,
     parents,
     subject,
-    apply: (key, draft) => draft.remove('listItem', listItemId(key)),
+    apply: dropItem,
     send: ({ listId: id, routeId }, call) => call(listItemApi.remove, { params: { id, routeId } }),
     resend: (lost) =>
       lost.removed('listItem', (id) => {

@@ -3,6 +3,7 @@ import {
   listApi,
   listChangesSchema,
   listItemId,
+  type ListItemKey,
   listOrderSchema,
   newListSchema,
   repositioned,
@@ -27,10 +28,13 @@ export async function listSubject({ id }: { id: string }, draft: Draft): Promise
   return { text: (await draft.get('list', id))?.name };
 }
 
+export async function dropItem(key: ListItemKey, draft: Draft): Promise<void> {
+  await draft.remove('groupNote', listItemId(key));
+  await draft.remove('listItem', listItemId(key));
+}
+
 export async function dropList({ id }: { id: string }, draft: Draft): Promise<void> {
-  for (const item of await draft.where('listItem', 'listId', id)) {
-    await draft.remove('listItem', listItemId(item));
-  }
+  for (const item of await draft.where('listItem', 'listId', id)) await dropItem(item, draft);
 
   await draft.remove('list', id);
 }

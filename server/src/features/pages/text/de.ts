@@ -98,7 +98,7 @@ export const de: Articles = {
       ],
       [
         'Was bleibt',
-        'Eine Gruppe, die dir gehört, geht samt gemeinsamer Liste an das Mitglied, das am längsten dabei ist. Deine Notizen in der Liste einer Gruppe bleiben dort. Angenommene Korrekturen bleiben ohne deinen Namen im Katalog.',
+        'Eine Gruppe, die dir gehört, geht samt gemeinsamer Liste an das Mitglied, das am längsten dabei ist. Notizen der ganzen Gruppe bleiben; die unter deinem Namen werden gelöscht. Angenommene Korrekturen bleiben ohne deinen Namen im Katalog.',
       ],
     ],
   },

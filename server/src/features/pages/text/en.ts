@@ -97,7 +97,7 @@ export const en: Articles = {
       ],
       [
         'What stays',
-        'A group that you own passes to its longest-standing member, with its shared list. Notes that you wrote in a group’s list stay there. Corrections that were accepted stay in the catalogue, without your name.',
+        'A group that you own passes to its longest-standing member, with its shared list. Notes that belong to the whole group stay; those under your name are deleted. Corrections that were accepted stay in the catalogue, without your name.',
       ],
     ],
   },

@@ -97,7 +97,7 @@ export const it: Articles = {
       ],
       [
         'Che cosa resta',
-        'Un tuo gruppo passa al membro che ne fa parte da più tempo, con la lista condivisa. Le note che hai scritto nella lista di un gruppo restano lì. Le correzioni accettate restano nel catalogo, senza il tuo nome.',
+        'Un tuo gruppo passa al membro che ne fa parte da più tempo, con la lista condivisa. Le note di tutto il gruppo restano; quelle a tuo nome vengono eliminate. Le correzioni accettate restano nel catalogo, senza il tuo nome.',
       ],
     ],
   },
