@@ -3,39 +3,53 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { checkInApi } from '@cengia/core/checkins';
+import { photoApi } from '@cengia/core/photos';
 import { syncApi } from '@cengia/core/sync';
 import { addYears } from 'date-fns/addYears';
 import { millisecondsInDay } from 'date-fns/constants';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createClient, createHttp } from '../../mobile/src/lib/api/client';
-import { aCheckIn } from '../../test/support/factories';
+import { aCheckIn, TRIDENTINA } from '../../test/support/factories';
+import { photosProcessed, sharePhoto } from '../../test/support/photos';
 import { serverForTest } from '../../test/support/serverForTest';
 import { finishedBackups } from './backupFolders';
 import { SteadyClock } from './clock';
 import { backUp } from './recovery/backUp';
 
-it.each([1, -1])('loses no backup, session or notice to a clock %i year ahead', async (years) => {
-  const server = await serverForTest();
-  const { dataDir } = server.ctx;
-  const { call, token } = server.member('Ada');
-  await call(checkInApi.create, { body: aCheckIn() });
-  const records = await call(syncApi.pull, { query: {} });
-  const before = await backUp(server.ctx);
-  await server.app.close();
+const onRoute = { params: TRIDENTINA, query: {} };
 
-  const now = (): Date => addYears(new Date(), years);
-  const misled = await serverForTest({ dataDir, now, logLevel: 'error' });
-  const meanwhile = await backUp(misled.ctx);
-  await misled.app.close();
+it.each([1, -1])(
+  'loses no backup, session, notice or like to a clock %i year on',
+  async (years) => {
+    const server = await serverForTest();
+    const { dataDir } = server.ctx;
+    const { call, token } = server.member('Ada');
+    await call(checkInApi.create, { body: aCheckIn() });
+    const photo = await sharePhoto(server.member('Ben'));
+    await photosProcessed(server);
+    await call(photoApi.setLike, { params: photo, body: { liked: true } });
+    const records = await call(syncApi.pull, { query: {} });
+    const before = await backUp(server.ctx);
+    await server.app.close();
 
-  const { ctx, url } = await serverForTest({ dataDir });
-  const after = await backUp(ctx);
-  const samePhone = createClient(createHttp(url), () => token);
+    const now = (): Date => addYears(new Date(), years);
+    const misled = await serverForTest({ dataDir, now, logLevel: 'error' });
+    await misled.guest(photoApi.gallery, onRoute);
+    const meanwhile = await backUp(misled.ctx);
+    await misled.app.close();
 
-  expect(finishedBackups(dataDir)).toEqual([after, meanwhile, before].map(({ folder }) => folder));
-  expect(await samePhone(syncApi.pull, { query: {} })).toEqual(records);
-});
+    const { ctx, url } = await serverForTest({ dataDir });
+    const after = await backUp(ctx);
+    const samePhone = createClient(createHttp(url), () => token);
+
+    expect(finishedBackups(dataDir)).toEqual(
+      [after, meanwhile, before].map(({ folder }) => folder),
+    );
+    expect(await samePhone(syncApi.pull, { query: {} })).toEqual(records);
+    expect((await samePhone(photoApi.gallery, onRoute)).items).toMatchObject([{ featured: true }]);
+  },
+);
 
 describe('the time by which things grow old', () => {
   let dataDir: string;

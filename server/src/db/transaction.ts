@@ -13,9 +13,10 @@ const SLICE_MS = 20;
 const transaction = oncePer((db: Db) => db.$client.transaction((work: () => unknown) => work()));
 
 type Handler<Item> = (items: Item[]) => void;
+type Left = [handle: Handler<never>, item: unknown][];
 
 /** What the running transaction leaves to do. None ever awaits, so there is one at a time. */
-let left: [Handler<never>, unknown][] | undefined;
+let left: Left | undefined;
 
 /** Once the running transaction is committed, `handle` gets all the items that it left for it. */
 export function afterCommit<Item>(handle: Handler<Item>, item: Item): void {
@@ -23,24 +24,27 @@ export function afterCommit<Item>(handle: Handler<Item>, item: Item): void {
   else handle([item]);
 }
 
+function handOver(all: Left): void {
+  for (const handle of new Set(all.map(([each]) => each))) {
+    handle(all.filter(([each]) => each === handle).map(([, item]) => item as never));
+  }
+}
+
 /** All of the work or none. It takes the write lock first, since admin commands share the file. */
 export function inTransaction<Result>(db: Db, work: () => Result): Result {
   const outer = left;
-  const own: typeof left = (left = []);
+  const own: Left = [];
   let result;
 
   try {
+    left = own;
     result = transaction(db).immediate(work) as Result;
   } finally {
     left = outer;
   }
 
-  if (outer) own.forEach((each) => outer.push(each));
-  else {
-    for (const handle of new Set(own.map(([handle]) => handle))) {
-      handle(own.filter(([other]) => other === handle).map(([, item]) => item as never));
-    }
-  }
+  if (outer) for (const each of own) outer.push(each);
+  else handOver(own);
 
   return result;
 }

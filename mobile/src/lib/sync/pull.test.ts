@@ -4,6 +4,9 @@ import type { Answer } from '@test/support/memoryHost';
 import { accepted, MADE, noAnswer, refusal, ScriptedPhone } from '@test/support/scriptedPhone';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { Database } from '@/src/lib/db/database';
+import { memberMigrations } from '@/src/lib/db/migrations';
+
 let phone: ScriptedPhone;
 
 beforeEach(async () => {
@@ -79,4 +82,32 @@ it('gives a restored server a lost check-in first, and then the edit that waited
   await vi.advanceTimersByTimeAsync(1);
   expect(phone.sent.map(({ method }) => method)).toEqual(['put', 'post', 'put']);
   expect(await phone.unsent()).toEqual([]);
+});
+
+it('gives back what the first release pulled, unless the server has removed it since', async () => {
+  phone = new ScriptedPhone();
+  const file = await phone.host.databases.open(`member-${MADE.userId}.db`);
+  await Database.open(file, memberMigrations.slice(0, 1));
+
+  for (const routeId of ['lost', 'added-again', 'removed-since']) {
+    const json = JSON.stringify({ routeId, ...MADE });
+    await file.execute(
+      `INSERT INTO records VALUES ('favourite', '${routeId}', '${json}', '${json}', 5, 0)`,
+    );
+  }
+
+  const removal = (id: string, seq: number): Change => ({
+    seq,
+    type: 'favourite',
+    id,
+    record: null,
+  });
+  phone.onPull = () =>
+    page([removal('added-again', 4), removal('removed-since', 10)], { epoch: 9 });
+  await (await phone.launch()).account.sync.now();
+
+  expect(await phone.unsent()).toMatchObject([
+    { payload: { routeId: 'lost' } },
+    { payload: { routeId: 'added-again' } },
+  ]);
 });

@@ -22,5 +22,7 @@ export async function rebase(draft: Draft, userId: string): Promise<void> {
 
   // One that the server has deleted keeps its row, to tell a restored server of that.
   const neverPulled = and(eq(records.seq, 0), isNull(records.restored));
-  await sql.delete(records).where(and(isNull(records.shown), neverPulled));
+  await sql
+    .delete(records)
+    .where(and(isNull(records.shown), isNull(records.confirmed), neverPulled));
 }
