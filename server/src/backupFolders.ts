@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import { BACKUP_MAX_DAYS } from '@cengia/core/sync';
@@ -6,6 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { subHours } from 'date-fns/subHours';
 
 import type { Context } from './context';
+import { removeGently } from './disk';
 
 /** Housekeeping comes round hourly, and must not be late. */
 const KEPT_HOURS = BACKUP_MAX_DAYS * 24 - 2;
@@ -60,13 +61,13 @@ export function journalAfter({ path, madeAt }: Dated): string {
   return join(dirname(path), `withdrawn-after-${backupName(madeAt)}`);
 }
 
-export function removeExpiredBackups({ dataDir, now }: Context): void {
+export async function removeExpiredBackups({ dataDir, now }: Context): Promise<void> {
   const cutOff = subHours(now(), KEPT_HOURS);
 
   for (const { path, madeAt } of [
     ...listBackups(dataDir),
     ...listJournals(backupsFolder(dataDir)),
   ]) {
-    if (madeAt <= cutOff) rmSync(path, { recursive: true, force: true });
+    if (madeAt <= cutOff) await removeGently(path);
   }
 }

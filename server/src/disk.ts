@@ -1,6 +1,6 @@
 import { accessSync, constants, existsSync } from 'node:fs';
-import { open, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { lstat, open, opendir, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 
 /** Makes the names in a folder survive a power cut. */
@@ -24,4 +24,15 @@ export function checkWritable(paths: string[]): void {
       throw new Error(`Cannot write to ${path}. Check who owns it, and how it is mounted`);
     }
   }
+}
+
+/** A file at a time. A backup has two for each photo, and `rm` alone would start on all at once. */
+export async function removeGently(path: string): Promise<void> {
+  const stats = await lstat(path).catch(() => undefined);
+
+  if (stats?.isDirectory()) {
+    for await (const { name } of await opendir(path)) await removeGently(join(path, name));
+  }
+
+  await rm(path, { recursive: true, force: true });
 }

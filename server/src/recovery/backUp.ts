@@ -69,7 +69,7 @@ async function fillBackup(live: Context, folder: string): Promise<number> {
 /** Copies the database and the media, while the server goes on changing both. */
 export async function backUp(ctx: Context): Promise<BackupReport> {
   const time = new SteadyClock(ctx.dataDir, ctx.now).read();
-  removeExpiredBackups({ ...ctx, now: () => time });
+  await removeExpiredBackups({ ...ctx, now: () => time });
 
   // After the last one, whatever the clock says, so that `latest` finds it.
   const [last] = listBackups(ctx.dataDir);

@@ -1,6 +1,5 @@
-import { rmSync } from 'node:fs';
-
 import { removeExpiredBackups } from '../../backupFolders';
+import { removeGently } from '../../disk';
 import type { Feature } from '../feature';
 import { noteDeletion } from './deletions';
 import { stagingFolder } from './folderLock';
@@ -8,10 +7,10 @@ import { stagingFolder } from './folderLock';
 export const backupsFeature: Feature = {
   forget: noteDeletion,
 
-  tidy(ctx) {
-    removeExpiredBackups(ctx);
+  async tidy(ctx) {
+    await removeExpiredBackups(ctx);
 
     // What a killed restore left is a copy of a backup, and must not outlive it.
-    rmSync(stagingFolder(ctx.dataDir), { recursive: true, force: true });
+    await removeGently(stagingFolder(ctx.dataDir));
   },
 };
