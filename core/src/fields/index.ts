@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { tidyName, tidyText } from './tidy';
 
+export { civil } from './offensive';
 export { tidyName };
 
 /** A record's id: a UUID that the phone makes, so that it can be saved with no signal. */

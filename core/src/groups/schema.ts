@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { publicCheckInSchema } from '../checkins';
-import { instant, nameText, recordId, routeId } from '../fields';
+import { civil, instant, nameText, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 import { GRADES } from '../routes';
 
@@ -22,7 +22,7 @@ export const groupSchema = z.object({
 });
 export type Group = z.infer<typeof groupSchema>;
 
-export const groupFormSchema = z.object({ name: nameText(3, GROUP_NAME_MAX) });
+export const groupFormSchema = z.object({ name: civil(nameText(3, GROUP_NAME_MAX)) });
 
 export const newGroupSchema = groupFormSchema.extend({ id: recordId });
 export type NewGroup = z.infer<typeof newGroupSchema>;

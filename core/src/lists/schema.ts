@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { blankableText, instant, nameText, recordId, routeId } from '../fields';
+import { blankableText, civil, instant, nameText, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 
 export const LIST_NAME_MAX = 50;
@@ -69,7 +69,7 @@ export const listWithItemsSchema = listSchema
   });
 export type ListWithItems = z.infer<typeof listWithItemsSchema>;
 
-export const listFormSchema = z.object({ name: nameText(1, LIST_NAME_MAX), note });
+export const listFormSchema = z.object({ name: civil(nameText(1, LIST_NAME_MAX)), note });
 export type ListForm = z.infer<typeof listFormSchema>;
 
 export const newListSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, nameText, tidyName } from '../fields';
+import { civil, instant, nameText, tidyName } from '../fields';
 import { earnedBadgeSchema, statsSchema } from '../scores';
 
 export const ROLES = ['member', 'moderator'] as const;
@@ -33,11 +33,13 @@ export const meSchema = userSchema.extend({
 });
 export type Me = z.infer<typeof meSchema>;
 
-export const displayNameSchema = nameText(1, DISPLAY_NAME_MAX);
+export const displayNameSchema = civil(nameText(1, DISPLAY_NAME_MAX));
 
-/** A new member's name, from the one that their sign-in gives: that may be too long, or blank. */
+/** A new member's name, from their sign-in's: that may be too long, blank or a slur. */
 export function firstDisplayName(given: string): string {
-  return tidyName(Array.from(tidyName(given)).slice(0, DISPLAY_NAME_MAX).join('')) || 'Climber';
+  const cut = Array.from(tidyName(given)).slice(0, DISPLAY_NAME_MAX).join('');
+
+  return displayNameSchema.safeParse(cut).data ?? 'Climber';
 }
 
 export const meChangesSchema = z

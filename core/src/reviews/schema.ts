@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, rating, recordId, routeId, text } from '../fields';
+import { civil, instant, rating, recordId, routeId, text } from '../fields';
 import { postSchema } from '../posts';
 
 export const REVIEW_TEXT_MAX = 1000;
@@ -9,7 +9,7 @@ export const REVIEW_TEXT_MAX = 1000;
 export const reviewSchema = postSchema.extend({ rating, editedAt: instant.nullable() });
 export type Review = z.infer<typeof reviewSchema>;
 
-export const reviewFormSchema = z.object({ rating, text: text(10, REVIEW_TEXT_MAX) });
+export const reviewFormSchema = z.object({ rating, text: civil(text(10, REVIEW_TEXT_MAX)) });
 export type ReviewForm = z.infer<typeof reviewFormSchema>;
 
 export const newReviewSchema = reviewFormSchema.extend({ id: recordId, routeId });

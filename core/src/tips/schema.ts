@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordId, routeId, text } from '../fields';
+import { civil, recordId, routeId, text } from '../fields';
 import { postSchema } from '../posts';
 
 export const TIP_TEXT_MAX = 300;
@@ -12,7 +12,7 @@ export const TIPS_PER_DAY = 30;
 export const tipSchema = postSchema;
 export type Tip = z.infer<typeof tipSchema>;
 
-export const tipFormSchema = z.object({ text: text(5, TIP_TEXT_MAX) });
+export const tipFormSchema = z.object({ text: civil(text(5, TIP_TEXT_MAX)) });
 export type TipForm = z.infer<typeof tipFormSchema>;
 
 export const newTipSchema = tipFormSchema.extend({ id: recordId, routeId });

@@ -19,6 +19,11 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   }
 
   if (error.validation) {
+    const word = error.validation.map(({ params }) => params.offensiveWord).find(Boolean);
+    if (typeof word === 'string') {
+      return new Refusal(422, 'offensive_word', `Other people can read this. Take out "${word}"`);
+    }
+
     const faults = error.validation.slice(0, 5).map(({ instancePath, message }) => {
       return `${instancePath.slice(1) || error.validationContext}: ${message}`;
     });

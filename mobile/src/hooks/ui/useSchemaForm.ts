@@ -18,6 +18,8 @@ function describeIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
     return t(issue.origin === 'string' ? 'common.tooLong' : 'common.tooHigh', { count });
   }
 
+  if (issue.offensiveWord) return t('common.offensiveWord', { word: issue.offensiveWord });
+
   return t('common.notValid');
 }
 

@@ -22,6 +22,17 @@ describe('posting tips', () => {
     expect(await reputationOf(ada)).toBe(2);
   });
 
+  it('refuses a slur, and names it', async () => {
+    const ada = (await serverForTest()).member('Ada');
+    const body = aTip({ text: 'Partite presto, prima dei terroni.' });
+
+    await expect(ada.call(tipApi.create, { body })).rejects.toMatchObject({
+      status: 422,
+      code: 'offensive_word',
+      message: 'Other people can read this. Take out "terroni"',
+    });
+  });
+
   it('lists each tip once, newest first, while more are added between pages', async () => {
     const server = await serverForTest();
     const ada = server.member('Ada');

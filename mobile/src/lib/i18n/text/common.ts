@@ -51,6 +51,7 @@ export const common = defineText({
     tooHigh: 'The most is {{count, number}}',
     tooEarly: 'Choose a date in {{year}} or later',
     notValid: 'Check this entry',
+    offensiveWord: 'Other people can read this. Please take out “{{word}}”.',
     refusal: {
       unknown: 'Something went wrong. Try again.',
       unreachable: 'The server cannot be reached',
@@ -61,6 +62,8 @@ export const common = defineText({
       not_allowed: 'You are not allowed to do this',
       deleted: 'This has been deleted',
       invalid: 'The server did not accept this entry. Check it, or update the app.',
+      offensive_word:
+        'This holds an offensive word, and other people can read it. Please reword it.',
       wrong_type: 'The server cannot read this format. Try updating the app.',
       too_large: 'This is too large for the server',
       too_slow: 'The connection was too slow. Try again with a better signal.',
@@ -119,6 +122,7 @@ export const common = defineText({
     tooHigh: 'Il massimo è {{count, number}}',
     tooEarly: 'Scegli una data dal {{year}} in poi',
     notValid: 'Controlla questo campo',
+    offensiveWord: 'Altre persone possono leggerlo. Per favore, togli «{{word}}».',
     refusal: {
       unknown: 'Qualcosa è andato storto. Riprova.',
       unreachable: 'Il server non è raggiungibile',
@@ -129,6 +133,7 @@ export const common = defineText({
       not_allowed: 'Non hai il permesso di farlo',
       deleted: 'Il contenuto è stato eliminato',
       invalid: 'Il server non ha accettato questi dati. Controllali o aggiorna l’app.',
+      offensive_word: 'Contiene una parola offensiva e altre persone possono leggerlo. Riscrivilo.',
       wrong_type: 'Il server non legge questo formato. Prova ad aggiornare l’app.',
       too_large: 'Il contenuto è troppo grande per il server',
       too_slow: 'La connessione era troppo lenta. Riprova con un segnale migliore.',
@@ -187,6 +192,7 @@ export const common = defineText({
     tooHigh: 'Höchstens {{count, number}}',
     tooEarly: 'Wähle ein Datum ab {{year}}',
     notValid: 'Bitte Eingabe prüfen',
+    offensiveWord: 'Andere können das lesen. Bitte entferne „{{word}}“.',
     refusal: {
       unknown: 'Etwas ist schiefgegangen. Versuch es erneut.',
       unreachable: 'Der Server ist nicht erreichbar',
@@ -197,6 +203,8 @@ export const common = defineText({
       not_allowed: 'Dazu bist du nicht berechtigt',
       deleted: 'Der Inhalt wurde gelöscht',
       invalid: 'Der Server hat die Eingabe abgelehnt. Prüfe sie oder aktualisiere die App.',
+      offensive_word:
+        'Das enthält ein verletzendes Wort, und andere können es lesen. Bitte ändere es.',
       wrong_type: 'Der Server kann dieses Format nicht lesen. Aktualisiere die App.',
       too_large: 'Das ist zu groß für den Server',
       too_slow: 'Die Verbindung war zu langsam. Versuch es mit besserem Empfang erneut.',
