@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   '@gluestack',
   '@legendapp',
   '@gorhom',
+  '@iconify-icons',
   '@shopify/flash-list',
   'nativewind',
   'd3-',

@@ -1,31 +1,27 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackToUnlock } from '@/src/components/lock/BackToUnlock';
-import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useSignIn } from '@/src/hooks/account/useSignIn';
 import { useLegalUrl } from '@/src/hooks/ui/useLegalUrl';
 
+import { GoogleButton } from './GoogleButton';
+
 /** The one way in, with the terms that signing in accepts. */
 export function SignInButton({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
   const { t } = useTranslation();
   const legalUrl = useLegalUrl();
-  const { signIn, error } = useSignIn();
-
-  async function press(): Promise<void> {
-    if (await signIn()) onSignedIn?.();
-  }
+  const { attempt: signIn, error } = useSignIn(onSignedIn);
 
   return (
     <View className="gap-3">
       <FieldError message={error} />
-      <Button kind="main" icon={LogIn} label={t('auth.withGoogle')} onPress={press} />
+      <GoogleButton onPress={signIn} />
       <BackToUnlock onUnlocked={onSignedIn} />
 
       <View>

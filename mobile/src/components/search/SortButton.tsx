@@ -47,7 +47,7 @@ export function SortButton({ count }: { count: number }): ReactNode {
           {`${t('search.count', { count })} · ${t(`search.sortedBy.${current}`)}`}
         </Text>
         {seeking ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={palette.faint} />
+          <ActivityIndicator accessibilityLabel={t('common.loading')} color={palette.faint} />
         ) : (
           <Icon as={ChevronDown} tone="faint" size={16} />
         )}

@@ -7,7 +7,7 @@ import { AppState, type AppStateStatus, Switch, type SwitchProps } from 'react-n
 function lockSwitch(): SwitchProps | undefined {
   const switches = screen.UNSAFE_getAllByType(Switch).map(({ props }) => props as SwitchProps);
 
-  return switches.find((props) => props['aria-label'] === 'Biometric unlock');
+  return switches.find((props) => props.accessibilityLabel === 'Biometric unlock');
 }
 
 function setAppState(state: AppStateStatus): void {

@@ -1,9 +1,10 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useBusyPress } from '@/src/hooks/ui/useBusyPress';
 import { shadows, type Tone } from '@/src/theme/tokens';
 import { usePalette } from '@/src/theme/usePalette';
 
@@ -41,25 +42,13 @@ interface Props {
 
 export function Button({ label, onPress, kind = 'plain', icon, ...props }: Props): ReactNode {
   const palette = usePalette();
-  const [busy, setBusy] = useState(false);
-  // State would come too late for a second tap in the same frame.
-  const running = useRef(false);
   const tone = tones[kind];
 
-  function press(): void {
-    if (running.current) return;
+  const { press, busy } = useBusyPress(() => {
     if (kind === 'main') void impactAsync(ImpactFeedbackStyle.Light);
 
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-
-    running.current = true;
-    setBusy(true);
-    void result.finally(() => {
-      running.current = false;
-      setBusy(false);
-    });
-  }
+    return onPress();
+  });
 
   return (
     <Touch

@@ -19,7 +19,8 @@ export function Toggle({ label, value, onChange, disabled }: Props): ReactNode {
   return (
     <Switch
       {...thumb}
-      aria-label={label}
+      // Only View, Text, TextInput and Pressable turn `aria-*` into what a phone reads.
+      accessibilityLabel={label}
       trackColor={{ true: palette.pine, false: palette.contour }}
       hitSlop={12}
       value={value}

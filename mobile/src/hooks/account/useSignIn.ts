@@ -1,39 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { type Attempts, useAttempt } from '@/src/hooks/remote/useAttempt';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { signInWithGoogle } from '@/src/lib/auth/google';
-import { describeError } from '@/src/lib/i18n/lookUp';
+import { ExplainedError } from '@/src/lib/i18n/lookUp';
 
-interface SigningIn {
-  /** Gives true once the member is signed in. */
-  signIn: () => Promise<boolean>;
-  error: string | null;
-}
-
-export function useSignIn(): SigningIn {
+export function useSignIn(onSignedIn?: () => void): Attempts<void> {
   const { t } = useTranslation();
   const services = useServices();
   const { call, session } = useRuntime();
-  const [error, setError] = useState<string | null>(null);
 
+  /** False if the person turned back. The token must not stay behind in the mutation's cache. */
   async function signIn(): Promise<boolean> {
-    const online = services.connection.isOnline();
-    setError(online ? null : t('auth.needsSignal'));
-    if (!online) return false;
+    if (!services.connection.isOnline()) throw new ExplainedError(t('auth.needsSignal'));
 
-    try {
-      const result = await signInWithGoogle(services, call);
-      if (result) await session.signIn(result);
+    const result = await signInWithGoogle(services, call);
+    if (result) await session.signIn(result);
 
-      return result !== null;
-    } catch (failure) {
-      setError(describeError(t, failure));
-
-      return false;
-    }
+    return result !== null;
   }
 
-  return { signIn, error };
+  return useAttempt({ mutationFn: signIn, onSuccess: (signedIn) => signedIn && onSignedIn?.() });
 }
