@@ -8,7 +8,7 @@ import { Button } from '@/src/components/ui/Button';
 import { MoreButton, RemoteStatus } from '@/src/components/ui/Remote';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
-import { usePhotoPicker } from '@/src/hooks/photos/usePhotoPicker';
+import { type PickedPhoto, usePhotoPicker } from '@/src/hooks/photos/usePhotoPicker';
 import { useGallery } from '@/src/hooks/photos/usePhotos';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import type { Write } from '@/src/lib/sync/kinds';
@@ -21,27 +21,29 @@ export function RouteGallery({ route: { id: routeId } }: { route: Route }): Reac
   const { t } = useTranslation();
   const asMember = useAsMember();
   const write = useWrite();
-  const { pick, preparing } = usePhotoPicker();
   const { photos, query } = useGallery(routeId);
 
   const isEmpty = query.data !== undefined && photos.length === 0;
   const invitation = isEmpty ? t('photos.addFirst') : t('photos.add');
 
-  async function add(): Promise<void> {
-    const uploads = (await pick(PHOTOS_AT_ONCE)).map((photo): Write => ({
+  function upload(picked: PickedPhoto[]): Promise<boolean> {
+    const uploads = picked.map((photo): Write => ({
       kind: 'uploadPhoto',
       payload: { ...photo, routeId, checkInId: null },
     }));
 
-    if (uploads.length > 0) await write(...uploads);
+    return write(...uploads);
   }
+
+  const screen = `/route/${routeId}?tab=gallery`;
+  const { pick, preparing } = usePhotoPicker({ screen, onPicked: upload });
 
   const addButton = (
     <Button
       icon={ImagePlus}
       label={preparing ? t('photos.preparing') : invitation}
       disabled={preparing}
-      onPress={() => asMember(t('photos.signInToAdd'), add)}
+      onPress={() => asMember(t('photos.signInToAdd'), () => pick(PHOTOS_AT_ONCE))}
     />
   );
 

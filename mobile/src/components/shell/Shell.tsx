@@ -8,6 +8,7 @@ import { BadgeCelebration } from '@/src/components/badges/BadgeCelebration';
 import { PushListener } from '@/src/components/inbox/PushListener';
 import { LockGate } from '@/src/components/lock/LockGate';
 import { UnsentAlert } from '@/src/components/outbox/UnsentAlert';
+import { StrandedPhotos } from '@/src/components/photos/StrandedPhotos';
 import { WelcomeGate } from '@/src/components/welcome/WelcomeGate';
 import { hideGoodNews } from '@/src/store/toasts';
 
@@ -41,6 +42,7 @@ export function Shell(): ReactNode {
               </BehindOverlays>
               <SignInSheet />
               <PushListener />
+              <StrandedPhotos />
               <Confirmation />
             </OverlayProvider>
             <Toaster />

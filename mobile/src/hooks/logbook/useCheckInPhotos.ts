@@ -1,4 +1,5 @@
 import { type Photo, PHOTOS_PER_CHECK_IN } from '@cengia/core/photos';
+import { usePathname } from 'expo-router';
 import { useState } from 'react';
 
 import { type PickedPhoto, usePhotoPicker } from '@/src/hooks/photos/usePhotoPicker';
@@ -17,21 +18,19 @@ export interface CheckInPhotos {
 
 /** The photos in a check-in's form. Nothing is queued or deleted until the form is saved. */
 export function useCheckInPhotos(checkInId: string, routeId: string): CheckInPhotos {
-  const { pick, preparing } = usePhotoPicker();
   const askToDelete = useAskToDelete('photos');
   const saved = useOwnPhotos({ checkInId }) ?? [];
   const [picked, setPicked] = useState<PickedPhoto[]>([]);
   const [deleted, setDeleted] = useState<string[]>([]);
+  const { pick, preparing } = usePhotoPicker({
+    screen: usePathname(),
+    onPicked: (more) => setPicked((before) => [...before, ...more]),
+  });
 
   const isSaved = (id: string): boolean => saved.some((photo) => photo.id === id);
   const added = picked.filter(({ id }) => !isSaved(id));
   const photos = [...saved.filter(({ id }) => !deleted.includes(id)), ...added];
-
-  async function add(): Promise<void> {
-    const more = await pick(PHOTOS_PER_CHECK_IN - photos.length);
-
-    setPicked((before) => [...before, ...more]);
-  }
+  const add = (): Promise<void> => pick(PHOTOS_PER_CHECK_IN - photos.length);
 
   async function remove(id: string): Promise<void> {
     if (!isSaved(id)) setPicked((before) => before.filter((photo) => photo.id !== id));

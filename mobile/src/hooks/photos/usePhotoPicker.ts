@@ -1,11 +1,13 @@
 import type { Size } from '@cengia/core/photos';
 import { openSettings } from 'expo-linking';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { convertPhoto, pickFromLibrary } from '@/src/lib/device/photoLibrary';
 import { photoFileName } from '@/src/lib/photos/fileName';
+import { lastPick } from '@/src/lib/photos/lastPick';
 import type { OwnStore } from '@/src/lib/sync/store';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
@@ -15,9 +17,15 @@ export interface PickedPhoto extends Size {
   id: string;
 }
 
+interface Options {
+  /** The address that shows this picker again, should the app be ended meanwhile. */
+  screen: string;
+  onPicked: (photos: PickedPhoto[]) => unknown;
+}
+
 interface PhotoPicker {
-  /** Gives up to `limit` photos. It tells the member of any that it could not take. */
-  pick: (limit: number) => Promise<PickedPhoto[]>;
+  /** Takes up to `limit` photos. It tells the member of any that it could not take. */
+  pick: (limit: number) => Promise<void>;
   preparing: boolean;
 }
 
@@ -40,9 +48,10 @@ async function keepAll(store: OwnStore, uris: string[]): Promise<PickedPhoto[]> 
   return kept;
 }
 
-export function usePhotoPicker(): PhotoPicker {
+export function usePhotoPicker({ screen, onPicked }: Options): PhotoPicker {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const [last, setLast] = usePreference(lastPick);
   const [preparing, setPreparing] = useState(false);
 
   async function explainDenial(): Promise<void> {
@@ -55,12 +64,8 @@ export function usePhotoPicker(): PhotoPicker {
     if (confirmed) await openSettings();
   }
 
-  async function pick(limit: number): Promise<PickedPhoto[]> {
-    const chosen = await pickFromLibrary(limit);
-
-    if (chosen === 'denied') await explainDenial();
-    if (chosen === 'failed') showToast(t('photos.notOpened'), 'error');
-    if (!Array.isArray(chosen) || !session.account) return [];
+  async function take(chosen: string[], limit: number): Promise<void> {
+    if (!session.account) return;
 
     // The file chooser of an older Android keeps to no limit.
     const uris = chosen.slice(0, limit);
@@ -72,9 +77,26 @@ export function usePhotoPicker(): PhotoPicker {
 
     const count = uris.length - kept.length;
     if (count > 0) showToast(t('photos.unusable', { count }), 'error');
-
-    return kept;
+    if (kept.length > 0) await onPicked(kept);
   }
+
+  async function pick(limit: number): Promise<void> {
+    void setLast({ screen, limit });
+    const chosen = await pickFromLibrary(limit);
+
+    if (chosen === 'denied') await explainDenial();
+    else if (chosen === 'failed') showToast(t('photos.notOpened'), 'error');
+    else await take(chosen, limit);
+  }
+
+  const takeStranded = useEffectEvent(() => {
+    if (last?.screen !== screen) return;
+
+    const { stranded, limit } = last;
+    if (stranded) void setLast(null).then(() => take(stranded, limit));
+  });
+
+  useEffect(() => void takeStranded(), [last, screen]);
 
   return { pick, preparing };
 }

@@ -2,6 +2,7 @@ import { keptSize, type Size } from '@cengia/core/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
   launchImageLibraryAsync,
   PermissionStatus,
 } from 'expo-image-picker';
@@ -25,6 +26,14 @@ export async function pickFromLibrary(limit: number): Promise<string[] | 'denied
 
     return permission?.status === PermissionStatus.DENIED ? 'denied' : 'failed';
   }
+}
+
+/** What the picker handed back after Android had ended the app. It tells only once. */
+export async function pickedWhileGone(): Promise<string[]> {
+  const result = await getPendingResultAsync();
+  const assets = result && 'assets' in result ? result.assets : null;
+
+  return assets?.map(({ uri }) => uri) ?? [];
 }
 
 /** Makes of any photo that the phone can read, HEIC too, an upright JPEG of the size we keep. */
