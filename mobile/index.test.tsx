@@ -1,7 +1,9 @@
+import '@test/native';
 import './index';
 
 import { setAccessToken } from '@rnmapbox/maps';
 import { QueryClient } from '@tanstack/react-query';
+import { receiveLink } from '@test/native/app';
 import { cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getLinkingURL } from 'expo-linking';
@@ -60,14 +62,9 @@ afterAll(async () => {
 async function launchFrom(link: string | null): Promise<void> {
   jest.mocked(getLinkingURL).mockReturnValue(link);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
-  jest.mocked(Linking.addEventListener).mockClear();
 
   if (!Cengia) throw new Error('The entry registered no root component');
   await renderAsync(createElement(Cengia));
-}
-
-function receive(url: string): void {
-  for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) listener({ url });
 }
 
 it('starts Mapbox, and returns from Google, by the settings of the build', () => {
@@ -83,8 +80,8 @@ it('opens from either form of link, and shows no screen for the return from Goog
   fireEvent.press(await screen.findByRole('button', { name: /guest/ }));
   expect(await screen.findByRole('heading', { name: ROUTE.name })).toBeOnTheScreen();
 
-  receive('https://cengia.example/signed-in?code=a&state=b');
-  receive('cengia://route/it-agostino-bellotti');
+  receiveLink('https://cengia.example/signed-in?code=a&state=b');
+  receiveLink('cengia://route/it-agostino-bellotti');
   await screen.findByRole('heading', { name: 'Ferrata Agostino Bellotti' });
 
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));

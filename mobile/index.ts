@@ -1,4 +1,8 @@
 import { realServices } from './src/lib/device';
+import { syncInBackground } from './src/lib/device/background';
 import { start } from './src/start';
 
-start(realServices());
+const services = realServices();
+
+start(services);
+syncInBackground(services);

@@ -1,6 +1,10 @@
 import { realServices } from '@cengia/mobile/src/lib/device';
+import { syncInBackground } from '@cengia/mobile/src/lib/device/background';
 import { start } from '@cengia/mobile/src/start';
 
 import { signInReturnUrl } from './scheme';
 
-start({ ...realServices(), signInReturnUrl });
+const services = { ...realServices(), signInReturnUrl };
+
+start(services);
+syncInBackground(services);

@@ -24,6 +24,10 @@ export class FakeLocation extends FakeModule {
   private lastFix: object | null = null;
   private waiting: ((fix: object) => void)[] = [];
 
+  constructor(private readonly platform: string) {
+    super();
+  }
+
   /** The receiver gets a fix. All are within a few metres of each other. */
   fix(coords: object = {}): void {
     const location = {

@@ -1,10 +1,8 @@
 import { EventEmitter } from 'node:events';
 
-/** What every Expo module's native side has: events. Subclasses follow the Swift and Kotlin. */
+/** The native side of an Expo module that sends events. */
 export class FakeModule {
   private readonly events = new EventEmitter();
-
-  constructor(protected readonly platform: string) {}
 
   addListener(name: string, listener: (event: unknown) => void): { remove: () => void } {
     this.events.on(name, listener);

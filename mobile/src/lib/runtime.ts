@@ -24,7 +24,7 @@ export interface Runtime {
   queries: QueryClient;
   session: Session;
   /** Syncs the catalogue, the packs and the member's data. A failure waits for the next chance. */
-  refresh: () => void;
+  refresh: () => Promise<void>;
 }
 
 export async function openRuntime(services: Services): Promise<Runtime> {
@@ -54,20 +54,19 @@ export async function openRuntime(services: Services): Promise<Runtime> {
 
   const call: CallApi = (...request) => (session.account?.call ?? callAsGuest)(...request);
 
-  function refreshCatalogue(): void {
+  function refreshCatalogue(): Promise<void> {
     // Packs come second, since the catalogue tells which tracks have changed.
-    void catalogue
+    return catalogue
       .sync(call)
       .catch(() => undefined)
-      .then(() => packs.resume());
+      .then(() => void packs.resume());
   }
 
-  function refresh(): void {
+  async function refresh(): Promise<void> {
     if (!services.connection.isOnline()) return;
 
-    void session.account?.sync.now();
     void session.endFormerSignIns();
-    refreshCatalogue();
+    await Promise.all([session.account?.sync.now(), refreshCatalogue()]);
   }
 
   async function onChange(topics: string[]): Promise<void> {
@@ -78,7 +77,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
 
   function onDelivered(): void {
     void readAgain(queries, [REMOTE], 'active');
-    refreshCatalogue();
+    void refreshCatalogue();
   }
 
   // What one person loaded must never show to the next.

@@ -32,7 +32,7 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
 
     const stopWatchingSignal = services.connection.subscribe(runtime.refresh);
     const stopWatchingApp = onReturnToApp(runtime.refresh);
-    runtime.refresh();
+    void runtime.refresh();
 
     return () => {
       stopWatchingSignal();

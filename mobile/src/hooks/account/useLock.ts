@@ -13,6 +13,7 @@ import {
   type UnlockStep,
   wasAwayTooLong,
 } from '@/src/lib/auth/lock';
+import { onceInFront } from '@/src/lib/device/appState';
 import type { BiometricsAvailability, PromptOutcome } from '@/src/lib/services/biometrics';
 
 export function useLock(): Lock {
@@ -95,7 +96,8 @@ export function useUnlock(): Unlocking {
   const ask = (): Promise<void> => prompt(step === 'signIn').then(settle);
   const askAtOnce = useEffectEvent(ask);
 
-  useEffect(() => void askAtOnce(), []);
+  // iOS can draw the app in the background, where a prompt would fail at once.
+  useEffect(() => onceInFront(() => askAtOnce()), []);
 
   return { step, error, ask };
 }

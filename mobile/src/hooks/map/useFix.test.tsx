@@ -1,8 +1,8 @@
 import { native } from '@test/native';
+import { moveApp } from '@test/native/app';
 import { act, renderHook } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { ServicesContext } from '@/src/hooks/runtime/useServices';
 import { locator } from '@/src/lib/device/locator';
@@ -36,15 +36,9 @@ async function openScreen(): Promise<ReturnType<typeof renderHook<Seen, unknown>
   return hook;
 }
 
-function moveApp(state: AppStateStatus): void {
-  AppState.currentState = state;
-  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
-}
-
 beforeEach(() => {
   jest.useFakeTimers();
   jest.mocked(useIsFocused).mockReturnValue(true);
-  jest.mocked(AppState.addEventListener).mockClear();
   useLatestWhereabouts.setState(useLatestWhereabouts.getInitialState());
 });
 

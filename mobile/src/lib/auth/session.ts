@@ -116,6 +116,15 @@ export class Session {
     });
   }
 
+  /** Opens a locked account for the background task to sync. The lock stays shut. */
+  openBehindLock(): Promise<void> {
+    return this.turns.runExclusive(async () => {
+      if (this.account || this.state.getState().lock !== 'shut') return;
+
+      this.state.setState({ account: await this.openStored() });
+    });
+  }
+
   /** Leaves the locked account on the phone, with its sign-in and its unsent writes. */
   continueAsGuest(): Promise<void> {
     return this.turns.runExclusive(async () => {

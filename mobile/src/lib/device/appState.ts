@@ -8,3 +8,17 @@ export function onReturnToApp(listener: () => unknown): () => void {
 
   return () => watch.remove();
 }
+
+/** Calls the listener once, as soon as the app is in front. Gives the way to stop waiting. */
+export function onceInFront(listener: () => unknown): () => void {
+  const stop = onReturnToApp(arrive);
+
+  function arrive(): void {
+    stop();
+    listener();
+  }
+
+  if (AppState.currentState !== 'background') arrive();
+
+  return stop;
+}
