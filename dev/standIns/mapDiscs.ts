@@ -11,11 +11,12 @@ function nameTag(map: MapLibre, { geometry, properties }: MapGeoJSONFeature): HT
   if (geometry.type !== 'Point') return [];
 
   const { x, y } = map.project(geometry.coordinates as [number, number]);
-  const { cluster, point_count: count, name, grade, closed } = properties;
+  const { cluster, point_count: count, name, grade, closed, hazard, warns } = properties;
   const tag = document.createElement('span');
 
   tag.role = 'img';
   tag.ariaLabel = cluster ? `${count} routes` : `K${grade} ${name}${closed ? ', closed' : ''}`;
+  if (hazard ?? warns) tag.ariaDescription = 'Warning';
   tag.style.cssText = `position: absolute; left: ${x}px; top: ${y}px; width: 1px; height: 1px`;
 
   return [tag];

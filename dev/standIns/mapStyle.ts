@@ -30,9 +30,13 @@ function toLayer({ style, ...layer }: Layer, source: string): LayerSpecification
 function toSource({ data, clusters }: Overlay): SourceSpecification {
   if (!clusters) return { type: 'geojson', data };
 
-  const { radius: clusterRadius, maxZoom: clusterMaxZoom } = clusters;
+  const {
+    radius: clusterRadius,
+    maxZoom: clusterMaxZoom,
+    properties: clusterProperties,
+  } = clusters;
 
-  return { type: 'geojson', data, cluster: true, clusterRadius, clusterMaxZoom };
+  return { type: 'geojson', data, cluster: true, clusterRadius, clusterMaxZoom, clusterProperties };
 }
 
 /** The preview's basemap, under the same overlays that phones draw. */

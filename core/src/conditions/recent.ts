@@ -1,5 +1,6 @@
 import { latestFirst, shiftDay } from '../days';
-import { type Condition, HAZARDS, type Sighting } from './schema';
+import { HAZARDS, type SeenHazard } from '../routes';
+import type { Sighting } from './schema';
 
 export const RECENT_DAYS = 30;
 
@@ -11,11 +12,24 @@ export function firstRecentDay(today: string): string {
 /** By the day on the route, however much later it was sent. Ties keep the server's order. */
 export const newestFirst = latestFirst<Sighting>(({ date, createdAt }) => date + createdAt);
 
-/** When each hazard was last seen, given sightings newest first. */
-export function hazardsIn(sightings: Sighting[]): { hazard: Condition; date: string }[] {
+function latestOfEach(seen: { hazard: string; date: string }[]): SeenHazard[] {
+  const inOrder = [...seen].sort(latestFirst(({ date }) => date));
+
   return HAZARDS.flatMap((hazard) => {
-    const latest = sightings.find(({ conditions }) => conditions.includes(hazard));
+    const latest = inOrder.find((each) => each.hazard === hazard);
 
     return latest ? { hazard, date: latest.date } : [];
   });
+}
+
+/** When each hazard was last seen. */
+export function hazardsIn(sightings: Sighting[]): SeenHazard[] {
+  return latestOfEach(
+    sightings.flatMap(({ conditions, date }) => conditions.map((hazard) => ({ hazard, date }))),
+  );
+}
+
+/** Those that are still to be warned of today, each once. */
+export function recentHazards(hazards: SeenHazard[], today: string): SeenHazard[] {
+  return latestOfEach(hazards).filter(({ date }) => date >= firstRecentDay(today));
 }

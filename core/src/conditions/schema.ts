@@ -13,9 +13,6 @@ export const CONDITIONS = [
 ] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
-/** The dangers that outlast a day's weather. A later "dry" says nothing about them. */
-export const HAZARDS: readonly Condition[] = ['damaged_cable', 'rockfall', 'snow_or_ice'];
-
 /** The most check-ins that a member has for one date, and likewise reports of conditions. */
 export const VISITS_A_DATE = 10;
 export const VISITS_A_ROUTE_AND_DATE = 3;

@@ -6,6 +6,7 @@ export * from './conflicts';
 export * from './duration';
 export * from './edits';
 export { ASPECTS } from './guide';
+export * from './hazards';
 export * from './parking';
 export * from './schema';
 export * from './typed';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { listOfKnown } from '../api';
 import { day, instant, routeId } from '../fields';
 import { dayFactsSchema, figure, place, siteFactsSchema } from './guide';
+import { seenHazardSchema } from './hazards';
 
 /** Hüsler's K1 to K6. */
 export const GRADES = [1, 2, 3, 4, 5, 6] as const;
@@ -89,6 +90,10 @@ export const routeSchema = z.object({
   addedByModerator: z.literal(true).optional(),
   /** The names of the facts that moderators have set, where there are any. */
   editedFacts: factNames.optional(),
+  /** What members have warned of in about the last 30 days, where they have. */
+  hazards: z.array(seenHazardSchema).optional(),
+  /** Under `conditions`, `reviews` and `tips`, a value that changes whenever they do. */
+  editions: z.record(z.string(), z.string()).optional(),
   updatedAt: instant,
 });
 export type Route = z.infer<typeof routeSchema>;

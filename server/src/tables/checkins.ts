@@ -1,4 +1,5 @@
-import { type Condition, HAZARDS } from '@cengia/core/conditions';
+import type { Condition } from '@cengia/core/conditions';
+import { HAZARDS } from '@cengia/core/routes';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 

@@ -1,4 +1,4 @@
-import type { RouteFacts } from '@cengia/core/routes';
+import type { RouteFacts, SeenHazard } from '@cengia/core/routes';
 import {
   index,
   integer,
@@ -27,6 +27,8 @@ export const routes = sqliteTable(
     facts: text({ mode: 'json' }).$type<RouteFacts>().notNull(),
     /** The facts that moderators set, which no newer catalogue replaces. */
     edits: text({ mode: 'json' }).$type<Partial<RouteFacts>>().notNull().default({}),
+    hazards: text({ mode: 'json' }).$type<SeenHazard[]>().notNull().default([]),
+    editions: text({ mode: 'json' }).$type<Record<string, string>>(),
   },
   (table) => [uniqueIndex('routes_updated').on(table.updatedAt)],
 );

@@ -1,4 +1,5 @@
-import { type Condition, HAZARDS } from '@cengia/core/conditions';
+import type { Condition } from '@cengia/core/conditions';
+import { HAZARDS } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ export function ConditionTags({ conditions }: { conditions: Condition[] }): Reac
         <Tag
           key={condition}
           icon={conditionIcons[condition]}
-          tone={HAZARDS.includes(condition) ? 'alarm' : 'ink'}
+          tone={HAZARDS.some((hazard) => hazard === condition) ? 'alarm' : 'ink'}
           label={t(`conditions.name.${condition}`)}
         />
       ))}

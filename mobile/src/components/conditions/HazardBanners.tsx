@@ -1,3 +1,4 @@
+import type { Route } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +8,11 @@ import { useAge } from '@/src/hooks/time/useAge';
 
 import { conditionIcons } from './conditionIcons';
 
-export function HazardBanners({ routeId }: { routeId: string }): ReactNode {
+export function HazardBanners({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
 
-  return useHazards(routeId).map(({ hazard, date }) => (
+  return useHazards(route).map(({ hazard, date }) => (
     <Banner
       key={hazard}
       icon={conditionIcons[hazard]}

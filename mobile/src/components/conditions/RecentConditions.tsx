@@ -31,7 +31,7 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
   const sightings = useSightings(route.id, data?.items).filter(
     ({ author }) => !isBlocked(author.id),
   );
-  const hazards = useHazards(route.id);
+  const hazards = useHazards(route);
 
   const shown = unfolded ? sightings : sightings.slice(0, SHOWN_AT_FIRST);
   // Until the server has answered, nobody knows that there are none.

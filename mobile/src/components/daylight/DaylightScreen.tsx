@@ -5,8 +5,10 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClosureBanner, ClosureNote } from '@/src/components/route/Closure';
+import { HazardBanners } from '@/src/components/conditions/HazardBanners';
+import { ClosureBanner } from '@/src/components/route/Closure';
 import { RouteRow } from '@/src/components/route/RouteRow';
+import { RouteWarnings } from '@/src/components/route/RouteWarnings';
 import { DayField } from '@/src/components/ui/DayField';
 import { Screen } from '@/src/components/ui/Screen';
 import { Signpost } from '@/src/components/ui/Signpost';
@@ -26,8 +28,9 @@ export function DaylightScreen({ route }: { route: Route }): ReactNode {
 
   return (
     <Screen title={t('daylight.title')}>
-      <RouteRow route={{ ...route, closure: null }} />
+      <RouteRow route={{ ...route, closure: null, hazards: [] }} />
       {route.closure && <ClosureBanner closure={route.closure} on={day} />}
+      <HazardBanners route={route} />
 
       <DayField
         label={t('daylight.day')}
@@ -44,7 +47,7 @@ export function DaylightScreen({ route }: { route: Route }): ReactNode {
       {daylight ? (
         <>
           <OutingFields route={route} control={control} />
-          {route.closure && <ClosureNote closure={route.closure} on={day} />}
+          <RouteWarnings route={route} on={day} />
           <PlanCard daylight={daylight} outing={outing} />
         </>
       ) : (

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { FavouriteButton } from '@/src/components/lists/FavouriteButton';
 import { ClimbedNote } from '@/src/components/route/ClimbedNote';
-import { ClosureNote } from '@/src/components/route/Closure';
 import { GradeTile } from '@/src/components/route/GradeTile';
+import { RouteWarnings } from '@/src/components/route/RouteWarnings';
 import { Button } from '@/src/components/ui/Button';
 import { Figure, Figures } from '@/src/components/ui/Figure';
 import { Text } from '@/src/components/ui/Text';
@@ -49,7 +49,7 @@ export function MarkerCard({ route, timesClimbed }: Props): ReactNode {
         <Figure label={t('route.top')} value={figure(route.altMaxM)} unit="m" />
       </Figures>
 
-      {route.closure && <ClosureNote closure={route.closure} />}
+      <RouteWarnings route={route} />
       <ClimbedNote times={timesClimbed} />
 
       <View className="flex-row gap-2">

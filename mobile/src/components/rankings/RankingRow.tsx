@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GradeTile } from '@/src/components/route/GradeTile';
+import { RouteWarnings } from '@/src/components/route/RouteWarnings';
 import { Card } from '@/src/components/ui/Card';
 import { Contours } from '@/src/components/ui/Contours';
 import { Icon } from '@/src/components/ui/Icon';
@@ -69,6 +70,7 @@ export function RankingRow({ entry, pinned }: Props): ReactNode {
         {route ? (route.massif ?? route.region) : t(pinned ? 'rankings.yourPlace' : 'rankings.you')}
       </Text>
       {route?.retired && <Note icon={Archive} tone="alarm" text={t('route.retired')} />}
+      {route && <RouteWarnings route={route} />}
     </>
   );
 

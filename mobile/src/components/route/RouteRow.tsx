@@ -12,8 +12,8 @@ import { Text } from '@/src/components/ui/Text';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 
 import { ClimbedNote } from './ClimbedNote';
-import { ClosureNote } from './Closure';
 import { GradeTile } from './GradeTile';
+import { RouteWarnings } from './RouteWarnings';
 
 function Fact({ icon, value }: { icon: LucideIcon; value: string }): ReactNode {
   return (
@@ -55,7 +55,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Grade, name, figures and closure, for a card that holds other controls beside them. */
+/** Grade, name, figures and warnings, for a card that holds other controls beside them. */
 export function RouteSummary({ route, timesClimbed, children }: Props): ReactNode {
   return (
     <View className="flex-1 flex-row items-center gap-3">
@@ -63,7 +63,7 @@ export function RouteSummary({ route, timesClimbed, children }: Props): ReactNod
       <View className="flex-1 gap-0.5">
         <Text variant="name">{route.name}</Text>
         <Facts route={route} />
-        {route.closure && <ClosureNote closure={route.closure} />}
+        <RouteWarnings route={route} />
         <ClimbedNote times={timesClimbed} />
         {children}
       </View>

@@ -63,9 +63,8 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
         />
       )}
       {route.closure && <ClosureBanner closure={route.closure} />}
+      <HazardBanners route={route} />
       <RouteActions route={route} />
-      {/* Below the buttons, which would otherwise jump as these load. */}
-      <HazardBanners routeId={route.id} />
       <OwnSuggestions route={route} />
       <AccessCard route={route} />
       <FurtherDown>

@@ -3,10 +3,11 @@ import {
   firstRecentDay,
   hazardsIn,
   newestFirst,
+  recentHazards,
   type Sighting,
 } from '@cengia/core/conditions';
+import type { Route, SeenHazard } from '@cengia/core/routes';
 
-import { useLiveOrSaved } from '@/src/hooks/remote/useSavedPages';
 import { useMe, useRecords } from '@/src/hooks/sync/useRecords';
 import { useToday } from '@/src/hooks/time/useToday';
 
@@ -39,9 +40,10 @@ export function useSightings(routeId: string, published: Sighting[] = []): Sight
   return all.filter(({ date }) => date >= since).sort(newestFirst);
 }
 
-/** Whoever reported them: a block must not hide a damaged cable. */
-export function useHazards(routeId: string): ReturnType<typeof hazardsIn> {
-  const { data } = useLiveOrSaved('conditions', routeId);
+/** Those on the route's record, and the member's own, which may not have reached it yet. */
+export function useHazards({ id, hazards = [] }: Route): SeenHazard[] {
+  const hiddenIds = new Set(useRecords('hiddenSighting')?.map((hidden) => hidden.id));
+  const own = useOwnSightings(id)?.filter((sighting) => !hiddenIds.has(sighting.id));
 
-  return hazardsIn(useSightings(routeId, data && [...data.items, ...data.hazards]));
+  return recentHazards([...hazards, ...hazardsIn(own ?? [])], useToday());
 }

@@ -43,6 +43,7 @@ export function MapboxOverlay({
       cluster={clusters !== undefined}
       clusterRadius={clusters?.radius}
       clusterMaxZoomLevel={clusters?.maxZoom}
+      clusterProperties={clusters?.properties}
       onPress={onTap && onPress}
     >
       {layers.map(drawLayer)}

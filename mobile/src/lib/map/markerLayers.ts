@@ -6,7 +6,24 @@ import type { Expression, Layer, MapFonts } from './layer';
 
 const IS_CLUSTER: Expression = ['has', 'point_count'];
 const IS_ROUTE: Expression = ['!', IS_CLUSTER];
-const IS_CLOSED: Expression = ['==', ['get', 'closed'], true];
+const ROUTE_WARNS: Expression = [
+  'any',
+  ['==', ['get', 'closed'], true],
+  ['==', ['get', 'hazard'], true],
+];
+
+/** Nearly every large cluster holds some closure, so a mark on those would say nothing. */
+const SMALL_CLUSTER_WARNS: Expression = [
+  'all',
+  ['==', ['get', 'warns'], true],
+  ['<', ['get', 'point_count'], 10],
+];
+const WARNS: Expression = ['any', ROUTE_WARNS, SMALL_CLUSTER_WARNS];
+
+/** A cluster warns if any of its routes does. React Native's Mapbox asks for this long form. */
+export const CLUSTER_PROPERTIES = {
+  warns: [['any', ['accumulated'], ['get', 'warns']], ROUTE_WARNS],
+};
 
 const NAMES_FROM_ZOOM = 10;
 const AT_THE_SHOULDER: [number, number] = [12, -12];
@@ -20,7 +37,7 @@ function gradeColour(part: 'fill' | 'text'): Expression {
   return ['match', ['get', 'grade'], ...pairs, gradeColours[1][part]];
 }
 
-/** Clusters with their counts, and routes with their grade, name and closure. */
+/** Clusters with their counts, and routes with their grade, name and warning. */
 export function markerLayers(palette: Palette, fonts: MapFonts): Layer[] {
   const figure = { textFont: fonts.figures, textSize: 12, textAllowOverlap: true };
 
@@ -79,9 +96,9 @@ export function markerLayers(palette: Palette, fonts: MapFonts): Layer[] {
       },
     },
     {
-      id: 'closure-discs',
+      id: 'warning-discs',
       type: 'circle',
-      filter: IS_CLOSED,
+      filter: WARNS,
       style: {
         circleRadius: 7,
         circleTranslate: AT_THE_SHOULDER,
@@ -91,9 +108,9 @@ export function markerLayers(palette: Palette, fonts: MapFonts): Layer[] {
       },
     },
     {
-      id: 'closure-marks',
+      id: 'warning-marks',
       type: 'symbol',
-      filter: IS_CLOSED,
+      filter: WARNS,
       style: {
         ...figure,
         textField: '!',

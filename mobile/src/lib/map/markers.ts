@@ -1,3 +1,4 @@
+import { recentHazards } from '@cengia/core/conditions';
 import { isClosedOn, type Route } from '@cengia/core/routes';
 import type { Spot } from '@cengia/core/search';
 import type { Point } from 'geojson';
@@ -23,6 +24,7 @@ export function markersFor(
         name: route.name,
         grade: route.difficulty,
         closed: isClosedOn(route.closure, today),
+        hazard: recentHazards(route.hazards ?? [], today).length > 0,
         climbed: timesClimbed.has(route.id),
       },
     })),

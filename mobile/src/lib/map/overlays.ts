@@ -5,7 +5,7 @@ import type { Palette } from '@/src/theme/tokens';
 
 import { ZOOM_LIMITS } from './framing';
 import type { Layer, MapFonts } from './layer';
-import { markerLayers } from './markerLayers';
+import { CLUSTER_PROPERTIES, markerLayers } from './markerLayers';
 import { pointAt } from './markers';
 
 export const MARKERS_ID = 'routes';
@@ -16,7 +16,7 @@ const NOTHING: FeatureCollection = { type: 'FeatureCollection', features: [] };
 export interface Overlay {
   id: string;
   data: FeatureCollection | Geometry;
-  clusters?: { radius: number; maxZoom: number };
+  clusters?: { radius: number; maxZoom: number; properties: object };
   layers: Layer[];
 }
 
@@ -58,7 +58,7 @@ export function overlaysFor(
       id: MARKERS_ID,
       data: markers ?? NOTHING,
       // To the last zoom, so that a marker never hides another on the same spot.
-      clusters: { radius: 42, maxZoom: ZOOM_LIMITS.max },
+      clusters: { radius: 42, maxZoom: ZOOM_LIMITS.max, properties: CLUSTER_PROPERTIES },
       layers: markerLayers(palette, fonts),
     },
   ];

@@ -7,7 +7,14 @@ export type Bounds = [number, number, number, number];
 
 export type Markers = FeatureCollection<
   Point,
-  { routeId: string; name: string; grade: Grade; closed: boolean; climbed: boolean }
+  {
+    routeId: string;
+    name: string;
+    grade: Grade;
+    closed: boolean;
+    hazard: boolean;
+    climbed: boolean;
+  }
 >;
 
 /** The map did not load but still may, or this build or device cannot draw one at all. */

@@ -4,6 +4,7 @@ import { adjustTotals } from '../routes/queries';
 import { rankMember, rankRoute } from '../scores/standings';
 import { refreshStats } from '../scores/stats';
 import { refreshVote } from '../scores/votes';
+import { noteSightings } from '../sightings/hazards';
 
 export const checkInRecords = new SyncedRecords({
   type: 'checkIn',
@@ -23,6 +24,7 @@ export const checkInRecords = new SyncedRecords({
 
     if (!before || !after) adjustTotals(ctx, routeId, { checkinCount: after ? 1 : -1 });
     if (before?.rating || after?.rating) refreshVote(ctx, { userId, routeId });
+    if (before?.conditions.length || after?.conditions.length) noteSightings(ctx, { routeId });
     refreshStats(ctx, userId);
   },
 });

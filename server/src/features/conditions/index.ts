@@ -1,7 +1,9 @@
 import { conditionApi } from '@cengia/core/conditions';
 
+import { inSteps } from '../../db/transaction';
 import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
+import { refreshAllHazards } from '../sightings/hazards';
 import { conditionRecords, createConditionReport, hiddenRecords, hideSighting } from './queries';
 import { listSightings } from './sightings';
 
@@ -23,4 +25,5 @@ export const conditionsFeature: Feature = {
   },
 
   records: [conditionRecords, hiddenRecords],
+  tidy: (ctx) => inSteps(ctx.db, refreshAllHazards(ctx)),
 };

@@ -9,12 +9,14 @@ import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFullDay, refuseFuture } from '../checkins/limits';
 import { requireRoute } from '../routes/queries';
+import { noteSightings } from '../sightings/hazards';
 
 export const conditionRecords = new SyncedRecords({
   type: 'conditionReport',
   table: conditionReports,
   key: ['id'],
   owner: 'userId',
+  afterChange: noteSightings,
 });
 
 export const hiddenRecords = new SyncedRecords({
@@ -23,6 +25,13 @@ export const hiddenRecords = new SyncedRecords({
   key: ['userId', 'id'],
   owner: 'userId',
   restricts: true,
+
+  afterChange(ctx, { id }) {
+    for (const table of [checkIns, conditionReports]) {
+      const seen = ctx.db.select({ routeId: table.routeId }).from(table).where(eq(table.id, id));
+      for (const sighting of seen.all()) noteSightings(ctx, sighting);
+    }
+  },
 });
 
 export function createConditionReport(

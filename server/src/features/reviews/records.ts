@@ -5,6 +5,7 @@ import { markChanged } from '../../records/marks';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { reviews } from '../../tables/reviews';
 import { dropReports } from '../posts/reports';
+import { renewEdition } from '../routes/queries';
 import { rankAuthor } from '../scores/standings';
 import { refreshVote } from '../scores/votes';
 
@@ -23,6 +24,7 @@ export const reviewRecords = new SyncedRecords({
   afterChange(ctx, review, { after }) {
     refreshVote(ctx, review);
     rankAuthor(ctx, review);
+    renewEdition(ctx, review.routeId, 'reviews');
 
     // The route can be reviewed anew, so it is this id that a late create must find spent.
     if (!after || after.deleted) markChanged(ctx, review.userId, 'review', review.id);

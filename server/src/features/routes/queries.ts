@@ -1,5 +1,5 @@
 import { oncePer } from '@cengia/core/memo';
-import type { Route } from '@cengia/core/routes';
+import type { Route, SeenHazard } from '@cengia/core/routes';
 import { eq, max, min, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -40,6 +40,17 @@ const addToTotals = oncePer((db: Db) =>
     .prepare(),
 );
 
+const newEdition = oncePer((db: Db) =>
+  db
+    .update(routes)
+    .set({
+      editions: sql`json_patch(coalesce(${routes.editions}, '{}'), ${sql.placeholder('edition')})`,
+      updatedAt: sql`${sql.placeholder('updatedAt')}`,
+    })
+    .where(hasId)
+    .prepare(),
+);
+
 export function findRoute(ctx: Context, id: string): RouteRow | undefined {
   return routeById(ctx.db).get({ id });
 }
@@ -61,14 +72,35 @@ export function nextUpdatedAt(ctx: Context, time = ctx.now().getTime()): string 
   return new Date(Math.max(time, earliest)).toISOString();
 }
 
+/** From the start of the day, or the route would tell everyone when a member last posted on it. */
+function nextUpdateByMember(ctx: Context): string {
+  return nextUpdatedAt(ctx, new Date(ctx.now()).setUTCHours(0, 0, 0, 0));
+}
+
+/** Tells phones that what they hold of these posts is out of date. */
+export function renewEdition(
+  ctx: Context,
+  id: string,
+  posts: 'conditions' | 'reviews' | 'tips',
+): void {
+  const updatedAt = nextUpdateByMember(ctx);
+
+  newEdition(ctx.db).run({ id, updatedAt, edition: JSON.stringify({ [posts]: updatedAt }) });
+}
+
+export function setHazards(ctx: Context, id: string, hazards: SeenHazard[]): void {
+  const updatedAt = nextUpdateByMember(ctx);
+
+  ctx.db.update(routes).set({ hazards, updatedAt }).where(eq(routes.id, id)).run();
+}
+
 /** Throws a 404 for an unknown route. */
 export function adjustTotals(
   ctx: Context,
   id: string,
   { checkinCount = 0, ratingSum = 0, ratingCount = 0 }: Partial<Totals>,
 ): void {
-  // From the start of the day, or the route would tell everyone when it was last checked in.
-  const updatedAt = nextUpdatedAt(ctx, new Date(ctx.now()).setUTCHours(0, 0, 0, 0));
+  const updatedAt = nextUpdateByMember(ctx);
   const change = { id, checkinCount, ratingSum, ratingCount, updatedAt };
 
   if (addToTotals(ctx.db).run(change).changes === 0) throw notFound();
@@ -87,6 +119,8 @@ export function presentRoute(row: RouteRow, publicUrl: string): Route {
     retired: row.retired,
     ...(row.addedByModerator && { addedByModerator: true }),
     ...(editedFacts.length > 0 && { editedFacts }),
+    ...(row.hazards.length > 0 && { hazards: row.hazards }),
+    ...(row.editions && { editions: row.editions }),
     updatedAt: row.updatedAt,
   };
 }

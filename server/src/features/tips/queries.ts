@@ -7,7 +7,7 @@ import { madeBefore, requireOwn } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { tips } from '../../tables/tips';
 import { dropReports } from '../posts/reports';
-import { requireRoute } from '../routes/queries';
+import { renewEdition, requireRoute } from '../routes/queries';
 import { romeDay, secondsLeftInRomeDay } from '../scores/periods';
 import { rankAuthor } from '../scores/standings';
 
@@ -18,7 +18,11 @@ export const tipRecords = new SyncedRecords({
   owner: 'userId',
   guards: { status: true },
   beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'tip', targetId: id }),
-  afterChange: rankAuthor,
+
+  afterChange(ctx, tip) {
+    rankAuthor(ctx, tip);
+    renewEdition(ctx, tip.routeId, 'tips');
+  },
 });
 
 function checkRoomForTip(ctx: Context, userId: string, routeId: string): void {
