@@ -10,6 +10,8 @@ import {
 import { group, index } from 'd3-array';
 import { z } from 'zod';
 
+export const SHIPPED_CATALOGUE = join(__dirname, '../../core/src/catalogue/data');
+
 function readRows<Row>(folder: string, schema: z.ZodType<Row>): Row[] {
   const files = existsSync(folder) ? readdirSync(folder).sort() : [];
 

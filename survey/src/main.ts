@@ -1,7 +1,6 @@
-import { join } from 'node:path';
-
 import { Command } from 'commander';
 
+import { SHIPPED_CATALOGUE } from './catalogue';
 import { measureCatalogue } from './measure';
 import { progressOn } from './progress';
 import { writeTracks } from './tracks/writeTracks';
@@ -10,8 +9,6 @@ interface Options {
   tracks?: string;
   catalogue?: string;
 }
-
-const SHIPPED_CATALOGUE = join(__dirname, '../../core/src/catalogue/data');
 
 function survey(extract: string, terrain: string | undefined, options: Options): Promise<string> {
   const { tracks, catalogue = SHIPPED_CATALOGUE } = options;

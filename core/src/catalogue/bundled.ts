@@ -1,4 +1,5 @@
 import type { Route } from '../routes';
+import weights from './data/weights.json';
 import { listedRows } from './listedRows';
 import { measuredRows } from './measuredRows';
 import { mergeRows } from './merge';
@@ -19,6 +20,9 @@ const measured = new Map(measuredRows.map((row) => [row.id, row]));
 /** The routes that ship inside the app and the server. */
 export const bundledRoutes: readonly Route[] = listedRows.map((listed) => ({
   id: listed.id,
-  ...mergeRows({ listed, reported: reported.get(listed.id), measured: measured.get(listed.id) }),
+  ...mergeRows(
+    { listed, reported: reported.get(listed.id), measured: measured.get(listed.id) },
+    weights,
+  ),
   ...beforeAnySync,
 }));

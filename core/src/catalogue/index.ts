@@ -1,3 +1,4 @@
 export * from './bundled';
-export type { RouteRows } from './merge';
+export type { Weights } from './estimate';
+export * from './merge';
 export * from './schema';

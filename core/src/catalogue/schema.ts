@@ -17,6 +17,7 @@ export const reportedRowSchema = routeFactsSchema
   .pick({
     dayFrom: true,
     dayTo: true,
+    dayTakes: true,
     dayMin: true,
     dayAscentM: true,
     dayTop: true,

@@ -35,6 +35,7 @@ export const NOTHING_RECORDED: Omit<RouteFacts, RequiredFact> = {
   landmarks: [],
   dayFrom: null,
   dayTo: null,
+  dayTakes: [],
   dayMin: null,
   dayAscentM: null,
   dayTop: null,

@@ -56,6 +56,8 @@ export const dayFactsSchema = z.object({
     .catch(null),
   /** Where the day ends, if not where it began. */
   dayTo: place,
+  /** The ids of the other ferratas that the day takes, which can be harder than this one. */
+  dayTakes: z.array(z.string()),
   dayMin: figure,
   dayAscentM: figure,
   dayTop: z.object({ name: place, altM: z.int() }).nullable(),

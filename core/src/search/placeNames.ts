@@ -5,6 +5,8 @@ export const COUNTRY_NAMES: Record<string, string[]> = {
   AT: ['Austria', 'Österreich'],
   CH: ['Switzerland', 'Svizzera', 'Schweiz'],
   DE: ['Germany', 'Germania', 'Deutschland'],
+  FR: ['France', 'Francia', 'Frankreich'],
+  SI: ['Slovenia', 'Slowenien', 'Slovenija'],
 };
 
 const REGIONS: Record<string, string[]> = {

@@ -67,10 +67,40 @@ const TRANSLATIONS = new Map<string, Record<string, string>>(
       it: 'Un tratto risultava transennato a gennaio 2022',
       de: 'Ein Abschnitt war im Januar 2022 als abgezäunt vermerkt',
     },
+    'Reported closed': { it: 'Segnalata chiusa', de: 'Als gesperrt gemeldet' },
+    'Reported closed after rockfall': {
+      it: 'Segnalata chiusa dopo una caduta massi',
+      de: 'Nach Steinschlag als gesperrt gemeldet',
+    },
+    'Reported closed because of damage': {
+      it: 'Segnalata chiusa per danni',
+      de: 'Wegen Schäden als gesperrt gemeldet',
+    },
+    'Reported dismantled': { it: 'Segnalata come smantellata', de: 'Als abgebaut gemeldet' },
+    'One section was reported closed': {
+      it: 'Un tratto è stato segnalato chiuso',
+      de: 'Ein Abschnitt wurde als gesperrt gemeldet',
+    },
+    'Its approach was reported closed after rockfall': {
+      it: 'Avvicinamento segnalato chiuso dopo una caduta massi',
+      de: 'Der Zustieg wurde nach Steinschlag als gesperrt gemeldet',
+    },
+    'Closed every year to protect wildlife': {
+      it: 'Chiusa ogni anno a tutela della fauna',
+      de: 'Jedes Jahr zum Schutz der Tierwelt gesperrt',
+    },
+    'Closed every winter, and from 16 September to 14 October': {
+      it: 'Chiusa ogni inverno e dal 16 settembre al 14 ottobre',
+      de: 'Jeden Winter und vom 16. September bis 14. Oktober gesperrt',
+    },
   }),
 );
 
+const BEFORE_YEAR = /(?= \(\d{4}\)$)/;
+
 /** A closure's reason in the given language. A moderator's own words are shown as written. */
 export function closureReason(reason: string, language = 'en'): string {
-  return TRANSLATIONS.get(reason)?.[language] ?? reason;
+  const [words = '', year = ''] = reason.split(BEFORE_YEAR);
+
+  return (TRANSLATIONS.get(words)?.[language] ?? words) + year;
 }

@@ -40,7 +40,14 @@ export const search = defineText({
     max: 'At most',
     anyFigure: 'Any',
     backwards: 'The first figure is greater than the second',
-    country: { IT: 'Italy', AT: 'Austria', CH: 'Switzerland', DE: 'Germany' },
+    country: {
+      IT: 'Italy',
+      AT: 'Austria',
+      CH: 'Switzerland',
+      DE: 'Germany',
+      FR: 'France',
+      SI: 'Slovenia',
+    },
   },
   it: {
     field: 'Cerca ferrate',
@@ -86,7 +93,14 @@ export const search = defineText({
     max: 'Al massimo',
     anyFigure: 'Qualsiasi',
     backwards: 'Il primo valore è maggiore del secondo',
-    country: { IT: 'Italia', AT: 'Austria', CH: 'Svizzera', DE: 'Germania' },
+    country: {
+      IT: 'Italia',
+      AT: 'Austria',
+      CH: 'Svizzera',
+      DE: 'Germania',
+      FR: 'Francia',
+      SI: 'Slovenia',
+    },
   },
   de: {
     field: 'Klettersteige suchen',
@@ -132,6 +146,13 @@ export const search = defineText({
     max: 'Höchstens',
     anyFigure: 'Beliebig',
     backwards: 'Der erste Wert ist größer als der zweite',
-    country: { IT: 'Italien', AT: 'Österreich', CH: 'Schweiz', DE: 'Deutschland' },
+    country: {
+      IT: 'Italien',
+      AT: 'Österreich',
+      CH: 'Schweiz',
+      DE: 'Deutschland',
+      FR: 'Frankreich',
+      SI: 'Slowenien',
+    },
   },
 });
