@@ -1,5 +1,6 @@
 import { checkInApi } from '@cengia/core/checkins';
 
+import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 
@@ -27,7 +28,7 @@ test('a new phone shows old badges and progress, and celebrates none', async ({
   await server.member('Ada').call(checkInApi.create, { body: aCheckIn() });
   await phone.signIn('Ada');
 
-  await phone.button('Heart of Steel: 510 of 10,000').click();
+  await phone.button(`Heart of Steel: ${TRIDENTINA_FACTS.gainM} of 10,000`).click();
 
   await expect(phone.text(/^Climb 10,000\sm in all/)).toBeVisible();
   expect(await phone.page.getByText('New badge').count()).toBe(0);

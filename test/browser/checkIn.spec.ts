@@ -1,6 +1,7 @@
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 
+import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 
@@ -33,7 +34,7 @@ test('tapping Save three times on a slow link makes one check-in', async ({ phon
   await expect.poll(() => ada.call(meApi.get, {})).toMatchObject({ reputation: 10 });
   await phone.open('/profile');
   await expect(phone.text('10 reputation')).toBeVisible();
-  await expect(phone.figure('Total gain')).toHaveText(/gain510\sm$/);
+  await expect(phone.figure('Total gain')).toHaveText(`Total gain${TRIDENTINA_FACTS.gainM} m`);
 });
 
 test('a climb of 1 August is still in August in Los Angeles', async ({ newPhone, server }) => {

@@ -1,6 +1,7 @@
 import { correctionApi } from '@cengia/core/corrections';
 import { routeApi } from '@cengia/core/routes';
 
+import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { closeEveryWinter, suggest } from '../support/corrections';
 import { TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
@@ -73,7 +74,7 @@ test('a double tap on Accept does not accept the next correction too', async ({
   await expect(phone.button('Accept')).toHaveCount(1);
   expect(await server.guest(routeApi.get, { params: TRIDENTINA })).toMatchObject({
     durationMin: 135,
-    gainM: 510,
+    gainM: TRIDENTINA_FACTS.gainM,
   });
 });
 

@@ -2,6 +2,7 @@ import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 import { type GalleryPhoto, photoApi } from '@cengia/core/photos';
 
+import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { aPicture, photosProcessed, sharePhoto } from '../support/photos';
 import type { TestServer } from '../support/testServer';
@@ -41,7 +42,7 @@ test('a lost reply and a photo that times out still make one check-in and three 
 
   await expect
     .poll(() => server.member('Ada').call(meApi.get, {}), { timeout: 30_000 })
-    .toMatchObject({ reputation: 19, stats: { totalGainM: 510 } });
+    .toMatchObject({ reputation: 19, stats: { totalGainM: TRIDENTINA_FACTS.gainM } });
   expect(await gallery(server)).toHaveLength(3);
   expect(sent).toEqual({ checkIns: 2, photos: 4 });
 });

@@ -1,5 +1,6 @@
 import { routeApi } from '@cengia/core/routes';
 
+import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { TRIDENTINA } from '../support/factories';
 import { aGpxTrack, pointsAt } from '../support/gpx';
 import { expect, test } from './support/fixtures';
@@ -49,7 +50,9 @@ test('a moderator edits figures as people write them, and sees them at once', as
   await phone.setOffline(false);
   await phone.button('Save').click();
   await expect(phone.figure('On route')).toHaveText('On route2h 15');
-  await expect(phone.figure('Altitude')).toContainText('1,965–2,800');
+  await expect(phone.figure('Altitude')).toContainText(
+    `${TRIDENTINA_FACTS.altMinM.toLocaleString('en')}–2,800`,
+  );
   await expect(phone.text(/Updated by moderators: Time on route, Highest point\./)).toBeVisible();
 });
 

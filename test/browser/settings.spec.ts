@@ -4,6 +4,7 @@ import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -79,7 +80,9 @@ test('a member exports their data with no signal, unsent changes too', async ({
   const [headings, climb] = strFromU8(await exported(phone, /^Logbook as CSV/)).split('\r\n');
   expect(headings).toMatch(/^Date,Route,.*,Note,Imported$/);
   expect(climb).toContain(`2025-08-01,${TRIDENTINA.name},`);
-  expect(climb).toContain(`,IT,K4,510,2475,4,Dry,"'=2+2\nwindy",No`);
+  expect(climb).toContain(
+    `,IT,K4,${TRIDENTINA_FACTS.gainM},${TRIDENTINA_FACTS.altMaxM},4,Dry,"'=2+2\nwindy",No`,
+  );
 
   const archive = unzipSync(await exported(phone, /^Everything as ZIP/));
   expect(JSON.parse(strFromU8(archive['data.json']))).toMatchObject({

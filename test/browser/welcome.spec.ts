@@ -7,6 +7,7 @@ import { createList } from '@cengia/server/features/lists/queries';
 import { changeMember } from '@cengia/server/features/members/queries';
 import { rankingEntries } from '@cengia/server/tables/scores';
 
+import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -129,5 +130,5 @@ test('a new phone gets history and lists back, and is offered no second import',
 
   await expect(second.text('Brenta week')).toBeVisible();
   await second.tab('Profile').click();
-  await expect(second.figure('Total gain')).toHaveText(/gain510\sm$/);
+  await expect(second.figure('Total gain')).toHaveText(`Total gain${TRIDENTINA_FACTS.gainM} m`);
 });

@@ -46,7 +46,11 @@ export function mergeRows(rows: RouteRows, weights: Weights): RouteFacts {
   const features = featuresOf(listed, reported);
 
   const facts = { ...NOTHING_RECORDED, lat, lng, ...cable, ...measured, ...reported, ...listed };
-  const estimates = estimateDay(facts, { approachMin, ...rough }, weights);
+  const estimates = estimateDay(
+    facts,
+    { approachMin: approachMin ?? undefined, ...rough },
+    weights,
+  );
 
   const measuredNames = namesLeft(measured, reported, listed);
   const reportedNames = new Set([

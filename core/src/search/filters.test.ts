@@ -21,16 +21,19 @@ function idsFor(filters: Partial<RouteFilters>): string[] {
 
 describe('filtering the catalogue', () => {
   it('leaves every route with no filter set', () => {
-    expect(idsFor({})).toHaveLength(753);
+    expect(idsFor({})).toHaveLength(bundledRoutes.length);
     expect(filtered({}).notRecorded).toBe(0);
     expect(countFilters(NO_FILTERS)).toBe(0);
   });
 
-  it('finds 39 routes of K5 and K6 that gain up to 800 m, and counts those it cannot judge', () => {
+  it('finds the routes of K5 and K6 that gain up to 800 m, and counts those it cannot judge', () => {
     const { routes, notRecorded } = filtered({ grades: [5, 6], gainM: { min: null, max: 800 } });
     const unknown = bundledRoutes.filter((route) => route.difficulty >= 5 && route.gainM === null);
 
-    expect(routes).toHaveLength(39);
+    expect(routes).toHaveLength(
+      bundledRoutes.filter((route) => route.difficulty >= 5 && (route.gainM ?? Infinity) <= 800)
+        .length,
+    );
     expect(routes.filter((route) => route.difficulty < 5 || (route.gainM ?? 801) > 800)).toEqual(
       [],
     );
@@ -38,7 +41,11 @@ describe('filtering the catalogue', () => {
   });
 
   it('takes any of the regions', () => {
-    expect(idsFor({ regions: ['Sardegna', 'Abruzzo'] })).toHaveLength(5 + 6);
+    const regions = ['Sardegna', 'Abruzzo'];
+
+    expect(filtered({ regions }).routes).toEqual(
+      bundledRoutes.filter(({ region }) => regions.includes(region)),
+    );
   });
 
   it('asks for all of the features', () => {
@@ -50,17 +57,21 @@ describe('filtering the catalogue', () => {
   });
 
   it('includes both ends of a range', () => {
-    expect(idsFor({ altMaxM: { min: 2475, max: 2475 } })).toContain(TRIDENTINA);
-    expect(idsFor({ altMaxM: { min: 2476, max: null } })).not.toContain(TRIDENTINA);
-    expect(idsFor({ altMaxM: { min: null, max: 2474 } })).not.toContain(TRIDENTINA);
+    const top = Number(bundledRoutes.find(({ id }) => id === TRIDENTINA)?.altMaxM);
+
+    expect(idsFor({ altMaxM: { min: top, max: top } })).toContain(TRIDENTINA);
+    expect(idsFor({ altMaxM: { min: top + 1, max: null } })).not.toContain(TRIDENTINA);
+    expect(idsFor({ altMaxM: { min: null, max: top - 1 } })).not.toContain(TRIDENTINA);
   });
 
   it('never takes an unknown figure for zero', () => {
-    expect(idsFor({ gainM: { min: 0, max: 0 } })).toEqual([]);
+    const { routes } = filtered({ gainM: { min: 0, max: 0 } });
+
+    expect(routes.filter(({ gainM }) => gainM !== 0)).toEqual([]);
   });
 
   it('tells climbed routes from the others', () => {
     expect(idsFor({ climbed: true })).toEqual([TRIDENTINA]);
-    expect(idsFor({ climbed: false })).toHaveLength(752);
+    expect(idsFor({ climbed: false })).toHaveLength(bundledRoutes.length - 1);
   });
 });

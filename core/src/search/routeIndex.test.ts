@@ -34,7 +34,9 @@ describe('searching the catalogue', () => {
   });
 
   it('finds a region however its umlaut is written', () => {
-    expect(idsFor('Kärnten')).toHaveLength(26);
+    expect(idsFor('Kärnten')).toHaveLength(
+      bundledRoutes.filter(({ region }) => region === 'Kärnten').length,
+    );
     expect(idsFor('kaernten')).toEqual(idsFor('Kärnten'));
     expect(idsFor('karnten')).toEqual(idsFor('Kärnten'));
   });
@@ -80,7 +82,7 @@ describe('searching the catalogue', () => {
   );
 
   it('gives every route while nothing is typed', () => {
-    expect(idsFor(' ')).toHaveLength(753);
+    expect(idsFor(' ')).toHaveLength(bundledRoutes.length);
   });
 
   it('knows a renamed route by its new name after a sync', () => {

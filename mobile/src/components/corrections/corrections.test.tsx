@@ -2,6 +2,7 @@ import { correctionApi } from '@cengia/core/corrections';
 import { FakeApi } from '@test/screens/fakeApi';
 import { fakeLocator } from '@test/screens/fakes/locator';
 import { ADA, launchApp } from '@test/screens/launchApp';
+import { TRIDENTINA_FACTS } from '@test/support/catalogue';
 import { TRIDENTINA } from '@test/support/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -38,5 +39,7 @@ it('says why it takes no parking from a denied or approximate location', async (
 
   fireEvent.press(await screen.findByRole('button', { name: 'Where I am now', busy: false }));
   expect(await screen.findByText(/^Your position could be out by 3.0\skm/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Parking')).toHaveDisplayValue('46.54763, 11.82115');
+  expect(screen.getByLabelText('Parking')).toHaveDisplayValue(
+    `${TRIDENTINA_FACTS.parkingLat}, ${TRIDENTINA_FACTS.parkingLng}`,
+  );
 });

@@ -1,4 +1,5 @@
 import { launchApp } from '@test/screens/launchApp';
+import { ROUTE_COUNT } from '@test/support/catalogue';
 import { TRIDENTINA } from '@test/support/factories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -21,7 +22,7 @@ it('shows only the routes of a list, with their closures, until its chip is clea
   expect(await screen.findByText(/^Closed · checked/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Summer' }));
-  expect(screen.getByTestId('map').props.markers.features).toHaveLength(753);
+  expect(screen.getByTestId('map').props.markers.features).toHaveLength(ROUTE_COUNT);
 });
 
 it('opens the list when the map fails, and searches there', async () => {

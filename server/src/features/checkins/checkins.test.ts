@@ -4,6 +4,7 @@ import { routeApi } from '@cengia/core/routes';
 import { syncApi } from '@cengia/core/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { TRIDENTINA_FACTS } from '../../../../test/support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
@@ -32,7 +33,12 @@ describe('checking in', () => {
 
     expect(await ada.call(meApi.get, {})).toMatchObject({
       reputation: 20,
-      stats: { completedCount: 1, maxAltitudeM: 2475, totalGainM: 1020, regionsCount: 1 },
+      stats: {
+        completedCount: 1,
+        maxAltitudeM: TRIDENTINA_FACTS.altMaxM,
+        totalGainM: 2 * TRIDENTINA_FACTS.gainM,
+        regionsCount: 1,
+      },
       badges: [{ code: 'first_via_ferrata' }],
     });
   });
@@ -73,7 +79,7 @@ describe('checking in', () => {
 
     expect(await ada.call(meApi.get, {})).toMatchObject({
       reputation: 0,
-      stats: { totalGainM: 510 },
+      stats: { totalGainM: TRIDENTINA_FACTS.gainM },
     });
   });
 

@@ -3,6 +3,7 @@ import { type Correction, correctionApi, type Decision } from '@cengia/core/corr
 import { routeApi } from '@cengia/core/routes';
 import { describe, expect, it } from 'vitest';
 
+import { TRIDENTINA_FACTS } from '../../../../test/support/catalogue';
 import { aCorrection, suggest } from '../../../../test/support/corrections';
 import { TRIDENTINA } from '../../../../test/support/factories';
 import { recordsOf } from '../../../../test/support/records';
@@ -29,7 +30,11 @@ describe('suggesting a correction', () => {
     await ada.call(correctionApi.create, { body });
     await ada.call(correctionApi.create, { body });
     expect((await mara.call(correctionApi.waiting, { query: {} })).items).toMatchObject([
-      { ...body, author: { displayName: 'Ada' }, route: { durationMin: null } },
+      {
+        ...body,
+        author: { displayName: 'Ada' },
+        route: { durationMin: TRIDENTINA_FACTS.durationMin },
+      },
     ]);
 
     await decide(mara, body.id, 'accepted');
@@ -49,7 +54,9 @@ describe('suggesting a correction', () => {
 
     await expect(decide(mara, declined.id, 'accepted')).rejects.toMatchObject({ status: 409 });
     await expect(decide(mara, withdrawn.id, 'accepted')).rejects.toMatchObject({ status: 404 });
-    expect(await ada.call(routeApi.get, { params })).toMatchObject({ durationMin: null });
+    expect(await ada.call(routeApi.get, { params })).toMatchObject({
+      durationMin: TRIDENTINA_FACTS.durationMin,
+    });
     expect(await recordsOf(ada, 'notice')).toMatchObject([{ news: { accepted: false } }]);
   });
 

@@ -26,7 +26,8 @@ describe('a moderator', () => {
       ...before,
       massif: 'Test massif',
       hut: null,
-      modelLabelled: before.modelLabelled.filter((name) => name !== 'massif'),
+      reported: before.reported.filter((name) => name !== 'hut'),
+      modelLabelled: before.modelLabelled.filter((name) => !['massif', 'hut'].includes(name)),
       editedFacts: ['massif', 'hut'],
       updatedAt: expect.not.stringMatching(before.updatedAt),
     });

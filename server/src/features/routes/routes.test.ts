@@ -4,6 +4,7 @@ import { meApi } from '@cengia/core/members';
 import { routeApi } from '@cengia/core/routes';
 import { describe, expect, it } from 'vitest';
 
+import { ROUTE_COUNT } from '../../../../test/support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import { editRoute, loadCatalogue } from './facts';
@@ -14,7 +15,7 @@ describe('the catalogue', () => {
     const all = await server.guest(routeApi.changed, { query: {} });
     const query = { since: all.items.at(-1)?.updatedAt };
 
-    expect(all.items).toHaveLength(753);
+    expect(all.items).toHaveLength(ROUTE_COUNT);
 
     loadCatalogue(server.ctx);
     expect(await server.guest(routeApi.changed, { query })).toEqual({ items: [], next: null });
