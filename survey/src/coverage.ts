@@ -1,18 +1,26 @@
 import type { RouteRows } from '@cengia/core/catalogue';
-import { metresBetween } from '@cengia/core/search';
+import { parkingOf } from '@cengia/core/routes';
+import { metresBetween, type Spot } from '@cengia/core/search';
 
 import type { MapData } from './extract/mapData';
-import { readExtract } from './extract/readExtract';
+import { REACH_M, readExtract } from './extract/readExtract';
 import { findLines, type Line } from './lines/findLines';
 import type { Progress } from './progress';
 
 /** Some way comes this close to any route in the land that an extract covers. */
 const COVERED_M = 500;
 
-interface Coverage {
+export interface Coverage {
   map: MapData;
   lines: Map<string, Line>;
   covered: RouteRows[];
+}
+
+/** The places round which a route needs the map: itself, and a car park that is a long way off. */
+export function centresOf({ listed, reported }: RouteRows): (Spot & { osm?: string[] })[] {
+  const parking = parkingOf({ ...listed, ...reported });
+
+  return parking && metresBetween(parking, listed) > 0.75 * REACH_M ? [listed, parking] : [listed];
 }
 
 /** At an extract's edge, a route's ways are cut or missing, though paths come close. */
@@ -33,7 +41,7 @@ export async function coverageOf(
 ): Promise<Coverage> {
   const listed = routes.map((route) => route.listed);
 
-  const map = await readExtract(extract, listed, (share) => {
+  const map = await readExtract(extract, routes.flatMap(centresOf), (share) => {
     progress('Reading the extract', share);
   }).catch((cause: Error) => {
     throw new Error(`${extract}: ${cause.message}`, { cause });

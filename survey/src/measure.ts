@@ -1,6 +1,7 @@
-import { readCatalogue, writeMeasured } from './catalogue';
+import { readCatalogue, readPlaces, writeMeasured, writePlaces } from './catalogue';
 import { coverageOf } from './coverage';
 import { type Measurement, measureRoute } from './facts/measureRoute';
+import { gazetteerOf } from './gazetteer';
 import { inDistricts } from './paths/districts';
 import type { Progress } from './progress';
 import { describeSurvey } from './report';
@@ -12,17 +13,20 @@ export async function measureCatalogue(
   progress: Progress,
 ): Promise<string> {
   const routes = readCatalogue(paths.catalogue);
+  const places = readPlaces(paths.catalogue);
   const terrain = await openTerrain(paths.terrain);
-  const { map, lines, covered } = await coverageOf(paths.extract, routes, progress);
+  const coverage = await coverageOf(paths.extract, routes, progress);
+  const { lines, covered } = coverage;
   const measurements = new Map<string, Measurement>();
 
-  for await (const [route, district] of inDistricts(map, terrain, covered)) {
+  for await (const [route, district] of inDistricts(coverage, terrain)) {
     const { id } = route.listed;
 
     measurements.set(id, await measureRoute(district, route, lines.get(id)));
     progress('Measuring routes', measurements.size / covered.length);
   }
 
+  writePlaces(paths.catalogue, gazetteerOf(coverage, routes, places));
   writeMeasured(
     paths.catalogue,
     routes.map((route) => ({

@@ -16,6 +16,9 @@ const COMMON_WORDS = new Set(
 /** German writes them as one word with the name. */
 const COMMON_ENDING = /(?<=...)(klettersteig|steig|weg|hutte|haus|seilbahn|bahn)$/;
 
+/** The least likeness of two spellings of one name. */
+export const SAME_NAME = 0.9;
+
 const NUMERAL = /^(\d+|i|ii)$/;
 
 function tellingWords(name: string): string[] {
@@ -42,7 +45,7 @@ function likenessOfWords(one: string[], other: string[]): number {
 }
 
 /** The map often joins a place's names in two or three languages. */
-function partsOf(name: string): string[] {
+export function partsOf(name: string): string[] {
   return name.split(/ [-–/] |;/).map((part) => part.trim());
 }
 

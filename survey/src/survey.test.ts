@@ -7,6 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { extractFile } from '../test/extractFile';
 import { at } from '../test/sketch';
 import { COARSE, filesFor, place, survey, surveyFiles, valley } from '../test/valley';
+import { readPlaces } from './catalogue';
 
 describe('a survey', () => {
   it('measures a climb and its approach, whichever way it is drawn', async () => {
@@ -60,6 +61,21 @@ describe('a survey', () => {
 
     expect(rows[1]).toEqual({ id: 'it-1', aspect: 'W' });
     expect(report).toContain('does not cover, left alone: 1');
+  });
+
+  it('lists the places near routes, with their names in each language', async () => {
+    const sketch = valley();
+    sketch.node([0, -15_000], { place: 'town', name: 'Borgo - Markt', 'name:de': 'Markt' });
+    sketch.node([0, -14_000], { place: 'hamlet', name: 'Too small, so far off' });
+    sketch.square({ natural: 'water', name: 'Lago', 'name:it': 'Lago' }, [0, 300]);
+
+    const paths = filesFor(sketch);
+    await surveyFiles(paths);
+
+    expect(readPlaces(paths.catalogue)).toEqual([
+      { kind: 'town', names: ['Borgo', 'Markt'], de: 'Markt', lat: 44.865, lng: 10 },
+      { kind: 'lake', names: ['Lago'], lat: 45.003, lng: 10 },
+    ]);
   });
 
   const elements = valley().elements();

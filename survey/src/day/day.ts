@@ -1,18 +1,12 @@
 import type { MeasuredRow } from '@cengia/core/catalogue';
-import { parkingOf } from '@cengia/core/routes';
+import { metresBetween } from '@cengia/core/search';
+import { least } from 'd3-array';
 
 import type { Place } from '../extract/mapData';
 import { type Walk, walk } from '../paths/walk';
-import { isByLift, type ServingLift, servingLift } from './lift';
-import {
-  familiar,
-  fromNamedHut,
-  fromNearestParking,
-  servingHut,
-  servingSummit,
-  type Summit,
-} from './places';
-import type { Site } from './site';
+import { isByLift, PARKING_M, type ServingLift, servingLift } from './lift';
+import { fromNamedHut, fromNearestParking, servingHut, servingSummit, type Summit } from './places';
+import { type Site, walkIn } from './site';
 
 interface Approach {
   walk: Walk;
@@ -25,7 +19,7 @@ interface Approach {
 export interface Day {
   approach: Approach | null;
   fromConfirmedParking: Walk | null;
-  fromNearestParking: Walk<Place> | null;
+  nearestParking: Place | undefined;
   lift: ServingLift | null;
   hut: Place | undefined;
   summit: Summit | null;
@@ -33,10 +27,14 @@ export interface Day {
   back: Pick<Walk, 'minutes' | 'climb'> | null;
 }
 
-type Starts = Pick<Day, 'fromConfirmedParking' | 'fromNearestParking' | 'lift'>;
+interface Starts {
+  confirmed: Walk | null;
+  nearest: Walk<Place> | null;
+  lift: ServingLift | null;
+}
 
-function byRoad({ listed, reported }: Site, starts: Starts): Approach | null {
-  const { fromConfirmedParking: confirmed, fromNearestParking: nearest } = starts;
+function byRoad({ listed, parking, reported }: Site, starts: Starts): Approach | null {
+  const { confirmed, nearest } = starts;
   const kind = reported?.dayFrom?.kind;
 
   if (confirmed) {
@@ -49,7 +47,7 @@ function byRoad({ listed, reported }: Site, starts: Starts): Approach | null {
 
   const from = { kind: 'nearest_parking', name: nearest.place.names[0] ?? null } as const;
 
-  return { walk: nearest, from, isTheDays: !kind && !parkingOf({ ...listed, ...reported }) };
+  return { walk: nearest, from, isTheDays: !kind && !parking };
 }
 
 async function approachOf(site: Site, starts: Starts): Promise<Approach | null> {
@@ -68,26 +66,32 @@ async function approachOf(site: Site, starts: Starts): Promise<Approach | null> 
   };
 }
 
+function parkingByLift({ district }: Site, { first: { bottom } }: ServingLift): Place | undefined {
+  const near = district.map.placesNear(bottom, PARKING_M, 'parking');
+
+  return least(near, (place) => metresBetween(place, bottom));
+}
+
 export async function dayOf(site: Site): Promise<Day> {
-  const { district, listed, reported, start, exit } = site;
-  const parking = parkingOf({ ...listed, ...reported });
+  const { district, parking, exit } = site;
 
-  const confirmed = parking && (await walk(district, 'to', start, [parking]));
-  const nearest = await fromNearestParking(site);
+  const confirmed = parking && (await walkIn(site, [parking]));
+  const nearest = confirmed ? null : await fromNearestParking(site);
   const lift = await servingLift(site, confirmed ?? nearest);
-  const starts = { fromConfirmedParking: confirmed, fromNearestParking: nearest, lift };
+  const approach = await approachOf(site, { confirmed, nearest, lift });
 
-  const approach = await approachOf(site, starts);
-  const hut = await servingHut(site);
   const summit = await servingSummit(site);
   const top = summit?.onward?.place ?? exit;
   const back = approach && (await walk(district, 'from', top, [approach.walk.place]));
 
   return {
-    ...starts,
     approach,
-    summit: summit && { ...summit, place: familiar(summit.place, site) },
-    hut: hut && familiar(hut, site),
+    fromConfirmedParking: confirmed,
+    nearestParking:
+      (lift && approach?.from.kind === 'lift' && parkingByLift(site, lift)) || nearest?.place,
+    lift,
+    hut: await servingHut(site),
+    summit,
     back: back && { minutes: back.minutes, climb: back.climb },
   };
 }

@@ -1,13 +1,12 @@
-import { parkingOf } from '@cengia/core/routes';
 import { metresBetween, type Spot } from '@cengia/core/search';
 import { least } from 'd3-array';
 
 import type { Lift } from '../extract/mapData';
 import { REACH_M } from '../extract/readExtract';
-import { type Walk, walk } from '../paths/walk';
+import type { Walk } from '../paths/walk';
 import { heightOf, riseBetween } from '../terrain/profile';
 import type { Ground } from '../terrain/terrain';
-import { bestNamed, type Site } from './site';
+import { bestNamed, type Site, walkIn } from './site';
 
 /** A lift's top station. */
 interface Top extends Ground {
@@ -26,7 +25,7 @@ export interface ServingLift {
 
 /** How far people walk from one lift to the next, and from the car to the first. */
 const CHANGE_M = 250;
-const PARKING_M = 600;
+export const PARKING_M = 600;
 
 const TWIN_STATION_M = 100;
 const HEIGHT_SLACK_M = 70;
@@ -43,7 +42,7 @@ export function isByLift({ listed, reported }: Site): boolean {
 }
 
 async function topsNear({ district, start }: Site): Promise<Top[]> {
-  const lifts = district.map.liftsNear(start, REACH_M);
+  const lifts = district.map.liftsNear(start, 1.25 * REACH_M);
   const ends = await district.terrain.groundAt(lifts.flatMap((lift) => lift.ends));
 
   return lifts.flatMap((lift, index) => {
@@ -101,12 +100,11 @@ function topsAbove(parking: Spot | null, tops: Top[]): Top[] {
 
 /** Many mapped lifts run only for skiers, so a chair lift serves only where a source has a lift. */
 export async function servingLift(site: Site, fromRoad: Walk | null): Promise<ServingLift | null> {
-  const { district, listed, reported, start } = site;
+  const { parking, reported } = site;
   if (reported?.usesLift === false) return null;
 
   const tops = await topsNear(site);
   const cabins = tops.filter(({ lift }) => lift.hasCabins);
-  const parking = parkingOf({ ...listed, ...reported });
   const ridden = topsAbove(parking, tops);
   const roadMin = fromRoad?.minutes ?? Infinity;
   const named = isByLift(site) ? namedTops(site, tops) : [];
@@ -122,7 +120,7 @@ export async function servingLift(site: Site, fromRoad: Walk | null): Promise<Se
     : [[cabins, Math.min(roadMin - LEAST_SAVING.minutes, roadMin * (1 - LEAST_SAVING.share))]];
 
   for (const [choice, longestMin] of choices) {
-    const best = await walk(district, 'to', start, choice);
+    const best = await walkIn(site, choice);
     if (!best || best.minutes > Math.min(longestMin, LONGEST_WALK_MIN)) continue;
 
     // Of the lifts that end at one station, the main one comes from lowest down.

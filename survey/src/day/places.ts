@@ -3,9 +3,8 @@ import { sort } from 'd3-array';
 
 import type { Place } from '../extract/mapData';
 import { REACH_M } from '../extract/readExtract';
-import { familiarName } from '../names';
 import { type Walk, walk } from '../paths/walk';
-import { bestNamed, type Site } from './site';
+import { bestNamed, type Site, walkIn } from './site';
 
 export interface Summit {
   place: Place;
@@ -17,48 +16,29 @@ const HUT = { reachM: 4000, minutes: 60 };
 const SUMMIT = { reachM: 3000, passedM: 250, slackM: 30 };
 const SUMMIT_MINUTES = { reported: 240, namesake: 100, other: 30 };
 
-const USUAL_WORDS: Record<string, string> = { IT: 'rifugio malga bivacco cima monte punta' };
-
 /** On the way to a summit, a ferrata is as good as a path. */
 const ANY_WAY = (): number => 1;
 
-/** The place under one name, in the language of the route's own facts. */
-export function familiar(place: Place, { listed, reported }: Site): Place {
-  const { name, altNames = [], endsAt, country } = listed;
-  const written = [
-    name,
-    ...altNames,
-    endsAt,
-    reported?.hut,
-    reported?.dayTop?.name,
-    USUAL_WORDS[country],
-  ];
-
-  return {
-    ...place,
-    names: place.names.slice(0, 1).map((each) => familiarName(each, written.join(' '))),
-  };
-}
-
-export function fromNearestParking({ district, start }: Site): Promise<Walk<Place> | null> {
-  return walk(district, 'to', start, district.map.placesNear(start, REACH_M, 'parking'));
+export function fromNearestParking(site: Site): Promise<Walk<Place> | null> {
+  return walkIn(site, site.district.map.placesNear(site.start, REACH_M, 'parking'));
 }
 
 export function fromNamedHut(site: Site, name: string): Promise<Walk<Place> | null> {
   const { district, start } = site;
   const huts = district.map.placesNear(start, REACH_M, 'hut', 'bivouac');
 
-  return walk(district, 'to', start, bestNamed(huts, name));
+  return walkIn(site, bestNamed(huts, name));
 }
 
 /** The hut that reports name, or else the one that is soonest reached from either end. */
 export async function servingHut(site: Site): Promise<Place | undefined> {
   const { district, start, exit } = site;
   const name = site.listed.hut ?? site.reported?.hut;
-  if (name) return (await fromNamedHut(site, name))?.place;
+  const named = name && (await fromNamedHut(site, name));
+  if (named) return named.place;
 
   const [below, above] = [
-    await walk(district, 'to', start, district.map.placesNear(start, HUT.reachM, 'hut')),
+    await walkIn(site, district.map.placesNear(start, HUT.reachM, 'hut')),
     await walk(district, 'from', exit, district.map.placesNear(exit, HUT.reachM, 'hut')),
   ];
 

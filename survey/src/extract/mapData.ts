@@ -26,6 +26,7 @@ export interface Way {
 export interface Place extends Spot {
   kind: PlaceKind;
   names: string[];
+  translations: Partial<Record<'it' | 'de' | 'en', string>>;
   altM: number | null;
 }
 

@@ -10,6 +10,9 @@ import { vicinityOf } from './vicinity';
 /** No approach begins further from its route than this, by air. */
 export const REACH_M = 8000;
 
+/** People stay this far from a route. */
+export const TOWN_REACH_M = 25_000;
+
 const ORDER = { node: 0, way: 1, relation: 2 };
 
 type Located = Spot & { osm?: string[] };
@@ -44,19 +47,19 @@ class Sieve {
   private readonly outlines = new Positions();
   private readonly members = new Map<number, OsmRelation['members']>();
   private readonly isNear: (lat: number, lng: number) => boolean;
+  private readonly isInRegion: (lat: number, lng: number) => boolean;
   private readonly wantedIds: Set<string>;
   private waysById?: Map<number, Way[]>;
 
   constructor(routes: Located[]) {
     this.isNear = vicinityOf(routes, REACH_M);
+    this.isInRegion = vicinityOf(routes, TOWN_REACH_M);
     this.wantedIds = new Set(routes.flatMap((route) => route.osm ?? []));
   }
 
   takeNode({ id, lat, lon: lng, tags }: OsmNode): void {
-    if (!this.isNear(lat, lng)) return;
-
-    this.nodes.add(id, lat, lng);
-    if (tags) this.takePlace(tags, { lat, lng });
+    if (this.isNear(lat, lng)) this.nodes.add(id, lat, lng);
+    if (tags && this.isInRegion(lat, lng)) this.takePlace(tags, { lat, lng });
   }
 
   takeWay({ id, refs, tags = {} }: OsmWay): void {
@@ -130,8 +133,12 @@ class Sieve {
 
   private takePlace(tags: Tags, { lat, lng }: Spot): void {
     const kind = placeKindOf(tags);
+    if (!kind) return;
 
-    if (kind) this.places.push({ kind, lat, lng, names: namesOf(tags), altM: heightOf(tags) });
+    const { 'name:it': it, 'name:de': de, 'name:en': en } = tags;
+    const names = { names: namesOf(tags), translations: { it, de, en } };
+
+    this.places.push({ kind, lat, lng, ...names, altM: heightOf(tags) });
   }
 
   /** Only once every way has been read. */

@@ -5,14 +5,20 @@ import type { Tags } from './elements';
 /** What a walker meets on a way. `alpine` is T4 on the SAC's scale, and `climb` is harder. */
 export type Going = 'road' | 'path' | 'alpine' | 'private' | 'climb' | 'ferrata';
 
-export type PlaceKind = 'parking' | 'hut' | 'bivouac' | 'summit' | 'saddle';
+const SETTLEMENTS = ['city', 'town', 'village', 'hamlet', 'locality'] as const;
+
+export const NAMED_KINDS = [...SETTLEMENTS, 'lake', 'hut', 'summit', 'saddle'] as const;
+
+export type PlaceKind = (typeof NAMED_KINDS)[number] | 'parking' | 'bivouac';
 
 const PATHS = /^(path|footway|track|steps|bridleway|cycleway|pedestrian|ladder)$/;
 const ROADS = /^(service|residential|unclassified|living_street|road|primary|secondary|tertiary)/;
 const SHUT = /^(no|private)$/;
 const RIDES = /^(cable_car|gondola|chair_lift|mixed_lift)$/;
 
-const NAME_KEYS = /^(name|name:\w\w\w?|alt_name|official_name|short_name|loc_name|old_name)$/;
+/** The app's languages, and those of the routes' countries. */
+const NAME_KEYS =
+  /^(name|name:(it|de|en|fr|sl|lld)|alt_name|official_name|short_name|loc_name|old_name)$/;
 
 const FERRATA_NAME = /\bferr?at[ao]\b|klettersteig|\battrezzat[ao]\b/;
 
@@ -68,8 +74,10 @@ export function placeKindOf(tags: Tags): PlaceKind | null {
   if (tags.tourism === 'alpine_hut') return 'hut';
   if (tags.tourism === 'wilderness_hut' || tags.amenity === 'shelter') return 'bivouac';
   if (tags.natural === 'peak') return 'summit';
+  if (tags.natural === 'saddle' || tags.mountain_pass === 'yes') return 'saddle';
+  if (tags.natural === 'water' && /^(lake|reservoir)?$/.test(tags.water ?? '')) return 'lake';
 
-  return tags.natural === 'saddle' || tags.mountain_pass === 'yes' ? 'saddle' : null;
+  return SETTLEMENTS.find((kind) => kind === tags.place) ?? null;
 }
 
 /** The local name comes first. */

@@ -1,7 +1,9 @@
 import type { RouteRows } from '@cengia/core/catalogue';
 import { extent } from 'd3-array';
 
+import type { Place } from '../extract/mapData';
 import { betterPositionOf, type Cable } from '../lines/cable';
+import { likeness, SAME_NAME } from '../names';
 import { greatestRise, isFine, profileOf, withoutSpikes } from '../terrain/profile';
 import { type Facts, figure, positionOf } from './figures';
 
@@ -30,7 +32,7 @@ function endsOf(rows: RouteRows, cable: Cable): Facts {
 }
 
 /** New heights come only from fine terrain under a whole line. Otherwise the last ones stay. */
-function sizeOf({ measured }: RouteRows, cable: Cable | null): Facts {
+function sizeOf({ listed, measured }: RouteRows, cable: Cable | null, summit?: Place): Facts {
   const { lengthM, gainM, altMinM, altMaxM } = measured ?? {};
   const earlier = { lengthM, gainM, altMinM, altMaxM };
   if (!cable || cable.fragment) return earlier;
@@ -40,7 +42,11 @@ function sizeOf({ measured }: RouteRows, cable: Cable | null): Facts {
   if (!isFine(grounds)) return { ...earlier, ...length };
 
   const heights = withoutSpikes(grounds.map((ground) => ground.fine)).map(Math.round);
-  const [lowest, highest] = extent(heights);
+
+  // The cable often stops short of the summit where the route is listed as ending.
+  const endsOnSummit =
+    summit && listed.endsAt && likeness([listed.endsAt], summit.names) >= SAME_NAME;
+  const [lowest, highest] = extent([...heights, (endsOnSummit && summit.altM) || NaN]);
 
   return { ...length, gainM: greatestRise(heights), altMinM: lowest, altMaxM: highest };
 }
@@ -57,8 +63,8 @@ function roughSizeOf({ course }: Cable, size: Facts): Facts['rough'] {
 }
 
 /** The ferrata's own ends, length and heights. */
-export function cableFacts(rows: RouteRows, cable: Cable | null): Facts {
-  const size = sizeOf(rows, cable);
+export function cableFacts(rows: RouteRows, cable: Cable | null, summit?: Place): Facts {
+  const size = sizeOf(rows, cable, summit);
 
   return cable ? { ...endsOf(rows, cable), ...size, rough: roughSizeOf(cable, size) } : size;
 }

@@ -1,12 +1,13 @@
-import { ASPECTS, parkingOf } from '@cengia/core/routes';
+import { ASPECTS } from '@cengia/core/routes';
 import { metresBetween } from '@cengia/core/search';
 
 import type { Day } from '../day/day';
 import type { Site } from '../day/site';
+import type { Way } from '../extract/mapData';
 import type { Cable } from '../lines/cable';
 import { metresOn } from '../paths/network';
 import { heightOf } from '../terrain/profile';
-import type { Facts } from './figures';
+import { APPROACH_SLACK_MIN, areAtOdds, type Facts, MOST_OF_A_DAY } from './figures';
 
 type Doubt = string | false | null | undefined;
 type Figure = number | null | undefined;
@@ -15,14 +16,11 @@ const { round } = Math;
 
 const HEIGHT_SLACK_M = 150;
 
-/** Two guides differ by a sixth, so only a figure that is nearly double the other is doubted. */
 function atOdds(what: string, reported: Figure, measured: Figure, slack: number): Doubt {
   if (typeof reported !== 'number' || typeof measured !== 'number') return null;
 
-  const [less, more] = [Math.min(reported, measured), Math.max(reported, measured)];
-
   return (
-    more > 1.7 * less + slack &&
+    areAtOdds(reported, measured, slack) &&
     `${what} is reported as ${reported}, measured as ${round(measured)}`
   );
 }
@@ -62,8 +60,7 @@ function ofWall({ reported }: Site, facts: Facts): Doubt[] {
   ];
 }
 
-async function ofParking({ district, listed, reported }: Site, day: Day): Promise<Doubt[]> {
-  const parking = parkingOf({ ...listed, ...reported });
+async function ofParking({ district, parking, reported }: Site, day: Day): Promise<Doubt[]> {
   if (!parking) return [];
 
   if (day.approach?.from.kind === 'lift' && day.lift) {
@@ -81,7 +78,7 @@ async function ofParking({ district, listed, reported }: Site, day: Day): Promis
 }
 
 function ofDay(
-  { listed, reported, ways }: Site,
+  { district, listed, reported, ways }: Site,
   { approach, summit, back }: Day,
   facts: Facts,
 ): Doubt[] {
@@ -89,9 +86,13 @@ function ofDay(
   if (!approach.isTheDays) return [];
 
   const { walk } = approach;
-  const cabledM = round(
-    metresOn(walk.legs, (way) => way.going === 'ferrata' && !ways.includes(way)),
-  );
+  const others = (way: Way): boolean => {
+    const id = district.routeWays.get(way);
+
+    return id !== undefined && !ways.includes(way) && !reported?.dayTakes?.includes(id);
+  };
+
+  const cabledM = round(metresOn(walk.legs, others));
   const crossing = cabledM > 200 && `its approach runs over ${cabledM} m of another ferrata`;
   if (!facts.startKnown || !walk.climb) return [crossing];
 
@@ -102,14 +103,14 @@ function ofDay(
 
   return [
     crossing,
-    atOdds('its approach in minutes', reported?.approachMin, walk.minutes, 15),
+    atOdds('its approach in minutes', reported?.approachMin, walk.minutes, APPROACH_SLACK_MIN),
     atOdds(
       "its day's ascent",
       dayAscentM,
       (dayAscentM ?? 0) < leastAscentM ? leastAscentM : Math.min(ascentM, dayAscentM ?? 0),
       100,
     ),
-    (reported?.dayMin ?? Infinity) < 1.5 * walk.minutes &&
+    walk.minutes > MOST_OF_A_DAY * (reported?.dayMin ?? NaN) &&
       `its day is reported as ${reported?.dayMin} minutes, and its approach alone takes ${round(walk.minutes)}`,
   ];
 }

@@ -20,3 +20,13 @@ export function figure(value: number | null | undefined, step = 1): number | und
 export function minutesFigure(minutes: number): number {
   return Math.ceil(minutes / 5) * 5;
 }
+
+/** Two guides differ by a sixth, so only a figure that is nearly double the other is at odds. */
+export function areAtOdds(one: number, other: number, slack: number): boolean {
+  return Math.max(one, other) > 1.7 * Math.min(one, other) + slack;
+}
+
+export const APPROACH_SLACK_MIN = 15;
+
+/** No approach takes more than this share of its day. */
+export const MOST_OF_A_DAY = 0.75;

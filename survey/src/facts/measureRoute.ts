@@ -24,9 +24,9 @@ export async function measureRoute(
   const site = siteOf(district, rows, cable);
   const day = await dayOf(site);
 
-  const ofCable = cableFacts(rows, cable);
+  const ofCable = cableFacts(rows, cable, day.summit?.place);
   const ofWall = await wallFacts(district.terrain, rows.listed, cable);
-  const ofDay = await dayFacts(district.terrain, day, cable?.endsKnown ?? false);
+  const ofDay = await dayFacts(site, day);
   const rough = { ...ofCable.rough, ...ofDay.rough };
   const hasRough = Object.values(rough).some((figure) => figure !== undefined);
 

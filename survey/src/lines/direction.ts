@@ -3,6 +3,7 @@ import { metresBetween } from '@cengia/core/search';
 import { extent, sum } from 'd3-array';
 
 import { heightOf, isFine, profileOf, riseBetween } from '../terrain/profile';
+import type { Ground } from '../terrain/terrain';
 import { CLIMB_SLOPE, type Course, startingNear, turned } from './course';
 
 /** The least difference in height by which two ends can be told apart. */
@@ -10,6 +11,8 @@ const CLEAR_RISE_M = { fine: 10, coarse: 30 };
 
 /** The share of its whole range of heights by which a climb ends higher than it began. */
 const CLIMB_SHARE = 0.6;
+
+const METRES_A_MINUTE_AT_MOST = 25;
 
 /** Each witness gives the course as it is walked, or nothing if it cannot tell. */
 type Witness = (upwards: Course, rows: RouteRows) => Course | undefined;
@@ -33,6 +36,17 @@ const reportedHeights: Witness = (upwards, { reported }) => {
   return [upwards, turned(upwards)].find(
     (course) => 2 * misfitOf(course) + 50 < misfitOf(turned(course)),
   );
+};
+
+/** A day from a lift's top can be too high for its short approach to reach the lower end. */
+const reportedApproach: Witness = (upwards, { reported }) => {
+  const reachM = (reported?.approachMin ?? NaN) * METRES_A_MINUTE_AT_MOST + 100;
+  const isReached = (end: Ground): boolean =>
+    Math.abs(heightOf(end) - (reported?.dayFrom?.altM ?? NaN)) < reachM;
+
+  return isReached(upwards.exit) && !isReached(upwards.start) && clearRiseOf(upwards) > reachM
+    ? turned(upwards)
+    : undefined;
 };
 
 const reportedDescent: Witness = (upwards, { reported }) =>
@@ -63,7 +77,14 @@ const listedEnds: Witness = (upwards, { listed }) => {
   return isAtStart && (listed.startsAt ?? listed.endsAt) ? course : undefined;
 };
 
-const WITNESSES = [reportedDescent, reportedHeights, mappedOneWay, plainClimb, listedEnds];
+const WITNESSES = [
+  reportedDescent,
+  reportedHeights,
+  reportedApproach,
+  mappedOneWay,
+  plainClimb,
+  listedEnds,
+];
 
 /** Turns a course the way that it is walked. Where that is not known, it goes uphill. */
 export function orient(course: Course, rows: RouteRows): { course: Course; isKnown: boolean } {

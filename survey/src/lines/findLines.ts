@@ -5,7 +5,7 @@ import { greatest, group, min, sort, sum } from 'd3-array';
 import type { MapData, Way } from '../extract/mapData';
 import { isSidePath } from '../extract/tags';
 import { inSteps, metresAlong } from '../geometry';
-import { hasOwnName, isSameName, likeness } from '../names';
+import { hasOwnName, isSameName, likeness, SAME_NAME } from '../names';
 
 /** The mapped ways of one route. */
 export interface Line {
@@ -19,7 +19,6 @@ const NAME_REACH_M = 2000;
 
 /** A namesake further off than this is another route. */
 const NAME_ANCHOR_M = 1000;
-const SAME_NAME = 0.9;
 
 const NAMELESS_REACH_M = 80;
 

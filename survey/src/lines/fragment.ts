@@ -14,7 +14,7 @@ const LONGEST_GAPS_M = 300;
 const LEAST_SHARE = { ofRegister: 0.2, ofLastSurvey: 0.5, ofReported: 0.4 };
 
 /** Pages round a short route's figures generously. */
-const SLACK_M = 100;
+const SLACK_M = 75;
 
 /** Why a line seems to be only part of its route. Null where nothing says so. */
 export function whyFragment(rows: RouteRows, line: Line, course: Course): string | null {

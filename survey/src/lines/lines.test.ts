@@ -77,14 +77,15 @@ describe("a route's line", () => {
 });
 
 describe("a route's start", () => {
-  it.each<Rows['reported']>([{ direction: 'down' }, { cable: { startAltM: 1480 } }])(
-    'is the top where reports say %o',
-    async (reported) => {
-      const { row } = await survey(valley(), [{ reported }]);
+  it.each<Rows['reported']>([
+    { direction: 'down' },
+    { cable: { startAltM: 1480 } },
+    { approachMin: 5, dayFrom: { kind: 'lift', name: null, altM: 1520 } },
+  ])('is the top where reports say %o', async (reported) => {
+    const { row } = await survey(valley(), [{ reported }]);
 
-      expect(row).toMatchObject({ startKnown: true, startAltM: 1500, exitAltM: 1200, gainM: 0 });
-    },
-  );
+    expect(row).toMatchObject({ startKnown: true, startAltM: 1500, exitAltM: 1200, gainM: 0 });
+  });
 
   it('is not known on a traverse, until the map or the listing gives a direction', async () => {
     const sketch = valley();

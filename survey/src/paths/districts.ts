@@ -1,7 +1,8 @@
 import type { RouteRows } from '@cengia/core/catalogue';
 import { groups, sort } from 'd3-array';
 
-import type { MapData } from '../extract/mapData';
+import { centresOf, type Coverage } from '../coverage';
+import type { MapData, Way } from '../extract/mapData';
 import { REACH_M } from '../extract/readExtract';
 import type { Terrain } from '../terrain/terrain';
 import { Network } from './network';
@@ -11,6 +12,8 @@ export interface District {
   map: MapData;
   terrain: Terrain;
   network: Network;
+  /** The id of the route that a way belongs to. */
+  routeWays: Map<Way, string>;
 }
 
 const DISTRICT_DEGREES = 0.25;
@@ -21,14 +24,15 @@ function districtOf({ listed: { lat, lng } }: RouteRows): string {
 
 /** Each route with its district. Neighbours share one, and only one graph is held at a time. */
 export async function* inDistricts(
-  map: MapData,
+  { map, lines, covered }: Coverage,
   terrain: Terrain,
-  routes: RouteRows[],
 ): AsyncGenerator<[RouteRows, District]> {
-  for (const [, neighbours] of sort(groups(routes, districtOf), ([name]) => name)) {
-    const ways = new Set(neighbours.flatMap(({ listed }) => map.waysNear(listed, REACH_M)));
+  const routeWays = new Map([...lines].flatMap(([id, { ways }]) => ways.map((way) => [way, id])));
+
+  for (const [, neighbours] of sort(groups(covered, districtOf), ([name]) => name)) {
+    const ways = new Set(neighbours.flatMap(centresOf).flatMap((at) => map.waysNear(at, REACH_M)));
     const network = await Network.of(map, terrain, [...ways]);
 
-    for (const route of neighbours) yield [route, { map, terrain, network }];
+    for (const route of neighbours) yield [route, { map, terrain, network, routeWays }];
   }
 }

@@ -1,7 +1,9 @@
 import type { Spot } from '@cengia/core/search';
 
+import type { Way } from '../extract/mapData';
 import type { Going } from '../extract/tags';
 import { inSteps, metresAlong } from '../geometry';
+import { hasOwnName } from '../names';
 import { climbOf, isFine, riseBetween } from '../terrain/profile';
 import type { District } from './districts';
 import type { Entry, Leg, Network } from './network';
@@ -19,7 +21,8 @@ export interface Walk<Goal extends Spot = Spot> {
   minutes: number;
 }
 
-const METRES_AN_HOUR = { along: 4000, up: 640, down: 1400 };
+/** The rates up and down are fitted to the signposted times of a thousand trails. */
+const METRES_AN_HOUR = { along: 4500, up: 640, down: 1400 };
 
 /** How many times longer a way round may take before the walk goes this way. */
 const RELUCTANCE: Record<Going, number> = {
@@ -27,9 +30,12 @@ const RELUCTANCE: Record<Going, number> = {
   road: 1.1,
   alpine: 1.5,
   private: 3,
-  climb: 10,
-  ferrata: 20,
+  climb: 5,
+  ferrata: 15,
 };
+
+/** A few cables with no name of their own, and of no route, are just part of a mountain path. */
+const CABLED_PATH_RELUCTANCE = 2;
 
 const PROFILE_STEP_M = 25;
 
@@ -37,6 +43,12 @@ function minutesFor(metres: number, upM: number, downM: number): number {
   const { along, up, down } = METRES_AN_HOUR;
 
   return 60 * (metres / along + upM / up + downM / down);
+}
+
+export function usualReluctance({ routeWays }: District, way: Way): number {
+  const isCabledPath = way.going === 'ferrata' && !routeWays.has(way) && !hasOwnName(way.names);
+
+  return isCabledPath ? CABLED_PATH_RELUCTANCE : RELUCTANCE[way.going];
 }
 
 /** A hop off the paths costs more and more, so that none cuts a corner. */
@@ -50,12 +62,14 @@ function doorsOf<Goal extends Spot>(network: Network, place: Goal): (Entry & { p
 
 /** Walks `to` the point from the best of the places, or `from` the point to the best of them. */
 export async function walk<Goal extends Spot>(
-  { network, terrain }: District,
+  district: District,
   direction: 'to' | 'from',
   point: Spot,
   places: Goal[],
-  reluctanceOf = ({ going }: Leg['way']): number => RELUCTANCE[going],
+  reluctanceOf = (way: Way): number => usualReluctance(district, way),
 ): Promise<Walk<Goal> | null> {
+  const { network, terrain } = district;
+
   // The search always spreads from the point, and so stays near it.
   const found = network.find({
     from: doorsOf(network, point),

@@ -16,12 +16,13 @@ export async function writeTracks(
   progress: Progress,
 ): Promise<string> {
   const routes = readCatalogue(paths.catalogue);
-  const { map, lines, covered } = await coverageOf(paths.extract, routes, progress);
+  const coverage = await coverageOf(paths.extract, routes, progress);
+  const { lines, covered } = coverage;
   let [done, written] = [0, 0];
 
   mkdirSync(paths.tracks, { recursive: true });
 
-  for await (const [route, district] of inDistricts(map, new Terrain([]), covered)) {
+  for await (const [route, district] of inDistricts(coverage, new Terrain([]))) {
     const { id, name } = route.listed;
     const line = lines.get(id);
     const segments = line ? await trackOf(district, route, line) : [];
