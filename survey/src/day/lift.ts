@@ -41,8 +41,10 @@ export function isByLift({ listed, reported }: Site): boolean {
   return reported?.usesLift ?? listed.features?.includes('cable_car') ?? false;
 }
 
-async function topsNear({ district, start }: Site): Promise<Top[]> {
-  const lifts = district.map.liftsNear(start, 1.25 * REACH_M);
+async function topsNear(site: Site): Promise<Top[]> {
+  const { district, start } = site;
+  const near = district.map.liftsNear(start, REACH_M);
+  const lifts = near.filter((lift) => lift.hasCabins || isByLift(site));
   const ends = await district.terrain.groundAt(lifts.flatMap((lift) => lift.ends));
 
   return lifts.flatMap((lift, index) => {

@@ -12,30 +12,45 @@ const DISTANCES_M = range(56).map((step) => 20 * 1.12 ** step);
 
 /** Nearer than this, coarse terrain knows only the slope that the cable lies on. */
 const NEAREST_COARSE_M = 100;
+
+/** Beyond this, fine terrain adds little but time. */
+const FARTHEST_FINE_M = 1500;
 const EYE_M = 2;
 
-async function skylineFrom(terrain: Terrain, eye: Ground): Promise<(number | undefined)[]> {
-  const seen = await terrain.groundAt(
-    BEARINGS.flatMap((bearing) => DISTANCES_M.map((metres) => towards(eye, bearing, metres))),
-  );
+async function skylineFrom(
+  terrain: Terrain,
+  eye: Ground,
+  bearing: number,
+): Promise<number | undefined> {
+  const ray = DISTANCES_M.map((metres) => towards(eye, bearing, metres));
+  const firstFar = DISTANCES_M.findIndex((metres) => metres > FARTHEST_FINE_M);
 
-  return BEARINGS.map((_bearing, ray) =>
-    max(DISTANCES_M, (metres, step) => {
-      const ground = seen[ray * DISTANCES_M.length + step];
-      if (!ground || (metres < NEAREST_COARSE_M && !isFine([eye, ground]))) return undefined;
+  const seen = [
+    ...(await terrain.groundAt(ray.slice(0, firstFar))),
+    ...(await terrain.roughGroundAt(ray.slice(firstFar))),
+  ];
 
-      return Math.atan2(riseBetween(eye, ground) - EYE_M, metres) / RADIANS;
-    }),
-  );
+  return max(DISTANCES_M, (metres, step) => {
+    const ground = seen[step];
+    if (!ground || (metres < NEAREST_COARSE_M && !isFine([eye, ground]))) return undefined;
+
+    return Math.atan2(riseBetween(eye, ground) - EYE_M, metres) / RADIANS;
+  });
 }
 
 /** The skyline that the sun must clear to shine on half of these places. */
 export async function horizonOf(terrain: Terrain, eyes: Ground[]): Promise<MeasuredRow['horizon']> {
-  const skylines: (number | undefined)[][] = [];
-  for (const eye of eyes) skylines.push(await skylineFrom(terrain, eye));
+  const angles: number[] = [];
 
-  const angles = BEARINGS.flatMap((_, ray) => median(skylines, (skyline) => skyline[ray]) ?? []);
-  if (angles.length < BEARINGS.length) return undefined;
+  for (const bearing of BEARINGS) {
+    const skylines: (number | undefined)[] = [];
+    for (const eye of eyes) skylines.push(await skylineFrom(terrain, eye, bearing));
 
-  return { angles: angles.map((angle) => Math.max(0, Math.round(angle))), fine: isFine(eyes) };
+    const angle = median(skylines);
+    if (angle === undefined) return undefined;
+
+    angles.push(Math.max(0, Math.round(angle)));
+  }
+
+  return { angles, fine: isFine(eyes) };
 }
