@@ -18,6 +18,7 @@ const { tower, ledges } = DEMO_ROUTES;
 const TOWER = `/route/${tower.id}`;
 const TIP = 'Fill your bottle at the hut';
 const READY = 'Ready with no signal';
+const SAVED = 'Saved on this phone';
 
 test.use({ demoData: true });
 
@@ -66,7 +67,8 @@ test('a guest saves a route, and days later has it all with no signal', async ({
   await expect(phone.page.getByLabel(/^Height profile/)).toBeVisible();
   await expect(phone.text('Wet rock')).toBeVisible();
   await expect(phone.text('Saved copy · 3 days ago')).toBeVisible();
-  await expect(phone.text(/^\d+\skB · 3 days ago$/)).toBeVisible();
+  await expect(phone.text(SAVED)).toBeVisible();
+  await expect(phone.text(/^\d+\skB · Checked: 3 days ago$/)).toBeVisible();
 
   await phone.tab('Tips').click();
   await expect(phone.text(TIP)).toBeVisible();
@@ -121,15 +123,21 @@ test('a route that joins a saved list is fetched when the signal returns', async
 test('a pack is updated and removed from the settings', async ({ phone, server }) => {
   await phone.open(TOWER);
   await save(phone);
-  await postTip(server.member('Bruno'));
 
   await phone.launch('/settings');
   await phone.button(/^Saved for offline.*1 route/).click();
   await phone.button(new RegExp(tower.name)).click();
 
-  const fetching = phone.page.waitForResponse(/\/tips/);
+  await phone.page.route(`${server.url}/**`, (request) =>
+    request.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
   await phone.button('Update').click();
-  await fetching;
+  await expect(phone.text(SAVED)).toBeVisible();
+  await expect(phone.text(/Checked: Today$/)).toBeVisible();
+
+  await postTip(server.member('Bruno'));
+  await phone.page.unrouteAll();
+  await phone.button('Update').click();
   await expect(phone.text(READY)).toBeVisible();
 
   await phone.setOffline(true);
@@ -143,7 +151,8 @@ test('a pack is updated and removed from the settings', async ({ phone, server }
 
   await expect(phone.button('Save for offline')).toBeVisible();
 
-  await phone.tab('Tips').click();
+  await phone.setOffline(false);
+  await relaunchWithNoSignal(phone, server, `${TOWER}?tab=tips`);
   await expect(phone.text('You are offline')).toBeVisible();
   await expect(phone.text(TIP)).toBeHidden();
 });
@@ -177,6 +186,19 @@ test("a member's blocks hold in saved tips, and their packs leave with them", as
   await phone.launch('/offline');
   await expect(phone.text(tower.name)).toBeVisible();
   await expect(phone.text('Hut week')).toBeHidden();
+});
+
+test("a friend's saved list opens by its link with no signal", async ({ phone, server }) => {
+  const bruno = server.member('Bruno');
+  const params = { id: await makeList(bruno, [tower.id]) };
+  await bruno.call(listApi.edit, { params, body: { shared: true, note: 'Meet at the lift' } });
+
+  await phone.open(`/list/${params.id}`);
+  await save(phone);
+  await relaunchWithNoSignal(phone, server, `/list/${params.id}`);
+
+  await expect(phone.text('Meet at the lift')).toBeVisible();
+  await expect(phone.text('Saved copy · Today')).toBeVisible();
 });
 
 test('deleting a list removes what was saved for it', async ({ phone, server }) => {

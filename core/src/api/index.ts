@@ -1,3 +1,4 @@
 export * from './endpoint';
 export * from './known';
+export * from './parseKnown';
 export * from './replies';

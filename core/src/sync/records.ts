@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { parseKnown } from '../api';
 import { blockSchema } from '../blocks';
 import { checkInSchema } from '../checkins';
 import { conditionReportSchema, hiddenSightingSchema } from '../conditions';
@@ -45,5 +46,5 @@ export function isRecordType(type: string): type is RecordType {
 
 /** Phones parse what they stored, so a field that is new since a release needs a default. */
 export function parseRecord<Type extends RecordType>(type: Type, record: unknown): OwnRecord<Type> {
-  return recordSchemas[type].parse(record) as OwnRecord<Type>;
+  return parseKnown<unknown>(recordSchemas[type], record) as OwnRecord<Type>;
 }

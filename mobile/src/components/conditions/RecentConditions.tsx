@@ -14,7 +14,7 @@ import { MoreButton } from '@/src/components/ui/Remote';
 import { Text } from '@/src/components/ui/Text';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
 import { useBlocks } from '@/src/hooks/community/useBlocks';
-import { useSavedPages } from '@/src/hooks/remote/useSavedPages';
+import { useSavedPages } from '@/src/hooks/remote/useSaved';
 import { useHazards, useSightings } from '@/src/hooks/routes/useSightings';
 
 import { SightingRow } from './SightingRow';
@@ -27,7 +27,8 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
   const { isBlocked } = useBlocks();
   const [unfolded, setUnfolded] = useState(false);
 
-  const { query, data, savedAt } = useSavedPages('conditions', route.id);
+  const { query, savedAt } = useSavedPages('conditions', route);
+  const { data } = query;
   const sightings = useSightings(route.id, data?.items).filter(
     ({ author }) => !isBlocked(author.id),
   );
@@ -46,7 +47,7 @@ export function RecentConditions({ route }: { route: Route }): ReactNode {
       <Text role="heading" variant="label">
         {t('conditions.recent', { days: RECENT_DAYS })}
       </Text>
-      {query.isLoading && !data ? (
+      {query.isLoading ? (
         <Placeholders count={1} height={24} />
       ) : (
         <SavedStatus query={query} savedAt={savedAt} />

@@ -49,7 +49,7 @@ export function FavouritesScreen(): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <ListHero list={list} routeIds={routeIds} icon={Heart} />
-            <ListActions list={list} routeIds={routeIds} />
+            <ListActions list={list} source="favourites" routeIds={routeIds} />
           </View>
         }
         ListEmptyComponent={

@@ -30,7 +30,7 @@ export function KeeperActions({ list, routeIds }: { list: List; routeIds: string
       {addButton}
     </Signpost>
   ) : (
-    <ListActions list={list} routeIds={routeIds}>
+    <ListActions list={list} source="list" routeIds={routeIds}>
       {addButton}
     </ListActions>
   );

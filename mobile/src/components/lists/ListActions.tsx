@@ -5,17 +5,19 @@ import { View } from 'react-native';
 
 import { ListPack } from '@/src/components/packs/ListPack';
 import { Button } from '@/src/components/ui/Button';
+import type { Pack } from '@/src/lib/packs/tables';
 import { showOnMap } from '@/src/utils/showOnMap';
 
 interface Props {
   list: { id: string; name: string };
+  source: Pack['source'];
   routeIds: string[];
   /** The main button, where there is one. */
   children?: ReactNode;
 }
 
 /** What can be done with the routes of any list, whoever keeps it. */
-export function ListActions({ list, routeIds, children }: Props): ReactNode {
+export function ListActions({ list, source, routeIds, children }: Props): ReactNode {
   const { t } = useTranslation();
   if (routeIds.length === 0) return null;
 
@@ -28,7 +30,7 @@ export function ListActions({ list, routeIds, children }: Props): ReactNode {
         label={t('lists.showOnMap')}
         onPress={() => showOnMap({ title: list.name, routeIds })}
       />
-      <ListPack pack={{ id: list.id, name: list.name, routeIds }} />
+      <ListPack pack={{ id: list.id, source, name: list.name, routeIds }} />
     </View>
   );
 }

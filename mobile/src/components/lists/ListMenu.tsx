@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/src/components/ui/MenuButton';
-import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { showToast } from '@/src/store/toasts';
@@ -14,10 +13,9 @@ import { goBack } from '@/src/utils/goBack';
 
 import type { KeptList } from './WithList';
 
-export function ListMenu({ list: { id, name, ownerId }, items }: KeptList): ReactNode {
+export function ListMenu({ list: { id, name }, items }: KeptList): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
-  const { packs } = useRuntime();
   const askToDelete = useAskToDelete('lists');
 
   async function remove(): Promise<void> {
@@ -25,12 +23,7 @@ export function ListMenu({ list: { id, name, ownerId }, items }: KeptList): Reac
 
     // First, or the screen would go looking for the list on the server.
     goBack();
-    if (!(await write({ kind: 'removeList', payload: { id } }))) return;
-
-    await packs.remove(ownerId, id).then(
-      () => showToast(t('lists.deleted')),
-      () => showToast(t('common.notSaved'), 'error'),
-    );
+    if (await write({ kind: 'removeList', payload: { id } })) showToast(t('lists.deleted'));
   }
 
   return (

@@ -52,7 +52,7 @@ export function SharedItems({ list, status }: Props): ReactNode {
           {status}
           <ListHero list={list} routeIds={routeIds} />
           <MemberLink member={list.owner} detail={t('lists.sharing.sharedBy')} />
-          <ListActions list={list} routeIds={routeIds}>
+          <ListActions list={list} source="sharedList" routeIds={routeIds}>
             <Button
               kind="main"
               className="grow"

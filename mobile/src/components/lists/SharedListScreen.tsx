@@ -1,16 +1,15 @@
-import { listApi } from '@cengia/core/lists';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SavedStatus } from '@/src/components/packs/SavedStatus';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Button } from '@/src/components/ui/Button';
-import { RemoteStatus } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { useAccount } from '@/src/hooks/account/useAccount';
-import { useRemote } from '@/src/hooks/remote/useRemote';
+import { useSharedList } from '@/src/hooks/remote/useSaved';
 import { hasStatus } from '@/src/lib/api/errors';
 import { askToSignIn } from '@/src/store/signInRequest';
 
@@ -42,8 +41,8 @@ function PrivateListScreen(): ReactNode {
 
 /** Someone else's list, opened by its link. */
 export function SharedListScreen({ id }: { id: string }): ReactNode {
-  const query = useRemote(listApi.get, { params: { id } });
-  const status = <RemoteStatus alone query={query} />;
+  const { query, savedAt } = useSharedList(id);
+  const status = <SavedStatus alone query={query} savedAt={savedAt} />;
 
   if (hasStatus(query.error, 404)) return <NotFoundScreen />;
   if (hasStatus(query.error, 403)) return <PrivateListScreen />;

@@ -6,13 +6,10 @@ import type { Pack } from '@/src/lib/packs/tables';
 import { PackCard } from './PackCard';
 import { SavePackButton } from './SavePackButton';
 
-/** Offers to save a list, and again if it is someone else's and has gained routes since. */
+/** Offers to save a list, or shows how far it is saved. */
 export function ListPack({ pack }: { pack: Pack }): ReactNode {
-  const saved = usePacks().find(({ id }) => id === pack.id);
+  const isSaved = usePacks().some(({ id }) => id === pack.id);
 
-  if (saved && pack.routeIds.every((id) => saved.routeIds.includes(id))) {
-    return <PackCard pack={saved} />;
-  }
-
-  return <SavePackButton pack={pack} />;
+  // As the screen has it, so that a route which the pack has yet to follow counts as missing.
+  return isSaved ? <PackCard pack={pack} /> : <SavePackButton pack={pack} />;
 }

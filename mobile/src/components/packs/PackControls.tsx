@@ -13,17 +13,17 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { Note } from '@/src/components/ui/Note';
 import { usePackActions } from '@/src/hooks/packs/usePacks';
 import type { PackStatus } from '@/src/hooks/packs/usePackStatus';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { ApiError } from '@/src/lib/api/errors';
 import { describeError } from '@/src/lib/i18n/lookUp';
-import { MapFailure } from '@/src/lib/packs/download';
 import type { Pack } from '@/src/lib/packs/tables';
 
 function describeFailure(t: TFunction, failure: unknown): string {
   if (failure instanceof ApiError) return describeError(t, failure);
   if (failure instanceof TrackFault) return t('tracks.damaged');
 
-  return t(failure instanceof MapFailure ? 'packs.mapFailed' : 'common.notSaved');
+  return t(failure ? 'common.notSaved' : 'packs.mapFailed');
 }
 
 interface Props {
@@ -33,11 +33,13 @@ interface Props {
 }
 
 /** What stands in a pack's way, and the buttons to go on, update and remove it. */
-export function PackControls({ pack, status: { phase, failure }, onRemoved }: Props): ReactNode {
+export function PackControls({ pack, status, onRemoved }: Props): ReactNode {
+  const { phase, failure, mapFailed } = status;
   const { t } = useTranslation();
   const { mapPacks } = useServices();
   const actions = usePackActions();
   const isStopped = phase === 'stopped';
+  const isHeldUp = useOnline() && (isStopped || phase === 'saved');
 
   async function remove(): Promise<void> {
     if (await actions.remove(pack)) onRemoved?.();
@@ -45,7 +47,7 @@ export function PackControls({ pack, status: { phase, failure }, onRemoved }: Pr
 
   return (
     <>
-      {isStopped && failure !== null && (
+      {isHeldUp && (failure !== null || mapFailed) && (
         <Note icon={TriangleAlert} tone="rust" text={describeFailure(t, failure)} />
       )}
       {!mapPacks.available && <Note icon={Info} text={t('packs.noMaps')} />}
@@ -55,8 +57,8 @@ export function PackControls({ pack, status: { phase, failure }, onRemoved }: Pr
           className="flex-1"
           icon={RefreshCw}
           label={t(isStopped ? 'packs.goOn' : 'packs.update')}
-          disabled={phase === 'saving' || phase === 'waiting'}
-          onPress={isStopped ? actions.retry : () => actions.update(pack)}
+          disabled={['checking', 'saving', 'waiting'].includes(phase)}
+          onPress={actions.update}
         />
         <IconButton shape="square" icon={Trash} label={t('packs.remove')} onPress={remove} />
       </View>

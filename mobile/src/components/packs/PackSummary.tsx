@@ -1,7 +1,9 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +17,8 @@ import { useFormat } from '@/src/hooks/ui/useFormat';
 
 const LOOKS = {
   ready: { icon: Check, tone: 'pine' },
+  saved: { icon: Clock, tone: 'ink' },
+  checking: { icon: RefreshCw, tone: 'pine' },
   saving: { icon: ArrowDownToLine, tone: 'pine' },
   waiting: { icon: CloudOff, tone: 'rust' },
   stopped: { icon: CloudAlert, tone: 'rust' },
@@ -28,7 +32,7 @@ interface Props {
 
 /** A ring that fills as a pack arrives, beside its state, size and age. */
 export function PackSummary({ status, children }: Props): ReactNode {
-  const { phase, routes, share, bytes, savedAt } = status;
+  const { phase, routes, share, bytes, checkedAt } = status;
   const { t } = useTranslation();
   const format = useFormat();
   const age = useAge();
@@ -38,7 +42,7 @@ export function PackSummary({ status, children }: Props): ReactNode {
   const facts = [
     routes.length > 1 && t('packs.routesSaved', { saved, total: routes.length }),
     bytes > 0 && format.bytes(bytes),
-    savedAt && age(savedAt),
+    checkedAt && t('packs.checked', { age: age(checkedAt) }),
   ].filter(Boolean);
 
   return (

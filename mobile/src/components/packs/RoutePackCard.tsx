@@ -9,6 +9,7 @@ import { Row } from '@/src/components/ui/Row';
 import { Text } from '@/src/components/ui/Text';
 import { usePacks } from '@/src/hooks/packs/usePacks';
 import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
+import type { Pack } from '@/src/lib/packs/tables';
 
 import { PackControls } from './PackControls';
 import { PackSummary } from './PackSummary';
@@ -17,7 +18,12 @@ import { SavePackButton } from './SavePackButton';
 
 export function RoutePackCard({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const pack = { id: `route-${route.id}`, name: route.name, routeIds: [route.id] };
+  const pack: Pack = {
+    id: `route-${route.id}`,
+    source: 'route',
+    name: route.name,
+    routeIds: [route.id],
+  };
   const status = usePackStatus(pack.routeIds);
   const partStatuses = status.routes.flatMap((each) => each.partStatuses);
 

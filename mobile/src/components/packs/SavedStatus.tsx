@@ -1,6 +1,5 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/ui/Banner';
@@ -9,17 +8,16 @@ import { RemoteStatus } from '@/src/components/ui/Remote';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useAge } from '@/src/hooks/time/useAge';
 
-interface Props {
-  query: UseInfiniteQueryResult;
+interface Props extends ComponentProps<typeof RemoteStatus> {
   savedAt?: string;
 }
 
 /** `RemoteStatus` for data that a pack can stand in for: over a saved copy, it gives its age. */
-export function SavedStatus({ query, savedAt }: Props): ReactNode {
+export function SavedStatus({ query, alone, savedAt }: Props): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
   const online = useOnline();
-  if (!savedAt) return <RemoteStatus query={query} />;
+  if (!savedAt) return <RemoteStatus query={query} alone={alone} />;
 
   return (
     <Banner

@@ -25,8 +25,7 @@ interface Props {
 export function PostList({ area, icon, query, savedAt, onAdd, children }: Props): ReactNode {
   const { t } = useTranslation();
   const asMember = useAsMember();
-  const isKnown = query.data !== undefined || savedAt !== undefined;
-  const isEmpty = isKnown && children.length === 0 && !query.hasNextPage;
+  const isEmpty = query.data !== undefined && children.length === 0 && !query.hasNextPage;
 
   const addButton = onAdd && (
     <Button

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { RuntimeContext } from '@/src/hooks/runtime/useRuntime';
 import { useServices } from '@/src/hooks/runtime/useServices';
-import { onReturnToApp } from '@/src/lib/device/appState';
+import { keepFresh } from '@/src/lib/device/keepFresh';
 import { launcherOf } from '@/src/lib/launcher';
 import type { Runtime } from '@/src/lib/runtime';
 import { loadFonts } from '@/src/theme/loadFonts';
@@ -27,18 +27,7 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
     });
   }, [services]);
 
-  useEffect(() => {
-    if (!runtime) return;
-
-    const stopWatchingSignal = services.connection.subscribe(runtime.refresh);
-    const stopWatchingApp = onReturnToApp(runtime.refresh);
-    void runtime.refresh();
-
-    return () => {
-      stopWatchingSignal();
-      stopWatchingApp();
-    };
-  }, [runtime, services]);
+  useEffect(() => runtime && keepFresh(runtime, services.connection), [runtime, services]);
 
   if (failure) throw failure;
   if (!runtime) return null;

@@ -5,15 +5,15 @@ import type { ReactNode } from 'react';
 
 import { PostCard } from '@/src/components/posts/PostCard';
 import { PostList } from '@/src/components/posts/PostList';
-import { useSavedPages } from '@/src/hooks/remote/useSavedPages';
+import { useSavedPages } from '@/src/hooks/remote/useSaved';
 import { useRoutePosts } from '@/src/hooks/routes/useRoutePosts';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useAge } from '@/src/hooks/time/useAge';
 
 export function RouteTips({ route }: { route: Route }): ReactNode {
   const age = useAge();
-  const { data, ...source } = useSavedPages('tips', route.id);
-  const tips = useRoutePosts(route.id, useRecords('tip'), data?.items);
+  const source = useSavedPages('tips', route);
+  const tips = useRoutePosts(route.id, useRecords('tip'), source.query.data?.items);
   const formPath = `/route/${route.id}/tip` as const;
 
   return (

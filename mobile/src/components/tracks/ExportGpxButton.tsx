@@ -20,7 +20,8 @@ export function ExportGpxButton({ route }: { route: Route }): ReactNode {
   if (!route.gpxUrl) return null;
 
   async function exportGpx(): Promise<void> {
-    const { data: file, error } = track.data ? track : await track.refetch();
+    const isCurrent = track.data?.edition === route.gpxUrl;
+    const { data: file, error } = isCurrent ? track : await track.refetch();
     if (!file) return showToast(describeFailure(error), 'error');
 
     await share

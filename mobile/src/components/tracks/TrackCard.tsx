@@ -40,7 +40,7 @@ function TrackFrame({ length, children }: { length?: string; children: ReactNode
 }
 
 function LoadedTrack({ route, track }: { route: Route; track: TrackFile }): ReactNode {
-  const { segments, creditsOsm, outdated } = track;
+  const { segments, creditsOsm, edition } = track;
   const { t } = useTranslation();
   const format = useFormat();
   const lengthM = lengthOf(segments);
@@ -51,7 +51,9 @@ function LoadedTrack({ route, track }: { route: Route; track: TrackFile }): Reac
     <TrackFrame length={format.distance(lengthM)}>
       <TrackMap segments={segments} />
       {profile && <HeightChart profile={profile} lengthM={lengthM} />}
-      {outdated && <Note icon={CloudOff} tone="rust" text={t('packs.olderTrack')} />}
+      {edition !== route.gpxUrl && (
+        <Note icon={CloudAlert} tone="rust" text={t('packs.olderTrack')} />
+      )}
       {isPartial && <Note icon={TriangleAlert} tone="rust" text={t('tracks.partial')} />}
       {segments.length > 1 && (
         <Note icon={Unlink} text={t('tracks.pieces', { pieces: segments.length })} />
@@ -72,7 +74,7 @@ export function TrackCard({ route }: { route: Route }): ReactNode {
   const { data: track, error, refetch } = useTrack(route);
 
   if (!route.gpxUrl) return null;
-  if (track) return <LoadedTrack key={route.gpxUrl} route={route} track={track} />;
+  if (track) return <LoadedTrack key={track.edition} route={route} track={track} />;
 
   return (
     <TrackFrame>

@@ -3,22 +3,27 @@ import { useStore } from 'zustand';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { bytesOf, type PartStatus, partStatusesOf, savedAtOf } from '@/src/lib/packs/inventory';
+import { catalogueSyncedAt } from '@/src/lib/catalogue/catalogue';
+import { bytesOf, checkedAtOf, type PartStatus, partStatusesOf } from '@/src/lib/packs/inventory';
 
+import { useIsJustNow } from './useIsJustNow';
 import { usePacks } from './usePacks';
 
 export interface PackStatus {
-  phase: 'ready' | 'saving' | 'waiting' | 'stopped';
+  /** All is on the phone when it is `saved`, and `ready` if the server has just confirmed it. */
+  phase: 'ready' | 'saved' | 'checking' | 'saving' | 'waiting' | 'stopped';
   /** A route that is newer than the phone's catalogue has no parts yet. */
   routes: { routeId: string; partStatuses: PartStatus[]; whole: boolean }[];
   /** From 0 to 1, counted in parts. */
   share: number;
   bytes: number;
-  savedAt?: string;
+  checkedAt?: string;
   failure: unknown;
+  mapFailed: boolean;
 }
 
 /** How much of these routes is on the phone, and what is being done about the rest. */
@@ -27,7 +32,9 @@ export function usePackStatus(routeIds: string[]): PackStatus {
   const { mapPacks } = useServices();
   const { byId } = useCatalogue();
   const { parts } = useStore(packs.store.summary);
-  const { fetching, failure } = useStore(packs.activity);
+  const { running, asked, unchecked, failure } = useStore(packs.activity);
+  const maps = useStore(packs.maps.activity);
+  const [syncedAt] = usePreference(catalogueSyncedAt);
   const online = useOnline();
 
   const routes = routeIds.map((routeId) => {
@@ -40,22 +47,29 @@ export function usePackStatus(routeIds: string[]): PackStatus {
 
   const all = routes.flatMap(({ partStatuses }) => partStatuses);
   const savedCount = all.filter(({ state }) => state === 'saved').length;
+  const { fetching } = maps;
   const underWay = fetching && routeIds.includes(fetching.routeId) ? fetching.share : 0;
 
+  const isWhole = routes.every(({ whole }) => whole);
+  const checkedAt = isWhole ? checkedAtOf(all, syncedAt) : undefined;
+  const isChecked = useIsJustNow(checkedAt) && !unchecked && savedCount === all.length;
+
   function phase(): PackStatus['phase'] {
-    if (savedCount === all.length && routes.every(({ whole }) => whole)) return 'ready';
+    if (isWhole && asked > 0) return 'checking';
+    if (isWhole) return isChecked ? 'ready' : 'saved';
     if (!online) return 'waiting';
 
-    return fetching ? 'saving' : 'stopped';
+    return running || maps.running || asked > 0 ? 'saving' : 'stopped';
   }
 
   return {
     phase: phase(),
     routes,
-    share: Math.min(1, (savedCount + underWay) / Math.max(1, all.length)),
+    share: isWhole ? 1 : (savedCount + underWay) / Math.max(1, all.length),
     bytes: bytesOf(all),
-    savedAt: savedAtOf(all),
+    checkedAt,
     failure,
+    mapFailed: maps.failed,
   };
 }
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { packsSeenBy } from '@/src/lib/packs/inventory';
 import { ANYONE, type Pack } from '@/src/lib/packs/tables';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
@@ -11,8 +12,7 @@ import { showToast } from '@/src/store/toasts';
 /** The packs of whoever is using the app, with those that were saved as a guest. */
 export function usePacks(): Pack[] {
   const all = useStore(useRuntime().packs.store.summary, ({ packs }) => packs);
-  const owners = [ANYONE, useAccount()?.id];
-  const seen = all.filter(({ ownerId }) => owners.includes(ownerId));
+  const seen = packsSeenBy(all, useAccount()?.id);
 
   return [...new Map(seen.map((pack) => [pack.id, pack])).values()];
 }
@@ -20,15 +20,15 @@ export function usePacks(): Pack[] {
 interface PackActions {
   /** With no signal the pack waits, and is fetched when there is one. */
   save: (pack: Pack) => Promise<void>;
-  update: (pack: Pack) => Promise<void>;
-  retry: () => void;
+  /** Checks every pack with the server, and fetches what has changed or is lacking. */
+  update: () => void;
   /** Asks first, and gives true once the pack is gone. */
   remove: (pack: Pack) => Promise<boolean>;
 }
 
 export function usePackActions(): PackActions {
   const { t } = useTranslation();
-  const { packs, refresh } = useRuntime();
+  const { packs, session } = useRuntime();
   const ownerId = useAccount()?.id ?? ANYONE;
   const online = useOnline();
 
@@ -36,12 +36,12 @@ export function usePackActions(): PackActions {
     showToast(t('common.notSaved'), 'error');
   }
 
-  async function update({ routeIds }: Pack): Promise<void> {
+  function update(): void {
     if (!online) return showToast(t('common.needsSignal'), 'error');
 
-    await packs.update(routeIds).catch(sayNotSaved);
-    // Closures and new tracks come with the catalogue.
-    refresh();
+    void packs.update();
+    // A saved list may have changed on another phone.
+    void session.account?.sync.now();
   }
 
   async function remove({ id, name }: Pack): Promise<boolean> {
@@ -59,7 +59,6 @@ export function usePackActions(): PackActions {
   return {
     save: (pack) => packs.save({ ...pack, ownerId }).catch(sayNotSaved),
     update,
-    retry: () => void packs.resume(),
     remove,
   };
 }

@@ -27,7 +27,7 @@ export function useRemote<E extends Endpoint>(
   });
 }
 
-function joinPages<Each extends Page<unknown>>({ pages }: { pages: Each[] }): Each {
+export function joinPages<Each extends Page<unknown>>({ pages }: { pages: Each[] }): Each {
   return pages.reduce((all, { items, next }) => ({
     ...all,
     items: [...all.items, ...items],
@@ -41,10 +41,11 @@ export function useRemotePages<E extends PagedEndpoint>(
   input: Sent<E> | null,
 ): UseInfiniteQueryResult<Reply<E>> {
   const { call } = useRuntime();
-  const { query } = (input ?? {}) as { query?: object };
+  const { params, query } = (input ?? {}) as { params?: { id?: string }; query?: object };
 
   return useInfiniteQuery({
     queryKey: [REMOTE, endpoint.path, input, useAccount()?.id, 'pages'],
+    meta: { about: endpoint.path.startsWith('/routes/:id') && params?.id },
     queryFn: input
       ? ({ pageParam: cursor, signal }) =>
           call(endpoint, { ...input, query: { ...query, cursor } }, { signal })

@@ -1,35 +1,28 @@
 import type { Route } from '@cengia/core/routes';
 import { readGpx, type Track, TrackFault } from '@cengia/core/tracks';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '@/src/hooks/account/useAccount';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { describeError } from '@/src/lib/i18n/lookUp';
-import { fetchTrackText, type TrackText } from '@/src/lib/tracks/trackText';
+import type { Dated } from '@/src/lib/packs/persister';
 
-/** A GPX file that has been checked, and the line in it. */
-export type TrackFile = Track & TrackText;
+/** A GPX file that has been checked, the line in it, and the address that it came from. */
+export type TrackFile = Track & Dated<{ text: string }>;
 
+function withLine(file: Dated<{ text: string }>): TrackFile {
+  return { ...file, ...readGpx(file.text) };
+}
+
+/** Whatever draws or exports a track gets it here. An older one stays until the new has arrived. */
 export function useTrack(route: Route): UseQueryResult<TrackFile> {
-  const { call, packs } = useRuntime();
+  const { copies } = useRuntime().packs;
+  // A change of member empties the cache, and the query must then be made again.
+  useAccount();
 
-  async function load(): Promise<TrackFile> {
-    const file = await fetchTrackText(call, packs.store, route);
-
-    return { ...file, ...readGpx(file.text) };
-  }
-
-  return useQuery({
-    // The address changes whenever the line does, so the current track never goes stale.
-    queryKey: ['track', route.gpxUrl],
-    queryFn: route.gpxUrl ? load : skipToken,
-    staleTime: ({ state }) => (state.data?.outdated ? 0 : Infinity),
-    // With no signal it fails at once, where it would otherwise wait and leave the button spinning.
-    networkMode: 'always',
-    refetchOnReconnect: true,
-    retry: false,
-  });
+  return useQuery({ ...copies.track(route.id), enabled: route.gpxUrl !== null, select: withLine });
 }
 
 /** Says why a track did not load. */

@@ -1,4 +1,4 @@
-import type { Endpoint, Reply, Sent } from '@cengia/core/api';
+import { type Endpoint, parseKnown, type Reply, type Sent } from '@cengia/core/api';
 import { type AxiosInstance, type AxiosRequestConfig, create } from 'axios';
 
 import { toApiError } from './errors';
@@ -46,7 +46,7 @@ export function createClient(http: AxiosInstance, token?: () => string): CallApi
         headers: { ...(token && { Authorization: `Bearer ${token()}` }), ...options.headers },
       });
 
-      return endpoint.reply.parse(response.data) as Reply<typeof endpoint>;
+      return parseKnown(endpoint.reply, response.data) as Reply<typeof endpoint>;
     } catch (error) {
       throw toApiError(error);
     }

@@ -1,5 +1,4 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 
 import type { Connection } from '@/src/lib/services/connection';
 
@@ -14,12 +13,6 @@ export function createQueryClient(connection: Connection): QueryClient {
     setOnline(connection.isOnline());
 
     return connection.subscribe(() => setOnline(connection.isOnline()));
-  });
-
-  focusManager.setEventListener((setFocused) => {
-    const watch = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
-
-    return () => watch.remove();
   });
 
   // With no signal a mutation fails at once. By default it would wait, and run when long forgotten.

@@ -25,6 +25,32 @@ export const deviceMigrations = [
   `
   INSERT INTO preferences SELECT 'membersOnPhone', value FROM preferences WHERE key = 'membersWithLock';
   `,
+  `
+  ALTER TABLE packs ADD source TEXT NOT NULL DEFAULT 'sharedList';
+  UPDATE packs SET source = 'route' WHERE id LIKE 'route-%';
+  UPDATE packs SET source = 'favourites' WHERE id = 'favourites';
+
+  UPDATE routes SET route = json_set(route, '$.hazards', json(seen.hazards))
+  FROM (
+    SELECT route_id,
+      json_group_array(json_object('hazard', found.value, 'date', sighting.value ->> 'date')) AS hazards
+    FROM saved_parts,
+      json_each(iif(part = 'conditions', content, '{}'), '$.hazards') AS sighting,
+      json_each(sighting.value, '$.conditions') AS found
+    WHERE found.value IN ('damaged_cable', 'rockfall', 'snow_or_ice')
+    GROUP BY route_id
+  ) AS seen
+  WHERE seen.route_id = routes.id;
+
+  ALTER TABLE saved_parts RENAME route_id TO subject_id;
+  UPDATE saved_parts SET content = json_object('edition', edition, 'text', content)
+  WHERE part = 'track';
+  UPDATE saved_parts SET edition = NULL, content = json_object(
+    'pages', json_array(json_set(content, '$.edition', NULL)),
+    'pageParams', json_array(NULL)
+  )
+  WHERE part IN ('conditions', 'tips');
+  `,
 ];
 
 /** The database of one member. */

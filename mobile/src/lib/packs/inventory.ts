@@ -1,22 +1,45 @@
 import type { Route } from '@cengia/core/routes';
 
-import type { Summary } from './store';
-import { type Part, type PartInfo, PARTS } from './tables';
+import {
+  ANYONE,
+  type OwnedPack,
+  type Pack,
+  type PartInfo,
+  type PartName,
+  ROUTE_PARTS,
+  type RoutePart,
+} from './tables';
+
+export interface Summary {
+  packs: OwnedPack[];
+  /** By route or shared list. The contents stay in the database until a screen asks for them. */
+  parts: ReadonlyMap<string, PartInfo[]>;
+}
 
 export interface PartStatus {
   route: Route;
-  part: Part;
-  /** An outdated part can be used, and will be fetched again. */
+  part: RoutePart;
+  /** What the part is wanted for. When that changes, it is fetched again. */
+  edition: string;
+  /** An outdated part can be used meanwhile. */
   state: 'saved' | 'outdated' | 'missing';
   info?: PartInfo;
 }
 
-/** The facts of a route that a part depends on. When they change, it is fetched again. */
-export function editionOf(route: Route, part: Part): string {
-  const { gpxUrl, lat, lng, parkingLat, parkingLng } = route;
-  if (part === 'map') return [gpxUrl, lat, lng, parkingLat, parkingLng].join();
+/** A member's packs, with those that were saved as a guest. */
+export function packsSeenBy(packs: OwnedPack[], memberId: string | undefined): OwnedPack[] {
+  return packs.filter(({ ownerId }) => ownerId === ANYONE || ownerId === memberId);
+}
 
-  return part === 'track' ? String(gpxUrl) : '';
+export function holds(pack: Pack, { subjectId, part }: PartName): boolean {
+  if (part === 'sharedList') return pack.source === part && pack.id === subjectId;
+
+  return pack.routeIds.includes(subjectId);
+}
+
+/** The route's record tells when any of these has changed, so nothing else need be asked. */
+export function editionOf(route: Route | undefined, part: Exclude<RoutePart, 'map'>): string {
+  return (part === 'track' ? route?.gpxUrl : route?.editions?.[part]) ?? '';
 }
 
 /** Each part that the route can have, and whether it is on the phone. */
@@ -25,15 +48,20 @@ export function partStatusesOf(
   parts: Summary['parts'],
   withMap: boolean,
 ): PartStatus[] {
-  const exists = { track: route.gpxUrl !== null, conditions: true, tips: true, map: withMap };
+  const { id, gpxUrl, lat, lng, parkingLat, parkingLng } = route;
+  const infoOf = (part: RoutePart): PartInfo | undefined =>
+    parts.get(id)?.find((saved) => saved.part === part);
 
-  return PARTS.filter((part) => exists[part]).map((part) => {
-    const info = parts.get(route.id)?.find((saved) => saved.part === part);
-    if (!info) return { route, part, state: 'missing' };
+  const exists = { track: gpxUrl !== null, conditions: true, tips: true, map: withMap };
+  // A map covers the track that the phone has, which may not be the newest.
+  const mapEdition = [infoOf('track')?.edition, lat, lng, parkingLat, parkingLng].join();
 
-    const isCurrent = info.edition === editionOf(route, part);
+  return ROUTE_PARTS.filter((part) => exists[part]).map((part) => {
+    const edition = part === 'map' ? mapEdition : editionOf(route, part);
+    const info = infoOf(part);
+    if (!info) return { route, part, edition, state: 'missing' };
 
-    return { route, part, info, state: isCurrent ? 'saved' : 'outdated' };
+    return { route, part, edition, info, state: info.edition === edition ? 'saved' : 'outdated' };
   });
 }
 
@@ -41,10 +69,14 @@ export function bytesOf(partStatuses: PartStatus[]): number {
   return partStatuses.reduce((sum, { info }) => sum + (info?.bytes ?? 0), 0);
 }
 
-/** A pack is as old as its oldest tips or conditions. Tracks and maps do not age. */
-export function savedAtOf(partStatuses: PartStatus[]): string | undefined {
-  return partStatuses
-    .filter(({ part }) => part === 'tips' || part === 'conditions')
-    .flatMap(({ info }) => info?.savedAt ?? [])
+/** When all of these last agreed with the server, given when the catalogue did. Maps do not age. */
+export function checkedAtOf(
+  partStatuses: PartStatus[],
+  syncedAt: string | null,
+): string | undefined {
+  const outdated = partStatuses.filter(({ part, state }) => part !== 'map' && state === 'outdated');
+
+  return [syncedAt, ...outdated.map(({ info }) => info?.savedAt)]
+    .flatMap((at) => at ?? [])
     .sort()[0];
 }

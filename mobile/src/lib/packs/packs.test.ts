@@ -1,173 +1,207 @@
 import { randomUUID } from 'node:crypto';
 
+import { bundledRoutes } from '@cengia/core/catalogue';
+import { conditionApi } from '@cengia/core/conditions';
+import { localDay } from '@cengia/core/days';
 import { routeApi } from '@cengia/core/routes';
 import { tipApi } from '@cengia/core/tips';
 import { DEMO_ROUTES } from '@cengia/dev/demo/routes';
 import { drawClimb } from '@cengia/dev/demo/tracks';
 import { attachTrack } from '@cengia/server/features/tracks/queries';
-import { fakeMapPacks } from '@test/screens/fakes/mapPacks';
+import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { aConditionReport } from '@test/support/conditions';
 import { TRIDENTINA } from '@test/support/factories';
-import { memoryDatabases, switchableConnection } from '@test/support/memoryDevice';
 import { serverForTest } from '@test/support/serverForTest';
 import type { TestServer } from '@test/support/testServer';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { WiredPhone } from '@test/support/wiredPhone';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
-import type { CallApi } from '@/src/lib/api/client';
-import { ApiError } from '@/src/lib/api/errors';
-import { Catalogue } from '@/src/lib/catalogue/catalogue';
-import { Database } from '@/src/lib/db/database';
-import { deviceMigrations } from '@/src/lib/db/migrations';
-import { Preferences } from '@/src/lib/db/preferences';
-import { fetchTrackText } from '@/src/lib/tracks/trackText';
+import type { Runtime } from '@/src/lib/wiring';
 
-import { MapFailure } from './download';
-import { Packs } from './packs';
-import { PackStore } from './store';
 import { ANYONE } from './tables';
 
 const { tower, ledges } = DEMO_ROUTES;
-const WEEKEND = { ownerId: 'ada', id: 'weekend', name: 'Weekend', routeIds: [tower.id, ledges.id] };
 const WHOLE = ['conditions', 'map', 'tips', 'track'];
-
-const unreachable: CallApi = () => Promise.reject(new ApiError(null, 'unreachable', 'No answer'));
+const BUSY = { status: 503, data: { code: 'busy', message: 'Busy' } };
 
 let server: TestServer;
-let database: Database;
-let catalogue: Catalogue;
-let mapPacks: ReturnType<typeof fakeMapPacks>;
+let phone: WiredPhone;
+let app: Runtime;
 
 beforeEach(async () => {
   server = await serverForTest({ demoData: 'routes' });
-  database = await Database.open(await memoryDatabases().open('device.db'), deviceMigrations);
-  catalogue = await Catalogue.load(database, await Preferences.load(database));
-  mapPacks = fakeMapPacks();
-  await catalogue.sync(server.guest);
+  phone = new WiredPhone(server.url);
+  app = await phone.launch();
+  await app.refresh();
 });
 
-async function launch(callAsGuest = server.guest): Promise<Packs> {
-  const store = await PackStore.load(database);
+/** Gives what the round asked the server for. */
+async function round(): Promise<string[]> {
+  phone.asked.length = 0;
+  await app.refresh();
+  await app.packs.maps.catchUp();
 
-  return new Packs({ callAsGuest, catalogue, connection: switchableConnection(), mapPacks, store });
+  return phone.asked;
 }
 
-function partsOf({ store }: Packs, routeId: string): string[] {
-  return (store.summary.getState().parts.get(routeId) ?? []).map(({ part }) => part).sort();
+async function save(routeIds: string[], id = 'saved'): Promise<void> {
+  await app.packs.save({ ownerId: ANYONE, id, source: 'route', name: id, routeIds });
+  await round();
 }
+
+function partsOf(routeId: string): string[] {
+  const { parts } = app.packs.store.summary.getState();
+
+  return (parts.get(routeId) ?? []).map(({ part }) => part).sort();
+}
+
+function postTip(text: string, author = 'Bruno'): Promise<{ id: string }> {
+  const body = { id: randomUUID(), routeId: tower.id, text };
+
+  return server.member(author).call(tipApi.create, { body });
+}
+
+async function tipsAtTheHut(): Promise<string[]> {
+  const { queries, packs } = await phone.launch({ online: false });
+  const { pages } = await queries.infiniteQuery(packs.copies.pages('tips', tower.id));
+
+  return pages.flatMap(({ items }) => items.map(({ text }) => text));
+}
+
+function replaceTrack(): void {
+  const track = { segments: [drawClimb({ ...tower.climb, walls: 5 })], creditsOsm: false };
+
+  attachTrack(server.ctx, { routeId: tower.id, source: 'gpx', track });
+}
+
+it('saves the closure and the track that came since the last round', async () => {
+  const closure = { reason: 'Rockfall', checkedOn: '2025-07-01' };
+  replaceTrack();
+  const { gpxUrl } = await server
+    .member('Mo', 'moderator')
+    .call(routeApi.edit, { params: tower, body: { closure } });
+  await save([tower.id]);
+
+  const { catalogue, packs, queries } = await phone.launch({ online: false });
+
+  expect(catalogue.routes.getState().byId.get(tower.id)?.closure).toEqual(closure);
+  expect(await queries.query(packs.copies.track(tower.id))).toMatchObject({ edition: gpxUrl });
+});
+
+it('asks once when none of 50 saved routes has changed, and then only for what has', async () => {
+  await save([tower.id, ...bundledRoutes.slice(0, 49).map(({ id }) => id)]);
+  app = await phone.launch();
+
+  expect(await round()).toEqual(['/routes']);
+
+  const date = localDay(new Date());
+  const body = aConditionReport({ routeId: tower.id, date, conditions: ['damaged_cable'] });
+  await server.member('Bruno').call(conditionApi.create, { body });
+
+  expect(await round()).toEqual(['/routes', `/routes/${tower.id}/conditions`]);
+
+  const { catalogue, packs, queries } = await phone.launch({ online: false });
+  const { pages } = await queries.infiniteQuery(packs.copies.pages('conditions', tower.id));
+
+  expect(pages).toMatchObject([{ items: [{ id: body.id }] }]);
+  expect(catalogue.routes.getState().byId.get(tower.id)?.hazards).toEqual([
+    { hazard: 'damaged_cable', date },
+  ]);
+});
 
 it('goes on after a relaunch where the signal gave out, and fetches nothing twice', async () => {
-  let answersLeft = 4;
-  const first = await launch((...call) =>
-    (answersLeft-- > 0 ? server.guest : unreachable)(...call),
-  );
-  await first.save(WEEKEND);
-  await first.resume();
+  phone.interfere = (path) => (path === `/routes/${ledges.id}/conditions` ? BUSY : undefined);
+  await save([tower.id, ledges.id]);
 
-  expect(partsOf(first, ledges.id)).toEqual(['track']);
-  expect(first.activity.getState().failure).toMatchObject({ code: 'unreachable' });
+  expect(partsOf(ledges.id)).toEqual(['track']);
+  expect(app.packs.activity.getState().failure).toMatchObject({ code: 'busy' });
 
-  const call = vi.fn(server.guest);
-  const second = await launch(call as CallApi);
-  await second.resume();
+  phone.interfere = () => undefined;
+  app = await phone.launch();
 
-  expect([partsOf(second, tower.id), partsOf(second, ledges.id)]).toEqual([WHOLE, WHOLE]);
-  expect(call).toHaveBeenCalledTimes(2);
+  expect(await round()).toHaveLength(3);
+  expect([partsOf(tower.id), partsOf(ledges.id)]).toEqual([WHOLE, WHOLE]);
 });
 
 it('keeps a route that is in two packs until both are gone', async () => {
-  const packs = await launch();
-  await packs.save(WEEKEND);
-  await packs.save({ ownerId: ANYONE, id: 'tower', name: 'Tower', routeIds: [tower.id] });
-  await packs.resume();
+  await save([tower.id, ledges.id], 'weekend');
+  await save([tower.id], 'tower');
+  await app.packs.remove(ANYONE, 'weekend');
+  await round();
 
-  await packs.forget('ada');
-  await packs.resume();
+  expect([partsOf(tower.id), partsOf(ledges.id)]).toEqual([WHOLE, []]);
+  expect([...phone.mapPacks.areas.keys()]).toEqual([tower.id]);
 
-  expect([partsOf(packs, tower.id), partsOf(packs, ledges.id)]).toEqual([WHOLE, []]);
-  expect([...mapPacks.areas.keys()]).toEqual([tower.id]);
+  await app.packs.remove(ANYONE, 'tower');
+  await round();
+  app = await phone.launch();
 
-  await packs.remove(ANYONE, 'tower');
-  await packs.resume();
-
-  expect([partsOf(await launch(), tower.id), mapPacks.areas.size]).toEqual([[], 0]);
+  expect([partsOf(tower.id), phone.mapPacks.areas.size]).toEqual([[], 0]);
 });
 
 it('asks for no track where there is none, and for no map in a build without one', async () => {
-  mapPacks.available = false;
-  const packs = await launch();
-  await packs.save({ ...WEEKEND, routeIds: [TRIDENTINA.id] });
-  await packs.resume();
+  phone.mapPacks.available = false;
+  await save([TRIDENTINA.id]);
 
-  expect(partsOf(packs, TRIDENTINA.id)).toEqual(['conditions', 'tips']);
-  expect(packs.activity.getState().failure).toBeNull();
+  expect(partsOf(TRIDENTINA.id)).toEqual(['conditions', 'tips']);
+  expect(app.packs.activity.getState()).toMatchObject({ failure: null, unchecked: false });
 });
 
 it('has every track by the time that a map fails', async () => {
-  mapPacks.save = () => Promise.reject(new Error('Disk full'));
-  const packs = await launch();
-  await packs.save(WEEKEND);
-  await packs.resume();
+  phone.mapPacks.save = () => Promise.reject(new Error('Disk full'));
+  await save([tower.id, ledges.id]);
 
-  expect(partsOf(packs, ledges.id)).toEqual(['conditions', 'tips', 'track']);
-  expect(packs.activity.getState().failure).toBeInstanceOf(MapFailure);
+  expect(partsOf(ledges.id)).toEqual(['conditions', 'tips', 'track']);
+  expect(app.packs.maps.activity.getState().failed).toBe(true);
+});
+
+it('brings news while a map is still on its way', async () => {
+  await save([tower.id]);
+  phone.mapPacks.save = () => new Promise(() => undefined);
+  replaceTrack();
+  await app.refresh();
+
+  await postTip('The bridge is back');
+  await app.refresh();
+
+  expect(app.packs.maps.activity.getState().fetching).toMatchObject({ routeId: tower.id });
+  expect(await tipsAtTheHut()).toEqual(['The bridge is back']);
 });
 
 it("does not keep a Wi-Fi's login page as a track", async () => {
-  const packs = await launch((async () => '<html><body>Log in</body></html>') as CallApi);
-  await packs.save(WEEKEND);
-  await packs.resume();
+  const login = { status: 200, data: '<html><body>Log in</body></html>' };
+  phone.interfere = (path) => (path === '/routes' ? undefined : login);
+  await save([tower.id]);
 
-  expect(partsOf(packs, tower.id)).toEqual([]);
+  expect(partsOf(tower.id)).toEqual([]);
 });
 
-it('saves tips past the first page, and keeps them through an update that fails', async () => {
-  const ada = server.member('Ada');
-  for (let count = 0; count < 25; count++) {
-    const body = { id: randomUUID(), routeId: tower.id, text: `Tip number ${count}` };
-    await ada.call(tipApi.create, { body });
-  }
+it('saves tips past the first page, and keeps everything through an update that fails', async () => {
+  for (let count = 0; count < 25; count++) await postTip(`Tip number ${count}`, `Guide ${count}`);
+  await save([tower.id]);
 
-  const atHome = await launch();
-  await atHome.save(WEEKEND);
-  await atHome.resume();
+  await postTip('One more');
+  replaceTrack();
+  phone.interfere = (path) => (path === '/routes' ? undefined : BUSY);
+  await app.packs.update();
 
-  const atTheHut = await launch(unreachable);
-  await atTheHut.update(WEEKEND.routeIds);
-  await atTheHut.resume();
-
-  const saved = await atTheHut.store.readPart(tower.id, 'tips');
-  expect(saved?.content.match(/Tip number/g)).toHaveLength(25);
+  expect(partsOf(tower.id)).toEqual(WHOLE);
+  expect(await tipsAtTheHut()).toHaveLength(25);
 });
 
-it('drops a saved tip that has been taken down, once the route is seen with a signal', async () => {
-  const ada = server.member('Ada');
-  const body = { id: randomUUID(), routeId: tower.id, text: 'Second thoughts' };
-  await ada.call(tipApi.create, { body });
-  const packs = await launch();
-  await packs.save(WEEKEND);
-  await packs.resume();
+it('has an open screen follow a change, and saves what that screen fetched', async () => {
+  const { id } = await postTip('Second thoughts');
+  await save([tower.id]);
 
-  expect((await packs.store.readPart(tower.id, 'tips'))?.content).toContain(body.text);
+  const screen = new InfiniteQueryObserver(app.queries, app.packs.copies.pages('tips', tower.id));
+  onTestFinished(screen.subscribe(() => undefined));
+  await vi.waitUntil(() => !screen.getCurrentResult().isFetching);
+  await app.refresh();
 
-  await ada.call(tipApi.remove, { params: { id: body.id } });
-  await packs.freshen(await server.guest(routeApi.get, { params: { id: tower.id } }), 'tips');
+  await server.member('Bruno').call(tipApi.remove, { params: { id } });
+  const asked = await round();
 
-  expect((await packs.store.readPart(tower.id, 'tips'))?.content).not.toContain(body.text);
-});
-
-it('marks the saved track when a newer one is out of reach, and replaces it when it can', async () => {
-  const packs = await launch();
-  await packs.save(WEEKEND);
-  await packs.resume();
-
-  const track = { segments: [drawClimb({ ...tower.climb, walls: 5 })], creditsOsm: false };
-  attachTrack(server.ctx, { routeId: tower.id, source: 'gpx', track });
-  await catalogue.sync(server.guest);
-  const route = await server.guest(routeApi.get, { params: { id: tower.id } });
-
-  const older = await fetchTrackText(unreachable, packs.store, route);
-  await packs.resume();
-  const newer = await fetchTrackText(unreachable, packs.store, route);
-
-  expect([older.outdated, newer.outdated]).toEqual([true, false]);
-  expect(newer.text).not.toBe(older.text);
+  expect(asked.filter((path) => path !== '/routes')).toEqual([`/routes/${tower.id}/tips`]);
+  expect(screen.getCurrentResult().data?.pages).toMatchObject([{ items: [] }]);
+  expect(await tipsAtTheHut()).toEqual([]);
 });

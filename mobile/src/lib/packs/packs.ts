@@ -1,25 +1,32 @@
-import type { Route } from '@cengia/core/routes';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import { isRefusal } from '@/src/lib/api/errors';
-import type { Catalogue } from '@/src/lib/catalogue/catalogue';
-import type { Connection } from '@/src/lib/services/connection';
+import type { CallApi } from '@/src/lib/api/client';
+import { hasStatus, isRefusal } from '@/src/lib/api/errors';
+import type { Account } from '@/src/lib/auth/account';
+import { oneAtATime } from '@/src/utils/oneAtATime';
 
-import type { Collection } from './collections';
-import { savePart, type Sources } from './download';
-import { type PartStatus, partStatusesOf } from './inventory';
+import { Copies, type CopiesHost } from './copies';
+import { holds, packsSeenBy, type PartStatus, partStatusesOf } from './inventory';
+import { type MapsHost, SavedMaps } from './maps';
+import { type Contents, contentsOf, SOURCES } from './sources';
 import type { PackStore } from './store';
 import type { OwnedPack } from './tables';
 
-interface Host extends Sources {
-  catalogue: Catalogue;
-  connection: Connection;
+/** For how long a check with the server counts as just now. */
+export const JUST_NOW_MS = 10 * 60_000;
+
+interface Host extends CopiesHost, MapsHost {
+  call: CallApi;
+  account: () => Account | null;
 }
 
 interface Activity {
-  /** The route whose part is on its way, and the share of that part that has arrived. */
-  fetching: { routeId: string; share: number } | null;
+  running: boolean;
+  /** How many taps on Save or Update wait for their round. */
+  asked: number;
+  /** The last check with the server failed, or one was asked for that has not been made. */
+  unchecked: boolean;
   /** Why the last round left something out. */
   failure: unknown;
 }
@@ -29,127 +36,177 @@ interface Activity {
  * works out afresh what is lacking, so a lost signal or a closed app costs only the part in hand.
  */
 export class Packs {
-  readonly activity = createStore<Activity>(() => ({ fetching: null, failure: null }));
+  readonly activity = createStore<Activity>(() => ({
+    running: false,
+    asked: 0,
+    unchecked: false,
+    failure: null,
+  }));
   readonly store: PackStore;
+  readonly copies: Copies;
+  readonly maps: SavedMaps;
 
-  private readonly rounds = new Mutex();
-  private round = new AbortController();
+  private readonly following = new Mutex();
 
   constructor(private readonly host: Host) {
     this.store = host.store;
-
-    host.connection.subscribe(() => {
-      if (!host.connection.isOnline()) this.round.abort();
-    });
+    this.copies = new Copies(host, (name) => this.inUse().some((pack) => holds(pack, name)));
+    this.maps = new SavedMaps(host, () => this.mapsDue());
   }
+
+  /**
+   * Syncs the catalogue, which tells what has changed, and fetches that for the saved routes. It
+   * never rejects, and does not wait for maps.
+   */
+  readonly refresh = oneAtATime(async () => {
+    this.activity.setState({ running: true });
+
+    try {
+      await this.followRecords();
+      if (this.host.connection.isOnline()) await this.check();
+      if (this.host.connection.isOnline()) await this.fetchLacking();
+
+      this.activity.setState({ failure: null });
+    } catch (failure) {
+      this.activity.setState({ failure });
+    }
+
+    await this.sweep().catch((failure: unknown) => this.activity.setState({ failure }));
+    void this.maps.catchUp();
+    this.activity.setState({ running: false });
+  });
 
   async save(pack: OwnedPack): Promise<void> {
+    // First, or routes that another pack holds would be called ready without a check.
+    this.activity.setState({ unchecked: true });
     await this.store.putPack(pack);
-    this.startOver();
+
+    void this.update();
+    await this.copies.keepLoaded(pack);
   }
 
-  async update(routeIds: string[]): Promise<void> {
-    await this.store.expireParts(routeIds);
-    this.startOver();
+  /** A round that the member asked for, and that screens show. */
+  async update(): Promise<void> {
+    this.activity.setState(({ asked }) => ({ asked: asked + 1 }));
+    await this.refresh();
+    this.activity.setState(({ asked }) => ({ asked: asked - 1 }));
   }
 
   async remove(ownerId: string, id: string): Promise<void> {
     await this.store.dropPack(ownerId, id);
-    this.startOver();
+    await this.clearAway();
   }
 
   /** A pack names a member's lists and plans, so it leaves the phone with them. */
   async forget(memberId: string): Promise<void> {
     await this.store.dropOwner(memberId);
-    this.startOver();
+    await this.clearAway();
   }
 
-  /** Clears away what no pack holds, and fetches what any lacks. */
-  resume(): Promise<void> {
-    return this.inTurn(async (signal) => {
-      this.activity.setState({ failure: null });
+  /** Brings the member's packs into line with their records. True if any has changed. */
+  followRecords(): Promise<boolean> {
+    return this.following.runExclusive(async () => {
+      const account = this.host.account();
+      const { packs: before } = this.store.summary.getState();
+      if (!account?.isFilled()) return false;
 
-      try {
-        await this.sweep();
-        if (this.host.connection.isOnline()) await this.fetchLacking(signal);
-      } catch (failure) {
-        if (!signal.aborted) this.activity.setState({ failure });
-      } finally {
-        this.activity.setState({ fetching: null });
+      for (const pack of before.filter(({ ownerId }) => ownerId === account.id)) {
+        await this.follow(
+          pack,
+          await account.store.read((draft) => SOURCES[pack.source](draft, pack.id)),
+        );
       }
+
+      return this.store.summary.getState().packs !== before;
     });
   }
 
-  /** Quietly replaces a saved copy, so that what was hidden or deleted since does not linger. */
-  freshen(route: Route, collection: Collection): Promise<void> {
-    return this.inTurn(async (signal) => {
-      if (!this.wantedRouteIds().has(route.id)) return;
-
-      const transfer = { signal, onProgress: () => undefined };
-      await savePart(this.host, { route, part: collection }, transfer).catch(() => undefined);
-    });
+  private inUse(): OwnedPack[] {
+    return packsSeenBy(this.store.summary.getState().packs, this.host.account()?.id);
   }
 
-  private inTurn(work: (signal: AbortSignal) => Promise<void>): Promise<void> {
-    return this.rounds.runExclusive(() => {
-      this.round = new AbortController();
+  private async follow(pack: OwnedPack, contents: Contents): Promise<void> {
+    const now = contents && { ...pack, ...contents };
 
-      return work(this.round.signal);
-    });
+    if (!now) await this.remove(pack.ownerId, pack.id);
+    else if (JSON.stringify(now) !== JSON.stringify(pack)) await this.store.changePack(now);
   }
 
-  private startOver(): void {
-    this.round.abort();
-    void this.resume();
+  private async check(): Promise<void> {
+    const { catalogue, call } = this.host;
+
+    try {
+      await catalogue.sync(call);
+      await this.followLinks();
+      this.activity.setState({ unchecked: false });
+    } catch (error) {
+      this.activity.setState({ unchecked: true });
+      throw error;
+    }
   }
 
-  private wantedRouteIds(): Set<string> {
-    return new Set(this.store.summary.getState().packs.flatMap(({ routeIds }) => routeIds));
+  private async followLinks(): Promise<void> {
+    const mostAgeMs = this.activity.getState().asked > 0 ? 0 : JUST_NOW_MS / 2;
+    const since = new Date(Date.now() - mostAgeMs).toISOString();
+
+    for (const pack of this.inUse().filter(({ source }) => source === 'sharedList')) {
+      try {
+        const list = await this.copies.renewSharedList(pack.id, since);
+        if (list) await this.follow(pack, contentsOf(list));
+      } catch (error) {
+        if (!hasStatus(error, 403) && !hasStatus(error, 404)) throw error;
+
+        await this.follow(pack, null);
+      }
+    }
   }
 
-  private async sweep(): Promise<void> {
-    const { mapPacks } = this.host;
-    const wanted = this.wantedRouteIds();
-    const unwanted = [...this.store.summary.getState().parts.keys()].filter(
-      (id) => !wanted.has(id),
-    );
-    if (unwanted.length === 0) return;
-
-    // The rows go last, so that a sweep that breaks off is finished by the next.
-    if (mapPacks.available) for (const routeId of unwanted) await mapPacks.remove(routeId);
-    await this.store.dropParts(unwanted);
-  }
-
-  /** Maps come last: a weak signal should bring every route's track before any large download. */
   private lacking(): PartStatus[] {
     const { catalogue, mapPacks } = this.host;
     const { parts } = this.store.summary.getState();
 
-    const lacking = [...this.wantedRouteIds()]
+    return [...new Set(this.inUse().flatMap(({ routeIds }) => routeIds))]
       .flatMap((id) => catalogue.routes.getState().byId.get(id) ?? [])
       .flatMap((route) => partStatusesOf(route, parts, mapPacks.available))
       .filter(({ state }) => state !== 'saved');
-
-    return [
-      ...lacking.filter(({ part }) => part !== 'map'),
-      ...lacking.filter(({ part }) => part === 'map'),
-    ];
   }
 
-  private async fetchLacking(signal: AbortSignal): Promise<void> {
-    for (const wanted of this.lacking()) {
-      if (signal.aborted) return;
+  /** Maps come last: a weak signal should bring every route's track before any large download. */
+  private mapsDue(): PartStatus[] {
+    const { failure } = this.activity.getState();
 
-      const onProgress = (share: number): void =>
-        this.activity.setState({ fetching: { routeId: wanted.route.id, share } });
-      onProgress(0);
+    return failure && !isRefusal(failure)
+      ? []
+      : this.lacking().filter(({ part }) => part === 'map');
+  }
 
-      await savePart(this.host, wanted, { signal, onProgress }).catch((failure: unknown) => {
+  private async fetchLacking(): Promise<void> {
+    const refusals: unknown[] = [];
+
+    for (const { route, part } of this.lacking()) {
+      if (part === 'map') continue;
+
+      await this.copies.renew(part, route.id).catch((error: unknown) => {
         // A refusal concerns one route. Anything else would befall the others too.
-        if (!isRefusal(failure)) throw failure;
+        if (!isRefusal(error)) throw error;
 
-        this.activity.setState({ failure });
+        refusals.push(error);
       });
     }
+
+    if (refusals.length > 0) throw refusals[0];
+  }
+
+  private async sweep(): Promise<void> {
+    for (const unheld of this.store.unheldParts()) {
+      if (unheld.part !== 'map') await this.store.dropPart(unheld);
+    }
+  }
+
+  private async clearAway(): Promise<void> {
+    await this.sweep();
+
+    this.maps.breakOff();
+    void this.maps.catchUp();
   }
 }

@@ -1,31 +1,26 @@
-import { and, eq, getTableColumns, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { createStore } from 'zustand';
 
 import type { Database, Sql } from '@/src/lib/db/database';
 
+import { holds, type Summary } from './inventory';
 import {
   ANYONE,
   type OwnedPack,
   packs,
-  type Part,
   type PartInfo,
+  type PartName,
   type SavedPart,
   savedParts,
 } from './tables';
 
 const { content: _content, ...infoColumns } = getTableColumns(savedParts);
 
-export interface Summary {
-  packs: OwnedPack[];
-  /** By route. The contents stay in the database until a screen asks for them. */
-  parts: ReadonlyMap<string, PartInfo[]>;
-}
-
 async function readSummary(sql: Sql): Promise<Summary> {
   const parts = new Map<string, PartInfo[]>();
 
   for (const info of await sql.select(infoColumns).from(savedParts)) {
-    parts.set(info.routeId, [...(parts.get(info.routeId) ?? []), info]);
+    parts.set(info.subjectId, [...(parts.get(info.subjectId) ?? []), info]);
   }
 
   return { parts, packs: await sql.select().from(packs).orderBy(packs.name) };
@@ -33,6 +28,10 @@ async function readSummary(sql: Sql): Promise<Summary> {
 
 function seenBy(ownerId: string, id: string): SQL | undefined {
   return and(eq(packs.id, id), inArray(packs.ownerId, [ownerId, ANYONE]));
+}
+
+function named({ subjectId, part }: PartName): SQL | undefined {
+  return and(eq(savedParts.subjectId, subjectId), eq(savedParts.part, part));
 }
 
 /** The packs and their parts in the phone's database, and a summary of them for the screens. */
@@ -55,6 +54,13 @@ export class PackStore {
     });
   }
 
+  /** It leaves alone a pack that was removed meanwhile. */
+  changePack(pack: OwnedPack): Promise<void> {
+    const same = and(eq(packs.id, pack.id), eq(packs.ownerId, pack.ownerId));
+
+    return this.change((sql) => sql.update(packs).set(pack).where(same));
+  }
+
   dropPack(ownerId: string, id: string): Promise<void> {
     return this.change((sql) => sql.delete(packs).where(seenBy(ownerId, id)));
   }
@@ -63,40 +69,50 @@ export class PackStore {
     return this.change((sql) => sql.delete(packs).where(eq(packs.ownerId, ownerId)));
   }
 
-  async readPart(routeId: string, part: Part): Promise<SavedPart | undefined> {
-    const wanted = and(eq(savedParts.routeId, routeId), eq(savedParts.part, part));
-    const [saved] = await this.database.use((sql) => sql.select().from(savedParts).where(wanted));
+  infoOf({ subjectId, part }: PartName): PartInfo | undefined {
+    return this.summary
+      .getState()
+      .parts.get(subjectId)
+      ?.find((info) => info.part === part);
+  }
+
+  /** What no pack of anyone's holds any longer. */
+  unheldParts(): PartInfo[] {
+    const { packs: all, parts } = this.summary.getState();
+
+    return [...parts.values()].flat().filter((info) => !all.some((pack) => holds(pack, info)));
+  }
+
+  async readPart(name: PartName): Promise<SavedPart | undefined> {
+    const [saved] = await this.database.use((sql) =>
+      sql.select().from(savedParts).where(named(name)),
+    );
 
     return saved;
   }
 
   async putPart({ content, ...info }: SavedPart): Promise<void> {
     const row = { ...info, content };
-    const target = [savedParts.routeId, savedParts.part];
+    const target = [savedParts.subjectId, savedParts.part];
 
     await this.database.use((sql) =>
       sql.insert(savedParts).values(row).onConflictDoUpdate({ target, set: row }),
     );
+    this.noteParts(info, [info]);
+  }
 
-    // A long list has hundreds of parts, so the summary is not read again for each.
+  async dropPart(name: PartName): Promise<void> {
+    await this.database.use((sql) => sql.delete(savedParts).where(named(name)));
+    this.noteParts(name, []);
+  }
+
+  /** A long list has hundreds of parts, so the summary is not read again for each. */
+  private noteParts({ subjectId, part }: PartName, infos: PartInfo[]): void {
     this.summary.setState(({ parts }) => {
-      const others = parts.get(info.routeId)?.filter(({ part }) => part !== info.part) ?? [];
+      const others = parts.get(subjectId)?.filter((other) => other.part !== part) ?? [];
 
-      return { parts: new Map(parts).set(info.routeId, [...others, info]) };
+      return { parts: new Map(parts).set(subjectId, [...others, ...infos]) };
     });
-  }
-
-  /** They stay readable until fresh ones arrive. A track's address tells when it has changed. */
-  expireParts(routeIds: string[]): Promise<void> {
-    const perishable = and(inArray(savedParts.routeId, routeIds), ne(savedParts.part, 'track'));
-
-    return this.change((sql) => sql.update(savedParts).set({ edition: null }).where(perishable));
-  }
-
-  dropParts(routeIds: string[]): Promise<void> {
-    return this.change((sql) =>
-      sql.delete(savedParts).where(inArray(savedParts.routeId, routeIds)),
-    );
   }
 
   private async change(work: (sql: Sql) => PromiseLike<unknown>): Promise<void> {

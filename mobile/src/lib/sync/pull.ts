@@ -1,6 +1,6 @@
 import type { Reply } from '@cengia/core/api';
 import type { Me } from '@cengia/core/members';
-import { type Change, isRecordType, recordSchemas, syncApi } from '@cengia/core/sync';
+import { type Change, isRecordType, parseRecord, syncApi } from '@cengia/core/sync';
 import { eq, sql as raw } from 'drizzle-orm';
 
 import type { CallApi } from '@/src/lib/api/client';
@@ -17,7 +17,13 @@ type ChangePage = Reply<typeof syncApi.pull>;
 
 /** A newer server may send a shape that screens cannot show. That must not hold up the rest. */
 function canKeep({ type, record }: Change): boolean {
-  return record === null || !isRecordType(type) || recordSchemas[type].safeParse(record).success;
+  try {
+    if (record !== null && isRecordType(type)) parseRecord(type, record);
+
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** Stores records as sent, so that a later release can read fields that this one does not know. */
