@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
+import type { Role } from '@cengia/core/members';
 import { type Context, openAndMigrate } from '@cengia/server/context';
 import { onTestFinished } from 'vitest';
 
@@ -119,8 +120,8 @@ export class Host {
   }
 
   /** The build has no way in but Google, so the session is put into its database. */
-  signIn(name: string): string {
-    return this.inDatabase((ctx) => signInByName(ctx, name).token);
+  signIn(name: string, role?: Role): string {
+    return this.inDatabase((ctx) => signInByName(ctx, name, role).token);
   }
 
   private node(...args: string[]): [string, string[]] {

@@ -1,8 +1,11 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { bundledRoutes } from '@cengia/core/catalogue';
 import { checkInApi } from '@cengia/core/checkins';
+import { correctionApi } from '@cengia/core/corrections';
 import { meApi } from '@cengia/core/members';
+import { editLogApi } from '@cengia/core/moderation';
 import { profileApi } from '@cengia/core/profiles';
 import { rankingApi } from '@cengia/core/rankings';
 import { syncApi } from '@cengia/core/sync';
@@ -15,7 +18,7 @@ import { describe, expect, it } from 'vitest';
 
 import journal from '../../server/migrations/meta/_journal.json';
 import { expectTotalsToEqualRecount } from '../simulation/recount';
-import { aCheckIn } from '../support/factories';
+import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { Host } from './host';
 
 type Row = Record<string, unknown>;
@@ -34,7 +37,11 @@ function contentsOf({ $client }: Db): Record<string, Row[]> {
 }
 
 /** Gives the host a database of the first release, and returns what is in it. */
-function installFirstFormat(host: Host, folder = host.dataDir): Record<string, Row[]> {
+function installFirstFormat(
+  host: Host,
+  folder = host.dataDir,
+  moreSql = '',
+): Record<string, Row[]> {
   const migrationsFolder = join(host.folder, 'first-migration');
   const firstJournal = { ...journal, entries: journal.entries.slice(0, 1) };
 
@@ -47,6 +54,7 @@ function installFirstFormat(host: Host, folder = host.dataDir): Record<string, R
 
   old.$client.pragma('foreign_keys = OFF');
   old.$client.exec(readFileSync(join(__dirname, 'released/0000_initial.sql'), 'utf8'));
+  old.$client.exec(moreSql);
 
   const contents = contentsOf(old);
   old.$client.close();
@@ -118,6 +126,37 @@ describe('a database of the first release', () => {
     expect(items.filter(({ type }) => type === 'hiddenSighting')).toMatchObject([
       { record: { id: climb(2) } },
     ]);
+  });
+
+  it('lists its edits for reverting, and holds an old suggestion against a newer closure', async () => {
+    const host = await Host.install();
+    const closure = { reason: 'Test works', checkedOn: '2027-01-08' };
+    const edits = JSON.stringify({ gainM: 123, lat: 46.5, lng: 11.8, hut: null, closure });
+
+    installFirstFormat(
+      host,
+      host.dataDir,
+      `update routes set edits = '${edits}', facts = json_patch(facts, '${edits}');
+       update corrections set changes = '{"closure":null}'`,
+    );
+
+    const call = (await host.start()).clientFor(host.signIn('Mara', 'moderator'));
+    const { items } = await call(editLogApi.list, { params: TRIDENTINA, query: {} });
+    const gainM = bundledRoutes.find(({ id }) => id === TRIDENTINA.id)?.gainM;
+
+    expect(items).toMatchObject([
+      { after: { lat: 46.5, lng: 11.8 } },
+      { after: { hut: null } },
+      { kind: 'earlier', editor: null, createdAt: null, before: { gainM }, after: { gainM: 123 } },
+      { after: { closure } },
+    ]);
+
+    const params = { id: TRIDENTINA.id, editId: items[2].id };
+    expect(await call(editLogApi.revert, { params, body: {} })).toMatchObject({ gainM, closure });
+
+    const [lifted] = (await call(correctionApi.waiting, { query: {} })).items;
+    const accepted = call(correctionApi.decide, { params: lifted, body: { status: 'accepted' } });
+    await expect(accepted).rejects.toMatchObject({ code: 'edit_conflict' });
   });
 
   it('is restored from a backup', async () => {

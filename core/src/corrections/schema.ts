@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { blankableText, instant, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
-import { factChangesSchema, routeFactsSchema, routeSchema } from '../routes';
+import {
+  basisSchema,
+  factChangesSchema,
+  routeFactsSchema,
+  routeSchema,
+  routeValuesSchema,
+} from '../routes';
 
 export const CORRECTION_STATUSES = ['open', 'accepted', 'declined'] as const;
 export const CORRECTION_NOTE_MAX = 300;
@@ -17,6 +23,8 @@ export const newCorrectionSchema = z.object({
     (changes) => Object.keys(changes).length > 0,
     'Give at least one fact',
   ),
+  /** What the member saw in their place. Without it, what the route has when this arrives. */
+  basedOn: routeValuesSchema.optional(),
   /** How the member knows. Only moderators read it. */
   note: blankableText(CORRECTION_NOTE_MAX).default(null),
 });
@@ -27,6 +35,7 @@ export const correctionSchema = z.object({
   userId: z.string(),
   routeId,
   changes: routeFactsSchema.partial(),
+  basedOn: routeValuesSchema.default({}),
   note: z.string().nullable(),
   status: z.enum(CORRECTION_STATUSES),
   createdAt: instant,
@@ -40,6 +49,7 @@ export const waitingCorrectionSchema = correctionSchema
     userId: true,
     routeId: true,
     changes: true,
+    basedOn: true,
     note: true,
     status: true,
     createdAt: true,
@@ -50,5 +60,8 @@ export const waitingCorrectionSchema = correctionSchema
   });
 export type WaitingCorrection = z.infer<typeof waitingCorrectionSchema>;
 
-export const decisionSchema = z.object({ status: correctionSchema.shape.status.exclude(['open']) });
+/** Facts that have changed since the suggestion was made are replaced only if `basedOn` has them. */
+export const decisionSchema = basisSchema.extend({
+  status: correctionSchema.shape.status.exclude(['open']),
+});
 export type Decision = z.infer<typeof decisionSchema>;

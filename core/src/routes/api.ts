@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { type Endpoints, pageOf } from '../api';
-import { idParams, instant } from '../fields';
+import { type Endpoints, listOfKnown, pageOf } from '../api';
+import { idParams, instant, routeId } from '../fields';
 import { newRouteSchema, routeChangesSchema } from './changes';
+import { proposalSchema, questionSchema } from './questions';
 import { routeSchema } from './schema';
 
 const ROUTES_PER_PAGE = 1000;
@@ -53,6 +54,23 @@ export const routeApi = {
     access: 'moderator',
     params: idParams,
     body: routeChangesSchema,
+    reply: routeSchema,
+  },
+  question: {
+    method: 'POST',
+    path: '/moderation/questions',
+    summary: 'What is doubtful in changes to a route, or in a new one. It saves nothing.',
+    access: 'moderator',
+    body: proposalSchema,
+    reply: z.object({ questions: listOfKnown(questionSchema) }),
+  },
+  merge: {
+    method: 'POST',
+    path: '/routes/:id/merge',
+    summary: 'Merge a duplicate into another route, for good. The reply is the one that stays.',
+    access: 'moderator',
+    params: idParams,
+    body: z.object({ into: routeId }),
     reply: routeSchema,
   },
 } as const satisfies Endpoints;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { blankableText, nameText, recordId, text } from '../fields';
-import { closureSchema, GRADES, ROUTE_FEATURES } from './schema';
+import { closureSchema, GRADES, ROUTE_FEATURES, routeFactsSchema } from './schema';
 
 export const ACCESS_TEXT_MAX = 1000;
+export const ALT_NAMES_MAX = 10;
 export const CLOSURE_REASON_MAX = 200;
 
 const NAME_MAX = 80;
@@ -29,7 +30,7 @@ const altitude = z.int().min(0).max(4810).nullable();
 /** The facts that a moderator can set and a member can suggest, with the values that make sense. */
 export const editableFactsSchema = z.strictObject({
   name: nameText(3, NAME_MAX),
-  altNames: z.array(nameText(1, NAME_MAX)).max(10),
+  altNames: z.array(nameText(1, NAME_MAX)).max(ALT_NAMES_MAX),
   country: z
     .string()
     .trim()
@@ -64,7 +65,31 @@ export type EditableFacts = z.infer<typeof editableFactsSchema>;
 export const factChangesSchema = editableFactsSchema.partial();
 export type FactChanges = z.infer<typeof factChangesSchema>;
 
-export const routeChangesSchema = factChangesSchema.extend({ retired: z.boolean().optional() });
+const editable = Object.fromEntries(
+  editableFactsSchema.keyof().options.map((name) => [name, true]),
+);
+
+/** Some of what moderators can change, as a route has it. The limits on new values do not apply. */
+export const routeValuesSchema = routeFactsSchema
+  .pick(editable as Record<keyof EditableFacts, true>)
+  .extend({ retired: z.boolean() })
+  .partial();
+export type RouteValues = z.infer<typeof routeValuesSchema>;
+
+/** What the route has for each thing that the changes name. */
+export function valuesIn<Values extends object>(route: Values, changes: object): Partial<Values> {
+  const named = Object.entries(route).filter(([name]) => name in changes);
+
+  return Object.fromEntries(named) as Partial<Values>;
+}
+
+/** With `basedOn`, the values that the caller saw, a write does not overwrite any others. */
+export const basisSchema = z.object({ basedOn: routeValuesSchema.optional() });
+
+export const routeChangesSchema = factChangesSchema.extend({
+  retired: z.boolean().optional(),
+  ...basisSchema.shape,
+});
 export type RouteChanges = z.infer<typeof routeChangesSchema>;
 
 export const newRouteSchema = factChangesSchema

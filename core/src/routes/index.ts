@@ -8,5 +8,6 @@ export * from './edits';
 export { ASPECTS } from './guide';
 export * from './hazards';
 export * from './parking';
+export * from './questions';
 export * from './schema';
 export * from './typed';

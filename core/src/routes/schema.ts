@@ -86,6 +86,8 @@ export const routeSchema = z.object({
   ratingCount: z.int(),
   /** A retired route leaves map and search, but stays in logbooks and lists. */
   retired: z.boolean(),
+  /** Present on a duplicate, which is retired: the route that has taken its place. */
+  mergedInto: routeId.optional(),
   /** Present on a route that is not from the bundled catalogue. */
   addedByModerator: z.literal(true).optional(),
   /** The names of the facts that moderators have set, where there are any. */

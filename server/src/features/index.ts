@@ -13,6 +13,7 @@ import { inboxFeature } from './inbox';
 import { linksFeature } from './links';
 import { listsFeature } from './lists';
 import { membersFeature } from './members';
+import { mergingFeature } from './merging';
 import { moderationFeature } from './moderation';
 import { pagesFeature } from './pages';
 import { photosFeature } from './photos';
@@ -44,6 +45,7 @@ export const features: readonly Feature[] = [
   tipsFeature,
   blocksFeature,
   moderationFeature,
+  mergingFeature,
   rankingsFeature,
   profilesFeature,
   linksFeature,

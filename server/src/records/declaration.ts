@@ -42,6 +42,10 @@ interface Storage<Type, Table extends SQLiteTable, Key> {
   restricts?: true;
   /** Removes the rows that cannot be without it. */
   beforeRemove?: (ctx: Context, row: Row<Table>) => void;
+  /** When its route is merged into another: moves the rows that depend on it, or drops repeats. */
+  beforeMove?: (ctx: Context, row: Row<Table>, routeId: string) => void;
+  /** If that route has a row of the same key, what this one adds to it before it is removed. */
+  combine?: (kept: Row<Table>, dropped: Row<Table>) => Partial<Row<Table>>;
   /** Updates what is derived from it, after every insert, update and removal. */
   afterChange?: (ctx: Context, row: Row<Table>, change: RowChange<Row<Table>>) => void;
 }

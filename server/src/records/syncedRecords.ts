@@ -16,13 +16,19 @@ import { inConsequence, redoing } from './redoing';
 
 const ROWS_READ_AT_ONCE = 200;
 
-/** What pulls, receipts and account deletion need of a kind of record. */
+/** What pulls, receipts, merges and account deletion need of a kind of record. */
 export interface AnyRecords {
   type: RecordType;
+  table: SQLiteTable;
   idOf: (record: object) => string;
+  keyOf: (userId: string, id: string) => object;
+  move(ctx: Context, key: object, routeId: string): void;
   read: (ctx: Context, userId: string, id: string) => object | undefined;
   erase: (ctx: Context, userId: string) => Steps;
 }
+
+/** The kinds that have a `routeId`. They follow a route that is merged into another. */
+export const recordsOnRoutes = new Map<RecordType, AnyRecords>();
 
 /**
  * A table whose rows phones keep a copy of. Change it only through this class, which tells those
@@ -34,9 +40,9 @@ export class SyncedRecords<
   Key extends Column<Table>,
 > implements AnyRecords {
   readonly type: Type;
+  readonly table: SQLiteTable;
   readonly withdrawals: RecordWithdrawals;
 
-  private readonly table: SQLiteTable;
   private readonly idColumns: Key[];
   private readonly hasKey: SQL | undefined;
   /** A record with no id of its own can be made anew, which outdates all that came before. */
@@ -56,11 +62,24 @@ export class SyncedRecords<
     this.hasKey = and(...key.map((name) => eq(this.column(name), sql.placeholder(name))));
     this.renewal = key.length > 1 ? ['created'] : [];
     this.withdrawals = new RecordWithdrawals(declared, this);
+
+    if ('routeId' in table) recordsOnRoutes.set(type, this);
   }
 
   /** The id by which phones know a record, or its row. */
   idOf(record: object): string {
     return this.idColumns.map((name) => (record as Row<Table>)[name]).join('/');
+  }
+
+  /** The reverse of `idOf`, for the phones of one member. */
+  keyOf(userId: string, id: string): Pick<Row<Table>, Key> {
+    const parts = id.split('/');
+    const values = this.declared.key.map((name) => [
+      name,
+      parts[this.idColumns.indexOf(name)] ?? userId,
+    ]);
+
+    return Object.fromEntries(values) as Pick<Row<Table>, Key>;
   }
 
   find(ctx: Context, key: Pick<Row<Table>, Key>): Row<Table> | undefined {
@@ -129,6 +148,35 @@ export class SyncedRecords<
     this.changed(ctx, before, { before }, ['removed'], holders);
   }
 
+  /** To the route into which its own was merged. What is derived sees it go, and then arrive. */
+  move(ctx: Context, key: Pick<Row<Table>, Key>, routeId: string): void {
+    const { beforeMove, combine, afterChange } = this.declared;
+    const before = this.find(ctx, key);
+    if (!before || before.routeId === routeId) return;
+
+    beforeMove?.(ctx, before, routeId);
+    if (!this.find(ctx, key)) return;
+
+    const after = { ...before, routeId };
+    const isRenamed = this.idOf(after) !== this.idOf(before);
+    const twin = isRenamed && this.find(ctx, after);
+
+    if (twin) {
+      if (combine) this.update(ctx, twin, combine(twin, before));
+
+      return this.remove(ctx, key);
+    }
+
+    const holders = this.holdersOf(ctx, before);
+
+    ctx.db.update(this.table).set({ routeId }).where(this.hasKey).run(key);
+    this.touch(ctx, before, holders);
+    if (isRenamed) markChanged(ctx, holders, this.type, this.idOf(after), ['created']);
+
+    afterChange?.(ctx, before, { before });
+    afterChange?.(ctx, after, { after });
+  }
+
   removeWhere(ctx: Context, condition: SQL | undefined): void {
     Array.from(this.removeInSteps(ctx, condition));
   }
@@ -188,16 +236,6 @@ export class SyncedRecords<
     const { owner, holders } = this.declared;
 
     return holders?.(ctx, row) ?? (owner ? [String(row[owner])] : []);
-  }
-
-  private keyOf(userId: string, id: string): Pick<Row<Table>, Key> {
-    const parts = id.split('/');
-    const values = this.declared.key.map((name) => [
-      name,
-      parts[this.idColumns.indexOf(name)] ?? userId,
-    ]);
-
-    return Object.fromEntries(values) as Pick<Row<Table>, Key>;
   }
 
   private column(name: string): SQLiteColumn {

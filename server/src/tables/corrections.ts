@@ -1,5 +1,5 @@
 import { CORRECTION_STATUSES } from '@cengia/core/corrections';
-import type { FactChanges } from '@cengia/core/routes';
+import type { FactChanges, RouteValues } from '@cengia/core/routes';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { memberIdColumn } from './members';
@@ -12,6 +12,7 @@ export const corrections = sqliteTable(
     userId: memberIdColumn(),
     routeId: routeIdColumn(),
     changes: text({ mode: 'json' }).$type<FactChanges>().notNull(),
+    basedOn: text({ mode: 'json' }).$type<RouteValues>().notNull().default({}),
     note: text(),
     status: text({ enum: CORRECTION_STATUSES }).notNull(),
     createdAt: text().notNull(),

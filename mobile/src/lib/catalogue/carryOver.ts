@@ -1,6 +1,7 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
 import {
   NOTHING_RECORDED,
+  outranks,
   type Route,
   routeFactsSchema,
   routeSchema,
@@ -16,8 +17,13 @@ function withBundledFacts(earlier: Route): Route {
 
   const edits = Object.entries(earlier).filter(([name]) => earlier.editedFacts?.includes(name));
   const facts = withEdits(routeFactsSchema.parse(bundled), Object.fromEntries(edits));
+  const isLater = outranks(bundled.closure, earlier.closure, earlier.updatedAt);
 
-  return { ...earlier, ...facts, closure: facts.closure ?? earlier.closure };
+  return {
+    ...earlier,
+    ...facts,
+    closure: isLater ? bundled.closure : (facts.closure ?? earlier.closure),
+  };
 }
 
 /** Routes that an earlier release stored, dated so that the next sync fetches them all again. */

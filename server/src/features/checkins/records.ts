@@ -1,3 +1,5 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
 import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
 import { adjustTotals } from '../routes/queries';
@@ -11,6 +13,20 @@ export const checkInRecords = new SyncedRecords({
   table: checkIns,
   key: ['id'],
   owner: 'userId',
+
+  // A tick of a route that is already logged is never stored, so a merge leaves none either.
+  beforeMove(ctx, { userId, routeId }, into): void {
+    const [, ...later] = ctx.db
+      .select()
+      .from(checkIns)
+      .where(and(eq(checkIns.userId, userId), inArray(checkIns.routeId, [routeId, into])))
+      .orderBy(checkIns.createdAt, sql`rowid`)
+      .all();
+
+    for (const tick of later.filter(({ imported, note, rating }) => imported && !note && !rating)) {
+      checkInRecords.remove(ctx, tick);
+    }
+  },
 
   afterChange(ctx, { userId, routeId }, { before, after }) {
     const rankedDays = [before, after].flatMap((state) =>

@@ -1,6 +1,6 @@
-import type { Received } from '@cengia/core/api';
 import { type Correction, correctionApi } from '@cengia/core/corrections';
 
+import type { Call } from '../../http/api';
 import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
 import { correctionRecords, createCorrection, decideCorrection } from './queries';
@@ -21,8 +21,8 @@ export const correctionsFeature: Feature = {
     );
 
     // A decision that is made again changes nothing, so it is also the answer to a repeat.
-    const decide = ({ params, body }: Received<typeof correctionApi.decide>): Correction =>
-      decideCorrection(ctx, params.id, body);
+    const decide = ({ caller, params, body }: Call<typeof correctionApi.decide>): Correction =>
+      decideCorrection(ctx, caller.id, params.id, body);
 
     api.write(correctionApi.decide, decide, decide);
   },

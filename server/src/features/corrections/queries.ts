@@ -4,6 +4,7 @@ import {
   type NewCorrection,
   OPEN_CORRECTIONS_MAX,
 } from '@cengia/core/corrections';
+import { valuesIn } from '@cengia/core/routes';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -36,16 +37,24 @@ export function createCorrection(ctx: Context, userId: string, input: NewCorrect
   const existing = madeBefore(ctx, correctionRecords, userId, input.id);
   if (existing) return existing;
 
-  checkChanges(ctx, requireRoute(ctx, input.routeId).facts, input.changes);
+  const { facts } = requireRoute(ctx, input.routeId);
+
+  checkChanges(ctx, facts, input.changes);
   checkRoomForMore(ctx, userId);
 
+  const basedOn = valuesIn({ ...facts, ...input.basedOn }, input.changes);
   const createdAt = ctx.now().toISOString();
 
-  return correctionRecords.insert(ctx, { ...input, userId, status: 'open', createdAt });
+  return correctionRecords.insert(ctx, { ...input, userId, basedOn, status: 'open', createdAt });
 }
 
 /** The first decision stands. Making it again changes nothing, so it cannot undo a later edit. */
-export function decideCorrection(ctx: Context, id: string, { status }: Decision): Correction {
+export function decideCorrection(
+  ctx: Context,
+  editorId: string,
+  id: string,
+  { status, basedOn: seen }: Decision,
+): Correction {
   const correction = found(correctionRecords.find(ctx, { id }));
   if (correction.status === status) return correction;
 
@@ -55,7 +64,10 @@ export function decideCorrection(ctx: Context, id: string, { status }: Decision)
 
   const { userId, routeId, changes } = correction;
   const accepted = status === 'accepted';
-  if (accepted) changeRoute(ctx, routeId, changes);
+  const basedOn = { ...correction.basedOn, ...seen };
+
+  if (accepted)
+    changeRoute(ctx, { editorId, kind: 'correction' }, routeId, { ...changes, basedOn });
 
   notify(ctx, userId, { kind: 'correction_decided', routeId, accepted });
 

@@ -1,11 +1,12 @@
 import type { List, ListItem, ListItemKey } from '@cengia/core/lists';
 import { oncePer } from '@cengia/core/memo';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { found } from '../../http/refusal';
 import { onAuthorChange } from '../../records/authors';
+import { joinTexts } from '../../records/joinTexts';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { memberIdsOf } from '../../tables/groups';
 import { groupNotes, listItems, lists, personalListsOf } from '../../tables/lists';
@@ -60,7 +61,20 @@ export function withMemberNotes(ctx: Context, item: ListItem): ListItem {
 }
 
 function touchItem(ctx: Context, key: ListItemKey): void {
-  itemRecords.touch(ctx, found(itemRecords.find(ctx, key)));
+  // In a merge of routes, a note goes ahead of its item.
+  const item = itemRecords.find(ctx, key);
+
+  if (item) itemRecords.touch(ctx, item);
+}
+
+type Noted = Pick<ListItem, 'note'>;
+
+function joinNotes(kept: Noted, dropped: Noted): Noted {
+  return { note: joinTexts(kept.note, dropped.note) || null };
+}
+
+function notesOn({ listId, routeId }: ListItemKey): SQL | undefined {
+  return and(eq(groupNotes.listId, listId), eq(groupNotes.routeId, routeId));
 }
 
 export const noteRecords = new SyncedRecords({
@@ -68,6 +82,7 @@ export const noteRecords = new SyncedRecords({
   table: groupNotes,
   key: ['userId', 'listId', 'routeId'],
   owner: 'userId',
+  combine: joinNotes,
   afterChange: touchItem,
 });
 
@@ -82,12 +97,15 @@ export const itemRecords = new SyncedRecords({
   table: listItems,
   key: ['listId', 'routeId'],
   holders: (ctx, item) => keepersOf(ctx, requireList(ctx, item.listId)),
+  combine: joinNotes,
   present: withMemberNotes,
-  beforeRemove: (ctx, { listId, routeId }) =>
-    noteRecords.removeWhere(
-      ctx,
-      and(eq(groupNotes.listId, listId), eq(groupNotes.routeId, routeId)),
-    ),
+  beforeRemove: (ctx, item) => noteRecords.removeWhere(ctx, notesOn(item)),
+
+  beforeMove(ctx, item, routeId) {
+    const notes = ctx.db.select().from(groupNotes).where(notesOn(item)).all();
+
+    for (const note of notes) noteRecords.move(ctx, note, routeId);
+  },
 });
 
 export const listRecords = new SyncedRecords({

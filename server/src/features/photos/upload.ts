@@ -14,7 +14,7 @@ import { notAllowed, Refusal } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { photoQuotas, photos } from '../../tables/photos';
-import { requireRoute } from '../routes/queries';
+import { currentRouteId, requireRoute } from '../routes/queries';
 import { romeDay, secondsLeftInRomeDay } from '../scores/periods';
 import { receiveForm } from './form';
 import { inspectImage } from './images';
@@ -46,7 +46,7 @@ function checkInToJoin(ctx: Context, { checkInId, userId, routeId }: Photo): str
   if (!checkIn) return null;
 
   if (checkIn.userId !== userId) throw notAllowed();
-  if (checkIn.routeId !== routeId) {
+  if (currentRouteId(ctx, checkIn.routeId) !== routeId) {
     throw new Refusal(422, 'invalid', 'checkInId: that check-in is of another route');
   }
 
@@ -87,7 +87,7 @@ export async function receivePhoto(
       createPhoto(ctx, {
         id,
         userId: caller.id,
-        routeId,
+        routeId: currentRouteId(ctx, routeId),
         checkInId,
         mediaId,
         ...size,

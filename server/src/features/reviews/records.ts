@@ -1,6 +1,7 @@
 import { and, eq, not } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { joinTexts } from '../../records/joinTexts';
 import { markChanged } from '../../records/marks';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { reviews } from '../../tables/reviews';
@@ -20,6 +21,15 @@ export const reviewRecords = new SyncedRecords({
   guards: { status: true, deleted: true },
   present: (_ctx, review) => (review.deleted ? undefined : review),
   beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'review', targetId: id }),
+
+  combine(kept, dropped) {
+    if (dropped.status === 'hidden') return {};
+
+    const isLater = (dropped.editedAt ?? dropped.createdAt) > (kept.editedAt ?? kept.createdAt);
+    const { rating } = isLater ? dropped : kept;
+
+    return { rating, text: joinTexts(kept.text, dropped.text), deleted: false };
+  },
 
   afterChange(ctx, review, { after }) {
     refreshVote(ctx, review);

@@ -1,4 +1,5 @@
-import { bundledRoutes } from '@cengia/core/catalogue';
+import { isDeepStrictEqual } from 'node:util';
+
 import { latestDay } from '@cengia/core/days';
 import {
   conflictsOf,
@@ -7,22 +8,15 @@ import {
   NOTHING_RECORDED,
   type RouteChanges,
   type RouteFacts,
+  type RouteValues,
 } from '@cengia/core/routes';
-import { namesRegion } from '@cengia/core/search';
-import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
-import { routes } from '../../tables/routes';
-import { addRoute, editRoute } from './facts';
-import { findRoute, nextUpdatedAt, requireRoute } from './queries';
-
-/** As the catalogue spells it, since filters and badges would count "veneto" as another region. */
-function spelledAsKnown(typed: string): string {
-  const known = new Set(bundledRoutes.map(({ region }) => region));
-
-  return [...known].find((region) => namesRegion(typed, region)) ?? typed;
-}
+import { addRoute, editRoute, saveEdits } from './facts';
+import { logEdit, requireEdit, type Signature, valuesOf, without } from './history';
+import { listedPlaces, spelledAsKnown } from './places';
+import { findRoute, requireRoute, type RouteRow, updateRoute } from './queries';
 
 /** Refuses changes that are each in range, but make no sense in the route as it would be. */
 export function checkChanges(ctx: Context, facts: RouteFacts, changes: FactChanges): void {
@@ -34,23 +28,87 @@ export function checkChanges(ctx: Context, facts: RouteFacts, changes: FactChang
   }
 }
 
-export function createRoute(ctx: Context, { id, ...given }: NewRoute): void {
+/** What the changes would overwrite, although whoever made them had not seen it. */
+export function unseenIn(route: RouteRow, changes: RouteValues, basedOn: RouteValues): RouteValues {
+  const current = valuesOf(route);
+
+  const unseen = (Object.keys(changes) as (keyof RouteValues)[])
+    .filter((name) => name in basedOn && !isDeepStrictEqual(current[name], basedOn[name]))
+    .filter((name) => !isDeepStrictEqual(current[name], changes[name]));
+
+  return Object.fromEntries(unseen.map((name) => [name, current[name]]));
+}
+
+function refuseUnseen(route: RouteRow, changes: RouteValues, basedOn: RouteValues = {}): void {
+  const names = Object.keys(unseenIn(route, changes, basedOn)).join(', ');
+
+  if (names) throw new Refusal(409, 'edit_conflict', `This has changed meanwhile: ${names}`);
+}
+
+export function requireUnmerged(ctx: Context, id: string): RouteRow {
+  const route = requireRoute(ctx, id);
+
+  if (route.mergedInto) {
+    throw new Refusal(409, 'route_merged', `This route has been merged into ${route.mergedInto}`);
+  }
+
+  return route;
+}
+
+function setRetired(ctx: Context, route: RouteRow, retired = route.retired): void {
+  if (retired !== route.retired) updateRoute(ctx, route.id, { retired });
+}
+
+export function createRoute(ctx: Context, editorId: string, { id, ...given }: NewRoute): void {
   if (findRoute(ctx, id)) return;
 
-  const facts = { ...NOTHING_RECORDED, ...given, region: spelledAsKnown(given.region) };
+  const region = spelledAsKnown(listedPlaces(ctx), given.region) ?? given.region;
+  const facts = { ...NOTHING_RECORDED, ...given, region };
 
   checkChanges(ctx, facts, given);
   addRoute(ctx, id, facts);
+  logEdit(ctx, { editorId, kind: 'added' }, requireRoute(ctx, id), {});
 }
 
-export function changeRoute(ctx: Context, id: string, { retired, ...changes }: RouteChanges): void {
-  const route = requireRoute(ctx, id);
-  if (changes.region) changes.region = spelledAsKnown(changes.region);
+export function changeRoute(
+  ctx: Context,
+  by: Signature,
+  id: string,
+  { basedOn, ...values }: RouteChanges,
+): void {
+  const route = requireUnmerged(ctx, id);
+  if (values.region)
+    values.region = spelledAsKnown(listedPlaces(ctx), values.region) ?? values.region;
 
+  const { retired, ...changes } = values;
+
+  refuseUnseen(route, values, basedOn);
   checkChanges(ctx, route.facts, changes);
-  editRoute(ctx, id, changes);
-  if (retired === undefined || retired === route.retired) return;
 
-  const updatedAt = nextUpdatedAt(ctx);
-  ctx.db.update(routes).set({ retired, updatedAt }).where(eq(routes.id, id)).run();
+  editRoute(ctx, id, changes);
+  setRetired(ctx, route, retired);
+
+  const hasChanged = !isDeepStrictEqual(route, requireRoute(ctx, id));
+  if (hasChanged || by.kind === 'merge') logEdit(ctx, by, route, values);
+}
+
+/** Unless `basedOn` says that they were seen, it does not overwrite later changes. */
+export function revertEdit(
+  ctx: Context,
+  editorId: string,
+  { id, editId }: { id: string; editId: string },
+  basedOn?: RouteValues,
+): void {
+  const route = requireUnmerged(ctx, id);
+  const edit = requireEdit(ctx, id, editId);
+  const { values, ...reverted } = without(route, edit);
+
+  refuseUnseen(route, values, { ...edit.after, ...basedOn });
+  checkChanges(ctx, route.facts, values);
+
+  saveEdits(ctx, route, reverted, values);
+  setRetired(ctx, route, values.retired);
+
+  const hasChanged = !isDeepStrictEqual(route, requireRoute(ctx, id));
+  if (hasChanged) logEdit(ctx, { editorId, kind: 'revert' }, route, values);
 }

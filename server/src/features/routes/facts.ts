@@ -1,11 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { bundledRoutes } from '@cengia/core/catalogue';
+import { shiftDay } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
 import {
   NOTHING_RECORDED,
+  outranks,
   type RouteFacts,
   routeFactsSchema,
+  type RouteValues,
   withEdits,
 } from '@cengia/core/routes';
 import { eq, sql } from 'drizzle-orm';
@@ -16,7 +19,7 @@ import { inTransaction } from '../../db/transaction';
 import { routes } from '../../tables/routes';
 import { announceClosure } from '../inbox/closures';
 import { noteChangedFigures } from './figures';
-import { nextUpdatedAt, requireRoute } from './queries';
+import { nextUpdatedAt, requireRoute, type RouteRow, updateRoute } from './queries';
 
 const insertRoute = oncePer((db: Db) =>
   db
@@ -40,9 +43,7 @@ function hasNewClosure(before: RouteFacts, { closure }: RouteFacts): boolean {
 function replaceFacts(ctx: Context, id: string, before: RouteFacts, facts: RouteFacts): void {
   if (isDeepStrictEqual(before, facts)) return;
 
-  const updatedAt = nextUpdatedAt(ctx);
-  ctx.db.update(routes).set({ facts, updatedAt }).where(eq(routes.id, id)).run();
-
+  updateRoute(ctx, id, { facts });
   noteChangedFigures(ctx, before, facts);
   if (hasNewClosure(before, facts)) announceClosure(ctx, id);
 }
@@ -58,13 +59,58 @@ export function addRoute(
   insertRoute(ctx.db).run({ id, facts, addedByModerator, updatedAt });
 }
 
-/** A moderator's change. It is remembered apart, so that it outlasts a newer bundled catalogue. */
+/** A route's facts, and those of them that moderators set. */
+export type EditedFacts = Pick<RouteRow, 'facts' | 'edits'>;
+
+export function bundledFacts(id: string): RouteFacts | undefined {
+  const route = bundledRoutes.find((each) => each.id === id);
+
+  return route && routeFactsSchema.parse(route);
+}
+
+/** A catalogue's facts with a route's edits on top. */
+export function factsUnder(bundled: RouteFacts, route: RouteRow): RouteFacts {
+  const { closure, ...others } = route.edits;
+  const yields =
+    closure !== undefined && outranks(bundled.closure, closure, route.closureSettledOn ?? '');
+
+  return withEdits(bundled, yields ? others : route.edits);
+}
+
+/** Without a closure, or its lifting, that has yielded to the catalogue's. */
+export function editsInForce({ facts, edits }: EditedFacts): Partial<RouteFacts> {
+  const { closure, ...others } = edits;
+
+  return isDeepStrictEqual(closure, facts.closure) ? edits : others;
+}
+
+/** A closure that is checked today may yet be the later word, unless it is already known. */
+function lastSettledDay(ctx: Context, id: string): string {
+  const yesterday = shiftDay(ctx.now().toISOString(), -1);
+  const known = bundledFacts(id)?.closure?.checkedOn ?? '';
+
+  return known > yesterday ? known : yesterday;
+}
+
+/** Edits are remembered apart, so that they outlast a newer bundled catalogue. */
+export function saveEdits(
+  ctx: Context,
+  route: RouteRow,
+  { facts, edits }: EditedFacts,
+  changed: RouteValues,
+): void {
+  const { id } = route;
+  const closureSettledOn = 'closure' in changed ? lastSettledDay(ctx, id) : undefined;
+
+  ctx.db.update(routes).set({ edits, closureSettledOn }).where(eq(routes.id, id)).run();
+  replaceFacts(ctx, id, route.facts, facts);
+}
+
 export function editRoute(ctx: Context, id: string, changes: Partial<RouteFacts>): void {
   const route = requireRoute(ctx, id);
-  const edits = { ...route.edits, ...changes };
+  const edited = { facts: withEdits(route.facts, changes), edits: { ...route.edits, ...changes } };
 
-  ctx.db.update(routes).set({ edits }).where(eq(routes.id, id)).run();
-  replaceFacts(ctx, id, route.facts, withEdits(route.facts, changes));
+  saveEdits(ctx, route, edited, changes);
 }
 
 /** Brings the database up to this release's catalogue. */
@@ -77,7 +123,7 @@ export function loadCatalogue(ctx: Context, catalogue = bundledRoutes): void {
       const facts = routeFactsSchema.parse(route);
       const row = stored.get(route.id);
 
-      if (row) replaceFacts(ctx, row.id, row.facts, withEdits(facts, row.edits));
+      if (row) replaceFacts(ctx, row.id, row.facts, factsUnder(facts, row));
       else addRoute(ctx, route.id, facts, { addedByModerator: false });
 
       stored.delete(route.id);

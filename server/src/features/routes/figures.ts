@@ -6,16 +6,16 @@ import type { RouteFacts } from '@cengia/core/routes';
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { figureEditions } from '../../tables/scores';
-import { requireRoute } from './queries';
+import { currentRouteId, requireRoute } from './queries';
 
 const FIGURES = ['name', 'country', 'region', 'difficulty', 'gainM', 'altMaxM'] as const;
 
-type RouteFigures = Pick<RouteFacts, (typeof FIGURES)[number]>;
+type RouteFigures = Pick<RouteFacts, (typeof FIGURES)[number]> & { id: string };
 
 /** What statistics and rankings need of each route. */
 export interface Figures {
   edition: string;
-  /** Throws a 404 for an unknown route. */
+  /** For a merged duplicate, those of the route that stayed. Throws a 404 for an unknown route. */
   of: (routeId: string) => RouteFigures;
 }
 
@@ -35,19 +35,22 @@ export function currentFigures(ctx: Context): Figures {
   memory.edition = edition;
 
   function read(routeId: string): RouteFigures {
-    const { facts } = requireRoute(ctx, routeId);
-    memory.figures.set(routeId, facts);
+    const { id, facts } = requireRoute(ctx, currentRouteId(ctx, routeId));
+    const figures = { ...facts, id };
+    memory.figures.set(routeId, figures);
 
-    return facts;
+    return figures;
   }
 
   return { edition, of: (routeId) => memory.figures.get(routeId) ?? read(routeId) };
 }
 
-/** A changed figure outdates what every process remembers, and every member's statistics. */
-export function noteChangedFigures(ctx: Context, before: RouteFacts, after: RouteFacts): void {
-  if (FIGURES.every((name) => before[name] === after[name])) return;
-
+/** Outdates what every process remembers, and every member's statistics. */
+export function outdateFigures(ctx: Context): void {
   ctx.db.delete(figureEditions).run();
   ctx.db.insert(figureEditions).values({ id: randomUUID() }).run();
+}
+
+export function noteChangedFigures(ctx: Context, before: RouteFacts, after: RouteFacts): void {
+  if (FIGURES.some((name) => before[name] !== after[name])) outdateFigures(ctx);
 }

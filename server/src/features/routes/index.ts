@@ -1,12 +1,15 @@
+import { editLogApi } from '@cengia/core/moderation';
 import { type Route, routeApi } from '@cengia/core/routes';
 import { gt } from 'drizzle-orm';
 
 import { toPage } from '../../http/paging';
 import { routes } from '../../tables/routes';
 import type { Feature } from '../feature';
-import { changeRoute, createRoute } from './editing';
+import { changeRoute, createRoute, revertEdit } from './editing';
 import { loadCatalogue } from './facts';
+import { listEdits, unsignEdits } from './history';
 import { earliestUpdate, presentRoute, requireRoute } from './queries';
+import { questionsOn } from './questions';
 
 export const routesFeature: Feature = {
   serve(api) {
@@ -20,8 +23,8 @@ export const routesFeature: Feature = {
 
     api.write(
       routeApi.create,
-      ({ body }) => {
-        createRoute(ctx, body);
+      ({ caller, body }) => {
+        createRoute(ctx, caller.id, body);
 
         return present(body.id);
       },
@@ -30,8 +33,22 @@ export const routesFeature: Feature = {
 
     api.write(
       routeApi.edit,
-      ({ params, body }) => {
-        changeRoute(ctx, params.id, body);
+      ({ caller, params, body }) => {
+        changeRoute(ctx, { editorId: caller.id, kind: 'edit' }, params.id, body);
+
+        return present(params.id);
+      },
+      ({ params }) => present(params.id),
+    );
+
+    api.handle(routeApi.question, ({ body }) => ({ questions: questionsOn(ctx, body) }));
+
+    api.handle(editLogApi.list, ({ params, query }) => listEdits(ctx, params.id, query.cursor));
+
+    api.write(
+      editLogApi.revert,
+      ({ caller, params, body }) => {
+        revertEdit(ctx, caller.id, params, body.basedOn);
 
         return present(params.id);
       },
@@ -53,4 +70,6 @@ export const routesFeature: Feature = {
       return changed.length > 0 ? { ...page, earliestUpdate: earliestUpdate(ctx) } : page;
     });
   },
+
+  forget: unsignEdits,
 };

@@ -7,12 +7,16 @@ import type { Db } from '../../db/open';
 import { found, notFound } from '../../http/refusal';
 import { routes } from '../../tables/routes';
 
-type RouteRow = typeof routes.$inferSelect;
+export type RouteRow = typeof routes.$inferSelect;
 type Totals = Pick<RouteRow, 'checkinCount' | 'ratingSum' | 'ratingCount'>;
 
 const hasId = eq(routes.id, sql.placeholder('id'));
 
 const routeById = oncePer((db: Db) => db.select().from(routes).where(hasId).prepare());
+
+const successorOf = oncePer((db: Db) =>
+  db.select({ id: routes.mergedInto }).from(routes).where(hasId).prepare(),
+);
 
 const firstUpdate = oncePer((db: Db) =>
   db
@@ -60,6 +64,11 @@ export function requireRoute(ctx: Context, id: string): RouteRow {
   return found(findRoute(ctx, id));
 }
 
+/** The id of the route that a merged duplicate has become. Any other id comes back as it is. */
+export function currentRouteId(ctx: Context, id: string): string {
+  return successorOf(ctx.db).get({ id })?.id ?? id;
+}
+
 export function earliestUpdate(ctx: Context): string | undefined {
   return firstUpdate(ctx.db).get()?.at ?? undefined;
 }
@@ -94,6 +103,17 @@ export function setHazards(ctx: Context, id: string, hazards: SeenHazard[]): voi
   ctx.db.update(routes).set({ hazards, updatedAt }).where(eq(routes.id, id)).run();
 }
 
+/** Changes a route, and has phones fetch it again. */
+export function updateRoute(ctx: Context, id: string, changes: Partial<RouteRow>): void {
+  const updatedAt = nextUpdatedAt(ctx);
+
+  ctx.db
+    .update(routes)
+    .set({ ...changes, updatedAt })
+    .where(eq(routes.id, id))
+    .run();
+}
+
 /** Throws a 404 for an unknown route. */
 export function adjustTotals(
   ctx: Context,
@@ -117,6 +137,7 @@ export function presentRoute(row: RouteRow, publicUrl: string): Route {
     avgRating: row.ratingCount > 0 ? row.ratingSum / row.ratingCount : null,
     ratingCount: row.ratingCount,
     retired: row.retired,
+    ...(row.mergedInto && { mergedInto: row.mergedInto }),
     ...(row.addedByModerator && { addedByModerator: true }),
     ...(editedFacts.length > 0 && { editedFacts }),
     ...(row.hazards.length > 0 && { hazards: row.hazards }),

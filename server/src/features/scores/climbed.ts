@@ -18,12 +18,15 @@ const climbsByRoute = oncePer((db: Db) =>
 
 export function routesClimbedBy(ctx: Context, userId: string): (ClimbedRoute & { id: string })[] {
   const figures = currentFigures(ctx);
+  const climbed = new Map<string, ClimbedRoute & { id: string }>();
 
-  return climbsByRoute(ctx.db)
-    .all({ userId })
-    .map(({ id, times }) => {
-      const { country, region, difficulty, gainM, altMaxM } = figures.of(id);
+  // While a merge goes on, one route's climbs lie under two ids.
+  for (const row of climbsByRoute(ctx.db).all({ userId })) {
+    const { id, country, region, difficulty, gainM, altMaxM } = figures.of(row.id);
+    const times = row.times + (climbed.get(id)?.times ?? 0);
 
-      return { id, times, country, region, difficulty, gainM, altMaxM };
-    });
+    climbed.set(id, { id, times, country, region, difficulty, gainM, altMaxM });
+  }
+
+  return [...climbed.values()];
 }

@@ -16,9 +16,17 @@ function inKilometres(metres: number): string {
 }
 
 /** Any part of a route lies within its length of its position. A line further off is another's. */
+function reachOf(route: RouteFacts): number {
+  return (route.lengthM ?? LONG_ROUTE_M) + POSITION_SLACK_M;
+}
+
+export function reachesRoute(segments: Segment[], route: RouteFacts): boolean {
+  return closestApproach(segments, route) <= reachOf(route);
+}
+
 export function checkNearRoute(segments: Segment[], route: RouteFacts): void {
   const distanceM = closestApproach(segments, route);
-  const reachM = (route.lengthM ?? LONG_ROUTE_M) + POSITION_SLACK_M;
+  const reachM = reachOf(route);
   const boundM = reachM + APPROACH_M;
 
   if (distanceM > reachM) {

@@ -46,7 +46,10 @@ export const routeEditor = defineText({
       parking_incomplete: 'The parking needs a latitude and a longitude',
       parking_too_far: 'The parking would be more than 25 km from the route',
       checked_in_future: 'The closure is dated in the future. Check your phone’s date.',
-    } satisfies Record<Conflict['code'] | 'checked_in_future', string>,
+      edit_conflict: 'Someone has just changed this. Try again to see how.',
+      route_merged: 'This route has been merged into another',
+      merge_target: 'Choose another route, which is not retired',
+    } satisfies Record<Conflict['code'], string> & Record<string, string>,
   },
   it: {
     edit: 'Modifica la ferrata',
@@ -90,6 +93,9 @@ export const routeEditor = defineText({
       parking_incomplete: 'Per il parcheggio servono latitudine e longitudine',
       parking_too_far: 'Il parcheggio disterebbe più di 25 km dalla ferrata',
       checked_in_future: 'La chiusura ha una data futura. Controlla la data del telefono.',
+      edit_conflict: 'Qualcuno ha appena cambiato questo dato. Riprova per vedere come.',
+      route_merged: 'Questa ferrata è stata unita a un’altra',
+      merge_target: 'Scegli un’altra ferrata, che non sia ritirata',
     },
   },
   de: {
@@ -134,6 +140,9 @@ export const routeEditor = defineText({
       parking_incomplete: 'Der Parkplatz braucht Breite und Länge',
       parking_too_far: 'Der Parkplatz läge mehr als 25 km vom Steig entfernt',
       checked_in_future: 'Die Sperre ist in die Zukunft datiert. Prüfe das Datum deines Handys.',
+      edit_conflict: 'Jemand hat das gerade geändert. Versuch es noch mal, dann siehst du, wie.',
+      route_merged: 'Dieser Steig wurde mit einem anderen zusammengeführt',
+      merge_target: 'Wähle einen anderen Steig, der nicht im Archiv ist',
     },
   },
 });

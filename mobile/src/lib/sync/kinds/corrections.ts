@@ -13,8 +13,8 @@ export const correctionKinds = {
     effect: 'create',
     target,
     subject: ({ routeId, note }) => ({ routeId, text: note ?? undefined }),
-    apply: (correction, draft, made) =>
-      draft.add('correction', correction.id, { ...correction, ...made, status: 'open' }),
+    apply: ({ basedOn = {}, ...correction }, draft, made) =>
+      draft.add('correction', correction.id, { ...correction, ...made, basedOn, status: 'open' }),
     send: (body, call) => call(correctionApi.create, { body }),
     // A server that has lost an accepted one has lost its changes too, so it waits again.
     resend: (lost) =>
