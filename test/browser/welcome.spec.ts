@@ -32,6 +32,10 @@ test('a newcomer reads three cards, signs in, ticks routes and lands on the map'
 
   await phone.chooseAccount('Nina');
   await tick(phone, TRIDENTINA.name);
+  await expect(phone.button('Add 1 route')).toBeVisible();
+
+  // The tick outlives a restart.
+  await phone.launch();
   await tick(phone, BENINI.name);
   await phone.button('Add 2 routes').click();
 

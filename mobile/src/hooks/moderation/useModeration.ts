@@ -6,9 +6,7 @@ import type { CallApi } from '@/src/lib/api/client';
 import { REMOTE } from '@/src/lib/api/queries';
 import { describeError } from '@/src/lib/i18n/lookUp';
 import { showToast } from '@/src/store/toasts';
-
-/** The next card slides under the finger, so a decided one stays until a double tap is over. */
-const DOUBLE_TAP_MS = 600;
+import { doubleTapOver } from '@/src/utils/doubleTapOver';
 
 interface Action {
   request: (call: CallApi) => Promise<unknown>;
@@ -22,7 +20,8 @@ export function useDecide(): (action: Action) => Promise<boolean> {
   const { call, queries, refresh } = useRuntime();
 
   const { attempt } = useAttempt({
-    onMutate: () => ({ tapsOver: new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)) }),
+    // The next card slides under the finger, so a decided one stays until a double tap is over.
+    onMutate: () => ({ tapsOver: doubleTapOver() }),
     mutationFn: ({ request }: Action) => request(call),
     onSuccess: (_reply, { done }) => showToast(done),
     onError: (error) => showToast(describeError(t, error), 'error'),
