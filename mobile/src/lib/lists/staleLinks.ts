@@ -28,11 +28,12 @@ async function showsMoreThanPhone(draft: Draft, onServer: List): Promise<boolean
 
 /** The shared lists, as the server has them, whose link shows what an unsent write has taken away. */
 export async function listsWithStaleLinks(draft: Draft): Promise<List[]> {
-  const unsent = await unsentWrites(draft);
+  const shared = (await draft.confirmed('list')).filter((list) => list.shared);
+  const unsent = shared.length > 0 ? await unsentWrites(draft) : [];
   const stale: List[] = [];
 
-  for (const list of await draft.confirmed('list')) {
-    const isBehind = list.shared && unsent.some((write) => changesList(write, list.id));
+  for (const list of shared) {
+    const isBehind = unsent.some((write) => changesList(write, list.id));
     if (isBehind && (await showsMoreThanPhone(draft, list))) stale.push(list);
   }
 

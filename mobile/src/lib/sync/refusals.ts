@@ -1,10 +1,10 @@
-import { and, eq, sql as raw } from 'drizzle-orm';
+import { and, eq, gt, sql as raw } from 'drizzle-orm';
 
 import type { ApiError } from '@/src/lib/api/errors';
 
 import type { Draft } from './draft';
 import { kindOf } from './kinds';
-import { type PendingWrite, pendingWrites } from './pendingWrites';
+import { loadWrites, type PendingWrite, pendingWrites } from './pendingWrites';
 import { unsentWrites, UNTRIED } from './queue';
 import { rebase } from './rebase';
 import { type Remedy, remedyFor, withFollowers } from './remedies';
@@ -37,7 +37,8 @@ async function mend(draft: Draft, write: PendingWrite, remedy: Remedy): Promise<
   }
 }
 
-async function fail({ sql }: Draft, write: PendingWrite, refusal: ApiError): Promise<void> {
+/** True if other writes have failed with it. */
+async function fail({ sql }: Draft, write: PendingWrite, refusal: ApiError): Promise<boolean> {
   const { code, message, retryAfterMs } = refusal;
   const retryAt = retryAfterMs > 0 ? new Date(Date.now() + retryAfterMs).toISOString() : null;
   const failure = { state: 'failed', error: { code, message }, retryAt } as const;
@@ -46,27 +47,38 @@ async function fail({ sql }: Draft, write: PendingWrite, refusal: ApiError): Pro
     .update(pendingWrites)
     .set({ ...failure, attempts: write.attempts + 1 })
     .where(eq(pendingWrites.id, write.id));
+  if (!retryAt || !kindOf(write).upload) return false;
 
   // The files behind it would use up the link only to get the same answer.
-  if (retryAt && kindOf(write).upload) {
-    await sql
-      .update(pendingWrites)
-      .set(failure)
-      .where(and(eq(pendingWrites.kind, write.kind), eq(pendingWrites.state, 'queued')));
-  }
+  await sql
+    .update(pendingWrites)
+    .set(failure)
+    .where(and(eq(pendingWrites.kind, write.kind), eq(pendingWrites.state, 'queued')));
+
+  return true;
 }
 
-/** Marks a refused write as failed, unless a newer one replaces or repairs it. */
-export function settleRefusal(
+/**
+ * Marks a refused write as failed, unless a newer one replaces or repairs it. `queue` is the
+ * sender's copy, which is too long to read again for each refusal. True if it is now out of date.
+ */
+export async function settleRefusal(
   store: OwnStore,
+  queue: PendingWrite[],
   write: PendingWrite,
   refusal: ApiError,
-): Promise<void> {
-  return store.change(async (draft) => {
-    const remedy = remedyFor(write, await unsentWrites(draft));
-    if (!remedy) return await fail(draft, write, refusal);
+): Promise<boolean> {
+  const failedOthers = await store.read((draft) => fail(draft, write, refusal));
+  const isNewer = gt(pendingWrites.seq, (queue.at(-1) ?? write).seq);
+  const newer = await store.read(({ sql }) => loadWrites(sql, isNewer));
+  if (!remedyFor(write, queue.concat(newer))) return failedOthers;
 
-    await mend(draft, write, remedy);
+  await store.change(async (draft) => {
+    const remedy = remedyFor(write, await unsentWrites(draft));
+
+    if (remedy) await mend(draft, write, remedy);
     await rebase(draft, store.memberId);
   });
+
+  return true;
 }

@@ -78,8 +78,8 @@ function isSettled(write: PendingWrite, error: unknown): boolean {
   return statuses.some((status) => hasStatus(error, status));
 }
 
-/** False if the server refused the write. Any other failure is thrown, to pause the queue. */
-async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promise<boolean> {
+/** Gives the server's refusal, if there is one. Any other failure is thrown, to pause the queue. */
+async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promise<ApiError | null> {
   const kind = kindOf(write);
   const send = (call: CallApi): Promise<unknown> =>
     kind.send(write.payload, call, store.folder).catch((error: unknown) => {
@@ -91,15 +91,13 @@ async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promis
     write.id,
   );
 
-  if (!(await mark(store, write.id, { state: 'sending' }))) return true;
+  if (!(await mark(store, write.id, { state: 'sending' }))) return null;
 
   try {
     await (kind.upload ? link.uploads.run(keyed, send) : send(keyed));
   } catch (error) {
     if (error instanceof ApiError && isRefusal(error) && error.status !== STALE_EPOCH_STATUS) {
-      await settleRefusal(store, write, error);
-
-      return false;
+      return error;
     }
 
     const outcome = afterFailure(write, error, link);
@@ -112,10 +110,10 @@ async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promis
   await mark(store, write.id, { state: 'delivered', error: null });
   link.onDelivered();
 
-  return true;
+  return null;
 }
 
-/** Sends the writes whose turn it is. It ends at a refusal, which can change the queue. */
+/** Sends the writes whose turn it is. It ends early at a refusal that changes the queue. */
 async function sendPass(
   store: OwnStore,
   link: Link,
@@ -128,8 +126,14 @@ async function sendPass(
   for (const write of queue) {
     const waits = write.state === 'failed' || turnOf(write) > turn || holds.delays(write);
 
-    if (waits || !link.isUp()) holds.add(write);
-    else if (!(await deliver(store, link, write))) return;
+    if (waits || !link.isUp()) {
+      holds.add(write);
+      continue;
+    }
+
+    const refusal = await deliver(store, link, write);
+    if (refusal && (await settleRefusal(store, queue, write, refusal))) return;
+    if (refusal) holds.add({ ...write, state: 'failed' });
 
     if (performance.now() - announcedAt > ANNOUNCE_EVERY_MS) {
       await store.announce([QUEUE]);
