@@ -36,6 +36,7 @@ test('a newcomer reads three cards, signs in, ticks routes and lands on the map'
 
   // The tick outlives a restart.
   await phone.launch();
+  await expect(phone.button('Add 1 route')).toBeVisible();
   await tick(phone, BENINI.name);
   await phone.button('Add 2 routes').click();
 

@@ -10,7 +10,7 @@ import {
 } from '@cengia/core/scores';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
-import { useMe, useRecords } from '@/src/hooks/sync/useRecords';
+import { useMe, useRecords, useRecordsSoFar } from '@/src/hooks/sync/useRecords';
 
 const NOTHING_CLIMBED: ReadonlyMap<string, number> = new Map();
 
@@ -34,7 +34,7 @@ export function useLogbook(): CheckIn[] | undefined {
 
 /** How often the member has climbed each route. */
 export function useTimesClimbed(): ReadonlyMap<string, number> {
-  const checkIns = useRecords('checkIn');
+  const checkIns = useRecordsSoFar('checkIn');
 
   return checkIns ? timesByRoute(checkIns) : NOTHING_CLIMBED;
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { Preference, Preferences } from '@/src/lib/db/preferences';
+import type { Draft } from '@/src/lib/sync/draft';
+import { readPosition } from '@/src/lib/sync/position';
 import { unsentWrites } from '@/src/lib/sync/queue';
 
 import { Account, type AccountHost } from './account';
@@ -18,6 +20,11 @@ export interface StorageHost extends AccountHost {
   devicePreferences: Preferences;
   /** Removes what the phone holds of a member outside their own database. */
   onErased?: (memberId: string) => Promise<void>;
+}
+
+/** A recovery has yet to queue what a restored server lacks. */
+async function holdsUnsentWork(draft: Draft): Promise<boolean> {
+  return (await unsentWrites(draft)).length > 0 || (await readPosition(draft)).recovering;
 }
 
 /** Knows whose data is on the phone, so that none is left there for good. */
@@ -59,9 +66,9 @@ export class MemberStorage {
     for (const memberId of others) {
       // It has no token, since it is opened only to be counted or erased.
       const account = await this.open({ memberId, token: '' });
-      const unsent = await account.store.read(unsentWrites);
+      const waits = await account.store.read(holdsUnsentWork);
 
-      await (unsent.length > 0 ? account.close() : this.erase(account));
+      await (waits ? account.close() : this.erase(account));
     }
   }
 
