@@ -1,16 +1,16 @@
-import { create } from 'zustand';
-
 import type { LocationAccess, Position } from '@/src/lib/services/locator';
+
+import { personalStore } from './personal';
 
 export interface Whereabouts {
   access: LocationAccess;
   position: Position | null;
 }
 
-export const useLatestWhereabouts = create<Whereabouts>(() => ({
+export const useLatestWhereabouts = personalStore<Whereabouts>({
   access: 'unasked',
   position: null,
-}));
+});
 
 /** A position stands until there is a newer one, or the permission is taken away. */
 export function noteWhereabouts({ access, position: found }: Whereabouts): void {
