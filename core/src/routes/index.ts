@@ -11,3 +11,5 @@ export * from './parking';
 export * from './questions';
 export * from './schema';
 export * from './typed';
+export * from './typedGrade';
+export * from './typedSpot';

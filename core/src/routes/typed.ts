@@ -1,19 +1,6 @@
 // Figures as people type and paste them. Each reader gives undefined where it would have to guess.
-import type { Spot } from './distance';
 import { dayOfYear } from './schema';
-
-function tidy(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[’′]/g, "'")
-    .replace(/[”″]|''/g, '"')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
-function decimal(digits = '0'): number {
-  return Number(digits.replace(',', '.'));
-}
+import { decimal, tidy } from './typing';
 
 const LENGTH = /^([\d.,' ]*\d) ?(km|hm|mt?|met(?:res?|ers?|ri))?\.?$/;
 const IN_THOUSANDS = /^[1-9]\d?[.,' ]\d{3}$/;
@@ -42,12 +29,25 @@ const CLOCK_TIME = new RegExp(`^(\\d+):([0-5]\\d) ?(?:${HOURS})?$`);
 const DECIMAL_HOURS = new RegExp(`^(\\d+[.,](?:\\d|75)) ?${HOURS}$`);
 const ONLY_MINUTES = new RegExp(`^(\\d+) ?(${MINUTES})?$`);
 
+/** Ways of saying a time, each with the plain way that it stands for. */
+const SAYINGS: [RegExp, string][] = [
+  [/^(?:ca\.?|circa|about|etwa|[~≈]) ?| circa$/g, ''],
+  [/^(?:mezz'ora|half an hour|(?:eine )?halbe stunde)$/, '30 min'],
+  [/^(?:un'|una |an |one |eine )/, '1 '],
+  [/^(?:ore|h) ?(\S+)$/, '$1 h'],
+  [/ (?:e mezz[ao]|and a half)$/, ' 30'],
+  [/,? (?:e|and|und) /, ' '],
+  [/(\d)(?: ?½| 1\/2)/, '$1:30'],
+  [/(\d)(?: ?¼| 1\/4)/, '$1:15'],
+  [/(\d)(?: ?¾| 3\/4)/, '$1:45'],
+];
+
 /** A smaller number with no unit could be hours. */
 const SURELY_MINUTES = 15;
 
-/** Minutes from `2h 15`, `2:15`, `2,5 ore`, `135 min` or `135`. */
+/** Minutes from `2h 15`, `2:15`, `2,5 ore`, `2 ore e 30`, `135 min` or `135`. */
 export function readMinutes(text: string): number | undefined {
-  const typed = tidy(text);
+  const typed = SAYINGS.reduce((said, [saying, plain]) => said.replace(saying, plain), tidy(text));
 
   const [, hours, minutes] =
     HOURS_AND_MINUTES.exec(typed) ?? CLOCK_TIME.exec(typed) ?? DECIMAL_HOURS.exec(typed) ?? [];
@@ -57,27 +57,6 @@ export function readMinutes(text: string): number | undefined {
   const isClear = unit !== undefined || count === '0' || Number(count) >= SURELY_MINUTES;
 
   return isClear ? Number(count) : undefined;
-}
-
-const SIXTIETHS = '[0-5]?\\d(?:[.,]\\d+)?';
-const ANGLE = `(-?\\d+[.,]\\d+°?|\\d+° ?${SIXTIETHS}'(?: ?${SIXTIETHS}")?)`;
-// An O is not taken: it is east in German and west in Italian.
-const SPOT = new RegExp(`^\\(?n? ?${ANGLE} ?n?[ ,;/]+([ew]?) ?${ANGLE} ?([ew]?)\\)?$`);
-
-function readAngle(angle: string): number {
-  const [degrees, minutes, seconds] = angle.match(/[-\d.,]+/g) ?? [];
-
-  return decimal(degrees) + decimal(minutes) / 60 + decimal(seconds) / 3600;
-}
-
-/** A position from `46.5, 11.8`, `46,5 11,8`, `46.5° N, 11.8° E` or `46°30'00"N 11°48'00"E`. */
-export function readSpot(text: string): Spot | undefined {
-  const [, lat, sideBefore, lng, sideAfter] = SPOT.exec(tidy(text)) ?? [];
-  if (!lat || !lng) return undefined;
-
-  const isWest = sideBefore === 'w' || sideAfter === 'w';
-
-  return { lat: readAngle(lat), lng: isWest ? -Math.abs(readAngle(lng)) : readAngle(lng) };
 }
 
 /** How each month's name begins in English, Italian and German. */

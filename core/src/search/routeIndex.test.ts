@@ -23,6 +23,20 @@ describe('searching the catalogue', () => {
     ['via ferrata tridentina', 'it-brigata-tridentina'],
     ['dell’ideale', 'it-ideale'],
     ['  corvara\u00A0sella ', 'it-brigata-tridentina'],
+    ['Drachenwandklettersteig', 'at-drachenwand-klettersteig'],
+    ['Sulzfluhklettersteig', 'ch-sulzfluh-klettersteig'],
+    ['Gaisloch Steig', 'at-gaislochsteig'],
+    ['Gaislochklettersteig', 'at-gaislochsteig'],
+    ['Donner Kogel', 'at-donnerkogel-klettersteig'],
+    ['Sassrigais', 'it-sass-rigais-est'],
+    ['Sass Songher', 'it-sassongher'],
+    ['Sankt Anton', 'at-klettersteig-wasserfall-st-anton-im-montafon'],
+    ['Sankt Gallenkirch', 'at-klettersteig-burg-st-gallenkirch'],
+    ['St. Christophe', 'fr-saint-christophe-en-oisans'],
+    ['VF Tridentina', 'it-brigata-tridentina'],
+    ['ferrata del Pisciadù', 'it-brigata-tridentina'],
+    ['Ferrata degli Alpini Medale', 'it-medale'],
+    ['Cima Sassongher', 'it-sassongher'],
   ])('finds %s', (query, id) => {
     expect(idsFor(query)).toContain(id);
   });
@@ -39,6 +53,11 @@ describe('searching the catalogue', () => {
     );
     expect(idsFor('kaernten')).toEqual(idsFor('Kärnten'));
     expect(idsFor('karnten')).toEqual(idsFor('Kärnten'));
+  });
+
+  it('loses nothing to a generic word', () => {
+    expect(idsFor('Monte Cristallo')).toEqual(idsFor('Cristallo'));
+    expect(idsFor('sentiero attrezzato delle Bocchette')).toEqual(idsFor('Bocchette'));
   });
 
   it('takes words in any order', () => {

@@ -1,13 +1,14 @@
 import type { Route } from '../routes';
 import { wordsOf } from './fold';
 import { COUNTRY_NAMES, PLACE_NAMES } from './placeNames';
+import { halvesOf, joinsOf, otherForms, tellingWords } from './typedWords';
 import { Vocabulary } from './vocabulary';
 
 /** What is typed beyond this many characters is not read. */
 export const MAX_QUERY_LENGTH = 100;
 
-/** People put these before any name, whether or not the catalogue does. */
-const GENERIC_WORDS = new Set(['via', 'ferrata', 'klettersteig']);
+/** A word that this many routes share can be one too many, as "Cima" or "Alpini" often is. */
+const COMMON_WORD_ROUTES = 5;
 
 /** It takes a country's whole name to bring all of its routes. */
 const COUNTRY_CODES = new Map(
@@ -86,16 +87,66 @@ export class RouteIndex {
     const typed = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
     if (typed.length === 0) return [];
 
-    const telling = typed.filter((word) => !GENERIC_WORDS.has(word));
-    const words = telling.length > 0 ? telling : typed;
+    const words = tellingWords(typed);
+    const found = this.withAll(words);
+    if (found.length > 0) return this.exactNamesFirst(found, query);
 
-    const found = this.withOneOfEach(words.map((word) => this.matching(word)));
+    for (const guess of [this.joinedOrSplit, this.withTypos, this.withoutACommonWord]) {
+      const guessed = guess.call(this, words);
+      if (guessed.length > 0) return guessed;
+    }
 
-    return found.length > 0 ? this.exactNamesFirst(found, query) : this.withTypos(words);
+    return [];
   }
 
   private matching(typed: string): string[] {
-    return this.vocabulary.startingWith(typed).concat(COUNTRY_CODES.get(typed) ?? []);
+    return this.vocabulary
+      .startingWith(typed)
+      .concat(otherForms(typed), COUNTRY_CODES.get(typed) ?? []);
+  }
+
+  private withAll(words: string[]): Route[] {
+    return this.withOneOfEach(words.map((word) => this.matching(word)));
+  }
+
+  private firstFound(readings: string[][]): Route[] {
+    for (const words of readings) {
+      const found = this.withAll(words);
+      if (found.length > 0) return found;
+    }
+
+    return [];
+  }
+
+  /** "Drachenwandklettersteig" for the catalogue's two words, or "Donner Kogel" for its one. */
+  private joinedOrSplit(words: string[]): Route[] {
+    const readings = words.flatMap((word, at) => {
+      const [before, next, rest] = [
+        words.slice(0, at),
+        words.slice(at + 1, at + 2),
+        words.slice(at + 2),
+      ];
+
+      const split = halvesOf(word)
+        .filter(([head]) => this.byWord.has(head))
+        .map((halves) => tellingWords([...before, ...halves, ...next, ...rest]));
+
+      return [
+        ...next
+          .flatMap((second) => joinsOf(word, second))
+          .map((joined) => [...before, joined, ...rest]),
+        ...split,
+      ];
+    });
+
+    return this.firstFound(readings);
+  }
+
+  private withoutACommonWord(words: string[]): Route[] {
+    const routesWith = (word: string): number => this.byWord.get(word)?.flat().length ?? 0;
+    const rare = words.filter((word) => routesWith(word) < COMMON_WORD_ROUTES);
+
+    return rare.length > 0 && rare.length === words.length - 1 ? this.withAll(rare) : [];
   }
 
   /** The slip is mostly in a word that nothing starts with, so the others are first taken as typed. */

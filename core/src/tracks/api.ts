@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Endpoints } from '../api';
 import { idParams } from '../fields';
 import { routeSchema } from '../routes';
-import { GPX_MAX_MEGABYTES, GPX_MIME_TYPE } from './track';
+import { GPX_MAX_MEGABYTES, GPX_MIME_TYPE, leftOutSchema } from './track';
 
 export const trackApi = {
   download: {
@@ -21,7 +21,7 @@ export const trackApi = {
     access: 'moderator',
     params: idParams,
     body: z.string(),
-    reply: routeSchema,
+    reply: routeSchema.extend({ leftOut: leftOutSchema }),
   },
   remove: {
     method: 'DELETE',

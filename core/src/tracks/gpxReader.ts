@@ -4,7 +4,7 @@ import { TrackFault } from './fault';
 import { checkFormat, damaged } from './gpxFormat';
 import { readPoint } from './gpxPoint';
 import { GrowingLine, type Thinning } from './growingLine';
-import type { Track } from './track';
+import type { ReadTrack } from './track';
 
 const BEGINNING_LENGTH = 16_384;
 const MAX_DEPTH = 100;
@@ -29,7 +29,7 @@ export class GpxReader {
   private readonly path: string[] = [];
   private beginning = '';
   private attributeCount = 0;
-  private height = '';
+  private point = { ele: '', time: '' };
   private hasWaypoints = false;
   private creditsOsm = false;
 
@@ -60,13 +60,14 @@ export class GpxReader {
     return this;
   }
 
-  finish(): Track {
+  finish(): ReadTrack {
     if (this.path.length > 0) this.refuse('it is cut short before </gpx>');
     this.parser.close();
 
     // A file with both holds one way twice, and the track is the finer of the two.
-    const { segments } = this.recorded.segments.length > 0 ? this.recorded : this.planned;
-    if (segments.length > 0) return { segments, creditsOsm: this.creditsOsm };
+    const recorded = this.recorded.finish();
+    const line = recorded.segments.length > 0 ? recorded : this.planned.finish();
+    if (line.segments.length > 0) return { ...line, creditsOsm: this.creditsOsm };
 
     const holds = this.hasWaypoints ? 'waypoints, but no' : 'no';
 
@@ -84,7 +85,7 @@ export class GpxReader {
     if (depth === 1 && name !== 'gpx') this.refuse(`it goes on with <${name}>`);
     if (depth > MAX_DEPTH) this.refuse(`its tags are nested more than ${MAX_DEPTH} deep`);
 
-    if (name === 'trkpt' || name === 'rtept') this.height = '';
+    if (name === 'trkpt' || name === 'rtept') this.point = { ele: '', time: '' };
     if (this.isAt('wpt')) this.hasWaypoints = true;
     if (this.isAt('metadata', 'copyright')) {
       this.creditsOsm = /openstreetmap/i.test(tag.attributes.author ?? '');
@@ -94,13 +95,14 @@ export class GpxReader {
   private readText(text: string): void {
     const isHeight = this.isAt('trk', 'trkseg', 'trkpt', 'ele') || this.isAt('rte', 'rtept', 'ele');
 
-    if (isHeight) this.height ||= text.trim();
+    if (isHeight) this.point.ele ||= text.trim();
+    if (this.isAt('trk', 'trkseg', 'trkpt', 'time')) this.point.time ||= text.trim();
   }
 
   private leave({ attributes }: SaxesTagPlain): void {
-    if (this.isAt('trk', 'trkseg', 'trkpt')) this.recorded.add(readPoint(attributes, this.height));
+    if (this.isAt('trk', 'trkseg', 'trkpt')) this.recorded.add(readPoint(attributes, this.point));
     if (this.isAt('trk', 'trkseg')) this.recorded.endSegment();
-    if (this.isAt('rte', 'rtept')) this.planned.add(readPoint(attributes, this.height));
+    if (this.isAt('rte', 'rtept')) this.planned.add(readPoint(attributes, this.point));
     if (this.isAt('rte')) this.planned.endSegment();
 
     this.path.pop();

@@ -1,14 +1,16 @@
-import type { Segment, TrackPoint } from './track';
+import {
+  falseHeightsOf,
+  type Fix,
+  repeatsStart,
+  withoutCopies,
+  withoutStrayFixes,
+} from './glitches';
+import type { LeftOut, Segment, TrackPoint } from './track';
 
 /** Gives the same pieces with fewer points. */
-export type Thinning = (segments: Segment[]) => Segment[];
+export type Thinning = <Point extends TrackPoint>(segments: Point[][]) => Point[][];
 
 const POINTS_BETWEEN_THINNINGS = 5000;
-
-/** A receiver that has not found itself yet writes 0, 0. */
-function hasFix({ lat, lng }: TrackPoint): boolean {
-  return lat !== 0 || lng !== 0;
-}
 
 function leadsSomewhere(segment: Segment): boolean {
   const [start] = segment;
@@ -16,35 +18,53 @@ function leadsSomewhere(segment: Segment): boolean {
   return segment.some(({ lat, lng }) => lat !== start?.lat || lng !== start.lng);
 }
 
-/** Planners that know no heights write zero for all of them. */
-function withoutBlankHeights(segment: Segment): Segment {
-  if (segment.some((point) => point.heightM)) return segment;
-
-  return segment.map((point) => ({ ...point, heightM: null }));
-}
-
 /** A line that is being read, point by point. */
 export class GrowingLine {
-  /** The pieces that have ended. */
-  segments: Segment[] = [];
-
-  private open: Segment = [];
+  private ended: Fix[][] = [];
+  private open: Fix[] = [];
   private pointsRead = 0;
+  private withoutPosition = 0;
 
   constructor(private readonly thin?: Thinning) {}
 
-  add(point: TrackPoint): void {
-    if (hasFix(point)) this.open.push(point);
+  /** Null is a point that has no position. */
+  add(fix: Fix | null): void {
+    if (fix && repeatsStart(this.open, fix)) this.endSegment();
+
+    if (fix) this.open.push(fix);
+    else this.withoutPosition++;
 
     if (this.thin && ++this.pointsRead % POINTS_BETWEEN_THINNINGS === 0) {
-      this.segments = this.thin([...this.segments, this.open]);
-      this.open = this.segments.pop() ?? [];
+      this.ended = this.thin([...this.ended, this.open]);
+      this.open = this.ended.pop() ?? [];
     }
   }
 
   endSegment(): void {
-    if (leadsSomewhere(this.open)) this.segments.push(withoutBlankHeights(this.open));
+    if (leadsSomewhere(this.open)) this.ended.push(this.open);
 
     this.open = [];
+  }
+
+  /** The pieces that have ended, without the receiver's glitches and without their times. */
+  finish(): { segments: Segment[]; leftOut: LeftOut } {
+    const distinct = withoutCopies(this.ended);
+    const pieces = distinct.map(withoutStrayFixes).filter(leadsSomewhere);
+    const falseHeights = new Set(pieces.flatMap((piece) => [...falseHeightsOf(piece)]));
+
+    const pointOf = (fix: Fix): TrackPoint => ({
+      lat: fix.lat,
+      lng: fix.lng,
+      heightM: falseHeights.has(fix) ? null : fix.heightM,
+    });
+
+    return {
+      segments: pieces.map((piece) => piece.map(pointOf)),
+      leftOut: {
+        points: this.withoutPosition + distinct.flat().length - pieces.flat().length,
+        heights: falseHeights.size,
+        copies: this.ended.length - distinct.length,
+      },
+    };
   }
 }

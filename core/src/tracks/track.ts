@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Spot } from '../search';
 
 export interface TrackPoint extends Spot {
@@ -8,11 +10,19 @@ export interface TrackPoint extends Spot {
 /** An unbroken piece of a line. Nothing is ever drawn or measured from one piece to the next. */
 export type Segment = TrackPoint[];
 
+/** How many stray or empty points, false heights and doubled pieces a file held. */
+export const leftOutSchema = z.object({ points: z.int(), heights: z.int(), copies: z.int() });
+export type LeftOut = z.infer<typeof leftOutSchema>;
+
 /** A route's line, and nothing of who recorded it or when. */
 export interface Track {
   segments: Segment[];
   /** Whether the line is OpenStreetMap's, whose credit must go wherever it goes. */
   creditsOsm: boolean;
+}
+
+export interface ReadTrack extends Track {
+  leftOut: LeftOut;
 }
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';

@@ -12,7 +12,7 @@ import { routes } from '../tables/routes';
 import { readInput } from './readInput';
 import { withCatalogue } from './storage';
 import { isFolder, readGpxFile, readSurveyFolder } from './tracksFolder';
-import { describeImport, describeRoute } from './tracksReport';
+import { describeImport, describeLeftOut, describeRoute } from './tracksReport';
 
 const OSM_MAX_MEGABYTES = 200;
 
@@ -34,7 +34,7 @@ function importGpx(ctx: Context, files: string[], routeId: string, allowFar?: bo
     attachTrack(ctx, { routeId, source: 'gpx', track }, { allowFar }),
   );
 
-  return describeRoute({ routeId, ...attachment });
+  return describeRoute({ routeId, ...attachment }) + describeLeftOut(track.leftOut);
 }
 
 function importFolders(ctx: Context, folders: string[], verbose?: boolean): string {

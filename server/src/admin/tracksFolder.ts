@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join, parse } from 'node:path';
 
-import { GPX_MAX_MEGABYTES, GpxReader, type Segment, type Track } from '@cengia/core/tracks';
+import { GPX_MAX_MEGABYTES, GpxReader, type ReadTrack, type Segment } from '@cengia/core/tracks';
 
 import { thin } from '../features/tracks/thin';
 import { readInput } from './readInput';
@@ -10,7 +10,7 @@ export function isFolder(path: string): boolean {
   return statSync(path, { throwIfNoEntry: false })?.isDirectory() ?? false;
 }
 
-export function readGpxFile(path: string): Track {
+export function readGpxFile(path: string): ReadTrack {
   return readInput(path, GPX_MAX_MEGABYTES, (text) => new GpxReader(thin).write(text).finish());
 }
 

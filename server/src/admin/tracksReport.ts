@@ -1,4 +1,4 @@
-import { lengthOf, type Segment } from '@cengia/core/tracks';
+import { type LeftOut, lengthOf, type Segment } from '@cengia/core/tracks';
 
 import type { RouteImport } from '../features/tracks/osm/offerLine';
 import { forTerminal } from './terminal';
@@ -25,6 +25,18 @@ export function describeRoute(route: RouteImport): string {
   const detail = 'reason' in route ? route.reason : describeLine(route.segments);
 
   return `${route.outcome.padEnd(9)} ${route.routeId}: ${detail}${describeMissing(route.missing)}`;
+}
+
+const LEFT_OUT: [keyof LeftOut, string][] = [
+  ['points', 'Stray or empty points'],
+  ['heights', 'False heights'],
+  ['copies', 'Pieces written twice'],
+];
+
+export function describeLeftOut(leftOut: LeftOut): string {
+  return LEFT_OUT.filter(([kind]) => leftOut[kind] > 0)
+    .map(([kind, heading]) => `\n${heading}, left out: ${leftOut[kind]}`)
+    .join('');
 }
 
 /** A line for each route that matched, then the totals. `verbose` names what did not match. */

@@ -26,6 +26,15 @@ it('asks about a time that could mean two things, and then sends that fact alone
   );
 });
 
+it('reads a grade of another scale back as its K', async () => {
+  await launchApp(`${FORM}?topic=figures`, { member: ADA });
+
+  fireEvent.changeText(await screen.findByLabelText('Or as the sign gives it'), '4+');
+
+  expect(await screen.findByText('Read as K5')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'K5' })).toBeChecked();
+});
+
 it('says why it takes no parking from a denied or approximate location', async () => {
   const rough = { lat: 46.5, lng: 11.8, accuracyM: 3000, altitudeM: null, takenAt: ADA.createdAt };
   const locator = fakeLocator({

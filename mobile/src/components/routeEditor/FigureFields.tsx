@@ -1,39 +1,18 @@
-import { GRADES, readMetres, readMinutes, ROUTE_FEATURES } from '@cengia/core/routes';
+import { readMetres, readMinutes, ROUTE_FEATURES } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
-import { FieldError } from '@/src/components/ui/FieldError';
-import { RadioChips } from '@/src/components/ui/RadioChips';
 import { Section } from '@/src/components/ui/Section';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { readAs } from '@/src/lib/routeForm/readAs';
 import type { RouteFormValues } from '@/src/lib/routeForm/values';
 
 import { FactField, FieldPairs, TypedField } from './FactField';
+import { GradeField } from './GradeField';
 
 const IN_METRES = ['gainM', 'altMinM', 'altMaxM', 'lengthM'] as const;
-
-function GradeField(): ReactNode {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController<RouteFormValues, 'difficulty'>({
-    name: 'difficulty',
-  });
-
-  return (
-    <Section title={t('facts.difficulty')}>
-      <RadioChips
-        label={t('facts.difficulty')}
-        options={GRADES}
-        labelOf={(grade) => `K${grade}`}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      <FieldError message={fieldState.error?.message} />
-    </Section>
-  );
-}
 
 function FeaturesField(): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,15 @@
 import type { Route } from '@cengia/core/routes';
-import { GPX_MAX_BYTES, GPX_MAX_MEGABYTES, trackApi } from '@cengia/core/tracks';
+import {
+  GPX_MAX_BYTES,
+  GPX_MAX_MEGABYTES,
+  type LeftOut,
+  leftOutSchema,
+  trackApi,
+} from '@cengia/core/tracks';
 import { getDocumentAsync } from 'expo-document-picker';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,6 +31,12 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
   const format = useFormat();
   const online = useOnline();
   const { attempt, error } = useCatalogueChange();
+  const [leftOut, setLeftOut] = useState<Partial<LeftOut>>({});
+
+  const omissions = leftOutSchema
+    .keyof()
+    .options.filter((kind) => leftOut[kind])
+    .map((kind) => t(`tracks.leftOut.${kind}`, { count: leftOut[kind] }));
 
   function explain(failure: unknown): never {
     if (!(failure instanceof TrackTooFar)) throw failure;
@@ -47,7 +59,7 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
     }
 
     await attempt({
-      request: (call) => uploadTrack(call, route, file.uri).catch(explain),
+      request: (call) => uploadTrack(call, route, file.uri).then(setLeftOut, explain),
       done: t('routeEditor.track.attached'),
     });
   }
@@ -89,6 +101,11 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
           />
         )}
       </View>
+      {route.gpxUrl !== null && omissions.length > 0 && (
+        <Text role="status" variant="small">
+          {omissions.join(' ')}
+        </Text>
+      )}
       <Text variant="caption" tone="faint">
         {t('routeEditor.track.hint')}
       </Text>

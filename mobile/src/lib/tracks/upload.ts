@@ -1,5 +1,11 @@
 import type { Route } from '@cengia/core/routes';
-import { closestApproach, GPX_MIME_TYPE, GpxReader, trackApi } from '@cengia/core/tracks';
+import {
+  closestApproach,
+  GPX_MIME_TYPE,
+  GpxReader,
+  type LeftOut,
+  trackApi,
+} from '@cengia/core/tracks';
 
 import type { CallApi } from '@/src/lib/api/client';
 import { ApiError } from '@/src/lib/api/errors';
@@ -14,12 +20,12 @@ export class TrackTooFar extends Error {
 }
 
 /** Makes a picked file the route's track. */
-export async function uploadTrack(call: CallApi, route: Route, fileUri: string): Promise<void> {
+export async function uploadTrack(call: CallApi, route: Route, fileUri: string): Promise<LeftOut> {
   const body = await (await fetch(fileUri)).text();
   const options = { headers: { 'Content-Type': GPX_MIME_TYPE }, timeout: UPLOAD_TIMEOUT_MS };
 
   try {
-    await call(trackApi.attach, { params: { id: route.id }, body }, options);
+    return (await call(trackApi.attach, { params: { id: route.id }, body }, options)).leftOut;
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'track_too_far')) throw error;
 

@@ -1,3 +1,4 @@
+import type { Reply } from '@cengia/core/api';
 import type { Route } from '@cengia/core/routes';
 import { GPX_MIME_TYPE, gpxFileName, trackApi, TrackFault, writeGpx } from '@cengia/core/tracks';
 
@@ -33,14 +34,16 @@ export const tracksFeature: Feature = {
       try {
         const track = await receiveGpx(request);
 
-        return commit(
-          () => {
-            attachTrack(ctx, { routeId: params.id, source: 'gpx', track });
+        const reply = (): Reply<typeof trackApi.attach> => ({
+          ...present(params.id),
+          leftOut: track.leftOut,
+        });
 
-            return present(params.id);
-          },
-          () => present(params.id),
-        );
+        return commit(() => {
+          attachTrack(ctx, { routeId: params.id, source: 'gpx', track });
+
+          return reply();
+        }, reply);
       } catch (error) {
         throw error instanceof TrackFault ? new Refusal(422, error.code, error.message) : error;
       }

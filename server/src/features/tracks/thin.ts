@@ -1,4 +1,4 @@
-import { type Segment, type Station, stationsOf, TrackFault } from '@cengia/core/tracks';
+import { type Station, stationsOf, TrackFault, type TrackPoint } from '@cengia/core/tracks';
 import simplify from 'simplify-js';
 
 /** Enough for a long day to the metre, and few enough for a phone to read at once. */
@@ -13,7 +13,7 @@ const STRETCH_LENGTH = 128;
 
 type View = (station: Station) => { x: number; y: number };
 
-function pointsThatShape(stretch: Segment, toleranceM: number): Segment {
+function pointsThatShape<Point extends TrackPoint>(stretch: Point[], toleranceM: number): Point[] {
   const stations = stationsOf([stretch]).flat();
   const eastScale = METRES_PER_DEGREE * Math.cos(((stretch[0]?.lat ?? 0) * Math.PI) / 180);
 
@@ -31,8 +31,8 @@ function pointsThatShape(stretch: Segment, toleranceM: number): Segment {
   return stretch.filter((_point, index) => fromAbove[index] || fromTheSide[index]);
 }
 
-function thinSegment(segment: Segment, toleranceM: number): Segment {
-  const kept: Segment = [];
+function thinSegment<Point extends TrackPoint>(segment: Point[], toleranceM: number): Point[] {
+  const kept: Point[] = [];
 
   for (let start = 0; start < segment.length; start += STRETCH_LENGTH) {
     kept.push(...pointsThatShape(segment.slice(start, start + STRETCH_LENGTH), toleranceM));
@@ -42,7 +42,7 @@ function thinSegment(segment: Segment, toleranceM: number): Segment {
 }
 
 /** Drops the points that matter least until the line is within the limit. It moves none. */
-export function thin(segments: Segment[]): Segment[] {
+export function thin<Point extends TrackPoint>(segments: Point[][]): Point[][] {
   if (segments.length > MAX_SEGMENTS) {
     throw new TrackFault(
       'track_in_pieces',

@@ -60,9 +60,15 @@ describe("a moderator's track", () => {
   });
 
   it('is refused if it begins at a home a hundred kilometres away', async () => {
-    const fromHome = aGpxTrack(pointsAt([47.5, 46.545, 46.54]));
+    const fromHome = aGpxTrack(pointsAt([47.5, 47.2, 46.9, 46.545, 46.54]));
 
     await expect(attachGpx(mara, id, fromHome)).rejects.toMatchObject({ code: 'track_strays' });
+  });
+
+  it('loses a stale first fix, and the moderator is told', async () => {
+    const file = aGpxTrack(pointsAt([47.5, 46.545, 46.544, 46.543, 46.542]));
+
+    expect(await attachGpx(mara, id, file)).toMatchObject({ leftOut: { points: 1 } });
   });
 
   it('is thinned when it is long, and keeps its ends and its summit', async () => {
@@ -81,8 +87,8 @@ describe("a moderator's track", () => {
   });
 
   it('stays when the next file is refused', async () => {
-    const before = await attachGpx(mara, id, FILE);
-    const crumbs = Array<string>(501).fill(pointsAt([46.545, 46.54]));
+    const { leftOut, ...before } = await attachGpx(mara, id, FILE);
+    const crumbs = Array.from({ length: 501 }, (_, at) => pointsAt([46.545, 46.54 - at / 1e5]));
 
     const refusals = [
       ['<html><body>Log in</body></html>', { status: 422, code: 'gpx_web_page' }],

@@ -6,7 +6,7 @@ import {
   GPX_MAX_MEGABYTES,
   GPX_MIME_TYPE,
   GpxReader,
-  type Track,
+  type ReadTrack,
 } from '@cengia/core/tracks';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -30,7 +30,7 @@ export function acceptGpxBodies(app: FastifyInstance): void {
 }
 
 /** Reads an upload as it arrives, so that the server never holds the file or all of its points. */
-export async function receiveGpx({ body, headers }: FastifyRequest): Promise<Track> {
+export async function receiveGpx({ body, headers }: FastifyRequest): Promise<ReadTrack> {
   if (!(body instanceof Readable)) {
     throw new Refusal(415, 'wrong_type', `Send the file as ${GPX_MIME_TYPE}`);
   }

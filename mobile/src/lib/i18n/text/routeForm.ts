@@ -17,6 +17,7 @@ export const routeForm = defineText({
     },
     changed: 'Changed',
     readAs: 'Read as {{value}}',
+    otherGrade: 'Or as the sign gives it',
     directions: 'Directions',
     closure: {
       none: 'None known',
@@ -52,6 +53,7 @@ export const routeForm = defineText({
       day: 'Give the day, then the month, like 15/5',
       country: 'Use the two-letter code, like IT',
       grade: 'Choose a grade',
+      otherGrade: 'This grade is unknown, or could mean two things. Choose one above',
     },
   },
   it: {
@@ -69,6 +71,7 @@ export const routeForm = defineText({
     },
     changed: 'Con modifiche',
     readAs: 'Letto come {{value}}',
+    otherGrade: 'Oppure come sul cartello',
     directions: 'Indicazioni',
     closure: {
       none: 'Non risulta',
@@ -103,6 +106,7 @@ export const routeForm = defineText({
       day: 'Scrivi il giorno e poi il mese, come 15/5',
       country: 'Usa la sigla di due lettere, come IT',
       grade: 'Scegli un grado',
+      otherGrade: 'Grado sconosciuto o ambiguo. Scegline uno qui sopra',
     },
   },
   de: {
@@ -120,6 +124,7 @@ export const routeForm = defineText({
     },
     changed: 'Geändert',
     readAs: 'Gelesen als {{value}}',
+    otherGrade: 'Oder wie auf dem Schild',
     directions: 'Wegbeschreibung',
     closure: {
       none: 'Keine bekannt',
@@ -156,6 +161,7 @@ export const routeForm = defineText({
       day: 'Erst der Tag, dann der Monat, etwa 15.5.',
       country: 'Nimm das Kürzel aus zwei Buchstaben, etwa AT',
       grade: 'Wähle einen Grad',
+      otherGrade: 'Dieser Grad ist unbekannt oder mehrdeutig. Wähle oben einen',
     },
   },
 });

@@ -4,6 +4,14 @@ import { defineText } from './define';
 
 export const tracks = defineText({
   en: {
+    leftOut: {
+      points_one: 'One stray or empty point was left out.',
+      points_other: '{{count}} stray or empty points were left out.',
+      heights_one: 'One false height was left out.',
+      heights_other: '{{count}} false heights were left out.',
+      copies_one: 'One piece was written twice, and is kept once.',
+      copies_other: '{{count}} pieces were written twice, and are kept once.',
+    },
     title: 'Track',
     export: 'Export GPX',
     map: 'Map of the track',
@@ -28,6 +36,14 @@ export const tracks = defineText({
     } satisfies Record<TrackFault['code'], string>,
   },
   it: {
+    leftOut: {
+      points_one: 'Un punto anomalo o vuoto è stato escluso.',
+      points_other: '{{count}} punti anomali o vuoti sono stati esclusi.',
+      heights_one: 'Una quota errata è stata esclusa.',
+      heights_other: '{{count}} quote errate sono state escluse.',
+      copies_one: 'Un tratto era scritto due volte: ne resta uno.',
+      copies_other: '{{count}} tratti erano scritti due volte: ne resta una copia.',
+    },
     title: 'Traccia',
     export: 'Esporta GPX',
     map: 'Mappa della traccia',
@@ -54,6 +70,14 @@ export const tracks = defineText({
     },
   },
   de: {
+    leftOut: {
+      points_one: 'Ein verirrter oder leerer Punkt wurde weggelassen.',
+      points_other: '{{count}} verirrte oder leere Punkte wurden weggelassen.',
+      heights_one: 'Eine falsche Höhe wurde weggelassen.',
+      heights_other: '{{count}} falsche Höhen wurden weggelassen.',
+      copies_one: 'Ein Abschnitt stand doppelt in der Datei und zählt einmal.',
+      copies_other: '{{count}} Abschnitte standen doppelt in der Datei und zählen einmal.',
+    },
     title: 'Track',
     export: 'GPX exportieren',
     map: 'Karte des Tracks',

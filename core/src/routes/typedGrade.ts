@@ -1,0 +1,32 @@
+import { type Grade, GRADES } from './schema';
+import { tidy } from './typing';
+
+/** Austrian letters, and Italian and French grades, by their K. D is K4 on all three scales. */
+const OTHER_SCALES: Record<Grade, string[]> = {
+  1: ['a', 'facile'],
+  2: ['b', 'pd', 'poco difficile'],
+  3: ['c', 'ad', 'media', 'moderatamente difficile'],
+  4: ['d', 'difficile'],
+  5: ['d/e', 'md', 'td', 'molto difficile'],
+  // A lone F is the easiest grade in Italy, and the hardest in Austria.
+  6: ['e', 'e/f', 'ed', 'estremamente difficile'],
+};
+
+const HARDEST = 6;
+
+function valueOf(grade: string): number {
+  const [, number] = /^(?:ks? ?)?([1-6](?:[.,]5)?)$/.exec(grade) ?? [];
+
+  return Number(number?.replace(',', '.') ?? GRADES.find((k) => OTHER_SCALES[k].includes(grade)));
+}
+
+/** K from `4+`, `K3-4`, `C/D` or `MD`. It leans hard: a range takes its top, and a plus goes up. */
+export function readGrade(text: string): Grade | undefined {
+  const typed = tidy(text).replace(/^eea[ -]+/, '');
+  const range = typed.replace(/ ?[+-]$/, '').replace(/ ?[-–/] ?/, '/');
+
+  const value = valueOf(range) || Math.max(...range.split('/').map(valueOf));
+  const grade = Math.min(HARDEST, Math.ceil(typed.endsWith('+') ? value + 0.5 : value));
+
+  return GRADES.find((k) => k === grade);
+}

@@ -1,0 +1,50 @@
+/** People put these around any name, whether or not the catalogue does. */
+const GENERIC_WORDS = new Set(
+  [
+    'via ferrata ferata vf klettersteig ks steig weg sentiero attrezzato monte mount mt',
+    'di del dell della delle dello dei degli al all alla alle allo ai sul sulla il lo la le',
+    'de du des der die das dem den am an auf im in zum zur the of',
+  ].flatMap((words) => words.split(' ')),
+);
+
+/** German joins such a word to the name before it. */
+const GENERIC_ENDING = /^(.{4,}?)(?:klettersteig|ferrata)$/;
+
+/** Each is written for the others. A mere beginning, such as "Gr." for "Großer", needs no entry. */
+const SAME_WORDS = [
+  ['st', 'sankt', 'saint', 'san', 'sant'],
+  ['sta', 'santa'],
+];
+
+const SHORTEST_HALF = 3;
+
+/** The words that tell one route from another, or all of them if none does. */
+export function tellingWords(typed: string[]): string[] {
+  const telling = typed
+    .filter((word) => !GENERIC_WORDS.has(word))
+    .map((word) => word.replace(GENERIC_ENDING, '$1'));
+
+  return telling.length > 0 ? telling : typed;
+}
+
+export function otherForms(word: string): string[] {
+  return SAME_WORDS.find((forms) => forms.includes(word)) ?? [];
+}
+
+/** Each way to cut a word in two, the longest head first. */
+export function halvesOf(word: string): [string, string][] {
+  const halves: [string, string][] = [];
+
+  for (let cut = word.length - SHORTEST_HALF; cut >= SHORTEST_HALF; cut--) {
+    halves.push([word.slice(0, cut), word.slice(cut)]);
+  }
+
+  return halves;
+}
+
+/** Two words as one, also where they share a letter at the seam: "Sass Songher" is Sassongher. */
+export function joinsOf(first: string, second: string): string[] {
+  return first.endsWith(second.charAt(0))
+    ? [first + second, first + second.slice(1)]
+    : [first + second];
+}

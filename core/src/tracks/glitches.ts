@@ -1,0 +1,120 @@
+// What receivers get wrong. Each rule leaves something out, and none moves or adds a point.
+import { metresBetween } from '../search';
+import { lengthOf } from './measure';
+import type { TrackPoint } from './track';
+
+/** A point as it was recorded. Its time, NaN where it has none, is never kept. */
+export interface Fix extends TrackPoint {
+  timeMs: number;
+}
+
+/** A glitch lasts a few points. A longer run is a piece of the way. */
+const LONGEST_GLITCH = 10;
+
+/** A leap is far longer than the line's usual step, since a planned line's steps are all long. */
+const USUAL_STEPS_IN_A_LEAP = 10;
+
+/** Nobody goes this far between two fixes; and beyond the shorter one, nobody goes this fast. */
+const LEAP_M = 1000;
+const SUDDEN_LEAP_M = 100;
+const SUDDEN_M_PER_MS = 0.01;
+
+const HEIGHT_LEAP_M = 200;
+
+/** Where a line never comes down to this height, its zeros cannot be the sea. */
+const CLEAR_OF_THE_SEA_M = 50;
+
+interface Measure {
+  between: (from: Fix, to: Fix) => number;
+  leastLeap: (from: Fix, to: Fix) => number;
+}
+
+const OVER_THE_GROUND: Measure = {
+  between: metresBetween,
+  leastLeap(from, to) {
+    const speed = metresBetween(from, to) / Math.abs(to.timeMs - from.timeMs);
+
+    return speed > SUDDEN_M_PER_MS ? SUDDEN_LEAP_M : LEAP_M;
+  },
+};
+
+const IN_HEIGHT: Measure = {
+  between: (from, to) => Math.abs(Number(from.heightM) - Number(to.heightM)),
+  leastLeap: (from, to) => HEIGHT_LEAP_M + metresBetween(from, to),
+};
+
+function splitAtLeaps(fixes: Fix[], { between, leastLeap }: Measure): Fix[][] {
+  const steps = fixes.slice(1).map((fix, index) => between(fixes[index] ?? fix, fix));
+  const usualStep = [...steps].sort((a, b) => a - b)[Math.floor(steps.length / 2)] ?? 0;
+  const runs: Fix[][] = [[]];
+
+  fixes.forEach((fix, index) => {
+    const step = steps[index - 1] ?? 0;
+    const isUnusual = step > USUAL_STEPS_IN_A_LEAP * usualStep;
+
+    if (isUnusual && step > leastLeap(fixes[index - 1] ?? fix, fix)) runs.push([]);
+    runs.at(-1)?.push(fix);
+  });
+
+  return runs;
+}
+
+/** The few points that a line leaps from at its start, to at its end, or out to and back. */
+function straysOf(fixes: Fix[], measure: Measure): Set<Fix> {
+  const { between } = measure;
+  const runs = splitAtLeaps(fixes, measure);
+
+  const strays = runs.filter((run, index) => {
+    const [first, last] = [run[0], run.at(-1)];
+    if (!first || !last || run.length > Math.min(LONGEST_GLITCH, fixes.length / 4)) return false;
+
+    const before = runs[index - 1]?.at(-1);
+    const after = runs[index + 1]?.[0];
+    const leap = Math.max(between(before ?? first, first), between(last, after ?? last));
+    const wayRound = before && after ? between(before, after) : 0;
+
+    return Math.max(between(first, last), wayRound) < leap / 2;
+  });
+
+  return new Set(strays.flat());
+}
+
+export function withoutStrayFixes(fixes: Fix[]): Fix[] {
+  const strays = straysOf(fixes, OVER_THE_GROUND);
+
+  return fixes.filter((fix) => !strays.has(fix));
+}
+
+/** Spikes, and the zeros that devices and planners write for "no height". */
+export function falseHeightsOf(fixes: Fix[]): Set<Fix> {
+  const measured = fixes.filter(({ heightM }) => heightM);
+  const nearsTheSea = measured.some(({ heightM }) => Number(heightM) < CLEAR_OF_THE_SEA_M);
+  const zeros = nearsTheSea ? [] : fixes.filter(({ heightM }) => heightM === 0);
+
+  return new Set([...zeros, ...straysOf(measured, IN_HEIGHT)]);
+}
+
+function keyOf(fix: Fix | undefined): string {
+  return [fix?.lat, fix?.lng, fix?.timeMs].join();
+}
+
+/** Whether a recording begins all over again at this point. */
+export function repeatsStart(fixes: Fix[], fix: Fix): boolean {
+  const goesBackInTime = fix.timeMs < Number(fixes.at(-1)?.timeMs);
+
+  return goesBackInTime && keyOf(fix) === keyOf(fixes[0]);
+}
+
+/** A copy has the same ends, at the same times. A way back has them the other way round. */
+export function withoutCopies(pieces: Fix[][]): Fix[][] {
+  const lengths = new Map<string, number>();
+
+  return pieces.filter((piece) => {
+    const ends = `${keyOf(piece[0])} ${keyOf(piece.at(-1))}`;
+    const [length, earlier = NaN] = [lengthOf([piece]), lengths.get(ends)];
+    lengths.set(ends, length);
+
+    // Thinning can have left the two with different points.
+    return !(Math.abs(length - earlier) <= length / 10);
+  });
+}
