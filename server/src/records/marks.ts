@@ -15,15 +15,10 @@ const key = {
   id: sql.placeholder('id'),
 };
 
-// One statement for all of a record's holders, since a group's list can have 10,000 marks.
 const saveChange = oncePer((db: Db) =>
   db
     .insert(changes)
-    .select(
-      sql`
-      select value, ${key.type}, ${key.id}, ${sql.placeholder('seq')}, ${sql.placeholder('stamps')}
-      from json_each(${sql.placeholder('userIds')}) where true`,
-    )
+    .values({ ...key, seq: sql.placeholder('seq'), stamps: sql.placeholder('stamps') })
     .onConflictDoUpdate({
       target: [changes.userId, changes.type, changes.id],
       set: {
@@ -55,9 +50,8 @@ export function markChanged(
 ): void {
   const seq = nextSeq(ctx);
   const stamps = Object.fromEntries(events.map((event) => [event, redoing()?.stamp ?? seq]));
-  const userIds = JSON.stringify([members].flat());
 
-  saveChange(ctx.db).run({ userIds, type, id, seq, stamps: JSON.stringify(stamps) });
+  for (const userId of [members].flat()) saveChange(ctx.db).run({ userId, type, id, seq, stamps });
 }
 
 /** Refuses a write that a phone sends again after a restore, if one of these events came later. */
