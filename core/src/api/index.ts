@@ -1,4 +1,3 @@
 export * from './endpoint';
-export * from './known';
 export * from './parseKnown';
 export * from './replies';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Endpoints, listOfKnown, pageOf } from '../api';
+import { type Endpoints, pageOf } from '../api';
 import { idParams, instant, routeId } from '../fields';
 import { newRouteSchema, routeChangesSchema } from './changes';
 import { proposalSchema, questionSchema } from './questions';
@@ -62,7 +62,7 @@ export const routeApi = {
     summary: 'What is doubtful in changes to a route, or in a new one. It saves nothing.',
     access: 'moderator',
     body: proposalSchema,
-    reply: z.object({ questions: listOfKnown(questionSchema) }),
+    reply: z.object({ questions: z.array(questionSchema) }),
   },
   merge: {
     method: 'POST',

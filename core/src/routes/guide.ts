@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { listOfKnown } from '../api';
-
 /** Clockwise from north, 45° apart. */
 export const ASPECTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
@@ -45,7 +43,7 @@ export const siteFactsSchema = z.object({
     })
     .nullable(),
   /** Mapped places that paths join to the route. */
-  landmarks: listOfKnown(landmarkSchema),
+  landmarks: z.array(landmarkSchema),
 });
 
 /** The usual day out. All its times count from `dayFrom`, without breaks or rides. */
@@ -70,7 +68,7 @@ export const dayFactsSchema = z.object({
   /** Only ever reported, since the shortest path can lead over a cliff. */
   wayDown: z
     .object({
-      how: listOfKnown(z.enum(WAYS_DOWN)),
+      how: z.array(z.enum(WAYS_DOWN)),
       via: z.array(z.string()),
       trails: z.array(z.string()),
     })
@@ -80,5 +78,5 @@ export const dayFactsSchema = z.object({
   usesLift: z.boolean().nullable(),
   lift: place,
   earlyExit: z.boolean().nullable(),
-  cautions: listOfKnown(z.enum(CAUTIONS)),
+  cautions: z.array(z.enum(CAUTIONS)),
 });

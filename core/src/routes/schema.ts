@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { listOfKnown } from '../api';
 import { day, instant, routeId } from '../fields';
 import { dayFactsSchema, figure, place, siteFactsSchema } from './guide';
 import { seenHazardSchema } from './hazards';
@@ -49,7 +48,7 @@ export const routeFactsSchema = z.object({
   altMinM: figure,
   altMaxM: figure,
   durationMin: figure,
-  features: listOfKnown(z.enum(ROUTE_FEATURES)),
+  features: z.array(z.enum(ROUTE_FEATURES)),
   /** A moderator's own words on how to get there. */
   access: z.string().nullable(),
   trailhead: place,

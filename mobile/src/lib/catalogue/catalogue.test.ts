@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { parseKnown } from '@cengia/core/api';
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { type Route, routeApi } from '@cengia/core/routes';
 import { backUp } from '@cengia/server/recovery/backUp';
@@ -79,7 +80,7 @@ it('passes over the values that only a later release knows', async () => {
     aspect: 'NNE',
     landmarks: [{ kind: 'spring', name: null, lat: 46, lng: 12, altM: null }],
   };
-  const reply = routeApi.changed.reply.parse({ items: [later], next: null });
+  const reply = parseKnown(routeApi.changed.reply, { items: [later], next: null });
   const catalogue = await launch();
 
   await catalogue.sync((async () => reply) as CallApi);
