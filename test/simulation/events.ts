@@ -107,10 +107,12 @@ export const EVENTS: Record<keyof typeof WEIGHTS, Event> = {
   },
 
   async rollBack(_phone, scene) {
-    const { server, neighbour } = scene;
+    const { server, network, neighbour } = scene;
     const cursor = latestRun(server.ctx).last;
     const queued = await noteLoss(scene);
     await server.rollBack();
+    // Their connections end with the machine, and no epoch would yet turn them away.
+    network.dropStragglers();
 
     // Nothing shows that a write is lost whose result was never pulled, but someone else's cursor.
     if (queued.some(({ state }) => state === 'delivered')) {

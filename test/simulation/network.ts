@@ -73,6 +73,10 @@ export class Network {
     for (const parcel of this.dice.shuffled(this.stragglers.splice(0))) await this.deliver(parcel);
   }
 
+  dropStragglers(): void {
+    this.stragglers.length = 0;
+  }
+
   private async deliver({ request, write, sender }: Parcel): Promise<Answer> {
     const answer = await this.server.answer(request);
     this.witness.answered(sender, write, answer);

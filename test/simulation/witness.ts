@@ -11,6 +11,10 @@ function targetOf(write: PendingWrite): string {
   return kindOf(write).target(write.payload);
 }
 
+function describe(write: PendingWrite): string {
+  return `${write.kind} ${targetOf(write)}${write.stamp === null ? '' : ' again'}`;
+}
+
 /** Watches a history from outside, and keeps what the checks need in order to judge it. */
 export class Witness {
   /** Everything that happened, for the report of a failure. */
@@ -28,9 +32,16 @@ export class Witness {
   readonly givenUp = new Set<string>();
   wasRestored = false;
 
+  private readonly everAccepted = new Set<string>();
+  private readonly discardedIds: string[] = [];
   private accepted = new Set<string>();
   private acceptedAtBackup: string[] = [];
   private readonly latestSeq = new Map<string, number>();
+
+  /** A write that arrived unheard and was discarded outlives a restore only if a phone pulled it. */
+  get isOutcomeOpen(): boolean {
+    return this.wasRestored && this.discardedIds.some((id) => this.everAccepted.has(id));
+  }
 
   note(line: string): void {
     this.story.push(line);
@@ -51,6 +62,7 @@ export class Witness {
   discarded(writes: PendingWrite[]): void {
     for (const write of writes) {
       this.note(`  ${write.kind} is discarded`);
+      this.discardedIds.push(write.id);
       this.owed.delete(write.id);
       if (kindOf(write).effect === 'create') this.givenUp.add(targetOf(write).replace(/\w+:/, ''));
     }
@@ -58,7 +70,7 @@ export class Witness {
 
   answered(sender: string, write: PendingWrite | undefined, { status, data }: Answer): void {
     const code = status === 200 ? '' : errorSchema.parse(data).code;
-    const line = `${sender}: ${write ? `${write.kind} ${targetOf(write)}${write.stamp === null ? '' : ' again'}` : 'pull'} ${status} ${code}`;
+    const line = `${sender}: ${write ? describe(write) : 'pull'} ${status} ${code}`;
     this.note(`  ${line}`);
 
     if (status === 400 || status >= 429) this.faults.push(line);
@@ -66,6 +78,7 @@ export class Witness {
     if (this.accepted.has(write.id)) return;
 
     if (this.owed.delete(write.id)) this.checkOrder(sender, write);
+    if (status === 200) this.everAccepted.add(write.id);
     if (status === 200) this.accepted.add(write.id);
 
     // It only gives back what an earlier write did.

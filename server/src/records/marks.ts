@@ -15,6 +15,12 @@ const key = {
   id: sql.placeholder('id'),
 };
 
+/** A change that is made again after a restore lowers no stamp. */
+const latestStamps = sql`json_patch(coalesce(stamps, '{}'), (
+  select json_group_object(key, value) from json_each(excluded.stamps)
+  where value >= coalesce(stamps ->> key, 0)
+))`;
+
 const saveChange = oncePer((db: Db) =>
   db
     .insert(changes)
@@ -23,7 +29,7 @@ const saveChange = oncePer((db: Db) =>
       target: [changes.userId, changes.type, changes.id],
       set: {
         seq: sql`excluded.seq`,
-        stamps: sql`json_patch(coalesce(stamps, '{}'), excluded.stamps)`,
+        stamps: latestStamps,
       },
     })
     .prepare(),

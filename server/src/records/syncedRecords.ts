@@ -116,6 +116,15 @@ export class SyncedRecords<
     return after;
   }
 
+  /** For a row that is added again: gives it if it is there, and outdates any lost removal of it. */
+  keep(ctx: Context, key: Pick<Row<Table>, Key>): Row<Table> | undefined {
+    const row = this.find(ctx, key);
+    if (row && !redoing())
+      markChanged(ctx, this.holdersOf(ctx, row), this.type, this.idOf(row), ['kept']);
+
+    return row;
+  }
+
   /** Sets the given columns, or throws a 404. */
   update(ctx: Context, key: Pick<Row<Table>, Key>, changes: Partial<Row<Table>>): Row<Table> {
     const before = found(this.find(ctx, key));
@@ -138,7 +147,7 @@ export class SyncedRecords<
     const before = this.find(ctx, key);
     if (!before) return this.markLostRemoval(ctx, key);
 
-    yieldTo(ctx, this.type, this.idOf(before), this.renewal);
+    yieldTo(ctx, this.type, this.idOf(before), [...this.renewal, 'kept']);
 
     // Asked first, since the rows that say who holds it may go with it.
     const holders = this.holdersOf(ctx, before);
@@ -226,10 +235,7 @@ export class SyncedRecords<
   /** A restore has lost both a row and its removal. Another phone may yet send the row. */
   private markLostRemoval(ctx: Context, key: object): void {
     const userId = redoing()?.yieldsTo;
-    if (!userId) return;
-
-    yieldTo(ctx, this.type, this.idOf(key), ['removed']);
-    markChanged(ctx, userId, this.type, this.idOf(key), ['removed']);
+    if (userId) markChanged(ctx, userId, this.type, this.idOf(key), ['removed']);
   }
 
   private holdersOf(ctx: Context, row: Row<Table>): string[] {

@@ -9,7 +9,7 @@ import { restore } from '@cengia/server/recovery/restore';
 import { aCheckIn, BENINI, TRIDENTINA } from '@test/support/factories';
 import { joinGroup, startGroup } from '@test/support/groups';
 import { listsOf, makeList, routesOn } from '@test/support/lists';
-import { aTip } from '@test/support/posts';
+import { aReview, aTip } from '@test/support/posts';
 import { recordsOf } from '@test/support/records';
 import { serverForTest } from '@test/support/serverForTest';
 import { SessionOnPhone } from '@test/support/sessionOnPhone';
@@ -162,4 +162,22 @@ it('has phones pull afresh for no restart, and for only one made-up cursor', asy
 
   expect(await epochFrom(items.at(-1)?.seq)).toBe(0);
   expect(await epochFrom(9e15)).toBe(await epochFrom(9e15));
+});
+
+it('lets a lost removal undo neither a later removal nor a later block', async () => {
+  const blocked = { blockedId: server.member('Ben').id, displayName: 'Ben' };
+  const block: Write = { kind: 'blockMember', payload: blocked };
+  const post = (): Write => ({ kind: 'postReview', payload: aReview() });
+  const unpost: Write = { kind: 'removeReview', payload: { routeId: TRIDENTINA.id } };
+  const [early, late] = [await aPhone(), await aPhone()];
+  await send(early, block, post());
+
+  const goBack = await WAYS['a copy of the data folder is put back']();
+  await send(late, { kind: 'unblockMember', payload: blocked }, unpost, post());
+  await goBack();
+  await send(early, block, unpost);
+  await send(late);
+
+  expect(await recordsOf(ada(), 'block')).toHaveLength(1);
+  expect(await recordsOf(ada(), 'review')).toEqual([]);
 });

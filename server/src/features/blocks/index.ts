@@ -30,7 +30,7 @@ function blockMember(ctx: Context, userId: string, blockedId: string): Block {
 
   const block = { userId, blockedId, createdAt: ctx.now().toISOString() };
 
-  return present(ctx, blockRecords.find(ctx, block) ?? blockRecords.insert(ctx, block));
+  return present(ctx, blockRecords.keep(ctx, block) ?? blockRecords.insert(ctx, block));
 }
 
 export const blocksFeature: Feature = {

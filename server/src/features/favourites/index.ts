@@ -20,7 +20,7 @@ export const favouritesFeature: Feature = {
       const routeId = requireRoute(ctx, body.routeId).id;
       const favourite = { userId: caller.id, routeId, createdAt: ctx.now().toISOString() };
 
-      return favouriteRecords.find(ctx, favourite) ?? favouriteRecords.insert(ctx, favourite);
+      return favouriteRecords.keep(ctx, favourite) ?? favouriteRecords.insert(ctx, favourite);
     });
 
     api.act(favouriteApi.remove, ({ caller, params }) =>

@@ -17,11 +17,12 @@ import { requireRoute } from '../routes/queries';
 import { itemRecords, itemsOf, listRecords, noteRecords, withMemberNotes } from './records';
 
 export function addItem(ctx: Context, list: List, input: NewListItem): ListItem {
-  const siblings = itemsOf(ctx, list.id);
-  const existing = siblings.find(({ routeId }) => routeId === input.routeId);
+  const existing = itemRecords.keep(ctx, { listId: list.id, routeId: input.routeId });
   if (existing) return withMemberNotes(ctx, existing);
 
   requireRoute(ctx, input.routeId);
+
+  const siblings = itemsOf(ctx, list.id);
   if (siblings.length >= ROUTES_PER_LIST) {
     throw new Refusal(409, 'list_full', `A list holds at most ${ROUTES_PER_LIST} routes`);
   }

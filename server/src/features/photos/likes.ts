@@ -8,7 +8,7 @@ export function likePhoto(ctx: Context, userId: string, photoId: string): void {
   const photo = photoRecords.find(ctx, { id: photoId });
 
   if (photo?.status !== 'visible' && photo?.status !== 'pending') throw notFound();
-  if (likeRecords.find(ctx, { userId, photoId })) return;
+  if (likeRecords.keep(ctx, { userId, photoId })) return;
 
   // Its author hears of each admirer once, however often they change their mind.
   if (photo.userId !== userId && !everHad(ctx, userId, 'photoLike', photoId)) {

@@ -36,7 +36,7 @@ export function postReview(ctx: Context, userId: string, input: NewReview): Revi
   const { id, routeId } = input;
   requireRoute(ctx, routeId);
 
-  const existing = reviewRecords.find(ctx, { userId, routeId });
+  const existing = reviewRecords.keep(ctx, { userId, routeId });
   const withSameId = ctx.db.select().from(reviews).where(eq(reviews.id, id)).get();
   const isGone = !withSameId || withSameId.deleted;
 
