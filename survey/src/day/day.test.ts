@@ -80,6 +80,7 @@ describe("a route's hut and summit", () => {
     sketch.square({ tourism: 'alpine_hut', name: 'Rifugio Senza Sentiero' }, [280, 1100]);
     sketch.node([900, 1690], { tourism: 'alpine_hut', name: 'Rifugio Lontano' });
     sketch.node([0, 1700], { natural: 'peak', name: 'Cima Vicina', ele: '1551 m' });
+    sketch.node([120, 1220], { natural: 'peak', name: 'Torre Senza Sentiero' });
     sketch.node([900, 1700], { natural: 'peak', name: 'Cima Lontana' });
 
     return sketch;

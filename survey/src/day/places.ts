@@ -13,8 +13,14 @@ export interface Summit {
 }
 
 const HUT = { reachM: 4000, minutes: 60 };
-const SUMMIT = { reachM: 3000, passedM: 250, slackM: 30 };
-const SUMMIT_MINUTES = { reported: 240, namesake: 100, other: 30 };
+const SUMMIT = { reachM: 3000, slackM: 30 };
+
+/** The less that ties a summit to a route, the nearer it must be, and the closer to a path. */
+const SUMMIT_LIMITS = {
+  reported: { minutes: 240, offPathM: 250 },
+  namesake: { minutes: 100, offPathM: 250 },
+  other: { minutes: 30, offPathM: 60 },
+};
 
 /** On the way to a summit, a ferrata is as good as a path. */
 const ANY_WAY = (): number => 1;
@@ -48,19 +54,27 @@ export async function servingHut(site: Site): Promise<Place | undefined> {
 }
 
 /** A summit that the cable passes adds nothing to the day. */
-async function onTo(site: Site, summits: Place[], longestMin: number): Promise<Summit | null> {
+async function onTo(
+  site: Site,
+  summits: Place[],
+  tie: keyof typeof SUMMIT_LIMITS,
+): Promise<Summit | null> {
   const { district, exit, grounds } = site;
-  const onward = await walk(district, 'from', exit, summits, ANY_WAY);
-  const isPassed = (summit: Place): boolean =>
-    grounds.some(
-      (spot) =>
-        metresBetween(spot, summit) < Math.min(SUMMIT.passedM, metresBetween(exit, summit) / 2),
-    );
+  const { minutes, offPathM } = SUMMIT_LIMITS[tie];
 
-  const passed = summits.find(isPassed);
+  const passed = summits.find((summit) => {
+    const reachM = Math.min(offPathM, metresBetween(exit, summit) / 2);
+
+    return grounds.some((spot) => metresBetween(spot, summit) < reachM);
+  });
   if (passed) return { place: passed, onward: null };
 
-  return onward && onward.minutes <= longestMin ? { place: onward.place, onward } : null;
+  const byPaths = summits.filter((summit) =>
+    district.network.doorsOf(summit).some(({ metres }) => metres <= offPathM),
+  );
+  const onward = await walk(district, 'from', exit, byPaths, ANY_WAY);
+
+  return onward && onward.minutes <= minutes ? { place: onward.place, onward } : null;
 }
 
 /** The summit that the route is said to lead to or is named after, or else one just above it. */
@@ -79,11 +93,11 @@ export async function servingSummit(site: Site): Promise<Summit | null> {
   const namesakes = bestNamed(summits, listed.endsAt, listed.name, ...(listed.altNames ?? []));
 
   const named =
-    (await onTo(site, bestNamed(summits, topName), SUMMIT_MINUTES.reported)) ??
-    (await onTo(site, namesakes, SUMMIT_MINUTES.namesake));
+    (await onTo(site, bestNamed(summits, topName), 'reported')) ??
+    (await onTo(site, namesakes, 'namesake'));
   if (named || grounds.length === 0) return named;
 
-  const nearest = await onTo(site, summits, SUMMIT_MINUTES.other);
+  const nearest = await onTo(site, summits, 'other');
   const { upM = 0, downM = 0 } = nearest?.onward?.climb ?? {};
 
   return downM - upM <= SUMMIT.slackM ? nearest : null;

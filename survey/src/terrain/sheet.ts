@@ -23,6 +23,10 @@ type Projection = Pick<Converter, 'forward' | 'inverse'>;
 
 /** WGS 84, and ETRS89, which is within a metre of it. */
 const PLAIN_DEGREES = [4326, 4258];
+
+/** An older datum whose shift is not known would put the terrain 100 m beside the map. */
+const KNOWN_DATUM = /ellps=(WGS84|GRS80)|towgs84/;
+
 const GEOGRAPHIC_MODEL = 2;
 const PIXEL_IS_POINT = 2;
 
@@ -59,15 +63,21 @@ function projectionOf(image: GeoTIFFImage): Projection | null {
   const isGeographic = keys.GTModelTypeGeoKey === GEOGRAPHIC_MODEL;
   if (isGeographic && PLAIN_DEGREES.includes(keys.GeographicTypeGeoKey)) return null;
 
+  const code = keys.ProjectedCSTypeGeoKey ?? keys.GeographicTypeGeoKey ?? 'none';
+
   try {
-    const { proj4: definition, errors } = toProj4(keys);
-    const [fault] = Object.keys(errors);
-    if (fault) throw new Error(fault);
+    // Many files name their grid's datum too, which the library would take for the whole system.
+    const {
+      proj4: definition,
+      errors,
+      conversionParameters,
+    } = toProj4(isGeographic ? keys : { ProjectedCSTypeGeoKey: code });
+
+    const isPlain = Object.keys(errors).length === 0 && conversionParameters.x === 1;
+    if (!isPlain || !KNOWN_DATUM.test(definition)) throw new Error(definition);
 
     return proj4('WGS84', definition);
   } catch (cause) {
-    const code = keys.ProjectedCSTypeGeoKey ?? keys.GeographicTypeGeoKey ?? 'none';
-
     throw new Error(
       `Its projection (EPSG code ${code}) cannot be read. "gdalwarp -t_srs EPSG:4326" will convert it`,
       { cause },

@@ -17,7 +17,7 @@ function terrainOf(...sheets: (Buffer | string)[]): Promise<Terrain> {
 
 const UTM_32 = {
   GTModelTypeGeoKey: 1,
-  GeographicTypeGeoKey: undefined,
+
   ProjectedCSTypeGeoKey: 32632,
   ModelPixelScale: [100, 100, 0],
   // 45° N, 10° E lies at 578,815 m east and 4,983,437 m north.
@@ -50,6 +50,7 @@ describe('terrain', () => {
 
   it.each([
     [terrainFile(valleyRelief, 100, { ...UTM_32, ProjectedCSTypeGeoKey: 1234 }), 'Its projection'],
+    [terrainFile(valleyRelief, 100, { ...UTM_32, ProjectedCSTypeGeoKey: 31287 }), 'Its projection'],
     [FINE.subarray(0, 50_000), 'The file is cut short'],
     ['<html></html>', 'This is not a GeoTIFF'],
   ])('is refused with its fault (%#)', async (file, message) => {

@@ -17,7 +17,7 @@ const SQUARE_SIDE = 256;
 const SQUARES_KEPT = 400;
 
 /** The two are never subtracted from each other: on a cliff they differ by 100 m. */
-export type Grain = 'fine' | 'coarse';
+type Grain = 'fine' | 'coarse';
 
 /** A place with its height in each grain, or NaN where the terrain has none. */
 export type Ground = Spot & Record<Grain, number>;
