@@ -35,10 +35,13 @@ function endsOf(rows: RouteRows, cable: Cable): Facts {
 function sizeOf({ listed, measured }: RouteRows, cable: Cable | null, summit?: Place): Facts {
   const { lengthM, gainM, altMinM, altMaxM } = measured ?? {};
   const earlier = { lengthM, gainM, altMinM, altMaxM };
-  if (!cable || cable.fragment) return earlier;
+  if (!cable) return earlier;
 
   const { grounds } = cable.course;
   const length = { lengthM: figure(cable.course.lengthM, 10) };
+
+  // A fragment that once passed for the whole route takes back the figures that it gave.
+  if (cable.fragment) return lengthM === length.lengthM ? { altMinM, altMaxM } : earlier;
   if (!isFine(grounds)) return { ...earlier, ...length };
 
   const heights = withoutSpikes(grounds.map((ground) => ground.fine)).map(Math.round);

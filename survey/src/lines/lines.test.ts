@@ -63,17 +63,24 @@ describe("a route's line", () => {
     expect(rows.map((row) => row?.lengthM ?? 0)).toEqual([200, 200, 0, 0, 0, 0]);
   });
 
-  it.each<[string, Rows]>([
-    ['reports', { reported: { cable: { gainM: 900 } } }],
-    ['a register', { listed: { lengthM: 3000 } }],
-    ['the last survey', { measured: { lengthM: 900, gainM: 500 } }],
-  ])('gives no length, gain or ends where %s show it to be a fragment', async (_source, rows) => {
-    const { row, report } = await survey(valley(), [rows]);
-    const { lengthM, gainM, exitLat, startKnown } = row ?? {};
+  it.each<[string, Rows, object]>([
+    [
+      'reports',
+      { reported: { cable: { gainM: 900 } }, measured: { lengthM: 200, gainM: 300 } },
+      {},
+    ],
+    ['a register', { listed: { lengthM: 3000 } }, {}],
+    ['the last survey', { measured: { lengthM: 900, gainM: 500 } }, { lengthM: 900, gainM: 500 }],
+  ])(
+    'gives no length, gain or ends where %s show it to be a fragment',
+    async (_source, rows, kept) => {
+      const { row, report } = await survey(valley(), [rows]);
+      const { lengthM, gainM, exitLat, startKnown } = row ?? {};
 
-    expect({ lengthM, gainM, exitLat, startKnown }).toEqual({ ...rows.measured });
-    expect(report).toContain('doubtful it-0: its line seems to be a fragment');
-  });
+      expect({ lengthM, gainM, exitLat, startKnown }).toEqual(kept);
+      expect(report).toContain('doubtful it-0: its line seems to be a fragment');
+    },
+  );
 });
 
 describe("a route's start", () => {
