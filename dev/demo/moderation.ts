@@ -1,15 +1,19 @@
+import { moderationApi } from '@cengia/core/moderation';
 import type { Photo } from '@cengia/core/photos';
 import { reportApi, type ReportReason, type TargetKey } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 
-import { CROWD, nth, SEASONED } from './cast';
+import { CROWD, MODERATOR, nth, SEASONED } from './cast';
 import { DEMO_ROUTES } from './routes';
 import { type Actor, demoId, type Stage } from './stage';
 
 const { tower, ledges, gorge } = DEMO_ROUTES;
 
-/** Leaves a review, a tip and a photo in the moderators' queue. Three reports hide the tip. */
+/**
+ * Leaves a review, a tip and a photo in the moderators' queue. Three reports hide the tip, and a
+ * moderator has hidden another.
+ */
 export async function addReports(stage: Stage, photos: Photo[]): Promise<void> {
   async function report(target: TargetKey, reason: ReportReason, members: Actor[]): Promise<void> {
     for (const by of members) {
@@ -29,6 +33,18 @@ export async function addReports(stage: Stage, photos: Photo[]): Promise<void> {
     },
   });
   await report({ targetType: 'tip', targetId: tip.id }, 'spam', CROWD.slice(0, 3));
+
+  const { id: targetId } = await stage.call(posting, tipApi.create, {
+    body: {
+      id: demoId('hidden tip'),
+      routeId: ledges.id,
+      text: 'Demo nonsense: no helmet needed.',
+    },
+  });
+  await report({ targetType: 'tip', targetId }, 'dangerous', CROWD.slice(0, 2));
+  await stage.call({ by: MODERATOR, on: stage.today }, moderationApi.decide, {
+    body: { targetType: 'tip', targetId, action: 'hide' },
+  });
 
   const review = await stage.call(posting, reviewApi.create, {
     body: {

@@ -5,7 +5,7 @@ import { bundledRoutes } from '@cengia/core/catalogue';
 import { checkInApi } from '@cengia/core/checkins';
 import { correctionApi } from '@cengia/core/corrections';
 import { meApi } from '@cengia/core/members';
-import { editLogApi } from '@cengia/core/moderation';
+import { editLogApi, moderationApi } from '@cengia/core/moderation';
 import { profileApi } from '@cengia/core/profiles';
 import { rankingApi } from '@cengia/core/rankings';
 import { syncApi } from '@cengia/core/sync';
@@ -128,7 +128,7 @@ describe('a database of the first release', () => {
     ]);
   });
 
-  it('lists its edits for reverting, and holds an old suggestion against a newer closure', async () => {
+  it('lists its edits and what it hid, and holds an old suggestion against a closure', async () => {
     const host = await Host.install();
     const closure = { reason: 'Test works', checkedOn: '2027-01-08' };
     const edits = JSON.stringify({ gainM: 123, lat: 46.5, lng: 11.8, hut: null, closure });
@@ -157,6 +157,9 @@ describe('a database of the first release', () => {
     const [lifted] = (await call(correctionApi.waiting, { query: {} })).items;
     const accepted = call(correctionApi.decide, { params: lifted, body: { status: 'accepted' } });
     await expect(accepted).rejects.toMatchObject({ code: 'edit_conflict' });
+
+    const hidden = await call(moderationApi.hidden, { query: {} });
+    expect(hidden.items).toMatchObject([{ content: { text: 'Written by Ben' } }]);
   });
 
   it('is restored from a backup', async () => {

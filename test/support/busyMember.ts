@@ -9,6 +9,7 @@ import { groupApi } from '@cengia/core/groups';
 import { listApi, listItemApi } from '@cengia/core/lists';
 import { moderationApi } from '@cengia/core/moderation';
 import { photoApi } from '@cengia/core/photos';
+import type { TargetKey } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 
@@ -32,19 +33,29 @@ function withKeys(member: TestMember): TestMember {
   };
 }
 
-async function climbAndPlan({ call, name }: TestMember): Promise<string[]> {
+async function reportAndHide(moderator: TestMember, target: TargetKey): Promise<void> {
+  await reportBy([moderator], target);
+  await moderator.call(moderationApi.decide, { body: { ...target, action: 'hide' } });
+}
+
+async function climbAndPlan({ call, name }: TestMember, moderator: TestMember): Promise<string[]> {
   const routeId = TRIDENTINA.id;
   const checkIn = aCheckIn({ note: name, rating: 5, conditions: ['dry'] });
   const list = { id: randomUUID(), name, note: name };
 
   await call(checkInApi.create, { body: checkIn });
-  await call(conditionApi.create, { body: aConditionReport() });
+  const conditions = await call(conditionApi.create, { body: aConditionReport() });
   await call(correctionApi.create, { body: { ...aCorrection(), note: name } });
   await call(favouriteApi.add, { body: { routeId } });
   await call(listApi.create, { body: list });
   await call(listItemApi.add, { params: list, body: { routeId, note: name } });
+  await call(listApi.edit, { params: list, body: { shared: true } });
 
-  return [checkIn.id, list.id];
+  await reportAndHide(moderator, { targetType: 'conditions', targetId: checkIn.id });
+  await reportAndHide(moderator, { targetType: 'conditions', targetId: conditions.id });
+  await reportAndHide(moderator, { targetType: 'list', targetId: list.id });
+
+  return [checkIn.id, conditions.id, list.id];
 }
 
 async function postAndReport(member: TestMember, moderator: TestMember): Promise<void> {
@@ -52,15 +63,13 @@ async function postAndReport(member: TestMember, moderator: TestMember): Promise
   const review = await member.call(reviewApi.create, { body: aReview({ text }) });
   const tip = await member.call(tipApi.create, { body: aTip({ text }) });
   const otherTip = await moderator.call(tipApi.create, { body: aTip() });
-  const hidden = { targetType: 'review', targetId: review.id } as const;
 
   const { id } = await member.call(conditionApi.create, { body: aConditionReport() });
   await moderator.call(conditionApi.hide, { body: { id, source: 'conditionReport' } });
 
   await reportBy([member], { targetType: 'tip', targetId: otherTip.id }, text);
   await reportBy([moderator], { targetType: 'tip', targetId: tip.id });
-  await reportBy([moderator], hidden);
-  await moderator.call(moderationApi.decide, { body: { ...hidden, action: 'hide' } });
+  await reportAndHide(moderator, { targetType: 'review', targetId: review.id });
 }
 
 async function swapLikes(
@@ -101,9 +110,10 @@ export async function doEverything(server: TestServer, name: string): Promise<st
   const member = withKeys(server.member(name));
   const other = withKeys(server.member('Moderator', 'moderator'));
 
-  const ids = [...(await climbAndPlan(member)), ...(await swapLikes(server, member, other))];
+  const ids = [...(await climbAndPlan(member, other)), ...(await swapLikes(server, member, other))];
   await postAndReport(member, other);
   await meetAndFallOut(member, other);
+  await reportAndHide(other, { targetType: 'profile', targetId: member.id });
 
   return [member.id, name, name.toLowerCase(), ...ids];
 }

@@ -16,7 +16,11 @@ const newsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('photo_liked'), photoId: z.string(), routeId }),
   z.object({ kind: z.literal('group_joined'), groupId: z.string(), groupName: z.string() }),
   z.object({ kind: z.literal('correction_decided'), routeId, accepted: z.boolean() }),
-  z.object({ kind: z.literal('content_hidden'), targetType: z.enum(REPORT_TARGETS), routeId }),
+  z.object({
+    kind: z.literal('content_hidden'),
+    targetType: z.enum(REPORT_TARGETS),
+    routeId: routeId.optional(),
+  }),
 ]);
 export type News = z.infer<typeof newsSchema>;
 export type NewsKind = News['kind'];

@@ -21,6 +21,8 @@ export const listSchema = z.object({
   note: z.string().nullable(),
   /** Whether anyone with the link can read it, notes included. */
   shared: z.boolean(),
+  /** True if it is hidden from others after reports. */
+  hidden: z.boolean().optional(),
   position: z.int(),
   createdAt: instant,
 });

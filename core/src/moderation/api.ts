@@ -1,5 +1,5 @@
 import { doneSchema, type Endpoints, pageOf, pageQuery } from '../api';
-import { reportedItemSchema, verdictSchema } from './schema';
+import { hiddenItemSchema, reportedItemSchema, verdictSchema } from './schema';
 
 export const moderationApi = {
   queue: {
@@ -9,6 +9,15 @@ export const moderationApi = {
     access: 'moderator',
     query: pageQuery,
     reply: pageOf(reportedItemSchema),
+  },
+  hidden: {
+    method: 'GET',
+    path: '/moderation/hidden',
+    summary:
+      'What moderators have hidden, latest first. The verdict `dismiss` brings an item back.',
+    access: 'moderator',
+    query: pageQuery,
+    reply: pageOf(hiddenItemSchema),
   },
   decide: {
     method: 'POST',

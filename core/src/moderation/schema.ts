@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { instant, rating, routeId } from '../fields';
+import { conditionListSchema } from '../conditions';
+import { day, instant, rating, routeId } from '../fields';
 import { authorSchema } from '../members';
 import { targetKeySchema } from '../reports';
 
@@ -8,22 +9,33 @@ const reportedContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('photo'), mediaId: z.string(), width: z.int(), height: z.int() }),
   z.object({ type: z.literal('review'), rating, text: z.string() }),
   z.object({ type: z.literal('tip'), text: z.string() }),
+  z.object({ type: z.literal('conditions'), date: day, conditions: conditionListSchema }),
+  z.object({ type: z.literal('profile'), displayName: z.string() }),
+  z.object({ type: z.literal('list'), name: z.string(), notes: z.array(z.string()) }),
 ]);
 export type ReportedContent = z.infer<typeof reportedContentSchema>;
 
-/** An item with open reports, as a moderator sees it. It never says who reported it. */
-export const reportedItemSchema = targetKeySchema.extend({
-  routeId,
+/** An item as a moderator sees it. It never says who reported it. */
+const judgedItemSchema = targetKeySchema.extend({
+  /** Null for a profile or a list. */
+  routeId: routeId.nullable(),
   author: authorSchema,
   content: reportedContentSchema,
-  /** Whether the reports have hidden it already. */
-  hidden: z.boolean(),
   /** The most common first. */
   reasons: z.array(z.object({ reason: z.string(), count: z.int() })),
+});
+export type JudgedItem = z.infer<typeof judgedItemSchema>;
+
+export const reportedItemSchema = judgedItemSchema.extend({
+  /** Whether the reports have hidden it already. */
+  hidden: z.boolean(),
   reportCount: z.int(),
   firstReportedAt: instant,
 });
 export type ReportedItem = z.infer<typeof reportedItemSchema>;
+
+export const hiddenItemSchema = judgedItemSchema.extend({ hiddenAt: instant });
+export type HiddenItem = z.infer<typeof hiddenItemSchema>;
 
 export const verdictSchema = targetKeySchema.extend({
   action: z.enum(['hide', 'dismiss']),

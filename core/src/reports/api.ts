@@ -5,7 +5,8 @@ export const reportApi = {
   create: {
     method: 'POST',
     path: '/reports',
-    summary: "Report another member's photo, review or tip. Reporting it again changes nothing.",
+    summary:
+      'Report something that another member has made public. Doing so again changes nothing.',
     access: 'member',
     body: newReportSchema,
     reply: reportSchema,

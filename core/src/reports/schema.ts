@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { instant, recordId, text } from '../fields';
 
-export const REPORT_TARGETS = ['photo', 'review', 'tip'] as const;
+export const REPORT_TARGETS = ['photo', 'review', 'tip', 'conditions', 'profile', 'list'] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];
 
 export const REPORT_STATUSES = ['open', 'hidden', 'dismissed'] as const;
@@ -17,7 +17,7 @@ export const REPORTS_TO_HIDE = 3;
 /** Of one member. */
 export const REPORTS_PER_DAY = 30;
 
-/** Names the photo, review or tip that a report is about. */
+/** What a report is about. Conditions have the id of their check-in or of their own report. */
 export const targetKeySchema = z.object({
   targetType: z.enum(REPORT_TARGETS),
   targetId: z.string().max(100),

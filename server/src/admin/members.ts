@@ -1,4 +1,4 @@
-import { DISPLAY_NAME_MAX, meChangesSchema } from '@cengia/core/members';
+import { DISPLAY_NAME_MAX, displayNameSchema } from '@cengia/core/members';
 import { wordsOf } from '@cengia/core/search';
 import type { Command } from 'commander';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -8,6 +8,7 @@ import { inSteps, inTransaction, type Steps } from '../db/transaction';
 import { features } from '../features';
 import { deleteAccount } from '../features/account/deletion';
 import { reinstate, suspend } from '../features/account/suspension';
+import { changeName } from '../features/members/hiddenNames';
 import { changeMember, withdrawName } from '../features/members/queries';
 import { pointsOf } from '../features/scores/points';
 import { users } from '../tables/members';
@@ -88,12 +89,12 @@ function requireMember(ctx: Context, id: string): Member {
 }
 
 function renameMember(ctx: Context, id: string, displayName: string): void {
-  const changes = meChangesSchema.safeParse({ displayName }).data;
-  if (!changes) throw new Error(`A name has 1 to ${DISPLAY_NAME_MAX} characters`);
+  const name = displayNameSchema.safeParse(displayName).data;
+  if (!name) throw new Error(`A name has 1 to ${DISPLAY_NAME_MAX} characters`);
 
   inTransaction(ctx.db, () => {
     withdrawName(ctx, requireMember(ctx, id).id);
-    changeMember(ctx, id, changes);
+    changeName(ctx, id, name);
   });
   console.log(describeMember(ctx, requireMember(ctx, id)));
 }

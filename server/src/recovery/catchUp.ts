@@ -2,10 +2,11 @@ import { isNull } from 'drizzle-orm';
 
 import { backupsFolder, finishedBackups } from '../backupFolders';
 import type { Context } from '../context';
-import { ifWritable, inTransaction } from '../db/transaction';
+import { ifWritable, inSteps, inTransaction } from '../db/transaction';
 import { features } from '../features';
 import { deleteAccount } from '../features/account/deletion';
 import { readDeletions } from '../features/backups/deletions';
+import { finishMerges } from '../features/merging/following';
 import { startEpoch } from '../features/sync/epochs';
 import { type JournalEntry, readJournal } from '../journal';
 import { latestRun, startRun } from '../records/sequence';
@@ -29,6 +30,9 @@ export async function catchUp(ctx: Context, missed: Missed): Promise<CatchUpRepo
 
   // First, while they have the sessions by which their phones learn of it.
   for (const { id } of deleted) await deleteAccount(ctx, features, id);
+
+  // The copy may date from the middle of a merge, which later withdrawals take as done.
+  await inSteps(ctx.db, finishMerges(ctx));
 
   inTransaction(ctx.db, () => {
     redoWithdrawals(ctx, missed.withdrawals);

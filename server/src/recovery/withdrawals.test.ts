@@ -6,6 +6,7 @@ import { blockApi } from '@cengia/core/blocks';
 import { checkInApi } from '@cengia/core/checkins';
 import { conditionApi } from '@cengia/core/conditions';
 import { localDay } from '@cengia/core/days';
+import { favouriteApi } from '@cengia/core/favourites';
 import { groupApi } from '@cengia/core/groups';
 import { listApi } from '@cengia/core/lists';
 import { meApi } from '@cengia/core/members';
@@ -14,13 +15,14 @@ import { photoApi } from '@cengia/core/photos';
 import { rankingApi } from '@cengia/core/rankings';
 import type { TargetKey } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
+import { routeApi } from '@cengia/core/routes';
 import { tipApi } from '@cengia/core/tips';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createClient, createHttp } from '../../../mobile/src/lib/api/client';
 import { doEverything } from '../../../test/support/busyMember';
 import { aConditionReport } from '../../../test/support/conditions';
-import { aCheckIn, TRIDENTINA } from '../../../test/support/factories';
+import { aCheckIn, BENINI, TRIDENTINA } from '../../../test/support/factories';
 import { joinGroup, startGroup } from '../../../test/support/groups';
 import { makeList } from '../../../test/support/lists';
 import { photosProcessed, sharePhoto } from '../../../test/support/photos';
@@ -98,6 +100,38 @@ describe('before any phone calls, a restore', () => {
     expect(readdirSync(join(server.ctx.dataDir, 'media/full'))).toEqual([]);
     expect(await recordsOf(ada, 'checkIn')).toMatchObject([{ note: null }]);
     expect(await reputationOf(ada)).toBe(10);
+  });
+
+  it('keeps routes merged, without what was taken off the one that stayed', async () => {
+    await ada.call(favouriteApi.add, { body: { routeId: BENINI.id } });
+    await ada.call(reviewApi.create, { body: aReview({ routeId: BENINI.id }) });
+
+    await restoreToBefore(async () => {
+      await moderator.call(routeApi.merge, { params: BENINI, body: { into: TRIDENTINA.id } });
+      await ada.call(favouriteApi.remove, { params: { routeId: TRIDENTINA.id } });
+    });
+
+    expect(await recordsOf(ada, 'favourite')).toEqual([]);
+    expect(await recordsOf(ada, 'review')).toMatchObject([{ routeId: TRIDENTINA.id }]);
+  });
+
+  it('keeps a name and a list hidden, until a moderator shows them again', async () => {
+    const list = await makeList(ada, 'Summer');
+    await ada.call(listApi.edit, { params: list, body: { shared: true } });
+
+    await restoreToBefore(async () => {
+      await hide('profile', ada);
+      await hide('list', list);
+    });
+    await expect(server.guest(listApi.get, { params: list })).rejects.toMatchObject({
+      status: 403,
+    });
+    expect(await recordsOf(ada, 'me')).toMatchObject([{ displayName: 'Climber' }]);
+
+    for (const item of (await moderator.call(moderationApi.hidden, { query: {} })).items) {
+      await moderator.call(moderationApi.decide, { body: { ...item, action: 'dismiss' } });
+    }
+    expect((await server.guest(listApi.get, { params: list })).owner.displayName).toBe('Ada');
   });
 
   it('keeps a list private, a member blocked, a sign-in ended and a role taken away', async () => {

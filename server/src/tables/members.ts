@@ -17,6 +17,8 @@ export const users = sqliteTable(
   {
     id: text().primaryKey(),
     displayName: text().notNull(),
+    /** The member's own name, while reports or a moderator have hidden it. */
+    hiddenName: text(),
     avatarUrl: text(),
     role: text({ enum: ROLES }).notNull().default('member'),
 

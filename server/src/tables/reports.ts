@@ -1,6 +1,6 @@
 import { type Report, REPORT_STATUSES, REPORT_TARGETS, type TargetKey } from '@cengia/core/reports';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { memberIdColumn } from './members';
 
@@ -35,4 +35,22 @@ export function reportsOn(target: TargetKey, status?: Report['status']): SQL | u
     eq(reports.targetId, target.targetId),
     status && eq(reports.status, status),
   );
+}
+
+/** When each hidden item was hidden, so that moderators can find it again. */
+export const hidings = sqliteTable(
+  'hidings',
+  {
+    targetType: text({ enum: REPORT_TARGETS }).notNull(),
+    targetId: text().notNull(),
+    hiddenAt: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.targetType, table.targetId] }),
+    index('hidings_order').on(table.hiddenAt, table.targetId),
+  ],
+);
+
+export function hidingOf({ targetType, targetId }: TargetKey): SQL | undefined {
+  return and(eq(hidings.targetType, targetType), eq(hidings.targetId, targetId));
 }

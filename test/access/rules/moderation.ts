@@ -20,5 +20,6 @@ export const rules: Rules = {
   'DELETE /blocks/:id': anyMember(({ server }) => ({ params: server.member('Bea') })),
 
   'GET /moderation/queue': moderatorOnly(),
+  'GET /moderation/hidden': moderatorOnly(),
   'POST /moderation/verdicts': moderatorOnly((cast) => aboutTip(cast, { action: 'hide' })),
 };

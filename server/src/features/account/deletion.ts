@@ -12,6 +12,7 @@ const ROWS_A_STEP = 200;
 function blankRow(deletedAt: string): Omit<typeof users.$inferSelect, 'id'> {
   return {
     displayName: '',
+    hiddenName: null,
     avatarUrl: null,
     role: 'member',
     statsEdition: '',

@@ -2,6 +2,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
+import { dropReports } from '../posts/reports';
 import { adjustTotals } from '../routes/queries';
 import { rankMember, rankRoute } from '../scores/standings';
 import { refreshStats } from '../scores/stats';
@@ -13,6 +14,7 @@ export const checkInRecords = new SyncedRecords({
   table: checkIns,
   key: ['id'],
   owner: 'userId',
+  beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'conditions', targetId: id }),
 
   // A tick of a route that is already logged is never stored, so a merge leaves none either.
   beforeMove(ctx, { userId, routeId }, into): void {

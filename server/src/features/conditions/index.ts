@@ -4,7 +4,7 @@ import { inSteps } from '../../db/transaction';
 import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
 import { refreshAllHazards } from '../sightings/hazards';
-import { conditionRecords, createConditionReport, hiddenRecords, hideSighting } from './queries';
+import { conditionRecords, createConditionReport, hiddenRecords } from './queries';
 import { listSightings } from './sightings';
 
 export const conditionsFeature: Feature = {
@@ -16,8 +16,6 @@ export const conditionsFeature: Feature = {
     api.write(conditionApi.create, ({ caller, body }) =>
       createConditionReport(ctx, caller.id, body),
     );
-
-    api.act(conditionApi.hide, ({ body }) => hideSighting(ctx, body));
 
     api.act(conditionApi.remove, ({ caller, params }) =>
       removeOwn(ctx, conditionRecords, caller.id, params.id),

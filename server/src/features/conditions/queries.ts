@@ -1,13 +1,13 @@
-import type { ConditionReport, NewConditionReport, Sighting } from '@cengia/core/conditions';
+import type { ConditionReport, NewConditionReport } from '@cengia/core/conditions';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { found } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFullDay, refuseFuture } from '../checkins/limits';
+import { dropReports } from '../posts/reports';
 import { requireRoute } from '../routes/queries';
 import { noteSightings } from '../sightings/hazards';
 
@@ -16,6 +16,7 @@ export const conditionRecords = new SyncedRecords({
   table: conditionReports,
   key: ['id'],
   owner: 'userId',
+  beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'conditions', targetId: id }),
   afterChange: noteSightings,
 });
 
@@ -49,13 +50,4 @@ export function createConditionReport(
   refuseFullDay(ctx.db.select().from(conditionReports).where(sameDay).all(), input.routeId);
 
   return conditionRecords.insert(ctx, { ...input, userId, createdAt: ctx.now().toISOString() });
-}
-
-export function hideSighting(ctx: Context, { id, source }: Pick<Sighting, 'id' | 'source'>): void {
-  const table = source === 'checkIn' ? checkIns : conditionReports;
-  const { userId } = found(
-    ctx.db.select({ userId: table.userId }).from(table).where(eq(table.id, id)).get(),
-  );
-
-  if (!hiddenRecords.find(ctx, { userId, id })) hiddenRecords.insert(ctx, { userId, id });
 }

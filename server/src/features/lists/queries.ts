@@ -41,7 +41,7 @@ export function readList(ctx: Context, viewerId: string | null, id: string): Lis
   const { list, owner } = found(listWithOwner(ctx.db).get({ id }));
 
   const isKept = viewerId !== null && listRecords.isHeldBy(ctx, list, viewerId);
-  const isPublic = list.shared && isActiveMember(ctx, owner.id);
+  const isPublic = list.shared && !list.hidden && isActiveMember(ctx, owner.id);
 
   if (!isKept && !isPublic) throw new Refusal(403, 'list_private', 'This list is private');
 

@@ -11,6 +11,7 @@ import { SyncedRecords } from '../../records/syncedRecords';
 import { memberIdsOf } from '../../tables/groups';
 import { groupNotes, listItems, lists, personalListsOf } from '../../tables/lists';
 import { authorColumns, isActiveMember, users } from '../../tables/members';
+import { dropReports } from '../posts/reports';
 
 const itemsInList = oncePer((db: Db) =>
   db
@@ -44,7 +45,7 @@ function keepersOf(ctx: Context, list: List): string[] {
   return list.groupId ? memberIdsOf(ctx, list.groupId) : [list.ownerId];
 }
 
-function requireList(ctx: Context, id: string): List {
+function requireList(ctx: Context, id: string): typeof lists.$inferSelect {
   return found(listRecords.find(ctx, { id }));
 }
 
@@ -115,8 +116,12 @@ export const listRecords = new SyncedRecords({
   holders: keepersOf,
   erasedWith: personalListsOf,
   // A restore does not share it again, since its earlier notes may not be for others.
-  guards: { shared: (shared) => !shared },
-  beforeRemove: (ctx, { id }) => itemRecords.removeWhere(ctx, eq(listItems.listId, id)),
+  guards: { shared: (shared) => !shared, hidden: true },
+
+  beforeRemove(ctx, { id }) {
+    itemRecords.removeWhere(ctx, eq(listItems.listId, id));
+    dropReports(ctx, { targetType: 'list', targetId: id });
+  },
 });
 
 export function removeNotesBy(ctx: Context, listId: string, userId: string): void {

@@ -1,9 +1,10 @@
+import { conditionApi } from '@cengia/core/conditions';
 import { moderationApi } from '@cengia/core/moderation';
 import { reportApi } from '@cengia/core/reports';
 
 import type { Feature } from '../feature';
-import { reportRecords } from '../posts/reports';
-import { reportedItems } from './queue';
+import { dropReports, reportRecords } from '../posts/reports';
+import { hiddenItems, reportedItems } from './queue';
 import { createReport, withdrawReports } from './reporting';
 import { applyVerdict } from './verdicts';
 
@@ -15,9 +16,16 @@ export const moderationFeature: Feature = {
 
     api.handle(moderationApi.queue, ({ query }) => reportedItems(ctx, query.cursor));
 
+    api.handle(moderationApi.hidden, ({ query }) => hiddenItems(ctx, query.cursor));
+
     api.act(moderationApi.decide, ({ body }) => applyVerdict(ctx, body));
+
+    api.act(conditionApi.hide, ({ body }) =>
+      applyVerdict(ctx, { targetType: 'conditions', targetId: body.id, action: 'hide' }),
+    );
   },
 
   records: [reportRecords],
+  forget: (ctx, userId) => dropReports(ctx, { targetType: 'profile', targetId: userId }),
   leave: withdrawReports,
 };

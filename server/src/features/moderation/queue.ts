@@ -1,16 +1,19 @@
 import type { Page } from '@cengia/core/api';
-import type { ReportedItem } from '@cengia/core/moderation';
-import type { Report, TargetKey } from '@cengia/core/reports';
-import { and, count, desc, eq, notExists, sql } from 'drizzle-orm';
+import type { HiddenItem, JudgedItem, ReportedItem } from '@cengia/core/moderation';
+import type { Report } from '@cengia/core/reports';
+import { and, count, desc, eq, not, notExists, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
+import { checkIns } from '../../tables/checkins';
+import { conditionReports } from '../../tables/conditions';
+import { lists } from '../../tables/lists';
 import { authorColumns, isInactive, users } from '../../tables/members';
 import { photos } from '../../tables/photos';
-import { reports, reportsOn } from '../../tables/reports';
+import { hidings, reports, reportsOn } from '../../tables/reports';
 import { reviews } from '../../tables/reviews';
 import { tips } from '../../tables/tips';
 import { countOpenReports } from './reporting';
@@ -39,13 +42,22 @@ function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[]
     eq(reviews.deleted, true),
   );
 
-  const bySuspendedAuthor = [photos, reviews, tips].map((posts) =>
+  const bySuspendedAuthor = [photos, reviews, tips, checkIns, conditionReports].map((posts) =>
     db
       .select({ id: posts.id })
       .from(posts)
       .innerJoin(users, eq(users.id, posts.userId))
       .where(and(eq(posts.id, reports.targetId), isInactive)),
   );
+  const suspendedMember = db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, reports.targetId), isInactive));
+  const privateList = db
+    .select({ id: lists.id })
+    .from(lists)
+    .innerJoin(users, eq(users.id, lists.ownerId))
+    .where(and(eq(lists.id, reports.targetId), or(not(lists.shared), isInactive)));
 
   return db
     .select()
@@ -56,7 +68,7 @@ function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[]
         sql`${place} > (${createdAt}, ${id})`,
         notExists(db.select().from(other).where(earlier)),
         notExists(db.select().from(reviews).where(deletedReview)),
-        ...bySuspendedAuthor.map(notExists),
+        ...[...bySuspendedAuthor, suspendedMember, privateList].map(notExists),
       ),
     )
     .orderBy(reports.createdAt, reports.id)
@@ -64,30 +76,27 @@ function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[]
     .all();
 }
 
-function commonestReasons({ db }: Context, key: TargetKey): ReportedItem['reasons'] {
+function commonestReasons({ db }: Context, reportsCounted?: SQL): JudgedItem['reasons'] {
   return db
     .select({ reason: reports.reason, count: count() })
     .from(reports)
-    .where(reportsOn(key, 'open'))
+    .where(reportsCounted)
     .groupBy(reports.reason)
     .orderBy(desc(count()), reports.reason)
     .limit(REASONS_SHOWN)
     .all();
 }
 
-function present(ctx: Context, first: Report, target: Target): ReportedItem {
+function present(ctx: Context, target: Target, status: Report['status']): JudgedItem {
+  const key = { targetType: target.type, targetId: target.id };
   const author = ctx.db.select(authorColumns).from(users).where(eq(users.id, target.userId)).get();
 
   return {
-    targetType: first.targetType,
-    targetId: first.targetId,
-    routeId: target.routeId,
+    ...key,
+    routeId: target.routeId ?? null,
     author: found(author),
     content: target,
-    hidden: target.status === 'hidden',
-    reasons: commonestReasons(ctx, first),
-    reportCount: countOpenReports(ctx, first),
-    firstReportedAt: first.createdAt,
+    reasons: commonestReasons(ctx, reportsOn(key, status)),
   };
 }
 
@@ -97,8 +106,46 @@ export function reportedItems(ctx: Context, cursor?: string): Page<ReportedItem>
 
   const items = page.items.flatMap((first) => {
     const target = findTarget(ctx, first);
+    if (!target) return [];
 
-    return target ? [present(ctx, first, target)] : [];
+    return {
+      ...present(ctx, target, 'open'),
+      hidden: target.hidden,
+      reportCount: countOpenReports(ctx, first),
+      firstReportedAt: first.createdAt,
+    };
+  });
+
+  return { items, next: page.next };
+}
+
+/** Without those that reports alone have hidden, which wait in the queue. */
+export function hiddenItems(ctx: Context, cursor?: string): Page<HiddenItem> {
+  const [before, id] = readCursor(ctx, cursor, cursorKey) ?? ['9999', ''];
+  const isOpen = and(
+    eq(reports.targetType, hidings.targetType),
+    eq(reports.targetId, hidings.targetId),
+    eq(reports.status, 'open'),
+  );
+
+  const rows = ctx.db
+    .select()
+    .from(hidings)
+    .where(
+      and(
+        sql`(${hidings.hiddenAt}, ${hidings.targetId}) < (${before}, ${id})`,
+        notExists(ctx.db.select().from(reports).where(isOpen)),
+      ),
+    )
+    .orderBy(desc(hidings.hiddenAt), desc(hidings.targetId))
+    .limit(ITEMS_A_PAGE + 1)
+    .all();
+  const page = toPage(rows, ITEMS_A_PAGE, (last) => writeCursor(ctx, last.hiddenAt, last.targetId));
+
+  const items = page.items.flatMap((hiding) => {
+    const target = findTarget(ctx, hiding);
+
+    return target?.hidden ? { ...present(ctx, target, 'hidden'), ...hiding } : [];
   });
 
   return { items, next: page.next };

@@ -5,6 +5,7 @@ import {
   REPORTS_TO_HIDE,
   type TargetKey,
 } from '@cengia/core/reports';
+import { HAZARDS } from '@cengia/core/routes';
 import { and, between, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -15,7 +16,8 @@ import { madeBefore } from '../../records/ownership';
 import { reports, reportsOn } from '../../tables/reports';
 import { reportRecords } from '../posts/reports';
 import { romeDay, secondsLeftInRomeDay, spanOf } from '../scores/periods';
-import { findTarget, hideTarget, restoreTarget } from './targets';
+import { hideTarget, restoreTarget } from './hiding';
+import { findTarget, type Target } from './targets';
 
 export function countOpenReports(ctx: Context, key: TargetKey): number {
   return countRows(ctx.db, reports, reportsOn(key, 'open'));
@@ -43,6 +45,11 @@ function checkQuota(ctx: Context, reporterId: string): void {
   }
 }
 
+/** Only a moderator takes such a warning down. */
+function warnsOfHazard(target: Target): boolean {
+  return target.type === 'conditions' && HAZARDS.some((each) => target.conditions.includes(each));
+}
+
 export function createReport(ctx: Context, reporterId: string, input: NewReport): Report {
   const existing =
     madeBefore(ctx, reportRecords, reporterId, input.id) ?? earlierReport(ctx, reporterId, input);
@@ -57,12 +64,12 @@ export function createReport(ctx: Context, reporterId: string, input: NewReport)
 
   // Hidden with no open report means that a moderator has ruled, and need not be asked again.
   const openBefore = countOpenReports(ctx, input);
-  const status = target.status === 'hidden' && openBefore === 0 ? 'hidden' : 'open';
+  const status = target.hidden && openBefore === 0 ? 'hidden' : 'open';
 
   const createdAt = ctx.now().toISOString();
   const report = reportRecords.insert(ctx, { ...input, reporterId, status, createdAt });
 
-  if (openBefore + 1 >= REPORTS_TO_HIDE) hideTarget(ctx, target);
+  if (openBefore + 1 >= REPORTS_TO_HIDE && !warnsOfHazard(target)) hideTarget(ctx, target);
 
   return report;
 }

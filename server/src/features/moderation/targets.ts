@@ -1,53 +1,103 @@
-import type { News } from '@cengia/core/inbox';
 import type { ReportedContent } from '@cengia/core/moderation';
-import type { Photo } from '@cengia/core/photos';
 import type { ReportTarget, TargetKey } from '@cengia/core/reports';
 
 import type { Context } from '../../context';
-import { notify } from '../inbox/notify';
-import { retractNotice } from '../inbox/queries';
+import { findUser } from '../../tables/members';
+import { checkInRecords } from '../checkins/records';
+import { conditionRecords, hiddenRecords } from '../conditions/queries';
+import { itemsOf, listRecords } from '../lists/records';
+import { setNameHidden } from '../members/hiddenNames';
 import { photoRecords } from '../photos/records';
 import { findReview, reviewRecords } from '../reviews/records';
 import { tipRecords } from '../tips/queries';
 
-/** A photo, review or tip that has been published. */
+/** Something that a member has made public. */
 export type Target = ReportedContent & {
   id: string;
   userId: string;
-  routeId: string;
-  status: string;
+  routeId?: string;
+  hidden: boolean;
 };
 
 interface TargetKind {
+  /** Gives nothing for what is private, so that no report can bring it before a moderator. */
   find: (ctx: Context, id: string) => Target | undefined;
-  setStatus: (ctx: Context, target: Target, status: 'visible' | 'hidden') => void;
+  setHidden: (ctx: Context, target: Target, hidden: boolean) => void;
 }
 
-function findPublishedPhoto(ctx: Context, id: string): Photo | undefined {
-  const photo = photoRecords.find(ctx, { id });
-
-  return photo?.status === 'visible' || photo?.status === 'hidden' ? photo : undefined;
-}
-
-function typed<const Type, Row extends object>(
+function asTarget<const Type, Post extends { status: string }>(
   type: Type,
-  row?: Row,
-): (Row & { type: Type }) | undefined {
-  return row && { ...row, type };
+  post?: Post,
+): (Post & { type: Type; hidden: boolean }) | undefined {
+  const isPublished = post?.status === 'visible' || post?.status === 'hidden';
+
+  return isPublished ? { ...post, type, hidden: post.status === 'hidden' } : undefined;
+}
+
+function asStatus(hidden: boolean): { status: 'hidden' | 'visible' } {
+  return { status: hidden ? 'hidden' : 'visible' };
 }
 
 const kinds: Record<ReportTarget, TargetKind> = {
   photo: {
-    find: (ctx, id) => typed('photo', findPublishedPhoto(ctx, id)),
-    setStatus: (ctx, photo, status) => photoRecords.update(ctx, photo, { status }),
+    find: (ctx, id) => asTarget('photo', photoRecords.find(ctx, { id })),
+    setHidden: (ctx, photo, hidden) => photoRecords.update(ctx, photo, asStatus(hidden)),
   },
+
   review: {
-    find: (ctx, id) => typed('review', findReview(ctx, id)),
-    setStatus: (ctx, review, status) => reviewRecords.update(ctx, review, { status }),
+    find: (ctx, id) => asTarget('review', findReview(ctx, id)),
+    setHidden: (ctx, { userId, routeId = '' }, hidden) =>
+      reviewRecords.update(ctx, { userId, routeId }, asStatus(hidden)),
   },
+
   tip: {
-    find: (ctx, id) => typed('tip', tipRecords.find(ctx, { id })),
-    setStatus: (ctx, tip, status) => tipRecords.update(ctx, tip, { status }),
+    find: (ctx, id) => asTarget('tip', tipRecords.find(ctx, { id })),
+    setHidden: (ctx, tip, hidden) => tipRecords.update(ctx, tip, asStatus(hidden)),
+  },
+
+  conditions: {
+    find(ctx, id) {
+      const checkIn = checkInRecords.find(ctx, { id });
+      const sighting = checkIn?.imported === false ? checkIn : conditionRecords.find(ctx, { id });
+      if (!sighting?.conditions.length) return undefined;
+
+      const { userId, routeId, date, conditions } = sighting;
+      const hidden = hiddenRecords.find(ctx, { userId, id }) !== undefined;
+
+      return { type: 'conditions', id, userId, routeId, date, conditions, hidden };
+    },
+
+    setHidden(ctx, { userId, id }, hidden) {
+      if (hidden) hiddenRecords.insert(ctx, { userId, id });
+      else hiddenRecords.remove(ctx, { userId, id });
+    },
+  },
+
+  profile: {
+    find(ctx, id) {
+      const user = findUser(ctx, id);
+      if (!user || user.deletedAt) return undefined;
+
+      const displayName = user.hiddenName ?? user.displayName;
+
+      return { type: 'profile', id, userId: id, displayName, hidden: user.hiddenName !== null };
+    },
+
+    setHidden: (ctx, { id }, hidden) => setNameHidden(ctx, id, hidden),
+  },
+
+  list: {
+    find(ctx, id) {
+      const list = listRecords.find(ctx, { id });
+      if (!list?.shared) return undefined;
+
+      const { ownerId: userId, name, hidden } = list;
+      const notes = [list, ...itemsOf(ctx, id)].flatMap(({ note }) => note ?? []);
+
+      return { type: 'list', id, userId, name, notes, hidden };
+    },
+
+    setHidden: (ctx, list, hidden) => listRecords.update(ctx, list, { hidden }),
   },
 };
 
@@ -55,21 +105,6 @@ export function findTarget(ctx: Context, { targetType, targetId }: TargetKey): T
   return kinds[targetType].find(ctx, targetId);
 }
 
-function newsOfHiding({ type, routeId }: Target): News {
-  return { kind: 'content_hidden', targetType: type, routeId };
-}
-
-/** Takes an item and its points away, and tells its author. */
-export function hideTarget(ctx: Context, target: Target): void {
-  if (target.status === 'hidden') return;
-
-  kinds[target.type].setStatus(ctx, target, 'hidden');
-  notify(ctx, target.userId, newsOfHiding(target));
-}
-
-export function restoreTarget(ctx: Context, target: Target): void {
-  if (target.status !== 'hidden') return;
-
-  kinds[target.type].setStatus(ctx, target, 'visible');
-  retractNotice(ctx, target.userId, newsOfHiding(target));
+export function setHidden(ctx: Context, target: Target, hidden: boolean): void {
+  kinds[target.type].setHidden(ctx, target, hidden);
 }

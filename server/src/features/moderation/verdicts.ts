@@ -4,8 +4,9 @@ import type { Context } from '../../context';
 import { found, Refusal } from '../../http/refusal';
 import { reports, reportsOn } from '../../tables/reports';
 import { reportRecords } from '../posts/reports';
+import { hideTarget, restoreTarget } from './hiding';
 import { countOpenReports } from './reporting';
-import { findTarget, hideTarget, restoreTarget } from './targets';
+import { findTarget } from './targets';
 
 /** Closes all of an item's reports. A later verdict replaces an earlier one. */
 export function applyVerdict(ctx: Context, verdict: Verdict): void {

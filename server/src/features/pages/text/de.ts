@@ -70,7 +70,7 @@ export const de: Articles = {
       ],
       [
         'Moderation',
-        'Du kannst jedes Foto, jede Bewertung und jeden Tipp melden und jedes Mitglied blockieren. Was drei Mitglieder melden, bleibt verborgen, bis die Moderation es geprüft hat. Der Betreiber kann Inhalte verbergen und Konten sperren, die gegen diese Bedingungen verstoßen. Hältst du eine Entscheidung für falsch, schreib dem Betreiber.',
+        'Du kannst jeden Beitrag, jedes Profil und jede geteilte Liste melden und jedes Mitglied blockieren. Was drei Mitglieder melden, außer einer Gefahrenwarnung, bleibt verborgen, bis die Moderation es geprüft hat. Der Betreiber kann Inhalte verbergen und Konten sperren, die gegen diese Bedingungen verstoßen. Hältst du eine Entscheidung für falsch, schreib dem Betreiber.',
       ],
       [
         'Der Dienst',

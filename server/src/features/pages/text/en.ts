@@ -70,7 +70,7 @@ export const en: Articles = {
       ],
       [
         'Moderation',
-        'You can report any photo, review or tip, and block any member. What three members report is hidden until a moderator has seen it. The operator can hide content and suspend accounts that break these terms. If you think that a decision is wrong, write to the operator.',
+        'You can report any post, profile or shared list, and block any member. What three members report, other than a hazard warning, is hidden until a moderator has seen it. The operator can hide content and suspend accounts that break these terms. If you think that a decision is wrong, write to the operator.',
       ],
       [
         'The service',

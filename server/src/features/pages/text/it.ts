@@ -70,7 +70,7 @@ export const it: Articles = {
       ],
       [
         'Moderazione',
-        'Puoi segnalare ogni foto, recensione o consiglio e bloccare qualsiasi membro. Ciò che tre membri segnalano resta nascosto finché un moderatore non lo esamina. Il gestore può nascondere i contenuti e sospendere gli account che violano questi termini. Se una decisione ti sembra sbagliata, scrivi al gestore.',
+        'Puoi segnalare ogni contributo, profilo o lista condivisa e bloccare qualsiasi membro. Ciò che tre membri segnalano, salvo gli avvisi di pericolo, resta nascosto finché un moderatore non lo esamina. Il gestore può nascondere i contenuti e sospendere gli account che violano questi termini. Se una decisione ti sembra sbagliata, scrivi al gestore.',
       ],
       [
         'Il servizio',
