@@ -63,7 +63,7 @@ test('a double tap on Accept does not accept the next correction too', async ({
 }) => {
   const ada = server.member('Ada');
   await suggest(ada, { durationMin: 135 });
-  await suggest(ada, { gainM: 400 });
+  await suggest(ada, { gainM: TRIDENTINA_FACTS.gainM + 10 });
   server.member('Mara', 'moderator');
 
   await phone.signIn('Mara');

@@ -4,7 +4,10 @@ import { tipApi } from '@cengia/core/tips';
 import { aReview, aTip, reportBy, reputationOf } from '../support/posts';
 import { expect, test } from './support/fixtures';
 
-test('a moderator restores a hidden review and hides a tip', async ({ phone, server }) => {
+test('a moderator restores a hidden review, hides a tip and undoes that', async ({
+  phone,
+  server,
+}) => {
   const ada = server.member('Ada');
   const reporters = ['Bea', 'Cleo', 'Dino'].map((name) => server.member(name));
   const review = await ada.call(reviewApi.create, { body: aReview() });
@@ -31,6 +34,11 @@ test('a moderator restores a hidden review and hides a tip', async ({ phone, ser
   await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Hide' }).click();
   await expect(phone.text('No open reports')).toBeVisible();
   expect(await reputationOf(ada)).toBe(5);
+
+  await phone.tab('Hidden').click();
+  await phone.button('Show again').click();
+  await expect(phone.text('Nothing is hidden')).toBeVisible();
+  expect(await reputationOf(ada)).toBe(7);
 });
 
 test('a member who opens the queue by its address is told whom it is for', async ({ phone }) => {

@@ -83,8 +83,11 @@ const MODERATOR_SCREENS: Stop[] = [
   { name: 'no groups', taps: ['Groups'], shows: 'No groups yet' },
   { name: 'reports', path: '/moderation', shows: 'Dismiss' },
   { name: 'corrections', taps: [/^Corrections/], shows: 'Accept' },
+  { name: 'hidden content', taps: ['Hidden'], shows: 'Show again' },
   { name: 'catalogue', taps: ['Routes'], shows: 'With a closure' },
   { name: 'route editor', path: `${ROUTE}/edit`, shows: 'Name and place' },
+  { name: 'edit history', path: `/route/${DEMO_ROUTES.gorge.id}/edits`, shows: 'Revert' },
+  { name: 'merge', path: `${ROUTE}/merge`, shows: /is a duplicate/ },
   { name: 'new route', path: '/moderation/new-route', shows: 'Add a route' },
 ];
 

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { MemberLink } from '@/src/components/members/MemberLink';
 import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { ReportButton } from '@/src/components/reports/ReportButton';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
@@ -55,6 +56,12 @@ export function SightingRow({ sighting }: { sighting: Sighting }): ReactNode {
       <View className="-mr-2 flex-row items-center">
         <MemberLink member={author} detail={t(`conditions.source.${source}`, { age })} />
         {isOwn ? <OwnAction sighting={sighting} /> : <HideSightingButton sighting={sighting} />}
+        <ReportButton
+          shape="bare"
+          tone="faint"
+          target={{ type: 'conditions', id }}
+          author={author}
+        />
       </View>
       <View className="gap-1.5 pl-[46px]">
         <ConditionTags conditions={conditions} />

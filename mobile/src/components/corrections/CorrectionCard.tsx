@@ -1,6 +1,5 @@
 import { correctionApi, type Decision, type WaitingCorrection } from '@cengia/core/corrections';
 import { router } from 'expo-router';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,48 +13,31 @@ import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useDecide } from '@/src/hooks/moderation/useModeration';
+import { useQuestions } from '@/src/hooks/moderation/useQuestions';
 import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import type { CallApi } from '@/src/lib/api/client';
 import { changeTexts } from '@/src/lib/i18n/factText';
 
-function OldBesideNew({ route, changes }: Pick<WaitingCorrection, 'route' | 'changes'>): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-
-  return changeTexts(t, format, route, changes).map(({ label, before, after }) => (
-    <View
-      key={label}
-      accessible
-      role="group"
-      aria-label={t('corrections.change', { label, before, after })}
-    >
-      <Text variant="label">{label}</Text>
-      <View className="flex-row flex-wrap gap-x-2">
-        <Text variant="small" tone="faint" className="max-w-full">
-          {before}
-        </Text>
-        <View className="max-w-full flex-row gap-2">
-          <Icon as={ArrowRight} tone="faint" size={18} />
-          <Text selectable variant="smallStrong" className="shrink">
-            {after}
-          </Text>
-        </View>
-      </View>
-    </View>
-  ));
-}
+import { ChangeList } from './ChangeList';
 
 export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode {
   const { t } = useTranslation();
   const age = useAge();
   const decide = useDecide();
-  const { id, route } = item;
+  const format = useFormat();
+  const ask = useQuestions('accept');
+  const { id, route, changes } = item;
 
   function answer(status: Decision['status']): Promise<boolean> {
-    return decide({
-      request: (call) => call(correctionApi.decide, { params: { id }, body: { status } }),
-      done: t(`corrections.done.${status}`),
-    });
+    async function request(call: CallApi): Promise<unknown> {
+      const proposal = { id: route.id, changes, basedOn: item.basedOn };
+      const basedOn = status === 'accepted' ? await ask(proposal, { ...route, ...changes }) : {};
+
+      return basedOn && call(correctionApi.decide, { params: { id }, body: { status, basedOn } });
+    }
+
+    return decide({ request, done: t(`corrections.done.${status}`) });
   }
 
   return (
@@ -69,9 +51,7 @@ export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode
         <Icon as={ChevronRight} tone="faint" size={18} />
       </Touch>
 
-      <View className="gap-2.5 rounded-lg bg-well p-3">
-        <OldBesideNew route={route} changes={item.changes} />
-      </View>
+      <ChangeList area="corrections" changes={changeTexts(t, format, route, changes)} />
 
       <MemberLink member={item.author} detail={age(item.createdAt)} />
       {item.note !== null && <Text selectable>{item.note}</Text>}

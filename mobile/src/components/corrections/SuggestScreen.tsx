@@ -29,14 +29,17 @@ export function SuggestScreen({ route }: { route: Route }): ReactNode {
   const atLimit = others.length >= OPEN_CORRECTIONS_MAX;
   const limit = t('corrections.limit', { count: others.length });
 
-  async function send({ changes, note }: RouteFormResult): Promise<boolean> {
+  async function send({ changes, basedOn, note }: RouteFormResult): Promise<boolean> {
     if (atLimit || Object.keys(changes).length === 0) {
       showToast(atLimit ? limit : t('corrections.unchanged'), 'error');
 
       return false;
     }
 
-    return write({ kind: 'suggestCorrection', payload: { id, routeId: route.id, changes, note } });
+    return write({
+      kind: 'suggestCorrection',
+      payload: { id, routeId: route.id, changes, basedOn, note },
+    });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { bundledRoutes } from '@cengia/core/catalogue';
 import { correctionApi } from '@cengia/core/corrections';
 import { FakeApi } from '@test/screens/fakeApi';
 import { fakeLocator } from '@test/screens/fakes/locator';
@@ -21,7 +22,13 @@ it('asks about a time that could mean two things, and then sends that fact alone
 
   await waitFor(() =>
     expect(api.sentTo(correctionApi.create)).toEqual([
-      { id: expect.any(String), routeId: TRIDENTINA.id, changes: { durationMin: 150 }, note: null },
+      {
+        id: expect.any(String),
+        routeId: TRIDENTINA.id,
+        changes: { durationMin: 150 },
+        basedOn: { durationMin: bundledRoutes.find(({ id }) => id === TRIDENTINA.id)?.durationMin },
+        note: null,
+      },
     ]),
   );
 });

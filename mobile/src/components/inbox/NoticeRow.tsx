@@ -1,4 +1,5 @@
 import type { News, Notice } from '@cengia/core/inbox';
+import type { ReportTarget } from '@cengia/core/reports';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -34,11 +35,17 @@ function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): 
   }
 }
 
+function openHidden(type: ReportTarget, routeId = ''): void {
+  if (type === 'profile') router.push('/settings');
+  else if (type === 'list') router.dismissTo('/lists');
+  else openContribution(type === 'conditions' ? 'checkIn' : type, routeId);
+}
+
 function openSubject(news: News): void {
   if (news.kind === 'badge_earned') router.dismissTo('/profile');
   else if (news.kind === 'group_joined') router.push(`/group/${news.groupId}`);
   else if (news.kind === 'photo_liked') openContribution('photo', news.routeId);
-  else if (news.kind === 'content_hidden') openContribution(news.targetType, news.routeId);
+  else if (news.kind === 'content_hidden') openHidden(news.targetType, news.routeId);
   else router.push(`/route/${news.routeId}`);
 }
 
@@ -50,7 +57,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 
   const { news, read } = notice;
   const { icon, tone } = NEWS_LOOKS[news.kind];
-  const route = 'routeId' in news ? byId.get(news.routeId) : undefined;
+  const route = 'routeId' in news && news.routeId ? byId.get(news.routeId) : undefined;
 
   function open(): void {
     void markRead([notice]);

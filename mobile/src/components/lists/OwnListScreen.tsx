@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -47,6 +48,7 @@ export function OwnListScreen({ list, items }: KeptList): ReactNode {
                 icon={list.shared ? Link : Lock}
                 text={t(list.shared ? 'lists.sharing.shared' : 'lists.sharing.private')}
               />
+              {list.hidden && <Note icon={EyeOff} tone="rust" text={t('reports.hidden')} />}
               <UnsentMark record={`list:${list.id}`} />
             </ListHero>
             <KeeperActions list={list} routeIds={routeIds} />

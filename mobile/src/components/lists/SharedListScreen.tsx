@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SavedStatus } from '@/src/components/packs/SavedStatus';
+import { ReportButton } from '@/src/components/reports/ReportButton';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Button } from '@/src/components/ui/Button';
 import { Screen } from '@/src/components/ui/Screen';
@@ -42,14 +43,20 @@ function PrivateListScreen(): ReactNode {
 /** Someone else's list, opened by its link. */
 export function SharedListScreen({ id }: { id: string }): ReactNode {
   const { query, savedAt } = useSharedList(id);
+  const list = query.data;
   const status = <SavedStatus alone query={query} savedAt={savedAt} />;
 
   if (hasStatus(query.error, 404)) return <NotFoundScreen />;
   if (hasStatus(query.error, 403)) return <PrivateListScreen />;
 
   return (
-    <Screen scrolls={!query.data}>
-      {query.data ? <SharedItems list={query.data} status={status} /> : status}
+    <Screen
+      scrolls={!list}
+      actions={
+        list?.shared && <ReportButton target={{ type: 'list', id: list.id }} author={list.owner} />
+      }
+    >
+      {list ? <SharedItems list={list} status={status} /> : status}
     </Screen>
   );
 }

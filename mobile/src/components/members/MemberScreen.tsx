@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockButton } from '@/src/components/blocks/BlockButton';
+import { ReportButton } from '@/src/components/reports/ReportButton';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { RemoteStatus } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
@@ -26,7 +27,14 @@ export function MemberScreen({ id, firstTab }: { id: string; firstTab?: string }
     <Screen
       title={t(isOwn ? 'members.ownTitle' : 'members.title')}
       scrolls={!profile}
-      actions={profile && <BlockButton member={profile} />}
+      actions={
+        profile && (
+          <>
+            <BlockButton member={profile} />
+            <ReportButton target={{ type: 'profile', id: profile.id }} author={profile} />
+          </>
+        )
+      }
     >
       {profile ? <MemberProfile profile={profile} firstTab={firstTab} status={status} /> : status}
     </Screen>

@@ -6,9 +6,10 @@ import { RouteFinder } from '@/src/components/routeEditor/RouteFinder';
 import { Screen } from '@/src/components/ui/Screen';
 import { Segments } from '@/src/components/ui/Segments';
 
+import { HiddenList } from './HiddenList';
 import { ReportQueue } from './ReportQueue';
 
-const TABS = ['reports', 'corrections', 'routes'] as const;
+const TABS = ['reports', 'corrections', 'hidden', 'routes'] as const;
 
 export function ModerationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function ModerationScreen(): ReactNode {
       />
       {tab === 'reports' && <ReportQueue />}
       {tab === 'corrections' && <CorrectionQueue />}
+      {tab === 'hidden' && <HiddenList />}
       {tab === 'routes' && <RouteFinder />}
     </Screen>
   );

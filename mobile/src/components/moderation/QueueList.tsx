@@ -16,11 +16,19 @@ interface Props<Item> {
   query: UseInfiniteQueryResult<Page<Item>>;
   keyOf: (item: Item) => string;
   card: ComponentType<{ item: Item }>;
+  /** How the items are sorted, if not by how long they have waited. */
+  order?: string;
   empty: { title: string; message: string };
 }
 
 /** What waits for a moderator, page by page. Nothing can be decided offline, so it says that. */
-export function QueueList<Item>({ query, keyOf, card: ItemCard, empty }: Props<Item>): ReactNode {
+export function QueueList<Item>({
+  query,
+  keyOf,
+  card: ItemCard,
+  order,
+  empty,
+}: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const items = query.data?.items;
@@ -43,7 +51,7 @@ export function QueueList<Item>({ query, keyOf, card: ItemCard, empty }: Props<I
       ListHeaderComponent={
         <View className="gap-2 pb-2">
           <RemoteStatus query={query} />
-          {items && <Text variant="label">{t('moderation.order')}</Text>}
+          {items && <Text variant="label">{order ?? t('moderation.order')}</Text>}
         </View>
       }
       ListFooterComponent={<MoreButton query={query} />}

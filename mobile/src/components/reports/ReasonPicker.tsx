@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type ReportReason } from '@cengia/core/reports';
+import { REPORT_REASONS, type ReportReason, type ReportTarget } from '@cengia/core/reports';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,13 +7,15 @@ import { Button } from '@/src/components/ui/Button';
 import { RadioChips } from '@/src/components/ui/RadioChips';
 import { Text } from '@/src/components/ui/Text';
 
-export function ReasonPicker({
-  onReport,
-}: {
+interface Props {
+  target: ReportTarget;
   onReport: (reason: ReportReason) => void;
-}): ReactNode {
+}
+
+export function ReasonPicker({ target, onReport }: Props): ReactNode {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<ReportReason | null>(null);
+  const isOnRoute = target !== 'profile' && target !== 'list';
 
   return (
     <View className="gap-3 pb-2">
@@ -23,7 +25,7 @@ export function ReasonPicker({
 
       <RadioChips
         label={t('reports.reason')}
-        options={REPORT_REASONS}
+        options={REPORT_REASONS.filter((reason) => isOnRoute || reason !== 'off_topic')}
         labelOf={(reason) => t(`reports.reasons.${reason}`)}
         value={chosen}
         onChange={setChosen}

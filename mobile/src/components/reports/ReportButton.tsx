@@ -64,7 +64,7 @@ export function ReportButton({ target, author, ...look }: Props): ReactNode {
         {reported ? (
           <Banner icon={CircleCheck} title={t('reports.already')} />
         ) : (
-          <ReasonPicker onReport={report} />
+          <ReasonPicker target={target.type} onReport={report} />
         )}
         {!isBlocked(author.id) && (
           <Row

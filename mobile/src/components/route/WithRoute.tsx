@@ -13,10 +13,11 @@ interface Props {
   screen: ComponentType<{ route: Route }>;
 }
 
-/** Shows a screen about the route that a link names, or "Not found". */
+/** Shows a screen about the route that a link names or that it was merged into, or "Not found". */
 export function WithRoute({ id, screen: RouteView }: Props): ReactNode {
   const { call, catalogue } = useRuntime();
-  const route = useCatalogue().byId.get(id);
+  const { byId } = useCatalogue();
+  const route = byId.get(byId.get(id)?.mergedInto ?? id);
 
   // A link can name a route that was added since this phone last synced.
   const { isFetching } = useQuery({

@@ -1,20 +1,44 @@
 import { type Route, routeApi } from '@cengia/core/routes';
+import { router } from 'expo-router';
+import Merge from 'lucide-react-native/icons/merge';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/src/components/ui/Button';
+import { Section } from '@/src/components/ui/Section';
 
 import { Retirement } from './Retirement';
 import { RouteEditor } from './RouteEditor';
 import { TrackUpload } from './TrackUpload';
 
 export function EditRouteScreen({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const { id } = route;
+
   return (
     <RouteEditor
+      id={id}
       route={route}
-      request={(call, { changes }) =>
-        call(routeApi.edit, { params: { id: route.id }, body: changes })
+      request={(call, { changes, basedOn }) =>
+        call(routeApi.edit, { params: { id }, body: { ...changes, basedOn } })
       }
     >
       <TrackUpload route={route} />
-      <Retirement route={route} />
+
+      <Section title={t('routeEditor.catalogue')}>
+        <Button
+          icon={ScrollText}
+          label={t('editLog.title')}
+          onPress={() => router.push(`/route/${id}/edits`)}
+        />
+        <Button
+          icon={Merge}
+          label={t('merging.title')}
+          onPress={() => router.push(`/route/${id}/merge`)}
+        />
+        <Retirement route={route} />
+      </Section>
     </RouteEditor>
   );
 }

@@ -20,5 +20,5 @@ export function NewRouteScreen(): ReactNode {
     if (Object.keys(body).length > 0) await call(routeApi.edit, { params: { id }, body });
   }
 
-  return <RouteEditor request={create} onSaved={() => router.push(`/route/${id}`)} />;
+  return <RouteEditor id={id} request={create} onSaved={() => router.push(`/route/${id}`)} />;
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
-import { Section } from '@/src/components/ui/Section';
 import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { askToConfirm } from '@/src/store/confirmation';
@@ -34,7 +33,7 @@ export function Retirement({ route: { id, retired } }: { route: Route }): ReactN
   }
 
   return (
-    <Section title={t('routeEditor.catalogue')}>
+    <>
       <Button
         icon={retired ? ArchiveRestore : Archive}
         label={t(`routeEditor.${step}.label`)}
@@ -42,6 +41,6 @@ export function Retirement({ route: { id, retired } }: { route: Route }): ReactN
         onPress={takeStep}
       />
       <FieldError message={error} />
-    </Section>
+    </>
   );
 }

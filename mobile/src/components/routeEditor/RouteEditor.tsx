@@ -11,6 +11,7 @@ import { FieldError } from '@/src/components/ui/FieldError';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
+import { useQuestions } from '@/src/hooks/moderation/useQuestions';
 import { useRouteForm } from '@/src/hooks/moderation/useRouteForm';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
@@ -21,6 +22,7 @@ import { type Topic, TOPICS, touches } from '@/src/lib/routeForm/values';
 import { RouteFields } from './RouteFields';
 
 interface Props {
+  id: string;
   /** With none, the form is for a new route. */
   route?: Route;
   request: (call: CallApi, result: RouteFormResult) => Promise<unknown>;
@@ -31,23 +33,30 @@ interface Props {
 }
 
 /** A moderator's form. It saves straight to the server, and keeps what was typed if that fails. */
-export function RouteEditor({ route, request, onSaved, children }: Props): ReactNode {
+export function RouteEditor({ id, route, request, onSaved, children }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const { attempt, error } = useCatalogueChange();
+  const ask = useQuestions('save');
   const form = useRouteForm(route);
   const { isDirty, errors } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
 
-  const save = form.handleSubmit(async (result) => {
-    if (
-      !(await attempt({ request: (call) => request(call, result), done: t('routeEditor.saved') }))
-    )
-      return;
+  async function send(call: CallApi, result: RouteFormResult): Promise<unknown> {
+    const proposal = { id, changes: result.changes, basedOn: result.basedOn };
+    const basedOn = await ask(proposal, result.facts);
 
+    return basedOn && request(call, { ...result, basedOn });
+  }
+
+  function onDone(): void {
     leave();
     onSaved?.();
-  });
+  }
+
+  const save = form.handleSubmit((result) =>
+    attempt({ request: (call) => send(call, result), done: t('routeEditor.saved'), onDone }),
+  );
 
   // The field may be a screen away from the button.
   const faulty = (Object.keys(TOPICS) as Topic[]).find((topic) => touches(topic, errors));

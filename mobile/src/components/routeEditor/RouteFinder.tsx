@@ -25,7 +25,9 @@ function useRoutesByFilter(query: string): Record<(typeof FILTERS)[number], read
   const listed = useRouteSearch(query);
 
   // The shared index leaves retired routes out.
-  const retired = new RouteIndex([...byId.values()].filter((route) => route.retired));
+  const retired = new RouteIndex(
+    [...byId.values()].filter((route) => route.retired && !route.mergedInto),
+  );
 
   return {
     listed,

@@ -1,4 +1,4 @@
-import { type EditableFacts, type FactChanges, parkingOf } from '@cengia/core/routes';
+import { type EditableFacts, parkingOf, type RouteValues } from '@cengia/core/routes';
 import { metresBetween } from '@cengia/core/search';
 import type { TFunction } from 'i18next';
 
@@ -52,10 +52,21 @@ function factText(
   }
 }
 
-interface ChangeText {
+export interface ChangeText {
   label: string;
   before: string;
   after: string;
+}
+
+function retirementText(t: TFunction, retired: boolean): ChangeText {
+  const standing = (isRetired: boolean): string =>
+    t(isRetired ? 'routeEditor.standing.retired' : 'routeEditor.standing.listed');
+
+  return {
+    label: t('routeEditor.catalogue'),
+    before: standing(!retired),
+    after: standing(retired),
+  };
 }
 
 /** Each changed fact as it is and as it would be. The two halves of a position make one. */
@@ -63,7 +74,7 @@ export function changeTexts(
   t: TFunction,
   format: Format,
   route: EditableFacts,
-  changes: FactChanges,
+  { retired, ...changes }: RouteValues,
 ): ChangeText[] {
   const texts = (Object.keys(changes) as FactName[]).map((name) => ({
     label: t(`facts.${name}`),
@@ -72,6 +83,7 @@ export function changeTexts(
       factText(t, format, { ...route, ...changes }, name) ||
       t(name === 'closure' ? 'routeForm.closure.lifted' : 'common.notRecorded'),
   }));
+  if (retired !== undefined) texts.push(retirementText(t, retired));
 
   return [...new Map(texts.map((text) => [text.label, text])).values()];
 }

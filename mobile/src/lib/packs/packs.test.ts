@@ -205,3 +205,13 @@ it('has an open screen follow a change, and saves what that screen fetched', asy
   expect(screen.getCurrentResult().data?.pages).toMatchObject([{ items: [] }]);
   expect(await tipsAtTheHut()).toEqual([]);
 });
+
+it('saves the route that a saved one is merged into', async () => {
+  await save([ledges.id]);
+  await server
+    .member('Mo', 'moderator')
+    .call(routeApi.merge, { params: ledges, body: { into: tower.id } });
+  await round();
+
+  expect([partsOf(ledges.id), partsOf(tower.id)]).toEqual([[], WHOLE]);
+});

@@ -137,11 +137,23 @@ export class Packs {
 
     try {
       await catalogue.sync(call);
+      await this.followMerges();
       await this.followLinks();
       this.activity.setState({ unchecked: false });
     } catch (error) {
       this.activity.setState({ unchecked: true });
       throw error;
+    }
+  }
+
+  /** A list follows a merged route through its records. A route saved by itself has none. */
+  private async followMerges(): Promise<void> {
+    const { byId } = this.host.catalogue.routes.getState();
+
+    for (const pack of this.inUse().filter(({ source }) => source === 'route')) {
+      const kept = byId.get(byId.get(pack.routeIds[0] ?? '')?.mergedInto ?? '');
+
+      if (kept) await this.follow(pack, { name: kept.name, routeIds: [kept.id] });
     }
   }
 

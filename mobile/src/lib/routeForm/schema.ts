@@ -5,6 +5,8 @@ import {
   type EditableFacts,
   type FactChanges,
   type Route,
+  type RouteValues,
+  valuesIn,
 } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
@@ -18,6 +20,8 @@ export interface RouteFormResult {
   facts: EditableFacts;
   /** The facts that differ from the route as the form was opened on it. */
   changes: FactChanges;
+  /** What that route had in their place. */
+  basedOn: RouteValues;
   note: string | null;
 }
 
@@ -72,6 +76,6 @@ export function routeFormSchema(
       issues.push({ code: 'custom', input: facts, path: [CONFLICT_FIELDS[code]], message });
     }
 
-    return { facts, changes, note };
+    return { facts, changes, basedOn: valuesIn(route ?? {}, changes), note };
   });
 }

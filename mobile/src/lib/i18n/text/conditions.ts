@@ -36,7 +36,7 @@ export const conditions = defineText({
     deleted: 'Report deleted',
     hide: 'Hide as false',
     hideTitle: 'Hide this report?',
-    hideMessage: 'Others will no longer see it on this route. This cannot be undone.',
+    hideMessage: 'Others will no longer see it on this route. You can undo this in Moderation.',
     write: {
       createConditionReport: 'Report of conditions',
       removeConditionReport: 'Deletion of a report of conditions',
@@ -78,7 +78,8 @@ export const conditions = defineText({
     deleted: 'Segnalazione eliminata',
     hide: 'Nascondi perché falsa',
     hideTitle: 'Nascondere questa segnalazione?',
-    hideMessage: 'Gli altri non la vedranno più su questa ferrata. Non si può annullare.',
+    hideMessage:
+      'Gli altri non la vedranno più su questa ferrata. Puoi ripristinarla da Moderazione.',
     write: {
       createConditionReport: 'Segnalazione delle condizioni',
       removeConditionReport: 'Eliminazione di una segnalazione delle condizioni',
@@ -121,7 +122,7 @@ export const conditions = defineText({
     hide: 'Als falsch ausblenden',
     hideTitle: 'Diese Meldung ausblenden?',
     hideMessage:
-      'Andere sehen sie bei diesem Steig nicht mehr. Das lässt sich nicht rückgängig machen.',
+      'Andere sehen sie bei diesem Steig nicht mehr. In der Moderation holst du sie zurück.',
     write: {
       createConditionReport: 'Meldung der Verhältnisse',
       removeConditionReport: 'Löschung einer Meldung der Verhältnisse',

@@ -7,6 +7,7 @@ import { common } from './common';
 import { conditions } from './conditions';
 import { corrections } from './corrections';
 import { daylight } from './daylight';
+import { editLog } from './editLog';
 import { emergency } from './emergency';
 import { facts } from './facts';
 import { groups } from './groups';
@@ -17,11 +18,13 @@ import { lock } from './lock';
 import { logbook } from './logbook';
 import { map } from './map';
 import { members } from './members';
+import { merging } from './merging';
 import { moderation } from './moderation';
 import { outbox } from './outbox';
 import { packs } from './packs';
 import { photos } from './photos';
 import { profile } from './profile';
+import { questions } from './questions';
 import { rankings } from './rankings';
 import { reports } from './reports';
 import { reviews } from './reviews';
@@ -46,6 +49,7 @@ export const areas = {
   conditions,
   corrections,
   daylight,
+  editLog,
   emergency,
   facts,
   groups,
@@ -56,11 +60,13 @@ export const areas = {
   logbook,
   map,
   members,
+  merging,
   moderation,
   outbox,
   packs,
   photos,
   profile,
+  questions,
   rankings,
   reports,
   reviews,

@@ -5,7 +5,14 @@ import { defineText } from './define';
 export const reports = defineText({
   en: {
     open: 'Report or block {{name}}',
-    title: { photo: 'Report this photo', review: 'Report this review', tip: 'Report this tip' },
+    title: {
+      photo: 'Report this photo',
+      review: 'Report this review',
+      tip: 'Report this tip',
+      conditions: 'Report these conditions',
+      profile: 'Report this profile',
+      list: 'Report this list',
+    },
     why: 'What is wrong with it? Its author is not told who reported it.',
     reason: 'Reason',
     reasons: {
@@ -23,6 +30,7 @@ export const reports = defineText({
     hidden: 'Hidden after reports. Others cannot see it.',
     write: { createReport: 'Report' },
     refusal: {
+      name_hidden: 'This name was hidden after reports. Choose another.',
       own_content: 'You cannot report what you posted yourself',
       report_quota: `Over the limit of ${REPORTS_PER_DAY} reports a day. It goes by itself the next day.`,
     },
@@ -33,6 +41,9 @@ export const reports = defineText({
       photo: 'Segnala la foto',
       review: 'Segnala la recensione',
       tip: 'Segnala il consiglio',
+      conditions: 'Contesta queste condizioni',
+      profile: 'Segnala il profilo',
+      list: 'Segnala la lista',
     },
     why: 'Che cosa non va? L’autore non saprà chi ha fatto la segnalazione.',
     reason: 'Motivo',
@@ -51,13 +62,21 @@ export const reports = defineText({
     hidden: 'Contenuto nascosto dopo le segnalazioni. Gli altri non lo vedono.',
     write: { createReport: 'Segnalazione' },
     refusal: {
+      name_hidden: 'Questo nome è stato nascosto dopo le segnalazioni. Scegline un altro.',
       own_content: 'Non puoi segnalare ciò che hai pubblicato tu',
       report_quota: `Oltre il limite di ${REPORTS_PER_DAY} segnalazioni al giorno. Parte da sola il giorno dopo.`,
     },
   },
   de: {
     open: '{{name}} melden oder blockieren',
-    title: { photo: 'Foto melden', review: 'Bewertung melden', tip: 'Tipp melden' },
+    title: {
+      photo: 'Foto melden',
+      review: 'Bewertung melden',
+      tip: 'Tipp melden',
+      conditions: 'Diese Angaben beanstanden',
+      profile: 'Profil melden',
+      list: 'Liste melden',
+    },
     why: 'Was stimmt damit nicht? Die Person erfährt nicht, wer den Beitrag gemeldet hat.',
     reason: 'Grund',
     reasons: {
@@ -75,6 +94,7 @@ export const reports = defineText({
     hidden: 'Nach Meldungen ausgeblendet. Andere sehen den Beitrag nicht.',
     write: { createReport: 'Meldung' },
     refusal: {
+      name_hidden: 'Dieser Name wurde nach Meldungen ausgeblendet. Wähle einen anderen.',
       own_content: 'Eigene Beiträge kannst du nicht melden',
       report_quota: `Mehr als ${REPORTS_PER_DAY} Meldungen an einem Tag. Am nächsten wird sie von selbst gesendet.`,
     },

@@ -14,6 +14,7 @@ export const routeEditor = defineText({
     noneFound: 'No routes here',
     noneFoundMessage: 'Before adding one, look among both the listed and the retired.',
     catalogue: 'Catalogue',
+    standing: { listed: 'Listed', retired: 'Retired' },
     retire: {
       label: 'Retire this route',
       title: 'Retire this route?',
@@ -61,6 +62,7 @@ export const routeEditor = defineText({
     noneFound: 'Nessuna ferrata qui',
     noneFoundMessage: 'Prima di aggiungerne una, cerca sia in catalogo sia tra le ritirate.',
     catalogue: 'Catalogo',
+    standing: { listed: 'In catalogo', retired: 'Ritirata' },
     retire: {
       label: 'Ritira questa ferrata',
       title: 'Ritirare questa ferrata?',
@@ -108,6 +110,7 @@ export const routeEditor = defineText({
     noneFound: 'Hier ist kein Steig',
     noneFoundMessage: 'Such im Katalog und im Archiv, bevor du einen hinzufügst.',
     catalogue: 'Katalog',
+    standing: { listed: 'Im Katalog', retired: 'Im Archiv' },
     retire: {
       label: 'Steig archivieren',
       title: 'Diesen Steig archivieren?',
