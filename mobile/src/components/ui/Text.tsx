@@ -38,6 +38,7 @@ const textStyle = tva({ variants: { variant: variants, tone: tones } });
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
+  'aria-live'?: 'polite';
 }
 
 export function Text({ variant = 'body', tone, className, ...props }: Props): ReactNode {
@@ -47,6 +48,8 @@ export function Text({ variant = 'body', tone, className, ...props }: Props): Re
     <NativeText
       className={textStyle({ variant, tone: tone ?? usualTone, class: className })}
       maxFontSizeMultiplier={LESSER_SCALES[variant] ?? LARGEST_SCALE}
+      // React Native's Text, unlike its View, does not pass `aria-live` on.
+      accessibilityLiveRegion={props['aria-live']}
       {...props}
     />
   );
