@@ -25,3 +25,20 @@ test('on a desktop, the panel beside the app cuts its connection', async ({ phon
   await cut.uncheck();
   await expect(app.getByText('You are offline')).toBeHidden();
 });
+
+test('on a desktop, the panel walks the phone through a day', async ({ phone }) => {
+  await phone.open('/emergency');
+  await phone.page.setViewportSize({ width: 1200, height: 900 });
+  await phone.page.reload();
+
+  const app = phone.page.frameLocator('iframe');
+  const position = phone.page.getByRole('combobox', { name: 'Position' });
+
+  await expect(app.getByText('Location is off for Cengia')).toBeVisible();
+  await position.selectOption('At the car park');
+  await app.getByRole('button', { name: 'Update my position' }).click();
+  await expect(app.getByText('46.57120° N')).toBeVisible();
+
+  await position.selectOption('At the exit');
+  await expect(app.getByText('2,800 m')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { groupApi } from '@cengia/core/groups';
 import { type List, listItemApi, listItemId } from '@cengia/core/lists';
 import { syncApi } from '@cengia/core/sync';
+import { dragDown } from '@test/native/finger';
 import { FakeApi } from '@test/screens/fakeApi';
 import { ADA, launchApp } from '@test/screens/launchApp';
 import { BENINI, TRIDENTINA } from '@test/support/factories';
@@ -17,17 +18,36 @@ const SUMMER: List = {
   createdAt: ADA.createdAt,
 };
 
-it('reorders routes without dragging', async () => {
+function apiWithList(): FakeApi {
   const items = [TRIDENTINA, BENINI].map(({ id: routeId }, position) => {
     const record = { listId: SUMMER.id, routeId, note: null, position };
 
     return { seq: position + 2, type: 'listItem', id: listItemId(record), record };
   });
-  const api = new FakeApi().reply(syncApi.pull, {
+
+  return new FakeApi().reply(syncApi.pull, {
     items: [{ seq: 1, type: 'list', id: SUMMER.id, record: SUMMER }, ...items],
     next: null,
     epoch: 0,
   });
+}
+
+it('reorders routes by dragging a handle', async () => {
+  const api = apiWithList();
+  await launchApp(`/list/${SUMMER.id}/order`, { member: ADA, api });
+  await screen.findByText(BENINI.name);
+
+  await dragDown(screen.getAllByTestId('drag-handle')[0], 1);
+  await screen.findByRole('button', { name: `Move up: ${BENINI.name}`, disabled: true });
+  fireEvent.press(screen.getByRole('button', { name: 'Save order' }));
+
+  await waitFor(() =>
+    expect(api.sentTo(listItemApi.reorder)).toEqual([{ routeIds: [BENINI.id, TRIDENTINA.id] }]),
+  );
+});
+
+it('reorders routes without dragging', async () => {
+  const api = apiWithList();
   await launchApp(`/list/${SUMMER.id}`, { member: ADA, api });
 
   fireEvent.press(await screen.findByRole('button', { name: `More: ${BENINI.name}` }));
