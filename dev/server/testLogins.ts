@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { DEMO_ACCOUNTS, signInByName } from './accounts';
 
 export const CHOOSER_PATH = '/dev/accounts';
-const CHOICE_PATH = '/dev/accounts/chosen';
+export const CHOICE_PATH = '/dev/accounts/chosen';
 
 const sessionBody = z.object({ name: z.string().trim().min(1), role: z.enum(ROLES).optional() });
 

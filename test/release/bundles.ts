@@ -25,10 +25,16 @@ function readJson<Content>(path: string): Content {
   return JSON.parse(readFileSync(path, 'utf8')) as Content;
 }
 
+function filesOf(folder: string, platform: Platform): Metadata['fileMetadata'][Platform] {
+  return readJson<Metadata>(join(folder, 'metadata.json')).fileMetadata[platform];
+}
+
+export function bundleIn(folder: string, platform: Platform): string {
+  return join(folder, filesOf(folder, platform).bundle);
+}
+
 export function readExport(folder: string, platform: Platform): Export {
-  const { bundle, assets } = readJson<Metadata>(join(folder, 'metadata.json')).fileMetadata[
-    platform
-  ];
+  const { bundle, assets } = filesOf(folder, platform);
   const files = new Set([bundle, ...assets.map(({ path }) => path)]);
 
   return {
