@@ -17,7 +17,7 @@ export type Lock = 'off' | 'open' | 'shut' | 'aside';
 /** The unlock screen asks, then offers a retry, and then the other ways in. */
 export type UnlockStep = 'ask' | 'retry' | 'signIn';
 
-/** Not in the member's database, which only the unlock opens, nor in the keychain, which outlives the app. */
+/** Not in the member's database, which opens after it is read, nor in the keychain, which outlives the app. */
 export const membersWithLock: Preference<string[]> = {
   key: 'membersWithLock',
   scope: 'device',

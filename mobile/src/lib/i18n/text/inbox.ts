@@ -9,7 +9,7 @@ export const inbox = defineText({
     empty: 'Nothing new',
     emptyMessage: 'Closures of routes in your lists, badges, likes and group news appear here.',
     choose: 'Choose what appears',
-    delivery: 'News reaches your inbox while Cengia is open. Nothing arrives in the background.',
+    delivery: 'News waits in your inbox. Cengia shows no alerts while it is closed.',
     someone: 'Someone',
     aRoute: 'a route',
     news: {
@@ -48,7 +48,7 @@ export const inbox = defineText({
     emptyMessage:
       'Qui trovi le chiusure delle ferrate nelle tue liste, i distintivi, i «mi piace» e le novità dei gruppi.',
     choose: 'Scegli cosa vedere',
-    delivery: 'Le novità arrivano mentre Cengia è aperta. Nulla arriva in background.',
+    delivery: 'Le novità ti aspettano nell’app. Quando è chiusa, Cengia non mostra avvisi.',
     someone: 'Qualcuno',
     aRoute: 'una ferrata',
     news: {
@@ -88,7 +88,7 @@ export const inbox = defineText({
     emptyMessage:
       'Hier erscheinen Sperrungen von Steigen aus deinen Listen, Abzeichen, Likes und Neues aus deinen Gruppen.',
     choose: 'Auswählen, was erscheint',
-    delivery: 'Neuigkeiten kommen an, solange Cengia geöffnet ist, nicht im Hintergrund.',
+    delivery: 'Neuigkeiten warten in der App. Ist sie geschlossen, meldet sich Cengia nicht.',
     someone: 'Jemand',
     aRoute: 'Klettersteig',
     news: {
