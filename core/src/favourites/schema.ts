@@ -4,6 +4,5 @@ import { instant, routeId } from '../fields';
 
 /** It syncs under its route's id. */
 export const favouriteSchema = z.object({ userId: z.string(), routeId, createdAt: instant });
-export type Favourite = z.infer<typeof favouriteSchema>;
 
 export const favouriteKeySchema = z.object({ routeId });

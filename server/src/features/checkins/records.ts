@@ -7,6 +7,7 @@ import { adjustTotals } from '../routes/queries';
 import { rankMember, rankRoute } from '../scores/standings';
 import { refreshStats } from '../scores/stats';
 import { refreshVote } from '../scores/votes';
+import { firstShownDay } from '../sightings/find';
 import { noteSightings } from '../sightings/hazards';
 
 export const checkInRecords = new SyncedRecords({
@@ -35,6 +36,10 @@ export const checkInRecords = new SyncedRecords({
       state?.imported === false ? state.date : [],
     );
 
+    const isSighting = [before, after].some(
+      (state) => state?.conditions.length && state.date >= firstShownDay(ctx),
+    );
+
     for (const day of new Set(rankedDays)) {
       rankMember(ctx, userId, day);
       rankRoute(ctx, routeId, day);
@@ -42,7 +47,7 @@ export const checkInRecords = new SyncedRecords({
 
     if (!before || !after) adjustTotals(ctx, routeId, { checkinCount: after ? 1 : -1 });
     if (before?.rating || after?.rating) refreshVote(ctx, { userId, routeId });
-    if (before?.conditions.length || after?.conditions.length) noteSightings(ctx, { routeId });
+    if (isSighting) noteSightings(ctx, { routeId });
     refreshStats(ctx, userId);
   },
 });
