@@ -31,7 +31,7 @@ export function useDecide(): (action: Action) => Promise<boolean> {
     // After a refusal too: the item's author may have deleted it meanwhile.
     async onSettled(_reply, _error, _action, started) {
       await started?.tapsOver;
-      refresh();
+      void refresh();
       await queries.invalidateQueries({ queryKey: [REMOTE] });
     },
   });
@@ -48,7 +48,7 @@ export function useCatalogueChange(): Attempts<Change> {
     onSuccess(reply, { done, onDone }) {
       if (reply === null) return;
 
-      refresh();
+      void refresh();
       showToast(done);
       onDone?.();
     },

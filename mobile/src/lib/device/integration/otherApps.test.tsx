@@ -55,7 +55,8 @@ it('hands a track to the share sheet, and again under the same name', async () =
 it("sends the file that a moderator picks, and nothing if they don't", async () => {
   // Expo's `fetch` reads local files on both platforms.
   globalThis.fetch = jest.fn().mockImplementation(async (uri: string) => new File(uri));
-  const api = new FakeApi().reply(trackApi.attach, ROUTE);
+  const leftOut = { points: 0, heights: 0, copies: 0 };
+  const api = new FakeApi().reply(trackApi.attach, { ...ROUTE, leftOut });
   await launchApp(`${PAGE}/edit`, { member: { ...ADA, role: 'moderator' }, api });
 
   await press('Attach a GPX file');
