@@ -39,13 +39,10 @@ test('a hazard shows on the row, on a shared spot and in the planner', async ({
 }) => {
   const mo = server.member('Mo', 'moderator');
   const spot = { country: 'IT', region: 'Veneto', lat: 46.5, lng: 12.1, difficulty: 3 } as const;
+  const found = { routeId: randomUUID(), date: localDay(new Date()) };
 
-  for (const name of ['Zwilling East', 'Zwilling West']) {
-    const id = name.toLowerCase().replace(' ', '-');
-    await mo.call(routeApi.create, { body: { ...spot, id, name } });
-  }
-
-  const found = { routeId: 'zwilling-east', date: localDay(new Date()) };
+  await mo.call(routeApi.create, { body: { ...spot, id: found.routeId, name: 'Zwilling East' } });
+  await mo.call(routeApi.create, { body: { ...spot, id: randomUUID(), name: 'Zwilling West' } });
   await mo.call(conditionApi.create, {
     body: aConditionReport({ ...found, conditions: ['damaged_cable'] }),
   });

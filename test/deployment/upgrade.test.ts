@@ -111,6 +111,23 @@ describe('a database of the first release', () => {
     host.inDatabase(expectTotalsToEqualRecount);
   });
 
+  it("stops counting an author's own like towards Featured", async () => {
+    const host = await Host.install();
+    installFirstFormat(host);
+    drizzle(join(host.dataDir, DATABASE_FILE))
+      .$client.exec(
+        'update photo_likes set user_id = (select user_id from photos where id = photo_id)',
+      )
+      .close();
+
+    host.inDatabase((ctx) => {
+      const likes = 'select sum(like_count), sum(recent_like_count) from photos';
+
+      expect(ctx.db.$client.prepare(likes).raw().get()).toEqual([2, 0]);
+      expectTotalsToEqualRecount(ctx);
+    });
+  });
+
   it('tells a member of the conditions that were hidden before the upgrade', async () => {
     const host = await Host.install();
     installFirstFormat(host);

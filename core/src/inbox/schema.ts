@@ -15,6 +15,13 @@ const newsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('badge_earned'), code: z.enum(BADGE_CODES) }),
   z.object({ kind: z.literal('photo_liked'), photoId: z.string(), routeId }),
   z.object({ kind: z.literal('group_joined'), groupId: z.string(), groupName: z.string() }),
+  z.object({
+    kind: z.literal('group_changed'),
+    /** The member was removed from it, has inherited it, or its owner has deleted it. */
+    change: z.enum(['removed', 'inherited', 'deleted']),
+    groupId: z.string(),
+    groupName: z.string(),
+  }),
   z.object({ kind: z.literal('correction_decided'), routeId, accepted: z.boolean() }),
   z.object({
     kind: z.literal('content_hidden'),

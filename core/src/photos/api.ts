@@ -56,7 +56,10 @@ export const photoApi = {
     access: 'public',
     params: idParams,
     query: pageQuery,
-    reply: pageOf(galleryPhotoSchema),
+    reply: pageOf(galleryPhotoSchema).extend({
+      /** With the first page: the featured photo with the most likes of late, wherever it is listed. */
+      cover: galleryPhotoSchema.optional(),
+    }),
   },
   ofMember: {
     method: 'GET',

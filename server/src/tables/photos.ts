@@ -54,7 +54,7 @@ export const photoLikes = sqliteTable(
       .notNull()
       .references(() => photos.id),
     userId: memberIdColumn(),
-    /** Whether it still counts towards Featured. */
+    /** Whether it still counts towards Featured. The author's own never does. */
     recent: integer({ mode: 'boolean' }).notNull().default(true),
     createdAt: text().notNull(),
   },

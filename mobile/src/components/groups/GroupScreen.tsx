@@ -1,5 +1,6 @@
 import { type FeedEntry, groupApi } from '@cengia/core/groups';
 import type { ListItem } from '@cengia/core/lists';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +29,8 @@ const TABS = ['list', 'feed', 'members'] as const;
 export function GroupScreen(joined: JoinedGroup): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('list');
+  const linked = useLocalSearchParams().tab;
+  const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? 'list');
 
   const { group, list, items } = joined;
   const routeIds = items.map(({ routeId }) => routeId);

@@ -8,5 +8,5 @@ import { Banner } from '@/src/components/ui/Banner';
 export function UnsentGroupBanner(): ReactNode {
   const { t } = useTranslation();
 
-  return <Banner icon={CloudUpload} title={t('common.needsSignal')} message={t('invite.notYet')} />;
+  return <Banner icon={CloudUpload} title={t('outbox.waiting')} message={t('invite.notYet')} />;
 }

@@ -2,10 +2,11 @@ import type { News, Notice } from '@cengia/core/inbox';
 import type { ReportTarget } from '@cengia/core/reports';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { openPhoto } from '@/src/components/photos/album';
 import { Card } from '@/src/components/ui/Card';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
@@ -15,6 +16,7 @@ import { useAge } from '@/src/hooks/time/useAge';
 import { openContribution } from '@/src/utils/openContribution';
 
 import { NEWS_LOOKS } from './newsLooks';
+import { NoticeBadge } from './NoticeBadge';
 
 function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): string {
   const actor = actorName ?? t('inbox.someone');
@@ -28,6 +30,8 @@ function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): 
       return t('inbox.news.photo_liked', { actor, route });
     case 'group_joined':
       return t('inbox.news.group_joined', { actor, group: news.groupName });
+    case 'group_changed':
+      return t(`inbox.news.group.${news.change}`, { actor, group: news.groupName });
     case 'correction_decided':
       return t(news.accepted ? 'inbox.news.accepted' : 'inbox.news.declined', { route });
     case 'content_hidden':
@@ -41,10 +45,10 @@ function openHidden(type: ReportTarget, routeId = ''): void {
   else openContribution(type === 'conditions' ? 'checkIn' : type, routeId);
 }
 
-function openSubject(news: News): void {
-  if (news.kind === 'badge_earned') router.dismissTo('/profile');
-  else if (news.kind === 'group_joined') router.push(`/group/${news.groupId}`);
-  else if (news.kind === 'photo_liked') openContribution('photo', news.routeId);
+function openSubject(news: Exclude<News, { kind: 'badge_earned' }>): void {
+  if (news.kind === 'group_changed' && news.change !== 'inherited') router.dismissTo('/groups');
+  else if ('groupId' in news) router.push(`/group/${news.groupId}?tab=members`);
+  else if (news.kind === 'photo_liked') openPhoto(news.photoId, {});
   else if (news.kind === 'content_hidden') openHidden(news.targetType, news.routeId);
   else router.push(`/route/${news.routeId}`);
 }
@@ -54,6 +58,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const age = useAge();
   const markRead = useMarkRead();
   const { byId } = useCatalogue();
+  const [showsBadge, setShowsBadge] = useState(false);
 
   const { news, read } = notice;
   const { icon, tone } = NEWS_LOOKS[news.kind];
@@ -61,31 +66,38 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 
   function open(): void {
     void markRead([notice]);
-    openSubject(news);
+
+    if (news.kind === 'badge_earned') setShowsBadge(true);
+    else openSubject(news);
   }
 
   return (
-    <Card className="flex-row items-center p-3" onPress={open}>
-      <View className="h-10 w-10 items-center justify-center rounded-full bg-well">
-        <Icon as={icon} tone={tone} />
-      </View>
+    <>
+      <Card className="flex-row items-center p-3" onPress={open}>
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-well">
+          <Icon as={icon} tone={tone} />
+        </View>
 
-      <View className="flex-1 gap-0.5">
-        <Text variant={read ? 'small' : 'smallStrong'}>
-          {sentenceFor(t, notice, route?.name ?? t('inbox.aRoute'))}
-        </Text>
-        <Text variant="caption" tone="faint">
-          {age(notice.createdAt)}
-        </Text>
-      </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant={read ? 'small' : 'smallStrong'}>
+            {sentenceFor(t, notice, route?.name ?? t('inbox.aRoute'))}
+          </Text>
+          <Text variant="caption" tone="faint">
+            {age(notice.createdAt)}
+          </Text>
+        </View>
 
-      {!read && (
-        <View
-          role="img"
-          aria-label={t('inbox.unread')}
-          className="h-2.5 w-2.5 rounded-full bg-pine"
-        />
+        {!read && (
+          <View
+            role="img"
+            aria-label={t('inbox.unread')}
+            className="h-2.5 w-2.5 rounded-full bg-pine"
+          />
+        )}
+      </Card>
+      {news.kind === 'badge_earned' && (
+        <NoticeBadge code={news.code} open={showsBadge} onClose={() => setShowsBadge(false)} />
       )}
-    </Card>
+    </>
   );
 }

@@ -5,6 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 
 import type { Tone } from '@/src/theme/tokens';
@@ -14,6 +15,7 @@ export const NEWS_LOOKS: Record<NewsKind, { icon: LucideIcon; tone: Tone }> = {
   badge_earned: { icon: Award, tone: 'rust' },
   photo_liked: { icon: Heart, tone: 'rust' },
   group_joined: { icon: Users, tone: 'sky' },
+  group_changed: { icon: UserCog, tone: 'sky' },
   correction_decided: { icon: PencilLine, tone: 'pine' },
   content_hidden: { icon: EyeOff, tone: 'faint' },
 };

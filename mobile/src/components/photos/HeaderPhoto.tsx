@@ -14,19 +14,16 @@ import { PhotoImage } from './PhotoImage';
 export function HeaderPhoto({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const statusBarHeight = useSafeAreaInsets().top;
-  const { photos } = useGallery(route.id);
-
-  const best =
-    photos.find(({ featured }) => featured) ?? photos.find(({ status }) => status === 'visible');
-  if (!best) return null;
+  const { cover } = useGallery(route.id);
+  if (!cover) return null;
 
   return (
     <Touch
       className="absolute inset-0"
-      aria-label={t('photos.header', { name: best.author.displayName })}
-      onPress={() => openPhoto(best.id, { routeId: route.id })}
+      aria-label={t('photos.header', { name: cover.author.displayName })}
+      onPress={() => openPhoto(cover.id, { routeId: route.id })}
     >
-      <PhotoImage photo={best} size="full" />
+      <PhotoImage photo={cover} size="full" />
       {/* Keeps the clock legible, whatever the photo holds. */}
       <View className="bg-paper opacity-60" style={{ height: statusBarHeight }} />
     </Touch>

@@ -7,7 +7,11 @@ import type { AlbumName } from './album';
 import { AlbumViewer } from './AlbumViewer';
 
 function RouteAlbum({ id, routeId }: { id: string; routeId: string }): ReactNode {
-  return <AlbumViewer firstId={id} {...useGallery(routeId)} />;
+  const { photos, query, cover } = useGallery(routeId);
+  // A cover with few likes in all can be on a page that has not been loaded.
+  const all = !cover || photos.some((photo) => photo.id === cover.id) ? photos : [cover, ...photos];
+
+  return <AlbumViewer firstId={id} photos={all} query={query} />;
 }
 
 function MemberAlbum({ id, userId }: { id: string; userId: string }): ReactNode {

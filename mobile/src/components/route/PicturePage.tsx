@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
+  useAnimatedRef,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
@@ -10,7 +11,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/src/components/ui/Text';
 
+import { ScrollToContext } from './LinkTarget';
+
 const PICTURE_HEIGHT = 190;
+
+/** The title bar, the content's overlap with the picture, and a gap. */
+const ABOVE_A_SECTION = 64 + 36 + 12;
 
 /** The scroll offsets between which the title bar fades in. */
 const BAR_APPEARS = [70, 120];
@@ -27,12 +33,17 @@ interface Props {
 /** A page under a picture. A title bar fades in as the picture scrolls away. */
 export function PicturePage({ title, picture, start, end, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
 
   const onScroll = useAnimatedScrollHandler((event) => offset.set(event.contentOffset.y));
   const fadeIn = useAnimatedStyle(() => ({
     opacity: interpolate(offset.get(), BAR_APPEARS, [0, 1], 'clamp'),
   }));
+
+  function scrollTo(y: number): void {
+    scroller.current?.scrollTo({ y: PICTURE_HEIGHT + y - ABOVE_A_SECTION, animated: false });
+  }
 
   return (
     <View className="flex-1 bg-paper">
@@ -52,10 +63,10 @@ export function PicturePage({ title, picture, start, end, children }: Props): Re
         </View>
       </View>
 
-      <Animated.ScrollView onScroll={onScroll}>
+      <Animated.ScrollView ref={scroller} onScroll={onScroll}>
         <View style={{ height: PICTURE_HEIGHT + insets.top }}>{picture}</View>
         <View className="-mt-9 gap-3 px-4" style={{ paddingBottom: insets.bottom + 24 }}>
-          {children}
+          <ScrollToContext value={scrollTo}>{children}</ScrollToContext>
         </View>
       </Animated.ScrollView>
     </View>

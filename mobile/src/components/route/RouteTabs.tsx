@@ -2,13 +2,13 @@ import type { Route } from '@cengia/core/routes';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RouteGallery } from '@/src/components/photos/RouteGallery';
 import { RouteReviews } from '@/src/components/reviews/RouteReviews';
 import { RouteTips } from '@/src/components/tips/RouteTips';
 import { Segments } from '@/src/components/ui/Segments';
 
+import { LinkTarget } from './LinkTarget';
 import { RoutePlan } from './RoutePlan';
 
 const TABS = ['plan', 'gallery', 'reviews', 'tips'] as const;
@@ -20,7 +20,7 @@ export function RouteTabs({ route }: { route: Route }): ReactNode {
 
   // The least height keeps the page from jumping while a tab loads.
   return (
-    <View className="min-h-80 gap-3">
+    <LinkTarget isLinked={tab === linked} className="min-h-80 gap-3">
       <Segments
         options={TABS}
         labelOf={(option) => t(`route.tabs.${option}`)}
@@ -31,6 +31,6 @@ export function RouteTabs({ route }: { route: Route }): ReactNode {
       {tab === 'gallery' && <RouteGallery route={route} />}
       {tab === 'reviews' && <RouteReviews route={route} />}
       {tab === 'tips' && <RouteTips route={route} />}
-    </View>
+    </LinkTarget>
   );
 }

@@ -69,7 +69,7 @@ export function usePhotosByCheckIn(): ReadonlyMap<string, ShownPhoto[]> {
 }
 
 /** A route's gallery as the server last sent it, with what the member has added or deleted since. */
-export function useGallery(routeId: string): Album {
+export function useGallery(routeId: string): Album & { cover?: ShownPhoto } {
   const memberId = useAccount()?.id;
   const { isBlocked } = useBlocks();
   const query = useRemotePages(photoApi.gallery, { params: { id: routeId }, query: {} });
@@ -88,7 +88,11 @@ export function useGallery(routeId: string): Album {
     ...unlisted.filter(({ status }) => status === 'visible').reverse(),
   ];
 
-  return { photos, query };
+  const { cover: chosen } = query.data ?? {};
+  const cover =
+    chosen && stays(chosen) ? chosen : photos.find(({ status }) => status === 'visible');
+
+  return { photos, query, cover };
 }
 
 export function useMemberPhotos(userId: string): Album {

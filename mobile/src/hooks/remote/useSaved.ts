@@ -14,6 +14,8 @@ import { usePacks } from '@/src/hooks/packs/usePacks';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useFilled, useRecordsSoFar } from '@/src/hooks/sync/useRecords';
+import { useSyncStatus } from '@/src/hooks/sync/useSyncStatus';
 import { hasStatus } from '@/src/lib/api/errors';
 import { catalogueSyncedAt } from '@/src/lib/catalogue/catalogue';
 import type { Collection, PageOf } from '@/src/lib/packs/copies';
@@ -47,13 +49,24 @@ function useSavedAt(
   return isHeld && data && !isLive ? savedAt : undefined;
 }
 
+/** True while the member's blocks are on their way, from the database or with a first pull. */
+function useAwaitsBlocks(): boolean {
+  const blocks = useRecordsSoFar('block');
+  const isFilled = useFilled();
+  const online = useOnline();
+  const pullError = useSyncStatus('error');
+
+  return !blocks || (!isFilled && online && !pullError);
+}
+
 /** A route's tips or conditions, from the phone first if it is saved. Blocked authors are in them. */
 export function useSavedPages<Name extends Collection>(
   part: Name,
   route: Route,
 ): Saved<UseInfiniteQueryResult<PageOf<Name>>> {
   const { copies } = useRuntime().packs;
-  const query = useInfiniteQuery({ ...copies.pages(part, route.id), select: joinPages });
+  const enabled = !useAwaitsBlocks();
+  const query = useInfiniteQuery({ ...copies.pages(part, route.id), enabled, select: joinPages });
   const savedAt = useSavedAt({ part, subjectId: route.id }, query, editionOf(route, part));
 
   return { query, savedAt };

@@ -96,4 +96,6 @@ export const memberMigrations = [
   ALTER TABLE records DROP epoch;
   UPDATE sync_position SET cursor = 0 WHERE recovering;
   `,
+  // For the notices about groups, which earlier releases skipped.
+  'UPDATE sync_position SET cursor = 0;',
 ];

@@ -84,6 +84,16 @@ it('is offline on one bar that carries nothing', async () => {
   expect(connection.isOnline()).toBe(false);
 });
 
+it.each([500, 502, 503])('has a signal while the server answers %d', async (status) => {
+  setSignal('good');
+  probe.mockResolvedValue({ ok: false, status });
+
+  const connection = watchConnection('https://cengia.example');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(connection.isOnline()).toBe(true);
+});
+
 it('finds a signal that came back while the app was away', async () => {
   const connection = await launchWith('none');
   expect(connection.isOnline()).toBe(false);

@@ -11,8 +11,8 @@ export function watchConnection(apiUrl: string): Connection {
   // Before any listener, or NetInfo polls an address of Google's.
   configure({
     reachabilityUrl: `${apiUrl}/health`,
-    // A server with a full disk says 503 there, and still answers reads.
-    reachabilityTest: ({ ok, status }) => Promise.resolve(ok || status === 503),
+    // A server or proxy that answers with a failure has been reached, so there is a signal.
+    reachabilityTest: ({ ok, status }) => Promise.resolve(ok || status >= 500),
   });
 
   // Null means "not known yet", and a send is then worth a try.

@@ -1,11 +1,10 @@
 import { groupApi } from '@cengia/core/groups';
 
-import { removeOwn } from '../../records/ownership';
 import type { Feature } from '../feature';
 import { readExperience } from './experience';
 import { readFeed } from './feed';
 import { joinGroup, readInvite } from './joining';
-import { leaveAllGroups, leaveGroup, removeMember } from './leaving';
+import { deleteGroup, leaveAllGroups, leaveGroup, removeMember } from './leaving';
 import { createGroup, renameGroup, renewInvite } from './queries';
 import { groupRecords, requireGroup } from './records';
 import { membersOf } from './roster';
@@ -41,9 +40,7 @@ export const groupsFeature: Feature = {
 
     api.write(groupApi.renewInvite, ({ caller, params }) => renewInvite(ctx, caller.id, params.id));
 
-    api.act(groupApi.remove, ({ caller, params }) =>
-      removeOwn(ctx, groupRecords, caller.id, params.id),
-    );
+    api.act(groupApi.remove, ({ caller, params }) => deleteGroup(ctx, caller.id, params.id));
 
     api.act(groupApi.leave, ({ caller, params }) => leaveGroup(ctx, caller.id, params.id));
 

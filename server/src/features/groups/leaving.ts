@@ -1,20 +1,30 @@
+import type { News } from '@cengia/core/inbox';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Steps } from '../../db/transaction';
 import { markChanged, yieldTo } from '../../records/marks';
-import { requireOwn } from '../../records/ownership';
+import { removeOwn, requireOwn } from '../../records/ownership';
 import { redoing } from '../../records/redoing';
 import { withdrawal } from '../../records/withdrawals';
 import { groupMembers, groupRemovals, memberIdsOf } from '../../tables/groups';
 import { findUser } from '../../tables/members';
+import { notify } from '../inbox/notify';
 import { newInviteCode } from './queries';
 import { groupRecords } from './records';
 import { dropMember, groupIdsOf, membership } from './roster';
 
+type Change = Extract<News, { kind: 'group_changed' }>['change'];
+
+function newsOf(change: Change, group: { id: string; name: string }): News {
+  return { kind: 'group_changed', change, groupId: group.id, groupName: group.name };
+}
+
 function passOn(ctx: Context, id: string, ownerId: string): void {
-  groupRecords.update(ctx, { id }, { ownerId });
+  const group = groupRecords.update(ctx, { id }, { ownerId });
+
   ctx.db.update(groupMembers).set({ role: 'owner' }).where(membership(id, ownerId)).run();
+  notify(ctx, ownerId, newsOf('inherited', group));
 }
 
 /** An owner passes the group to its longest-standing member. The last one out deletes it. */
@@ -46,13 +56,22 @@ const keepOut = withdrawal('kept out of group', (ctx, userId: string, groupId: s
 });
 
 export function removeMember(ctx: Context, ownerId: string, groupId: string, userId: string): void {
-  requireOwn(ctx, groupRecords, ownerId, groupId);
+  const group = requireOwn(ctx, groupRecords, ownerId, groupId);
 
   if (userId === ownerId) return leaveGroup(ctx, ownerId, groupId);
   if (!memberIdsOf(ctx, groupId).includes(userId)) return;
 
   leave(ctx, userId, groupId);
   keepOut(ctx, userId, groupId);
+  notify(ctx, userId, newsOf('removed', group));
+}
+
+export function deleteGroup(ctx: Context, ownerId: string, id: string): void {
+  const group = groupRecords.read(ctx, ownerId, id);
+  const others = memberIdsOf(ctx, id).filter((memberId) => memberId !== ownerId);
+
+  removeOwn(ctx, groupRecords, ownerId, id);
+  if (group) for (const userId of others) notify(ctx, userId, newsOf('deleted', group), ownerId);
 }
 
 export function* leaveAllGroups(ctx: Context, userId: string): Steps {

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { accountApi } from '@cengia/core/account';
 import { blockApi } from '@cengia/core/blocks';
+import { groupApi } from '@cengia/core/groups';
 import { inboxApi, type Notice } from '@cengia/core/inbox';
 import { addDays } from 'date-fns/addDays';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
+import { joinGroup, startGroup } from '../../../../test/support/groups';
 import { recordsOf } from '../../../../test/support/records';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
@@ -143,5 +145,22 @@ describe('a closure', () => {
     editRoute(server.ctx, TRIDENTINA.id, { closure: ROCKFALL });
 
     expect(await inboxOf(bea)).toMatchObject(announced);
+  });
+});
+
+describe('news of a group', () => {
+  it.each<[string, (id: string) => Promise<unknown>]>([
+    ['removed', (id) => ada.call(groupApi.removeMember, { params: { id, userId: bea.id } })],
+    ['deleted', (id) => ada.call(groupApi.remove, { params: { id } })],
+    ['inherited', (id) => ada.call(groupApi.leave, { params: { id } })],
+    ['inherited', () => ada.call(accountApi.remove, {})],
+  ])('tells a member what became of their place in it: %s', async (change, act) => {
+    const group = await startGroup(ada);
+    await joinGroup(bea, group);
+    await act(group.id);
+
+    expect(await inboxOf(bea)).toMatchObject([
+      { news: { kind: 'group_changed', change, groupId: group.id, groupName: group.name } },
+    ]);
   });
 });

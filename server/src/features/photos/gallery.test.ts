@@ -56,6 +56,28 @@ it('orders by all likes, and features by those of the last 90 days', async () =>
   ]);
 });
 
+it('takes as the cover the photo with the most likes of the last 90 days', async () => {
+  const [classic, fresh] = [await share(), await share()];
+  await like(classic, ['Bea', 'Carlo', 'Dora']);
+
+  server.setTime('2026-06-01T00:00:00Z');
+  await like(classic, ['Emil']);
+  await like(fresh, ['Bea', 'Carlo']);
+
+  expect(await server.guest(photoApi.gallery, GALLERY)).toMatchObject({
+    items: [{ id: classic, featured: true }, { id: fresh }],
+    cover: { id: fresh },
+  });
+});
+
+it("counts an author's own like, but features nothing for it", async () => {
+  await like(await share(), ['Ada']);
+  const { items, cover } = await server.guest(photoApi.gallery, GALLERY);
+
+  expect(items).toMatchObject([{ likeCount: 1, featured: false }]);
+  expect(cover).toBeUndefined();
+});
+
 it('keeps a photo featured when a like too old to count is taken back', async () => {
   const id = await share();
   await like(id, ['Bea']);

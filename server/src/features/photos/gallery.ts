@@ -1,6 +1,6 @@
-import { type Page, PAGE_SIZE } from '@cengia/core/api';
+import { type Page, PAGE_SIZE, type Reply } from '@cengia/core/api';
 import { oncePer } from '@cengia/core/memo';
-import type { GalleryPhoto, SharedPhoto } from '@cengia/core/photos';
+import type { GalleryPhoto, photoApi, SharedPhoto } from '@cengia/core/photos';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -10,7 +10,7 @@ import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { authorColumns, users } from '../../tables/members';
 import { photoLikes, photos } from '../../tables/photos';
 import { authorIsShown } from '../blocks/visibility';
-import { withDaysOnly } from '../posts/dayOnly';
+import { withDayOnly, withDaysOnly } from '../posts/dayOnly';
 import { requireRoute } from '../routes/queries';
 import { featuredPhotoIds } from './featured';
 
@@ -72,7 +72,13 @@ const newestFirst = listing(
   [desc(photos.createdAt), desc(photos.id)],
 );
 
-export function galleryOf(ctx: Context, routeId: string, reader: Reader): Page<GalleryPhoto> {
+const byId = listing([eq(photos.id, sql.placeholder('id'))], []);
+
+export function galleryOf(
+  ctx: Context,
+  routeId: string,
+  reader: Reader,
+): Reply<typeof photoApi.gallery> {
   const [likeCount, createdAt, id] = readCursor(ctx, reader.cursor, galleryKey) ?? [
     Infinity,
     '',
@@ -80,14 +86,20 @@ export function galleryOf(ctx: Context, routeId: string, reader: Reader): Page<G
   ];
   const mark = { viewerId: reader.viewerId, routeId, likeCount, createdAt, id };
 
-  const rows = byLikes(ctx, mark, featuredPhotoIds(ctx, routeId));
+  const featuredIds = featuredPhotoIds(ctx, routeId);
+  const rows = byLikes(ctx, mark, featuredIds);
   if (rows.length === 0) requireRoute(ctx, routeId);
 
   const page = toPage(rows, PAGE_SIZE, (last) =>
     writeCursor(ctx, last.likeCount, last.createdAt, last.id),
   );
 
-  return withDaysOnly(page);
+  const [cover] = (reader.cursor ? [] : featuredIds).flatMap(
+    (photoId) =>
+      rows.find((row) => row.id === photoId) ?? byId(ctx, { ...mark, id: photoId }, featuredIds),
+  );
+
+  return { ...withDaysOnly(page), cover: cover && withDayOnly(cover) };
 }
 
 export function photosOf(ctx: Context, userId: string, reader: Reader): Page<SharedPhoto> {

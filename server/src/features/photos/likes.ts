@@ -15,5 +15,10 @@ export function likePhoto(ctx: Context, userId: string, photoId: string): void {
     notify(ctx, photo.userId, { kind: 'photo_liked', photoId, routeId: photo.routeId }, userId);
   }
 
-  likeRecords.insert(ctx, { photoId, userId, createdAt: ctx.now().toISOString() });
+  likeRecords.insert(ctx, {
+    photoId,
+    userId,
+    recent: photo.userId !== userId,
+    createdAt: ctx.now().toISOString(),
+  });
 }

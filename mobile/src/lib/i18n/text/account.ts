@@ -33,7 +33,7 @@ export const account = defineText({
       progress: 'Adding photos: {{done, number}} of {{total, number}}',
       unreachable: 'Some photos cannot be fetched',
       unreachableMessage:
-        'They are only on the server, which cannot be reached. For a complete copy, export again when you have a good signal.',
+        'They are only on the server, which has not sent them. For a complete copy, export again later.',
       withoutThem: 'Export without them',
       missing: 'These photos were hidden, still being processed or out of reach:',
       tooLarge: 'Your photos are more than the 4 GB that one archive holds.',
@@ -111,7 +111,7 @@ export const account = defineText({
       progress: 'Aggiunta delle foto: {{done, number}} di {{total, number}}',
       unreachable: 'Impossibile scaricare alcune foto',
       unreachableMessage:
-        'Sono solo sul server, che non è raggiungibile. Per una copia completa, esporta di nuovo quando hai un buon segnale.',
+        'Sono solo sul server, che non le ha inviate. Per una copia completa, esporta di nuovo più tardi.',
       withoutThem: 'Esporta senza',
       missing: 'Queste foto erano nascoste, in elaborazione o non raggiungibili:',
       tooLarge: 'Le tue foto superano i 4 GB che un archivio può contenere.',
@@ -190,7 +190,7 @@ export const account = defineText({
       progress: 'Fotos werden hinzugefügt: {{done, number}} von {{total, number}}',
       unreachable: 'Einige Fotos lassen sich nicht laden',
       unreachableMessage:
-        'Sie liegen nur auf dem Server, der nicht erreichbar ist. Exportiere für eine vollständige Kopie erneut, wenn du guten Empfang hast.',
+        'Sie liegen nur auf dem Server, der sie nicht geliefert hat. Exportiere für eine vollständige Kopie später erneut.',
       withoutThem: 'Ohne sie exportieren',
       missing: 'Diese Fotos waren ausgeblendet, noch in Verarbeitung oder nicht erreichbar:',
       tooLarge: 'Deine Fotos übersteigen die 4 GB, die ein Archiv fasst.',

@@ -17,6 +17,11 @@ export const inbox = defineText({
       badge_earned: 'You earned the {{badge}} badge',
       photo_liked: '{{actor}} likes your photo of {{route}}',
       group_joined: '{{actor}} joined {{group}}',
+      group: {
+        removed: 'You were removed from {{group}}',
+        inherited: 'The owner has left {{group}}, so you now look after it',
+        deleted: '{{actor}} deleted the group {{group}}',
+      },
       accepted: 'Your correction to {{route}} was accepted. Thank you!',
       declined: 'Your correction to {{route}} was not accepted',
       hidden: {
@@ -34,6 +39,7 @@ export const inbox = defineText({
       badge_earned: 'New badges',
       photo_liked: 'Likes on my photos',
       group_joined: 'New group members',
+      group_changed: 'Changes to my groups',
       correction_decided: 'My corrections',
       content_hidden: 'My hidden posts',
     },
@@ -56,6 +62,11 @@ export const inbox = defineText({
       badge_earned: 'Hai ottenuto il distintivo {{badge}}',
       photo_liked: '{{actor}} ha messo «mi piace» alla tua foto di {{route}}',
       group_joined: '{{actor}} ora fa parte di {{group}}',
+      group: {
+        removed: 'Non fai più parte di {{group}}: lo ha deciso chi gestisce il gruppo',
+        inherited: 'Chi gestiva {{group}} ha lasciato il gruppo: ora lo gestisci tu',
+        deleted: '{{actor}} ha eliminato il gruppo {{group}}',
+      },
       accepted: 'La tua correzione per {{route}} è stata accolta. Grazie!',
       declined: 'La tua correzione per {{route}} non è stata accolta',
       hidden: {
@@ -74,6 +85,7 @@ export const inbox = defineText({
       badge_earned: 'Nuovi distintivi',
       photo_liked: '«Mi piace» alle mie foto',
       group_joined: 'Nuovi membri nei gruppi',
+      group_changed: 'Cambiamenti nei miei gruppi',
       correction_decided: 'Le mie correzioni',
       content_hidden: 'I miei contenuti nascosti',
     },
@@ -96,6 +108,11 @@ export const inbox = defineText({
       badge_earned: 'Du hast das Abzeichen „{{badge}}“ erhalten',
       photo_liked: '{{actor}} mag dein Foto von {{route}}',
       group_joined: '{{actor}} ist jetzt bei {{group}} dabei',
+      group: {
+        removed: 'Du wurdest aus {{group}} entfernt',
+        inherited: 'Die Leitung hat {{group}} verlassen, jetzt leitest du die Gruppe',
+        deleted: '{{actor}} hat die Gruppe {{group}} gelöscht',
+      },
       accepted: 'Deine Korrektur zu {{route}} wurde übernommen. Danke!',
       declined: 'Deine Korrektur zu {{route}} wurde nicht übernommen',
       hidden: {
@@ -114,6 +131,7 @@ export const inbox = defineText({
       badge_earned: 'Neue Abzeichen',
       photo_liked: 'Likes für meine Fotos',
       group_joined: 'Neue Gruppenmitglieder',
+      group_changed: 'Änderungen meiner Gruppen',
       correction_decided: 'Meine Korrekturen',
       content_hidden: 'Ausgeblendete Beiträge',
     },

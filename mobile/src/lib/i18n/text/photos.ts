@@ -57,7 +57,7 @@ export const photos = defineText({
     },
     why: {
       featured: 'Featured: a recent favourite',
-      waiting: 'It is safe on your phone, and will be sent when there is a signal.',
+      waiting: 'It is safe on your phone, and will be sent as soon as possible.',
       sending: 'It is on its way to the gallery.',
       pending: 'It will be in the gallery in a moment.',
       failed: 'The file could not be read. Delete it and add the photo again.',
@@ -124,7 +124,7 @@ export const photos = defineText({
     },
     why: {
       featured: 'In evidenza: tra le più apprezzate di recente',
-      waiting: 'È al sicuro sul telefono e partirà appena c’è segnale.',
+      waiting: 'È al sicuro sul telefono e partirà appena possibile.',
       sending: 'È in viaggio verso la galleria.',
       pending: 'Tra un attimo sarà nella galleria.',
       failed: 'Il file non è leggibile. Eliminalo e aggiungi di nuovo la foto.',
@@ -196,7 +196,7 @@ export const photos = defineText({
     },
     why: {
       featured: 'Highlight: zuletzt besonders beliebt',
-      waiting: 'Es liegt sicher auf deinem Handy und wird gesendet, sobald du Empfang hast.',
+      waiting: 'Es liegt sicher auf deinem Handy und wird so bald wie möglich gesendet.',
       sending: 'Es ist auf dem Weg in die Galerie.',
       pending: 'Gleich ist es in der Galerie.',
       failed: 'Die Datei ließ sich nicht lesen. Lösche sie und füge das Foto erneut hinzu.',
