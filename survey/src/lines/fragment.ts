@@ -1,5 +1,6 @@
 import type { RouteRows } from '@cengia/core/catalogue';
-import { extent } from 'd3-array';
+import { metresBetween } from '@cengia/core/search';
+import { extent, min } from 'd3-array';
 
 import { isSidePath } from '../extract/tags';
 import { metresOn } from '../paths/network';
@@ -9,6 +10,7 @@ import type { Line } from './findLines';
 
 const SHORTEST_M = { ids: 10, name: 40, position: 50 };
 const LONGEST_GAPS_M = 300;
+const FARTHEST_OFF_M = 1000;
 
 /** A register's length is the whole trail's, of which the cable is often a small part. */
 const LEAST_SHARE = { ofRegister: 0.2, ofLastSurvey: 0.5, ofReported: 0.4 };
@@ -28,6 +30,10 @@ export function whyFragment(rows: RouteRows, line: Line, course: Course): string
   if (line.foundBy !== 'ids' && line.ways.every((way) => way.names.some(isSidePath))) {
     return 'it is named as a way to the ferrata or off it';
   }
+
+  // The listed position is on the route, so the route reaches that much further than its line.
+  const offM = Math.round(min(course.grounds, (ground) => metresBetween(ground, listed)) ?? 0);
+  if (offM > FARTHEST_OFF_M && !listed.lengthM) return `it lies ${offM} m from the listed position`;
 
   if (lengthM < (listed.lengthM ?? 0) * LEAST_SHARE.ofRegister) {
     return `it is ${lengthM} m long, and the register has ${listed.lengthM} m`;

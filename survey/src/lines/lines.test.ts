@@ -69,6 +69,7 @@ describe("a route's line", () => {
       { reported: { cable: { gainM: 900 } }, measured: { lengthM: 200, gainM: 300 } },
       {},
     ],
+    ['its far position', { listed: at(1500, 1100) }, {}],
     ['a register', { listed: { lengthM: 3000 } }, {}],
     ['the last survey', { measured: { lengthM: 900, gainM: 500 } }, { lengthM: 900, gainM: 500 }],
   ])(

@@ -14,7 +14,7 @@ const DISTANCES_M = range(56).map((step) => 20 * 1.12 ** step);
 const NEAREST_COARSE_M = 100;
 
 /** Beyond this, fine terrain adds little but time. */
-const FARTHEST_FINE_M = 1500;
+const FARTHEST_FINE_M = 3000;
 const EYE_M = 2;
 
 async function skylineFrom(
