@@ -5,7 +5,7 @@ export interface FileLabel {
   uti: string;
 }
 
-export interface SharedFile extends FileLabel {
+interface SharedFile extends FileLabel {
   text: string;
 }
 
