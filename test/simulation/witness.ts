@@ -32,15 +32,20 @@ export class Witness {
   readonly givenUp = new Set<string>();
   wasRestored = false;
 
+  private readonly creators = new Map<string, Set<string>>();
   private readonly everAccepted = new Set<string>();
   private readonly discardedIds: string[] = [];
   private accepted = new Set<string>();
   private acceptedAtBackup: string[] = [];
   private readonly latestSeq = new Map<string, number>();
 
-  /** A write that arrived unheard and was discarded outlives a restore only if a phone pulled it. */
+  /** Whether a restore has left more than one right outcome. */
   get isOutcomeOpen(): boolean {
-    return this.wasRestored && this.discardedIds.some((id) => this.everAccepted.has(id));
+    // A write that arrived unheard, and was discarded, returns only if a phone had pulled it.
+    const isOrphaned = this.discardedIds.some((id) => this.everAccepted.has(id));
+    const hasRivals = [...this.creators.values()].some((phones) => phones.size > 1);
+
+    return this.wasRestored && (isOrphaned || hasRivals);
   }
 
   note(line: string): void {
@@ -53,6 +58,10 @@ export class Witness {
     for (const earlier of this.owed.values()) {
       const cancelled = kindOf(write).cancelsCreate && targetOf(earlier) === targetOf(write);
       if (cancelled && kindOf(earlier).effect === 'create') this.owed.delete(earlier.id);
+    }
+
+    if (actions[write.kind]?.firstWins) {
+      this.creators.set(targetOf(write), new Set(this.creators.get(targetOf(write))).add(sender));
     }
 
     this.writes.push(write);

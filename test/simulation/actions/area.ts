@@ -24,6 +24,8 @@ export interface Action<Payload> {
   make(moment: Moment): Payload | undefined | Promise<Payload | undefined>;
   /** The codes of the rules that may turn it down although it would have changed something. */
   refusals?: string[];
+  /** Of two such creates of one record, the first to arrive gives it its values. */
+  firstWins?: true;
   /** For a kind that shows no result by itself: the kind whose result it has. */
   resultLike?: WriteName;
   /** Whether the phone is right to settle it without a call, given all the member's writes. */

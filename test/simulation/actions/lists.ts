@@ -32,12 +32,15 @@ export const lists: Area = {
       groupId || dice.oneIn(2) ? undefined : { id },
     ),
 
-    addListItem: onSome('list', async ({ id }, { dice, draft }) => ({
-      listId: id,
-      routeId: someRoute(dice),
-      note: dice.text(),
-      position: nextPosition(await draft.where('listItem', 'listId', id)),
-    })),
+    addListItem: {
+      ...onSome('list', async ({ id }, { dice, draft }) => ({
+        listId: id,
+        routeId: someRoute(dice),
+        note: dice.text(),
+        position: nextPosition(await draft.where('listItem', 'listId', id)),
+      })),
+      firstWins: true,
+    },
     editListItem: onSome('listItem', (item, { dice }) => ({ ...item, note: dice.text() })),
     setGroupNote: onSome('listItem', async ({ listId, routeId }, { dice, draft }) => {
       const note = dice.oneIn(4) ? null : dice.text();
