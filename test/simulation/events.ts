@@ -1,6 +1,6 @@
 import { localDay } from '@cengia/core/days';
 import { syncApi } from '@cengia/core/sync';
-import { latestRun } from '@cengia/server/records/sequence';
+import { nextSeq } from '@cengia/server/records/sequence';
 
 import { MAX_ATTEMPTS } from '../../mobile/src/lib/sync/backoff';
 import type { Write, WriteName } from '../../mobile/src/lib/sync/kinds';
@@ -108,7 +108,7 @@ export const EVENTS: Record<keyof typeof WEIGHTS, Event> = {
 
   async rollBack(_phone, scene) {
     const { server, network, neighbour } = scene;
-    const cursor = latestRun(server.ctx).last;
+    const cursor = nextSeq(server.ctx);
     const queued = await noteLoss(scene);
     await server.rollBack();
     // Their connections end with the machine, and no epoch would yet turn them away.
