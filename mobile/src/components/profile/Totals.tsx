@@ -21,7 +21,12 @@ export function Totals({ stats }: { stats: Stats }): ReactNode {
     <View className="gap-1">
       <Figures>
         <Figure label={t('profile.routes')} value={format.number(completedCount)} />
-        <Figure label={t('profile.highest')} value={highest} unit="m" />
+        <Figure
+          label={t('profile.highest')}
+          value={highest}
+          unit="m"
+          missing={completedCount === 0 ? <Text variant="figure">–</Text> : undefined}
+        />
         <Figure label={t('profile.totalGain')} value={gain} unit="m" />
       </Figures>
       {highest !== null && withoutAltitudeCount > 0 && (

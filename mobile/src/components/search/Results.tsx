@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 
+import { FurtherDown } from '@/src/components/ui/FurtherDown';
 import { Segments } from '@/src/components/ui/Segments';
 import type { FilterName } from '@/src/hooks/search/useFilterSummaries';
 import { useBackButton } from '@/src/hooks/ui/useBackButton';
@@ -51,7 +52,9 @@ export function Results({ found, onOpenFilter }: Props): ReactNode {
         )}
       </View>
 
-      <ResultList found={found} />
+      <FurtherDown>
+        <ResultList found={found} />
+      </FurtherDown>
     </KeyboardAvoidingView>
   );
 }
