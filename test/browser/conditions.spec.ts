@@ -7,6 +7,7 @@ import { aConditionReport } from '../support/conditions';
 import { aCheckIn, TRIDENTINA } from '../support/factories';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
+import type { Site } from './support/site';
 
 const NOW = '2025-07-31T12:00:00Z';
 const ROUTE_PATH = `/route/${TRIDENTINA.id}`;
@@ -15,9 +16,8 @@ function reports(phone: Phone): Locator {
   return phone.page.getByRole('list', { name: 'Reported conditions' }).getByRole('listitem');
 }
 
-test.beforeEach(({ server }) => server.setTime(NOW));
-
-async function openInLateJuly(phone: Phone): Promise<void> {
+async function openInLateJuly(server: Site, phone: Phone): Promise<void> {
+  server.setTime(NOW);
   await phone.page.clock.setSystemTime(NOW);
   await phone.open(ROUTE_PATH);
 }
@@ -26,6 +26,7 @@ test('a guest sees a month of conditions, with a hazard above the fair days', as
   server,
   phone,
 }) => {
+  server.setTime(NOW);
   const [ada, ben] = [server.member('Ada'), server.member('Ben')];
 
   for (const date of ['2025-07-30', '2025-07-28', '2025-07-25']) {
@@ -38,7 +39,7 @@ test('a guest sees a month of conditions, with a hazard above the fair days', as
     await ben.call(conditionApi.create, { body });
   }
 
-  await openInLateJuly(phone);
+  await openInLateJuly(server, phone);
   await expect(reports(phone)).toHaveText([/Yesterday.*Dry/, /3 days ago/, /6 days ago/]);
   await expect(phone.text('Damaged cable')).toBeInViewport();
   await expect(phone.text('Latest report: 30 days ago')).toBeVisible();
@@ -56,7 +57,7 @@ test('a member who turned back posts with no signal, and later deletes it', asyn
     (await server.guest(conditionApi.ofRoute, { params: TRIDENTINA, query: {} })).items;
 
   await phone.signIn('Ada');
-  await openInLateJuly(phone);
+  await openInLateJuly(server, phone);
   await expect(phone.text(/does not mean that the route is open or safe/)).toBeVisible();
   await phone.setOffline(true);
 
@@ -80,11 +81,12 @@ test('a member who turned back posts with no signal, and later deletes it', asyn
 test('a block hides the reporter, and not their hazard', async ({ server, phone }) => {
   const ben = server.member('Ben');
   const body = aConditionReport({ date: '2025-07-30', conditions: ['rockfall'] });
-  await ben.call(conditionApi.create, { body });
   await server.member('Ada').call(blockApi.create, { body: { blockedId: ben.id } });
-
   await phone.signIn('Ada');
-  await openInLateJuly(phone);
+
+  server.setTime(NOW);
+  await ben.call(conditionApi.create, { body });
+  await openInLateJuly(server, phone);
 
   await expect(phone.text('Rockfall')).toBeVisible();
   await expect(phone.button('Report conditions')).toBeVisible();
@@ -105,7 +107,7 @@ test('a moderator hides a false report, and its warning goes too', async ({ serv
   server.member('Marta', 'moderator');
 
   await phone.signIn('Marta');
-  await openInLateJuly(phone);
+  await openInLateJuly(server, phone);
   await phone.button('Hide as false').click();
   await expect(phone.text('Hide this report?')).toBeVisible();
   await phone.button('Hide as false').last().click();

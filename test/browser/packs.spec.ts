@@ -181,7 +181,7 @@ test("a member's blocks hold in saved tips, and their packs leave with them", as
   await phone.launch('/settings');
   await phone.button('Sign out').click();
   await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(phone.button('Sign out')).toHaveCount(0);
+  await expect(phone.text('You are signed out')).toBeVisible();
 
   await phone.launch('/offline');
   await expect(phone.text(tower.name)).toBeVisible();
