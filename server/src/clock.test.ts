@@ -36,6 +36,8 @@ it.each([1, -1])(
     const now = (): Date => addYears(new Date(), years);
     const misled = await serverForTest({ dataDir, now, logLevel: 'error' });
     await misled.guest(photoApi.gallery, onRoute);
+    const phone = createClient(createHttp(misled.url), () => token);
+    expect(await phone(syncApi.pull, { query: {} })).toEqual(records);
     const meanwhile = await backUp(misled.ctx);
     await misled.app.close();
 

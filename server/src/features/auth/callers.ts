@@ -40,7 +40,8 @@ export function identify(ctx: Context, authorization: string | undefined): Calle
   if (!session) return null;
 
   const daysLeft = (Date.parse(session.expiresAt) - now.getTime()) / millisecondsInDay;
-  if (daysLeft <= 0) return null;
+  // While the clock is in doubt, only housekeeping can tell which sessions have lapsed.
+  if (daysLeft <= 0 && !ctx.clockHasJumped) return null;
 
   // Sliding the expiry once a day keeps all other reads off the disk.
   if (daysLeft < SESSION_DAYS - 1) {
