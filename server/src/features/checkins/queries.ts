@@ -1,9 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { CheckIn, CheckInChanges, NewCheckIn } from '@cengia/core/checkins';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { madeBefore, removeOwn, requireOwn } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
+import { dropReports } from '../posts/reports';
 import { requireRoute } from '../routes/queries';
 import { catchUpStats } from '../scores/stats';
 import { checkDate, checkRoomInLogbook } from './limits';
@@ -39,9 +42,13 @@ export function editCheckIn(
   changes: CheckInChanges,
 ): CheckIn {
   const checkIn = requireOwn(ctx, checkInRecords, userId, id);
-  const { date = checkIn.date } = changes;
+  const { date = checkIn.date, conditions = checkIn.conditions } = changes;
 
   if (date !== checkIn.date) checkDate(ctx, { ...checkIn, date });
+
+  if (!isDeepStrictEqual(conditions, checkIn.conditions)) {
+    dropReports(ctx, { targetType: 'conditions', targetId: id }, 'dismissed');
+  }
 
   return checkInRecords.update(ctx, checkIn, changes);
 }

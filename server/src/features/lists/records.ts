@@ -78,6 +78,10 @@ function notesOn({ listId, routeId }: ListItemKey): SQL | undefined {
   return and(eq(groupNotes.listId, listId), eq(groupNotes.routeId, routeId));
 }
 
+function noteRewording(ctx: Context, listId: string): void {
+  dropReports(ctx, { targetType: 'list', targetId: listId }, 'dismissed');
+}
+
 export const noteRecords = new SyncedRecords({
   type: 'groupNote',
   table: groupNotes,
@@ -107,6 +111,10 @@ export const itemRecords = new SyncedRecords({
 
     for (const note of notes) noteRecords.move(ctx, note, routeId);
   },
+
+  afterChange(ctx, { listId }, { before, after }) {
+    if (after?.note && after.note !== before?.note) noteRewording(ctx, listId);
+  },
 });
 
 export const listRecords = new SyncedRecords({
@@ -121,6 +129,10 @@ export const listRecords = new SyncedRecords({
   beforeRemove(ctx, { id }) {
     itemRecords.removeWhere(ctx, eq(listItems.listId, id));
     dropReports(ctx, { targetType: 'list', targetId: id });
+  },
+
+  afterChange(ctx, { id, name, note }, { before }) {
+    if (before && (name !== before.name || note !== before.note)) noteRewording(ctx, id);
   },
 });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { checkInApi } from '@cengia/core/checkins';
 import { conditionApi } from '@cengia/core/conditions';
-import { listApi } from '@cengia/core/lists';
+import { listApi, listItemApi } from '@cengia/core/lists';
 import { meApi } from '@cengia/core/members';
 import { moderationApi, type Verdict } from '@cengia/core/moderation';
 import { photoApi } from '@cengia/core/photos';
@@ -138,6 +138,32 @@ it('takes no report of what is private, and shows no list that has become so', a
   await ada.call(listApi.edit, { params, body: { shared: true } });
   await expect(server.guest(listApi.get, { params })).rejects.toMatchObject({ status: 403 });
   expect(await listed('queue')).toMatchObject([{ content: { notes: ['Test note'] } }]);
+});
+
+it('takes new reports of a list or of conditions that changed after a dismissal', async () => {
+  const list = await shareList();
+  const checkIn = await ada.call(checkInApi.create, { body: aCheckIn({ conditions: ['dry'] }) });
+  const ofList = { targetType: 'list', targetId: list.id } as const;
+  const ofConditions = { targetType: 'conditions', targetId: checkIn.id } as const;
+  const item = { routeId: TRIDENTINA.id, note: 'Other words' };
+
+  const rewordings: [TargetKey, () => Promise<unknown>][] = [
+    [ofList, () => ada.call(listApi.edit, { params: list, body: { name: 'Autumn' } })],
+    [ofList, () => ada.call(listItemApi.add, { params: list, body: item })],
+    [
+      ofConditions,
+      () => ada.call(checkInApi.edit, { params: checkIn, body: { conditions: ['rockfall'] } }),
+    ],
+  ];
+
+  for (const [target, reword] of rewordings) {
+    await reportBy(reporters, target);
+    await decide(target, 'dismiss');
+
+    await reword();
+    await reportBy(reporters, target);
+    expect(await listed('queue')).toContainEqual(expect.objectContaining(target));
+  }
 });
 
 it('lets a member replace a hidden name, with another that can be reported anew', async () => {
