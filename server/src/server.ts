@@ -28,7 +28,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   const releaseFolder = shareDataFolder(options.dataDir);
   const clock = new SteadyClock(options.dataDir, options.now);
   const ctx = openAndMigrate(options.dataDir, options.now);
-  await resume(ctx);
+  resume(ctx);
 
   const app = Fastify({
     ...CONNECTION_TIMEOUTS,

@@ -101,7 +101,7 @@ export const EVENTS: Record<keyof typeof WEIGHTS, Event> = {
   async restore(_phone, scene) {
     const before = await scene.server.recordsOf(MEMBER);
     await noteLoss(scene);
-    await scene.server.restore();
+    scene.server.restore();
 
     expectNothingBack(before, await scene.server.recordsOf(MEMBER));
   },
@@ -110,7 +110,7 @@ export const EVENTS: Record<keyof typeof WEIGHTS, Event> = {
     const { server, network, neighbour } = scene;
     const cursor = nextSeq(server.ctx);
     const queued = await noteLoss(scene);
-    await server.rollBack();
+    server.rollBack();
     // Their connections end with the machine, and no epoch would yet turn them away.
     network.dropStragglers();
 

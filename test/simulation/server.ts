@@ -87,21 +87,21 @@ export class SimulatedServer {
     this.emptyJournal();
   }
 
-  async restore(): Promise<void> {
+  restore(): void {
     const { ctx } = this;
     ctx.db.$client.exec('ROLLBACK TO backup');
 
     const withdrawals = readJournal([backupsFolder(ctx.dataDir)], latestRun(ctx).last);
-    await catchUp(ctx, { withdrawals, isDeleted: () => false });
-    await resume(ctx);
+    catchUp(ctx, { withdrawals, isDeleted: () => false });
+    resume(ctx);
   }
 
   /** As when a host puts its snapshot of the whole folder back, and tells no one. */
-  async rollBack(): Promise<void> {
+  rollBack(): void {
     this.ctx.db.$client.exec('ROLLBACK TO backup');
     this.emptyJournal();
 
-    await resume(this.ctx);
+    resume(this.ctx);
   }
 
   async stop(): Promise<void> {

@@ -2,14 +2,15 @@ import { isNull } from 'drizzle-orm';
 
 import { backupsFolder, finishedBackups } from '../backupFolders';
 import type { Context } from '../context';
-import { ifWritable, inSteps, inTransaction } from '../db/transaction';
+import { ifWritable, inTransaction } from '../db/transaction';
 import { features } from '../features';
-import { deleteAccount } from '../features/account/deletion';
+import { closeAccount, eraseAccount } from '../features/account/deletion';
 import { readDeletions } from '../features/backups/deletions';
 import { finishMerges } from '../features/merging/following';
 import { startEpoch } from '../features/sync/epochs';
 import { type JournalEntry, readJournal } from '../journal';
-import { latestRun, startRun } from '../records/sequence';
+import { redo } from '../records/redoing';
+import { latestRun, nextSeq, startRun } from '../records/sequence';
 import { redoWithdrawals } from '../records/withdrawals';
 import { users } from '../tables/members';
 
@@ -24,17 +25,23 @@ export interface CatchUpReport {
 }
 
 /** Takes from an earlier database what has been taken away since, and has phones fill in the rest. */
-export async function catchUp(ctx: Context, missed: Missed): Promise<CatchUpReport> {
+export function catchUp(ctx: Context, missed: Missed): CatchUpReport {
   const members = ctx.db.select({ id: users.id }).from(users).where(isNull(users.deletedAt)).all();
   const deleted = members.filter(({ id }) => missed.isDeleted(id));
 
-  // First, while they have the sessions by which their phones learn of it.
-  for (const { id } of deleted) await deleteAccount(ctx, features, id);
-
-  // The copy may date from the middle of a merge, which later withdrawals take as done.
-  await inSteps(ctx.db, finishMerges(ctx));
-
   inTransaction(ctx.db, () => {
+    // This uses up numbers that the journal already holds, so none of it may be noted there.
+    redo({ stamp: nextSeq(ctx), source: 'journal' }, () => {
+      // First, while they have the sessions by which their phones learn of it.
+      for (const { id } of deleted) {
+        closeAccount(ctx, features, id);
+        Array.from(eraseAccount(ctx, features, id));
+      }
+
+      // The copy may date from the middle of a merge, which later withdrawals take as done.
+      Array.from(finishMerges(ctx));
+    });
+
     redoWithdrawals(ctx, missed.withdrawals);
     startEpoch(ctx, missed.withdrawals.at(-1)?.seq);
   });
@@ -43,10 +50,10 @@ export async function catchUp(ctx: Context, missed: Missed): Promise<CatchUpRepo
 }
 
 /** At start. A database that knows less than the journal has been put back from a copy. */
-export async function resume(ctx: Context): Promise<void> {
+export function resume(ctx: Context): void {
   const withdrawals = readJournal([backupsFolder(ctx.dataDir)], latestRun(ctx).last);
   const isDeleted = readDeletions(finishedBackups(ctx.dataDir));
-  if (withdrawals.length > 0) await catchUp(ctx, { withdrawals, isDeleted });
+  if (withdrawals.length > 0) catchUp(ctx, { withdrawals, isDeleted });
 
   ifWritable(ctx.db, () => startRun(ctx));
 }

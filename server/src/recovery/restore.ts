@@ -75,7 +75,7 @@ function checkDatabase({ db }: Context): void {
 }
 
 /** Makes the restored database beside the present one, which it does not touch. */
-async function stage(dataDir: string, backup: string): Promise<Staged> {
+function stage(dataDir: string, backup: string): Staged {
   const { deletedIds, time } = readLastKnown(dataDir);
   const isNotedAsDeleted = readDeletions([backup, ...finishedBackups(dataDir)]);
 
@@ -88,7 +88,7 @@ async function stage(dataDir: string, backup: string): Promise<Staged> {
     checkDatabase(ctx);
 
     const lastSeq = lastSeqOf(backup) ?? latestRun(ctx).last;
-    const report = await catchUp(ctx, {
+    const report = catchUp(ctx, {
       withdrawals: readJournal([backupsFolder(dataDir), dirname(backup)], lastSeq),
       isDeleted: (id) => deletedIds.has(id) || isNotedAsDeleted(id),
     });
@@ -126,7 +126,7 @@ async function prepare(
     throw new Error(`${database} is a link. Put the file itself there`);
   }
 
-  const staged = await stage(dataDir, backup);
+  const staged = stage(dataDir, backup);
 
   const lost = staged.photos.filter((photo) => lacksFiles({ dataDir: backup }, photo)).length;
   if (lost > 0 && !allowMissingPhotos) {
