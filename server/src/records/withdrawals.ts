@@ -9,7 +9,7 @@ import { redo, redoing } from './redoing';
 import { nextSeq } from './sequence';
 
 // A withdrawal takes access or content away. Each is noted beside the backups, and made again
-// after a restore. Its arguments are kept there, so they must hold nobody's words.
+// after a restore. Its arguments are kept there, so they must hold no member's words.
 
 type Act<Args extends unknown[]> = (ctx: Context, ...args: Args) => void;
 

@@ -1,6 +1,7 @@
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { accountApi } from '@cengia/core/account';
 import { authApi } from '@cengia/core/auth';
 import { blockApi } from '@cengia/core/blocks';
 import { checkInApi } from '@cengia/core/checkins';
@@ -10,12 +11,12 @@ import { favouriteApi } from '@cengia/core/favourites';
 import { groupApi } from '@cengia/core/groups';
 import { listApi } from '@cengia/core/lists';
 import { meApi } from '@cengia/core/members';
-import { moderationApi } from '@cengia/core/moderation';
+import { editLogApi, moderationApi } from '@cengia/core/moderation';
 import { photoApi } from '@cengia/core/photos';
 import { rankingApi } from '@cengia/core/rankings';
 import type { TargetKey } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
-import { routeApi } from '@cengia/core/routes';
+import { type Route, routeApi } from '@cengia/core/routes';
 import { tipApi } from '@cengia/core/tips';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -36,6 +37,7 @@ import { DATABASE_FILE } from '../db/open';
 import { inSteps } from '../db/transaction';
 import { suspend } from '../features/account/suspension';
 import { changeMember } from '../features/members/queries';
+import { hidings } from '../tables/reports';
 import { backUp } from './backUp';
 import { restore } from './restore';
 
@@ -115,6 +117,30 @@ describe('before any phone calls, a restore', () => {
     expect(await recordsOf(ada, 'review')).toMatchObject([{ routeId: TRIDENTINA.id }]);
   });
 
+  it('keeps a route closed or retired, by an edit that can still be reverted', async () => {
+    const closure = { reason: 'Test rockfall', checkedOn: '2026-07-01' };
+
+    async function revertLatest({ id }: { id: string }): Promise<Route> {
+      const [edit] = (await moderator.call(editLogApi.list, { params: { id }, query: {} })).items;
+
+      return moderator.call(editLogApi.revert, { params: { id, editId: edit.id }, body: {} });
+    }
+
+    const reopened = await restoreToBefore(async () => {
+      await moderator.call(routeApi.edit, { params: TRIDENTINA, body: { closure, retired: true } });
+      await moderator.call(routeApi.edit, { params: BENINI, body: { closure } });
+
+      return revertLatest(BENINI);
+    });
+
+    expect(await server.guest(routeApi.get, onRoute)).toMatchObject({ closure, retired: true });
+    expect(await revertLatest(TRIDENTINA)).toMatchObject({ retired: false });
+    expect(await server.guest(routeApi.get, { params: BENINI })).toEqual({
+      ...reopened,
+      updatedAt: expect.any(String),
+    });
+  });
+
   it('keeps a name and a list hidden, until a moderator shows them again', async () => {
     const list = await makeList(ada, 'Summer');
     await ada.call(listApi.edit, { params: list, body: { shared: true } });
@@ -132,6 +158,16 @@ describe('before any phone calls, a restore', () => {
       await moderator.call(moderationApi.decide, { body: { ...item, action: 'dismiss' } });
     }
     expect((await server.guest(listApi.get, { params: list })).owner.displayName).toBe('Ada');
+  });
+
+  it('lists nothing as hidden that has been deleted, so that no erased member is named', async () => {
+    await restoreToBefore(async () => {
+      await hide('tip', await ada.call(tipApi.create, { body: aTip() }));
+      await hide('profile', ada);
+      await ada.call(accountApi.remove, {});
+    });
+
+    expect(server.ctx.db.select().from(hidings).all()).toEqual([]);
   });
 
   it('keeps a list private, a member blocked, a sign-in ended and a role taken away', async () => {
@@ -245,15 +281,20 @@ describe('what the backup never held', () => {
   });
 });
 
-it('also holds when only the database is put back from a copy', async () => {
+it('also holds when only the database is put back, and in a restore after that', async () => {
   const { dataDir } = server.ctx;
   const { folder } = await backUp(server.ctx);
   await ada.call(authApi.signOut, {});
+  await ben.call(accountApi.remove, {});
 
   await server.app.close();
   cpSync(join(folder, DATABASE_FILE), join(dataDir, DATABASE_FILE));
   server = await serverForTest({ dataDir });
+  await expect(ada.call(meApi.get, {})).rejects.toMatchObject({ status: 401 });
 
+  await server.app.close();
+  await restore(dataDir, folder);
+  server = await serverForTest({ dataDir });
   await expect(ada.call(meApi.get, {})).rejects.toMatchObject({ status: 401 });
 });
 

@@ -5,6 +5,7 @@ import { withdrawal } from '../../records/withdrawals';
 import { hidingOf, hidings } from '../../tables/reports';
 import { notify } from '../inbox/notify';
 import { retractNotice } from '../inbox/queries';
+import { unlistHiding } from '../posts/reports';
 import { setHidden, type Target } from './targets';
 
 const listAsHidden = withdrawal('hiding listed', ({ db }, hiding: typeof hidings.$inferSelect) => {
@@ -31,9 +32,6 @@ export function restoreTarget(ctx: Context, target: Target): void {
   if (!target.hidden) return;
 
   setHidden(ctx, target, false);
-  ctx.db
-    .delete(hidings)
-    .where(hidingOf({ targetType: target.type, targetId: target.id }))
-    .run();
+  unlistHiding(ctx, { targetType: target.type, targetId: target.id });
   retractNotice(ctx, target.userId, newsOfHiding(target));
 }

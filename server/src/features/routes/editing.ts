@@ -13,6 +13,7 @@ import {
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
+import { noteAccess } from './access';
 import { addRoute, editRoute, saveEdits } from './facts';
 import { logEdit, requireEdit, type Signature, valuesOf, without } from './history';
 import { listedPlaces, spelledAsKnown } from './places';
@@ -59,6 +60,16 @@ function setRetired(ctx: Context, route: RouteRow, retired = route.retired): voi
   if (retired !== route.retired) updateRoute(ctx, route.id, { retired });
 }
 
+/** `route` is the row from before the edit. One that changed nothing leaves no trace. */
+function finishEdit(ctx: Context, by: Signature, route: RouteRow, values: RouteValues): void {
+  if (by.kind !== 'merge' && isDeepStrictEqual(route, requireRoute(ctx, route.id))) return;
+
+  logEdit(ctx, by, route, values);
+
+  // A restore makes the whole merge again.
+  if (by.kind !== 'merge') noteAccess(ctx, route.id, values);
+}
+
 export function createRoute(ctx: Context, editorId: string, { id, ...given }: NewRoute): void {
   if (findRoute(ctx, id)) return;
 
@@ -87,9 +98,7 @@ export function changeRoute(
 
   editRoute(ctx, id, changes);
   setRetired(ctx, route, retired);
-
-  const hasChanged = !isDeepStrictEqual(route, requireRoute(ctx, id));
-  if (hasChanged || by.kind === 'merge') logEdit(ctx, by, route, values);
+  finishEdit(ctx, by, route, values);
 }
 
 /** Unless `basedOn` says that they were seen, it does not overwrite later changes. */
@@ -108,7 +117,5 @@ export function revertEdit(
 
   saveEdits(ctx, route, reverted, values);
   setRetired(ctx, route, values.retired);
-
-  const hasChanged = !isDeepStrictEqual(route, requireRoute(ctx, id));
-  if (hasChanged) logEdit(ctx, { editorId, kind: 'revert' }, route, values);
+  finishEdit(ctx, { editorId, kind: 'revert' }, route, values);
 }

@@ -40,7 +40,12 @@ function hasNewClosure(before: RouteFacts, { closure }: RouteFacts): boolean {
   return closure !== null && terms.some((term) => closure[term] !== before.closure?.[term]);
 }
 
-function replaceFacts(ctx: Context, id: string, before: RouteFacts, facts: RouteFacts): void {
+export function replaceFacts(
+  ctx: Context,
+  id: string,
+  before: RouteFacts,
+  facts: RouteFacts,
+): void {
   if (isDeepStrictEqual(before, facts)) return;
 
   updateRoute(ctx, id, { facts });
