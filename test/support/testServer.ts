@@ -1,8 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { Role } from '@cengia/core/members';
+import { openAndMigrate } from '@cengia/server/context';
+import { DATABASE_FILE } from '@cengia/server/db/open';
 import type { ServerOptions } from '@cengia/server/options';
 
 import type { DemoData } from '../../dev/demo';
@@ -29,12 +31,31 @@ export interface TestServer extends DevServer {
 
 export type TestServerOptions = Partial<ServerOptions> & { demoData?: DemoData };
 
+let emptyDatabase: Buffer | undefined;
+
+/** The migrations take a third of a server's start, so each process runs them once. */
+function putEmptyDatabase(dataDir: string, time: Date): void {
+  const file = join(dataDir, DATABASE_FILE);
+
+  if (emptyDatabase) {
+    writeFileSync(file, emptyDatabase);
+  } else {
+    openAndMigrate(dataDir).db.$client.close();
+    emptyDatabase = readFileSync(file);
+  }
+
+  // Or the server would take the test's own clock for one that has jumped.
+  utimesSync(file, time, time);
+}
+
 /** The real server on a free loopback port, with the bare catalogue in a folder of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const dataDir = mkdtempSync(join(tmpdir(), 'cengia-test-'));
   let stoppedAt: Date | undefined;
 
   const now = (): Date => stoppedAt ?? new Date();
+  if (!options.dataDir) putEmptyDatabase(dataDir, (options.now ?? now)());
+
   const server = await startDevServer({ dataDir, demoData: false, now, ...options });
   const http = createHttp(server.url);
 
