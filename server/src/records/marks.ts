@@ -1,6 +1,6 @@
 import { oncePer } from '@cengia/core/memo';
 import type { RecordType } from '@cengia/core/sync';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Db } from '../db/open';
@@ -9,11 +9,12 @@ import { changes } from '../tables/sync';
 import { redoing } from './redoing';
 import { nextSeq } from './sequence';
 
-const key = {
-  userId: sql.placeholder('userId'),
-  type: sql.placeholder('type'),
-  id: sql.placeholder('id'),
-};
+/** Bound as it is given. Drizzle would encode it anew for each of a group's fifty members. */
+function given(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
+const key = { userId: given('userId'), type: given('type'), id: given('id') };
 
 /** A change that is made again after a restore lowers no stamp. */
 const latestStamps = sql`json_patch(coalesce(stamps, '{}'), (
@@ -24,7 +25,7 @@ const latestStamps = sql`json_patch(coalesce(stamps, '{}'), (
 const saveChange = oncePer((db: Db) =>
   db
     .insert(changes)
-    .values({ ...key, seq: sql.placeholder('seq'), stamps: sql.placeholder('stamps') })
+    .values({ ...key, seq: given('seq'), stamps: given('stamps') })
     .onConflictDoUpdate({
       target: [changes.userId, changes.type, changes.id],
       set: {
@@ -55,7 +56,8 @@ export function markChanged(
   events: string[] = [],
 ): void {
   const seq = nextSeq(ctx);
-  const stamps = Object.fromEntries(events.map((event) => [event, redoing()?.stamp ?? seq]));
+  const stamp = redoing()?.stamp ?? seq;
+  const stamps = JSON.stringify(Object.fromEntries(events.map((event) => [event, stamp])));
 
   for (const userId of [members].flat()) saveChange(ctx.db).run({ userId, type, id, seq, stamps });
 }

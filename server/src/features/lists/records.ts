@@ -1,6 +1,6 @@
 import type { List, ListItem, ListItemKey } from '@cengia/core/lists';
 import { oncePer } from '@cengia/core/memo';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
@@ -68,14 +68,17 @@ function touchItem(ctx: Context, key: ListItemKey): void {
   if (item) itemRecords.touch(ctx, item);
 }
 
+type NoteKey = ListItemKey & { userId: string };
 type Noted = Pick<ListItem, 'note'>;
 
 function joinNotes(kept: Noted, dropped: Noted): Noted {
   return { note: joinTexts(kept.note, dropped.note) || null };
 }
 
-function notesOn({ listId, routeId }: ListItemKey): SQL | undefined {
-  return and(eq(groupNotes.listId, listId), eq(groupNotes.routeId, routeId));
+function notesOn(ctx: Context, { listId, routeId }: ListItemKey): NoteKey[] {
+  return notesOnItem(ctx.db)
+    .all({ listId, routeId })
+    .map(({ author }) => ({ userId: author.id, listId, routeId }));
 }
 
 function noteRewording(ctx: Context, listId: string): void {
@@ -104,12 +107,13 @@ export const itemRecords = new SyncedRecords({
   holders: (ctx, item) => keepersOf(ctx, requireList(ctx, item.listId)),
   combine: joinNotes,
   present: withMemberNotes,
-  beforeRemove: (ctx, item) => noteRecords.removeWhere(ctx, notesOn(item)),
+
+  beforeRemove(ctx, item) {
+    for (const note of notesOn(ctx, item)) noteRecords.remove(ctx, note);
+  },
 
   beforeMove(ctx, item, routeId) {
-    const notes = ctx.db.select().from(groupNotes).where(notesOn(item)).all();
-
-    for (const note of notes) noteRecords.move(ctx, note, routeId);
+    for (const note of notesOn(ctx, item)) noteRecords.move(ctx, note, routeId);
   },
 
   afterChange(ctx, { listId }, { before, after }) {
