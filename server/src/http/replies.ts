@@ -1,6 +1,8 @@
 import compress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import type { z } from 'zod';
+
+import { compiled } from '../compiled';
 
 /** Up to this size, setting up a stream costs more than the compression itself. */
 const GZIP_AT_ONCE_BYTES = 64 * 1024;
@@ -8,13 +10,7 @@ const GZIP_AT_ONCE_BYTES = 64 * 1024;
 /** A reply passes through its schema, which drops whatever it does not name, and is compressed. */
 export async function writeReplies(app: FastifyInstance): Promise<void> {
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    let compiled: z.ZodType | undefined;
-
-    return (reply) => {
-      compiled ??= z.compile(schema);
-
-      return JSON.stringify(compiled.parse(reply));
-    };
+    return (reply) => JSON.stringify(compiled(schema).parse(reply));
   });
 
   await app.register(compress, {

@@ -5,6 +5,7 @@ import { type OwnRecord, recordSchemas, type RecordType } from '@cengia/core/syn
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { compiled } from '../compiled';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
 import type { Steps } from '../db/transaction';
@@ -93,7 +94,7 @@ export class SyncedRecords<
 
     const record = this.declared.present ? this.declared.present(ctx, row) : row;
 
-    return record && (recordSchemas[this.type].parse(record) as OwnRecord<Type>);
+    return record && (compiled(recordSchemas[this.type]).parse(record) as OwnRecord<Type>);
   }
 
   isHeldBy(ctx: Context, row: Row<Table>, userId: string): boolean {

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { madeBefore, removeOwn, requireOwn } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { dropReports } from '../posts/reports';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 import { catchUpStats } from '../scores/stats';
 import { checkDate, checkRoomInLogbook } from './limits';
 import { checkInRecords } from './records';
@@ -28,7 +28,7 @@ export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): 
 
   const checkIn = { ...input, userId, createdAt: ctx.now().toISOString() };
 
-  requireRoute(ctx, input.routeId);
+  requireRouteId(ctx, input.routeId);
   checkDate(ctx, checkIn);
   checkRoomInLogbook(ctx, checkIn);
 

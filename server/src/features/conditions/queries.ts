@@ -8,7 +8,7 @@ import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFullDay, refuseFuture } from '../checkins/limits';
 import { dropReports } from '../posts/reports';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 import { noteSightings } from '../sightings/hazards';
 
 export const conditionRecords = new SyncedRecords({
@@ -45,7 +45,7 @@ export function createConditionReport(
 
   const sameDay = and(eq(conditionReports.userId, userId), eq(conditionReports.date, input.date));
 
-  requireRoute(ctx, input.routeId);
+  requireRouteId(ctx, input.routeId);
   refuseFuture(ctx, input.date);
   refuseFullDay(ctx.db.select().from(conditionReports).where(sameDay).all(), input.routeId);
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { withDayOnly, withDaysOnly } from '../posts/dayOnly';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 import { findHazards, findPage, SIGHTINGS_A_PAGE } from '../sightings/find';
 
 const cursorKey = z.tuple([z.string(), z.string(), z.string()]);
@@ -17,7 +17,7 @@ export function listSightings(
   viewerId: string | null,
   { params, query }: Received<Listing>,
 ): Reply<Listing> {
-  const routeId = requireRoute(ctx, params.id).id;
+  const routeId = requireRouteId(ctx, params.id);
   const before = readCursor(ctx, query.cursor, cursorKey);
 
   const page = toPage(findPage(ctx, { routeId, viewerId, before }), SIGHTINGS_A_PAGE, (last) =>

@@ -3,7 +3,7 @@ import { favouriteApi } from '@cengia/core/favourites';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { favourites } from '../../tables/favourites';
 import type { Feature } from '../feature';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 
 const favouriteRecords = new SyncedRecords({
   type: 'favourite',
@@ -17,7 +17,7 @@ export const favouritesFeature: Feature = {
     const { ctx } = api;
 
     api.write(favouriteApi.add, ({ caller, body }) => {
-      const routeId = requireRoute(ctx, body.routeId).id;
+      const routeId = requireRouteId(ctx, body.routeId);
       const favourite = { userId: caller.id, routeId, createdAt: ctx.now().toISOString() };
 
       return favouriteRecords.keep(ctx, favourite) ?? favouriteRecords.insert(ctx, favourite);

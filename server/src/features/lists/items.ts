@@ -13,14 +13,14 @@ import type { Context } from '../../context';
 import { alreadyDeleted, notFound, Refusal } from '../../http/refusal';
 import { yieldTo } from '../../records/marks';
 import { requireOwn } from '../../records/ownership';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 import { itemRecords, itemsOf, listRecords, noteRecords, withMemberNotes } from './records';
 
 export function addItem(ctx: Context, list: List, input: NewListItem): ListItem {
   const existing = itemRecords.keep(ctx, { listId: list.id, routeId: input.routeId });
   if (existing) return withMemberNotes(ctx, existing);
 
-  requireRoute(ctx, input.routeId);
+  requireRouteId(ctx, input.routeId);
 
   const siblings = itemsOf(ctx, list.id);
   if (siblings.length >= ROUTES_PER_LIST) {

@@ -11,7 +11,7 @@ import { authorColumns, users } from '../../tables/members';
 import { photoLikes, photos } from '../../tables/photos';
 import { authorIsShown } from '../blocks/visibility';
 import { withDayOnly, withDaysOnly } from '../posts/dayOnly';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 import { featuredPhotoIds } from './featured';
 
 interface Reader {
@@ -38,10 +38,24 @@ const viewerLikes = sql<number>`exists (
   select 1 from ${photoLikes} where photo_id = ${photos.id} and user_id = ${viewer}
 )`;
 
+// All are in the index `photos_gallery`. One that is not would cost a look-up for each photo.
+const shownColumns = {
+  id: photos.id,
+  userId: photos.userId,
+  routeId: photos.routeId,
+  checkInId: photos.checkInId,
+  mediaId: photos.mediaId,
+  width: photos.width,
+  height: photos.height,
+  likeCount: photos.likeCount,
+  status: photos.status,
+  createdAt: photos.createdAt,
+};
+
 function listing(filters: SQL[], order: SQL[]): Listing {
   const query = oncePer((db: Db) =>
     db
-      .select({ photo: photos, author: authorColumns, liked: viewerLikes })
+      .select({ photo: shownColumns, author: authorColumns, liked: viewerLikes })
       .from(photos)
       .innerJoin(users, eq(users.id, photos.userId))
       .where(and(eq(photos.status, 'visible'), authorIsShown, ...filters))
@@ -88,7 +102,7 @@ export function galleryOf(
 
   const featuredIds = featuredPhotoIds(ctx, routeId);
   const rows = byLikes(ctx, mark, featuredIds);
-  if (rows.length === 0) requireRoute(ctx, routeId);
+  if (rows.length === 0) requireRouteId(ctx, routeId);
 
   const page = toPage(rows, PAGE_SIZE, (last) =>
     writeCursor(ctx, last.likeCount, last.createdAt, last.id),

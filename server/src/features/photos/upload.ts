@@ -14,7 +14,7 @@ import { notAllowed, Refusal } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { photoQuotas, photos } from '../../tables/photos';
-import { currentRouteId, requireRoute } from '../routes/queries';
+import { currentRouteId, requireRouteId } from '../routes/queries';
 import { romeDay, secondsLeftInRomeDay } from '../scores/periods';
 import { receiveForm } from './form';
 import { inspectImage } from './images';
@@ -63,7 +63,7 @@ function createPhoto(ctx: Context, sent: Photo): Photo {
   const existing = madeBefore(ctx, photoRecords, sent.userId, sent.id);
   if (existing) return existing;
 
-  requireRoute(ctx, sent.routeId);
+  requireRouteId(ctx, sent.routeId);
   const photo = { ...sent, checkInId: checkInToJoin(ctx, sent) };
   spendQuota(ctx, photo);
 

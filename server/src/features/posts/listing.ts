@@ -11,7 +11,7 @@ import { authorColumns, users } from '../../tables/members';
 import type { reviews } from '../../tables/reviews';
 import type { tips } from '../../tables/tips';
 import { authorIsShown } from '../blocks/visibility';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 import { withDaysOnly } from './dayOnly';
 
 const POSTS_A_PAGE = 20;
@@ -53,7 +53,7 @@ export function listingOf<Table extends PostTable>(table: Table): Listing<Table[
   );
 
   return (ctx, { params, query, caller }) => {
-    const routeId = requireRoute(ctx, params.id).id;
+    const routeId = requireRouteId(ctx, params.id);
     const [createdAt, id] = readCursor(ctx, query.cursor, cursorKey) ?? AFTER_EVERY_POST;
 
     const rows = newest(ctx.db).all({ routeId, createdAt, id, viewerId: caller?.id ?? null });

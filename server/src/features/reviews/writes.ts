@@ -7,7 +7,7 @@ import { everHad, markChanged } from '../../records/marks';
 import { inConsequence } from '../../records/redoing';
 import { reviews } from '../../tables/reviews';
 import { dropReports } from '../posts/reports';
-import { requireRoute } from '../routes/queries';
+import { requireRouteId } from '../routes/queries';
 import { findReview, reviewRecords, type ReviewRow } from './records';
 
 function revise(ctx: Context, before: ReviewRow, changes: Partial<ReviewForm>): Review {
@@ -34,7 +34,7 @@ function findToChange(ctx: Context, userId: string, id: string): ReviewRow | und
 
 export function postReview(ctx: Context, userId: string, input: NewReview): Review {
   const { id, routeId } = input;
-  requireRoute(ctx, routeId);
+  requireRouteId(ctx, routeId);
 
   const existing = reviewRecords.keep(ctx, { userId, routeId });
   const withSameId = ctx.db.select().from(reviews).where(eq(reviews.id, id)).get();

@@ -18,6 +18,10 @@ const successorOf = oncePer((db: Db) =>
   db.select({ id: routes.mergedInto }).from(routes).where(hasId).prepare(),
 );
 
+const hazardsById = oncePer((db: Db) =>
+  db.select({ hazards: routes.hazards }).from(routes).where(hasId).prepare(),
+);
+
 const firstUpdate = oncePer((db: Db) =>
   db
     .select({ at: min(routes.updatedAt) })
@@ -62,6 +66,17 @@ export function findRoute(ctx: Context, id: string): RouteRow | undefined {
 /** The route's row, or a 404. */
 export function requireRoute(ctx: Context, id: string): RouteRow {
   return found(findRoute(ctx, id));
+}
+
+/** Throws a 404 for an unknown route, without reading its facts. */
+export function requireRouteId(ctx: Context, id: string): string {
+  found(successorOf(ctx.db).get({ id }));
+
+  return id;
+}
+
+export function hazardsOf(ctx: Context, id: string): SeenHazard[] {
+  return found(hazardsById(ctx.db).get({ id })).hazards;
 }
 
 /** The id of the route that a merged duplicate has become. Any other id comes back as it is. */

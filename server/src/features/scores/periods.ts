@@ -30,7 +30,10 @@ const knownPeriods = new LruMap<Period & Span>(1000);
 
 /** The calendar day in Rome, whose clock the rankings and daily limits follow. */
 export function romeDay(moment: Date | string): string {
-  return dayInRome.format(new Date(moment));
+  const instant = typeof moment === 'string' ? moment : moment.toISOString();
+
+  // Rome is at most two hours ahead, and a page asks this of each of its rows.
+  return instant.slice(11, 13) < '22' ? instant.slice(0, 10) : dayInRome.format(new Date(instant));
 }
 
 function midnightBefore(day: string): string {

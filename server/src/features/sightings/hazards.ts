@@ -8,12 +8,12 @@ import type { Steps } from '../../db/transaction';
 import { checkIns, namesHazard } from '../../tables/checkins';
 import { conditionReports } from '../../tables/conditions';
 import { routes } from '../../tables/routes';
-import { renewEdition, requireRoute, setHazards } from '../routes/queries';
+import { hazardsOf, renewEdition, setHazards } from '../routes/queries';
 import { findHazards, firstShownDay } from './find';
 
 function refreshHazards(ctx: Context, routeId: string): void {
   const hazards = hazardsIn(findHazards(ctx, routeId));
-  const isSame = isDeepStrictEqual(hazards, requireRoute(ctx, routeId).hazards);
+  const isSame = isDeepStrictEqual(hazards, hazardsOf(ctx, routeId));
 
   if (!isSame) setHazards(ctx, routeId, hazards);
 }

@@ -7,7 +7,7 @@ import { madeBefore, requireOwn } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { tips } from '../../tables/tips';
 import { dropReports } from '../posts/reports';
-import { renewEdition, requireRoute } from '../routes/queries';
+import { renewEdition, requireRouteId } from '../routes/queries';
 import { romeDay, secondsLeftInRomeDay } from '../scores/periods';
 import { rankAuthor } from '../scores/standings';
 
@@ -51,7 +51,7 @@ export function createTip(ctx: Context, userId: string, input: NewTip): Tip {
   const existing = madeBefore(ctx, tipRecords, userId, input.id);
   if (existing) return existing;
 
-  requireRoute(ctx, input.routeId);
+  requireRouteId(ctx, input.routeId);
   checkRoomForTip(ctx, userId, input.routeId);
 
   const createdAt = ctx.now().toISOString();
