@@ -4,13 +4,18 @@ import type { CheckIn, CheckInChanges, NewCheckIn } from '@cengia/core/checkins'
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { finderBy } from '../../db/finder';
+import { idTaken } from '../../http/refusal';
 import { madeBefore, removeOwn, requireOwn } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
+import { conditionReports } from '../../tables/conditions';
 import { dropReports } from '../posts/reports';
 import { requireRouteId } from '../routes/queries';
 import { catchUpStats } from '../scores/stats';
 import { checkDate, checkRoomInLogbook } from './limits';
 import { checkInRecords } from './records';
+
+const findConditionReport = finderBy(conditionReports, conditionReports.id);
 
 function anyCheckInOn(ctx: Context, userId: string, routeId: string): CheckIn | undefined {
   return ctx.db
@@ -25,6 +30,9 @@ export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): 
     madeBefore(ctx, checkInRecords, userId, input.id) ??
     (input.imported ? anyCheckInOn(ctx, userId, input.routeId) : undefined);
   if (existing) return existing;
+
+  // Reports and verdicts name the conditions of either by this id alone.
+  if (findConditionReport(ctx, input.id)) throw idTaken();
 
   const checkIn = { ...input, userId, createdAt: ctx.now().toISOString() };
 

@@ -2,11 +2,13 @@ import type { ConditionReport, NewConditionReport } from '@cengia/core/condition
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { idTaken } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
 import { conditionReports, hiddenSightings } from '../../tables/conditions';
 import { refuseFullDay, refuseFuture } from '../checkins/limits';
+import { checkInRecords } from '../checkins/records';
 import { dropReports } from '../posts/reports';
 import { requireRouteId } from '../routes/queries';
 import { noteSightings } from '../sightings/hazards';
@@ -42,6 +44,7 @@ export function createConditionReport(
 ): ConditionReport {
   const existing = madeBefore(ctx, conditionRecords, userId, input.id);
   if (existing) return existing;
+  if (checkInRecords.find(ctx, input)) throw idTaken();
 
   const sameDay = and(eq(conditionReports.userId, userId), eq(conditionReports.date, input.date));
 

@@ -140,6 +140,35 @@ it('takes no report of what is private, and shows no list that has become so', a
   expect(await listed('queue')).toMatchObject([{ content: { notes: ['Test note'] } }]);
 });
 
+it('lets no record of the same id keep an item from the moderators', async () => {
+  const tip = await ada.call(tipApi.create, { body: aTip() });
+  await ada.call(listApi.create, { body: { id: tip.id, name: 'Private' } });
+  await reportBy(reporters, { targetType: 'tip', targetId: tip.id });
+  expect(await listed('queue')).toMatchObject([{ targetId: tip.id }]);
+
+  for (const [first, second] of [
+    [checkInApi, conditionApi],
+    [conditionApi, checkInApi],
+  ]) {
+    const body = aCheckIn({ conditions: ['rockfall'] });
+
+    await ada.call(first.create, { body });
+    await expect(ada.call(second.create, { body })).rejects.toMatchObject({ code: 'id_taken' });
+  }
+});
+
+it('fills no page of the queue with conditions that their author has cleared', async () => {
+  for (let year = 2000; year <= 2020; year++) {
+    const body = aCheckIn({ date: `${year}-07-01`, conditions: ['dry'] });
+    const params = await ada.call(checkInApi.create, { body });
+
+    await reportBy([mara], { targetType: 'conditions', targetId: params.id });
+    await ada.call(checkInApi.edit, { params, body: { conditions: [] } });
+  }
+
+  expect(await mara.call(moderationApi.queue, { query: {} })).toEqual({ items: [], next: null });
+});
+
 it('takes new reports of a list or of conditions that changed after a dismissal', async () => {
   const list = await shareList();
   const checkIn = await ada.call(checkInApi.create, { body: aCheckIn({ conditions: ['dry'] }) });

@@ -1,11 +1,23 @@
 import type { Page } from '@cengia/core/api';
 import type { HiddenItem, JudgedItem, ReportedItem } from '@cengia/core/moderation';
-import type { Report } from '@cengia/core/reports';
-import { and, count, desc, eq, not, notExists, or, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import type { Report, ReportTarget } from '@cengia/core/reports';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  not,
+  notExists,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
+import type { Db } from '../../db/open';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { checkIns } from '../../tables/checkins';
@@ -24,6 +36,38 @@ const REASONS_SHOWN = 10;
 
 const cursorKey = z.tuple([z.string(), z.string()]);
 
+/** The reports of an item that others no longer see wait outside the queue, in case it returns. */
+function isStillPublic(db: Db): (SQL | undefined)[] {
+  const unseen = (id: SQLiteColumn, authorId: SQLiteColumn, isWithdrawn?: SQL): SQLWrapper =>
+    db
+      .select({ id })
+      .from(id.table)
+      .innerJoin(users, eq(users.id, authorId))
+      .where(and(eq(id, reports.targetId), or(isInactive, isWithdrawn)));
+
+  // Members choose their ids, so one names an item only together with its type.
+  const unseenByType: Record<ReportTarget, SQLWrapper[]> = {
+    photo: [unseen(photos.id, photos.userId)],
+    review: [unseen(reviews.id, reviews.userId, eq(reviews.deleted, true))],
+    tip: [unseen(tips.id, tips.userId)],
+    conditions: [
+      unseen(checkIns.id, checkIns.userId, eq(checkIns.conditions, [])),
+      unseen(conditionReports.id, conditionReports.userId),
+    ],
+    profile: [
+      db
+        .select()
+        .from(users)
+        .where(and(eq(users.id, reports.targetId), isInactive)),
+    ],
+    list: [unseen(lists.id, lists.ownerId, not(lists.shared))],
+  };
+
+  return Object.entries(unseenByType).map(([type, items]) =>
+    or(sql`${reports.targetType} <> ${type}`, and(...items.map(notExists))),
+  );
+}
+
 /** The first open report of each item stands for it in the queue. */
 function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[] {
   const other = alias(reports, 'other');
@@ -35,29 +79,6 @@ function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[]
     eq(other.status, 'open'),
     sql`(${other.createdAt}, ${other.id}) < ${place}`,
   );
-  // Its reports wait outside the queue, in case it is posted again.
-  const deletedReview = and(
-    eq(reports.targetType, 'review'),
-    eq(reviews.id, reports.targetId),
-    eq(reviews.deleted, true),
-  );
-
-  const bySuspendedAuthor = [photos, reviews, tips, checkIns, conditionReports].map((posts) =>
-    db
-      .select({ id: posts.id })
-      .from(posts)
-      .innerJoin(users, eq(users.id, posts.userId))
-      .where(and(eq(posts.id, reports.targetId), isInactive)),
-  );
-  const suspendedMember = db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, reports.targetId), isInactive));
-  const privateList = db
-    .select({ id: lists.id })
-    .from(lists)
-    .innerJoin(users, eq(users.id, lists.ownerId))
-    .where(and(eq(lists.id, reports.targetId), or(not(lists.shared), isInactive)));
 
   return db
     .select()
@@ -67,8 +88,7 @@ function firstOpenReports({ db }: Context, [createdAt, id] = ['', '']): Report[]
         eq(reports.status, 'open'),
         sql`${place} > (${createdAt}, ${id})`,
         notExists(db.select().from(other).where(earlier)),
-        notExists(db.select().from(reviews).where(deletedReview)),
-        ...[...bySuspendedAuthor, suspendedMember, privateList].map(notExists),
+        ...isStillPublic(db),
       ),
     )
     .orderBy(reports.createdAt, reports.id)
