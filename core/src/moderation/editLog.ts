@@ -9,7 +9,7 @@ import { basisSchema, routeSchema, routeValuesSchema } from '../routes';
 export const EDIT_KINDS = ['added', 'edit', 'correction', 'revert', 'merge', 'earlier'] as const;
 
 /** One entry in the log of a route's edits. */
-export const routeEditSchema = z.object({
+const routeEditSchema = z.object({
   id: z.string(),
   routeId,
   kind: z.enum(EDIT_KINDS),

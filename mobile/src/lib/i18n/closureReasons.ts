@@ -2,6 +2,10 @@
 const TRANSLATIONS = new Map<string, Record<string, string>>(
   Object.entries({
     'Closed every winter': { it: 'Chiusa ogni inverno', de: 'Jeden Winter gesperrt' },
+    'Closed every winter (no dates are published; November to April is shown)': {
+      it: 'Chiusa ogni inverno (date non pubblicate; è indicato da novembre ad aprile)',
+      de: 'Jeden Winter gesperrt (keine Daten veröffentlicht; angegeben ist November bis April)',
+    },
     'Closed because of rockfall': {
       it: 'Chiusa per caduta massi',
       de: 'Wegen Steinschlags gesperrt',

@@ -15,7 +15,7 @@ export const about = defineText({
     },
     modelLabelled: {
       title: 'Some facts are model-labelled',
-      text: 'Where open sources fell short, an AI model supplied most massifs and trailheads, and some grades, features, names, places and closures. Each route’s page says which.',
+      text: 'An AI model read the days’ times, car parks and ways down in published pages. It also supplied most massifs, and some grades, features, names, places and closures. Each route’s page says which.',
     },
     figures: {
       title: 'Grades, heights and times',
@@ -52,7 +52,7 @@ export const about = defineText({
     },
     modelLabelled: {
       title: 'Alcuni dati sono assegnati da un modello',
-      text: 'Dove le fonti aperte non bastavano, un modello di IA ha fornito gran parte dei gruppi montuosi e dei punti di partenza, e alcuni gradi, caratteristiche, nomi, luoghi e chiusure. La pagina di ogni ferrata dice quali.',
+      text: 'Un modello di IA ha ricavato tempi, parcheggi e discese da pagine pubblicate. Ha fornito anche gran parte dei gruppi montuosi e alcuni gradi, caratteristiche, nomi, luoghi e chiusure. La pagina di ogni ferrata dice quali.',
     },
     figures: {
       title: 'Gradi, quote e tempi',
@@ -89,7 +89,7 @@ export const about = defineText({
     },
     modelLabelled: {
       title: 'Manches hat ein Modell zugeordnet',
-      text: 'Wo offene Quellen nicht reichten, hat ein KI-Modell die meisten Gebirgsgruppen und Ausgangspunkte ergänzt, dazu manche Grade, Merkmale, Namen, Orte und Sperren. Welche, steht bei jedem Steig.',
+      text: 'Ein KI-Modell hat Zeiten, Parkplätze und Abstiege veröffentlichten Seiten entnommen. Es hat auch die meisten Gebirgsgruppen ergänzt, dazu manche Grade, Merkmale, Namen, Orte und Sperren. Welche, steht bei jedem Steig.',
     },
     figures: {
       title: 'Grade, Höhen und Zeiten',
