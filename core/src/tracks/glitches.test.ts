@@ -15,24 +15,40 @@ const CLIMB = Array.from({ length: 12 }, (_, step) =>
   point(46.545 - step * 0.0004, 1970 + step * 40, step),
 );
 
+const SPIKE = point(46.01, 2190);
+
 const NOTHING = { points: 0, heights: 0, copies: 0 };
 
 function read(...segments: string[][]): ReadTrack {
   return new GpxReader().write(aGpxTrack(...segments.map((points) => points.join('')))).finish();
 }
 
+function after(count: number, line: string[], ...points: string[]): string[] {
+  return [...line.slice(0, count), ...points, ...line.slice(count)];
+}
+
 function midway(...points: string[]): string[] {
-  return [...CLIMB.slice(0, 6), ...points, ...CLIMB.slice(6)];
+  return after(6, CLIMB, ...points);
 }
 
 describe('a recording gives the clean line', () => {
   it.each([
     ['a stale first fix', [[point(46.6, 1560, -600), ...CLIMB]], { points: 1 }],
-    ['three of them', [[...Array<string>(3).fill(point(46.6, 1560)), ...CLIMB]], { points: 3 }],
+    ['thirty of them', [[...Array<string>(30).fill(point(46.6, 1560)), ...CLIMB]], { points: 30 }],
+    ['two far apart', [[point(47.6, 500), point(46.6, 1560), ...CLIMB]], { points: 2 }],
+    [
+      'two in a segment of their own',
+      [[point(46.6, 1560, -9), point(46.6001, 1560, -8)], CLIMB],
+      { points: 2 },
+    ],
     ['a last fix at home', [[...CLIMB, point(47.5, 500, 300)]], { points: 1 }],
     ['a spike', [midway(point(46.01, 2190, 5.5))], { points: 1 }],
     ['a near but sudden one', [midway(point(46.549, 2190, 5.5))], { points: 1 }],
     ['a spike of two fixes', [midway(point(46.01, 2190), point(46.0101, 2190))], { points: 2 }],
+    ['a spike each way', [midway(point(46.01, 2190), point(47.01, 2190))], { points: 2 }],
+    ['a spike after the first fix', [after(1, CLIMB, SPIKE)], { points: 1 }],
+    ['two spikes to one place', [after(4, midway(SPIKE), SPIKE)], { points: 2 }],
+    ['segments that overlap', [CLIMB, CLIMB.slice(8)], { points: 4 }],
     ['points with no position', [midway(point('', 2190), point('NaN', 2190))], { points: 2 }],
     ['its segment written twice', [CLIMB, CLIMB], { copies: 1 }],
     ['its points written twice', [[...CLIMB, ...CLIMB]], { copies: 1 }],
@@ -44,6 +60,8 @@ describe('a recording gives the clean line', () => {
 describe('a height is unknown', () => {
   it.each([
     ['while it is still zero', [point(46.5458, 0), point(46.5454, 0), ...CLIMB], 2],
+    ['while it is -1 and then zero', [point(46.5458, -1), point(46.5454, 0), ...CLIMB], 2],
+    ['where it spikes after the first fix', after(1, CLIMB, point(46.5448, 4000)), 1],
     ['where it spikes', midway(point(46.5428, 4000)), 1],
   ])('%s', (_glitch, points, heights) => {
     const { segments, leftOut } = read(points);

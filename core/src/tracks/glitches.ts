@@ -59,39 +59,72 @@ function splitAtLeaps(fixes: Fix[], { between, leastLeap }: Measure): Fix[][] {
   return runs;
 }
 
-/** The few points that a line leaps from at its start, to at its end, or out to and back. */
-function straysOf(fixes: Fix[], measure: Measure): Set<Fix> {
-  const { between } = measure;
-  const runs = splitAtLeaps(fixes, measure);
-
-  const strays = runs.filter((run, index) => {
-    const [first, last] = [run[0], run.at(-1)];
-    if (!first || !last || run.length > Math.min(LONGEST_GLITCH, fixes.length / 4)) return false;
-
-    const before = runs[index - 1]?.at(-1);
-    const after = runs[index + 1]?.[0];
-    const leap = Math.max(between(before ?? first, first), between(last, after ?? last));
-    const wayRound = before && after ? between(before, after) : 0;
-
-    return Math.max(between(first, last), wayRound) < leap / 2;
-  });
-
-  return new Set(strays.flat());
+/** A stale fix counts once, however long the receiver repeats it. */
+function placesIn(run: Fix[]): number {
+  return run.filter(({ lat, lng }, at) => lat !== run[at - 1]?.lat || lng !== run[at - 1]?.lng)
+    .length;
 }
 
-export function withoutStrayFixes(fixes: Fix[]): Fix[] {
-  const strays = straysOf(fixes, OVER_THE_GROUND);
+function isStray(run: Fix[], { between, leastLeap }: Measure, before?: Fix, after?: Fix): boolean {
+  const [first, last] = [run[0], run.at(-1)];
+  if (!first || !last) return false;
 
-  return fixes.filter((fix) => !strays.has(fix));
+  const joins = (from?: Fix, to?: Fix): boolean =>
+    from !== undefined && to !== undefined && between(from, to) <= leastLeap(from, to);
+  if (joins(before, first) || joins(last, after)) return false;
+
+  const leap = Math.max(between(before ?? first, first), between(last, after ?? last));
+  const wayRound = before && after ? between(before, after) : 0;
+
+  return Math.max(between(first, last), wayRound) < leap / 2;
+}
+
+/**
+ * The few points that a line leaps from at its start, to at its end, or out to and back. They are
+ * measured from the long runs around them, since the run next to a glitch can be another.
+ */
+function straysOf(fixes: Fix[], measure: Measure): Set<Fix> {
+  const runs = splitAtLeaps(fixes, measure);
+  const longest = runs.reduce((most, run) => Math.max(most, placesIn(run)), 0);
+  const strays: Fix[][][] = [];
+  let short: Fix[][] = [];
+  let before: Fix | undefined;
+
+  for (const run of runs) {
+    if (placesIn(run) <= Math.min(LONGEST_GLITCH, longest / 2)) {
+      short.push(run);
+      continue;
+    }
+
+    strays.push(short.filter((each) => isStray(each, measure, before, run[0])));
+    short = [];
+    before = run.at(-1);
+  }
+
+  strays.push(short.filter((each) => isStray(each, measure, before)));
+
+  return new Set(strays.flat(2));
+}
+
+/** A recording is one walk, however often it paused. A drawn line's pieces can lie far apart. */
+export function withoutStrayFixes(pieces: Fix[][]): Fix[][] {
+  const isRecording = pieces.flat().every(({ timeMs }) => !Number.isNaN(timeMs));
+  const walks = isRecording ? [pieces.flat()] : pieces;
+  const strays = new Set(walks.flatMap((walk) => [...straysOf(walk, OVER_THE_GROUND)]));
+
+  return pieces.map((piece) => piece.filter((fix) => !strays.has(fix)));
 }
 
 /** Spikes, and the zeros that devices and planners write for "no height". */
 export function falseHeightsOf(fixes: Fix[]): Set<Fix> {
   const measured = fixes.filter(({ heightM }) => heightM);
-  const nearsTheSea = measured.some(({ heightM }) => Number(heightM) < CLEAR_OF_THE_SEA_M);
+  const spikes = straysOf(measured, IN_HEIGHT);
+  const nearsTheSea = measured.some(
+    (fix) => !spikes.has(fix) && Number(fix.heightM) < CLEAR_OF_THE_SEA_M,
+  );
   const zeros = nearsTheSea ? [] : fixes.filter(({ heightM }) => heightM === 0);
 
-  return new Set([...zeros, ...straysOf(measured, IN_HEIGHT)]);
+  return new Set([...zeros, ...spikes]);
 }
 
 function keyOf(fix: Fix | undefined): string {
@@ -117,4 +150,21 @@ export function withoutCopies(pieces: Fix[][]): Fix[][] {
     // Thinning can have left the two with different points.
     return !(Math.abs(length - earlier) <= length / 10);
   });
+}
+
+/** After a restart, a recorder can write some steps once more, with the times that they had. */
+export function withoutOverlaps(pieces: Fix[][]): Fix[][] {
+  const steps = new Set<string>();
+
+  return pieces.map((piece) =>
+    piece.filter((fix, index) => {
+      const next = piece[index + 1];
+      const step = `${keyOf(fix)} ${keyOf(next)}`;
+      if (steps.has(step)) return false;
+
+      if (next && next.timeMs > fix.timeMs) steps.add(step);
+
+      return true;
+    }),
+  );
 }

@@ -3,6 +3,7 @@ import {
   type Fix,
   repeatsStart,
   withoutCopies,
+  withoutOverlaps,
   withoutStrayFixes,
 } from './glitches';
 import type { LeftOut, Segment, TrackPoint } from './track';
@@ -49,7 +50,7 @@ export class GrowingLine {
   /** The pieces that have ended, without the receiver's glitches and without their times. */
   finish(): { segments: Segment[]; leftOut: LeftOut } {
     const distinct = withoutCopies(this.ended);
-    const pieces = distinct.map(withoutStrayFixes).filter(leadsSomewhere);
+    const pieces = withoutStrayFixes(withoutOverlaps(distinct)).filter(leadsSomewhere);
     const falseHeights = new Set(pieces.flatMap((piece) => [...falseHeightsOf(piece)]));
 
     const pointOf = (fix: Fix): TrackPoint => ({
