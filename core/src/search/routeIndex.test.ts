@@ -37,6 +37,12 @@ describe('searching the catalogue', () => {
     ['ferrata del Pisciadù', 'it-brigata-tridentina'],
     ['Ferrata degli Alpini Medale', 'it-medale'],
     ['Cima Sassongher', 'it-sassongher'],
+    ['V.F. Tridentina', 'it-brigata-tridentina'],
+    ['Rifugio Pisciadù', 'it-brigata-tridentina'],
+    ['Tridentina route', 'it-brigata-tridentina'],
+    ['ferrata nel Brenta', 'it-bocchette-alte'],
+    ['Gr. Donnerkogel', 'at-donnerkogel-klettersteig'],
+    ['Großer Donnerkogel', 'at-donnerkogel-klettersteig'],
   ])('finds %s', (query, id) => {
     expect(idsFor(query)).toContain(id);
   });
@@ -58,6 +64,10 @@ describe('searching the catalogue', () => {
   it('loses nothing to a generic word', () => {
     expect(idsFor('Monte Cristallo')).toEqual(idsFor('Cristallo'));
     expect(idsFor('sentiero attrezzato delle Bocchette')).toEqual(idsFor('Bocchette'));
+  });
+
+  it('reads a word that is joined from three', () => {
+    expect(index.search('Gelbewandsteig')).toMatchObject([{ name: 'Gelbe-Wand-Steig' }]);
   });
 
   it('takes words in any order', () => {

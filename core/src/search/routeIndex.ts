@@ -1,7 +1,7 @@
 import type { Route } from '../routes';
 import { wordsOf } from './fold';
 import { COUNTRY_NAMES, PLACE_NAMES } from './placeNames';
-import { halvesOf, joinsOf, otherForms, tellingWords } from './typedWords';
+import { halvesOf, joinsOf, mainWords, otherForms, tellingWords } from './typedWords';
 import { Vocabulary } from './vocabulary';
 
 /** What is typed beyond this many characters is not read. */
@@ -9,6 +9,9 @@ export const MAX_QUERY_LENGTH = 100;
 
 /** A word that this many routes share can be one too many, as "Cima" or "Alpini" often is. */
 const COMMON_WORD_ROUTES = 5;
+
+/** "Kaiserfranzjosephsteig" has this many. */
+const MOST_PARTS_OF_A_WORD = 4;
 
 /** It takes a country's whole name to bring all of its routes. */
 const COUNTRY_CODES = new Map(
@@ -91,7 +94,14 @@ export class RouteIndex {
     const found = this.withAll(words);
     if (found.length > 0) return this.exactNamesFirst(found, query);
 
-    for (const guess of [this.joinedOrSplit, this.withTypos, this.withoutACommonWord]) {
+    const guesses = [
+      this.joinedOrSplit,
+      this.withTypos,
+      this.withoutSpareWords,
+      this.withoutACommonWord,
+    ];
+
+    for (const guess of guesses) {
       const guessed = guess.call(this, words);
       if (guessed.length > 0) return guessed;
     }
@@ -127,9 +137,9 @@ export class RouteIndex {
         words.slice(at + 2),
       ];
 
-      const split = halvesOf(word)
-        .filter(([head]) => this.byWord.has(head))
-        .map((halves) => tellingWords([...before, ...halves, ...next, ...rest]));
+      const split = this.splitsOf(word, MOST_PARTS_OF_A_WORD).map((parts) =>
+        tellingWords([...before, ...parts, ...next, ...rest]),
+      );
 
       return [
         ...next
@@ -140,6 +150,24 @@ export class RouteIndex {
     });
 
     return this.firstFound(readings);
+  }
+
+  /** Each way to read a word as some of the catalogue's and an ending, in two parts first. */
+  private splitsOf(word: string, mostParts: number): string[][] {
+    if (mostParts < 2) return [];
+
+    const halves = halvesOf(word).filter(([head]) => this.byWord.has(head));
+    const finer = halves.flatMap(([head, tail]) =>
+      this.splitsOf(tail, mostParts - 1).map((parts) => [head, ...parts]),
+    );
+
+    return [...halves, ...finer];
+  }
+
+  private withoutSpareWords(words: string[]): Route[] {
+    const main = mainWords(words);
+
+    return main.length > 0 ? this.withAll(main) : [];
   }
 
   private withoutACommonWord(words: string[]): Route[] {

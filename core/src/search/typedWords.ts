@@ -7,6 +7,10 @@ const GENERIC_WORDS = new Set(
   ].flatMap((words) => words.split(' ')),
 );
 
+/** These can tell two routes apart, and so count for as long as a route has them. */
+const SPARE_WORD =
+  /^(?:.{1,3}|gross\w{0,2}|klein\w{0,2}|beim|nella|near|lake|rifugio|percorso|route|trail|path)$/;
+
 /** German joins such a word to the name before it. */
 const GENERIC_ENDING = /^(.{4,}?)(?:klettersteig|ferrata)$/;
 
@@ -25,6 +29,11 @@ export function tellingWords(typed: string[]): string[] {
     .map((word) => word.replace(GENERIC_ENDING, '$1'));
 
   return telling.length > 0 ? telling : typed;
+}
+
+/** Without the small words, such as the parts of "V.F." or "P.ta", and those that only describe. */
+export function mainWords(typed: string[]): string[] {
+  return typed.filter((word) => !SPARE_WORD.test(word));
 }
 
 export function otherForms(word: string): string[] {
