@@ -29,7 +29,16 @@ describe('typing a time', () => {
     '2 hours and 30 minutes',
     'ca. 2½ Std.',
     '2 1/2 h',
+    '2 ore, 30 min',
+    '2 and a half hours',
   ])('reads %s as two and a half hours', (text) => expect(readMinutes(text)).toBe(150));
+
+  it.each([
+    ['¾ h', 45],
+    ['1/2 Std.', 30],
+    ["un'ora e un quarto", 75],
+    ['anderthalb Stunden', 90],
+  ])('reads %s as %i minutes', (text, minutes) => expect(readMinutes(text)).toBe(minutes));
 
   it.each(['2', '2.30', '2.30 h', '2h 75', '2-3 h', 'long'])('refuses %s', (text) =>
     expect(readMinutes(text)).toBeUndefined(),
@@ -55,11 +64,23 @@ describe('pasting a position', () => {
     '46º33\'04.3"N, 11º49\'55.6"E',
     '46,5512° N, 11,8321° O',
     'Lat: 46.5512, Lon: 11.8321',
+    'Lng: 11.8321, Lat: 46.5512',
+    '11.8321 E, 46.5512 N',
+    'E11.8321 N46.5512',
+    'N46.5512E11.8321',
+    '46.5512N11.8321E',
+    'Breite 46,5512 Länge 11,8321',
+    '46.5512 nord, 11.8321 est',
+    '46°33‘04.3“N 11°49‘55.6“E',
+    '\u200eGPS: +46.5512, +11.8321',
     'geo:46.5512,11.8321?z=15',
     'https://www.google.com/maps/@46.5512,11.8321,17z',
     'https://www.google.com/maps/place/Parking/@46.6,11.9,12z/data=!3m1!3d46.5512!4d11.8321',
     'https://www.google.com/maps/search/?api=1&query=46.5512%2C11.8321',
     'https://maps.apple.com/?q=Parking&ll=46.5512,11.8321',
+    'https://maps.apple.com/?ll=46.6,11.9&q=46.5512,11.8321',
+    'https://www.google.com/maps/dir/45.4,9.1/46.5512,11.8321/@46.0,10.5,8z',
+    'https://osmand.net/map?pin=46.5512,11.8321#9/46.6/11.9',
     'https://www.openstreetmap.org/?mlat=46.5512&mlon=11.8321#map=12/46.6/11.9',
     'https://www.openstreetmap.org/#map=17/46.5512/11.8321',
     'https://mapy.com/en/turisticka?x=11.8321&y=46.5512&z=17',
@@ -79,6 +100,7 @@ describe('pasting a position', () => {
     '46.5',
     '36.7 N 5.1 O',
     'https://maps.app.goo.gl/abc',
+    'https://www.google.com/maps/dir/45.4,9.1/Corvara/@46.0,10.5,8z',
     "46°75' 11°48'",
     'Corvara',
   ])('refuses %s', (text) => expect(readSpot(text)).toBeUndefined());
@@ -97,6 +119,7 @@ describe('typing a grade', () => {
     ['a/b', 2],
     ['C/D', 4],
     ['C-D', 4],
+    ['Grad C bis D', 4],
     ['D/E', 5],
     ['E/F', 6],
     ['PD', 2],

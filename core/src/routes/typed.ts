@@ -1,6 +1,6 @@
 // Figures as people type and paste them. Each reader gives undefined where it would have to guess.
 import { dayOfYear } from './schema';
-import { decimal, tidy } from './typing';
+import { decimal, plainly, tidy } from './typing';
 
 const LENGTH = /^([\d.,' ]*\d) ?(km|hm|mt?|met(?:res?|ers?|ri))?\.?$/;
 const IN_THOUSANDS = /^[1-9]\d?[.,' ]\d{3}$/;
@@ -21,7 +21,7 @@ export function readMetres(text: string): number | undefined {
 }
 
 const HOURS = '(?:h|hrs?|hours?|or[ae]|std|stunden?)\\.?';
-const MINUTES = "(?:'|m|mins?|minut(?:es?|i|en))\\.?";
+const MINUTES = "(?:'|m|mins?|minut(?:es?|[io]|en))\\.?";
 
 const HOURS_AND_MINUTES = new RegExp(`^(\\d+) ?${HOURS}(?: ?([0-5]?\\d) ?(?:${MINUTES})?)?$`);
 const CLOCK_TIME = new RegExp(`^(\\d+):([0-5]\\d) ?(?:${HOURS})?$`);
@@ -33,10 +33,15 @@ const ONLY_MINUTES = new RegExp(`^(\\d+) ?(${MINUTES})?$`);
 const SAYINGS: [RegExp, string][] = [
   [/^(?:ca\.?|circa|about|etwa|[~≈]) ?| circa$/g, ''],
   [/^(?:mezz'ora|half an hour|(?:eine )?halbe stunde)$/, '30 min'],
+  [/^(?:eineinhalb|anderthalb) /, '1½ '],
+  [/^(?=[½¼¾]|[13]\/[24] )/, '0 '],
   [/^(?:un'|una |an |one |eine )/, '1 '],
   [/^(?:ore|h) ?(\S+)$/, '$1 h'],
   [/ (?:e mezz[ao]|and a half)$/, ' 30'],
-  [/,? (?:e|and|und) /, ' '],
+  [/ and a half /, '½ '],
+  [/ e un quarto$/, ' 15'],
+  [/ e tre quarti$/, ' 45'],
+  [/,? (?:e|and|und) |, /, ' '],
   [/(\d)(?: ?½| 1\/2)/, '$1:30'],
   [/(\d)(?: ?¼| 1\/4)/, '$1:15'],
   [/(\d)(?: ?¾| 3\/4)/, '$1:45'],
@@ -47,7 +52,7 @@ const SURELY_MINUTES = 15;
 
 /** Minutes from `2h 15`, `2:15`, `2,5 ore`, `2 ore e 30`, `135 min` or `135`. */
 export function readMinutes(text: string): number | undefined {
-  const typed = SAYINGS.reduce((said, [saying, plain]) => said.replace(saying, plain), tidy(text));
+  const typed = plainly(tidy(text), SAYINGS);
 
   const [, hours, minutes] =
     HOURS_AND_MINUTES.exec(typed) ?? CLOCK_TIME.exec(typed) ?? DECIMAL_HOURS.exec(typed) ?? [];
@@ -75,7 +80,7 @@ const MONTHS = [
   ['dec', 'dic', 'dez'],
 ];
 
-const DAY_FIRST = /^(\d\d?)(?:st|nd|rd|th|[°º])?[ ./-]+(\d\d?|[a-zä]{3,})\.?$/;
+const DAY_FIRST = /^(\d\d?)(?:st|nd|rd|th|°)?[ ./-]+(\d\d?|[a-zä]{3,})\.?$/;
 const NAME_FIRST = /^([a-zä]{3,})\.? (\d\S*)$/;
 
 /** `MM-DD` from `1/11`, `1.11.`, `1 November`, `Nov 1` or `15 maggio`. In digits the day is first. */

@@ -22,8 +22,8 @@ function valueOf(grade: string): number {
 
 /** K from `4+`, `K3-4`, `C/D` or `MD`. It leans hard: a range takes its top, and a plus goes up. */
 export function readGrade(text: string): Grade | undefined {
-  const typed = tidy(text).replace(/^eea[ -]+/, '');
-  const range = typed.replace(/ ?[+-]$/, '').replace(/ ?[-–/] ?/, '/');
+  const typed = tidy(text).replace(/^(?:eea|grad[eo]?)[ -]+/, '');
+  const range = typed.replace(/ ?[+-]$/, '').replace(/ ?[-/] ?| (?:bis|to) /, '/');
 
   const value = valueOf(range) || Math.max(...range.split('/').map(valueOf));
   const grade = Math.min(HARDEST, Math.ceil(typed.endsWith('+') ? value + 0.5 : value));

@@ -1,22 +1,38 @@
 import type { Spot } from './distance';
-import { decimal, tidy } from './typing';
+import { decimal, plainly, tidy } from './typing';
 
 const SIXTIETHS = '[0-5]?\\d(?:[.,]\\d+)?';
-const ANGLE = `(-?\\d+[.,]\\d+°?|\\d+(?:° ?| )${SIXTIETHS}(?:(?:' ?| )${SIXTIETHS}"?|')?)`;
-const SPOT = new RegExp(`^\\(?n? ?${ANGLE} ?n?[ ,;/]+([ewo]?) ?${ANGLE} ?([ewo]?)\\)?$`);
+const ANGLE = `([+-]?\\d+[.,]\\d+(?: ?°)?|\\d+(?:° ?| )${SIXTIETHS}(?:(?:' ?| )${SIXTIETHS}"?|')?)`;
+const LAT = `n?:? ?${ANGLE} ?n?`;
+const LNG = `([ewo]?):? ?${ANGLE} ?([ewo]?)`;
+const SPOT = new RegExp(`^[([]?${LAT}[ ,;/]+${LNG}[)\\]]?\\.?$`);
 
-const LABELS = /\b(?:lat|lon|lng)[a-z]*[.:= ]*/g;
+/** Ways of writing a position, each with the plain way that it stands for. */
+const SPELLINGS: [RegExp, string][] = [
+  [/\b(?:(n)ord|(n)orth|(e)a?st|(o)st|(w)est)\b/g, '$1$2$3$4$5'],
+  [/\bovest\b/, 'w'],
+  // Where a label or a letter says so, the longitude can come first.
+  [/^((?:lon|lng|länge).*?)[ ,;/]+((?:lat|breite).*)$/, '$2 $1'],
+  [/^(.*[ewo])[ ,;/]+(\d.*n)$/, '$2 $1'],
+  [/^([ewo].*?)[ ,;/]+(n.*)$/, '$2 $1'],
+  [/\b(?:gps|lat|lon|lng|breite|länge)[a-z]*[.:= ]*/g, ''],
+  // Only a letter parts the two.
+  [/(\dn)(\d)|(\d)(e\d)/, '$1$3 $2$4'],
+];
 
 const DEGREES = '(-?\\d+\\.\\d+)';
-const PAIR = `${DEGREES}(?:,|%2c)(?:\\+|%20)?${DEGREES}`;
+const PAIR = `${DEGREES}(?:[,~]|%2c)(?:[+ ]|%20)?${DEGREES}`;
 
-/** Where map links hold a position. A pin comes before the middle of the view. */
+/** Where map links hold a position. A pin or a journey's end comes before the middle of the view. */
 const IN_LINKS = [
   `!3d${DEGREES}!4d${DEGREES}`,
   `[?&]m?lat=${DEGREES}&m?(?:lon|lng)=${DEGREES}`,
-  `[?&](?:q|query|ll|coordinate|destination|daddr)=${PAIR}`,
-  `(?:^geo:|/search/|/place/|/@)${PAIR}`,
-  `#map=[\\d.]+/${DEGREES}/${DEGREES}`,
+  `[?&](?:q|query|pin|coordinate|destination|daddr)=(?:loc:)?${PAIR}`,
+  `/dir/[^@]*/${PAIR}(?:/@|/?$)`,
+  `(?:[?&](?:ll|cp)=|^geo:|/search/|/place/)${PAIR}`,
+  // The middle of a journey is no place at all.
+  `^(?!.*/dir/).*?/@${PAIR}`,
+  `#(?:map|marker)=[\\d.]+/${DEGREES}/${DEGREES}`,
   `[?&](?=x=[^&]+&y=${DEGREES})x=${DEGREES}`,
 ].map((pattern) => new RegExp(pattern));
 
@@ -32,8 +48,7 @@ function canOnlyBeEast({ lat, lng }: Spot): boolean {
 }
 
 function readCoordinates(typed: string): Spot | undefined {
-  const plain = typed.replace(LABELS, '').replace(/º/g, '°');
-  const [, lat, sideBefore, lng, sideAfter] = SPOT.exec(plain) ?? [];
+  const [, lat, sideBefore, lng, sideAfter] = SPOT.exec(plainly(typed, SPELLINGS)) ?? [];
   if (!lat || !lng) return undefined;
 
   const side = sideBefore || sideAfter;
