@@ -4,7 +4,7 @@ import { doneSchema, type Endpoints } from '../api';
 import { idParams, routeId } from '../fields';
 import {
   groupNoteFormSchema,
-  listChangesSchema,
+  listEditSchema,
   listItemFormSchema,
   listItemOrderSchema,
   listItemSchema,
@@ -40,7 +40,7 @@ export const listApi = {
     summary: "Change the given fields of a list. Of a group's list, only the note.",
     access: 'owner',
     params: idParams,
-    body: listChangesSchema,
+    body: listEditSchema,
     reply: listSchema,
   },
   reorder: {

@@ -84,7 +84,12 @@ export const newListSchema = z.object({
 export type NewList = z.infer<typeof newListSchema>;
 
 export const listChangesSchema = listFormSchema.extend({ shared: z.boolean() }).partial();
-export type ListChanges = z.infer<typeof listChangesSchema>;
+
+export const listEditSchema = listChangesSchema.extend({
+  /** The note as its editor saw it. In a group, lines that others have written since then stay. */
+  basedOn: listSchema.pick({ note: true }).optional(),
+});
+export type ListEdit = z.infer<typeof listEditSchema>;
 
 export const listOrderSchema = z.object({ ids: z.array(recordId).max(LISTS_PER_MEMBER) });
 

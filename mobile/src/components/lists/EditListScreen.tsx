@@ -18,7 +18,9 @@ export function EditListScreen({ list }: { list: List }): ReactNode {
     const changes = changedFields(opened, values);
     if (Object.keys(changes).length === 0) return true;
 
-    return await write({ kind: 'editList', payload: { id: list.id, changes } });
+    const basedOn = list.groupId ? { note: opened.note } : undefined;
+
+    return await write({ kind: 'editList', payload: { id: list.id, changes, basedOn } });
   }
 
   return (

@@ -1,6 +1,6 @@
 import {
   type List,
-  type ListChanges,
+  type ListEdit,
   LISTS_PER_MEMBER,
   type ListWithItems,
   type NewList,
@@ -18,6 +18,7 @@ import { madeBefore, removeOwn } from '../../records/ownership';
 import { lists, personalListsOf } from '../../tables/lists';
 import { authorColumns, isActiveMember, users } from '../../tables/members';
 import { itemsOf, listRecords } from './records';
+import { withUnseenLines } from './sharedNote';
 
 const listWithOwner = oncePer((db: Db) =>
   db
@@ -63,8 +64,12 @@ export function createList(ctx: Context, ownerId: string, input: NewList): List 
   return listRecords.insert(ctx, { ...input, ownerId, position, createdAt });
 }
 
-export function editList(ctx: Context, list: List, changes: ListChanges): List {
+export function editList(ctx: Context, list: List, { basedOn, ...changes }: ListEdit): List {
   if (list.groupId && (changes.name !== undefined || changes.shared)) throw belongsToGroup();
+
+  if (list.groupId && basedOn && changes.note !== undefined) {
+    changes.note = withUnseenLines(changes.note, { seen: basedOn.note, current: list.note });
+  }
 
   return listRecords.update(ctx, list, changes);
 }

@@ -2,6 +2,7 @@ import { idParams } from '@cengia/core/fields';
 import {
   listApi,
   listChangesSchema,
+  listEditSchema,
   listItemId,
   type ListItemKey,
   listOrderSchema,
@@ -52,7 +53,7 @@ export const listKinds = {
   }),
 
   editList: writeKind({
-    payload: idParams.extend({ changes: listChangesSchema }),
+    payload: idParams.extend({ changes: listChangesSchema, basedOn: listEditSchema.shape.basedOn }),
     effect: 'change',
     target,
     parents: ({ id }) => makersOfList(id),
@@ -63,7 +64,8 @@ export const listKinds = {
       return text ? { text } : listSubject({ id }, draft);
     },
     apply: ({ id, changes }, draft) => draft.patch('list', id, changes),
-    send: ({ id, changes }, call) => call(listApi.edit, { params: { id }, body: changes }),
+    send: ({ id, changes, basedOn }, call) =>
+      call(listApi.edit, { params: { id }, body: { ...changes, basedOn } }),
     // It is never shared again: this phone may have missed that it was made private.
     resend: (lost) =>
       lost.edited(
