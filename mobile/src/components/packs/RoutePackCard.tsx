@@ -9,7 +9,7 @@ import { Row } from '@/src/components/ui/Row';
 import { Text } from '@/src/components/ui/Text';
 import { usePacks } from '@/src/hooks/packs/usePacks';
 import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
-import type { Pack } from '@/src/lib/packs/tables';
+import { routePack } from '@/src/lib/packs/sources';
 
 import { PackControls } from './PackControls';
 import { PackSummary } from './PackSummary';
@@ -18,12 +18,7 @@ import { SavePackButton } from './SavePackButton';
 
 export function RoutePackCard({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const pack: Pack = {
-    id: `route-${route.id}`,
-    source: 'route',
-    name: route.name,
-    routeIds: [route.id],
-  };
+  const pack = routePack(route);
   const status = usePackStatus(pack.routeIds);
   const partStatuses = status.routes.flatMap((each) => each.partStatuses);
 

@@ -214,4 +214,5 @@ it('saves the route that a saved one is merged into', async () => {
   await round();
 
   expect([partsOf(ledges.id), partsOf(tower.id)]).toEqual([[], WHOLE]);
+  expect(app.packs.store.summary.getState().packs).toMatchObject([{ id: `route-${tower.id}` }]);
 });

@@ -9,7 +9,7 @@ import { oneAtATime } from '@/src/utils/oneAtATime';
 import { Copies, type CopiesHost } from './copies';
 import { holds, packsSeenBy, type PartStatus, partStatusesOf } from './inventory';
 import { type MapsHost, SavedMaps } from './maps';
-import { type Contents, contentsOf, SOURCES } from './sources';
+import { type Contents, contentsOf, routePack, SOURCES } from './sources';
 import type { PackStore } from './store';
 import type { OwnedPack } from './tables';
 
@@ -152,8 +152,10 @@ export class Packs {
 
     for (const pack of this.inUse().filter(({ source }) => source === 'route')) {
       const kept = byId.get(byId.get(pack.routeIds[0] ?? '')?.mergedInto ?? '');
+      if (!kept) continue;
 
-      if (kept) await this.follow(pack, { name: kept.name, routeIds: [kept.id] });
+      await this.store.putPack({ ...pack, ...routePack(kept) });
+      await this.remove(pack.ownerId, pack.id);
     }
   }
 

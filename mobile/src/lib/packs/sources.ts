@@ -1,4 +1,5 @@
 import { type ListWithItems, sortListItems } from '@cengia/core/lists';
+import type { Route } from '@cengia/core/routes';
 
 import type { Draft } from '@/src/lib/sync/draft';
 
@@ -6,6 +7,10 @@ import type { Pack } from './tables';
 
 /** What a pack holds now, or null where its source has gone. */
 export type Contents = Partial<Omit<Pack, 'id'>> | null;
+
+export function routePack({ id, name }: Pick<Route, 'id' | 'name'>): Pack {
+  return { id: `route-${id}`, source: 'route', name, routeIds: [id] };
+}
 
 export function contentsOf({ name, items }: Pick<ListWithItems, 'name' | 'items'>): Contents {
   return { name, routeIds: items.map(({ routeId }) => routeId) };
