@@ -12,8 +12,8 @@ import type { TestServer } from './testServer';
 /** The storage of one phone, on which a session can be launched again and again. */
 export class SessionOnPhone {
   readonly host: MemoryHost;
+  readonly secrets = memorySecrets();
 
-  private readonly secrets = memorySecrets();
   private running: Session | undefined;
 
   constructor(private server: TestServer) {

@@ -3,7 +3,7 @@ import { meApi } from '@cengia/core/members';
 import { serverForTest } from '@test/support/serverForTest';
 import { SessionOnPhone } from '@test/support/sessionOnPhone';
 import type { TestServer } from '@test/support/testServer';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 
 import { Database } from '@/src/lib/db/database';
 import { deviceMigrations, memberMigrations } from '@/src/lib/db/migrations';
@@ -71,6 +71,22 @@ it('keeps unsent work for its owner, until they delete their account elsewhere',
   await session.endFormerSignIns();
   expect(holdsAda()).toBe(false);
   expect(await session.account?.call(meApi.get, {})).toMatchObject({ displayName: 'Bruno' });
+});
+
+it('erases nobody for a keychain that fails at one launch', async () => {
+  vi.spyOn(phone.secrets, 'get').mockResolvedValueOnce(null);
+  expect((await phone.launch()).account).toBeNull();
+
+  expect((await phone.launch()).account?.id).toBe(ada.id);
+});
+
+it('finishes at the next launch a sign-out that broke off', async () => {
+  vi.spyOn(phone.host.databases, 'remove').mockRejectedValueOnce(new Error('The app was ended'));
+  await expect(session.signOut()).rejects.toThrow();
+  expect(holdsAda()).toBe(true);
+
+  await phone.launch();
+  expect(holdsAda()).toBe(false);
 });
 
 it('erases a member whom the first release left behind at the lock', async () => {

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import type { Preference, Preferences } from '@/src/lib/db/preferences';
-import type { Draft } from '@/src/lib/sync/draft';
-import { readPosition } from '@/src/lib/sync/position';
-import { unsentWrites } from '@/src/lib/sync/queue';
+import { holdsUnsentWork } from '@/src/lib/sync/queue';
 
 import { Account, type AccountHost } from './account';
 import type { Credentials } from './credentials';
@@ -20,11 +18,6 @@ export interface StorageHost extends AccountHost {
   devicePreferences: Preferences;
   /** Removes what the phone holds of a member outside their own database. */
   onErased?: (memberId: string) => Promise<void>;
-}
-
-/** A recovery has yet to queue what a restored server lacks. */
-async function holdsUnsentWork(draft: Draft): Promise<boolean> {
-  return (await unsentWrites(draft)).length > 0 || (await readPosition(draft)).recovering;
 }
 
 /** Knows whose data is on the phone, so that none is left there for good. */
@@ -57,13 +50,13 @@ export class MemberStorage {
     await this.enter(membersOnPhone, account.id, false);
   }
 
-  /** Erases everyone but this member. Unsent work stays, and waits for its owner's sign-in. */
-  async keepOnly(signedInId: string | undefined): Promise<void> {
-    const others = this.host.devicePreferences
-      .get(membersOnPhone)
-      .filter((id) => id !== signedInId);
+  keepOnly(signedInId: string): Promise<void> {
+    return this.eraseIdle((id) => id !== signedInId);
+  }
 
-    for (const memberId of others) {
+  /** Erases the members who have left. Unsent work stays, and waits for its owner's sign-in. */
+  async eraseIdle(hasLeft: (memberId: string) => boolean): Promise<void> {
+    for (const memberId of this.host.devicePreferences.get(membersOnPhone).filter(hasLeft)) {
       // It has no token, since it is opened only to be counted or erased.
       const account = await this.open({ memberId, token: '' });
       const waits = await account.store.read(holdsUnsentWork);

@@ -45,8 +45,9 @@ export class Session {
   /** At launch: opens the account that was signed in, unless it is locked. It needs no signal. */
   async resume(): Promise<void> {
     const credentials = await this.credentials.current();
-    await this.storage.keepOnly(credentials?.memberId);
-    if (!credentials) return;
+    if (!credentials) return await this.finishSignOuts();
+
+    await this.storage.keepOnly(credentials.memberId);
 
     if (this.storage.hasLock(credentials.memberId)) this.state.setState({ lock: 'shut' });
     else await this.unlock();
@@ -133,6 +134,13 @@ export class Session {
       this.state.setState({ account: null, lock: 'aside' });
       await account?.close();
     });
+  }
+
+  /** Only those: a keychain that fails for a moment looks empty, and must cost nobody their maps. */
+  private async finishSignOuts(): Promise<void> {
+    const former = await this.credentials.former();
+
+    await this.storage.eraseIdle((id) => former.some(({ memberId }) => memberId === id));
   }
 
   private letIn(account: Account): void {

@@ -5,6 +5,7 @@ import { kindOf, type Write, type WriteName } from './kinds';
 import type { RecordKey } from './kinds/kind';
 import { Holds } from './order';
 import { loadWrites, type PendingWrite, pendingWrites } from './pendingWrites';
+import { readPosition } from './position';
 import { rebase } from './rebase';
 import { bearsOn } from './remedies';
 import type { OwnStore } from './store';
@@ -16,6 +17,11 @@ const hasFailed = eq(pendingWrites.state, 'failed');
 /** The writes that the server does not have yet, oldest first. */
 export function unsentWrites({ sql }: Draft): Promise<PendingWrite[]> {
   return loadWrites(sql, ne(pendingWrites.state, 'delivered'));
+}
+
+/** A recovery has yet to queue what a restored server lacks. */
+export async function holdsUnsentWork(draft: Draft): Promise<boolean> {
+  return (await unsentWrites(draft)).length > 0 || (await readPosition(draft)).recovering;
 }
 
 async function drop({ sql }: Draft, writes: PendingWrite[]): Promise<void> {
