@@ -49,7 +49,7 @@ afterEach(async () => {
 export async function launchApp(
   path: string,
   { member, firstLaunch, api = new FakeApi(), services }: LaunchOptions = {},
-): Promise<void> {
+): Promise<runtimeModule.Runtime> {
   const all = { ...fakeServices(await api.start()), ...services };
   const runtime = await openRuntime(all);
 
@@ -68,4 +68,6 @@ export async function launchApp(
       <ExpoRoot context={getMockContext(join(__dirname, '../../mobile/app'))} location={path} />
     </ServicesContext>,
   );
+
+  return runtime;
 }

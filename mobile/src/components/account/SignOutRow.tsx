@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/src/components/ui/Row';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { describeError } from '@/src/lib/i18n/lookUp';
-import { unsentWrites } from '@/src/lib/sync/queue';
+import { holdsUnsentWork, unsentWrites } from '@/src/lib/sync/queue';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
 
@@ -17,11 +17,13 @@ export function SignOutRow(): ReactNode {
   async function askFirst(): Promise<boolean> {
     // Read at the tap: just after launch, the screens' copy of the queue is still loading.
     const count = (await session.account?.store.read(unsentWrites))?.length ?? 0;
-    const losesWork = count > 0;
+    const losesWork = await session.account?.store.read(holdsUnsentWork);
+    const loss =
+      count > 0 ? t('account.signOut.unsent', { count }) : t('account.signOut.recovering');
 
     return await askToConfirm({
       title: t('account.signOut.question'),
-      message: losesWork ? t('account.signOut.unsent', { count }) : t('account.signOut.safe'),
+      message: losesWork ? loss : t('account.signOut.safe'),
       confirmLabel: t(losesWork ? 'account.signOut.anyway' : 'account.signOut.action'),
       destructive: losesWork,
     });

@@ -49,25 +49,25 @@ function UnsentRow(): ReactNode {
 
 function RefreshButton(): ReactNode {
   const { t } = useTranslation();
-  const { call, catalogue, session } = useRuntime();
+  const { packs, refresh, session } = useRuntime();
   const online = useOnline();
 
-  const { attempt: refresh } = useAttempt({
+  const { attempt } = useAttempt({
     async mutationFn() {
       if (!online) throw new ExplainedError(t('common.needsSignal'));
 
-      const sync = session.account?.sync;
-      await Promise.all([catalogue.sync(call), sync?.now()]);
+      await refresh();
 
-      const syncError = sync?.status.getState().error;
-      if (syncError) throw syncError;
+      const failure =
+        session.account?.sync.status.getState().error ?? packs.activity.getState().failure;
+      if (failure) throw failure;
     },
     onSuccess: () => showToast(t('settings.upToDate')),
     onError: (error) => showToast(describeError(t, error), 'error'),
   });
 
   return (
-    <Button icon={RefreshCw} label={t('settings.refresh')} className="mb-1" onPress={refresh} />
+    <Button icon={RefreshCw} label={t('settings.refresh')} className="mb-1" onPress={attempt} />
   );
 }
 

@@ -21,6 +21,8 @@ export const account = defineText({
       unsent_one: '{{count}} change has not been sent. If you sign out now, it is lost.',
       unsent_other:
         '{{count, number}} changes have not been sent. If you sign out now, they are lost.',
+      recovering:
+        'The server has gone back to a backup. If you sign out before the next sync, your latest changes can be lost.',
       anyway: 'Sign out anyway',
       done: 'You are signed out',
     },
@@ -99,6 +101,8 @@ export const account = defineText({
       unsent_one: '{{count}} modifica non è stata inviata. Se esci ora, andrà persa.',
       unsent_other:
         '{{count, number}} modifiche non sono state inviate. Se esci ora, andranno perse.',
+      recovering:
+        'Il server è tornato a un backup. Se esci prima della prossima sincronizzazione, le tue ultime modifiche possono andare perse.',
       anyway: 'Esci comunque',
       done: 'Hai lasciato l’account',
     },
@@ -178,6 +182,8 @@ export const account = defineText({
         '{{count}} Änderung ist nicht gesendet. Meldest du dich jetzt ab, geht sie verloren.',
       unsent_other:
         '{{count, number}} Änderungen sind nicht gesendet. Meldest du dich jetzt ab, gehen sie verloren.',
+      recovering:
+        'Der Server wurde auf eine Sicherung zurückgesetzt. Meldest du dich vor dem nächsten Abgleich ab, können deine letzten Änderungen verloren gehen.',
       anyway: 'Trotzdem abmelden',
       done: 'Du bist abgemeldet',
     },
