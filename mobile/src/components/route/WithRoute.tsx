@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
-import { Placeholders } from '@/src/components/ui/Placeholders';
+import { RemoteStatus } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
@@ -20,7 +20,7 @@ export function WithRoute({ id, screen: RouteView }: Props): ReactNode {
   const route = byId.get(byId.get(id)?.mergedInto ?? id);
 
   // A link can name a route that was added since this phone last synced.
-  const { isFetching } = useQuery({
+  const lookUp = useQuery({
     queryKey: ['routeLookUp', id],
     queryFn: () => catalogue.sync(call).then(() => null),
     enabled: !route,
@@ -28,11 +28,11 @@ export function WithRoute({ id, screen: RouteView }: Props): ReactNode {
   });
 
   if (route) return <RouteView route={route} />;
-  if (!isFetching) return <NotFoundScreen />;
+  if (lookUp.isSuccess && !lookUp.isFetching) return <NotFoundScreen />;
 
   return (
     <Screen>
-      <Placeholders height={140} />
+      <RemoteStatus alone query={lookUp} />
     </Screen>
   );
 }
