@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import type { FastifyInstance } from 'fastify';
 
 import type { SteadyClock } from './clock';
@@ -17,7 +18,8 @@ export function scheduleHousekeeping(
 
   async function tidy(feature: Feature, time: Date): Promise<void> {
     try {
-      await feature.tidy?.({ ...ctx, now: () => time }, features);
+      // A round can be long, and the clock may have been put back since it began.
+      await feature.tidy?.({ ...ctx, now: () => min([time, ctx.now()]) }, features);
     } catch (error) {
       app.log.error(error, 'Housekeeping failed');
     }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { localDay } from '@cengia/core/days';
+import { subDays } from 'date-fns/subDays';
 import type { InjectOptions } from 'fastify';
 import { describe, expect, it } from 'vitest';
 
@@ -28,7 +30,10 @@ describe('a hut full of phones on one address', () => {
     const write = { ...by(server.member('Ada')), method: 'POST', url: '/checkins' } as const;
 
     const statuses = await statusesOf(server, [
-      ...Array.from({ length: 500 }, () => ({ ...write, payload: aCheckIn() })),
+      ...Array.from({ length: 500 }, (_, daysAgo) => ({
+        ...write,
+        payload: aCheckIn({ date: localDay(subDays(new Date(), daysAgo)) }),
+      })),
       ...Array.from({ length: 4000 }, () => ({ url: `/media/${randomUUID()}?size=thumb` })),
       { url: '/health' },
     ]);

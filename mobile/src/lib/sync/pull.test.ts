@@ -65,9 +65,9 @@ it("keeps an unsent edit on top of another phone's, until that phone deletes the
 });
 
 it('is not held up by a record that only a later release can read', async () => {
-  await pull(climbAt(1, { conditions: ['fog'] }), climbAt(2, { note: 'Readable' }));
+  await pull(climbAt(1, { date: 'summer' }), climbAt(2, { note: 'Readable', conditions: ['fog'] }));
 
-  expect(await phone.logbook()).toMatchObject([{ note: 'Readable' }]);
+  expect(await phone.logbook()).toMatchObject([{ note: 'Readable', conditions: [] }]);
 });
 
 it('gives a restored server a lost check-in first, and then the edit that waited', async () => {
