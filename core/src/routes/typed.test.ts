@@ -118,6 +118,7 @@ describe('typing a grade', () => {
     ['KS 6+', 6],
     ['a/b', 2],
     ['C/D', 4],
+    ['K3 (C/D)', 4],
     ['C-D', 4],
     ['Grad C bis D', 4],
     ['D/E', 5],

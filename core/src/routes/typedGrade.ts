@@ -20,13 +20,19 @@ function valueOf(grade: string): number {
   return Number(number?.replace(',', '.') ?? GRADES.find((k) => OTHER_SCALES[k].includes(grade)));
 }
 
-/** K from `4+`, `K3-4`, `C/D` or `MD`. It leans hard: a range takes its top, and a plus goes up. */
-export function readGrade(text: string): Grade | undefined {
+function topOf(text: string): number {
   const typed = tidy(text).replace(/^(?:eea|grad[eo]?)[ -]+/, '');
   const range = typed.replace(/ ?[+-]$/, '').replace(/ ?[-/] ?| (?:bis|to) /, '/');
 
   const value = valueOf(range) || Math.max(...range.split('/').map(valueOf));
-  const grade = Math.min(HARDEST, Math.ceil(typed.endsWith('+') ? value + 0.5 : value));
+
+  return Math.ceil(typed.endsWith('+') ? value + 0.5 : value);
+}
+
+/** K from `4+`, `K3-4`, `MD` or `K4 (C/D)`. It leans hard: a range takes its top, and a plus goes up. */
+export function readGrade(text: string): Grade | undefined {
+  const scales = text.trim().replace(/\)$/, '').split('(');
+  const grade = Math.min(HARDEST, Math.max(...scales.map(topOf)));
 
   return GRADES.find((k) => k === grade);
 }

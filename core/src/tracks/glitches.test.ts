@@ -50,6 +50,12 @@ describe('a recording gives the clean line', () => {
     ['two spikes to one place', [after(4, midway(SPIKE), SPIKE)], { points: 2 }],
     ['segments that overlap', [CLIMB, CLIMB.slice(8)], { points: 4 }],
     ['points with no position', [midway(point('', 2190), point('NaN', 2190))], { points: 2 }],
+    ['a latitude of 180', [midway(point(179.9999999, 2190))], { points: 1 }],
+    [
+      'untimed points written twice',
+      [[...CLIMB, ...CLIMB].map((fix) => fix.replace(/<time>.*time>/, ''))],
+      { copies: 1 },
+    ],
     ['its segment written twice', [CLIMB, CLIMB], { copies: 1 }],
     ['its points written twice', [[...CLIMB, ...CLIMB]], { copies: 1 }],
   ])('with %s, and says what it left out', (_glitch, segments, leftOut) => {

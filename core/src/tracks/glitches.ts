@@ -138,6 +138,15 @@ export function repeatsStart(fixes: Fix[], fix: Fix): boolean {
   return goesBackInTime && keyOf(fix) === keyOf(fixes[0]);
 }
 
+/** With no times, a piece that was written twice shows only in its two halves being the same. */
+export function splitIfDoubled(fixes: Fix[]): Fix[][] {
+  const half = fixes.length / 2;
+  const [first, second] = [fixes.slice(0, half), fixes.slice(half)];
+  const isDoubled = second.every((fix, index) => keyOf(fix) === keyOf(first[index]));
+
+  return isDoubled ? [first, second] : [fixes];
+}
+
 /** A copy has the same ends, at the same times. A way back has them the other way round. */
 export function withoutCopies(pieces: Fix[][]): Fix[][] {
   const lengths = new Map<string, number>();

@@ -7,6 +7,9 @@ const HIGHEST_GROUND_M = 9000;
 
 const NOTHING = /^(nan|null|undefined)?$/i;
 
+/** What converters make of FIT's mark for no position. */
+const NO_FIX_LATITUDE = 180;
+
 function badPoint(what: string, written: string, expected: string): TrackFault {
   const found = `the ${what} "${written.slice(0, 30)}"`;
 
@@ -35,6 +38,7 @@ export function readPoint(
   { ele, time }: { ele: string; time: string },
 ): Fix | null {
   if (NOTHING.test(lat.trim()) || NOTHING.test(lon.trim())) return null;
+  if (Math.round(Number(lat)) === NO_FIX_LATITUDE) return null;
 
   const fix = {
     lat: readDegrees('latitude', 90, lat),

@@ -2,6 +2,7 @@ import {
   falseHeightsOf,
   type Fix,
   repeatsStart,
+  splitIfDoubled,
   withoutCopies,
   withoutOverlaps,
   withoutStrayFixes,
@@ -42,7 +43,7 @@ export class GrowingLine {
   }
 
   endSegment(): void {
-    if (leadsSomewhere(this.open)) this.ended.push(this.open);
+    if (leadsSomewhere(this.open)) this.ended.push(...splitIfDoubled(this.open));
 
     this.open = [];
   }
