@@ -48,6 +48,9 @@ export const gradeColours = {
   6: { fill: '#4A2450', text: '#FFFFFF' },
 };
 
+/** Lines in a route's diagrams, the same in both themes. They are never used for text. */
+export const diagramColours = { cable: '#D26B1E', sun: '#DB9A12' };
+
 /** The drawn mountains that stand in for a photo: the sky, then ridges from far to near. */
 export const sceneColours = {
   light: { sky: ['#BFD3D2', '#EBDDC2'], ridges: ['#C9AE8B', '#9C8468', '#5E6B52', '#3A4D3D'] },

@@ -1,3 +1,4 @@
 export * from './clock';
 export * from './plan';
 export * from './sun';
+export * from './wall';

@@ -47,7 +47,12 @@ export function daylightAt(place: Place, day: string): Daylight | null {
   return { sunrise, sunset, sunsetAt };
 }
 
+/** The instant of a time between that day's sunrise and sunset. */
+export function instantOf(time: number, daylight: Daylight): number {
+  return daylight.sunsetAt - (daylight.sunset - time) * MINUTE_MS;
+}
+
 /** Whether a time between that day's sunrise and sunset is over. */
 export function hasPassed(time: number, daylight: Daylight, now: number): boolean {
-  return now > daylight.sunsetAt - (daylight.sunset - time) * MINUTE_MS;
+  return now > instantOf(time, daylight);
 }

@@ -31,7 +31,7 @@ export const NO_FILTERS: RouteFilters = {
   climbed: null,
 };
 
-function isBounded({ min, max }: Range): boolean {
+export function isBounded({ min, max }: Range): boolean {
   return min !== null || max !== null;
 }
 

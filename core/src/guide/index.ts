@@ -1,0 +1,5 @@
+export * from './closeBy';
+export * from './figures';
+export * from './origins';
+export * from './sketch';
+export * from './stages';

@@ -1,0 +1,60 @@
+import { type RouteFacts, type TimeOnRoute, timeOnRoute } from '../routes';
+import { topOf } from './figures';
+
+/** Heights from two sources that differ by less than this can be of one place. */
+const SAME_HEIGHT_M = 40;
+
+export interface DayStage {
+  name: 'approach' | 'ferrata' | 'back';
+  time: TimeOnRoute | null;
+  /** Negative on the way down. */
+  climbM: number | null;
+  lengthM: number | null;
+}
+
+/** The stage that crosses the day's top. Null where an end of the cable is, or may be, the top. */
+export function stageOfTop(route: RouteFacts): DayStage['name'] | null {
+  const { startAltM, exitAltM, altMaxM, measured } = route;
+  const topM = topOf(route)?.altM;
+  if (topM === undefined) return null;
+  if (topM < Math.max(startAltM ?? 0, exitAltM ?? 0) + SAME_HEIGHT_M) return null;
+
+  const endsLower = startAltM !== null && exitAltM !== null && exitAltM < startAltM;
+  const isRoutesOwn = altMaxM !== null && topM < altMaxM + SAME_HEIGHT_M;
+  if (isRoutesOwn && exitAltM === null) return null;
+
+  // A register's highest point can be the summit beyond the exit. A measured one is on the cable.
+  if (isRoutesOwn && (endsLower || measured.includes('altMaxM'))) return 'ferrata';
+
+  return endsLower ? null : 'back';
+}
+
+/** Known only where the day is walked back to where it began. */
+function climbBackOf(route: RouteFacts): number | null {
+  const { dayFrom, dayTo, exitAltM, wayDown } = route;
+  const ridesDown = dayFrom?.kind !== 'lift' && wayDown?.how.includes('lift');
+  if (!dayFrom?.altM || exitAltM === null || !wayDown || dayTo || ridesDown) return null;
+
+  const highestM = stageOfTop(route) === 'back' ? Number(topOf(route)?.altM) : exitAltM;
+
+  return dayFrom.altM - highestM;
+}
+
+export function stagesOf(route: RouteFacts): [DayStage, DayStage, DayStage] {
+  function timeOf(fact: 'approachMin' | 'descentMin'): TimeOnRoute | null {
+    const minutes = route[fact];
+
+    return minutes === null ? null : { minutes, estimated: route.estimated.includes(fact) };
+  }
+
+  return [
+    {
+      name: 'approach',
+      time: timeOf('approachMin'),
+      climbM: route.approachAscentM,
+      lengthM: route.approachLengthM,
+    },
+    { name: 'ferrata', time: timeOnRoute(route), climbM: route.gainM, lengthM: route.lengthM },
+    { name: 'back', time: timeOf('descentMin'), climbM: climbBackOf(route), lengthM: null },
+  ];
+}
