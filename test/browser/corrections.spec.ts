@@ -29,7 +29,7 @@ test('a correction made with no signal is accepted, and reaches another phone', 
   await fillIn(ada, { 'Gain (m)': '180 m', 'How do you know? (optional)': 'From my watch' });
   await ada.button('Send suggestion').click();
   await expect(ada.text(WAITING)).toBeVisible();
-  await expect(ada.figure('Gain')).toContainText('Not recorded');
+  await expect(ada.button('Gain: not recorded. Add it')).toBeVisible();
 
   await ada.setOffline(false);
   const { call } = server.member('Mara', 'moderator');

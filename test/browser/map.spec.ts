@@ -20,7 +20,7 @@ test('a mistyped name leads to its marker, its card and its page', async ({ phon
   await switchToMap(phone);
   await tapDisc(phone, `K4 ${TRIDENTINA.name}`);
   await expect(phone.text('Sella · Difficult')).toBeVisible();
-  await expect(phone.figure('On route')).toContainText(/\dh\s\d\d/);
+  await expect(phone.figure('Whole day')).toContainText(/\dh\s\d\d/);
 
   await phone.button('Open route').click();
   await expect(phone.page.getByRole('heading', { name: TRIDENTINA.name })).toBeVisible();

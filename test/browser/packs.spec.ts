@@ -145,7 +145,7 @@ test('a pack is updated and removed from the settings', async ({ phone, server }
   await phone.tab('Tips').click();
   await expect(phone.text(TIP)).toBeVisible();
 
-  await phone.tab('Plan').click();
+  await phone.tab('Guide').click();
   await phone.button('Remove from this phone').click();
   await phone.button('Remove').click();
 

@@ -1,4 +1,10 @@
-export { gradeColours, type Palette, palettes, sceneColours } from '@cengia/core/colours';
+export {
+  diagramColours,
+  gradeColours,
+  type Palette,
+  palettes,
+  sceneColours,
+} from '@cengia/core/colours';
 
 /** The colours that text and icons may have. */
 export type Tone = 'ink' | 'faint' | 'pine' | 'rust' | 'sky' | 'alarm' | 'inverse';

@@ -36,7 +36,7 @@ test('every result meets both filters, and clearing them brings all routes back'
 
   for (const row of rows) {
     expect(row).toMatch(/^K[56]/);
-    expect(Number(row.match(/^([\d,]+)\sm$/m)?.[1])).toBeLessThanOrEqual(800);
+    expect(Number(row.match(/^Ferrata alone: \+([\d,]+)\sm/m)?.[1])).toBeLessThanOrEqual(800);
   }
 
   await phone.button('Filters').click();

@@ -1,6 +1,7 @@
 import { DEMO_ROUTES } from '../../../dev/demo/routes';
 import { demoId } from '../../../dev/demo/stage';
 import { DEMO_ACCOUNTS } from '../../../dev/server/accounts';
+import { TRIDENTINA } from '../../support/factories';
 import type { Phone } from './phone';
 import type { Stop } from './tour';
 
@@ -23,6 +24,8 @@ const GUEST_SCREENS: Stop[] = [
   { name: 'latest start', path: `${ROUTE}/daylight`, shows: 'Set off by' },
   { name: 'about', path: '/settings/about', shows: 'Data credits' },
   { name: 'not found', path: '/route/nowhere', shows: 'Not found' },
+  { name: 'guide', path: `/route/${TRIDENTINA.id}`, shows: 'Close by' },
+  { name: 'origins', taps: [/^Whole day/], shows: 'Further reading', leave: 'Close' },
   { name: 'route', path: ROUTE, shows: 'Height profile' },
   { name: 'map', path: '/', shows: /^\d+ routes$/ },
   { name: 'grades', taps: ['What the grades mean'], shows: 'Easy', leave: 'Close' },

@@ -1,4 +1,4 @@
-import { type Route, timeOnRoute } from '@cengia/core/routes';
+import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { FavouriteButton } from '@/src/components/lists/FavouriteButton';
 import { ClimbedNote } from '@/src/components/route/ClimbedNote';
+import { DayWarnings } from '@/src/components/route/DayWarnings';
 import { GradeTile } from '@/src/components/route/GradeTile';
 import { RouteWarnings } from '@/src/components/route/RouteWarnings';
 import { Button } from '@/src/components/ui/Button';
@@ -14,6 +15,7 @@ import { Figure, Figures } from '@/src/components/ui/Figure';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import { dayFigures } from '@/src/lib/i18n/routeFigures';
 
 interface Props {
   route: Route;
@@ -24,9 +26,7 @@ export function MarkerCard({ route, timesClimbed }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
 
-  const time = timeOnRoute(route);
-  const figure = (metres: number | null): string | null =>
-    metres === null ? null : format.number(metres);
+  const figures = dayFigures(t, format, route);
   const open = (): void => router.push(`/route/${route.id}`);
 
   return (
@@ -43,13 +43,16 @@ export function MarkerCard({ route, timesClimbed }: Props): ReactNode {
         </View>
       </Touch>
 
-      <Figures>
-        <Figure label={t('route.onRoute')} value={time && format.timeOnRoute(time)} />
-        <Figure label={t('route.gain')} value={figure(route.gainM)} unit="m" />
-        <Figure label={t('route.top')} value={figure(route.altMaxM)} unit="m" />
-      </Figures>
+      {figures.length > 0 && (
+        <Figures>
+          {figures.map((figure) => (
+            <Figure key={figure.label} {...figure} />
+          ))}
+        </Figures>
+      )}
 
       <RouteWarnings route={route} />
+      <DayWarnings route={route} />
       <ClimbedNote times={timesClimbed} />
 
       <View className="flex-row gap-2">

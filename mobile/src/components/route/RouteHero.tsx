@@ -1,53 +1,37 @@
-import { type Route, timeOnRoute } from '@cengia/core/routes';
-import Info from 'lucide-react-native/icons/info';
-import Star from 'lucide-react-native/icons/star';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import type { Route } from '@cengia/core/routes';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NotRecorded } from '@/src/components/corrections/NotRecorded';
+import { SourcedFigures } from '@/src/components/guide/SourcedFigures';
 import { Card } from '@/src/components/ui/Card';
 import { Contours } from '@/src/components/ui/Contours';
-import { Figure, Figures } from '@/src/components/ui/Figure';
-import { Tag } from '@/src/components/ui/Tag';
 import { Text } from '@/src/components/ui/Text';
-import { Touch } from '@/src/components/ui/Touch';
-import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useLogbook, useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import { dayFigures } from '@/src/lib/i18n/routeFigures';
 
 import { ClimbedNote } from './ClimbedNote';
-import { GradeLegend } from './GradeLegend';
+import { DayWarnings } from './DayWarnings';
 import { GradeTile } from './GradeTile';
+import { RouteTags } from './RouteTags';
 
-function RouteFigure({
-  route,
-  ...figure
-}: { route: Route } & ComponentProps<typeof Figure>): ReactNode {
-  return (
-    <Figure
-      {...figure}
-      missing={<NotRecorded route={route} topic="figures" fact={figure.label} />}
-    />
-  );
-}
-
-/** The range, or the one end of it that is known under that end's own name. */
-function Altitude({ route }: { route: Route }): ReactNode {
+function OwnClimbs({ route, times }: { route: Route; times: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
 
-  const { altMinM, altMaxM } = route;
-  const known = [altMinM, altMaxM].filter((metres) => metres !== null);
-  const oneEnd = altMaxM === null ? 'route.lowest' : 'route.top';
-  const value = known.map((metres) => format.number(metres)).join('–') || null;
+  // A route that was ticked as already done carries no true day.
+  const last = useLogbook()?.find(({ routeId, imported }) => routeId === route.id && !imported);
 
   return (
-    <RouteFigure
-      route={route}
-      label={t(known.length === 1 ? oneEnd : 'route.altitude')}
-      value={value}
-      unit="m"
-    />
+    <View className="flex-row flex-wrap items-center gap-x-1">
+      <ClimbedNote times={times} />
+      {last && (
+        <Text variant="small" tone="sky" className="text-[13px] leading-[18px]">
+          {`· ${t('guide.lastClimb', { count: times, day: format.day(last.date) })}`}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -55,10 +39,6 @@ export function RouteHero({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const timesClimbed = useTimesClimbed().get(route.id);
-  const [legendOpen, setLegendOpen] = useState(false);
-
-  const time = timeOnRoute(route);
-  const gradeName = t(`route.grade.k${route.difficulty}`);
 
   return (
     <Card>
@@ -76,51 +56,10 @@ export function RouteHero({ route }: { route: Route }): ReactNode {
         </View>
       </View>
 
-      <View className="gap-1">
-        <Figures>
-          <RouteFigure
-            route={route}
-            label={t('route.onRoute')}
-            value={time && format.timeOnRoute(time)}
-          />
-          <RouteFigure
-            route={route}
-            label={t('route.gain')}
-            value={route.gainM === null ? null : format.number(route.gainM)}
-            unit="m"
-          />
-          <Altitude route={route} />
-        </Figures>
-        <Text variant="caption" tone="faint">
-          {t('route.figuresScope')}
-        </Text>
-      </View>
-
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        <Touch
-          aria-label={`${gradeName}. ${t('route.legend.title')}`}
-          className="-my-2.5 py-2.5"
-          onPress={() => setLegendOpen(true)}
-        >
-          <Tag icon={Info} label={gradeName} />
-        </Touch>
-        {route.avgRating !== null && (
-          <Tag
-            icon={Star}
-            tone="rust"
-            label={`${format.number(route.avgRating, 1)} (${format.number(route.ratingCount)})`}
-          />
-        )}
-        {route.lengthM !== null && (
-          <Tag label={t('route.long', { length: format.metres(route.lengthM) })} />
-        )}
-        {route.features.map((feature) => (
-          <Tag key={feature} label={t(`route.feature.${feature}`)} />
-        ))}
-      </View>
-
-      <ClimbedNote times={timesClimbed} />
-      <GradeLegend open={legendOpen} onClose={() => setLegendOpen(false)} />
+      <SourcedFigures route={route} figures={dayFigures(t, format, route)} />
+      <RouteTags route={route} />
+      <DayWarnings route={route} />
+      {timesClimbed !== undefined && <OwnClimbs route={route} times={timesClimbed} />}
     </Card>
   );
 }

@@ -19,7 +19,6 @@ import { Scene } from '@/src/components/ui/Scene';
 import { useShareLink } from '@/src/hooks/ui/useSharing';
 import { goBack } from '@/src/utils/goBack';
 
-import { AccessCard } from './AccessCard';
 import { ClosureBanner } from './Closure';
 import { PicturePage } from './PicturePage';
 import { RouteActions } from './RouteActions';
@@ -66,7 +65,6 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
       <HazardBanners route={route} />
       <RouteActions route={route} />
       <OwnSuggestions route={route} />
-      <AccessCard route={route} />
       <FurtherDown>
         <RouteTabs route={route} />
         <SourcesLine route={route} />

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CorrectionLinks } from '@/src/components/corrections/CorrectionLinks';
+import { OriginsLink } from '@/src/components/guide/OriginsLink';
 import { Text } from '@/src/components/ui/Text';
 
 /** Where the facts come from, which of them are model-labelled, and how to put them right. */
 export function SourcesLine({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const { addedByModerator, editedFacts, modelLabelled } = route;
+  const { addedByModerator, editedFacts, reported } = route;
+  const modelLabelled = route.modelLabelled.filter((fact) => !reported.includes(fact));
 
   const sources = [
     route.osm.length > 0 && '© OpenStreetMap',
@@ -34,6 +36,7 @@ export function SourcesLine({ route }: { route: Route }): ReactNode {
     route.sourceGrade && t('route.sources.grade', { grade: route.sourceGrade }),
     !addedByModerator && editedFacts && t('route.sources.edited', { facts: named(editedFacts) }),
     modelLabelled.length > 0 && t('route.sources.modelLabelled', { facts: named(modelLabelled) }),
+    reported.length > 0 && t('route.sources.reported'),
   ];
 
   return (
@@ -42,6 +45,7 @@ export function SourcesLine({ route }: { route: Route }): ReactNode {
         {sentences.filter(Boolean).join(' ')}
       </Text>
       <CorrectionLinks route={route} />
+      <OriginsLink route={route} />
     </View>
   );
 }

@@ -1,11 +1,27 @@
 import type { Route } from '@cengia/core/routes';
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { isBounded, metresBetween, type Spot } from '@cengia/core/search';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { Text } from '@/src/components/ui/Text';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import { useFinder } from '@/src/store/finder';
+
+/** Filters and order go by the ferrata's own figures, which the day's would seem to contradict. */
+function OwnFigures({ route: { gainM, altMaxM } }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const figures = [
+    gainM !== null && `+${format.metres(gainM)}`,
+    altMaxM !== null && `${t('route.top')} ${format.metres(altMaxM)}`,
+  ].filter(Boolean);
+  if (figures.length === 0) return null;
+
+  return <Text variant="caption">{t('guide.ferrataAlone', { figures: figures.join(' · ') })}</Text>;
+}
 
 interface Props {
   route: Route;
@@ -15,6 +31,9 @@ interface Props {
 
 export function ResultRow({ route, timesClimbed, position }: Props): ReactNode {
   const format = useFormat();
+  const byOwnFigures = useFinder(
+    ({ filters, order }) => order === 'gain' || [filters.gainM, filters.altMaxM].some(isBounded),
+  );
 
   return (
     <RouteRow
@@ -28,6 +47,8 @@ export function ResultRow({ route, timesClimbed, position }: Props): ReactNode {
         )
       }
       onPress={() => router.push(`/route/${route.id}`)}
-    />
+    >
+      {byOwnFigures && <OwnFigures route={route} />}
+    </RouteRow>
   );
 }

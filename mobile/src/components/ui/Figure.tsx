@@ -8,25 +8,28 @@ interface Props {
   label: string;
   value: string | null;
   unit?: string;
-  /** Stands where a null value would, in place of a plain "Not recorded". */
-  missing?: ReactNode;
+  /** Marks the value with "≈". */
+  estimated?: boolean;
 }
 
 /** A number under its label. */
-export function Figure({ label, value, unit, missing }: Props): ReactNode {
+export function Figure({ label, value, unit, estimated }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
     <View role="group" aria-label={label} className="grow">
       <Text variant="label">{label}</Text>
       {value === null ? (
-        (missing ?? (
-          <Text variant="small" tone="faint" className="leading-[26px]">
-            {t('common.notRecorded')}
-          </Text>
-        ))
+        <Text variant="small" tone="faint" className="leading-[26px]">
+          {t('common.notRecorded')}
+        </Text>
       ) : (
         <Text variant="figure">
+          {estimated && (
+            <Text variant="digits" className="text-[15px]">
+              ≈
+            </Text>
+          )}
           {value}
           {unit && <Text variant="caption" tone="faint">{`\u00A0${unit}`}</Text>}
         </Text>

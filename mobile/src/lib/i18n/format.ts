@@ -9,6 +9,7 @@ const DAY_STYLES = {
   withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
   dayAndMonth: { day: 'numeric', month: 'long' },
   month: { month: 'long', year: 'numeric' },
+  monthShort: { month: 'short' },
   monthInitial: { month: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -52,8 +53,13 @@ export class Format {
     return `${Math.floor(total / 60)}h${NO_BREAK}${String(total % 60).padStart(2, '0')}`;
   }
 
+  /** An estimate is always shown with "≈". */
+  marked(value: string, estimated: boolean): string {
+    return estimated ? `≈${value}` : value;
+  }
+
   timeOnRoute({ minutes, estimated }: TimeOnRoute): string {
-    return (estimated ? `≈${NO_BREAK}` : '') + this.minutes(minutes);
+    return this.marked(this.minutes(minutes), estimated);
   }
 
   /** A `YYYY-MM-DD`, which is the same day in every time zone. */
@@ -63,6 +69,11 @@ export class Format {
     this.days.set(style, formatter);
 
     return formatter.format(new Date(day));
+  }
+
+  /** The short name of a month from 1 to 12. */
+  month(month: number): string {
+    return this.day(`2024-${String(month).padStart(2, '0')}-01`, 'monthShort');
   }
 
   /** The day on which an instant fell, by this phone's clock. */

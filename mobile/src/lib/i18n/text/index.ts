@@ -7,10 +7,12 @@ import { common } from './common';
 import { conditions } from './conditions';
 import { corrections } from './corrections';
 import { daylight } from './daylight';
+import { directions } from './directions';
 import { editLog } from './editLog';
 import { emergency } from './emergency';
 import { facts } from './facts';
 import { groups } from './groups';
+import { guide } from './guide';
 import { inbox } from './inbox';
 import { invite } from './invite';
 import { lists } from './lists';
@@ -20,6 +22,7 @@ import { map } from './map';
 import { members } from './members';
 import { merging } from './merging';
 import { moderation } from './moderation';
+import { origins } from './origins';
 import { outbox } from './outbox';
 import { packs } from './packs';
 import { photos } from './photos';
@@ -38,7 +41,7 @@ import { tips } from './tips';
 import { tracks } from './tracks';
 import { welcome } from './welcome';
 
-/** All interface text. A key is its area and its path there, as in `route.access.title`. */
+/** All interface text. A key is its area and its path there, as in `route.legend.title`. */
 export const areas = {
   about,
   account,
@@ -49,10 +52,12 @@ export const areas = {
   conditions,
   corrections,
   daylight,
+  directions,
   editLog,
   emergency,
   facts,
   groups,
+  guide,
   inbox,
   invite,
   lists,
@@ -62,6 +67,7 @@ export const areas = {
   members,
   merging,
   moderation,
+  origins,
   outbox,
   packs,
   photos,

@@ -6,14 +6,25 @@ import { DaylightCard } from '@/src/components/daylight/DaylightCard';
 import { RoutePackCard } from '@/src/components/packs/RoutePackCard';
 import { TrackCard } from '@/src/components/tracks/TrackCard';
 
+import { CloseBy } from './CloseBy';
+import { DayCard } from './DayCard';
+import { DirectionsCard } from './DirectionsCard';
+import { OtherFerratas } from './OtherFerratas';
+import { SunCard } from './SunCard';
+
 /** What to know, and to have on the phone, before setting off. */
-export function RoutePlan({ route }: { route: Route }): ReactNode {
+export function RouteGuide({ route }: { route: Route }): ReactNode {
   return (
     <>
+      <DayCard route={route} />
+      <DirectionsCard route={route} />
+      <OtherFerratas route={route} />
       <RecentConditions route={route} />
       <TrackCard route={route} />
+      <SunCard route={route} />
       <DaylightCard route={route} />
       <RoutePackCard route={route} />
+      <CloseBy route={route} />
     </>
   );
 }

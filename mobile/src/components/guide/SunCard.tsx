@@ -1,0 +1,83 @@
+import { PARTS_OF_DAY, sunOnWall, type WallSun, writeClockTime } from '@cengia/core/daylight';
+import type { Route } from '@cengia/core/routes';
+import type { TFunction } from 'i18next';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { useServices } from '@/src/hooks/runtime/useServices';
+import { useToday } from '@/src/hooks/time/useToday';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+
+import { SunChart } from './SunChart';
+
+function sunText(t: TFunction, sun: WallSun): string {
+  const when = sun.fine
+    ? sun.spells.map(({ from, until }) => `${writeClockTime(from)}–${writeClockTime(until)}`)
+    : sun.parts.map((part) => t(`guide.sun.when.${part}`));
+  const joined = when.join(t('guide.sun.and'));
+
+  if (when.length === 0) return t('guide.sun.none');
+  if (sun.fine) return t('guide.sun.about', { times: joined });
+
+  return when.length === PARTS_OF_DAY.length
+    ? t('guide.sun.allDay')
+    : t('guide.sun.during', { parts: joined });
+}
+
+/** About when the cable has sun, on any day. */
+export function SunCard({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const { DayPicker } = useServices();
+  const format = useFormat();
+  const today = useToday();
+  const [picked, setPicked] = useState<string>();
+  const [picking, setPicking] = useState(false);
+
+  const day = picked ?? today;
+  const sun = sunOnWall(route, day);
+  if (!sun) return null;
+
+  const dayText = format.day(day, 'withWeekday');
+
+  return (
+    <Card className="gap-1.5">
+      <View className="-my-3 flex-row items-center gap-2">
+        <Text role="heading" variant="label" className="flex-1 py-3">
+          {t('guide.sun.title')}
+        </Text>
+        <Touch
+          aria-label={t('guide.sun.changeDay', { day: dayText })}
+          aria-expanded={picking}
+          className="min-h-11 flex-row items-center gap-1"
+          onPress={() => setPicking(!picking)}
+        >
+          <Text variant="smallStrong" tone="pine">
+            {dayText}
+          </Text>
+          <Icon as={ChevronDown} tone="pine" size={16} />
+        </Touch>
+      </View>
+
+      {picking && (
+        <DayPicker
+          label={t('daylight.day')}
+          value={day}
+          onPick={setPicked}
+          onClose={() => setPicking(false)}
+        />
+      )}
+
+      <Text aria-live="polite">{sunText(t, sun)}</Text>
+      <SunChart sun={sun} />
+      <Text variant="caption" tone="faint">
+        {t(sun.fine ? 'guide.sun.fine' : 'guide.sun.coarse')}
+      </Text>
+    </Card>
+  );
+}
