@@ -63,7 +63,8 @@ describe('the sketch', () => {
 
   it.each<[Partial<Route>, string]>([
     [{}, 'from start exit top to'],
-    [{ altMaxM: 2000, measured: ['altMaxM'] }, 'from start top exit to'],
+    [{ altMaxM: 2000, gainM: 500, measured: ['gainM'] }, 'from start exit top to'],
+    [{ altMaxM: 2000, gainM: 700, measured: ['gainM'] }, 'from start top exit to'],
     [{ startAltM: 1800, exitAltM: 1300 }, 'from start exit to'],
   ])('with %j goes %s', (facts, order) => {
     const marks = sketchDay(madeUp({ ...DAY, ...facts }), 300)?.marks;

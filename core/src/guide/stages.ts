@@ -4,6 +4,8 @@ import { topOf } from './figures';
 /** Heights from two sources that differ by less than this can be of one place. */
 const SAME_HEIGHT_M = 40;
 
+const GAIN_SMOOTHED_AWAY_M = 15;
+
 export interface DayStage {
   name: 'approach' | 'ferrata' | 'back';
   time: TimeOnRoute | null;
@@ -12,9 +14,16 @@ export interface DayStage {
   lengthM: number | null;
 }
 
+/** A route's highest point can be the summit beyond the exit. The cable's measured gain tells. */
+function climbsToItsHighest({ startAltM, gainM, altMaxM, measured }: RouteFacts): boolean {
+  if (startAltM === null || gainM === null || altMaxM === null) return false;
+
+  return measured.includes('gainM') && startAltM + gainM >= altMaxM - GAIN_SMOOTHED_AWAY_M;
+}
+
 /** The stage that crosses the day's top. Null where an end of the cable is, or may be, the top. */
 export function stageOfTop(route: RouteFacts): DayStage['name'] | null {
-  const { startAltM, exitAltM, altMaxM, measured } = route;
+  const { startAltM, exitAltM, altMaxM } = route;
   const topM = topOf(route)?.altM;
   if (topM === undefined) return null;
   if (topM < Math.max(startAltM ?? 0, exitAltM ?? 0) + SAME_HEIGHT_M) return null;
@@ -22,9 +31,7 @@ export function stageOfTop(route: RouteFacts): DayStage['name'] | null {
   const endsLower = startAltM !== null && exitAltM !== null && exitAltM < startAltM;
   const isRoutesOwn = altMaxM !== null && topM < altMaxM + SAME_HEIGHT_M;
   if (isRoutesOwn && exitAltM === null) return null;
-
-  // A register's highest point can be the summit beyond the exit. A measured one is on the cable.
-  if (isRoutesOwn && (endsLower || measured.includes('altMaxM'))) return 'ferrata';
+  if (isRoutesOwn && (endsLower || climbsToItsHighest(route))) return 'ferrata';
 
   return endsLower ? null : 'back';
 }

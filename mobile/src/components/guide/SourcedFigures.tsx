@@ -32,7 +32,7 @@ export function SourcedFigures({ route, figures }: Props): ReactNode {
           <Touch
             key={figure.label}
             aria-label={t('origins.ask', { figure: inWords(figure) })}
-            className="min-h-11 min-w-11 grow flex-row"
+            className="min-h-11 min-w-11 grow"
             onPress={() => setAsked({ figure, open: true })}
           >
             <Figure {...figure} />

@@ -28,7 +28,7 @@ it('offers no guess as a parking or a way down, and says that its day is an esti
 
   expect(screen.getByText(/nearest car park on the map, Quarry, which may not/)).toBeOnTheScreen();
   expect(screen.queryByRole('link', { name: /parking/ })).toBeNull();
-  expect(screen.getByText(/^Our sources report no way down/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Our sources do not describe the way down/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Parking: not recorded. Add it' })).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: /^Whole day: ≈ 4h\s00/ }));

@@ -10,23 +10,27 @@ interface Props {
   unit?: string;
   /** Marks the value with "≈". */
   estimated?: boolean;
+  /** Stands where a null value would, in place of a plain "Not recorded". */
+  missing?: ReactNode;
 }
 
 /** A number under its label. */
-export function Figure({ label, value, unit, estimated }: Props): ReactNode {
+export function Figure({ label, value, unit, estimated, missing }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
     <View role="group" aria-label={label} className="grow">
       <Text variant="label">{label}</Text>
       {value === null ? (
-        <Text variant="small" tone="faint" className="leading-[26px]">
-          {t('common.notRecorded')}
-        </Text>
+        (missing ?? (
+          <Text variant="small" tone="faint" className="leading-[26px]">
+            {t('common.notRecorded')}
+          </Text>
+        ))
       ) : (
         <Text variant="figure">
           {estimated && (
-            <Text variant="digits" className="text-[15px]">
+            <Text variant="digits" className="text-[15px] leading-[26px]">
               ≈
             </Text>
           )}

@@ -50,7 +50,8 @@ export const directions = defineText({
     via: 'By way of {{places}}.',
     ungraded: 'We have no grade for that other ferrata, and it may be harder.',
     oneWay: 'The day ends at {{place}}, not where it began.',
-    noWayDown: 'Our sources report no way down. Find it in a guidebook before you set off.',
+    noWayDown:
+      'Our sources do not describe the way down. Find it in a guidebook before you set off.',
   },
   it: {
     step: {
