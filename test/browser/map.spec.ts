@@ -50,7 +50,7 @@ test('a member finds the nearest route that is still to climb', async ({ newPhon
   await phone.tab('Map').click();
 
   await phone.button('Locate me').click();
-  await expect(discs(phone, 'K4 Ferrata delle Trincee')).toBeVisible();
+  await expect(discs(phone, 'K5 Ferrata Gianni Costantini')).toBeVisible();
 
   await phone.button(`List of ${ROUTE_COUNT} routes`).click();
   await phone.text(`${ROUTE_COUNT} routes · by name`).click();
