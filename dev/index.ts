@@ -1,6 +1,7 @@
 import { start } from '@cengia/mobile/src/start';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
+import { waitForDatabases } from './desk/databaseFiles';
 import { showDesk, wantsDesk } from './desk/desk';
 import { claimTab } from './desk/singleTab';
 import { standIns } from './standIns';
@@ -11,6 +12,7 @@ async function preview(): Promise<void> {
   if (wantsDesk()) return showDesk();
 
   await claimTab();
+  await waitForDatabases();
 
   // Written by whatever started the dev server, which alone knows its port.
   const settings = await fetch(`/preview-${location.port}.json`);

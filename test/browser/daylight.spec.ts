@@ -80,9 +80,12 @@ test('a recorded time is filled in, and typed times are kept for their route', a
   await expect(field(phone, 'Route')).toHaveValue(/3h\s35/);
   await fill(phone, { Approach: '45 min' });
 
-  await phone.button('Back').click();
-  await phone.button('Plan the latest start').click();
-  await expect(field(phone, 'Approach')).toHaveValue('45 min');
+  // The screen shows no sign of when a time is on the disk.
+  await expect(async () => {
+    await phone.button('Back').click();
+    await phone.button('Plan the latest start').click();
+    await expect(field(phone, 'Approach')).toHaveValue('45 min', { timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
 
   await phone.open(`/route/${BENINI.id}/daylight`);
   await expect(field(phone, 'Approach')).toHaveValue('45 min');

@@ -71,7 +71,7 @@ test('a member renames a list, notes and removes a route, then deletes it', asyn
 
   await phone.button(`More: ${BENINI.name}`).click();
   await phone.button('Remove from list').click();
-  await expect(phone.text('Its note on this list goes with it.')).toBeVisible();
+  await expect(phone.text('Its notes on this list go with it.')).toBeVisible();
   await phone.button('Remove').click();
   await expect(phone.text('0 of 1 climbed')).toBeVisible();
 
