@@ -1,4 +1,5 @@
 import { errorSchema } from '@cengia/core/api';
+import { idParams } from '@cengia/core/fields';
 import { STALE_EPOCH_STATUS } from '@cengia/core/sync';
 
 import { kindOf } from '../../mobile/src/lib/sync/kinds';
@@ -9,6 +10,11 @@ import type { StoredRecord } from './model';
 
 function targetOf(write: PendingWrite): string {
   return kindOf(write).target(write.payload);
+}
+
+/** Unlike a favourite or a review, such a record cannot be made anew once it is deleted. */
+function createsWithOwnId(write: PendingWrite): boolean {
+  return kindOf(write).effect === 'create' && idParams.safeParse(write.payload).success;
 }
 
 function describe(write: PendingWrite): string {
@@ -86,12 +92,14 @@ export class Witness {
     if (!write || status === 401 || status === STALE_EPOCH_STATUS) return;
     if (this.accepted.has(write.id)) return;
 
+    const wasCreated = this.everAccepted.has(write.id) && createsWithOwnId(write);
+
     if (this.owed.delete(write.id)) this.checkOrder(sender, write);
     if (status === 200) this.everAccepted.add(write.id);
     if (status === 200) this.accepted.add(write.id);
 
-    // It only gives back what an earlier write did.
-    if (write.stamp !== null) return;
+    // It only gives back what was done earlier, so a deletion in between stands.
+    if (write.stamp !== null || wasCreated) return;
 
     // Any other refusal is right only if the write would have changed nothing.
     const revives = code === 'deleted' && kindOf(write).effect === 'create';

@@ -181,3 +181,21 @@ it('lets a lost removal undo neither a later removal nor a later block', async (
   expect(await recordsOf(ada(), 'block')).toHaveLength(1);
   expect(await recordsOf(ada(), 'review')).toEqual([]);
 });
+
+it('keeps a lost deletion, although a phone that still has the create calls first', async () => {
+  const [maker, remover] = [await aPhone(), await aPhone()];
+  const checkIn = aCheckIn();
+
+  const goBack = await WAYS['a copy of the data folder is put back']();
+  await ada().call(checkInApi.create, { body: checkIn });
+  await send(remover);
+  await send(remover, { kind: 'removeCheckIn', payload: checkIn });
+  await goBack();
+
+  // As if its reply had been lost, the create is still in the queue and carries no stamp.
+  await send(maker, { kind: 'createCheckIn', payload: checkIn });
+  for (const phone of [remover, maker]) await send(phone);
+
+  expect(await recordsOf(ada(), 'checkIn')).toEqual([]);
+  expect(await maker.store.read((draft) => draft.all('checkIn'))).toEqual([]);
+});
