@@ -49,10 +49,12 @@ function stagesOf(facts: RouteFacts, ground: Ground, weights: Weights): Stages |
       weights.cableMinPerMetreAlong * cable.alongM +
       weights.cableMinPerGrade * facts.difficulty;
 
+  const climbsDown = facts.wayDown?.how.some((way) => way === 'ferrata' || way === 'same_way');
+
   const descentMin =
     facts.descentMin ??
     weights.backPerApproachMin * approachMin +
-      weights.backPerCableMin * durationMin +
+      (climbsDown ? weights.climbDownPerCableMin : weights.backPerCableMin) * durationMin +
       weights.backMinPerMetreOnward * onwardUpM;
 
   return { approachMin, durationMin, descentMin };

@@ -13,6 +13,7 @@ const WEIGHTS: Weights = {
   cableMinPerGrade: 10,
   backPerApproachMin: 1,
   backPerCableMin: 0.25,
+  climbDownPerCableMin: 0.75,
   backMinPerMetreOnward: 0.3,
   ascentBaseM: 0,
   ascentPerMetreOfRise: 1,
@@ -91,6 +92,12 @@ describe('a day', () => {
     const facts = merged({ measured: { ...GROUND, rough: { summitAscentM: 100 } } });
 
     expect(facts).toMatchObject({ dayMin: 300, dayAscentM: 800 });
+  });
+
+  it('takes longer where the way down is a ferrata too', () => {
+    const reported: Partial<ReportedRow> = { wayDown: { how: ['ferrata'], via: [], trails: [] } };
+
+    expect(merged({ reported, measured: GROUND })).toMatchObject({ descentMin: 150, dayMin: 330 });
   });
 
   it('keeps its reported time, and shares it among the stages that are not', () => {

@@ -32,6 +32,7 @@ const TIMES = {
     cableMinPerGrade: 10,
     backPerApproachMin: 0.7,
     backPerCableMin: 0.4,
+    climbDownPerCableMin: 0.7,
     backMinPerMetreOnward: 0.2,
   },
   lean: 1.15,
