@@ -164,7 +164,8 @@ test('a moderator adds a route, retires it and brings it back', async ({ phone }
   await phone.button('Retire').click();
   await expect(phone.button('Bring this route back')).toBeVisible();
   await phone.button('Close').click();
-  await expect(phone.text('No routes here')).toBeVisible();
+  await expect(phone.page.getByRole('searchbox')).toHaveValue('Made-up');
+  await expect(phone.button(/Made-up ferrata/)).toBeHidden();
 
   await choose(phone, 'Retired');
   await phone.button(/Made-up ferrata/).click();
