@@ -1,0 +1,82 @@
+import { oncePer } from '../memo';
+import type { Route } from '../routes';
+import { metresBetween, wordsOf } from '../search';
+
+/** The widest gap between neighbours in one of the catalogue's ranges is 64 km. */
+const WIDEST_GAP_M = 80_000;
+
+export interface Massif {
+  /** Its name as it fits an address, such as `odle-puez`. */
+  id: string;
+  name: string;
+  /** Never empty, and none is retired. They keep the catalogue's order. */
+  routes: Route[];
+}
+
+interface Massifs {
+  all: Massif[];
+  byId: ReadonlyMap<string, Massif>;
+  byRouteId: ReadonlyMap<string, Massif>;
+}
+
+/** Parts routes into groups, each of which can be crossed from neighbour to neighbour. */
+function neighbourhoodsOf(routes: Route[]): Route[][] {
+  const unplaced = new Set(routes);
+  const groups: Route[][] = [];
+
+  for (const first of unplaced) {
+    const reached = new Set([first]);
+
+    for (const route of reached) {
+      for (const other of unplaced) {
+        if (metresBetween(route, other) > WIDEST_GAP_M) continue;
+
+        reached.add(other);
+        unplaced.delete(other);
+      }
+    }
+
+    groups.push(routes.filter((route) => reached.has(route)));
+  }
+
+  return groups;
+}
+
+/** Bundled routes come first, so that a moderator's namesake never takes a massif's id or name. */
+function bySeniority(one: Route, other: Route): number {
+  const added = Number(one.addedByModerator ?? false) - Number(other.addedByModerator ?? false);
+
+  return added || (one.id < other.id ? -1 : 1);
+}
+
+function namesakesOf(slug: string, routes: Route[]): Massif[] {
+  return neighbourhoodsOf(routes)
+    .map((group) => ({ group, senior: group.reduce((a, b) => (bySeniority(a, b) < 0 ? a : b)) }))
+    .sort((a, b) => bySeniority(a.senior, b.senior))
+    .map(({ group, senior }, rank) => ({
+      id: rank === 0 ? slug : `${slug}-${senior.id}`,
+      name: senior.massif ?? slug,
+      routes: group,
+    }));
+}
+
+/** The massifs that these routes name. Two of one name that lie far apart are two massifs. */
+export const massifsOf = oncePer((routes: readonly Route[]): Massifs => {
+  const bySlug = new Map<string, Route[]>();
+
+  for (const route of routes) {
+    const slug = route.retired ? '' : wordsOf(route.massif ?? '').join('-');
+    if (slug === '') continue;
+
+    if (!bySlug.has(slug)) bySlug.set(slug, []);
+    bySlug.get(slug)?.push(route);
+  }
+
+  const all = [...bySlug].flatMap(([slug, namesakes]) => namesakesOf(slug, namesakes));
+
+  return {
+    all,
+    byId: new Map(all.map((massif) => [massif.id, massif])),
+    byRouteId: new Map(all.flatMap((massif) => massif.routes.map(({ id }) => [id, massif]))),
+  };
+});
