@@ -1,5 +1,7 @@
 // A time of day is held as minutes after midnight.
 
+export const DAY_MIN = 24 * 60;
+
 const TYPED_TIME = /^(\d{1,2})(?:\s*[:.,h]?\s*([0-5]\d))?\s*(?:([ap])\.?\s*m\.?|h|uhr)?$/;
 
 /** Reads `16:30`, `16.30`, `1630`, `16h30`, `16 Uhr` or `4:30 pm`. Anything else is null. */
@@ -12,7 +14,9 @@ export function readClockTime(typed: string): number | null {
   return hour * 60 + Number(minutes);
 }
 
-/** On the 24-hour clock in every language, as on a lift's timetable. */
+/** On the 24-hour clock in every language, as on a lift's timetable. It goes round at midnight. */
 export function writeClockTime(time: number): string {
-  return [Math.floor(time / 60), time % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  const parts = [Math.floor(time / 60) % 24, time % 60];
+
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }

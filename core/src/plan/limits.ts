@@ -1,0 +1,58 @@
+import type { Daylight } from '../daylight';
+import type { Route } from '../routes';
+import type { PlannedDay } from './schema';
+
+const STORM_MONTHS = { from: '05', until: '09' };
+const OFF_THE_CABLE_BY = 13 * 60;
+
+/** A time by which a part of the day should be over. */
+export interface Limit {
+  name: 'storms' | 'lastLift' | 'sunset';
+  at: number;
+  /** The index of the stop that should be reached by then. */
+  stop: number;
+  marginMin: number;
+}
+
+/** Whether the exit is not yet the end of the steel, which draws lightning. */
+function hasCableAfterExit({ wayDown }: Route, alsoTakes: Route[]): boolean {
+  return alsoTakes.length > 0 || !!wayDown?.how.some((way) => way !== 'path' && way !== 'lift');
+}
+
+interface Day extends Pick<PlannedDay, 'date' | 'plan'> {
+  last: Route;
+  alsoTakes: Route[];
+  daylight: Daylight | null;
+  lastStop: number;
+}
+
+export function limitsOf({ date, plan, last, alsoTakes, daylight, lastStop }: Day): Limit[] {
+  const month = date.slice(5, 7);
+  const atTheEnd = { stop: lastStop, marginMin: plan.marginMin };
+  const limits: Limit[] = [];
+
+  if (month >= STORM_MONTHS.from && month <= STORM_MONTHS.until) {
+    const stop = hasCableAfterExit(last, alsoTakes) ? lastStop : lastStop - 1;
+
+    limits.push({ name: 'storms', at: OFF_THE_CABLE_BY, stop, marginMin: 0 });
+  }
+
+  if (plan.lastLift !== null) limits.push({ name: 'lastLift', at: plan.lastLift, ...atTheEnd });
+  if (daylight) limits.push({ name: 'sunset', at: daylight.sunset, ...atTheEnd });
+
+  return limits;
+}
+
+export interface Standing {
+  /** `tight` is in time, with less than the margin. */
+  verdict: 'met' | 'tight' | 'missed';
+  /** Negative where the limit is missed. */
+  spareMin: number;
+}
+
+export function standingTo(limit: Pick<Limit, 'at' | 'marginMin'>, time: number): Standing {
+  const spareMin = limit.at - time;
+  if (spareMin < 0) return { verdict: 'missed', spareMin };
+
+  return { verdict: spareMin < limit.marginMin ? 'tight' : 'met', spareMin };
+}
