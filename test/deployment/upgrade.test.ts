@@ -89,6 +89,20 @@ describe('a database of the first release', () => {
     });
   });
 
+  it.each([
+    ['2027-01-08', 'unknown'],
+    ['2019-07-03', 'day'],
+  ])('takes the date of a tick, %s, as %s', async (date, date_precision) => {
+    const host = await Host.install();
+    installFirstFormat(host, host.dataDir, `update check_ins set date = '${date}' where imported`);
+
+    host.inDatabase(({ db }) => {
+      const tick = contentsOf(db).check_ins.find(({ id }) => id === climb(1));
+
+      expect(tick).toMatchObject({ date, date_precision });
+    });
+  });
+
   it('shows its check-ins, remembers its writes, and takes back old points', async () => {
     const host = await Host.install();
     installFirstFormat(host);

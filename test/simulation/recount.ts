@@ -3,9 +3,11 @@ import { loadMe } from '@cengia/server/features/members/queries';
 import { expect } from 'vitest';
 
 // Plain SQL over the content tables, which shares no code with the server's own counting.
+const RANKED = `check_ins where not imported and not kept_private and date_precision = 'day'`;
+
 const CONTRIBUTIONS = `
   with contributions as (
-    select user_id, route_id, 10 as points, date from check_ins where not imported
+    select user_id, route_id, 10 as points, date from ${RANKED}
     union all select user_id, route_id, 5, null from reviews where status = 'visible'
     union all select user_id, route_id, 3, null from photos where status = 'visible'
     union all select user_id, route_id, 2, null from tips where status = 'visible'
@@ -31,11 +33,11 @@ const TOTALS = {
   'monthly rankings of routes': [
     `select subject_id, period_key, score from ranking_entries
      where subject_type = 'route' and period = 'month'`,
-    `select route_id, substr(date, 1, 7), count(*) from check_ins where not imported group by 1, 2`,
+    `select route_id, substr(date, 1, 7), count(*) from ${RANKED} group by 1, 2`,
   ],
   'check-ins of routes': [
     'select id, checkin_count from routes where checkin_count != 0',
-    'select route_id, count(*) from check_ins group by 1',
+    'select route_id, count(*) from check_ins where not kept_private group by 1',
   ],
   'ratings of routes': [
     'select id, rating_sum, rating_count from routes where rating_sum != 0 or rating_count != 0',
@@ -45,7 +47,7 @@ const TOTALS = {
          from reviews where status = 'visible'
          union all
          select user_id, route_id, rating, date || format('%09d', rowid)
-         from check_ins where rating is not null
+         from check_ins where rating is not null and not kept_private
        ) group by user_id, route_id
      ) group by 1`,
   ],

@@ -6,7 +6,8 @@ export const checkInApi = {
   create: {
     method: 'POST',
     path: '/checkins',
-    summary: 'Log a climb. Importing a route that is already logged returns that check-in.',
+    summary:
+      'Log a climb. An undated import of a route that is already logged returns that check-in.',
     access: 'member',
     body: newCheckInSchema,
     reply: checkInSchema,

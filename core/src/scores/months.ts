@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { type ClimbDate, knownDate } from '../checkins';
+
 export const monthCountSchema = z.object({
   /** `YYYY-MM`. */
   month: z.string(),
@@ -9,17 +11,14 @@ export type MonthCount = z.infer<typeof monthCountSchema>;
 
 const MONTHS_SHOWN = 12;
 
-/** Check-ins in each of the twelve months up to today's. Imported ones have no true date. */
-export function checkInsPerMonth(
-  checkIns: readonly { date: string; imported: boolean }[],
-  today: string,
-): MonthCount[] {
+/** Check-ins in each of the twelve months up to today's. Those of no known month are left out. */
+export function checkInsPerMonth(checkIns: readonly ClimbDate[], today: string): MonthCount[] {
   const end = new Date(today);
   const counts = new Map<string, number>();
 
-  for (const { date, imported } of checkIns) {
-    const month = date.slice(0, 7);
-    if (!imported) counts.set(month, (counts.get(month) ?? 0) + 1);
+  for (const checkIn of checkIns) {
+    const month = knownDate(checkIn).slice(0, 7);
+    counts.set(month, (counts.get(month) ?? 0) + 1);
   }
 
   return Array.from({ length: MONTHS_SHOWN }, (_, index) => {

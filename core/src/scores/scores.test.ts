@@ -72,12 +72,13 @@ describe('badges', () => {
 });
 
 describe('the monthly chart', () => {
-  it('spans twelve months and leaves imported check-ins out', () => {
+  it('spans twelve months and leaves out check-ins of no known month', () => {
     const months = checkInsPerMonth(
       [
-        { date: '2026-08-01', imported: false },
-        { date: '2026-01-31', imported: false },
-        { date: '2027-01-07', imported: true },
+        { date: '2026-08-01', datePrecision: 'month' },
+        { date: '2026-01-31', datePrecision: 'day' },
+        { date: '2027-01-07', datePrecision: 'unknown' },
+        { date: '2027-01-01', datePrecision: 'year' },
       ],
       '2027-01-31',
     );

@@ -1,3 +1,4 @@
+import { type ClimbTimes, DATE_PRECISIONS } from '@cengia/core/checkins';
 import type { Condition } from '@cengia/core/conditions';
 import { HAZARDS } from '@cengia/core/routes';
 import { sql } from 'drizzle-orm';
@@ -11,8 +12,11 @@ const hazardTests = HAZARDS.map((hazard) => `instr(conditions, '${hazard}')`);
 // SQLite uses a partial index only for a query that repeats its condition, with no parameter.
 export const namesHazard = sql.raw(`${hazardTests.join(' + ')} > 0`);
 
-/** The check-ins that others see and rankings count. An imported one may have no true date. */
-export const isPublicClimb = sql`imported = 0`;
+/** Whatever others can read, down to a total, is made of these check-ins alone. */
+export const isSharedClimb = sql`kept_private = 0`;
+
+/** Those of them that others see one by one, and that rankings count. It is core's `isPublic`. */
+export const isPublicClimb = sql`imported = 0 and ${isSharedClimb} and date_precision = 'day'`;
 
 export const checkIns = sqliteTable(
   'check_ins',
@@ -21,15 +25,27 @@ export const checkIns = sqliteTable(
     userId: memberIdColumn(),
     routeId: routeIdColumn(),
     date: text().notNull(),
+    datePrecision: text({ enum: DATE_PRECISIONS }).notNull().default('day'),
     note: text(),
     rating: integer(),
     conditions: text({ mode: 'json' }).$type<Condition[]>().notNull(),
+    times: text({ mode: 'json' }).$type<ClimbTimes>(),
+    partners: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    keptPrivate: integer({ mode: 'boolean' }).notNull().default(false),
     imported: integer({ mode: 'boolean' }).notNull(),
+    importId: text(),
     createdAt: text().notNull(),
   },
   (table) => [
-    index('check_ins_logbook').on(table.userId, table.imported, table.date, table.createdAt),
-    index('check_ins_climbed').on(table.userId, table.routeId, table.date),
+    index('check_ins_logbook').on(
+      table.userId,
+      table.imported,
+      table.keptPrivate,
+      table.datePrecision,
+      table.date,
+      table.createdAt,
+    ),
+    index('check_ins_climbed').on(table.userId, table.routeId, table.keptPrivate, table.date),
     // With the member, so that a route's ranking is counted from this index alone.
     index('check_ins_route_date')
       .on(table.routeId, table.date, table.createdAt, table.userId)

@@ -38,6 +38,8 @@ export const userBadges = sqliteTable(
     userId: memberIdColumn(),
     code: text({ enum: BADGE_CODES }).notNull(),
     earnedAt: text().notNull(),
+    /** When it was earned as others see it, without the climbs that are kept private. */
+    shownAt: text(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.code] })],
 );

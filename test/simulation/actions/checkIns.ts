@@ -1,4 +1,8 @@
+import { checkInSchema, isTick, NO_TIMES } from '@cengia/core/checkins';
+
 import { type Area, onSome, someRating, someRoute } from './area';
+
+const chosenFields = checkInSchema.omit({ userId: true, createdAt: true });
 
 export const checkIns: Area = {
   actions: {
@@ -11,6 +15,7 @@ export const checkIns: Area = {
         rating: dice.pick([null, someRating(dice)]),
         conditions: dice.oneIn(2) ? ['dry'] : [],
         imported: dice.oneIn(4),
+        ...dice.pick([{}, {}, { keptPrivate: true }, { datePrecision: 'month' as const }]),
       }),
       refusals: ['future_date', 'day_full'],
     },
@@ -20,7 +25,10 @@ export const checkIns: Area = {
         changes: dice.pick([
           { note: dice.text() },
           { rating: someRating(dice) },
-          { date: dice.pick([today, '2025-07-12']) },
+          { date: dice.pick([today, '2025-07-12']), datePrecision: 'day' as const },
+          { date: '2016-01-01', datePrecision: 'year' as const },
+          { keptPrivate: dice.oneIn(2) },
+          { partners: ['Anna'], times: { ...NO_TIMES, totalMin: 1 + dice.below(600) } },
         ]),
       })),
       refusals: ['future_date', 'day_full'],
@@ -30,11 +38,9 @@ export const checkIns: Area = {
 
   records: {
     checkIn: {
-      chosen: ({ id, routeId, date, note, rating, conditions, imported }) => [
-        { id, routeId, date, note, rating, conditions, imported },
-      ],
+      chosen: (checkIn) => [chosenFields.parse(checkIn)],
       // The other phone may have logged its route first.
-      mayNotReturn: ({ imported }) => imported,
+      mayNotReturn: isTick,
     },
   },
 };

@@ -23,8 +23,9 @@ function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
   const route = checkIn && byId.get(checkIn.routeId);
   if (!route) return <NotFoundScreen />;
 
-  const { id, date, note, rating, conditions } = checkIn;
-  const initial = { date, note, rating, conditions };
+  const { id, date, datePrecision, note, rating, conditions, times, partners, keptPrivate } =
+    checkIn;
+  const initial = { date, datePrecision, note, rating, conditions, times, partners, keptPrivate };
 
   function toWrite(values: CheckInForm): Write {
     return { kind: 'editCheckIn', payload: { id, changes: changedFields(initial, values) } };

@@ -17,7 +17,16 @@ export function NewCheckInScreen({ route }: { route: Route }): ReactNode {
       id={id}
       title={t('logbook.checkIn')}
       route={route}
-      initial={{ date: today, note: null, rating: null, conditions: [] }}
+      initial={{
+        date: today,
+        datePrecision: 'day',
+        note: null,
+        rating: null,
+        conditions: [],
+        times: null,
+        partners: [],
+        keptPrivate: false,
+      }}
       toWrite={(values) => ({
         kind: 'createCheckIn',
         payload: { ...values, id, routeId: route.id, imported: false },

@@ -20,15 +20,15 @@ function OwnClimbs({ route, times }: { route: Route; times: number }): ReactNode
   const { t } = useTranslation();
   const format = useFormat();
 
-  // A route that was ticked as already done carries no true day.
-  const last = useLogbook()?.find(({ routeId, imported }) => routeId === route.id && !imported);
+  const last = useLogbook()?.find(({ routeId }) => routeId === route.id);
+  const day = last && format.climbDate(last);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1">
       <ClimbedNote times={times} />
-      {last && (
+      {day && (
         <Text variant="small" tone="sky" className="text-[13px] leading-[18px]">
-          {`· ${t('guide.lastClimb', { count: times, day: format.day(last.date) })}`}
+          {`· ${t('guide.lastClimb', { count: times, day })}`}
         </Text>
       )}
     </View>

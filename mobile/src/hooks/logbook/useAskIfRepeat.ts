@@ -1,3 +1,4 @@
+import { knownDate } from '@cengia/core/checkins';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
@@ -12,10 +13,8 @@ export function useAskIfRepeat(id: string, routeId: string): (date: string) => P
     const ofRoute = await account?.store.read((draft) =>
       draft.where('checkIn', 'routeId', routeId),
     );
-    const thatDay = ofRoute?.filter((checkIn) => checkIn.date === date) ?? [];
-    // A tick bears the day of the welcome, and not that of its climb.
-    const isFirst = thatDay.every(({ imported }) => imported);
-    if (isFirst || thatDay.some((checkIn) => checkIn.id === id)) return true;
+    const thatDay = ofRoute?.filter((checkIn) => knownDate(checkIn) === date) ?? [];
+    if (thatDay.length === 0 || thatDay.some((checkIn) => checkIn.id === id)) return true;
 
     return await askToConfirm({
       title: t('logbook.repeatTitle'),

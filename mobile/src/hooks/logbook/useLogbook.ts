@@ -1,4 +1,4 @@
-import type { CheckIn } from '@cengia/core/checkins';
+import { type CheckIn, knownDate } from '@cengia/core/checkins';
 import { latestFirst } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
 import {
@@ -15,7 +15,7 @@ import { useMe, useRecords, useRecordsSoFar } from '@/src/hooks/sync/useRecords'
 const NOTHING_CLIMBED: ReadonlyMap<string, number> = new Map();
 
 const inLogbookOrder = oncePer((checkIns: CheckIn[]) =>
-  checkIns.slice().sort(latestFirst(({ date, createdAt }) => date + createdAt)),
+  checkIns.slice().sort(latestFirst((checkIn) => `${knownDate(checkIn)} ${checkIn.createdAt}`)),
 );
 
 const timesByRoute = oncePer((checkIns: CheckIn[]) => {
@@ -25,7 +25,7 @@ const timesByRoute = oncePer((checkIns: CheckIn[]) => {
   return times;
 });
 
-/** The member's check-ins, latest climb first. */
+/** The member's check-ins, latest climb first. Those of no known date come last. */
 export function useLogbook(): CheckIn[] | undefined {
   const checkIns = useRecords('checkIn');
 

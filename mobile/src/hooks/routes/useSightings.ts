@@ -1,3 +1,4 @@
+import { isPublic } from '@cengia/core/checkins';
 import {
   type ConditionReport,
   firstRecentDay,
@@ -23,7 +24,7 @@ function useOwnSightings(routeId: string): Sighting[] | undefined {
       .filter((record) => record.routeId === routeId && record.conditions.length > 0)
       .map((record) => ({ ...record, source, author }));
 
-  const climbs = checkIns.filter(({ imported }) => !imported);
+  const climbs = checkIns.filter(isPublic);
 
   return [...from('checkIn', climbs), ...from('conditionReport', reports)];
 }

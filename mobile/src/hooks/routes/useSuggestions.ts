@@ -24,9 +24,7 @@ export function useSuggestions(): Suggestions | null {
   const timesClimbed = useTimesClimbed();
   const { climbed } = useAchievements();
 
-  // An imported climb bears the day on which it was ticked, so a logged one says more.
-  const logbook = useLogbook() ?? [];
-  const latestId = (logbook.find(({ imported }) => !imported) ?? logbook[0])?.routeId;
+  const latestId = useLogbook()?.[0]?.routeId;
 
   const hardestGrade = hardestGradeOf(climbed);
   const origin = position || !latestId ? null : (byId.get(latestId) ?? null);

@@ -98,4 +98,16 @@ export const memberMigrations = [
   `,
   // For the notices about groups, which earlier releases skipped.
   'UPDATE sync_position SET cursor = 0;',
+  // A tick's date is unknown unless the member has edited it. The server's own answer follows.
+  `
+  UPDATE records SET shown = json_set(shown, '$.datePrecision', 'unknown')
+  WHERE type = 'checkIn' AND shown ->> 'imported' AND stamps ->> 'date' IS NULL
+    AND id NOT IN (
+      SELECT payload ->> 'id' FROM pending_writes
+      WHERE kind = 'editCheckIn' AND payload ->> '$.changes.date' IS NOT NULL
+    );
+  UPDATE records SET confirmed = json_set(confirmed, '$.datePrecision', 'unknown')
+  WHERE type = 'checkIn' AND confirmed ->> 'imported' AND stamps ->> 'date' IS NULL;
+  UPDATE sync_position SET cursor = 0;
+  `,
 ];

@@ -1,3 +1,4 @@
+import type { ClimbDate } from '@cengia/core/checkins';
 import { dayOf } from '@cengia/core/days';
 import type { TimeOnRoute } from '@cengia/core/routes';
 import type { Spot } from '@cengia/core/search';
@@ -69,6 +70,14 @@ export class Format {
     this.days.set(style, formatter);
 
     return formatter.format(new Date(day));
+  }
+
+  /** As much of a climb's date as is known, which may be nothing. */
+  climbDate({ date, datePrecision }: ClimbDate): string | null {
+    if (datePrecision === 'unknown') return null;
+    if (datePrecision === 'year') return date.slice(0, 4);
+
+    return this.day(date, datePrecision === 'day' ? 'full' : 'month');
   }
 
   /** The short name of a month from 1 to 12. */

@@ -1,4 +1,9 @@
-import { CHECK_INS_MAX, IMPORTED_CHECK_INS_MAX } from '@cengia/core/checkins';
+import {
+  CHECK_INS_MAX,
+  type CheckIn,
+  IMPORTED_CHECK_INS_MAX,
+  isPublic,
+} from '@cengia/core/checkins';
 import { VISITS_A_DATE, VISITS_A_ROUTE_AND_DATE } from '@cengia/core/conditions';
 import { latestDay } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
@@ -7,15 +12,11 @@ import { and, count, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { Refusal } from '../../http/refusal';
-import { checkIns } from '../../tables/checkins';
-
-type Climb = Pick<typeof checkIns.$inferSelect, 'userId' | 'routeId' | 'date' | 'imported'>;
+import { checkIns, isPublicClimb } from '../../tables/checkins';
 
 const given = sql.placeholder;
-const ofOneKind = and(
-  eq(checkIns.userId, given('userId')),
-  eq(checkIns.imported, given('imported')),
-);
+const ofMember = eq(checkIns.userId, given('userId'));
+const ofOneKind = and(ofMember, eq(checkIns.imported, given('imported')));
 
 const logbookSize = oncePer((db: Db) =>
   db.select({ count: count() }).from(checkIns).where(ofOneKind).prepare(),
@@ -25,7 +26,7 @@ const climbsOnDate = oncePer((db: Db) =>
   db
     .select({ routeId: checkIns.routeId })
     .from(checkIns)
-    .where(and(ofOneKind, eq(checkIns.date, given('date'))))
+    .where(and(ofMember, isPublicClimb, eq(checkIns.date, given('date'))))
     .prepare(),
 );
 
@@ -44,14 +45,15 @@ export function refuseFullDay(sameDay: { routeId: string }[], routeId: string): 
   throw new Refusal(409, 'day_full', message);
 }
 
-/** For a new check-in, and one that moves. Imported ones earn nothing, and many share a date. */
-export function checkDate(ctx: Context, { userId, routeId, date, imported }: Climb): void {
+/** For a check-in that is new, moves or becomes public. The others earn nothing, so fill no day. */
+export function checkDate(ctx: Context, checkIn: CheckIn): void {
+  const { userId, routeId, date } = checkIn;
   refuseFuture(ctx, date);
 
-  if (!imported) refuseFullDay(climbsOnDate(ctx.db).all({ userId, date, imported: 0 }), routeId);
+  if (isPublic(checkIn)) refuseFullDay(climbsOnDate(ctx.db).all({ userId, date }), routeId);
 }
 
-export function checkRoomInLogbook(ctx: Context, { userId, imported }: Climb): void {
+export function checkRoomInLogbook(ctx: Context, { userId, imported }: CheckIn): void {
   const most = imported ? IMPORTED_CHECK_INS_MAX : CHECK_INS_MAX;
   const size = logbookSize(ctx.db).get({ userId, imported: Number(imported) })?.count ?? 0;
 

@@ -1,6 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { CheckIn, CheckInChanges, NewCheckIn } from '@cengia/core/checkins';
+import {
+  type CheckIn,
+  type CheckInChanges,
+  completeCheckIn,
+  isPublic,
+  isTick,
+  type NewCheckIn,
+  withWholeDate,
+} from '@cengia/core/checkins';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -26,15 +34,15 @@ function anyCheckInOn(ctx: Context, userId: string, routeId: string): CheckIn | 
 }
 
 export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): CheckIn {
+  const checkIn = { ...completeCheckIn(input), userId, createdAt: ctx.now().toISOString() };
+
   const existing =
     madeBefore(ctx, checkInRecords, userId, input.id) ??
-    (input.imported ? anyCheckInOn(ctx, userId, input.routeId) : undefined);
+    (isTick(checkIn) ? anyCheckInOn(ctx, userId, input.routeId) : undefined);
   if (existing) return existing;
 
   // Reports and verdicts name the conditions of either by this id alone.
   if (findConditionReport(ctx, input.id)) throw idTaken();
-
-  const checkIn = { ...input, userId, createdAt: ctx.now().toISOString() };
 
   requireRouteId(ctx, input.routeId);
   checkDate(ctx, checkIn);
@@ -47,14 +55,15 @@ export function editCheckIn(
   ctx: Context,
   userId: string,
   id: string,
-  changes: CheckInChanges,
+  given: CheckInChanges,
 ): CheckIn {
   const checkIn = requireOwn(ctx, checkInRecords, userId, id);
-  const { date = checkIn.date, conditions = checkIn.conditions } = changes;
+  const changes = withWholeDate(given, checkIn);
+  const edited = { ...checkIn, ...changes };
 
-  if (date !== checkIn.date) checkDate(ctx, { ...checkIn, date });
+  if (edited.date !== checkIn.date || !isPublic(checkIn)) checkDate(ctx, edited);
 
-  if (!isDeepStrictEqual(conditions, checkIn.conditions)) {
+  if (!isPublic(edited) || !isDeepStrictEqual(edited.conditions, checkIn.conditions)) {
     dropReports(ctx, { targetType: 'conditions', targetId: id }, 'dismissed');
   }
 

@@ -1,3 +1,4 @@
+import { type CheckIn, isPublic, isTick } from '@cengia/core/checkins';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { SyncedRecords } from '../../records/syncedRecords';
@@ -5,16 +6,21 @@ import { checkIns } from '../../tables/checkins';
 import { dropReports } from '../posts/reports';
 import { adjustTotals } from '../routes/queries';
 import { rankMember, rankRoute } from '../scores/standings';
-import { refreshStats } from '../scores/stats';
+import { refreshStats, withholdBadges } from '../scores/stats';
 import { refreshVote } from '../scores/votes';
 import { firstShownDay } from '../sightings/find';
 import { noteSightings } from '../sightings/hazards';
+
+function isBareTick({ note, rating, times, partners, ...climb }: CheckIn): boolean {
+  return isTick(climb) && !note && !rating && !times && partners.length === 0;
+}
 
 export const checkInRecords = new SyncedRecords({
   type: 'checkIn',
   table: checkIns,
   key: ['id'],
   owner: 'userId',
+  guards: { keptPrivate: true },
   beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'conditions', targetId: id }),
 
   // A tick of a route that is already logged is never stored, so a merge leaves none either.
@@ -26,18 +32,17 @@ export const checkInRecords = new SyncedRecords({
       .orderBy(checkIns.createdAt, sql`rowid`)
       .all();
 
-    for (const tick of later.filter(({ imported, note, rating }) => imported && !note && !rating)) {
-      checkInRecords.remove(ctx, tick);
-    }
+    for (const tick of later.filter(isBareTick)) checkInRecords.remove(ctx, tick);
   },
 
   afterChange(ctx, { userId, routeId }, { before, after }) {
-    const rankedDays = [before, after].flatMap((state) =>
-      state?.imported === false ? state.date : [],
-    );
+    const shown = [before, after].flatMap((state) => (state && isPublic(state) ? state : []));
+    const rankedDays = shown.map(({ date }) => date);
+    const checkinCount =
+      Number(after?.keptPrivate === false) - Number(before?.keptPrivate === false);
 
-    const isSighting = [before, after].some(
-      (state) => state?.conditions.length && state.date >= firstShownDay(ctx),
+    const isSighting = shown.some(
+      ({ conditions, date }) => conditions.length > 0 && date >= firstShownDay(ctx),
     );
 
     for (const day of new Set(rankedDays)) {
@@ -45,9 +50,10 @@ export const checkInRecords = new SyncedRecords({
       rankRoute(ctx, routeId, day);
     }
 
-    if (!before || !after) adjustTotals(ctx, routeId, { checkinCount: after ? 1 : -1 });
+    if (checkinCount !== 0) adjustTotals(ctx, routeId, { checkinCount });
     if (before?.rating || after?.rating) refreshVote(ctx, { userId, routeId });
     if (isSighting) noteSightings(ctx, { routeId });
+    if (before?.keptPrivate === false && after?.keptPrivate) withholdBadges(ctx, userId);
     refreshStats(ctx, userId);
   },
 });

@@ -6,7 +6,7 @@ import { memberIdsOf } from '../../tables/groups';
 import { routesClimbedBy } from '../scores/climbed';
 
 export function readExperience(ctx: Context, groupId: string): GroupExperience {
-  const logbooks = memberIdsOf(ctx, groupId).map((userId) => routesClimbedBy(ctx, userId));
+  const logbooks = memberIdsOf(ctx, groupId).map((userId) => routesClimbedBy(ctx, userId).others);
 
   const reachedByAll = GRADES.filter((grade) =>
     logbooks.every((climbed) => climbed.some(({ difficulty }) => difficulty >= grade)),

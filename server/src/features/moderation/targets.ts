@@ -1,3 +1,4 @@
+import { isPublic } from '@cengia/core/checkins';
 import type { ReportedContent } from '@cengia/core/moderation';
 import type { ReportTarget, TargetKey } from '@cengia/core/reports';
 
@@ -58,7 +59,7 @@ const kinds: Record<ReportTarget, TargetKind> = {
   conditions: {
     find(ctx, id) {
       const checkIn = checkInRecords.find(ctx, { id });
-      const sighting = checkIn?.imported === false ? checkIn : conditionRecords.find(ctx, { id });
+      const sighting = checkIn && isPublic(checkIn) ? checkIn : conditionRecords.find(ctx, { id });
       if (!sighting?.conditions.length) return undefined;
 
       const { userId, routeId, date, conditions } = sighting;

@@ -2,12 +2,12 @@ import { shiftDay } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
 import type { Profile } from '@cengia/core/profiles';
 import { checkInsPerMonth, routesPerGrade, tallyOf } from '@cengia/core/scores';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { notFound } from '../../http/refusal';
-import { checkIns, isPublicClimb } from '../../tables/checkins';
+import { checkIns, isSharedClimb } from '../../tables/checkins';
 import { findUser, type users } from '../../tables/members';
 import { countVisiblePhotos } from '../photos/queries';
 import { dayOnly } from '../posts/dayOnly';
@@ -21,12 +21,15 @@ const LONGEST_YEAR_DAYS = 366;
 
 const climbsSince = oncePer((db: Db) =>
   db
-    .select({ date: checkIns.date, imported: checkIns.imported })
+    .select({ date: checkIns.date, datePrecision: checkIns.datePrecision })
     .from(checkIns)
     .where(
       and(
         eq(checkIns.userId, sql.placeholder('id')),
-        isPublicClimb,
+        isSharedClimb,
+        // Both are spelled out, so that the index leads straight to the dates.
+        inArray(checkIns.imported, [false, true]),
+        inArray(checkIns.datePrecision, ['day', 'month']),
         gte(checkIns.date, sql.placeholder('since')),
       ),
     )
@@ -44,7 +47,7 @@ export function requireMember(ctx: Context, id: string): typeof users.$inferSele
 
 export function loadProfile(ctx: Context, id: string): Profile {
   const { displayName, avatarUrl, role, createdAt } = requireMember(ctx, id);
-  const climbed = routesClimbedBy(ctx, id);
+  const climbed = routesClimbedBy(ctx, id).others;
   const tally = tallyOf(climbed, countVisiblePhotos(ctx, id));
 
   const today = romeDay(ctx.now());
@@ -59,7 +62,10 @@ export function loadProfile(ctx: Context, id: string): Profile {
     createdAt: dayOnly(createdAt),
     reputation: pointsOf(ctx, id).score,
     stats: tally,
-    badges: badgesOf(ctx, id).map((badge) => ({ ...badge, earnedAt: dayOnly(badge.earnedAt) })),
+    badges: badgesOf(ctx, id, 'others').map((badge) => ({
+      ...badge,
+      earnedAt: dayOnly(badge.earnedAt),
+    })),
     checkInsPerMonth: checkInsPerMonth(lastYear, today),
     routesPerGrade: routesPerGrade(climbed),
     progress: tally,

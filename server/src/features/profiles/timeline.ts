@@ -81,7 +81,7 @@ function sortKey({ date, createdAt, id }: Pick<Activity, 'date' | 'createdAt' | 
 }
 
 function badgeSteps(ctx: Context, userId: string): Activity[] {
-  return badgesOf(ctx, userId).map(({ code, earnedAt }) => ({
+  return badgesOf(ctx, userId, 'others').map(({ code, earnedAt }) => ({
     kind: 'badge',
     id: code,
     code,

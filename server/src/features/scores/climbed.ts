@@ -4,29 +4,42 @@ import { count, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
-import { checkIns } from '../../tables/checkins';
+import { checkIns, isSharedClimb } from '../../tables/checkins';
 import { currentFigures } from '../routes/figures';
+
+/** Whom a count is for. Only the member's own takes in the climbs that they keep private. */
+export type Audience = 'self' | 'others';
+
+type Climbed = ClimbedRoute & { id: string };
 
 const climbsByRoute = oncePer((db: Db) =>
   db
-    .select({ id: checkIns.routeId, times: count() })
+    .select({ id: checkIns.routeId, self: count(), others: sql<number>`sum(${isSharedClimb})` })
     .from(checkIns)
     .where(eq(checkIns.userId, sql.placeholder('userId')))
     .groupBy(checkIns.routeId)
     .prepare(),
 );
 
-export function routesClimbedBy(ctx: Context, userId: string): (ClimbedRoute & { id: string })[] {
+export function routesClimbedBy(ctx: Context, userId: string): Record<Audience, Climbed[]> {
   const figures = currentFigures(ctx);
-  const climbed = new Map<string, ClimbedRoute & { id: string }>();
+  const rows = climbsByRoute(ctx.db).all({ userId });
 
-  // While a merge goes on, one route's climbs lie under two ids.
-  for (const row of climbsByRoute(ctx.db).all({ userId })) {
-    const { id, country, region, difficulty, gainM, altMaxM } = figures.of(row.id);
-    const times = row.times + (climbed.get(id)?.times ?? 0);
+  function seenBy(audience: Audience): Climbed[] {
+    const climbed = new Map<string, Climbed>();
 
-    climbed.set(id, { id, times, country, region, difficulty, gainM, altMaxM });
+    // While a merge goes on, one route's climbs lie under two ids.
+    for (const row of rows) {
+      const { id, country, region, difficulty, gainM, altMaxM } = figures.of(row.id);
+      const times = row[audience] + (climbed.get(id)?.times ?? 0);
+
+      if (times > 0) climbed.set(id, { id, times, country, region, difficulty, gainM, altMaxM });
+    }
+
+    return [...climbed.values()];
   }
 
-  return [...climbed.values()];
+  const self = seenBy('self');
+
+  return { self, others: rows.every((row) => row.others === row.self) ? self : seenBy('others') };
 }

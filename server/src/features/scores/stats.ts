@@ -1,4 +1,4 @@
-import { type Tally, tallyOf } from '@cengia/core/scores';
+import { badgesReached, type Tally, tallyOf } from '@cengia/core/scores';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -6,19 +6,34 @@ import { ifWritable } from '../../db/transaction';
 import { markChanged } from '../../records/marks';
 import { findUser, users } from '../../tables/members';
 import { currentFigures } from '../routes/figures';
-import { grantBadges } from './badges';
-import { routesClimbedBy } from './climbed';
+import { grantBadges, showBadge } from './badges';
+import { type Audience, routesClimbedBy } from './climbed';
 
 /** What a member's climbs add up to. Photos grant their own badge, when one becomes visible. */
-export function statsOf(ctx: Context, userId: string): Tally {
-  return tallyOf(routesClimbedBy(ctx, userId), 0);
+export function statsOf(ctx: Context, userId: string): Record<Audience, Tally> {
+  const climbed = routesClimbedBy(ctx, userId);
+  const self = tallyOf(climbed.self, 0);
+
+  return { self, others: climbed.others === climbed.self ? self : tallyOf(climbed.others, 0) };
+}
+
+/** Once a climb is made private, hides from others the badges that would give it away. */
+export function withholdBadges(ctx: Context, userId: string): void {
+  const { self, others } = statsOf(ctx, userId);
+  const accountedFor = badgesReached(others);
+
+  for (const code of badgesReached(self)) {
+    if (!accountedFor.includes(code)) showBadge(ctx, userId, code, null);
+  }
 }
 
 /** Grants the badges that a member's climbs now reach, and has their phones fetch the new totals. */
 export function refreshStats(ctx: Context, userId: string): void {
   if (findUser(ctx, userId)?.deletedAt) return;
 
-  grantBadges(ctx, userId, statsOf(ctx, userId));
+  const { self, others } = statsOf(ctx, userId);
+
+  grantBadges(ctx, userId, self, others);
   markChanged(ctx, userId, 'me', userId);
 }
 

@@ -4,7 +4,7 @@ import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
-import { checkIns } from '../../tables/checkins';
+import { checkIns, isSharedClimb } from '../../tables/checkins';
 import { isActiveMember } from '../../tables/members';
 import { reviews } from '../../tables/reviews';
 import { votes } from '../../tables/routes';
@@ -31,7 +31,12 @@ const queries = oncePer((db: Db) => ({
     .select({ rating: checkIns.rating })
     .from(checkIns)
     .where(
-      and(eq(checkIns.userId, userId), eq(checkIns.routeId, routeId), isNotNull(checkIns.rating)),
+      and(
+        eq(checkIns.userId, userId),
+        eq(checkIns.routeId, routeId),
+        isSharedClimb,
+        isNotNull(checkIns.rating),
+      ),
     )
     .orderBy(desc(checkIns.date), desc(sql`rowid`))
     .prepare(),

@@ -1,4 +1,11 @@
-import { checkInApi, checkInChangesSchema, newCheckInSchema } from '@cengia/core/checkins';
+import {
+  checkInApi,
+  checkInChangesSchema,
+  completeCheckIn,
+  isTick,
+  newCheckInSchema,
+  withWholeDate,
+} from '@cengia/core/checkins';
 import { idParams } from '@cengia/core/fields';
 
 import type { Draft } from '@/src/lib/sync/draft';
@@ -19,8 +26,9 @@ export const checkInKinds = {
     effect: 'create',
     target,
     subject: ({ routeId, note }) => ({ routeId, text: note ?? undefined }),
-    async apply(checkIn, draft, made) {
-      const logged = checkIn.imported
+    async apply(given, draft, made) {
+      const checkIn = completeCheckIn(given);
+      const logged = isTick(checkIn)
         ? await draft.where('checkIn', 'routeId', checkIn.routeId)
         : [];
 
@@ -38,12 +46,16 @@ export const checkInKinds = {
       ...(await subject(edit, draft)),
       text: edit.changes.note ?? undefined,
     }),
-    apply: ({ id, changes }, draft) => draft.patch('checkIn', id, changes),
+    async apply({ id, changes }, draft) {
+      const checkIn = await draft.get('checkIn', id);
+
+      if (checkIn) await draft.patch('checkIn', id, withWholeDate(changes, checkIn));
+    },
     send: ({ id, changes }, call) => call(checkInApi.edit, { params: { id }, body: changes }),
     resend: (lost) =>
-      lost.edited('checkIn', checkInChangesSchema.keyof().options, ({ id }, changes) => ({
-        id,
-        changes,
+      lost.edited('checkIn', checkInChangesSchema.keyof().options, (checkIn, changes) => ({
+        id: checkIn.id,
+        changes: withWholeDate(changes, checkIn),
       })),
   }),
 
