@@ -3,9 +3,13 @@ import type { FastifyInstance } from 'fastify';
 
 import type { SteadyClock } from './clock';
 import type { Context } from './context';
+import { breakOffSteps } from './db/transaction';
 import type { Feature } from './features/feature';
 
 const INTERVAL_MS = 60 * 60 * 1000;
+
+/** An ordinary round ends within this time. A large merge or erasure would take minutes. */
+const STOP_GRACE_MS = 2000;
 
 /** Runs every feature's `tidy` in turn, at start and then hourly. One that fails stops no other. */
 export function scheduleHousekeeping(
@@ -43,6 +47,8 @@ export function scheduleHousekeeping(
   app.addHook('onReady', tidyAll);
   app.addHook('onClose', async () => {
     clearInterval(timer);
+    setTimeout(breakOffSteps, STOP_GRACE_MS, ctx.db).unref();
+
     await round;
   });
 }

@@ -75,10 +75,27 @@ function runSlice(steps: Steps): boolean {
   return false;
 }
 
+/** All long work waits in one line, so that many jobs take no more of the server than one does. */
+const lineOf = oncePer<Db, { lastTurn: Promise<void>; brake: AbortController }>(() => ({
+  lastTurn: Promise.resolve(),
+  brake: new AbortController(),
+}));
+
 /**
  * Runs long work in short transactions, and leaves as much time between them to everyone else. It
  * breaks off if the database is closed, so the work must be safe to start again.
  */
 export async function inSteps(db: Db, steps: Steps): Promise<void> {
-  while (db.$client.open && inTransaction(db, () => runSlice(steps))) await pause(SLICE_MS);
+  const line = lineOf(db);
+  const { signal } = line.brake;
+
+  while (db.$client.open && inTransaction(db, () => runSlice(steps))) {
+    line.lastTurn = line.lastTurn.then(() => pause(SLICE_MS, undefined, { signal }));
+    await line.lastTurn;
+  }
+}
+
+/** For a server that is stopping. From now on, long work fails at its first pause. */
+export function breakOffSteps(db: Db): void {
+  lineOf(db).brake.abort(new Error('The server is stopping. It goes on with this when it starts'));
 }
