@@ -17,6 +17,7 @@ import { aConditionReport } from './conditions';
 import { aCorrection } from './corrections';
 import { aCheckIn, TRIDENTINA } from './factories';
 import { joinGroup, startGroup } from './groups';
+import { addOwnRoute, climbOwnRoute } from './ownRoutes';
 import { photosProcessed, sharePhoto } from './photos';
 import { aReview, aTip, reportBy } from './posts';
 import type { TestMember, TestServer } from './testServer';
@@ -44,6 +45,7 @@ async function climbAndPlan({ call, name }: TestMember, moderator: TestMember): 
   const list = { id: randomUUID(), name, note: name };
 
   await call(checkInApi.create, { body: checkIn });
+  await climbOwnRoute({ call }, await addOwnRoute({ call }, { name }), { partners: [name] });
   const conditions = await call(conditionApi.create, { body: aConditionReport() });
   await call(correctionApi.create, { body: { ...aCorrection(), note: name } });
   await call(favouriteApi.add, { body: { routeId } });

@@ -6,6 +6,19 @@ export function isTick(climb: Pick<CheckIn, 'imported' | 'datePrecision'>): bool
   return climb.imported && climb.datePrecision === 'unknown';
 }
 
+type Details = 'imported' | 'datePrecision' | 'note' | 'rating' | 'times' | 'partners';
+
+/** A tick to which the member has added nothing. */
+export function isBareTick({
+  note,
+  rating,
+  times,
+  partners,
+  ...climb
+}: Pick<CheckIn, Details>): boolean {
+  return isTick(climb) && !note && !rating && !times && partners.length === 0;
+}
+
 /** Only these are shown to others, with their conditions, and earn points. */
 export function isPublic(
   climb: Pick<CheckIn, 'imported' | 'datePrecision' | 'keptPrivate'>,

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { instant, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 
-export const PHOTO_STATUSES = ['pending', 'visible', 'hidden', 'failed'] as const;
+/** A `private` one belongs to a check-in that is kept private, and only its author can fetch it. */
+export const PHOTO_STATUSES = ['pending', 'visible', 'private', 'hidden', 'failed'] as const;
 
 export const MEDIA_SIZES = ['full', 'thumb'] as const;
 export type MediaSize = (typeof MEDIA_SIZES)[number];

@@ -10,6 +10,7 @@ import { groupSchema } from '../groups';
 import { noticeSchema } from '../inbox';
 import { groupNoteSchema, listItemSchema, listSchema } from '../lists';
 import { meSchema } from '../members';
+import { ownClimbSchema, ownRouteSchema } from '../ownRoutes';
 import { photoLikeSchema, photoSchema } from '../photos';
 import { reportSchema } from '../reports';
 import { reviewSchema } from '../reviews';
@@ -19,6 +20,8 @@ import { tipSchema } from '../tips';
 export const recordSchemas = {
   me: meSchema,
   checkIn: checkInSchema,
+  ownRoute: ownRouteSchema,
+  ownClimb: ownClimbSchema,
   conditionReport: conditionReportSchema,
   hiddenSighting: hiddenSightingSchema,
   favourite: favouriteSchema,

@@ -15,6 +15,7 @@ import { listsFeature } from './lists';
 import { membersFeature } from './members';
 import { mergingFeature } from './merging';
 import { moderationFeature } from './moderation';
+import { ownRoutesFeature } from './ownRoutes';
 import { pagesFeature } from './pages';
 import { photosFeature } from './photos';
 import { profilesFeature } from './profiles';
@@ -35,6 +36,7 @@ export const features: readonly Feature[] = [
   tracksFeature,
   scoresFeature,
   checkinsFeature,
+  ownRoutesFeature,
   conditionsFeature,
   correctionsFeature,
   favouritesFeature,

@@ -8,6 +8,7 @@ import { favourites } from './favourites';
 import { groups } from './groups';
 import { inbox } from './inbox';
 import { lists } from './lists';
+import { ownRoutes } from './ownRoutes';
 import { photos } from './photos';
 import { posts } from './posts';
 import { profile } from './profile';
@@ -20,6 +21,7 @@ const areas = [
   groups,
   inbox,
   lists,
+  ownRoutes,
   photos,
   posts,
   profile,

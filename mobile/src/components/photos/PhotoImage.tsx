@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
+import { useGuardedPhoto } from '@/src/hooks/photos/useGuardedPhoto';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { OWN } from '@/src/lib/api/queries';
@@ -31,9 +32,11 @@ export function PhotoImage({ photo, size }: { photo: PhotoSource; size: MediaSiz
   const { apiUrl } = useServices();
   const online = useOnline();
   const local = useLocalCopy(photo);
+  const isGuarded = local === null && photo.status === 'private';
+  const guarded = useGuardedPhoto(isGuarded ? photo.mediaId : undefined, size).data;
 
   const served = photo.status === 'visible' && photo.mediaId;
-  const source = local === null && served ? apiUrl + mediaPath(served, size) : local;
+  const source = local === null && served ? apiUrl + mediaPath(served, size) : (local ?? guarded);
   if (!source) return null;
 
   return (
@@ -42,6 +45,7 @@ export function PhotoImage({ photo, size }: { photo: PhotoSource; size: MediaSiz
       key={String(online)}
       accessibilityLabel=""
       source={source}
+      cachePolicy={isGuarded ? 'none' : undefined}
       recyclingKey={photo.id}
       transition={150}
       style={StyleSheet.absoluteFill}

@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import type { Mark } from '@/src/hooks/photos/usePhotoMark';
@@ -16,5 +17,6 @@ export const MARK_LOOKS: Record<Mark, { icon: LucideIcon; tone: Tone }> = {
   refused: { icon: CloudAlert, tone: 'alarm' },
   pending: { icon: Hourglass, tone: 'faint' },
   failed: { icon: ImageOff, tone: 'alarm' },
+  private: { icon: Lock, tone: 'faint' },
   hidden: { icon: EyeOff, tone: 'alarm' },
 };

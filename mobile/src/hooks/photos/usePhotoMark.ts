@@ -5,7 +5,8 @@ import { currentUpload } from '@/src/lib/photos/upload';
 
 import type { ShownPhoto } from './usePhotos';
 
-export type Mark = 'featured' | 'waiting' | 'sending' | 'refused' | 'pending' | 'failed' | 'hidden';
+export type Mark =
+  'featured' | 'waiting' | 'sending' | 'refused' | 'pending' | 'failed' | 'hidden' | 'private';
 
 /** What there is to say of a photo, if anything: its honour, or why others cannot see it. */
 export function usePhotoMark({ id, status, mediaId, featured }: ShownPhoto): Mark | null {

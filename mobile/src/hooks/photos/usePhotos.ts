@@ -76,7 +76,9 @@ export function useGallery(routeId: string): Album & { cover?: ShownPhoto } {
   const own = useOwnPhotos({ routeId });
 
   const stays = ({ id, userId }: Photo): boolean =>
-    own && userId === memberId ? own.some((photo) => photo.id === id) : !isBlocked(userId);
+    own && userId === memberId
+      ? own.some((photo) => photo.id === id && photo.status !== 'private')
+      : !isBlocked(userId);
 
   // By id, since a photo that loses a like between two pages comes on both.
   const listed = new Map(query.data?.items.map((photo) => [photo.id, photo]));

@@ -80,3 +80,19 @@ it('remembers a preference, and ignores one that no longer has its shape', async
   expect(relaunched.get(zoom)).toBe(12);
   expect(relaunched.get({ ...zoom, schema: z.int().max(10) })).toBe(1);
 });
+
+it("takes a stored tick's date as unknown, unless it was edited", async () => {
+  const released = await Database.open(file, memberMigrations.slice(0, 4));
+  const insert = raw`
+    INSERT INTO records (type, id, shown, stamps) VALUES
+      ('checkIn', 'edited', '{"imported":true}', '{"date":7}'),
+      ('checkIn', 'logged', '{"imported":false}', '{}'),
+      ('checkIn', 'ticked', '{"imported":true}', NULL)
+  `;
+  await released.use((sql) => sql.run(insert));
+
+  const database = await Database.open(file, memberMigrations);
+  const rows = await database.use((sql) => sql.select().from(records));
+
+  expect(rows.filter(({ shown }) => shown?.includes('unknown'))).toMatchObject([{ id: 'ticked' }]);
+});

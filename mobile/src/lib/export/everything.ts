@@ -20,7 +20,8 @@ export const everythingAsJson: Exporter = async (draft, { routes, now }) => {
       ...record,
       // Other people's words. The member's own are under `groupNote`.
       memberNotes: undefined,
-      routeName: 'routeId' in record ? routes.get(record.routeId)?.name : undefined,
+      routeName:
+        'routeId' in record && record.routeId ? routes.get(record.routeId)?.name : undefined,
       file: 'mediaId' in record ? photoPath(record) : undefined,
     }));
   }

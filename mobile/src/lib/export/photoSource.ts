@@ -26,8 +26,8 @@ export class PhotoSource {
   /** Null if it is not to be had. */
   async bytesOf({ id, mediaId, status }: Photo): Promise<Uint8Array | null> {
     const kept = await this.account.store.folder.bytesOf(photoFileName(id));
-    // The server gives out only the visible ones.
-    if (kept || status !== 'visible') return kept;
+    // The server gives out no others.
+    if (kept || (status !== 'visible' && status !== 'private')) return kept;
 
     for (let tried = 0; tried < TRIES && !this.givingUp; tried += 1) {
       const bytes = await this.download(mediaId).catch(() => null);

@@ -6,6 +6,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { TRIDENTINA_FACTS } from '../../../../test/support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
+import { recordsOf } from '../../../../test/support/records';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
 
@@ -123,4 +124,16 @@ describe('editing and deleting', () => {
       badges: [{ code: 'first_via_ferrata' }],
     });
   });
+});
+
+it('keeps dated imports of a logged route, and skips an undated one', async () => {
+  for (const datePrecision of ['day', 'year', 'unknown', undefined] as const) {
+    const body = aCheckIn({ date: '2016-08-14', datePrecision, imported: true });
+    await ada.call(checkInApi.create, { body });
+  }
+
+  expect(await recordsOf(ada, 'checkIn')).toMatchObject([
+    { date: '2016-08-14' },
+    { date: '2016-01-01' },
+  ]);
 });

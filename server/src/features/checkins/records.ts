@@ -1,8 +1,9 @@
-import { type CheckIn, isPublic, isTick } from '@cengia/core/checkins';
+import { isBareTick, isPublic } from '@cengia/core/checkins';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
+import { followCheckIn } from '../photos/privacy';
 import { dropReports } from '../posts/reports';
 import { adjustTotals } from '../routes/queries';
 import { rankMember, rankRoute } from '../scores/standings';
@@ -10,10 +11,6 @@ import { refreshStats, withholdBadges } from '../scores/stats';
 import { refreshVote } from '../scores/votes';
 import { firstShownDay } from '../sightings/find';
 import { noteSightings } from '../sightings/hazards';
-
-function isBareTick({ note, rating, times, partners, ...climb }: CheckIn): boolean {
-  return isTick(climb) && !note && !rating && !times && partners.length === 0;
-}
 
 export const checkInRecords = new SyncedRecords({
   type: 'checkIn',
@@ -35,7 +32,7 @@ export const checkInRecords = new SyncedRecords({
     for (const tick of later.filter(isBareTick)) checkInRecords.remove(ctx, tick);
   },
 
-  afterChange(ctx, { userId, routeId }, { before, after }) {
+  afterChange(ctx, { id, userId, routeId }, { before, after }) {
     const shown = [before, after].flatMap((state) => (state && isPublic(state) ? state : []));
     const rankedDays = shown.map(({ date }) => date);
     const checkinCount =
@@ -53,7 +50,12 @@ export const checkInRecords = new SyncedRecords({
     if (checkinCount !== 0) adjustTotals(ctx, routeId, { checkinCount });
     if (before?.rating || after?.rating) refreshVote(ctx, { userId, routeId });
     if (isSighting) noteSightings(ctx, { routeId });
-    if (before?.keptPrivate === false && after?.keptPrivate) withholdBadges(ctx, userId);
+
+    if (before && after && before.keptPrivate !== after.keptPrivate) {
+      followCheckIn(ctx, id);
+      if (after.keptPrivate) withholdBadges(ctx, userId);
+    }
+
     refreshStats(ctx, userId);
   },
 });

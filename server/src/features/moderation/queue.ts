@@ -20,7 +20,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { checkIns } from '../../tables/checkins';
+import { checkIns, isPublicClimb } from '../../tables/checkins';
 import { conditionReports } from '../../tables/conditions';
 import { lists } from '../../tables/lists';
 import { authorColumns, isInactive, users } from '../../tables/members';
@@ -47,11 +47,15 @@ function isStillPublic(db: Db): (SQL | undefined)[] {
 
   // Members choose their ids, so one names an item only together with its type.
   const unseenByType: Record<ReportTarget, SQLWrapper[]> = {
-    photo: [unseen(photos.id, photos.userId)],
+    photo: [unseen(photos.id, photos.userId, eq(photos.status, 'private'))],
     review: [unseen(reviews.id, reviews.userId, eq(reviews.deleted, true))],
     tip: [unseen(tips.id, tips.userId)],
     conditions: [
-      unseen(checkIns.id, checkIns.userId, eq(checkIns.conditions, [])),
+      unseen(
+        checkIns.id,
+        checkIns.userId,
+        or(eq(checkIns.conditions, []), sql`not (${isPublicClimb})`),
+      ),
       unseen(conditionReports.id, conditionReports.userId),
     ],
     profile: [

@@ -3,11 +3,13 @@ import type { ReportedContent } from '@cengia/core/moderation';
 import type { ReportTarget, TargetKey } from '@cengia/core/reports';
 
 import type { Context } from '../../context';
+import { found } from '../../http/refusal';
 import { findUser } from '../../tables/members';
 import { checkInRecords } from '../checkins/records';
 import { conditionRecords, hiddenRecords } from '../conditions/queries';
 import { itemsOf, listRecords } from '../lists/records';
 import { setNameHidden } from '../members/hiddenNames';
+import { readyStatus } from '../photos/privacy';
 import { photoRecords } from '../photos/records';
 import { findReview, reviewRecords } from '../reviews/records';
 import { tipRecords } from '../tips/queries';
@@ -42,7 +44,12 @@ function asStatus(hidden: boolean): { status: 'hidden' | 'visible' } {
 const kinds: Record<ReportTarget, TargetKind> = {
   photo: {
     find: (ctx, id) => asTarget('photo', photoRecords.find(ctx, { id })),
-    setHidden: (ctx, photo, hidden) => photoRecords.update(ctx, photo, asStatus(hidden)),
+
+    setHidden(ctx, target, hidden) {
+      const photo = found(photoRecords.find(ctx, target));
+
+      photoRecords.update(ctx, photo, { status: hidden ? 'hidden' : readyStatus(ctx, photo) });
+    },
   },
 
   review: {

@@ -16,8 +16,9 @@ export async function servePhoto(
 ): Promise<Readable> {
   const { mediaId, status, userId } = found(photoByMedia(ctx, params.mediaId));
   const isUnderReview = status === 'hidden' && caller?.role === 'moderator';
+  const isOwnPrivate = status === 'private' && caller?.id === userId;
 
-  if (status !== 'visible' && !isUnderReview) throw notFound();
+  if (status !== 'visible' && !isUnderReview && !isOwnPrivate) throw notFound();
   if (!isActiveMember(ctx, userId)) throw notFound();
 
   const file = await open(mediaFile(ctx, query.size, mediaId));
@@ -26,7 +27,7 @@ export async function servePhoto(
     'Content-Type': 'image/jpeg',
     'Content-Length': (await file.stat()).size,
     // Private, so that no proxy goes on serving a photo that has been hidden or deleted.
-    'Cache-Control': isUnderReview ? 'no-store' : 'private, max-age=3600',
+    'Cache-Control': status === 'visible' ? 'private, max-age=3600' : 'no-store',
   });
 
   return file.createReadStream();

@@ -10,6 +10,7 @@ import { inTransaction } from '../../db/transaction';
 import { writeDurably } from '../../disk';
 import { photos } from '../../tables/photos';
 import { renderImage } from './images';
+import { readyStatus } from './privacy';
 import { photoByMedia } from './queries';
 import { photoRecords } from './records';
 import { mediaFile, removeMedia, requireMedia } from './storage';
@@ -61,7 +62,7 @@ export class PhotoProcessor {
 
   private async process(photo: Photo): Promise<void> {
     const { ctx } = this;
-    const status = (await this.render(photo)) ? 'visible' : 'failed';
+    const status = (await this.render(photo)) ? readyStatus(ctx, photo) : 'failed';
 
     const deletedMeanwhile = !photoByMedia(ctx, photo.mediaId);
     if (deletedMeanwhile) return removeMedia(ctx, photo.mediaId);

@@ -29,7 +29,7 @@ export const photoRecords = new SyncedRecords({
   key: ['id'],
   owner: 'userId',
   // One that is pending has no files to show or hide yet.
-  guards: { status: (_next, present) => present === 'visible' || present === 'hidden' },
+  guards: { status: (_next, present) => present !== 'pending' && present !== 'failed' },
 
   beforeRemove(ctx, { id, mediaId }): void {
     likeRecords.removeWhere(ctx, eq(photoLikes.photoId, id));

@@ -24,6 +24,7 @@ import { merging } from './merging';
 import { moderation } from './moderation';
 import { origins } from './origins';
 import { outbox } from './outbox';
+import { ownRoutes } from './ownRoutes';
 import { packs } from './packs';
 import { photos } from './photos';
 import { profile } from './profile';
@@ -69,6 +70,7 @@ export const areas = {
   moderation,
   origins,
   outbox,
+  ownRoutes,
   packs,
   photos,
   profile,

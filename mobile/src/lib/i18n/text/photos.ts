@@ -53,6 +53,7 @@ export const photos = defineText({
       refused: 'Not sent',
       pending: 'Processing',
       failed: 'Damaged',
+      private: 'Only you',
       hidden: 'Hidden',
     },
     why: {
@@ -61,6 +62,7 @@ export const photos = defineText({
       sending: 'It is on its way to the gallery.',
       pending: 'It will be in the gallery in a moment.',
       failed: 'The file could not be read. Delete it and add the photo again.',
+      private: 'You keep this climb to yourself, so only you see it.',
       hidden: 'It was reported, and others cannot see it.',
     },
     write: { uploadPhoto: 'Photo', removePhoto: 'Deletion of a photo', setPhotoLike: 'Like' },
@@ -120,6 +122,7 @@ export const photos = defineText({
       refused: 'Non inviata',
       pending: 'Quasi pronta',
       failed: 'Illeggibile',
+      private: 'Solo tu',
       hidden: 'Nascosta',
     },
     why: {
@@ -128,6 +131,7 @@ export const photos = defineText({
       sending: 'È in viaggio verso la galleria.',
       pending: 'Tra un attimo sarà nella galleria.',
       failed: 'Il file non è leggibile. Eliminalo e aggiungi di nuovo la foto.',
+      private: 'Tieni questa salita per te, quindi la vedi solo tu.',
       hidden: 'È stata segnalata e gli altri non la vedono.',
     },
     write: {
@@ -192,6 +196,7 @@ export const photos = defineText({
       refused: 'Nicht gesendet',
       pending: 'Fast fertig',
       failed: 'Defekt',
+      private: 'Nur du',
       hidden: 'Verborgen',
     },
     why: {
@@ -200,6 +205,7 @@ export const photos = defineText({
       sending: 'Es ist auf dem Weg in die Galerie.',
       pending: 'Gleich ist es in der Galerie.',
       failed: 'Die Datei ließ sich nicht lesen. Lösche sie und füge das Foto erneut hinzu.',
+      private: 'Du behältst diese Tour für dich, darum siehst nur du es.',
       hidden: 'Es wurde gemeldet, und andere können es nicht sehen.',
     },
     write: { uploadPhoto: 'Foto', removePhoto: 'Löschen eines Fotos', setPhotoLike: 'Like' },

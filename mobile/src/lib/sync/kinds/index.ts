@@ -10,6 +10,7 @@ import { listItemKinds } from './listItems';
 import { listKinds } from './lists';
 import { meKinds } from './me';
 import { noticeKinds } from './notices';
+import { ownRouteKinds } from './ownRoutes';
 import { photoKinds } from './photos';
 import { reportKinds } from './reports';
 import { reviewKinds } from './reviews';
@@ -19,6 +20,7 @@ import { tipKinds } from './tips';
 const kinds = {
   ...meKinds,
   ...checkInKinds,
+  ...ownRouteKinds,
   ...conditionKinds,
   ...photoKinds,
   ...favouriteKinds,

@@ -40,7 +40,8 @@ export const photoKinds = {
     resend: (lost) =>
       lost.created(
         'photo',
-        (photo) => ['pending', 'visible'].includes(photo.status) && { ...photo, resent: true },
+        (photo) =>
+          ['pending', 'visible', 'private'].includes(photo.status) && { ...photo, resent: true },
       ),
   }),
 
