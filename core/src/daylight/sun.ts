@@ -33,8 +33,3 @@ export function daylightAt(place: Place, day: string): Daylight | null {
 export function instantOf(time: number, daylight: Daylight): number {
   return daylight.sunsetAt - (daylight.sunset - time) * MINUTE_MS;
 }
-
-/** Whether a time between that day's sunrise and sunset is over. */
-export function hasPassed(time: number, daylight: Daylight, now: number): boolean {
-  return now > instantOf(time, daylight);
-}

@@ -4,7 +4,15 @@ import { describe, expect, it } from 'vitest';
 import { bundledRoutes } from '../catalogue';
 import { writeClockTime } from '../daylight';
 import type { Route } from '../routes';
-import { type ChangedStage, type Plan, type Timetable, timetableOf, USUAL_PLAN } from '.';
+import {
+  type ChangedStage,
+  type Plan,
+  type Timetable,
+  timetableOf,
+  USUAL_PLAN,
+  withHut,
+  withStage,
+} from '.';
 
 const A = madeUpRoute('a');
 const B = madeUpRoute('b');
@@ -122,5 +130,17 @@ describe('the walks that are left to fill in', () => {
 
     expect(unknownOf(timetable)).toEqual(unknown);
     expect(`${timetable.to.kind} ${timetable.to.name}`).toBe(end);
+  });
+
+  it('lose the time that they were given once they lead elsewhere', () => {
+    const link = { name: 'link', routeId: 'b', after: 'a' } as const;
+    const approach = { name: 'approach', routeId: 'a', after: null } as const;
+    const linked = withStage(plannedOn(AUTUMN, [A, B]), link, 20);
+    const fromTuckett = withStage(plannedOn(AUTUMN, [A], { fromHut: 'Tuckett' }), approach, 20);
+
+    expect(unknownOf(plannedOn(AUTUMN, [A, B], linked))).toEqual([]);
+    expect(unknownOf(plannedOn(AUTUMN, [B, A], linked))).toEqual(['link']);
+    expect(unknownOf(plannedOn(AUTUMN, [A], fromTuckett))).toEqual([]);
+    expect(withHut(fromTuckett, 'fromHut', 'Brentei').stages).toEqual([]);
   });
 });

@@ -128,3 +128,10 @@ export function timetableOf(day: PlannedDay, byId: ReadonlyMap<string, Route>): 
     end: stops.at(-1)?.time ?? null,
   };
 }
+
+export function takesLift({ from, to, routes }: Timetable): boolean {
+  const isFromHutToHut = from.kind === 'hut' && to.kind === 'hut';
+  const isReported = !isFromHutToHut && routes.some(({ usesLift }) => usesLift);
+
+  return from.kind === 'lift' || to.kind === 'lift' || isReported;
+}

@@ -10,6 +10,7 @@ export * from './hazards';
 export * from './parking';
 export * from './questions';
 export * from './schema';
+export * from './season';
 export * from './typed';
 export * from './typedGrade';
 export * from './typedSpot';

@@ -3,7 +3,7 @@ import { expect, type Locator } from '@playwright/test';
 import { DEMO_ROUTES } from '../../../dev/demo/routes';
 import { demoId } from '../../../dev/demo/stage';
 import { TRIDENTINA } from '../../support/factories';
-import { choose, field, fillIn } from '../support/forms';
+import { choose } from '../support/forms';
 import { discs } from '../support/map';
 import type { Phone } from '../support/phone';
 import { photoTiles } from '../support/photos';
@@ -53,11 +53,9 @@ async function track(phone: Phone): Promise<void> {
   await scrollUnderTitleBar(phone.page.getByRole('heading', { name: 'Track' }));
 }
 
-async function latestStart(phone: Phone): Promise<void> {
-  await phone.open(`${TOWER_PATH}/daylight`);
-  await fillIn(phone, { Approach: '1h 15', Descent: '2h', 'Last lift at': '16:30' });
-  await field(phone, 'Last lift at').blur();
-  await expect(phone.text('Set off by')).toBeVisible();
+async function plan(phone: Phone): Promise<void> {
+  await phone.open(`/route/${TRIDENTINA.id}/plan`);
+  await expect(phone.text('Start of the cable')).toBeVisible();
 }
 
 async function emergency(phone: Phone): Promise<void> {
@@ -91,6 +89,6 @@ async function rankings(phone: Phone): Promise<void> {
 /** Each scene brings the phone to one screen of the strip. */
 export const STRIPS = [
   { name: 'overview', colorScheme: 'light', scenes: [map, route, checkIn, profile] },
-  { name: 'on-the-day', colorScheme: 'dark', scenes: [savedList, track, latestStart, emergency] },
+  { name: 'on-the-day', colorScheme: 'dark', scenes: [savedList, track, plan, emergency] },
   { name: 'together', colorScheme: 'light', scenes: [lists, group, gallery, rankings] },
 ] as const;

@@ -1,11 +1,8 @@
 import { daylightAt } from '@cengia/core/daylight';
 import type { Route } from '@cengia/core/routes';
-import { router } from 'expo-router';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
 import { useToday } from '@/src/hooks/time/useToday';
@@ -27,11 +24,6 @@ export function DaylightCard({ route }: { route: Route }): ReactNode {
         {t('daylight.onDay', { day: format.day(today, 'withWeekday') })}
       </Text>
       <SunTimes daylight={daylight} />
-      <Button
-        icon={AlarmClock}
-        label={t('daylight.plan')}
-        onPress={() => router.push(`/route/${route.id}/daylight`)}
-      />
     </Card>
   );
 }

@@ -1,6 +1,5 @@
-import { PARTS_OF_DAY, sunOnWall, type WallSun, writeClockTime } from '@cengia/core/daylight';
+import { sunOnWall } from '@cengia/core/daylight';
 import type { Route } from '@cengia/core/routes';
-import type { TFunction } from 'i18next';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,22 +12,9 @@ import { Touch } from '@/src/components/ui/Touch';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useToday } from '@/src/hooks/time/useToday';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import { sunText } from '@/src/lib/i18n/sunText';
 
 import { SunChart } from './SunChart';
-
-function sunText(t: TFunction, sun: WallSun): string {
-  const when = sun.fine
-    ? sun.spells.map(({ from, until }) => `${writeClockTime(from)}–${writeClockTime(until)}`)
-    : sun.parts.map((part) => t(`guide.sun.when.${part}`));
-  const joined = when.join(t('guide.sun.and'));
-
-  if (when.length === 0) return t('guide.sun.none');
-  if (sun.fine) return t('guide.sun.about', { times: joined });
-
-  return when.length === PARTS_OF_DAY.length
-    ? t('guide.sun.allDay')
-    : t('guide.sun.during', { parts: joined });
-}
 
 /** About when the cable has sun, on any day. */
 export function SunCard({ route }: { route: Route }): ReactNode {

@@ -1,5 +1,6 @@
 import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,12 @@ export function RouteActions({ route }: { route: Route }): ReactNode {
         icon={Flag}
         label={t('logbook.checkIn')}
         onPress={checkIn}
+      />
+      <Button
+        className="grow"
+        icon={CalendarPlus}
+        label={t('plan.open')}
+        onPress={() => router.push(`/route/${route.id}/plan`)}
       />
       <AddToListButton route={route} />
       <ExportGpxButton route={route} />

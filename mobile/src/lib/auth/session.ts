@@ -61,6 +61,7 @@ export class Session {
 
       await account.renew(token, user);
       await this.credentials.replace(credentials);
+      if (!before) await this.host.devicePreferences.carryInto(account.preferences);
       this.letIn(account);
 
       if (before !== account) await before?.close();

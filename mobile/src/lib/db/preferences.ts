@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
@@ -16,6 +17,13 @@ export interface Preference<Value> {
   scope: 'device' | 'member';
   schema: z.ZodType<Value>;
   initial: Value;
+}
+
+const CARRIED = 'carried:';
+
+/** A key for a `member` preference that a guest takes along when they sign in. */
+export function carriedKey(name: string): string {
+  return CARRIED + name;
 }
 
 export class Preferences {
@@ -41,7 +49,22 @@ export class Preferences {
     return schema.safeParse(stored).success ? (stored as Value) : initial;
   }
 
-  async set<Value>({ key }: Preference<Value>, next: Value): Promise<void> {
+  set<Value>({ key }: Preference<Value>, next: Value): Promise<void> {
+    return this.store(key, next);
+  }
+
+  /** Moves what a guest takes along into a member's preferences, whose own values stand. */
+  async carryInto(member: Preferences): Promise<void> {
+    for (const [key, value] of Object.entries(this.values.getState())) {
+      if (!key.startsWith(CARRIED) || value === undefined) continue;
+
+      await member.store(key, member.values.getState()[key] ?? value);
+      await this.database.use((sql) => sql.delete(preferences).where(eq(preferences.key, key)));
+      this.values.setState({ [key]: undefined });
+    }
+  }
+
+  private async store(key: string, next: unknown): Promise<void> {
     const value = JSON.stringify(next);
 
     await this.database.use((sql) =>

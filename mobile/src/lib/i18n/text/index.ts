@@ -27,6 +27,7 @@ import { outbox } from './outbox';
 import { ownRoutes } from './ownRoutes';
 import { packs } from './packs';
 import { photos } from './photos';
+import { plan } from './plan';
 import { profile } from './profile';
 import { questions } from './questions';
 import { rankings } from './rankings';
@@ -38,6 +39,7 @@ import { routeForm } from './routeForm';
 import { search } from './search';
 import { settings } from './settings';
 import { suggestions } from './suggestions';
+import { timetable } from './timetable';
 import { tips } from './tips';
 import { tracks } from './tracks';
 import { welcome } from './welcome';
@@ -73,6 +75,7 @@ export const areas = {
   ownRoutes,
   packs,
   photos,
+  plan,
   profile,
   questions,
   rankings,
@@ -84,6 +87,7 @@ export const areas = {
   search,
   settings,
   suggestions,
+  timetable,
   tips,
   tracks,
   welcome,

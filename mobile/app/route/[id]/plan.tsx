@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NewPlanScreen } from '@/src/components/plan/NewPlanScreen';
+import { WithRoute } from '@/src/components/route/WithRoute';
+
+export default function PlanPage(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+
+  return <WithRoute id={id} screen={NewPlanScreen} />;
+}

@@ -1,0 +1,72 @@
+import { writeClockTime } from '@cengia/core/daylight';
+import { takesLift, type Timetable } from '@cengia/core/plan';
+import CableCar from 'lucide-react-native/icons/cable-car';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/src/components/ui/Text';
+import { legText } from '@/src/lib/i18n/planText';
+
+import { LimitRemark, Remark } from './Remarks';
+
+/** There is light to walk by for about this long before sunrise. */
+const TWILIGHT_MIN = 30;
+
+/** Whether the day fits, or what is missing to tell. */
+export function Outlook({ timetable }: { timetable: Timetable }): ReactNode {
+  const { t } = useTranslation();
+  const { legs, limits, daylight, start, plan } = timetable;
+
+  const unknown = legs.filter(({ time }) => !time).map((leg) => legText(t, timetable, leg).label);
+  const doesNotFit = limits.some(({ standing }) => standing && standing.verdict !== 'met');
+
+  return (
+    <View
+      role="group"
+      aria-label={t('timetable.outlook')}
+      aria-live="polite"
+      className="gap-2 rounded-lg bg-well px-3 py-2.5"
+    >
+      {doesNotFit && (
+        <Text variant="name" tone="alarm">
+          {t('timetable.doesNotFit')}
+        </Text>
+      )}
+
+      {unknown.length > 0 && (
+        <Remark
+          icon={CircleQuestionMark}
+          tone="rust"
+          text={t('timetable.missing', { stages: [...new Set(unknown)].join(', ') })}
+        />
+      )}
+
+      {!daylight && <Remark icon={SunMoon} tone="rust" text={t('timetable.noSun')} />}
+      {daylight && start !== null && start < daylight.sunrise - TWILIGHT_MIN && (
+        <Remark
+          icon={Sunrise}
+          tone="rust"
+          text={t('timetable.inTheDark', { time: writeClockTime(daylight.sunrise) })}
+        />
+      )}
+
+      {limits.map(
+        (limit) =>
+          limit.standing && (
+            <LimitRemark key={limit.name} limit={limit} standing={limit.standing} />
+          ),
+      )}
+
+      {takesLift(timetable) && (
+        <Remark
+          icon={CableCar}
+          text={t(plan.lastLift === null ? 'timetable.liftUnknown' : 'timetable.liftRides')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Plan, Timetable } from '@cengia/core/plan';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RouteWarnings } from '@/src/components/route/RouteWarnings';
+import { Card } from '@/src/components/ui/Card';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+
+import { Outlook } from './Outlook';
+import { PaceButton } from './PaceButton';
+import { Stops } from './Stops';
+
+interface Props {
+  timetable: Timetable;
+  /** Lets the pace be changed. */
+  onChange?: (plan: Plan) => unknown;
+  /** Stands at its foot. */
+  children?: ReactNode;
+}
+
+export function TimetableCard({ timetable, onChange, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { plan, date, routes, alsoTakes } = timetable;
+
+  const hardest = Math.max(...routes.map(({ difficulty }) => difficulty));
+  const isFromNearest = plan.fromHut === null && routes[0].dayFrom?.kind === 'nearest_parking';
+
+  return (
+    <Card className="gap-2.5">
+      <View className="-my-3 flex-row items-center justify-between gap-2">
+        <Text role="heading" variant="label" className="py-3.5">
+          {t('timetable.title')}
+        </Text>
+        <PaceButton
+          pace={plan.pace}
+          onChange={onChange && ((pace) => onChange({ ...plan, pace }))}
+        />
+      </View>
+
+      <Stops timetable={timetable} />
+
+      {alsoTakes.map((route) => (
+        <View key={route.id} className="gap-0.5">
+          <Note
+            icon={Link}
+            tone={route.difficulty > hardest ? 'rust' : 'faint'}
+            text={t('timetable.alsoTakes', { name: route.name, grade: route.difficulty })}
+          />
+          <RouteWarnings route={route} on={date} />
+        </View>
+      ))}
+
+      <Outlook timetable={timetable} />
+
+      {isFromNearest && (
+        <Text variant="caption" tone="faint">
+          {t('directions.nearest')}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}
