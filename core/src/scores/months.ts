@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { type ClimbDate, knownDate } from '../checkins';
-
 export const monthCountSchema = z.object({
   /** `YYYY-MM`. */
   month: z.string(),
@@ -11,13 +9,13 @@ export type MonthCount = z.infer<typeof monthCountSchema>;
 
 const MONTHS_SHOWN = 12;
 
-/** Check-ins in each of the twelve months up to today's. Those of no known month are left out. */
-export function checkInsPerMonth(checkIns: readonly ClimbDate[], today: string): MonthCount[] {
+/** Check-ins in each of the twelve months up to today's. It takes each one's `knownDate`. */
+export function checkInsPerMonth(dates: readonly string[], today: string): MonthCount[] {
   const end = new Date(today);
   const counts = new Map<string, number>();
 
-  for (const checkIn of checkIns) {
-    const month = knownDate(checkIn).slice(0, 7);
+  for (const date of dates) {
+    const month = date.slice(0, 7);
     counts.set(month, (counts.get(month) ?? 0) + 1);
   }
 

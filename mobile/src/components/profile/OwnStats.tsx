@@ -1,3 +1,4 @@
+import { knownDate } from '@cengia/core/checkins';
 import type { Me } from '@cengia/core/members';
 import { checkInsPerMonth, routesPerGrade } from '@cengia/core/scores';
 import { router } from 'expo-router';
@@ -26,7 +27,7 @@ export function OwnStats({ me }: { me: Me }): ReactNode {
 
   return (
     <View className="gap-3">
-      <MonthlyChart months={checkInsPerMonth(checkIns, today)} />
+      <MonthlyChart months={checkInsPerMonth(checkIns.map(knownDate), today)} />
       <BadgeShelf granted={me.badges} tally={tally} />
       <GradeSpread counts={routesPerGrade(climbed)} />
 

@@ -1,3 +1,4 @@
+import { knownDate } from '@cengia/core/checkins';
 import { shiftDay } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
 import type { Profile } from '@cengia/core/profiles';
@@ -66,7 +67,7 @@ export function loadProfile(ctx: Context, id: string): Profile {
       ...badge,
       earnedAt: dayOnly(badge.earnedAt),
     })),
-    checkInsPerMonth: checkInsPerMonth(lastYear, today),
+    checkInsPerMonth: checkInsPerMonth(lastYear.map(knownDate), today),
     routesPerGrade: routesPerGrade(climbed),
     progress: tally,
   };
