@@ -6,6 +6,7 @@ import { kindOf } from '../../mobile/src/lib/sync/kinds';
 import { actions, recordRules } from './actions';
 import type { RecordRule } from './actions/area';
 import { applyInTurn, readRecords, type StoredRecord } from './model';
+import type { Neighbour } from './neighbour';
 import { MEMBER, type SimulatedPhone } from './phone';
 import { expectTotalsToEqualRecount } from './recount';
 import type { SimulatedServer } from './server';
@@ -37,10 +38,16 @@ async function lostInRestores(
   witness: Witness,
   onServer: StoredRecord[],
   me: Me,
+  neighbour: Neighbour,
 ): Promise<string[]> {
-  const undoings = witness.writes.filter((write) => kindOf(write).effect !== 'create');
-  const wanted = (await applyInTurn(witness.heldAtRestore, undoings, me.id)).filter((stored) => {
-    const rule = ruleFor(stored);
+  const undoings = [
+    ...witness.writes.filter(({ kind }) => actions[kind]?.undoes),
+    ...witness.writes.filter((write) => kindOf(write).effect !== 'create'),
+  ];
+  const kept = await applyInTurn(witness.heldAtRestore, undoings, me.id, neighbour);
+  const held = byKey(witness.heldAtRestore);
+  const wanted = kept.filter((stored) => {
+    const rule = `${stored.type}:${stored.id}` in held && ruleFor(stored);
 
     return rule && !rule.mayNotReturn?.(stored.record) && !witness.givenUp.has(stored.id);
   });
@@ -63,6 +70,7 @@ export async function checkOutcome(
   phones: SimulatedPhone[],
   witness: Witness,
   me: Me,
+  neighbour: Neighbour,
 ): Promise<void> {
   const onServer = await server.recordsOf(MEMBER);
 
@@ -79,12 +87,12 @@ export async function checkOutcome(
     ({ kind, payload }) => !actions[kind]?.needNotArrive?.(payload, witness.writes),
   );
   expect(unsent, 'Never reached the server').toEqual([]);
-  expect(await lostInRestores(witness, onServer, me), 'Lost in a restore').toEqual([]);
+  expect(await lostInRestores(witness, onServer, me, neighbour), 'Lost in a restore').toEqual([]);
   expectTotalsToEqualRecount(server.ctx);
   if (witness.isOutcomeOpen) return;
 
   const start = [{ type: 'me', id: me.id, record: me }];
-  const expected = await applyInTurn(start, witness.effective, me.id);
+  const expected = await applyInTurn(start, witness.effective, me.id, neighbour);
   expect(chosenIn(onServer, witness), 'A write was lost or counted twice').toEqual(
     chosenIn(expected, witness),
   );

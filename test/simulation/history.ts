@@ -85,7 +85,7 @@ export async function runHistory(
     try {
       await play(scene);
       await comeToRest(scene);
-      await checkOutcome(server, phones, witness, user);
+      await checkOutcome(server, phones, witness, user, neighbour);
     } catch (cause) {
       throw new Error([`Seed ${seed}: ${cause}`, ...witness.story].join('\n'), { cause });
     }

@@ -8,6 +8,7 @@ import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import { records } from '../../mobile/src/lib/sync/tables';
 import { memoryDatabases } from '../support/memoryDevice';
 import { actions } from './actions';
+import type { Neighbour } from './neighbour';
 
 export interface StoredRecord {
   type: string;
@@ -26,6 +27,7 @@ export async function applyInTurn(
   start: StoredRecord[],
   writes: PendingWrite[],
   userId: string,
+  neighbour: Neighbour,
 ): Promise<StoredRecord[]> {
   const database = await Database.open(await memoryDatabases().open('model'), memberMigrations);
 
@@ -38,6 +40,7 @@ export async function applyInTurn(
     for (const { kind, payload, createdAt } of writes) {
       const model = kindOf({ kind: actions[kind]?.resultLike ?? kind });
       await model.apply(payload, new Draft(sql), { userId, createdAt });
+      await actions[kind]?.result?.(new Draft(sql), neighbour);
     }
 
     return readRecords(sql, 'shown');

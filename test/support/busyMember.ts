@@ -8,6 +8,7 @@ import { favouriteApi } from '@cengia/core/favourites';
 import { groupApi } from '@cengia/core/groups';
 import { listApi, listItemApi } from '@cengia/core/lists';
 import { moderationApi } from '@cengia/core/moderation';
+import { outingApi } from '@cengia/core/outings';
 import { photoApi } from '@cengia/core/photos';
 import type { TargetKey } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
@@ -17,6 +18,7 @@ import { aConditionReport } from './conditions';
 import { aCorrection } from './corrections';
 import { aCheckIn, TRIDENTINA } from './factories';
 import { joinGroup, startGroup } from './groups';
+import { joinOuting, planOuting } from './outings';
 import { addOwnRoute, climbOwnRoute } from './ownRoutes';
 import { photosProcessed, sharePhoto } from './photos';
 import { aReview, aTip, reportBy } from './posts';
@@ -89,6 +91,19 @@ async function swapLikes(
   return [photo.mediaId];
 }
 
+async function goOnOutings(member: TestMember, other: TestMember): Promise<void> {
+  const answer = { answer: 'going', note: member.name } as const;
+
+  await joinOuting(other, await planOuting(member, { meetingPlace: member.name }));
+
+  const { id } = await joinOuting(member, await planOuting(other));
+  await member.call(outingApi.answer, { params: { id }, body: answer });
+  await member.call(outingApi.tickKit, { params: { id, item: 'helmet' }, body: { packed: true } });
+
+  const theirs = await joinOuting(member, await planOuting(other));
+  await other.call(outingApi.removeMember, { params: { id: theirs.id, userId: member.id } });
+}
+
 async function meetAndFallOut(member: TestMember, other: TestMember): Promise<void> {
   await startGroup(member, member.name);
 
@@ -114,6 +129,7 @@ export async function doEverything(server: TestServer, name: string): Promise<st
 
   const ids = [...(await climbAndPlan(member, other)), ...(await swapLikes(server, member, other))];
   await postAndReport(member, other);
+  await goOnOutings(member, withKeys(server.member('Companion')));
   await meetAndFallOut(member, other);
   await reportAndHide(other, { targetType: 'profile', targetId: member.id });
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-import { instant, routeId } from '../fields';
+import { day, instant, routeId } from '../fields';
+import { ANSWERS } from '../outings';
 import { REPORT_TARGETS } from '../reports';
+import { HAZARDS } from '../routes';
 import { BADGE_CODES } from '../scores';
 
 export const NOTICE_KEPT_DAYS = 90;
@@ -9,9 +11,22 @@ export const NOTICES_PER_WRITE = 200;
 
 const noticeId = z.string().min(1).max(100);
 
+const ofOuting = z.object({ outingId: z.string(), routeId, date: day });
+
 /** What happened, as facts: the phone puts it into the member's language. */
 const newsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('route_closed'), routeId }),
+  ofOuting.extend({
+    kind: z.literal('outing_warning'),
+    warning: z.enum(['closed', 'retired', ...HAZARDS]),
+  }),
+  ofOuting.extend({
+    kind: z.literal('outing_changed'),
+    /** `rearranged` is a change of routes, times or meeting place. `removed` is the member. */
+    change: z.enum(['planned', 'moved', 'rearranged', 'cancelled', 'resumed', 'removed']),
+  }),
+  /** With no answer, someone has come by the link. */
+  ofOuting.extend({ kind: z.literal('outing_answered'), answer: z.enum(ANSWERS).nullable() }),
   z.object({ kind: z.literal('badge_earned'), code: z.enum(BADGE_CODES) }),
   z.object({ kind: z.literal('photo_liked'), photoId: z.string(), routeId }),
   z.object({ kind: z.literal('group_joined'), groupId: z.string(), groupName: z.string() }),

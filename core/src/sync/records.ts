@@ -10,6 +10,7 @@ import { groupSchema } from '../groups';
 import { noticeSchema } from '../inbox';
 import { groupNoteSchema, listItemSchema, listSchema } from '../lists';
 import { meSchema } from '../members';
+import { kitTickSchema, outingAnswerSchema, outingSchema } from '../outings';
 import { ownClimbSchema, ownRouteSchema } from '../ownRoutes';
 import { photoLikeSchema, photoSchema } from '../photos';
 import { reportSchema } from '../reports';
@@ -29,6 +30,9 @@ export const recordSchemas = {
   list: listSchema,
   listItem: listItemSchema,
   groupNote: groupNoteSchema,
+  outing: outingSchema,
+  outingAnswer: outingAnswerSchema,
+  kitTick: kitTickSchema,
   photo: photoSchema,
   photoLike: photoLikeSchema,
   review: reviewSchema,

@@ -15,6 +15,7 @@ import { listsFeature } from './lists';
 import { membersFeature } from './members';
 import { mergingFeature } from './merging';
 import { moderationFeature } from './moderation';
+import { outingsFeature } from './outings';
 import { ownRoutesFeature } from './ownRoutes';
 import { pagesFeature } from './pages';
 import { photosFeature } from './photos';
@@ -42,6 +43,7 @@ export const features: readonly Feature[] = [
   favouritesFeature,
   groupsFeature,
   listsFeature,
+  outingsFeature,
   photosFeature,
   reviewsFeature,
   tipsFeature,

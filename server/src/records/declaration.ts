@@ -51,8 +51,8 @@ interface Storage<Type, Table extends SQLiteTable, Key> {
 }
 
 interface Presentation<Type extends RecordType, Table extends SQLiteTable> {
-  /** Makes the record from its row. Phones drop one for which it gives nothing. */
-  present: (ctx: Context, row: Row<Table>) => OwnRecord<Type> | undefined;
+  /** Makes the record that one holder sees. Phones drop one for which it gives nothing. */
+  present: (ctx: Context, row: Row<Table>, holderId: string) => OwnRecord<Type> | undefined;
 }
 
 /** Without `present`, it compiles only if the table has a column for each field of the schema. */

@@ -92,7 +92,7 @@ export class SyncedRecords<
     const row = this.find(ctx, this.keyOf(userId, id));
     if (!row || !this.isHeldBy(ctx, row, userId)) return undefined;
 
-    const record = this.declared.present ? this.declared.present(ctx, row) : row;
+    const record = this.declared.present ? this.declared.present(ctx, row, userId) : row;
 
     return record && (compiled(recordSchemas[this.type]).parse(record) as OwnRecord<Type>);
   }

@@ -26,8 +26,12 @@ export interface Action<Payload> {
   refusals?: string[];
   /** Of two such creates of one record, the first to arrive gives it its values. */
   firstWins?: true;
+  /** For a create that takes other records away. */
+  undoes?: true;
   /** For a kind that shows no result by itself: the kind whose result it has. */
   resultLike?: WriteName;
+  /** Or that result itself, where no kind has it. */
+  result?(draft: Draft, neighbour: Neighbour): Promise<void>;
   /** Whether the phone is right to settle it without a call, given all the member's writes. */
   needNotArrive?(payload: Payload, writes: PendingWrite[]): boolean;
 }

@@ -8,6 +8,7 @@ import { favourites } from './favourites';
 import { groups } from './groups';
 import { inbox } from './inbox';
 import { lists } from './lists';
+import { outings } from './outings';
 import { ownRoutes } from './ownRoutes';
 import { photos } from './photos';
 import { posts } from './posts';
@@ -21,6 +22,7 @@ const areas = [
   groups,
   inbox,
   lists,
+  outings,
   ownRoutes,
   photos,
   posts,

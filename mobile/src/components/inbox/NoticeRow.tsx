@@ -13,13 +13,25 @@ import { Text } from '@/src/components/ui/Text';
 import { useMarkRead } from '@/src/hooks/community/useNotices';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useAge } from '@/src/hooks/time/useAge';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import type { Format } from '@/src/lib/i18n/format';
 import { openContribution } from '@/src/utils/openContribution';
 
 import { NEWS_LOOKS } from './newsLooks';
 import { NoticeBadge } from './NoticeBadge';
+import { outingSentence } from './outingSentence';
 
-function sentenceFor(t: TFunction, { news, actorName }: Notice, route: string): string {
+function sentenceFor(
+  t: TFunction,
+  format: Format,
+  { news, actorName }: Notice,
+  route: string,
+): string {
   const actor = actorName ?? t('inbox.someone');
+
+  if ('outingId' in news) {
+    return outingSentence(t, news, { actor, route, day: format.day(news.date, 'withWeekday') });
+  }
 
   switch (news.kind) {
     case 'route_closed':
@@ -47,6 +59,7 @@ function openHidden(type: ReportTarget, routeId = ''): void {
 
 function openSubject(news: Exclude<News, { kind: 'badge_earned' }>): void {
   if (news.kind === 'group_changed' && news.change !== 'inherited') router.dismissTo('/groups');
+  else if ('outingId' in news) router.push(`/outing/${news.outingId}`);
   else if ('groupId' in news) router.push(`/group/${news.groupId}?tab=members`);
   else if (news.kind === 'photo_liked') openPhoto(news.photoId, {});
   else if (news.kind === 'content_hidden') openHidden(news.targetType, news.routeId);
@@ -55,6 +68,7 @@ function openSubject(news: Exclude<News, { kind: 'badge_earned' }>): void {
 
 export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const age = useAge();
   const markRead = useMarkRead();
   const { byId } = useCatalogue();
@@ -80,7 +94,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 
         <View className="flex-1 gap-0.5">
           <Text variant={read ? 'small' : 'smallStrong'}>
-            {sentenceFor(t, notice, route?.name ?? t('inbox.aRoute'))}
+            {sentenceFor(t, format, notice, route?.name ?? t('inbox.aRoute'))}
           </Text>
           <Text variant="caption" tone="faint">
             {age(notice.createdAt)}

@@ -18,8 +18,11 @@ export const everythingAsJson: Exporter = async (draft, { routes, now }) => {
   for (const type of Object.keys(recordSchemas).filter(isRecordType)) {
     records[type] = (await draft.all(type)).map((record) => ({
       ...record,
-      // Other people's words. The member's own are under `groupNote`.
+      // Other people's words. The member's own are under `groupNote` and `outingAnswer`.
       memberNotes: undefined,
+      people: undefined,
+      routeNames:
+        'routeIds' in record ? record.routeIds.map((id) => routes.get(id)?.name) : undefined,
       routeName:
         'routeId' in record && record.routeId ? routes.get(record.routeId)?.name : undefined,
       file: 'mediaId' in record ? photoPath(record) : undefined,

@@ -4,6 +4,7 @@ import { onRestore } from '../../records/withdrawals';
 import { closeAllSessions } from '../auth/sessions';
 import { changeMember } from '../members/queries';
 import { withdrawReports } from '../moderation/reporting';
+import { cancelOutingsOf } from '../outings/leaving';
 import { recountMember } from '../scores/recount';
 import { leaveStandings } from '../scores/standings';
 
@@ -20,6 +21,7 @@ export function* suspend(ctx: Context, userId: string): Steps {
   recountOnRestore(ctx, userId);
   yield;
 
+  yield* cancelOutingsOf(ctx, userId);
   yield* withdrawReports(ctx, userId);
   yield* recountMember(ctx, userId);
 }

@@ -8,6 +8,7 @@ import { blocks } from '../../tables/blocks';
 import { findUser } from '../../tables/members';
 import type { Feature } from '../feature';
 import { clearNoticesFrom } from '../inbox/queries';
+import { followBlock } from '../outings/leaving';
 
 function present(ctx: Context, block: typeof blocks.$inferSelect): Block {
   return { ...block, displayName: found(findUser(ctx, block.blockedId)).displayName };
@@ -21,7 +22,11 @@ const blockRecords = new SyncedRecords({
   erasedWith: (userId) => or(eq(blocks.userId, userId), eq(blocks.blockedId, userId)),
   restricts: true,
   present,
-  afterChange: (ctx, { userId, blockedId }) => clearNoticesFrom(ctx, userId, blockedId),
+
+  afterChange(ctx, { userId, blockedId }) {
+    followBlock(ctx, userId, blockedId);
+    clearNoticesFrom(ctx, userId, blockedId);
+  },
 });
 
 function blockMember(ctx: Context, userId: string, blockedId: string): Block {

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Steps } from '../../db/transaction';
+import { newInviteCode } from '../../records/inviteCode';
 import { markChanged, yieldTo } from '../../records/marks';
 import { removeOwn, requireOwn } from '../../records/ownership';
 import { redoing } from '../../records/redoing';
@@ -10,7 +11,7 @@ import { withdrawal } from '../../records/withdrawals';
 import { groupMembers, groupRemovals, memberIdsOf } from '../../tables/groups';
 import { findUser } from '../../tables/members';
 import { notify } from '../inbox/notify';
-import { newInviteCode } from './queries';
+import { barFromOutings } from '../outings/ofGroups';
 import { groupRecords } from './records';
 import { dropMember, groupIdsOf, membership } from './roster';
 
@@ -63,6 +64,7 @@ export function removeMember(ctx: Context, ownerId: string, groupId: string, use
 
   leave(ctx, userId, groupId);
   keepOut(ctx, userId, groupId);
+  barFromOutings(ctx, groupId, userId);
   notify(ctx, userId, newsOf('removed', group));
 }
 

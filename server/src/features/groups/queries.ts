@@ -1,23 +1,15 @@
-import { randomBytes } from 'node:crypto';
-
 import type { Group, NewGroup } from '@cengia/core/groups';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { idTaken } from '../../http/refusal';
+import { newInviteCode } from '../../records/inviteCode';
 import { madeBefore, requireOwn } from '../../records/ownership';
 import { withdrawal } from '../../records/withdrawals';
 import { groupRemovals } from '../../tables/groups';
 import { listRecords } from '../lists/records';
 import { groupRecords, requireGroup } from './records';
 import { enrol } from './roster';
-
-/** 80 bits, far too many to guess. */
-const INVITE_CODE_BYTES = 10;
-
-export function newInviteCode(): string {
-  return randomBytes(INVITE_CODE_BYTES).toString('hex');
-}
 
 export function createGroup(ctx: Context, ownerId: string, { id, name }: NewGroup): Group {
   if (madeBefore(ctx, groupRecords, ownerId, id)) return requireGroup(ctx, ownerId, id);

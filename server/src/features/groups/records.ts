@@ -6,6 +6,7 @@ import { found } from '../../http/refusal';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { groupMembers, groupRemovals, groups, memberIdsOf } from '../../tables/groups';
 import { listRecords } from '../lists/records';
+import { releaseOutings } from '../outings/ofGroups';
 
 export const groupRecords = new SyncedRecords({
   type: 'group',
@@ -18,6 +19,7 @@ export const groupRecords = new SyncedRecords({
 
   beforeRemove(ctx, { id }) {
     listRecords.remove(ctx, { id });
+    releaseOutings(ctx, id);
     ctx.db.delete(groupRemovals).where(eq(groupRemovals.groupId, id)).run();
     ctx.db.delete(groupMembers).where(eq(groupMembers.groupId, id)).run();
   },

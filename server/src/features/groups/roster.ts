@@ -7,6 +7,7 @@ import { markChanged, yieldTo } from '../../records/marks';
 import { groupMembers, longestStandingFirst } from '../../tables/groups';
 import { authorColumns, users } from '../../tables/members';
 import { removeNotesBy, touchWholeList } from '../lists/records';
+import { showOutings, withdrawOutings } from '../outings/ofGroups';
 import { groupRecords } from './records';
 
 export function membership(groupId: string, userId: string): SQL | undefined {
@@ -52,10 +53,12 @@ export function enrol(
 
   ctx.db.insert(groupMembers).values({ groupId, userId, role, joinedAt }).run();
   touchForRoster(ctx, groupId, userId, 'created');
+  showOutings(ctx, groupId, userId);
 }
 
 export function dropMember(ctx: Context, groupId: string, userId: string): void {
   removeNotesBy(ctx, groupId, userId);
   ctx.db.delete(groupMembers).where(membership(groupId, userId)).run();
   touchForRoster(ctx, groupId, userId, 'left');
+  withdrawOutings(ctx, groupId, userId);
 }

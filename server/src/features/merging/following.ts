@@ -5,6 +5,7 @@ import type { Steps } from '../../db/transaction';
 import { type AnyRecords, recordsOnRoutes } from '../../records/syncedRecords';
 import { routes } from '../../tables/routes';
 import { changes } from '../../tables/sync';
+import { rerouteOutings } from '../outings/ofRoutes';
 import { currentRouteId } from '../routes/queries';
 
 const ROWS_SCANNED_A_STEP = 5000;
@@ -41,6 +42,7 @@ export function* finishMerges(ctx: Context): Steps {
 
   for (const { id } of unfinished.all()) {
     for (const records of recordsOnRoutes.values()) yield* moveAll(ctx, records, id);
+    yield* rerouteOutings(ctx, id);
 
     ctx.db.update(routes).set({ isMerging: false }).where(eq(routes.id, id)).run();
   }

@@ -7,7 +7,8 @@ export const inbox = defineText({
     unread: 'Unread',
     markAllRead: 'Mark all as read',
     empty: 'Nothing new',
-    emptyMessage: 'Closures of routes in your lists, badges, likes and group news appear here.',
+    emptyMessage:
+      'Closures of routes in your lists, badges, likes and news of outings and groups appear here.',
     choose: 'Choose what appears',
     delivery: 'News waits in your inbox. Cengia shows no alerts while it is closed.',
     someone: 'Someone',
@@ -36,6 +37,9 @@ export const inbox = defineText({
     switchesTitle: 'Notifications',
     switches: {
       route_closed: 'Closures in my lists',
+      outing_warning: 'Warnings for my outings',
+      outing_changed: 'New and changed outings',
+      outing_answered: 'Answers to my outings',
       badge_earned: 'New badges',
       photo_liked: 'Likes on my photos',
       group_joined: 'New group members',
@@ -52,7 +56,7 @@ export const inbox = defineText({
     markAllRead: 'Segna tutto come letto',
     empty: 'Niente di nuovo',
     emptyMessage:
-      'Qui trovi le chiusure delle ferrate nelle tue liste, i distintivi, i «mi piace» e le novità dei gruppi.',
+      'Qui trovi le chiusure delle ferrate nelle tue liste, i distintivi, i «mi piace» e le novità di uscite e gruppi.',
     choose: 'Scegli cosa vedere',
     delivery: 'Le novità ti aspettano nell’app. Quando è chiusa, Cengia non mostra avvisi.',
     someone: 'Qualcuno',
@@ -82,6 +86,9 @@ export const inbox = defineText({
     switchesTitle: 'Notifiche',
     switches: {
       route_closed: 'Chiusure nelle mie liste',
+      outing_warning: 'Avvisi per le mie uscite',
+      outing_changed: 'Uscite nuove o cambiate',
+      outing_answered: 'Risposte alle mie uscite',
       badge_earned: 'Nuovi distintivi',
       photo_liked: '«Mi piace» alle mie foto',
       group_joined: 'Nuovi membri nei gruppi',
@@ -98,7 +105,7 @@ export const inbox = defineText({
     markAllRead: 'Alles als gelesen markieren',
     empty: 'Nichts Neues',
     emptyMessage:
-      'Hier erscheinen Sperrungen von Steigen aus deinen Listen, Abzeichen, Likes und Neues aus deinen Gruppen.',
+      'Hier erscheinen Sperrungen von Steigen aus deinen Listen, Abzeichen, Likes und Neues zu Touren und Gruppen.',
     choose: 'Auswählen, was erscheint',
     delivery: 'Neuigkeiten warten in der App. Ist sie geschlossen, meldet sich Cengia nicht.',
     someone: 'Jemand',
@@ -128,6 +135,9 @@ export const inbox = defineText({
     switchesTitle: 'Mitteilungen',
     switches: {
       route_closed: 'Sperrungen in meinen Listen',
+      outing_warning: 'Warnungen zu meinen Touren',
+      outing_changed: 'Neue und geänderte Touren',
+      outing_answered: 'Antworten zu meinen Touren',
       badge_earned: 'Neue Abzeichen',
       photo_liked: 'Likes für meine Fotos',
       group_joined: 'Neue Gruppenmitglieder',

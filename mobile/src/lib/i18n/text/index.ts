@@ -24,6 +24,7 @@ import { merging } from './merging';
 import { moderation } from './moderation';
 import { origins } from './origins';
 import { outbox } from './outbox';
+import { outingNews } from './outingNews';
 import { ownRoutes } from './ownRoutes';
 import { packs } from './packs';
 import { photos } from './photos';
@@ -72,6 +73,7 @@ export const areas = {
   moderation,
   origins,
   outbox,
+  outingNews,
   ownRoutes,
   packs,
   photos,

@@ -1,6 +1,7 @@
 import { blockApi, blockSchema } from '@cengia/core/blocks';
 
 import { type RecordKey, writeKind } from './kind';
+import { partOutings } from './outings';
 import { unlessGone } from './unlessGone';
 
 function target({ blockedId }: { blockedId: string }): RecordKey {
@@ -15,6 +16,7 @@ export const blockKinds = {
     subject: ({ displayName }) => ({ text: displayName }),
     async apply(block, draft, { createdAt }) {
       await draft.add('block', block.blockedId, { ...block, createdAt });
+      await partOutings(block.blockedId, draft);
 
       for (const { id } of await draft.where('notice', 'actorId', block.blockedId)) {
         await draft.remove('notice', id);

@@ -6,6 +6,7 @@ import type { Draft } from '@/src/lib/sync/draft';
 
 import { type RecordKey, type Subject, writeKind } from './kind';
 import { dropList, listSubject } from './lists';
+import { releaseOutings, withdrawOutings } from './outings';
 
 function target({ id }: { id: string }): RecordKey {
   return `group:${id}`;
@@ -84,7 +85,10 @@ export const groupKinds = {
     effect: 'remove',
     target,
     subject: listSubject,
-    apply: dropGroup,
+    async apply(group, draft, { userId }) {
+      await withdrawOutings(group.id, userId, draft);
+      await dropGroup(group, draft);
+    },
     send: (params, call) => call(groupApi.leave, { params }),
     resend: (lost) => lost.left('group', (id) => ({ id })),
   }),
@@ -94,7 +98,10 @@ export const groupKinds = {
     effect: 'remove',
     target,
     subject: listSubject,
-    apply: dropGroup,
+    async apply(group, draft) {
+      await releaseOutings(group.id, draft);
+      await dropGroup(group, draft);
+    },
     send: (params, call) => call(groupApi.remove, { params }),
     resend: (lost) => lost.removed('group', (id) => ({ id })),
   }),

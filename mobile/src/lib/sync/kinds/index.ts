@@ -10,6 +10,8 @@ import { listItemKinds } from './listItems';
 import { listKinds } from './lists';
 import { meKinds } from './me';
 import { noticeKinds } from './notices';
+import { outingAnswerKinds } from './outingAnswers';
+import { outingKinds } from './outings';
 import { ownRouteKinds } from './ownRoutes';
 import { photoKinds } from './photos';
 import { reportKinds } from './reports';
@@ -28,6 +30,8 @@ const kinds = {
   ...listKinds,
   ...listItemKinds,
   ...groupNoteKinds,
+  ...outingKinds,
+  ...outingAnswerKinds,
   ...reviewKinds,
   ...tipKinds,
   ...reportKinds,

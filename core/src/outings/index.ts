@@ -1,0 +1,4 @@
+export * from './api';
+export * from './kit';
+export * from './people';
+export * from './schema';

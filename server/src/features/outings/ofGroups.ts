@@ -1,0 +1,46 @@
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { inConsequence } from '../../records/redoing';
+import { type OutingRow, outings } from '../../tables/outings';
+import { keepOut, stepBack } from './leaving';
+import { answerRecords, outingRecords, outingsWhere, reviewAccess } from './records';
+
+// What becomes of a group's outings when its members change.
+
+function forEachOf(ctx: Context, groupId: string, act: (outing: OutingRow) => void): void {
+  inConsequence(() => outingsWhere(ctx, eq(outings.groupId, groupId)).forEach(act));
+}
+
+/** It stays with its organiser, and with all who have answered. */
+function takeOutOfGroup(ctx: Context, outing: OutingRow): void {
+  outingRecords.update(ctx, outing, { groupId: null });
+}
+
+/** Before a group is deleted. */
+export function releaseOutings(ctx: Context, groupId: string): void {
+  forEachOf(ctx, groupId, (outing) => takeOutOfGroup(ctx, outing));
+}
+
+/** After a member has joined. */
+export function showOutings(ctx: Context, groupId: string, userId: string): void {
+  forEachOf(ctx, groupId, (outing) => reviewAccess(ctx, outing, userId));
+}
+
+/** After a member has gone. They keep those that they organise, or have joined by the link. */
+export function withdrawOutings(ctx: Context, groupId: string, userId: string): void {
+  forEachOf(ctx, groupId, (outing) => {
+    const { byLink } = answerRecords.find(ctx, { userId, outingId: outing.id }) ?? {};
+
+    if (outing.organiserId === userId) takeOutOfGroup(ctx, outing);
+    else if (!byLink) stepBack(ctx, outing, userId);
+  });
+}
+
+/** After the owner has removed a member, who has seen each outing's link. */
+export function barFromOutings(ctx: Context, groupId: string, userId: string): void {
+  forEachOf(ctx, groupId, (outing) => {
+    keepOut(ctx, { outingId: outing.id, userId, removedFrom: 'group' });
+    stepBack(ctx, outing, userId);
+  });
+}

@@ -1,0 +1,100 @@
+import type { Outing } from '@cengia/core/outings';
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { found } from '../../http/refusal';
+import { onAuthorChange } from '../../records/authors';
+import { everHad } from '../../records/marks';
+import { SyncedRecords } from '../../records/syncedRecords';
+import {
+  kitTicks,
+  outingAnswers,
+  outingRemovals,
+  type OutingRow,
+  outings,
+} from '../../tables/outings';
+import { holdersOf, presentOuting } from './people';
+
+export const tickRecords = new SyncedRecords({
+  type: 'kitTick',
+  table: kitTicks,
+  key: ['userId', 'outingId', 'item'],
+  owner: 'userId',
+});
+
+export function removeTicks(ctx: Context, outingId: string, userId: string): void {
+  tickRecords.removeWhere(ctx, and(eq(kitTicks.outingId, outingId), eq(kitTicks.userId, userId)));
+}
+
+/** Answers travel to the others inside their outing. Whoever gave this one may gain or lose it. */
+function passOnAnswer(ctx: Context, answer: { outingId: string; userId: string }): void {
+  const outing = found(outingRecords.find(ctx, { id: answer.outingId }));
+
+  outingRecords.touch(ctx, outing, [...holdersOf(ctx, outing), answer.userId]);
+}
+
+export const answerRecords = new SyncedRecords({
+  type: 'outingAnswer',
+  table: outingAnswers,
+  key: ['userId', 'outingId'],
+  owner: 'userId',
+  afterChange: passOnAnswer,
+});
+
+export const outingRecords = new SyncedRecords({
+  type: 'outing',
+  table: outings,
+  key: ['id'],
+  holders: holdersOf,
+  mayChange: (outing, userId) => outing.organiserId === userId,
+  guards: { inviteCode: true, cancelled: true },
+  present: presentOuting,
+
+  beforeRemove(ctx, { id }) {
+    tickRecords.removeWhere(ctx, eq(kitTicks.outingId, id));
+    answerRecords.removeWhere(ctx, eq(outingAnswers.outingId, id));
+    ctx.db.delete(outingRemovals).where(eq(outingRemovals.outingId, id)).run();
+  },
+
+  afterChange(ctx, outing, { before, after }) {
+    const { id: outingId, organiserId: userId } = outing;
+
+    if (!before) answerRecords.insert(ctx, { outingId, userId, answer: 'going' });
+    else if (after && after.groupId !== before.groupId) {
+      for (const holderId of holdersOf(ctx, before)) reviewAccess(ctx, after, holderId);
+    }
+  },
+});
+
+/** For a member who may have gained or lost an outing. One who never saw it learns nothing. */
+export function reviewAccess(ctx: Context, outing: OutingRow, userId: string): void {
+  const holds = outingRecords.isHeldBy(ctx, outing, userId);
+
+  if (!holds) removeTicks(ctx, outing.id, userId);
+  if (holds || everHad(ctx, userId, 'outing', outing.id))
+    outingRecords.touch(ctx, outing, [userId]);
+}
+
+/** The outing for one of its holders. Anyone else is not even told that it exists. */
+export function requireOuting(ctx: Context, userId: string, id: string): Outing {
+  return found(outingRecords.read(ctx, userId, id));
+}
+
+export function outingsWhere(ctx: Context, condition: SQL | undefined): OutingRow[] {
+  return ctx.db.select().from(outings).where(condition).all();
+}
+
+/** Those among whose people a member is. */
+export function outingsWith(ctx: Context, userId: string): OutingRow[] {
+  return ctx.db
+    .select()
+    .from(outingAnswers)
+    .innerJoin(outings, eq(outings.id, outingAnswers.outingId))
+    .where(eq(outingAnswers.userId, userId))
+    .all()
+    .map((row) => row.outings);
+}
+
+onAuthorChange((ctx, userId) => {
+  for (const outing of outingsWith(ctx, userId)) outingRecords.touch(ctx, outing);
+});
