@@ -112,12 +112,16 @@ export const DEMO_ROUTES = {
 } satisfies Record<string, DemoRoute>;
 
 function addDemoRoute(ctx: Context, { id, climb, ...facts }: DemoRoute): void {
-  const segments = [drawClimb(climb)];
+  const line = drawClimb(climb);
+  const segments = [line];
 
   addRoute(ctx, id, {
     ...SHARED_FACTS,
     ...facts,
     ...climb.start,
+    startKnown: true,
+    exitLat: line.at(-1)?.lat ?? null,
+    exitLng: line.at(-1)?.lng ?? null,
     lengthM: Math.round(lengthOf(segments) / 10) * 10,
     gainM: climb.topM - climb.bottomM,
     altMinM: climb.bottomM,

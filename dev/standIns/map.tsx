@@ -1,3 +1,4 @@
+import { NoMap } from '@cengia/mobile/src/lib/map/NoMap';
 import type { MapViewProps } from '@cengia/mobile/src/lib/services/map';
 import { useThemeName } from '@cengia/mobile/src/theme/usePalette';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -6,8 +7,8 @@ import type { MapDrawing } from './mapDrawing';
 
 const FILL = { position: 'absolute', inset: 0, zIndex: 0 } as const;
 
-/** MapLibre in the place of Mapbox. It is fetched only when a screen shows a map. */
-export function MapView(props: MapViewProps): ReactNode {
+/** It is fetched only when a screen shows a map. */
+function MapLibreView(props: MapViewProps): ReactNode {
   const theme = useThemeName();
   const container = useRef<HTMLDivElement>(null);
   const [drawing, setDrawing] = useState<MapDrawing>();
@@ -34,4 +35,9 @@ export function MapView(props: MapViewProps): ReactNode {
   useEffect(() => () => drawing?.remove(), [drawing]);
 
   return <div ref={container} style={FILL} />;
+}
+
+/** MapLibre in the place of Mapbox. Its relief is only illustrative, so it gives no close view. */
+export function MapView(props: MapViewProps): ReactNode {
+  return props.close ? <NoMap {...props} /> : <MapLibreView {...props} />;
 }

@@ -14,7 +14,7 @@ import { type Scene, styleFor } from './mapStyle';
 /** Half the side of the square that Mapbox takes for a finger. */
 const FINGER = 22;
 
-const DRAWN = ['theme', 'markers', 'track', 'chosen', 'position'] as const;
+const DRAWN = ['theme', 'markers', 'lines', 'chosen', 'position'] as const;
 
 /** One MapLibre map, kept in step with the props of a map view. */
 export class MapDrawing {
@@ -69,9 +69,10 @@ export class MapDrawing {
 
   private fit(bounds: Bounds): void {
     const padding = paddingFor(this.scene.covered);
+    const duration = this.scene.still ? 0 : GLIDE_MS;
 
     // A tab that was in the background has had no size until now.
-    this.map.resize().fitBounds(bounds, { padding, linear: true, duration: GLIDE_MS });
+    this.map.resize().fitBounds(bounds, { padding, linear: true, duration });
   }
 
   private watchLoading(): void {

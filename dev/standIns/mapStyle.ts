@@ -13,7 +13,7 @@ export interface Scene extends MapViewProps {
 // With no glyph server, MapLibre writes in the fonts that the page has loaded.
 const FONTS = { figures: [fonts.figure], words: [fonts.strong] };
 
-const PAINT_PROPERTY = /^circle-|-(color|opacity|translate|width)$/;
+const PAINT_PROPERTY = /^circle-|-(color|dasharray|opacity|translate|width)$/;
 
 /** React Native's Mapbox takes one camel-cased style, where a style sheet has paint and layout. */
 function toLayer({ style, ...layer }: Layer, source: string): LayerSpecification {

@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+
+import type { Locator } from '@playwright/test';
+
 import { TRIDENTINA } from '../support/factories';
 import { aGpxTrack, attachGpx, pointsAt } from '../support/gpx';
 import { expect, test } from './support/fixtures';
@@ -8,7 +12,28 @@ const WITH_HEIGHTS = aGpxTrack(`
   <trkpt lat="46.545" lon="11.825"><ele>1965</ele></trkpt>
   <trkpt lat="46.537" lon="11.825"><ele>2475</ele></trkpt>`);
 
-test.use({ basemap: true });
+test('with no signal, a guest reads the map and takes its points along', async ({ phone }) => {
+  const { page } = phone;
+  const pin = (name: string | RegExp): Locator => page.getByRole('img', { name, exact: true });
+
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 46.546, longitude: 11.824 });
+  await phone.open(ROUTE_PAGE);
+  await phone.setOffline(true);
+
+  const offering = page.waitForEvent('download');
+  await phone.button('Send the points to my watch or app').click();
+  const file = await offering;
+  expect(readFileSync(await file.path(), 'utf8')).toContain('Car park: Parcheggio Pisciadù');
+
+  await phone.button('Show the map full screen').click();
+  await expect(pin('Your position')).toBeVisible();
+  await expect(pin('Start')).toBeVisible();
+
+  const scale = await pin(/^North is up/).innerText();
+  await phone.button('Zoom out').click({ clickCount: 2 });
+  await expect(pin(/^North is up/)).not.toHaveText(scale, { useInnerText: true });
+});
 
 test('a route shows a track and its export only once it has one', async ({ phone, server }) => {
   await phone.open(ROUTE_PAGE);
@@ -19,7 +44,7 @@ test('a route shows a track and its export only once it has one', async ({ phone
   await phone.open(ROUTE_PAGE);
 
   await expect(phone.button('Export GPX')).toBeVisible();
-  await expect(phone.page.getByLabel('Map of the track')).toBeVisible();
+  await expect(phone.page.getByLabel('Map of the route')).toBeVisible();
   await expect(phone.page.getByRole('img', { name: 'between 1,965 m and 2,475 m' })).toBeVisible();
 });
 

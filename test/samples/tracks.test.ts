@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { bundledRoutes } from '@cengia/core/catalogue';
+import { routeGpx } from '@cengia/core/guide';
 import { readGpx, trackApi } from '@cengia/core/tracks';
 import { importOsmTracks } from '@cengia/server/features/tracks/osm/importTracks';
 import { readOsmExport } from '@cengia/server/features/tracks/osm/readExport';
@@ -57,6 +59,18 @@ describe.runIf(SAMPLES_DIR)('files from real devices and services', () => {
     attachTrack(server.ctx, { routeId: TRIDENTINA.id, source: 'gpx', track }, { allowFar: true });
 
     await expectCleanExports([TRIDENTINA.id]);
+  });
+
+  it("every route's waypoints pass the schema, alone and with a line", async () => {
+    const track = readGpx(readSample('gpx', String(withALine[0])));
+
+    const xml = bundledRoutes.map((route, index) => ({
+      fileName: `${route.id}.gpx`,
+      contents: routeGpx(route, (kind) => kind, index % 100 === 0 ? track : undefined),
+    }));
+
+    const verdict = await validateXML({ xml, schema: readSample('gpx', 'gpx-1.1.xsd') });
+    expect(verdict).toMatchObject({ valid: true, errors: [] });
   });
 
   it.each([...WITHOUT_A_LINE])('%s is refused: %s', (name, reason) => {

@@ -12,6 +12,12 @@ const OSM_COPYRIGHT = {
 
 const FILE_NAME_MAX_LENGTH = 80;
 
+/** A named point. `symbol` is one of Garmin's names, which most apps know. */
+export interface GpxWaypoint extends TrackPoint {
+  name: string;
+  symbol: string;
+}
+
 const builder = new XMLBuilder({ ignoreAttributes: false, format: true, suppressEmptyNode: true });
 
 // Fixed decimals, since the schema allows no exponent. Seven are what OpenStreetMap keeps.
@@ -24,10 +30,27 @@ function pointElement({ lat, lng, heightM }: TrackPoint): object {
   };
 }
 
-/** A GPX 1.1 file with the line, its name and its credit, and nothing else. */
-export function writeGpx(routeName: string, { segments, creditsOsm }: Track): string {
-  // XML has no way to write these, escaped or not.
-  const name = routeName.replace(/[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu, ' ');
+/** XML has no way to write these, escaped or not. */
+function writable(text: string): string {
+  return text.replace(/[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu, ' ');
+}
+
+/** A GPX 1.1 file with any line and waypoints, their names and their credit, and nothing else. */
+export function writeGpx(
+  routeName: string,
+  { segments, creditsOsm }: Track,
+  waypoints: GpxWaypoint[] = [],
+): string {
+  const name = writable(routeName);
+  const trkseg = segments.map((segment) => ({ trkpt: segment.map(pointElement) }));
+
+  // The schema fixes the order of these elements.
+  const wpt = waypoints.map((point) => ({
+    ...pointElement(point),
+    name: writable(point.name),
+    desc: name,
+    sym: point.symbol,
+  }));
 
   return builder.build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
@@ -38,7 +61,8 @@ export function writeGpx(routeName: string, { segments, creditsOsm }: Track): st
       '@_xmlns:xsi': 'http://www.w3.org/2001/XMLSchema-instance',
       '@_xsi:schemaLocation': `${NAMESPACE} ${NAMESPACE}/gpx.xsd`,
       metadata: { name, ...(creditsOsm && { copyright: OSM_COPYRIGHT }) },
-      trk: { name, trkseg: segments.map((segment) => ({ trkpt: segment.map(pointElement) })) },
+      wpt,
+      ...(trkseg.length > 0 && { trk: { name, trkseg } }),
     },
   });
 }

@@ -48,9 +48,8 @@ async function savedList(phone: Phone): Promise<void> {
 
 async function track(phone: Phone): Promise<void> {
   await phone.open(TOWER_PATH);
-  await expect(phone.figure('Map of the track').locator('canvas')).toBeVisible();
-  await phone.page.waitForLoadState('networkidle');
-  await scrollUnderTitleBar(phone.page.getByRole('heading', { name: 'Track' }));
+  await expect(phone.text('Height profile')).toBeVisible();
+  await scrollUnderTitleBar(phone.figure('Map of the route'));
 }
 
 async function plan(phone: Phone): Promise<void> {

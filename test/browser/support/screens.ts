@@ -27,6 +27,7 @@ const GUEST_SCREENS: Stop[] = [
   { name: 'not found', path: '/route/nowhere', shows: 'Not found' },
   { name: 'guide', path: `/route/${TRIDENTINA.id}`, shows: 'Close by' },
   { name: 'origins', taps: [/^Whole day/], shows: 'Further reading', leave: 'Close' },
+  { name: 'route map', taps: ['Show the map full screen'], shows: /^Points only/ },
   { name: 'route', path: ROUTE, shows: 'Height profile' },
   { name: 'map', path: '/', shows: /^\d+ routes$/ },
   { name: 'grades', taps: ['What the grades mean'], shows: 'Easy', leave: 'Close' },

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { RecentConditions } from '@/src/components/conditions/RecentConditions';
 import { DaylightCard } from '@/src/components/daylight/DaylightCard';
 import { RoutePackCard } from '@/src/components/packs/RoutePackCard';
-import { TrackCard } from '@/src/components/tracks/TrackCard';
 
 import { CloseBy } from './CloseBy';
 import { DayCard } from './DayCard';
 import { DirectionsCard } from './DirectionsCard';
+import { MapCard } from './MapCard';
 import { OtherFerratas } from './OtherFerratas';
 import { SunCard } from './SunCard';
 
@@ -19,11 +19,11 @@ export function RouteGuide({ route }: { route: Route }): ReactNode {
       <DayCard route={route} />
       <DirectionsCard route={route} />
       <OtherFerratas route={route} />
-      <RecentConditions route={route} />
-      <TrackCard route={route} />
-      <SunCard route={route} />
-      <DaylightCard route={route} />
+      <MapCard route={route} />
       <RoutePackCard route={route} />
+      <SunCard route={route} />
+      <RecentConditions route={route} />
+      <DaylightCard route={route} />
       <CloseBy route={route} />
     </>
   );

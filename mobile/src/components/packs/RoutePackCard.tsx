@@ -16,6 +16,7 @@ import { PackSummary } from './PackSummary';
 import { PartTags } from './PartTags';
 import { SavePackButton } from './SavePackButton';
 
+/** How a saved route stands. Its map's card offers to save it. */
 export function RoutePackCard({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const pack = routePack(route);
@@ -24,6 +25,7 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
 
   const savedIn = usePacks().filter(({ routeIds }) => routeIds.includes(route.id));
   const lists = savedIn.filter(({ id }) => id !== pack.id);
+  if (savedIn.length === 0) return null;
 
   return (
     <Card className="gap-2.5">
@@ -31,14 +33,8 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
         {t('packs.cardTitle')}
       </Text>
 
-      {savedIn.length === 0 ? (
-        <PartTags partStatuses={partStatuses} offered />
-      ) : (
-        <>
-          <PackSummary status={status} />
-          <PartTags partStatuses={partStatuses} />
-        </>
-      )}
+      <PackSummary status={status} />
+      <PartTags partStatuses={partStatuses} />
 
       {lists.map(({ id, name }) => (
         <Row
@@ -52,7 +48,7 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
       {savedIn.length > lists.length ? (
         <PackControls pack={pack} status={status} />
       ) : (
-        <SavePackButton pack={pack} label={lists.length > 0 ? t('packs.saveAlone') : undefined} />
+        <SavePackButton pack={pack} label={t('packs.saveAlone')} />
       )}
     </Card>
   );

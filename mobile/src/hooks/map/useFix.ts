@@ -25,14 +25,16 @@ async function ask(locator: Locator): Promise<void> {
   noteWhereabouts({ access: await locator.ask(), position: await locator.lastPosition() });
 }
 
-/** Follows the phone's position while the screen is in sight. It may prompt as the screen opens. */
-export function useFix(): Fix {
+/** Follows the phone's position while the screen is in sight. If it `asks`, it may prompt at once. */
+export function useFix({ asks = true } = {}): Fix {
   const { locator } = useServices();
   const { access, position } = useWhereabouts();
   const [search, setSearch] = useState<Search>('seeking');
   const watching = useInSight() && access === 'granted';
 
-  useEffect(() => void ask(locator), [locator]);
+  useEffect(() => {
+    if (asks) void ask(locator);
+  }, [asks, locator]);
 
   useEffect(() => {
     if (!watching) return;

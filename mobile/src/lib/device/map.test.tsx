@@ -1,5 +1,11 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { MapView, setAccessToken, setTelemetryEnabled, ShapeSource } from '@rnmapbox/maps';
+import {
+  MapView,
+  MarkerView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+} from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { Feature, GeoJsonProperties } from 'geojson';
 import type { Ref } from 'react';
@@ -141,6 +147,18 @@ describe('using the map', () => {
       logoPosition: { bottom: 208 },
       attributionPosition: { bottom: 208 },
     });
+  });
+
+  it('carries a sign on each pin, and tells where the ground was tapped', () => {
+    const RealMap = showMap();
+    const onTap = jest.fn();
+    const pins = [{ kind: 'start', label: 'Start', lat: 46, lng: 11 }] as const;
+
+    screen.rerender(<RealMap bounds={ITALY} pins={pins} PinSign={() => null} onTap={onTap} />);
+    fireEvent(screen.UNSAFE_getByType(MapView), 'press', feature(11.5, {}));
+
+    expect(screen.UNSAFE_getByType(MarkerView).props.coordinate).toEqual([11, 46]);
+    expect(onTap).toHaveBeenCalledWith({ lat: 46, lng: 11.5 });
   });
 
   it('chooses the nearest of the markers under a finger', async () => {

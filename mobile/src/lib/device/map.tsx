@@ -1,17 +1,10 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
-import { type ComponentType, useEffect } from 'react';
+import type { ComponentType } from 'react';
 
+import { NoMap } from '@/src/lib/map/NoMap';
 import type { MapViewProps } from '@/src/lib/services/map';
 
 import { MapboxView } from './mapboxView';
-
-function NoMap({ onUnavailable }: MapViewProps): null {
-  useEffect(() => {
-    onUnavailable?.('unsupported');
-  }, [onUnavailable]);
-
-  return null;
-}
 
 /** In this order: to reach the telemetry switch, Android builds a map, which needs the token. */
 async function startMapbox(token: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Spot } from '@cengia/core/search';
-import { Camera, type CameraStop, MapView, type ShapeSource } from '@rnmapbox/maps';
-import type { Feature, FeatureCollection } from 'geojson';
+import { Camera, type CameraStop, MapView, MarkerView, type ShapeSource } from '@rnmapbox/maps';
+import type { Feature, FeatureCollection, Point } from 'geojson';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
 import { CHOSEN_LIFT, GLIDE_MS, paddingFor, ZOOM_LIMITS } from '@/src/lib/map/framing';
@@ -23,6 +23,7 @@ const FONTS = {
 };
 
 const GLIDE: CameraStop = { animationMode: 'easeTo', animationDuration: GLIDE_MS };
+const JUMP: CameraStop = { animationMode: 'none', animationDuration: 0 };
 const LIFTED = { paddingTop: 0, paddingRight: 0, paddingBottom: 2 * CHOSEN_LIFT, paddingLeft: 0 };
 const FILL = { flex: 1 };
 
@@ -36,6 +37,7 @@ function fitting([west, south, east, north]: Bounds, covered: MapViewProps['cove
 }
 
 export function MapboxView(props: MapViewProps): ReactNode {
+  const { pins, PinSign } = props;
   const theme = useThemeName();
   const palette = usePalette();
   const loadingEvents = useLoadingWatch(props);
@@ -43,7 +45,11 @@ export function MapboxView(props: MapViewProps): ReactNode {
   const camera = useRef<Camera>(null);
 
   function fit(bounds: Bounds): void {
-    camera.current?.setCamera({ ...fitting(bounds, props.covered), ...GLIDE });
+    // What is drawn over a still map does not glide with it.
+    camera.current?.setCamera({
+      ...fitting(bounds, props.covered),
+      ...(props.still ? JUMP : GLIDE),
+    });
   }
 
   // There is no camera before the first layout. It then starts from its default settings.
@@ -63,6 +69,13 @@ export function MapboxView(props: MapViewProps): ReactNode {
     void answerTap(map, touched, finger);
   }
 
+  function tapGround({ geometry }: Feature<Point>): void {
+    const [lng = 0, lat = 0] = geometry.coordinates;
+
+    props.onChoose?.([]);
+    props.onTap?.({ lat, lng });
+  }
+
   const bottom = (props.covered?.bottom ?? 0) + 8;
 
   return (
@@ -78,7 +91,7 @@ export function MapboxView(props: MapViewProps): ReactNode {
       scaleBarEnabled={false}
       logoPosition={{ bottom, left: 8 }}
       attributionPosition={{ bottom, left: 96 }}
-      onPress={() => props.onChoose?.([])}
+      onPress={tapGround}
       {...loadingEvents}
     >
       <Camera
@@ -94,6 +107,12 @@ export function MapboxView(props: MapViewProps): ReactNode {
           onTap={overlay.id === MARKERS_ID ? tapMarkers : undefined}
         />
       ))}
+      {PinSign &&
+        pins?.map((pin, index) => (
+          <MarkerView key={index} coordinate={[pin.lng, pin.lat]} allowOverlap pointerEvents="none">
+            <PinSign {...pin} />
+          </MarkerView>
+        ))}
     </MapView>
   );
 }

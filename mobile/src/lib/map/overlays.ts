@@ -1,10 +1,11 @@
 import type { FeatureCollection, Geometry } from 'geojson';
 
-import type { MapViewProps } from '@/src/lib/services/map';
+import type { MapLine, MapPin, MapViewProps } from '@/src/lib/services/map';
 import type { Palette } from '@/src/theme/tokens';
 
 import { ZOOM_LIMITS } from './framing';
 import type { Layer, MapFonts } from './layer';
+import { lineLooks } from './lineLooks';
 import { CLUSTER_PROPERTIES, markerLayers } from './markerLayers';
 import { pointAt } from './markers';
 
@@ -20,26 +21,69 @@ export interface Overlay {
   layers: Layer[];
 }
 
-function line(id: string, lineColor: string, lineWidth: number): Layer {
-  return { id, type: 'line', style: { lineColor, lineWidth, lineCap: 'round', lineJoin: 'round' } };
+function line(id: string, lineColor: string, lineWidth: number, lineDasharray?: number[]): Layer {
+  const pen = { lineColor, lineWidth, lineCap: 'round', lineJoin: 'round' } as const;
+
+  return { id, type: 'line', style: lineDasharray ? { ...pen, lineDasharray } : pen };
 }
 
 function disc(id: string, circleColor: string, circleRadius: number, circleOpacity = 1): Layer {
   return { id, type: 'circle', style: { circleColor, circleRadius, circleOpacity } };
 }
 
+function lineOverlays(lines: readonly MapLine[], palette: Palette): Overlay[] {
+  return Object.entries(lineLooks(palette)).map(([id, { colour, width, casing, dashes }]) => ({
+    id,
+    data: {
+      type: 'FeatureCollection',
+      features: lines
+        .filter(({ kind, points }) => kind === id && points.length > 1)
+        .map(({ points }) => ({
+          type: 'Feature',
+          geometry: { type: 'LineString', coordinates: points.map(({ lng, lat }) => [lng, lat]) },
+          properties: {},
+        })),
+    },
+    layers: [line(`${id}-casing`, palette.card, casing), line(`${id}-line`, colour, width, dashes)],
+  }));
+}
+
+/** Only the names. A pin's sign is a view that the map carries along. */
+function pinNames(pins: readonly MapPin[], palette: Palette, fonts: MapFonts): Overlay {
+  const names: Layer = {
+    id: 'pin-names',
+    type: 'symbol',
+    style: {
+      textField: ['get', 'label'],
+      textFont: fonts.words,
+      textSize: 12,
+      textVariableAnchor: ['left', 'right', 'top', 'bottom'],
+      textRadialOffset: 1.4,
+      textJustify: 'auto',
+      textColor: palette.ink,
+      textHaloColor: palette.paper,
+      textHaloWidth: 1.4,
+    },
+  };
+
+  const features = pins.map((pin) => ({
+    type: 'Feature' as const,
+    geometry: pointAt(pin),
+    properties: { label: pin.label },
+  }));
+
+  return { id: 'pins', data: { type: 'FeatureCollection', features }, layers: [names] };
+}
+
 /** All that the app draws on a map, lowest first. Empty ones stay, which keeps that order. */
 export function overlaysFor(
-  { track, position, chosen, markers }: MapViewProps,
+  { lines = [], pins = [], position, chosen, markers }: MapViewProps,
   palette: Palette,
   fonts: MapFonts,
 ): Overlay[] {
   return [
-    {
-      id: 'track',
-      data: track ?? NOTHING,
-      layers: [line('track-casing', palette.card, 7), line('track-line', palette.pine, 3.5)],
-    },
+    ...lineOverlays(lines, palette),
+    pinNames(pins, palette, fonts),
     {
       id: 'position',
       data: position ? pointAt(position) : NOTHING,

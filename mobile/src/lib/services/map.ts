@@ -1,6 +1,8 @@
+import type { Stretch, WaypointKind } from '@cengia/core/guide';
 import type { Grade } from '@cengia/core/routes';
 import type { Spot } from '@cengia/core/search';
-import type { FeatureCollection, MultiLineString, Point } from 'geojson';
+import type { FeatureCollection, Point } from 'geojson';
+import type { ComponentType } from 'react';
 
 /** `[west, south, east, north]`. */
 export type Bounds = [number, number, number, number];
@@ -17,14 +19,26 @@ export type Markers = FeatureCollection<
   }
 >;
 
+export interface MapPin extends Spot {
+  kind: WaypointKind;
+  label: string;
+}
+
+export interface MapLine extends Pick<Stretch, 'points'> {
+  /** `unused` is greyed, as for an end that is being cut off. */
+  kind: Stretch['kind'] | 'unused';
+}
+
 /** The map did not load but still may, or this build or device cannot draw one at all. */
 export type MapTrouble = 'offline' | 'unsupported';
 
 export interface MapViewProps {
   /** The routes to mark. */
   markers?: Markers;
-  /** A route's line. */
-  track?: MultiLineString;
+  lines?: readonly MapLine[];
+  /** Named places, and what to draw on each. */
+  pins?: readonly MapPin[];
+  PinSign?: ComponentType<MapPin>;
   /** The marker here gets a halo. */
   chosen?: Spot;
   /** Where the phone is. */
@@ -35,6 +49,10 @@ export interface MapViewProps {
   covered?: { top: number; bottom: number };
   /** A still map is a picture on a page that scrolls: it takes no gestures. */
   still?: boolean;
+  /** People may walk by this view, so a map whose ground is not true is `unsupported` for it. */
+  close?: boolean;
+  /** Gives the spot of a tap on bare ground. */
+  onTap?: (spot: Spot) => void;
   /** Gives one route for a marker, several that share a spot, or none for bare ground. */
   onChoose?: (routeIds: string[]) => void;
   /** Called when the map has been drawn, which on a slow link can follow `onUnavailable`. */

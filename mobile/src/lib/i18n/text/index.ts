@@ -28,6 +28,7 @@ import { outingNews } from './outingNews';
 import { ownRoutes } from './ownRoutes';
 import { packs } from './packs';
 import { photos } from './photos';
+import { pinMap } from './pinMap';
 import { plan } from './plan';
 import { profile } from './profile';
 import { questions } from './questions';
@@ -78,6 +79,7 @@ export const areas = {
   packs,
   photos,
   plan,
+  pinMap,
   profile,
   questions,
   rankings,

@@ -2,55 +2,42 @@ import type { Route } from '@cengia/core/routes';
 import { heightProfileOf, lengthOf } from '@cengia/core/tracks';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import RouteIcon from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
-import { Card } from '@/src/components/ui/Card';
 import { Note } from '@/src/components/ui/Note';
-import { Placeholders } from '@/src/components/ui/Placeholders';
-import { Text } from '@/src/components/ui/Text';
 import { type TrackFile, useTrack, useTrackFailure } from '@/src/hooks/routes/useTrack';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 
 import { HeightChart } from './HeightChart';
-import { TRACK_MAP_HEIGHT, TrackMap } from './TrackMap';
 
 /** A line on a map is shorter than the climb, but one far shorter has stretches missing. */
 const WHOLE_TRACK_SHARE = 0.7;
 
-function TrackFrame({ length, children }: { length?: string; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <Card className="gap-2.5">
-      <View className="flex-row items-center justify-between">
-        <Text role="heading" variant="label">
-          {t('tracks.title')}
-        </Text>
-        <Text variant="digits">{length}</Text>
-      </View>
-      {children}
-    </Card>
-  );
+interface Props {
+  route: Route;
+  /** Adds the height profile, where the line has heights. */
+  charted?: boolean;
 }
 
-function LoadedTrack({ route, track }: { route: Route; track: TrackFile }): ReactNode {
+function LoadedTrack({ route, charted, track }: Props & { track: TrackFile }): ReactNode {
   const { segments, creditsOsm, edition } = track;
   const { t } = useTranslation();
   const format = useFormat();
   const lengthM = lengthOf(segments);
-  const profile = heightProfileOf(segments);
+  const profile = charted && heightProfileOf(segments);
   const isPartial = lengthM < (route.lengthM ?? 0) * WHOLE_TRACK_SHARE;
+  const name = t(creditsOsm ? 'tracks.osmCredit' : 'tracks.title');
 
   return (
-    <TrackFrame length={format.distance(lengthM)}>
-      <TrackMap segments={segments} />
-      {profile && <HeightChart profile={profile} lengthM={lengthM} />}
+    <>
+      <Note icon={RouteIcon} text={`${name} · ${format.distance(lengthM)}`} />
       {edition !== route.gpxUrl && (
         <Note icon={CloudAlert} tone="rust" text={t('packs.olderTrack')} />
       )}
@@ -58,29 +45,27 @@ function LoadedTrack({ route, track }: { route: Route; track: TrackFile }): Reac
       {segments.length > 1 && (
         <Note icon={Unlink} text={t('tracks.pieces', { pieces: segments.length })} />
       )}
-      {creditsOsm && (
-        <Text variant="caption" tone="faint">
-          {t('tracks.osmCredit')}
-        </Text>
-      )}
-    </TrackFrame>
+      {profile && <HeightChart profile={profile} lengthM={lengthM} />}
+    </>
   );
 }
 
-export function TrackCard({ route }: { route: Route }): ReactNode {
+/** What to know of the line on a route's map, or why there is none. */
+export function TrackFacts({ route, charted }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const describeFailure = useTrackFailure();
   const { data: track, error, refetch } = useTrack(route);
 
-  if (!route.gpxUrl) return null;
-  if (track) return <LoadedTrack key={track.edition} route={route} track={track} />;
+  if (!route.gpxUrl) return <Note icon={Info} text={t('pinMap.noLine')} />;
+  if (track)
+    return <LoadedTrack key={track.edition} route={route} charted={charted} track={track} />;
+  if (!error) return <Note icon={RouteIcon} text={t('pinMap.loadingLine')} />;
 
   return (
-    <TrackFrame>
-      {!error && <Placeholders count={1} height={TRACK_MAP_HEIGHT} />}
-      {error && <Note icon={online ? CloudAlert : CloudOff} text={describeFailure(error)} />}
-      {error && online && <Button label={t('common.retry')} onPress={refetch} />}
-    </TrackFrame>
+    <>
+      <Note icon={online ? CloudAlert : CloudOff} text={describeFailure(error)} />
+      {online && <Button label={t('common.retry')} onPress={refetch} />}
+    </>
   );
 }

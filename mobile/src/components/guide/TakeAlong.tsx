@@ -1,0 +1,128 @@
+import { type Waypoint, waypointsOf } from '@cengia/core/guide';
+import type { Route } from '@cengia/core/routes';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Car from 'lucide-react-native/icons/car';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
+import { usePackActions, usePacks } from '@/src/hooks/packs/usePacks';
+import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
+import { useShareGpx } from '@/src/hooks/routes/useShareGpx';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { openInMapApp } from '@/src/lib/device/mapApp';
+import { routePack } from '@/src/lib/packs/sources';
+import { showToast } from '@/src/store/toasts';
+
+interface ActionProps {
+  icon: LucideIcon;
+  label: string;
+  detail: string;
+  /** It goes on in another app. */
+  leaves?: boolean;
+  onPress: () => unknown;
+}
+
+function Action({ icon, label, detail, leaves, onPress }: ActionProps): ReactNode {
+  return (
+    <Touch
+      aria-label={label}
+      accessibilityHint={detail}
+      className="min-h-12 flex-row items-center gap-3 py-1"
+      onPress={() => onPress()}
+    >
+      <Icon as={icon} tone="pine" />
+      <View className="flex-1">
+        <Text variant="name" className="text-[15px] leading-[20px]">
+          {label}
+        </Text>
+        <Text variant="small" tone="faint" className="text-[13px] leading-[18px]">
+          {detail}
+        </Text>
+      </View>
+      {leaves && <Icon as={ArrowUpRight} size={18} />}
+    </Touch>
+  );
+}
+
+function Drive({ route, carPark }: { route: Route; carPark: Waypoint }): ReactNode {
+  const { kind, name, altM } = carPark;
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const { pin, fact, ...look } =
+    kind === 'parking'
+      ? {
+          icon: Car,
+          label: name ? t('pinMap.drive', { place: name }) : t('pinMap.driveUnnamed'),
+          fact: altM !== null && format.metres(altM),
+          pin: t('route.parking.pin', { name: route.name }),
+        }
+      : {
+          icon: CircleQuestionMark,
+          label: t('pinMap.nearest'),
+          fact: t('pinMap.unconfirmed'),
+          pin: t('pinMap.pin.nearest_parking'),
+        };
+
+  function open(): void {
+    openInMapApp(carPark, pin).catch(() => showToast(t('route.parking.noMapApp'), 'error'));
+  }
+
+  const detail = [t('pinMap.opensMapApp'), fact].filter(Boolean).join(' · ');
+
+  return <Action {...look} leaves detail={detail} onPress={open} />;
+}
+
+function SendPoints({ route, waypoints }: { route: Route; waypoints: Waypoint[] }): ReactNode {
+  const { t } = useTranslation();
+  const shareGpx = useShareGpx(route);
+
+  return (
+    <Action
+      leaves
+      icon={MapPinned}
+      label={t('pinMap.send')}
+      detail={t('pinMap.asGpx', { count: waypoints.length })}
+      onPress={shareGpx}
+    />
+  );
+}
+
+function Save({ route }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const { save } = usePackActions();
+  const pack = routePack(route);
+  const parts = usePackStatus(pack.routeIds).routes.flatMap(({ partStatuses }) => partStatuses);
+
+  return (
+    <Action
+      icon={CloudDownload}
+      label={t('packs.save')}
+      detail={parts.map(({ part }) => t(`packs.part.${part}`)).join(' · ')}
+      onPress={() => save(pack)}
+    />
+  );
+}
+
+/** The ways to take a route along: to the car's map, to a watch, and out of signal. */
+export function TakeAlong({ route }: { route: Route }): ReactNode {
+  const waypoints = waypointsOf(route);
+  const carPark = waypoints.find(({ kind }) => kind === 'parking' || kind === 'nearest_parking');
+  const isSaved = usePacks().some(({ routeIds }) => routeIds.includes(route.id));
+
+  return (
+    <View>
+      {carPark && <Drive route={route} carPark={carPark} />}
+      {route.startKnown && <SendPoints route={route} waypoints={waypoints} />}
+      {!isSaved && <Save route={route} />}
+    </View>
+  );
+}
