@@ -15,7 +15,7 @@ import { useServices } from '@/src/hooks/runtime/useServices';
 import { useToday } from '@/src/hooks/time/useToday';
 import { markersFor } from '@/src/lib/map/markers';
 import type { Cluster } from '@/src/lib/map/paper';
-import { boundsOf, magnified, type Size, spotAt, viewOf } from '@/src/lib/map/view';
+import { boundsOf, magnified, type Size, spotAt, viewBesideButtons } from '@/src/lib/map/view';
 import type { Position } from '@/src/lib/services/locator';
 import type { MapLine, MapPin, MapTrouble } from '@/src/lib/services/map';
 
@@ -77,7 +77,7 @@ export function SizedMap({ size, ...subject }: MapSubject & { size: Size }): Rea
   const onPaper = !movable || tiles !== 'ready';
 
   function chooseCluster({ routes: gathered }: Cluster): void {
-    const closer = viewOf(gathered, size);
+    const closer = viewBesideButtons(gathered, size);
 
     if (gathered.length > 1 && closer.zoom > view.zoom + 0.5) move(() => closer);
     else choice.offer(gathered.map(({ routeId }) => routeId));

@@ -1,7 +1,7 @@
 import type { Spot } from '@cengia/core/search';
 import { useState } from 'react';
 
-import { type Size, type View, viewOf } from '@/src/lib/map/view';
+import { type Size, type View, viewBesideButtons } from '@/src/lib/map/view';
 
 interface FramedView {
   view: View;
@@ -13,7 +13,7 @@ interface FramedView {
 
 /** What a map shows: the framed spots, until the member moves it or those spots change. */
 export function useFramedView(framed: readonly Spot[], size: Size): FramedView {
-  const fitted = viewOf(framed, size);
+  const fitted = viewBesideButtons(framed, size);
 
   // Compared by value, so that a sync or a new fix does not undo the member's own panning.
   const fresh = { key: JSON.stringify(fitted), view: fitted, strayed: false };

@@ -19,6 +19,11 @@ const LANDMARK_SPACING = 64;
 
 const LINE_STEP = 6;
 
+/** Pins that are placed early stay true. People walk to the start, so it never moves. */
+const TURNS: Partial<Record<MapPin['kind'], number>> = { start: -3, exit: -2, summit: -1 };
+
+const BEARINGS = Array.from({ length: 8 }, (_, index) => (index * Math.PI) / 4);
+
 export type RouteMark = Spot & Markers['features'][number]['properties'];
 
 export interface Contents {
@@ -47,31 +52,26 @@ function apart(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
-/** A pin that another would hide moves just clear of it, and stays on its true side. */
+/** A pin that others would hide moves to the nearest place that is clear of them. */
 function clearOf<Pin extends Disc>(pin: Pin, placed: Disc[]): Pin {
-  const hides = (at: Point) => (other: Disc) => apart(at, other) < pin.radius + other.radius - 2;
-  const over = placed.find(hides(pin));
-  if (!over) return pin;
+  const isClear = (at: Point): boolean =>
+    placed.every((other) => apart(at, other) >= pin.radius + other.radius - 2);
 
-  const angle = Math.atan2(pin.y - over.y, pin.x - over.x);
-  const moved = { ...pin };
+  for (let reach = 0; ; reach++) {
+    const clear = BEARINGS.map((angle) => ({
+      x: pin.x + reach * Math.cos(angle),
+      y: pin.y + reach * Math.sin(angle),
+    })).find(isClear);
 
-  while (placed.some(hides(moved))) {
-    moved.x += Math.cos(angle);
-    moved.y += Math.sin(angle);
+    if (clear) return { ...pin, ...clear };
   }
-
-  return moved;
 }
 
 function placePins(pins: readonly MapPin[], project: (spot: Spot) => Point): Paper['pins'] {
   const placed: Paper['pins'] = [];
-  // People walk to the start, so it is never the one to move.
-  const startFirst = [...pins].sort(
-    (a, b) => Number(b.kind === 'start') - Number(a.kind === 'start'),
-  );
+  const inTurn = [...pins].sort((a, b) => (TURNS[a.kind] ?? 0) - (TURNS[b.kind] ?? 0));
 
-  for (const pin of startFirst) {
+  for (const pin of inTurn) {
     const radius = pin.kind === 'summit' ? RADII.summit : RADII.pin;
 
     placed.push(clearOf({ ...pin, ...project(pin), radius }, placed));

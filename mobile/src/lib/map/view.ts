@@ -14,6 +14,9 @@ const FITTED_ZOOM = { lone: 12.5, closest: 15.5 };
 
 const SCALE_BAR_MAX = 84;
 
+/** Beyond the margin that every edge has. */
+const ROOM_FOR_BUTTONS = 28;
+
 export interface Size {
   width: number;
   height: number;
@@ -84,6 +87,13 @@ export function viewOf(spots: readonly Spot[], size: Size): View {
       ? clamp(Math.log2(scale / WORLD), ZOOM_LIMITS.min, FITTED_ZOOM.closest)
       : FITTED_ZOOM.lone,
   };
+}
+
+/** As `viewOf`, and no spot lies under the buttons that float along the right edge. */
+export function viewBesideButtons(spots: readonly Spot[], size: Size): View {
+  const narrower = viewOf(spots, { ...size, width: size.width - ROOM_FOR_BUTTONS });
+
+  return dragged({ ...narrower, ...size }, { x: -ROOM_FOR_BUTTONS / 2, y: 0 });
 }
 
 /** The bounds for which a map of tiles, with its own margin, shows exactly this view. */
