@@ -92,6 +92,9 @@ export function MapboxView(props: MapViewProps): ReactNode {
       logoPosition={{ bottom, left: 8 }}
       attributionPosition={{ bottom, left: 96 }}
       onPress={tapGround}
+      onMapIdle={({ properties: { bounds } }) =>
+        props.onRest?.([...bounds.sw, ...bounds.ne] as Bounds)
+      }
       {...loadingEvents}
     >
       <Camera

@@ -51,6 +51,8 @@ export interface MapViewProps {
   still?: boolean;
   /** People may walk by this view, so a map whose ground is not true is `unsupported` for it. */
   close?: boolean;
+  /** Gives all that is in view, whenever the map has come to rest. */
+  onRest?: (inView: Bounds) => void;
   /** Gives the spot of a tap on bare ground. */
   onTap?: (spot: Spot) => void;
   /** Gives one route for a marker, several that share a spot, or none for bare ground. */
