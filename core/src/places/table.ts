@@ -4,7 +4,7 @@ import type { Place, PlaceKind } from './place';
 declare const require: (path: string) => unknown;
 
 /** An import would build thousands of places at every launch. This does so at their first use. */
-function allPlaces(): readonly Place[] {
+export function allPlaces(): readonly Place[] {
   return require('../catalogue/data/places.json') as Place[];
 }
 
