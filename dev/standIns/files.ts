@@ -1,4 +1,6 @@
+import type { PickedFile } from '@cengia/core/importing';
 import type { Files, Folder } from '@cengia/mobile/src/lib/services/files';
+import { getDocumentAsync } from 'expo-document-picker';
 
 // Cache Storage keeps blobs under names, and outlives a reload as a phone's folder does.
 function folder(folderName: string): Folder {
@@ -42,5 +44,21 @@ function folder(folderName: string): Folder {
   };
 }
 
-// A browser keeps no copy of a download, or of a picked photo.
-export const files: Files = { folder, clearCache: () => Promise.resolve() };
+function pickedFileOf(file: File): PickedFile {
+  return {
+    name: file.name,
+    size: file.size,
+    slice: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+  };
+}
+
+export const files: Files = {
+  folder,
+  async withPicked({ multiple }, read) {
+    const { output } = await getDocumentAsync({ multiple, base64: false });
+
+    return output ? read(Array.from(output, pickedFileOf)) : null;
+  },
+  // A browser keeps no copy of a download, or of a picked photo.
+  clearCache: () => Promise.resolve(),
+};

@@ -5,6 +5,7 @@ export function memoryFiles(): Files {
   const folders = new Map<string, Map<string, string>>();
 
   return {
+    withPicked: async () => null,
     clearCache: async () => undefined,
     folder(folderName) {
       const uris = folders.get(folderName) ?? new Map<string, string>();

@@ -1,4 +1,6 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import type { PickedFile } from '@cengia/core/importing';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { Files, Folder } from '@/src/lib/services/files';
 
@@ -7,6 +9,8 @@ export const SHARED_FOLDER = 'shared';
 
 /** Where expo-image-picker and expo-image-manipulator put their results, on both platforms. */
 const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+
+const PICKED_FILES_FOLDER = 'DocumentPicker';
 
 function folder(folderName: string): Folder {
   const directory = new Directory(Paths.document, folderName);
@@ -45,11 +49,44 @@ function folder(folderName: string): Folder {
   };
 }
 
-async function clearCache(): Promise<void> {
-  for (const name of [SHARED_FOLDER, ...PICKED_FOLDERS]) {
-    const directory = new Directory(Paths.cache, name);
-    if (directory.exists) directory.delete();
-  }
+function removeFromCache(folderName: string): void {
+  const directory = new Directory(Paths.cache, folderName);
+  if (directory.exists) directory.delete();
 }
 
-export const files: Files = { folder, clearCache };
+function pickedFileOf({ uri, name }: DocumentPickerAsset): PickedFile {
+  const file = new File(uri);
+
+  return {
+    name,
+    size: file.size,
+    // The file's own `slice` reads all of it first.
+    async slice(start, end) {
+      const handle = file.open(FileMode.ReadOnly);
+
+      try {
+        handle.offset = start;
+
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+export const files: Files = {
+  folder,
+  async withPicked({ multiple }, read) {
+    try {
+      // Any type is offered: phones seldom know those of recordings, and would grey them out.
+      const { assets } = await getDocumentAsync({ multiple });
+
+      return assets && (await read(assets.map(pickedFileOf)));
+    } finally {
+      removeFromCache(PICKED_FILES_FOLDER);
+    }
+  },
+  clearCache: async () =>
+    [SHARED_FOLDER, PICKED_FILES_FOLDER, ...PICKED_FOLDERS].forEach(removeFromCache),
+};

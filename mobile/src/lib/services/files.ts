@@ -1,3 +1,5 @@
+import type { PickedFile } from '@cengia/core/importing';
+
 /** A folder that the system never empties. Store names, not addresses: its path can change. */
 export interface Folder {
   /** Moves a file from the cache into the folder. */
@@ -16,6 +18,14 @@ export interface Folder {
 
 export interface Files {
   folder: (name: string) => Folder;
-  /** Removes what a member leaves in the cache: exports, and copies of picked photos. */
+  /**
+   * Lets the person choose files, and gives them to `read`, after which no copy of them is left.
+   * Null if they chose none.
+   */
+  withPicked: <Result>(
+    options: { multiple: boolean },
+    read: (files: PickedFile[]) => Promise<Result>,
+  ) => Promise<Result | null>;
+  /** Removes what a member leaves in the cache: exports, and copies of picked photos and files. */
   clearCache: () => Promise<void>;
 }

@@ -1,0 +1,14 @@
+export * from './files/fault';
+export type * from './files/format';
+export { fileOf, type PickedFile } from './files/pickedFile';
+export * from './files/readFiles';
+export type * from './found';
+export * from './limits';
+export { type LoggedClimb, ownNameOf } from './review/logged';
+export * from './review/review';
+export type { ConditionNames } from './tables/details';
+export type { ColumnRole } from './tables/headings';
+export { type Roles, SHARED_ROLES } from './tables/layout';
+export * from './tables/readTable';
+export type { DayOrder } from './tables/settleDate';
+export type { Table } from './tables/table';

@@ -1,0 +1,50 @@
+import type { Place } from '../../places';
+import { metresBetween, type Spot } from '../../search';
+import { append } from '../maps';
+import { wordingOf } from './terms';
+
+/** Somewhere that a set of words can mean: a town, a summit, or a route by its massif. */
+export interface Landmark extends Spot {
+  keys: Set<string>;
+}
+
+const METRES_A_DEGREE = 111_000;
+
+export function isWithin(metres: number, a: Spot, b: Spot): boolean {
+  return Math.abs(a.lat - b.lat) * METRES_A_DEGREE <= metres && metresBetween(a, b) <= metres;
+}
+
+/** Finds where the places lie that people write beside a route. */
+export class Gazetteer {
+  private readonly byKey = new Map<string, Landmark[]>();
+  private readonly lowland = new Set<string>();
+
+  constructor(places: readonly Place[], ofRoutes: Landmark[]) {
+    ofRoutes.forEach((landmark) => this.enter(landmark));
+
+    for (const { lat, lng, kind, names, it, de, en } of places) {
+      for (const name of new Set([...names, it, de, en])) {
+        const keys = wordingOf(name ?? '').terms.map(({ key }) => key);
+
+        this.enter({ lat, lng, keys: new Set(keys) });
+        if (kind !== 'summit' && kind !== 'hut') this.lowland.add(keys.join());
+      }
+    }
+  }
+
+  /** Those that have all of these words. */
+  find([first = '', ...others]: string[]): Landmark[] {
+    const landmarks = this.byKey.get(first) ?? [];
+
+    return landmarks.filter(({ keys }) => others.every((key) => keys.has(key)));
+  }
+
+  /** Whether these words are the whole name of a town, a village or a lake. */
+  isLowland(keys: string[]): boolean {
+    return this.lowland.has(keys.join());
+  }
+
+  private enter(landmark: Landmark): void {
+    landmark.keys.forEach((key) => append(this.byKey, key, landmark));
+  }
+}

@@ -1,0 +1,86 @@
+import type { Spot } from '../../search';
+import { NEARBY_M } from './fit';
+import { isWithin } from './gazetteer';
+import type { NameIndex } from './nameIndex';
+import { clausesOf, isStrong, isTelling, type Term } from './terms';
+
+/** A place further than this from a route says that another is meant. */
+const FAR_M = 60_000;
+
+/** One place cannot tell apart routes that lie this close together. */
+const SAME_PLACE_M = 6000;
+
+function isOnePlace([first, ...others]: Spot[]): boolean {
+  return others.every((spot) => first && isWithin(2 * SAME_PLACE_M, first, spot));
+}
+
+/** Where a row says that its climb was. A name can mean several spots. */
+export class Whereabouts {
+  /** Whether it names any place, known or not. */
+  readonly isGiven: boolean;
+  /** For each place that is known by its whole name. */
+  private readonly known: Spot[][] = [];
+  /** Those too of which only a word is known, as "Garda" is of "Lago di Garda". */
+  private readonly likely: Spot[][] = [];
+
+  constructor(index: NameIndex, place: Term[], besideName: Term[] = []) {
+    this.isGiven = place.some(isTelling);
+
+    const spotsOf = (terms: Term[]): Spot[] => {
+      const keys = terms.map(({ key }) => key);
+      const namesakes = index
+        .named(keys[0] ?? '')
+        .filter(({ nameKeys }) => keys.every((key) => nameKeys.has(key)));
+
+      return [...index.places.find(keys), ...namesakes.map(({ route }) => route)];
+    };
+
+    for (const clause of [place, besideName].flatMap(clausesOf)) {
+      const strong = clause.filter(isStrong);
+      if (!clause.some(isTelling)) continue;
+
+      const whole = spotsOf(clause.filter(({ weight }) => weight > 0));
+      const spots = whole.length > 0 ? whole : strong.flatMap((term) => spotsOf([term]));
+
+      if (whole.length > 0 && strong.length > 0) this.known.push(whole);
+      if (spots.length > 0) this.likely.push(spots);
+    }
+  }
+
+  supports(route: Spot): boolean {
+    return this.placesWithin(NEARBY_M, route) > 0;
+  }
+
+  contradicts(route: Spot): boolean {
+    return this.known.length > 0 && this.placesWithin(FAR_M, route) === 0;
+  }
+
+  /** Greater for a route that lies in more of the places, and then near more of them. */
+  closeness(route: Spot): number {
+    return this.placesWithin(SAME_PLACE_M, route) + this.placesWithin(NEARBY_M, route);
+  }
+
+  /** Those in the place that was written, with their close neighbours. All, if none is. */
+  narrow<Item extends { route: Spot }>(items: Item[]): Item[] {
+    if (items.length < 2) return items;
+
+    const closeness = items.map(({ route }) => this.closeness(route));
+    const closest = items.filter((_item, at) => closeness[at] === Math.max(...closeness));
+
+    return items.filter(({ route }) =>
+      closest.some((other) => isWithin(SAME_PLACE_M, route, other.route)),
+    );
+  }
+
+  /** The routes right at a village or summit that it names. A massif or a region says too little. */
+  routesThere<Item extends Spot>(routes: readonly Item[]): Item[] {
+    const spots = this.known.filter(isOnePlace).flat();
+
+    return routes.filter((route) => spots.some((spot) => isWithin(SAME_PLACE_M, spot, route)));
+  }
+
+  private placesWithin(metres: number, route: Spot): number {
+    return this.likely.filter((spots) => spots.some((spot) => isWithin(metres, spot, route)))
+      .length;
+  }
+}

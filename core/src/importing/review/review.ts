@@ -1,0 +1,93 @@
+import type { Route } from '../../routes';
+import type { FoundClimb, KnownDate, Source, Verdict } from '../found';
+import type { TableClimb } from '../tables/readTable';
+import type { DayOrder } from '../tables/settleDate';
+import { type LoggedClimb, markLogged } from './logged';
+
+/** What the member has said so far. */
+export interface Answers {
+  dayOrder?: DayOrder;
+  /** By the key of each item. */
+  verdicts: Record<string, Verdict>;
+}
+
+export interface ReviewItem extends FoundClimb {
+  /** The same for as long as its row says the same, whatever else is corrected. */
+  key: string;
+  /** What was made of it before the member's answer. */
+  proposed: Verdict;
+  /** The logbook has it already. */
+  isLogged?: true;
+  /** The undated climb of the logbook to which it gives a date. */
+  tickId?: string;
+}
+
+export interface Review {
+  items: ReviewItem[];
+  /** The first date that reads either way round, to ask by. */
+  dayQuestion?: { source: Source } & Record<DayOrder, KnownDate>;
+}
+
+export interface ReviewContext {
+  /** Retired routes too. */
+  byId: ReadonlyMap<string, Route>;
+  logbook: readonly LoggedClimb[];
+  today: string;
+}
+
+/** An export names routes by id: one may have been merged since, or be another server's. */
+function inCatalogue(verdict: Verdict, byId: ReviewContext['byId']): Verdict {
+  if (verdict.is !== 'route') return verdict;
+
+  const route = byId.get(verdict.routeId);
+
+  return route ? { is: 'route', routeId: route.mergedInto ?? route.id } : { is: 'own' };
+}
+
+/** A recording knows better than the title that it was given, and takes that row's words. */
+function withoutRecorded(climbs: TableClimb[]): TableClimb[] {
+  const pathOf = (file: string): string => file.replace(/^.*\//, '');
+  const recorded = new Set(
+    climbs.flatMap(({ source, verdict }) =>
+      !source.row && verdict.is === 'route' ? pathOf(source.file) : [],
+    ),
+  );
+  const isRecorded = ({ recording }: TableClimb): boolean => recorded.has(pathOf(recording ?? ''));
+  const rows = new Map(climbs.filter(isRecorded).map((row) => [pathOf(row.recording ?? ''), row]));
+  if (rows.size === 0) return climbs;
+
+  return climbs
+    .filter((climb) => !isRecorded(climb))
+    .map((climb) => ({
+      ...climb,
+      details: { ...rows.get(pathOf(climb.source.file))?.details, ...climb.details },
+    }));
+}
+
+/** Sets what was found beside the member's answers and their logbook. Nothing is saved. */
+export function reviewOf(found: TableClimb[], answers: Answers, context: ReviewContext): Review {
+  const seen = new Map<string, number>();
+  let dayQuestion: Review['dayQuestion'];
+
+  const items = withoutRecorded(found).map(({ eitherWay, recording, ...climb }): ReviewItem => {
+    const { source } = climb;
+    const place = [source.file, source.sheet, source.row, climb.asOwn?.name].join('\n');
+    seen.set(place, (seen.get(place) ?? 0) + 1);
+
+    const key = `${place}\n${seen.get(place)}`;
+    const date = (answers.dayOrder && eitherWay?.[answers.dayOrder]) ?? climb.date;
+    const isAhead = date > context.today;
+
+    const proposed: Verdict =
+      isAhead && climb.verdict.is !== 'leftOut'
+        ? { is: 'leftOut', reason: 'wish' }
+        : inCatalogue(climb.verdict, context.byId);
+    const verdict = answers.verdicts[key] ?? proposed;
+
+    if (eitherWay && verdict.is !== 'leftOut') dayQuestion ??= { source, ...eitherWay };
+
+    return { ...climb, key, date: isAhead ? '' : date, proposed, verdict };
+  });
+
+  return { items: markLogged(items, context.logbook), dayQuestion };
+}

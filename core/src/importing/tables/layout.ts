@@ -1,0 +1,108 @@
+import { matchName } from '../matching/matchName';
+import type { NameIndex } from '../matching/nameIndex';
+import { wordingOf } from '../matching/terms';
+import { type ColumnRole, isHeader, namesFerratas, roleOfHeading } from './headings';
+import type { Table } from './table';
+import { findDate, isOnlyDate } from './writtenDate';
+
+/** What each column holds. Null is for one that is not read. */
+export type Roles = (ColumnRole | null)[];
+
+export interface Layout {
+  /** The index of the row of headings, or -1. */
+  header: number;
+  roles: Roles;
+  /** Strava's export: its times are in UTC, and its durations in seconds. */
+  isStrava: boolean;
+}
+
+const HEADER_WITHIN = 40;
+const SAMPLE_ROWS = 60;
+
+/** Several columns can hold these. Of the others, only the first is read. */
+export const SHARED_ROLES: readonly ColumnRole[] = ['place', 'note'];
+
+/** Strava translates its headings, and keeps their order. */
+const STRAVA_ID = /^(?:activity id|id attivit|aktivit.{1,2}ts-id|id de l.activit|id de actividad)/i;
+const STRAVA_ROLES: Roles = [null, 'date', 'route', 'activity', 'note', 'duration'];
+
+function best(scores: number[]): number {
+  const most = Math.max(...scores);
+
+  return most > 0 ? scores.indexOf(most) : -1;
+}
+
+/** Heights look like years, so a column that has only years counts for less. */
+function dateScore(cells: string[]): number {
+  const dates = cells.filter(isOnlyDate);
+  if (dates.length <= cells.length * 0.6) return 0;
+
+  return dates.length + dates.filter((cell) => findDate(cell)?.date.month).length;
+}
+
+function routeScore(index: NameIndex, cells: string[]): number {
+  const place = wordingOf('');
+
+  return [...new Set(cells)].reduce((sum, cell) => {
+    const [match] = matchName(index, { name: wordingOf(cell), place });
+    const points = { sure: 10, ifFerrata: 4, doubtful: 2, unlikely: 1, area: 1 }[
+      match?.certainty ?? 'area'
+    ];
+
+    return sum + (/[a-z]{3}/i.test(cell) ? points : 0);
+  }, 0);
+}
+
+/** By the headings, and by what the columns hold where those do not settle it. */
+export function layoutOf({ rows }: Table, index: NameIndex): Layout {
+  const header = rows.slice(0, HEADER_WITHIN).findIndex(isHeader);
+  const headings = rows[header] ?? [];
+  const sample = rows
+    .slice(header + 1)
+    .filter((cells) => cells.some(Boolean))
+    .slice(0, SAMPLE_ROWS);
+
+  const width = Math.max(headings.length, ...sample.map(({ length }) => length));
+  const columns = Array.from({ length: width }, (_none, at) =>
+    sample.flatMap((cells) => cells[at] || []),
+  );
+  const roles = columns.map((_cells, at) => roleOfHeading(headings[at] ?? ''));
+
+  if (width === 1) return { header, roles: ['route'], isStrava: false };
+
+  if (STRAVA_ID.test(headings[0] ?? '')) {
+    const kept = roles.map((role, at) => STRAVA_ROLES[at] ?? (role === 'recording' ? role : null));
+
+    return { header, roles: kept, isStrava: true };
+  }
+
+  // "Day" can head a column of weekdays, and "Name" one of people.
+  function settle(role: ColumnRole, score: (cells: string[], at: number) => number): void {
+    const headed = roles.filter((each) => each === role).length;
+    if (headed === 1) return;
+
+    const open: Roles = headed > 0 ? [role] : [null, 'place', 'activity', 'done'];
+    const chosen = best(
+      columns.map((cells, at) => (open.includes(roles[at] ?? null) ? score(cells, at) : 0)),
+    );
+    if (chosen === -1) return;
+
+    roles.forEach((each, at) => (roles[at] = each === role ? null : each));
+    roles[chosen] = role;
+  }
+
+  settle('date', dateScore);
+  settle(
+    'route',
+    (cells, at) => routeScore(index, cells) * (namesFerratas(headings[at] ?? '') ? 2 : 1),
+  );
+
+  const isRead = (role: ColumnRole | null, at: number): boolean =>
+    role !== null && (SHARED_ROLES.includes(role) || roles.indexOf(role) === at);
+
+  return {
+    header,
+    roles: roles.map((role, at) => (isRead(role, at) ? role : null)),
+    isStrava: headings.some((cell) => STRAVA_ID.test(cell)),
+  };
+}

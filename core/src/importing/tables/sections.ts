@@ -1,0 +1,116 @@
+import type { Omission } from '../found';
+import { isTelling, wordingOf } from '../matching/terms';
+import { isHeader } from './headings';
+import type { Layout } from './layout';
+import type { Row } from './row';
+import { isHeadingWord, isNo, isYes, saysDone, saysTotal, saysUndated, saysWish } from './signs';
+import type { Table } from './table';
+import { findDate, type WrittenDate } from './writtenDate';
+
+/** A row under the headings above it. */
+export interface PlacedRow {
+  row: Row;
+  /** One for each time that it was climbed, with the year of its heading. At least one. */
+  dates: WrittenDate[];
+  /** Why it is no climb, where its place in the table shows that. */
+  omission?: Omission;
+}
+
+const SINCE = /\b(?:since|from|until|before|dal|fino|prima|seit|ab|bis|vor|stand|al)\b/i;
+
+function saysNothingElse(text: string): boolean {
+  return wordingOf(text).terms.every((term) => !isTelling(term) || isHeadingWord(term.word));
+}
+
+/** The date of a heading such as "2019", "Sommer 2019 (12)" or "July". */
+function dateOfHeading(text: string): WrittenDate | undefined {
+  const { date, rest = '' } = findDate(text) ?? {};
+  if (!date || !saysNothingElse(rest.replace(SINCE, ''))) return undefined;
+
+  return SINCE.test(rest) ? {} : date;
+}
+
+/** Follows a table's headings from top to bottom. */
+class Sections {
+  private period: WrittenDate;
+  private isWishList: boolean;
+  private readonly ticksOff: boolean;
+
+  constructor(
+    { sheet = '' }: Table,
+    private readonly layout: Layout,
+    rows: Row[],
+  ) {
+    this.period = dateOfHeading(sheet) ?? {};
+    this.isWishList = saysWish(sheet);
+    this.ticksOff = rows.some((row) => isYes(row.cell('done')));
+  }
+
+  /** Takes note of what a row says for those below, and tells if it is no climb. */
+  pass(row: Row): Omission | undefined {
+    const filled = row.cells.filter(Boolean);
+    const [first = ''] = filled;
+    const isAboveTable = row.number <= this.layout.header + 1;
+
+    if (filled.length === 1 && !row.line.isItem && this.takeHeading(first, isAboveTable))
+      return 'heading';
+    if (isAboveTable || (row.dates.length === 0 && isHeader(row.cells))) return 'heading';
+    if (saysTotal(first) || saysTotal(row.line.text)) return 'total';
+
+    // A column of years is often filled in only where the year changes.
+    const { year } = findDate(row.cell('year'))?.date ?? {};
+    if (year) this.period = { year };
+
+    return this.isWish(row) ? 'wish' : undefined;
+  }
+
+  datesOf(row: Row): WrittenDate[] {
+    if (row.dates.length > 0) {
+      return row.dates.map((date) =>
+        date.month ? { ...date, year: date.year ?? this.period.year } : date,
+      );
+    }
+
+    // An empty cell in a column of years may as well mean that the year is forgotten.
+    return [this.layout.roles.includes('year') ? {} : this.period];
+  }
+
+  private takeHeading(text: string, isTitle: boolean): boolean {
+    const date = dateOfHeading(text);
+    const isShort = !/[,(]| [-–] |: *\S/.test(text) && text.split(' ').length <= 5;
+
+    if (date) {
+      this.period = date.month && !date.year ? { ...date, year: this.period.year } : date;
+      this.isWishList &&= isTitle;
+    } else if (isShort && saysWish(text)) {
+      this.isWishList = !saysDone(text);
+    } else if (isShort && (saysUndated(text) || (saysDone(text) && saysNothingElse(text)))) {
+      this.period = {};
+      this.isWishList = false;
+    } else {
+      return (
+        saysNothingElse(text) &&
+        !wordingOf(text).terms.some((term) => term.weight && !isTelling(term))
+      );
+    }
+
+    return true;
+  }
+
+  private isWish(row: Row): boolean {
+    const done = row.cell('done');
+
+    if (row.line.isUnticked || isNo(done)) return true;
+    if ([done, row.cell('date'), row.cell('year'), row.line.text].some(saysWish))
+      return !row.dates[0]?.day;
+    if (this.isWishList) return !isYes(done);
+
+    return row.dates.length === 0 && ((this.ticksOff && !done) || row.all('note').some(saysWish));
+  }
+}
+
+export function placeRows(table: Table, layout: Layout, rows: Row[]): PlacedRow[] {
+  const sections = new Sections(table, layout, rows);
+
+  return rows.map((row) => ({ row, omission: sections.pass(row), dates: sections.datesOf(row) }));
+}
