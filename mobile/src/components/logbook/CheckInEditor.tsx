@@ -1,113 +1,106 @@
-import { CHECK_IN_NOTE_MAX, type CheckInForm, checkInFormSchema } from '@cengia/core/checkins';
+import { type CheckInForm, type ClimbTimes, isPublic } from '@cengia/core/checkins';
 import type { Route } from '@cengia/core/routes';
-import Eye from 'lucide-react-native/icons/eye';
-import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactNode, useState } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AudienceField } from '@/src/components/climbForm/AudienceField';
+import { ClimbDateField } from '@/src/components/climbForm/ClimbDateField';
+import { PrivateDetails } from '@/src/components/climbForm/PrivateDetails';
+import { RatingField } from '@/src/components/climbForm/RatingField';
 import { ConditionChips } from '@/src/components/conditions/ConditionChips';
 import { HiddenMark } from '@/src/components/conditions/HiddenMark';
 import { RouteRow } from '@/src/components/route/RouteRow';
-import { Card } from '@/src/components/ui/Card';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { Icon } from '@/src/components/ui/Icon';
-import { Note } from '@/src/components/ui/Note';
-import { Section } from '@/src/components/ui/Section';
-import { StarPicker } from '@/src/components/ui/StarPicker';
-import { Text } from '@/src/components/ui/Text';
-import { TextField } from '@/src/components/ui/TextField';
 import { useAskIfRepeat } from '@/src/hooks/logbook/useAskIfRepeat';
 import { useCheckInPhotos } from '@/src/hooks/logbook/useCheckInPhotos';
+import { useClimbForm } from '@/src/hooks/logbook/useClimbForm';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useToday } from '@/src/hooks/time/useToday';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { typedTimesSchema } from '@/src/lib/logbook/climbForm';
 import type { Write } from '@/src/lib/sync/kinds';
 import { showToast } from '@/src/store/toasts';
 
-import { PastDayField } from './PastDayField';
 import { PhotosField } from './PhotosField';
 
-interface Props {
+export interface CheckInEditorProps {
   id: string;
   title: string;
   route: Route;
   initial: CheckInForm;
-  /** Other members see neither an imported climb nor its conditions. */
   imported?: boolean;
+  /** Tells the day in the route's place, from the times as the form now has them. */
+  header?: (times: ClimbTimes | null) => ReactNode;
   toWrite: (values: CheckInForm) => Write;
+  /** Runs after the form has closed. */
+  onSaved?: () => void;
   /** Gives true once it is done, and the form then closes. */
   onDelete?: () => Promise<boolean>;
 }
 
-export function CheckInEditor(props: Props): ReactNode {
-  const { id, title, route, initial, imported, toWrite, onDelete } = props;
+export function CheckInEditor(props: CheckInEditorProps): ReactNode {
+  const { id, route, initial, imported = false, header, toWrite, onDelete } = props;
   const { t } = useTranslation();
   const write = useWrite();
   const askIfRepeat = useAskIfRepeat(id, route.id);
-  const today = useToday();
-  const form = useSchemaForm(checkInFormSchema, initial);
+  const form = useClimbForm(initial);
   const { control } = form;
-  const { errors } = useFormState({ control });
   const photos = useCheckInPhotos(id, route.id);
-  const [noteOpen, setNoteOpen] = useState(initial.note !== null);
 
-  const date = useController({ control, name: 'date' }).field;
-  const rating = useController({ control, name: 'rating' }).field;
   const conditions = useController({ control, name: 'conditions' }).field;
+  const [datePrecision, keptPrivate, times] = useWatch({
+    control,
+    name: ['datePrecision', 'keptPrivate', 'times'],
+  });
+  const readTimes = typedTimesSchema(t).safeParse(times);
 
   async function save(values: CheckInForm): Promise<boolean> {
-    // A day that was logged further east can still be tomorrow here.
-    if (values.date > today && values.date !== initial.date) {
-      form.setError('date', { message: t('logbook.refusal.future_date') });
-      return false;
-    }
+    const maySave = values.datePrecision !== 'day' || (await askIfRepeat(values.date));
 
-    return (await askIfRepeat(values.date)) && write(toWrite(values), ...photos.writes);
+    return maySave && write(toWrite(values), ...photos.writes);
+  }
+
+  function onSaved(): void {
+    showToast(t('logbook.saved'));
+    props.onSaved?.();
   }
 
   return (
     <FormScreen
       form={form}
-      title={title}
+      title={props.title}
       saveLabel={t('logbook.save')}
       hasOtherChanges={photos.preparing || photos.writes.length > 0}
       saveDisabled={photos.preparing}
       deletion={onDelete && { label: t('logbook.delete'), run: onDelete }}
       onSave={save}
-      onSaved={() => showToast(t('logbook.saved'))}
+      onSaved={onSaved}
     >
-      <RouteRow route={route} />
-      <PastDayField value={date.value} onChange={date.onChange} error={errors.date?.message} />
+      {header ? (
+        header(readTimes.success ? readTimes.data : initial.times)
+      ) : (
+        <RouteRow
+          route={route}
+          end={onDelete && <Icon as={ChevronRight} tone="faint" size={18} />}
+          onPress={onDelete && (() => router.push(`/route/${route.id}`))}
+        />
+      )}
+      <ClimbDateField control={control} />
+      <PhotosField {...photos} keptPrivate={keptPrivate} />
+      <RatingField control={control} />
 
-      <PhotosField {...photos} />
-
-      <Section title={t('logbook.rating')}>
-        <StarPicker label={t('logbook.rating')} value={rating.value} onChange={rating.onChange} />
-      </Section>
-
-      {!imported && <ConditionChips value={conditions.value} onChange={conditions.onChange} />}
+      {!imported && datePrecision === 'day' && (
+        <ConditionChips value={conditions.value} onChange={conditions.onChange} />
+      )}
       <HiddenMark id={id} />
 
-      {noteOpen ? (
-        <TextField
-          control={control}
-          name="note"
-          label={t('logbook.note')}
-          limit={CHECK_IN_NOTE_MAX}
-          multiline
-          autoFocus={initial.note === null}
-        />
-      ) : (
-        <Card className="mt-1 flex-row items-center gap-2" onPress={() => setNoteOpen(true)}>
-          <Icon as={PenLine} tone="faint" size={18} />
-          <Text tone="faint" className="shrink">
-            {t('logbook.addNote')}
-          </Text>
-        </Card>
-      )}
-
-      {!imported && <Note icon={Eye} text={t('logbook.onProfile')} />}
+      <PrivateDetails control={control} initial={initial} afterTheDay={header !== undefined} />
+      <AudienceField
+        control={control}
+        isShown={isPublic({ imported, datePrecision, keptPrivate })}
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { CheckIn, CheckInForm } from '@cengia/core/checkins';
+import type { CheckIn } from '@cengia/core/checkins';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,32 +7,37 @@ import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
+import { climbChanges, formFieldsOf } from '@/src/lib/logbook/climbForm';
 import type { Write } from '@/src/lib/sync/kinds';
-import { changedFields } from '@/src/utils/changedFields';
 
 import { CheckInEditor } from './CheckInEditor';
 
 function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
-  const askToDelete = useAskToDelete('logbook');
   const { byId } = useCatalogue();
   // As it was when the form opened: a sync must not pull the form from under the member's thumbs.
   const [checkIn] = useState(found);
 
+  // Without their check-in, those that are still on their way would join the gallery.
+  const privatePhotos =
+    useRecords('photo')?.filter(({ checkInId }) => found?.keptPrivate && checkInId === found.id) ??
+    [];
+  const askToDelete = useAskToDelete(privatePhotos.length > 0 ? 'checkInForm' : 'logbook');
+
   const route = checkIn && byId.get(checkIn.routeId);
   if (!route) return <NotFoundScreen />;
 
-  const { id, date, datePrecision, note, rating, conditions, times, partners, keptPrivate } =
-    checkIn;
-  const initial = { date, datePrecision, note, rating, conditions, times, partners, keptPrivate };
-
-  function toWrite(values: CheckInForm): Write {
-    return { kind: 'editCheckIn', payload: { id, changes: changedFields(initial, values) } };
-  }
+  const { id } = checkIn;
+  const initial = formFieldsOf(checkIn);
 
   async function remove(): Promise<boolean> {
-    return (await askToDelete()) && write({ kind: 'removeCheckIn', payload: { id } });
+    const photos = privatePhotos.map((photo): Write => ({
+      kind: 'removePhoto',
+      payload: { id: photo.id },
+    }));
+
+    return (await askToDelete()) && write(...photos, { kind: 'removeCheckIn', payload: { id } });
   }
 
   return (
@@ -42,7 +47,10 @@ function Editor({ found }: { found: CheckIn | undefined }): ReactNode {
       route={route}
       initial={initial}
       imported={checkIn.imported}
-      toWrite={toWrite}
+      toWrite={(values) => ({
+        kind: 'editCheckIn',
+        payload: { id, changes: climbChanges(initial, values) },
+      })}
       onDelete={remove}
     />
   );

@@ -1,68 +1,114 @@
-import type { CheckIn } from '@cengia/core/checkins';
+import { durationsOf } from '@cengia/core/checkins';
+import type { Entry } from '@cengia/core/logbook';
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
+import type { TFunction } from 'i18next';
+import Lock from 'lucide-react-native/icons/lock';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConditionTags } from '@/src/components/conditions/ConditionTags';
 import { UnsentMark } from '@/src/components/outbox/UnsentMark';
-import { PhotoMosaic } from '@/src/components/photos/PhotoMosaic';
-import { GradeTile } from '@/src/components/route/GradeTile';
-import { Card } from '@/src/components/ui/Card';
-import { IconButton } from '@/src/components/ui/IconButton';
-import { Stars } from '@/src/components/ui/Stars';
+import { OptionalGrade } from '@/src/components/ownRoutes/OptionalGrade';
+import { Note } from '@/src/components/ui/Note';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
-import { useCatalogue, useRouteName } from '@/src/hooks/routes/useCatalogue';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import type { Format } from '@/src/lib/i18n/format';
+
+import { EntryDate } from './EntryDate';
+import { EntryPhotos } from './EntryPhotos';
+
+const FORMS = { checkIn: '/check-in', ownClimb: '/own-climb' } as const;
+
+function repeatText(t: TFunction, nth: number): string {
+  if (nth > 3) return t('logbook.nthTime', { nth });
+
+  return t(nth === 2 ? 'logbook.secondTime' : 'logbook.thirdTime');
+}
+
+/** What set this climb apart, or else where it was. */
+function summaryOf(t: TFunction, format: Format, entry: Entry): string {
+  const { type, climb, route, nth } = entry;
+  const { totalMin } = durationsOf(climb.times);
+
+  const parts = [
+    totalMin && format.minutes(totalMin),
+    climb.partners.length > 0 && t('logbook.with', { names: climb.partners.join(', ') }),
+    nth > 1 && repeatText(t, nth),
+    ...(type === 'ownClimb' ? [t('logbook.ownRoute'), route?.place] : []),
+  ].filter(Boolean);
+  if (type === 'checkIn' && parts.length === 0) return route?.massif ?? route?.region ?? '';
+
+  return parts.join(' · ').replace(/^./, (first) => first.toUpperCase());
+}
 
 interface Props {
-  checkIn: CheckIn;
+  entry: Entry;
   photos?: ShownPhoto[];
 }
 
-export function LogbookEntry({ checkIn, photos }: Props): ReactNode {
+export function LogbookEntry({ entry, photos }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const routeName = useRouteName();
-  const route = useCatalogue().byId.get(checkIn.routeId);
+  const { type, climb, route } = entry;
 
-  const name = routeName(checkIn.routeId);
-  const day = format.day(checkIn.date);
+  const name = route?.name ?? t('logbook.unsyncedRoute');
+  const summary = summaryOf(t, format, entry);
+  const keptPrivate = type === 'checkIn' && climb.keptPrivate;
+
+  const spoken = [
+    `${t('logbook.edit')}: ${name}`,
+    format.climbDate(climb) ?? t('logbook.undated'),
+    summary,
+    climb.rating && t('common.stars', { count: climb.rating }),
+    keptPrivate && t('logbook.onlyYou'),
+    climb.note,
+  ];
 
   return (
-    <Card className="gap-2 p-3">
-      <View className="flex-row items-center">
+    <View className="flex-row gap-2">
+      <View className="flex-1">
         <Touch
-          className="flex-1 flex-row items-center gap-3"
-          onPress={() => router.push(`/route/${checkIn.routeId}`)}
+          className="min-h-[60px] flex-row gap-2.5 py-2"
+          aria-label={spoken.filter(Boolean).join(', ')}
+          onPress={() => router.push(`${FORMS[type]}/${climb.id}`)}
         >
-          {route && <GradeTile grade={route.difficulty} />}
-          <View className="min-h-11 flex-1 justify-center gap-0.5">
-            <Text variant="name">{name}</Text>
-            <View className="flex-row flex-wrap items-center gap-x-2.5">
-              <Text variant="digits" tone="faint">
-                {checkIn.imported ? t('logbook.importedOn', { day }) : day}
+          <View className="h-11 flex-row items-center gap-2">
+            {entry.when !== '' && <EntryDate when={entry.when} />}
+            <OptionalGrade grade={route?.difficulty ?? null} size={36} />
+          </View>
+
+          <View className="flex-1 justify-center gap-px">
+            <Text variant="name" numberOfLines={2} className="text-[15px] leading-[20px]">
+              {name}
+            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text
+                variant="small"
+                tone="faint"
+                numberOfLines={2}
+                className="shrink text-[13px] leading-[18px]"
+              >
+                {summary}
               </Text>
-              {checkIn.rating !== null && <Stars rating={checkIn.rating} />}
+              {climb.rating !== null && (
+                <Note icon={Star} tone="rust" text={String(climb.rating)} />
+              )}
+              {keptPrivate && <Note icon={Lock} text={t('logbook.onlyYou')} />}
             </View>
+            {climb.note !== null && (
+              <Text variant="small" numberOfLines={3} className="pt-0.5 text-[13px] leading-[18px]">
+                {climb.note}
+              </Text>
+            )}
           </View>
         </Touch>
-        <IconButton
-          shape="bare"
-          tone="faint"
-          icon={Pencil}
-          label={`${t('logbook.edit')}: ${name}, ${day}`}
-          onPress={() => router.push(`/check-in/${checkIn.id}`)}
-        />
+        <UnsentMark record={`${type}:${climb.id}`} />
       </View>
 
-      {photos && <PhotoMosaic photos={photos} album={{ checkInId: checkIn.id }} tiles="small" />}
-      {checkIn.note !== null && <Text variant="small">{checkIn.note}</Text>}
-      <ConditionTags conditions={checkIn.conditions} />
-      <UnsentMark record={`checkIn:${checkIn.id}`} />
-    </Card>
+      {photos && <EntryPhotos checkInId={climb.id} photos={photos} />}
+    </View>
   );
 }

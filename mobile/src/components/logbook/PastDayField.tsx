@@ -1,17 +1,12 @@
 import { EARLIEST_CLIMB } from '@cengia/core/checkins';
 import { shiftDay } from '@cengia/core/days';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayField } from '@/src/components/ui/DayField';
 import { useToday } from '@/src/hooks/time/useToday';
 
-interface Props {
-  value: string;
-  onChange: (day: string) => void;
-  earliest?: string;
-  error?: string;
-}
+type Props = Omit<ComponentProps<typeof DayField>, 'label' | 'nearDays' | 'latest'>;
 
 /** Today and yesterday are one tap. The calendar is for any earlier day. */
 export function PastDayField({ earliest = EARLIEST_CLIMB, ...field }: Props): ReactNode {

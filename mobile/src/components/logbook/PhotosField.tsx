@@ -15,7 +15,9 @@ import { Touch } from '@/src/components/ui/Touch';
 import type { CheckInPhotos } from '@/src/hooks/logbook/useCheckInPhotos';
 import { usePalette } from '@/src/theme/usePalette';
 
-export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): ReactNode {
+type Props = CheckInPhotos & { keptPrivate: boolean };
+
+export function PhotosField({ photos, preparing, add, remove, keptPrivate }: Props): ReactNode {
   const { t } = useTranslation();
   const { faint } = usePalette();
   const isEmpty = photos.length === 0;
@@ -65,7 +67,7 @@ export function PhotosField({ photos, preparing, add, remove }: CheckInPhotos): 
         )}
       </View>
 
-      {!isEmpty && <Note icon={Eye} text={t('photos.arePublic')} />}
+      {!isEmpty && !keptPrivate && <Note icon={Eye} text={t('photos.arePublic')} />}
     </Section>
   );
 }

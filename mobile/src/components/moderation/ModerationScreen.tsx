@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CorrectionQueue } from '@/src/components/corrections/CorrectionQueue';
+import { ProposalQueue } from '@/src/components/ownRoutes/ProposalQueue';
 import { RouteFinder } from '@/src/components/routeEditor/RouteFinder';
 import { Screen } from '@/src/components/ui/Screen';
 import { Segments } from '@/src/components/ui/Segments';
@@ -9,7 +10,7 @@ import { Segments } from '@/src/components/ui/Segments';
 import { HiddenList } from './HiddenList';
 import { ReportQueue } from './ReportQueue';
 
-const TABS = ['reports', 'corrections', 'hidden', 'routes'] as const;
+const TABS = ['reports', 'corrections', 'proposals', 'hidden', 'routes'] as const;
 
 export function ModerationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function ModerationScreen(): ReactNode {
       />
       {tab === 'reports' && <ReportQueue />}
       {tab === 'corrections' && <CorrectionQueue />}
+      {tab === 'proposals' && <ProposalQueue />}
       {tab === 'hidden' && <HiddenList />}
       {tab === 'routes' && <RouteFinder />}
     </Screen>

@@ -1,66 +1,44 @@
-import type { CheckIn } from '@cengia/core/checkins';
 import type { Me } from '@cengia/core/members';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LogbookEntry } from '@/src/components/logbook/LogbookEntry';
+import { ClimbedMassifs } from '@/src/components/logbook/ClimbedMassifs';
+import { Logbook } from '@/src/components/logbook/Logbook';
 import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
-import { inRows, MosaicGap, PhotoMosaic } from '@/src/components/photos/PhotoMosaic';
-import { Banner } from '@/src/components/ui/Banner';
-import { CardList } from '@/src/components/ui/CardList';
 import { Segments } from '@/src/components/ui/Segments';
-import { useAchievements, useLogbook } from '@/src/hooks/logbook/useLogbook';
-import { type ShownPhoto, useOwnPhotos, usePhotosByCheckIn } from '@/src/hooks/photos/usePhotos';
-import { useOnline } from '@/src/hooks/runtime/useOnline';
 
-import { EmptyTab } from './EmptyTab';
+import { OwnPhotos } from './OwnPhotos';
 import { OwnStats } from './OwnStats';
-import { ProfileHero } from './ProfileHero';
 
-const TABS = ['stats', 'logbook', 'photos'] as const;
+export const PROFILE_TABS = ['stats', 'logbook', 'massifs', 'photos'] as const;
+type Tab = (typeof PROFILE_TABS)[number];
 
-export function OwnProfile({ me }: { me: Me }): ReactNode {
+interface Props {
+  me: Me;
+  tab: Tab;
+  onTab: (tab: Tab) => void;
+}
+
+export function OwnProfile({ me, tab, onTab }: Props): ReactNode {
   const { t } = useTranslation();
-  const online = useOnline();
-  const logbook = useLogbook();
-  const photos = useOwnPhotos();
-  const albums = usePhotosByCheckIn();
-  const { tally } = useAchievements();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('stats');
-  const rows = { stats: [], logbook, photos: photos && inRows(photos) }[tab];
 
   return (
-    <CardList<CheckIn | ShownPhoto[]>
-      data={rows}
-      keyExtractor={(row, index) => (Array.isArray(row) ? `photos:${index}` : row.id)}
-      renderItem={({ item }) =>
-        Array.isArray(item) ? (
-          <PhotoMosaic photos={item} album={{}} />
-        ) : (
-          <LogbookEntry checkIn={item} photos={albums.get(item.id)} />
-        )
-      }
-      {...(tab === 'photos' && { ItemSeparatorComponent: MosaicGap })}
-      ListHeaderComponent={
-        <View className="gap-3 pb-3">
-          <UnsentBanner />
-          <ProfileHero member={me} stats={tally} />
-          <Segments
-            options={TABS}
-            labelOf={(option) => t(`profile.tabs.${option}`)}
-            value={tab}
-            onChange={setTab}
-          />
+    <>
+      <View className="gap-3 px-4 pb-3">
+        <UnsentBanner />
+        <Segments
+          options={PROFILE_TABS}
+          labelOf={(option) => t(`profile.tabs.${option}`)}
+          value={tab}
+          onChange={onTab}
+        />
+      </View>
 
-          {tab === 'stats' && <OwnStats me={me} />}
-          {tab === 'photos' && photos?.length !== 0 && !online && (
-            <Banner icon={CloudOff} title={t('common.offline')} />
-          )}
-          {tab !== 'stats' && rows?.length === 0 && <EmptyTab tab={tab} />}
-        </View>
-      }
-    />
+      {tab === 'stats' && <OwnStats me={me} />}
+      {tab === 'logbook' && <Logbook />}
+      {tab === 'massifs' && <ClimbedMassifs />}
+      {tab === 'photos' && <OwnPhotos />}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { BadgeShelf } from '@/src/components/badges/BadgeShelf';
 import { WhatNext } from '@/src/components/suggestions/WhatNext';
@@ -18,6 +18,7 @@ import { useToday } from '@/src/hooks/time/useToday';
 
 import { GradeSpread } from './GradeSpread';
 import { MonthlyChart } from './MonthlyChart';
+import { ProfileHero } from './ProfileHero';
 
 export function OwnStats({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +27,8 @@ export function OwnStats({ me }: { me: Me }): ReactNode {
   const { climbed, tally } = useAchievements();
 
   return (
-    <View className="gap-3">
+    <ScrollView contentContainerClassName="gap-3 px-4 pb-6">
+      <ProfileHero member={me} stats={tally} />
       <MonthlyChart months={checkInsPerMonth(checkIns.map(knownDate), today)} />
       <BadgeShelf granted={me.badges} tally={tally} />
       <GradeSpread counts={routesPerGrade(climbed)} />
@@ -43,6 +45,6 @@ export function OwnStats({ me }: { me: Me }): ReactNode {
       <FurtherDown>
         <WhatNext />
       </FurtherDown>
-    </View>
+    </ScrollView>
   );
 }

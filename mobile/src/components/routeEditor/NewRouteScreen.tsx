@@ -1,4 +1,4 @@
-import { routeApi } from '@cengia/core/routes';
+import { type Route, routeApi } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -9,7 +9,14 @@ import { changedFields } from '@/src/utils/changedFields';
 
 import { RouteEditor } from './RouteEditor';
 
-export function NewRouteScreen(): ReactNode {
+interface Props {
+  /** What the form starts with. */
+  draft?: Partial<Route>;
+  /** A further call that belongs to saving it. */
+  onCreated?: (call: CallApi, routeId: string) => Promise<unknown>;
+}
+
+export function NewRouteScreen({ draft, onCreated }: Props): ReactNode {
   const id = useNewId();
 
   async function create(call: CallApi, { facts }: RouteFormResult): Promise<void> {
@@ -18,7 +25,16 @@ export function NewRouteScreen(): ReactNode {
     // An earlier try may have arrived with its reply lost, and the form have changed since.
     const body = changedFields(stored, facts);
     if (Object.keys(body).length > 0) await call(routeApi.edit, { params: { id }, body });
+
+    await onCreated?.(call, id);
   }
 
-  return <RouteEditor id={id} request={create} onSaved={() => router.push(`/route/${id}`)} />;
+  return (
+    <RouteEditor
+      id={id}
+      draft={draft}
+      request={create}
+      onSaved={() => router.push(`/route/${id}`)}
+    />
+  );
 }

@@ -25,6 +25,8 @@ interface Props {
   id: string;
   /** With none, the form is for a new route. */
   route?: Route;
+  /** What the form of a new route starts with. */
+  draft?: Partial<Route>;
   request: (call: CallApi, result: RouteFormResult) => Promise<unknown>;
   /** Runs after the form has closed. */
   onSaved?: () => void;
@@ -33,12 +35,12 @@ interface Props {
 }
 
 /** A moderator's form. It saves straight to the server, and keeps what was typed if that fails. */
-export function RouteEditor({ id, route, request, onSaved, children }: Props): ReactNode {
+export function RouteEditor({ id, route, draft, request, onSaved, children }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const { attempt, error } = useCatalogueChange();
   const ask = useQuestions('save');
-  const form = useRouteForm(route);
+  const form = useRouteForm(route, draft);
   const { isDirty, errors } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
 

@@ -18,9 +18,11 @@ interface Props {
   floating?: boolean;
   /** Between buttons, where a small phone has no room for the whole prompt. */
   narrow?: boolean;
+  /** For a search of something other than the catalogue. It is the field's name too. */
+  prompt?: string;
 }
 
-export function SearchField({ value, onChange, floating, narrow }: Props): ReactNode {
+export function SearchField({ value, onChange, floating, narrow, prompt }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
 
@@ -28,10 +30,10 @@ export function SearchField({ value, onChange, floating, narrow }: Props): React
     <View className="justify-center">
       <TextInput
         role="searchbox"
-        aria-label={t('search.field')}
+        aria-label={prompt ?? t('search.field')}
         className={`min-h-12 rounded-xl border border-line bg-card py-2 pl-11 font-words text-[16px] text-ink outline-none focus:border-pine ${value ? 'pr-11' : 'pr-2'}`}
         style={floating ? shadows.floating : shadows.card}
-        placeholder={t(narrow ? 'search.shortPlaceholder' : 'search.placeholder')}
+        placeholder={prompt ?? t(narrow ? 'search.shortPlaceholder' : 'search.placeholder')}
         placeholderTextColor={palette.faint}
         autoCapitalize="none"
         autoComplete="off"

@@ -16,18 +16,28 @@ interface Props {
   onChange: (day: string) => void;
   /** The likely days, which are one tap. The calendar is for any other. */
   nearDays: { day: string; label: string }[];
+  /** One more choice, which stands for no day at all. */
+  noDay?: { label: string; selected: boolean; onPress: () => unknown };
   earliest?: string;
   latest?: string;
   error?: string;
 }
 
-export function DayField({ value, onChange, nearDays, error, ...calendar }: Props): ReactNode {
+export function DayField({
+  value,
+  onChange,
+  nearDays,
+  noDay,
+  error,
+  ...calendar
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { DayPicker } = useServices();
   const format = useFormat();
   const [picking, setPicking] = useState(false);
 
-  const isOtherDay = nearDays.every(({ day }) => day !== value);
+  const hasDay = !noDay?.selected;
+  const isOtherDay = hasDay && nearDays.every(({ day }) => day !== value);
 
   function choose(day: string): void {
     setPicking(false);
@@ -42,7 +52,7 @@ export function DayField({ value, onChange, nearDays, error, ...calendar }: Prop
             key={day}
             role="radio"
             label={label}
-            selected={day === value}
+            selected={hasDay && day === value}
             onPress={() => choose(day)}
           />
         ))}
@@ -53,6 +63,7 @@ export function DayField({ value, onChange, nearDays, error, ...calendar }: Prop
           selected={isOtherDay}
           onPress={() => setPicking(!picking)}
         />
+        {noDay && <Chip {...noDay} role="radio" />}
       </View>
 
       {picking && (

@@ -11,6 +11,7 @@ import { formValues, type RouteFormValues } from '@/src/lib/routeForm/values';
 
 export function useRouteForm(
   route?: Route,
+  draft?: Partial<Route>,
 ): UseFormReturn<RouteFormValues, unknown, RouteFormResult> {
   const { t } = useTranslation();
   const format = useFormat();
@@ -19,7 +20,7 @@ export function useRouteForm(
   const [opened] = useState(route);
 
   const schema = routeFormSchema(t, today, opened);
-  const form = useSchemaForm(schema, formValues(format, opened));
+  const form = useSchemaForm(schema, formValues(format, opened ?? draft));
   const { subscribe, trigger } = form;
   const { isSubmitted } = useFormState({ control: form.control });
 

@@ -5,7 +5,7 @@ import { useDebounce } from 'use-debounce';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 
-const TYPING_PAUSE_MS = 150;
+export const TYPING_PAUSE_MS = 150;
 
 let latestIndex: RouteIndex | undefined;
 

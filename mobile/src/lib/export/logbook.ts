@@ -1,6 +1,6 @@
 import { type Cell, toSpreadsheet } from '@cengia/core/account';
-import type { CheckIn } from '@cengia/core/checkins';
-import { latestFirst } from '@cengia/core/days';
+import { durationsOf, MARKS } from '@cengia/core/checkins';
+import { entriesOf, type Entry } from '@cengia/core/logbook';
 
 import type { ExportContext, Exporter } from './exporter';
 
@@ -16,35 +16,57 @@ const COLUMNS = [
   'conditions',
   'note',
   'imported',
+  ...MARKS,
+  'duration',
+  'partners',
+  'private',
+  'ownRoute',
 ] as const;
 
-function rowOf(checkIn: CheckIn, { t, routes }: ExportContext): Cell[] {
-  const route = routes.get(checkIn.routeId);
+type Cells = Partial<Record<(typeof COLUMNS)[number], Cell>>;
 
-  const cells = {
-    date: checkIn.date,
-    route: route?.name ?? checkIn.routeId,
-    region: route?.region,
-    country: route?.country,
-    grade: route && `K${route.difficulty}`,
+function rowOf({ type, climb, route, when }: Entry, { t }: ExportContext): Cell[] {
+  const yesOrNo = (isSo: boolean): string => t(isSo ? 'account.export.yes' : 'account.export.no');
+
+  const ofItsType: Cells =
+    type === 'checkIn'
+      ? {
+          route: route?.name ?? climb.routeId,
+          region: route?.region,
+          country: route?.country,
+          conditions: climb.conditions.map((name) => t(`conditions.name.${name}`)).join(', '),
+          private: yesOrNo(climb.keptPrivate),
+        }
+      : { route: route?.name, region: route?.place, private: yesOrNo(true) };
+
+  const cells: Cells = {
+    ...ofItsType,
+    ...climb.times,
+    date: when,
+    grade: route?.difficulty && `K${route.difficulty}`,
     gain: route?.gainM,
     highest: route?.altMaxM,
-    rating: checkIn.rating,
-    conditions: checkIn.conditions.map((name) => t(`conditions.name.${name}`)).join(', '),
-    note: checkIn.note,
-    imported: t(checkIn.imported ? 'account.export.yes' : 'account.export.no'),
+    rating: climb.rating,
+    note: climb.note,
+    imported: yesOrNo(climb.imported),
+    duration: durationsOf(climb.times).totalMin,
+    partners: climb.partners.join(', '),
+    ownRoute: yesOrNo(type === 'ownClimb'),
   };
 
   return COLUMNS.map((column) => cells[column] ?? null);
 }
 
-/** One line for each check-in, oldest first. A figure that is not recorded is an empty cell. */
+/** One line for each climb, oldest first. What is not recorded, of a date too, is left out. */
 export const logbookAsCsv: Exporter = async (draft, context) => {
-  const checkIns = await draft.all('checkIn');
-  checkIns.sort(latestFirst(({ date, createdAt }) => date + createdAt)).reverse();
+  const records = {
+    checkIns: await draft.all('checkIn'),
+    ownClimbs: await draft.all('ownClimb'),
+    ownRoutes: await draft.all('ownRoute'),
+  };
 
   const headings = COLUMNS.map((column) => context.t(`account.export.column.${column}`));
-  const rows = checkIns.map((checkIn) => rowOf(checkIn, context));
+  const rows = entriesOf(records, context.routes).map((entry) => rowOf(entry, context));
 
-  return toSpreadsheet([headings, ...rows], context.locale);
+  return toSpreadsheet([headings, ...rows.reverse()], context.locale);
 };

@@ -10,6 +10,7 @@ const DAY_STYLES = {
   withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
   dayAndMonth: { day: 'numeric', month: 'long' },
   month: { month: 'long', year: 'numeric' },
+  monthLong: { month: 'long' },
   monthShort: { month: 'short' },
   monthInitial: { month: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

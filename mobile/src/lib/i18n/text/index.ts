@@ -3,6 +3,7 @@ import { account } from './account';
 import { auth } from './auth';
 import { badges } from './badges';
 import { blocks } from './blocks';
+import { checkInForm } from './checkInForm';
 import { common } from './common';
 import { conditions } from './conditions';
 import { corrections } from './corrections';
@@ -31,6 +32,7 @@ import { photos } from './photos';
 import { pinMap } from './pinMap';
 import { plan } from './plan';
 import { profile } from './profile';
+import { proposals } from './proposals';
 import { questions } from './questions';
 import { rankings } from './rankings';
 import { reports } from './reports';
@@ -53,6 +55,7 @@ export const areas = {
   auth,
   badges,
   blocks,
+  checkInForm,
   common,
   conditions,
   corrections,
@@ -81,6 +84,7 @@ export const areas = {
   plan,
   pinMap,
   profile,
+  proposals,
   questions,
   rankings,
   reports,

@@ -3,7 +3,13 @@ import { defineText } from './define';
 export const moderation = defineText({
   en: {
     title: 'Moderation',
-    tabs: { reports: 'Reports', corrections: 'Corrections', hidden: 'Hidden', routes: 'Routes' },
+    tabs: {
+      reports: 'Reports',
+      proposals: 'Proposals',
+      corrections: 'Corrections',
+      hidden: 'Hidden',
+      routes: 'Routes',
+    },
     restricted: 'For moderators only',
     restrictedMessage: 'If something looks wrong, report it and a moderator will see it.',
     offline: 'The queue will load when you have a signal.',
@@ -40,6 +46,7 @@ export const moderation = defineText({
     title: 'Moderazione',
     tabs: {
       reports: 'Segnalazioni',
+      proposals: 'Proposte',
       corrections: 'Correzioni',
       hidden: 'Nascosti',
       routes: 'Ferrate',
@@ -80,6 +87,7 @@ export const moderation = defineText({
     title: 'Moderation',
     tabs: {
       reports: 'Meldungen',
+      proposals: 'Neue Steige',
       corrections: 'Korrekturen',
       hidden: 'Verborgen',
       routes: 'Steige',

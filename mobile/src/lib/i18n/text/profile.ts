@@ -2,7 +2,13 @@ import { defineText } from './define';
 
 export const profile = defineText({
   en: {
-    tabs: { stats: 'Stats', logbook: 'Logbook', activity: 'Activity', photos: 'Photos' },
+    tabs: {
+      stats: 'Stats',
+      logbook: 'Logbook',
+      massifs: 'Massifs',
+      activity: 'Activity',
+      photos: 'Photos',
+    },
     activity: 'Your activity',
     activityDetail: 'Your timeline, as other members see it',
     settings: 'Settings',
@@ -24,7 +30,13 @@ export const profile = defineText({
       'Log each climb in two taps, with or without a signal, and watch the metres add up.',
   },
   it: {
-    tabs: { stats: 'Statistiche', logbook: 'Diario', activity: 'Attività', photos: 'Foto' },
+    tabs: {
+      stats: 'Statistiche',
+      logbook: 'Diario',
+      massifs: 'Massicci',
+      activity: 'Attività',
+      photos: 'Foto',
+    },
     activity: 'La tua attività',
     activityDetail: 'Come la vedono gli altri membri',
     settings: 'Impostazioni',
@@ -46,7 +58,13 @@ export const profile = defineText({
       'Registra ogni salita in due tocchi, anche senza segnale, e guarda crescere i metri.',
   },
   de: {
-    tabs: { stats: 'Statistik', logbook: 'Tourenbuch', activity: 'Aktivität', photos: 'Fotos' },
+    tabs: {
+      stats: 'Statistik',
+      logbook: 'Tourenbuch',
+      massifs: 'Gebirge',
+      activity: 'Aktivität',
+      photos: 'Fotos',
+    },
     activity: 'Deine Aktivität',
     activityDetail: 'So, wie andere Mitglieder sie sehen',
     settings: 'Einstellungen',

@@ -1,0 +1,59 @@
+import { type CheckIn, knownDate } from '../checkins';
+import { latestFirst } from '../days';
+import type { OwnClimb, OwnRoute } from '../ownRoutes';
+import type { Route } from '../routes';
+
+type Logged =
+  | { type: 'checkIn'; climb: CheckIn; route: Route | undefined }
+  | { type: 'ownClimb'; climb: OwnClimb; route: OwnRoute | undefined };
+
+/** One line of a member's logbook. Its route is missing while the phone has not got it yet. */
+export type Entry = Logged & {
+  /** As much of its date as is known. */
+  when: string;
+  /** 1 for the first climb of its route, 2 for the second, and so on. */
+  nth: number;
+};
+
+interface Records {
+  checkIns: readonly CheckIn[];
+  ownClimbs: readonly OwnClimb[];
+  ownRoutes: readonly OwnRoute[];
+}
+
+/** Every climb, latest first. A month comes below its days, a year below its months, and no date last. */
+export function entriesOf(records: Records, routes: ReadonlyMap<string, Route>): Entry[] {
+  const ownRoutes = new Map(records.ownRoutes.map((route) => [route.id, route]));
+  // A pull can bring the check-in that a climb has become a page before it takes the climb away.
+  const checkInIds = new Set(records.checkIns.map(({ id }) => id));
+
+  const logged: Logged[] = [
+    ...records.checkIns.map((climb): Logged => ({
+      type: 'checkIn',
+      climb,
+      route: routes.get(climb.routeId),
+    })),
+    ...records.ownClimbs
+      .filter(({ id }) => !checkInIds.has(id))
+      .map((climb): Logged => ({
+        type: 'ownClimb',
+        climb,
+        route: ownRoutes.get(climb.ownRouteId),
+      })),
+  ];
+
+  const entries = logged
+    .map((each): Entry => ({ ...each, when: knownDate(each.climb), nth: 1 }))
+    .sort(latestFirst(({ when, climb }) => `${when} ${climb.createdAt}`));
+
+  const soFar = new Map<object, number>();
+
+  for (const entry of entries.slice().reverse()) {
+    if (!entry.route) continue;
+
+    entry.nth = (soFar.get(entry.route) ?? 0) + 1;
+    soFar.set(entry.route, entry.nth);
+  }
+
+  return entries;
+}

@@ -1,0 +1,5 @@
+export * from './entries';
+export * from './partners';
+export * from './progress';
+export * from './search';
+export * from './years';

@@ -1,0 +1,80 @@
+import { recentPartners, searchEntries, yearsOf } from '@cengia/core/logbook';
+import SearchX from 'lucide-react-native/icons/search-x';
+import User from 'lucide-react-native/icons/user';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { SearchField } from '@/src/components/search/SearchField';
+import { Chip } from '@/src/components/ui/Chip';
+import { Screen } from '@/src/components/ui/Screen';
+import { Signpost } from '@/src/components/ui/Signpost';
+import { useEntries } from '@/src/hooks/logbook/useEntries';
+import { TYPING_PAUSE_MS } from '@/src/hooks/search/useRouteSearch';
+
+import { EntryList } from './EntryList';
+
+const OFFERED_PARTNERS = 8;
+
+function Found({
+  query,
+  onChoose,
+}: {
+  query: string;
+  onChoose: (name: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const entries = useEntries();
+  if (!entries) return null;
+
+  const partners = recentPartners(
+    entries.map(({ climb }) => climb),
+    OFFERED_PARTNERS,
+  );
+
+  return (
+    <EntryList
+      // Each search starts at the top.
+      key={query}
+      years={yearsOf(searchEntries(entries, query))}
+      header={
+        <View className="flex-row flex-wrap gap-1.5">
+          {query === '' &&
+            partners.map((name) => (
+              <Chip
+                key={name}
+                role="button"
+                icon={User}
+                label={name}
+                selected={false}
+                onPress={() => onChoose(name)}
+              />
+            ))}
+        </View>
+      }
+      empty={
+        <Signpost
+          icon={SearchX}
+          title={t('logbook.noneFound')}
+          message={t('logbook.noneFoundMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function LogbookSearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [query] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+
+  return (
+    <Screen title={t('logbook.search')} scrolls={false}>
+      <View className="px-4 pb-2">
+        <SearchField prompt={t('logbook.searchPrompt')} value={typed} onChange={setTyped} />
+      </View>
+      <Found query={query} onChoose={setTyped} />
+    </Screen>
+  );
+}
