@@ -8,6 +8,7 @@ import { MODERATOR } from './cast';
 import { addClimbs } from './climbs';
 import { addCorrections } from './corrections';
 import { readOldNotices } from './inbox';
+import { addPrivateDetails } from './logbook';
 import { addReports } from './moderation';
 import { addPhotos } from './photos';
 import { addGroups, addLists } from './plans';
@@ -24,6 +25,7 @@ export type DemoData = boolean | 'routes';
 async function addCommunity(stage: Stage): Promise<void> {
   const outings = await addClimbs(stage);
 
+  await addPrivateDetails(stage, outings);
   await addLists(stage);
   await addGroups(stage);
   await addPosts(stage, outings);

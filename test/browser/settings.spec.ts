@@ -78,7 +78,7 @@ test('a member exports their data with no signal, unsent changes too', async ({
   await rename(phone, 'Ada Rossi');
 
   const [headings, climb] = strFromU8(await exported(phone, /^Logbook as CSV/)).split('\r\n');
-  expect(headings).toMatch(/^Date,Route,.*,Note,Imported$/);
+  expect(headings).toMatch(/^Date,Route,.*,Note,Imported,/);
   expect(climb).toContain(`2025-08-01,${TRIDENTINA.name},`);
   expect(climb).toContain(
     `,IT,K4,${TRIDENTINA_FACTS.gainM},${TRIDENTINA_FACTS.altMaxM},4,Dry,"'=2+2\nwindy",No`,

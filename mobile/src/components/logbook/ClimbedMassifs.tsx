@@ -6,19 +6,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PinMap } from '@/src/components/pinMap/PinMap';
 import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
 import { CardList } from '@/src/components/ui/CardList';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { Text } from '@/src/components/ui/Text';
-import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
+import { useAchievements, useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 
 import { MassifCard } from './MassifCard';
+
+const MAP_HEIGHT = 220;
 
 export function ClimbedMassifs(): ReactNode {
   const { t } = useTranslation();
   const { all } = massifsOf(useCatalogue().listed);
   const progress = progressByMassif(all, useTimesClimbed());
+  const { climbed } = useAchievements();
 
   return (
     <CardList
@@ -27,6 +32,16 @@ export function ClimbedMassifs(): ReactNode {
       renderItem={({ item }) => <MassifCard {...item} />}
       ListHeaderComponent={
         <View className="gap-3 pb-2">
+          {climbed.length > 0 && (
+            <Card className="p-0">
+              <PinMap
+                label={t('logbook.map')}
+                height={MAP_HEIGHT}
+                routes={climbed}
+                onExpand={() => router.push('/logbook/map')}
+              />
+            </Card>
+          )}
           {progress.length > 0 && (
             <Text role="heading" variant="label">
               {t('logbook.massifs', { done: progress.length, total: all.length })}

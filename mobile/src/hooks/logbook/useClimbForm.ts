@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/src/hooks/time/useToday';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { useWholeFormCheck } from '@/src/hooks/ui/useWholeFormCheck';
 import { type TypedClimb, typedClimb, typedClimbSchema } from '@/src/lib/logbook/climbForm';
 
 export function useClimbForm(
@@ -20,5 +21,8 @@ export function useClimbForm(
     error: t('logbook.refusal.future_date'),
   });
 
-  return useSchemaForm(schema, typedClimb(format, initial));
+  const form = useSchemaForm(schema, typedClimb(format, initial));
+  useWholeFormCheck(form);
+
+  return form;
 }

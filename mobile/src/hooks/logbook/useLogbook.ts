@@ -1,6 +1,7 @@
 import { type CheckIn, knownDate } from '@cengia/core/checkins';
 import { latestFirst } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
+import type { Route } from '@cengia/core/routes';
 import {
   type BadgeCode,
   badgesReached,
@@ -40,7 +41,7 @@ export function useTimesClimbed(): ReadonlyMap<string, number> {
 }
 
 interface Achievements {
-  climbed: ClimbedRoute[];
+  climbed: (Route & ClimbedRoute)[];
   tally: Tally;
   /** The badges that the server has granted, and those that unsent check-ins reach. */
   earned: BadgeCode[];

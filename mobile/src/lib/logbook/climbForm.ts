@@ -14,8 +14,7 @@ import { z } from 'zod';
 
 import type { Format } from '@/src/lib/i18n/format';
 import { changedFields } from '@/src/utils/changedFields';
-
-import { typedField } from './typedField';
+import { typedField } from '@/src/utils/typedField';
 
 type TypedTimes = Record<keyof ClimbTimes, string>;
 

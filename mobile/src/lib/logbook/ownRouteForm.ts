@@ -3,7 +3,7 @@ import { readMetres } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
-import { typedField } from './typedField';
+import { typedField } from '@/src/utils/typedField';
 
 type TypedOwnRoute = Omit<OwnRouteForm, 'gainM' | 'altMaxM'> & Record<'gainM' | 'altMaxM', string>;
 
