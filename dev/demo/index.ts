@@ -10,6 +10,7 @@ import { addCorrections } from './corrections';
 import { readOldNotices } from './inbox';
 import { addPrivateDetails } from './logbook';
 import { addReports } from './moderation';
+import { addOutings } from './outings';
 import { addPhotos } from './photos';
 import { addGroups, addLists } from './plans';
 import { addPosts } from './posts';
@@ -28,6 +29,7 @@ async function addCommunity(stage: Stage): Promise<void> {
   await addPrivateDetails(stage, outings);
   await addLists(stage);
   await addGroups(stage);
+  await addOutings(stage);
   await addPosts(stage, outings);
   await addReports(stage, await addPhotos(stage, outings));
   await addCorrections(stage);

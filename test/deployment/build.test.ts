@@ -50,7 +50,12 @@ describe("the server's build", () => {
     const read = async (name: string): Promise<unknown> =>
       (await fetch(`${url}/.well-known/${name}`)).json();
 
-    const components = [{ '/': '/route/*' }, { '/': '/list/*' }, { '/': '/group/join/*' }];
+    const components = [
+      { '/': '/route/*' },
+      { '/': '/list/*' },
+      { '/': '/group/join/*' },
+      { '/': '/outing/join/*' },
+    ];
     const fingerprints = [`${'AB:'.repeat(31)}AB`, `${'0F:'.repeat(31)}0F`];
 
     expect(await read('apple-app-site-association')).toEqual({

@@ -140,6 +140,7 @@ describe('on Android', () => {
       { ...server, 'android:pathPrefix': '/route/' },
       { ...server, 'android:pathPrefix': '/list/' },
       { ...server, 'android:pathPrefix': '/group/join/' },
+      { ...server, 'android:pathPrefix': '/outing/join/' },
       { ...server, 'android:path': '/signed-in' },
     ]);
   });

@@ -8,6 +8,7 @@ export const linkPaths = {
   route: (id: string): string => `/route/${encodeURIComponent(id)}`,
   list: (id: string): string => `/list/${encodeURIComponent(id)}`,
   invite: (code: string): string => `/group/join/${encodeURIComponent(code)}`,
+  outing: (code: string): string => `/outing/join/${encodeURIComponent(code)}`,
 };
 
 /** The server's own pages that the app and the stores link to. */

@@ -1,4 +1,5 @@
 export * from './api';
+export * from './homeTimes';
 export * from './kit';
 export * from './people';
 export * from './schema';

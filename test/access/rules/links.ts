@@ -11,6 +11,7 @@ export const rules: Rules = {
   'GET /group/join/:id': anyone(async ({ owner }) => ({
     params: { id: (await startGroup(owner)).inviteCode },
   })),
+  'GET /outing/join/:id': anyone(() => ({ params: { id: 'any-code' } })),
 
   // A page knows no sign-in, so a private list is closed to its owner too.
   'GET /list/:id': alikeForAll(403, async ({ owner }) => ({

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { KeeperActions } from '@/src/components/lists/KeeperActions';
 import { useEditableItems } from '@/src/components/lists/useEditableItems';
+import { NextOuting } from '@/src/components/outings/NextOuting';
 import { CardList } from '@/src/components/ui/CardList';
 import { MoreButton } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
@@ -64,6 +65,7 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <GroupHero {...joined} />
+            <NextOuting groupId={group.id} />
             <Segments
               options={TABS}
               labelOf={(option) => t(`groups.tabs.${option}`)}

@@ -1,9 +1,12 @@
 import { groupApi } from '@cengia/core/groups';
 import { Redirect } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JoinButton } from '@/src/components/invites/JoinButton';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { Note } from '@/src/components/ui/Note';
 import { RemoteStatus } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
 import { useRemote } from '@/src/hooks/remote/useRemote';
@@ -13,7 +16,6 @@ import { hasStatus } from '@/src/lib/api/errors';
 import { GroupTerms } from './GroupTerms';
 import { InviteCard } from './InviteCard';
 import { InviteRefusal } from './InviteRefusal';
-import { JoinButton } from './JoinButton';
 
 export function InviteScreen({ inviteCode }: { inviteCode: string }): ReactNode {
   const { t } = useTranslation();
@@ -26,12 +28,21 @@ export function InviteScreen({ inviteCode }: { inviteCode: string }): ReactNode 
   const invite = query.data;
   const standing = invite?.standing;
   const refused = standing === 'full' || standing === 'removed';
+  const payload = { inviteCode, id: invite?.groupId, name: invite?.name };
+
+  // For a member, the pull that brings the group has not got through yet.
+  const footer =
+    standing === 'member' ? (
+      <Note icon={CloudDownload} text={t('invite.join.joined')} />
+    ) : (
+      <JoinButton
+        joining={{ kind: 'joinGroup', payload }}
+        signInReason={t('invite.join.signInReason')}
+      />
+    );
 
   return (
-    <Screen
-      title={t('invite.join.title')}
-      footer={!refused && <JoinButton inviteCode={inviteCode} invite={invite} />}
-    >
+    <Screen title={t('invite.join.title')} footer={!refused && footer}>
       <RemoteStatus query={query} />
       {invite && <InviteCard invite={invite} />}
       {refused ? <InviteRefusal standing={standing} /> : <GroupTerms />}

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { FillStatus } from '@/src/components/account/FillStatus';
 import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
 import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { ComingOutings } from '@/src/components/outings/ComingOutings';
 import { Button } from '@/src/components/ui/Button';
 import { CardList } from '@/src/components/ui/CardList';
 import { Note } from '@/src/components/ui/Note';
@@ -57,6 +58,7 @@ export function ListCards({ lists }: { lists: List[] | undefined }): ReactNode {
         <View className="gap-2.5 pb-2.5">
           <UnsentBanner />
           <StaleLinks />
+          <ComingOutings />
           <ListCard
             name={t('lists.favourites.title')}
             href="/favourites"

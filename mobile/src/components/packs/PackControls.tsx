@@ -39,6 +39,7 @@ export function PackControls({ pack, status, onRemoved }: Props): ReactNode {
   const { mapPacks } = useServices();
   const actions = usePackActions();
   const isStopped = phase === 'stopped';
+  const isOutings = pack.source === 'outing';
   const isHeldUp = useOnline() && (isStopped || phase === 'saved');
 
   async function remove(): Promise<void> {
@@ -51,6 +52,7 @@ export function PackControls({ pack, status, onRemoved }: Props): ReactNode {
         <Note icon={TriangleAlert} tone="rust" text={describeFailure(t, failure)} />
       )}
       {!mapPacks.available && <Note icon={Info} text={t('packs.noMaps')} />}
+      {isOutings && <Note icon={Info} text={t('outings.packStays')} />}
 
       <View className="flex-row gap-2">
         <Button
@@ -60,7 +62,9 @@ export function PackControls({ pack, status, onRemoved }: Props): ReactNode {
           disabled={['checking', 'saving', 'waiting'].includes(phase)}
           onPress={actions.update}
         />
-        <IconButton shape="square" icon={Trash} label={t('packs.remove')} onPress={remove} />
+        {!isOutings && (
+          <IconButton shape="square" icon={Trash} label={t('packs.remove')} onPress={remove} />
+        )}
       </View>
     </>
   );

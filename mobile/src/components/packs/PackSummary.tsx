@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/src/components/ui/Icon';
+import { Note } from '@/src/components/ui/Note';
 import { Ring } from '@/src/components/ui/Ring';
 import { Text } from '@/src/components/ui/Text';
 import type { PackStatus } from '@/src/hooks/packs/usePackStatus';
@@ -23,6 +25,17 @@ const LOOKS = {
   waiting: { icon: CloudOff, tone: 'rust' },
   stopped: { icon: CloudAlert, tone: 'rust' },
 } as const;
+
+function phaseText(t: TFunction, { phase, share }: PackStatus): string {
+  return t(`packs.phase.${phase}`, { percent: Math.min(99, Math.floor(share * 100)) });
+}
+
+/** A pack's state in one line. */
+export function PackNote({ status }: { status: PackStatus }): ReactNode {
+  const { t } = useTranslation();
+
+  return <Note {...LOOKS[status.phase]} text={phaseText(t, status)} />;
+}
 
 interface Props {
   status: PackStatus;
@@ -54,7 +67,7 @@ export function PackSummary({ status, children }: Props): ReactNode {
       <View className="flex-1">
         {children}
         <Text variant={children ? 'smallStrong' : 'name'} tone={tone}>
-          {t(`packs.phase.${phase}`, { percent: Math.min(99, Math.floor(share * 100)) })}
+          {phaseText(t, status)}
         </Text>
         {facts.length > 0 && (
           <Text variant="small" tone="faint">

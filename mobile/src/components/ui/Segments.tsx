@@ -11,8 +11,10 @@ const ONE_WORD_WIDTH = 76;
 interface Props<Value> {
   options: readonly Value[];
   labelOf: (option: Value) => string;
-  value: NoInfer<Value>;
+  value: NoInfer<Value> | null;
   onChange: (value: NoInfer<Value>) => void;
+  /** Makes it the answer to this question, for a screen reader too, and no set of tabs. */
+  question?: string;
   /** Gives it a width. With none, a phone lets it take its whole row. */
   sharesRow?: boolean;
   className?: string;
@@ -25,7 +27,8 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
 
   return (
     <View
-      role="tablist"
+      role={props.question ? 'radiogroup' : 'tablist'}
+      aria-label={props.question}
       className={`max-w-full flex-row flex-wrap rounded-xl bg-well ${props.className ?? ''}`}
       style={props.sharesRow && { width }}
     >
@@ -35,8 +38,8 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
         return (
           <Touch
             key={option}
-            role="tab"
-            aria-selected={selected}
+            role={props.question ? 'radio' : 'tab'}
+            {...(props.question ? { 'aria-checked': selected } : { 'aria-selected': selected })}
             className="min-h-11 flex-auto p-[3px]"
             onPress={() => props.onChange(option)}
           >

@@ -1,33 +1,36 @@
-import { type Invite, inviteCodeSchema } from '@cengia/core/groups';
+import { inviteCodeSchema } from '@cengia/core/groups';
 
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { useWrite } from '@/src/hooks/sync/useWrite';
+import type { Write } from '@/src/lib/sync/kinds';
 import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
 import { retry } from '@/src/lib/sync/queue';
+
+export type JoinWrite = Extract<Write, { kind: 'joinGroup' | 'joinOuting' }>;
 
 interface Joining {
   /** The request to join, while it waits or after it has failed. */
   request: PendingWrite | undefined;
   /** Ends once the server has answered, or at once with no signal. */
-  join: (invite: Invite | undefined) => Promise<void>;
+  join: () => Promise<void>;
 }
 
-export function useJoining(inviteCode: string): Joining {
+export function useJoining(joining: JoinWrite): Joining {
   const { session } = useRuntime();
   const write = useWrite();
 
   const request = useUnsent()?.find(
     ({ kind, payload }) =>
-      kind === 'joinGroup' && inviteCodeSchema.parse(payload).inviteCode === inviteCode,
+      kind === joining.kind &&
+      inviteCodeSchema.parse(payload).inviteCode === joining.payload.inviteCode,
   );
 
-  async function join(invite: Invite | undefined): Promise<void> {
+  async function join(): Promise<void> {
     const { account } = session;
-    const payload = { inviteCode, id: invite?.groupId, name: invite?.name };
 
     if (account && request) await retry(account.store, [request.id]);
-    else await write({ kind: 'joinGroup', payload });
+    else await write(joining);
 
     await account?.sync.aheadOfUploads();
   }

@@ -9,7 +9,7 @@ import { oneAtATime } from '@/src/utils/oneAtATime';
 import { Copies, type CopiesHost } from './copies';
 import { holds, packsSeenBy, type PartStatus, partStatusesOf } from './inventory';
 import { type MapsHost, SavedMaps } from './maps';
-import { type Contents, contentsOf, routePack, SOURCES } from './sources';
+import { type Contents, contentsOf, outingPacks, routePack, SOURCES } from './sources';
 import type { PackStore } from './store';
 import type { OwnedPack } from './tables';
 
@@ -110,11 +110,22 @@ export class Packs {
       const { packs: before } = this.store.summary.getState();
       if (!account?.isFilled()) return false;
 
-      for (const pack of before.filter(({ ownerId }) => ownerId === account.id)) {
-        await this.follow(
-          pack,
-          await account.store.read((draft) => SOURCES[pack.source](draft, pack.id)),
-        );
+      const { byId } = this.host.catalogue.routes.getState();
+      const own = before.filter(({ ownerId }) => ownerId === account.id);
+      const due = await account.store.read((draft) => outingPacks(draft, byId));
+
+      for (const pack of due.filter(({ id }) => own.every((held) => held.id !== id))) {
+        await this.store.putPack({ ...pack, ownerId: account.id });
+      }
+
+      for (const pack of own) {
+        const { id, source } = pack;
+        const contents =
+          source === 'outing'
+            ? (due.find((each) => each.id === id) ?? null)
+            : await account.store.read((draft) => SOURCES[source](draft, id));
+
+        await this.follow(pack, contents);
       }
 
       return this.store.summary.getState().packs !== before;

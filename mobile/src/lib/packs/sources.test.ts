@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { listApi, listItemApi } from '@cengia/core/lists';
+import { outingApi } from '@cengia/core/outings';
 import { BENINI, TRIDENTINA } from '@test/support/factories';
+import { answerOuting, joinOuting, planOuting } from '@test/support/outings';
 import { serverForTest } from '@test/support/serverForTest';
 import type { TestMember } from '@test/support/testServer';
 import { WiredPhone } from '@test/support/wiredPhone';
@@ -58,6 +60,26 @@ it('follows a list that is changed, and then deleted, on another phone', async (
   await app.refresh();
 
   expect(await stored(app)).toEqual({ names: [], subjects: [] });
+});
+
+it('saves an outing unasked, for as long as it is coming and the member may go', async () => {
+  const outing = await joinOuting(bruno, await planOuting(ada));
+  const app = await phone.signIn(bruno);
+
+  async function savedAfter(change: Promise<unknown>): Promise<string[]> {
+    await change;
+    await app.refresh();
+
+    return (await stored(app)).subjects;
+  }
+
+  const edit = (body: object): Promise<unknown> =>
+    ada.call(outingApi.edit, { params: outing, body });
+
+  expect(await savedAfter(edit({ routeIds: [BENINI.id] }))).toEqual([BENINI.id]);
+  expect(await savedAfter(answerOuting(bruno, outing, { answer: 'cant' }))).toEqual([]);
+  expect(await savedAfter(answerOuting(bruno, outing, { answer: 'maybe' }))).toEqual([BENINI.id]);
+  expect(await savedAfter(edit({ date: '2025-07-12' }))).toEqual([]);
 });
 
 it("keeps a friend's list with its notes, and follows it on an update", async () => {

@@ -1,9 +1,13 @@
+import { localDay, shiftDay } from '@cengia/core/days';
 import { type ListWithItems, sortListItems } from '@cengia/core/lists';
 import type { Route } from '@cengia/core/routes';
 
 import type { Draft } from '@/src/lib/sync/draft';
 
 import type { Pack } from './tables';
+
+/** Each takes room for its maps, and a club can plan a whole season at once. */
+const OUTINGS_SAVED = 10;
 
 /** What a pack holds now, or null where its source has gone. */
 export type Contents = Partial<Omit<Pack, 'id'>> | null;
@@ -25,8 +29,29 @@ async function readList(draft: Draft, id: string): Promise<Contents> {
   return { ...contentsOf({ ...list, items }), source: 'list' };
 }
 
-/** How each kind of pack follows its owner's records. */
-export const SOURCES: Record<Pack['source'], (draft: Draft, id: string) => Promise<Contents>> = {
+/**
+ * Nobody asks for these packs: they are the next outings that the member may go on. Each stays for
+ * the day after too, since a descent can run past midnight.
+ */
+export async function outingPacks(draft: Draft, byId: ReadonlyMap<string, Route>): Promise<Pack[]> {
+  const coming = await draft.since('outing', 'date', shiftDay(localDay(new Date()), -1));
+  const packs: Pack[] = [];
+
+  for (const { id, routeIds, cancelled } of coming.sort((a, b) => a.date.localeCompare(b.date))) {
+    const own = await draft.get('outingAnswer', id);
+    if (cancelled || !own || own.answer === 'cant') continue;
+
+    const name = routeIds.flatMap((routeId) => byId.get(routeId)?.name ?? []).join(' + ');
+    if (packs.push({ id, source: 'outing', name, routeIds }) === OUTINGS_SAVED) break;
+  }
+
+  return packs;
+}
+
+type Source = (draft: Draft, id: string) => Promise<Contents>;
+
+/** How each kind of pack that a member saves follows their records. */
+export const SOURCES: Record<Exclude<Pack['source'], 'outing'>, Source> = {
   route: () => Promise.resolve({}),
   favourites: async (draft) => ({
     routeIds: (await draft.all('favourite')).map(({ routeId }) => routeId),

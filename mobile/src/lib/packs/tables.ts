@@ -13,7 +13,7 @@ export const ANYONE = '';
 export const packs = sqliteTable('packs', {
   ownerId: text().notNull(),
   id: text().notNull(),
-  source: text({ enum: ['route', 'favourites', 'list', 'sharedList'] }).notNull(),
+  source: text({ enum: ['route', 'favourites', 'list', 'sharedList', 'outing'] }).notNull(),
   name: text().notNull(),
   routeIds: jsonColumn(z.array(z.string())).notNull(),
 });

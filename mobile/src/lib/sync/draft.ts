@@ -29,6 +29,15 @@ export class Draft {
     return this.select(type, raw`${records.shown} ->> ${field} = ${value}`);
   }
 
+  /** Those whose field, a day, is this one or later. */
+  since<Type extends RecordType>(
+    type: Type,
+    field: keyof OwnRecord<Type> & string,
+    day: string,
+  ): Promise<OwnRecord<Type>[]> {
+    return this.select(type, raw`${records.shown} ->> ${field} >= ${day}`);
+  }
+
   async get<Type extends RecordType>(type: Type, id: string): Promise<OwnRecord<Type> | undefined> {
     const [record] = await this.select(type, eq(records.id, id));
 

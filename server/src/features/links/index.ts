@@ -11,6 +11,7 @@ const LINKS = [
   { kind: 'route', path: '/route/:id' },
   { kind: 'list', path: '/list/:id' },
   { kind: 'invite', path: '/group/join/:id' },
+  { kind: 'outing', path: '/outing/join/:id' },
 ] as const;
 
 export const linksFeature: Feature = {

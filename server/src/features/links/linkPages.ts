@@ -94,7 +94,11 @@ const invitePage: LinkPage = (ctx, language, typedCode) => {
   };
 };
 
-const PAGES = { route: routePage, list: listPage, invite: invitePage };
+/** It looks nothing up: an outing says where someone will be, and chat apps read this page. */
+const outingPage: LinkPage = (_ctx, language, code) =>
+  messagePage(WORDS[language].outingInvite, linkPaths.outing(code));
+
+const PAGES = { route: routePage, list: listPage, invite: invitePage, outing: outingPage };
 
 /** What a shared link shows in a browser, where everyone is a guest. */
 export function linkPage(

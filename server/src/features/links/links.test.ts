@@ -7,6 +7,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { startGroup } from '../../../../test/support/groups';
+import { planOuting } from '../../../../test/support/outings';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
 
@@ -33,6 +34,14 @@ describe('a link opened in a browser', () => {
       format: 'png',
       width: 1200,
     });
+  });
+
+  it('tells nothing of an outing, not even whether its link works', async () => {
+    const code = String((await planOuting(server.member('Ada'))).inviteCode);
+    const { body } = await visit(`/outing/join/${code}`);
+
+    expect(body).toContain(`href="cengia://outing/join/${code}"`);
+    expect(body.replaceAll(code, 'other')).toBe((await visit('/outing/join/other')).body);
   });
 
   it('may end in a slash', async () => {

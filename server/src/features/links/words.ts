@@ -18,6 +18,10 @@ const en = {
   invitedTo: (owner: string) => `You are invited to ${owner}’s group`,
   memberCount: (count: number) => (count === 1 ? '1 member' : `${count} members`),
   groupFull: 'Group full',
+  outingInvite: {
+    title: 'You are invited to an outing',
+    description: 'Join it in the app to see where and when.',
+  },
   notFound: {
     title: 'Not found',
     description: 'The link may be mistyped, or what it led to is gone.',
@@ -54,6 +58,10 @@ const it: Words = {
   invitedTo: (owner) => `Hai un invito per il gruppo di ${owner}`,
   memberCount: (count) => (count === 1 ? '1 membro' : `${count} membri`),
   groupFull: 'Gruppo al completo',
+  outingInvite: {
+    title: 'Hai un invito per un’uscita',
+    description: 'Unisciti dall’app per vedere dove e quando.',
+  },
   notFound: {
     title: 'Non trovato',
     description: 'Il link potrebbe essere sbagliato, oppure il contenuto non c’è più.',
@@ -93,6 +101,10 @@ const de: Words = {
   invitedTo: (owner) => `Du bist in die Gruppe von ${owner} eingeladen`,
   memberCount: (count) => (count === 1 ? '1 Mitglied' : `${count} Mitglieder`),
   groupFull: 'Gruppe voll',
+  outingInvite: {
+    title: 'Du bist zu einer Tour eingeladen',
+    description: 'Tritt ihr in der App bei, um Ort und Zeit zu sehen.',
+  },
   notFound: {
     title: 'Nicht gefunden',
     description: 'Der Link ist vielleicht falsch geschrieben, oder sein Ziel gibt es nicht mehr.',

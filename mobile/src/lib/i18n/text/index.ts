@@ -16,6 +16,7 @@ import { groups } from './groups';
 import { guide } from './guide';
 import { inbox } from './inbox';
 import { invite } from './invite';
+import { kit } from './kit';
 import { lists } from './lists';
 import { lock } from './lock';
 import { logbook } from './logbook';
@@ -25,7 +26,9 @@ import { merging } from './merging';
 import { moderation } from './moderation';
 import { origins } from './origins';
 import { outbox } from './outbox';
+import { outingInvite } from './outingInvite';
 import { outingNews } from './outingNews';
+import { outings } from './outings';
 import { ownRoutes } from './ownRoutes';
 import { packs } from './packs';
 import { photos } from './photos';
@@ -43,6 +46,7 @@ import { routeForm } from './routeForm';
 import { search } from './search';
 import { settings } from './settings';
 import { suggestions } from './suggestions';
+import { tellSomeone } from './tellSomeone';
 import { timetable } from './timetable';
 import { tips } from './tips';
 import { tracks } from './tracks';
@@ -68,6 +72,7 @@ export const areas = {
   guide,
   inbox,
   invite,
+  kit,
   lists,
   lock,
   logbook,
@@ -77,7 +82,9 @@ export const areas = {
   moderation,
   origins,
   outbox,
+  outingInvite,
   outingNews,
+  outings,
   ownRoutes,
   packs,
   photos,
@@ -96,6 +103,7 @@ export const areas = {
   settings,
   suggestions,
   timetable,
+  tellSomeone,
   tips,
   tracks,
   welcome,

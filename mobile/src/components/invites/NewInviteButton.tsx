@@ -1,4 +1,5 @@
 import { groupApi } from '@cengia/core/groups';
+import { outingApi } from '@cengia/core/outings';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +11,21 @@ import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
 
+interface Props {
+  type: 'group' | 'outing';
+  id: string;
+}
+
 /** Never queued: the old link must be dead when the app says so. */
-export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode {
+export function NewInviteButton({ type, id }: Props): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const { attempt, error } = useAttempt({
     mutationFn: async () =>
-      session.account?.changeNow('group', id, (call) =>
-        call(groupApi.renewInvite, { params: { id } }),
+      session.account?.changeNow(type, id, (call) =>
+        type === 'group'
+          ? call(groupApi.renewInvite, { params: { id } })
+          : call(outingApi.renewInvite, { params: { id } }),
       ),
     onSuccess: () => showToast(t('invite.renewed')),
   });
@@ -25,7 +33,7 @@ export function NewInviteButton({ groupId: id }: { groupId: string }): ReactNode
   async function renew(): Promise<void> {
     const confirmed = await askToConfirm({
       title: t('invite.renewTitle'),
-      message: t('invite.renewMessage'),
+      message: t(type === 'group' ? 'invite.renewMessage' : 'outingInvite.renewMessage'),
       confirmLabel: t('invite.renew'),
       destructive: true,
     });

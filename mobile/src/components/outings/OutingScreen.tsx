@@ -1,0 +1,68 @@
+import type { Outing } from '@cengia/core/outings';
+import { type Plan, timetableOf } from '@cengia/core/plan';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimetableCard } from '@/src/components/plan/TimetableCard';
+import { Banner } from '@/src/components/ui/Banner';
+import { Screen } from '@/src/components/ui/Screen';
+import { useAccount } from '@/src/hooks/account/useAccount';
+import { useOrganises } from '@/src/hooks/outings/useOutings';
+import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useToday } from '@/src/hooks/time/useToday';
+
+import { AnswerPicker } from './AnswerPicker';
+import { HarderNote } from './HarderNote';
+import { OutingActions } from './OutingActions';
+import { OutingHero } from './OutingHero';
+import { OutingInviteButton } from './OutingInviteButton';
+import { OutingMenu } from './OutingMenu';
+import { OutingWarnings } from './OutingWarnings';
+import { PeopleCard } from './PeopleCard';
+
+export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const write = useWrite();
+  const organises = useOrganises(outing);
+  const timetable = timetableOf(outing, useCatalogue().byId);
+  const isOn = outing.date >= useToday() && !outing.cancelled;
+
+  const changePlan = (plan: Plan): Promise<boolean> =>
+    write({ kind: 'editOuting', payload: { id: outing.id, changes: { plan } } });
+
+  // Others answer too, so opening it does not wait for the next regular pull.
+  useEffect(() => void account?.sync.soon(), [account]);
+
+  return (
+    <Screen
+      title={t('outings.title')}
+      actions={
+        <>
+          {isOn && <OutingInviteButton outing={outing} />}
+          <OutingMenu outing={outing} />
+        </>
+      }
+    >
+      <OutingHero outing={outing} />
+
+      {isOn && timetable && <OutingWarnings outing={outing} timetable={timetable} />}
+      {isOn && timetable && <HarderNote timetable={timetable} />}
+      {isOn && <AnswerPicker outing={outing} />}
+
+      {timetable ? (
+        <TimetableCard
+          timetable={timetable}
+          onChange={isOn && organises ? changePlan : undefined}
+        />
+      ) : (
+        <Banner icon={CloudDownload} title={t('outings.routeUnsynced')} />
+      )}
+
+      <PeopleCard outing={outing} timetable={timetable} />
+      {isOn && timetable && <OutingActions outing={outing} timetable={timetable} />}
+    </Screen>
+  );
+}
