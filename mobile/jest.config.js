@@ -5,6 +5,7 @@ const UNTRANSPILED = [
   '@react-native',
   'expo',
   '@expo',
+  '@exodus',
   'standard-navigation',
   '@rnmapbox',
   '@gluestack',

@@ -43,9 +43,11 @@ export async function propose(
 ): Promise<Review & Pick<Reading, 'faults'> & { rows: ProposedRow[] }> {
   const { tables, climbs, faults } = await readFiles(files);
 
-  const inTables = tables
-    .filter(({ isHidden }) => !isHidden)
-    .flatMap((table) => readTable(table, { routes: bundledRoutes }).climbs);
+  const shown = tables.filter(({ isHidden }) => !isHidden);
+  const readings = await Promise.all(
+    shown.map((table) => readTable(table, { routes: bundledRoutes })),
+  );
+  const inTables = readings.flatMap((reading) => reading.climbs);
 
   const review = reviewOf(
     [...climbs, ...inTables],

@@ -35,12 +35,12 @@ describe('logbooks as people keep them', () => {
     expect(wrongDates).toEqual([]);
   });
 
-  it('seldom takes a route that the catalogue lacks for its sister or namesake', () => {
+  it('seldom takes a route that the catalogue lacks for its sister or namesake', async () => {
     const lacking = bundledRoutes.filter((_route, at) => at % 3 === 0);
     const routes = bundledRoutes.filter((route) => !lacking.includes(route));
     const rows = [['Ferrata', 'Zona'], ...lacking.map(({ name, region }) => [name, region])];
 
-    const { climbs } = readTable({ file: 'a.csv', rows }, { routes });
+    const { climbs } = await readTable({ file: 'a.csv', rows }, { routes });
 
     expect(
       climbs.filter(({ verdict }) => verdict.is === 'route').length / rows.length,

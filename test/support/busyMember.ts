@@ -18,6 +18,7 @@ import { aConditionReport } from './conditions';
 import { aCorrection } from './corrections';
 import { aCheckIn, TRIDENTINA } from './factories';
 import { joinGroup, startGroup } from './groups';
+import { beginImport } from './imports';
 import { joinOuting, planOuting } from './outings';
 import { addOwnRoute, climbOwnRoute } from './ownRoutes';
 import { photosProcessed, sharePhoto } from './photos';
@@ -47,6 +48,7 @@ async function climbAndPlan({ call, name }: TestMember, moderator: TestMember): 
   const list = { id: randomUUID(), name, note: name };
 
   await call(checkInApi.create, { body: checkIn });
+  await beginImport({ call }, { name });
   await climbOwnRoute({ call }, await addOwnRoute({ call }, { name }), { partners: [name] });
   const conditions = await call(conditionApi.create, { body: aConditionReport() });
   await call(correctionApi.create, { body: { ...aCorrection(), note: name } });

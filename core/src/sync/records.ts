@@ -7,6 +7,7 @@ import { conditionReportSchema, hiddenSightingSchema } from '../conditions';
 import { correctionSchema } from '../corrections';
 import { favouriteSchema } from '../favourites';
 import { groupSchema } from '../groups';
+import { importSchema } from '../imports';
 import { noticeSchema } from '../inbox';
 import { groupNoteSchema, listItemSchema, listSchema } from '../lists';
 import { meSchema } from '../members';
@@ -23,6 +24,7 @@ export const recordSchemas = {
   checkIn: checkInSchema,
   ownRoute: ownRouteSchema,
   ownClimb: ownClimbSchema,
+  import: importSchema,
   conditionReport: conditionReportSchema,
   hiddenSighting: hiddenSightingSchema,
   favourite: favouriteSchema,

@@ -9,6 +9,7 @@ import { favouritesFeature } from './favourites';
 import type { Feature } from './feature';
 import { groupsFeature } from './groups';
 import { healthFeature } from './health';
+import { importsFeature } from './imports';
 import { inboxFeature } from './inbox';
 import { linksFeature } from './links';
 import { listsFeature } from './lists';
@@ -38,6 +39,7 @@ export const features: readonly Feature[] = [
   scoresFeature,
   checkinsFeature,
   ownRoutesFeature,
+  importsFeature,
   conditionsFeature,
   correctionsFeature,
   favouritesFeature,

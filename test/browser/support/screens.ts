@@ -35,6 +35,12 @@ const GUEST_SCREENS: Stop[] = [
   { name: 'filters', taps: ['Filters'], shows: /^Show \d+ routes$/ },
 ];
 
+const TABLE = 'Date;Route\n03/04/19;Ferrata degli Alpini\n2020;Lipella\n2021;Ferrata Tajo de Ronda';
+
+function pasteTable({ page }: Phone, text = TABLE): Promise<void> {
+  return page.getByLabel('Your list').fill(text);
+}
+
 /** Starts on the profile of the member with several seasons. */
 const MEMBER_SCREENS: Stop[] = [
   { name: 'profile', shows: /^K\d·\d+$/ },
@@ -71,6 +77,15 @@ const MEMBER_SCREENS: Stop[] = [
   { name: 'rename group', path: `${GROUP}/rename`, shows: 'Save' },
   { name: 'new group', path: '/group/new', shows: 'Create group' },
   { name: 'settings', path: '/settings', shows: 'Sign out' },
+  { name: 'ticks', path: '/import/ticks', shows: /^Tick the routes/ },
+  { name: 'import', path: '/import', shows: 'Choose files' },
+  { name: 'pasted list', taps: [/^Paste a list/], shows: 'Read the list' },
+  { name: 'import review', first: pasteTable, taps: ['Read the list'], shows: 'Which one was it?' },
+  { name: 'matched climbs', taps: ['Matched'], shows: 'Ferrata Tajo de Ronda' },
+  { name: 'row choices', taps: [/Tajo de Ronda/], shows: 'Keep as my own', leave: 'Close' },
+  { name: 'columns', taps: ['Sheets and columns'], shows: 'Read it this way', leave: 'Close' },
+  { name: 'pasted again', taps: ['Back'], shows: 'Read the list' },
+  { name: 'emptied list', first: (phone) => pasteTable(phone, ''), shows: 'Read the list' },
   { name: 'name', path: '/settings/name', shows: 'Display name' },
   { name: 'delete account', path: '/settings/delete-account', shows: 'Delete my account' },
   { name: 'unsent', path: '/unsent', shows: 'Everything is sent' },

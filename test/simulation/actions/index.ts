@@ -6,6 +6,7 @@ import { conditions } from './conditions';
 import { corrections } from './corrections';
 import { favourites } from './favourites';
 import { groups } from './groups';
+import { imports } from './imports';
 import { inbox } from './inbox';
 import { lists } from './lists';
 import { outings } from './outings';
@@ -20,6 +21,7 @@ const areas = [
   corrections,
   favourites,
   groups,
+  imports,
   inbox,
   lists,
   outings,

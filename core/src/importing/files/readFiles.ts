@@ -1,6 +1,7 @@
 import { Gunzip } from 'fflate';
 
 import type { FoundClimb } from '../found';
+import type { OnProgress } from '../inSteps';
 import { IMPORT_ROWS_MAX } from '../limits';
 import type { Table } from '../tables/table';
 import { FileFault, type FileFaultCode } from './fault';
@@ -27,8 +28,7 @@ export interface Reading {
 interface Options {
   /** Tried before the formats of tables and exports. */
   formats?: Format[];
-  /** Awaited often, with the share of all bytes that is read. What it throws ends the reading. */
-  onProgress?: (share: number) => Promise<void> | void;
+  onProgress?: OnProgress;
 }
 
 /** Carries what `onProgress` threw past the handling of a file's own faults. */

@@ -1,17 +1,25 @@
+import { tidyName } from '../../fields';
+import { OWN_ROUTE_NAME_MAX } from '../../ownRoutes';
 import { wordsOf } from '../../search';
 import type { FoundClimb, KnownDate } from '../found';
 import { append } from '../maps';
+import { cut } from '../tables/details';
 
 /** A climb that the logbook has: of a route of the catalogue, or of an own route by its name. */
 export interface LoggedClimb {
-  id: string;
   date: KnownDate;
+  /** Its id, if it is a tick. */
+  tickId?: string;
   routeId?: string;
   ownName?: string;
 }
 
 export function ownNameOf({ asOwn, source }: FoundClimb): string {
-  return asOwn?.name || source.text || source.file;
+  const name = [asOwn?.name ?? '', source.text, source.file].find((text) =>
+    /[\p{L}\p{N}]/u.test(text),
+  );
+
+  return cut(tidyName(name ?? '?'), OWN_ROUTE_NAME_MAX);
 }
 
 /** The same for two spellings of one own route. */
@@ -106,9 +114,7 @@ export function markLogged<Item extends FoundClimb>(
       logged !== '' && (logged.startsWith(date) || date.startsWith(logged));
     if (ledger.claim(key, overlaps)) return { ...item, isLogged: true };
 
-    const tick = ledger.claim(key, (logged) => logged === '');
-
-    return tick ? { ...item, tickId: tick.id } : item;
+    return { ...item, tickId: ledger.claim(key, (logged) => logged === '')?.tickId };
   }
 
   const isSure = ({ verdict }: Item): boolean => verdict.is !== 'doubtful';

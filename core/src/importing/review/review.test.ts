@@ -44,7 +44,7 @@ describe('the review of an import', () => {
     [[], ['', '', '2019', '2019'], ['new', 'repeated', 'new', 'new']],
     [[], ['2027', '2027-01-08', '2027-02'], ['new', 'new', 'wish']],
   ])('with %j logged, makes of %j: %j', (logged, dates, expected) => {
-    const logbook = logged.map((date) => ({ id: 'id', routeId, date }));
+    const logbook = logged.map((date) => ({ tickId: 'id', routeId, date }));
 
     expect(
       fates(
@@ -59,8 +59,8 @@ describe('the review of an import', () => {
   it('does not ask again about a row that was answered the first time', () => {
     const verdict: Verdict = { is: 'doubtful', doubt: 'which', routeIds: ['it-vallon', routeId] };
     const logbook = [
-      { id: 'a', routeId, date: '2019' },
-      { id: 'b', ownName: 'RONDA', date: '2020' },
+      { routeId, date: '2019' },
+      { ownName: 'RONDA', date: '2020' },
     ];
 
     const climbs = ['2019', '2020', '2021'].map((date) => found(date, { verdict }));

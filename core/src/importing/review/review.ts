@@ -3,6 +3,7 @@ import type { FoundClimb, KnownDate, Source, Verdict } from '../found';
 import type { TableClimb } from '../tables/readTable';
 import type { DayOrder } from '../tables/settleDate';
 import { type LoggedClimb, markLogged } from './logged';
+import { neighbourFinder } from './neighbours';
 
 /** What the member has said so far. */
 export interface Answers {
@@ -16,6 +17,8 @@ export interface ReviewItem extends FoundClimb {
   key: string;
   /** What was made of it before the member's answer. */
   proposed: Verdict;
+  /** Those of the routes in doubt that lie near the member's other climbs of that time. */
+  nearOthers: string[];
   /** The logbook has it already. */
   isLogged?: true;
   /** The undated climb of the logbook to which it gives a date. */
@@ -67,6 +70,10 @@ function withoutRecorded(climbs: TableClimb[]): TableClimb[] {
 /** Sets what was found beside the member's answers and their logbook. Nothing is saved. */
 export function reviewOf(found: TableClimb[], answers: Answers, context: ReviewContext): Review {
   const seen = new Map<string, number>();
+  const sure = found.flatMap(({ date, verdict }) =>
+    verdict.is === 'route' ? { date, routeId: verdict.routeId } : [],
+  );
+  const nearOthersOf = neighbourFinder([...context.logbook, ...sure], context.byId);
   let dayQuestion: Review['dayQuestion'];
 
   const items = withoutRecorded(found).map(({ eitherWay, recording, ...climb }): ReviewItem => {
@@ -86,7 +93,14 @@ export function reviewOf(found: TableClimb[], answers: Answers, context: ReviewC
 
     if (eitherWay && verdict.is !== 'leftOut') dayQuestion ??= { source, ...eitherWay };
 
-    return { ...climb, key, date: isAhead ? '' : date, proposed, verdict };
+    return {
+      ...climb,
+      key,
+      date: isAhead ? '' : date,
+      proposed,
+      verdict,
+      nearOthers: nearOthersOf(climb),
+    };
   });
 
   return { items: markLogged(items, context.logbook), dayQuestion };

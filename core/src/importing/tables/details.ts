@@ -10,7 +10,6 @@ import { tidyName } from '../../fields';
 import { readMetres, readMinutes } from '../../routes';
 import type { ClimbDetails, OwnRouteFacts } from '../found';
 import type { Row } from './row';
-import { isYes } from './signs';
 
 /** Each condition by its names in the app's languages, in lower case. */
 export type ConditionNames = ReadonlyMap<string, Condition>;
@@ -18,15 +17,17 @@ export type ConditionNames = ReadonlyMap<string, Condition>;
 const BETWEEN_PARTNERS = /[,;+&/\n]| (?:and|e|ed|und) /;
 const NOBODY = /^(?:(?:da )?sol[oa]|alone|nobody|none|nessuno|alleine?|niemand|[-–?]*)$/i;
 
-/** Our own exports put this before a cell that a spreadsheet would run. */
-const FORMULA_GUARD = /^'(?=\s*[=+\-@])/;
+/** Our own exports put an apostrophe before a cell that a spreadsheet would run. */
+export function asTyped(cell: string): string {
+  return cell.replace(/^'(?=\s*[=+\-@＝＋－＠])/, '');
+}
 
 export function cut(text: string, length: number): string {
   return text.length <= length ? text : Array.from(text).slice(0, length).join('').trim();
 }
 
 function partnersOf(text: string): string[] {
-  const names = text.replace(FORMULA_GUARD, '').split(BETWEEN_PARTNERS).map(tidyName);
+  const names = text.split(BETWEEN_PARTNERS).map(tidyName);
 
   return names
     .filter((name) => !NOBODY.test(name))
@@ -52,26 +53,25 @@ function ratingOf(text: string): number | null {
 }
 
 interface Conventions {
-  isStrava: boolean;
+  inSeconds: boolean;
   /** Its ratings go past 5, so that a 4 is not our 4. */
   ratesHigher: boolean;
   conditionNames?: ConditionNames;
 }
 
 export function detailsOf(row: Row, conventions: Conventions): ClimbDetails {
-  const { isStrava, ratesHigher, conditionNames } = conventions;
+  const { inSeconds, ratesHigher, conditionNames } = conventions;
 
   const notes = [...row.all('note'), row.line.remark].filter(Boolean);
-  const totalMin = minutesOf(row.cell('duration'), isStrava);
+  const totalMin = minutesOf(row.cell('duration'), inSeconds);
   const conditions = row.cell('conditions').toLowerCase().split(/, ?/);
 
   return {
-    note: cut(notes.join('\n').replace(FORMULA_GUARD, ''), CHECK_IN_NOTE_MAX) || null,
+    note: cut(notes.join('\n'), CHECK_IN_NOTE_MAX) || null,
     partners: partnersOf(row.cell('partners') || row.line.partners),
     rating: ratesHigher ? null : ratingOf(row.cell('rating')),
     times: totalMin ? { ...NO_TIMES, totalMin } : null,
     conditions: conditions.flatMap((name) => conditionNames?.get(name) ?? []),
-    keptPrivate: isYes(row.cell('keptPrivate')),
   };
 }
 
@@ -85,8 +85,8 @@ export function ownRouteOf(row: Row): OwnRouteFacts {
     : [];
 
   return {
-    name: name.replace(FORMULA_GUARD, ''),
-    place: places.join(', ') || (aside === aside.toLowerCase() ? null : aside),
+    name,
+    place: asTyped(places.join(', ')) || (aside === aside.toLowerCase() ? null : aside),
     difficulty: row.grade,
     gainM: readMetres(row.cell('gain')),
     altMaxM: readMetres(row.cell('highest')),

@@ -1,11 +1,30 @@
 import { wordsOf } from '../../search';
 import { wordSet } from '../wordSet';
 
-/** What a column can hold, with the words that head it. "Activity date" is the first that fits. */
-const HEADINGS = {
+/** What a column can hold, the most usual first. */
+export const COLUMN_ROLES = [
+  'route',
+  'date',
+  'place',
+  'grade',
+  'partners',
+  'note',
+  'year',
+  'month',
+  'duration',
+  'rating',
+  'gain',
+  'highest',
+  'conditions',
+  'activity',
+  'done',
+  'recording',
+] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** The words that head each. "Activity date" is the first that fits. */
+const HEADINGS: Record<ColumnRole, string> = {
   recording: 'filename file dateiname',
-  imported: 'imported importata importiert',
-  keptPrivate: 'private privata privat',
   year: 'year anno jahr season stagione saison',
   month: 'month mese monat',
   date: 'date dates data datum aktivitätsdatum when quando wann day giorno tag periodo termin',
@@ -34,8 +53,6 @@ const HEADINGS = {
     'nazione montagna monte cima vetta ort gebiet gebirge gebirgsgruppe gruppe talort land ' +
     'bundesland wo berg gipfel ausgangspunkt',
 };
-
-export type ColumnRole = keyof typeof HEADINGS;
 
 const ROLE_WORDS = Object.entries(HEADINGS).map(([role, words]) => ({
   role: role as ColumnRole,
@@ -69,8 +86,7 @@ export function roleOfHeading(cell: string): ColumnRole | null {
     return null;
   }
 
-  // Strava has a "private note".
-  return role === 'keptPrivate' && words.length > 2 ? 'note' : (role ?? null);
+  return role ?? null;
 }
 
 export function namesFerratas(text: string): boolean {

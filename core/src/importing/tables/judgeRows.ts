@@ -1,82 +1,17 @@
 import type { Omission, Verdict } from '../found';
-import { remembering } from '../maps';
-import { matchName, type NameMatch } from '../matching/matchName';
-import type { NameIndex } from '../matching/nameIndex';
-import { clausesOf, isTelling, saysFerrata, type Wording, wordingOf } from '../matching/terms';
+import { clausesOf, isTelling, saysFerrata } from '../matching/terms';
+import type { Evidence } from './evidence';
 import { namesFerratas } from './headings';
 import type { Layout } from './layout';
 import type { Row } from './row';
-import {
-  isOtherScale,
-  saysAttempt,
-  saysCable,
-  saysOtherSport,
-  saysStroll,
-  saysWalkOrClimb,
-} from './signs';
+import { saysAttempt } from './signs';
 import type { Table } from './table';
-
-/** What a row says that it was. Most say nothing. */
-type Sport = 'ferrata' | 'onFoot' | 'other' | undefined;
-
-interface Evidence {
-  row: Row;
-  name: Wording;
-  sport: Sport;
-  matches: NameMatch[];
-}
 
 /** A table in which this share of the rows are ferratas is taken to hold nothing else. */
 const MOSTLY = 0.7;
 
 function leftOut(reason: Omission): Verdict[] {
   return [{ is: 'leftOut', reason }];
-}
-
-function sportOf(row: Row, name: Wording, hasSportForFerratas: boolean): Sport {
-  const activity = row.cell('activity');
-  const [subject = ''] = row.line.text.split(/[,(]| [-–] /);
-
-  if (namesFerratas(activity)) return 'ferrata';
-  if (saysOtherSport(activity)) return saysFerrata(name) ? 'onFoot' : 'other';
-  if (saysFerrata(name)) return 'ferrata';
-  if (saysOtherSport(subject) || (hasSportForFerratas && activity)) return 'other';
-  if (row.all('note').some((note) => namesFerratas(note) || saysCable(note))) return 'ferrata';
-
-  return saysWalkOrClimb(subject) || saysStroll(activity) || isOtherScale(row.cell('grade'))
-    ? 'onFoot'
-    : undefined;
-}
-
-function gatherEvidence(rows: Row[], index: NameIndex): Evidence[] {
-  const hasSportForFerratas = rows.some((row) => namesFerratas(row.cell('activity')));
-  const worded = remembering(wordingOf);
-  const matched = new Map<string, NameMatch[]>();
-
-  function matchesOf(text: string, { grade }: Row, place: string): NameMatch[] {
-    const key = [text, place, grade].join('\n');
-    const matches =
-      matched.get(key) ?? matchName(index, { name: worded(text), place: worded(place), grade });
-    matched.set(key, matches);
-
-    return matches;
-  }
-
-  return rows.map((row) => {
-    const name = worded(row.line.text);
-    const sport = sportOf(row, name, hasSportForFerratas);
-    if (sport === 'other') return { row, name, sport, matches: [] };
-
-    const place = row.all('place').join(', ');
-    const byName = matchesOf(row.line.text, row, place);
-
-    // A watch calls it "Morning Hike", and its owner names the ferrata in the description.
-    const isUnnamed = byName.length === 0 && !(saysFerrata(name) && name.terms.some(isTelling));
-    const note =
-      isUnnamed && row.cell('activity') ? row.all('note').find(namesFerratas) : undefined;
-
-    return { row, name, sport, matches: note ? matchesOf(note, row, place) : byName };
-  });
 }
 
 /** What the table as a whole says of its rows. */
@@ -150,14 +85,7 @@ function verdictsOf(evidence: Evidence, { onlyFerratas, hasBareNames }: Habits):
 }
 
 /** What to make of each row that may be a climb. One that names two routes has two verdicts. */
-export function judgeRows(
-  table: Table,
-  layout: Layout,
-  rows: Row[],
-  index: NameIndex,
-): Map<Row, Verdict[]> {
-  const evidence = gatherEvidence(rows, index);
-
+export function judgeRows(table: Table, layout: Layout, evidence: Evidence[]): Map<Row, Verdict[]> {
   const ferratas = evidence.filter(({ sport, matches: [match] }) =>
     sport ? sport === 'ferrata' : match && !['area', 'unlikely'].includes(match.certainty),
   );
@@ -168,7 +96,7 @@ export function judgeRows(
 
   const titles = [table.rows[layout.header]?.[layout.roles.indexOf('route')], table.sheet];
   const onlyFerratas =
-    !layout.isStrava &&
+    layout.maker !== 'strava' &&
     (titles.some((title = '') => namesFerratas(title)) ||
       ferratas.length >= entries.length * MOSTLY);
 

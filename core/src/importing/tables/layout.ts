@@ -12,19 +12,44 @@ export interface Layout {
   /** The index of the row of headings, or -1. */
   header: number;
   roles: Roles;
-  /** Strava's export: its times are in UTC, and its durations in seconds. */
-  isStrava: boolean;
+  /** The program that exported it. Strava's times are in UTC, and its durations in seconds. */
+  maker?: 'strava' | 'cengia';
 }
 
 const HEADER_WITHIN = 40;
 const SAMPLE_ROWS = 60;
 
 /** Several columns can hold these. Of the others, only the first is read. */
-export const SHARED_ROLES: readonly ColumnRole[] = ['place', 'note'];
+const SHARED_ROLES: readonly ColumnRole[] = ['place', 'note'];
 
 /** Strava translates its headings, and keeps their order. */
 const STRAVA_ID = /^(?:activity id|id attivit|aktivit.{1,2}ts-id|id de l.activit|id de actividad)/i;
 const STRAVA_ROLES: Roles = [null, 'date', 'route', 'activity', 'note', 'duration'];
+
+const OUR_ROLES: Roles = [
+  'date',
+  'route',
+  'place',
+  null,
+  'grade',
+  'gain',
+  'highest',
+  'rating',
+  'conditions',
+  'note',
+];
+const OUR_NEXT_HEADING = /^(?:Imported|Importata|Importiert)$/i;
+
+/** Gives a column a role, which another column loses unless they can share it. */
+export function withRole(roles: Roles, column: number, role: ColumnRole | null): Roles {
+  const isTakenOver = role !== null && !SHARED_ROLES.includes(role);
+
+  return roles.map((each, at) => {
+    if (at === column) return role;
+
+    return each === role && isTakenOver ? null : each;
+  });
+}
 
 function best(scores: number[]): number {
   const most = Math.max(...scores);
@@ -68,12 +93,15 @@ export function layoutOf({ rows }: Table, index: NameIndex): Layout {
   );
   const roles = columns.map((_cells, at) => roleOfHeading(headings[at] ?? ''));
 
-  if (width === 1) return { header, roles: ['route'], isStrava: false };
+  if (width === 1) return { header, roles: ['route'] };
+
+  if (OUR_NEXT_HEADING.test(headings[OUR_ROLES.length] ?? ''))
+    return { header, roles: OUR_ROLES, maker: 'cengia' };
 
   if (STRAVA_ID.test(headings[0] ?? '')) {
     const kept = roles.map((role, at) => STRAVA_ROLES[at] ?? (role === 'recording' ? role : null));
 
-    return { header, roles: kept, isStrava: true };
+    return { header, roles: kept, maker: 'strava' };
   }
 
   // "Day" can head a column of weekdays, and "Name" one of people.
@@ -103,6 +131,6 @@ export function layoutOf({ rows }: Table, index: NameIndex): Layout {
   return {
     header,
     roles: roles.map((role, at) => (isRead(role, at) ? role : null)),
-    isStrava: headings.some((cell) => STRAVA_ID.test(cell)),
+    maker: headings.some((cell) => STRAVA_ID.test(cell)) ? 'strava' : undefined,
   };
 }

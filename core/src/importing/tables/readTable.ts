@@ -1,11 +1,14 @@
 import type { Route } from '../../routes';
 import type { FoundClimb, KnownDate, Source } from '../found';
+import { mapInSteps, type OnProgress, stretch } from '../inSteps';
 import { nameIndexOf } from '../matching/nameIndex';
 import { type ConditionNames, cut, detailsOf, ownRouteOf } from './details';
+import { gatherEvidence } from './evidence';
 import { judgeRows } from './judgeRows';
 import { type Layout, layoutOf, type Roles } from './layout';
+import { asOwnLogbook } from './ownLogbook';
 import { type Row, rowsOf } from './row';
-import { placeRows } from './sections';
+import { type PlacedRow, placeRows } from './sections';
 import { type DayOrder, provenOrder, readsEitherWay, settleDate } from './settleDate';
 import type { Table } from './table';
 import type { WrittenDate } from './writtenDate';
@@ -25,10 +28,13 @@ export interface TableReading {
   climbs: TableClimb[];
 }
 
-export interface TableContext {
+interface Options {
   /** The routes that can be logged. */
   routes: readonly Route[];
   conditionNames?: ConditionNames;
+  /** The member's correction of the columns. */
+  roles?: Roles;
+  onProgress?: OnProgress;
 }
 
 function sourceOf({ file, sheet }: Table, row: Row): Source {
@@ -57,39 +63,42 @@ function datedBy(written: WrittenDate, order?: DayOrder): Pick<TableClimb, 'date
   return { date, eitherWay };
 }
 
-/** Each row's climbs, or why it has none. `roles` is the member's correction of the columns. */
-export function readTable(table: Table, context: TableContext, roles?: Roles): TableReading {
-  const index = nameIndexOf(context.routes);
+/** Each row's climbs, or why it has none. */
+export async function readTable(table: Table, options: Options): Promise<TableReading> {
+  const { routes, roles, conditionNames, onProgress } = options;
+  const index = nameIndexOf(routes);
   const layout = { ...layoutOf(table, index), ...(roles && { roles }) };
 
-  const placed = placeRows(table, layout, rowsOf(table, layout));
-  const entries = placed.filter(({ omission }) => !omission);
-  const verdicts = judgeRows(
-    table,
-    layout,
-    entries.map(({ row }) => row),
-    index,
-  );
+  const rows = await rowsOf(table, layout, stretch(onProgress, 0, 0.2));
+  const placed = placeRows(table, layout, rows);
+  const entries = placed.flatMap(({ row, omission }) => (omission ? [] : row));
+
+  const evidence = await gatherEvidence(entries, index, stretch(onProgress, 0.2, 0.85));
+  const verdicts = judgeRows(table, layout, evidence);
   const order = orderOf(entries.flatMap(({ dates }) => dates));
+  const ratesHigher = entries.some((row) => parseInt(row.cell('rating'), 10) > 5);
+  const exactly = layout.maker === 'cengia' ? asOwnLogbook(entries, routes) : undefined;
 
-  const conventions = {
-    ...context,
-    isStrava: layout.isStrava,
-    ratesHigher: entries.some(({ row }) => parseInt(row.cell('rating'), 10) > 5),
-  };
-
-  const climbs = placed.flatMap(({ row, dates, omission }): TableClimb[] => {
-    const isEntry = !omission || omission === 'wish';
+  function climbsOf({ row, dates, omission }: PlacedRow): TableClimb[] {
     const common = {
       source: sourceOf(table, row),
-      ...(isEntry && { details: detailsOf(row, conventions), asOwn: ownRouteOf(row) }),
+      details: detailsOf(row, {
+        inSeconds: layout.maker === 'strava',
+        ratesHigher,
+        conditionNames,
+      }),
+      asOwn: ownRouteOf(row),
       recording: row.cell('recording'),
     };
 
-    return (verdicts.get(row) ?? [{ is: 'leftOut', reason: omission ?? 'heading' }]).flatMap(
-      (verdict) => dates.map((written) => ({ ...common, verdict, ...datedBy(written, order) })),
-    );
-  });
+    return (verdicts.get(row) ?? [{ is: 'leftOut', reason: omission ?? 'heading' }])
+      .flatMap((verdict) =>
+        dates.map((written) => ({ ...common, verdict, ...datedBy(written, order) })),
+      )
+      .map((climb) => (exactly && !omission ? exactly(row, climb) : climb));
+  }
 
-  return { table, layout, climbs };
+  const climbs = await mapInSteps(placed, climbsOf, stretch(onProgress, 0.85, 1));
+
+  return { table, layout, climbs: climbs.flat() };
 }

@@ -1,5 +1,6 @@
 import { dayAt, readClockTime } from '../../daylight';
 import { type Grade, readGrade } from '../../routes';
+import { mapInSteps, type OnProgress } from '../inSteps';
 import type { ColumnRole } from './headings';
 import type { Layout } from './layout';
 import { type Line, readLine } from './line';
@@ -46,7 +47,8 @@ export class Row {
 
     const dates = datesInCell(date, from1904);
     if (dates.length === 0) this.dates = this.datesInParts(from1904);
-    else this.dates = layout.isStrava ? dates.map((each) => inTheAlps(each, date)) : dates;
+    else
+      this.dates = layout.maker === 'strava' ? dates.map((each) => inTheAlps(each, date)) : dates;
   }
 
   cell(role: ColumnRole): string {
@@ -70,13 +72,21 @@ export class Row {
 }
 
 /** A ditto mark is replaced by the cell above it. */
-export function rowsOf({ rows, from1904 }: Table, layout: Layout): Row[] {
+export async function rowsOf(
+  { rows, from1904 }: Table,
+  layout: Layout,
+  onProgress: OnProgress,
+): Promise<Row[]> {
   let above: string[] = [];
 
-  return rows.flatMap((written, at) => {
+  function rowOf(written: string[], at: number): Row[] {
     if (!written.some(Boolean)) return [];
-    above = written.map((cell, column) => (DITTO.test(cell) ? (above[column] ?? '') : cell));
+    above = written.map((cell, column) =>
+      !layout.maker && DITTO.test(cell) ? (above[column] ?? '') : cell,
+    );
 
-    return new Row(at + 1, above, layout, from1904);
-  });
+    return [new Row(at + 1, above, layout, from1904)];
+  }
+
+  return (await mapInSteps(rows, rowOf, onProgress)).flat();
 }

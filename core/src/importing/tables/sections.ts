@@ -52,6 +52,8 @@ class Sections {
     const [first = ''] = filled;
     const isAboveTable = row.number <= this.layout.header + 1;
 
+    if (this.layout.maker) return isAboveTable ? 'heading' : undefined;
+
     if (filled.length === 1 && !row.line.isItem && this.takeHeading(first, isAboveTable))
       return 'heading';
     if (isAboveTable || (row.dates.length === 0 && isHeader(row.cells))) return 'heading';

@@ -5,16 +5,18 @@ import { tableOfText } from '../files/text';
 import type { Roles } from './layout';
 import { readTable, type TableClimb } from './readTable';
 
-function read(lines: string[], roles?: Roles): TableClimb[] {
+async function read(lines: string[], roles?: Roles): Promise<TableClimb[]> {
   const table = tableOfText(lines.join('\n'), 'a.csv');
+  const { climbs } = await readTable(table, { routes: bundledRoutes, roles });
 
-  return readTable(table, { routes: bundledRoutes }, roles).climbs.filter(
-    ({ verdict }) => verdict.is !== 'leftOut',
-  );
+  return climbs.filter(({ verdict }) => verdict.is !== 'leftOut');
 }
 
-const datesOf = (...cells: string[]): string[] =>
-  read(['Date\tFerrata', ...cells.map((cell) => `${cell}\tTridentina`)]).map(({ date }) => date);
+async function datesOf(...cells: string[]): Promise<string[]> {
+  const climbs = await read(['Date\tFerrata', ...cells.map((cell) => `${cell}\tTridentina`)]);
+
+  return climbs.map(({ date }) => date);
+}
 
 describe('dates', () => {
   it.each([
@@ -60,19 +62,19 @@ describe('dates', () => {
     ['1990s', ''],
     ['14 August', ''],
     ['boh', ''],
-  ])('reads %s as "%s"', (cell, date) => {
-    expect(datesOf(cell)).toEqual([date]);
+  ])('reads %s as "%s"', async (cell, date) => {
+    expect(await datesOf(cell)).toEqual([date]);
   });
 
-  it('takes the order of day and month from any date that shows it', () => {
-    expect(datesOf('03/04/19', '25/04/19')).toEqual(['2019-04-03', '2019-04-25']);
-    expect(datesOf('03/04/19', '04/25/19')).toEqual(['2019-03-04', '2019-04-25']);
+  it('takes the order of day and month from any date that shows it', async () => {
+    expect(await datesOf('03/04/19', '25/04/19')).toEqual(['2019-04-03', '2019-04-25']);
+    expect(await datesOf('03/04/19', '04/25/19')).toEqual(['2019-03-04', '2019-04-25']);
   });
 
   it.each([[['05/05/19']], [['25/04/19', '04/25/19']]])(
     'leaves the order open beside %s',
-    (others) => {
-      const [first] = read([
+    async (others) => {
+      const [first] = await read([
         'Date;Route',
         ...['03/04/19', ...others].map((date) => `${date};Lipella`),
       ]);
@@ -84,8 +86,8 @@ describe('dates', () => {
     },
   );
 
-  it('joins columns for year, month and day', () => {
-    const climbs = read([
+  it('joins columns for year, month and day', async () => {
+    const climbs = await read([
       'Anno;Mese;Giorno;Ferrata',
       '2016;agosto;14;Lipella',
       '2017;7;;Tridentina',
@@ -101,31 +103,31 @@ describe('dates', () => {
     ['Tridentina (K3/4) 4/5 stars', '2019'],
     ['Ferrata degli Alpini 1915-1918', '2019'],
     ['Monte Roen 2016 m', '2019'],
-  ])('takes no other number for a date in "%s"', (line, date) => {
-    const [climb] = read(['2019', `- ${line}`, '- Lipella 25/7']);
+  ])('takes no other number for a date in "%s"', async (line, date) => {
+    const [climb] = await read(['2019', `- ${line}`, '- Lipella 25/7']);
 
     expect(climb?.date).toBe(date);
   });
 });
 
 describe('columns', () => {
-  it('finds them with no headings', () => {
+  it('finds them with no headings', async () => {
     expect(
-      read(['1\tSella\tTridentina\t2585\t22/7/2018', '2\tTofane\tLipella\t2000\t23/7/2018']),
+      await read(['1\tSella\tTridentina\t2585\t22/7/2018', '2\tTofane\tLipella\t2000\t23/7/2018']),
     ).toMatchObject([
       { verdict: { routeId: 'it-brigata-tridentina' }, date: '2018-07-22' },
       { verdict: { routeId: 'it-giovanni-lipella' }, date: '2018-07-23' },
     ]);
   });
 
-  it('reads those that the member chooses', () => {
-    const [climb] = read(['Ferrata;Data;X', 'Lipella;2001;2002'], ['route', null, 'date']);
+  it('reads those that the member chooses', async () => {
+    const [climb] = await read(['Ferrata;Data;X', 'Lipella;2001;2002'], ['route', null, 'date']);
 
     expect(climb?.date).toBe('2002');
   });
 
-  it('keeps partners, hours, stars and notes, and the figures of an own route', () => {
-    const climbs = read([
+  it('keeps partners, hours, stars and notes, and the figures of an own route', async () => {
+    const climbs = await read([
       'Ferrata;Luogo;Diff.;Dislivello;Con chi;Ore;Voto;Note',
       'Tajo de Ronda;Spagna;C/D;1.200 m;Anna e Luca;5,5;****;"caldo; bella"',
     ]);
@@ -144,14 +146,19 @@ describe('columns', () => {
     ]);
   });
 
-  it('takes a line of a list apart', () => {
-    expect(read(['- Lipella, 14 July 2019 with Tom and Eva - snow on top'])).toMatchObject([
+  it('takes a line of a list apart', async () => {
+    expect(await read(['- Lipella, 14 July 2019 with Tom and Eva - snow on top'])).toMatchObject([
       { date: '2019-07-14', details: { partners: ['Tom', 'Eva'], note: 'snow on top' } },
     ]);
   });
 
-  it('leaves out what a checklist has not ticked', () => {
-    const climbs = read(['Klettersteig;Gemacht', 'Drachenwand;x', 'Königsjodler;', 'Seewand;nein']);
+  it('leaves out what a checklist has not ticked', async () => {
+    const climbs = await read([
+      'Klettersteig;Gemacht',
+      'Drachenwand;x',
+      'Königsjodler;',
+      'Seewand;nein',
+    ]);
 
     expect(climbs.map(({ source }) => source.row)).toEqual([2]);
   });

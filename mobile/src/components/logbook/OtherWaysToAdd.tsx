@@ -3,6 +3,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportRow, TickRoutesRow } from '@/src/components/importing/HistoryRows';
 import { Card } from '@/src/components/ui/Card';
 import { Row } from '@/src/components/ui/Row';
 
@@ -18,6 +19,12 @@ export function OtherWaysToAdd({ name = '' }: { name?: string }): ReactNode {
         detail={t('ownRoutes.addDetail')}
         onPress={() => router.push({ pathname: '/own-route/new', params: { name } })}
       />
+      {name === '' && (
+        <>
+          <ImportRow />
+          <TickRoutesRow />
+        </>
+      )}
     </Card>
   );
 }

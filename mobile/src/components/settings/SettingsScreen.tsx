@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountCard, GuestCard } from '@/src/components/account/AccountCard';
 import { ExportRows } from '@/src/components/account/ExportRows';
 import { SignOutRow } from '@/src/components/account/SignOutRow';
+import { ImportRow, TickRoutesRow } from '@/src/components/importing/HistoryRows';
 import { NoticeSwitches } from '@/src/components/inbox/NoticeSwitches';
 import { LockSwitch } from '@/src/components/lock/LockSwitch';
 import { Row } from '@/src/components/ui/Row';
@@ -51,6 +52,11 @@ export function SettingsScreen(): ReactNode {
                 onPress={() => router.push('/moderation')}
               />
             )}
+          </RowGroup>
+
+          <RowGroup title={t('profile.tabs.logbook')}>
+            <ImportRow />
+            <TickRoutesRow />
           </RowGroup>
 
           <ExportRows />

@@ -1,15 +1,10 @@
-import { newCheckInSchema } from '@cengia/core/checkins';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { useMe } from '@/src/hooks/sync/useRecords';
-import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useToday } from '@/src/hooks/time/useToday';
 import type { Preference } from '@/src/lib/db/preferences';
-import type { Write } from '@/src/lib/sync/kinds';
 import { showToast } from '@/src/store/toasts';
 
 type Action = () => unknown;
@@ -37,40 +32,17 @@ export function useAfterWelcome(): (action: Action) => void {
   return (action) => setWaiting({ action });
 }
 
-/** The routes ticked so far, which outlive a restart, and the way to tick or untick one. */
-export function useTicks(): [string[], (routeId: string) => void] {
+/** The routes ticked so far, which outlive a restart. */
+export function useTicks(): [string[], (ticked: string[]) => void] {
   const { t } = useTranslation();
   const [stored, store] = usePreference(welcomeTicks);
   // The next tap can come before the last one is on the disk.
   const [ticked, setTicked] = useState(stored);
 
-  function toggle(routeId: string): void {
-    const next = ticked.includes(routeId)
-      ? ticked.filter((id) => id !== routeId)
-      : [...ticked, routeId];
-
+  function change(next: string[]): void {
     setTicked(next);
     store(next).catch(() => showToast(t('common.notSaved'), 'error'));
   }
 
-  return [ticked, toggle];
-}
-
-/** Logs routes as climbed some time ago, and ends the welcome on all of the member's phones. */
-export function useFinishImport(): (routeIds: string[]) => Promise<void> {
-  const { t } = useTranslation();
-  const write = useWrite();
-  const date = useToday();
-
-  return async (routeIds) => {
-    const imports = routeIds.map((routeId): Write => ({
-      kind: 'createCheckIn',
-      payload: newCheckInSchema.parse({ id: randomUUID(), routeId, date, imported: true }),
-    }));
-
-    const saved = await write({ kind: 'editMe', payload: { onboarded: true } }, ...imports);
-    const count = imports.length;
-
-    if (saved && count > 0) showToast(t('welcome.import.added', { count }));
-  };
+  return [ticked, change];
 }

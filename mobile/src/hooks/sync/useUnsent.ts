@@ -15,10 +15,12 @@ const statesOf = oncePer((queue: PendingWrite[]) => {
   const states = new Map<RecordKey, UnsentState>();
 
   for (const write of queue) {
-    const record = kindOf(write).target(write.payload);
+    const kind = kindOf(write);
 
-    if (write.state === 'failed') states.set(record, 'failed');
-    else if (!states.has(record)) states.set(record, 'waiting');
+    for (const record of [kind.target(write.payload), ...(kind.others?.(write.payload) ?? [])]) {
+      if (write.state === 'failed') states.set(record, 'failed');
+      else if (!states.has(record)) states.set(record, 'waiting');
+    }
   }
 
   return states;

@@ -7,7 +7,7 @@ import { askToConfirm } from '@/src/store/confirmation';
 import { goBack } from '@/src/utils/goBack';
 
 /** Asks whether what was typed may be thrown away. */
-function useAskToDiscard(): () => Promise<boolean> {
+export function useAskToDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
 
   return () =>
@@ -21,7 +21,7 @@ function useAskToDiscard(): () => Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved work is left. Gives the way to leave once it is saved. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, leave = goBack): () => void {
   const navigation = useNavigation();
   const askToDiscard = useAskToDiscard();
   const saved = useRef(false);
@@ -34,6 +34,6 @@ export function useLeaveGuard(unsaved: boolean): () => void {
 
   return () => {
     saved.current = true;
-    goBack();
+    leave();
   };
 }

@@ -1,9 +1,13 @@
 import { type OwnRecord, parseRecord, type RecordType } from '@cengia/core/sync';
-import { and, type Column, eq, type SQL, sql as raw } from 'drizzle-orm';
+import { and, type Column, eq, or, type SQL, sql as raw } from 'drizzle-orm';
 
 import type { Sql } from '@/src/lib/db/database';
 
 import { records } from './tables';
+
+function isAmong(value: SQL | Column, values: string[]): SQL {
+  return raw`${value} in (select value from json_each(${JSON.stringify(values)}))`;
+}
 
 /** The member's records as screens show them, to read and change within one transaction. */
 export class Draft {
@@ -38,6 +42,18 @@ export class Draft {
     return this.select(type, raw`${records.shown} ->> ${field} >= ${day}`);
   }
 
+  /** Those in which any of these fields has one of its values. */
+  async whereAny<Type extends RecordType>(
+    type: Type,
+    wanted: Partial<Record<keyof OwnRecord<Type>, string[]>>,
+  ): Promise<OwnRecord<Type>[]> {
+    const tests = Object.entries<string[] | undefined>(wanted).flatMap(([field, values]) =>
+      values?.length ? isAmong(raw`${records.shown} ->> ${field}`, values) : [],
+    );
+
+    return tests.length > 0 ? this.select(type, or(...tests)) : [];
+  }
+
   async get<Type extends RecordType>(type: Type, id: string): Promise<OwnRecord<Type> | undefined> {
     const [record] = await this.select(type, eq(records.id, id));
 
@@ -58,6 +74,22 @@ export class Draft {
     if (!(await this.get(type, id))) await this.put(type, id, record);
   }
 
+  /** The same for many, in one statement. */
+  async addAll<Type extends RecordType>(
+    type: Type,
+    added: (OwnRecord<Type> & { id: string })[],
+  ): Promise<void> {
+    if (added.length === 0) return;
+    this.touched.add(type);
+
+    await this.sql.run(raw`
+      insert into ${records} (type, id, shown)
+      select ${type}, value ->> 'id', value
+      from json_each(${JSON.stringify(added.map((record) => parseRecord(type, record)))}) where true
+      on conflict do update set shown = coalesce(shown, excluded.shown)
+    `);
+  }
+
   /** Does nothing where the record is gone: deletion beats an edit. */
   async patch<Type extends RecordType>(
     type: Type,
@@ -70,6 +102,15 @@ export class Draft {
 
   remove(type: RecordType, id: string): Promise<void> {
     return this.show(type, id, null);
+  }
+
+  async removeAll(type: RecordType, ids: string[]): Promise<void> {
+    this.touched.add(type);
+
+    await this.sql
+      .update(records)
+      .set({ shown: null })
+      .where(and(eq(records.type, type), isAmong(records.id, ids)));
   }
 
   private async select<Type extends RecordType>(

@@ -6,6 +6,7 @@ import type { PendingWrite } from './pendingWrites';
 export class Holds {
   private readonly targets = new Set<string>();
   private readonly uncreated = new Set<string>();
+  private readonly inBatches = new Set<string>();
   private readonly stillNeeded = new Set<string>();
 
   add(write: PendingWrite): void {
@@ -13,6 +14,7 @@ export class Holds {
     const target = kind.target(write.payload);
 
     this.targets.add(target);
+    for (const other of kind.others?.(write.payload) ?? []) this.inBatches.add(other);
     if (kind.effect === 'create') this.uncreated.add(target);
     if (write.state === 'failed') return;
 
@@ -40,7 +42,12 @@ export class Holds {
     const target = kind.target(write.payload);
     const removesTooSoon = kind.effect === 'remove' && this.stillNeeded.has(target);
 
-    return this.targets.has(target) || removesTooSoon || this.orphans(write);
+    const written = [target, ...(kind.others?.(write.payload) ?? [])];
+    const needed = [...written, ...(kind.parents?.(write.payload) ?? [])];
+    const isBehind =
+      written.some((key) => this.targets.has(key)) || needed.some((key) => this.inBatches.has(key));
+
+    return isBehind || removesTooSoon || this.orphans(write);
   }
 }
 

@@ -27,14 +27,29 @@ export function withholdBadges(ctx: Context, userId: string): void {
   }
 }
 
+/** The member whose climbs are changing by the hundred. A change never awaits, so there is one. */
+let inBulk: string | undefined;
+
 /** Grants the badges that a member's climbs now reach, and has their phones fetch the new totals. */
 export function refreshStats(ctx: Context, userId: string): void {
-  if (findUser(ctx, userId)?.deletedAt) return;
+  if (inBulk === userId || findUser(ctx, userId)?.deletedAt) return;
 
   const { self, others } = statsOf(ctx, userId);
 
   grantBadges(ctx, userId, self, others);
   markChanged(ctx, userId, 'me', userId);
+}
+
+/** For work on many climbs, after each of which the whole logbook would be added up. */
+export function refreshingStatsOnce(ctx: Context, userId: string, work: () => void): void {
+  try {
+    inBulk = userId;
+    work();
+  } finally {
+    inBulk = undefined;
+  }
+
+  refreshStats(ctx, userId);
 }
 
 /**

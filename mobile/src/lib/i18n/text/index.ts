@@ -14,6 +14,8 @@ import { emergency } from './emergency';
 import { facts } from './facts';
 import { groups } from './groups';
 import { guide } from './guide';
+import { importing } from './importing';
+import { importReview } from './importReview';
 import { inbox } from './inbox';
 import { invite } from './invite';
 import { kit } from './kit';
@@ -70,6 +72,8 @@ export const areas = {
   facts,
   groups,
   guide,
+  importing,
+  importReview,
   inbox,
   invite,
   kit,

@@ -5,6 +5,7 @@ import { correctionKinds } from './corrections';
 import { favouriteKinds } from './favourites';
 import { groupNoteKinds } from './groupNotes';
 import { groupKinds } from './groups';
+import { importKinds } from './imports';
 import type { WriteKind } from './kind';
 import { listItemKinds } from './listItems';
 import { listKinds } from './lists';
@@ -21,6 +22,7 @@ import { tipKinds } from './tips';
 /** Every kind of write. Parents come first, since lost records are sent again in this order. */
 const kinds = {
   ...meKinds,
+  ...importKinds,
   ...checkInKinds,
   ...ownRouteKinds,
   ...conditionKinds,

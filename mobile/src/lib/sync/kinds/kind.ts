@@ -29,6 +29,8 @@ export interface WriteKind<Payload> {
   target(payload: Payload): RecordKey;
   /** Records that the server must have first. */
   parents?(payload: Payload): RecordKey[];
+  /** For a write of many records: it keeps its place among the writes to each of these. */
+  others?(payload: Payload): RecordKey[];
   /** Asked before the write is applied. */
   subject?(payload: Payload, draft: Draft): Subject | Promise<Subject>;
   /** Shows its result. It runs again after each pull, which may already hold that result. */

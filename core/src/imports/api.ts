@@ -1,0 +1,31 @@
+import { doneSchema, type Endpoints } from '../api';
+import { idParams } from '../fields';
+import { importBatchSchema, importSchema, newImportSchema } from './schema';
+
+export const importApi = {
+  create: {
+    method: 'POST',
+    path: '/imports',
+    summary: 'Begin an import of past climbs',
+    access: 'member',
+    body: newImportSchema,
+    reply: importSchema,
+  },
+  addClimbs: {
+    method: 'POST',
+    path: '/imports/:id/climbs',
+    summary: 'Add a batch of climbs to an import. Those that are already logged are passed over.',
+    access: 'owner',
+    params: idParams,
+    body: importBatchSchema,
+    reply: doneSchema,
+  },
+  undo: {
+    method: 'DELETE',
+    path: '/imports/:id',
+    summary: 'Undo an import: delete its climbs, and make ticks again of those that it dated',
+    access: 'owner',
+    params: idParams,
+    reply: doneSchema,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,107 @@
+// What a batch and an undoing do to a logbook. Phone and server each carry out the same result.
+import { type CheckIn, type CheckInChanges, isTick, knownDate } from '../checkins';
+import { FILLED_FIELDS, type Import } from './schema';
+
+type FilledField = (typeof FILLED_FIELDS)[number];
+
+/** A check-in, or a climb of an own route. */
+type Climb = Pick<CheckIn, 'id' | 'date' | 'datePrecision' | 'imported' | 'importId'> &
+  Partial<Pick<CheckIn, FilledField | 'keptPrivate'>> &
+  ({ routeId: string } | { ownRouteId: string });
+
+interface Edit {
+  id: string;
+  changes: CheckInChanges;
+}
+
+const BLANKS = { note: null, rating: null, times: null, partners: [], conditions: [] };
+
+function isBlank(value: unknown): boolean {
+  return Array.isArray(value) ? value.length === 0 : !value;
+}
+
+function only(fields: readonly FilledField[], values: CheckInChanges): CheckInChanges {
+  return Object.fromEntries(fields.map((field) => [field, values[field]]));
+}
+
+function routeOf(climb: Climb): string {
+  return 'routeId' in climb ? climb.routeId : climb.ownRouteId;
+}
+
+/** A tick keeps what its member has written on it. */
+export function fieldsToFill(tick: CheckInChanges, climb: CheckInChanges): FilledField[] {
+  return FILLED_FIELDS.filter((field) => isBlank(tick[field]) && !isBlank(climb[field]));
+}
+
+/**
+ * The review has left out what was logged. This does so again for what another phone has logged
+ * since, so `logged` needs only the climbs that share a route with the batch.
+ */
+export function effectOfBatch<Given extends Climb & { tickId?: string }>(
+  batch: Given[],
+  logged: Climb[],
+): { added: Given[]; edits: Edit[] } {
+  const ticks = new Map(logged.filter(isTick).map((tick) => [tick.id, tick]));
+  const routes = new Set(logged.map(routeOf));
+  const dayOf = (climb: Climb): string => `${routeOf(climb)} ${knownDate(climb)}`;
+  const days = new Set(logged.filter(({ importId }) => importId !== batch[0]?.importId).map(dayOf));
+
+  const added: Given[] = [];
+  const edits: Edit[] = [];
+
+  for (const climb of batch) {
+    const { date, datePrecision, keptPrivate, tickId = '' } = climb;
+    const tick = ticks.get(tickId);
+    if (isTick(climb) ? routes.has(routeOf(climb)) : days.has(dayOf(climb))) continue;
+
+    if (tick && routeOf(tick) === routeOf(climb)) {
+      const details = only(fieldsToFill(tick, climb), climb);
+
+      edits.push({
+        id: tickId,
+        changes: { date, datePrecision, ...details, ...(keptPrivate && { keptPrivate }) },
+      });
+      ticks.delete(tickId);
+    } else {
+      added.push(climb);
+      routes.add(routeOf(climb));
+    }
+  }
+
+  return { added, edits };
+}
+
+/** `climbs` needs only those that carry the import's id, and those that it dated. */
+export function effectOfUndoing(
+  undone: Import,
+  imports: Import[],
+  climbs: Climb[],
+): { removed: string[]; edits: Edit[] } {
+  const others = imports.filter(({ id }) => id !== undone.id);
+  const datedByOthers = new Set(others.flatMap(({ datedTicks }) => datedTicks.map(({ id }) => id)));
+  const datedTicks = new Map(undone.datedTicks.map((tick) => [tick.id, tick]));
+
+  const removed: string[] = [];
+  const edits: Edit[] = [];
+
+  for (const climb of climbs) {
+    const { id, date, importId } = climb;
+    const tick = datedTicks.get(id);
+
+    // A date that the member has corrected since is theirs.
+    if (tick && tick.given === date && !isTick(climb)) {
+      const isOrphan = importId !== null && others.every((other) => other.id !== importId);
+
+      if (isOrphan) removed.push(id);
+      else
+        edits.push({
+          id,
+          changes: { date: tick.was, datePrecision: 'unknown', ...only(tick.filled, BLANKS) },
+        });
+    } else if (importId === undone.id && (isTick(climb) || !datedByOthers.has(id))) {
+      removed.push(id);
+    }
+  }
+
+  return { removed, edits };
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { newCheckInSchema } from '../checkins';
+import { day, instant, nameText, recordId } from '../fields';
+import { newOwnClimbSchema, newOwnRouteSchema } from '../ownRoutes';
+
+export const IMPORT_NAME_MAX = 100;
+export const IMPORTS_MAX = 500;
+export const DATED_TICKS_MAX = 1500;
+
+/** Of each kind of record. The server takes a batch in one short transaction. */
+export const BATCH_MAX = 200;
+
+/** What an import adds to a tick besides its date, where the tick has none. */
+export const FILLED_FIELDS = ['note', 'rating', 'times', 'partners', 'conditions'] as const;
+
+const datedTickSchema = z.object({
+  id: recordId,
+  /** The date that it held as a tick, and the one that it was given. */
+  was: day,
+  given: day,
+  filled: z.array(z.enum(FILLED_FIELDS)).max(FILLED_FIELDS.length),
+});
+
+/** One import of files or pasted text. Its climbs carry its id. */
+export const importSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  name: z.string(),
+  /** What undoing it must give back. */
+  datedTicks: z.array(datedTickSchema),
+  createdAt: instant,
+});
+export type Import = z.infer<typeof importSchema>;
+
+export const newImportSchema = z.object({
+  id: recordId,
+  name: nameText(1, IMPORT_NAME_MAX),
+  datedTicks: z.array(datedTickSchema).max(DATED_TICKS_MAX).default([]),
+});
+export type NewImport = z.infer<typeof newImportSchema>;
+
+const OF_THE_IMPORT = { imported: true, importId: true } as const;
+
+/** The tick that takes its date, if that is still a tick. Then the climb itself is not stored. */
+const replacing = { tickId: recordId.optional() };
+
+function batchOf<Item extends z.ZodType>(item: Item): z.ZodDefault<z.ZodArray<Item>> {
+  return z.array(item).max(BATCH_MAX).default([]);
+}
+
+export const importBatchSchema = z.object({
+  ownRoutes: batchOf(newOwnRouteSchema.omit({ importId: true, proposed: true })),
+  ownClimbs: batchOf(newOwnClimbSchema.omit(OF_THE_IMPORT).extend(replacing)),
+  checkIns: batchOf(newCheckInSchema.omit(OF_THE_IMPORT).extend(replacing)),
+});
+export type ImportBatch = z.infer<typeof importBatchSchema>;

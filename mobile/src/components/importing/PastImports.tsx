@@ -1,0 +1,82 @@
+import { isTick } from '@cengia/core/checkins';
+import { latestFirst } from '@cengia/core/days';
+import type { Logbook } from '@cengia/core/importing';
+import type { Import } from '@cengia/core/imports';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { Section } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
+import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useWrite } from '@/src/hooks/sync/useWrite';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { askToConfirm } from '@/src/store/confirmation';
+import { showToast } from '@/src/store/toasts';
+
+function climbCountOf({ id, datedTicks }: Import, { checkIns, ownClimbs }: Logbook): number {
+  const dated = new Set(datedTicks.map((tick) => tick.id));
+
+  return [...checkIns, ...ownClimbs].filter(
+    (climb) => climb.importId === id || (dated.has(climb.id) && !isTick(climb)),
+  ).length;
+}
+
+function PastImport({ record, count }: { record: Import; count: number }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const write = useWrite();
+  const { id, name, createdAt } = record;
+
+  async function undo(): Promise<void> {
+    const isWanted = await askToConfirm({
+      title: t('importing.undoTitle'),
+      message: t('importing.undoMessage'),
+      confirmLabel: t('importing.undo'),
+      destructive: true,
+    });
+
+    if (isWanted && (await write({ kind: 'undoImport', payload: { id } })))
+      showToast(t('importing.undone'));
+  }
+
+  return (
+    <Card className="flex-row flex-wrap items-center justify-end gap-y-0 py-2.5">
+      <View className="min-w-40 flex-1 gap-0.5">
+        <Text variant="name" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="digits" tone="faint">
+          {`${t('importing.climbs', { count })} · ${format.dayOf(createdAt)}`}
+        </Text>
+        <UnsentMark record={`import:${id}`} />
+      </View>
+      <Button
+        kind="quiet"
+        className="px-0"
+        icon={Undo2}
+        label={t('importing.undo')}
+        spokenLabel={t('importing.undoNamed', { name })}
+        onPress={undo}
+      />
+    </Card>
+  );
+}
+
+export function PastImports({ logbook }: { logbook: Logbook }): ReactNode {
+  const { t } = useTranslation();
+  const imports = [...(useRecords('import') ?? [])].sort(latestFirst(({ createdAt }) => createdAt));
+  if (imports.length === 0) return null;
+
+  return (
+    <Section title={t('importing.past')}>
+      {imports.map((record) => (
+        <PastImport key={record.id} record={record} count={climbCountOf(record, logbook)} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,77 @@
+import { completeCheckIn, completeClimb } from '@cengia/core/checkins';
+import { effectOfBatch, type Import, type ImportBatch } from '@cengia/core/imports';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { Refusal } from '../../http/refusal';
+import { checkIns } from '../../tables/checkins';
+import { ownClimbs } from '../../tables/ownRoutes';
+import { createCheckIn, editCheckIn } from '../checkins/queries';
+import { createOwnClimb, editOwnClimb } from '../ownRoutes/climbs';
+import { createOwnRoute } from '../ownRoutes/routes';
+import { currentRouteId } from '../routes/queries';
+import { refreshingStatsOnce } from '../scores/stats';
+
+/** What the member has deleted meanwhile stays deleted, and stops nothing else in its batch. */
+function unlessDeleted(create: () => unknown): void {
+  try {
+    create();
+  } catch (error) {
+    if (!(error instanceof Refusal && error.status === 410)) throw error;
+  }
+}
+
+function addCheckIns(ctx: Context, { id: importId, userId }: Import, batch: ImportBatch): void {
+  const given = batch.checkIns.map(({ tickId, routeId, ...climb }) => ({
+    ...completeCheckIn({
+      ...climb,
+      routeId: currentRouteId(ctx, routeId),
+      imported: true,
+      importId,
+    }),
+    tickId,
+  }));
+  const onItsRoutes = inArray(
+    checkIns.routeId,
+    given.map(({ routeId }) => routeId),
+  );
+  const logged = ctx.db
+    .select()
+    .from(checkIns)
+    .where(and(eq(checkIns.userId, userId), onItsRoutes))
+    .all();
+
+  const { added, edits } = effectOfBatch(given, logged);
+
+  for (const { id, changes } of edits) editCheckIn(ctx, userId, id, changes);
+  for (const climb of added) unlessDeleted(() => createCheckIn(ctx, userId, climb));
+}
+
+function addOwnClimbs(ctx: Context, { id: importId, userId }: Import, batch: ImportBatch): void {
+  for (const route of batch.ownRoutes) {
+    unlessDeleted(() => createOwnRoute(ctx, userId, { ...route, proposed: false, importId }));
+  }
+
+  const given = batch.ownClimbs.map((climb) =>
+    completeClimb({ ...climb, imported: true, importId }),
+  );
+  const onItsRoutes = inArray(
+    ownClimbs.ownRouteId,
+    given.map(({ ownRouteId }) => ownRouteId),
+  );
+  const logged = ctx.db
+    .select()
+    .from(ownClimbs)
+    .where(and(eq(ownClimbs.userId, userId), onItsRoutes))
+    .all();
+
+  const { added, edits } = effectOfBatch(given, logged);
+
+  for (const { id, changes } of edits) editOwnClimb(ctx, userId, id, changes);
+  for (const climb of added) unlessDeleted(() => createOwnClimb(ctx, userId, climb));
+}
+
+export function addBatch(ctx: Context, into: Import, batch: ImportBatch): void {
+  refreshingStatsOnce(ctx, into.userId, () => addCheckIns(ctx, into, batch));
+  addOwnClimbs(ctx, into, batch);
+}
