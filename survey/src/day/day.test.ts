@@ -130,3 +130,15 @@ it('doubts the reports that the map contradicts, and no others', async () => {
     "it-1: its day's ascent is reported as 150, measured as 500",
   ]);
 });
+
+it('takes a start as known only where reports have the cable begin there too', async () => {
+  const day = { ...parkedAt(0, 0), dayFrom: { kind: 'road', name: null, altM: null } } as const;
+
+  const { rows } = await survey(valley(), [
+    { reported: { ...day, approachMin: 30, cable: { startAltM: 1220 } } },
+    { reported: { ...day, approachMin: 120 } },
+    { reported: { ...day, cable: { startAltM: 1000 } } },
+  ]);
+
+  expect(rows.map((row) => row?.startKnown)).toEqual([true, undefined, undefined]);
+});

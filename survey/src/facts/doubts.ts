@@ -115,6 +115,18 @@ function ofDay(
   ];
 }
 
+/** Whether reports have the cable begin elsewhere, as when the mapped line holds the walk to it. */
+export function isStartDisputed({ reported }: Site, { approach }: Day, facts: Facts): boolean {
+  if (!facts.startKnown) return false;
+  if (heightsAtOdds('its start', reported?.cable?.startAltM, facts.startAltM)) return true;
+
+  const walkMin = approach?.isTheDays && approach.walk.climb ? approach.walk.minutes : NaN;
+  const reportedMin = reported?.approachMin ?? NaN;
+
+  // A walk that is longer than reported only shows that the map lacks a path.
+  return walkMin < reportedMin && areAtOdds(reportedMin, walkMin, APPROACH_SLACK_MIN);
+}
+
 /** What someone should look at: a line that may be wrong, or a report that the map contradicts. */
 export async function doubtsOf(
   site: Site,

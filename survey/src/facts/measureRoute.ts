@@ -2,12 +2,12 @@ import { type MeasuredRow, measuredRowSchema, type RouteRows } from '@cengia/cor
 
 import { dayOf } from '../day/day';
 import { siteOf } from '../day/site';
-import { cableOf } from '../lines/cable';
+import { type Cable, cableOf } from '../lines/cable';
 import type { Line } from '../lines/findLines';
 import type { District } from '../paths/districts';
 import { cableFacts } from './cableFacts';
 import { dayFacts } from './dayFacts';
-import { doubtsOf } from './doubts';
+import { doubtsOf, isStartDisputed } from './doubts';
 import { wallFacts } from './wallFacts';
 
 export interface Measurement {
@@ -15,12 +15,11 @@ export interface Measurement {
   doubts: string[];
 }
 
-export async function measureRoute(
+async function measureWith(
   district: District,
   rows: RouteRows,
-  line: Line | undefined,
-): Promise<Measurement> {
-  const cable = await cableOf(district, rows, line);
+  cable: Cable | null,
+): Promise<Measurement & { startIsDisputed: boolean }> {
   const site = siteOf(district, rows, cable);
   const day = await dayOf(site);
 
@@ -39,5 +38,24 @@ export async function measureRoute(
     rough: hasRough ? rough : undefined,
   });
 
-  return { row, doubts: await doubtsOf(site, cable, day, row) };
+  return {
+    row,
+    doubts: await doubtsOf(site, cable, day, row),
+    startIsDisputed: isStartDisputed(site, day, row),
+  };
+}
+
+export async function measureRoute(
+  district: District,
+  rows: RouteRows,
+  line: Line | undefined,
+): Promise<Measurement> {
+  const cable = await cableOf(district, rows, line);
+  const { row, doubts, startIsDisputed } = await measureWith(district, rows, cable);
+  if (!cable || !startIsDisputed) return { row, doubts };
+
+  // Climbers are pointed to a known start, so one that reports contradict does not count as known.
+  const withoutEnds = await measureWith(district, rows, { ...cable, endsKnown: false });
+
+  return { row: withoutEnds.row, doubts };
 }

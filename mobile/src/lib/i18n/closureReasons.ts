@@ -76,6 +76,14 @@ const TRANSLATIONS = new Map<string, Record<string, string>>(
       it: 'Segnalata chiusa dopo una caduta massi',
       de: 'Nach Steinschlag als gesperrt gemeldet',
     },
+    'Reported closed after a landslide': {
+      it: 'Segnalata chiusa dopo una frana',
+      de: 'Nach einem Erdrutsch als gesperrt gemeldet',
+    },
+    'Reported closed by order': {
+      it: 'Segnalata chiusa con ordinanza',
+      de: 'Als behördlich gesperrt gemeldet',
+    },
     'Reported closed because of damage': {
       it: 'Segnalata chiusa per danni',
       de: 'Wegen Schäden als gesperrt gemeldet',
