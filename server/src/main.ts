@@ -20,6 +20,7 @@ function optionsFrom(settings: ServerSettings): ServerOptions {
       email: settings.OPERATOR_EMAIL,
       address: settings.OPERATOR_ADDRESS,
     },
+    storeUrls: { ios: settings.APP_STORE_URL, android: settings.PLAY_STORE_URL },
     linkedApps: {
       ios: teamId ? { teamId, bundleId: settings.IOS_BUNDLE_ID } : undefined,
       android: fingerprints && { fingerprints, packageName: settings.ANDROID_PACKAGE },

@@ -28,6 +28,8 @@ export interface ServerOptions {
   identity: IdentityProvider;
   operator: Operator;
   linkedApps?: LinkedApps;
+  /** The app's pages in the two stores, which the server's pages then link to. */
+  storeUrls?: { ios?: string; android?: string };
   /** Addresses beside the app's own to which a sign-in may return. */
   extraReturnUrls?: string[];
   /** The proxies whose `X-Forwarded-For` is believed. None, if it is left out. */

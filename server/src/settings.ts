@@ -5,6 +5,10 @@ import { z } from 'zod';
 
 const required = z.string('is not set').trim();
 
+const httpsAddress = required.pipe(
+  z.url({ protocol: /^https$/, error: 'must be an https address' }),
+);
+
 const appId = required
   .regex(/^[\w-]+(\.[\w-]+)+$/, `must be an id such as ${APP_ID}`)
   .default(APP_ID);
@@ -28,8 +32,7 @@ export const storageSettings = z.object({ DATA_DIR: required });
 export const serverSettings = z.object({
   // Started from another folder, the server would otherwise begin an empty database.
   DATA_DIR: required.refine(isAbsolute, 'must be an absolute path'),
-  PUBLIC_URL: required
-    .pipe(z.url({ protocol: /^https$/, error: 'must be an https address' }))
+  PUBLIC_URL: httpsAddress
     .transform((address) => new URL(address))
     .refine((url) => url.pathname === '/', 'must have no path')
     .transform((url) => url.origin),
@@ -42,6 +45,8 @@ export const serverSettings = z.object({
   IOS_BUNDLE_ID: appId,
   ANDROID_CERT_FINGERPRINTS: listOf(fingerprint).optional(),
   ANDROID_PACKAGE: appId,
+  APP_STORE_URL: httpsAddress.optional(),
+  PLAY_STORE_URL: httpsAddress.optional(),
   TRUSTED_PROXIES: listOf(proxy).optional(),
   HOST: required.default('127.0.0.1'),
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65_535).default(8080),

@@ -52,6 +52,7 @@ describe("the server's build", () => {
 
     const components = [
       { '/': '/route/*' },
+      { '/': '/massif/*' },
       { '/': '/list/*' },
       { '/': '/group/join/*' },
       { '/': '/outing/join/*' },

@@ -34,6 +34,7 @@ export async function everyAddress(member: TestMember): Promise<string[]> {
 
   function valueAfter([folder = '', parent = '']: string[]): string {
     if (folder === 'member') return member.id;
+    if (folder === 'massif') return 'sella';
     if (folder === 'join') return String(Object(firstOf(parent)?.record).inviteCode);
 
     return firstOf(folder)?.id ?? DEMO_ROUTES.tower.id;

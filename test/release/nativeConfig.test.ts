@@ -138,6 +138,7 @@ describe('on Android', () => {
     expect(links).toEqual([
       { 'android:scheme': 'cengia', verified: false },
       { ...server, 'android:pathPrefix': '/route/' },
+      { ...server, 'android:pathPrefix': '/massif/' },
       { ...server, 'android:pathPrefix': '/list/' },
       { ...server, 'android:pathPrefix': '/group/join/' },
       { ...server, 'android:pathPrefix': '/outing/join/' },

@@ -1,6 +1,7 @@
 export * from './closeBy';
 export * from './figures';
 export * from './origins';
+export * from './otherFerratas';
 export * from './routeGpx';
 export * from './sketch';
 export * from './stages';

@@ -20,8 +20,13 @@ interface Point {
   y: number;
 }
 
+/** The nearest car park gets no car, which would read as the place to leave one. */
+const STARTS = { road: 'car', lift: 'lift', hut: 'hut', nearest_parking: 'walker' } as const;
+
 export interface SketchMark extends Point, Pick<Station, 'name' | 'altM'> {
   radius: number;
+  /** What its disc shows. The cable's ends are rings, and show nothing. */
+  symbol: (typeof STARTS)[keyof typeof STARTS] | 'summit' | 'flag' | null;
 }
 
 /** A recorded height, and the middle of its text. */
@@ -36,6 +41,15 @@ export interface Sketch {
   ground: string;
   walks: string;
   cable: string;
+  /** Some of its heights are drawn, but not known. */
+  guessed: boolean;
+}
+
+function symbolOf({ dayFrom, dayTo }: RouteFacts, name: Station['name']): SketchMark['symbol'] {
+  const from = STARTS[dayFrom?.kind ?? 'nearest_parking'];
+  const to = dayTo ? 'flag' : from;
+
+  return ({ from, start: null, exit: null, top: 'summit', to } as const)[name];
 }
 
 function pathThrough(points: Point[]): string {
@@ -104,6 +118,7 @@ export function sketchDay(route: RouteFacts, width: number): Sketch | null {
   const marks = stations.map(({ name, minute, altM, drawnM }) => ({
     name,
     altM,
+    symbol: symbolOf(route, name),
     radius: name === 'start' || name === 'exit' ? SKETCH_RING : SKETCH_DISC,
     x: Math.round(xOf(minute)),
     y: Math.round(floor - ((drawnM - lowestM) / spanM) * (floor - ROOM_ABOVE)),
@@ -119,5 +134,6 @@ export function sketchDay(route: RouteFacts, width: number): Sketch | null {
     ground: `${pathThrough([...marks, ...corners])}Z`,
     walks: pathThrough(marks.slice(0, start + 1)) + pathThrough(marks.slice(exit)),
     cable: pathThrough(marks.slice(start, exit + 1)),
+    guessed: marks.some(({ name, altM }) => name !== 'to' && altM === null),
   };
 }

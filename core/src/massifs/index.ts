@@ -19,6 +19,11 @@ interface Massifs {
   byRouteId: ReadonlyMap<string, Massif>;
 }
 
+/** The id of the first massif of that name, with which those of its namesakes begin. */
+export function slugOf(name: string): string {
+  return wordsOf(name).join('-');
+}
+
 /** Parts routes into groups, each of which can be crossed from neighbour to neighbour. */
 function neighbourhoodsOf(routes: Route[]): Route[][] {
   const unplaced = new Set(routes);
@@ -65,7 +70,7 @@ export const massifsOf = oncePer((routes: readonly Route[]): Massifs => {
   const bySlug = new Map<string, Route[]>();
 
   for (const route of routes) {
-    const slug = route.retired ? '' : wordsOf(route.massif ?? '').join('-');
+    const slug = route.retired ? '' : slugOf(route.massif ?? '');
     if (slug === '') continue;
 
     if (!bySlug.has(slug)) bySlug.set(slug, []);

@@ -8,6 +8,7 @@ import { alikeForAll, anyone, type Rules } from '../rule';
 
 export const rules: Rules = {
   'GET /route/:id': anyone(() => ({ params: TRIDENTINA })),
+  'GET /massif/:id': anyone(() => ({ params: { id: 'sella' } })),
   'GET /group/join/:id': anyone(async ({ owner }) => ({
     params: { id: (await startGroup(owner)).inviteCode },
   })),

@@ -8,4 +8,6 @@ export const rules: Rules = {
   'GET /contact': anyone(),
   'GET /fonts/Fraunces_400Regular.ttf': anyone(),
   'GET /fonts/Fraunces_600SemiBold.ttf': anyone(),
+  'GET /fonts/IBMPlexMono_400Regular.ttf': anyone(),
+  'GET /fonts/IBMPlexMono_600SemiBold.ttf': anyone(),
 };

@@ -1,5 +1,5 @@
-import { type DayStage, stagesOf } from '@cengia/core/guide';
 import type { Route } from '@cengia/core/routes';
+import { stagesText, type StageText } from '@cengia/core/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,13 +13,8 @@ import { usePalette } from '@/src/theme/usePalette';
 import { DaySketch } from './DaySketch';
 import { OriginsLink } from './OriginsLink';
 
-function Stage({ name, time, climbM, lengthM }: DayStage): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
+function Stage({ name, label, time, details }: StageText): ReactNode {
   const { contour } = usePalette();
-  if (!time) return null;
-
-  const label = t(`guide.stage.${name}`);
   const backgroundColor = name === 'ferrata' ? diagramColours.cable : contour;
 
   return (
@@ -29,19 +24,13 @@ function Stage({ name, time, climbM, lengthM }: DayStage): ReactNode {
         <Text variant="label">{label}</Text>
       </View>
       <Text variant="figure" className="text-[16px] leading-[23px]">
-        {format.timeOnRoute(time)}
+        {time}
       </Text>
-      {climbM !== null && (
-        <Text variant="digits" tone="faint">
-          {(climbM < 0 ? '−' : '+') + format.metres(Math.abs(climbM))}
+      {details.map((detail) => (
+        <Text key={detail} variant="digits" tone="faint">
+          {detail}
         </Text>
-      )}
-      {lengthM !== null && (
-        <Text variant="digits" tone="faint">
-          {/* Metres would read as one more height. */}
-          {`${format.number(lengthM / 1000, lengthM < 100 ? 2 : 1)}\u00A0km`}
-        </Text>
-      )}
+      ))}
     </View>
   );
 }
@@ -49,11 +38,8 @@ function Stage({ name, time, climbM, lengthM }: DayStage): ReactNode {
 /** The day's stages, where more is known than the ferrata's own time. */
 export function DayCard({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  if (route.approachMin === null && route.descentMin === null) return null;
-
-  const stages = stagesOf(route);
-  const estimated =
-    route.estimated.includes('dayMin') || stages.some(({ time }) => time?.estimated);
+  const day = stagesText(t, useFormat(), route);
+  if (!day) return null;
 
   return (
     <Card className="gap-1">
@@ -62,11 +48,11 @@ export function DayCard({ route }: { route: Route }): ReactNode {
       </Text>
       <DaySketch route={route} />
       <View className="flex-row flex-wrap gap-x-1 gap-y-2 pt-1.5">
-        {stages.map((stage) => (
+        {day.stages.map((stage) => (
           <Stage key={stage.name} {...stage} />
         ))}
       </View>
-      <OriginsLink route={route} text={t(`guide.times.${estimated ? 'estimated' : 'reported'}`)} />
+      <OriginsLink route={route} text={day.caveat} />
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import { SKETCH_HEIGHT, sketchDay, type SketchMark } from '@cengia/core/guide';
 import type { Route } from '@cengia/core/routes';
-import type { LucideIcon } from 'lucide-react-native';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Flag from 'lucide-react-native/icons/flag';
@@ -18,25 +17,24 @@ import { useFormat } from '@/src/hooks/ui/useFormat';
 import { diagramColours, fonts } from '@/src/theme/tokens';
 import { usePalette } from '@/src/theme/usePalette';
 
-/** The nearest car park gets no car, which would read as the place to leave one. */
-const STARTS = { road: CarFront, lift: CableCar, hut: House, nearest_parking: Footprints };
+const ICONS = {
+  car: CarFront,
+  lift: CableCar,
+  hut: House,
+  walker: Footprints,
+  summit: Mountain,
+  flag: Flag,
+};
 
-function iconOf({ dayFrom, dayTo }: Route, { name }: SketchMark): LucideIcon | null {
-  const from = STARTS[dayFrom?.kind ?? 'nearest_parking'];
-
-  return { from, start: null, exit: null, top: Mountain, to: dayTo ? Flag : from }[name];
-}
-
-function Disc({ mark, icon }: { mark: SketchMark; icon: LucideIcon | null }): ReactNode {
-  const { x, y, radius } = mark;
-  if (!icon) return null;
+function Disc({ x, y, radius, symbol }: SketchMark): ReactNode {
+  if (!symbol) return null;
 
   return (
     <View
       className="absolute items-center justify-center rounded-full bg-ink"
       style={{ left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius }}
     >
-      <Icon as={icon} tone="inverse" size={13} />
+      <Icon as={ICONS[symbol]} tone="inverse" size={13} />
     </View>
   );
 }
@@ -51,9 +49,8 @@ export function DaySketch({ route }: { route: Route }): ReactNode {
   const sketch = sketchDay(route, width);
   if (!sketch) return null;
 
-  const { marks, labels, ground, walks, cable } = sketch;
-  const rings = marks.filter((mark) => !iconOf(route, mark));
-  const guessed = marks.some(({ name, altM }) => name !== 'to' && altM === null);
+  const { marks, labels, ground, walks, cable, guessed } = sketch;
+  const rings = marks.filter(({ symbol }) => !symbol);
 
   return (
     <View className="gap-1">
@@ -106,7 +103,7 @@ export function DaySketch({ route }: { route: Route }): ReactNode {
               ))}
             </Svg>
             {marks.map((mark) => (
-              <Disc key={mark.name} mark={mark} icon={iconOf(route, mark)} />
+              <Disc key={mark.name} {...mark} />
             ))}
           </>
         )}

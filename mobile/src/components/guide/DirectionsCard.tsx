@@ -1,4 +1,5 @@
 import { parkingOf, type Route } from '@cengia/core/routes';
+import { ferrataFigures, ferrataText, startText, wayDownText } from '@cengia/core/wording';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
@@ -11,8 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { ferrataFigures } from '@/src/lib/i18n/routeFigures';
-import { ferrataText, startText, wayDownText } from '@/src/utils/accessText';
 
 import { Entry } from './Entry';
 import { MissingFacts } from './MissingFacts';

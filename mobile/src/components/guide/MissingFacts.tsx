@@ -1,5 +1,6 @@
 import { originOf } from '@cengia/core/guide';
 import type { Route } from '@cengia/core/routes';
+import type { NamedFact } from '@cengia/core/wording';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { Tag } from '@/src/components/ui/Tag';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useCorrectRoute } from '@/src/hooks/moderation/useCorrections';
-import type { NamedFact } from '@/src/lib/i18n/routeFigures';
 import type { Topic } from '@/src/lib/routeForm/values';
 
 /** The facts worth asking for, and the part of the form that takes each. */

@@ -1,5 +1,6 @@
-import { type Origin, originOf, ORIGINS } from '@cengia/core/guide';
+import type { Origin } from '@cengia/core/guide';
 import type { Route } from '@cengia/core/routes';
+import { factsByOrigin, type NamedFact } from '@cengia/core/wording';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -17,7 +18,6 @@ import { Row } from '@/src/components/ui/Row';
 import { Section } from '@/src/components/ui/Section';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
-import type { NamedFact } from '@/src/lib/i18n/routeFigures';
 import { showToast } from '@/src/store/toasts';
 
 import { Entry } from './Entry';
@@ -39,21 +39,15 @@ interface Props {
 function Origins({ route, facts }: Props): ReactNode {
   const { t } = useTranslation();
 
-  function namesFrom(origin: Origin): string {
-    const found = facts.filter((fact) => originOf(route, fact) === origin);
-
-    return [...new Set(found.map((fact) => t(`facts.${fact}`)))].join(', ');
-  }
-
   function read(address: string): void {
     openBrowserAsync(address).catch(() => showToast(t('origins.noBrowser'), 'error'));
   }
 
   return (
     <>
-      {ORIGINS.filter(namesFrom).map((origin) => (
+      {factsByOrigin(t, route, facts).map(({ origin, names }) => (
         <Entry key={origin} icon={ICONS[origin]} title={t(`origins.name.${origin}`)}>
-          {facts.length > 1 && <Text variant="small">{namesFrom(origin)}</Text>}
+          {facts.length > 1 && <Text variant="small">{names}</Text>}
           <Text variant="small" tone="faint">
             {t(`origins.meaning.${origin}`)}
           </Text>

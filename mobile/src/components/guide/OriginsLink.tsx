@@ -1,44 +1,13 @@
 import type { Route } from '@cengia/core/routes';
+import { FACTS_OF_THE_PAGE } from '@cengia/core/wording';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Note } from '@/src/components/ui/Note';
 import { Touch } from '@/src/components/ui/Touch';
-import type { NamedFact } from '@/src/lib/i18n/routeFigures';
 
 import { OriginSheet } from './OriginSheet';
-
-const FACTS_OF_THE_PAGE: NamedFact[] = [
-  'difficulty',
-  'dayMin',
-  'approachMin',
-  'durationMin',
-  'descentMin',
-  'dayAscentM',
-  'dayTop',
-  'aspect',
-  'parkingLat',
-  'dayFrom',
-  'lift',
-  'approachLengthM',
-  'approachAscentM',
-  'lat',
-  'startAltM',
-  'exitAltM',
-  'gainM',
-  'lengthM',
-  'altMinM',
-  'altMaxM',
-  'hut',
-  'earlyExit',
-  'wayDown',
-  'dayTo',
-  'dayTakes',
-  'season',
-  'features',
-  'cautions',
-];
 
 /** A line that opens the origin of every fact on a route's page. */
 export function OriginsLink({ route, text }: { route: Route; text?: string }): ReactNode {

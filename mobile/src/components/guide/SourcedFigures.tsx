@@ -1,11 +1,11 @@
 import type { Route } from '@cengia/core/routes';
+import type { RouteFigure } from '@cengia/core/wording';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Figure } from '@/src/components/ui/Figure';
 import { Touch } from '@/src/components/ui/Touch';
-import type { RouteFigure } from '@/src/lib/i18n/routeFigures';
 
 import { OriginSheet } from './OriginSheet';
 

@@ -1,4 +1,5 @@
 import type { Route } from '@cengia/core/routes';
+import { dayFigures } from '@cengia/core/wording';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
@@ -15,7 +16,6 @@ import { Figure, Figures } from '@/src/components/ui/Figure';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { dayFigures } from '@/src/lib/i18n/routeFigures';
 
 interface Props {
   route: Route;

@@ -1,4 +1,5 @@
 import { type Closure, isClosedOn } from '@cengia/core/routes';
+import { closureText } from '@cengia/core/wording';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -8,7 +9,6 @@ import { Banner } from '@/src/components/ui/Banner';
 import { Note } from '@/src/components/ui/Note';
 import { useToday } from '@/src/hooks/time/useToday';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { closureText } from '@/src/lib/i18n/closureText';
 
 interface Props {
   closure: Closure;

@@ -1,4 +1,5 @@
-import { isClosedOn, type Route } from '@cengia/core/routes';
+import type { Route } from '@cengia/core/routes';
+import { dayWarnings } from '@cengia/core/wording';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -13,15 +14,12 @@ function Notes({ route }: { route: Route }): ReactNode {
   const today = useToday();
   const others = useOtherFerratas(route);
 
-  const grade = Math.max(...others.map(({ difficulty }) => difficulty));
-  const closed = others.some(({ closure }) => closure && isClosedOn(closure, today));
+  const { closed, harder } = dayWarnings(t, route, others, today);
 
   return (
     <>
-      {closed && <Note icon={TriangleAlert} tone="alarm" text={t('guide.takesClosed')} />}
-      {grade > route.difficulty && (
-        <Note icon={ChevronsUp} tone="rust" text={t('guide.takesHarder', { grade })} />
-      )}
+      {closed !== null && <Note icon={TriangleAlert} tone="alarm" text={closed} />}
+      {harder !== null && <Note icon={ChevronsUp} tone="rust" text={harder} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Route } from '@cengia/core/routes';
+import { dayFigures } from '@cengia/core/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { Contours } from '@/src/components/ui/Contours';
 import { Text } from '@/src/components/ui/Text';
 import { useLogbook, useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { dayFigures } from '@/src/lib/i18n/routeFigures';
 
 import { ClimbedNote } from './ClimbedNote';
 import { DayWarnings } from './DayWarnings';

@@ -1,6 +1,5 @@
-import { type Route, timeOnRoute } from '@cengia/core/routes';
-import type { TFunction } from 'i18next';
-import type { LucideIcon } from 'lucide-react-native';
+import type { Route } from '@cengia/core/routes';
+import { type RowFact, rowFacts } from '@cengia/core/wording';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import Clock from 'lucide-react-native/icons/clock';
 import Compass from 'lucide-react-native/icons/compass';
@@ -13,62 +12,35 @@ import { Card } from '@/src/components/ui/Card';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import type { Format } from '@/src/lib/i18n/format';
 
 import { ClimbedNote } from './ClimbedNote';
 import { DayWarnings } from './DayWarnings';
 import { GradeTile } from './GradeTile';
 import { RouteWarnings } from './RouteWarnings';
 
-function Fact({ icon, value }: { icon: LucideIcon; value: string }): ReactNode {
+const ICONS = { time: Clock, ascent: TrendingUp, aspect: Compass, lift: CableCar };
+
+function Fact({ kind, text }: RowFact): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
-      <Icon as={icon} tone="faint" size={13} />
+      <Icon as={ICONS[kind]} tone="faint" size={13} />
       <Text variant="digits" tone="faint">
-        {value}
+        {text}
       </Text>
     </View>
   );
 }
 
-/** The day's time, or else the ferrata's under its own name. */
-function timeText(t: TFunction, format: Format, route: Route): string | null {
-  const { dayMin: minutes, estimated } = route;
-
-  if (minutes !== null) {
-    const time = format.timeOnRoute({ minutes, estimated: estimated.includes('dayMin') });
-
-    return t('guide.dayShort', { time });
-  }
-
-  const onRoute = timeOnRoute(route);
-
-  return onRoute && t('guide.cableShort', { time: format.timeOnRoute(onRoute) });
-}
-
 function Facts({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-
-  const { dayMin, aspect, usesLift, estimated } = route;
-  const time = timeText(t, format, route);
-
-  // The ascent is of the same stretch as the time beside it.
-  const ascent = dayMin === null ? 'gainM' : 'dayAscentM';
-  const ascentM = route[ascent];
-  if (!time && ascentM === null && !aspect && !usesLift) return null;
-
-  const marked = (fact: string, value: string): string =>
-    format.marked(value, estimated.includes(fact));
+  const facts = rowFacts(t, useFormat(), route);
+  if (facts.length === 0) return null;
 
   return (
     <View className="flex-row flex-wrap gap-x-2.5">
-      {time !== null && <Fact icon={Clock} value={time} />}
-      {ascentM !== null && (
-        <Fact icon={TrendingUp} value={marked(ascent, format.metres(ascentM))} />
-      )}
-      {aspect && <Fact icon={Compass} value={marked('aspect', t(`guide.aspect.${aspect}`))} />}
-      {usesLift && <Fact icon={CableCar} value={t('guide.byLift')} />}
+      {facts.map((fact) => (
+        <Fact key={fact.kind} {...fact} />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { Route } from '@cengia/core/routes';
+import { type Caution, cautionTags, featureTags } from '@cengia/core/wording';
 import type { LucideIcon } from 'lucide-react-native';
 import Coins from 'lucide-react-native/icons/coins';
 import Flashlight from 'lucide-react-native/icons/flashlight';
@@ -18,22 +19,14 @@ import { useFormat } from '@/src/hooks/ui/useFormat';
 
 import { GradeLegend } from './GradeLegend';
 
-const CAUTION_ICONS: Record<Route['cautions'][number], LucideIcon> = {
+const CAUTION_ICONS: Record<Caution['kind'], LucideIcon> = {
   glacier: Snowflake,
   tunnel: Flashlight,
   unprotected: Unlink,
   fee: Coins,
+  fromHut: House,
+  oneWay: MoveRight,
 };
-
-function Season({ from, until }: NonNullable<Route['season']>): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-
-  const allYear = (until % 12) + 1 === from;
-  const months = [...new Set([from, until])].map((month) => format.month(month)).join('–');
-
-  return <Tag label={allYear ? t('guide.allYear') : t('guide.season', { months })} />;
-}
 
 /** Grade, rating, season and features, and then what must be known beforehand. */
 export function RouteTags({ route }: { route: Route }): ReactNode {
@@ -60,23 +53,12 @@ export function RouteTags({ route }: { route: Route }): ReactNode {
             label={`${format.number(route.avgRating, 1)} (${format.number(route.ratingCount)})`}
           />
         )}
-        {route.season && <Season {...route.season} />}
-        {route.features.map((feature) => (
-          <Tag key={feature} label={t(`route.feature.${feature}`)} />
+        {featureTags(t, format, route).map((label) => (
+          <Tag key={label} label={label} />
         ))}
-        {route.earlyExit && <Tag label={t('facts.earlyExit')} />}
-        {route.cautions.map((caution) => (
-          <Tag
-            key={caution}
-            icon={CAUTION_ICONS[caution]}
-            tone="rust"
-            label={t(`guide.caution.${caution}`)}
-          />
+        {cautionTags(t, route).map(({ kind, label }) => (
+          <Tag key={kind} icon={CAUTION_ICONS[kind]} tone="rust" label={label} />
         ))}
-        {route.dayFrom?.kind === 'hut' && (
-          <Tag icon={House} tone="rust" label={t('guide.fromHut')} />
-        )}
-        {route.dayTo !== null && <Tag icon={MoveRight} tone="rust" label={t('guide.oneWay')} />}
       </View>
       <GradeLegend open={legendOpen} onClose={() => setLegendOpen(false)} />
     </>

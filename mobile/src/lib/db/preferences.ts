@@ -44,6 +44,7 @@ export class Preferences {
 
   get<Value>({ key, schema, initial }: Preference<Value>): Value {
     const stored = this.values.getState()[key];
+    if (stored === undefined) return initial;
 
     // The stored object itself and not a parsed copy, so that React sees when nothing changed.
     return schema.safeParse(stored).success ? (stored as Value) : initial;

@@ -1,8 +1,8 @@
 import { type EditableFacts, parkingOf, type RouteValues } from '@cengia/core/routes';
 import { metresBetween } from '@cengia/core/search';
+import { closureText } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 
-import { closureText } from './closureText';
 import type { Format } from './format';
 
 type FactName = keyof EditableFacts;

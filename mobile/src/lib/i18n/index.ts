@@ -1,42 +1,41 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
+import type { GradeScale } from '@cengia/core/grades';
+import { type KeysOf, loadWords } from '@cengia/core/wording';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Preferences } from '@/src/lib/db/preferences';
 
+import { chosenScale } from './gradeScale';
 import { chosenLanguage, localeFor } from './language';
 import { areas } from './text';
-import { type Language, LANGUAGES } from './text/define';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] } };
+    resources: KeysOf<typeof areas>;
   }
 }
 
-function textIn(language: Language): object {
-  return Object.fromEntries(Object.entries(areas).map(([area, text]) => [area, text[language]]));
-}
+let shownScale: GradeScale | null = null;
 
-const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
-  lng: localeFor(null),
-  fallbackLng: 'en',
-  resources: Object.fromEntries(
-    LANGUAGES.map((language) => [language, { translation: textIn(language) }]),
-  ),
-  // React Native draws text as text, so there is nothing to escape.
-  interpolation: { escapeValue: false },
+const i18n = loadWords(createInstance().use(initReactI18next), {
+  areas,
+  locale: localeFor(null),
+  secondScale: () => shownScale,
 });
 
-/** Keeps the interface in the chosen language, from now on. */
+/** Keeps the interface in the chosen language, and its grades on the chosen scale, from now on. */
 export function followLanguage(preferences: Preferences): void {
   function update(): void {
     const locale = localeFor(preferences.get(chosenLanguage));
-    if (locale !== i18n.language) void i18n.changeLanguage(locale);
+    const scale = preferences.get(chosenScale);
+    if (locale === i18n.language && scale === shownScale) return;
+
+    shownScale = scale;
+    // This has every screen word itself anew, in the same language too.
+    void i18n.changeLanguage(locale);
   }
 
   update();

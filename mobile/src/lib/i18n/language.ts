@@ -1,11 +1,8 @@
+import { type Language, LANGUAGES, USUAL_LOCALES } from '@cengia/core/languages';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
 import type { Preference } from '@/src/lib/db/preferences';
-
-import { type Language, LANGUAGES } from './text/define';
-
-const USUAL_LOCALES: Record<Language, string> = { en: 'en-GB', it: 'it-IT', de: 'de-DE' };
 
 /** Null follows the phone. */
 export const chosenLanguage: Preference<Language | null> = {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { newOutingSchema, type Outing } from '@cengia/core/outings';
 import type { Timetable } from '@cengia/core/plan';
 import type { Route } from '@cengia/core/routes';
+import { loadWords } from '@cengia/core/wording';
 import { at, madeUpRoute, plannedOn, SUMMER } from '@test/support/days';
 import { createInstance } from 'i18next';
 import ICAL from 'ical.js';
@@ -15,12 +16,7 @@ import { calendarFile } from './calendar';
 import { tellingSchema } from './forms';
 import { homeMessage } from './homeMessage';
 
-const translation = Object.fromEntries(Object.entries(areas).map(([area, { en }]) => [area, en]));
-const t = await createInstance().init({
-  lng: 'en',
-  resources: { en: { translation } },
-  interpolation: { escapeValue: false },
-});
+const { t } = loadWords(createInstance(), { areas, locale: 'en' });
 const format = new Format('en-GB');
 
 const ROUTE = madeUpRoute('tower', { name: 'Tower' });

@@ -4,17 +4,26 @@ import { basename } from 'node:path';
 import type { Api } from '../../http/api';
 
 const FILES = {
-  400: require.resolve('@expo-google-fonts/fraunces/400Regular/Fraunces_400Regular.ttf'),
-  600: require.resolve('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
+  Fraunces: {
+    400: require.resolve('@expo-google-fonts/fraunces/400Regular/Fraunces_400Regular.ttf'),
+    600: require.resolve('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
+  },
+  'IBM Plex Mono': {
+    400: require.resolve('@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf'),
+    600: require.resolve('@expo-google-fonts/ibm-plex-mono/600SemiBold/IBMPlexMono_600SemiBold.ttf'),
+  },
 };
 
-export const FONTS = Object.entries(FILES).map(([weight, file]) => ({
-  weight,
-  file,
-  path: `/fonts/${basename(file)}`,
-}));
+export const FONTS = Object.entries(FILES).flatMap(([family, weights]) =>
+  Object.entries(weights).map(([weight, file]) => ({
+    family,
+    weight,
+    file,
+    path: `/fonts/${basename(file)}`,
+  })),
+);
 
-/** The app's typeface comes from here, so that a page's reader is known to no other host. */
+/** The app's typefaces come from here, so that a page's reader is known to no other host. */
 export function serveFonts({ app }: Api): void {
   for (const { file, path } of FONTS) {
     const font = readFileSync(file);

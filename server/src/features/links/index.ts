@@ -9,6 +9,7 @@ import { signInPage } from './signInPage';
 
 const LINKS = [
   { kind: 'route', path: '/route/:id' },
+  { kind: 'massif', path: '/massif/:id' },
   { kind: 'list', path: '/list/:id' },
   { kind: 'invite', path: '/group/join/:id' },
   { kind: 'outing', path: '/outing/join/:id' },
@@ -17,11 +18,11 @@ const LINKS = [
 export const linksFeature: Feature = {
   serve(api) {
     for (const { kind, path } of LINKS) {
-      servePage(api, path, (language, { params }) => linkPage(api.ctx, language, kind, params.id));
+      servePage(api, path, (reader, { params }) => linkPage(api.ctx, reader, kind, params.id));
     }
 
-    servePage(api, `/${SIGNED_IN_PATH}`, (language, { query }) =>
-      signInPage(api.options, language, query),
+    servePage(api, `/${SIGNED_IN_PATH}`, ({ words }, { query }) =>
+      signInPage(api.options, words, query),
     );
 
     servePreviewPicture(api);

@@ -1,4 +1,5 @@
-import { gradeColours, palettes, sceneColours } from '@cengia/core/colours';
+import { diagramColours, gradeColours, palettes, sceneColours } from '@cengia/core/colours';
+import { type Language, LANGUAGES } from '@cengia/core/languages';
 import { legalPaths } from '@cengia/core/links';
 import { Eta } from 'eta';
 import type { FastifyRequest } from 'fastify';
@@ -8,57 +9,50 @@ import sharp from 'sharp';
 import type { Api } from '../../http/api';
 import { shippedPath } from '../../paths';
 import { FONTS } from './fonts';
-import { type Language, WORDS } from './words';
+import { ICONS } from './icons';
+import type { Page } from './page';
+import { type Reader, READERS } from './reader';
 
 const PREVIEW_PICTURE_PATH = '/link-preview.png';
 
 const templates = new Eta({ views: shippedPath('templates'), cache: true });
-
-/** What the layout puts its head, picture and footer around. */
-export interface Page {
-  /** The file in `server/templates` that fills the card. It sees this page, `words` and `language`. */
-  template: string;
-  title: string;
-  /** The line under the title in a chat app's preview. */
-  description: string;
-  /** Whatever else the template shows. */
-  content?: object;
-  status?: number;
-  /** Search engines are kept out unless this is set. */
-  searchable?: boolean;
-}
 
 type PageRequest = FastifyRequest<{
   Params: Record<string, string>;
   Querystring: { lang?: unknown };
 }>;
 
-function languageOf(request: PageRequest): Language {
-  const offered = Object.keys(WORDS);
-  const chosen = offered.find((language) => language === request.query.lang);
-
-  return (chosen ?? new Negotiator(request).language(offered) ?? 'en') as Language;
+function browsersLanguage(request: PageRequest): Language {
+  return (new Negotiator(request).language([...LANGUAGES]) ?? 'en') as Language;
 }
 
 /** Serves a web page in Cengia's layout, in the language that `?lang=` or the browser asks for. */
 export function servePage(
   { app, options }: Api,
   path: string,
-  compose: (language: Language, request: PageRequest) => Page,
+  compose: (reader: Reader, request: PageRequest) => Page,
 ): void {
+  const stores = [
+    { name: 'App Store', url: options.storeUrls?.ios },
+    { name: 'Google Play', url: options.storeUrls?.android },
+  ].filter(({ url }) => url);
+
   app.get(path, { schema: { hide: true } }, (request: PageRequest, response) => {
-    const language = languageOf(request);
-    const page = compose(language, request);
+    const chosen = LANGUAGES.find((language) => language === request.query.lang);
+    const reader = READERS[chosen ?? browsersLanguage(request)];
+    const page = compose(reader, request);
 
     const html = templates.render('layout', {
       ...page,
-      language,
-      words: WORDS[language],
+      ...reader,
+      sameLanguage: chosen ? `?lang=${chosen}` : '',
+      stores,
+      icons: ICONS,
       legalPaths,
       fonts: FONTS,
       picturePath: PREVIEW_PICTURE_PATH,
       pictureUrl: options.publicUrl + PREVIEW_PICTURE_PATH,
-      colours: { palettes, sceneColours, gradeColours },
+      colours: { palettes, sceneColours, gradeColours, diagramColours },
     });
 
     return response

@@ -1,85 +1,39 @@
 import { inviteCodeSchema } from '@cengia/core/groups';
-import { APP_SCHEME, linkPaths } from '@cengia/core/links';
-import { isClosedOn } from '@cengia/core/routes';
+import { linkPaths } from '@cengia/core/links';
 
 import type { Context } from '../../context';
-import { Refusal } from '../../http/refusal';
+import { found, Refusal } from '../../http/refusal';
 import { readInvite } from '../groups/joining';
 import { readList } from '../lists/queries';
-import { requireRoute } from '../routes/queries';
-import { romeDay } from '../scores/periods';
-import type { Page } from './layout';
-import { type Language, WORDS, type Words } from './words';
-
-const ROUTES_SHOWN_OF_A_LIST = 8;
-
-type LinkPage = (ctx: Context, language: Language, id: string) => Page;
-
-/** `/route/x` becomes `cengia://route/x`. */
-function inApp(path: string): string {
-  return `${APP_SCHEME}:/${path}`;
-}
-
-function inOneLine(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import { massifPage } from './massifPage';
+import { inApp, inOneLine, type LinkPage, type Page } from './page';
+import type { Reader } from './reader';
+import { routePage } from './routePage';
+import { rowOf, shownRoute } from './routeRows';
+import type { Words } from './words';
 
 function messagePage(message: Words['notFound'], appPath = '/'): Page {
   return { template: 'message', ...message, content: { appUrl: inApp(appPath) } };
 }
 
-function warningFor(
-  ctx: Context,
-  words: Words,
-  route: ReturnType<typeof requireRoute>,
-): string | null {
-  if (route.retired) return words.retired;
-
-  return isClosedOn(route.facts.closure, romeDay(ctx.now())) ? words.closed : null;
-}
-
-const routePage: LinkPage = (ctx, language, id) => {
-  const words = WORDS[language];
-  const route = requireRoute(ctx, id);
-  const { name, difficulty, massif, region, gainM, altMaxM, lengthM } = route.facts;
-
-  const warning = warningFor(ctx, words, route);
-  const place = inOneLine(massif, region);
-  const figures = [
-    { label: words.gain, metres: gainM },
-    { label: words.top, metres: altMaxM },
-    { label: words.length, metres: lengthM },
-  ];
-
-  return {
-    template: 'route',
-    title: name,
-    description: inOneLine(warning, `K${difficulty}`, place),
-    searchable: true,
-    content: { appUrl: inApp(linkPaths.route(id)), difficulty, place, figures, warning },
-  };
-};
-
-const listPage: LinkPage = (ctx, language, id) => {
-  const words = WORDS[language];
+const listPage: LinkPage = (ctx, reader, id) => {
+  const { words } = reader;
   const { name, note, owner, items } = readList(ctx, null, id);
 
-  const rows = items.slice(0, ROUTES_SHOWN_OF_A_LIST).map((item) => {
-    const route = requireRoute(ctx, item.routeId);
-
-    return { ...route.facts, note: item.note, warning: warningFor(ctx, words, route) };
-  });
+  const rows = items.map((item) => ({
+    ...rowOf(ctx, reader, found(shownRoute(ctx, item.routeId))),
+    note: item.note,
+  }));
 
   return {
     template: 'list',
     title: name,
     description: inOneLine(words.listBy(owner.displayName), words.routeCount(items.length)),
-    content: { appUrl: inApp(linkPaths.list(id)), note, rows, unshown: items.length - rows.length },
+    content: { appUrl: inApp(linkPaths.list(id)), note, rows },
   };
 };
 
-const invitePage: LinkPage = (ctx, language, typedCode) => {
-  const words = WORDS[language];
+const invitePage: LinkPage = (ctx, { words }, typedCode) => {
   const code = inviteCodeSchema.shape.inviteCode.catch('').parse(typedCode);
   const { name, ownerName, memberCount, standing } = readInvite(ctx, null, code);
 
@@ -95,22 +49,28 @@ const invitePage: LinkPage = (ctx, language, typedCode) => {
 };
 
 /** It looks nothing up: an outing says where someone will be, and chat apps read this page. */
-const outingPage: LinkPage = (_ctx, language, code) =>
-  messagePage(WORDS[language].outingInvite, linkPaths.outing(code));
+const outingPage: LinkPage = (_ctx, { words }, code) =>
+  messagePage(words.outingInvite, linkPaths.outing(code));
 
-const PAGES = { route: routePage, list: listPage, invite: invitePage, outing: outingPage };
+const PAGES = {
+  route: routePage,
+  massif: massifPage,
+  list: listPage,
+  invite: invitePage,
+  outing: outingPage,
+};
 
 /** What a shared link shows in a browser, where everyone is a guest. */
 export function linkPage(
   ctx: Context,
-  language: Language,
+  reader: Reader,
   kind: keyof typeof linkPaths,
   id = '',
 ): Page {
-  const { notFound, privateList } = WORDS[language];
+  const { notFound, privateList } = reader.words;
 
   try {
-    return PAGES[kind](ctx, language, id);
+    return PAGES[kind](ctx, reader, id);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
 

@@ -84,8 +84,8 @@ describe('a link opened in a browser', () => {
     expect(body).toContain(`href="cengia://group/join/${inviteCode}"`);
   });
 
-  it('says "Not found" for an unknown route, list or invite', async () => {
-    for (const url of ['/route/none', '/list/none', '/group/join/none']) {
+  it('says "Not found" for an unknown route, massif, list or invite', async () => {
+    for (const url of ['/route/none', '/massif/sella-none', '/list/none', '/group/join/none']) {
       expect(await visit(url)).toMatchObject({
         statusCode: 404,
         body: expect.stringContaining('<h1>Not found</h1>'),

@@ -3,8 +3,8 @@ import { APP_ID } from '@cengia/core/links';
 import { z } from 'zod';
 
 import type { ServerOptions } from '../../options';
-import type { Page } from './layout';
-import { type Language, WORDS } from './words';
+import type { Page } from './page';
+import type { Words } from './words';
 
 const answerSchema = z
   .object({ state: z.string(), code: z.string(), error: z.string() })
@@ -15,7 +15,7 @@ const answerSchema = z
  * Seen where an Android browser ignores App Links, as Firefox does. Any app can claim our scheme, so
  * the button hands Google's answer over in an intent that names our package.
  */
-export function signInPage(options: ServerOptions, language: Language, query: unknown): Page {
+export function signInPage(options: ServerOptions, words: Words, query: unknown): Page {
   const { host } = new URL(options.publicUrl);
   const packageName = options.linkedApps?.android?.packageName ?? APP_ID;
   const answer = new URLSearchParams(answerSchema.parse(query));
@@ -23,7 +23,7 @@ export function signInPage(options: ServerOptions, language: Language, query: un
 
   return {
     template: 'message',
-    ...WORDS[language].finishSignIn,
+    ...words.finishSignIn,
     content: { appUrl: `intent://${host}/${SIGNED_IN_PATH}?${answer}#${intent}` },
   };
 }

@@ -10,7 +10,7 @@ const ARTICLES = { en, it, de };
 
 export const pagesFeature: Feature = {
   serve(api) {
-    servePage(api, '/', (language) => ({
+    servePage(api, '/', ({ language }) => ({
       ...ARTICLES[language].home,
       template: 'article',
       content: { appUrl: `${APP_SCHEME}://` },
@@ -18,7 +18,7 @@ export const pagesFeature: Feature = {
     }));
 
     for (const [name, path] of Object.entries(legalPaths)) {
-      servePage(api, path, (language) => ({
+      servePage(api, path, ({ language }) => ({
         ...ARTICLES[language][name as keyof typeof legalPaths],
         template: 'article',
         content: { operator: api.options.operator },

@@ -1,20 +1,14 @@
+import { routeAreas } from '@cengia/core/wording';
+
 import { defineText } from './define';
 
 export const conditions = defineText({
   en: {
+    ...routeAreas.conditions.en,
     public: 'Conditions · public',
-    name: {
-      dry: 'Dry',
-      wet_rock: 'Wet rock',
-      snow_or_ice: 'Snow or ice',
-      damaged_cable: 'Damaged cable',
-      rockfall: 'Rockfall',
-      crowded: 'Crowded',
-    },
     recent: 'Conditions · last {{days}} days',
     reports: 'Reported conditions',
     source: { checkIn: '{{age}} · climbed', conditionReport: '{{age}} · no check-in' },
-    latest: 'Latest report: {{age}}',
     earlier: 'Show earlier reports',
     none: 'No recent reports',
     noneSaved: 'No recent reports in the saved copy',
@@ -43,19 +37,11 @@ export const conditions = defineText({
     },
   },
   it: {
+    ...routeAreas.conditions.it,
     public: 'Condizioni · pubbliche',
-    name: {
-      dry: 'Asciutta',
-      wet_rock: 'Roccia bagnata',
-      snow_or_ice: 'Neve o ghiaccio',
-      damaged_cable: 'Cavo danneggiato',
-      rockfall: 'Caduta sassi',
-      crowded: 'Affollata',
-    },
     recent: 'Condizioni · ultimi {{days}} giorni',
     reports: 'Condizioni segnalate',
     source: { checkIn: '{{age}} · salita', conditionReport: '{{age}} · senza salita' },
-    latest: 'Ultima segnalazione: {{age}}',
     earlier: 'Mostra le precedenti',
     none: 'Nessuna segnalazione recente',
     noneSaved: 'Nessuna segnalazione recente nella copia salvata',
@@ -86,19 +72,11 @@ export const conditions = defineText({
     },
   },
   de: {
+    ...routeAreas.conditions.de,
     public: 'Verhältnisse · öffentlich',
-    name: {
-      dry: 'Trocken',
-      wet_rock: 'Nasser Fels',
-      snow_or_ice: 'Schnee oder Eis',
-      damaged_cable: 'Seil beschädigt',
-      rockfall: 'Steinschlag',
-      crowded: 'Viel los',
-    },
     recent: 'Verhältnisse · letzte {{days}} Tage',
     reports: 'Gemeldete Verhältnisse',
     source: { checkIn: '{{age}} · begangen', conditionReport: '{{age}} · ohne Begehung' },
-    latest: 'Letzte Meldung: {{age}}',
     earlier: 'Frühere Meldungen zeigen',
     none: 'Keine aktuellen Meldungen',
     noneSaved: 'Keine aktuellen Meldungen in der gespeicherten Kopie',

@@ -1,11 +1,1 @@
-export const LANGUAGES = ['en', 'it', 'de'] as const;
-export type Language = (typeof LANGUAGES)[number];
-
-/** One area's words. A translation that lacks a key, or has one too many, does not compile. */
-export function defineText<Text>(text: {
-  en: Text;
-  it: NoInfer<Text>;
-  de: NoInfer<Text>;
-}): Record<Language, Text> {
-  return text;
-}
+export { defineText, type Language, LANGUAGES } from '@cengia/core/languages';

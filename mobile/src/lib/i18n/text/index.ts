@@ -1,3 +1,5 @@
+import { routeAreas } from '@cengia/core/wording';
+
 import { about } from './about';
 import { account } from './account';
 import { auth } from './auth';
@@ -8,12 +10,9 @@ import { common } from './common';
 import { conditions } from './conditions';
 import { corrections } from './corrections';
 import { daylight } from './daylight';
-import { directions } from './directions';
 import { editLog } from './editLog';
 import { emergency } from './emergency';
-import { facts } from './facts';
 import { groups } from './groups';
-import { guide } from './guide';
 import { importing } from './importing';
 import { importReview } from './importReview';
 import { inbox } from './inbox';
@@ -26,7 +25,6 @@ import { map } from './map';
 import { members } from './members';
 import { merging } from './merging';
 import { moderation } from './moderation';
-import { origins } from './origins';
 import { outbox } from './outbox';
 import { outingInvite } from './outingInvite';
 import { outingNews } from './outingNews';
@@ -42,7 +40,6 @@ import { questions } from './questions';
 import { rankings } from './rankings';
 import { reports } from './reports';
 import { reviews } from './reviews';
-import { route } from './route';
 import { routeEditor } from './routeEditor';
 import { routeForm } from './routeForm';
 import { search } from './search';
@@ -56,6 +53,7 @@ import { welcome } from './welcome';
 
 /** All interface text. A key is its area and its path there, as in `route.legend.title`. */
 export const areas = {
+  ...routeAreas,
   about,
   account,
   auth,
@@ -66,12 +64,9 @@ export const areas = {
   conditions,
   corrections,
   daylight,
-  directions,
   editLog,
   emergency,
-  facts,
   groups,
-  guide,
   importing,
   importReview,
   inbox,
@@ -84,7 +79,6 @@ export const areas = {
   members,
   merging,
   moderation,
-  origins,
   outbox,
   outingInvite,
   outingNews,
@@ -100,7 +94,6 @@ export const areas = {
   rankings,
   reports,
   reviews,
-  route,
   routeEditor,
   routeForm,
   search,

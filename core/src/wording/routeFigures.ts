@@ -1,7 +1,7 @@
-import { originOf, topOf } from '@cengia/core/guide';
-import { type Route, timeOnRoute } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 
+import { originOf, topOf } from '../guide';
+import { type Route, timeOnRoute } from '../routes';
 import type { Format } from './format';
 import type { facts } from './text/facts';
 

@@ -1,4 +1,4 @@
-import { defineText } from './define';
+import { defineText } from '../../languages';
 
 /** A place's name can have any gender, so Italian and German set it after a colon. */
 export const directions = defineText({

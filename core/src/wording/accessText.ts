@@ -1,7 +1,7 @@
-import { parkingOf, type RouteFacts } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 
-import type { Format } from '@/src/lib/i18n/format';
+import { parkingOf, type RouteFacts } from '../routes';
+import type { Format } from './format';
 
 // Sentences made of the recorded facts and nothing more. Where one is missing, they say so.
 

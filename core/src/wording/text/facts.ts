@@ -1,4 +1,4 @@
-import { defineText } from './define';
+import { defineText } from '../../languages';
 
 /** The name of each fact of a route. */
 export const facts = defineText({

@@ -1,4 +1,4 @@
-import { defineText } from './define';
+import { defineText } from '../../languages';
 
 export const origins = defineText({
   en: {

@@ -1,6 +1,6 @@
-import { type Closure, inLeapYear } from '@cengia/core/routes';
 import type { TFunction } from 'i18next';
 
+import { type Closure, inLeapYear } from '../routes';
 import { closureReason } from './closureReasons';
 import type { Format } from './format';
 

@@ -1,6 +1,6 @@
-import { bundledRoutes } from '@cengia/core/catalogue';
 import { expect, it } from 'vitest';
 
+import { bundledRoutes } from '../catalogue';
 import { closureReason } from './closureReasons';
 
 it.each(['it', 'de'])("has every closure of the catalogue in '%s'", (language) => {

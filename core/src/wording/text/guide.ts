@@ -1,4 +1,4 @@
-import { defineText } from './define';
+import { defineText } from '../../languages';
 
 export const guide = defineText({
   en: {
@@ -19,7 +19,7 @@ export const guide = defineText({
       unprotected: 'Unprotected climbing',
       fee: 'Fee',
     },
-    takesHarder: 'The day also takes a K{{grade}}',
+    takesHarder: 'The day also takes a {{grade, grade}}',
     takesClosed: 'The day also takes a closed ferrata',
     lastClimb_one: 'on {{day}}',
     lastClimb_other: 'last on {{day}}',
@@ -70,7 +70,7 @@ export const guide = defineText({
       unprotected: 'Tratti non protetti',
       fee: 'A pagamento',
     },
-    takesHarder: 'Il giro comprende anche una K{{grade}}',
+    takesHarder: 'Il giro comprende anche una {{grade, grade}}',
     takesClosed: 'Il giro comprende anche una ferrata chiusa',
     lastClimb_one: '{{day}}',
     lastClimb_other: 'l’ultima: {{day}}',
@@ -121,7 +121,7 @@ export const guide = defineText({
       unprotected: 'Ungesicherte Kletterei',
       fee: 'Gebühr',
     },
-    takesHarder: 'Zur Tour gehört auch ein K{{grade}}',
+    takesHarder: 'Zur Tour gehört auch ein {{grade, grade}}',
     takesClosed: 'Zur Tour gehört auch ein gesperrter Steig',
     lastClimb_one: 'am {{day}}',
     lastClimb_other: 'zuletzt am {{day}}',
