@@ -24,6 +24,7 @@ export interface AnyRecords {
   idOf: (record: object) => string;
   keyOf: (userId: string, id: string) => object;
   move(ctx: Context, key: object, routeId: string): void;
+  moveInSteps: (ctx: Context, routeId: string, into: () => string) => Steps;
   read: (ctx: Context, userId: string, id: string) => object | undefined;
   erase: (ctx: Context, userId: string) => Steps;
 }
@@ -192,13 +193,15 @@ export class SyncedRecords<
   }
 
   /** For more rows than one request should remove. */
-  *removeInSteps(ctx: Context, condition: SQL | undefined): Steps {
-    let rows: Row<Table>[];
+  removeInSteps(ctx: Context, condition: SQL | undefined): Steps {
+    return this.drain(ctx, condition, (row) => this.remove(ctx, row));
+  }
 
-    do {
-      rows = ctx.db.select().from(this.table).where(condition).limit(ROWS_READ_AT_ONCE).all();
-      for (const row of rows) yield this.remove(ctx, row);
-    } while (rows.length === ROWS_READ_AT_ONCE);
+  /** Moves all the rows of a route that was merged. */
+  moveInSteps(ctx: Context, routeId: string, into: () => string): Steps {
+    const theirs = eq(this.column('routeId'), routeId);
+
+    return this.drain(ctx, theirs, (row) => this.move(ctx, row, into()));
   }
 
   /** Removes the rows that go with a member's account. */
@@ -215,6 +218,16 @@ export class SyncedRecords<
    */
   touch(ctx: Context, row: Row<Table>, userIds = this.holdersOf(ctx, row)): void {
     markChanged(ctx, userIds, this.type, this.idOf(row));
+  }
+
+  /** `take` must leave its row no longer meeting the condition. */
+  private *drain(ctx: Context, condition: SQL | undefined, take: (row: Row<Table>) => void): Steps {
+    let rows: Row<Table>[];
+
+    do {
+      rows = ctx.db.select().from(this.table).where(condition).limit(ROWS_READ_AT_ONCE).all();
+      for (const row of rows) yield take(row);
+    } while (rows.length === ROWS_READ_AT_ONCE);
   }
 
   /** Every change of a row passes here. */

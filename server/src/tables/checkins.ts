@@ -46,6 +46,7 @@ export const checkIns = sqliteTable(
       table.createdAt,
     ),
     index('check_ins_climbed').on(table.userId, table.routeId, table.keptPrivate, table.date),
+    index('check_ins_route').on(table.routeId),
     // With the member, so that a route's ranking is counted from this index alone.
     index('check_ins_route_date')
       .on(table.routeId, table.date, table.createdAt, table.userId)

@@ -1,4 +1,4 @@
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { memberIdColumn } from './members';
 import { routeIdColumn } from './routes';
@@ -10,5 +10,8 @@ export const favourites = sqliteTable(
     routeId: routeIdColumn(),
     createdAt: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.routeId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.routeId] }),
+    index('favourites_route').on(table.routeId),
+  ],
 );

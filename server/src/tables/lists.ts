@@ -35,7 +35,10 @@ export const listItems = sqliteTable(
     note: text(),
     position: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.listId, table.routeId] })],
+  (table) => [
+    primaryKey({ columns: [table.listId, table.routeId] }),
+    index('list_items_route').on(table.routeId),
+  ],
 );
 
 export const groupNotes = sqliteTable(
@@ -50,6 +53,7 @@ export const groupNotes = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.listId, table.routeId, table.userId] }),
+    index('group_notes_route').on(table.routeId),
     index('group_notes_user').on(table.userId),
   ],
 );

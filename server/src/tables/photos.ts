@@ -43,6 +43,7 @@ export const photos = sqliteTable(
     index('photos_featured')
       .on(table.status, table.routeId, sql`recent_like_count desc`, table.createdAt, table.id)
       .where(hasRecentLikes),
+    index('photos_route').on(table.routeId),
     index('photos_check_in').on(table.checkInId),
   ],
 );
