@@ -60,8 +60,27 @@ test('a member finds the nearest route that is still to climb', async ({ newPhon
   await phone.button('My climbs').click();
   await phone.page.getByRole('checkbox', { name: 'Not yet climbed' }).click();
   await phone.button(`Show ${ROUTE_COUNT - 1} routes`).click();
-  await expect(phone.text(`${ROUTE_COUNT - 1} routes · by distance`)).toBeVisible();
+  await expect(phone.text(`${ROUTE_COUNT - 1} routes · nearest first, by air`)).toBeVisible();
   await expect(phone.text(TRIDENTINA.name)).toBeHidden();
+});
+
+test('a place gives its routes and ideas, and the map reopens there', async ({ phone }) => {
+  await phone.open();
+  await searchFor(phone, 'Kolfuschg');
+  await phone.button(/^Kolfuschg.*Village/).click();
+  await expect(phone.text(/^\d+ routes · nearest first, by air$/)).toBeVisible();
+
+  await phone.button(/^Kolfuschg · 15/).click();
+  await phone.page.getByRole('radio', { name: /^5\skm/ }).click();
+  await phone.button(/^Half days/).click();
+  await expect(phone.text(/^Up to 4 hours/)).toBeVisible();
+
+  await switchToMap(phone);
+  await expect(discs(phone, /Piz da Lech/)).toBeVisible();
+
+  await phone.launch();
+  await expect(discs(phone, /Piz da Lech/)).toBeVisible();
+  await expect(phone.button(/^Sella/)).toBeVisible();
 });
 
 test('with location refused, the map says so and a fruitless search can be cleared', async ({
@@ -77,9 +96,10 @@ test('with location refused, the map says so and a fruitless search can be clear
   await searchFor(phone, 'kilimanjaro');
   await expect(phone.text('No routes match; clear filters')).toBeVisible();
 
-  await phone.page.getByRole('checkbox', { name: /^K1/ }).click();
+  await phone.button('In season').click();
+  await expect(phone.button(/^In season ·/)).toBeVisible();
   await phone.button('Clear filters').click();
-  await expect(phone.page.getByRole('checkbox', { name: /^K1/ })).not.toBeChecked();
+  await expect(phone.button(/^In season ·/)).toBeHidden();
   await expect(phone.page.getByRole('searchbox')).toHaveValue('kilimanjaro');
 
   await phone.button('Clear filters').click();

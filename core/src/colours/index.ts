@@ -56,3 +56,23 @@ export const sceneColours = {
   light: { sky: ['#BFD3D2', '#EBDDC2'], ridges: ['#C9AE8B', '#9C8468', '#5E6B52', '#3A4D3D'] },
   dark: { sky: ['#18222E', '#5A4636'], ridges: ['#6B5846', '#4A4037', '#2F3A30', '#1F2922'] },
 } as const;
+
+/** The same mountains in another light, to tell cards in one row apart. */
+export const sceneMoods = {
+  dusk: {
+    light: { sky: ['#E9B98F', '#F3D9B1'], ridges: ['#D79A78', '#A9695C', '#6E4652', '#42314A'] },
+    dark: { sky: ['#3A2433', '#8A5340'], ridges: ['#8F5D4A', '#6A4040', '#452D38', '#2A2030'] },
+  },
+  shade: {
+    light: { sky: ['#CFE0E3', '#E6EEEA'], ridges: ['#9DB8BE', '#6F97A1', '#44707A', '#27494F'] },
+    dark: { sky: ['#152329', '#33505A'], ridges: ['#4C6C75', '#38565F', '#264048', '#182B30'] },
+  },
+  winter: {
+    light: { sky: ['#A9CBE6', '#F6E7B8'], ridges: ['#FBF7EF', '#D9CDB8', '#C2964F', '#8A6534'] },
+    dark: { sky: ['#1B2A40', '#6E5C33'], ridges: ['#A8A69E', '#77705F', '#6B5228', '#41321B'] },
+  },
+  dawn: {
+    light: { sky: ['#8E9CC4', '#F0CDB4'], ridges: ['#B3A3B8', '#827B9E', '#565879', '#343853'] },
+    dark: { sky: ['#161A33', '#5C4650'], ridges: ['#5E5670', '#46425E', '#30314A', '#1E2033'] },
+  },
+} as const;

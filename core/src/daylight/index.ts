@@ -1,4 +1,5 @@
 export * from './clock';
 export * from './localTime';
 export * from './sun';
+export * from './sunShare';
 export * from './wall';

@@ -1,11 +1,12 @@
 import { getPosition } from 'suncalc';
 
-import { ASPECTS, type RouteFacts } from '../routes';
+import type { RouteFacts } from '../routes';
+import { skylineAt } from './skyline';
 import { type Daylight, daylightAt, instantOf } from './sun';
 import type { Place } from './zones';
 
 export const PARTS_OF_DAY = ['morning', 'midday', 'afternoon'] as const;
-type PartOfDay = (typeof PARTS_OF_DAY)[number];
+export type PartOfDay = (typeof PARTS_OF_DAY)[number];
 
 const STEP_MIN = 5;
 const HALF_HOUR = 30;
@@ -15,9 +16,6 @@ const MIDDAY_REACH_MIN = 90;
 
 /** A part of the day is sunny with this much sun. */
 const SUNNY_PART_MIN = 60;
-
-const RADIANS = Math.PI / 180;
-const USUAL_WALL_SLOPE = Math.tan(60 * RADIANS);
 
 type Wall = Place & Pick<RouteFacts, 'aspect' | 'horizon'>;
 
@@ -38,24 +36,6 @@ interface Spell {
 export type WallSun = { samples: SunSample[] } & (
   { fine: true; spells: Spell[] } | { fine: false; parts: PartOfDay[] }
 );
-
-function skylineAt(angles: number[], bearing: number): number {
-  const position = (bearing / 360) * angles.length;
-  const [left = 0, right = 0] = [0, 1].map(
-    (next) => angles[(Math.floor(position) + next) % angles.length],
-  );
-
-  return left + (right - left) * (position % 1);
-}
-
-/** How high a wall rises behind someone who hangs on it. */
-function ownWallAt(aspect: Wall['aspect'], bearing: number): number {
-  if (!aspect) return 0;
-
-  const behind = -Math.cos((bearing - ASPECTS.indexOf(aspect) * 45) * RADIANS);
-
-  return Math.atan(USUAL_WALL_SLOPE * behind) / RADIANS;
-}
 
 /** Runs of the clock's half hours that are mostly sunny. */
 function spellsOf(litTimes: number[]): Spell[] {
@@ -98,10 +78,7 @@ export function sunOnWall(wall: Wall, day: string): WallSun | null {
 
   for (let time = daylight.sunrise; time <= daylight.sunset; time += STEP_MIN) {
     const { azimuth, altitude } = getPosition(new Date(instantOf(time, daylight)), lat, lng);
-
-    // Coarse terrain misses the wall that the cable is on, so the aspect stands in for it.
-    const ownWall = horizon.fine ? 0 : ownWallAt(aspect, azimuth);
-    const skyline = Math.max(skylineAt(horizon.angles, azimuth), ownWall);
+    const skyline = skylineAt(horizon, aspect, azimuth);
 
     samples.push({ time, sun: Math.max(altitude, 0), skyline, lit: altitude > skyline });
   }

@@ -1,2 +1,3 @@
-export * from './place';
+export { type AnyPlace, namesOf, type Place, type PlaceKind, placeName, spotsOf } from './place';
 export * from './table';
+export * from './vicinity';

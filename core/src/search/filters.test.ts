@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { bundledRoutes } from '../catalogue';
+import type { Route } from '../routes';
 import {
   countFilters,
   type FilteredRoutes,
@@ -11,8 +12,28 @@ import {
 
 const TRIDENTINA = 'it-brigata-tridentina';
 
-function filtered(filters: Partial<RouteFilters>): FilteredRoutes {
-  return filterRoutes([...bundledRoutes], { ...NO_FILTERS, ...filters }, (id) => id === TRIDENTINA);
+function filtered(
+  filters: Partial<RouteFilters>,
+  routes = bundledRoutes,
+  day = '2026-07-15',
+): FilteredRoutes {
+  const byId = new Map(routes.map((route) => [route.id, route]));
+  const hasClimbed = (id: string): boolean => id === TRIDENTINA;
+
+  return filterRoutes([...routes], { ...NO_FILTERS, ...filters }, { day, byId, hasClimbed });
+}
+
+/** The ids that pass among routes with these facts, and how many could not be judged. */
+function verdict(
+  filters: Partial<RouteFilters>,
+  facts: Record<string, Partial<Route>>,
+  day?: string,
+): [string[], number] {
+  const model = { ...(bundledRoutes[0] as Route), closure: null, dayTakes: [] };
+  const madeUp = Object.entries(facts).map(([id, own]) => ({ ...model, id, ...own }));
+  const { routes, notRecorded } = filtered(filters, madeUp, day);
+
+  return [routes.map(({ id }) => id), notRecorded];
 }
 
 function idsFor(filters: Partial<RouteFilters>): string[] {
@@ -68,6 +89,62 @@ describe('filtering the catalogue', () => {
     const { routes } = filtered({ gainM: { min: 0, max: 0 } });
 
     expect(routes.filter(({ gainM }) => gainM !== 0)).toEqual([]);
+  });
+
+  it('counts a route as left out once, and only if all that is known of it fits', () => {
+    const short = { min: null, max: 240 };
+
+    expect(
+      verdict(
+        { dayMin: short, approachMin: short, byLift: true },
+        {
+          fits: { dayMin: 240, approachMin: 10, usesLift: true },
+          unknown: { dayMin: null, approachMin: null, usesLift: null },
+          tooLong: { dayMin: 300, approachMin: null, usesLift: true },
+          onFoot: { dayMin: 100, approachMin: 10, usesLift: false },
+        },
+      ),
+    ).toEqual([['fits'], 1]);
+  });
+
+  it('takes the season on the chosen day', () => {
+    const seasons = {
+      summer: { season: { from: 6, until: 9 } },
+      winter: { season: { from: 10, until: 4 } },
+      unknown: { season: null },
+    };
+
+    expect(verdict({ inSeason: true }, seasons)).toEqual([['summer'], 1]);
+    expect(verdict({ inSeason: true }, seasons, '2027-01-08')).toEqual([['winter'], 1]);
+  });
+
+  it('leaves out a route that is closed on the day, and a day that takes it', () => {
+    const closure = { reason: 'Nesting', checkedOn: '2026-01-01', from: '11-01', until: '05-15' };
+    const routes = { nesting: { closure }, beyond: { dayTakes: ['nesting'] }, other: {} };
+
+    expect(verdict({ notClosed: true }, routes, '2026-05-15')[0]).toEqual(['other']);
+    expect(verdict({ notClosed: true }, routes, '2026-05-16')[0]).toHaveLength(3);
+  });
+
+  it('tells sun from shade by the skyline, the day and its part', () => {
+    const under = (angles: number[]): Partial<Route> => ({ horizon: { angles, fine: true } });
+    const walls = {
+      east: under([0, 0, 0, 0, 40, 80, 80, 80]),
+      gorge: under(Array(8).fill(30)),
+      unknown: { horizon: null },
+    };
+
+    expect(verdict({ light: { wanted: 'sun', part: 'morning' } }, walls)).toEqual([
+      ['east', 'gorge'],
+      1,
+    ]);
+    expect(verdict({ light: { wanted: 'shade', part: 'afternoon' } }, walls)).toEqual([
+      ['east'],
+      1,
+    ]);
+    expect(
+      verdict({ light: { wanted: 'shade', part: 'midday' } }, walls, '2027-01-08')[0],
+    ).toContain('gorge');
   });
 
   it('tells climbed routes from the others', () => {

@@ -13,9 +13,11 @@ export function plainText(text: string): string {
   return text.toLowerCase().replace(/[^ -~]/g, plainLetter);
 }
 
-/** Words as search compares them: Pößnecker, Poessnecker and possnecker all come out alike. */
-export function wordsOf(text: string): string[] {
-  const folded = plainText(text).replace(/([aou])e+/g, '$1');
+/** Text as search compares it: Pößnecker, Poessnecker and possnecker all come out alike. */
+export function foldedText(text: string): string {
+  return plainText(text).replace(/([aou])e+/g, '$1');
+}
 
-  return folded.match(/[a-z0-9]+/g) ?? [];
+export function wordsOf(text: string): string[] {
+  return foldedText(text).match(/[a-z0-9]+/g) ?? [];
 }

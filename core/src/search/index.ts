@@ -1,6 +1,11 @@
 export * from '../routes/distance';
 export * from './filters';
 export { wordsOf } from './fold';
+export * from './nameIndex';
 export * from './order';
+export { PLACE_NAMES } from './placeNames';
+export * from './reasons';
 export * from './regions';
 export * from './routeIndex';
+export * from './spelling';
+export { MAX_QUERY_LENGTH } from './typedWords';

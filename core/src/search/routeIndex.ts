@@ -1,11 +1,8 @@
 import type { Route } from '../routes';
 import { wordsOf } from './fold';
 import { COUNTRY_NAMES, PLACE_NAMES } from './placeNames';
-import { halvesOf, joinsOf, mainWords, otherForms, tellingWords } from './typedWords';
+import { halvesOf, joinsOf, mainWords, otherForms, tellingWords, typedWords } from './typedWords';
 import { Vocabulary } from './vocabulary';
-
-/** What is typed beyond this many characters is not read. */
-export const MAX_QUERY_LENGTH = 100;
 
 /** A word that this many routes share can be one too many, as "Cima" or "Alpini" often is. */
 const COMMON_WORD_ROUTES = 5;
@@ -22,6 +19,16 @@ const COUNTRY_CODES = new Map(
 
 /** Where the routes that share one name or place stand in the catalogue. */
 type Positions = number[];
+
+export interface RouteMatches {
+  routes: Route[];
+  /** For each typed word that counted, the catalogue's words that it was taken for. */
+  words: string[][];
+  /** True where nothing matched as typed, and a typo was forgiven or a word left out. */
+  guessed: boolean;
+}
+
+const NO_MATCHES: RouteMatches = { routes: [], words: [], guessed: false };
 
 function append<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
   const list = lists.get(key);
@@ -49,7 +56,7 @@ export class RouteIndex {
   private readonly folded = new Map<string, string[]>();
   private readonly byPhrase = new Map<string, Positions[]>();
   private readonly byWord = new Map<string, Positions[]>();
-  private readonly vocabulary: Vocabulary;
+  readonly vocabulary: Vocabulary;
 
   /** Given the index from before a sync, it folds only the texts that are new. */
   constructor(
@@ -80,33 +87,32 @@ export class RouteIndex {
     byCountry.forEach((positions, code) => append(this.byWord, code, positions));
   }
 
-  /**
-   * The routes in which each typed word starts a word, exact names first. Typos are forgiven only
-   * when nothing matches as typed, so that a well-spelt name brings no look-alikes.
-   */
+  /** The matching routes, exact names first. */
   search(query: string): Route[] {
-    if (query.trim() === '') return [...this.routes];
+    return this.exactNamesFirst(this.match(query).routes, query);
+  }
 
-    const typed = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
-    if (typed.length === 0) return [];
+  /**
+   * The routes in which each typed word starts a word. It guesses only when nothing matches as
+   * typed, so that a well-spelt name brings no look-alikes.
+   */
+  match(query: string): RouteMatches {
+    if (query.trim() === '') return { ...NO_MATCHES, routes: [...this.routes] };
 
-    const words = tellingWords(typed);
-    const found = this.withAll(words);
-    if (found.length > 0) return this.exactNamesFirst(found, query);
+    const words = tellingWords(typedWords(query));
+    if (words.length === 0) return NO_MATCHES;
 
-    const guesses = [
-      this.joinedOrSplit,
-      this.withTypos,
-      this.withoutSpareWords,
-      this.withoutACommonWord,
-    ];
-
-    for (const guess of guesses) {
-      const guessed = guess.call(this, words);
-      if (guessed.length > 0) return guessed;
+    for (const reading of [this.withAll, this.joinedOrSplit]) {
+      const found = reading.call(this, words);
+      if (found.routes.length > 0) return found;
     }
 
-    return [];
+    for (const guess of [this.withTypos, this.withoutSpareWords, this.withoutACommonWord]) {
+      const found = guess.call(this, words);
+      if (found.routes.length > 0) return { ...found, guessed: true };
+    }
+
+    return NO_MATCHES;
   }
 
   private matching(typed: string): string[] {
@@ -115,21 +121,21 @@ export class RouteIndex {
       .concat(otherForms(typed), COUNTRY_CODES.get(typed) ?? []);
   }
 
-  private withAll(words: string[]): Route[] {
+  private withAll(words: string[]): RouteMatches {
     return this.withOneOfEach(words.map((word) => this.matching(word)));
   }
 
-  private firstFound(readings: string[][]): Route[] {
+  private firstFound(readings: string[][]): RouteMatches {
     for (const words of readings) {
       const found = this.withAll(words);
-      if (found.length > 0) return found;
+      if (found.routes.length > 0) return found;
     }
 
-    return [];
+    return NO_MATCHES;
   }
 
   /** "Drachenwandklettersteig" for the catalogue's two words, or "Donner Kogel" for its one. */
-  private joinedOrSplit(words: string[]): Route[] {
+  private joinedOrSplit(words: string[]): RouteMatches {
     const readings = words.flatMap((word, at) => {
       const [before, next, rest] = [
         words.slice(0, at),
@@ -164,21 +170,21 @@ export class RouteIndex {
     return [...halves, ...finer];
   }
 
-  private withoutSpareWords(words: string[]): Route[] {
+  private withoutSpareWords(words: string[]): RouteMatches {
     const main = mainWords(words);
 
-    return main.length > 0 ? this.withAll(main) : [];
+    return main.length > 0 ? this.withAll(main) : NO_MATCHES;
   }
 
-  private withoutACommonWord(words: string[]): Route[] {
+  private withoutACommonWord(words: string[]): RouteMatches {
     const routesWith = (word: string): number => this.byWord.get(word)?.flat().length ?? 0;
     const rare = words.filter((word) => routesWith(word) < COMMON_WORD_ROUTES);
 
-    return rare.length > 0 && rare.length === words.length - 1 ? this.withAll(rare) : [];
+    return rare.length > 0 && rare.length === words.length - 1 ? this.withAll(rare) : NO_MATCHES;
   }
 
   /** The slip is mostly in a word that nothing starts with, so the others are first taken as typed. */
-  private withTypos(words: string[]): Route[] {
+  private withTypos(words: string[]): RouteMatches {
     const nearly = (word: string): string[] => this.vocabulary.nearlyStartingWith(word);
 
     const found = this.withOneOfEach(
@@ -189,12 +195,12 @@ export class RouteIndex {
       }),
     );
 
-    return found.length > 0 ? found : this.withOneOfEach(words.map(nearly));
+    return found.routes.length > 0 ? found : this.withOneOfEach(words.map(nearly));
   }
 
   /** Brings to the front the routes of just that name, then those also known by it. */
   exactNamesFirst(routes: Route[], query: string): Route[] {
-    const phrase = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).join(' ');
+    const phrase = typedWords(query).join(' ');
     if (!this.byPhrase.has(phrase)) return routes;
 
     const isPhrase = (text: string): boolean => this.folded.get(text)?.join(' ') === phrase;
@@ -215,8 +221,8 @@ export class RouteIndex {
   }
 
   /** The routes that hold at least one word of every group. */
-  private withOneOfEach(groups: string[][]): Route[] {
-    if (groups.some((words) => words.length === 0)) return [];
+  private withOneOfEach(groups: string[][]): RouteMatches {
+    if (groups.some((words) => words.length === 0)) return NO_MATCHES;
 
     const groupsMet = new Uint8Array(this.routes.length);
 
@@ -230,6 +236,8 @@ export class RouteIndex {
       }
     });
 
-    return this.routes.filter((_route, position) => groupsMet[position] === groups.length);
+    const routes = this.routes.filter((_route, position) => groupsMet[position] === groups.length);
+
+    return { routes, words: groups, guessed: false };
   }
 }

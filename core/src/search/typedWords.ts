@@ -1,7 +1,13 @@
+import { wordsOf } from './fold';
+
+/** What is typed beyond this many characters is not read. */
+export const MAX_QUERY_LENGTH = 100;
+
 /** People put these around any name, whether or not the catalogue does. */
 const GENERIC_WORDS = new Set(
   [
     'via ferrata ferata vf klettersteig ks steig weg sentiero attrezzato monte mount mt',
+    'vie ferrate ferratas klettersteige near around vicino presso bei nahe um',
     'di del dell della delle dello dei degli al all alla alle allo ai sul sulla il lo la le',
     'de du des der die das dem den am an auf im in zum zur the of',
   ].flatMap((words) => words.split(' ')),
@@ -9,7 +15,7 @@ const GENERIC_WORDS = new Set(
 
 /** These can tell two routes apart, and so count for as long as a route has them. */
 const SPARE_WORD =
-  /^(?:.{1,3}|gross\w{0,2}|klein\w{0,2}|beim|nella|near|lake|rifugio|percorso|route|trail|path)$/;
+  /^(?:.{1,3}|gross\w{0,2}|klein\w{0,2}|beim|nella|lake|valley|rifugio|percorso|routes?|trail|path)$/;
 
 /** German joins such a word to the name before it. */
 const GENERIC_ENDING = /^(.{4,}?)(?:klettersteig|ferrata)$/;
@@ -21,6 +27,10 @@ const SAME_WORDS = [
 ];
 
 const SHORTEST_HALF = 3;
+
+export function typedWords(query: string): string[] {
+  return wordsOf(query.slice(0, MAX_QUERY_LENGTH));
+}
 
 /** The words that tell one route from another, or all of them if none does. */
 export function tellingWords(typed: string[]): string[] {

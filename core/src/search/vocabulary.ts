@@ -1,7 +1,11 @@
 import uFuzzy from '@leeoniya/ufuzzy';
+import { closest, distance } from 'fastest-levenshtein';
 
 /** In a shorter word, one changed letter makes another word. */
 const SHORTEST_WITH_TYPO = 4;
+
+/** A word is still known with one slip in this many letters. */
+const LETTERS_A_SLIP = 3;
 
 /** From a word's start, with one letter changed, added, left out or swapped with the next. */
 const oneTypo = new uFuzzy({
@@ -42,6 +46,16 @@ export class Vocabulary {
     ];
 
     return (oneTypo.filter(candidates, typed) ?? []).flatMap((at) => candidates[at] ?? []);
+  }
+
+  /** The word that is spelt most like this one, from the same first letter. */
+  nearestTo(typed: string): string | null {
+    const slips = Math.floor(typed.length / LETTERS_A_SLIP);
+    const alike = this.startingWith(typed.charAt(0)).filter(
+      (word) => Math.abs(word.length - typed.length) <= slips && distance(typed, word) <= slips,
+    );
+
+    return alike.length > 0 ? closest(typed, alike) : null;
   }
 
   private containing(fragment: string): string[] {

@@ -4,6 +4,7 @@ export {
   type Palette,
   palettes,
   sceneColours,
+  sceneMoods,
 } from '@cengia/core/colours';
 
 /** The colours that text and icons may have. */

@@ -3,7 +3,11 @@ import { discs, routesInView, tapDisc } from '../support/map';
 
 test.use({ basemap: true });
 
-test('a cluster on the map of Italy splits into markers that add up to it', async ({ phone }) => {
+test('a cluster on the map of Italy splits into markers that add up to it', async ({
+  newPhone,
+}) => {
+  // With location refused, the map opens on all of Italy.
+  const phone = await newPhone({ permissions: ['clipboard-read'] });
   await phone.open();
 
   // Sardinia.

@@ -15,9 +15,9 @@ test('every result meets both filters, and clearing them brings all routes back'
   await phone.open();
   await phone.button(`List of ${ROUTE_COUNT} routes`).click();
 
+  await phone.button('Filters').click();
   await page.getByRole('checkbox', { name: 'K5' }).click();
   await page.getByRole('checkbox', { name: 'K6' }).click();
-  await phone.button('Gain').click();
   await page.getByLabel('Gain: At most').fill('800');
   await phone.button(`Show ${MATCHING.length} routes`).click();
 

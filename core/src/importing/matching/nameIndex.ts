@@ -1,5 +1,5 @@
 import { oncePer } from '../../memo';
-import { allPlaces, type Place } from '../../places';
+import { type Place, surveyedPlaces } from '../../places';
 import type { Route } from '../../routes';
 import { COUNTRY_NAMES, PLACE_NAMES } from '../../search/placeNames';
 import { halvesOf, joinsOf } from '../../search/typedWords';
@@ -168,5 +168,5 @@ function termLike(term: Term, word: string): Term {
 
 /** Built at an import's first table, and kept while the catalogue stays the same. */
 export const nameIndexOf = oncePer(
-  (routes: readonly Route[]) => new NameIndex(routes, allPlaces()),
+  (routes: readonly Route[]) => new NameIndex(routes, surveyedPlaces()),
 );

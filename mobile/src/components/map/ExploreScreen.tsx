@@ -6,6 +6,7 @@ import { Results } from '@/src/components/search/Results';
 import { SearchBar } from '@/src/components/search/SearchBar';
 import { useMapSubject } from '@/src/hooks/map/useMap';
 import { useFoundRoutes } from '@/src/hooks/search/useFoundRoutes';
+import { useSought } from '@/src/hooks/search/useRouteSearch';
 import { useFinder } from '@/src/store/finder';
 
 import { MapNotices } from './MapNotices';
@@ -13,8 +14,8 @@ import { RouteMap } from './RouteMap';
 
 /** The Map tab. The map stays under the list, and so keeps its place. */
 export function ExploreScreen(): ReactNode {
-  const found = useFoundRoutes();
-  const subject = useMapSubject(found.routes);
+  const found = useFoundRoutes(useSought(useFinder(({ query }) => query)));
+  const subject = useMapSubject(found);
   const [topic, setTopic] = useState<FilterTopic | null>(null);
 
   // The first letter opens the list, and must show in the field without waiting for it.

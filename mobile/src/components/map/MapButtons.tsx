@@ -6,13 +6,10 @@ import { View } from 'react-native';
 
 import { EmergencyButton } from '@/src/components/emergency/EmergencyButton';
 import { GradeLegend } from '@/src/components/route/GradeLegend';
-import { Icon } from '@/src/components/ui/Icon';
+import { ViewButton } from '@/src/components/search/ViewButton';
 import { IconButton } from '@/src/components/ui/IconButton';
-import { Text } from '@/src/components/ui/Text';
-import { Touch } from '@/src/components/ui/Touch';
 import type { Bounds } from '@/src/lib/services/map';
 import { useFinder } from '@/src/store/finder';
-import { shadows } from '@/src/theme/tokens';
 
 import { LocateButton } from './LocateButton';
 
@@ -21,38 +18,35 @@ const CREDITS_HEIGHT = 38;
 
 interface Props {
   count: number;
-  /** The height of the card, while one is open. Only the buttons for here and now stay above it. */
+  /** The height of the sheet that they stand on. */
   above: number;
+  /** Only the buttons for here and now stay above a route's card. */
+  hasCard: boolean;
   onMove: (bounds: Bounds) => void;
 }
 
-export function MapButtons({ count, above, onMove }: Props): ReactNode {
+export function MapButtons({ count, above, hasCard, onMove }: Props): ReactNode {
   const { t } = useTranslation();
   const [legendOpen, setLegendOpen] = useState(false);
 
   const routes = t('search.count', { count });
-  const place = { bottom: above + CREDITS_HEIGHT };
-  const browsing = above === 0;
+  const bottom = above + CREDITS_HEIGHT;
 
   return (
     <>
-      {browsing && (
-        <Touch
-          aria-label={t('map.showList', { routes })}
-          className="absolute left-4 min-h-11 flex-row items-center gap-2 rounded-full bg-pine px-4"
-          style={[place, shadows.action]}
+      {!hasCard && (
+        <ViewButton
+          icon={List}
+          label={routes}
+          spokenLabel={t('map.showList', { routes })}
+          bottom={bottom}
           onPress={() => useFinder.setState({ view: 'list' })}
-        >
-          <Icon as={List} tone="inverse" size={18} />
-          <Text variant="smallStrong" tone="inverse">
-            {routes}
-          </Text>
-        </Touch>
+        />
       )}
 
-      <View className="absolute right-4 gap-2.5" style={place}>
+      <View className="absolute right-4 gap-2.5" style={{ bottom }}>
         <EmergencyButton floating />
-        {browsing && (
+        {!hasCard && (
           <IconButton
             floating
             icon={Info}

@@ -1,4 +1,3 @@
-import type { FilteredRoutes } from '@cengia/core/search';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { Banner } from '@/src/components/ui/Banner';
 import { Card } from '@/src/components/ui/Card';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useWhereabouts } from '@/src/hooks/map/usePosition';
+import type { Found } from '@/src/hooks/search/useFoundRoutes';
 import { useFinder } from '@/src/store/finder';
 
 import { MapTroubleBanner } from './MapTroubleBanner';
@@ -36,7 +36,7 @@ function LocationHint(): ReactNode {
 }
 
 /** What floats under the search bar, to say why the map shows what it does. */
-export function MapNotices({ found }: { found: FilteredRoutes }): ReactNode {
+export function MapNotices({ found }: { found: Found }): ReactNode {
   return (
     <>
       <SetFilterChips />
@@ -50,7 +50,7 @@ export function MapNotices({ found }: { found: FilteredRoutes }): ReactNode {
         )}
         {found.routes.length === 0 && (
           <Card className="p-0">
-            <NoMatch />
+            <NoMatch found={found} />
           </Card>
         )}
       </View>

@@ -1,8 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import BottomSheet, {
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +10,11 @@ import { Contours } from '@/src/components/ui/Contours';
 import { Text } from '@/src/components/ui/Text';
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useBackButton } from '@/src/hooks/ui/useBackButton';
-import { shadows } from '@/src/theme/tokens';
 
 import { MarkerCard } from './MarkerCard';
+import { SheetGround } from './SheetGround';
 
 const MOST_OF_THE_SCREEN = 0.55;
-
-/** The library's own ground is read out as a slider, and in English. */
-function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View className="rounded-t-[20px] bg-card" style={[style, shadows.floating]} />;
-}
 
 interface Props {
   routes: Route[];
@@ -46,7 +38,7 @@ export function MarkerSheet({ routes, onHeight, onClose }: Props): ReactNode {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      backgroundComponent={Ground}
+      backgroundComponent={SheetGround}
       handleComponent={null}
       maxDynamicContentSize={tallest}
       onClose={onClose}

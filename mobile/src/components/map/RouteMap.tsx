@@ -2,14 +2,23 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FurtherDown } from '@/src/components/ui/FurtherDown';
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
-import { type MapSubject, useMapAttempt, useMapBounds } from '@/src/hooks/map/useMap';
+import {
+  type MapSubject,
+  useMapAttempt,
+  useMapBounds,
+  useRememberView,
+} from '@/src/hooks/map/useMap';
 import { useKnownPosition } from '@/src/hooks/map/usePosition';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useToday } from '@/src/hooks/time/useToday';
 import { markersFor } from '@/src/lib/map/markers';
+import { boundsToReopen } from '@/src/lib/map/views';
+import type { Bounds } from '@/src/lib/services/map';
 import { noteMapTrouble } from '@/src/store/finder';
 
+import { IdeaSheet, useIdeaSheetHeight } from './IdeaSheet';
 import { MapButtons } from './MapButtons';
 import { MarkerSheet } from './MarkerSheet';
 
@@ -30,13 +39,20 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
   const position = useKnownPosition();
   const attempt = useMapAttempt();
   const [bounds, setBounds] = useMapBounds(subject, hidden);
+  const rememberView = useRememberView();
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [inView, setInView] = useState<Bounds | null>(null);
+  const ideasHeight = useIdeaSheetHeight();
 
   const markers = markersFor(routes, today, timesClimbed);
 
   const chosen = hidden ? [] : routes.filter(({ id }) => chosenIds.includes(id));
-  const bottom = chosen.length > 0 ? sheetHeight : 0;
+  const hasCard = chosen.length > 0;
+  const showsIdeas = subject.isBrowsing && !hasCard;
+  const bottom = (hasCard ? sheetHeight : 0) + (showsIdeas ? ideasHeight : 0);
+  const covered = { top: insets.top + CONTROLS_HEIGHT, bottom };
 
   // A card that a filter or the list has put away does not come back by itself.
   if (chosen.length === 0 && chosenIds.length > 0) setChosenIds([]);
@@ -46,8 +62,17 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
     setChosenIds(routeIds);
   }
 
+  function rest(view: Bounds): void {
+    const toReopen = boundsToReopen(view, size, { ...covered, bottom: ideasHeight });
+    if (!toReopen) return;
+
+    setInView(view);
+    void rememberView(toReopen);
+  }
+
   return (
     <View
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       aria-hidden={hidden}
       className={`absolute inset-0 overflow-hidden ${hidden ? 'pointer-events-none invisible' : ''}`}
     >
@@ -58,14 +83,20 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
           chosen={chosen[0]}
           position={position}
           bounds={bounds}
-          covered={{ top: insets.top + CONTROLS_HEIGHT, bottom }}
+          covered={covered}
+          onRest={rest}
           onChoose={choose}
           onReady={() => noteMapTrouble(null)}
           onUnavailable={noteMapTrouble}
         />
       )}
-      <MapButtons count={routes.length} above={bottom} onMove={setBounds} />
-      {chosen.length > 0 && (
+      <MapButtons count={routes.length} above={bottom} hasCard={hasCard} onMove={setBounds} />
+      {showsIdeas && (
+        <FurtherDown>
+          <IdeaSheet subject={subject} inView={inView} />
+        </FurtherDown>
+      )}
+      {hasCard && (
         <MarkerSheet routes={chosen} onHeight={setSheetHeight} onClose={() => setChosenIds([])} />
       )}
     </View>

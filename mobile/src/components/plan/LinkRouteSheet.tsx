@@ -25,7 +25,7 @@ function NearestRoutes({ after, linkedIds, onChoose }: Choice): ReactNode {
   const format = useFormat();
   const [query, setQuery] = useState('');
 
-  const routes = useRouteSearch(query, 'distance', after)
+  const routes = useRouteSearch(query, 'distance', [after])
     .filter(({ id }) => !linkedIds.includes(id))
     .slice(0, MOST_SHOWN);
 

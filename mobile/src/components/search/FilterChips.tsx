@@ -1,22 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Sun from 'lucide-react-native/icons/sun';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/src/components/ui/Chip';
 import { type FilterName, useFilterSummaries } from '@/src/hooks/search/useFilterSummaries';
-import { clearFilter, useFinder } from '@/src/store/finder';
+import { useNearMe } from '@/src/hooks/search/useNearMe';
+import { useBusyPress } from '@/src/hooks/ui/useBusyPress';
+import { changeFilters, clearFilter, useFinder } from '@/src/store/finder';
 
-/** Starts with the chip of the routes that another screen has asked for, if one has. */
-function ChipRow({ children }: { children: ReactNode[] }): ReactNode {
+import type { FilterTopic } from './FilterSheet';
+
+/** Something that narrows the routes. */
+interface Narrowing {
+  label: string;
+  icon?: LucideIcon;
+  clear: () => void;
+}
+
+function useNarrowings(): Narrowing[] {
+  const { t } = useTranslation();
   const only = useFinder((finder) => finder.only);
-  if (!only && children.length === 0) return null;
+  const idea = useFinder((finder) => finder.idea);
+  // The place's own chip leaves the search field while there are words in it.
+  const vicinity = useFinder((finder) => (finder.query === '' ? null : finder.vicinity));
+  const summaries = useFilterSummaries();
+
+  const all: (Narrowing | null)[] = [
+    vicinity && {
+      label: `${vicinity.name ?? t('places.nearMe')} · ${t('places.km', { km: vicinity.radiusKm })}`,
+      icon: MapPin,
+      clear: () => useFinder.setState({ vicinity: null }),
+    },
+    only && {
+      label: only.title,
+      icon: ListChecks,
+      clear: () => useFinder.setState({ only: null }),
+    },
+    idea && {
+      label: t(`ideas.${idea.name}.title`) + (idea.within ? ` · ${t('ideas.thisArea')}` : ''),
+      icon: Lightbulb,
+      clear: () => useFinder.setState({ idea: null }),
+    },
+    ...summaries.map(({ name, setTo }) =>
+      setTo === null ? null : { label: setTo, clear: () => clearFilter(name) },
+    ),
+  ];
+
+  return all.filter((narrowing) => narrowing !== null);
+}
+
+/** Starts with all that is set, where it stays in sight. A tap clears it. */
+export function SetFilterChips({ children }: { children?: ReactNode }): ReactNode {
+  const narrowings = useNarrowings();
+  const row = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (narrowings.length > 0) row.current?.scrollTo({ x: 0 });
+  }, [narrowings.length]);
+
+  if (narrowings.length === 0 && !children) return null;
 
   return (
     <View className="max-w-full self-start pb-2">
       <ScrollView
+        ref={row}
         horizontal
         // A ScrollView grows by default, and on a phone this one would take the list's height.
         className="grow-0"
@@ -24,60 +79,60 @@ function ChipRow({ children }: { children: ReactNode[] }): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-1.5 px-4"
       >
-        {only && (
+        {narrowings.map(({ label, icon, clear }) => (
           <Chip
+            key={label}
             selected
             role="button"
-            icon={ListChecks}
+            icon={icon}
             endIcon={X}
-            label={only.title}
-            onPress={() => useFinder.setState({ only: null })}
+            label={label}
+            onPress={clear}
           />
-        )}
+        ))}
         {children}
       </ScrollView>
     </View>
   );
 }
 
-function SetChip({ name, label }: { name: FilterName; label: string }): ReactNode {
-  return (
-    <Chip selected role="button" endIcon={X} label={label} onPress={() => clearFilter(name)} />
-  );
-}
-
-/** For the map: only the filters that are set. A tap clears one. */
-export function SetFilterChips(): ReactNode {
-  return (
-    <ChipRow>
-      {useFilterSummaries().flatMap(({ name, setTo }) =>
-        setTo ? [<SetChip key={name} name={name} label={setTo} />] : [],
-      )}
-    </ChipRow>
-  );
-}
-
-/** For the list: every filter but the grades, which have a row of their own. */
-export function FilterChips({ onOpen }: { onOpen: (name: FilterName) => void }): ReactNode {
+function NearMeChip(): ReactNode {
   const { t } = useTranslation();
-  const summaries = useFilterSummaries().filter(({ name }) => name !== 'grades');
+  const { press, busy } = useBusyPress(useNearMe());
+  const label = t(busy ? 'places.locating' : 'places.nearMe');
+
+  return <Chip role="button" selected={false} icon={LocateFixed} label={label} onPress={press} />;
+}
+
+interface Props {
+  onOpen: (topic: FilterTopic) => void;
+}
+
+/** A yes-or-no filter is set by one tap, and any other opens its sheet. */
+function UnsetChip({ name, onOpen }: Props & { name: FilterName }): ReactNode {
+  const { t } = useTranslation();
+  const chip = { role: 'button', selected: false, label: t(`search.filter.${name}`) } as const;
+
+  if (name === 'byLift' || name === 'inSeason' || name === 'notClosed') {
+    return <Chip {...chip} onPress={() => changeFilters({ [name]: true })} />;
+  }
+
+  if (name === 'light') return <Chip {...chip} icon={Sun} onPress={() => onOpen('onTheDay')} />;
+
+  return <Chip {...chip} endIcon={ChevronDown} onPress={() => onOpen(name)} />;
+}
+
+/** For the list: every filter, set or not. */
+export function FilterChips({ onOpen }: Props): ReactNode {
+  const hasPlace = useFinder(({ vicinity }) => vicinity !== null);
+  const unset = useFilterSummaries().filter(({ setTo }) => setTo === null);
 
   return (
-    <ChipRow>
-      {summaries.map(({ name, setTo }) =>
-        setTo ? (
-          <SetChip key={name} name={name} label={setTo} />
-        ) : (
-          <Chip
-            key={name}
-            role="button"
-            selected={false}
-            endIcon={ChevronDown}
-            label={t(`search.filter.${name}`)}
-            onPress={() => onOpen(name)}
-          />
-        ),
-      )}
-    </ChipRow>
+    <SetFilterChips>
+      {!hasPlace && <NearMeChip />}
+      {unset.map(({ name }) => (
+        <UnsetChip key={name} name={name} onOpen={onOpen} />
+      ))}
+    </SetFilterChips>
   );
 }

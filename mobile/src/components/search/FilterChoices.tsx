@@ -51,18 +51,24 @@ export function RegionChoices(): ReactNode {
   ));
 }
 
-export function ClimbedChoices(): ReactNode {
+const ANSWERS = {
+  byLift: { yes: 'dayFilters.byLift', no: 'dayFilters.noLift' },
+  climbed: { yes: 'search.climbed', no: 'search.notClimbed' },
+} as const;
+
+/** Yes, no, or with neither chosen, both. */
+export function EitherChoices({ name }: { name: keyof typeof ANSWERS }): ReactNode {
   const { t } = useTranslation();
-  const chosen = useFinder(({ filters }) => filters.climbed);
+  const chosen = useFinder(({ filters }) => filters[name]);
 
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {[true, false].map((climbed) => (
+      {[true, false].map((answer) => (
         <Chip
-          key={String(climbed)}
-          label={t(climbed ? 'search.climbed' : 'search.notClimbed')}
-          selected={chosen === climbed}
-          onPress={() => changeFilters({ climbed: chosen === climbed ? null : climbed })}
+          key={String(answer)}
+          label={t(answer ? ANSWERS[name].yes : ANSWERS[name].no)}
+          selected={chosen === answer}
+          onPress={() => changeFilters({ [name]: chosen === answer ? null : answer })}
         />
       ))}
     </View>

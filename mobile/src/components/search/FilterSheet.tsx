@@ -9,21 +9,49 @@ import { Sheet } from '@/src/components/ui/Sheet';
 import { type FilterName, useFilterSummaries } from '@/src/hooks/search/useFilterSummaries';
 import { clearFilter } from '@/src/store/finder';
 
-import { ClimbedChoices, FeatureChoices, RegionChoices } from './FilterChoices';
+import { DayChoices } from './DayChoices';
+import { EitherChoices, FeatureChoices, RegionChoices } from './FilterChoices';
 import { GradeChips } from './GradeChips';
-import { RangeFields } from './RangeFields';
+import { RangeChoices, RangeFields } from './RangeFields';
 import { LeftOutNote } from './Shortfall';
 
-export type FilterTopic = FilterName | 'all';
-
-const CONTROLS: Record<FilterName, ReactNode> = {
+/** In the sheet's order. The many regions go last, where they push nothing out of view. */
+const CONTROLS = {
   grades: <GradeChips />,
-  regions: <RegionChoices />,
+  dayMin: <RangeChoices figure="dayMin" />,
+  approachMin: <RangeChoices figure="approachMin" />,
+  byLift: <EitherChoices name="byLift" />,
+  onTheDay: <DayChoices key="onTheDay" />,
   features: <FeatureChoices />,
   gainM: <RangeFields figure="gainM" />,
   altMaxM: <RangeFields figure="altMaxM" />,
-  climbed: <ClimbedChoices />,
+  climbed: <EitherChoices name="climbed" />,
+  regions: <RegionChoices />,
 };
+
+type Topic = keyof typeof CONTROLS;
+export type FilterTopic = Topic | 'all';
+
+function topicOf(name: FilterName): Topic {
+  return name === 'light' || name === 'inSeason' || name === 'notClosed' ? 'onTheDay' : name;
+}
+
+function AllControls(): ReactNode {
+  const { t } = useTranslation();
+  const onOffer = useFilterSummaries().map(({ name }) => topicOf(name));
+  const topics = (Object.keys(CONTROLS) as Topic[]).filter((topic) => onOffer.includes(topic));
+
+  // The day's filters bring their own headings.
+  return topics.map((topic) =>
+    topic === 'onTheDay' ? (
+      CONTROLS[topic]
+    ) : (
+      <Section key={topic} title={t(`search.filter.${topic}`)}>
+        {CONTROLS[topic]}
+      </Section>
+    ),
+  );
+}
 
 interface Props {
   /** Null closes the sheet. */
@@ -36,22 +64,21 @@ interface Props {
 export function FilterSheet({ topic, found, onClose }: Props): ReactNode {
   const { t } = useTranslation();
 
-  // The sheet keeps its content while it slides away.
-  const [shown, setShown] = useState<FilterTopic>('all');
-  if (topic && topic !== shown) setShown(topic);
+  // It keeps its content while it slides away, and once closed is not drawn again for each search.
+  const [shown, setShown] = useState({ topic: 'all' as FilterTopic, found });
+  if (topic && (topic !== shown.topic || found !== shown.found)) setShown({ topic, found });
 
   useEffect(() => {
     if (topic) Keyboard.dismiss();
   }, [topic]);
 
-  // The many regions go last, where they push nothing out of view.
-  const filters = useFilterSummaries()
-    .filter(({ name }) => shown === 'all' || shown === name)
-    .sort((a, b) => Number(a.name === 'regions') - Number(b.name === 'regions'));
+  const filters = useFilterSummaries().filter(
+    ({ name }) => shown.topic === 'all' || shown.topic === topicOf(name),
+  );
 
   const footer = (
     <>
-      <LeftOutNote count={found.notRecorded} />
+      <LeftOutNote count={shown.found.notRecorded} />
       <View className="flex-row gap-2">
         <Button
           label={t('search.clear')}
@@ -61,7 +88,7 @@ export function FilterSheet({ topic, found, onClose }: Props): ReactNode {
         <Button
           kind="main"
           className="flex-1"
-          label={t('search.show', { count: found.routes.length })}
+          label={t('search.show', { count: shown.found.routes.length })}
           onPress={onClose}
         />
       </View>
@@ -71,17 +98,11 @@ export function FilterSheet({ topic, found, onClose }: Props): ReactNode {
   return (
     <Sheet
       open={topic !== null}
-      title={t(shown === 'all' ? 'search.filters' : `search.filter.${shown}`)}
+      title={t(shown.topic === 'all' ? 'search.filters' : `search.filter.${shown.topic}`)}
       footer={footer}
       onClose={onClose}
     >
-      {shown === 'all'
-        ? filters.map(({ name }) => (
-            <Section key={name} title={t(`search.filter.${name}`)}>
-              {CONTROLS[name]}
-            </Section>
-          ))
-        : CONTROLS[shown]}
+      {shown.topic === 'all' ? <AllControls /> : CONTROLS[shown.topic]}
     </Sheet>
   );
 }

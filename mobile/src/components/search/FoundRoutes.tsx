@@ -13,10 +13,12 @@ interface Props {
   /** Stands above the rows, and scrolls away with them. */
   header?: ReactNode;
   empty: ReactElement;
+  onScrolledTo?: (offset: number) => void;
 }
 
 /** The list under a search field. */
-export function FoundRoutes({ routes, search, rowFor, header, empty }: Props): ReactNode {
+export function FoundRoutes(props: Props): ReactNode {
+  const { routes, search, rowFor, header, empty, onScrolledTo } = props;
   const list = useRef<FlashListRef<Route>>(null);
 
   useEffect(() => {
@@ -29,6 +31,7 @@ export function FoundRoutes({ routes, search, rowFor, header, empty }: Props): R
       data={routes}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => rowFor(item)}
+      onScroll={({ nativeEvent }) => onScrolledTo?.(nativeEvent.contentOffset.y)}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
         <View className="gap-2.5">

@@ -15,6 +15,19 @@ const ENDS = ['min', 'max'] as const;
 const MAX_DIGITS = 4;
 
 const USUAL_RANGES: Record<RangeFigure, Range[]> = {
+  dayMin: [
+    { min: null, max: 180 },
+    { min: null, max: 240 },
+    { min: null, max: 300 },
+    { min: null, max: 420 },
+    { min: 420, max: null },
+  ],
+  approachMin: [
+    { min: null, max: 15 },
+    { min: null, max: 30 },
+    { min: null, max: 60 },
+    { min: null, max: 120 },
+  ],
   gainM: [
     { min: null, max: 200 },
     { min: null, max: 400 },
@@ -35,9 +48,32 @@ function digitsIn(text: string): number | null {
   return digits === '' ? null : Number(digits);
 }
 
-export function RangeFields({ figure }: { figure: RangeFigure }): ReactNode {
-  const { t } = useTranslation();
+export function RangeChoices({ figure }: { figure: RangeFigure }): ReactNode {
   const format = useFormat();
+  const range = useFinder(({ filters }) => filters[figure]);
+
+  return (
+    <View className="flex-row flex-wrap gap-1">
+      {USUAL_RANGES[figure].map((usual) => {
+        const label = describeRange(figure, usual, format) ?? '';
+        const selected = usual.min === range.min && usual.max === range.max;
+
+        return (
+          <Chip
+            key={label}
+            label={label}
+            selected={selected}
+            onPress={() => changeFilters({ [figure]: selected ? OPEN_RANGE : usual })}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+/** The usual ranges of a height, and fields for any other. */
+export function RangeFields({ figure }: { figure: 'gainM' | 'altMaxM' }): ReactNode {
+  const { t } = useTranslation();
   const palette = usePalette();
   const range = useFinder(({ filters }) => filters[figure]);
 
@@ -46,21 +82,7 @@ export function RangeFields({ figure }: { figure: RangeFigure }): ReactNode {
 
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap gap-1">
-        {USUAL_RANGES[figure].map((usual) => {
-          const label = describeRange(usual, format) ?? '';
-          const selected = usual.min === range.min && usual.max === range.max;
-
-          return (
-            <Chip
-              key={label}
-              label={label}
-              selected={selected}
-              onPress={() => change(selected ? OPEN_RANGE : usual)}
-            />
-          );
-        })}
-      </View>
+      <RangeChoices figure={figure} />
 
       <View className="flex-row gap-2">
         {ENDS.map((end) => (

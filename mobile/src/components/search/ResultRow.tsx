@@ -1,11 +1,20 @@
 import type { Route } from '@cengia/core/routes';
-import { isBounded, metresBetween, type Spot } from '@cengia/core/search';
+import {
+  isBounded,
+  metresToNearest,
+  reasonsFor,
+  type RouteMatches,
+  type Spot,
+} from '@cengia/core/search';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WallSunNote } from '@/src/components/plan/WallSunNote';
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { Text } from '@/src/components/ui/Text';
+import { useFinderDay } from '@/src/hooks/search/useClimber';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { useFinder } from '@/src/store/finder';
 
@@ -23,32 +32,56 @@ function OwnFigures({ route: { gainM, altMaxM } }: { route: Route }): ReactNode 
   return <Text variant="caption">{t('guide.ferrataAlone', { figures: figures.join(' · ') })}</Text>;
 }
 
+/** The other name or the place that a route was found by. Empty where its row shows why. */
+export function reasonText(t: TFunction, route: Route, words: RouteMatches['words']): string {
+  return reasonsFor(route, words)
+    .map(({ kind, text }) => t(`search.reason.${kind}`, { text }))
+    .join(' · ');
+}
+
+function SunOnTheDay({ route }: { route: Route }): ReactNode {
+  return <WallSunNote route={route} date={useFinderDay()} from={null} until={null} />;
+}
+
+function Approach({ route: { approachMin, estimated } }: { route: Route }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (approachMin === null) return null;
+
+  const time = format.marked(format.minutes(approachMin), estimated.includes('approachMin'));
+
+  return <Text variant="caption">{`${t('search.filter.approachMin')}: ${time}`}</Text>;
+}
+
 interface Props {
   route: Route;
   timesClimbed?: number;
-  position: Spot | null;
+  /** Its distance counts from the nearest of these. */
+  from: readonly Spot[];
+  reason: string;
 }
 
-export function ResultRow({ route, timesClimbed, position }: Props): ReactNode {
+/** A route's row, with whatever it was found or filtered by that a row does not show. */
+export function ResultRow({ route, timesClimbed, from, reason }: Props): ReactNode {
   const format = useFormat();
-  const byOwnFigures = useFinder(
-    ({ filters, order }) => order === 'gain' || [filters.gainM, filters.altMaxM].some(isBounded),
-  );
+  const { gainM, altMaxM, approachMin, light } = useFinder(({ filters }) => filters);
+  const byGain = useFinder(({ order }) => order === 'gain');
 
   return (
     <RouteRow
       route={route}
       timesClimbed={timesClimbed}
-      end={
-        position && (
-          <Text variant="digits" tone="faint">
-            {format.distance(metresBetween(position, route))}
-          </Text>
-        )
-      }
+      whereabouts={from.length > 0 ? format.distance(metresToNearest(route, from)) : undefined}
       onPress={() => router.push(`/route/${route.id}`)}
     >
-      {byOwnFigures && <OwnFigures route={route} />}
+      {reason !== '' && (
+        <Text variant="caption" tone="pine" className="font-strong">
+          {reason}
+        </Text>
+      )}
+      {(byGain || isBounded(gainM) || isBounded(altMaxM)) && <OwnFigures route={route} />}
+      {isBounded(approachMin) && <Approach route={route} />}
+      {light && <SunOnTheDay route={route} />}
     </RouteRow>
   );
 }

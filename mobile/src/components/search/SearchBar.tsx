@@ -1,3 +1,4 @@
+import { placeIndex } from '@cengia/core/finder';
 import { countFilters } from '@cengia/core/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
@@ -11,6 +12,12 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { changeQuery, useFinder } from '@/src/store/finder';
 
 import { SearchField } from './SearchField';
+import { VicinityChip } from './VicinityChip';
+
+/** While the keyboard rises, so that no launch, letter or result waits for it. */
+function preparePlaces(): void {
+  setTimeout(placeIndex);
+}
 
 interface Props {
   floating: boolean;
@@ -21,12 +28,20 @@ export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const query = useFinder((finder) => finder.query);
+  const vicinity = useFinder((finder) => finder.vicinity);
   const filtersSet = useFinder(({ filters }) => countFilters(filters));
 
   return (
     <View className="mx-4 mb-2 flex-row items-center gap-2" style={{ marginTop: insets.top + 12 }}>
       <View className="flex-1">
-        <SearchField floating={floating} narrow={!floating} value={query} onChange={changeQuery} />
+        <SearchField
+          floating={floating}
+          narrow={!floating}
+          chip={vicinity && query === '' && <VicinityChip vicinity={vicinity} />}
+          value={query}
+          onChange={changeQuery}
+          onFocus={preparePlaces}
+        />
       </View>
       {/* The map has its own, which the list covers. */}
       {!floating && <EmergencyButton />}

@@ -8,26 +8,29 @@ import { Icon } from '@/src/components/ui/Icon';
 import { RadioSheet } from '@/src/components/ui/RadioSheet';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
-import { useKnownPosition, useLocate } from '@/src/hooks/map/usePosition';
+import { useLocate } from '@/src/hooks/map/usePosition';
 import { useFinder } from '@/src/store/finder';
 import { showToast } from '@/src/store/toasts';
 import { usePalette } from '@/src/theme/usePalette';
 
+interface Props {
+  count: number;
+  order: RouteOrder;
+  /** Whether distances count from a place, and so need no position. */
+  fromPlace: boolean;
+}
+
 /** Says how many routes there are and in what order, and lets that order be changed. */
-export function SortButton({ count }: { count: number }): ReactNode {
+export function SortButton({ count, order: current, fromPlace }: Props): ReactNode {
   const { t } = useTranslation();
   const locate = useLocate();
   const palette = usePalette();
-  const known = useKnownPosition();
-  const wanted = useFinder((finder) => finder.order);
   const [open, setOpen] = useState(false);
   const [seeking, setSeeking] = useState(false);
 
-  const current = wanted === 'distance' && !known ? 'name' : wanted;
-
   async function sortBy(order: RouteOrder): Promise<void> {
     useFinder.setState({ order });
-    if (order !== 'distance') return;
+    if (order !== 'distance' || fromPlace) return;
 
     setSeeking(true);
     const { position, access } = await locate();

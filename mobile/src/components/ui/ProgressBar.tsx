@@ -7,9 +7,10 @@ interface Props {
   label: string;
   /** From 0 to 1. */
   share: number;
+  tone?: 'pine' | 'sky';
 }
 
-export function ProgressBar({ label, share }: Props): ReactNode {
+export function ProgressBar({ label, share, tone = 'pine' }: Props): ReactNode {
   const palette = usePalette();
 
   return (
@@ -18,7 +19,7 @@ export function ProgressBar({ label, share }: Props): ReactNode {
       value={Math.round(share * 100)}
       style={{ backgroundColor: palette.line }}
     >
-      <ProgressFilledTrack style={{ backgroundColor: palette.pine }} />
+      <ProgressFilledTrack style={{ backgroundColor: palette[tone] }} />
     </Progress>
   );
 }

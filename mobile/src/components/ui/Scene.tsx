@@ -2,7 +2,7 @@ import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { sceneColours } from '@/src/theme/tokens';
+import { sceneColours, sceneMoods } from '@/src/theme/tokens';
 import { useThemeName } from '@/src/theme/usePalette';
 import { ridgePath } from '@/src/utils/terrain';
 
@@ -13,9 +13,11 @@ const LAYERS = [
   { peaks: 4, top: 67, bottom: 76 },
 ];
 
+export type SceneMood = keyof typeof sceneMoods;
+
 /** Drawn mountains that fill their parent, where there is no photo. They show no real skyline. */
-export function Scene({ seed }: { seed: string }): ReactNode {
-  const { sky, ridges } = sceneColours[useThemeName()];
+export function Scene({ seed, mood }: { seed: string; mood?: SceneMood }): ReactNode {
+  const { sky, ridges } = (mood ? sceneMoods[mood] : sceneColours)[useThemeName()];
   const skyId = useId();
 
   return (

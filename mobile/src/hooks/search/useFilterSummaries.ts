@@ -1,10 +1,12 @@
-import type { Range, RouteFilters } from '@cengia/core/search';
+import type { Range, RangeFigure, RouteFilters } from '@cengia/core/search';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import type { Format } from '@/src/lib/i18n/format';
 import { useFinder } from '@/src/store/finder';
+
+import { useFinderDay } from './useClimber';
 
 export type FilterName = keyof RouteFilters;
 
@@ -14,10 +16,18 @@ interface FilterSummary {
   setTo: string | null;
 }
 
-export function describeRange({ min, max }: Range, format: Format): string | null {
-  if (max === null) return min === null ? null : `≥ ${format.metres(min)}`;
+export function describeRange(figure: RangeFigure, range: Range, format: Format): string | null {
+  const { min, max } = range;
 
-  return min === null ? `≤ ${format.metres(max)}` : `${format.number(min)}–${format.metres(max)}`;
+  function write(value: number): string {
+    if (figure === 'gainM' || figure === 'altMaxM') return format.metres(value);
+
+    return value % 60 === 0 ? `${value / 60}\u00A0h` : format.minutes(value);
+  }
+
+  if (max === null) return min === null ? null : `≥ ${write(min)}`;
+
+  return min === null ? `≤ ${write(max)}` : `${format.number(min)}–${write(max)}`;
 }
 
 function firstAndCount([first, ...others]: readonly string[]): string | null {
@@ -29,27 +39,34 @@ export function useFilterSummaries(): FilterSummary[] {
   const { t } = useTranslation();
   const format = useFormat();
   const account = useAccount();
-  const { grades, regions, features, gainM, altMaxM, climbed } = useFinder(
-    ({ filters }) => filters,
-  );
+  const filters = useFinder((finder) => finder.filters);
+  const day = useFinderDay();
 
-  const gain = describeRange(gainM, format);
-  const top = describeRange(altMaxM, format);
+  const { grades, regions, features, light, byLift, inSeason, notClosed, climbed } = filters;
+
+  function rangeOf(name: RangeFigure, label: string): FilterSummary {
+    const range = describeRange(name, filters[name], format);
+
+    return { name, setTo: range && `${label} ${range}` };
+  }
+
+  const onTheDay = (text: string): string => `${text} · ${format.day(day, 'withWeekday')}`;
+  const gradeNames = grades.map((grade) => `K${grade}`).sort();
+  const lift = byLift === null ? null : t(byLift ? 'dayFilters.byLift' : 'dayFilters.noLift');
   const climbs = climbed === null ? null : t(climbed ? 'search.climbed' : 'search.notClimbed');
 
   const summaries: FilterSummary[] = [
-    {
-      name: 'grades',
-      setTo:
-        grades
-          .map((grade) => `K${grade}`)
-          .sort()
-          .join(' ') || null,
-    },
+    { name: 'grades', setTo: gradeNames.join(' ') || null },
+    rangeOf('dayMin', t('dayFilters.day')),
+    { name: 'light', setTo: light && onTheDay(t(`dayFilters.${light.wanted}.${light.part}`)) },
+    { name: 'byLift', setTo: lift },
+    rangeOf('approachMin', t('search.filter.approachMin')),
+    { name: 'inSeason', setTo: inSeason ? onTheDay(t('search.filter.inSeason')) : null },
+    { name: 'notClosed', setTo: notClosed ? onTheDay(t('search.filter.notClosed')) : null },
     { name: 'regions', setTo: firstAndCount(regions) },
     { name: 'features', setTo: firstAndCount(features.map((one) => t(`route.feature.${one}`))) },
-    { name: 'gainM', setTo: gain && `${t('route.gain')} ${gain}` },
-    { name: 'altMaxM', setTo: top && `${t('route.top')} ${top}` },
+    rangeOf('gainM', t('route.gain')),
+    rangeOf('altMaxM', t('route.top')),
   ];
 
   return account || climbs ? [...summaries, { name: 'climbed', setTo: climbs }] : summaries;

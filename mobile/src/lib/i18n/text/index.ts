@@ -9,10 +9,13 @@ import { checkInForm } from './checkInForm';
 import { common } from './common';
 import { conditions } from './conditions';
 import { corrections } from './corrections';
+import { dayFilters } from './dayFilters';
 import { daylight } from './daylight';
 import { editLog } from './editLog';
 import { emergency } from './emergency';
 import { groups } from './groups';
+import { guide } from './guide';
+import { ideas } from './ideas';
 import { importing } from './importing';
 import { importReview } from './importReview';
 import { inbox } from './inbox';
@@ -33,6 +36,7 @@ import { ownRoutes } from './ownRoutes';
 import { packs } from './packs';
 import { photos } from './photos';
 import { pinMap } from './pinMap';
+import { places } from './places';
 import { plan } from './plan';
 import { profile } from './profile';
 import { proposals } from './proposals';
@@ -63,12 +67,15 @@ export const areas = {
   common,
   conditions,
   corrections,
+  dayFilters,
   daylight,
   editLog,
   emergency,
   groups,
   importing,
   importReview,
+  guide,
+  ideas,
   inbox,
   invite,
   kit,
@@ -86,6 +93,7 @@ export const areas = {
   ownRoutes,
   packs,
   photos,
+  places,
   plan,
   pinMap,
   profile,

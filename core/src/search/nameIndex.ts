@@ -1,0 +1,139 @@
+import { foldedText, wordsOf } from './fold';
+import { halvesOf, mainWords, otherForms, tellingWords, typedWords } from './typedWords';
+import { Vocabulary } from './vocabulary';
+
+/** Fewer letters than this find only a whole name. */
+const SHORTEST_START = 3;
+
+/** Of the names that merely hold the words, only this many are looked at. */
+const MOST_HITS = 12;
+
+/** Of the words that a mistyped one may stand for, only this many are tried. */
+const MOST_RESPELLINGS = 6;
+
+/** What follows such a word only tells namesakes apart: Seefeld in Tirol is Seefeld. */
+const QUALIFIER = /[ -](?:am|an|im|in|ob|bei|sul|sulla|al|allo|en|sur)[ -].*/;
+
+export interface NameMatch<Item> {
+  item: Item;
+  /** Those of its names that hold the typed words. */
+  names: string[];
+  /** Whether the typed words are the whole of those names. */
+  whole: boolean;
+}
+
+function holds(text: string, words: string[]): boolean {
+  return words.every(
+    (word) =>
+      text.includes(` ${word}`) || otherForms(word).some((form) => text.includes(` ${form} `)),
+  );
+}
+
+/** The words as one text, with each form of the first, such as St. and Sankt. */
+function phrasesOf([first = '', ...rest]: string[]): string[] {
+  return [first, ...otherForms(first)].map((form) => [form, ...rest].join(' '));
+}
+
+/**
+ * Finds things by any of their names. Thousands of names are folded at once, into one text with a
+ * line an item, such as `7 | lago di garda | gardasee |`. Native string calls then do the work.
+ */
+export class NameIndex<Item> {
+  private readonly text: string;
+  private words?: Vocabulary;
+
+  /** Give the items in the order in which they should be offered. */
+  constructor(
+    private readonly items: readonly Item[],
+    private readonly namesOf: (item: Item) => string[],
+  ) {
+    const lines = items.map((item, position) => `\n${position} | ${namesOf(item).join(' | ')} |`);
+
+    this.text = foldedText(`${lines.join('')}\n`)
+      .replace(/[^a-z0-9|\n ]+/g, ' ')
+      .replace(/ {2,}/g, ' ');
+  }
+
+  /** Only a mistyped name needs it, so it is made on demand. */
+  get vocabulary(): Vocabulary {
+    this.words ??= new Vocabulary(new Set(this.text.match(/[a-z]+/g)));
+
+    return this.words;
+  }
+
+  /** The items with a name in which each typed word starts a word. Exact names come first. */
+  match(query: string): NameMatch<Item>[] {
+    const typed = typedWords(query);
+    const found = this.withAll(typed);
+    if (found.length > 0 || typed.length !== 2) return found;
+
+    // "Garda See" is Gardasee.
+    return this.withAll([typed.join('')]).filter(({ whole }) => whole);
+  }
+
+  /** The items that may be meant where none matches: two words as one, with a word too many or a typo. */
+  guess(query: string): NameMatch<Item>[] {
+    const words = tellingWords(typedWords(query));
+    const [first = ''] = words;
+    const regrouped = words.length === 1 ? halvesOf(first) : [mainWords(words)];
+
+    const found = regrouped.flatMap((reading) => this.withAll(reading)).filter((one) => one.whole);
+    if (found.length > 0) return found;
+
+    return this.respellings(words).flatMap((reading) => this.withAll(reading));
+  }
+
+  private respellings(words: string[]): string[][] {
+    const [mistyped, another] = words.filter((word) => !holds(this.text, [word]));
+    if (mistyped === undefined || another !== undefined) return [];
+
+    return [...new Set(this.vocabulary.nearlyStartingWith(mistyped))]
+      .slice(0, MOST_RESPELLINGS)
+      .map((meant) => words.map((word) => (word === mistyped ? meant : word)));
+  }
+
+  private withAll(typed: string[]): NameMatch<Item>[] {
+    if (typed.length === 0) return [];
+
+    const words = tellingWords(typed);
+    const longest = words.reduce((one, other) => (other.length > one.length ? other : one));
+    const phrases = new Set([...phrasesOf(typed), ...phrasesOf(words)]);
+
+    const found = new Set([
+      ...[...phrases].flatMap((phrase) => this.itemsWith(`| ${phrase} |`, [])),
+      ...(longest.length >= SHORTEST_START ? this.itemsWith(` ${longest}`, words) : []),
+    ]);
+
+    return [...found]
+      .map((item) => this.matchOf(item, words))
+      .filter(({ names }) => names.length > 0);
+  }
+
+  private matchOf(item: Item, words: string[]): NameMatch<Item> {
+    const phrases = phrasesOf(words);
+    const names = this.namesOf(item).filter((name) => holds(` ${wordsOf(name).join(' ')} `, words));
+
+    const isPhrase = (name: string): boolean =>
+      phrases.includes(tellingWords(wordsOf(name)).join(' '));
+    const whole = names.filter((name) => isPhrase(name) || isPhrase(name.replace(QUALIFIER, '')));
+
+    return whole.length > 0 ? { item, names: whole, whole: true } : { item, names, whole: false };
+  }
+
+  /** The first items whose line has the fragment, and holds the words. */
+  private itemsWith(fragment: string, words: string[]): Item[] {
+    const { text } = this;
+    const found: Item[] = [];
+
+    for (let at = text.indexOf(fragment); at !== -1 && found.length < MOST_HITS;) {
+      const end = text.indexOf('\n', at);
+      const line = text.slice(text.lastIndexOf('\n', at), end);
+      const item = this.items[parseInt(line, 10)];
+
+      if (item && holds(line, words)) found.push(item);
+      at = text.indexOf(fragment, end);
+    }
+
+    return found;
+  }
+}
