@@ -14,7 +14,6 @@ import { daylight } from './daylight';
 import { editLog } from './editLog';
 import { emergency } from './emergency';
 import { groups } from './groups';
-import { guide } from './guide';
 import { ideas } from './ideas';
 import { importing } from './importing';
 import { importReview } from './importReview';
@@ -74,7 +73,6 @@ export const areas = {
   groups,
   importing,
   importReview,
-  guide,
   ideas,
   inbox,
   invite,
