@@ -49,7 +49,8 @@ test('a half-remembered climb of an own route moves over when a moderator names 
   const moderator = await newPhone();
   await moderator.signIn('Greta');
   await moderator.open('/moderation');
-  await moderator.tab('Proposals').click();
+  await moderator.tab('Corrections').click();
+  await moderator.page.getByRole('radio', { name: 'New routes' }).click();
   await moderator.button('Accept').click();
   await moderator.button(new RegExp(TRIDENTINA.name)).click();
   await moderator.button('It is the same').click();

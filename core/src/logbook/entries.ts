@@ -21,30 +21,28 @@ interface Records {
   ownRoutes: readonly OwnRoute[];
 }
 
+const byDate = latestFirst<Entry>(({ when }) => when);
+const byTimeLogged = latestFirst<Entry>(({ climb }) => climb.createdAt);
+
 /** Every climb, latest first. A month comes below its days, a year below its months, and no date last. */
 export function entriesOf(records: Records, routes: ReadonlyMap<string, Route>): Entry[] {
   const ownRoutes = new Map(records.ownRoutes.map((route) => [route.id, route]));
   // A pull can bring the check-in that a climb has become a page before it takes the climb away.
   const checkInIds = new Set(records.checkIns.map(({ id }) => id));
 
-  const logged: Logged[] = [
-    ...records.checkIns.map((climb): Logged => ({
-      type: 'checkIn',
-      climb,
-      route: routes.get(climb.routeId),
-    })),
-    ...records.ownClimbs
-      .filter(({ id }) => !checkInIds.has(id))
-      .map((climb): Logged => ({
-        type: 'ownClimb',
-        climb,
-        route: ownRoutes.get(climb.ownRouteId),
-      })),
-  ];
+  const entries: Entry[] = [];
 
-  const entries = logged
-    .map((each): Entry => ({ ...each, when: knownDate(each.climb), nth: 1 }))
-    .sort(latestFirst(({ when, climb }) => `${when} ${climb.createdAt}`));
+  for (const climb of records.checkIns) {
+    const route = routes.get(climb.routeId);
+    entries.push({ type: 'checkIn', climb, route, when: knownDate(climb), nth: 1 });
+  }
+
+  for (const climb of records.ownClimbs.filter(({ id }) => !checkInIds.has(id))) {
+    const route = ownRoutes.get(climb.ownRouteId);
+    entries.push({ type: 'ownClimb', climb, route, when: knownDate(climb), nth: 1 });
+  }
+
+  entries.sort((a, b) => byDate(a, b) || byTimeLogged(a, b));
 
   const soFar = new Map<object, number>();
 

@@ -68,6 +68,10 @@ export const BADGES: Record<BadgeCode, Badge> = {
   },
 };
 
+export const BADGES_FOR_CLIMBS = BADGE_CODES.filter(
+  (code) => BADGES[code].counts !== 'visiblePhotos',
+);
+
 export function tallyOf(climbed: readonly ClimbedRoute[], visiblePhotos: number): Tally {
   const hardRoutes = climbed.filter((route) => route.difficulty >= EXPERT_GRADE).length;
 

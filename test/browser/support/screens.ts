@@ -111,7 +111,7 @@ const MODERATOR_SCREENS: Stop[] = [
   { name: 'corrections', taps: [/^Corrections/], shows: 'Accept' },
   { name: 'hidden content', taps: ['Hidden'], shows: 'Show again' },
   { name: 'catalogue', taps: ['Routes'], shows: 'With a closure' },
-  { name: 'proposals', taps: ['Proposals'], shows: 'Routes that members miss' },
+  { name: 'proposals', taps: [/^Corrections/, 'New routes'], shows: 'Routes that members miss' },
   { name: 'proposed route', taps: ['Accept'], shows: 'Add as a new route' },
   { name: 'route editor', path: `${ROUTE}/edit`, shows: 'Name and place' },
   { name: 'edit history', path: `/route/${DEMO_ROUTES.gorge.id}/edits`, shows: 'Revert' },

@@ -19,7 +19,7 @@ interface Props {
 export function AudienceField({ control, isShown }: Props): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'keptPrivate' }).field;
-  const shared = isShown ? 'logbook.onProfile' : 'checkInForm.inTotals';
+  const shared = isShown ? 'checkInForm.onProfile' : 'checkInForm.inTotals';
   const label = t('checkInForm.keepPrivate');
 
   return (

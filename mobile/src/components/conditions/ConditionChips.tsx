@@ -6,15 +6,17 @@ import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
 import { Section } from '@/src/components/ui/Section';
 
 interface Props {
+  /** For where they are not public. */
+  title?: string;
   value: Condition[];
   onChange: (conditions: Condition[]) => void;
 }
 
-export function ConditionChips({ value, onChange }: Props): ReactNode {
+export function ConditionChips({ title, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Section title={t('conditions.public')}>
+    <Section title={title ?? t('conditions.public')}>
       <CheckboxChips
         options={CONDITIONS}
         labelOf={(condition) => t(`conditions.name.${condition}`)}

@@ -92,7 +92,11 @@ export function CheckInEditor(props: CheckInEditorProps): ReactNode {
       <RatingField control={control} />
 
       {!imported && datePrecision === 'day' && (
-        <ConditionChips value={conditions.value} onChange={conditions.onChange} />
+        <ConditionChips
+          title={keptPrivate ? t('checkInForm.ownConditions') : undefined}
+          value={conditions.value}
+          onChange={conditions.onChange}
+        />
       )}
       <HiddenMark id={id} />
 

@@ -36,7 +36,7 @@ function summaryOf(t: TFunction, format: Format, entry: Entry): string {
   const parts = [
     totalMin && format.minutes(totalMin),
     climb.partners.length > 0 && t('logbook.with', { names: climb.partners.join(', ') }),
-    nth > 1 && repeatText(t, nth),
+    nth > 1 && !totalMin && repeatText(t, nth),
     ...(type === 'ownClimb' ? [t('logbook.ownRoute'), route?.place] : []),
   ].filter(Boolean);
   if (type === 'checkIn' && parts.length === 0) return route?.massif ?? route?.region ?? '';

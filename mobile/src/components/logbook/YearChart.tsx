@@ -11,8 +11,9 @@ import { usePalette } from '@/src/theme/usePalette';
 const TALLEST_BAR = 76;
 const EMPTY_BAR = 2;
 
-/** How many years' names fit side by side on the narrowest phone. */
+/** How many years' names, and how many counts, fit side by side on the narrowest phone. */
 const NAMED_YEARS = 10;
+const COUNTED_YEARS = 14;
 
 export function YearChart({ years }: { years: LogbookYear[] }): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ export function YearChart({ years }: { years: LogbookYear[] }): ReactNode {
             aria-label={spoken(bar)}
             className="flex-1 items-center gap-1"
           >
-            {step === 1 && bar.entries.length > 0 && (
+            {bars.length <= COUNTED_YEARS && bar.entries.length > 0 && (
               <Text
                 variant="digits"
                 allowFontScaling={false}

@@ -1,16 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CorrectionQueue } from '@/src/components/corrections/CorrectionQueue';
-import { ProposalQueue } from '@/src/components/ownRoutes/ProposalQueue';
 import { RouteFinder } from '@/src/components/routeEditor/RouteFinder';
 import { Screen } from '@/src/components/ui/Screen';
 import { Segments } from '@/src/components/ui/Segments';
 
 import { HiddenList } from './HiddenList';
 import { ReportQueue } from './ReportQueue';
+import { SuggestionQueues } from './SuggestionQueues';
 
-const TABS = ['reports', 'corrections', 'proposals', 'hidden', 'routes'] as const;
+const TABS = ['reports', 'corrections', 'hidden', 'routes'] as const;
 
 export function ModerationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,8 +25,7 @@ export function ModerationScreen(): ReactNode {
         onChange={setTab}
       />
       {tab === 'reports' && <ReportQueue />}
-      {tab === 'corrections' && <CorrectionQueue />}
-      {tab === 'proposals' && <ProposalQueue />}
+      {tab === 'corrections' && <SuggestionQueues />}
       {tab === 'hidden' && <HiddenList />}
       {tab === 'routes' && <RouteFinder />}
     </Screen>

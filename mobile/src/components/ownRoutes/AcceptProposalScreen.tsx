@@ -13,7 +13,6 @@ import { FoundRoutes } from '@/src/components/search/FoundRoutes';
 import { SearchField } from '@/src/components/search/SearchField';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
-import { Card } from '@/src/components/ui/Card';
 import { Screen } from '@/src/components/ui/Screen';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { Text } from '@/src/components/ui/Text';
@@ -73,9 +72,16 @@ export function AcceptProposalScreen({ proposal }: { proposal: Proposal }): Reac
         search={query}
         header={
           <>
-            <Card className="flex-row p-3">
-              <OwnRouteSummary route={proposal} />
-            </Card>
+            <View className="gap-2 rounded-xl bg-well p-3">
+              <View className="flex-row">
+                <OwnRouteSummary route={proposal} />
+              </View>
+              {proposal.note !== null && (
+                <Text selectable variant="small">
+                  {proposal.note}
+                </Text>
+              )}
+            </View>
             <Text variant="small" tone="faint">
               {t('proposals.intro')}
             </Text>

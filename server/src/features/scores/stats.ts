@@ -1,4 +1,4 @@
-import { badgesReached, type Tally, tallyOf } from '@cengia/core/scores';
+import { BADGES_FOR_CLIMBS, badgesReached, type Tally, tallyOf } from '@cengia/core/scores';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -6,7 +6,7 @@ import { ifWritable } from '../../db/transaction';
 import { markChanged } from '../../records/marks';
 import { findUser, users } from '../../tables/members';
 import { currentFigures } from '../routes/figures';
-import { grantBadges, showBadge } from './badges';
+import { badgesOf, grantBadges, showBadge } from './badges';
 import { type Audience, routesClimbedBy } from './climbed';
 
 /** What a member's climbs add up to. Photos grant their own badge, when one becomes visible. */
@@ -34,9 +34,14 @@ let inBulk: string | undefined;
 export function refreshStats(ctx: Context, userId: string): void {
   if (inBulk === userId || findUser(ctx, userId)?.deletedAt) return;
 
-  const { self, others } = statsOf(ctx, userId);
+  // A long logbook is costly to count, and seldom has a badge left to earn.
+  const shown = badgesOf(ctx, userId, 'others').map(({ code }) => code);
 
-  grantBadges(ctx, userId, self, others);
+  if (BADGES_FOR_CLIMBS.some((code) => !shown.includes(code))) {
+    const { self, others } = statsOf(ctx, userId);
+    grantBadges(ctx, userId, self, others);
+  }
+
   markChanged(ctx, userId, 'me', userId);
 }
 

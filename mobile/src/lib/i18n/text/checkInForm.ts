@@ -28,7 +28,9 @@ export const checkInForm = defineText({
     onlyForYou: 'Times and partners are only for you',
     keepPrivate: 'Keep to myself',
     keptPrivate: 'Nobody else sees it or its photos, and it earns no points',
-    inTotals: 'It counts in your public totals, and earns no points',
+    onProfile: 'Otherwise your public profile shows route, date and rating',
+    inTotals: 'Otherwise it adds to your public totals. It earns no points either way.',
+    ownConditions: 'Conditions · only you',
     deleteTitle: 'Delete this check-in and its photos?',
     deleteMessage: 'Its photos are private, so they go with it. Your badges stay.',
     fault: {
@@ -65,7 +67,9 @@ export const checkInForm = defineText({
     onlyForYou: 'Orari e compagni li vedi solo tu',
     keepPrivate: 'Tieni per me',
     keptPrivate: 'Nessun altro vede la salita o le sue foto, e non dà punti',
-    inTotals: 'Conta nei tuoi totali pubblici e non dà punti',
+    onProfile: 'Altrimenti ferrata, data e voto compaiono sul tuo profilo pubblico',
+    inTotals: 'Altrimenti conta nei tuoi totali pubblici. In ogni caso non dà punti.',
+    ownConditions: 'Condizioni · solo tu',
     deleteTitle: 'Eliminare questa salita e le sue foto?',
     deleteMessage: 'Le sue foto sono private, quindi spariscono con lei. I distintivi restano.',
     fault: {
@@ -102,7 +106,9 @@ export const checkInForm = defineText({
     onlyForYou: 'Zeiten und Begleitung siehst nur du',
     keepPrivate: 'Für mich behalten',
     keptPrivate: 'Niemand sonst sieht sie oder ihre Fotos, und sie bringt keine Punkte',
-    inTotals: 'Sie zählt in deinen öffentlichen Summen und bringt keine Punkte',
+    onProfile: 'Sonst zeigt dein öffentliches Profil Steig, Datum und Sterne',
+    inTotals: 'Sonst zählt sie in deinen öffentlichen Summen. Punkte bringt sie nicht.',
+    ownConditions: 'Verhältnisse · nur du',
     deleteTitle: 'Diese Begehung und ihre Fotos löschen?',
     deleteMessage: 'Ihre Fotos sind privat und werden mit gelöscht. Deine Abzeichen bleiben.',
     fault: {

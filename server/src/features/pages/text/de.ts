@@ -33,6 +33,7 @@ export const de: Articles = {
       [
         'Wer was sieht',
         'Alle sehen deinen Anzeigenamen, deine Statistik, Abzeichen und Ränge, deine begangenen Steige mit Datum, Sternen und Verhältnissen sowie deine Fotos, Bewertungen und Tipps.',
+        'Eine Begehung, die du für dich behältst, wird samt Fotos nur dir gezeigt. Das gilt auch für Zeiten und Begleitung jeder Tour und für deine eigenen Steige. Schlägst du einen davon vor, sieht ihn die Moderation mit deinem Namen, aber ohne deine Begehungen.',
         'Die Notizen zu deinen Begehungen und deine Favoriten werden nur dir gezeigt. Das gilt auch für eine Liste, bis du sie teilst: Dann können alle mit dem Link sie lesen, samt Notizen. Eine Gruppe sehen ihre Mitglieder; eine Einladung zeigt ihren Namen, wem sie gehört und wie groß sie ist. Die Moderation sieht Meldungen und vorgeschlagene Korrekturen.',
       ],
       [

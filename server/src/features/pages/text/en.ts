@@ -33,6 +33,7 @@ export const en: Articles = {
       [
         'Who sees what',
         'Everyone can see your display name, statistics, badges and ranks, the routes you climbed with their dates, ratings and conditions, and your photos, reviews and tips.',
+        'A check-in that you keep to yourself, with its photos, is shown only to you. So are the times and partners of every climb, and your own routes. If you propose one of those, moderators see it with your name, but not your climbs of it.',
         'The notes on your check-ins and your favourites are shown only to you. So is a list, until you share it: then anyone with its link can read it, notes included. A group is shown to its members; an invitation shows its name, owner and size. Moderators see reports and suggested corrections.',
       ],
       [

@@ -33,6 +33,7 @@ export const it: Articles = {
       [
         'Chi vede che cosa',
         'Tutti possono vedere il tuo nome, le statistiche, i distintivi e i piazzamenti, le ferrate che hai salito con date, voti e condizioni, e le tue foto, le recensioni e i consigli.',
+        'Una salita che tieni per te, con le sue foto, è mostrata solo a te. Lo stesso vale per orari e compagni di ogni salita e per le tue ferrate personali. Se ne proponi una, i moderatori la vedono con il tuo nome, ma senza le tue salite.',
         'Le note delle salite e i preferiti sono mostrati solo a te. Lo stesso vale per una lista, finché non la condividi: da allora chiunque abbia il link può leggerla, note comprese. Un gruppo è visibile ai suoi membri; un invito ne mostra nome, proprietario e numero di membri. I moderatori vedono le segnalazioni e le correzioni proposte.',
       ],
       [
