@@ -57,6 +57,40 @@ test('a moderator edits figures as people write them, and sees them at once', as
   await expect(phone.text(/Updated by moderators: Time on route, Highest point\./)).toBeVisible();
 });
 
+test('a moderator gives a bare route its day, its way down and an exit on the map', async ({
+  phone,
+  server,
+}) => {
+  const body = aNewRoute();
+  await server.member('Max', 'moderator').call(routeApi.create, { body });
+
+  await phone.open(`/route/${body.id}`);
+  await phone.button('Whole day: not recorded. Add it').click();
+  await fillIn(phone, {
+    Approach: '1h',
+    'Time on route': '2h',
+    'Way back': '1h',
+    'Whole day': '3h',
+  });
+  await phone.button(/^Start and exit/).click();
+  await phone.button('On the map').last().click();
+  await phone.figure('Map of the route').click({ position: { x: 180, y: 200 } });
+  await phone.button('Use this position').click();
+  await expect(field(phone, 'Position of the exit')).toHaveValue(/^46\.5\d+, 11\.[78]\d+$/);
+  await phone.button(/^Way down/).click();
+  await phone.page.getByRole('checkbox', { name: 'by abseil' }).click();
+
+  await phone.button('Save').click();
+  await expect(phone.text(/must add up to the whole day$/)).toBeVisible();
+  await fillIn(phone, { 'Whole day': '4h' });
+  await phone.button('Save').click();
+
+  await expect(phone.text('Down by abseil.')).toBeVisible();
+  await expect(phone.page.getByRole('img', { name: 'Exit' })).toBeVisible();
+  await phone.button(/^Whole day: 4h/).click();
+  await expect(phone.text('Set by a moderator')).toBeVisible();
+});
+
 test('a moderator closes a route for every winter, and lifts the closure', async ({
   phone,
   server,
@@ -94,10 +128,10 @@ test('a moderator is shown a conflict and a doubtful figure, saves, and reverts'
   await phone.open(ROUTE_PAGE);
   await phone.button('Edit route').click();
   await phone.button(/^Figures and grade/).click();
+  await fillIn(phone, { 'Gain (m)': '2900' });
   await phone.button(/^Closure/).click();
   await choose(phone, 'Every year');
   await fillIn(phone, {
-    'Gain (m)': '2900',
     'First closed day': '1 November',
     'Last closed day': '15 May',
     Reason: 'Test winter',

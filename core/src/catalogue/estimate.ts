@@ -1,16 +1,10 @@
-import type { RouteFacts } from '../routes';
+import { addUp, type RouteFacts, type StageTimes } from '../routes';
 import type fitted from './data/weights.json';
 import { type Ground, groundOf, type Rough } from './ground';
 
 /** `npm run survey:fit` fits them to the reported days. */
 export type Weights = typeof fitted;
 
-type Times = Partial<Pick<RouteFacts, 'approachMin' | 'descentMin' | 'dayMin'>>;
-
-const STAGES = ['approachMin', 'durationMin', 'descentMin'] as const;
-type Stages = Record<(typeof STAGES)[number], number>;
-
-const STEP_MIN = 5;
 const STEP_M = 10;
 
 /** An hour for 400 m up and another for 600 m down, with no distance at all. */
@@ -18,10 +12,6 @@ const LEAST_MIN_PER_METRE_OF_ASCENT = 60 / 400 + 60 / 600;
 
 function roundUp(value: number, step: number): number {
   return Math.ceil(value / step) * step;
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 function ascentOf({ approach, cable, onwardUpM, riseM }: Ground, weights: Weights): number | null {
@@ -36,7 +26,7 @@ function ascentOf({ approach, cable, onwardUpM, riseM }: Ground, weights: Weight
 }
 
 /** Each stage's known time, or else what the ground suggests. */
-function stagesOf(facts: RouteFacts, ground: Ground, weights: Weights): Stages | null {
+function stagesOf(facts: RouteFacts, ground: Ground, weights: Weights): StageTimes | null {
   const { approach, cable, onwardUpM } = ground;
   if (!approach || !cable) return null;
 
@@ -60,30 +50,6 @@ function stagesOf(facts: RouteFacts, ground: Ground, weights: Weights): Stages |
   return { approachMin, durationMin, descentMin };
 }
 
-/** The unknown stages share what the day leaves over, so that all its times add up. */
-function timesOf(facts: RouteFacts, stages: Stages, ascentM: number): Times {
-  const unknown = STAGES.filter((name) => facts[name] === null);
-  const leastMin = sum(STAGES.map((name) => facts[name] ?? STEP_MIN));
-
-  const likelyMin = Math.max(sum(Object.values(stages)), ascentM * LEAST_MIN_PER_METRE_OF_ASCENT);
-  const estimatedMin = unknown.length > 0 ? roundUp(likelyMin, STEP_MIN) : leastMin;
-  const dayMin = facts.dayMin ?? Math.max(leastMin, estimatedMin);
-
-  const times: Times = facts.dayMin === null ? { dayMin } : {};
-  let spareMin = dayMin - leastMin;
-
-  unknown.forEach((name, index) => {
-    const share = stages[name] / sum(unknown.slice(index).map((stage) => stages[stage]));
-    const extraMin = Math.round((spareMin * share) / STEP_MIN) * STEP_MIN;
-    spareMin -= extraMin;
-
-    // `durationMin` is only ever a recorded time. `timeOnRoute` gives the ferrata what is left.
-    if (name !== 'durationMin') times[name] = STEP_MIN + extraMin;
-  });
-
-  return times;
-}
-
 /** The figures of the day that no source gives, where enough is known to estimate them. */
 export function estimateDay(
   facts: RouteFacts,
@@ -95,7 +61,7 @@ export function estimateDay(
   const dayAscentM = facts.dayAscentM ?? ascentOf(ground, weights);
 
   return {
-    ...(stages && timesOf(facts, stages, dayAscentM ?? 0)),
+    ...(stages && addUp(facts, stages, (dayAscentM ?? 0) * LEAST_MIN_PER_METRE_OF_ASCENT)),
     ...(dayAscentM !== facts.dayAscentM && { dayAscentM }),
   };
 }

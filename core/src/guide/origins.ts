@@ -12,7 +12,7 @@ export const ORIGINS = [
 export type Origin = (typeof ORIGINS)[number];
 
 /** A fact can be in several of a route's lists. The first that has it says the most. */
-const LISTS = ['estimated', 'reported', 'measured', 'modelLabelled'] as const;
+const LISTS = ['reported', 'measured', 'modelLabelled'] as const;
 
 /** Where a fact came from, or null where it is not recorded. */
 export function originOf(route: Route, fact: keyof RouteFacts): Origin | null {
@@ -20,6 +20,7 @@ export function originOf(route: Route, fact: keyof RouteFacts): Origin | null {
 
   const value = route[fact];
   if (value === null || (Array.isArray(value) && value.length === 0)) return null;
+  if (route.estimated.includes(fact)) return 'estimated';
   if (route.addedByModerator || route.editedFacts?.includes(fact)) return 'edited';
 
   return LISTS.find((list) => route[list].includes(fact)) ?? 'listed';

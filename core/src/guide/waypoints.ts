@@ -1,7 +1,10 @@
-import { parkingOf, type RouteFacts } from '../routes';
+import { exitOf, parkingOf, type RequiredFact, type RouteFacts } from '../routes';
 import type { Spot } from '../search';
 
 type Landmark = RouteFacts['landmarks'][number];
+
+/** A route that may not have its name or grade yet. */
+type Site = Omit<RouteFacts, RequiredFact> & Spot;
 
 /** `somewhere` is some point of a route whose start is not known. */
 export type WaypointKind = Landmark['kind'] | 'parking' | 'start' | 'somewhere' | 'exit';
@@ -24,29 +27,31 @@ const IN_THE_DAY: WaypointKind[] = [
   'hut',
 ];
 
-function carParkOf(route: RouteFacts): Waypoint[] {
-  const { parkingName: name, dayFrom, landmarks } = route;
+function carParkOf(route: Site): Waypoint[] {
+  const { parkingName: name, dayFrom, landmarks, reported } = route;
   const parking = parkingOf(route);
   if (!parking) return landmarks.filter(({ kind }) => kind === 'nearest_parking');
 
-  const altM = dayFrom?.kind === 'road' ? dayFrom.altM : null;
+  // A reported start's height is not that of a car park which has been corrected since.
+  const agree = reported.includes('parkingLat') || !reported.includes('dayFrom');
+  const altM = agree && dayFrom?.kind === 'road' ? dayFrom.altM : null;
 
   return [{ kind: 'parking', name, altM, ...parking }];
 }
 
-function cableEndsOf(route: RouteFacts): Waypoint[] {
-  const { lat, lng, exitLat, exitLng } = route;
+function cableEndsOf(route: Site): Waypoint[] {
+  const { lat, lng } = route;
+  const exit = exitOf(route);
 
   const start: Waypoint = route.startKnown
     ? { kind: 'start', name: null, altM: route.startAltM, lat, lng }
     : { kind: 'somewhere', name: null, altM: null, lat, lng };
-  if (exitLat === null || exitLng === null) return [start];
 
-  return [start, { kind: 'exit', name: null, altM: route.exitAltM, lat: exitLat, lng: exitLng }];
+  return exit ? [start, { kind: 'exit', name: null, altM: route.exitAltM, ...exit }] : [start];
 }
 
 /** The places of a route whose position is recorded, in the order of the day. */
-export function waypointsOf(route: RouteFacts): Waypoint[] {
+export function waypointsOf(route: Site): Waypoint[] {
   const landmarks = route.landmarks.filter(({ kind }) => kind !== 'nearest_parking');
 
   return [...carParkOf(route), ...cableEndsOf(route), ...landmarks].sort(

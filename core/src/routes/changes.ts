@@ -1,11 +1,22 @@
 import { z } from 'zod';
 
-import { blankableText, nameText, recordId, text } from '../fields';
+import { blankableText, nameText, recordId, routeId, text } from '../fields';
+import { ASPECTS, CAUTIONS, DAY_STARTS, month, WAYS_DOWN } from './guide';
 import { closureSchema, GRADES, ROUTE_FEATURES, routeFactsSchema } from './schema';
 
 export const ACCESS_TEXT_MAX = 1000;
 export const ALT_NAMES_MAX = 10;
 export const CLOSURE_REASON_MAX = 200;
+
+/** The nearest car park on the map is the survey's guess, so nobody can name it as the start. */
+export const STATED_DAY_STARTS = DAY_STARTS.filter((kind) => kind !== 'nearest_parking');
+
+const statedDayStart = z
+  .enum(DAY_STARTS)
+  .refine(
+    (kind) => STATED_DAY_STARTS.some((stated) => stated === kind),
+    'Expected a road, a lift or a hut',
+  );
 
 const NAME_MAX = 80;
 
@@ -25,7 +36,42 @@ const longitude = degrees(-32, 45);
 export const europeanSpotSchema = z.object({ lat: latitude, lng: longitude });
 
 const place = blankableText(NAME_MAX);
+const names = z.array(nameText(1, NAME_MAX)).max(10);
 const altitude = z.int().min(0).max(4810).nullable();
+const walkMinutes = z.int().min(1).max(1440).nullable();
+
+function setOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
+  return z.array(item).overwrite((items) => [...new Set(items)]);
+}
+
+const siteFacts = {
+  startKnown: z.boolean(),
+  startAltM: altitude,
+  exitLat: latitude.nullable(),
+  exitLng: longitude.nullable(),
+  exitAltM: altitude,
+  aspect: z.enum(ASPECTS).nullable(),
+};
+
+const dayFacts = {
+  dayFrom: z.strictObject({ kind: statedDayStart, name: place, altM: altitude }).nullable(),
+  dayTo: place,
+  dayTakes: setOf(routeId).max(10),
+  dayMin: z.int().min(15).max(2880).nullable(),
+  dayAscentM: z.int().min(0).max(5000).nullable(),
+  dayTop: z.strictObject({ name: place, altM: altitude.unwrap() }).nullable(),
+  parkingName: place,
+  approachMin: walkMinutes,
+  approachLengthM: z.int().min(0).max(30_000).nullable(),
+  approachAscentM: z.int().min(0).max(4000).nullable(),
+  descentMin: walkMinutes,
+  wayDown: z.strictObject({ how: setOf(z.enum(WAYS_DOWN)), via: names, trails: names }).nullable(),
+  season: z.strictObject({ from: month, until: month }).nullable(),
+  usesLift: z.boolean().nullable(),
+  lift: place,
+  earlyExit: z.boolean().nullable(),
+  cautions: setOf(z.enum(CAUTIONS)),
+};
 
 /** The facts that a moderator can set and a member can suggest, with the values that make sense. */
 export const editableFactsSchema = z.strictObject({
@@ -46,15 +92,17 @@ export const editableFactsSchema = z.strictObject({
   lengthM: z.int().min(10).max(30_000).nullable(),
   altMinM: altitude,
   altMaxM: altitude,
-  features: z.array(z.enum(ROUTE_FEATURES)).overwrite((features) => [...new Set(features)]),
+  features: setOf(z.enum(ROUTE_FEATURES)),
   parkingLat: latitude.nullable(),
   parkingLng: longitude.nullable(),
   access: blankableText(ACCESS_TEXT_MAX),
   trailhead: place,
-  trails: z.array(nameText(1, NAME_MAX)).max(10),
+  trails: names,
   startsAt: place,
   endsAt: place,
   hut: place,
+  ...siteFacts,
+  ...dayFacts,
   closure: closureSchema
     .extend({ reason: text(3, CLOSURE_REASON_MAX) })
     .refine(({ from, until }) => !from === !until, 'Give both `from` and `until`, or neither')

@@ -3,18 +3,18 @@ import { z } from 'zod';
 /** Clockwise from north, 45° apart. */
 export const ASPECTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
-const CAUTIONS = ['glacier', 'tunnel', 'unprotected', 'fee'] as const;
+export const CAUTIONS = ['glacier', 'tunnel', 'unprotected', 'fee'] as const;
 
 /** `cabled` is a path with cabled stretches, `same_way` this ferrata and `ferrata` another. */
-const WAYS_DOWN = ['path', 'cabled', 'same_way', 'ferrata', 'lift', 'abseil'] as const;
+export const WAYS_DOWN = ['path', 'cabled', 'same_way', 'ferrata', 'lift', 'abseil'] as const;
 
 /** `nearest_parking` is only the nearest on the map: half the time, people park elsewhere. */
-const DAY_STARTS = ['road', 'lift', 'hut', 'nearest_parking'] as const;
+export const DAY_STARTS = ['road', 'lift', 'hut', 'nearest_parking'] as const;
 const LANDMARKS = ['nearest_parking', 'lift_bottom', 'lift_top', 'hut', 'summit'] as const;
 
 export const place = z.string().nullable();
 export const figure = z.int().nullable();
-const month = z.int().min(1).max(12);
+export const month = z.int().min(1).max(12);
 
 const landmarkSchema = z.object({
   kind: z.enum(LANDMARKS),

@@ -1,3 +1,4 @@
+export { addUp, STAGE_TIMES, type StageTimes } from './addUp';
 export * from './api';
 export * from './blank';
 export * from './changes';
@@ -5,7 +6,7 @@ export * from './closure';
 export * from './conflicts';
 export * from './duration';
 export * from './edits';
-export { ASPECTS } from './guide';
+export { ASPECTS, CAUTIONS, WAYS_DOWN } from './guide';
 export * from './hazards';
 export * from './parking';
 export * from './questions';

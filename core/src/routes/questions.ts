@@ -10,6 +10,10 @@ export const QUESTIONED_FIGURES = [
   'lengthM',
   'altMinM',
   'altMaxM',
+  'startAltM',
+  'exitAltM',
+  'dayMin',
+  'dayAscentM',
 ] as const;
 
 /** Something in a change that may be right, but is more often a slip. */

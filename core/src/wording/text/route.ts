@@ -125,7 +125,7 @@ export const route = defineText({
     onRoute: 'Am Steig',
     gain: 'Aufstieg',
     altitude: 'Höhe',
-    top: 'Max. Höhe',
+    top: 'Höhe',
     climbed_one: 'Begangen',
     climbed_other: '{{count}}-mal begangen',
     climbedTwice: 'Zweimal begangen',

@@ -14,8 +14,8 @@ import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useDecide } from '@/src/hooks/moderation/useModeration';
 import { useQuestions } from '@/src/hooks/moderation/useQuestions';
+import { useWording } from '@/src/hooks/moderation/useWording';
 import { useAge } from '@/src/hooks/time/useAge';
-import { useFormat } from '@/src/hooks/ui/useFormat';
 import type { CallApi } from '@/src/lib/api/client';
 import { changeTexts } from '@/src/lib/i18n/factText';
 
@@ -25,7 +25,7 @@ export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode
   const { t } = useTranslation();
   const age = useAge();
   const decide = useDecide();
-  const format = useFormat();
+  const wording = useWording();
   const ask = useQuestions('accept');
   const { id, route, changes } = item;
 
@@ -51,7 +51,10 @@ export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode
         <Icon as={ChevronRight} tone="faint" size={18} />
       </Touch>
 
-      <ChangeList area="corrections" changes={changeTexts(t, format, route, changes)} />
+      <ChangeList
+        area="corrections"
+        changes={changeTexts(wording, route, changes, route.estimated)}
+      />
 
       <MemberLink member={item.author} detail={age(item.createdAt)} />
       {item.note !== null && <Text selectable>{item.note}</Text>}

@@ -11,8 +11,8 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { Note } from '@/src/components/ui/Note';
 import { Text } from '@/src/components/ui/Text';
 import { useOpenCorrections } from '@/src/hooks/moderation/useCorrections';
+import { useWording } from '@/src/hooks/moderation/useWording';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useFormat } from '@/src/hooks/ui/useFormat';
 import { changeTexts } from '@/src/lib/i18n/factText';
 import { askToConfirm } from '@/src/store/confirmation';
 
@@ -24,7 +24,7 @@ function Suggestion({
   correction: Correction;
 }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const wording = useWording();
   const write = useWrite();
 
   async function withdraw(): Promise<void> {
@@ -42,7 +42,7 @@ function Suggestion({
     <View className="flex-row items-start rounded-xl border border-dashed border-contour pl-3.5">
       <View className="flex-1 gap-1 py-3">
         <Note icon={Hourglass} tone="rust" text={t('corrections.waiting')} />
-        {changeTexts(t, format, route, changes).map(({ label, after }) => (
+        {changeTexts(wording, route, changes, route.estimated).map(({ label, after }) => (
           <Text key={label} variant="small" numberOfLines={3}>
             {`${label}: ${after}`}
           </Text>

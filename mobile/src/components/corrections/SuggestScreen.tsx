@@ -63,7 +63,7 @@ export function SuggestScreen({ route }: { route: Route }): ReactNode {
         {t('corrections.intro')}
       </Text>
 
-      <RouteFields form={form} />
+      <RouteFields form={form} route={route} />
 
       <TextField
         control={form.control}

@@ -10,20 +10,21 @@ import { Tag } from '@/src/components/ui/Tag';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useCorrectRoute } from '@/src/hooks/moderation/useCorrections';
-import type { Topic } from '@/src/lib/routeForm/values';
+import type { Topic } from '@/src/lib/routeForm/topics';
 
 /** The facts worth asking for, and the part of the form that takes each. */
 const WANTED: { fact: NamedFact; topic: Topic }[] = [
   { fact: 'parkingLat', topic: 'access' },
+  { fact: 'startKnown', topic: 'cable' },
+  { fact: 'dayMin', topic: 'day' },
   { fact: 'durationMin', topic: 'figures' },
   { fact: 'gainM', topic: 'figures' },
   { fact: 'altMaxM', topic: 'figures' },
-  { fact: 'wayDown', topic: 'access' },
+  { fact: 'wayDown', topic: 'down' },
 ];
 
 function lacks(route: Route, fact: NamedFact): boolean {
-  // The form takes a way down only in words, as part of the directions.
-  return originOf(route, fact) === null && !(fact === 'wayDown' && route.access);
+  return route[fact] === false || originOf(route, fact) === null;
 }
 
 /** The gaps in a route's facts, which whoever knows can tap to fill. */

@@ -2,12 +2,15 @@ import type { Route } from '@cengia/core/routes';
 import type { RouteFigure } from '@cengia/core/wording';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Figure } from '@/src/components/ui/Figure';
 import { Touch } from '@/src/components/ui/Touch';
 
 import { OriginSheet } from './OriginSheet';
+
+/** Four figures at their full size need a screen this wide. */
+const WIDE_ENOUGH = 380;
 
 function inWords({ label, estimated, value, unit }: RouteFigure): string {
   return [`${label}:`, estimated && '≈', value, unit].filter(Boolean).join(' ');
@@ -23,20 +26,32 @@ export function SourcedFigures({ route, figures }: Props): ReactNode {
   const { t } = useTranslation();
   // The figure outlasts `open`, so that the sheet keeps its words as it slides away.
   const [asked, setAsked] = useState<{ figure: RouteFigure; open: boolean }>();
+  const compact = useWindowDimensions().width < WIDE_ENOUGH;
   if (figures.length === 0) return null;
+
+  // With large text they wrap two by two, so that the fourth never stands alone.
+  const pairs = [figures.slice(0, 2), figures.slice(2)].filter((pair) => pair.length > 0);
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        {figures.map((figure) => (
-          <Touch
-            key={figure.label}
-            aria-label={t('origins.ask', { figure: inWords(figure) })}
-            className="min-h-11 min-w-11 grow"
-            onPress={() => setAsked({ figure, open: true })}
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+        {pairs.map((pair, index) => (
+          <View
+            key={index}
+            className="max-w-full flex-row flex-wrap gap-x-2"
+            style={{ flexGrow: pair.length }}
           >
-            <Figure {...figure} />
-          </Touch>
+            {pair.map((figure) => (
+              <Touch
+                key={figure.label}
+                aria-label={t('origins.ask', { figure: inWords(figure) })}
+                className="min-h-11 min-w-11 grow"
+                onPress={() => setAsked({ figure, open: true })}
+              >
+                <Figure {...figure} compact={compact} />
+              </Touch>
+            ))}
+          </View>
         ))}
       </View>
       <OriginSheet

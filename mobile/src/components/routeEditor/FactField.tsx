@@ -5,7 +5,7 @@ import { type TextInputProps, View } from 'react-native';
 
 import { Text } from '@/src/components/ui/Text';
 import { TextField } from '@/src/components/ui/TextField';
-import type { RouteFormValues, TypedFact } from '@/src/lib/routeForm/values';
+import type { FactInWords, RouteFormValues } from '@/src/lib/routeForm/values';
 
 interface Props extends TextInputProps {
   name: FieldPathByValue<RouteFormValues, string | null>;
@@ -34,9 +34,7 @@ export function TypedField({ remark, ...props }: Props): ReactNode {
 }
 
 /** A field that is labelled with its fact's name. */
-export function FactField(
-  props: Omit<Props, 'label'> & { name: Exclude<TypedFact, 'position' | 'parking'> },
-): ReactNode {
+export function FactField(props: Omit<Props, 'label'> & { name: FactInWords }): ReactNode {
   const { t } = useTranslation();
 
   return <TypedField label={t(`facts.${props.name}`)} {...props} />;
@@ -51,6 +49,18 @@ export function FieldPairs({ children }: { children: ReactNode[] }): ReactNode {
           {field}
         </View>
       ))}
+    </View>
+  );
+}
+
+/** Fields whose short labels make sense under one heading. */
+export function FieldGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View role="group" aria-label={title} className="gap-1 pt-2">
+      <Text role="heading" variant="smallStrong">
+        {title}
+      </Text>
+      {children}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { Route } from '@cengia/core/routes';
 import { namesRegion, regionsByCountry, wordsOf } from '@cengia/core/search';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -57,14 +58,14 @@ function RegionField(): ReactNode {
   );
 }
 
-export function PlaceFields(): ReactNode {
+export function PlaceFields({ route }: { route?: Route }): ReactNode {
   const { t } = useTranslation();
 
   return (
     <>
       <FactField name="name" />
       <FactField name="altNames" placeholder={t('routeForm.hint.list')} />
-      <SpotField name="position" label={t('facts.lat')} />
+      <SpotField name="position" route={route} />
       <RegionField />
       <FactField name="country" autoCapitalize="characters" placeholder="IT, AT, CH, DE…" />
       <FactField name="massif" />

@@ -17,7 +17,7 @@ import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
 import type { CallApi } from '@/src/lib/api/client';
 import type { RouteFormResult } from '@/src/lib/routeForm/schema';
-import { type Topic, TOPICS, touches } from '@/src/lib/routeForm/values';
+import { faultiest } from '@/src/lib/routeForm/topics';
 
 import { RouteFields } from './RouteFields';
 
@@ -61,7 +61,7 @@ export function RouteEditor({ id, route, draft, request, onSaved, children }: Pr
   );
 
   // The field may be a screen away from the button.
-  const faulty = (Object.keys(TOPICS) as Topic[]).find((topic) => touches(topic, errors));
+  const faulty = faultiest(errors);
   const fault = faulty && t('routeForm.fault.any', { section: t(`routeForm.topic.${faulty}`) });
 
   const footer = (
@@ -87,7 +87,7 @@ export function RouteEditor({ id, route, draft, request, onSaved, children }: Pr
           {t('routeEditor.needed')}
         </Text>
       )}
-      <RouteFields form={form} unfolded={route ? [] : ['place', 'figures']} />
+      <RouteFields form={form} route={route} />
       {children}
     </Screen>
   );

@@ -1,4 +1,8 @@
+import type { Route } from '@cengia/core/routes';
+import type { Spot } from '@cengia/core/search';
+import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,26 +12,50 @@ import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
 import { useLocate } from '@/src/hooks/map/usePosition';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import type { RouteFormValues } from '@/src/lib/routeForm/values';
+import { pinsFor } from '@/src/lib/map/pins';
+import { readInEurope } from '@/src/lib/routeForm/fields';
+import { typedWaypoints } from '@/src/lib/routeForm/typedWaypoints';
+import type { RouteFormValues, SpotName } from '@/src/lib/routeForm/values';
+import { useSpotRequest } from '@/src/store/spotRequest';
 
 import { TypedField } from './FactField';
 
 /** A phone that shares only an approximate location can be out by kilometres. */
 const ROUGHEST_FIX_M = 100;
 
-/** A position that is typed, pasted, or taken from where the phone is. */
-export function SpotField({
-  name,
-  label,
-}: {
-  name: 'position' | 'parking';
-  label: string;
-}): ReactNode {
+const FACTS = { position: 'lat', parking: 'parkingLat', exit: 'exitLat' } as const;
+
+/** A position that is typed, pasted, set on the map, or taken from where the phone is. */
+export function SpotField({ name, route }: { name: SpotName; route?: Route }): ReactNode {
   const { t } = useTranslation();
   const locate = useLocate();
   const format = useFormat();
-  const { setValue } = useFormContext<RouteFormValues>();
+  const { getValues, setValue } = useFormContext<RouteFormValues>();
   const [trouble, setTrouble] = useState<string | null>(null);
+
+  const label = t(`facts.${FACTS[name]}`);
+
+  function enter(spot: Spot): void {
+    setValue(name, format.coordinates(spot), { shouldDirty: true, shouldValidate: true });
+  }
+
+  function openMap(): void {
+    const values = getValues();
+    const startKind = values.startKnown ? 'start' : 'somewhere';
+    const kind = name === 'position' ? startKind : name;
+    const others = typedWaypoints(values, route).filter((other) => other.kind !== kind);
+
+    setTrouble(null);
+    useSpotRequest.setState({
+      title: label,
+      pin: { kind, label },
+      spot: readInEurope(values[name] ?? '') ?? null,
+      others: pinsFor(t, others),
+      route,
+      onPick: enter,
+    });
+    router.push('/spot');
+  }
 
   async function takeFix(): Promise<void> {
     setTrouble(null);
@@ -41,13 +69,26 @@ export function SpotField({
       return setTrouble(t('routeForm.here.rough', { distance: format.distance(accuracyM) }));
     }
 
-    setValue(name, format.coordinates(position), { shouldDirty: true, shouldValidate: true });
+    enter(position);
   }
 
   return (
     <View className="gap-2">
       <TypedField name={name} label={label} placeholder={t('routeForm.hint.spot')} />
-      <Button icon={LocateFixed} label={t('routeForm.here.take')} onPress={takeFix} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          className="grow"
+          icon={MapPinned}
+          label={t('routeForm.onMap.open')}
+          onPress={openMap}
+        />
+        <Button
+          className="grow"
+          icon={LocateFixed}
+          label={t('routeForm.here.take')}
+          onPress={takeFix}
+        />
+      </View>
       <FieldError message={trouble} />
     </View>
   );

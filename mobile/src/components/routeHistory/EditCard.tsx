@@ -11,6 +11,7 @@ import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
 import { useDecide } from '@/src/hooks/moderation/useModeration';
+import { useWording } from '@/src/hooks/moderation/useWording';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { type ChangeText, changeTexts } from '@/src/lib/i18n/factText';
@@ -36,13 +37,13 @@ function Byline({ edit: { kind, editor, createdAt } }: { edit: RouteEdit }): Rea
 
 export function EditCard({ route, edit }: { route: Route; edit: RouteEdit }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const wording = useWording();
   const online = useOnline();
   const decide = useDecide();
   const { before, after, current, revertsTo, duplicate } = edit;
 
   function inWords(from: RouteValues, to: RouteValues): ChangeText[] {
-    return changeTexts(t, format, { ...route, ...from }, to);
+    return changeTexts(wording, { ...route, ...from }, to);
   }
 
   async function revert(to: RouteValues): Promise<void> {

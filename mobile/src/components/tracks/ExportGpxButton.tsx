@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/src/components/ui/Button';
+import { IconButton } from '@/src/components/ui/IconButton';
 import { useShareGpx } from '@/src/hooks/routes/useShareGpx';
 import { useTrack, useTrackFailure } from '@/src/hooks/routes/useTrack';
 import { showToast } from '@/src/store/toasts';
@@ -25,12 +25,6 @@ export function ExportGpxButton({ route }: { route: Route }): ReactNode {
   }
 
   return (
-    <Button
-      className="grow"
-      icon={Download}
-      label="GPX"
-      spokenLabel={t('tracks.export')}
-      onPress={exportGpx}
-    />
+    <IconButton shape="square" icon={Download} label={t('tracks.export')} onPress={exportGpx} />
   );
 }

@@ -10,12 +10,14 @@ interface Props {
   unit?: string;
   /** Marks the value with "≈". */
   estimated?: boolean;
+  /** Smaller, for a full row on a narrow screen. */
+  compact?: boolean;
   /** Stands where a null value would, in place of a plain "Not recorded". */
   missing?: ReactNode;
 }
 
 /** A number under its label. */
-export function Figure({ label, value, unit, estimated, missing }: Props): ReactNode {
+export function Figure({ label, value, unit, estimated, compact, missing }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -28,7 +30,7 @@ export function Figure({ label, value, unit, estimated, missing }: Props): React
           </Text>
         ))
       ) : (
-        <Text variant="figure">
+        <Text variant="figure" className={compact ? 'text-[16px] leading-[26px]' : undefined}>
           {estimated && (
             <Text variant="digits" className="text-[15px] leading-[26px]">
               ≈

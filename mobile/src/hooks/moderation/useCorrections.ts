@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useMe, useRecords } from '@/src/hooks/sync/useRecords';
-import type { Topic } from '@/src/lib/routeForm/values';
+import type { Topic } from '@/src/lib/routeForm/topics';
 
 /** The member's suggestions that no moderator has decided, unsent ones included. */
 export function useOpenCorrections(): Correction[] {

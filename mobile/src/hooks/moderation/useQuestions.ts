@@ -2,9 +2,10 @@ import { type EditableFacts, type Proposal, routeApi, type RouteValues } from '@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
-import { useFormat } from '@/src/hooks/ui/useFormat';
 import { questionTexts } from '@/src/lib/i18n/questionText';
 import { askToConfirm } from '@/src/store/confirmation';
+
+import { useWording } from './useWording';
 
 /** Gives the `basedOn` to save with, or null if the moderator would rather not go on. */
 type Ask = (proposal: Proposal, facts: EditableFacts) => Promise<RouteValues | null>;
@@ -12,7 +13,7 @@ type Ask = (proposal: Proposal, facts: EditableFacts) => Promise<RouteValues | n
 /** Puts the server's doubts about a change to the moderator, if it has any. */
 export function useQuestions(step: 'save' | 'accept'): Ask {
   const { t } = useTranslation();
-  const format = useFormat();
+  const wording = useWording();
   const { call } = useRuntime();
 
   return async (proposal, facts) => {
@@ -23,7 +24,7 @@ export function useQuestions(step: 'save' | 'accept'): Ask {
 
     const confirmed = await askToConfirm({
       title: t(conflict ? 'questions.conflictTitle' : 'questions.title'),
-      message: questions.flatMap((each) => questionTexts(t, format, facts, each)).join('\n\n'),
+      message: questions.flatMap((each) => questionTexts(wording, facts, each)).join('\n\n'),
       confirmLabel: t(`questions.${step}`),
       cancelLabel: t('questions.goBack'),
       destructive: conflict !== undefined,

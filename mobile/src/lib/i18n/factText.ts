@@ -1,5 +1,5 @@
-import { type EditableFacts, parkingOf, type RouteValues } from '@cengia/core/routes';
-import { metresBetween } from '@cengia/core/search';
+import { type EditableFacts, exitOf, parkingOf, type RouteValues } from '@cengia/core/routes';
+import { metresBetween, type Spot } from '@cengia/core/search';
 import { closureText } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 
@@ -7,49 +7,80 @@ import type { Format } from './format';
 
 type FactName = keyof EditableFacts;
 
-/** With its distance, since nobody can judge bare coordinates. */
-function parkingText(t: TFunction, format: Format, facts: EditableFacts): string | null {
-  const parking = parkingOf(facts);
-  if (!parking) return null;
-
-  const distance = format.distance(metresBetween(facts, parking));
-
-  return `${format.coordinates(parking)}\n${t('corrections.fromRoute', { distance })}`;
+/** What it takes to put facts into words. */
+export interface Wording {
+  t: TFunction;
+  format: Format;
+  routeName: (id: string) => string;
 }
 
+type Writer<Value> = (value: Value, wording: Wording, facts: EditableFacts) => string;
+
+type Writers = { [Name in FactName]?: Writer<NonNullable<EditableFacts[Name]>> };
+
+function listed(...parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** With its distance, since nobody can judge bare coordinates. */
+function awayText(spot: Spot | null, { t, format }: Wording, route: Spot): string {
+  if (!spot) return '';
+
+  const distance = format.distance(metresBetween(route, spot));
+
+  return `${format.coordinates(spot)}\n${t('corrections.fromRoute', { distance })}`;
+}
+
+const position: Writer<number> = (_, { format }, facts) => format.coordinates(facts);
+const parking: Writer<number> = (_, words, facts) => awayText(parkingOf(facts), words, facts);
+const exit: Writer<number> = (_, words, facts) => awayText(exitOf(facts), words, facts);
+const time: Writer<number> = (minutes, { format }) => format.minutes(minutes);
+
+/** Any other fact is plain text, a list of it, metres, or yes or no. */
+const WRITERS: Writers = {
+  lat: position,
+  lng: position,
+  parkingLat: parking,
+  parkingLng: parking,
+  exitLat: exit,
+  exitLng: exit,
+  approachMin: time,
+  durationMin: time,
+  descentMin: time,
+  dayMin: time,
+  difficulty: (grade) => `K${grade}`,
+  features: (all, { t }) => listed(...all.map((feature) => t(`route.feature.${feature}`))),
+  cautions: (all, { t }) => listed(...all.map((caution) => t(`guide.caution.${caution}`))),
+  closure: (closure, { t, format }) => Object.values(closureText(t, format, closure)).join('\n'),
+  aspect: (aspect, { t }) => t(`guide.aspect.${aspect}`),
+  season: ({ from, until }, { format }) => `${format.month(from)}–${format.month(until)}`,
+  dayTakes: (ids, { routeName }) => listed(...ids.map(routeName)),
+  dayTop: ({ name, altM }, { format }) => listed(name, format.metres(altM)),
+  dayFrom: ({ kind, name, altM }, { t, format }) =>
+    listed(
+      t(kind === 'nearest_parking' ? 'pinMap.nearest' : `routeForm.dayFrom.${kind}`),
+      name,
+      altM !== null && format.metres(altM),
+    ),
+  wayDown: ({ how, via, trails }, { t }) =>
+    listed(...how.map((way) => t(`directions.how.${way}`)), ...via, ...trails),
+};
+
 /** One fact in words, or nothing if it is not recorded. */
-function factText(
-  t: TFunction,
-  format: Format,
+function factText<Name extends FactName>(
+  wording: Wording,
   facts: EditableFacts,
-  name: FactName,
-): string | null {
-  const { durationMin, closure } = facts;
+  name: Name,
+): string {
+  const value = facts[name];
+  const write = WRITERS[name];
 
-  switch (name) {
-    case 'lat':
-    case 'lng':
-      return format.coordinates(facts);
-    case 'parkingLat':
-    case 'parkingLng':
-      return parkingText(t, format, facts);
-    case 'difficulty':
-      return `K${facts.difficulty}`;
-    case 'durationMin':
-      return durationMin === null ? null : format.minutes(durationMin);
-    case 'features':
-      return facts.features.map((feature) => t(`route.feature.${feature}`)).join(', ');
-    case 'closure':
-      return closure && Object.values(closureText(t, format, closure)).join('\n');
-    case 'altNames':
-    case 'trails':
-      return facts[name].join(', ');
-    default: {
-      const value = facts[name];
+  if (value === null) return '';
+  if (write) return write(value, wording, facts);
+  if (typeof value === 'number') return wording.format.metres(value);
+  if (typeof value === 'boolean') return wording.t(value ? 'routeForm.yes' : 'routeForm.no');
 
-      return typeof value === 'number' ? format.metres(value) : value;
-    }
-  }
+  return [value].flat().join(', ');
 }
 
 export interface ChangeText {
@@ -71,16 +102,20 @@ function retirementText(t: TFunction, retired: boolean): ChangeText {
 
 /** Each changed fact as it is and as it would be. The two halves of a position make one. */
 export function changeTexts(
-  t: TFunction,
-  format: Format,
+  wording: Wording,
   route: EditableFacts,
   { retired, ...changes }: RouteValues,
+  estimated: string[] = [],
 ): ChangeText[] {
+  const { t, format } = wording;
+
   const texts = (Object.keys(changes) as FactName[]).map((name) => ({
     label: t(`facts.${name}`),
-    before: factText(t, format, route, name) || t('common.notRecorded'),
+    before:
+      format.marked(factText(wording, route, name), estimated.includes(name)) ||
+      t('common.notRecorded'),
     after:
-      factText(t, format, { ...route, ...changes }, name) ||
+      factText(wording, { ...route, ...changes }, name) ||
       t(name === 'closure' ? 'routeForm.closure.lifted' : 'common.notRecorded'),
   }));
   if (retired !== undefined) texts.push(retirementText(t, retired));

@@ -1,31 +1,29 @@
 import { type EditableFacts, type Question, valuesIn } from '@cengia/core/routes';
-import type { TFunction } from 'i18next';
 
-import { changeTexts } from './factText';
-import type { Format } from './format';
+import { changeTexts, type Wording } from './factText';
 import { fromAnyArea } from './lookUp';
 
 /** One of the editor's questions in words. `facts` are the route's, as they would be saved. */
 export function questionTexts(
-  t: TFunction,
-  format: Format,
+  wording: Wording,
   facts: EditableFacts,
   question: Question,
 ): string[] {
+  const { t, format } = wording;
   const country = (code: string): string => fromAnyArea(t, `country.${code}`, code);
 
   switch (question.kind) {
     case 'edit_conflict': {
       const { current } = question;
 
-      return changeTexts(t, format, { ...facts, ...current }, valuesIn(facts, current)).map(
+      return changeTexts(wording, { ...facts, ...current }, valuesIn(facts, current)).map(
         (change) => t('questions.edit_conflict', { ...change }),
       );
     }
     case 'far_figure': {
       const { fact, last, given } = question;
 
-      return changeTexts(t, format, { ...facts, [fact]: last }, { [fact]: given }).map((change) =>
+      return changeTexts(wording, { ...facts, [fact]: last }, { [fact]: given }).map((change) =>
         t('questions.far_figure', { ...change }),
       );
     }

@@ -1,12 +1,11 @@
 import { CORRECTION_NOTE_MAX } from '@cengia/core/corrections';
 import { blankableText } from '@cengia/core/fields';
+import { oncePer } from '@cengia/core/memo';
 import {
-  type Closure,
   type EditableFacts,
   editableFactsSchema,
   europeanSpotSchema,
   GRADES,
-  readDayOfYear,
   readMetres,
   readMinutes,
   readSpot,
@@ -15,88 +14,73 @@ import type { Spot } from '@cengia/core/search';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import type { ClosureValues, RouteFormValues } from './values';
+import {
+  closureFields,
+  type ClosureTerms,
+  dayFromFields,
+  dayTopFields,
+  seasonFields,
+  wayDownFields,
+} from './groupedFields';
+import { listOf, orBlank, type Reader, typed } from './readers';
+import type { RouteFormValues } from './values';
 
-type Reader<Value> = (text: string) => Value | undefined;
-
-export type ClosureTerms = Omit<Closure, 'checkedOn'> & Pick<ClosureValues, 'checkedToday'>;
+/** The form takes each pair of these in one field. */
+const DEGREES = {
+  lat: true,
+  lng: true,
+  parkingLat: true,
+  parkingLng: true,
+  exitLat: true,
+  exitLng: true,
+} as const;
 
 /** The form once each field has been read by itself. */
-export interface ReadFields extends Omit<
-  EditableFacts,
-  'lat' | 'lng' | 'parkingLat' | 'parkingLng' | 'closure'
-> {
+export interface ReadFields extends Omit<EditableFacts, keyof typeof DEGREES | 'closure'> {
   position: Spot;
   parking: Spot | null;
+  exit: Spot | null;
   closure: ClosureTerms | null;
   note: string | null;
 }
 
 const facts = editableFactsSchema.shape;
 
-function typed<Value>(read: Reader<Value>, message: string): z.ZodType<Value, string> {
-  return z.string().transform((input, { issues }) => {
-    const value = read(input);
-    if (value !== undefined) return value;
-
-    issues.push({ code: 'custom', input, message });
-
-    return z.NEVER;
-  });
-}
-
-function orBlank<Value>(read: Reader<Value>): Reader<Value | null> {
-  return (text) => (text.trim() === '' ? null : read(text));
-}
-
-function listOf(schema: z.ZodType<string[]>): Reader<string[]> {
-  return (text) => schema.safeParse(text.split(/[,;]/).filter((entry) => entry.trim())).data;
-}
-
-function closureFields(t: TFunction): z.ZodType<ClosureTerms | null, ClosureValues> {
-  const unread = {
-    reason: z.string(),
-    from: z.string(),
-    until: z.string(),
-    checkedToday: z.boolean(),
-  };
-  const { reason } = facts.closure.unwrap().shape;
-  const day = typed(readDayOfYear, t('routeForm.fault.day'));
-
-  return z
-    .discriminatedUnion('kind', [
-      z.object({ ...unread, kind: z.literal('none') }),
-      z.object({ ...unread, kind: z.literal('lasting'), reason }),
-      z.object({ ...unread, kind: z.literal('yearly'), reason, from: day, until: day }),
-    ])
-    .transform(({ kind, from, until, ...terms }) => {
-      if (kind === 'none') return null;
-
-      return kind === 'yearly' ? { ...terms, from, until } : terms;
-    });
-}
+export const readInEurope: Reader<Spot> = (text) =>
+  europeanSpotSchema.safeParse(readSpot(text)).data;
 
 /** Reads what was typed, and holds it to the server's own limits. */
-export function fieldsSchema(t: TFunction): z.ZodType<ReadFields, RouteFormValues> {
+export const fieldsSchema = oncePer((t: TFunction): z.ZodType<ReadFields, RouteFormValues> => {
   const metres = typed(orBlank(readMetres), t('routeForm.fault.metres'));
   const minutes = typed(orBlank(readMinutes), t('routeForm.fault.minutes'));
-  const readInEurope: Reader<Spot> = (text) => europeanSpotSchema.safeParse(readSpot(text)).data;
+  const spotOrBlank = typed(orBlank(readInEurope), t('routeForm.fault.spot'));
 
-  return editableFactsSchema
-    .omit({ lat: true, lng: true, parkingLat: true, parkingLng: true })
-    .extend({
-      altNames: typed(listOf(facts.altNames), t('routeForm.fault.list')),
-      position: typed(readInEurope, t('routeForm.fault.spot')),
-      country: typed((text) => facts.country.safeParse(text).data, t('routeForm.fault.country')),
-      durationMin: minutes.pipe(facts.durationMin),
-      gainM: metres.pipe(facts.gainM),
-      lengthM: metres.pipe(facts.lengthM),
-      altMinM: metres.pipe(facts.altMinM),
-      altMaxM: metres.pipe(facts.altMaxM),
-      difficulty: facts.difficulty.nullable().pipe(z.literal(GRADES, t('routeForm.fault.grade'))),
-      parking: typed(orBlank(readInEurope), t('routeForm.fault.spot')),
-      trails: typed(listOf(facts.trails), t('routeForm.fault.list')),
-      closure: closureFields(t),
-      note: blankableText(CORRECTION_NOTE_MAX),
-    });
-}
+  return editableFactsSchema.omit(DEGREES).extend({
+    altNames: typed(listOf(facts.altNames), t('routeForm.fault.list')),
+    position: typed(readInEurope, t('routeForm.fault.spot')),
+    country: typed((text) => facts.country.safeParse(text).data, t('routeForm.fault.country')),
+    durationMin: minutes.pipe(facts.durationMin),
+    gainM: metres.pipe(facts.gainM),
+    lengthM: metres.pipe(facts.lengthM),
+    altMinM: metres.pipe(facts.altMinM),
+    altMaxM: metres.pipe(facts.altMaxM),
+    difficulty: facts.difficulty.nullable().pipe(z.literal(GRADES, t('routeForm.fault.grade'))),
+    parking: spotOrBlank,
+    exit: spotOrBlank,
+    startAltM: metres.pipe(facts.startAltM),
+    exitAltM: metres.pipe(facts.exitAltM),
+    approachMin: minutes.pipe(facts.approachMin),
+    approachLengthM: metres.pipe(facts.approachLengthM),
+    approachAscentM: metres.pipe(facts.approachAscentM),
+    descentMin: minutes.pipe(facts.descentMin),
+    dayMin: minutes.pipe(facts.dayMin),
+    dayAscentM: metres.pipe(facts.dayAscentM),
+    dayFrom: dayFromFields(t),
+    dayTop: dayTopFields(t),
+    wayDown: wayDownFields(t),
+    season: seasonFields(t),
+    trails: typed(listOf(facts.trails), t('routeForm.fault.list')),
+    closure: closureFields(t),
+    note: blankableText(CORRECTION_NOTE_MAX),
+  });
+});

@@ -39,6 +39,40 @@ describe("the form of a route's facts", () => {
     });
   });
 
+  it('leaves an estimate blank, so that typing the same figure confirms it', () => {
+    const guessed = { ...route, dayAscentM: 700, estimated: ['dayAscentM'] };
+    const values = formValues(new Format('en'), guessed);
+
+    expect(values.dayAscentM).toBe('');
+    expect(changesOf({ ...values, dayAscentM: '700' }, guessed)).toEqual({ dayAscentM: 700 });
+  });
+
+  it('makes one fact of several fields, and none of blank ones', () => {
+    const full = { ...route, dayTop: { name: 'Peak', altM: 3000 } };
+
+    const values: RouteFormValues = {
+      ...opened,
+      dayFrom: { kind: 'hut', name: ' High hut ', altM: '2.400 m' },
+      dayTop: { name: '', altM: '' },
+      wayDown: { how: ['abseil'], via: 'Gully; Meadow,', trails: '' },
+    };
+
+    expect(changesOf(values, full)).toEqual({
+      dayFrom: { kind: 'hut', name: 'High hut', altM: 2400 },
+      dayTop: null,
+      wayDown: { how: ['abseil'], via: ['Gully', 'Meadow'], trails: [] },
+    });
+  });
+
+  it.each<[Partial<RouteFormValues>, string]>([
+    [{ season: { from: 6, until: null } }, 'fault.season'],
+    [{ dayTop: { name: 'Peak', altM: '' } }, 'fault.metres'],
+    [{ durationMin: '3h 01', dayMin: '2h 01' }, 'times_at_odds'],
+    [{ exit: '60.5, 10.5' }, 'exit_too_far'],
+  ])('refuses %j', (values, fault) => {
+    expect(() => changesOf({ ...opened, ...values })).toThrow(fault);
+  });
+
   it('dates a closure today when it is changed or checked again, and lifts it', () => {
     const closureWith = (values: Partial<RouteFormValues['closure']>): unknown =>
       changesOf({ ...opened, closure: { ...opened.closure, ...values } }).closure;

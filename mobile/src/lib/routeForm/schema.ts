@@ -4,6 +4,7 @@ import {
   conflictsOf,
   type EditableFacts,
   type FactChanges,
+  NOTHING_RECORDED,
   type Route,
   type RouteValues,
   valuesIn,
@@ -13,8 +14,9 @@ import type { z } from 'zod';
 
 import { changedFields } from '@/src/utils/changedFields';
 
-import { type ClosureTerms, fieldsSchema } from './fields';
-import type { RouteFormValues, TypedFact } from './values';
+import { fieldsSchema } from './fields';
+import type { ClosureTerms } from './groupedFields';
+import { type RouteFormValues, statedFacts } from './values';
 
 export interface RouteFormResult {
   facts: EditableFacts;
@@ -25,11 +27,20 @@ export interface RouteFormResult {
   note: string | null;
 }
 
-const CONFLICT_FIELDS: Record<Conflict['code'], TypedFact> = {
+const CONFLICT_FIELDS: Record<Conflict['code'], keyof RouteFormValues> = {
   altitudes_reversed: 'altMinM',
   parking_incomplete: 'parking',
   parking_too_far: 'parking',
+  exit_incomplete: 'exit',
+  exit_too_far: 'exit',
+  times_at_odds: 'dayMin',
 };
+
+const POSITIONS = [
+  ['lat', 'lng'],
+  ['parkingLat', 'parkingLng'],
+  ['exitLat', 'exitLng'],
+] as const;
 
 /** A closure keeps the day on which it was checked, until it is changed or checked again. */
 function dated(
@@ -45,14 +56,10 @@ function dated(
 
 /** A position is sent whole, so that two people's changes never add up to a third place. */
 function changesTo(route: Route, facts: EditableFacts): FactChanges {
-  const changes = changedFields(route, facts);
-  const { lat, lng, parkingLat, parkingLng } = facts;
+  const changed = changedFields(statedFacts(route), facts);
+  const moved = POSITIONS.filter((halves) => halves.some((half) => half in changed)).flat();
 
-  return {
-    ...changes,
-    ...(('lat' in changes || 'lng' in changes) && { lat, lng }),
-    ...(('parkingLat' in changes || 'parkingLng' in changes) && { parkingLat, parkingLng }),
-  };
+  return { ...changed, ...Object.fromEntries(moved.map((half) => [half, facts[half]])) };
 }
 
 /** The one form of a route's facts, for a moderator's edit and a member's suggestion alike. */
@@ -61,17 +68,20 @@ export function routeFormSchema(
   today: string,
   route?: Route,
 ): z.ZodType<RouteFormResult, RouteFormValues> {
-  return fieldsSchema(t).transform(({ position, parking, closure, note, ...rest }, { issues }) => {
+  return fieldsSchema(t).transform((fields, { issues }) => {
+    const { position, parking, exit, closure, note, ...rest } = fields;
     const facts = {
       ...rest,
       ...position,
       parkingLat: parking?.lat ?? null,
       parkingLng: parking?.lng ?? null,
+      exitLat: exit?.lat ?? null,
+      exitLng: exit?.lng ?? null,
       closure: closure && dated(closure, today, route?.closure),
     };
     const changes = route ? changesTo(route, facts) : facts;
 
-    for (const { code } of conflictsOf(facts, changes)) {
+    for (const { code } of conflictsOf(route ?? { ...NOTHING_RECORDED, ...facts }, changes)) {
       const message = t(`routeEditor.refusal.${code}`);
       issues.push({ code: 'custom', input: facts, path: [CONFLICT_FIELDS[code]], message });
     }

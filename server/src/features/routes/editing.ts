@@ -3,12 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { latestDay } from '@cengia/core/days';
 import {
   conflictsOf,
-  type FactChanges,
   type NewRoute,
   NOTHING_RECORDED,
   type RouteChanges,
   type RouteFacts,
   type RouteValues,
+  withEdits,
 } from '@cengia/core/routes';
 
 import type { Context } from '../../context';
@@ -17,12 +17,14 @@ import { noteAccess } from './access';
 import { addRoute, editRoute, saveEdits } from './facts';
 import { logEdit, requireEdit, type Signature, valuesOf, without } from './history';
 import { listedPlaces, spelledAsKnown } from './places';
-import { findRoute, requireRoute, type RouteRow, updateRoute } from './queries';
+import { findRoute, requireRoute, requireRouteId, type RouteRow, updateRoute } from './queries';
 
 /** Refuses changes that are each in range, but make no sense in the route as it would be. */
-export function checkChanges(ctx: Context, facts: RouteFacts, changes: FactChanges): void {
+export function checkChanges(ctx: Context, facts: RouteFacts, changes: Partial<RouteFacts>): void {
   const [conflict] = conflictsOf(facts, changes);
   if (conflict) throw new Refusal(422, conflict.code, conflict.message);
+
+  for (const id of changes.dayTakes ?? []) requireRouteId(ctx, id);
 
   if (changes.closure && changes.closure.checkedOn > latestDay(ctx.now())) {
     throw new Refusal(422, 'checked_in_future', 'A closure cannot have been checked in the future');
@@ -74,7 +76,7 @@ export function createRoute(ctx: Context, editorId: string, { id, ...given }: Ne
   if (findRoute(ctx, id)) return;
 
   const region = spelledAsKnown(listedPlaces(ctx), given.region) ?? given.region;
-  const facts = { ...NOTHING_RECORDED, ...given, region };
+  const facts = withEdits<RouteFacts>({ ...NOTHING_RECORDED, ...given }, { ...given, region });
 
   checkChanges(ctx, facts, given);
   addRoute(ctx, id, facts);
@@ -113,7 +115,7 @@ export function revertEdit(
   const { values, ...reverted } = without(route, edit);
 
   refuseUnseen(route, values, { ...edit.after, ...basedOn });
-  checkChanges(ctx, route.facts, values);
+  checkChanges(ctx, reverted.facts, values);
 
   saveEdits(ctx, route, reverted, values);
   setRetired(ctx, route, values.retired);

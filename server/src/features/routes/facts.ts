@@ -111,11 +111,14 @@ export function saveEdits(
   replaceFacts(ctx, id, route.facts, facts);
 }
 
+/** All its edits are laid on the catalogue's facts anew, so that their order never matters. */
 export function editRoute(ctx: Context, id: string, changes: Partial<RouteFacts>): void {
   const route = requireRoute(ctx, id);
-  const edited = { facts: withEdits(route.facts, changes), edits: { ...route.edits, ...changes } };
+  const { closure } = route.facts;
+  const base = { ...(bundledFacts(id) ?? route.facts), closure };
+  const facts = withEdits(base, { ...editsInForce(route), ...changes });
 
-  saveEdits(ctx, route, edited, changes);
+  saveEdits(ctx, route, { facts, edits: { ...route.edits, ...changes } }, changes);
 }
 
 /** Brings the database up to this release's catalogue. */

@@ -49,6 +49,32 @@ beforeEach(async () => {
   id = TRIDENTINA.id;
 });
 
+describe("edits of a route's day", () => {
+  it('leave the same facts in any order, and the catalogue as it was when reverted', async () => {
+    const { updatedAt, ...original } = await read();
+
+    await edit({ dayMin: 700, usesLift: true });
+    const edited = await edit({ approachMin: 47, season: { from: 11, until: 3 } });
+    expect(edited.estimated).toContain('descentMin');
+    expect(47 + Number(edited.durationMin) + Number(edited.descentMin)).toBe(700);
+
+    loadCatalogue(server.ctx);
+    expect(await read()).toEqual(edited);
+
+    await revert(1);
+    expect(await revert(1)).toMatchObject(original);
+  });
+
+  it('can confirm an estimate, which a revert makes an estimate again', async () => {
+    const guessed = bundledRoutes.find(({ estimated }) => estimated.includes('dayMin'));
+    id = String(guessed?.id);
+
+    expect((await edit({ dayMin: guessed?.dayMin })).estimated).not.toContain('dayMin');
+    expect((await log())[0].revertsTo).toEqual({ dayMin: guessed?.dayMin });
+    expect((await revert(0)).estimated).toContain('dayMin');
+  });
+});
+
 describe("a route's log", () => {
   it('tells who changed what and when, newest first, and nothing that changed nothing', async () => {
     const { gainM } = await read();

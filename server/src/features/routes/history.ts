@@ -66,15 +66,18 @@ export function without(route: RouteRow, edit: EditRow): EditedFacts & { values:
 }
 
 function present(ctx: Context, route: RouteRow, edit: EditRow): Omit<RouteEdit, 'editor'> {
-  const { values } = without(route, edit);
+  const { values, facts } = without(route, edit);
   const current = valuesIn(valuesOf(route), edit.after);
   const duplicate = edit.duplicateId === null ? null : requireRoute(ctx, edit.duplicateId);
+
+  // An estimate that was confirmed has kept its value, and can still be made an estimate again.
+  const confirms = facts.estimated.some((name) => name in edit.after && name in route.edits);
 
   return {
     ...edit,
     before: edit.kind === 'earlier' ? values : edit.before,
     current,
-    revertsTo: isDeepStrictEqual(values, current) ? null : values,
+    revertsTo: isDeepStrictEqual(values, current) && !confirms ? null : values,
     duplicate: duplicate && { id: duplicate.id, name: duplicate.facts.name },
   };
 }

@@ -35,6 +35,10 @@ const FAR = {
   lengthM: { by: 200, factor: 2 },
   altMinM: { by: 300, factor: 1 },
   altMaxM: { by: 300, factor: 1 },
+  startAltM: { by: 300, factor: 1 },
+  exitAltM: { by: 300, factor: 1 },
+  dayMin: { by: 90, factor: 1.5 },
+  dayAscentM: { by: 200, factor: 1.5 },
 };
 
 const UNTELLING_WORDS = new Set(

@@ -1,0 +1,62 @@
+import type { Route } from '@cengia/core/routes';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PinMapScreen } from '@/src/components/pinMap/PinMapScreen';
+import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { Button } from '@/src/components/ui/Button';
+import { Text } from '@/src/components/ui/Text';
+import { useRouteDrawing } from '@/src/hooks/map/useRouteDrawing';
+import type { MapLine } from '@/src/lib/services/map';
+import { type SpotRequest, useSpotRequest } from '@/src/store/spotRequest';
+import { goBack } from '@/src/utils/goBack';
+
+function Picker({
+  title,
+  pin,
+  others,
+  lines,
+  ...request
+}: SpotRequest & { lines?: MapLine[] }): ReactNode {
+  const { t } = useTranslation();
+  const [spot, setSpot] = useState(request.spot);
+
+  function finish(): void {
+    if (spot) request.onPick(spot);
+    goBack();
+  }
+
+  return (
+    <PinMapScreen
+      title={title}
+      label={t('pinMap.ofRoute')}
+      pins={spot ? [{ ...pin, ...spot }, ...others] : others}
+      lines={lines}
+      // A tap must not move the map under the finger.
+      frame={request.spot ? [request.spot, ...others] : others}
+      onTap={setSpot}
+      footer={
+        <>
+          <Text variant="small" tone="faint" className="text-center">
+            {t('routeForm.onMap.ask')}
+          </Text>
+          <Button kind="main" label={t('routeForm.onMap.use')} disabled={!spot} onPress={finish} />
+        </>
+      }
+    />
+  );
+}
+
+function PickerOnRoute(request: SpotRequest & { route: Route }): ReactNode {
+  return <Picker {...request} lines={useRouteDrawing(request.route).lines} />;
+}
+
+/** Sets a position on the map, for the form that lies behind it. */
+export function SpotScreen(): ReactNode {
+  const request = useSpotRequest();
+  if (!request) return <NotFoundScreen />;
+
+  const { route } = request;
+
+  return route ? <PickerOnRoute {...request} route={route} /> : <Picker {...request} />;
+}
