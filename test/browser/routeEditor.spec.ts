@@ -79,6 +79,7 @@ test('a moderator gives a bare route its day, its way down and an exit on the ma
   await expect(field(phone, 'Position of the exit')).toHaveValue(/^46\.5\d+, 11\.[78]\d+$/);
   await phone.button(/^Way down/).click();
   await phone.page.getByRole('checkbox', { name: 'by abseil' }).click();
+  await expect(phone.button(/\. Changed$/)).toHaveCount(4);
 
   await phone.button('Save').click();
   await expect(phone.text(/must add up to the whole day$/)).toBeVisible();

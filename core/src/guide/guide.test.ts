@@ -43,6 +43,13 @@ describe('the day', () => {
     expect(topOf(madeUp({ ...DAY, altMaxM: 2100 }))).toEqual({ fact: 'altMaxM', altM: 2100 });
   });
 
+  it('tells a ferrata that leads downhill by its drop', () => {
+    const downhill = madeUp({ ...DAY, startAltM: 2400, gainM: 60 });
+
+    expect(stagesOf(downhill)[1].climbM).toBe(-600);
+    expect(stagesOf({ ...downhill, gainM: 700 })[1].climbM).toBe(700);
+  });
+
   it.each<[Partial<Route>, number | null]>([
     [{}, -1000],
     [{ dayTop: null }, -800],

@@ -1,5 +1,5 @@
 export * from './closeBy';
-export * from './figures';
+export { topOf } from './figures';
 export * from './origins';
 export * from './otherFerratas';
 export * from './routeGpx';

@@ -1,8 +1,5 @@
 import { type RouteFacts, type TimeOnRoute, timeOnRoute } from '../routes';
-import { topOf } from './figures';
-
-/** Heights from two sources that differ by less than this can be of one place. */
-const SAME_HEIGHT_M = 40;
+import { SAME_HEIGHT_M, topOf } from './figures';
 
 const GAIN_SMOOTHED_AWAY_M = 15;
 
@@ -36,6 +33,13 @@ export function stageOfTop(route: RouteFacts): DayStage['name'] | null {
   return endsLower ? null : 'back';
 }
 
+/** A route that loses more height than it gains is told by its drop. */
+function climbOnCableOf({ startAltM, exitAltM, gainM }: RouteFacts): number | null {
+  const dropM = startAltM !== null && exitAltM !== null ? startAltM - exitAltM : 0;
+
+  return dropM > Math.max(gainM ?? 0, SAME_HEIGHT_M) ? -dropM : gainM;
+}
+
 /** Known only where the day is walked back to where it began. */
 function climbBackOf(route: RouteFacts): number | null {
   const { dayFrom, dayTo, exitAltM, wayDown } = route;
@@ -61,7 +65,12 @@ export function stagesOf(route: RouteFacts): [DayStage, DayStage, DayStage] {
       climbM: route.approachAscentM,
       lengthM: route.approachLengthM,
     },
-    { name: 'ferrata', time: timeOnRoute(route), climbM: route.gainM, lengthM: route.lengthM },
+    {
+      name: 'ferrata',
+      time: timeOnRoute(route),
+      climbM: climbOnCableOf(route),
+      lengthM: route.lengthM,
+    },
     { name: 'back', time: timeOf('descentMin'), climbM: climbBackOf(route), lengthM: null },
   ];
 }

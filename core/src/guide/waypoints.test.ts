@@ -48,6 +48,19 @@ describe('waypoints', () => {
     ]);
   });
 
+  it.each([
+    [2410, true],
+    [2900, false],
+  ])("take a summit of %i m only if it is the day's top", (altM, taken) => {
+    const route: RouteFacts = {
+      ...KNOWN,
+      altMaxM: 2400,
+      landmarks: [{ ...SPOT, kind: 'summit', altM }],
+    };
+
+    expect(kindsOf(route).includes('summit')).toBe(taken);
+  });
+
   it("do not give a car park the height of a lift's top", () => {
     const [parking] = waypointsOf({ ...KNOWN, dayFrom: { kind: 'lift', name: null, altM: 2500 } });
 

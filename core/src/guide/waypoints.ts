@@ -1,5 +1,6 @@
 import { exitOf, parkingOf, type RequiredFact, type RouteFacts } from '../routes';
 import type { Spot } from '../search';
+import { SAME_HEIGHT_M, topOf } from './figures';
 
 type Landmark = RouteFacts['landmarks'][number];
 
@@ -50,9 +51,18 @@ function cableEndsOf(route: Site): Waypoint[] {
   return exit ? [start, { kind: 'exit', name: null, altM: route.exitAltM, ...exit }] : [start];
 }
 
+/** A summit that merely stands nearby is no place to send anyone. */
+function isTheTop({ name, altM }: Landmark, route: Site): boolean {
+  if (name !== null && name === route.dayTop?.name) return true;
+
+  return altM !== null && Math.abs(altM - (topOf(route)?.altM ?? 0)) < SAME_HEIGHT_M;
+}
+
 /** The places of a route whose position is recorded, in the order of the day. */
 export function waypointsOf(route: Site): Waypoint[] {
-  const landmarks = route.landmarks.filter(({ kind }) => kind !== 'nearest_parking');
+  const landmarks = route.landmarks.filter((mark) =>
+    mark.kind === 'summit' ? isTheTop(mark, route) : mark.kind !== 'nearest_parking',
+  );
 
   return [...carParkOf(route), ...cableEndsOf(route), ...landmarks].sort(
     (a, b) => IN_THE_DAY.indexOf(a.kind) - IN_THE_DAY.indexOf(b.kind),

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { type DayStage, stagesOf } from '../guide';
-import type { RouteFacts } from '../routes';
+import { type DayStage, originOf, stagesOf } from '../guide';
+import { type Route, STAGE_TIMES } from '../routes';
 import type { Format } from './format';
 
 export interface StageText {
@@ -28,12 +28,13 @@ function detailsOf(format: Format, { climbM, lengthM }: DayStage): string[] {
 export function stagesText(
   t: TFunction,
   format: Format,
-  route: RouteFacts,
+  route: Route,
 ): { stages: StageText[]; caveat: string } | null {
   if (route.approachMin === null && route.descentMin === null) return null;
 
   const all = stagesOf(route);
-  const estimated = route.estimated.includes('dayMin') || all.some(({ time }) => time?.estimated);
+  const origins = (['dayMin', ...STAGE_TIMES] as const).map((time) => originOf(route, time));
+  const origin = (['estimated', 'edited'] as const).find((each) => origins.includes(each));
 
   const stages = all.flatMap((stage) => {
     const { name, time } = stage;
@@ -44,5 +45,5 @@ export function stagesText(
     return { name, label, time: format.timeOnRoute(time), details: detailsOf(format, stage) };
   });
 
-  return { stages, caveat: t(`guide.times.${estimated ? 'estimated' : 'reported'}`) };
+  return { stages, caveat: t(`guide.times.${origin ?? 'reported'}`) };
 }

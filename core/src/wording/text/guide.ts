@@ -28,6 +28,7 @@ export const guide = defineText({
     sketch: 'A sketch, drawn to time',
     sketchGuessed: 'A sketch, drawn to time. Not all its heights are known.',
     times: {
+      edited: 'Without breaks or rides. Updated by moderators',
       reported: 'Times as published, without breaks or rides',
       estimated: 'Without breaks or rides. ≈ is an estimate',
     },
@@ -79,6 +80,7 @@ export const guide = defineText({
     sketch: 'Uno schizzo, in scala con i tempi',
     sketchGuessed: 'Uno schizzo, in scala con i tempi. Non tutte le quote sono note.',
     times: {
+      edited: 'Senza soste né impianti. Aggiornati dai moderatori',
       reported: 'Tempi come pubblicati, senza soste né impianti',
       estimated: 'Senza soste né impianti. ≈ indica una stima',
     },
@@ -130,6 +132,7 @@ export const guide = defineText({
     sketch: 'Eine Skizze, nach Gehzeit gezeichnet',
     sketchGuessed: 'Eine Skizze, nach Gehzeit gezeichnet. Nicht alle Höhen sind bekannt.',
     times: {
+      edited: 'Ohne Pausen und Fahrten. Von der Moderation aktualisiert',
       reported: 'Zeiten wie veröffentlicht, ohne Pausen und Fahrten',
       estimated: 'Ohne Pausen und Fahrten. ≈ heißt geschätzt',
     },

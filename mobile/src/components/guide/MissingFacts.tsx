@@ -1,4 +1,4 @@
-import { originOf } from '@cengia/core/guide';
+import { originOf, topOf } from '@cengia/core/guide';
 import type { Route } from '@cengia/core/routes';
 import type { NamedFact } from '@cengia/core/wording';
 import Plus from 'lucide-react-native/icons/plus';
@@ -24,6 +24,8 @@ const WANTED: { fact: NamedFact; topic: Topic }[] = [
 ];
 
 function lacks(route: Route, fact: NamedFact): boolean {
+  if (fact === 'altMaxM') return topOf(route) === null;
+
   return route[fact] === false || originOf(route, fact) === null;
 }
 

@@ -77,13 +77,13 @@ export function SpotField({ name, route }: { name: SpotName; route?: Route }): R
       <TypedField name={name} label={label} placeholder={t('routeForm.hint.spot')} />
       <View className="flex-row flex-wrap gap-2">
         <Button
-          className="grow"
+          className="grow px-2"
           icon={MapPinned}
           label={t('routeForm.onMap.open')}
           onPress={openMap}
         />
         <Button
-          className="grow"
+          className="grow px-2"
           icon={LocateFixed}
           label={t('routeForm.here.take')}
           onPress={takeFix}

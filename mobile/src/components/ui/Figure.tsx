@@ -30,7 +30,7 @@ export function Figure({ label, value, unit, estimated, compact, missing }: Prop
           </Text>
         ))
       ) : (
-        <Text variant="figure" className={compact ? 'text-[16px] leading-[26px]' : undefined}>
+        <Text variant="figure" className={compact ? 'text-[15px] leading-[26px]' : undefined}>
           {estimated && (
             <Text variant="digits" className="text-[15px] leading-[26px]">
               ≈

@@ -94,6 +94,14 @@ describe('on a small card', () => {
     expect(Number(start?.x) - Number(parking?.x)).toBeGreaterThan(23);
   });
 
+  it('a few routes on one spot each show their grade', () => {
+    const routes = bundledRoutes.slice(0, 3).map((route) => ({ ...route, ...HUT }));
+    const markers = markersFor(routes, '2026-07-01', new Map());
+    const { clusters } = layOut(viewOf(routes, CARD), { ...NOTHING, markers }, [], []);
+
+    expect(new Set(clusters.map(({ x, y }) => `${x} ${y}`)).size).toBe(3);
+  });
+
   it("the whole catalogue's clusters add up", () => {
     const alpine = bundledRoutes.filter(({ lat, lng }) => lat > 44 && lat < 48 && lng > 5);
     const markers = markersFor(alpine, '2026-07-01', new Map());

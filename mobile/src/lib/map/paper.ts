@@ -11,6 +11,9 @@ export const RADII = { pin: 13, summit: 6, route: 14, cluster: 17, landmark: 5 }
 /** Routes nearer than this to each other are one disc, so that a thumb can tell the discs apart. */
 const CLUSTER_REACH = 44;
 
+/** The most routes, on a map and in a cluster, that are spread out, and the gap between them. */
+const SPREAD = { routes: 30, cluster: 4, gap: 4 };
+
 /** A landmark this near to a pin of its kind is that pin. */
 const SAME_PLACE_M = 150;
 
@@ -53,9 +56,9 @@ function apart(a: Point, b: Point): number {
 }
 
 /** A pin that others would hide moves to the nearest place that is clear of them. */
-function clearOf<Pin extends Disc>(pin: Pin, placed: Disc[]): Pin {
+function clearOf<Pin extends Disc>(pin: Pin, placed: Disc[], gap = -2): Pin {
   const isClear = (at: Point): boolean =>
-    placed.every((other) => apart(at, other) >= pin.radius + other.radius - 2);
+    placed.every((other) => apart(at, other) >= pin.radius + other.radius + gap);
 
   for (let reach = 0; ; reach++) {
     const clear = BEARINGS.map((angle) => ({
@@ -98,6 +101,22 @@ function gather({ features }: Markers, project: (spot: Spot) => Point): Cluster[
   }
 
   return clusters;
+}
+
+/** Where a map has few routes, those of a small cluster stand side by side and show their grades. */
+function spread(clusters: Cluster[], project: (spot: Spot) => Point): Cluster[] {
+  if (clusters.flatMap(({ routes }) => routes).length > SPREAD.routes) return clusters;
+
+  const isSmall = ({ routes }: Cluster): boolean => routes.length <= SPREAD.cluster;
+  const placed = clusters.filter((cluster) => !isSmall(cluster));
+
+  for (const route of clusters.filter(isSmall).flatMap(({ routes }) => routes)) {
+    const lone: Cluster = { ...project(route), radius: RADII.route, routes: [route] };
+
+    placed.push(clearOf(lone, placed, SPREAD.gap));
+  }
+
+  return placed;
 }
 
 /** Points a few apart along the part of a line that is in view. */
@@ -146,7 +165,7 @@ export function layOut(
 
   const lines = contents.lines.map(({ kind, points }) => ({ kind, points: points.map(project) }));
   const pins = placePins(contents.pins, project).filter(inView);
-  const clusters = gather(contents.markers, project).filter(inView);
+  const clusters = spread(gather(contents.markers, project), project).filter(inView);
   const position = contents.position ? project(contents.position) : null;
 
   const room = new Room(

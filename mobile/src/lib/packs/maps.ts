@@ -1,4 +1,5 @@
-import { parkingOf, type Route } from '@cengia/core/routes';
+import { waypointsOf } from '@cengia/core/guide';
+import type { Route } from '@cengia/core/routes';
 import { readGpx } from '@cengia/core/tracks';
 import { createStore } from 'zustand';
 
@@ -84,7 +85,7 @@ export class SavedMaps {
   private async areaOf(route: Route): Promise<Bounds> {
     const saved = await this.host.store.readPart({ subjectId: route.id, part: 'track' });
     const track = saved && readGpx(savedTrackSchema.parse(JSON.parse(saved.content)).text);
-    const spots = [route, parkingOf(route) ?? route, ...(track?.segments.flat() ?? [])];
+    const spots = [...waypointsOf(route), ...(track?.segments.flat() ?? [])];
 
     const [west, south, east, north] = boundsAround(spots, 0);
     const margin = MAP_MARGIN_DEGREES;
