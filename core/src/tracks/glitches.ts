@@ -1,12 +1,7 @@
 // What receivers get wrong. Each rule leaves something out, and none moves or adds a point.
 import { metresBetween } from '../search';
 import { lengthOf } from './measure';
-import type { TrackPoint } from './track';
-
-/** A point as it was recorded. Its time, NaN where it has none, is never kept. */
-export interface Fix extends TrackPoint {
-  timeMs: number;
-}
+import type { Fix } from './track';
 
 /** A glitch lasts a few points. A longer run is a piece of the way. */
 const LONGEST_GLITCH = 10;

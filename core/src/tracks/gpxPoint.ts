@@ -1,5 +1,5 @@
 import { TrackFault } from './fault';
-import type { Fix } from './glitches';
+import { CABLE_MARKS, type Fix } from './track';
 
 // Devices write "no height" as an absurd one, such as -32768 or 1e25.
 const LOWEST_GROUND_M = -500;
@@ -29,23 +29,41 @@ function readHeight(written: string): number | null {
   const height = Number(written);
   if (Number.isNaN(height)) throw badPoint('height', written, 'a number such as 2450.5');
 
-  return height >= LOWEST_GROUND_M && height <= HIGHEST_GROUND_M ? height : null;
+  return height;
 }
 
-/** Null for a point with no position. A receiver that has not found itself writes none, or 0, 0. */
+/** These formats' times are UTC's even where they do not say so, and never the phone's. */
+function readTime(written: string): number {
+  return Date.parse(written.replace(/[T ]([\d:.]+)$/, 'T$1Z'));
+}
+
+/** Null for a fix at 0, 0, which a receiver writes until it has found itself. */
+export function believable(fix: Fix): Fix | null {
+  if (fix.lat === 0 && fix.lng === 0) return null;
+
+  const heightM = fix.heightM ?? 0;
+
+  return heightM >= LOWEST_GROUND_M && heightM <= HIGHEST_GROUND_M ? fix : { ...fix, heightM: null };
+}
+
+/** The texts inside a point's element. */
+export const NO_TEXTS = { ele: '', time: '', type: '' };
+
+/** Null for a point with no position. */
 export function readPoint(
   { lat = '', lon = '' }: Record<string, string>,
-  { ele, time }: { ele: string; time: string },
+  { ele, time, type }: typeof NO_TEXTS,
 ): Fix | null {
   if (NOTHING.test(lat.trim()) || NOTHING.test(lon.trim())) return null;
   if (Math.round(Number(lat)) === NO_FIX_LATITUDE) return null;
 
-  const fix = {
+  const mark = CABLE_MARKS.find((each) => each === type);
+
+  return believable({
     lat: readDegrees('latitude', 90, lat),
     lng: readDegrees('longitude', 180, lon),
     heightM: readHeight(ele),
-    timeMs: Date.parse(time),
-  };
-
-  return fix.lat === 0 && fix.lng === 0 ? null : fix;
+    timeMs: readTime(time),
+    ...(mark && { mark }),
+  });
 }

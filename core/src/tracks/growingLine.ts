@@ -1,13 +1,12 @@
 import {
   falseHeightsOf,
-  type Fix,
   repeatsStart,
   splitIfDoubled,
   withoutCopies,
   withoutOverlaps,
   withoutStrayFixes,
 } from './glitches';
-import type { LeftOut, Segment, TrackPoint } from './track';
+import type { Fix, LeftOut, Segment, TrackPoint } from './track';
 
 /** Gives the same pieces with fewer points. */
 export type Thinning = <Point extends TrackPoint>(segments: Point[][]) => Point[][];
@@ -50,18 +49,24 @@ export class GrowingLine {
 
   /** The pieces that have ended, without the receiver's glitches and without their times. */
   finish(): { segments: Segment[]; leftOut: LeftOut } {
+    const { pieces, leftOut } = this.cleaned();
+
+    return { segments: pieces.map((piece) => piece.map(({ timeMs, ...point }) => point)), leftOut };
+  }
+
+  /** The same points in one run, with their times. */
+  fixes(): Fix[] {
+    return this.cleaned().pieces.flat();
+  }
+
+  private cleaned(): { pieces: Fix[][]; leftOut: LeftOut } {
     const distinct = withoutCopies(this.ended);
     const pieces = withoutStrayFixes(withoutOverlaps(distinct)).filter(leadsSomewhere);
     const falseHeights = new Set(pieces.flatMap((piece) => [...falseHeightsOf(piece)]));
-
-    const pointOf = (fix: Fix): TrackPoint => ({
-      lat: fix.lat,
-      lng: fix.lng,
-      heightM: falseHeights.has(fix) ? null : fix.heightM,
-    });
+    const mended = (fix: Fix): Fix => (falseHeights.has(fix) ? { ...fix, heightM: null } : fix);
 
     return {
-      segments: pieces.map((piece) => piece.map(pointOf)),
+      pieces: pieces.map((piece) => piece.map(mended)),
       leftOut: {
         points: this.withoutPosition + distinct.flat().length - pieces.flat().length,
         heights: falseHeights.size,

@@ -1,7 +1,11 @@
 export * from './api';
 export * from './fault';
+export { rootOf } from './gpxFormat';
+export * from './gpxPoint';
 export * from './gpxReader';
+export { GrowingLine } from './growingLine';
 export * from './measure';
 export * from './readGpx';
 export * from './track';
 export * from './writeGpx';
+export { XmlReader } from './xmlReader';

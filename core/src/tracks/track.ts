@@ -2,9 +2,24 @@ import { z } from 'zod';
 
 import type { Spot } from '../search';
 
+export const CABLE_MARKS = ['cable start', 'cable end'] as const;
+
 export interface TrackPoint extends Spot {
   /** Metres above sea level, where the source has them. */
   heightM: number | null;
+  /** On a line of the whole day, where its cable starts and ends. In GPX it is the `<type>`. */
+  mark?: (typeof CABLE_MARKS)[number];
+}
+
+/** A point as it was recorded. Its time, NaN where it has none, is never stored or sent. */
+export interface Fix extends TrackPoint {
+  timeMs: number;
+}
+
+/** What a file from a watch holds, without the receiver's glitches. Either can be empty. */
+export interface Recording {
+  title: string;
+  fixes: Fix[];
 }
 
 /** An unbroken piece of a line. Nothing is ever drawn or measured from one piece to the next. */

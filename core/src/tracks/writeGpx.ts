@@ -21,12 +21,13 @@ export interface GpxWaypoint extends TrackPoint {
 const builder = new XMLBuilder({ ignoreAttributes: false, format: true, suppressEmptyNode: true });
 
 // Fixed decimals, since the schema allows no exponent. Seven are what OpenStreetMap keeps.
-function pointElement({ lat, lng, heightM }: TrackPoint): object {
+function pointElement({ lat, lng, heightM, mark }: TrackPoint): object {
   return {
     '@_lat': lat.toFixed(7),
     // The schema knows the date line only as -180.
     '@_lon': lng.toFixed(7).replace(/^180/, '-180'),
     ...(heightM !== null && { ele: heightM.toFixed(1) }),
+    ...(mark && { type: mark }),
   };
 }
 

@@ -3,6 +3,7 @@ export type FileFaultCode =
   | 'damaged'
   | 'too_large'
   | 'too_many_rows'
+  | 'too_many_recordings'
   | 'other_spreadsheet'
   | 'other_format'
   | 'newer_export';

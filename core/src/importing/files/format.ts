@@ -1,5 +1,6 @@
 import type { FoundClimb } from '../found';
 import type { Table } from '../tables/table';
+import type { FileFaultCode } from './fault';
 
 /** Tables wait for their columns to be chosen. Other files give their climbs at once. */
 export interface Contents {
@@ -16,6 +17,8 @@ export interface Format {
   /** Nothing more is wanted from an archive that holds such a file. */
   endsArchive?: true;
   maxBytes: number;
-  /** Throws a `FileFault` to say why it cannot. */
-  read: (bytes: Uint8Array, file: string) => Contents | Promise<Contents>;
+  /** How many such files are read. The next gets this fault, and the rest are not even unpacked. */
+  limit?: { files: number; fault: FileFaultCode };
+  /** Throws a `FileFault` to say why it cannot. Long work awaits `breathe`, where it can be ended. */
+  read: (bytes: Uint8Array, file: string, breathe: () => Promise<void>) => Contents | Promise<Contents>;
 }

@@ -37,7 +37,9 @@ class Stopped extends Error {}
 class FileReading {
   readonly found: Reading = { tables: [], climbs: [], faults: [] };
   private readonly formats: Format[];
+  private readonly fileCounts = new Map<Format, number>();
   private bytesDone = 0;
+  private bytesOfFile = 0;
   private rowCount = 0;
 
   constructor(
@@ -56,6 +58,7 @@ class FileReading {
         return this.readArchive(file);
       }
 
+      if (!this.hasRoomFor(format)) return;
       if (file.size > format.maxBytes) throw new FileFault('too_large');
       await this.read(format, await file.slice(0, file.size), file.name);
     });
@@ -69,17 +72,19 @@ class FileReading {
       MAC_SHADOW.test(path)
         ? undefined
         : this.formats.find(({ inArchives }) => inArchives?.test(path.replace(GZIP_ENDING, '')));
-    let [entries, bytesRead] = [0, 0];
+    let entries = 0;
 
     await visitZip(zip, {
       maxBytesOf: (path) => formatOf(path)?.maxBytes ?? 0,
-      onRead: (bytes) => this.report((bytesRead = bytes)),
+      onRead: (bytes) => this.report(bytes),
       visit: async ({ path, unpack }) => {
         const format = formatOf(path) ?? textFormat;
         entries += 1;
 
-        await this.notingFaults(path, () => this.read(format, unpack(format.maxBytes), path));
-        await this.report(bytesRead);
+        await this.notingFaults(path, async () => {
+          if (this.hasRoomFor(format)) await this.read(format, unpack(format.maxBytes), path);
+        });
+        await this.report();
 
         return !format.endsArchive;
       },
@@ -88,12 +93,22 @@ class FileReading {
     if (entries === 0) throw new FileFault('other_format');
   }
 
+  private hasRoomFor(format: Format): boolean {
+    const { limit } = format;
+    const count = this.fileCounts.get(format) ?? 0;
+
+    this.fileCounts.set(format, count + 1);
+    if (count === limit?.files) throw new FileFault(limit.fault);
+
+    return !limit || count < limit.files;
+  }
+
   private async read(format: Format, given: Uint8Array, file: string): Promise<void> {
     const isGzip = beginsWith(given, GZIP_MARK);
     const bytes = isGzip ? inflateUpTo(Gunzip, given, format.maxBytes) : given;
     if (bytes.length === 0) throw new FileFault('empty');
 
-    const { tables = [], climbs = [] } = await format.read(bytes, file);
+    const { tables = [], climbs = [] } = await format.read(bytes, file, () => this.report());
     const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, this.rowCount);
     if (rowCount > IMPORT_ROWS_MAX) throw new FileFault('too_many_rows');
 
@@ -112,7 +127,9 @@ class FileReading {
     }
   }
 
-  private async report(bytesOfFile: number): Promise<void> {
+  private async report(bytesOfFile = this.bytesOfFile): Promise<void> {
+    this.bytesOfFile = bytesOfFile;
+
     try {
       await this.options.onProgress?.((this.bytesDone + bytesOfFile) / (this.bytesInAll || 1));
     } catch (cause) {

@@ -28,7 +28,7 @@ function pointsThatShape<Point extends TrackPoint>(stretch: Point[], toleranceM:
   const fromAbove = keptIn(({ lat, lng }) => ({ x: lng * eastScale, y: lat * METRES_PER_DEGREE }));
   const fromTheSide = keptIn(({ alongM, heightM }) => ({ x: alongM, y: heightM ?? 0 }));
 
-  return stretch.filter((_point, index) => fromAbove[index] || fromTheSide[index]);
+  return stretch.filter(({ mark }, index) => mark || fromAbove[index] || fromTheSide[index]);
 }
 
 function thinSegment<Point extends TrackPoint>(segment: Point[], toleranceM: number): Point[] {

@@ -1,0 +1,80 @@
+// Whether a way between a ferrata's ends was the ferrata, or a path, a lift or a road near it.
+import { type Stride, stridesOf, type Trace } from '../trace';
+import { type Cable, detourTo } from './cable';
+
+export type Likeness = 'same' | 'similar' | 'other';
+
+const STRIDE_M = 40;
+
+/** Above these, in metres a second, people are walking and not climbing; or riding. */
+const CLIMBING_SPEED = 0.4;
+const CABLED_PATH_SPEED = 0.7;
+const WALKING_SPEED = 0.9;
+const RIDING_SPEED = 2.2;
+
+/** Upwards. The fastest climbers gain about 1,800 m in an hour. */
+const RIDING_RISE_SPEED = 0.6;
+
+function within(value: number, same: number, similar: number): Likeness {
+  if (value > similar) return 'other';
+
+  // What is not known, which is NaN here, leaves a doubt.
+  return value <= same ? 'same' : 'similar';
+}
+
+function greatest(values: number[]): number {
+  return values.reduce((most, value) => Math.max(most, value), 0);
+}
+
+/** The median, so that a picnic does not make a walk look like a climb. NaN without times. */
+function speedOf(strides: Stride[]): number {
+  const speeds = strides.map(({ metres, seconds }) => metres / seconds).sort((a, b) => a - b);
+
+  return speeds[Math.floor(speeds.length / 2)] ?? NaN;
+}
+
+export function paceLikeness(way: Trace, isWalked: boolean): Likeness {
+  const speed = speedOf(stridesOf(way, STRIDE_M));
+
+  return isWalked
+    ? within(speed, CABLED_PATH_SPEED, RIDING_SPEED)
+    : within(speed, CLIMBING_SPEED, WALKING_SPEED);
+}
+
+/** From above, the foot of a short wall is as near to its exit as a receiver is wrong. */
+function riseLikeness(way: Trace, { riseM, spanM }: Cable): Likeness {
+  const [first, last] = [way[0], way.at(-1)];
+  const gainedM = (last?.heightM ?? NaN) - (first?.heightM ?? NaN);
+  const seconds = Math.abs(Number(last?.timeMs) - Number(first?.timeMs)) / 1000;
+  if (gainedM > 50 && gainedM / seconds > RIDING_RISE_SPEED) return 'other';
+
+  if (riseM === null || Number.isNaN(gainedM)) return spanM < 100 ? 'similar' : 'same';
+
+  const sizeM = Math.abs(riseM);
+  if (spanM < 60 && sizeM < 30) return 'similar';
+
+  return within(Math.abs(gainedM - riseM), spanM / 20 + 10 + sizeM / 4, 25 + sizeM * 0.6);
+}
+
+export function leastOf(likenesses: Likeness[]): Likeness {
+  if (likenesses.includes('other')) return 'other';
+
+  return likenesses.includes('similar') ? 'similar' : 'same';
+}
+
+/** A way is the cable only if it is no longer, strays no further, rises alike and is slow. */
+export function likenessOf(way: Trace, cable: Cable): Likeness {
+  const { lengthM, spanM, isWalked } = cable;
+  const walkedM = stridesOf(way, STRIDE_M).reduce((sum, { metres }) => sum + metres, 0);
+  const detourM = greatest(way.map((step) => detourTo(step, cable)));
+  const unseenM = greatest(way.map(({ guessedM }) => guessedM));
+
+  return leastOf([
+    within(detourM, 50, 150 + lengthM / 10),
+    // A fix that wanders makes any way long, so that rules nothing out.
+    within(walkedM, 40 + lengthM * 1.2, Infinity),
+    within(unseenM, Math.max(30, spanM / 5), Infinity),
+    paceLikeness(way, isWalked),
+    riseLikeness(way, cable),
+  ]);
+}

@@ -1,0 +1,63 @@
+import { metresBetween, type Spot } from '../../search';
+import type { Trace } from '../trace';
+import type { Cable } from './cable';
+
+/** One time that a trace comes by an end of a cable. */
+export interface Pass {
+  /** How near it came. */
+  missM: number;
+  /** The indexes at which it had come about that near, and at which it left again. */
+  arrives: number;
+  leaves: number;
+}
+
+/** A receiver under a wall can be this far out. */
+export const PASSING_M = 80;
+
+const THERE_M = 10;
+const EXITS_TRIED = 3;
+
+/** More than any day has. It keeps the work on a line that circles for ever in proportion. */
+const PASSES_MAX = 50;
+
+/** A place that is nearer to the cable's other end is no pass of this one. */
+export function passesOf(trace: Trace, end: Spot, otherEnd?: Spot): Pass[] {
+  const passes: Pass[] = [];
+  let near: number[] = [];
+
+  function endPass(after: number): void {
+    const missM = near.reduce((least, metres) => Math.min(least, metres));
+    const there = near.map((metres) => metres <= missM + THERE_M);
+    const first = after - near.length;
+
+    passes.push({
+      missM,
+      arrives: first + there.indexOf(true),
+      leaves: first + there.lastIndexOf(true),
+    });
+    near = [];
+  }
+
+  trace.forEach((step, index) => {
+    const metres = metresBetween(step, end);
+    const isNear = metres <= PASSING_M && (!otherEnd || metres < metresBetween(step, otherEnd));
+
+    if (isNear) near.push(metres);
+    else if (near.length > 0) endPass(index);
+  });
+  if (near.length > 0) endPass(trace.length);
+
+  return passes.slice(0, PASSES_MAX);
+}
+
+/** Each way from a pass of the start to a pass of the exit that could be one climb. */
+export function crossingsOf(trace: Trace, { start, exit }: Cable): [Pass, Pass][] {
+  const [starts, exits] = [passesOf(trace, start, exit), passesOf(trace, exit, start)];
+
+  // A winding cable, or a wandering fix, comes near the exit more than once before it gets there.
+  return starts.flatMap((from) => {
+    const next = exits.findIndex(({ arrives }) => arrives > from.leaves);
+
+    return next < 0 ? [] : exits.slice(next, next + EXITS_TRIED).map((to): [Pass, Pass] => [from, to]);
+  });
+}

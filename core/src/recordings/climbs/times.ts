@@ -1,0 +1,32 @@
+import { type ClimbTimes, NO_TIMES } from '../../checkins';
+import { clockAt, DAY_MIN, MINUTE_MS, writeClockTime } from '../../daylight';
+import type { Trace } from '../trace';
+import { walkAround } from '../walk';
+import type { Sign } from './signs';
+
+/** A check-in's times lie within a day, which is an hour short when the clocks go forward. */
+const LONGEST_MS = (DAY_MIN - 61) * MINUTE_MS;
+
+/**
+ * By the mountain's clock, or null for a line with no times. Where one walk takes several
+ * ferratas, the first has its start and the last its end, so that no stage holds another climb.
+ */
+export function timesOf(trace: Trace, sign: Sign, others: Sign[] = []): ClimbTimes | null {
+  const { route, strength, from, to } = sign;
+  const instantOf = (index: number): number => trace[index]?.timeMs ?? NaN;
+  const timeAt = (index: number): string => writeClockTime(clockAt(route, instantOf(index)));
+
+  const walk = walkAround(trace, sign);
+  if (!(instantOf(walk.to) - instantOf(walk.from) < LONGEST_MS)) return null;
+
+  const isFirst = !others.some((other) => other.from >= walk.from && other.from < from);
+  const isLast = !others.some((other) => other.to <= walk.to && other.from > from);
+  const hasBothEnds = strength !== 'partly' && strength !== 'nearby';
+
+  return {
+    ...NO_TIMES,
+    ...(isFirst && { setOff: timeAt(walk.from) }),
+    ...(hasBothEnds && { atCable: timeAt(from), atExit: timeAt(to) }),
+    ...(isLast && { back: timeAt(walk.to) }),
+  };
+}

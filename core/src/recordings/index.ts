@@ -1,0 +1,1 @@
+export { recordingFormat, RECORDINGS_MAX } from './format';
