@@ -8,6 +8,7 @@ import { MODERATOR } from './cast';
 import { addClimbs } from './climbs';
 import { addCorrections } from './corrections';
 import { readOldNotices } from './inbox';
+import { addLineOffer } from './lineOffers';
 import { addPrivateDetails } from './logbook';
 import { addReports } from './moderation';
 import { addOutings } from './outings';
@@ -33,6 +34,7 @@ async function addCommunity(stage: Stage): Promise<void> {
   await addPosts(stage, outings);
   await addReports(stage, await addPhotos(stage, outings));
   await addCorrections(stage);
+  await addLineOffer(stage);
   await readOldNotices(stage);
 }
 

@@ -10,6 +10,7 @@ import {
   type ReviewItem,
   reviewOf,
 } from '@cengia/core/importing';
+import { recordingFormat } from '@cengia/core/recordings';
 
 const byId = new Map(bundledRoutes.map((route) => [route.id, route]));
 
@@ -41,7 +42,9 @@ export async function propose(
   files: PickedFile[],
   dayOrder?: DayOrder,
 ): Promise<Review & Pick<Reading, 'faults'> & { rows: ProposedRow[] }> {
-  const { tables, climbs, faults } = await readFiles(files);
+  const { tables, climbs, faults } = await readFiles(files, {
+    formats: [recordingFormat(bundledRoutes)],
+  });
 
   const shown = tables.filter(({ isHidden }) => !isHidden);
   const readings = await Promise.all(

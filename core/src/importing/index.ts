@@ -1,10 +1,11 @@
 export * from './files/fault';
 export type * from './files/format';
-export { fileOf, type PickedFile } from './files/pickedFile';
+export { beginsWith, fileOf, type PickedFile } from './files/pickedFile';
 export * from './files/readFiles';
+export { textOf } from './files/text';
 export type * from './found';
 export { type OnProgress, stretch } from './inSteps';
-export { IMPORT_ROWS_MAX } from './limits';
+export { IMPORT_ROWS_MAX, MEGABYTE } from './limits';
 export { ownNameOf } from './review/logged';
 export * from './review/plan';
 export * from './review/review';

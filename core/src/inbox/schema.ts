@@ -38,6 +38,7 @@ const newsSchema = z.discriminatedUnion('kind', [
     groupName: z.string(),
   }),
   z.object({ kind: z.literal('correction_decided'), routeId, accepted: z.boolean() }),
+  z.object({ kind: z.literal('line_decided'), routeId, accepted: z.boolean() }),
   z.object({
     kind: z.literal('content_hidden'),
     targetType: z.enum(REPORT_TARGETS),

@@ -1,1 +1,3 @@
 export { recordingFormat, RECORDINGS_MAX } from './format';
+export * from './lineDraft';
+export * from './recordedDay';

@@ -9,6 +9,7 @@ import { favouriteSchema } from '../favourites';
 import { groupSchema } from '../groups';
 import { importSchema } from '../imports';
 import { noticeSchema } from '../inbox';
+import { lineOfferSchema } from '../lineOffers';
 import { groupNoteSchema, listItemSchema, listSchema } from '../lists';
 import { meSchema } from '../members';
 import { kitTickSchema, outingAnswerSchema, outingSchema } from '../outings';
@@ -42,6 +43,7 @@ export const recordSchemas = {
   report: reportSchema,
   block: blockSchema,
   correction: correctionSchema,
+  lineOffer: lineOfferSchema,
   notice: noticeSchema,
 };
 

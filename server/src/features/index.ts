@@ -11,6 +11,7 @@ import { groupsFeature } from './groups';
 import { healthFeature } from './health';
 import { importsFeature } from './imports';
 import { inboxFeature } from './inbox';
+import { lineOffersFeature } from './lineOffers';
 import { linksFeature } from './links';
 import { listsFeature } from './lists';
 import { membersFeature } from './members';
@@ -42,6 +43,7 @@ export const features: readonly Feature[] = [
   importsFeature,
   conditionsFeature,
   correctionsFeature,
+  lineOffersFeature,
   favouritesFeature,
   groupsFeature,
   listsFeature,

@@ -8,6 +8,7 @@ import { favourites } from './favourites';
 import { groups } from './groups';
 import { imports } from './imports';
 import { inbox } from './inbox';
+import { lineOffers } from './lineOffers';
 import { lists } from './lists';
 import { outings } from './outings';
 import { ownRoutes } from './ownRoutes';
@@ -23,6 +24,7 @@ const areas = [
   groups,
   imports,
   inbox,
+  lineOffers,
   lists,
   outings,
   ownRoutes,

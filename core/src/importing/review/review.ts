@@ -4,6 +4,7 @@ import type { TableClimb } from '../tables/readTable';
 import type { DayOrder } from '../tables/settleDate';
 import { type LoggedClimb, markLogged } from './logged';
 import { neighbourFinder } from './neighbours';
+import { withRecordingsJoined } from './recorded';
 
 /** What the member has said so far. */
 export interface Answers {
@@ -47,26 +48,6 @@ function inCatalogue(verdict: Verdict, byId: ReviewContext['byId']): Verdict {
   return route ? { is: 'route', routeId: route.mergedInto ?? route.id } : { is: 'own' };
 }
 
-/** A recording knows better than the title that it was given, and takes that row's words. */
-function withoutRecorded(climbs: TableClimb[]): TableClimb[] {
-  const pathOf = (file: string): string => file.replace(/^.*\//, '');
-  const recorded = new Set(
-    climbs.flatMap(({ source, verdict }) =>
-      !source.row && verdict.is === 'route' ? pathOf(source.file) : [],
-    ),
-  );
-  const isRecorded = ({ recording }: TableClimb): boolean => recorded.has(pathOf(recording ?? ''));
-  const rows = new Map(climbs.filter(isRecorded).map((row) => [pathOf(row.recording ?? ''), row]));
-  if (rows.size === 0) return climbs;
-
-  return climbs
-    .filter((climb) => !isRecorded(climb))
-    .map((climb) => ({
-      ...climb,
-      details: { ...rows.get(pathOf(climb.source.file))?.details, ...climb.details },
-    }));
-}
-
 /** Sets what was found beside the member's answers and their logbook. Nothing is saved. */
 export function reviewOf(found: TableClimb[], answers: Answers, context: ReviewContext): Review {
   const seen = new Map<string, number>();
@@ -76,32 +57,34 @@ export function reviewOf(found: TableClimb[], answers: Answers, context: ReviewC
   const nearOthersOf = neighbourFinder([...context.logbook, ...sure], context.byId);
   let dayQuestion: Review['dayQuestion'];
 
-  const items = withoutRecorded(found).map(({ eitherWay, recording, ...climb }): ReviewItem => {
-    const { source } = climb;
-    const place = [source.file, source.sheet, source.row, climb.asOwn?.name].join('\n');
-    seen.set(place, (seen.get(place) ?? 0) + 1);
+  const items = withRecordingsJoined(found).map(
+    ({ eitherWay, recording, ...climb }): ReviewItem => {
+      const { source } = climb;
+      const place = [source.file, source.sheet, source.row, climb.asOwn?.name].join('\n');
+      seen.set(place, (seen.get(place) ?? 0) + 1);
 
-    const key = `${place}\n${seen.get(place)}`;
-    const date = (answers.dayOrder && eitherWay?.[answers.dayOrder]) ?? climb.date;
-    const isAhead = date > context.today;
+      const key = `${place}\n${seen.get(place)}`;
+      const date = (answers.dayOrder && eitherWay?.[answers.dayOrder]) ?? climb.date;
+      const isAhead = date > context.today;
 
-    const proposed: Verdict =
-      isAhead && climb.verdict.is !== 'leftOut'
-        ? { is: 'leftOut', reason: 'wish' }
-        : inCatalogue(climb.verdict, context.byId);
-    const verdict = answers.verdicts[key] ?? proposed;
+      const proposed: Verdict =
+        isAhead && climb.verdict.is !== 'leftOut'
+          ? { is: 'leftOut', reason: 'wish' }
+          : inCatalogue(climb.verdict, context.byId);
+      const verdict = answers.verdicts[key] ?? proposed;
 
-    if (eitherWay && verdict.is !== 'leftOut') dayQuestion ??= { source, ...eitherWay };
+      if (eitherWay && verdict.is !== 'leftOut') dayQuestion ??= { source, ...eitherWay };
 
-    return {
-      ...climb,
-      key,
-      date: isAhead ? '' : date,
-      proposed,
-      verdict,
-      nearOthers: nearOthersOf(climb),
-    };
-  });
+      return {
+        ...climb,
+        key,
+        date: isAhead ? '' : date,
+        proposed,
+        verdict,
+        nearOthers: nearOthersOf(climb),
+      };
+    },
+  );
 
   return { items: markLogged(items, context.logbook), dayQuestion };
 }

@@ -40,7 +40,7 @@ describe('a climb', () => {
       'a fix that wanders 50 m on the wall',
       day.map((fix, at) => ({
         ...fix,
-        ...(isOnWall(fix) && spotAt(50 * Math.sin(at / 20), 0, fix)),
+        ...(isOnWall(fix) && spotAt(50 * Math.sin(at / 9), 0, fix)),
       })),
     ],
     ['an hour in a queue', fromTheFoot([0, 100, 1080, 30], [0, 100, 1080, 60], UP_THE_WALL)],
@@ -63,7 +63,12 @@ describe('a climb', () => {
   });
 
   it('shares the walk with a second one', () => {
-    const fixes = fromTheFoot(UP_THE_WALL, [0, 600, 1250, 10], [0, 900, 1500, 60], ...DOWN_THE_PATH);
+    const fixes = fromTheFoot(
+      UP_THE_WALL,
+      [0, 600, 1250, 10],
+      [0, 900, 1500, 60],
+      ...DOWN_THE_PATH,
+    );
 
     expect(climbsIn(traceOf(fixes), [aWall('upper', { northM: 600 }), WALL])).toMatchObject([
       { verdict: { routeId: 'wall' }, times: { setOff: '07:00', back: null } },

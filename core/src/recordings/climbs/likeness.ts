@@ -5,6 +5,7 @@ import { type Cable, detourTo } from './cable';
 export type Likeness = 'same' | 'similar' | 'other';
 
 const STRIDE_M = 40;
+const SPELL_MS = 8 * 60_000;
 
 /** Above these, in metres a second, people are walking and not climbing; or riding. */
 const CLIMBING_SPEED = 0.4;
@@ -31,6 +32,30 @@ function speedOf(strides: Stride[]): number {
   const speeds = strides.map(({ metres, seconds }) => metres / seconds).sort((a, b) => a - b);
 
   return speeds[Math.floor(speeds.length / 2)] ?? NaN;
+}
+
+/** The mean position of every few minutes. A wall's echoes move a fix about faster than people climb. */
+function steadied(way: Trace): Trace {
+  const spells: Trace[] = [];
+
+  for (const step of way) {
+    const spell = spells.at(-1);
+    const isSameSpell = Math.abs(step.timeMs - Number(spell?.[0]?.timeMs)) < SPELL_MS;
+
+    if (isSameSpell) spell?.push(step);
+    else spells.push([step]);
+  }
+
+  const middles = spells.flatMap((spell) => {
+    const mean = (axis: 'lat' | 'lng' | 'timeMs'): number =>
+      spell.reduce((sum, step) => sum + step[axis], 0) / spell.length;
+
+    return spell
+      .slice(0, 1)
+      .map((step) => ({ ...step, lat: mean('lat'), lng: mean('lng'), timeMs: mean('timeMs') }));
+  });
+
+  return [...way.slice(0, 1), ...middles, ...way.slice(-1)];
 }
 
 export function paceLikeness(way: Trace, isWalked: boolean): Likeness {
@@ -65,7 +90,8 @@ export function leastOf(likenesses: Likeness[]): Likeness {
 /** A way is the cable only if it is no longer, strays no further, rises alike and is slow. */
 export function likenessOf(way: Trace, cable: Cable): Likeness {
   const { lengthM, spanM, isWalked } = cable;
-  const walkedM = stridesOf(way, STRIDE_M).reduce((sum, { metres }) => sum + metres, 0);
+  const steady = steadied(way);
+  const walkedM = stridesOf(steady, STRIDE_M).reduce((sum, { metres }) => sum + metres, 0);
   const detourM = greatest(way.map((step) => detourTo(step, cable)));
   const unseenM = greatest(way.map(({ guessedM }) => guessedM));
 
@@ -74,7 +100,7 @@ export function likenessOf(way: Trace, cable: Cable): Likeness {
     // A fix that wanders makes any way long, so that rules nothing out.
     within(walkedM, 40 + lengthM * 1.2, Infinity),
     within(unseenM, Math.max(30, spanM / 5), Infinity),
-    paceLikeness(way, isWalked),
+    paceLikeness(steady, isWalked),
     riseLikeness(way, cable),
   ]);
 }

@@ -58,6 +58,8 @@ export function crossingsOf(trace: Trace, { start, exit }: Cable): [Pass, Pass][
   return starts.flatMap((from) => {
     const next = exits.findIndex(({ arrives }) => arrives > from.leaves);
 
-    return next < 0 ? [] : exits.slice(next, next + EXITS_TRIED).map((to): [Pass, Pass] => [from, to]);
+    return next < 0
+      ? []
+      : exits.slice(next, next + EXITS_TRIED).map((to): [Pass, Pass] => [from, to]);
   });
 }

@@ -1,7 +1,7 @@
 import { type ClimbTimes, NO_TIMES } from '../../checkins';
 import { clockAt, DAY_MIN, MINUTE_MS, writeClockTime } from '../../daylight';
 import type { Trace } from '../trace';
-import { walkAround } from '../walk';
+import { type Span, walkAround } from '../walk';
 import type { Sign } from './signs';
 
 /** A check-in's times lie within a day, which is an hour short when the clocks go forward. */
@@ -17,7 +17,8 @@ export function timesOf(trace: Trace, sign: Sign, others: Sign[] = []): ClimbTim
   const timeAt = (index: number): string => writeClockTime(clockAt(route, instantOf(index)));
 
   const walk = walkAround(trace, sign);
-  if (!(instantOf(walk.to) - instantOf(walk.from) < LONGEST_MS)) return null;
+  const fitsADay = (span: Span): boolean => instantOf(span.to) - instantOf(span.from) < LONGEST_MS;
+  if (!fitsADay(sign)) return null;
 
   const isFirst = !others.some((other) => other.from >= walk.from && other.from < from);
   const isLast = !others.some((other) => other.to <= walk.to && other.from > from);
@@ -25,8 +26,8 @@ export function timesOf(trace: Trace, sign: Sign, others: Sign[] = []): ClimbTim
 
   return {
     ...NO_TIMES,
-    ...(isFirst && { setOff: timeAt(walk.from) }),
+    ...(fitsADay(walk) && isFirst && { setOff: timeAt(walk.from) }),
     ...(hasBothEnds && { atCable: timeAt(from), atExit: timeAt(to) }),
-    ...(isLast && { back: timeAt(walk.to) }),
+    ...(fitsADay(walk) && isLast && { back: timeAt(walk.to) }),
   };
 }

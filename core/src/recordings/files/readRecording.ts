@@ -1,6 +1,4 @@
-import { FileFault } from '../../importing';
-import { beginsWith } from '../../importing/files/pickedFile';
-import { textOf } from '../../importing/files/text';
+import { beginsWith, FileFault, textOf } from '../../importing';
 import { GpxReader, type Recording, rootOf } from '../../tracks';
 import { readFit } from './readFit';
 import { TCX_ROOT, TcxReader } from './tcxReader';

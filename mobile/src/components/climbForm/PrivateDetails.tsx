@@ -36,10 +36,12 @@ export function PrivateDetails({ control, initial, afterTheDay = false }: Props)
     partners: afterTheDay || initial.partners.length > 0,
     times: !afterTheDay && initial.times !== null,
   });
-  const { errors } = useFormState({ control });
+  const { errors, dirtyFields } = useFormState({ control });
   const folded = PARTS.filter((part) => !open[part]);
 
-  if (errors.times && !open.times) setOpen({ ...open, times: true });
+  // A recording fills the times in, and nothing is saved unseen.
+  const mustShowTimes = errors.times ?? (!afterTheDay && dirtyFields.times);
+  if (mustShowTimes && !open.times) setOpen({ ...open, times: true });
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PinMap } from '@/src/components/pinMap/PinMap';
+import { OfferRow } from '@/src/components/recordings/OfferRow';
 import { TrackFacts } from '@/src/components/tracks/TrackFacts';
 import { Card } from '@/src/components/ui/Card';
 import { useRouteDrawing } from '@/src/hooks/map/useRouteDrawing';
@@ -28,6 +29,7 @@ export function MapCard({ route }: { route: Route }): ReactNode {
       <View className="gap-2 border-t border-line px-3.5 py-2.5">
         <TrackFacts route={route} charted />
         <TakeAlong route={route} />
+        <OfferRow route={route} />
       </View>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { IMPORT_ROWS_MAX, type Reading } from '@cengia/core/importing';
+import { RECORDINGS_MAX } from '@cengia/core/recordings';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function FileFaults({ faults }: Pick<Reading, 'faults'>): ReactNode {
         t,
         faults.filter((fault) => fault.code === code).map(({ file }) => file),
       )}
-      message={t(`importing.fault.${code}`, { rows: IMPORT_ROWS_MAX })}
+      message={t(`importing.fault.${code}`, { rows: IMPORT_ROWS_MAX, recordings: RECORDINGS_MAX })}
     />
   ));
 }

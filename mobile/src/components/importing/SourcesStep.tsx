@@ -1,4 +1,5 @@
 import { IMPORT_ROWS_MAX, type Logbook } from '@cengia/core/importing';
+import { RECORDINGS_MAX } from '@cengia/core/recordings';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
@@ -37,7 +38,7 @@ export function SourcesStep({ logbook, onPick, onPaste, children }: Props): Reac
         <Text variant="small">{t('importing.message')}</Text>
         <Button kind="main" icon={FileUp} label={t('importing.choose')} onPress={onPick} />
         <Text variant="caption" tone="faint" className="text-center">
-          {`${t('importing.chooseDetail')}. ${t('importing.limits', { rows: IMPORT_ROWS_MAX })}`}
+          {`${t('importing.chooseDetail')}. ${t('importing.limits', { rows: IMPORT_ROWS_MAX, recordings: RECORDINGS_MAX })}`}
         </Text>
       </Card>
 

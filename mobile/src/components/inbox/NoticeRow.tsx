@@ -46,6 +46,8 @@ function sentenceFor(
       return t(`inbox.news.group.${news.change}`, { actor, group: news.groupName });
     case 'correction_decided':
       return t(news.accepted ? 'inbox.news.accepted' : 'inbox.news.declined', { route });
+    case 'line_decided':
+      return t(`lineOffers.news.${news.accepted ? 'accepted' : 'declined'}`, { route });
     case 'content_hidden':
       return t(`inbox.news.hidden.${news.targetType}`, { route });
   }

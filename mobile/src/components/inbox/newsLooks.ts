@@ -7,6 +7,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RouteIcon from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
@@ -23,5 +24,6 @@ export const NEWS_LOOKS: Record<NewsKind, { icon: LucideIcon; tone: Tone }> = {
   group_joined: { icon: Users, tone: 'sky' },
   group_changed: { icon: UserCog, tone: 'sky' },
   correction_decided: { icon: PencilLine, tone: 'pine' },
+  line_decided: { icon: RouteIcon, tone: 'pine' },
   content_hidden: { icon: EyeOff, tone: 'faint' },
 };

@@ -1,4 +1,5 @@
 import { type CheckInForm, type ClimbTimes, isPublic } from '@cengia/core/checkins';
+import type { RecordedDay } from '@cengia/core/recordings';
 import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,6 +13,7 @@ import { PrivateDetails } from '@/src/components/climbForm/PrivateDetails';
 import { RatingField } from '@/src/components/climbForm/RatingField';
 import { ConditionChips } from '@/src/components/conditions/ConditionChips';
 import { HiddenMark } from '@/src/components/conditions/HiddenMark';
+import { RecordingField } from '@/src/components/recordings/RecordingField';
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { Icon } from '@/src/components/ui/Icon';
@@ -19,7 +21,8 @@ import { useAskIfRepeat } from '@/src/hooks/logbook/useAskIfRepeat';
 import { useCheckInPhotos } from '@/src/hooks/logbook/useCheckInPhotos';
 import { useClimbForm } from '@/src/hooks/logbook/useClimbForm';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { typedTimesSchema } from '@/src/lib/logbook/climbForm';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { typedClimb, typedTimesSchema } from '@/src/lib/logbook/climbForm';
 import type { Write } from '@/src/lib/sync/kinds';
 import { showToast } from '@/src/store/toasts';
 
@@ -43,6 +46,7 @@ export interface CheckInEditorProps {
 export function CheckInEditor(props: CheckInEditorProps): ReactNode {
   const { id, route, initial, imported = false, header, toWrite, onDelete } = props;
   const { t } = useTranslation();
+  const format = useFormat();
   const write = useWrite();
   const askIfRepeat = useAskIfRepeat(id, route.id);
   const form = useClimbForm(initial);
@@ -60,6 +64,14 @@ export function CheckInEditor(props: CheckInEditorProps): ReactNode {
     const maySave = values.datePrecision !== 'day' || (await askIfRepeat(values.date));
 
     return maySave && write(toWrite(values), ...photos.writes);
+  }
+
+  function fillFrom(day: RecordedDay): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+
+    form.setValue('datePrecision', 'day', options);
+    form.setValue('date', day.date, options);
+    form.setValue('times', typedClimb(format, { ...initial, times: day.times }).times, options);
   }
 
   function onSaved(): void {
@@ -101,6 +113,7 @@ export function CheckInEditor(props: CheckInEditorProps): ReactNode {
       <HiddenMark id={id} />
 
       <PrivateDetails control={control} initial={initial} afterTheDay={header !== undefined} />
+      <RecordingField route={route} onRead={fillFrom} />
       <AudienceField
         control={control}
         isShown={isPublic({ imported, datePrecision, keptPrivate })}

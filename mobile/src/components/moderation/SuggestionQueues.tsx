@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { CorrectionQueue } from '@/src/components/corrections/CorrectionQueue';
 import { ProposalQueue } from '@/src/components/ownRoutes/ProposalQueue';
+import { OfferQueue } from '@/src/components/recordings/OfferQueue';
 import { RadioChips } from '@/src/components/ui/RadioChips';
 
-const QUEUES = ['facts', 'newRoutes'] as const;
+const QUEUES = ['facts', 'newRoutes', 'lines'] as const;
 
 /** What members offer for the catalogue. */
 export function SuggestionQueues(): ReactNode {
@@ -26,6 +27,7 @@ export function SuggestionQueues(): ReactNode {
       </View>
       {queue === 'facts' && <CorrectionQueue />}
       {queue === 'newRoutes' && <ProposalQueue />}
+      {queue === 'lines' && <OfferQueue />}
     </>
   );
 }

@@ -1,9 +1,9 @@
-import type { WaypointKind } from '@cengia/core/guide';
 import type { LucideIcon } from 'lucide-react-native';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import Play from 'lucide-react-native/icons/play';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Triangle from 'lucide-react-native/icons/triangle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ interface Look {
   sign: LucideIcon | string;
 }
 
-const LOOKS: Record<Exclude<WaypointKind, 'summit'>, Look> = {
+const LOOKS: Record<Exclude<MapPin['kind'], 'summit'>, Look> = {
   parking: { ...PLACE, sign: 'P' },
   nearest_parking: { ...UNSURE, sign: 'P?' },
   lift_bottom: { ...PLACE, sign: CableCar },
@@ -34,6 +34,7 @@ const LOOKS: Record<Exclude<WaypointKind, 'summit'>, Look> = {
   somewhere: { ...UNSURE, sign: '?' },
   exit: { ...CABLE, sign: Flag },
   hut: { ...PLACE, sign: House },
+  cut: { ...PLACE, ground: 'border-card bg-sky', sign: Scissors },
 };
 
 const SIZE = { width: 2 * RADII.pin, height: 2 * RADII.pin };

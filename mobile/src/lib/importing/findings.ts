@@ -11,6 +11,7 @@ import {
   type TableClimb,
   type TableReading,
 } from '@cengia/core/importing';
+import { recordingFormat } from '@cengia/core/recordings';
 import type { Route } from '@cengia/core/routes';
 
 import { conditions } from '@/src/lib/i18n/text/conditions';
@@ -37,7 +38,10 @@ export async function readFindings(
   routes: readonly Route[],
   onProgress?: OnProgress,
 ): Promise<Findings> {
-  const reading = await readFiles(files, { onProgress: stretch(onProgress, 0, 0.5) });
+  const reading = await readFiles(files, {
+    formats: [recordingFormat(routes)],
+    onProgress: stretch(onProgress, 0, 0.5),
+  });
   const share = 0.5 / reading.tables.length;
   const tables: FoundTable[] = [];
 

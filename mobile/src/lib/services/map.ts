@@ -20,7 +20,8 @@ export type Markers = FeatureCollection<
 >;
 
 export interface MapPin extends Spot {
-  kind: WaypointKind;
+  /** `cut` is where a line is being trimmed. */
+  kind: WaypointKind | 'cut';
   label: string;
 }
 

@@ -1,11 +1,12 @@
 import type { Reply } from '@cengia/core/api';
 import type { Route } from '@cengia/core/routes';
-import { GPX_MIME_TYPE, gpxFileName, trackApi, TrackFault, writeGpx } from '@cengia/core/tracks';
+import { GPX_MIME_TYPE, gpxFileName, trackApi, writeGpx } from '@cengia/core/tracks';
 
-import { found, Refusal } from '../../http/refusal';
+import { found } from '../../http/refusal';
 import type { Feature } from '../feature';
 import { presentRoute, requireRoute } from '../routes/queries';
 import { attachTrack, findTrack, removeTrack } from './queries';
+import { asRefusal } from './refusal';
 import { acceptGpxBodies, receiveGpx } from './upload';
 
 export const tracksFeature: Feature = {
@@ -45,7 +46,7 @@ export const tracksFeature: Feature = {
           return reply();
         }, reply);
       } catch (error) {
-        throw error instanceof TrackFault ? new Refusal(422, error.code, error.message) : error;
+        throw asRefusal(error);
       }
     });
 

@@ -5,17 +5,17 @@ import { defineText } from './define';
 export const importing = defineText({
   en: {
     title: 'Bring your history',
-    entryDetail: 'From a spreadsheet, a list or an export',
+    entryDetail: 'From a spreadsheet, a list or your watch',
     headline: 'Years of climbs, in one go',
     message:
       'Files are read on this phone, and never leave it. You check everything before it is saved.',
     choose: 'Choose files',
-    chooseDetail: 'Excel or CSV, or an export from Strava or Cengia',
+    chooseDetail: 'Excel or CSV, recordings as GPX, FIT or TCX, or an export from Strava or Cengia',
     paste: 'Paste a list',
     pasteDetail: 'From your notes, with a climb on each line',
     tick: 'Tick routes',
     tickDetail: 'For those that you did, whenever it was',
-    limits: 'Up to {{rows, number}} rows at a time.',
+    limits: 'Up to {{rows, number}} rows and {{recordings, number}} recordings at a time.',
     list: 'Your list',
     example: '2019\nTridentina, 14 July, with Anna\nLipella, August',
     pasteHint:
@@ -31,6 +31,8 @@ export const importing = defineText({
       damaged: 'It is damaged or cut short. Save or download it again.',
       too_large: 'It is too large. Split it, or leave out what is not needed.',
       too_many_rows: 'An import takes {{rows, number}} rows at most. Bring it in parts.',
+      too_many_recordings:
+        'An import takes {{recordings, number}} recordings at most. This one and those after it were not read.',
       other_spreadsheet: 'Save it as XLSX or CSV, with no password, and choose that.',
       other_format: 'Cengia cannot read this kind of file.',
       newer_export: 'It is from a newer Cengia. Update the app first.',
@@ -53,17 +55,17 @@ export const importing = defineText({
   },
   it: {
     title: 'Porta il tuo storico',
-    entryDetail: 'Da un foglio di calcolo, un elenco o un’esportazione',
+    entryDetail: 'Da un foglio di calcolo, un elenco o dall’orologio',
     headline: 'Anni di salite, in una volta sola',
     message:
       'I file vengono letti su questo telefono e non lo lasciano mai. Controlli tutto prima di salvare.',
     choose: 'Scegli i file',
-    chooseDetail: 'Excel o CSV, o un’esportazione di Strava o Cengia',
+    chooseDetail: 'Excel o CSV, registrazioni GPX, FIT o TCX, o un’esportazione di Strava o Cengia',
     paste: 'Incolla un elenco',
     pasteDetail: 'Dai tuoi appunti, con una salita per riga',
     tick: 'Spunta le ferrate',
     tickDetail: 'Per quelle che hai fatto, non importa quando',
-    limits: 'Fino a {{rows, number}} righe alla volta.',
+    limits: 'Fino a {{rows, number}} righe e {{recordings, number}} registrazioni alla volta.',
     list: 'Il tuo elenco',
     example: '2019\nTridentina, 14 luglio, con Anna\nLipella, agosto',
     pasteHint:
@@ -80,6 +82,8 @@ export const importing = defineText({
       too_large: 'È troppo grande. Dividilo, o togli ciò che non serve.',
       too_many_rows:
         'Un’importazione accetta al massimo {{rows, number}} righe. Portalo in più parti.',
+      too_many_recordings:
+        'Un’importazione accetta al massimo {{recordings, number}} registrazioni. Questa e le successive non sono state lette.',
       other_spreadsheet: 'Salvalo come XLSX o CSV, senza password, e scegli quello.',
       other_format: 'Cengia non sa leggere questo tipo di file.',
       newer_export: 'Viene da una versione più recente di Cengia. Prima aggiorna l’app.',
@@ -102,17 +106,18 @@ export const importing = defineText({
   },
   de: {
     title: 'Touren übernehmen',
-    entryDetail: 'Aus einer Tabelle, einer Liste oder einem Export',
+    entryDetail: 'Aus einer Tabelle, einer Liste oder von der Uhr',
     headline: 'Viele Jahre auf einmal',
     message:
       'Dateien werden auf diesem Handy gelesen und verlassen es nie. Du prüfst alles, bevor es gespeichert wird.',
     choose: 'Dateien wählen',
-    chooseDetail: 'Excel oder CSV, oder ein Export von Strava oder Cengia',
+    chooseDetail:
+      'Excel oder CSV, Aufzeichnungen als GPX, FIT oder TCX, oder ein Export von Strava oder Cengia',
     paste: 'Liste einfügen',
     pasteDetail: 'Aus deinen Notizen, eine Begehung pro Zeile',
     tick: 'Steige abhaken',
     tickDetail: 'Für alle, die du gemacht hast, egal wann',
-    limits: 'Bis zu {{rows, number}} Zeilen auf einmal.',
+    limits: 'Bis zu {{rows, number}} Zeilen und {{recordings, number}} Aufzeichnungen auf einmal.',
     list: 'Deine Liste',
     example: '2019\nDrachenwand, 14. Juli, mit Anna\nKönigsjodler, August',
     pasteHint:
@@ -128,6 +133,8 @@ export const importing = defineText({
       damaged: 'Die Datei ist beschädigt oder unvollständig. Speichere oder lade sie neu.',
       too_large: 'Die Datei ist zu groß. Teile sie, oder lass Unnötiges weg.',
       too_many_rows: 'Ein Import fasst höchstens {{rows, number}} Zeilen. Übernimm sie in Teilen.',
+      too_many_recordings:
+        'Ein Import fasst höchstens {{recordings, number}} Aufzeichnungen. Diese und alle weiteren wurden nicht gelesen.',
       other_spreadsheet:
         'Speichere die Datei als XLSX oder CSV, ohne Passwort, und wähle dann diese.',
       other_format: 'Cengia kann diese Art von Datei nicht lesen.',

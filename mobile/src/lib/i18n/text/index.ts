@@ -20,6 +20,7 @@ import { importReview } from './importReview';
 import { inbox } from './inbox';
 import { invite } from './invite';
 import { kit } from './kit';
+import { lineOffers } from './lineOffers';
 import { lists } from './lists';
 import { lock } from './lock';
 import { logbook } from './logbook';
@@ -41,6 +42,7 @@ import { profile } from './profile';
 import { proposals } from './proposals';
 import { questions } from './questions';
 import { rankings } from './rankings';
+import { recordings } from './recordings';
 import { reports } from './reports';
 import { reviews } from './reviews';
 import { routeEditor } from './routeEditor';
@@ -77,6 +79,7 @@ export const areas = {
   inbox,
   invite,
   kit,
+  lineOffers,
   lists,
   lock,
   logbook,
@@ -98,6 +101,7 @@ export const areas = {
   proposals,
   questions,
   rankings,
+  recordings,
   reports,
   reviews,
   routeEditor,

@@ -7,6 +7,7 @@ import { groupNoteKinds } from './groupNotes';
 import { groupKinds } from './groups';
 import { importKinds } from './imports';
 import type { WriteKind } from './kind';
+import { lineOfferKinds } from './lineOffers';
 import { listItemKinds } from './listItems';
 import { listKinds } from './lists';
 import { meKinds } from './me';
@@ -39,6 +40,7 @@ const kinds = {
   ...reportKinds,
   ...blockKinds,
   ...correctionKinds,
+  ...lineOfferKinds,
   ...noticeKinds,
 };
 

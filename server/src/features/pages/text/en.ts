@@ -28,17 +28,18 @@ export const en: Articles = {
       [
         'As a member',
         'You sign in with Google. We keep the name and the account identifier that Google gives us. We do not ask for your e-mail address.',
-        'We store what you enter, in order to provide the service: check-ins, lists, favourites, groups, photos, likes, reviews, tips, conditions, corrections, reports and the members you block. From these come your statistics, badges, ranks and inbox. A photo’s location and other metadata are removed before anyone can see it.',
+        'We store what you enter, in order to provide the service: check-ins, lists, favourites, groups, photos, likes, reviews, tips, conditions, corrections, lines that you offer, reports and the members you block. From these come your statistics, badges, ranks and inbox. A photo’s location and other metadata are removed before anyone can see it.',
       ],
       [
         'Who sees what',
         'Everyone can see your display name, statistics, badges and ranks, the routes you climbed with their dates, ratings and conditions, and your photos, reviews and tips.',
         'A check-in that you keep to yourself, with its photos, is shown only to you. So are the times and partners of every climb, and your own routes. If you propose one of those, moderators see it with your name, but not your climbs of it.',
-        'The notes on your check-ins and your favourites are shown only to you. So is a list, until you share it: then anyone with its link can read it, notes included. A group is shown to its members; an invitation shows its name, owner and size. Moderators see reports and suggested corrections.',
+        'The notes on your check-ins and your favourites are shown only to you. So is a list, until you share it: then anyone with its link can read it, notes included. A group is shown to its members; an invitation shows its name, owner and size. Moderators see reports, suggested corrections and offered lines.',
       ],
       [
         'Your position',
         'If you allow it, the app uses your position on the phone, for the map and for distances. It reaches our server only if you suggest it as a route’s parking place. Your fingerprint and face never reach the app.',
+        'Recordings from a watch are read on your phone and stay there. A line that you offer holds only the part that you approved, with no times.',
       ],
       [
         'Other companies',
@@ -66,7 +67,7 @@ export const en: Articles = {
       ],
       [
         'What you post',
-        'It stays yours. You allow the operator to store it, resize it and show it in Cengia until you delete it. A correction that is accepted becomes part of the catalogue, and stays there.',
+        'It stays yours. You allow the operator to store it, resize it and show it in Cengia until you delete it. A correction or line that is accepted becomes part of the catalogue, and stays there.',
         'Post only what is true and yours to share. Harassment, hate, sexual or violent content, spam, other people’s private details and anything unlawful are not tolerated.',
       ],
       [
@@ -98,7 +99,7 @@ export const en: Articles = {
       ],
       [
         'What stays',
-        'A group that you own passes to its longest-standing member, with its shared list. Notes that belong to the whole group stay; those under your name are deleted. Corrections that were accepted stay in the catalogue, without your name.',
+        'A group that you own passes to its longest-standing member, with its shared list. Notes that belong to the whole group stay; those under your name are deleted. Corrections and lines that were accepted stay in the catalogue, without your name.',
       ],
     ],
   },

@@ -28,17 +28,18 @@ export const it: Articles = {
       [
         'Come membro',
         'Accedi con Google. Conserviamo il nome e l’identificativo dell’account che Google ci comunica. Non chiediamo il tuo indirizzo e-mail.',
-        'Per offrirti il servizio salviamo ciò che inserisci: salite, liste, preferiti, gruppi, foto, mi piace, recensioni, consigli, condizioni, correzioni, segnalazioni e i membri che blocchi. Da qui derivano statistiche, distintivi, classifiche e notifiche. La posizione e gli altri metadati di una foto vengono rimossi prima che qualcuno possa vederla.',
+        'Per offrirti il servizio salviamo ciò che inserisci: salite, liste, preferiti, gruppi, foto, mi piace, recensioni, consigli, condizioni, correzioni, tracce proposte, segnalazioni e i membri che blocchi. Da qui derivano statistiche, distintivi, classifiche e notifiche. La posizione e gli altri metadati di una foto vengono rimossi prima che qualcuno possa vederla.',
       ],
       [
         'Chi vede che cosa',
         'Tutti possono vedere il tuo nome, le statistiche, i distintivi e i piazzamenti, le ferrate che hai salito con date, voti e condizioni, e le tue foto, le recensioni e i consigli.',
         'Una salita che tieni per te, con le sue foto, è mostrata solo a te. Lo stesso vale per orari e compagni di ogni salita e per le tue ferrate personali. Se ne proponi una, i moderatori la vedono con il tuo nome, ma senza le tue salite.',
-        'Le note delle salite e i preferiti sono mostrati solo a te. Lo stesso vale per una lista, finché non la condividi: da allora chiunque abbia il link può leggerla, note comprese. Un gruppo è visibile ai suoi membri; un invito ne mostra nome, proprietario e numero di membri. I moderatori vedono le segnalazioni e le correzioni proposte.',
+        'Le note delle salite e i preferiti sono mostrati solo a te. Lo stesso vale per una lista, finché non la condividi: da allora chiunque abbia il link può leggerla, note comprese. Un gruppo è visibile ai suoi membri; un invito ne mostra nome, proprietario e numero di membri. I moderatori vedono le segnalazioni, le correzioni e le tracce proposte.',
       ],
       [
         'La tua posizione',
         'Se lo consenti, l’app usa la tua posizione sul telefono, per la mappa e le distanze. Arriva al nostro server solo se la proponi come parcheggio di una ferrata. L’impronta e il volto non arrivano mai all’app.',
+        'Le registrazioni dell’orologio vengono lette sul tuo telefono e vi restano. Una traccia proposta contiene solo la parte che hai approvato, senza orari.',
       ],
       [
         'Altre aziende',
@@ -66,7 +67,7 @@ export const it: Articles = {
       ],
       [
         'Ciò che pubblichi',
-        'Resta tuo. Consenti al gestore di conservarlo, ridimensionarlo e mostrarlo in Cengia finché non lo elimini. Una correzione accettata entra nel catalogo e vi rimane.',
+        'Resta tuo. Consenti al gestore di conservarlo, ridimensionarlo e mostrarlo in Cengia finché non lo elimini. Una correzione o traccia accettata entra nel catalogo e vi rimane.',
         'Pubblica solo ciò che è vero e che hai il diritto di condividere. Non sono tollerati molestie, odio, contenuti sessuali o violenti, spam, dati privati altrui e qualsiasi contenuto illecito.',
       ],
       [
@@ -98,7 +99,7 @@ export const it: Articles = {
       ],
       [
         'Che cosa resta',
-        'Un tuo gruppo passa al membro che ne fa parte da più tempo, con la lista condivisa. Le note di tutto il gruppo restano; quelle a tuo nome vengono eliminate. Le correzioni accettate restano nel catalogo, senza il tuo nome.',
+        'Un tuo gruppo passa al membro che ne fa parte da più tempo, con la lista condivisa. Le note di tutto il gruppo restano; quelle a tuo nome vengono eliminate. Le correzioni e le tracce accettate restano nel catalogo, senza il tuo nome.',
       ],
     ],
   },
