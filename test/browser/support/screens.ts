@@ -23,6 +23,8 @@ const GUEST_SCREENS: Stop[] = [
   { name: 'emergency', path: '/emergency', shows: 'Call 112' },
   { name: 'plan', path: `/route/${TRIDENTINA.id}/plan`, shows: 'Start of the cable' },
   { name: 'stage', taps: [/^Approach/], shows: 'Duration', leave: 'Close' },
+  { name: 'beginners', path: '/beginners', shows: 'Always on the cable' },
+  { name: 'massif', path: '/massif/sella', shows: /easiest first$/ },
   { name: 'about', path: '/settings/about', shows: 'Data credits' },
   { name: 'not found', path: '/route/nowhere', shows: 'Not found' },
   { name: 'guide', path: `/route/${TRIDENTINA.id}`, shows: 'Close by' },

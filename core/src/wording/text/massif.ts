@@ -13,7 +13,6 @@ export const massif = defineText({
     easiestFirst_other: '{{count}} routes · easiest first',
     progress: '{{climbed}} of {{total}} climbed',
     map: 'Map of its routes',
-    open: '{{name}}: all of its routes',
   },
   it: {
     title: 'Gruppo montuoso',
@@ -27,7 +26,6 @@ export const massif = defineText({
     easiestFirst_other: '{{count}} ferrate · dalla più facile',
     progress: 'Percorse: {{climbed}} su {{total}}',
     map: 'Mappa delle sue ferrate',
-    open: '{{name}}: tutte le sue ferrate',
   },
   de: {
     title: 'Gebirgsgruppe',
@@ -41,6 +39,5 @@ export const massif = defineText({
     easiestFirst_other: '{{count}} Steige · leichteste zuerst',
     progress: '{{climbed}} von {{total}} begangen',
     map: 'Karte ihrer Steige',
-    open: '{{name}}: alle Steige',
   },
 });

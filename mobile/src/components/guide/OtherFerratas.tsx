@@ -25,7 +25,7 @@ export function OtherFerratas({ route }: { route: Route }): ReactNode {
           className="flex-row items-center p-3"
           onPress={() => router.push(`/route/${other.id}`)}
         >
-          <GradeTile grade={other.difficulty} />
+          <GradeTile grade={other} />
           <View className="flex-1 gap-0.5">
             <Text variant="name">{other.name}</Text>
             <Text variant="small" tone="faint">

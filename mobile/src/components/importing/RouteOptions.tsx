@@ -32,7 +32,8 @@ export function RouteOptions({ label, item, routeIds, onAnswer }: Props): ReactN
 
   return (
     <View role="radiogroup" aria-label={label} className="gap-1.5">
-      {routes.map(({ id, name, difficulty, massif, region }) => {
+      {routes.map((route) => {
+        const { id, name, massif, region } = route;
         const chosen = verdict.is === 'route' && verdict.routeId === id;
 
         return (
@@ -43,7 +44,7 @@ export function RouteOptions({ label, item, routeIds, onAnswer }: Props): ReactN
             className={`min-h-12 flex-row items-center gap-2.5 rounded-xl ${chosen ? 'border-2 border-pine px-2 py-1' : 'border border-line px-[9px] py-[5px]'}`}
             onPress={() => onAnswer({ is: 'route', routeId: id })}
           >
-            <GradeTile grade={difficulty} size={32} />
+            <GradeTile grade={route} size={32} />
             <View className="flex-1">
               <Text variant="smallStrong">{name}</Text>
               <Text variant="caption" tone="faint">

@@ -15,9 +15,9 @@ export function ReorderRoutesScreen({ list, items }: KeptList): ReactNode {
   const { byId } = useCatalogue();
 
   const entries = items.map(({ routeId: id }) => {
-    const grade = byId.get(id)?.difficulty;
+    const route = byId.get(id);
 
-    return { id, name: routeName(id), emblem: grade && <GradeTile grade={grade} size={30} /> };
+    return { id, name: routeName(id), emblem: route && <GradeTile grade={route} size={30} /> };
   });
 
   return (

@@ -14,7 +14,7 @@ export function YearHeading({ year, entries, gainM, perGrade }: LogbookYear): Re
   const totals = [
     t('logbook.climbs', { count: entries.length }),
     gainM > 0 && format.metres(gainM),
-    hardest && t('logbook.upTo', { grade: `K${hardest}` }),
+    hardest && t('logbook.upTo', { grade: hardest }),
   ];
 
   return (

@@ -32,7 +32,7 @@ export function MarkerCard({ route, timesClimbed }: Props): ReactNode {
   return (
     <>
       <Touch className="flex-row items-center gap-3" onPress={open}>
-        <GradeTile grade={route.difficulty} size={48} />
+        <GradeTile grade={route} size={48} />
         <View className="flex-1">
           <Text variant="name" className="text-[18px] leading-[23px]">
             {route.name}

@@ -79,7 +79,7 @@ function StepCard({ step }: { step: Step }): ReactNode {
       <Headline
         step={step}
         title={routeName(step.routeId)}
-        end={route && <GradeTile grade={route.difficulty} size={34} />}
+        end={route && <GradeTile grade={route} size={34} />}
       />
       <StepContent step={step} />
     </Card>

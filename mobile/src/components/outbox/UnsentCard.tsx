@@ -80,7 +80,7 @@ export function UnsentCard({ write, held }: Props): ReactNode {
         {write.kind === 'uploadPhoto' ? (
           <Thumbnail write={write} />
         ) : (
-          route && <GradeTile grade={route.difficulty} />
+          route && <GradeTile grade={route} />
         )}
         <View className="flex-1 gap-0.5">
           <Text variant="name">{name}</Text>

@@ -58,7 +58,7 @@ export function OutingCard({ outing }: { outing: Outing }): ReactNode {
       </View>
 
       <View className="flex-row items-center gap-3">
-        {hardest && <GradeTile grade={hardest.difficulty} />}
+        {hardest && <GradeTile grade={hardest} />}
         <View className="flex-1">
           <Text variant="name">{outingName(routes) || t('logbook.unsyncedRoute')}</Text>
           <Text variant="small" tone="faint" className="text-[13px] leading-[17px]">

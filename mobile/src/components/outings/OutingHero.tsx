@@ -29,7 +29,7 @@ function RouteLink({ routeId, below }: { routeId: string; below: string | null }
       className="min-h-11 flex-row items-center gap-3"
       onPress={() => router.push(`/route/${routeId}`)}
     >
-      {route && <GradeTile grade={route.difficulty} />}
+      {route && <GradeTile grade={route} />}
       <View className="flex-1">
         <Text variant="heading" className="text-[20px] leading-[25px]">
           {route?.name ?? t('logbook.unsyncedRoute')}

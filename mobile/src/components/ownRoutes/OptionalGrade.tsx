@@ -1,19 +1,19 @@
-import type { Grade } from '@cengia/core/routes';
+import type { Graded } from '@cengia/core/grades';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradeTile } from '@/src/components/route/GradeTile';
+import { GradeTile, useTileSize } from '@/src/components/route/GradeTile';
 import { Icon } from '@/src/components/ui/Icon';
 
-/** A grade's tile, or a blank one for a route whose grade is not known. */
-export function OptionalGrade({
-  grade,
-  size = 40,
-}: {
-  grade: Grade | null;
+interface Props {
+  grade?: Graded | null;
   size?: number;
-}): ReactNode {
+}
+
+/** A grade's tile, or a blank one for a route whose grade is not known. */
+export function OptionalGrade({ grade, size: wanted }: Props): ReactNode {
+  const size = useTileSize(wanted);
   if (grade) return <GradeTile grade={grade} size={size} />;
 
   return (

@@ -1,3 +1,4 @@
+import { gradeText } from '@cengia/core/grades';
 import { OWN_ROUTE_NOTE_MAX, type OwnRoute, type OwnRouteForm } from '@cengia/core/ownRoutes';
 import { GRADES } from '@cengia/core/routes';
 import Lock from 'lucide-react-native/icons/lock';
@@ -14,6 +15,7 @@ import { Row } from '@/src/components/ui/Row';
 import { Section } from '@/src/components/ui/Section';
 import { TextField } from '@/src/components/ui/TextField';
 import { Toggle } from '@/src/components/ui/Toggle';
+import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
 import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import { typedOwnRoute, typedOwnRouteSchema } from '@/src/lib/logbook/ownRouteForm';
 
@@ -36,6 +38,7 @@ interface Props extends Omit<Saving<OwnRouteForm>, 'title'> {
 
 export function OwnRouteEditor({ initial, onDelete, ...saving }: Props): ReactNode {
   const { t } = useTranslation();
+  const scale = useGradeScale();
   const form = useSchemaForm(typedOwnRouteSchema(t), typedOwnRoute(initial));
   const { control } = form;
   const difficulty = useController({ control, name: 'difficulty' }).field;
@@ -62,7 +65,7 @@ export function OwnRouteEditor({ initial, onDelete, ...saving }: Props): ReactNo
         <RadioChips
           label={t('facts.difficulty')}
           options={GRADES}
-          labelOf={(grade) => `K${grade}`}
+          labelOf={(grade) => gradeText(grade, scale)}
           value={difficulty.value}
           onChange={(grade) => difficulty.onChange(grade === difficulty.value ? null : grade)}
         />

@@ -1,3 +1,4 @@
+import { gradeText } from '@cengia/core/grades';
 import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -5,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '@/src/components/ui/MenuSheet';
+import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
 
 interface RouteChoice {
   /** They outlast `open`, so that the sheet keeps its rows as it slides away. */
@@ -36,6 +38,7 @@ export function useRouteChoice(routes: readonly Route[]): RouteChoice {
 
 export function RouteChooser({ offered, open, close }: RouteChoice): ReactNode {
   const { t } = useTranslation();
+  const scale = useGradeScale();
 
   return (
     <MenuSheet
@@ -44,7 +47,7 @@ export function RouteChooser({ offered, open, close }: RouteChoice): ReactNode {
       onClose={close}
       choices={offered.map((route) => ({
         icon: MapPin,
-        label: `K${route.difficulty} · ${route.name}`,
+        label: `${gradeText(route, scale)} · ${route.name}`,
         onPress: () => openRoute(route),
       }))}
     />

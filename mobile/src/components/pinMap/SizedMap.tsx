@@ -13,6 +13,7 @@ import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { useFramedView } from '@/src/hooks/map/useFramedView';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useToday } from '@/src/hooks/time/useToday';
+import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
 import { markersFor } from '@/src/lib/map/markers';
 import type { Cluster } from '@/src/lib/map/paper';
 import { boundsOf, magnified, type Size, spotAt, viewBesideButtons } from '@/src/lib/map/view';
@@ -72,7 +73,7 @@ export function SizedMap({ size, ...subject }: MapSubject & { size: Size }): Rea
 
   const framed = framedBy(subject);
   const { view, strayed, move, reframe } = useFramedView(framed, size);
-  const markers = markersFor(routes, useToday(), useTimesClimbed());
+  const markers = markersFor(routes, useToday(), useTimesClimbed(), useGradeScale());
   const contents = { pins, lines, markers, position };
   const onPaper = !movable || tiles !== 'ready';
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SecondScale } from '@/src/components/route/SecondScale';
 import { Card } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
 import { gradeColours } from '@/src/theme/tokens';
@@ -32,6 +33,7 @@ export function GradeSpread({ counts }: { counts: GradeCount[] }): ReactNode {
             >
               {`K${grade}·${count}`}
             </Text>
+            <SecondScale grade={grade} colour={gradeColours[grade].text} />
           </View>
         ))}
       </View>

@@ -84,7 +84,7 @@ export function RankingRow({ entry, pinned }: Props): ReactNode {
       <Text variant="digits" tone="faint" className="min-w-[18px] text-center text-[15px]">
         {format.number(entry.position)}
       </Text>
-      {route && <GradeTile grade={route.difficulty} size={36} />}
+      {route && <GradeTile grade={route} size={36} />}
       {entry.subjectType === 'user' && (
         <Portrait member={{ id, displayName: name, avatarUrl }} size={36} />
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SourcedFigures } from '@/src/components/guide/SourcedFigures';
+import { MassifLink } from '@/src/components/massif/MassifLink';
 import { Card } from '@/src/components/ui/Card';
 import { Contours } from '@/src/components/ui/Contours';
 import { Text } from '@/src/components/ui/Text';
@@ -45,14 +46,12 @@ export function RouteHero({ route }: { route: Route }): ReactNode {
       <Contours seed={route.id} />
 
       <View className="flex-row items-center gap-3">
-        <GradeTile grade={route.difficulty} size={52} />
+        <GradeTile grade={route} size={52} />
         <View className="flex-1">
           <Text role="heading" variant="heading">
             {route.name}
           </Text>
-          <Text variant="small" tone="faint">
-            {[route.massif, route.region].filter(Boolean).join(' · ')}
-          </Text>
+          <MassifLink route={route} />
         </View>
       </View>
 

@@ -48,6 +48,8 @@ function Facts({ route }: { route: Route }): ReactNode {
 interface Props {
   route: Route;
   timesClimbed?: number;
+  /** Stands for the massif, on a page that is about it. */
+  place?: string;
   /** Follows the massif, such as "Same car park". */
   whereabouts?: string;
   /** Further lines under the figures. */
@@ -55,14 +57,16 @@ interface Props {
 }
 
 /** Grade, name, massif, day and warnings, for a card that holds other controls beside them. */
-export function RouteSummary({ route, timesClimbed, whereabouts, children }: Props): ReactNode {
+export function RouteSummary({ route, timesClimbed, children, ...props }: Props): ReactNode {
+  const { place = route.massif ?? route.region, whereabouts } = props;
+
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <GradeTile grade={route.difficulty} />
+      <GradeTile grade={route} />
       <View className="flex-1 gap-0.5">
         <Text variant="name">{route.name}</Text>
         <Text variant="small" tone="faint" className="text-[13px] leading-[17px]">
-          {[route.massif ?? route.region, whereabouts].filter(Boolean).join(' · ')}
+          {[place, whereabouts].filter(Boolean).join(' · ')}
         </Text>
         <Facts route={route} />
         <RouteWarnings route={route} />

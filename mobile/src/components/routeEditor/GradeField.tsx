@@ -1,3 +1,4 @@
+import { gradeText } from '@cengia/core/grades';
 import { GRADES, readGrade } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -8,11 +9,13 @@ import { RadioChips } from '@/src/components/ui/RadioChips';
 import { Section } from '@/src/components/ui/Section';
 import { Text } from '@/src/components/ui/Text';
 import { TextField } from '@/src/components/ui/TextField';
+import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
 import type { RouteFormValues } from '@/src/lib/routeForm/values';
 
 /** The chips hold the grade. Typing one from a sign or a guidebook only chooses among them. */
 export function GradeField(): ReactNode {
   const { t } = useTranslation();
+  const scale = useGradeScale();
   const { field, fieldState } = useController<RouteFormValues, 'difficulty'>({
     name: 'difficulty',
   });
@@ -26,7 +29,7 @@ export function GradeField(): ReactNode {
       <RadioChips
         label={t('facts.difficulty')}
         options={GRADES}
-        labelOf={(grade) => `K${grade}`}
+        labelOf={(grade) => gradeText(grade, scale)}
         value={field.value}
         onChange={(grade) => {
           setValue('typed', '');

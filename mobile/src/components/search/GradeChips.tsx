@@ -2,14 +2,17 @@ import { GRADES } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SecondScale } from '@/src/components/route/SecondScale';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { toggleFilter, useFinder } from '@/src/store/finder';
 import { gradeColours } from '@/src/theme/tokens';
+import { usePalette } from '@/src/theme/usePalette';
 
 /** A chosen grade takes the colour of its markers. */
 export function GradeChips(): ReactNode {
   const grades = useFinder(({ filters }) => filters.grades);
+  const { faint } = usePalette();
 
   return (
     <View className="flex-row gap-1">
@@ -33,6 +36,7 @@ export function GradeChips(): ReactNode {
             >
               {`K${grade}`}
             </Text>
+            <SecondScale grade={grade} colour={chosen ? text : faint} />
           </Touch>
         );
       })}

@@ -18,6 +18,7 @@ import { Screen } from '@/src/components/ui/Screen';
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useMe } from '@/src/hooks/sync/useRecords';
 
+import { GradeScaleRow } from './GradeScaleRow';
 import { LanguageRow } from './LanguageRow';
 import { OfflineData } from './OfflineData';
 
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactNode {
 
       <RowGroup title={t('settings.general')}>
         <LanguageRow />
+        <GradeScaleRow />
         {account && <LockSwitch />}
         <Row icon={Info} label={t('about.title')} onPress={() => router.push('/settings/about')} />
       </RowGroup>

@@ -1,4 +1,5 @@
 import { recentHazards } from '@cengia/core/conditions';
+import { type GradeScale, onScale } from '@cengia/core/grades';
 import { isClosedOn, type Route } from '@cengia/core/routes';
 import type { Spot } from '@cengia/core/search';
 import type { Point } from 'geojson';
@@ -13,6 +14,7 @@ export function markersFor(
   routes: readonly Route[],
   today: string,
   timesClimbed: ReadonlyMap<string, number>,
+  scale: GradeScale | null = null,
 ): Markers {
   return {
     type: 'FeatureCollection',
@@ -21,7 +23,8 @@ export function markersFor(
       geometry: pointAt(route),
       properties: {
         routeId: route.id,
-        name: route.name,
+        // A disc has room only for K.
+        name: scale ? `${route.name} (${onScale(route, scale)})` : route.name,
         grade: route.difficulty,
         closed: isClosedOn(route.closure, today),
         hazard: recentHazards(route.hazards ?? [], today).length > 0,

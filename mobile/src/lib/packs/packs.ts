@@ -1,3 +1,4 @@
+import { massifsOf } from '@cengia/core/massifs';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
@@ -9,7 +10,7 @@ import { oneAtATime } from '@/src/utils/oneAtATime';
 import { Copies, type CopiesHost } from './copies';
 import { holds, packsSeenBy, type PartStatus, partStatusesOf } from './inventory';
 import { type MapsHost, SavedMaps } from './maps';
-import { type Contents, contentsOf, outingPacks, routePack, SOURCES } from './sources';
+import { type Contents, contentsOf, massifPack, outingPacks, routePack, SOURCES } from './sources';
 import type { PackStore } from './store';
 import type { OwnedPack } from './tables';
 
@@ -149,6 +150,7 @@ export class Packs {
     try {
       await catalogue.sync(call);
       await this.followMerges();
+      await this.followMassifs();
       await this.followLinks();
       this.activity.setState({ unchecked: false });
     } catch (error) {
@@ -167,6 +169,17 @@ export class Packs {
 
       await this.store.putPack({ ...pack, ...routePack(kept) });
       await this.remove(pack.ownerId, pack.id);
+    }
+  }
+
+  /** One that has lost its name keeps the routes that were saved, since someone counts on them. */
+  private async followMassifs(): Promise<void> {
+    const { listed } = this.host.catalogue.routes.getState();
+
+    for (const pack of this.inUse().filter(({ source }) => source === 'massif')) {
+      const current = massifsOf(listed).all.map(massifPack);
+
+      await this.follow(pack, current.find(({ id }) => id === pack.id) ?? {});
     }
   }
 

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { bundledRoutes } from '@cengia/core/catalogue';
 import { listApi, listItemApi } from '@cengia/core/lists';
+import { type Massif, massifsOf } from '@cengia/core/massifs';
 import { outingApi } from '@cengia/core/outings';
+import { routeApi } from '@cengia/core/routes';
 import { BENINI, TRIDENTINA } from '@test/support/factories';
 import { answerOuting, joinOuting, planOuting } from '@test/support/outings';
 import { serverForTest } from '@test/support/serverForTest';
@@ -11,7 +14,8 @@ import { beforeEach, expect, it } from 'vitest';
 
 import type { Runtime } from '@/src/lib/wiring';
 
-import type { Pack } from './tables';
+import { massifPack } from './sources';
+import { ANYONE, type Pack } from './tables';
 
 const params = { id: randomUUID() };
 const NOTE = 'Take the first lift';
@@ -19,11 +23,13 @@ const NOTE = 'Take the first lift';
 let phone: WiredPhone;
 let ada: TestMember;
 let bruno: TestMember;
+let mia: TestMember;
 
 beforeEach(async () => {
   const server = await serverForTest();
   phone = new WiredPhone(server.url);
   [ada, bruno] = [server.member('Ada'), server.member('Bruno')];
+  mia = server.member('Mia', 'moderator');
 
   await ada.call(listApi.create, { body: { ...params, name: 'Hut week' } });
   await ada.call(listItemApi.add, { params, body: { routeId: TRIDENTINA.id, note: NOTE } });
@@ -60,6 +66,17 @@ it('follows a list that is changed, and then deleted, on another phone', async (
   await app.refresh();
 
   expect(await stored(app)).toEqual({ names: [], subjects: [] });
+});
+
+it("adds to a guest's saved massif a route that a moderator puts into it", async () => {
+  const sella = massifPack(massifsOf(bundledRoutes).byId.get('sella') as Massif);
+  const app = await phone.launch();
+  await app.packs.save({ ...sella, ownerId: ANYONE });
+
+  await mia.call(routeApi.edit, { params: BENINI, body: { massif: 'Sella' } });
+  await app.packs.update();
+
+  expect((await stored(app)).subjects.sort()).toEqual([...sella.routeIds, BENINI.id].sort());
 });
 
 it('saves an outing unasked, for as long as it is coming and the member may go', async () => {

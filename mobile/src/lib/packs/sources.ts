@@ -1,5 +1,6 @@
 import { localDay, shiftDay } from '@cengia/core/days';
 import { type ListWithItems, sortListItems } from '@cengia/core/lists';
+import type { Massif } from '@cengia/core/massifs';
 import type { Route } from '@cengia/core/routes';
 
 import type { Draft } from '@/src/lib/sync/draft';
@@ -14,6 +15,10 @@ export type Contents = Partial<Omit<Pack, 'id'>> | null;
 
 export function routePack({ id, name }: Pick<Route, 'id' | 'name'>): Pack {
   return { id: `route-${id}`, source: 'route', name, routeIds: [id] };
+}
+
+export function massifPack({ id, name, routes }: Massif): Pack {
+  return { id: `massif-${id}`, source: 'massif', name, routeIds: routes.map((route) => route.id) };
 }
 
 export function contentsOf({ name, items }: Pick<ListWithItems, 'name' | 'items'>): Contents {
@@ -53,6 +58,7 @@ type Source = (draft: Draft, id: string) => Promise<Contents>;
 /** How each kind of pack that a member saves follows their records. */
 export const SOURCES: Record<Exclude<Pack['source'], 'outing'>, Source> = {
   route: () => Promise.resolve({}),
+  massif: () => Promise.resolve({}),
   favourites: async (draft) => ({
     routeIds: (await draft.all('favourite')).map(({ routeId }) => routeId),
   }),

@@ -13,7 +13,9 @@ export const ANYONE = '';
 export const packs = sqliteTable('packs', {
   ownerId: text().notNull(),
   id: text().notNull(),
-  source: text({ enum: ['route', 'favourites', 'list', 'sharedList', 'outing'] }).notNull(),
+  source: text({
+    enum: ['route', 'favourites', 'list', 'sharedList', 'outing', 'massif'],
+  }).notNull(),
   name: text().notNull(),
   routeIds: jsonColumn(z.array(z.string())).notNull(),
 });

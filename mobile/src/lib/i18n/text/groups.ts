@@ -45,8 +45,8 @@ export const groups = defineText({
     next: {
       title: 'What next',
       reason:
-        'New to all of you, with no closure recorded for today, up to K{{grade}}: the grade that everyone has reached.',
-      nothingLeft: 'Up to K{{grade}}, nothing is left that is new to all of you.',
+        'New to all of you, with no closure recorded for today, up to {{grade, grade}}: the grade that everyone has reached.',
+      nothingLeft: 'Up to {{grade, grade}}, nothing is left that is new to all of you.',
       noGrade: 'Once every member has logged a climb, routes that suit you all will show here.',
     },
     leaveGroup: {
@@ -118,8 +118,8 @@ export const groups = defineText({
     next: {
       title: 'La prossima',
       reason:
-        'Nuove per tutti, senza chiusure note per oggi, fino a K{{grade}}: il grado che avete raggiunto tutti.',
-      nothingLeft: 'Fino a K{{grade}} non resta nulla di nuovo per tutti.',
+        'Nuove per tutti, senza chiusure note per oggi, fino a {{grade, grade}}: il grado che avete raggiunto tutti.',
+      nothingLeft: 'Fino a {{grade, grade}} non resta nulla di nuovo per tutti.',
       noGrade:
         'Quando ogni membro avrà registrato una salita, qui troverete ferrate adatte a tutti.',
     },
@@ -194,8 +194,8 @@ export const groups = defineText({
     next: {
       title: 'Was als Nächstes?',
       reason:
-        'Für euch alle neu, heute ohne bekannte Sperre, bis K{{grade}}: Diesen Grad haben alle erreicht.',
-      nothingLeft: 'Bis K{{grade}} ist nichts mehr für euch alle neu.',
+        'Für euch alle neu, heute ohne bekannte Sperre, bis {{grade, grade}}: Diesen Grad haben alle erreicht.',
+      nothingLeft: 'Bis {{grade, grade}} ist nichts mehr für euch alle neu.',
       noGrade:
         'Sobald alle eine Begehung eingetragen haben, stehen hier Steige, die zu euch passen.',
     },

@@ -4,6 +4,7 @@ import { about } from './about';
 import { account } from './account';
 import { auth } from './auth';
 import { badges } from './badges';
+import { beginners } from './beginners';
 import { blocks } from './blocks';
 import { checkInForm } from './checkInForm';
 import { common } from './common';
@@ -47,6 +48,7 @@ import { reports } from './reports';
 import { reviews } from './reviews';
 import { routeEditor } from './routeEditor';
 import { routeForm } from './routeForm';
+import { scales } from './scales';
 import { search } from './search';
 import { settings } from './settings';
 import { suggestions } from './suggestions';
@@ -63,6 +65,7 @@ export const areas = {
   account,
   auth,
   badges,
+  beginners,
   blocks,
   checkInForm,
   common,
@@ -106,6 +109,7 @@ export const areas = {
   reviews,
   routeEditor,
   routeForm,
+  scales,
   search,
   settings,
   suggestions,

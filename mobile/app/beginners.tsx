@@ -1,0 +1,1 @@
+export { BeginnersScreen as default } from '@/src/components/beginners/BeginnersScreen';
