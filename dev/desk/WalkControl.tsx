@@ -1,38 +1,101 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
-import { type Stance, stanceOnWalk, standAt } from '../standIns/walk';
+import { standAt } from '../standIns/walk';
+import { pretendDays, stanceAlong, STOPS } from './pretendDay';
 
-/** A day on the made-up Demo ferrata of the Tower. */
-const STOPS: Record<string, Stance> = {
-  'At the car park': { lat: 46.5712, lng: 11.8391, altitudeM: 1950, headingDeg: 330 },
-  'On the approach': { lat: 46.5761, lng: 11.8362, altitudeM: 2080, headingDeg: 20 },
-  'At the first cable': { lat: 46.5805, lng: 11.8312, altitudeM: 2200, headingDeg: 65 },
-  'Halfway up': { lat: 46.5827, lng: 11.8381, altitudeM: 2500, headingDeg: 65 },
-  'At the exit': { lat: 46.5848, lng: 11.8449, altitudeM: 2800, headingDeg: 170 },
-  'On the way down': { lat: 46.5775, lng: 11.8455, altitudeM: 2350, headingDeg: 215 },
-};
+const END = STOPS['Back at the car'];
+const STEP = 0.025;
+const STEP_EVERY_MS = 500;
+const WALK_KEY = 'preview.walk';
 
-function currentStop(): string {
-  return Object.keys(STOPS).find((stop) => STOPS[stop]?.lat === stanceOnWalk()?.lat) ?? '';
+interface Walk {
+  routeId?: string;
+  /** Without it, the position is the browser's. */
+  along?: number;
+  turnDeg?: number;
 }
 
 export function WalkControl(): ReactNode {
-  const [stop, setStop] = useState(currentStop);
+  const [days] = useState(pretendDays);
+  const [walk, setWalk] = useState(
+    () => JSON.parse(localStorage.getItem(WALK_KEY) ?? '{}') as Walk,
+  );
+  const [isWalking, setWalking] = useState(false);
 
-  function walkTo(next: string): void {
-    standAt(STOPS[next] ?? null);
-    setStop(next);
+  const { routeId, along, turnDeg = 0 } = walk;
+  const day = days.find(({ id }) => id === routeId) ?? days[0];
+  const stop = Object.values(STOPS)
+    .filter((each) => each <= (along ?? -1))
+    .at(-1);
+  if (isWalking && along === END) setWalking(false);
+
+  useEffect(() => {
+    localStorage.setItem(WALK_KEY, JSON.stringify({ routeId: day.id, along, turnDeg }));
+    standAt(along === undefined ? null : stanceAlong(day, along, turnDeg));
+  }, [day, along, turnDeg]);
+
+  useEffect(() => {
+    if (!isWalking) return;
+
+    const step = (before: Walk): Walk => ({
+      ...before,
+      along: Math.min((before.along ?? 0) + STEP, END),
+    });
+    const timer = setInterval(() => setWalk(step), STEP_EVERY_MS);
+
+    return () => clearInterval(timer);
+  }, [isWalking]);
+
+  function toggleWalking(): void {
+    if (along === END) setWalk({ ...walk, along: 0 });
+    setWalking(!isWalking);
   }
 
   return (
     <>
-      <select aria-label="Position" value={stop} onChange={({ target }) => walkTo(target.value)}>
-        <option value="">Where this computer is</option>
-        {Object.keys(STOPS).map((name) => (
-          <option key={name}>{name}</option>
+      <select
+        aria-label="Route to walk"
+        value={day.id}
+        onChange={({ target }) => setWalk({ routeId: target.value, along: 0 })}
+      >
+        {days.map(({ id, name }) => (
+          <option key={id} value={id}>
+            {name}
+          </option>
         ))}
       </select>
-      <p>Walk the phone through a day on the Demo ferrata of the Tower, and watch SOS follow.</p>
+
+      <select
+        aria-label="Position"
+        value={stop ?? ''}
+        onChange={({ target }) =>
+          setWalk({ ...walk, along: target.value ? Number(target.value) : undefined })
+        }
+      >
+        <option value="">Where this computer is</option>
+        {Object.entries(STOPS).map(([name, value]) => (
+          <option key={name} value={value}>
+            {name}
+          </option>
+        ))}
+      </select>
+
+      <label>
+        <input type="checkbox" role="switch" checked={isWalking} onChange={toggleWalking} />
+        Walk on
+      </label>
+
+      <label>
+        Turn
+        <input
+          type="range"
+          min={-180}
+          max={180}
+          value={turnDeg}
+          onChange={({ target }) => setWalk({ ...walk, turnDeg: target.valueAsNumber })}
+        />
+      </label>
+      <p>Start the day on that route, and watch the pointer, the map and SOS follow.</p>
     </>
   );
 }

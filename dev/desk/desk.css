@@ -20,6 +20,7 @@
 
 .desk aside {
   display: grid;
+  grid-template-columns: 100%;
   gap: 14px;
   width: 250px;
 }
@@ -52,6 +53,10 @@
   width: 18px;
   height: 18px;
   accent-color: var(--pine);
+}
+
+.desk input[type='range'] {
+  flex: 1;
 }
 
 /* Tailwind would otherwise draw placeholders in a grey of too little contrast. */

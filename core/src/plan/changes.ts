@@ -1,5 +1,5 @@
 import { isSameStage, type StageKey } from './legs';
-import type { Plan } from './schema';
+import type { Plan, PlannedDay } from './schema';
 import type { Timetable } from './timetable';
 
 const WALK_OF_HUT = { fromHut: 'approach', toHut: 'back' } as const;
@@ -22,4 +22,9 @@ export function withHut(plan: Plan, end: keyof typeof WALK_OF_HUT, hut: string |
   const stages = plan.stages.filter(({ name }) => name !== WALK_OF_HUT[end]);
 
   return { ...plan, [end]: hut, stages };
+}
+
+/** The day to save. Its start is fixed, so that no corrected guide moves a time that was agreed. */
+export function settled({ routeIds, date, plan, start }: Timetable): PlannedDay {
+  return { routeIds, date, plan: { ...plan, start } };
 }

@@ -7,7 +7,7 @@ const OFF_THE_CABLE_BY = 13 * 60;
 
 /** A time by which a part of the day should be over. */
 export interface Limit {
-  name: 'storms' | 'lastLift' | 'sunset';
+  name: 'storms' | 'lastLift' | 'sunset' | 'home';
   at: number;
   /** The index of the stop that should be reached by then. */
   stop: number;

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StartDayButton } from '@/src/components/day/StartDayButton';
 import { Button } from '@/src/components/ui/Button';
 import { useOwnPart } from '@/src/hooks/outings/useOutings';
 import { useServices } from '@/src/hooks/runtime/useServices';
@@ -48,6 +49,7 @@ export function OutingActions({ outing, timetable }: Props): ReactNode {
         label={t('outings.calendar')}
         onPress={shareCalendar}
       />
+      <StartDayButton kind="main" className="w-full" day={timetable} partners={partners} />
     </View>
   );
 }

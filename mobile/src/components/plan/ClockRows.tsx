@@ -1,7 +1,6 @@
 import { DAY_MIN, writeClockTime } from '@cengia/core/daylight';
-import { takesLift, USUAL_PLAN } from '@cengia/core/plan';
+import { USUAL_PLAN } from '@cengia/core/plan';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import CableCar from 'lucide-react-native/icons/cable-car';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { typedDuration, typedTime } from '@/src/lib/plan/typed';
 
+import { LastLiftRow } from './LastLiftRow';
 import type { Planning } from './StageRow';
 import { ValueRow } from './ValueRow';
 
@@ -24,7 +24,7 @@ const DURATIONS = [
 export function ClockRows({ timetable, onChange }: Planning): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { plan, start, proposedStart, daylight } = timetable;
+  const { plan, start, proposedStart } = timetable;
 
   const nearStarts = START_SHIFTS_MIN.flatMap((shift) => (start === null ? [] : start + shift))
     .filter((time) => time >= 0 && time < DAY_MIN)
@@ -33,8 +33,6 @@ export function ClockRows({ timetable, onChange }: Planning): ReactNode {
     proposedStart === null
       ? []
       : [{ value: null, label: t('plan.proposedTime', { time: writeClockTime(proposedStart) }) }];
-
-  const lastLift = plan.lastLift === null ? '' : writeClockTime(plan.lastLift);
 
   return (
     <>
@@ -51,21 +49,7 @@ export function ClockRows({ timetable, onChange }: Planning): ReactNode {
         onAnswer={(time) => onChange({ ...plan, start: time })}
       />
 
-      <ValueRow
-        icon={CableCar}
-        title={t('plan.lastLift')}
-        shown={lastLift || (takesLift(timetable) ? null : undefined)}
-        fieldLabel={t('plan.localTime')}
-        hint={t('plan.lastLiftHint')}
-        text={lastLift}
-        // A last lift at "4:30" means the afternoon, but that is for the member to say.
-        schema={typedTime(t).refine(
-          (time) => time === null || time > (daylight?.sunrise ?? 0),
-          t('plan.fault.beforeSunrise'),
-        )}
-        choices={lastLift ? [{ label: t('plan.noLift'), value: null }] : []}
-        onAnswer={(time) => onChange({ ...plan, lastLift: time })}
-      />
+      <LastLiftRow timetable={timetable} onChange={onChange} />
 
       {DURATIONS.map(({ name, icon, usual }) => (
         <ValueRow

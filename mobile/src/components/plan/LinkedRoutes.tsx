@@ -19,12 +19,15 @@ import { LinkRouteSheet } from './LinkRouteSheet';
 
 interface Props {
   timetable: Timetable;
+  /** The route that cannot be left out. */
+  keptId?: string;
   onChange: (routeIds: string[]) => void;
 }
 
 /** The day's routes, in the order in which it takes them. */
-export function LinkedRoutes({ timetable: { routes, routeIds }, onChange }: Props): ReactNode {
+export function LinkedRoutes({ timetable, keptId, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { routes, routeIds } = timetable;
   const [choosing, setChoosing] = useState(false);
 
   const without = (id: string): string[] => routeIds.filter((other) => other !== id);
@@ -64,12 +67,14 @@ export function LinkedRoutes({ timetable: { routes, routeIds }, onChange }: Prop
                   onPress={() => moveUp(id)}
                 />
               )}
-              <IconButton
-                shape="bare"
-                icon={X}
-                label={t('plan.unlink', { name })}
-                onPress={() => onChange(without(id))}
-              />
+              {id !== keptId && (
+                <IconButton
+                  shape="bare"
+                  icon={X}
+                  label={t('plan.unlink', { name })}
+                  onPress={() => onChange(without(id))}
+                />
+              )}
             </View>
           )}
         </View>

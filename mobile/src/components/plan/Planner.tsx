@@ -24,11 +24,13 @@ import { TimetableCard } from './TimetableCard';
 
 interface Props {
   timetable: Timetable;
+  /** The route that cannot be left out. */
+  keptId?: string;
   onChange: (day: PlannedDay) => void;
 }
 
 /** All that can be decided about a day, around the timetable that follows from it. */
-export function Planner({ timetable, onChange }: Props): ReactNode {
+export function Planner({ timetable, keptId, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const { routeIds, date, plan, routes, legs, start, daylight } = timetable;
@@ -41,7 +43,11 @@ export function Planner({ timetable, onChange }: Props): ReactNode {
 
   return (
     <>
-      <LinkedRoutes timetable={timetable} onChange={(ids) => change({ routeIds: ids })} />
+      <LinkedRoutes
+        timetable={timetable}
+        keptId={keptId}
+        onChange={(ids) => change({ routeIds: ids })}
+      />
 
       {/* Several routes have theirs in the timetable alone, where it is plain whose they are. */}
       {routes.length === 1 && (

@@ -2,6 +2,7 @@ import type { Limit, Standing } from '@cengia/core/plan';
 import type { LucideIcon } from 'lucide-react-native';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import Send from 'lucide-react-native/icons/send';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +13,10 @@ import { Text } from '@/src/components/ui/Text';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { limitText } from '@/src/lib/i18n/planText';
 
-const LIMIT_ICONS = { storms: CloudLightning, lastLift: CableCar, sunset: Sunset };
+const LIMIT_ICONS = { storms: CloudLightning, lastLift: CableCar, sunset: Sunset, home: Send };
 
 /** Nothing is green, since nothing may suggest that a day is safe. */
-export const VERDICT_TONES = { met: 'ink', tight: 'rust', missed: 'alarm' } as const;
+const VERDICT_TONES = { met: 'ink', tight: 'rust', missed: 'alarm' } as const;
 
 interface Props {
   icon: LucideIcon;

@@ -1,14 +1,12 @@
 import type { Plan, Timetable } from '@cengia/core/plan';
-import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RouteWarnings } from '@/src/components/route/RouteWarnings';
 import { Card } from '@/src/components/ui/Card';
-import { Note } from '@/src/components/ui/Note';
 import { Text } from '@/src/components/ui/Text';
 
+import { AlsoTaken } from './AlsoTaken';
 import { Outlook } from './Outlook';
 import { PaceButton } from './PaceButton';
 import { Stops } from './Stops';
@@ -23,9 +21,8 @@ interface Props {
 
 export function TimetableCard({ timetable, onChange, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { plan, date, routes, alsoTakes } = timetable;
+  const { plan, routes } = timetable;
 
-  const hardest = Math.max(...routes.map(({ difficulty }) => difficulty));
   const isFromNearest = plan.fromHut === null && routes[0].dayFrom?.kind === 'nearest_parking';
 
   return (
@@ -41,18 +38,7 @@ export function TimetableCard({ timetable, onChange, children }: Props): ReactNo
       </View>
 
       <Stops timetable={timetable} />
-
-      {alsoTakes.map((route) => (
-        <View key={route.id} className="gap-0.5">
-          <Note
-            icon={Link}
-            tone={route.difficulty > hardest ? 'rust' : 'faint'}
-            text={t('timetable.alsoTakes', { name: route.name, grade: route.difficulty })}
-          />
-          <RouteWarnings route={route} on={date} />
-        </View>
-      ))}
-
+      <AlsoTaken timetable={timetable} />
       <Outlook timetable={timetable} />
 
       {isFromNearest && (

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StartRouteButton } from '@/src/components/day/StartDayButton';
 import { AddToListButton } from '@/src/components/lists/AddToListButton';
 import { ExportGpxButton } from '@/src/components/tracks/ExportGpxButton';
 import { Button } from '@/src/components/ui/Button';
@@ -20,22 +21,27 @@ export function RouteActions({ route }: { route: Route }): ReactNode {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        kind="main"
-        className="grow-[6]"
-        icon={Flag}
-        label={t('logbook.checkIn')}
-        onPress={checkIn}
-      />
-      <Button
-        className="grow"
-        icon={CalendarPlus}
-        label={t('plan.open')}
-        onPress={() => router.push(`/route/${route.id}/plan`)}
-      />
-      <AddToListButton route={route} />
-      <ExportGpxButton route={route} />
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="main"
+          className="grow-[6]"
+          icon={Flag}
+          label={t('logbook.checkIn')}
+          onPress={checkIn}
+        />
+        <Button
+          className="grow"
+          icon={CalendarPlus}
+          label={t('plan.open')}
+          onPress={() => router.push(`/route/${route.id}/plan`)}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <StartRouteButton routeId={route.id} />
+        <AddToListButton route={route} />
+        <ExportGpxButton route={route} />
+      </View>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SignInSheet } from '@/src/components/auth/SignInSheet';
 import { BadgeCelebration } from '@/src/components/badges/BadgeCelebration';
+import { RunningDayBar } from '@/src/components/day/RunningDayBar';
 import { PushListener } from '@/src/components/inbox/PushListener';
 import { LockGate } from '@/src/components/lock/LockGate';
 import { UnsentAlert } from '@/src/components/outbox/UnsentAlert';
@@ -36,6 +37,7 @@ export function Shell(): ReactNode {
               <BehindOverlays>
                 <WelcomeGate>
                   <Stack screenOptions={SCREEN_OPTIONS} />
+                  <RunningDayBar />
                   <UnsentAlert />
                   <BadgeCelebration />
                 </WelcomeGate>

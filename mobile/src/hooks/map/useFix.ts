@@ -14,7 +14,7 @@ type Search = 'seeking' | 'noFix' | 'following';
 
 export type FixStatus = Search | 'switchedOff' | 'denied';
 
-interface Fix {
+export interface Fix {
   /** The newest that is known, which may be old. */
   position: Position | null;
   status: FixStatus;

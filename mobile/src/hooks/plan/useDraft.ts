@@ -10,12 +10,20 @@ import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { draftOf, planFromTyped, typedTimesOf } from '@/src/lib/plan/draft';
 import { showToast } from '@/src/store/toasts';
 
-/** The day that is being planned from a route. Each change is kept on the phone. */
+/** What was last planned from a route's page, or else the guide's day. */
+export function useLastPlanned(routeId: string): Omit<PlannedDay, 'date'> & { date?: string } {
+  const [draft] = usePreference(draftOf(routeId));
+  const [typed] = usePreference(typedTimesOf(routeId));
+
+  return draft ?? { routeIds: [routeId], plan: planFromTyped(routeId, typed) };
+}
+
+/** The same, on a day that is still to come. Each change is kept on the phone. */
 export function useDraft(route: Route): [PlannedDay, (day: PlannedDay) => void] {
   const { t } = useTranslation();
   const { byId } = useCatalogue();
-  const [draft, keep] = usePreference(draftOf(route.id));
-  const [typed] = usePreference(typedTimesOf(route.id));
+  const { date, ...planned } = useLastPlanned(route.id);
+  const [, keep] = usePreference(draftOf(route.id));
   const [openedAt] = useState(() => Date.now());
 
   function change(day: PlannedDay): void {
@@ -23,10 +31,10 @@ export function useDraft(route: Route): [PlannedDay, (day: PlannedDay) => void] 
   }
 
   const today = dayAt(route, openedAt);
-  if (draft && draft.date >= today) return [draft, change];
+  if (date && date >= today) return [{ ...planned, date }, change];
 
-  const day = { routeIds: [route.id], plan: planFromTyped(route.id, typed), ...draft, date: today };
-  const isTooLate = (timetableOf(day, byId)?.start ?? 0) < clockAt(route, openedAt);
+  const start = timetableOf({ ...planned, date: today }, byId)?.start ?? 0;
+  const isTooLate = start < clockAt(route, openedAt);
 
-  return [isTooLate ? { ...day, date: shiftDay(today, 1) } : day, change];
+  return [{ ...planned, date: isTooLate ? shiftDay(today, 1) : today }, change];
 }

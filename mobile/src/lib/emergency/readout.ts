@@ -39,6 +39,14 @@ function nearestTo(spot: Spot, routes: Route[], format: Format): Readout['neares
   return { name, place, distance: format.distance(closest.metres) };
 }
 
+export function doubtsAbout({ accuracyM, takenAt }: Position, now: number): Readout['doubts'] {
+  const doubts: Readout['doubts'] = [];
+  if (now - Date.parse(takenAt) >= OLD_AFTER_MINUTES * MINUTE_MS) doubts.push('old');
+  if (accuracyM !== null && accuracyM > ROUGH_ABOVE_M) doubts.push('rough');
+
+  return doubts;
+}
+
 interface Surroundings {
   routes: Route[];
   now: number;
@@ -50,10 +58,6 @@ export function readOut(position: Position, { routes, now, t, format }: Surround
   const { lat, lng, altitudeM, accuracyM, takenAt } = position;
   const minutes = Math.floor((now - Date.parse(takenAt)) / MINUTE_MS);
 
-  const doubts: Readout['doubts'] = [];
-  if (minutes >= OLD_AFTER_MINUTES) doubts.push('old');
-  if (accuracyM !== null && accuracyM > ROUGH_ABOVE_M) doubts.push('rough');
-
   return {
     latitude: degrees(lat, 'N', 'S'),
     longitude: degrees(lng, 'E', 'W'),
@@ -62,7 +66,7 @@ export function readOut(position: Position, { routes, now, t, format }: Surround
     age:
       minutes < 1 ? t('emergency.justNow') : t('emergency.ago', { time: format.minutes(minutes) }),
     takenAt: `${takenAt.slice(0, 10)} ${takenAt.slice(11, 16)} UTC`,
-    doubts,
+    doubts: doubtsAbout(position, now),
     nearest: nearestTo(position, routes, format),
   };
 }

@@ -10,6 +10,8 @@ import { checkInForm } from './checkInForm';
 import { common } from './common';
 import { conditions } from './conditions';
 import { corrections } from './corrections';
+import { day } from './day';
+import { dayEnd } from './dayEnd';
 import { dayFilters } from './dayFilters';
 import { daylight } from './daylight';
 import { editLog } from './editLog';
@@ -71,6 +73,8 @@ export const areas = {
   common,
   conditions,
   corrections,
+  day,
+  dayEnd,
   dayFilters,
   daylight,
   editLog,

@@ -45,6 +45,11 @@ export const timetable = defineText({
     liftUnknown: 'The day uses a lift, and rides are not counted. Ask for its first and last run.',
     liftRides: 'Rides are not counted. Ask when the first lift runs.',
     limit: {
+      home: {
+        met: 'On time. You told home {{time}} at the latest.',
+        tight: 'The time you told home is near. They call 112 at {{time}}: send word if you can.',
+        missed: 'Home calls 112 at {{time}}, before you are down. Send word as soon as you can.',
+      },
       storms: {
         met: 'Off the cable before summer’s afternoon storms usually build. Check the forecast.',
         tight: 'On cable until {{until}}, just before summer’s storms usually build.',
@@ -107,6 +112,11 @@ export const timetable = defineText({
       'La giornata usa un impianto, e le corse non sono contate. Chiedi la prima e l’ultima.',
     liftRides: 'Le corse non sono contate. Chiedi quando parte la prima.',
     limit: {
+      home: {
+        met: 'In orario. A casa hai detto le {{time}} al più tardi.',
+        tight: 'L’ora detta a casa è vicina. Chiamano il 112 alle {{time}}: avvisali se puoi.',
+        missed: 'A casa chiamano il 112 alle {{time}}, prima che tu sia giù. Avvisali appena puoi.',
+      },
       storms: {
         met: 'Fuori dal cavo prima dell’ora solita dei temporali estivi. Controlla le previsioni.',
         tight: 'Sul cavo fino alle {{until}}, poco prima dell’ora solita dei temporali estivi.',
@@ -170,6 +180,13 @@ export const timetable = defineText({
       'Der Tag nutzt eine Bahn, Fahrten sind nicht eingerechnet. Frag nach der ersten und letzten.',
     liftRides: 'Fahrten sind nicht eingerechnet. Frag, wann die erste Bahn fährt.',
     limit: {
+      home: {
+        met: 'Im Plan. Daheim hast du spätestens {{time}} gesagt.',
+        tight:
+          'Die daheim genannte Zeit rückt näher. Um {{time}} rufen sie die 112: Melde dich, wenn du kannst.',
+        missed:
+          'Daheim rufen sie um {{time}} die 112, bevor du unten bist. Melde dich, sobald du kannst.',
+      },
       storms: {
         met: 'Vom Seil, bevor sich Sommergewitter meist aufbauen. Prüfe den Wetterbericht.',
         tight: 'Bis {{until}} am Seil, kurz bevor sich Sommergewitter meist aufbauen.',

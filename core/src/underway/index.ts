@@ -1,0 +1,4 @@
+export * from './climbs';
+export * from './pointer';
+export * from './progress';
+export * from './runningDay';

@@ -1,0 +1,110 @@
+import { clockAt } from '../daylight';
+import { type Limit, type Standing, standingTo, type Stop, type Timetable } from '../plan';
+import type { Route } from '../routes';
+import { givenUp } from './climbs';
+import { nextStopOf, type RunningDay } from './runningDay';
+
+/** A limit is near within this, however small a margin was planned. */
+const NEAR_MIN = 30;
+
+/** The instants that someone at home was given. */
+export interface ToldHome {
+  backAt: number;
+  alarmAt: number;
+}
+
+export interface Progress {
+  /** The index of the stop that the party is heading for. */
+  next: number;
+  /** The one that it is on, is heading for or has turned back from. */
+  route: Route;
+  /** With the time at which each was reached, or is now expected. */
+  stops: Stop[];
+  /** How much of the present stage's time has gone, from 0 to 1. */
+  share: number;
+  /** Those that lie ahead. While a stage is unknown, only those that are tight even without it. */
+  limits: { limit: Limit; standing: Standing }[];
+}
+
+interface Forecast extends Pick<Progress, 'stops' | 'share'> {
+  /** For each stop ahead, its time if the unknown stages took none. */
+  earliest: number[];
+}
+
+type Clock = (instant: number) => number;
+
+function reachedStops(day: RunningDay, { stops }: Timetable, clock: Clock): Stop[] {
+  return stops.map((stop, index) => {
+    const mark = day.marks[index] ?? null;
+
+    return { ...stop, time: mark === null ? null : clock(mark), estimated: false };
+  });
+}
+
+/** Counts on from the last tap. A stage that is overdue pushes all the rest along. */
+function onwards(reached: Stop[], { legs }: Timetable, next: number, now: number): Forecast {
+  const since = reached[next - 1]?.time ?? now;
+  const forecast: Forecast = { stops: [...reached], earliest: [], share: 0 };
+  let [time, isKnown, estimated] = [since, true, false];
+
+  for (const [index, stop] of reached.entries()) {
+    const leg = legs[index - 1];
+    if (!leg || index < next) continue;
+
+    time = Math.max(now, time + leg.breakMin + (leg.time?.minutes ?? 0));
+    isKnown &&= leg.time !== null;
+    estimated ||= !!leg.time?.estimated;
+
+    forecast.earliest[index] = time;
+    forecast.stops[index] = { ...stop, time: isKnown ? time : null, estimated };
+    if (index === next && isKnown) forecast.share = (now - since) / Math.max(time - since, 1);
+  }
+
+  return forecast;
+}
+
+/** Going back is taken to last as long as the way there did. */
+function retreat(reached: Stop[], turnedAt: number, now: number): Forecast {
+  const time = Math.max(now, 2 * turnedAt - Number(reached[0]?.time));
+
+  return {
+    stops: reached.map((stop) => (stop.name === 'to' ? { ...stop, time, estimated: true } : stop)),
+    earliest: reached.map(() => time),
+    share: (now - turnedAt) / Math.max(time - turnedAt, 1),
+  };
+}
+
+export function progressOf(
+  day: RunningDay,
+  timetable: Timetable,
+  { now, told }: { now: number; told?: ToldHome },
+): Progress {
+  const clock: Clock = (instant) => clockAt(timetable.routes[0], instant, day.date);
+  const next = nextStopOf(day, timetable);
+  const reached = reachedStops(day, timetable, clock);
+
+  const { stops, earliest, share } =
+    day.turnedBackAt === null
+      ? onwards(reached, timetable, next, clock(now))
+      : retreat(reached, clock(day.turnedBackAt), clock(now));
+
+  const ahead: Limit[] = timetable.limits.filter(({ stop }) => stop >= next);
+
+  if (told) {
+    const [at, stop] = [clock(told.alarmAt), timetable.legs.length];
+
+    ahead.unshift({ name: 'home', at, stop, marginMin: at - clock(told.backAt) });
+  }
+
+  const limits = ahead.flatMap((limit) => {
+    const marginMin = limit.name === 'storms' ? 0 : Math.max(limit.marginMin, NEAR_MIN);
+    const standing = standingTo({ ...limit, marginMin }, Number(earliest[limit.stop]));
+    const isUnknown = stops[limit.stop]?.time === null;
+
+    return isUnknown && standing.verdict === 'met' ? [] : { limit, standing };
+  });
+
+  const route = givenUp(day, timetable) ?? stops[next]?.route ?? timetable.routes[0];
+
+  return { next, route, stops, share: Math.max(share, 0), limits };
+}

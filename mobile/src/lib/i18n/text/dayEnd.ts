@@ -1,0 +1,70 @@
+import { defineText } from './define';
+
+export const dayEnd = defineText({
+  en: {
+    sayDown: 'Tell home “I’m down”',
+    alarmAt: 'Without word, they call 112 at {{time}}',
+    downMessage: 'I’m down from {{routes}}. {{end}}, {{time}}.',
+    turnedBackMessage: 'I’m down. I turned back on {{routes}}. {{end}}, {{time}}.',
+    figure: {
+      total: 'Whole day',
+      setOff: 'Set off',
+      atCable: 'Cable',
+      atExit: 'Exit',
+      back: 'Down',
+    },
+    guide: 'guide {{time}}',
+    decline: {
+      action: 'No check-in',
+      title: 'Leave this climb unlogged?',
+      message: 'Its times are not kept.',
+    },
+    turnedBack: 'You turned back',
+    tellOthers: 'That makes no check-in, but what you found can help the next party.',
+    finish: 'Finish the day',
+  },
+  it: {
+    sayDown: 'Scrivi a casa «Sono giù»',
+    alarmAt: 'Senza notizie, chiamano il 112 alle {{time}}',
+    downMessage: 'Sono giù: {{routes}}. {{end}}, ore {{time}}.',
+    turnedBackMessage: 'Sono giù. Ho rinunciato alla salita: {{routes}}. {{end}}, ore {{time}}.',
+    figure: {
+      total: 'Giornata',
+      setOff: 'Partenza',
+      atCable: 'Attacco',
+      atExit: 'Uscita',
+      back: 'Arrivo',
+    },
+    guide: 'guida {{time}}',
+    decline: {
+      action: 'Non registrare',
+      title: 'Non registrare questa salita?',
+      message: 'I suoi orari non vengono conservati.',
+    },
+    turnedBack: 'Hai rinunciato',
+    tellOthers: 'Non conta come salita, ma quello che hai trovato può aiutare chi viene dopo.',
+    finish: 'Chiudi la giornata',
+  },
+  de: {
+    sayDown: 'Daheim melden: „Ich bin unten“',
+    alarmAt: 'Ohne Nachricht rufen sie um {{time}} die 112',
+    downMessage: 'Ich bin unten: {{routes}}. {{end}}, {{time}} Uhr.',
+    turnedBackMessage: 'Ich bin unten. Ich bin umgekehrt: {{routes}}. {{end}}, {{time}} Uhr.',
+    figure: {
+      total: 'Gesamt',
+      setOff: 'Aufbruch',
+      atCable: 'Einstieg',
+      atExit: 'Ausstieg',
+      back: 'Ankunft',
+    },
+    guide: 'Führer {{time}}',
+    decline: {
+      action: 'Nicht eintragen',
+      title: 'Diese Begehung nicht eintragen?',
+      message: 'Ihre Zeiten werden nicht behalten.',
+    },
+    turnedBack: 'Du bist umgekehrt',
+    tellOthers: 'Das zählt nicht als Begehung, aber was du vorgefunden hast, hilft den Nächsten.',
+    finish: 'Tag abschließen',
+  },
+});
