@@ -29,7 +29,6 @@ function copied({ page }: Phone): Promise<string> {
 
 test('two members plan a day, walk it with no signal and log it', async ({ newPhone, server }) => {
   const [ada, bea] = [await newPhone(AT_THE_CAR_PARK), await newPhone(AT_THE_CAR_PARK)];
-  server.setTime(onTheDay('05:00'));
   for (const { page } of [ada, bea]) await page.clock.setSystemTime(onTheDay('05:00'));
 
   await test.step('Ada plans as a guest, and signs in to save', async () => {
@@ -50,6 +49,8 @@ test('two members plan a day, walk it with no signal and log it', async ({ newPh
     const { pathname } = new URL(await copied(ada));
 
     await bea.signIn('Bea');
+    // Only now, since the stand-in for Google goes by the real clock.
+    server.setTime(onTheDay('05:00'));
     await bea.launch(pathname);
     await bea.button('Join outing').click();
     await choose(bea, 'Going');

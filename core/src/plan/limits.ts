@@ -1,5 +1,4 @@
 import type { Daylight } from '../daylight';
-import type { Route } from '../routes';
 import type { PlannedDay } from './schema';
 
 const STORM_MONTHS = { from: '05', until: '09' };
@@ -14,25 +13,20 @@ export interface Limit {
   marginMin: number;
 }
 
-/** Whether the exit is not yet the end of the steel, which draws lightning. */
-function hasCableAfterExit({ wayDown }: Route, alsoTakes: Route[]): boolean {
-  return alsoTakes.length > 0 || !!wayDown?.how.some((way) => way !== 'path' && way !== 'lift');
-}
-
 interface Day extends Pick<PlannedDay, 'date' | 'plan'> {
-  last: Route;
-  alsoTakes: Route[];
+  /** Whether the exit is not yet the end of the steel, which draws lightning. */
+  cableBelow: boolean;
   daylight: Daylight | null;
   lastStop: number;
 }
 
-export function limitsOf({ date, plan, last, alsoTakes, daylight, lastStop }: Day): Limit[] {
+export function limitsOf({ date, plan, cableBelow, daylight, lastStop }: Day): Limit[] {
   const month = date.slice(5, 7);
   const atTheEnd = { stop: lastStop, marginMin: plan.marginMin };
   const limits: Limit[] = [];
 
   if (month >= STORM_MONTHS.from && month <= STORM_MONTHS.until) {
-    const stop = hasCableAfterExit(last, alsoTakes) ? lastStop : lastStop - 1;
+    const stop = cableBelow ? lastStop : lastStop - 1;
 
     limits.push({ name: 'storms', at: OFF_THE_CABLE_BY, stop, marginMin: 0 });
   }

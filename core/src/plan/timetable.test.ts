@@ -99,9 +99,18 @@ describe('the proposed start', () => {
     expect(verdictsOf(timetable)).toEqual({ sunset });
   });
 
-  it('misses a limit of no real route unless it begins with the light', () => {
+  it('is not at sunrise on top of a lift, even if the day then does not fit', () => {
+    const dayFrom = { kind: 'lift', name: 'Top', altM: null } as const;
+    const timetable = plannedOn(SUMMER, [madeUpRoute('a', { dayFrom, durationMin: 300 })]);
+
+    expect(timesOf(timetable)[0]).toBe('08:30');
+    expect(verdictsOf(timetable).storms).toBe('missed');
+  });
+
+  it('misses a limit of no real route unless it is as early as can be', () => {
     const late = bundledRoutes
       .map((route) => plannedOn(SUMMER, [route]))
+      .filter(({ from, start }) => from.kind !== 'lift' || start !== at('08:30'))
       .filter(({ start, daylight }) => start !== null && start > Number(daylight?.sunrise));
 
     expect(late.length).toBeGreaterThan(100);

@@ -9,6 +9,9 @@ import type { Plan, PlannedDay } from './schema';
 const LATEST_PROPOSAL = 9 * 60;
 const PROPOSAL_STEP_MIN = 15;
 
+/** No lift's hours are known, but hardly any brings people up at sunrise. */
+export const EARLIEST_BY_LIFT = 8 * 60 + 30;
+
 /** The day's beginning, each cable's start and exit, and the day's end. */
 export interface Stop {
   name: 'from' | 'start' | 'exit' | 'to';
@@ -36,19 +39,23 @@ export interface Timetable extends PlannedDay {
   end: number | null;
 }
 
+function comesDownOnCable({ wayDown }: Route): boolean {
+  return !!wayDown?.how.some((way) => way !== 'path' && way !== 'lift');
+}
+
 function onTheQuarter(time: number): number {
   return Math.floor(time / PROPOSAL_STEP_MIN) * PROPOSAL_STEP_MIN;
 }
 
-/** The start that meets every limit. A day that cannot meet them begins with the light. */
-function proposeStart(legs: Leg[], limits: Limit[], daylight: Daylight | null): number | null {
-  if (!daylight || minutesOver(legs) === null) return null;
+/** The start that meets every limit. A day that cannot meet them begins as early as it can. */
+function proposeStart(legs: Leg[], limits: Limit[], earliest: number | null): number | null {
+  if (earliest === null || minutesOver(legs) === null) return null;
 
   const latest = limits.map(
     ({ at, marginMin, stop }) => at - marginMin - Number(minutesOver(legs.slice(0, stop))),
   );
 
-  return onTheQuarter(Math.max(daylight.sunrise, Math.min(LATEST_PROPOSAL, ...latest)));
+  return onTheQuarter(Math.max(earliest, Math.min(LATEST_PROPOSAL, ...latest)));
 }
 
 function stopsOf(routes: Route[], legs: Leg[], start: number | null): Stop[] {
@@ -102,9 +109,15 @@ export function timetableOf(day: PlannedDay, byId: ReadonlyMap<string, Route>): 
   const ends = endsOf(first, last, plan);
   const legs = legsOf(routes, ends, plan);
   const daylight = daylightAt(first, date);
-  const limits = limitsOf({ date, plan, last, alsoTakes, daylight, lastStop: legs.length });
+  const cableBelow = ends.to.isGuides && (alsoTakes.length > 0 || comesDownOnCable(last));
+  const limits = limitsOf({ date, plan, cableBelow, daylight, lastStop: legs.length });
 
-  const proposedStart = proposeStart(legs, limits, daylight);
+  const firstLift = ends.from.kind === 'lift' ? EARLIEST_BY_LIFT : 0;
+  const proposedStart = proposeStart(
+    legs,
+    limits,
+    daylight && Math.max(daylight.sunrise, firstLift),
+  );
   const start = plan.start ?? proposedStart;
   const stops = stopsOf(routes, legs, start);
 

@@ -1,5 +1,12 @@
 import { clockAt } from '../daylight';
-import { type Limit, type Standing, standingTo, type Stop, type Timetable } from '../plan';
+import {
+  type Limit,
+  minutesOver,
+  type Standing,
+  standingTo,
+  type Stop,
+  type Timetable,
+} from '../plan';
 import type { Route } from '../routes';
 import { givenUp } from './climbs';
 import { nextStopOf, type RunningDay } from './runningDay';
@@ -22,13 +29,19 @@ export interface Progress {
   stops: Stop[];
   /** How much of the present stage's time has gone, from 0 to 1. */
   share: number;
+  /** By how much that time is over. The times ahead are then only the earliest possible. */
+  overdueMin: number;
   /** Those that lie ahead. While a stage is unknown, only those that are tight even without it. */
   limits: { limit: Limit; standing: Standing }[];
 }
 
-interface Forecast extends Pick<Progress, 'stops' | 'share'> {
+interface Forecast {
+  stops: Stop[];
   /** For each stop ahead, its time if the unknown stages took none. */
   earliest: number[];
+  /** When the present stage began, and how long it should take. */
+  since: number;
+  minutes: number | null;
 }
 
 type Clock = (instant: number) => number;
@@ -44,7 +57,8 @@ function reachedStops(day: RunningDay, { stops }: Timetable, clock: Clock): Stop
 /** Counts on from the last tap. A stage that is overdue pushes all the rest along. */
 function onwards(reached: Stop[], { legs }: Timetable, next: number, now: number): Forecast {
   const since = reached[next - 1]?.time ?? now;
-  const forecast: Forecast = { stops: [...reached], earliest: [], share: 0 };
+  const minutes = minutesOver(legs.slice(next - 1, next));
+  const forecast: Forecast = { stops: [...reached], earliest: [], since, minutes };
   let [time, isKnown, estimated] = [since, true, false];
 
   for (const [index, stop] of reached.entries()) {
@@ -57,7 +71,6 @@ function onwards(reached: Stop[], { legs }: Timetable, next: number, now: number
 
     forecast.earliest[index] = time;
     forecast.stops[index] = { ...stop, time: isKnown ? time : null, estimated };
-    if (index === next && isKnown) forecast.share = (now - since) / Math.max(time - since, 1);
   }
 
   return forecast;
@@ -65,12 +78,14 @@ function onwards(reached: Stop[], { legs }: Timetable, next: number, now: number
 
 /** Going back is taken to last as long as the way there did. */
 function retreat(reached: Stop[], turnedAt: number, now: number): Forecast {
-  const time = Math.max(now, 2 * turnedAt - Number(reached[0]?.time));
+  const minutes = turnedAt - Number(reached[0]?.time);
+  const time = Math.max(now, turnedAt + minutes);
 
   return {
     stops: reached.map((stop) => (stop.name === 'to' ? { ...stop, time, estimated: true } : stop)),
     earliest: reached.map(() => time),
-    share: (now - turnedAt) / Math.max(time - turnedAt, 1),
+    since: turnedAt,
+    minutes,
   };
 }
 
@@ -83,7 +98,7 @@ export function progressOf(
   const next = nextStopOf(day, timetable);
   const reached = reachedStops(day, timetable, clock);
 
-  const { stops, earliest, share } =
+  const { stops, earliest, since, minutes } =
     day.turnedBackAt === null
       ? onwards(reached, timetable, next, clock(now))
       : retreat(reached, clock(day.turnedBackAt), clock(now));
@@ -105,6 +120,9 @@ export function progressOf(
   });
 
   const route = givenUp(day, timetable) ?? stops[next]?.route ?? timetable.routes[0];
+  const goneMin = Math.max(clock(now) - since, 0);
+  const overdueMin = Math.max(goneMin - (minutes ?? Infinity), 0);
+  const share = minutes ? Math.min(goneMin / minutes, 1) : 0;
 
-  return { next, route, stops, share: Math.max(share, 0), limits };
+  return { next, route, stops, share, overdueMin, limits };
 }

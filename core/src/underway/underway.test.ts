@@ -52,7 +52,10 @@ describe('the expected times', () => {
   });
 
   it('slip while a stage is overdue', () => {
-    expect(timesAt('12:15', walked(ONE, '08:00', '09:00')).slice(2)).toEqual(['12:15', '14:15']);
+    const day = walked(ONE, '08:00', '09:00');
+
+    expect(timesAt('12:15', day).slice(2)).toEqual(['12:15', '14:15']);
+    expect(progressOf(day, ONE, { now: instant('12:15') }).overdueMin).toBe(75);
   });
 
   it('take as long back as the way there, after turning back', () => {

@@ -24,7 +24,7 @@ const ICONS = { note: PenLine, partners: Users, times: Clock };
 interface Props {
   control: ClimbControl;
   initial: CheckInForm;
-  /** The times are told above the form, so it asks first who came along. */
+  /** The times and the partners stand at the top of the form. */
   afterTheDay?: boolean;
 }
 
@@ -55,7 +55,7 @@ export function PrivateDetails({ control, initial, afterTheDay = false }: Props)
           autoFocus={initial.note === null}
         />
       )}
-      {open.partners && <PartnersField control={control} />}
+      {open.partners && !afterTheDay && <PartnersField control={control} />}
       {open.times && <TimesField control={control} />}
       {(open.partners || open.times) && <Note icon={Lock} text={t('checkInForm.onlyForYou')} />}
 

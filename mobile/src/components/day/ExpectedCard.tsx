@@ -16,9 +16,10 @@ interface Props {
   now: number;
 }
 
-export function ExpectedCard({ progress: { stops, next }, position, now }: Props): ReactNode {
+export function ExpectedCard({ progress, position, now }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { stops, next, overdueMin } = progress;
 
   const altitudeM =
     position && !doubtsAbout(position, now).includes('old') ? position.altitudeM : null;
@@ -43,7 +44,7 @@ export function ExpectedCard({ progress: { stops, next }, position, now }: Props
   }
 
   return (
-    <Card className="py-3">
+    <Card className="gap-1 py-3">
       <Figures>
         <Figure
           label={t('day.altitude')}
@@ -54,6 +55,16 @@ export function ExpectedCard({ progress: { stops, next }, position, now }: Props
         {expected('exit')}
         {expected('to')}
       </Figures>
+      {overdueMin > 0 && (
+        <Text variant="smallStrong" tone="rust">
+          {t('day.overdue', { time: format.minutes(overdueMin) })}
+        </Text>
+      )}
+      {stops.at(-1)?.time === null && (
+        <Text variant="smallStrong" tone="rust">
+          {t('day.unknownStage')}
+        </Text>
+      )}
     </Card>
   );
 }

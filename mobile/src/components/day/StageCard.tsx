@@ -1,3 +1,4 @@
+import { ferrataText, startText, wayDownText } from '@cengia/core/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '@/src/components/ui/Text';
 import type { Underway } from '@/src/hooks/day/useRunningDay';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { doubtsAbout } from '@/src/lib/emergency/readout';
-import { ferrataText, startText, wayDownText } from '@/src/utils/accessText';
 
 import { LargeMeasure } from './LargeMeasure';
 import { Pointer, type Sighting } from './Pointer';
@@ -79,7 +79,12 @@ export function StageCard({ day, timetable, next, route, children, ...fix }: Pro
           </>
         );
       case 'retreat':
-        return <Prose text={t('day.retreat')} />;
+        return (
+          <>
+            <Prose text={t('day.retreat')} />
+            {route.earlyExit && <Prose text={t('directions.earlyExit')} />}
+          </>
+        );
     }
   }
 

@@ -69,8 +69,8 @@ export function UnderwayScreen(underway: Underway): ReactNode {
           <StageCard {...underway} next={next} route={route} position={fix.position} now={now}>
             {fixLine}
           </StageCard>
-          <FixTrouble {...fix} />
           {expected}
+          <FixTrouble {...fix} />
           <TimeToSpare progress={progress} />
           <DayDetails {...underway} progress={progress} now={now} />
         </ScrollView>

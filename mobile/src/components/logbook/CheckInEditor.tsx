@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AudienceField } from '@/src/components/climbForm/AudienceField';
 import { ClimbDateField } from '@/src/components/climbForm/ClimbDateField';
+import { PartnersField } from '@/src/components/climbForm/PartnersField';
 import { PrivateDetails } from '@/src/components/climbForm/PrivateDetails';
 import { RatingField } from '@/src/components/climbForm/RatingField';
 import { ConditionChips } from '@/src/components/conditions/ConditionChips';
@@ -79,6 +80,13 @@ export function CheckInEditor(props: CheckInEditorProps): ReactNode {
     props.onSaved?.();
   }
 
+  const dayAndPhotos = (
+    <>
+      <ClimbDateField control={control} />
+      <PhotosField {...photos} keptPrivate={keptPrivate} />
+    </>
+  );
+
   return (
     <FormScreen
       form={form}
@@ -99,8 +107,7 @@ export function CheckInEditor(props: CheckInEditorProps): ReactNode {
           onPress={onDelete && (() => router.push(`/route/${route.id}`))}
         />
       )}
-      <ClimbDateField control={control} />
-      <PhotosField {...photos} keptPrivate={keptPrivate} />
+      {header ? <PartnersField control={control} /> : dayAndPhotos}
       <RatingField control={control} />
 
       {!imported && datePrecision === 'day' && (
@@ -111,6 +118,7 @@ export function CheckInEditor(props: CheckInEditorProps): ReactNode {
         />
       )}
       <HiddenMark id={id} />
+      {header && dayAndPhotos}
 
       <PrivateDetails control={control} initial={initial} afterTheDay={header !== undefined} />
       <RecordingField route={route} onRead={fillFrom} />

@@ -17,7 +17,7 @@ export function AlsoTaken({ timetable }: { timetable: Timetable }): ReactNode {
       <Note
         icon={Link}
         tone={route.difficulty > hardest ? 'rust' : 'faint'}
-        text={t('timetable.alsoTakes', { name: route.name, grade: route.difficulty })}
+        text={t('timetable.alsoTakes', { name: route.name, grade: route })}
       />
       <RouteWarnings route={route} on={timetable.date} />
     </View>

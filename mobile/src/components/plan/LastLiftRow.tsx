@@ -11,14 +11,14 @@ import { ValueRow } from './ValueRow';
 
 export function LastLiftRow({ timetable, onChange }: Planning): ReactNode {
   const { t } = useTranslation();
-  const { plan, daylight } = timetable;
+  const { plan, daylight, to } = timetable;
   const lastLift = plan.lastLift === null ? '' : writeClockTime(plan.lastLift);
 
   return (
     <ValueRow
       icon={CableCar}
       title={t('plan.lastLift')}
-      shown={lastLift || (takesLift(timetable) ? null : undefined)}
+      shown={lastLift || (to.kind !== 'hut' && takesLift(timetable) ? null : undefined)}
       fieldLabel={t('plan.localTime')}
       hint={t('plan.lastLiftHint')}
       text={lastLift}

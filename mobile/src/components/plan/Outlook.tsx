@@ -1,5 +1,5 @@
 import { writeClockTime } from '@cengia/core/daylight';
-import { takesLift, type Timetable } from '@cengia/core/plan';
+import { EARLIEST_BY_LIFT, takesLift, type Timetable } from '@cengia/core/plan';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -19,9 +19,10 @@ const TWILIGHT_MIN = 30;
 /** Whether the day fits, or what is missing to tell. */
 export function Outlook({ timetable }: { timetable: Timetable }): ReactNode {
   const { t } = useTranslation();
-  const { legs, limits, daylight, start, plan } = timetable;
+  const { legs, limits, daylight, start, from } = timetable;
 
   const unknown = legs.filter(({ time }) => !time).map((leg) => legText(t, timetable, leg).label);
+  const hasCableBelow = limits.some(({ name, stop }) => name === 'storms' && stop === legs.length);
   const doesNotFit = limits.some(({ standing }) => standing && standing.verdict !== 'met');
 
   return (
@@ -64,8 +65,16 @@ export function Outlook({ timetable }: { timetable: Timetable }): ReactNode {
       {takesLift(timetable) && (
         <Remark
           icon={CableCar}
-          text={t(plan.lastLift === null ? 'timetable.liftUnknown' : 'timetable.liftRides')}
+          text={t(from.kind === 'lift' ? 'timetable.fromLift' : 'timetable.byLift', {
+            time: writeClockTime(EARLIEST_BY_LIFT),
+          })}
         />
+      )}
+
+      {hasCableBelow && start !== null && (
+        <Text variant="caption" tone="faint">
+          {t('timetable.cableBelow')}
+        </Text>
       )}
     </View>
   );

@@ -46,7 +46,7 @@ function Form<Value>({ schema, text, choices, onAnswer, ...field }: Question<Val
               key={label}
               role="button"
               label={label}
-              selected={label === text}
+              selected={text === (value === null ? '' : label)}
               onPress={() => onAnswer(value)}
             />
           ))}
@@ -59,6 +59,8 @@ function Form<Value>({ schema, text, choices, onAnswer, ...field }: Question<Val
         label={field.fieldLabel}
         keyboardType={field.wantsWords ? 'default' : 'numbers-and-punctuation'}
         autoCapitalize={field.wantsWords ? 'words' : 'none'}
+        // With no figure, which could be taken for a value.
+        placeholder={field.wantsWords ? undefined : 'h:mm'}
         autoCorrect={false}
         selectTextOnFocus
         enterKeyHint="done"

@@ -48,7 +48,9 @@ export const day = defineText({
       'Your day ends elsewhere than the guide’s, so go by your own plan. The guide’s way:',
     overTheWall: 'No pointer from here: a straight line may lead over the wall.',
     retreat:
-      'Go back the way you came. The day keeps running, and allows as long for that as it took to get here.',
+      'The day keeps running, and allows as long for the way back as it took to get here. If you can go neither up nor down, stay clipped in and call 112.',
+    overdue: 'This stage is {{time}} over, so these are the earliest times.',
+    unknownStage: 'A stage has no time, so warnings may come late. Fill it in below.',
     altitude: 'Altitude',
     expected: { exit: 'Exit at', to: 'Down at' },
     shortOfTime: 'Time is getting short',
@@ -122,7 +124,10 @@ export const day = defineText({
       'La tua giornata non finisce dove dice la guida: segui il tuo piano. La via della guida:',
     overTheWall: 'Da qui niente freccia: una linea retta può portare oltre la parete.',
     retreat:
-      'Torna per la via dell’andata. La giornata continua, e per il ritorno conta lo stesso tempo impiegato fin qui.',
+      'La giornata continua, e per il ritorno conta lo stesso tempo impiegato fin qui. Se non riesci né a salire né a scendere, resta in sicura e chiama il 112.',
+    overdue: 'Questo tratto sfora di {{time}}: gli orari sono i primi possibili.',
+    unknownStage:
+      'Un tratto non ha un tempo, quindi gli avvisi possono tardare. Inseriscilo qui sotto.',
     altitude: 'Quota',
     expected: { exit: 'Uscita alle', to: 'Arrivo alle' },
     shortOfTime: 'Il tempo stringe',
@@ -197,7 +202,10 @@ export const day = defineText({
       'Dein Tag endet anderswo als im Führer, halte dich also an deinen Plan. Der Weg im Führer:',
     overTheWall: 'Ab hier kein Zeiger: Die Luftlinie kann über die Wand führen.',
     retreat:
-      'Geh auf demselben Weg zurück. Der Tag läuft weiter und rechnet dafür so lange, wie du bis hierher gebraucht hast.',
+      'Der Tag läuft weiter und rechnet für den Rückweg so lange wie bis hierher. Geht es weder vor noch zurück, bleib eingehängt und ruf die 112.',
+    overdue: 'Dieser Abschnitt ist {{time}} über der Zeit. Das sind die frühesten Zeiten.',
+    unknownStage:
+      'Ein Abschnitt hat keine Zeit, Warnungen können zu spät kommen. Trag sie unten ein.',
     altitude: 'Höhe',
     expected: { exit: 'Ausstieg', to: 'Ankunft' },
     shortOfTime: 'Die Zeit wird knapp',

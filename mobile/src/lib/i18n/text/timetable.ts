@@ -36,14 +36,16 @@ export const timetable = defineText({
     break: '{{time}} break',
     sun: { all: 'in the sun', some: 'partly in the sun', none: 'in the shade' },
     outOfSeason: 'Outside its usual season, {{months}}',
-    alsoTakes: 'The times include {{name}} (K{{grade}})',
+    alsoTakes: 'The guide’s day also takes {{name}} ({{grade, grade}})',
     outlook: 'How the day fits',
     doesNotFit: 'This day does not fit',
     missing: 'Still to fill in: {{stages}}',
     noSun: 'Sunset is not known here, so no start is proposed.',
     inTheDark: 'You set off in the dark. Sunrise is at {{time}}.',
-    liftUnknown: 'The day uses a lift, and rides are not counted. Ask for its first and last run.',
-    liftRides: 'Rides are not counted. Ask when the first lift runs.',
+    fromLift:
+      'The day begins at the top of a lift, so no start before {{time}} is proposed. Ask when it runs.',
+    byLift: 'The day uses a lift, and rides are not counted. Ask when it runs.',
+    cableBelow: 'The way down counts as cable too.',
     limit: {
       home: {
         met: 'On time. You told home {{time}} at the latest.',
@@ -102,15 +104,16 @@ export const timetable = defineText({
     break: '{{time}} di sosta',
     sun: { all: 'al sole', some: 'in parte al sole', none: 'all’ombra' },
     outOfSeason: 'Fuori dalla stagione abituale, {{months}}',
-    alsoTakes: 'I tempi comprendono: {{name}} (K{{grade}})',
+    alsoTakes: 'Il giro della guida comprende anche: {{name}} ({{grade, grade}})',
     outlook: 'Come sta nei tempi la giornata',
     doesNotFit: 'La giornata non sta nei tempi',
     missing: 'Da inserire: {{stages}}',
     noSun: 'Qui il tramonto non è noto, quindi non viene proposta una partenza.',
     inTheDark: 'Parti con il buio. Il sole sorge alle {{time}}.',
-    liftUnknown:
-      'La giornata usa un impianto, e le corse non sono contate. Chiedi la prima e l’ultima.',
-    liftRides: 'Le corse non sono contate. Chiedi quando parte la prima.',
+    fromLift:
+      'La giornata inizia alla stazione a monte, quindi non viene proposta una partenza prima delle {{time}}. Chiedi gli orari.',
+    byLift: 'La giornata usa un impianto, e le corse non sono contate. Chiedi gli orari.',
+    cableBelow: 'Anche la discesa conta come tratto attrezzato.',
     limit: {
       home: {
         met: 'In orario. A casa hai detto le {{time}} al più tardi.',
@@ -170,15 +173,16 @@ export const timetable = defineText({
     break: '{{time}} Pause',
     sun: { all: 'in der Sonne', some: 'teils in der Sonne', none: 'im Schatten' },
     outOfSeason: 'Außerhalb der üblichen Saison, {{months}}',
-    alsoTakes: 'In den Zeiten enthalten: {{name}} (K{{grade}})',
+    alsoTakes: 'Der Tag im Führer enthält auch: {{name}} ({{grade, grade}})',
     outlook: 'Wie der Tag aufgeht',
     doesNotFit: 'Dieser Tag geht nicht auf',
     missing: 'Noch einzutragen: {{stages}}',
     noSun: 'Der Sonnenuntergang ist hier unbekannt, daher gibt es keinen Vorschlag.',
     inTheDark: 'Du gehst im Dunkeln los. Die Sonne geht um {{time}} auf.',
-    liftUnknown:
-      'Der Tag nutzt eine Bahn, Fahrten sind nicht eingerechnet. Frag nach der ersten und letzten.',
-    liftRides: 'Fahrten sind nicht eingerechnet. Frag, wann die erste Bahn fährt.',
+    fromLift:
+      'Der Tag beginnt an einer Bergstation, daher wird kein Start vor {{time}} vorgeschlagen. Frag nach den Fahrzeiten.',
+    byLift: 'Der Tag nutzt eine Bahn, Fahrten sind nicht eingerechnet. Frag nach den Fahrzeiten.',
+    cableBelow: 'Auch der Abstieg zählt als Seilstrecke.',
     limit: {
       home: {
         met: 'Im Plan. Daheim hast du spätestens {{time}} gesagt.',
