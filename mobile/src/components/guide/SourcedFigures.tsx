@@ -29,29 +29,18 @@ export function SourcedFigures({ route, figures }: Props): ReactNode {
   const compact = useWindowDimensions().width < WIDE_ENOUGH;
   if (figures.length === 0) return null;
 
-  // With large text they wrap two by two, so that the fourth never stands alone.
-  const pairs = [figures.slice(0, 2), figures.slice(2)].filter((pair) => pair.length > 0);
-
   return (
     <>
       <View className="flex-row flex-wrap gap-x-2 gap-y-1">
-        {pairs.map((pair, index) => (
-          <View
-            key={index}
-            className="max-w-full flex-row flex-wrap gap-x-2"
-            style={{ flexGrow: pair.length }}
+        {figures.map((figure) => (
+          <Touch
+            key={figure.label}
+            aria-label={t('origins.ask', { figure: inWords(figure) })}
+            className="min-h-11 min-w-11 grow"
+            onPress={() => setAsked({ figure, open: true })}
           >
-            {pair.map((figure) => (
-              <Touch
-                key={figure.label}
-                aria-label={t('origins.ask', { figure: inWords(figure) })}
-                className="min-h-11 min-w-11 grow"
-                onPress={() => setAsked({ figure, open: true })}
-              >
-                <Figure {...figure} compact={compact} />
-              </Touch>
-            ))}
-          </View>
+            <Figure {...figure} compact={compact} />
+          </Touch>
         ))}
       </View>
       <OriginSheet

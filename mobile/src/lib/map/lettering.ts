@@ -5,6 +5,7 @@ export const LETTERS = { size: 11, lineHeight: 13 };
 const WIDEST_LINE = 118;
 const GAP = 3;
 const EDGE = 4;
+const APART = 10;
 
 /** A rectangle by its top left corner. */
 export interface Box extends Point, Size {}
@@ -70,10 +71,11 @@ export function overlaps(a: Box, b: Box): boolean {
 export class Room {
   private readonly taken: Box[] = [];
 
-  /** `lines` are points along what is drawn, which labels keep off where they can. */
+  /** Where they can, labels keep off the points along `lines`, and away from others' `marks`. */
   constructor(
     private readonly frame: Size,
     private readonly lines: Point[],
+    private readonly marks: Disc[],
   ) {}
 
   take(box: Box): void {
@@ -89,7 +91,7 @@ export class Room {
     );
   }
 
-  /** Takes the best free place for a mark's name. Only one that is `needed` may cross a line. */
+  /** Takes the best free place for a mark's name. Only one that is `needed` takes a poor one. */
   label(text: string, mark: Disc, needed: boolean): Label | null {
     const lines = wrapped(text);
     const width = Math.max(...lines.map(widthOf));
@@ -106,10 +108,20 @@ export class Room {
       return { lines, width, height, x: across ? x : slid, y, align: ALIGNS[across] };
     }).filter((box) => this.isFree(box));
 
-    const best = free.find((box) => !this.crossesLine(box)) ?? (needed ? free[0] : undefined);
+    const best =
+      free.find((box) => !this.crossesLine(box) && !this.misleads(box, mark)) ??
+      (needed ? free[0] : undefined);
     if (best) this.take(best);
 
     return best ?? null;
+  }
+
+  /** Whether it could be read as the name of another mark. */
+  private misleads(box: Box, own: Disc): boolean {
+    return this.marks.some(
+      (other) =>
+        other !== own && overlaps(box, boxAround({ ...other, radius: other.radius + APART })),
+    );
   }
 
   private crossesLine(box: Box): boolean {

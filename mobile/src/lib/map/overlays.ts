@@ -57,7 +57,8 @@ function pinNames(pins: readonly MapPin[], palette: Palette, fonts: MapFonts): O
       textField: ['get', 'label'],
       textFont: fonts.words,
       textSize: 12,
-      textVariableAnchor: ['left', 'right', 'top', 'bottom'],
+      // Android takes any array that begins with text for an expression.
+      textVariableAnchor: ['literal', ['left', 'right', 'top', 'bottom']],
       textRadialOffset: 1.4,
       textJustify: 'auto',
       textColor: palette.ink,

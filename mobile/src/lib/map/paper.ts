@@ -168,12 +168,13 @@ export function layOut(
   const clusters = spread(gather(contents.markers, project), project).filter(inView);
   const position = contents.position ? project(contents.position) : null;
 
+  const discs = [...pins, ...clusters, ...(position ? [{ ...position, radius: 8 }] : [])];
   const room = new Room(
     view,
     lines.flatMap(({ points }) => along(points, frame)),
+    discs,
   );
 
-  const discs = [...pins, ...clusters, ...(position ? [{ ...position, radius: 8 }] : [])];
   for (const box of [...reserved, ...discs.map(boxAround)]) room.take(box);
 
   const labels = [
