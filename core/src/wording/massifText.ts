@@ -10,16 +10,18 @@ interface MassifFigure {
   unit?: string;
 }
 
-/** From the shortest day to the longest, of those that are known. */
-function daysText(format: Format, routes: RouteFacts[]): string {
+/** The hours of the shortest and the longest day that is known, each rounded up. */
+function hoursText(format: Format, routes: RouteFacts[]): string | null {
   const days = routes
-    .flatMap(({ dayMin: minutes, estimated }) =>
-      minutes === null ? [] : { minutes, estimated: estimated.includes('dayMin') },
-    )
-    .sort((a, b) => a.minutes - b.minutes)
-    .map((day) => format.timeOnRoute(day));
+    .flatMap(({ dayMin, estimated }) => (dayMin === null ? [] : { dayMin, estimated }))
+    .sort((a, b) => a.dayMin - b.dayMin);
+  if (days.length === 0) return null;
 
-  return [...new Set([days[0], days.at(-1)])].join('–');
+  const ends = [...days.slice(0, 1), ...days.slice(-1)];
+  const hours = new Set(ends.map(({ dayMin }) => Math.ceil(dayMin / 60)));
+  const isEstimate = ends.some(({ estimated }) => estimated.includes('dayMin'));
+
+  return format.marked([...hours].join('–'), isEstimate);
 }
 
 /** How many routes a massif has, how long their days are, and how high they lead. */
@@ -27,10 +29,10 @@ export function massifFigures(t: TFunction, format: Format, routes: RouteFacts[]
   const figures: MassifFigure[] = [
     { label: t('massif.routes'), value: format.number(routes.length) },
   ];
-  const days = daysText(format, routes);
+  const hours = hoursText(format, routes);
   const topM = Math.max(...routes.map((route) => topOf(route)?.altM ?? 0));
 
-  if (days) figures.push({ label: t('guide.day'), value: days });
+  if (hours) figures.push({ label: t('guide.day'), value: hours, unit: 'h' });
   if (topM > 0) figures.push({ label: t('massif.upTo'), value: format.number(topM), unit: 'm' });
 
   return figures;

@@ -11,7 +11,6 @@ export const massif = defineText({
     allGrades: 'Show all grades',
     easiestFirst_one: '{{count}} route',
     easiestFirst_other: '{{count}} routes · easiest first',
-    progress: '{{climbed}} of {{total}} climbed',
     map: 'Map of its routes',
   },
   it: {
@@ -24,7 +23,6 @@ export const massif = defineText({
     allGrades: 'Mostra tutti i gradi',
     easiestFirst_one: '{{count}} ferrata',
     easiestFirst_other: '{{count}} ferrate · dalla più facile',
-    progress: 'Percorse: {{climbed}} su {{total}}',
     map: 'Mappa delle sue ferrate',
   },
   de: {
@@ -37,7 +35,6 @@ export const massif = defineText({
     allGrades: 'Alle Grade zeigen',
     easiestFirst_one: '{{count}} Steig',
     easiestFirst_other: '{{count}} Steige · leichteste zuerst',
-    progress: '{{climbed}} von {{total}} begangen',
     map: 'Karte ihrer Steige',
   },
 });

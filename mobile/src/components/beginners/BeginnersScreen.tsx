@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
+import { openIdea } from '@/src/utils/showOnMap';
 
 import { Lesson, LESSONS } from './Lesson';
 
@@ -23,6 +25,7 @@ export function BeginnersScreen(): ReactNode {
       {LESSONS.map((topic) => (
         <Lesson key={topic} topic={topic} />
       ))}
+      <Button kind="main" label={t('beginners.findFirst')} onPress={() => openIdea('first')} />
       <Text variant="caption" tone="faint" className="px-1">
         {t('beginners.sources')}
       </Text>

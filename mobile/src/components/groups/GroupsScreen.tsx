@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FillStatus } from '@/src/components/account/FillStatus';
 import { GuestInvitation } from '@/src/components/auth/GuestInvitation';
 import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
+import { IdeasInstead } from '@/src/components/search/IdeasInstead';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Screen } from '@/src/components/ui/Screen';
@@ -53,6 +54,7 @@ export function GroupsScreen(): ReactNode {
           <Button kind="main" icon={Plus} label={t('groups.new')} onPress={startGroup} />
         </Signpost>
       )}
+      {hasNone && <IdeasInstead />}
     </Screen>
   );
 }

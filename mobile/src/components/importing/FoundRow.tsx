@@ -27,9 +27,7 @@ export function FoundRow({ item, onPress }: { item: ReviewItem; onPress: () => v
 
   return (
     <Card className="flex-row items-center p-3" onPress={onPress}>
-      {verdict.is !== 'leftOut' && (
-        <OptionalGrade grade={(route ?? asOwn)?.difficulty ?? null} size={36} />
-      )}
+      {verdict.is !== 'leftOut' && <OptionalGrade grade={route ?? asOwn?.difficulty} size={36} />}
 
       <View className="flex-1 gap-0.5">
         {verdict.is === 'leftOut' ? (

@@ -13,6 +13,7 @@ import { FillStatus } from '@/src/components/account/FillStatus';
 import { UnsentBanner } from '@/src/components/outbox/UnsentBanner';
 import { UnsentMark } from '@/src/components/outbox/UnsentMark';
 import { ComingOutings } from '@/src/components/outings/ComingOutings';
+import { IdeasInstead } from '@/src/components/search/IdeasInstead';
 import { Button } from '@/src/components/ui/Button';
 import { CardList } from '@/src/components/ui/CardList';
 import { Note } from '@/src/components/ui/Note';
@@ -69,14 +70,17 @@ export function ListCards({ lists }: { lists: List[] | undefined }): ReactNode {
         </View>
       }
       ListEmptyComponent={
-        <Signpost icon={ListChecks} title={t('lists.none')} message={t('lists.noneMessage')}>
-          <Button
-            kind="main"
-            icon={Plus}
-            label={t('lists.new')}
-            onPress={() => router.push('/list/new')}
-          />
-        </Signpost>
+        <>
+          <Signpost icon={ListChecks} title={t('lists.none')} message={t('lists.noneMessage')}>
+            <Button
+              kind="main"
+              icon={Plus}
+              label={t('lists.new')}
+              onPress={() => router.push('/list/new')}
+            />
+          </Signpost>
+          <IdeasInstead />
+        </>
       }
     />
   );

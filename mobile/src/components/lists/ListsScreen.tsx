@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GuestInvitation } from '@/src/components/auth/GuestInvitation';
+import { IdeasInstead } from '@/src/components/search/IdeasInstead';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Screen } from '@/src/components/ui/Screen';
 import { useAccount } from '@/src/hooks/account/useAccount';
@@ -45,7 +46,10 @@ export function ListsScreen(): ReactNode {
       {account ? (
         <ListCards lists={lists} />
       ) : (
-        <GuestInvitation title={t('lists.guestTitle')} message={t('lists.guestMessage')} />
+        <>
+          <GuestInvitation title={t('lists.guestTitle')} message={t('lists.guestMessage')} />
+          <IdeasInstead />
+        </>
       )}
     </Screen>
   );

@@ -77,7 +77,10 @@ export function LogbookEntry({ entry, photos }: Props): ReactNode {
         >
           <View className="h-11 flex-row items-center gap-2">
             {entry.when !== '' && <EntryDate when={entry.when} />}
-            <OptionalGrade grade={route?.difficulty ?? null} size={36} />
+            <OptionalGrade
+              grade={entry.type === 'checkIn' ? entry.route : route?.difficulty}
+              size={36}
+            />
           </View>
 
           <View className="flex-1 justify-center gap-px">

@@ -28,7 +28,7 @@ function Progress({ routes }: Pick<Massif, 'routes'>): ReactNode {
       <Note
         icon={CircleCheck}
         tone={climbed > 0 ? 'sky' : 'faint'}
-        text={t('massif.progress', { climbed, total: routes.length })}
+        text={t('ideas.progress', { climbed, total: routes.length })}
       />
       <RouteTally routes={routes} />
     </View>

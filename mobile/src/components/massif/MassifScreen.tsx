@@ -21,7 +21,7 @@ import { goBack } from '@/src/utils/goBack';
 import { MassifHero } from './MassifHero';
 import { MassifRoutes } from './MassifRoutes';
 
-const MAP_HEIGHT = 260;
+const MAP_HEIGHT = 290;
 
 export function MassifScreen({ massif }: { massif: Massif }): ReactNode {
   const { id, name, routes } = massif;
@@ -31,7 +31,7 @@ export function MassifScreen({ massif }: { massif: Massif }): ReactNode {
   return (
     <PicturePage
       title={name}
-      picture={<Scene seed={name} />}
+      picture={<Scene seed={name} mood="dusk" />}
       start={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
       end={
         <IconButton

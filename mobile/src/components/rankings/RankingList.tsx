@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { IdeasInstead } from '@/src/components/search/IdeasInstead';
 import { CardList } from '@/src/components/ui/CardList';
 import { MoreButton, RemoteStatus } from '@/src/components/ui/Remote';
 import { shadows } from '@/src/theme/tokens';
@@ -49,6 +50,7 @@ export function RankingList({ query, onEarlier }: Props): ReactNode {
           <View className={`gap-2 pt-3 ${own ? 'pb-16' : ''}`}>
             <MoreButton query={query} />
             {first && <ScoringRules type={first.subjectType} />}
+            {ranking && !first && <IdeasInstead />}
           </View>
         }
       />

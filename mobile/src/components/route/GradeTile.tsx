@@ -37,7 +37,7 @@ export function GradeTile({ grade, size: wanted }: Props): ReactNode {
       >
         {`K${kOf(grade)}`}
       </Text>
-      <SecondScale grade={grade} colour={text} size={size / 4} />
+      <SecondScale grade={grade} colour={text} />
     </View>
   );
 }

@@ -7,11 +7,10 @@ import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
 interface Props {
   grade: Graded;
   colour: string;
-  size?: number;
 }
 
 /** The line under a K that gives it on the chosen scale. Like a tile, it keeps its size. */
-export function SecondScale({ grade, colour, size = 10 }: Props): ReactNode {
+export function SecondScale({ grade, colour }: Props): ReactNode {
   const scale = useGradeScale();
   if (!scale) return null;
 
@@ -19,7 +18,8 @@ export function SecondScale({ grade, colour, size = 10 }: Props): ReactNode {
     <Text
       variant="figure"
       allowFontScaling={false}
-      style={{ color: colour, fontSize: size, lineHeight: size * 1.25, letterSpacing: -0.4 }}
+      className="text-[10px] leading-[13px] tracking-[-0.6px]"
+      style={{ color: colour }}
     >
       {onScale(grade, scale)}
     </Text>

@@ -88,10 +88,12 @@ interface Props {
   routes: Route[];
   /** The view that these routes are in, to which a chosen idea then keeps. */
   within?: Bounds | null;
+  /** For cards that are not on the Map tab. */
+  onChoose?: (name: IdeaName) => void;
 }
 
 /** A row of the ideas, and of the main massifs, that these routes give. */
-export function IdeaCards({ routes, within = null }: Props): ReactNode {
+export function IdeaCards({ routes, within = null, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const { listed } = useCatalogue();
   const climber = useClimber();
@@ -102,7 +104,7 @@ export function IdeaCards({ routes, within = null }: Props): ReactNode {
       title={t(`ideas.${name}.title`)}
       detail={t(`ideas.${name}.count`, { count: length, grade: (climber.hardestGrade ?? 0) + 1 })}
       mood={MOODS[name]}
-      onPress={() => useFinder.setState({ idea: { name, within } })}
+      onPress={() => (onChoose ? onChoose(name) : useFinder.setState({ idea: { name, within } }))}
     />
   ));
 

@@ -13,7 +13,7 @@ export const beginners = defineText({
     kit: {
       title: 'Three things, every time',
       points: [
-        'The set must have an energy absorber (EN 958). Slings or rope cannot stand in for it.',
+        'The set must have an energy absorber (EN\u00A0958). Slings or rope cannot stand in for it.',
         'Sets are made for 40 to 120\u00A0kg. Anyone lighter or heavier needs a belay on a rope too.',
         'Check each other at the start: harness buckles, the set’s link to the harness, helmet. Bring gloves, first aid and a phone.',
       ],
@@ -68,7 +68,7 @@ export const beginners = defineText({
     kit: {
       title: 'Tre cose, sempre',
       points: [
-        'Il set deve avere un dissipatore (EN 958). Fettucce o cordini non lo sostituiscono.',
+        'Il set deve avere un dissipatore (EN\u00A0958). Fettucce o cordini non lo sostituiscono.',
         'I set sono fatti per chi pesa da 40 a 120\u00A0kg. Chi pesa meno o di più va assicurato anche con la corda.',
         'All’attacco controllatevi a vicenda: fibbie dell’imbrago, collegamento del set, casco. Porta guanti, primo soccorso e telefono.',
       ],
@@ -123,7 +123,7 @@ export const beginners = defineText({
     kit: {
       title: 'Drei Dinge, jedes Mal',
       points: [
-        'Das Set braucht einen Falldämpfer (EN 958). Schlingen oder Seilstücke sind kein Ersatz.',
+        'Das Set braucht einen Falldämpfer (EN\u00A0958). Schlingen oder Seilstücke sind kein Ersatz.',
         'Sets sind für 40 bis 120\u00A0kg gebaut. Wer leichter oder schwerer ist, wird zusätzlich mit Seil gesichert.',
         'Prüft euch am Einstieg gegenseitig: Gurtschnallen, Set am Gurt, Helm. Handschuhe, Erste Hilfe und Handy kommen mit.',
       ],
