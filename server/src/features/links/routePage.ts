@@ -20,7 +20,7 @@ import {
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
 import { currentRouteId } from '../routes/queries';
-import { massifsLike } from './massifPage';
+import { massifsLike } from './massifs';
 import { inApp, inOneLine, type LinkPage } from './page';
 import type { Reader } from './reader';
 import { dayWarningsOf, othersOfTheDay, rowOf, shownRoute, warningsOf } from './routeRows';

@@ -2,7 +2,7 @@ import { bundledRoutes } from '@cengia/core/catalogue';
 import { conditionApi } from '@cengia/core/conditions';
 import { listApi } from '@cengia/core/lists';
 import { massifsOf } from '@cengia/core/massifs';
-import type { Route } from '@cengia/core/routes';
+import { type Route, routeApi } from '@cengia/core/routes';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { aConditionReport } from '../../../../test/support/conditions';
@@ -89,4 +89,16 @@ it("gives a massif the app's routes, also where its id begins with another's", a
     expect(linkedRoutes(page).sort()).toEqual(routes.map((route) => route.id).sort());
     expect(page).toContain(`href="cengia://massif/${id}"`);
   }
+});
+
+it('follows a route that a moderator moves to another massif', async () => {
+  expect(linkedRoutes(await read('/massif/sella'))).toContain(TRIDENTINA.id);
+
+  const body = { massif: 'Mur <del> Pisciadù' };
+  await server.member('Mia', 'moderator').call(routeApi.edit, { params: TRIDENTINA, body });
+  const page = await read('/massif/mur-del-pisciadu');
+
+  expect(linkedRoutes(await read('/massif/sella'))).not.toContain(TRIDENTINA.id);
+  expect(linkedRoutes(page)).toEqual([TRIDENTINA.id]);
+  expect(page).not.toContain('<del>');
 });
