@@ -1,5 +1,6 @@
 import { shiftDay } from '@cengia/core/days';
 import { outingApi } from '@cengia/core/outings';
+import { type PlannedDay, planSchema } from '@cengia/core/plan';
 
 import { CROWD, nth, SEASONED } from './cast';
 import { DEMO_ROUTES } from './routes';
@@ -15,6 +16,16 @@ const ANSWERS = [
 
 const PACKED = ['helmet', 'harness', 'lanyard', 'gloves', 'first_aid'] as const;
 
+/** The made-up routes have no walking times, so the organiser fills them in. */
+function dayOn({ id: routeId }: { id: string }, date: string): PlannedDay {
+  const stages = [
+    { name: 'approach', routeId, minutes: 45 },
+    { name: 'back', routeId, minutes: 75 },
+  ];
+
+  return { routeIds: [routeId], date, plan: planSchema.parse({ start: 8 * 60, stages }) };
+}
+
 function nextSaturday(today: string): string {
   return shiftDay(today, SATURDAY - new Date(today).getUTCDay() || 7);
 }
@@ -28,10 +39,9 @@ export async function addOutings(stage: Stage): Promise<void> {
   await stage.call({ by: SEASONED, on }, outingApi.create, {
     body: {
       id,
-      date,
-      routeIds: [DEMO_ROUTES.tower.id],
+      ...dayOn(DEMO_ROUTES.tower, date),
       groupId: demoId('group', 'Demo Rope Team'),
-      meetAt: 6 * 60 + 30,
+      meetAt: 7 * 60 + 15,
       meetingPlace: 'Demo bus station',
       places: 6,
     },
@@ -50,8 +60,7 @@ export async function addOutings(stage: Stage): Promise<void> {
   await stage.call({ by: nth(CROWD, 3), on }, outingApi.create, {
     body: {
       id: demoId('outing', 'Club day'),
-      date: shiftDay(date, 22),
-      routeIds: [DEMO_ROUTES.ledges.id],
+      ...dayOn(DEMO_ROUTES.ledges, shiftDay(date, 22)),
       groupId: demoId('group', 'Demo Alpine Club'),
     },
   });

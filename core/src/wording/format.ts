@@ -8,6 +8,7 @@ const NO_BREAK = '\u00A0';
 const DAY_STYLES = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  spelledOut: { weekday: 'long', day: 'numeric', month: 'long' },
   dayAndMonth: { day: 'numeric', month: 'long' },
   month: { month: 'long', year: 'numeric' },
   monthLong: { month: 'long' },

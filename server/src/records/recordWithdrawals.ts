@@ -88,6 +88,11 @@ export class RecordWithdrawals {
     if (waiting) this.apply(ctx, key, waiting);
   }
 
+  /** For `guards` that the server chose for a new row. If a restore loses it, it returns with them. */
+  keepFor(ctx: Context, key: Values, guards: Values): void {
+    this.noteUpdate(ctx, key, guards);
+  }
+
   /** Whether a row that the backup lacked has been removed: at all, or after a stamp. */
   wasRemoved(ctx: Context, key: Values, after = 0): boolean {
     return (this.awaited(ctx, key)?.removed ?? 0) > after;

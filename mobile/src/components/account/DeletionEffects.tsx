@@ -1,4 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Images from 'lucide-react-native/icons/images';
 import Users from 'lucide-react-native/icons/users';
@@ -13,6 +14,7 @@ const EFFECTS = [
   { name: 'own', icon: BookOpen },
   { name: 'posted', icon: Images },
   { name: 'groups', icon: Users },
+  { name: 'outings', icon: CalendarX },
   { name: 'traces', icon: Eraser },
 ] as const;
 

@@ -4,21 +4,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/ui/Banner';
-import { useAchievements } from '@/src/hooks/logbook/useLogbook';
-import { useRecords } from '@/src/hooks/sync/useRecords';
+import { useEntries } from '@/src/hooks/logbook/useEntries';
 
 /** Worked out from the logbook on this phone, so nobody else can learn of it. */
 export function HarderNote({ timetable }: { timetable: Timetable }): ReactNode {
   const { t } = useTranslation();
-  const { climbed } = useAchievements();
-  const isKnown = useRecords('checkIn') !== undefined;
+  const entries = useEntries();
+  if (!entries) return null;
 
-  const hardestOf = (routes: { difficulty: number | null }[]): number =>
-    Math.max(0, ...routes.map(({ difficulty }) => difficulty ?? 0));
-
-  const grade = hardestOf([...timetable.routes, ...timetable.alsoTakes]);
-  const logged = hardestOf(climbed);
-  if (!isKnown || grade <= logged) return null;
+  const walked = [...timetable.routes, ...timetable.alsoTakes];
+  const grade = Math.max(...walked.map(({ difficulty }) => difficulty));
+  const logged = entries.reduce(
+    (hardest, { route }) => Math.max(hardest, route?.difficulty ?? 0),
+    0,
+  );
+  if (grade <= logged) return null;
 
   return (
     <Banner

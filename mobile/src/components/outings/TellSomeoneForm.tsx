@@ -21,7 +21,7 @@ import { useNow } from '@/src/hooks/time/useNow';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import { tellingSchema } from '@/src/lib/outings/forms';
-import { homeMessage } from '@/src/lib/outings/homeMessage';
+import { homeMessage, whereaboutsText } from '@/src/lib/outings/homeMessage';
 import { showToast } from '@/src/store/toasts';
 
 const TIMES = ['back', 'alarm'] as const;
@@ -47,7 +47,7 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
     party: names.join(', '),
     extra: '',
   });
-  const preview = schema.safeParse(useWatch({ control })).data;
+  const typed = schema.safeParse(useWatch({ control })).data;
 
   const onTheClock = (at: number): string => writeClockTime(clockAt(timetable.routes[0], at));
 
@@ -103,13 +103,16 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
 
       <Button kind="main" icon={Send} label={t('tellSomeone.confirm')} onPress={confirm} />
 
-      {preview && (
-        <Section title={t('tellSomeone.preview')}>
-          <View className="rounded-xl bg-well px-3.5 py-3">
-            <Text variant="small">{homeMessage(t, format, timetable, preview)}</Text>
-          </View>
-        </Section>
-      )}
+      <Section title={t('tellSomeone.preview')}>
+        {/* Tall enough that the sheet holds still while a time is half typed. */}
+        <View className="min-h-96 rounded-xl bg-well px-3.5 py-3">
+          <Text variant="small">
+            {typed
+              ? homeMessage(t, format, timetable, typed)
+              : `${whereaboutsText(t, format, timetable)}\n…`}
+          </Text>
+        </View>
+      </Section>
     </>
   );
 }

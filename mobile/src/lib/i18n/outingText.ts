@@ -23,7 +23,7 @@ function nearness(t: TFunction, date: string, today: string): string | null {
 
 /** "Saturday 17 July · In 3 days". */
 export function whenText(t: TFunction, format: Format, date: string, today: string): string {
-  return [format.day(date, 'withWeekday'), nearness(t, date, today) ?? []].flat().join(' · ');
+  return [format.day(date, 'spelledOut'), nearness(t, date, today) ?? []].flat().join(' · ');
 }
 
 export function meetingText(t: TFunction, { meetAt, meetingPlace }: Outing): string | null {

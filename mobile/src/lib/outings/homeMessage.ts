@@ -37,6 +37,31 @@ function carParkLine(t: TFunction, format: Format, { routes, from }: Timetable):
   return t(`tellSomeone.message.${sureness}`, { place });
 }
 
+function momentOf(
+  format: Format,
+  { date }: Timetable,
+  time: number,
+): Record<'time' | 'day', string> {
+  const day = shiftDay(date, Math.floor(time / DAY_MIN));
+
+  return { time: writeClockTime(time), day: format.day(day, 'spelledOut') };
+}
+
+/** The part of the message that comes from the plan alone. */
+export function whereaboutsText(t: TFunction, format: Format, timetable: Timetable): string {
+  const { routes, alsoTakes, start, from, to } = timetable;
+  const setOff = joined(', ', [start !== null && writeClockTime(start), from.name]);
+
+  return joined('\n', [
+    t('tellSomeone.message.title', momentOf(format, timetable, 0)),
+    ...routes.flatMap((route) => routeLines(t, format, route)),
+    ...alsoTakes.map(({ name }) => t('tellSomeone.message.alsoTakes', { name })),
+    carParkLine(t, format, timetable),
+    setOff && t('tellSomeone.message.setOff', { when: setOff }),
+    to.name !== from.name && to.name && t('tellSomeone.message.endsAt', { place: to.name }),
+  ]);
+}
+
 /** Plain text that needs no app and no link: all that someone at home would have to tell 112. */
 export function homeMessage(
   t: TFunction,
@@ -44,30 +69,13 @@ export function homeMessage(
   timetable: Timetable,
   { back, alarm, party, extra }: Telling,
 ): string {
-  const { routes, alsoTakes, date, start, from, to } = timetable;
-
-  const moment = (time: number): { time: string; day: string } => ({
-    time: writeClockTime(time),
-    day: format.day(shiftDay(date, Math.floor(time / DAY_MIN)), 'withWeekday'),
-  });
-
-  const setOff = joined(', ', [start !== null && writeClockTime(start), from.name]);
-
-  const facts = [
-    t('tellSomeone.message.title', moment(0)),
-    ...routes.flatMap((route) => routeLines(t, format, route)),
-    ...alsoTakes.map(({ name }) => t('tellSomeone.message.alsoTakes', { name })),
-    carParkLine(t, format, timetable),
-    setOff && t('tellSomeone.message.setOff', { when: setOff }),
-    to.name !== from.name && to.name && t('tellSomeone.message.endsAt', { place: to.name }),
-    t('tellSomeone.message.party', { party }),
-    extra,
-  ];
+  const goal = timetable.to.kind === 'hut' ? 'atHut' : 'back';
+  const people = t('tellSomeone.message.party', { party });
 
   return joined('\n\n', [
-    joined('\n', facts),
-    t(`tellSomeone.message.${to.kind === 'hut' ? 'atHut' : 'back'}`, moment(back)),
-    t('tellSomeone.message.alarm', moment(alarm)),
+    joined('\n', [whereaboutsText(t, format, timetable), people, extra]),
+    t(`tellSomeone.message.${goal}`, momentOf(format, timetable, back)),
+    t('tellSomeone.message.alarm', momentOf(format, timetable, alarm)),
     t('tellSomeone.message.onlyYou'),
   ]);
 }

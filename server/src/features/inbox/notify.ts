@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import type { News } from '@cengia/core/inbox';
-import { and, eq } from 'drizzle-orm';
+import { oncePer } from '@cengia/core/memo';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import type { Db } from '../../db/open';
 import { blocks } from '../../tables/blocks';
 import { notices } from '../../tables/inbox';
 import { noticeRecords } from './queries';
 
-function hasBlocked(ctx: Context, userId: string, actorId: string): boolean {
-  const block = and(eq(blocks.userId, userId), eq(blocks.blockedId, actorId));
+const given = sql.placeholder;
+const isBlock = and(eq(blocks.userId, given('userId')), eq(blocks.blockedId, given('actorId')));
 
-  return ctx.db.select().from(blocks).where(block).get() !== undefined;
-}
+const blockOf = oncePer((db: Db) => db.select().from(blocks).where(isBlock).prepare());
 
 /** A like can be taken back and given again without end. */
 function isRepeatedLike(ctx: Context, userId: string, news: News, actorId: string): boolean {
@@ -33,7 +34,7 @@ export function addNotice(ctx: Context, notice: Omit<typeof notices.$inferInsert
 
 /** Puts news in a member's inbox. `actorId` is the member who did it, where one did. */
 export function notify(ctx: Context, userId: string, news: News, actorId?: string): void {
-  if (actorId && hasBlocked(ctx, userId, actorId)) return;
+  if (actorId && blockOf(ctx.db).get({ userId, actorId })) return;
   if (actorId && isRepeatedLike(ctx, userId, news, actorId)) return;
 
   addNotice(ctx, { userId, news, actorId, createdAt: ctx.now().toISOString() });

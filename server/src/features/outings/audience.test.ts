@@ -70,6 +70,15 @@ describe("a group's outing", () => {
     expect(await namesSeenBy(dan)).toEqual(['Ada', 'Bea']);
   });
 
+  it('is new to the group that it enters, and only changed to its guests', async () => {
+    const dan = person('Dan');
+    const params = await joinOuting(dan, await planOuting(ada));
+    await ada.call(outingApi.edit, { params, body: { groupId: group.id, meetAt: 390 } });
+
+    expect(await outingNewsOf(cem)).toEqual(['planned', 'planned']);
+    expect(await outingNewsOf(dan)).toEqual(['rearranged']);
+  });
+
   it('is lost by one who leaves the group, unless they came by its link', async () => {
     await joinOuting(cem, outing);
     for (const member of [bea, cem]) await member.call(groupApi.leave, { params: group });
@@ -161,7 +170,7 @@ describe('an organiser', () => {
   });
 });
 
-it('is not opened again by a restore, even when a phone has to bring it back', async () => {
+it('keeps its link and its removals through a restore, even when a phone has to bring it back', async () => {
   const { dataDir } = server.ctx;
   const { folder } = await backUp(server.ctx);
 
@@ -181,5 +190,5 @@ it('is not opened again by a restore, even when a phone has to bring it back', a
   await planOuting(ada, later);
 
   expect(await bea.phone()).toEqual([]);
-  expect(await cem.phone()).toMatchObject([{ id: later.id, cancelled: true }]);
+  expect(await cem.phone()).toMatchObject([{ inviteCode: later.inviteCode, cancelled: true }]);
 });

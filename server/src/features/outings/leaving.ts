@@ -35,7 +35,7 @@ export function dropPerson(ctx: Context, outing: OutingRow, userId: string): voi
   answerRecords.remove(ctx, { userId, outingId: outing.id });
 
   inConsequence(() => {
-    removeTicks(ctx, outing.id, userId);
+    removeTicks(ctx, outing.id, [userId]);
     reviewAccess(ctx, outing, userId);
   });
 }

@@ -10,7 +10,7 @@ import { ifWritable, type Steps } from '../../db/transaction';
 import { notices } from '../../tables/inbox';
 import { outingAnswers, type OutingRow, outings } from '../../tables/outings';
 import { notify } from '../inbox/notify';
-import { currentRouteId, requireRoute } from '../routes/queries';
+import { currentRouteId, findRoute, requireRoute, type RouteRow } from '../routes/queries';
 import { firstComingDay } from './news';
 import { outingRecords, outingsWhere } from './records';
 
@@ -34,21 +34,32 @@ const comingOutings = oncePer((db: Db) =>
     .prepare(),
 );
 
-const noticeOf = oncePer((db: Db) =>
+const warningsHeard = oncePer((db: Db) =>
   db
-    .select({ id: notices.id })
+    .select({ news: sql<string>`${notices.news}` })
     .from(notices)
-    .where(and(eq(notices.userId, given('userId')), sql`${notices.news} = ${given('news')}`))
+    .where(
+      and(eq(notices.userId, given('userId')), sql`${notices.news} ->> 'kind' = 'outing_warning'`),
+    )
     .prepare(),
 );
+
+/** With the other ferratas that their days take, such as the way down. */
+function routesWalked(ctx: Context, routeIds: string[]): RouteRow[] {
+  const routes = routeIds.map((id) => requireRoute(ctx, id));
+  const taken = routes.flatMap(({ facts }) => facts.dayTakes).map((id) => currentRouteId(ctx, id));
+  const others = [...new Set(taken)].filter((id) => !routeIds.includes(id));
+
+  return [...routes, ...others.flatMap((id) => findRoute(ctx, id) ?? [])];
+}
 
 function warningsFor(
   ctx: Context,
   { id: outingId, routeIds, date }: Pick<OutingRow, 'id' | 'routeIds' | 'date'>,
   today: string,
 ): News[] {
-  return routeIds.flatMap((routeId) => {
-    const { facts, hazards, retired, mergedInto } = requireRoute(ctx, routeId);
+  return routesWalked(ctx, routeIds).flatMap((route) => {
+    const { id: routeId, facts, hazards, retired, mergedInto } = route;
 
     const warnings = [
       ...(isClosedOn(facts.closure, date) ? (['closed'] as const) : []),
@@ -70,10 +81,14 @@ function warningsFor(
 export function catchUpWarnings(ctx: Context, userId: string): void {
   const today = firstComingDay(ctx);
 
-  const unheard = comingOutings(ctx.db)
+  const warnings = comingOutings(ctx.db)
     .all({ userId, today })
-    .flatMap((outing) => warningsFor(ctx, outing, today))
-    .filter((news) => !noticeOf(ctx.db).get({ userId, news: JSON.stringify(news) }));
+    .flatMap((outing) => warningsFor(ctx, outing, today));
+  if (warnings.length === 0) return;
+
+  const rows = warningsHeard(ctx.db).all({ userId });
+  const heard = new Set(rows.map(({ news }) => news));
+  const unheard = warnings.filter((news) => !heard.has(JSON.stringify(news)));
 
   if (unheard.length > 0) {
     ifWritable(ctx.db, () => unheard.forEach((news) => notify(ctx, userId, news)));

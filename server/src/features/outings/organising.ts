@@ -16,7 +16,7 @@ import { redoing } from '../../records/redoing';
 import { memberIdsOf } from '../../tables/groups';
 import { outings } from '../../tables/outings';
 import { requireRouteId } from '../routes/queries';
-import { announce, changeBetween, isComing } from './news';
+import { announce, announceEdit, isComing } from './news';
 import { outingRecords, requireOuting } from './records';
 
 /** Each once, since a merge can have made one route of two. */
@@ -52,7 +52,11 @@ export function createOuting(ctx: Context, organiserId: string, input: NewOuting
   });
   if (isComing(ctx, outing)) announce(ctx, outing, 'planned', organiserId);
 
-  return requireOuting(ctx, organiserId, id);
+  // Its link is in chats by the time of a restore, and is its guests' only way back.
+  const made = requireOuting(ctx, organiserId, id);
+  outingRecords.withdrawals.keepFor(ctx, { id }, { inviteCode: made.inviteCode });
+
+  return made;
 }
 
 export function editOuting(
@@ -71,8 +75,7 @@ export function editOuting(
   }
 
   const after = outingRecords.update(ctx, before, { ...changes, routeIds, groupId });
-  const change = changeBetween(ctx, before, after);
-  if (change) announce(ctx, after, change, userId);
+  announceEdit(ctx, before, after);
 
   return requireOuting(ctx, userId, id);
 }

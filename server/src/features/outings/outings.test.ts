@@ -143,6 +143,13 @@ describe('its routes', () => {
     expect(await outingNewsOf(cem)).toEqual(['moved']);
   });
 
+  it('are warned of when a ferrata on the way down closes', async () => {
+    editRoute(server.ctx, BENINI.id, { closure: { reason: 'Works', checkedOn: TODAY } });
+    editRoute(server.ctx, TRIDENTINA.id, { dayTakes: [BENINI.id] });
+
+    expect(await recordsOf(bea, 'notice')).toMatchObject([{ news: { routeId: BENINI.id } }]);
+  });
+
   it('follow a merge, and count once', async () => {
     const phone = outingsOnPhone(bea);
     const moderator = server.member('Moderator', 'moderator');

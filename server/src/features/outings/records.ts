@@ -1,5 +1,5 @@
 import type { Outing } from '@cengia/core/outings';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
@@ -22,8 +22,11 @@ export const tickRecords = new SyncedRecords({
   owner: 'userId',
 });
 
-export function removeTicks(ctx: Context, outingId: string, userId: string): void {
-  tickRecords.removeWhere(ctx, and(eq(kitTicks.outingId, outingId), eq(kitTicks.userId, userId)));
+export function removeTicks(ctx: Context, outingId: string, userIds: string[]): void {
+  tickRecords.removeWhere(
+    ctx,
+    and(eq(kitTicks.outingId, outingId), inArray(kitTicks.userId, userIds)),
+  );
 }
 
 /** Answers travel to the others inside their outing. Whoever gave this one may gain or lose it. */
@@ -40,6 +43,14 @@ export const answerRecords = new SyncedRecords({
   owner: 'userId',
   afterChange: passOnAnswer,
 });
+
+function takeFromFormerGroup(ctx: Context, before: OutingRow, after: OutingRow): void {
+  const staying = new Set(holdersOf(ctx, after));
+  const losing = holdersOf(ctx, before).filter((userId) => !staying.has(userId));
+
+  removeTicks(ctx, after.id, losing);
+  outingRecords.touch(ctx, after, losing);
+}
 
 export const outingRecords = new SyncedRecords({
   type: 'outing',
@@ -60,9 +71,7 @@ export const outingRecords = new SyncedRecords({
     const { id: outingId, organiserId: userId } = outing;
 
     if (!before) answerRecords.insert(ctx, { outingId, userId, answer: 'going' });
-    else if (after && after.groupId !== before.groupId) {
-      for (const holderId of holdersOf(ctx, before)) reviewAccess(ctx, after, holderId);
-    }
+    else if (after && after.groupId !== before.groupId) takeFromFormerGroup(ctx, before, after);
   },
 });
 
@@ -70,7 +79,7 @@ export const outingRecords = new SyncedRecords({
 export function reviewAccess(ctx: Context, outing: OutingRow, userId: string): void {
   const holds = outingRecords.isHeldBy(ctx, outing, userId);
 
-  if (!holds) removeTicks(ctx, outing.id, userId);
+  if (!holds) removeTicks(ctx, outing.id, [userId]);
   if (holds || everHad(ctx, userId, 'outing', outing.id))
     outingRecords.touch(ctx, outing, [userId]);
 }

@@ -70,6 +70,7 @@ export const account = defineText({
         own: 'Logbook, lists and badges',
         posted: 'Photos, reviews and tips',
         groups: 'Your groups',
+        outings: 'Outings that you organise',
         traces: 'Any last trace',
       },
       fate: {
@@ -77,6 +78,7 @@ export const account = defineText({
         posted: 'Removed at once, with your likes and ranks',
         groups:
           'Keep their lists, without your own notes. One that you own passes to its longest-standing member',
+        outings: 'Deleted for everyone. Their people are told',
         traces: 'Erased from the server within 30 days',
       },
       word: 'DELETE',
@@ -158,6 +160,7 @@ export const account = defineText({
         own: 'Diario, liste e distintivi',
         posted: 'Foto, recensioni e consigli',
         groups: 'I tuoi gruppi',
+        outings: 'Le uscite che organizzi',
         traces: 'Ogni ultima traccia',
       },
       fate: {
@@ -165,6 +168,7 @@ export const account = defineText({
         posted: 'Rimossi subito, con i «mi piace» e i piazzamenti',
         groups:
           'Tengono le loro liste, senza le note a tuo nome. Uno che gestisci passa a chi ne fa parte da più tempo',
+        outings: 'Eliminate per tutti. Chi partecipa riceve un avviso',
         traces: 'Cancellata dal server entro 30 giorni',
       },
       word: 'ELIMINA',
@@ -247,6 +251,7 @@ export const account = defineText({
         own: 'Tourenbuch, Listen, Abzeichen',
         posted: 'Fotos, Bewertungen, Tipps',
         groups: 'Deine Gruppen',
+        outings: 'Touren, die du leitest',
         traces: 'Jede letzte Spur',
       },
       fate: {
@@ -254,6 +259,7 @@ export const account = defineText({
         posted: 'Sofort entfernt, samt Likes und Platzierungen',
         groups:
           'Behalten ihre Listen, ohne deine eigenen Notizen. Leitest du eine, übernimmt sie, wer am längsten dabei ist',
+        outings: 'Werden für alle gelöscht. Die Beteiligten erfahren davon',
         traces: 'Binnen 30 Tagen vom Server gelöscht',
       },
       word: 'LÖSCHEN',

@@ -12,7 +12,7 @@ export const blocks = defineText({
     blockDetail: 'Stop seeing what {{name}} posts',
     confirmTitle: 'Block {{name}}?',
     confirmMessage:
-      'You will no longer see their photos, reviews and tips. They are not told, and you can undo it in Settings.',
+      'You will no longer see their photos, reviews and tips, and you each leave the other’s outings. They are not told of the block, and you can undo it in Settings.',
     blocked: 'You blocked {{name}}',
     unblock: 'Unblock',
     unblockNamed: 'Unblock {{name}}',
@@ -32,7 +32,7 @@ export const blocks = defineText({
     blockDetail: 'Non vedrai più ciò che pubblica {{name}}',
     confirmTitle: 'Bloccare {{name}}?',
     confirmMessage:
-      'Non vedrai più le sue foto, le sue recensioni e i suoi consigli. Non riceverà avvisi, e puoi annullare il blocco nelle Impostazioni.',
+      'Non vedrai più le sue foto, le sue recensioni e i suoi consigli, e non parteciperete più alle rispettive uscite. Non saprà del blocco, che puoi annullare nelle Impostazioni.',
     blocked: 'Hai bloccato {{name}}',
     unblock: 'Sblocca',
     unblockNamed: 'Sblocca {{name}}',
@@ -53,7 +53,7 @@ export const blocks = defineText({
     blockDetail: 'Keine Beiträge von {{name}} mehr sehen',
     confirmTitle: '{{name}} blockieren?',
     confirmMessage:
-      'Du siehst keine Fotos, Bewertungen und Tipps dieser Person mehr. Sie erfährt nichts davon, und du kannst es in den Einstellungen rückgängig machen.',
+      'Du siehst keine Fotos, Bewertungen und Tipps dieser Person mehr, und ihr verlasst die Touren des jeweils anderen. Sie erfährt nichts vom Blockieren, und du kannst es in den Einstellungen rückgängig machen.',
     blocked: 'Du hast {{name}} blockiert',
     unblock: 'Freigeben',
     unblockNamed: '{{name}} freigeben',
