@@ -51,7 +51,9 @@ export class Witness {
     const isOrphaned = this.discardedIds.some((id) => this.everAccepted.has(id));
     const hasRivals = [...this.creators.values()].some((phones) => phones.size > 1);
 
-    return this.wasRestored && (isOrphaned || hasRivals);
+    const skips = this.effective.some(({ kind }) => actions[kind]?.skipsWhatIsThere);
+
+    return this.wasRestored && (isOrphaned || hasRivals || skips);
   }
 
   note(line: string): void {

@@ -7,4 +7,7 @@ export const IMPORT_ROWS_MAX = 20_000;
 export const TABLE_MAX_BYTES = 20 * MEGABYTE;
 
 /** Further columns are not read. Strava's table has about a hundred. */
-export const COLUMNS_MAX = 40;
+export const COLUMNS_MAX = 150;
+
+/** The rest of a cell or a line is not read. A note has a quarter of it at most. */
+export const CELL_MAX_LENGTH = 2000;

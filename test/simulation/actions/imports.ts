@@ -1,10 +1,14 @@
-import { isTick } from '@cengia/core/checkins';
+import { type ClimbDate, isTick } from '@cengia/core/checkins';
+import { shiftDay } from '@cengia/core/days';
 import { importBatchSchema } from '@cengia/core/imports';
 
+import type { Dice } from '../dice';
 import { type Area, onSome, someRoute } from './area';
 
-const AUGUST = { date: '2016-08-01', datePrecision: 'month' };
-const DATES = [AUGUST, { date: '2025-07-12', datePrecision: 'day' }, { date: '2025-01-01' }];
+/** Seldom the same twice: only the server passes over a day that is logged, and no `apply` shows it. */
+function someDay(dice: Dice): ClimbDate {
+  return { date: shiftDay('1900-01-01', dice.below(40_000)), datePrecision: 'day' };
+}
 
 export const imports: Area = {
   actions: {
@@ -14,24 +18,28 @@ export const imports: Area = {
         name: dice.text(),
         datedTicks: (await draft.all('checkIn'))
           .filter(isTick)
-          .map(({ id, date }) => ({ id, was: date, given: AUGUST.date, filled: [] })),
+          .map(({ id, date }) => ({ id, was: date, given: someDay(dice).date, filled: [] })),
       }),
     },
-    importClimbs: onSome('import', async ({ id: importId, datedTicks }, { dice, draft }) => {
-      const tick = await draft.get('checkIn', dice.pick(datedTicks)?.id ?? '');
-      const ownRoute = { id: dice.id(), name: dice.text() };
+    importClimbs: {
+      skipsWhatIsThere: true,
+      ...onSome('import', async ({ id: importId, datedTicks }, { dice, draft }) => {
+        const { id: tickId = '', given: date } = dice.pick(datedTicks) ?? {};
+        const { routeId } = (await draft.get('checkIn', tickId)) ?? {};
+        const ownRoute = { id: dice.id(), name: dice.text() };
 
-      const batch = importBatchSchema.parse({
-        checkIns: [
-          { id: dice.id(), routeId: someRoute(dice), note: dice.text(), ...dice.pick(DATES) },
-          ...(tick ? [{ id: dice.id(), routeId: tick.routeId, tickId: tick.id, ...AUGUST }] : []),
-        ],
-        ownRoutes: [ownRoute],
-        ownClimbs: [{ id: dice.id(), ownRouteId: ownRoute.id, ...AUGUST }],
-      });
+        const batch = importBatchSchema.parse({
+          checkIns: [
+            { id: dice.id(), routeId: someRoute(dice), note: dice.text(), ...someDay(dice) },
+            ...(routeId ? [{ id: dice.id(), routeId, tickId, date, datePrecision: 'day' }] : []),
+          ],
+          ownRoutes: [ownRoute],
+          ownClimbs: [{ id: dice.id(), ownRouteId: ownRoute.id, ...someDay(dice) }],
+        });
 
-      return { ...batch, importId, part: dice.below(1_000_000) };
-    }),
+        return { ...batch, importId, part: dice.below(1_000_000) };
+      }),
+    },
     undoImport: onSome('import', ({ id }, { dice }) => (dice.oneIn(2) ? { id } : undefined)),
   },
 

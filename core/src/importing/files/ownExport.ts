@@ -87,7 +87,7 @@ function read(bytes: Uint8Array, file: string): { climbs: FoundClimb[] } {
 /** The app's own export: `data.json` in its archive, or that file alone, as it first was. */
 export const ownExportFormat: Format = {
   names: /\.json$/i,
-  inArchives: /(?:^|\/)data\.json$/,
+  inArchives: /^(?:[^/]+\/)?data\.json$/,
   endsArchive: true,
   maxBytes: 64 * MEGABYTE,
   read,

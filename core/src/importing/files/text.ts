@@ -9,7 +9,7 @@ import type { Format } from './format';
 
 /** Markup, a PDF, rich text, or the run of control characters that binary files have. */
 
-const NOT_A_LIST = /^\s*(?:<[?!a-z]|%PDF|\{\\rtf)|[\0-\x08][^]?[\0-\x08]/i;
+const NOT_A_LIST = /^\s*(?:<(?:[?!]|html|gpx|kml)|%PDF|\{\\rtf)|[\0-\x08][^]?[\0-\x08]/i;
 
 const START_LENGTH = 200;
 

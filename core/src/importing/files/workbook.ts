@@ -1,7 +1,13 @@
 import type * as SheetJs from '@e965/xlsx';
 import { zipSync } from 'fflate';
 
-import { COLUMNS_MAX, IMPORT_ROWS_MAX, MEGABYTE, TABLE_MAX_BYTES } from '../limits';
+import {
+  CELL_MAX_LENGTH,
+  COLUMNS_MAX,
+  IMPORT_ROWS_MAX,
+  MEGABYTE,
+  TABLE_MAX_BYTES,
+} from '../limits';
 import { dayOfSerial, type Table } from '../tables/table';
 import { FileFault } from './fault';
 import type { Format } from './format';
@@ -60,7 +66,7 @@ function textOfCell(cell: SheetJs.CellObject | undefined, from1904: boolean): st
 
   return typeof cell.v === 'number'
     ? shownNumber(cell.v, String(cell.z ?? ''), from1904)
-    : String(cell.v).trim();
+    : String(cell.v).trim().slice(0, CELL_MAX_LENGTH);
 }
 
 function rowsOf(sheet: SheetJs.WorkSheet, from1904: boolean): string[][] {

@@ -129,12 +129,17 @@ function offer(certainty: NameMatch['certainty'], routes: Route[]): NameMatch[] 
 }
 
 function likeliestFirst(fits: Fit[], where: Whereabouts, grade?: Grade): Route[] {
+  function rankOf(fit: Fit): number {
+    const isInMainName = fit.names[0]?.terms.some(({ key }) => key === fit.naming[0]?.key);
+
+    return (
+      fit.score + where.closeness(fit.route) + (Number(isInMainName) - gradeGap(fit, grade)) / 10
+    );
+  }
+
   return fits
-    .map((fit) => ({
-      ...fit,
-      score: fit.score + where.closeness(fit.route) - gradeGap(fit, grade) / 10,
-    }))
-    .sort((a, b) => b.score - a.score)
+    .map((fit) => ({ route: fit.route, rank: rankOf(fit) }))
+    .sort((a, b) => b.rank - a.rank)
     .map(({ route }) => route);
 }
 
@@ -154,6 +159,12 @@ export function matchName(index: NameIndex, { name, place, grade }: Written): Na
   );
   const where = new Whereabouts(index, index.respell(place.terms), strays);
   const inArea = (): Route[] => routesOfArea(index, wording.terms);
+
+  // "Galitzenklamm Adrenalin" may be two routes, or one with the name of its gorge.
+  const clauses = new Set(named.map(([fit]) => fit.naming[0]?.clause));
+  if (clauses.size < named.length && !wording.isHyphenated) {
+    return offer('doubtful', likeliestFirst(named.flat(), where, grade));
+  }
 
   const matches = named.flatMap((rivals): NameMatch[] => {
     const left = narrowed(rivals, where, grade);

@@ -34,6 +34,7 @@ export interface Wording {
   ferrataClauses: number[];
   /** It has an "and" or a plus. */
   isJoined: boolean;
+  isHyphenated: boolean;
   isAbroad: boolean;
 }
 
@@ -89,7 +90,13 @@ export function wordingOf(given: string): Wording {
     .replace(/\bdue\b/gi, '2')
     .replace(/\bv\. ?f\b|\bvi[ae] (?=fer+at)/gi, 'VF ')
     .replace(INITIALS, (initials) => initials.replaceAll('.', ''));
-  const wording: Wording = { terms: [], ferrataClauses: [], isJoined: false, isAbroad: false };
+  const wording: Wording = {
+    terms: [],
+    ferrataClauses: [],
+    isJoined: false,
+    isHyphenated: text.includes('-'),
+    isAbroad: false,
+  };
   const hasCapitals = given !== given.toLowerCase();
   let clause = 0;
   let after: string | undefined;

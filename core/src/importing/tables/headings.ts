@@ -104,5 +104,5 @@ export function isHeader(cells: string[]): boolean {
   const roles = new Set(cells.filter(isOnlyHeading).map(roleOfHeading));
   roles.delete(null);
 
-  return roles.size >= 2 && !cells.some((cell) => /^\d{1,4}[-./]\d/.test(cell));
+  return roles.size >= 2 && !cells.some((cell) => /^\d{1,4}[-./]\d\d?[-./]/.test(cell));
 }

@@ -1,5 +1,5 @@
 import type { Omission, Verdict } from '../found';
-import { clausesOf, isTelling, saysFerrata } from '../matching/terms';
+import { clausesOf, isTelling, saysFerrata, wordingOf } from '../matching/terms';
 import type { Evidence } from './evidence';
 import { namesFerratas } from './headings';
 import type { Layout } from './layout';
@@ -9,6 +9,8 @@ import type { Table } from './table';
 
 /** A table in which this share of the rows are ferratas is taken to hold nothing else. */
 const MOSTLY = 0.7;
+/** From this share on, an unknown name is asked about. */
+const MANY = 0.3;
 
 function leftOut(reason: Omission): Verdict[] {
   return [{ is: 'leftOut', reason }];
@@ -17,8 +19,13 @@ function leftOut(reason: Omission): Verdict[] {
 /** What the table as a whole says of its rows. */
 interface Habits {
   onlyFerratas: boolean;
+  manyFerratas: boolean;
   /** Its climbs stand as names alone, with no bullet, date or other cell. */
   hasBareNames: boolean;
+}
+
+function mayBeAttempt(row: Row): boolean {
+  return [row.cell('route'), row.cell('done'), ...row.all('note')].some(saysAttempt);
 }
 
 function isBare(row: Row): boolean {
@@ -38,7 +45,7 @@ function looksLikeName({ row, name }: Evidence, hasBareNames: boolean): boolean 
 
 /** For a ferrata that no route of the catalogue fits. */
 function verdictOfUnknown({ row, name }: Evidence): Verdict {
-  if (row.cells.some(saysAttempt)) return { is: 'doubtful', doubt: 'if_finished', routeIds: [] };
+  if (mayBeAttempt(row)) return { is: 'doubtful', doubt: 'if_finished', routeIds: [] };
 
   // A watch's "Morning Hike" is no name.
   const activity = row.cell('activity');
@@ -49,9 +56,11 @@ function verdictOfUnknown({ row, name }: Evidence): Verdict {
     : { is: 'doubtful', doubt: 'which', routeIds: [] };
 }
 
-function verdictsOf(evidence: Evidence, { onlyFerratas, hasBareNames }: Habits): Verdict[] {
+function verdictsOf(evidence: Evidence, habits: Habits): Verdict[] {
+  const { onlyFerratas, manyFerratas, hasBareNames } = habits;
   const { row, name, sport } = evidence;
   const isFerrata = sport === 'ferrata' || (onlyFerratas && !sport);
+  const mayBeFerrata = isFerrata || (manyFerratas && !sport);
 
   if (sport === 'other') return leftOut('other_sport');
   if (!row.line.text && row.dates.length === 0) return leftOut('no_ferrata');
@@ -61,11 +70,13 @@ function verdictsOf(evidence: Evidence, { onlyFerratas, hasBareNames }: Habits):
   // Among walks, a name that merely resembles one of ours is not worth a question.
   const worthAsking = sport === 'onFoot' ? ['sure'] : ['sure', 'ifFerrata', 'doubtful'];
   const matches = evidence.matches.filter(
-    ({ certainty }) => isFerrata || worthAsking.includes(certainty),
+    ({ certainty }) => mayBeFerrata || worthAsking.includes(certainty),
   );
 
   if (matches.length === 0) {
-    if (isFerrata && looksLikeName(evidence, hasBareNames)) return [verdictOfUnknown(evidence)];
+    const isNamed = looksLikeName(evidence, hasBareNames);
+    if (isNamed && isFerrata) return [verdictOfUnknown(evidence)];
+    if (isNamed && mayBeFerrata) return [{ is: 'doubtful', doubt: 'if_ferrata', routeIds: [] }];
 
     return leftOut(sport === 'onFoot' ? 'other_sport' : 'no_ferrata');
   }
@@ -76,12 +87,17 @@ function verdictsOf(evidence: Evidence, { onlyFerratas, hasBareNames }: Habits):
 
     if (certainty !== 'sure' && certainty !== 'ifFerrata')
       return { is: 'doubtful', doubt: 'which', routeIds };
-    if (row.cells.some(saysAttempt)) return { is: 'doubtful', doubt: 'if_finished', routeIds };
+    if (mayBeAttempt(row)) return { is: 'doubtful', doubt: 'if_finished', routeIds };
 
     const isSure = isFerrata || (certainty === 'sure' && !sport);
 
     return isSure ? { is: 'route', routeId } : { is: 'doubtful', doubt: 'if_ferrata', routeIds };
   });
+}
+
+/** Not so "Ferrate e escursioni". */
+function namesOnlyFerratas(title: string): boolean {
+  return namesFerratas(title) && !wordingOf(title).isJoined;
 }
 
 /** What to make of each row that may be a climb. One that names two routes has two verdicts. */
@@ -94,13 +110,15 @@ export function judgeRows(table: Table, layout: Layout, evidence: Evidence[]): M
     (each) => each.sport !== 'other' && looksLikeName(each, hasBareNames),
   );
 
-  const titles = [table.rows[layout.header]?.[layout.roles.indexOf('route')], table.sheet];
-  const onlyFerratas =
-    layout.maker !== 'strava' &&
-    (titles.some((title = '') => namesFerratas(title)) ||
-      ferratas.length >= entries.length * MOSTLY);
+  const [title] = evidence[0]?.row.number === 1 ? [] : (table.rows[0] ?? []);
+  const titles = [title, table.sheet, table.rows[layout.header]?.[layout.roles.indexOf('route')]];
+  const share = layout.maker === 'strava' ? 0 : ferratas.length / Math.max(entries.length, 1);
 
-  return new Map(
-    evidence.map((each) => [each.row, verdictsOf(each, { onlyFerratas, hasBareNames })]),
-  );
+  const habits = {
+    onlyFerratas: share >= MOSTLY || titles.some((text = '') => namesOnlyFerratas(text)),
+    manyFerratas: share >= MANY,
+    hasBareNames,
+  };
+
+  return new Map(evidence.map((each) => [each.row, verdictsOf(each, habits)]));
 }

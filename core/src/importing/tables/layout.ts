@@ -22,9 +22,10 @@ const SAMPLE_ROWS = 60;
 /** Several columns can hold these. Of the others, only the first is read. */
 const SHARED_ROLES: readonly ColumnRole[] = ['place', 'note'];
 
-/** Strava translates its headings, and keeps their order. */
-const STRAVA_ID = /^(?:activity id|id attivit|aktivit.{1,2}ts-id|id de l.activit|id de actividad)/i;
-const STRAVA_ROLES: Roles = [null, 'date', 'route', 'activity', 'note', 'duration'];
+const STRAVA_ID = /^(?:activity id|id attivit|aktivit.{1,2}ts-id)/i;
+
+/** Its hundred other columns have such headings as "Weather condition" and "With pet". */
+const STRAVA_ROLES: Roles = ['date', 'route', 'activity', 'note', 'duration', 'recording'];
 
 const OUR_ROLES: Roles = [
   'date',
@@ -91,18 +92,15 @@ export function layoutOf({ rows }: Table, index: NameIndex): Layout {
   const columns = Array.from({ length: width }, (_none, at) =>
     sample.flatMap((cells) => cells[at] || []),
   );
-  const roles = columns.map((_cells, at) => roleOfHeading(headings[at] ?? ''));
+  const maker = headings.some((cell) => STRAVA_ID.test(cell)) ? 'strava' : undefined;
+  const roles = columns
+    .map((_cells, at) => roleOfHeading(headings[at] ?? ''))
+    .map((role) => (maker && !STRAVA_ROLES.includes(role) ? null : role));
 
   if (width === 1) return { header, roles: ['route'] };
 
   if (OUR_NEXT_HEADING.test(headings[OUR_ROLES.length] ?? ''))
     return { header, roles: OUR_ROLES, maker: 'cengia' };
-
-  if (STRAVA_ID.test(headings[0] ?? '')) {
-    const kept = roles.map((role, at) => STRAVA_ROLES[at] ?? (role === 'recording' ? role : null));
-
-    return { header, roles: kept, maker: 'strava' };
-  }
 
   // "Day" can head a column of weekdays, and "Name" one of people.
   function settle(role: ColumnRole, score: (cells: string[], at: number) => number): void {
@@ -125,12 +123,14 @@ export function layoutOf({ rows }: Table, index: NameIndex): Layout {
     (cells, at) => routeScore(index, cells) * (namesFerratas(headings[at] ?? '') ? 2 : 1),
   );
 
-  const isRead = (role: ColumnRole | null, at: number): boolean =>
-    role !== null && (SHARED_ROLES.includes(role) || roles.indexOf(role) === at);
+  const firstFilled = (role: ColumnRole): number =>
+    roles.findIndex((each, at) => each === role && columns[at]?.length);
+  const isRead = (role: ColumnRole, at: number): boolean =>
+    SHARED_ROLES.includes(role) || at === Math.max(firstFilled(role), roles.indexOf(role));
 
   return {
     header,
-    roles: roles.map((role, at) => (isRead(role, at) ? role : null)),
-    maker: headings.some((cell) => STRAVA_ID.test(cell)) ? 'strava' : undefined,
+    maker,
+    roles: roles.map((role, at) => (role && isRead(role, at) ? role : null)),
   };
 }

@@ -15,7 +15,7 @@ export interface Line {
 
 const LONGEST_LINE = 600;
 
-const BULLET = /^(?:[-–—*•·▪◦>✓✔✅☑☐]\ufe0f?|\[[ x]?\]|#?\d{1,3}[.)](?= +\D))\s*/i;
+const BULLET = /^(?![-–—*]{2})(?:[-–—*•·▪◦>✓✔✅☑☐]\ufe0f?|\[[ x]?\]|#?\d{1,3}[.)](?= +\D))\s*/i;
 const EMPTY_BOX = /^(?:[-*] )?(?:\[ ?\]|☐)/;
 const PARTNERS =
   /(?:^|[\s(])(?:[Ww]ith |WITH |[Ww]\/ ?|con |CON |insieme a |mit |MIT )((?:(?! [-–—] | , |, [a-z])[^;:()])+)/;

@@ -46,7 +46,9 @@ function sourceOf({ file, sheet }: Table, row: Row): Source {
 
 /** One day past the twelfth settles it for the table, unless another says the opposite. */
 function orderOf(dates: WrittenDate[]): DayOrder | undefined {
-  const [order, opposite] = new Set(dates.flatMap((date) => provenOrder(date) ?? []));
+  const [order, opposite] = new Set(
+    dates.flatMap((date) => (date.year && provenOrder(date)) || []),
+  );
 
   return opposite ? undefined : order;
 }
@@ -75,7 +77,7 @@ export async function readTable(table: Table, options: Options): Promise<TableRe
 
   const evidence = await gatherEvidence(entries, index, stretch(onProgress, 0.2, 0.85));
   const verdicts = judgeRows(table, layout, evidence);
-  const order = orderOf(entries.flatMap(({ dates }) => dates));
+  const order = orderOf(placed.flatMap(({ dates, omission }) => (omission ? [] : dates)));
   const ratesHigher = entries.some((row) => parseInt(row.cell('rating'), 10) > 5);
   const exactly = layout.maker === 'cengia' ? asOwnLogbook(entries, routes) : undefined;
 

@@ -18,6 +18,8 @@ export interface PlacedRow {
 
 const SINCE = /\b(?:since|from|until|before|dal|fino|prima|seit|ab|bis|vor|stand|al)\b/i;
 
+const MARKED_AS_HEADING = /^#+ |^[=*_]{2}|:$/;
+
 function saysNothingElse(text: string): boolean {
   return wordingOf(text).terms.every((term) => !isTelling(term) || isHeadingWord(term.word));
 }
@@ -47,7 +49,7 @@ class Sections {
   }
 
   /** Takes note of what a row says for those below, and tells if it is no climb. */
-  pass(row: Row): Omission | undefined {
+  pass(row: Row, above?: Row, below?: Row): Omission | undefined {
     const filled = row.cells.filter(Boolean);
     const [first = ''] = filled;
     const isAboveTable = row.number <= this.layout.header + 1;
@@ -58,6 +60,8 @@ class Sections {
       return 'heading';
     if (isAboveTable || (row.dates.length === 0 && isHeader(row.cells))) return 'heading';
     if (saysTotal(first) || saysTotal(row.line.text)) return 'total';
+
+    if (filled.length === 1 && this.takeOtherHeading(row, first, above, below)) return 'heading';
 
     // A column of years is often filled in only where the year changes.
     const { year } = findDate(row.cell('year'))?.date ?? {};
@@ -99,6 +103,28 @@ class Sections {
     return true;
   }
 
+  /** "Dolomites trip, July 2018" is a heading by where it stands, and not by its words. */
+  private takeOtherHeading(row: Row, text: string, above?: Row, below?: Row): boolean {
+    const { date = {} } = findDate(text) ?? {};
+    const followsGap = row.number > (above?.number ?? -1) + 1;
+    if (row.line.isItem || !below) return false;
+
+    const isHeading = row.isList
+      ? MARKED_AS_HEADING.test(text) || (below.line.isItem && (followsGap || Boolean(date.year)))
+      : row.cell('route') === '' || (Boolean(date.year) && this.layout.roles.includes('date'));
+    const isOtherYear = date.year !== undefined && date.year !== this.period.year;
+
+    if (isHeading && date.year) {
+      this.period = { year: date.year, month: date.month };
+      this.isWishList = saysWish(text);
+    } else if (followsGap && ((isHeading && above?.line.isItem) || isOtherYear)) {
+      // It may be the next heading, and no date is better than the last one's.
+      this.period = {};
+    }
+
+    return isHeading;
+  }
+
   private isWish(row: Row): boolean {
     const done = row.cell('done');
 
@@ -114,5 +140,9 @@ class Sections {
 export function placeRows(table: Table, layout: Layout, rows: Row[]): PlacedRow[] {
   const sections = new Sections(table, layout, rows);
 
-  return rows.map((row) => ({ row, omission: sections.pass(row), dates: sections.datesOf(row) }));
+  return rows.map((row, at) => ({
+    row,
+    omission: sections.pass(row, rows[at - 1], rows[at + 1]),
+    dates: sections.datesOf(row),
+  }));
 }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { COLUMNS_MAX } from '../limits';
+import { CELL_MAX_LENGTH, COLUMNS_MAX } from '../limits';
 import { isHeader } from './headings';
 import { isOnlyDate } from './writtenDate';
 
@@ -24,7 +24,9 @@ function cellsOf(text: string, delimiter: string, preview: number): string[][] {
     ? Papa.parse<string[]>(text, { ...options, fastMode: true })
     : quoted;
 
-  return data.map((cells) => cells.slice(0, COLUMNS_MAX).map((cell) => cell.trim()));
+  return data.map((cells) =>
+    cells.slice(0, COLUMNS_MAX).map((cell) => cell.trim().slice(0, CELL_MAX_LENGTH)),
+  );
 }
 
 /** Commas are in any list, so without headings they make a table only beside a column of dates. */
@@ -55,5 +57,5 @@ export function splitIntoCells(given: string, rowsMax: number): string[][] {
 
   return separator
     ? cellsOf(text, separator, rowsMax)
-    : text.split('\n', rowsMax).map((line) => [line.trim()]);
+    : text.split('\n', rowsMax).map((line) => [line.trim().slice(0, CELL_MAX_LENGTH)]);
 }

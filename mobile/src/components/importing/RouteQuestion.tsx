@@ -23,7 +23,9 @@ export function RouteQuestion({ item, onAnswer, onSearch }: Props): ReactNode {
   const { source, proposed, verdict } = item;
 
   const question = t(`importReview.doubt.${proposed.is === 'doubtful' ? proposed.doubt : 'which'}`);
-  const routeIds = new Set(offeredFor(item).slice(0, SHOWN_ROUTES));
+  const offered = offeredFor(item);
+  const count = offered.length - SHOWN_ROUTES;
+  const routeIds = new Set(offered.slice(0, SHOWN_ROUTES));
   if (verdict.is === 'route') routeIds.add(verdict.routeId);
 
   return (
@@ -31,7 +33,10 @@ export function RouteQuestion({ item, onAnswer, onSearch }: Props): ReactNode {
       <RouteOptions label={question} item={item} routeIds={[...routeIds]} onAnswer={onAnswer} />
 
       <View className="-mb-2 -mt-1 flex-row flex-wrap gap-x-4">
-        <AnswerLink label={t('importReview.search')} onPress={onSearch} />
+        <AnswerLink
+          label={count > 0 ? t('importReview.more', { count }) : t('importReview.search')}
+          onPress={onSearch}
+        />
         <OtherAnswers verdict={verdict} onAnswer={onAnswer} />
       </View>
     </QuestionCard>

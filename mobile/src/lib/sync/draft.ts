@@ -1,12 +1,12 @@
 import { type OwnRecord, parseRecord, type RecordType } from '@cengia/core/sync';
-import { and, type Column, eq, or, type SQL, sql as raw } from 'drizzle-orm';
+import { and, type Column, eq, type SQL, sql as raw } from 'drizzle-orm';
 
 import type { Sql } from '@/src/lib/db/database';
 
 import { records } from './tables';
 
-function isAmong(value: SQL | Column, values: string[]): SQL {
-  return raw`${value} in (select value from json_each(${JSON.stringify(values)}))`;
+function hasIdAmong(ids: string[]): SQL {
+  return raw`${records.id} in (select value from json_each(${JSON.stringify(ids)}))`;
 }
 
 /** The member's records as screens show them, to read and change within one transaction. */
@@ -42,16 +42,8 @@ export class Draft {
     return this.select(type, raw`${records.shown} ->> ${field} >= ${day}`);
   }
 
-  /** Those in which any of these fields has one of its values. */
-  async whereAny<Type extends RecordType>(
-    type: Type,
-    wanted: Partial<Record<keyof OwnRecord<Type>, string[]>>,
-  ): Promise<OwnRecord<Type>[]> {
-    const tests = Object.entries<string[] | undefined>(wanted).flatMap(([field, values]) =>
-      values?.length ? isAmong(raw`${records.shown} ->> ${field}`, values) : [],
-    );
-
-    return tests.length > 0 ? this.select(type, or(...tests)) : [];
+  some<Type extends RecordType>(type: Type, ids: string[]): Promise<OwnRecord<Type>[]> {
+    return this.select(type, hasIdAmong(ids));
   }
 
   async get<Type extends RecordType>(type: Type, id: string): Promise<OwnRecord<Type> | undefined> {
@@ -110,7 +102,7 @@ export class Draft {
     await this.sql
       .update(records)
       .set({ shown: null })
-      .where(and(eq(records.type, type), isAmong(records.id, ids)));
+      .where(and(eq(records.type, type), hasIdAmong(ids)));
   }
 
   private async select<Type extends RecordType>(

@@ -1,4 +1,4 @@
-import { completeCheckIn, completeClimb, isTick } from '@cengia/core/checkins';
+import { completeCheckIn, completeClimb } from '@cengia/core/checkins';
 import { idParams, recordId } from '@cengia/core/fields';
 import {
   effectOfBatch,
@@ -45,6 +45,14 @@ function keysOf(
     .map((id): RecordKey => `${type}:${id}`);
 }
 
+/**
+ * A batch is applied again at each pull, so it reads only its ticks of a long logbook. What another
+ * phone has logged since the review shows twice until the server has passed over it.
+ */
+function tickIdsOf(climbs: { tickId?: string }[]): string[] {
+  return climbs.flatMap(({ tickId }) => tickId ?? []);
+}
+
 async function addCheckIns({ checkIns, importId }: Batch, draft: Draft, made: Made): Promise<void> {
   const given = checkIns.map(({ tickId, ...climb }) => ({
     ...completeCheckIn({ ...climb, imported: true, importId }),
@@ -52,13 +60,7 @@ async function addCheckIns({ checkIns, importId }: Batch, draft: Draft, made: Ma
     tickId,
   }));
 
-  // It runs again at each pull, so it reads no more of a long logbook than can be in its way.
-  const logged = await draft.whereAny('checkIn', {
-    id: given.flatMap(({ tickId }) => tickId ?? []),
-    date: given.map(({ date }) => date),
-    routeId: given.filter(isTick).map(({ routeId }) => routeId),
-  });
-  const { added, edits } = effectOfBatch(given, logged);
+  const { added, edits } = effectOfBatch(given, await draft.some('checkIn', tickIdsOf(given)));
 
   for (const { id, changes } of edits) await draft.patch('checkIn', id, changes);
   await draft.addAll('checkIn', added);
@@ -73,13 +75,12 @@ async function addOwnClimbs(batch: Batch, draft: Draft, made: Made): Promise<voi
     'ownRoute',
     ownRoutes.map((route) => ({ ...route, ...unjudged })),
   );
-  const routes = await draft.whereAny('ownRoute', { id: routeIds });
+  const routes = await draft.some('ownRoute', routeIds);
 
   const given = ownClimbs
     .filter(({ ownRouteId }) => routes.some(({ id }) => id === ownRouteId))
     .map((climb) => completeClimb({ ...climb, ...made, imported: true, importId }));
-  const logged = await draft.whereAny('ownClimb', { ownRouteId: routeIds });
-  const { added, edits } = effectOfBatch(given, logged);
+  const { added, edits } = effectOfBatch(given, await draft.some('ownClimb', tickIdsOf(given)));
 
   for (const { id, changes } of edits) await draft.patch('ownClimb', id, changes);
   await draft.addAll('ownClimb', added);
@@ -90,14 +91,11 @@ async function undo({ id: importId }: { id: string }, draft: Draft): Promise<voi
   const undone = imports.find(({ id }) => id === importId);
   if (!undone) return;
 
-  const touched = { importId: [importId], id: undone.datedTicks.map(({ id }) => id) };
+  const tickIds = undone.datedTicks.map(({ id }) => id);
 
   for (const type of ['checkIn', 'ownClimb'] as const) {
-    const { removed, edits } = effectOfUndoing(
-      undone,
-      imports,
-      await draft.whereAny(type, touched),
-    );
+    const climbs = [await draft.where(type, 'importId', importId), await draft.some(type, tickIds)];
+    const { removed, edits } = effectOfUndoing(undone, imports, climbs.flat());
 
     await draft.removeAll(type, removed);
     for (const { id, changes } of edits) await draft.patch(type, id, changes);
