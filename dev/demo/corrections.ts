@@ -18,8 +18,8 @@ export async function addCorrections(stage: Stage): Promise<void> {
     {
       by: nth(CROWD, 2),
       routeId: tower.id,
-      changes: { durationMin: 210, hut: 'New Demo hut' },
-      note: 'Demo note: both are on the new signpost at Demo pass.',
+      changes: { durationMin: 210, dayMin: 360, hut: 'New Demo hut' },
+      note: 'Demo note: all this is on the new signpost at Demo pass.',
     },
     {
       by: nth(CROWD, 5),
