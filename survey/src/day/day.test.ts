@@ -142,3 +142,15 @@ it('takes a start as known only where reports have the cable begin there too', a
 
   expect(rows.map((row) => row?.startKnown)).toEqual([true, undefined, undefined]);
 });
+
+it('turns a traverse so that it ends where the reported way down begins', async () => {
+  const sketch = new Sketch();
+  sketch.way(FERRATA, [0, 1000], [900, 1000]);
+  sketch.node([-200, 1000], { tourism: 'alpine_hut', name: 'Rifugio Anna Rossi' });
+
+  const listed = { ...at(0, 1000), startsAt: 'Forcella Ovest' };
+  const wayDown = { how: ['path' as const], via: ['Rifugio Rossi'], trails: [] };
+  const { rows } = await survey(sketch, [{ listed }, { listed, reported: { wayDown } }]);
+
+  expect(rows.map((row) => row?.exitLng)).toEqual([place(900, 1000).lng, place(0, 1000).lng]);
+});

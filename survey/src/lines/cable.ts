@@ -29,7 +29,7 @@ export async function cableOf(
   const mapped = line && (await courseOf(district, line.ways));
   if (!line || !mapped) return null;
 
-  const { course, isKnown } = orient(mapped, rows);
+  const { course, isKnown } = orient(mapped, rows, district.map);
   const fragment = whyFragment(rows, line, course);
 
   return { line, course, fragment, endsKnown: isKnown && !fragment };

@@ -2,6 +2,8 @@ import type { RouteRows } from '@cengia/core/catalogue';
 import { metresBetween } from '@cengia/core/search';
 import { extent, sum } from 'd3-array';
 
+import type { MapData } from '../extract/mapData';
+import { likeness } from '../names';
 import { heightOf, isFine, profileOf, riseBetween } from '../terrain/profile';
 import type { Ground } from '../terrain/terrain';
 import { CLIMB_SLOPE, type Course, startingNear, turned } from './course';
@@ -13,6 +15,14 @@ const CLEAR_RISE_M = { fine: 10, coarse: 30 };
 const CLIMB_SHARE = 0.6;
 
 const METRES_A_MINUTE_AT_MOST = 25;
+
+const TRAVERSE_M = 500;
+
+/** Where a way down begins. Further on, a round may well pass the start again. */
+const WAY_OFF = { places: 2, reachM: 1500 };
+
+/** A place lies beyond one end if it is nearer to it by this share of the span between the two. */
+const BEYOND_SHARE = 0.7;
 
 /** Each witness gives the course as it is walked, or nothing if it cannot tell. */
 type Witness = (upwards: Course, rows: RouteRows) => Course | undefined;
@@ -86,10 +96,31 @@ const WITNESSES = [
   listedEnds,
 ];
 
+/** Whether the reported way down begins beyond this course's start. */
+function isLeftAtStart({ start, exit }: Course, { reported }: RouteRows, map: MapData): boolean {
+  const named = reported?.wayDown?.via.slice(0, WAY_OFF.places) ?? [];
+  const leadM = BEYOND_SHARE * metresBetween(start, exit);
+
+  return map
+    .placesNear(start, WAY_OFF.reachM, 'hut', 'bivouac', 'lake')
+    .filter((place) => likeness(named, place.names) > 0)
+    .some((place) => metresBetween(place, start) + leadM < metresBetween(place, exit));
+}
+
 /** Turns a course the way that it is walked. Where that is not known, it goes uphill. */
-export function orient(course: Course, rows: RouteRows): { course: Course; isKnown: boolean } {
+export function orient(
+  course: Course,
+  rows: RouteRows,
+  map: MapData,
+): { course: Course; isKnown: boolean } {
   const upwards = riseBetween(course.start, course.exit) < 0 ? turned(course) : course;
   const [walked] = WITNESSES.flatMap((witness) => witness(upwards, rows) ?? []);
+  if (!walked) return { course: upwards, isKnown: false };
 
-  return { course: walked ?? upwards, isKnown: walked !== undefined };
+  // A traverse is walked either way, and its start must be that of the day that is described.
+  const isTraverse =
+    metresBetween(walked.start, walked.exit) > TRAVERSE_M && !plainClimb(upwards, rows);
+  const isReversed = isTraverse && isLeftAtStart(walked, rows, map);
+
+  return { course: isReversed ? turned(walked) : walked, isKnown: true };
 }
