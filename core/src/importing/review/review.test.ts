@@ -90,6 +90,19 @@ describe('the review of an import', () => {
     ]);
   });
 
+  it.each<[Verdict, Verdict, Verdict['is']]>([
+    [{ is: 'doubtful', doubt: 'which', routeIds: ['a', routeId] }, { is: 'route', routeId }, 'route'],
+    [{ is: 'doubtful', doubt: 'which', routeIds: ['a', routeId] }, { is: 'own' }, 'doubtful'],
+    [{ is: 'leftOut', reason: 'no_ferrata' }, { is: 'own' }, 'own'],
+  ])('makes one item of a recording that is %o and its title, %o', (recorded, titled, is) => {
+    const { items } = review([
+      found('2019-07-14', { source: { file: '1.fit', text: '' }, verdict: recorded }),
+      found('2019-07-14', { recording: '1.fit', verdict: titled }),
+    ]);
+
+    expect(items).toMatchObject([{ verdict: { is }, source: { text: 'Ronda' } }]);
+  });
+
   it('asks once about day and month, and applies the answer', () => {
     const eitherWay = { dayFirst: '2019-04-03', monthFirst: '2019-03-04' };
     const { items, dayQuestion } = review([found('2019', { eitherWay })], [], {

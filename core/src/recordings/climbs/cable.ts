@@ -10,6 +10,7 @@ export interface Cable {
   lengthM: number;
   /** From start to exit, which is downhill on a few. */
   riseM: number | null;
+  durationMin: number | null;
   /** Whether it is easy enough to go along at a walker's pace. */
   isWalked: boolean;
 }
@@ -30,6 +31,7 @@ export function cableOf(route: Route): Cable | null {
     spanM,
     lengthM: Math.max(spanM, route.lengthM ?? spanM * USUAL_WINDING),
     riseM: startAltM === null || exitAltM === null ? null : exitAltM - startAltM,
+    durationMin: route.durationMin,
     isWalked: route.difficulty <= 2,
   };
 }

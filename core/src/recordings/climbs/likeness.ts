@@ -1,17 +1,21 @@
 // Whether a way between a ferrata's ends was the ferrata, or a path, a lift or a road near it.
+import { MINUTE_MS } from '../../daylight';
 import { type Stride, stridesOf, type Trace } from '../trace';
 import { type Cable, detourTo } from './cable';
 
 export type Likeness = 'same' | 'similar' | 'other';
 
 const STRIDE_M = 40;
-const SPELL_MS = 8 * 60_000;
+const SPELL_MS = 8 * MINUTE_MS;
 
 /** Above these, in metres a second, people are walking and not climbing; or riding. */
-const CLIMBING_SPEED = 0.4;
-const CABLED_PATH_SPEED = 0.7;
+const CLIMBING_SPEED = 0.3;
+const CABLED_PATH_SPEED = 0.6;
 const WALKING_SPEED = 0.9;
 const RIDING_SPEED = 2.2;
+
+/** Of the guide's time. Someone quicker may be a strong climber, or on a path beside the cable. */
+const BRISK_SHARE = 0.6;
 
 /** Upwards. The fastest climbers gain about 1,800 m in an hour. */
 const RIDING_RISE_SPEED = 0.6;
@@ -58,8 +62,16 @@ function steadied(way: Trace): Trace {
   return [...way.slice(0, 1), ...middles, ...way.slice(-1)];
 }
 
+function steadyStridesOf(way: Trace): Stride[] {
+  return stridesOf(steadied(way), STRIDE_M);
+}
+
+function secondsOf(way: Trace): number {
+  return Math.abs(Number(way.at(-1)?.timeMs) - Number(way[0]?.timeMs)) / 1000;
+}
+
 export function paceLikeness(way: Trace, isWalked: boolean): Likeness {
-  const speed = speedOf(stridesOf(way, STRIDE_M));
+  const speed = speedOf(steadyStridesOf(way));
 
   return isWalked
     ? within(speed, CABLED_PATH_SPEED, RIDING_SPEED)
@@ -70,15 +82,17 @@ export function paceLikeness(way: Trace, isWalked: boolean): Likeness {
 function riseLikeness(way: Trace, { riseM, spanM }: Cable): Likeness {
   const [first, last] = [way[0], way.at(-1)];
   const gainedM = (last?.heightM ?? NaN) - (first?.heightM ?? NaN);
-  const seconds = Math.abs(Number(last?.timeMs) - Number(first?.timeMs)) / 1000;
-  if (gainedM > 50 && gainedM / seconds > RIDING_RISE_SPEED) return 'other';
+  if (gainedM > 50 && gainedM / secondsOf(way) > RIDING_RISE_SPEED) return 'other';
 
   if (riseM === null || Number.isNaN(gainedM)) return spanM < 100 ? 'similar' : 'same';
 
   const sizeM = Math.abs(riseM);
   if (spanM < 60 && sizeM < 30) return 'similar';
 
-  return within(Math.abs(gainedM - riseM), spanM / 20 + 10 + sizeM / 4, 25 + sizeM * 0.6);
+  // Services replace heights with a map's, which flattens cliffs. So only a short wall is ruled out.
+  const mostM = spanM < 150 ? 25 + sizeM * 0.6 : Infinity;
+
+  return within(Math.abs(gainedM - riseM), 10 + spanM / 20 + sizeM / 4, mostM);
 }
 
 export function leastOf(likenesses: Likeness[]): Likeness {
@@ -90,17 +104,17 @@ export function leastOf(likenesses: Likeness[]): Likeness {
 /** A way is the cable only if it is no longer, strays no further, rises alike and is slow. */
 export function likenessOf(way: Trace, cable: Cable): Likeness {
   const { lengthM, spanM, isWalked } = cable;
-  const steady = steadied(way);
-  const walkedM = stridesOf(steady, STRIDE_M).reduce((sum, { metres }) => sum + metres, 0);
+  const walkedM = steadyStridesOf(way).reduce((sum, { metres }) => sum + metres, 0);
   const detourM = greatest(way.map((step) => detourTo(step, cable)));
   const unseenM = greatest(way.map(({ guessedM }) => guessedM));
 
   return leastOf([
-    within(detourM, 50, 150 + lengthM / 10),
+    within(detourM, 80, 150 + lengthM / 10),
     // A fix that wanders makes any way long, so that rules nothing out.
     within(walkedM, 40 + lengthM * 1.2, Infinity),
     within(unseenM, Math.max(30, spanM / 5), Infinity),
-    paceLikeness(steady, isWalked),
+    paceLikeness(way, isWalked),
+    within((cable.durationMin ?? 0) * BRISK_SHARE, secondsOf(way) / 60, Infinity),
     riseLikeness(way, cable),
   ]);
 }

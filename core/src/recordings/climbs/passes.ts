@@ -11,11 +11,15 @@ export interface Pass {
   leaves: number;
 }
 
-/** A receiver under a wall can be this far out. */
+/** A receiver under a wall is often the first of these out, and can be the second. */
+export const SURE_MISS_M = 40;
 export const PASSING_M = 80;
 
+/** A pass goes on until this far, so that a fix which jitters at its edge does not make many. */
+const LEAVING_M = 130;
+
 const THERE_M = 10;
-const EXITS_TRIED = 3;
+const EXITS_TRIED = 5;
 
 /** More than any day has. It keeps the work on a line that circles for ever in proportion. */
 const PASSES_MAX = 50;
@@ -40,7 +44,8 @@ export function passesOf(trace: Trace, end: Spot, otherEnd?: Spot): Pass[] {
 
   trace.forEach((step, index) => {
     const metres = metresBetween(step, end);
-    const isNear = metres <= PASSING_M && (!otherEnd || metres < metresBetween(step, otherEnd));
+    const reachM = near.length > 0 ? LEAVING_M : PASSING_M;
+    const isNear = metres <= reachM && (!otherEnd || metres < metresBetween(step, otherEnd));
 
     if (isNear) near.push(metres);
     else if (near.length > 0) endPass(index);
@@ -56,10 +61,10 @@ export function crossingsOf(trace: Trace, { start, exit }: Cable): [Pass, Pass][
 
   // A winding cable, or a wandering fix, comes near the exit more than once before it gets there.
   return starts.flatMap((from) => {
-    const next = exits.findIndex(({ arrives }) => arrives > from.leaves);
+    const later = exits.filter(({ arrives }) => arrives > from.leaves);
+    const close = later.filter(({ missM }) => missM <= SURE_MISS_M);
+    const tried = new Set([...later.slice(0, 1), ...close.slice(0, EXITS_TRIED)]);
 
-    return next < 0
-      ? []
-      : exits.slice(next, next + EXITS_TRIED).map((to): [Pass, Pass] => [from, to]);
+    return [...tried].map((to): [Pass, Pass] => [from, to]);
   });
 }

@@ -4,7 +4,7 @@ import type { Step, Trace } from '../trace';
 import type { Span } from '../walk';
 import { type Cable, cableOf, detourTo, reversed } from './cable';
 import { leastOf, likenessOf, paceLikeness } from './likeness';
-import { crossingsOf, PASSING_M, passesOf } from './passes';
+import { crossingsOf, PASSING_M, passesOf, SURE_MISS_M } from './passes';
 
 /** The strongest first. Only `climbed` is taken without asking. */
 const STRENGTHS = ['climbed', 'likely', 'backwards', 'partly', 'nearby'] as const;
@@ -16,8 +16,6 @@ export interface Sign extends Span {
   /** By how much it missed the route's known points, in all. */
   missM: number;
 }
-
-const SURE_MISS_M = 35;
 
 /** How far off the cable a fix can seem to be. */
 const STRAYING_M = 60;
