@@ -91,7 +91,11 @@ describe('the review of an import', () => {
   });
 
   it.each<[Verdict, Verdict, Verdict['is']]>([
-    [{ is: 'doubtful', doubt: 'which', routeIds: ['a', routeId] }, { is: 'route', routeId }, 'route'],
+    [
+      { is: 'doubtful', doubt: 'which', routeIds: ['a', routeId] },
+      { is: 'route', routeId },
+      'route',
+    ],
     [{ is: 'doubtful', doubt: 'which', routeIds: ['a', routeId] }, { is: 'own' }, 'doubtful'],
     [{ is: 'leftOut', reason: 'no_ferrata' }, { is: 'own' }, 'own'],
   ])('makes one item of a recording that is %o and its title, %o', (recorded, titled, is) => {

@@ -4,7 +4,7 @@ import type { Step, Trace } from '../trace';
 import type { Span } from '../walk';
 import { type Cable, cableOf, detourTo, reversed } from './cable';
 import { leastOf, likenessOf, paceLikeness } from './likeness';
-import { crossingsOf, PASSING_M, passesOf, SURE_MISS_M } from './passes';
+import { crossingsOf, passesOf, PASSING_M, SURE_MISS_M } from './passes';
 
 /** The strongest first. Only `climbed` is taken without asking. */
 const STRENGTHS = ['climbed', 'likely', 'backwards', 'partly', 'nearby'] as const;

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/src/components/ui/Card';
@@ -36,11 +36,12 @@ export function PrivateDetails({ control, initial, afterTheDay = false }: Props)
     partners: afterTheDay || initial.partners.length > 0,
     times: !afterTheDay && initial.times !== null,
   });
-  const { errors, dirtyFields } = useFormState({ control });
+  const { errors } = useFormState({ control });
+  const times = useWatch({ control, name: 'times' });
   const folded = PARTS.filter((part) => !open[part]);
 
   // A recording fills the times in, and nothing is saved unseen.
-  const mustShowTimes = errors.times ?? (!afterTheDay && dirtyFields.times);
+  const mustShowTimes = errors.times ?? (!afterTheDay && Object.values(times).some(Boolean));
   if (mustShowTimes && !open.times) setOpen({ ...open, times: true });
 
   return (

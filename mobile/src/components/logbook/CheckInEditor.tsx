@@ -1,4 +1,4 @@
-import { type CheckInForm, type ClimbTimes, isPublic } from '@cengia/core/checkins';
+import { type CheckInForm, type ClimbTimes, isPublic, MARKS } from '@cengia/core/checkins';
 import type { RecordedDay } from '@cengia/core/recordings';
 import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
@@ -22,8 +22,7 @@ import { useAskIfRepeat } from '@/src/hooks/logbook/useAskIfRepeat';
 import { useCheckInPhotos } from '@/src/hooks/logbook/useCheckInPhotos';
 import { useClimbForm } from '@/src/hooks/logbook/useClimbForm';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useFormat } from '@/src/hooks/ui/useFormat';
-import { typedClimb, typedTimesSchema } from '@/src/lib/logbook/climbForm';
+import { typedTimesSchema } from '@/src/lib/logbook/climbForm';
 import type { Write } from '@/src/lib/sync/kinds';
 import { showToast } from '@/src/store/toasts';
 
@@ -47,7 +46,6 @@ export interface CheckInEditorProps {
 export function CheckInEditor(props: CheckInEditorProps): ReactNode {
   const { id, route, initial, imported = false, header, toWrite, onDelete } = props;
   const { t } = useTranslation();
-  const format = useFormat();
   const write = useWrite();
   const askIfRepeat = useAskIfRepeat(id, route.id);
   const form = useClimbForm(initial);
@@ -72,7 +70,12 @@ export function CheckInEditor(props: CheckInEditorProps): ReactNode {
 
     form.setValue('datePrecision', 'day', options);
     form.setValue('date', day.date, options);
-    form.setValue('times', typedClimb(format, { ...initial, times: day.times }).times, options);
+
+    // What the recording cannot tell stays as it was typed.
+    for (const mark of MARKS) {
+      const time = day.times[mark];
+      if (time) form.setValue(`times.${mark}`, time, options);
+    }
   }
 
   function onSaved(): void {

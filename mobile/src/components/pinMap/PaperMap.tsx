@@ -6,6 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import type { Language } from '@/src/lib/i18n/text/define';
 import type { Box } from '@/src/lib/map/lettering';
+import { lineLooks } from '@/src/lib/map/lineLooks';
 import { type Cluster, type Contents, layOut } from '@/src/lib/map/paper';
 import { surroundingsOf } from '@/src/lib/map/surroundings';
 import { metresPerPoint, type View as MapView } from '@/src/lib/map/view';
@@ -37,7 +38,8 @@ interface Props {
 /** Pins, routes and lines, drawn to scale by the app itself. */
 export function PaperMap({ view, contents, seeThrough, ...props }: Props): ReactNode {
   const { t, i18n } = useTranslation();
-  const { sky } = usePalette();
+  const palette = usePalette();
+  const { sky } = palette;
 
   const surroundings = seeThrough ? [] : surroundingsOf(view, i18n.resolvedLanguage as Language);
   const paper = layOut(view, contents, surroundings, [...props.reserved, bearingsBox(view)]);
@@ -54,9 +56,11 @@ export function PaperMap({ view, contents, seeThrough, ...props }: Props): React
           {position && (
             <Circle cx={position.x} cy={position.y} r={glow} fill={sky} fillOpacity={0.18} />
           )}
-          {paper.lines.map((line, index) => (
-            <InkLine key={index} {...line} />
-          ))}
+          {Object.keys(lineLooks(palette))
+            .flatMap((kind) => paper.lines.filter((line) => line.kind === kind))
+            .map((line, index) => (
+              <InkLine key={index} {...line} />
+            ))}
           {paper.labels.map((label, index) => (
             <Lettering key={index} label={label} />
           ))}

@@ -33,7 +33,7 @@ export function RecordingField({ route, onRead }: Props): ReactNode {
   const detail = day ? format.day(day.date) : t('recordings.formats');
 
   return (
-    <Card className="gap-2 py-2.5">
+    <Card className="gap-2.5 py-2.5">
       <Row
         icon={Watch}
         label={t(day ? 'recordings.taken' : 'recordings.add')}

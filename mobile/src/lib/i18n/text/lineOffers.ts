@@ -5,7 +5,7 @@ import { defineText } from './define';
 export const lineOffers = defineText({
   en: {
     title: 'Offer your line',
-    invitation: 'This map lacks the way back. Yours can show it',
+    invitation: 'This route’s map lacks the way back',
     signInReason: 'Sign in to offer your line',
     headline: 'Show others the way back',
     message:
@@ -13,7 +13,7 @@ export const lineOffers = defineText({
     choose: 'Choose a recording',
     map: 'Map of the offered line',
     whichEnd: 'What to move',
-    cut: { start: 'Beginning', cableStart: 'Cable on', cableEnd: 'Cable off', end: 'End' },
+    cut: { start: 'Beginning', cableStart: 'Cable start', cableEnd: 'Cable end', end: 'End' },
     place: {
       start: 'Begins {{distance}} before the cable',
       cableStart: 'The cable starts after {{distance}}',
@@ -50,7 +50,7 @@ export const lineOffers = defineText({
   },
   it: {
     title: 'Proponi la tua traccia',
-    invitation: 'Alla mappa manca il rientro. La tua può mostrarlo',
+    invitation: 'Alla mappa manca il rientro',
     signInReason: 'Accedi per proporre la tua traccia',
     headline: 'Mostra agli altri il rientro',
     message:
@@ -95,7 +95,7 @@ export const lineOffers = defineText({
   },
   de: {
     title: 'Deinen Track anbieten',
-    invitation: 'Der Karte fehlt der Rückweg. Deiner kann ihn zeigen',
+    invitation: 'Der Karte fehlt noch der Rückweg',
     signInReason: 'Melde dich an, um deinen Track anzubieten',
     headline: 'Zeig anderen den Rückweg',
     message:

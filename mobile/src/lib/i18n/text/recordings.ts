@@ -5,7 +5,7 @@ export const recordings = defineText({
     add: 'Add the recording from your watch',
     formats: 'GPX, FIT or TCX. It stays on this phone',
     reading: 'Reading the recording…',
-    taken: 'Day and times are from your recording',
+    taken: 'Filled in from your recording',
     fault: {
       elsewhere: 'That recording does not come near this route.',
       no_times: 'That file has no times, like a planned route. Choose the one that you recorded.',
@@ -17,7 +17,7 @@ export const recordings = defineText({
     add: 'Aggiungi la registrazione dell’orologio',
     formats: 'GPX, FIT o TCX. Resta su questo telefono',
     reading: 'Leggo la registrazione…',
-    taken: 'Giorno e orari vengono dalla registrazione',
+    taken: 'Compilato dalla registrazione',
     fault: {
       elsewhere: 'Quella registrazione non passa vicino a questa ferrata.',
       no_times: 'Quel file non ha orari, come un percorso pianificato. Scegli quello registrato.',
@@ -29,7 +29,7 @@ export const recordings = defineText({
     add: 'Aufzeichnung der Uhr hinzufügen',
     formats: 'GPX, FIT oder TCX. Sie bleibt auf diesem Handy',
     reading: 'Aufzeichnung wird gelesen…',
-    taken: 'Tag und Zeiten stammen aus deiner Aufzeichnung',
+    taken: 'Aus der Aufzeichnung übernommen',
     fault: {
       elsewhere: 'Die Aufzeichnung kommt nicht in die Nähe dieses Steigs.',
       no_times: 'Die Datei hat keine Zeiten, wie eine geplante Tour. Wähle deine Aufzeichnung.',
