@@ -10,6 +10,8 @@ export interface Source {
   sheet?: string;
   /** From 1, as a spreadsheet or an editor shows it. */
   row?: number;
+  /** Of a recording, whose name is often only a number. */
+  day?: KnownDate;
   /** What it says there. */
   text: string;
 }

@@ -64,7 +64,7 @@ describe('importing recordings', () => {
     const noFerrata = { verdict: { is: 'leftOut', reason: 'no_ferrata' } };
 
     expect(await read('export.zip', archive)).toMatchObject({
-      climbs: [CLIMB, noFerrata, noFerrata],
+      climbs: [CLIMB, { ...noFerrata, date: CLIMB.date }, { ...noFerrata, date: '' }],
       faults: [
         { file: 'activities/1.fit.gz', code: 'damaged' },
         { file: 'activities/5.gpx', code: 'other_format' },

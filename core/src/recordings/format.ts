@@ -1,9 +1,10 @@
-import { type Format, type FoundClimb, MEGABYTE } from '../importing';
+import { dayAt } from '../daylight';
+import { type Format, type FoundClimb, type KnownDate, MEGABYTE, type Source } from '../importing';
 import type { Route } from '../routes';
 import type { Recording } from '../tracks';
 import { climbsIn } from './climbs/climbsIn';
 import { readRecording } from './files/readRecording';
-import { traceOf } from './trace';
+import { type Trace, traceOf } from './trace';
 
 /** Of one import. A recording on every day for ten years is 3,653. */
 export const RECORDINGS_MAX = 5000;
@@ -28,17 +29,28 @@ export function formatTaking(take: (recording: Recording, file: string) => Found
   };
 }
 
+/** For the member who finds a ferrata in it after all. With no route, it is by the phone's clock. */
+function middleDayOf(trace: Trace): KnownDate {
+  const middle = trace[Math.floor(trace.length / 2)];
+
+  return middle?.timeMs ? dayAt({ ...middle, country: '' }, middle.timeMs) : '';
+}
+
 /** For an import: GPX, FIT and TCX files, as climbs of these routes. */
 export function recordingFormat(routes: readonly Route[]): Format {
   return formatTaking(({ title, fixes }, file) => {
-    const source = { file, text: title.slice(0, TITLE_MAX) };
-    const climbs = climbsIn(traceOf(fixes), routes);
+    const trace = traceOf(fixes);
+    const climbs = climbsIn(trace, routes);
+    const sourceOn = (day: KnownDate): Source => ({ file, day, text: title.slice(0, TITLE_MAX) });
+
     if (climbs.length === 0) {
-      return [{ source, verdict: { is: 'leftOut', reason: 'no_ferrata' }, date: '' }];
+      const date = middleDayOf(trace);
+
+      return [{ source: sourceOn(date), verdict: { is: 'leftOut', reason: 'no_ferrata' }, date }];
     }
 
     return climbs.map(({ verdict, date, times }) => ({
-      source,
+      source: sourceOn(date),
       verdict,
       date,
       details: times ? { times } : {},

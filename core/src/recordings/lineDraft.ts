@@ -48,7 +48,7 @@ function privatePointsOf(way: Spot[], trailheads: Spot[]): number {
   return unseen >= 0 ? unseen : way.length - 1;
 }
 
-/** Null if the cable is too short to have two points. */
+/** Null if the walk ends where the cable starts. */
 export function draftOf(trace: Trace, sign: Sign): LineDraft | null {
   const { from, to } = walkAround(trace, sign);
   const walk = trace.slice(from, to + 1);
@@ -58,8 +58,8 @@ export function draftOf(trace: Trace, sign: Sign): LineDraft | null {
   const points = stationsOf([kept.flatMap((index) => walk[index] ?? [])]).flat();
 
   const cableStart = kept.findIndex((index) => from + index >= sign.from);
-  const cableEnd = kept.findIndex((index) => from + index >= sign.to);
-  if (cableEnd <= cableStart) return null;
+  const cableEnd = kept.findIndex((index, at) => at > cableStart && from + index >= sign.to);
+  if (cableEnd < 0) return null;
 
   const trailheads = trailheadsOf(sign.route);
   const start = privatePointsOf(points.slice(0, cableStart + 1), trailheads);
@@ -72,24 +72,28 @@ export function draftOf(trace: Trace, sign: Sign): LineDraft | null {
   };
 }
 
-/** The first and last index that a cut can have, between its neighbours. */
+/** The first and last index that a cut can have. */
 export function rangeOf({ points, cuts }: LineDraft, cut: Cut): [number, number] {
   const ranges: Record<Cut, [number, number]> = {
     start: [0, cuts.cableStart],
-    cableStart: [cuts.start, cuts.cableEnd - 1],
-    cableEnd: [cuts.cableStart + 1, cuts.end],
+    cableStart: [cuts.start, cuts.end - 1],
+    cableEnd: [cuts.start + 1, cuts.end],
     end: [cuts.cableEnd, points.length - 1],
   };
 
   return ranges[cut];
 }
 
-/** Moves a cut by so many points, or as far as it can go. */
+/** Moves a cut by so many points, or as far as it can go. One end of the cable pushes the other. */
 export function withCutMoved(draft: LineDraft, cut: Cut, by: number): LineDraft {
   const [first, last] = rangeOf(draft, cut);
   const index = Math.min(last, Math.max(first, draft.cuts[cut] + by));
+  const cuts = { ...draft.cuts, [cut]: index };
 
-  return { ...draft, cuts: { ...draft.cuts, [cut]: index } };
+  if (cut === 'cableStart') cuts.cableEnd = Math.max(cuts.cableEnd, index + 1);
+  if (cut === 'cableEnd') cuts.cableStart = Math.min(cuts.cableStart, index - 1);
+
+  return { ...draft, cuts };
 }
 
 /** Moves a cut as near to a spot as it can go. */

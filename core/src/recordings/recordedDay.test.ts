@@ -72,6 +72,16 @@ describe('the line of a recorded day', () => {
     expect(Number(points.at(-1)?.[2]) - Number(points[0]?.[2])).toBeGreaterThan(230);
   });
 
+  it('has its cable marked by the member, on a route with only a rough position', async () => {
+    const rough = { ...WALL, ...spotAt(-900, -500), startKnown: false, exitLat: null };
+    const draft = await draftOf(WHOLE_DAY, rough);
+    const marked = withCutNear(withCutNear(draft, 'cableStart', WALL), 'cableEnd', spotAt(0, 300));
+    const { points, cable } = offeredLineOf(marked);
+
+    expect(draft.knowsCable).toBe(false);
+    expect(cable.map((at) => Math.round(Number(points[at]?.[2]) / 10) * 10)).toEqual([1000, 1250]);
+  });
+
   it('fits an offer after a day of 40 km', async () => {
     const draft = await draftOf([...WHOLE_DAY, [20_000, 0, 800, 300], [0, -1000, 800, 300]]);
 

@@ -2,6 +2,8 @@ import type { ClimbTimes } from '../checkins';
 import { type FileFaultCode, type OnProgress, type PickedFile, readFiles } from '../importing';
 import type { Route } from '../routes';
 import { metresBetween } from '../search';
+import { closestApproach } from '../tracks';
+import { cableOf } from './climbs/cable';
 import { dateOf } from './climbs/climbsIn';
 import { byStrength, type Sign, signsOf } from './climbs/signs';
 import { timesOf } from './climbs/times';
@@ -13,20 +15,24 @@ import { type Trace, traceOf } from './trace';
 export interface RecordedDay {
   date: string;
   times: ClimbTimes;
-  /** Null unless it went along the whole cable, in the usual direction. */
+  /** Null if it missed part of the cable, or took it backwards. */
   draft: LineDraft | null;
 }
 
 export type DayFault = FileFaultCode | 'elsewhere' | 'no_times';
 
-/** A route's recorded position can be this rough. */
-const ROUGHLY_M = 500;
+/** How near a recording must come to a known start, and to a position that can be rough. */
+const NEAR_START_M = 500;
+const NEAR_POSITION_M = 2000;
 
 /** The member's word is enough for the day's start and end, where the cable does not show. */
 function roughSignOf(trace: Trace, route: Route): Sign | undefined {
-  const at = trace.findIndex((step) => metresBetween(step, route) <= ROUGHLY_M);
+  const missM = closestApproach([trace], route);
+  if (missM > (route.startKnown ? NEAR_START_M : NEAR_POSITION_M)) return undefined;
 
-  return at < 0 ? undefined : { route, strength: 'nearby', from: at, to: at, missM: ROUGHLY_M };
+  const at = trace.findIndex((step) => metresBetween(step, route) === missM);
+
+  return { route, strength: 'nearby', from: at, to: Math.min(at + 1, trace.length - 1), missM };
 }
 
 /** Reads one picked file. Of several recordings in a zip, it takes the one that fits best. */
@@ -55,7 +61,7 @@ export async function readRecordedDay(
   const times = timesOf(trace, sign);
   if (!times) return 'no_times';
 
-  const isWhole = sign.strength !== 'partly' && sign.strength !== 'backwards';
+  const mayBeWhole = sign.strength === 'climbed' || sign.strength === 'likely' || !cableOf(route);
 
-  return { date: dateOf(trace, sign), times, draft: isWhole ? draftOf(trace, sign) : null };
+  return { date: dateOf(trace, sign), times, draft: mayBeWhole ? draftOf(trace, sign) : null };
 }

@@ -7,6 +7,7 @@ import { SearchField } from '@/src/components/search/SearchField';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
 import { useRouteSearch } from '@/src/hooks/search/useRouteSearch';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 import { sourceText } from '@/src/lib/i18n/importText';
 import { offeredFor } from '@/src/lib/importing/groups';
 
@@ -22,13 +23,14 @@ interface Props {
 
 function Choices({ item, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const [query, setQuery] = useState('');
   const found = useRouteSearch(query).slice(0, SHOWN_ROUTES);
 
   return (
     <>
       <Text variant="digits" tone="faint">
-        {sourceText(t, item.source)}
+        {sourceText(t, format, item.source)}
       </Text>
       <SearchField value={query} onChange={setQuery} />
 

@@ -39,7 +39,7 @@ export function FoundRow({ item, onPress }: { item: ReviewItem; onPress: () => v
           </>
         )}
         <Text variant="digits" tone="faint" numberOfLines={2}>
-          {sourceText(t, source)}
+          {sourceText(t, format, source)}
         </Text>
         {tickId !== undefined && (
           <Note icon={CalendarCheck} tone="sky" text={t('importReview.datesTick')} />

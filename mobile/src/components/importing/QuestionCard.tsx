@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 import { sourceText } from '@/src/lib/i18n/importText';
 
 interface Props {
@@ -15,12 +16,13 @@ interface Props {
 
 export function QuestionCard({ source, question, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
 
   return (
     <Card className="gap-2">
       <View>
         <Text variant="digits" tone="faint">
-          {sourceText(t, source)}
+          {sourceText(t, format, source)}
         </Text>
         <Text variant="name">{question}</Text>
       </View>

@@ -4,10 +4,21 @@ import type { TFunction } from 'i18next';
 import type { Format } from './format';
 
 /** Where a climb was found, and what it says there. */
-export function sourceText(t: TFunction, { file, sheet, row, text }: Source): string {
+export function sourceText(
+  t: TFunction,
+  format: Format,
+  { file, sheet, row, day, text }: Source,
+): string {
   const place = row ? t('importReview.row', { row }) : file.replace(/^.*\//, '');
 
-  return [sheet, place, text && t('importReview.quoted', { text })].filter(Boolean).join(' · ');
+  return [
+    day && knownDateText(format, day),
+    sheet,
+    place,
+    text && t('importReview.quoted', { text }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function knownDateText(format: Format, date: KnownDate): string | null {

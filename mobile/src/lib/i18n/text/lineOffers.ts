@@ -94,7 +94,7 @@ export const lineOffers = defineText({
     },
   },
   de: {
-    title: 'Deinen Track anbieten',
+    title: 'Track anbieten',
     invitation: 'Der Karte fehlt noch der Rückweg',
     signInReason: 'Melde dich an, um deinen Track anzubieten',
     headline: 'Zeig anderen den Rückweg',
