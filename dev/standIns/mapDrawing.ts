@@ -43,9 +43,11 @@ export class MapDrawing {
 
     this.map.touchZoomRotate.disableRotation();
     this.map.on('click', (event) => this.tap(event));
-    this.map.on('moveend', () =>
-      this.scene.onRest?.(this.map.getBounds().toArray().flat() as Bounds),
-    );
+    for (const event of ['load', 'moveend']) {
+      this.map.on(event, () =>
+        this.scene.onRest?.(this.map.getBounds().toArray().flat() as Bounds),
+      );
+    }
     this.watchLoading();
     nameDiscs(this.map);
 

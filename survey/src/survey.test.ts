@@ -67,6 +67,9 @@ describe('a survey', () => {
     const sketch = valley();
     sketch.node([0, -15_000], { place: 'town', name: 'Borgo - Markt', 'name:de': 'Markt' });
     sketch.node([0, -14_000], { place: 'hamlet', name: 'Too small, so far off' });
+    sketch.node([50, 300], { natural: 'water', name: 'Fish farm' });
+    sketch.node([0, 4000], { natural: 'peak', name: 'Main summit', ele: '3000' });
+    sketch.node([0, 4500], { natural: 'peak', name: 'Its shoulder', ele: '2900' });
     sketch.square({ natural: 'water', name: 'Lago', 'name:it': 'Lago' }, [0, 300]);
 
     const paths = filesFor(sketch);
@@ -75,6 +78,7 @@ describe('a survey', () => {
     expect(readPlaces(paths.catalogue)).toEqual([
       { kind: 'town', names: ['Borgo', 'Markt'], de: 'Markt', lat: 44.865, lng: 10 },
       { kind: 'lake', names: ['Lago'], lat: 45.003, lng: 10 },
+      { kind: 'summit', names: ['Main summit'], lat: 45.036, lng: 10 },
     ]);
   });
 

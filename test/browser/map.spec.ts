@@ -60,7 +60,7 @@ test('a member finds the nearest route that is still to climb', async ({ newPhon
   await phone.button('My climbs').click();
   await phone.page.getByRole('checkbox', { name: 'Not yet climbed' }).click();
   await phone.button(`Show ${ROUTE_COUNT - 1} routes`).click();
-  await expect(phone.text(`${ROUTE_COUNT - 1} routes · nearest first, by air`)).toBeVisible();
+  await expect(phone.text(`${ROUTE_COUNT - 1} routes · nearest first`)).toBeVisible();
   await expect(phone.text(TRIDENTINA.name)).toBeHidden();
 });
 
@@ -68,7 +68,7 @@ test('a place gives its routes and ideas, and the map reopens there', async ({ p
   await phone.open();
   await searchFor(phone, 'Kolfuschg');
   await phone.button(/^Kolfuschg.*Village/).click();
-  await expect(phone.text(/^\d+ routes · nearest first, by air$/)).toBeVisible();
+  await expect(phone.text(/^\d+ routes · nearest first$/)).toBeVisible();
 
   await phone.button(/^Kolfuschg · 15/).click();
   await phone.page.getByRole('radio', { name: /^5\skm/ }).click();
@@ -76,10 +76,10 @@ test('a place gives its routes and ideas, and the map reopens there', async ({ p
   await expect(phone.text(/^Up to 4 hours/)).toBeVisible();
 
   await switchToMap(phone);
-  await expect(discs(phone, /Piz da Lech/)).toBeVisible();
+  await expect(discs(phone, /Les Cordes/)).toBeVisible();
 
   await phone.launch();
-  await expect(discs(phone, /Piz da Lech/)).toBeVisible();
+  await expect(discs(phone, /Les Cordes/)).toBeVisible();
   await expect(phone.button(/^Sella/)).toBeVisible();
 });
 

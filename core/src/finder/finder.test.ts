@@ -65,6 +65,11 @@ describe('guesses', () => {
     expect(lookUp(index, 'Meran').meant?.vicinity.name).toBe('Meran');
   });
 
+  it('guesses only at a place’s whole name', () => {
+    expect(lookUp(index, 'Zillerdal').places).toHaveLength(1);
+    expect(lookUp(index, 'Zillerd').places).toEqual([]);
+  });
+
   it('marks a mistyped route as a guess, and a joined name as a match', () => {
     expect(lookUp(index, 'tridnetina')).toMatchObject({ routes: { guessed: true }, meant: null });
     expect(lookUp(index, 'Donner Kogel')).toMatchObject({

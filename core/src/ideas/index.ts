@@ -33,7 +33,7 @@ export interface Climber extends Circumstances {
   hardestGrade: Grade | null;
 }
 
-export interface Idea {
+interface Idea {
   name: IdeaName;
   routes: Route[];
 }

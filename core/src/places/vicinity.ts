@@ -25,7 +25,7 @@ const ENOUGH_ROUTES = 3;
 const FARTHEST_FOR_CHOICE_KM = 50;
 
 /** A degree of latitude is a little longer. */
-export const KM_A_DEGREE = 111;
+const KM_A_DEGREE = 111;
 
 /** All that lies within a distance by air of a place, or of any village of a valley. */
 export interface Vicinity {
@@ -35,10 +35,9 @@ export interface Vicinity {
   radiusKm: number;
 }
 
-export function routesIn<Item extends Spot>(
-  { spots, radiusKm }: Omit<Vicinity, 'name'>,
-  routes: readonly Item[],
-): Item[] {
+type Circles = Omit<Vicinity, 'name'>;
+
+function withinReachOf({ spots, radiusKm }: Circles): (route: Spot) => boolean {
   const [lats, lngs] = [spots.map(({ lat }) => lat), spots.map(({ lng }) => lng)];
 
   // Most routes lie outside a box around the spots, which is far quicker to tell than a distance.
@@ -47,9 +46,23 @@ export function routesIn<Item extends Spot>(
   const lngReach = latReach / Math.cos((Math.max(north, -south) * Math.PI) / 180);
   const [west, east] = [Math.min(...lngs) - lngReach, Math.max(...lngs) + lngReach];
 
-  return routes
-    .filter(({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east)
-    .filter((route) => spots.some((spot) => metresBetween(spot, route) <= radiusKm * 1000));
+  return (route) =>
+    route.lng >= west &&
+    route.lng <= east &&
+    route.lat >= south &&
+    route.lat <= north &&
+    spots.some((spot) => metresBetween(spot, route) <= radiusKm * 1000);
+}
+
+export function routesIn<Item extends Spot>(circles: Circles, routes: readonly Item[]): Item[] {
+  return routes.filter(withinReachOf(circles));
+}
+
+function holdsAtLeast(count: number, circles: Circles, routes: readonly Spot[]): boolean {
+  const isWithinReach = withinReachOf(circles);
+  let found = 0;
+
+  return routes.some((route) => isWithinReach(route) && ++found === count);
 }
 
 /** The usual radius for that kind of place, or a wider one where routes are scarce. */
@@ -57,7 +70,7 @@ export function fittingRadiusKm(spots: Spot[], kind: PlaceKind, routes: readonly
   const fitting = RADII_KM.find((radiusKm) => {
     const enough = radiusKm < FARTHEST_FOR_CHOICE_KM ? ENOUGH_ROUTES : 1;
 
-    return radiusKm >= USUAL_KM[kind] && routesIn({ spots, radiusKm }, routes).length >= enough;
+    return radiusKm >= USUAL_KM[kind] && holdsAtLeast(enough, { spots, radiusKm }, routes);
   });
 
   return fitting ?? Math.max(...RADII_KM);

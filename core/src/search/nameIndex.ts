@@ -34,12 +34,33 @@ function phrasesOf([first = '', ...rest]: string[]): string[] {
   return [first, ...otherForms(first)].map((form) => [form, ...rest].join(' '));
 }
 
+/** The first lines of a text that have the fragment, and hold the words. */
+function linesWith(
+  text: string,
+  fragment: string,
+  most = Infinity,
+  words: string[] = [],
+): string[] {
+  const lines: string[] = [];
+
+  for (let at = text.indexOf(fragment); at !== -1 && lines.length < most;) {
+    const end = text.indexOf('\n', at);
+    const line = text.slice(text.lastIndexOf('\n', at), end);
+
+    if (holds(line, words)) lines.push(line);
+    at = text.indexOf(fragment, end);
+  }
+
+  return lines;
+}
+
 /**
  * Finds things by any of their names. Thousands of names are folded at once, into one text with a
  * line an item, such as `7 | lago di garda | gardasee |`. Native string calls then do the work.
  */
 export class NameIndex<Item> {
   private readonly text: string;
+  private readonly byStart = new Map<string, string>();
   private words?: Vocabulary;
 
   /** Give the items in the order in which they should be offered. */
@@ -68,7 +89,7 @@ export class NameIndex<Item> {
     if (found.length > 0 || typed.length !== 2) return found;
 
     // "Garda See" is Gardasee.
-    return this.withAll([typed.join('')]).filter(({ whole }) => whole);
+    return this.named([[typed.join('')]]);
   }
 
   /** The items that may be meant where none matches: two words as one, with a word too many or a typo. */
@@ -77,17 +98,21 @@ export class NameIndex<Item> {
     const [first = ''] = words;
     const regrouped = words.length === 1 ? halvesOf(first) : [mainWords(words)];
 
-    const found = regrouped.flatMap((reading) => this.withAll(reading)).filter((one) => one.whole);
-    if (found.length > 0) return found;
+    const found = this.named(regrouped);
 
-    return this.respellings(words).flatMap((reading) => this.withAll(reading));
+    return found.length > 0 ? found : this.named(this.respellings(words));
+  }
+
+  /** The items whose whole name is one of these readings. */
+  private named(readings: string[][]): NameMatch<Item>[] {
+    return readings.flatMap((words) => this.withAll(words)).filter(({ whole }) => whole);
   }
 
   private respellings(words: string[]): string[][] {
-    const [mistyped, another] = words.filter((word) => !holds(this.text, [word]));
+    const [mistyped, another] = words.filter((word) => !holds(this.linesLike(word), [word]));
     if (mistyped === undefined || another !== undefined) return [];
 
-    return [...new Set(this.vocabulary.nearlyStartingWith(mistyped))]
+    return [...new Set(this.vocabulary.nearlyStartingWith(mistyped, 1))]
       .slice(0, MOST_RESPELLINGS)
       .map((meant) => words.map((word) => (word === mistyped ? meant : word)));
   }
@@ -98,13 +123,14 @@ export class NameIndex<Item> {
     const words = tellingWords(typed);
     const longest = words.reduce((one, other) => (other.length > one.length ? other : one));
     const phrases = new Set([...phrasesOf(typed), ...phrasesOf(words)]);
+    const lines = this.linesLike(longest);
 
-    const found = new Set([
-      ...[...phrases].flatMap((phrase) => this.itemsWith(`| ${phrase} |`, [])),
-      ...(longest.length >= SHORTEST_START ? this.itemsWith(` ${longest}`, words) : []),
-    ]);
+    const exact = [...phrases].flatMap((phrase) => linesWith(lines, `| ${phrase} |`, MOST_HITS));
+    const begun =
+      longest.length < SHORTEST_START ? [] : linesWith(lines, ` ${longest}`, MOST_HITS, words);
 
-    return [...found]
+    return [...new Set([...exact, ...begun])]
+      .flatMap((line) => this.items[parseInt(line, 10)] ?? [])
       .map((item) => this.matchOf(item, words))
       .filter(({ names }) => names.length > 0);
   }
@@ -120,20 +146,12 @@ export class NameIndex<Item> {
     return whole.length > 0 ? { item, names: whole, whole: true } : { item, names, whole: false };
   }
 
-  /** The first items whose line has the fragment, and holds the words. */
-  private itemsWith(fragment: string, words: string[]): Item[] {
-    const { text } = this;
-    const found: Item[] = [];
+  /** The lines with a word that begins as this one does. Each further letter looks only at these. */
+  private linesLike(word: string): string {
+    const start = word.slice(0, 2);
+    const lines = this.byStart.get(start) ?? `${linesWith(this.text, ` ${start}`).join('')}\n`;
+    this.byStart.set(start, lines);
 
-    for (let at = text.indexOf(fragment); at !== -1 && found.length < MOST_HITS;) {
-      const end = text.indexOf('\n', at);
-      const line = text.slice(text.lastIndexOf('\n', at), end);
-      const item = this.items[parseInt(line, 10)];
-
-      if (item && holds(line, words)) found.push(item);
-      at = text.indexOf(fragment, end);
-    }
-
-    return found;
+    return lines;
   }
 }

@@ -15,7 +15,7 @@ const GENERIC_WORDS = new Set(
 
 /** These can tell two routes apart, and so count for as long as a route has them. */
 const SPARE_WORD =
-  /^(?:.{1,3}|gross\w{0,2}|klein\w{0,2}|beim|nella|lake|valley|rifugio|percorso|routes?|trail|path)$/;
+  /^(?:.{1,3}|gross\w{0,2}|klein\w{0,2}|beim|nella|lake|lago|valley?|rifugio|percorso|routes?|trail|path)$/;
 
 /** German joins such a word to the name before it. */
 const GENERIC_ENDING = /^(.{4,}?)(?:klettersteig|ferrata)$/;

@@ -35,7 +35,8 @@ export class Vocabulary {
     return this.containing(` ${typed}`);
   }
 
-  nearlyStartingWith(typed: string): string[] {
+  /** With one typo, and at most so many letters longer. */
+  nearlyStartingWith(typed: string, longerBy = Infinity): string[] {
     if (typed.length < SHORTEST_WITH_TYPO) return this.startingWith(typed);
 
     // One typo leaves whole either what is before the middle letter or what is after it.
@@ -43,7 +44,7 @@ export class Vocabulary {
     const candidates = [
       ...this.startingWith(typed.slice(0, middle)),
       ...this.containing(typed.slice(middle + 1)),
-    ];
+    ].filter((word) => word.length <= typed.length + longerBy);
 
     return (oneTypo.filter(candidates, typed) ?? []).flatMap((at) => candidates[at] ?? []);
   }

@@ -88,7 +88,7 @@ export function IdeaSheet({ subject: { routes, vicinity }, inView }: Props): Rea
           </Text>
           <Icon as={open ? ChevronDown : ChevronUp} tone="faint" size={18} />
         </Touch>
-        <IdeaCards routes={inSight} within={within} />
+        <IdeaCards routes={inSight} within={inSight.length < routes.length ? within : null} />
       </BottomSheetView>
     </BottomSheet>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +35,7 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
   const { routes } = subject;
   const { MapView } = useServices();
   const insets = useSafeAreaInsets();
+  const inFront = useIsFocused();
   const today = useToday();
   const timesClimbed = useTimesClimbed();
   const position = useKnownPosition();
@@ -64,7 +66,7 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
 
   function rest(view: Bounds): void {
     const toReopen = boundsToReopen(view, size, { ...covered, bottom: ideasHeight });
-    if (!toReopen) return;
+    if (!toReopen || !inFront) return;
 
     setInView(view);
     void rememberView(toReopen);

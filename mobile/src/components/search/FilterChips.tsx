@@ -3,7 +3,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
@@ -17,6 +16,7 @@ import { useBusyPress } from '@/src/hooks/ui/useBusyPress';
 import { changeFilters, clearFilter, useFinder } from '@/src/store/finder';
 
 import type { FilterTopic } from './FilterSheet';
+import { useChipInField, VicinityChip } from './VicinityChip';
 
 /** Something that narrows the routes. */
 interface Narrowing {
@@ -29,16 +29,9 @@ function useNarrowings(): Narrowing[] {
   const { t } = useTranslation();
   const only = useFinder((finder) => finder.only);
   const idea = useFinder((finder) => finder.idea);
-  // The place's own chip leaves the search field while there are words in it.
-  const vicinity = useFinder((finder) => (finder.query === '' ? null : finder.vicinity));
   const summaries = useFilterSummaries();
 
   const all: (Narrowing | null)[] = [
-    vicinity && {
-      label: `${vicinity.name ?? t('places.nearMe')} · ${t('places.km', { km: vicinity.radiusKm })}`,
-      icon: MapPin,
-      clear: () => useFinder.setState({ vicinity: null }),
-    },
     only && {
       label: only.title,
       icon: ListChecks,
@@ -60,13 +53,16 @@ function useNarrowings(): Narrowing[] {
 /** Starts with all that is set, where it stays in sight. A tap clears it. */
 export function SetFilterChips({ children }: { children?: ReactNode }): ReactNode {
   const narrowings = useNarrowings();
+  const vicinity = useFinder((finder) => finder.vicinity);
+  const place = useChipInField() ? null : vicinity;
   const row = useRef<ScrollView>(null);
 
+  const count = narrowings.length + (place ? 1 : 0);
   useEffect(() => {
-    if (narrowings.length > 0) row.current?.scrollTo({ x: 0 });
-  }, [narrowings.length]);
+    if (count > 0) row.current?.scrollTo({ x: 0 });
+  }, [count]);
 
-  if (narrowings.length === 0 && !children) return null;
+  if (count === 0 && !children) return null;
 
   return (
     <View className="max-w-full self-start pb-2">
@@ -79,6 +75,7 @@ export function SetFilterChips({ children }: { children?: ReactNode }): ReactNod
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-1.5 px-4"
       >
+        {place && <VicinityChip vicinity={place} />}
         {narrowings.map(({ label, icon, clear }) => (
           <Chip
             key={label}

@@ -46,7 +46,7 @@ function Postcard({ title, detail, mood, onPress, children }: PostcardProps): Re
 
   return (
     <View style={{ minWidth: CARD_WIDTH * Math.max(fontScale, 1) }}>
-      <Card className="grow gap-0 p-0" onPress={onPress}>
+      <Card className="gap-0 p-0" onPress={onPress}>
         <View className="h-14">
           <Scene seed={title} mood={mood} />
         </View>
@@ -108,7 +108,11 @@ export function IdeaCards({ routes, within = null, onChoose }: Props): ReactNode
     />
   ));
 
+  const isBegun = (massif: Massif): boolean =>
+    massif.routes.some(({ id }) => climber.hasClimbed(id));
+
   const [firstMassif, ...massifs] = massifsAmong(routes, listed)
+    .sort((a, b) => Number(isBegun(b)) - Number(isBegun(a)))
     .slice(0, MOST_MASSIFS)
     .map((massif) => <MassifCard key={massif.id} massif={massif} />);
 

@@ -1,5 +1,5 @@
 import type { Lookup, PlaceOffer } from '@cengia/core/finder';
-import { namesOf, type PlaceKind, routesIn } from '@cengia/core/places';
+import { type PlaceKind, routesIn } from '@cengia/core/places';
 import { sortRoutes } from '@cengia/core/search';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -37,14 +37,21 @@ function withUsualName(typed: string, usual: string): string {
   return typed.includes(usual) ? typed : `${typed} · ${usual}`;
 }
 
-function PlaceRow({ offer: { place, vicinity } }: { offer: PlaceOffer }): ReactNode {
+interface RowProps {
+  offer: PlaceOffer;
+  hasNamesake: boolean;
+}
+
+function PlaceRow({ offer: { place, vicinity }, hasNamesake }: RowProps): ReactNode {
   const { t } = useTranslation();
   const { listed } = useCatalogue();
 
-  const routes = sortRoutes(routesIn(vicinity, listed), 'distance', vicinity.spots);
+  const routes = routesIn(vicinity, listed);
   const within = t('places.within', { count: routes.length, km: vicinity.radiusKm });
+
   // The nearest route's mountains tell namesakes apart.
-  const mountains = routes[0]?.massif ?? routes[0]?.region;
+  const [nearest] = hasNamesake ? sortRoutes(routes, 'distance', vicinity.spots) : [];
+  const name = withUsualName(vicinity.name, place.names[0] ?? '');
 
   function choose(): void {
     Keyboard.dismiss();
@@ -54,8 +61,8 @@ function PlaceRow({ offer: { place, vicinity } }: { offer: PlaceOffer }): ReactN
   return (
     <Row
       icon={ICONS[place.kind] ?? MapPin}
-      label={withUsualName(vicinity.name, namesOf(place)[0] ?? '')}
-      detail={[t(`places.kind.${place.kind}`), within, mountains].filter(Boolean).join(' · ')}
+      label={nearest ? `${name} (${nearest.massif ?? nearest.region})` : name}
+      detail={`${t(`places.kind.${place.kind}`)} · ${within}`}
       onPress={choose}
     />
   );
@@ -66,6 +73,9 @@ export function PlaceOffers({ lookup }: { lookup: Lookup }): ReactNode {
   const { t } = useTranslation();
   const { massifs, places, placesGuessed } = lookup;
   if (massifs.length + places.length === 0) return null;
+
+  const hasNamesake = (offer: PlaceOffer): boolean =>
+    places.some((other) => other !== offer && other.vicinity.name === offer.vicinity.name);
 
   return (
     <RowGroup title={t(placesGuessed ? 'places.guessed' : 'places.title')}>
@@ -79,7 +89,7 @@ export function PlaceOffers({ lookup }: { lookup: Lookup }): ReactNode {
         />
       ))}
       {places.map((offer, rank) => (
-        <PlaceRow key={rank} offer={offer} />
+        <PlaceRow key={rank} offer={offer} hasNamesake={hasNamesake(offer)} />
       ))}
     </RowGroup>
   );

@@ -2,7 +2,6 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 
-import { FurtherDown } from '@/src/components/ui/FurtherDown';
 import type { Found } from '@/src/hooks/search/useFoundRoutes';
 import { useBackButton } from '@/src/hooks/ui/useBackButton';
 import { backToMap, useFinder } from '@/src/store/finder';
@@ -24,9 +23,7 @@ export function Results({ found, onOpenFilter }: Props): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-paper">
       <FilterChips onOpen={onOpenFilter} />
-      <FurtherDown>
-        <ResultList found={found} />
-      </FurtherDown>
+      <ResultList found={found} />
     </KeyboardAvoidingView>
   );
 }

@@ -36,8 +36,8 @@ function ViewSwitch(): ReactNode {
   );
 }
 
-/** Says so where the routes below do not have the typed words. */
-function NotAsTyped({ found: { lookup, sought } }: { found: Found }): ReactNode {
+/** Says where distances count from, or that the routes below are only guesses. */
+function Explanation({ found: { lookup, sought, vicinity, order } }: { found: Found }): ReactNode {
   const { t } = useTranslation();
 
   if (lookup?.meant) {
@@ -46,25 +46,31 @@ function NotAsTyped({ found: { lookup, sought } }: { found: Found }): ReactNode 
     return <Note icon={Info} text={t('places.instead', { place: name, km: radiusKm })} />;
   }
 
-  if (!lookup?.routes.guessed) return null;
+  if (lookup?.routes.guessed) {
+    return (
+      <Banner
+        icon={SpellCheck}
+        title={t('search.noExactMatch', { words: sought })}
+        message={t('search.guesses')}
+      />
+    );
+  }
 
-  return (
-    <Banner
-      icon={SpellCheck}
-      title={t('search.noExactMatch', { words: sought })}
-      message={t('search.guesses')}
-    />
-  );
+  if (!vicinity && order !== 'distance') return null;
+
+  const place = vicinity?.name;
+
+  return <Note icon={Info} text={place ? t('places.airFrom', { place }) : t('places.airFromMe')} />;
 }
 
 /** What stands above the rows: places or ideas, the count and order, and why these are the routes. */
 export function ResultsHeader({ found }: { found: Found }): ReactNode {
   const { t } = useTranslation();
   const idea = useFinder((finder) => finder.idea);
-  const hasChoice = useFinder(({ only }) => only !== null);
+  const isAsking = useFinder(({ only, query }) => only !== null || query !== '');
 
   const { routes, lookup, vicinity } = found;
-  const isBrowsing = !lookup && !idea && !hasChoice && routes.length > 0;
+  const isBrowsing = !lookup && !idea && !isAsking && routes.length > 0;
 
   return (
     <>
@@ -84,7 +90,7 @@ export function ResultsHeader({ found }: { found: Found }): ReactNode {
         <ViewSwitch />
       </View>
 
-      {routes.length > 0 && <NotAsTyped found={found} />}
+      {routes.length > 0 && <Explanation found={found} />}
       <LeftOutNote count={found.notRecorded} />
     </>
   );

@@ -12,7 +12,7 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { changeQuery, useFinder } from '@/src/store/finder';
 
 import { SearchField } from './SearchField';
-import { VicinityChip } from './VicinityChip';
+import { useChipInField, VicinityChip } from './VicinityChip';
 
 /** While the keyboard rises, so that no launch, letter or result waits for it. */
 function preparePlaces(): void {
@@ -29,6 +29,7 @@ export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const query = useFinder((finder) => finder.query);
   const vicinity = useFinder((finder) => finder.vicinity);
+  const hasChip = useChipInField();
   const filtersSet = useFinder(({ filters }) => countFilters(filters));
 
   return (
@@ -37,7 +38,7 @@ export function SearchBar({ floating, onOpenFilters }: Props): ReactNode {
         <SearchField
           floating={floating}
           narrow={!floating}
-          chip={vicinity && query === '' && <VicinityChip vicinity={vicinity} />}
+          chip={vicinity && hasChip && <VicinityChip vicinity={vicinity} />}
           value={query}
           onChange={changeQuery}
           onFocus={preparePlaces}

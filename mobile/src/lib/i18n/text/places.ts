@@ -17,7 +17,9 @@ export const places = defineText({
     within_other: '{{count, number}} routes within {{km}}\u00A0km',
     widen_one: 'Widen to {{km}}\u00A0km: {{count, number}} route',
     widen_other: 'Widen to {{km}}\u00A0km: {{count, number}} routes',
-    instead: 'No route has that name. These lie within {{km}}\u00A0km of {{place}}.',
+    instead: '{{place}}: routes within {{km}}\u00A0km by air',
+    airFrom: 'Distances by air from {{place}}',
+    airFromMe: 'Distances by air from you',
     kind: {
       massif: 'Massif',
       area: 'Area',
@@ -49,7 +51,9 @@ export const places = defineText({
     within_other: '{{count, number}} ferrate entro {{km}}\u00A0km',
     widen_one: 'Allarga a {{km}}\u00A0km: {{count, number}} ferrata',
     widen_other: 'Allarga a {{km}}\u00A0km: {{count, number}} ferrate',
-    instead: 'Nessuna ferrata ha questo nome. Queste sono entro {{km}}\u00A0km da: {{place}}.',
+    instead: '{{place}}: ferrate entro {{km}}\u00A0km in linea d’aria',
+    airFrom: 'Distanze in linea d’aria da {{place}}',
+    airFromMe: 'Distanze in linea d’aria da te',
     kind: {
       massif: 'Gruppo montuoso',
       area: 'Zona',
@@ -81,7 +85,9 @@ export const places = defineText({
     within_other: '{{count, number}} Steige im Umkreis von {{km}}\u00A0km',
     widen_one: 'Auf {{km}}\u00A0km erweitern: {{count, number}} Steig',
     widen_other: 'Auf {{km}}\u00A0km erweitern: {{count, number}} Steige',
-    instead: 'Kein Steig heißt so. Diese liegen im Umkreis von {{km}}\u00A0km: {{place}}.',
+    instead: '{{place}}: Steige bis {{km}}\u00A0km Luftlinie',
+    airFrom: 'Entfernungen: Luftlinie ab {{place}}',
+    airFromMe: 'Entfernungen: Luftlinie ab deinem Standort',
     kind: {
       massif: 'Gebirge',
       area: 'Gebiet',

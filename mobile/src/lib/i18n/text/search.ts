@@ -25,7 +25,7 @@ export const search = defineText({
     needsLocation: 'To sort by distance, allow location in your phone’s settings',
     sortedBy: {
       name: 'by name',
-      distance: 'nearest first, by air',
+      distance: 'nearest first',
       day: 'shortest day first',
       grade: 'by grade',
       gain: 'by gain',
@@ -92,7 +92,7 @@ export const search = defineText({
     needsLocation: 'Per ordinare per distanza, consenti la posizione nelle impostazioni',
     sortedBy: {
       name: 'per nome',
-      distance: 'dalla più vicina, in linea d’aria',
+      distance: 'dalla più vicina',
       day: 'dalla più breve',
       grade: 'per grado',
       gain: 'per dislivello',
@@ -159,7 +159,7 @@ export const search = defineText({
     needsLocation: 'Erlaube den Standort in den Einstellungen, um nach Entfernung zu sortieren',
     sortedBy: {
       name: 'nach Name',
-      distance: 'nächste zuerst, Luftlinie',
+      distance: 'nächste zuerst',
       day: 'kürzeste zuerst',
       grade: 'nach Grad',
       gain: 'nach Aufstieg',
