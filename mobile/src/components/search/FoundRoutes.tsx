@@ -22,12 +22,12 @@ const ONLY_ROWS_IN_VIEW = { drawDistance: 0, maxItemsInRecyclePool: 0 };
 
 /**
  * FlashList draws all the rows of new data in one task, which would hold up the next letter. So
- * each keeps what it showed, and React draws what is new in the background.
+ * each keeps what it showed, or starts blank, and React draws what is new in the background.
  */
 function Unhurried(props: { isNew: boolean; blank?: ReactNode; children: ReactNode }): ReactNode {
   const earlier = useDeferredValue(props.children, props.blank ?? null);
 
-  return props.isNew ? earlier : props.children;
+  return props.isNew || earlier === props.blank ? earlier : props.children;
 }
 
 interface Props {
