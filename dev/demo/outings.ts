@@ -1,6 +1,5 @@
 import { shiftDay } from '@cengia/core/days';
 import { outingApi } from '@cengia/core/outings';
-import { type PlannedDay, planSchema } from '@cengia/core/plan';
 
 import { CROWD, nth, SEASONED } from './cast';
 import { DEMO_ROUTES } from './routes';
@@ -16,15 +15,13 @@ const ANSWERS = [
 
 const PACKED = ['helmet', 'harness', 'lanyard', 'gloves', 'first_aid'] as const;
 
-/** The made-up routes have no walking times, so the organiser fills them in. */
-function dayOn({ id: routeId }: { id: string }, date: string): PlannedDay {
-  const stages = [
-    { name: 'approach', routeId, minutes: 45 },
-    { name: 'back', routeId, minutes: 75 },
-  ];
+const PLAN = { start: 8 * 60 };
 
-  return { routeIds: [routeId], date, plan: planSchema.parse({ start: 8 * 60, stages }) };
-}
+/** The guide has no walking times for the Ledges, so the organiser fills them in. */
+const WALKS = [
+  { name: 'approach', routeId: DEMO_ROUTES.ledges.id, minutes: 45 },
+  { name: 'back', routeId: DEMO_ROUTES.ledges.id, minutes: 75 },
+] as const;
 
 function nextSaturday(today: string): string {
   return shiftDay(today, SATURDAY - new Date(today).getUTCDay() || 7);
@@ -39,7 +36,9 @@ export async function addOutings(stage: Stage): Promise<void> {
   await stage.call({ by: SEASONED, on }, outingApi.create, {
     body: {
       id,
-      ...dayOn(DEMO_ROUTES.tower, date),
+      date,
+      routeIds: [DEMO_ROUTES.tower.id],
+      plan: PLAN,
       groupId: demoId('group', 'Demo Rope Team'),
       meetAt: 7 * 60 + 15,
       meetingPlace: 'Demo bus station',
@@ -60,7 +59,9 @@ export async function addOutings(stage: Stage): Promise<void> {
   await stage.call({ by: nth(CROWD, 3), on }, outingApi.create, {
     body: {
       id: demoId('outing', 'Club day'),
-      ...dayOn(DEMO_ROUTES.ledges, shiftDay(date, 22)),
+      date: shiftDay(date, 22),
+      routeIds: [DEMO_ROUTES.ledges.id],
+      plan: { ...PLAN, stages: [...WALKS] },
       groupId: demoId('group', 'Demo Alpine Club'),
     },
   });

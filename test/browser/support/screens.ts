@@ -11,6 +11,7 @@ const ROUTE = `/route/${DEMO_ROUTES.tower.id}`;
 const LIST = `/list/${demoId('list', 'Demo weekend')}`;
 const SHARED_LIST = `/list/${demoId('list', 'A week in the Brenta')}`;
 const GROUP = `/group/${demoId('group', 'Demo Rope Team')}`;
+const OUTING = `/outing/${demoId('outing', 'Saturday')}`;
 
 /** Starts at a first launch on the profile. The map is last, as it slows all that follows it. */
 const GUEST_SCREENS: Stop[] = [
@@ -29,6 +30,7 @@ const GUEST_SCREENS: Stop[] = [
   { name: 'way down', taps: ['I’m at the cable', 'I’m at the exit'], shows: 'The way down' },
   { name: 'day done', taps: ['I’m at the car'], shows: 'No check-in' },
   { name: 'about', path: '/settings/about', shows: 'Data credits' },
+  { name: 'invitation to an outing', path: '/outing/join/any', shows: 'Join outing' },
   { name: 'not found', path: '/route/nowhere', shows: 'Not found' },
   { name: 'guide', path: `/route/${TRIDENTINA.id}`, shows: 'Close by' },
   { name: 'origins', taps: [/^Whole day/], shows: 'Further reading', leave: 'Close' },
@@ -81,6 +83,12 @@ const MEMBER_SCREENS: Stop[] = [
   { name: 'group menu', taps: ['More'], shows: 'Rename group', leave: 'Close' },
   { name: 'rename group', path: `${GROUP}/rename`, shows: 'Save' },
   { name: 'new group', path: '/group/new', shows: 'Create group' },
+  { name: 'outings', path: '/outings', shows: 'Outings' },
+  { name: 'outing', path: OUTING, shows: 'Tell someone' },
+  { name: 'kit', taps: [/^Kit/], shows: 'Helmet', leave: 'Close' },
+  { name: 'tell someone', taps: ['Tell someone'], shows: 'The message', leave: 'Close' },
+  { name: 'edit outing', path: `${OUTING}/edit`, shows: 'Meeting place' },
+  { name: 'outing note', path: `${OUTING}/note`, shows: 'Your note' },
   { name: 'settings', path: '/settings', shows: 'Sign out' },
   { name: 'ticks', path: '/import/ticks', shows: /^Tick the routes/ },
   { name: 'import', path: '/import', shows: 'Choose files' },

@@ -23,16 +23,24 @@ export function TellSomeoneButton({ day, party = [], className }: Props): ReactN
   const me = useMe();
   const timetable = timetableOf(day, useCatalogue().byId);
   const [open, setOpen] = useState(false);
+  const [openings, setOpenings] = useState(0);
   if (!timetable) return null;
 
   const title = t('tellSomeone.title');
   const close = (): void => setOpen(false);
 
+  /** With a new form, which proposes times for the plan as it is now. */
+  function openAfresh(): void {
+    setOpenings(openings + 1);
+    setOpen(true);
+  }
+
   return (
     <>
-      <Button className={className} icon={Send} label={title} onPress={() => setOpen(true)} />
+      <Button className={className} icon={Send} label={title} onPress={openAfresh} />
       <Sheet open={open} title={title} onClose={close}>
         <TellSomeoneForm
+          key={openings}
           timetable={timetable}
           names={me ? [me.displayName, ...party] : party}
           onShared={close}

@@ -28,13 +28,13 @@ export const de: Articles = {
       [
         'Als Mitglied',
         'Du meldest dich mit Google an. Wir speichern den Namen und die Kontokennung, die Google uns nennt. Nach deiner E-Mail-Adresse fragen wir nicht.',
-        'Um den Dienst anzubieten, speichern wir, was du eingibst: Begehungen, Listen, Favoriten, Gruppen, Fotos, Likes, Bewertungen, Tipps, Verhältnisse, Korrekturen, angebotene Tracks, Meldungen und wen du blockierst. Daraus entstehen deine Statistik, Abzeichen, Ränge und Mitteilungen. Standort und andere Metadaten eines Fotos werden entfernt, bevor es jemand sehen kann.',
+        'Um den Dienst anzubieten, speichern wir, was du eingibst: Begehungen, Listen, Favoriten, Gruppen, Touren, Fotos, Likes, Bewertungen, Tipps, Verhältnisse, Korrekturen, angebotene Tracks, Meldungen und wen du blockierst. Daraus entstehen deine Statistik, Abzeichen, Ränge und Mitteilungen. Standort und andere Metadaten eines Fotos werden entfernt, bevor es jemand sehen kann.',
       ],
       [
         'Wer was sieht',
         'Alle sehen deinen Anzeigenamen, deine Statistik, Abzeichen und Ränge, deine begangenen Steige mit Datum, Sternen und Verhältnissen sowie deine Fotos, Bewertungen und Tipps.',
         'Eine Begehung, die du für dich behältst, wird samt Fotos nur dir gezeigt. Das gilt auch für Zeiten und Begleitung jeder Tour und für deine eigenen Steige. Schlägst du einen davon vor, sieht ihn die Moderation mit deinem Namen, aber ohne deine Begehungen.',
-        'Die Notizen zu deinen Begehungen und deine Favoriten werden nur dir gezeigt. Das gilt auch für eine Liste, bis du sie teilst: Dann können alle mit dem Link sie lesen, samt Notizen. Eine Gruppe sehen ihre Mitglieder; eine Einladung zeigt ihren Namen, wem sie gehört und wie groß sie ist. Die Moderation sieht Meldungen, vorgeschlagene Korrekturen und angebotene Tracks.',
+        'Die Notizen zu deinen Begehungen und deine Favoriten werden nur dir gezeigt. Das gilt auch für eine Liste, bis du sie teilst: Dann können alle mit dem Link sie lesen, samt Notizen. Eine Gruppe sehen ihre Mitglieder; eine Einladung zeigt ihren Namen, wem sie gehört und wie groß sie ist. Eine Tour, samt deiner Antwort und Notiz, sehen nur ihre Gruppe und wer über ihren Link beitritt; deine Packliste nur du. Die Moderation sieht Meldungen, vorgeschlagene Korrekturen und angebotene Tracks.',
       ],
       [
         'Dein Standort',
@@ -100,7 +100,7 @@ export const de: Articles = {
       ],
       [
         'Was bleibt',
-        'Eine Gruppe, die dir gehört, geht samt gemeinsamer Liste an das Mitglied, das am längsten dabei ist. Notizen der ganzen Gruppe bleiben; die unter deinem Namen werden gelöscht. Angenommene Korrekturen und Tracks bleiben ohne deinen Namen im Katalog.',
+        'Eine Gruppe, die dir gehört, geht samt gemeinsamer Liste an das Mitglied, das am längsten dabei ist. Notizen der ganzen Gruppe bleiben; die unter deinem Namen werden gelöscht. Touren, die du leitest, werden für alle gelöscht. Angenommene Korrekturen und Tracks bleiben ohne deinen Namen im Katalog.',
       ],
     ],
   },

@@ -28,13 +28,13 @@ export const en: Articles = {
       [
         'As a member',
         'You sign in with Google. We keep the name and the account identifier that Google gives us. We do not ask for your e-mail address.',
-        'We store what you enter, in order to provide the service: check-ins, lists, favourites, groups, photos, likes, reviews, tips, conditions, corrections, lines that you offer, reports and the members you block. From these come your statistics, badges, ranks and inbox. A photo’s location and other metadata are removed before anyone can see it.',
+        'We store what you enter, in order to provide the service: check-ins, lists, favourites, groups, outings, photos, likes, reviews, tips, conditions, corrections, lines that you offer, reports and the members you block. From these come your statistics, badges, ranks and inbox. A photo’s location and other metadata are removed before anyone can see it.',
       ],
       [
         'Who sees what',
         'Everyone can see your display name, statistics, badges and ranks, the routes you climbed with their dates, ratings and conditions, and your photos, reviews and tips.',
         'A check-in that you keep to yourself, with its photos, is shown only to you. So are the times and partners of every climb, and your own routes. If you propose one of those, moderators see it with your name, but not your climbs of it.',
-        'The notes on your check-ins and your favourites are shown only to you. So is a list, until you share it: then anyone with its link can read it, notes included. A group is shown to its members; an invitation shows its name, owner and size. Moderators see reports, suggested corrections and offered lines.',
+        'The notes on your check-ins and your favourites are shown only to you. So is a list, until you share it: then anyone with its link can read it, notes included. A group is shown to its members; an invitation shows its name, owner and size. An outing, with your answer and note, is shown only to its group and to those who join by its link; your kit list only to you. Moderators see reports, suggested corrections and offered lines.',
       ],
       [
         'Your position',
@@ -99,7 +99,7 @@ export const en: Articles = {
       ],
       [
         'What stays',
-        'A group that you own passes to its longest-standing member, with its shared list. Notes that belong to the whole group stay; those under your name are deleted. Corrections and lines that were accepted stay in the catalogue, without your name.',
+        'A group that you own passes to its longest-standing member, with its shared list. Notes that belong to the whole group stay; those under your name are deleted. Outings that you organise are deleted for everyone. Corrections and lines that were accepted stay in the catalogue, without your name.',
       ],
     ],
   },

@@ -28,13 +28,13 @@ export const it: Articles = {
       [
         'Come membro',
         'Accedi con Google. Conserviamo il nome e l’identificativo dell’account che Google ci comunica. Non chiediamo il tuo indirizzo e-mail.',
-        'Per offrirti il servizio salviamo ciò che inserisci: salite, liste, preferiti, gruppi, foto, mi piace, recensioni, consigli, condizioni, correzioni, tracce proposte, segnalazioni e i membri che blocchi. Da qui derivano statistiche, distintivi, classifiche e notifiche. La posizione e gli altri metadati di una foto vengono rimossi prima che qualcuno possa vederla.',
+        'Per offrirti il servizio salviamo ciò che inserisci: salite, liste, preferiti, gruppi, uscite, foto, mi piace, recensioni, consigli, condizioni, correzioni, tracce proposte, segnalazioni e i membri che blocchi. Da qui derivano statistiche, distintivi, classifiche e notifiche. La posizione e gli altri metadati di una foto vengono rimossi prima che qualcuno possa vederla.',
       ],
       [
         'Chi vede che cosa',
         'Tutti possono vedere il tuo nome, le statistiche, i distintivi e i piazzamenti, le ferrate che hai salito con date, voti e condizioni, e le tue foto, le recensioni e i consigli.',
         'Una salita che tieni per te, con le sue foto, è mostrata solo a te. Lo stesso vale per orari e compagni di ogni salita e per le tue ferrate personali. Se ne proponi una, i moderatori la vedono con il tuo nome, ma senza le tue salite.',
-        'Le note delle salite e i preferiti sono mostrati solo a te. Lo stesso vale per una lista, finché non la condividi: da allora chiunque abbia il link può leggerla, note comprese. Un gruppo è visibile ai suoi membri; un invito ne mostra nome, proprietario e numero di membri. I moderatori vedono le segnalazioni, le correzioni e le tracce proposte.',
+        'Le note delle salite e i preferiti sono mostrati solo a te. Lo stesso vale per una lista, finché non la condividi: da allora chiunque abbia il link può leggerla, note comprese. Un gruppo è visibile ai suoi membri; un invito ne mostra nome, proprietario e numero di membri. Un’uscita, con la tua risposta e la tua nota, è visibile solo al suo gruppo e a chi si unisce con il link; la lista del materiale solo a te. I moderatori vedono le segnalazioni, le correzioni e le tracce proposte.',
       ],
       [
         'La tua posizione',
@@ -99,7 +99,7 @@ export const it: Articles = {
       ],
       [
         'Che cosa resta',
-        'Un tuo gruppo passa al membro che ne fa parte da più tempo, con la lista condivisa. Le note di tutto il gruppo restano; quelle a tuo nome vengono eliminate. Le correzioni e le tracce accettate restano nel catalogo, senza il tuo nome.',
+        'Un tuo gruppo passa al membro che ne fa parte da più tempo, con la lista condivisa. Le note di tutto il gruppo restano; quelle a tuo nome vengono eliminate. Le uscite che organizzi vengono eliminate per tutti. Le correzioni e le tracce accettate restano nel catalogo, senza il tuo nome.',
       ],
     ],
   },
