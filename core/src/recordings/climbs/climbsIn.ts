@@ -8,7 +8,7 @@ import { routesNear } from './routesNear';
 import { byStrength, type Sign, signsOf } from './signs';
 import { timesOf } from './times';
 
-export interface RecordedClimb {
+interface RecordedClimb {
   verdict: Verdict;
   /** On the mountain. Empty for a line with no times. */
   date: KnownDate;

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../daylight';
 import { type Stride, stridesOf, type Trace } from '../trace';
 import { type Cable, detourTo } from './cable';
 
-export type Likeness = 'same' | 'similar' | 'other';
+type Likeness = 'same' | 'similar' | 'other';
 
 const STRIDE_M = 40;
 const SPELL_MS = 8 * MINUTE_MS;

@@ -3,7 +3,7 @@ import type { Trace } from '../trace';
 import type { Cable } from './cable';
 
 /** One time that a trace comes by an end of a cable. */
-export interface Pass {
+interface Pass {
   /** How near it came. */
   missM: number;
   /** The indexes at which it had come about that near, and at which it left again. */
