@@ -1,4 +1,4 @@
-import { openAsBlob } from 'node:fs';
+import { openAsBlob, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -16,7 +16,10 @@ function complain(message: string): void {
 
 async function open(path: string): Promise<PickedFile> {
   // npm runs a script in the project's root, wherever it was called.
-  const blob = await openAsBlob(resolve(process.env.INIT_CWD ?? '', path));
+  const whole = resolve(process.env.INIT_CWD ?? '', path);
+  if (!statSync(whole).isFile()) throw new Error(`${path} is not a file`);
+
+  const blob = await openAsBlob(whole);
 
   return {
     name: basename(path),

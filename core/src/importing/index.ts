@@ -14,4 +14,3 @@ export { COLUMN_ROLES, type ColumnRole } from './tables/headings';
 export { type Roles, withRole } from './tables/layout';
 export * from './tables/readTable';
 export type { DayOrder } from './tables/settleDate';
-export type { Table } from './tables/table';

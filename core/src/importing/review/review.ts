@@ -32,7 +32,7 @@ export interface Review {
   dayQuestion?: { source: Source } & Record<DayOrder, KnownDate>;
 }
 
-export interface ReviewContext {
+interface ReviewContext {
   /** Retired routes too. */
   byId: ReadonlyMap<string, Route>;
   logbook: readonly LoggedClimb[];

@@ -1,7 +1,7 @@
 import type { Review, ReviewItem } from '@cengia/core/importing';
 
 export const REVIEW_TABS = ['toCheck', 'matched', 'leftOut'] as const;
-export type ReviewTab = (typeof REVIEW_TABS)[number];
+type ReviewTab = (typeof REVIEW_TABS)[number];
 
 export type Groups = Record<ReviewTab | 'own' | 'logged', ReviewItem[]>;
 
