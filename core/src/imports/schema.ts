@@ -9,7 +9,7 @@ export const IMPORTS_MAX = 500;
 export const DATED_TICKS_MAX = 1500;
 
 /** Of each kind of record. The server takes a batch in one short transaction. */
-export const BATCH_MAX = 200;
+export const BATCH_MAX = 100;
 
 /** What an import adds to a tick besides its date, where the tick has none. */
 export const FILLED_FIELDS = ['note', 'rating', 'times', 'partners', 'conditions'] as const;

@@ -15,6 +15,8 @@ import { records } from './tables';
 
 type ChangePage = Reply<typeof syncApi.pull>;
 
+const isDelivered = eq(pendingWrites.state, 'delivered');
+
 /** A newer server may send a shape that screens cannot show. That must not hold up the rest. */
 function canKeep({ type, record }: Change): boolean {
   try {
@@ -48,11 +50,20 @@ async function setAside({ sql }: Draft, changes: Change[]): Promise<void> {
   `);
 }
 
+async function holdsDeliveredBatch({ sql }: Draft): Promise<boolean> {
+  const kinds = await sql
+    .selectDistinct({ kind: pendingWrites.kind })
+    .from(pendingWrites)
+    .where(isDelivered);
+
+  return kinds.some((write) => kindOf(write).others);
+}
+
 /** Drops the writes whose results have now been pulled. False if there were none. */
 async function dropDelivered({ sql }: Draft): Promise<boolean> {
   const dropped = await sql
     .delete(pendingWrites)
-    .where(eq(pendingWrites.state, 'delivered'))
+    .where(isDelivered)
     .returning({ id: pendingWrites.id });
 
   return dropped.length > 0;
@@ -71,6 +82,9 @@ function keepPage(store: OwnStore, page: ChangePage, from: Position): Promise<vo
 
     if (endsRecovery) await finishRecovery(store, draft);
     const dropped = isLast && (await dropDelivered(draft));
+
+    // These pages are mostly its records, which show already. It would be applied anew for each.
+    if (!isLast && (await holdsDeliveredBatch(draft))) return;
 
     if (latest || endsRecovery || dropped) await rebase(draft, store.memberId);
   });

@@ -53,10 +53,14 @@ export function checkDate(ctx: Context, checkIn: CheckIn): void {
   if (isPublic(checkIn)) refuseFullDay(climbsOnDate(ctx.db).all({ userId, date }), routeId);
 }
 
-export function checkRoomInLogbook(ctx: Context, { userId, imported }: CheckIn): void {
+export function checkRoomInLogbook(
+  ctx: Context,
+  { userId, imported }: Pick<CheckIn, 'userId' | 'imported'>,
+  added = 1,
+): void {
   const most = imported ? IMPORTED_CHECK_INS_MAX : CHECK_INS_MAX;
   const size = logbookSize(ctx.db).get({ userId, imported: Number(imported) })?.count ?? 0;
 
-  if (size >= most)
+  if (size + added > most)
     throw new Refusal(409, 'logbook_full', `A logbook takes at most ${most} of these`);
 }

@@ -33,7 +33,13 @@ function anyCheckInOn(ctx: Context, userId: string, routeId: string): CheckIn | 
     .get();
 }
 
-export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): CheckIn {
+/** `hasRoom` is for a batch, which counts the logbook once for all of its check-ins. */
+export function createCheckIn(
+  ctx: Context,
+  userId: string,
+  input: NewCheckIn,
+  { hasRoom = false } = {},
+): CheckIn {
   const checkIn = { ...completeCheckIn(input), userId, createdAt: ctx.now().toISOString() };
 
   const existing =
@@ -46,7 +52,7 @@ export function createCheckIn(ctx: Context, userId: string, input: NewCheckIn): 
 
   requireRouteId(ctx, input.routeId);
   checkDate(ctx, checkIn);
-  checkRoomInLogbook(ctx, checkIn);
+  if (!hasRoom) checkRoomInLogbook(ctx, checkIn);
 
   return checkInRecords.insert(ctx, checkIn);
 }

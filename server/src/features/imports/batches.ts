@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
 import { checkIns } from '../../tables/checkins';
 import { ownClimbs } from '../../tables/ownRoutes';
+import { checkRoomInLogbook } from '../checkins/limits';
 import { createCheckIn, editCheckIn } from '../checkins/queries';
 import { createOwnClimb, editOwnClimb } from '../ownRoutes/climbs';
 import { createOwnRoute } from '../ownRoutes/routes';
@@ -43,8 +44,11 @@ function addCheckIns(ctx: Context, { id: importId, userId }: Import, batch: Impo
 
   const { added, edits } = effectOfBatch(given, logged);
 
+  checkRoomInLogbook(ctx, { userId, imported: true }, added.length);
+
   for (const { id, changes } of edits) editCheckIn(ctx, userId, id, changes);
-  for (const climb of added) unlessDeleted(() => createCheckIn(ctx, userId, climb));
+  for (const climb of added)
+    unlessDeleted(() => createCheckIn(ctx, userId, climb, { hasRoom: true }));
 }
 
 function addOwnClimbs(ctx: Context, { id: importId, userId }: Import, batch: ImportBatch): void {
