@@ -7,7 +7,7 @@ import type { Stance } from '../standIns/walk';
 type Corner = Omit<Stance, 'headingDeg'>;
 
 /** Car park, start and exit. The pretend climber goes straight from each to the next. */
-export interface PretendDay {
+interface PretendDay {
   id: string;
   name: string;
   corners: [Corner, Corner, Corner];

@@ -4,7 +4,7 @@ import { DAY_MIN } from '../daylight/clock';
 import { day, nameText, routeId } from '../fields';
 
 export const PLAN_ROUTES_MAX = 6;
-export const HUT_NAME_MAX = 80;
+const HUT_NAME_MAX = 80;
 
 /** In percent of the guide's times. */
 export const PACES = { brisk: 85, steady: 100, relaxed: 125, slow: 150 } as const;

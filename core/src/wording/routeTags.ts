@@ -8,7 +8,7 @@ export interface Caution {
   label: string;
 }
 
-function seasonText(t: TFunction, format: Format, { season }: RouteFacts): string[] {
+export function seasonText(t: TFunction, format: Format, { season }: RouteFacts): string[] {
   if (!season) return [];
 
   const { from, until } = season;

@@ -82,7 +82,7 @@ export function ClimbTimesCard({ timetable, route, times, nth = 1 }: Props): Rea
     <Card className="gap-2">
       <Contours seed={route.id} />
       <View className="flex-row items-center gap-3">
-        <GradeTile grade={route.difficulty} />
+        <GradeTile grade={route} />
         <View className="flex-1">
           <Text variant="name">{route.name}</Text>
           <Text variant="small" tone="faint" className="text-[13px] leading-[17px]">

@@ -19,7 +19,7 @@ import { Touch } from '@/src/components/ui/Touch';
 import { type Underway, useKeepDay } from '@/src/hooks/day/useRunningDay';
 import { shadows } from '@/src/theme/tokens';
 
-/** A glove often taps twice, which must not skip a stage. */
+/** A glove often taps twice, which must not skip or undo two stages. */
 const REST_MS = 700;
 
 const ICONS = { start: Link, exit: Flag, car: Car, lift: CableCar, hut: House, elsewhere: MapPin };
@@ -27,7 +27,7 @@ const ICONS = { start: Link, exit: Flag, car: Car, lift: CableCar, hut: House, e
 export function MarkButtons({ day, timetable, next }: Underway & { next: number }): ReactNode {
   const { t } = useTranslation();
   const keep = useKeepDay();
-  const [rested] = useDebounce(next, REST_MS);
+  const isResting = useDebounce(next, REST_MS)[0] !== next;
 
   const stop = timetable.stops[next]?.name;
   const goal = stop === 'start' || stop === 'exit' ? stop : endOf(day, timetable).kind;
@@ -43,7 +43,7 @@ export function MarkButtons({ day, timetable, next }: Underway & { next: number 
       <Touch
         className="min-h-[68px] flex-row items-center justify-center gap-2.5 rounded-2xl bg-pine px-4 py-2"
         style={shadows.action}
-        disabled={rested !== next}
+        disabled={isResting}
         onPress={mark}
       >
         <Icon as={ICONS[goal]} tone="inverse" size={22} />
@@ -59,6 +59,7 @@ export function MarkButtons({ day, timetable, next }: Underway & { next: number 
             className="grow"
             icon={Undo2}
             label={t('day.undo')}
+            disabled={isResting}
             onPress={() => keep(before)}
           />
         )}
@@ -67,6 +68,7 @@ export function MarkButtons({ day, timetable, next }: Underway & { next: number 
             kind="quiet"
             className="grow"
             label={t('day.turnBack')}
+            disabled={isResting}
             onPress={() => keep({ ...day, turnedBackAt: Date.now() })}
           />
         )}

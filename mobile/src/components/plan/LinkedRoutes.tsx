@@ -47,13 +47,13 @@ export function LinkedRoutes({ timetable, keptId, onChange }: Props): ReactNode 
     <Card className="gap-2 pb-1">
       <Contours seed={routes[0].id} />
 
-      {routes.map(({ id, name, difficulty, massif, region }, index) => (
-        <View key={id} className="flex-row items-center gap-3">
-          <GradeTile grade={difficulty} />
+      {routes.map((route, index) => (
+        <View key={route.id} className="flex-row items-center gap-3">
+          <GradeTile grade={route} />
           <View className="flex-1">
-            <Text variant="name">{name}</Text>
+            <Text variant="name">{route.name}</Text>
             <Text variant="small" tone="faint" className="text-[13px] leading-[17px]">
-              {massif ?? region}
+              {route.massif ?? route.region}
             </Text>
           </View>
 
@@ -63,16 +63,16 @@ export function LinkedRoutes({ timetable, keptId, onChange }: Props): ReactNode 
                 <IconButton
                   shape="bare"
                   icon={ArrowUp}
-                  label={t('plan.earlier', { name })}
-                  onPress={() => moveUp(id)}
+                  label={t('plan.earlier', { name: route.name })}
+                  onPress={() => moveUp(route.id)}
                 />
               )}
-              {id !== keptId && (
+              {route.id !== keptId && (
                 <IconButton
                   shape="bare"
                   icon={X}
-                  label={t('plan.unlink', { name })}
-                  onPress={() => onChange(without(id))}
+                  label={t('plan.unlink', { name: route.name })}
+                  onPress={() => onChange(without(route.id))}
                 />
               )}
             </View>

@@ -1,7 +1,9 @@
 import type { Stop, Timetable } from '@cengia/core/plan';
 import { isInSeason, type Route } from '@cengia/core/routes';
+import { seasonText } from '@cengia/core/wording';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,19 +16,26 @@ import { stopText, stopTimeText } from '@/src/lib/i18n/planText';
 import { StopRow } from './StopRow';
 import { WallSunNote } from './WallSunNote';
 
-function SeasonNote({ route: { season }, date }: { route: Route; date: string }): ReactNode {
+/** What bears on a route on that day. */
+function RouteNotes({ route, date }: { route: Route; date: string }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const isAllYear = season && (season.until % 12) + 1 === season.from;
-  if (!season || isAllYear) return null;
+  const [season] = seasonText(t, useFormat(), route);
 
-  const ends = new Set([season.from, season.until]);
-  const months = [...ends].map((month) => format.month(month)).join('–');
+  const isOff = route.season && !isInSeason(route.season, date);
+  const cautions = route.cautions.map((caution) => t(`guide.caution.${caution}`));
 
-  return isInSeason(season, date) ? (
-    <Note icon={CalendarRange} text={t('guide.season', { months })} />
-  ) : (
-    <Note icon={CalendarRange} tone="rust" text={t('timetable.outOfSeason', { months })} />
+  return (
+    <>
+      <RouteWarnings route={route} on={date} />
+      {cautions.length > 0 && <Note icon={Info} tone="rust" text={cautions.join(' · ')} />}
+      {season && (
+        <Note
+          icon={CalendarRange}
+          tone={isOff ? 'rust' : 'faint'}
+          text={isOff ? t('timetable.outOfSeason', { season }) : season}
+        />
+      )}
+    </>
   );
 }
 
@@ -58,12 +67,7 @@ export function Stops({ timetable }: { timetable: Timetable }): ReactNode {
           onwards={legs[index] && (stop.name === 'start' ? 'cable' : 'walk')}
           aside={asideOf(stop, index)}
         >
-          {stop.name === 'start' && (
-            <>
-              <RouteWarnings route={stop.route} on={date} />
-              <SeasonNote route={stop.route} date={date} />
-            </>
-          )}
+          {stop.name === 'start' && <RouteNotes route={stop.route} date={date} />}
         </StopRow>
       ))}
     </View>
