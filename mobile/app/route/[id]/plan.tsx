@@ -7,5 +7,5 @@ import { WithRoute } from '@/src/components/route/WithRoute';
 export default function PlanPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
 
-  return <WithRoute id={id} screen={NewPlanScreen} />;
+  return <WithRoute key={id} id={id} screen={NewPlanScreen} />;
 }

@@ -25,10 +25,15 @@ export function useDraft(route: Route): [PlannedDay, (day: PlannedDay) => void] 
   const { date, ...planned } = useLastPlanned(route.id);
   const [, keep] = usePreference(draftOf(route.id));
   const [openedAt] = useState(() => Date.now());
+  // The next change, or Save, can come before the last one is on the disk.
+  const [changed, setChanged] = useState<PlannedDay>();
 
   function change(day: PlannedDay): void {
+    setChanged(day);
     keep(day).catch(() => showToast(t('common.notSaved'), 'error'));
   }
+
+  if (changed) return [changed, change];
 
   const today = dayAt(route, openedAt);
   if (date && date >= today) return [{ ...planned, date }, change];
