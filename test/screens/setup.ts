@@ -29,3 +29,14 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
+
+// Beside Node's Buffer, which no phone has, it would take Expo's UTF-8 decoder for Node's own.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+
+  Object.assign(globalThis, { Buffer: undefined });
+  const library: unknown = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+
+  return library;
+});
