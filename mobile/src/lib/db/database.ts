@@ -5,6 +5,9 @@ import type { SqlFile, SqlValue } from '@/src/lib/services/databases';
 
 export type Sql = SqliteRemoteDatabase;
 
+/** SQLite's own 2 MB are outgrown at about 2,000 climbs, and each write then reads them all again. */
+const CACHE_KIB = 32_000;
+
 /** One SQLite file on one connection. Work takes turns, since transactions cannot overlap. */
 export class Database {
   private readonly turns = new Mutex();
@@ -26,6 +29,8 @@ export class Database {
   /** Runs the migrations that the file lacks. Its `user_version` counts those that it has had. */
   static async open(file: SqlFile, migrations: readonly string[]): Promise<Database> {
     const database = new Database(file);
+    await file.execute(`PRAGMA cache_size = -${CACHE_KIB}`);
+
     const [row] = await file.query('PRAGMA user_version', []);
     const missing = migrations.slice(Number(row?.[0]));
 
