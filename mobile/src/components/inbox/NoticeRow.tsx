@@ -1,5 +1,6 @@
 import type { News, Notice } from '@cengia/core/inbox';
 import type { ReportTarget } from '@cengia/core/reports';
+import type { Format } from '@cengia/core/wording';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
@@ -14,7 +15,6 @@ import { useMarkRead } from '@/src/hooks/community/useNotices';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import type { Format } from '@/src/lib/i18n/format';
 import { openContribution } from '@/src/utils/openContribution';
 
 import { NEWS_LOOKS } from './newsLooks';

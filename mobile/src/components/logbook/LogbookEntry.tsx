@@ -1,5 +1,6 @@
 import { durationsOf } from '@cengia/core/checkins';
 import type { Entry } from '@cengia/core/logbook';
+import type { Format } from '@cengia/core/wording';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import Lock from 'lucide-react-native/icons/lock';
@@ -15,7 +16,6 @@ import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import type { Format } from '@/src/lib/i18n/format';
 
 import { EntryDate } from './EntryDate';
 import { EntryPhotos } from './EntryPhotos';

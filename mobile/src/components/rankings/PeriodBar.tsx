@@ -1,4 +1,5 @@
 import type { Period, Ranking, SubjectType } from '@cengia/core/rankings';
+import type { Format } from '@cengia/core/wording';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import type { Format } from '@/src/lib/i18n/format';
 
 function datesOf({ period, firstDay, lastDay }: Period, format: Format): string {
   if (period === 'month') return format.day(firstDay, 'month');

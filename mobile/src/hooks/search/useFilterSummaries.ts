@@ -1,9 +1,9 @@
 import type { Range, RangeFigure, RouteFilters } from '@cengia/core/search';
+import type { Format } from '@cengia/core/wording';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import type { Format } from '@/src/lib/i18n/format';
 import { useFinder } from '@/src/store/finder';
 
 import { useFinderDay } from './useClimber';

@@ -1,6 +1,5 @@
+import { Format } from '@cengia/core/wording';
 import { useTranslation } from 'react-i18next';
-
-import { Format } from '@/src/lib/i18n/format';
 
 const formats = new Map<string, Format>();
 

@@ -1,8 +1,8 @@
 import type { Route } from '@cengia/core/routes';
 import { metresBetween, type Spot } from '@cengia/core/search';
+import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 
-import type { Format } from '@/src/lib/i18n/format';
 import type { Position } from '@/src/lib/services/locator';
 
 const MINUTE_MS = 60_000;

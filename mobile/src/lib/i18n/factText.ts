@@ -1,9 +1,8 @@
 import { type EditableFacts, exitOf, parkingOf, type RouteValues } from '@cengia/core/routes';
 import { metresBetween, type Spot } from '@cengia/core/search';
+import type { Format } from '@cengia/core/wording';
 import { closureText } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
-
-import type { Format } from './format';
 
 type FactName = keyof EditableFacts;
 

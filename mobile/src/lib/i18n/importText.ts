@@ -1,7 +1,6 @@
 import { type KnownDate, type Source, storedDate } from '@cengia/core/importing';
+import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
-
-import type { Format } from './format';
 
 /** Where a climb was found, and what it says there. */
 export function sourceText(

@@ -1,9 +1,8 @@
 import { writeClockTime } from '@cengia/core/daylight';
 import { daysBetween } from '@cengia/core/days';
 import type { Outing } from '@cengia/core/outings';
+import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
-
-import type { Format } from './format';
 
 const COUNTED_DAYS = 30;
 

@@ -1,8 +1,7 @@
 import { writeClockTime } from '@cengia/core/daylight';
 import type { Leg, Limit, Standing, Stop, Timetable } from '@cengia/core/plan';
+import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
-
-import type { Format } from './format';
 
 const NO_TIME = '–:–';
 

@@ -8,11 +8,11 @@ import {
 import { readClockTime, writeClockTime } from '@cengia/core/daylight';
 import { withPartners } from '@cengia/core/logbook';
 import { readMinutes } from '@cengia/core/routes';
+import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { Format } from '@/src/lib/i18n/format';
 import { changedFields } from '@/src/utils/changedFields';
 import { typedField } from '@/src/utils/typedField';
 

@@ -2,10 +2,10 @@ import { instantAt } from '@cengia/core/daylight';
 import { APP_SCHEME } from '@cengia/core/links';
 import type { Outing } from '@cengia/core/outings';
 import type { Timetable } from '@cengia/core/plan';
+import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 import ICAL from 'ical.js';
 
-import type { Format } from '@/src/lib/i18n/format';
 import { meetingText, outingName } from '@/src/lib/i18n/outingText';
 import { stopText, stopTimeText } from '@/src/lib/i18n/planText';
 

@@ -3,9 +3,8 @@ import { shiftDay } from '@cengia/core/days';
 import { waypointsOf } from '@cengia/core/guide';
 import type { Timetable } from '@cengia/core/plan';
 import type { Route } from '@cengia/core/routes';
+import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
-
-import type { Format } from '@/src/lib/i18n/format';
 
 import type { Telling } from './forms';
 

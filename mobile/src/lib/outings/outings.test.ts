@@ -3,13 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { newOutingSchema, type Outing } from '@cengia/core/outings';
 import type { Timetable } from '@cengia/core/plan';
 import type { Route } from '@cengia/core/routes';
-import { loadWords } from '@cengia/core/wording';
+import { Format, loadWords } from '@cengia/core/wording';
 import { at, madeUpRoute, plannedOn, SUMMER } from '@test/support/days';
 import { createInstance } from 'i18next';
 import ICAL from 'ical.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { Format } from '@/src/lib/i18n/format';
 import { areas } from '@/src/lib/i18n/text';
 
 import { calendarFile } from './calendar';

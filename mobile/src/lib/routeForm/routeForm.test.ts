@@ -1,9 +1,8 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { type FactChanges, type Route, routeSchema } from '@cengia/core/routes';
+import { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 import { describe, expect, it } from 'vitest';
-
-import { Format } from '@/src/lib/i18n/format';
 
 import { routeFormSchema } from './schema';
 import { formValues, type RouteFormValues } from './values';

@@ -9,8 +9,7 @@ import {
   type Route,
 } from '@cengia/core/routes';
 import type { Spot } from '@cengia/core/search';
-
-import type { Format } from '@/src/lib/i18n/format';
+import type { Format } from '@cengia/core/wording';
 
 export const CLOSURE_KINDS = ['none', 'lasting', 'yearly'] as const;
 

@@ -1,1 +1,0 @@
-export { Format } from '@cengia/core/wording';
