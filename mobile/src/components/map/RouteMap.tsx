@@ -14,6 +14,7 @@ import {
 import { useKnownPosition } from '@/src/hooks/map/usePosition';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useToday } from '@/src/hooks/time/useToday';
+import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
 import { markersFor } from '@/src/lib/map/markers';
 import { boundsToReopen } from '@/src/lib/map/views';
 import type { Bounds } from '@/src/lib/services/map';
@@ -37,6 +38,7 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const inFront = useIsFocused();
   const today = useToday();
+  const scale = useGradeScale();
   const timesClimbed = useTimesClimbed();
   const position = useKnownPosition();
   const attempt = useMapAttempt();
@@ -48,7 +50,7 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
   const [inView, setInView] = useState<Bounds | null>(null);
   const ideasHeight = useIdeaSheetHeight();
 
-  const markers = markersFor(routes, today, timesClimbed);
+  const markers = markersFor(routes, today, timesClimbed, scale);
 
   const chosen = hidden ? [] : routes.filter(({ id }) => chosenIds.includes(id));
   const hasCard = chosen.length > 0;
