@@ -72,7 +72,7 @@ export const route = defineText({
     onRoute: 'In ferrata',
     gain: 'Dislivello',
     altitude: 'Quota',
-    top: 'Quota max',
+    top: 'Quota',
     climbed_one: 'Percorsa',
     climbed_other: 'Percorsa {{count}} volte',
     climbedTwice: 'Percorsa due volte',

@@ -22,7 +22,9 @@ export function Figure({ label, value, unit, estimated, compact, missing }: Prop
 
   return (
     <View role="group" aria-label={label} className="grow">
-      <Text variant="label">{label}</Text>
+      <Text variant="label" className={compact ? 'tracking-[0px]' : undefined}>
+        {label}
+      </Text>
       {value === null ? (
         (missing ?? (
           <Text variant="small" tone="faint" className="leading-[26px]">
