@@ -31,7 +31,7 @@ export function SourcedFigures({ route, figures }: Props): ReactNode {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-1.5 gap-y-1">
+      <View className="flex-row flex-wrap gap-1">
         {figures.map((figure) => (
           <Touch
             key={figure.label}
