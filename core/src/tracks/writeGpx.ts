@@ -13,7 +13,7 @@ const OSM_COPYRIGHT = {
 const FILE_NAME_MAX_LENGTH = 80;
 
 /** A named point. `symbol` is one of Garmin's names, which most apps know. */
-export interface GpxWaypoint extends TrackPoint {
+interface GpxWaypoint extends TrackPoint {
   name: string;
   symbol: string;
 }

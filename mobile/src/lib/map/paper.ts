@@ -27,7 +27,7 @@ const TURNS: Partial<Record<MapPin['kind'], number>> = { start: -3, exit: -2, su
 
 const BEARINGS = Array.from({ length: 8 }, (_, index) => (index * Math.PI) / 4);
 
-export type RouteMark = Spot & Markers['features'][number]['properties'];
+type RouteMark = Spot & Markers['features'][number]['properties'];
 
 export interface Contents {
   pins: readonly MapPin[];

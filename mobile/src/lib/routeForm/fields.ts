@@ -36,7 +36,7 @@ const DEGREES = {
 } as const;
 
 /** The form once each field has been read by itself. */
-export interface ReadFields extends Omit<EditableFacts, keyof typeof DEGREES | 'closure'> {
+interface ReadFields extends Omit<EditableFacts, keyof typeof DEGREES | 'closure'> {
   position: Spot;
   parking: Spot | null;
   exit: Spot | null;
