@@ -6,6 +6,7 @@ import { eq, sql as raw } from 'drizzle-orm';
 import type { CallApi } from '@/src/lib/api/client';
 
 import type { Draft } from './draft';
+import { kindOf } from './kinds';
 import { pendingWrites } from './pendingWrites';
 import { type Position, readPosition, savePosition } from './position';
 import { rebase } from './rebase';
