@@ -8,7 +8,7 @@ import { PLAN_ROUTES_MAX, planSchema, USUAL_PLAN } from '../plan';
 export const OUTINGS_PER_MEMBER = 500;
 /** Those who come by its link. Its group's members do not count. */
 export const GUESTS_PER_OUTING = 50;
-export const PLACES_MAX = 99;
+const PLACES_MAX = 99;
 export const MEETING_PLACE_MAX = 120;
 export const ANSWER_NOTE_MAX = 120;
 

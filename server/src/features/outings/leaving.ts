@@ -31,7 +31,7 @@ const forgetRemovals = withdrawal('outing removals forgotten', (ctx, userId: str
 });
 
 /** Takes away someone's answer, note and kit, and the outing too unless its group shows it. */
-export function dropPerson(ctx: Context, outing: OutingRow, userId: string): void {
+function dropPerson(ctx: Context, outing: OutingRow, userId: string): void {
   answerRecords.remove(ctx, { userId, outingId: outing.id });
 
   inConsequence(() => {
