@@ -59,12 +59,16 @@ export function TrimScreen({ route, proposed }: { route: Route; proposed: LineDr
   const leave = useLeaveGuard(draft !== proposed);
 
   async function send(): Promise<void> {
-    const isAsProposed = (end: Cut): boolean => draft.cuts[end] === proposed.cuts[end];
+    const { cableStart, cableEnd } = draft.cuts;
+    const isMarked =
+      cableStart !== proposed.cuts.cableStart &&
+      cableEnd !== proposed.cuts.cableEnd &&
+      cableEnd > cableStart + 1;
 
     if (openCount >= OPEN_OFFERS_MAX) {
       return showToast(t('lineOffers.refusal.too_many_offers'), 'error');
     }
-    if (!draft.knowsCable && isAsProposed('cableStart') && isAsProposed('cableEnd')) {
+    if (!draft.knowsCable && !isMarked) {
       return showToast(t('lineOffers.markCable'), 'error');
     }
 
