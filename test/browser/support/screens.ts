@@ -88,6 +88,7 @@ const MEMBER_SCREENS: Stop[] = [
   { name: 'kit', taps: [/^Kit/], shows: 'Helmet', leave: 'Close' },
   { name: 'tell someone', taps: ['Tell someone'], shows: 'The message', leave: 'Close' },
   { name: 'edit outing', path: `${OUTING}/edit`, shows: 'Meeting place' },
+  { name: 'outing plan', path: `${OUTING}/plan`, shows: 'Link another route' },
   { name: 'outing note', path: `${OUTING}/note`, shows: 'Your note' },
   { name: 'settings', path: '/settings', shows: 'Sign out' },
   { name: 'ticks', path: '/import/ticks', shows: /^Tick the routes/ },
