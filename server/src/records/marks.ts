@@ -72,6 +72,16 @@ export function yieldTo(ctx: Context, type: RecordType, id: string, events: stri
   }
 }
 
+export function isStamped(
+  ctx: Context,
+  userId: string,
+  type: RecordType,
+  id: string,
+  event: string,
+): boolean {
+  return event in (changeByKey(ctx.db).get({ userId, type, id })?.stamps ?? {});
+}
+
 /** Whether the member ever had this record. If so and it is missing now, it was deleted. */
 export function everHad(ctx: Context, userId: string, type: RecordType, id: string): boolean {
   return changeByKey(ctx.db).get({ userId, type, id }) !== undefined;

@@ -16,6 +16,7 @@ export const lineOffers = sqliteTable(
   },
   (table) => [
     index('line_offers_user').on(table.userId, table.status),
+    index('line_offers_route').on(table.routeId),
     index('line_offers_waiting').on(table.status, table.createdAt, table.id),
   ],
 );

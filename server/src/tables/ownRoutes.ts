@@ -28,6 +28,9 @@ export const ownRoutes = sqliteTable(
   },
   (table) => [
     index('own_routes_user').on(table.userId),
+    index('own_routes_route')
+      .on(table.routeId)
+      .where(sql`route_id is not null`),
     index('own_routes_waiting').on(table.createdAt, table.id).where(awaitsModerator),
   ],
 );

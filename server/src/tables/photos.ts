@@ -23,6 +23,8 @@ export const photos = sqliteTable(
     /** Those of its likes that are still `recent`. */
     recentLikeCount: integer().notNull().default(0),
     status: text({ enum: PHOTO_STATUSES }).notNull(),
+    /** As its check-in is, or last was. It holds while the photo is pending or hidden too. */
+    keptPrivate: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
   },
   (table) => [

@@ -44,8 +44,10 @@ export class Holds {
 
     const written = [target, ...(kind.others?.(write.payload) ?? [])];
     const needed = [...written, ...(kind.parents?.(write.payload) ?? [])];
+    // A photo also waits for changes to its check-in, which may make that private.
+    const awaited = kind.upload ? needed : written;
     const isBehind =
-      written.some((key) => this.targets.has(key)) || needed.some((key) => this.inBatches.has(key));
+      awaited.some((key) => this.targets.has(key)) || needed.some((key) => this.inBatches.has(key));
 
     return isBehind || removesTooSoon || this.orphans(write);
   }

@@ -31,7 +31,7 @@ function isSameRecord(a: AnyWrite, b: AnyWrite): boolean {
 /** Whether a later write is to the same record, or creates or removes one that it is part of. */
 export function bearsOn(later: AnyWrite, earlier: AnyWrite): boolean {
   const kind = kindOf(earlier);
-  // A photo stays in the gallery without its check-in.
+  // A photo outlives its check-in.
   const wholes = kind.upload ? [] : (kind.parents?.(earlier.payload) ?? []);
 
   return (

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { aCheckIn, TRIDENTINA } from '@test/support/factories';
-import { accepted, ScriptedPhone } from '@test/support/scriptedPhone';
+import { accepted, refusal, ScriptedPhone } from '@test/support/scriptedPhone';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { photoFileName } from '@/src/lib/photos/fileName';
@@ -41,6 +41,19 @@ it('sends small writes, and fetches their results, ahead of a photo that was sav
 
   await expect.poll(paths).toEqual(['/checkins', '/media']);
   expect(pulls).toHaveBeenCalledOnce();
+});
+
+it('sends no photo ahead of the change that makes its check-in private', async () => {
+  const { id } = aCheckIn();
+  const payload = { id, changes: { keptPrivate: true } };
+  const [ofClimb, other] = [await photo(id), await photo()];
+  const { onSend } = phone;
+  phone.onSend = (request) => (request.method === 'put' ? refusal(422) : onSend(request));
+
+  await phone.account.write({ kind: 'editCheckIn', payload }, ofClimb, other);
+
+  await expect.poll(paths).toContain('/media');
+  expect((await phone.unsent()).filter(({ state }) => state === 'sending')).toMatchObject([other]);
 });
 
 it('breaks an upload off for a check-in, and starts it again with no retry used', async () => {

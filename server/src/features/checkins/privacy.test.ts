@@ -1,5 +1,6 @@
 import { checkInApi, NO_TIMES } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
+import { moderationApi } from '@cengia/core/moderation';
 import { profileApi } from '@cengia/core/profiles';
 import { beforeEach, expect, it } from 'vitest';
 
@@ -7,10 +8,13 @@ import { expectTotalsToEqualRecount } from '../../../../test/simulation/recount'
 import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
 import { joinGroup, startGroup } from '../../../../test/support/groups';
 import { addOwnRoute, climbOwnRoute } from '../../../../test/support/ownRoutes';
-import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
+import { aPicture, photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { reportBy } from '../../../../test/support/posts';
+import { recordsOf } from '../../../../test/support/records';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
+import { backUp } from '../../recovery/backUp';
+import { restore } from '../../recovery/restore';
 
 /** These tell that a route's record has changed, and not how. */
 const CHANGE_MARKS = /,"(updatedAt|editions?)":({[^}]*}|[^,}]*)/g;
@@ -89,6 +93,64 @@ it('takes back every trace of a check-in that is made private later', async () =
   await ada.call(checkInApi.edit, { params, body: { keptPrivate: true } });
 
   expect(await seenByOthers()).toEqual(nothing);
+  expectTotalsToEqualRecount(server.ctx);
+});
+
+it('takes a hidden photo from moderators too', async () => {
+  const nothing = await seenByOthers();
+  const params = await ada.call(checkInApi.create, { body: aCheckIn() });
+  const photo = await sharePhoto(ada, { checkInId: params.id });
+  const target = { targetType: 'photo', targetId: photo.id } as const;
+  await photosProcessed(server);
+  await mara.call(moderationApi.decide, { body: { ...target, action: 'hide' } });
+
+  await ada.call(checkInApi.edit, { params, body: { keptPrivate: true } });
+
+  expect(await seenByOthers()).toEqual(nothing);
+  expect(await read(`/media/${photo.mediaId}`, mara)).toMatchObject({ statusCode: 404 });
+});
+
+it('shows no photo that was still on its way when its private check-in was deleted', async () => {
+  const nothing = await seenByOthers();
+  const params = await ada.call(checkInApi.create, { body: aCheckIn({ keptPrivate: true }) });
+
+  await sharePhoto(ada, { checkInId: params.id, bytes: await aPicture(2048, 1536).toBuffer() });
+  await ada.call(checkInApi.remove, { params });
+  await sharePhoto(ada, { checkInId: params.id });
+  await photosProcessed(server);
+
+  expect(await seenByOthers()).toEqual(nothing);
+  expect(await recordsOf(ada, 'photo')).toMatchObject([
+    { status: 'private' },
+    { status: 'private' },
+  ]);
+});
+
+it('keeps private what a restore has lost, though an earlier app sends it back', async () => {
+  const { dataDir } = server.ctx;
+  const { folder } = await backUp(server.ctx);
+  const [kept, shared] = [aCheckIn(), aCheckIn()];
+
+  for (const body of [kept, shared]) {
+    await ada.call(checkInApi.create, { body: { ...body, keptPrivate: true } });
+  }
+  await ada.call(checkInApi.edit, { params: shared, body: { keptPrivate: false } });
+  const orphan = await sharePhoto(ada, { checkInId: aCheckIn().id });
+
+  await server.app.close();
+  await restore(dataDir, folder);
+  server = await serverForTest({ dataDir });
+  ada = server.member('Ada');
+
+  for (const body of [kept, shared]) await ada.call(checkInApi.create, { body });
+  await sharePhoto(ada, orphan);
+  await photosProcessed(server);
+
+  expect(await recordsOf(ada, 'photo')).toMatchObject([{ status: 'private' }]);
+  expect(await recordsOf(ada, 'checkIn')).toMatchObject([
+    { keptPrivate: true },
+    { keptPrivate: false },
+  ]);
   expectTotalsToEqualRecount(server.ctx);
 });
 

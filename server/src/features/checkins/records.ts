@@ -3,7 +3,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { SyncedRecords } from '../../records/syncedRecords';
 import { checkIns } from '../../tables/checkins';
-import { followCheckIn } from '../photos/privacy';
+import { followCheckIn, noteIfShared } from '../photos/privacy';
 import { dropReports } from '../posts/reports';
 import { adjustTotals } from '../routes/queries';
 import { rankMember, rankRoute } from '../scores/standings';
@@ -18,7 +18,11 @@ export const checkInRecords = new SyncedRecords({
   key: ['id'],
   owner: 'userId',
   guards: { keptPrivate: true },
-  beforeRemove: (ctx, { id }) => dropReports(ctx, { targetType: 'conditions', targetId: id }),
+
+  beforeRemove(ctx, checkIn) {
+    dropReports(ctx, { targetType: 'conditions', targetId: checkIn.id });
+    noteIfShared(ctx, checkIn);
+  },
 
   // A tick of a route that is already logged is never stored, so a merge leaves none either.
   beforeMove(ctx, { userId, routeId }, into): void {
@@ -52,8 +56,13 @@ export const checkInRecords = new SyncedRecords({
     if (isSighting) noteSightings(ctx, { routeId });
 
     if (before && after && before.keptPrivate !== after.keptPrivate) {
-      followCheckIn(ctx, id);
+      followCheckIn(ctx, id, after.keptPrivate);
       if (after.keptPrivate) withholdBadges(ctx, userId);
+    }
+
+    // After a restore it may come back from an app that knows nothing of privacy.
+    if (!before && after?.keptPrivate) {
+      checkInRecords.withdrawals.keepFor(ctx, { id }, { keptPrivate: true });
     }
 
     refreshStats(ctx, userId);

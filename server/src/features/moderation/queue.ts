@@ -47,7 +47,7 @@ function isStillPublic(db: Db): (SQL | undefined)[] {
 
   // Members choose their ids, so one names an item only together with its type.
   const unseenByType: Record<ReportTarget, SQLWrapper[]> = {
-    photo: [unseen(photos.id, photos.userId, eq(photos.status, 'private'))],
+    photo: [unseen(photos.id, photos.userId, eq(photos.keptPrivate, true))],
     review: [unseen(reviews.id, reviews.userId, eq(reviews.deleted, true))],
     tip: [unseen(tips.id, tips.userId)],
     conditions: [

@@ -43,12 +43,16 @@ function asStatus(hidden: boolean): { status: 'hidden' | 'visible' } {
 
 const kinds: Record<ReportTarget, TargetKind> = {
   photo: {
-    find: (ctx, id) => asTarget('photo', photoRecords.find(ctx, { id })),
+    find(ctx, id) {
+      const photo = photoRecords.find(ctx, { id });
+
+      return photo?.keptPrivate ? undefined : asTarget('photo', photo);
+    },
 
     setHidden(ctx, target, hidden) {
       const photo = found(photoRecords.find(ctx, target));
 
-      photoRecords.update(ctx, photo, { status: hidden ? 'hidden' : readyStatus(ctx, photo) });
+      photoRecords.update(ctx, photo, { status: hidden ? 'hidden' : readyStatus(photo) });
     },
   },
 

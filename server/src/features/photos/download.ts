@@ -14,8 +14,8 @@ export async function servePhoto(
   ctx: Context,
   { caller, params, query, response }: Call<typeof photoApi.file>,
 ): Promise<Readable> {
-  const { mediaId, status, userId } = found(photoByMedia(ctx, params.mediaId));
-  const isUnderReview = status === 'hidden' && caller?.role === 'moderator';
+  const { mediaId, status, userId, keptPrivate } = found(photoByMedia(ctx, params.mediaId));
+  const isUnderReview = status === 'hidden' && !keptPrivate && caller?.role === 'moderator';
   const isOwnPrivate = status === 'private' && caller?.id === userId;
 
   if (status !== 'visible' && !isUnderReview && !isOwnPrivate) throw notFound();

@@ -1,27 +1,34 @@
-import type { Photo } from '@cengia/core/photos';
-import { and, eq, inArray } from 'drizzle-orm';
+import type { CheckIn } from '@cengia/core/checkins';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { finderBy } from '../../db/finder';
-import { checkIns } from '../../tables/checkins';
+import { isStamped, markChanged } from '../../records/marks';
 import { photos } from '../../tables/photos';
 import { photoRecords } from './records';
 
-const findCheckIn = finderBy(checkIns, checkIns.id);
+const ENDED_SHARED = 'endedShared';
 
-/** For a photo that is processed, and not hidden. It is as private as its check-in. */
-export function readyStatus(ctx: Context, { checkInId }: Photo): 'visible' | 'private' {
-  return checkInId && findCheckIn(ctx, checkInId)?.keptPrivate ? 'private' : 'visible';
+/** For a photo that is processed, and not hidden. */
+export function readyStatus({ keptPrivate }: { keptPrivate: boolean }): 'visible' | 'private' {
+  return keptPrivate ? 'private' : 'visible';
 }
 
 /** After a check-in is made private, or shared again. */
-export function followCheckIn(ctx: Context, checkInId: string): void {
-  const ready = ctx.db
-    .select()
-    .from(photos)
-    .where(and(eq(photos.checkInId, checkInId), inArray(photos.status, ['visible', 'private'])));
+export function followCheckIn(ctx: Context, checkInId: string, keptPrivate: boolean): void {
+  for (const photo of ctx.db.select().from(photos).where(eq(photos.checkInId, checkInId)).all()) {
+    const isReady = photo.status === 'visible' || photo.status === 'private';
+    const status = isReady ? readyStatus({ keptPrivate }) : undefined;
 
-  for (const photo of ready.all()) {
-    photoRecords.update(ctx, photo, { status: readyStatus(ctx, photo) });
+    photoRecords.update(ctx, photo, { keptPrivate, status });
   }
+}
+
+/** Before a check-in is deleted, for its photos that are still on their way. */
+export function noteIfShared(ctx: Context, { id, userId, keptPrivate }: CheckIn): void {
+  if (!keptPrivate) markChanged(ctx, userId, 'checkIn', id, [ENDED_SHARED]);
+}
+
+/** False too for a check-in that never arrived, or that a restore has lost. */
+export function endedShared(ctx: Context, userId: string, checkInId: string): boolean {
+  return isStamped(ctx, userId, 'checkIn', checkInId, ENDED_SHARED);
 }

@@ -62,10 +62,13 @@ export class PhotoProcessor {
 
   private async process(photo: Photo): Promise<void> {
     const { ctx } = this;
-    const status = (await this.render(photo)) ? readyStatus(ctx, photo) : 'failed';
+    const isRendered = await this.render(photo);
 
-    const deletedMeanwhile = !photoByMedia(ctx, photo.mediaId);
-    if (deletedMeanwhile) return removeMedia(ctx, photo.mediaId);
+    // It may have been deleted or made private meanwhile.
+    const current = photoByMedia(ctx, photo.mediaId);
+    if (!current) return removeMedia(ctx, photo.mediaId);
+
+    const status = isRendered ? readyStatus(current) : 'failed';
 
     inTransaction(ctx.db, () => photoRecords.update(ctx, photo, { status }));
     await rm(mediaFile(ctx, 'received', photo.mediaId), { force: true });

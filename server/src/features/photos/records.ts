@@ -28,8 +28,11 @@ export const photoRecords = new SyncedRecords({
   table: photos,
   key: ['id'],
   owner: 'userId',
-  // One that is pending has no files to show or hide yet.
-  guards: { status: (_next, present) => present !== 'pending' && present !== 'failed' },
+  guards: {
+    keptPrivate: true,
+    // One that is pending has no files to show or hide yet.
+    status: (_next, present) => present !== 'pending' && present !== 'failed',
+  },
 
   beforeRemove(ctx, { id, mediaId }): void {
     likeRecords.removeWhere(ctx, eq(photoLikes.photoId, id));

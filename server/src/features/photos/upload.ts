@@ -18,6 +18,7 @@ import { currentRouteId, requireRouteId } from '../routes/queries';
 import { romeDay, secondsLeftInRomeDay } from '../scores/periods';
 import { receiveForm } from './form';
 import { inspectImage } from './images';
+import { endedShared } from './privacy';
 import { photoRecords } from './records';
 import { mediaFile, removeMedia } from './storage';
 
@@ -38,12 +39,14 @@ function spendQuota(ctx: Context, { userId, createdAt }: Photo): void {
     .run();
 }
 
-/** A photo whose check-in was deleted while it was on its way still joins the gallery. */
-function checkInToJoin(ctx: Context, { checkInId, userId, routeId }: Photo): string | null {
-  if (checkInId === null) return null;
+type Belonging = Pick<typeof photos.$inferSelect, 'checkInId' | 'keptPrivate'>;
+
+/** A photo whose check-in has gone joins the gallery only if that is known to have been shared. */
+function belongingOf(ctx: Context, { checkInId, userId, routeId }: Photo): Belonging {
+  if (checkInId === null) return { checkInId, keptPrivate: false };
 
   const checkIn = ctx.db.select().from(checkIns).where(eq(checkIns.id, checkInId)).get();
-  if (!checkIn) return null;
+  if (!checkIn) return { checkInId: null, keptPrivate: !endedShared(ctx, userId, checkInId) };
 
   if (checkIn.userId !== userId) throw notAllowed();
   if (currentRouteId(ctx, checkIn.routeId) !== routeId) {
@@ -56,7 +59,7 @@ function checkInToJoin(ctx: Context, { checkInId, userId, routeId }: Photo): str
     throw new Refusal(422, 'check_in_full', message);
   }
 
-  return checkInId;
+  return { checkInId, keptPrivate: checkIn.keptPrivate };
 }
 
 function createPhoto(ctx: Context, sent: Photo): Photo {
@@ -64,8 +67,12 @@ function createPhoto(ctx: Context, sent: Photo): Photo {
   if (existing) return existing;
 
   requireRouteId(ctx, sent.routeId);
-  const photo = { ...sent, checkInId: checkInToJoin(ctx, sent) };
+  const photo = { ...sent, ...belongingOf(ctx, sent) };
   spendQuota(ctx, photo);
+
+  // After a restore, its phone may have no check-in left to name.
+  if (photo.keptPrivate)
+    photoRecords.withdrawals.keepFor(ctx, { id: photo.id }, { keptPrivate: true });
 
   return photoRecords.insert(ctx, photo);
 }
