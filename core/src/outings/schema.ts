@@ -6,6 +6,8 @@ import { PLAN_ROUTES_MAX, planSchema, USUAL_PLAN } from '../plan';
 
 /** Those that one member organises, past ones too. */
 export const OUTINGS_PER_MEMBER = 500;
+/** A group's past ones make room for new ones. */
+export const OUTINGS_PER_GROUP = 50;
 /** Those who come by its link. Its group's members do not count. */
 export const GUESTS_PER_OUTING = 50;
 const PLACES_MAX = 99;

@@ -1,7 +1,7 @@
 import { accountApi } from '@cengia/core/account';
 import { blockApi } from '@cengia/core/blocks';
 import { type Group, groupApi } from '@cengia/core/groups';
-import { type Outing, outingApi } from '@cengia/core/outings';
+import { type Outing, outingApi, OUTINGS_PER_GROUP } from '@cengia/core/outings';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { joinGroup, startGroup } from '../../../../test/support/groups';
@@ -127,6 +127,16 @@ describe("a group's outing", () => {
 
     expect(await bea.phone()).toMatchObject([{ groupId: null, goingCount: 2 }]);
     expect(await cem.phone()).toEqual([]);
+    expect(await outingNewsOf(cem)).toEqual([]);
+  });
+
+  it('makes room for a new one once it is past, and no sooner', async () => {
+    const inGroup = { groupId: group.id };
+    const past = await planOuting(ada, { ...inGroup, date: '2024-07-06' });
+    for (let held = 1; held < OUTINGS_PER_GROUP; held++) await planOuting(olga, inGroup);
+
+    expect(await ada.call(outingApi.get, { params: past })).toMatchObject({ groupId: null });
+    await expect(planOuting(olga, inGroup)).rejects.toMatchObject({ code: 'group_outings_full' });
   });
 });
 
@@ -136,6 +146,7 @@ describe('a block', () => {
     await blocker.call(blockApi.create, { body: { blockedId: blocked.id } });
 
     expect(await bea.phone()).toEqual([]);
+    expect(await outingNewsOf(bea)).not.toContain('planned');
     expect(await namesSeenBy(cem)).toEqual(['Ada']);
     await expect(joinOuting(bea, outing)).rejects.toMatchObject({ status: 404 });
 

@@ -1,9 +1,12 @@
+import { OUTINGS_PER_GROUP } from '@cengia/core/outings';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { Refusal } from '../../http/refusal';
 import { inConsequence } from '../../records/redoing';
 import { type OutingRow, outings } from '../../tables/outings';
 import { keepOut, stepBack } from './leaving';
+import { isComing } from './news';
 import { answerRecords, outingRecords, outingsWhere, reviewAccess } from './records';
 
 // What becomes of a group's outings when its members change.
@@ -15,6 +18,24 @@ function forEachOf(ctx: Context, groupId: string, act: (outing: OutingRow) => vo
 /** It stays with its organiser, and with all who have answered. */
 function takeOutOfGroup(ctx: Context, outing: OutingRow): void {
   outingRecords.update(ctx, outing, { groupId: null });
+}
+
+/** Before an outing enters. Each change of members goes through them all, so a group keeps few. */
+export function makeRoomInGroup(ctx: Context, groupId: string): void {
+  const held = outingsWhere(ctx, eq(outings.groupId, groupId));
+  if (held.length < OUTINGS_PER_GROUP) return;
+
+  const [oldest] = held
+    .filter((outing) => !isComing(ctx, outing))
+    .sort((a, b) => a.date.localeCompare(b.date));
+
+  if (!oldest) {
+    const message = `A group can have at most ${OUTINGS_PER_GROUP} coming outings`;
+
+    throw new Refusal(409, 'group_outings_full', message);
+  }
+
+  inConsequence(() => takeOutOfGroup(ctx, oldest));
 }
 
 /** Before a group is deleted. */

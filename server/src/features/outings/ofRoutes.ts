@@ -16,6 +16,9 @@ import { outingRecords, outingsWhere } from './records';
 
 // What becomes of outings when their routes change.
 
+/** Each pull reads their routes. A later outing gets its warnings once it is among them. */
+const OUTINGS_WATCHED = 50;
+
 const given = sql.placeholder;
 
 const comingOutings = oncePer((db: Db) =>
@@ -31,6 +34,8 @@ const comingOutings = oncePer((db: Db) =>
         eq(outings.cancelled, false),
       ),
     )
+    .orderBy(outings.date)
+    .limit(OUTINGS_WATCHED)
     .prepare(),
 );
 

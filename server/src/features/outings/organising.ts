@@ -17,6 +17,7 @@ import { memberIdsOf } from '../../tables/groups';
 import { outings } from '../../tables/outings';
 import { requireRouteId } from '../routes/queries';
 import { announce, announceEdit, isComing } from './news';
+import { makeRoomInGroup } from './ofGroups';
 import { outingRecords, requireOuting } from './records';
 
 /** Each once, since a merge can have made one route of two. */
@@ -42,11 +43,14 @@ export function createOuting(ctx: Context, organiserId: string, input: NewOuting
     throw new Refusal(409, 'too_many_outings', message);
   }
 
+  const groupId = ownGroup(ctx, organiserId, input.groupId);
+  if (groupId) makeRoomInGroup(ctx, groupId);
+
   const outing = outingRecords.insert(ctx, {
     ...input,
     organiserId,
     routeIds: knownRoutes(ctx, input.routeIds),
-    groupId: ownGroup(ctx, organiserId, input.groupId),
+    groupId,
     inviteCode: newInviteCode(),
     createdAt: ctx.now().toISOString(),
   });
@@ -69,9 +73,11 @@ export function editOuting(
   const routeIds = changes.routeIds && knownRoutes(ctx, changes.routeIds);
   const groupId = changes.groupId && ownGroup(ctx, userId, changes.groupId);
 
-  // It leaves one group before it enters another, so that a restore does not put it back there.
-  if (groupId && before.groupId && groupId !== before.groupId) {
-    outingRecords.update(ctx, before, { groupId: null });
+  if (groupId && groupId !== before.groupId) {
+    makeRoomInGroup(ctx, groupId);
+
+    // It leaves one group before it enters another, so that a restore does not put it back there.
+    if (before.groupId) outingRecords.update(ctx, before, { groupId: null });
   }
 
   const after = outingRecords.update(ctx, before, { ...changes, routeIds, groupId });

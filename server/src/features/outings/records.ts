@@ -1,11 +1,12 @@
 import type { Outing } from '@cengia/core/outings';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found } from '../../http/refusal';
 import { onAuthorChange } from '../../records/authors';
 import { everHad } from '../../records/marks';
 import { SyncedRecords } from '../../records/syncedRecords';
+import { notices } from '../../tables/inbox';
 import {
   kitTicks,
   outingAnswers,
@@ -13,7 +14,11 @@ import {
   type OutingRow,
   outings,
 } from '../../tables/outings';
+import { noticeRecords } from '../inbox/queries';
 import { holdersOf, presentOuting } from './people';
+
+/** Each is passed on to as many as a hundred people. The others follow when they next change. */
+const OUTINGS_RENAMED = 50;
 
 export const tickRecords = new SyncedRecords({
   type: 'kitTick',
@@ -27,6 +32,18 @@ export function removeTicks(ctx: Context, outingId: string, userIds: string[]): 
     ctx,
     and(eq(kitTicks.outingId, outingId), inArray(kitTicks.userId, userIds)),
   );
+}
+
+/** From those who have lost an outing. Its organiser's notices name its route and day, so they go too. */
+function takeAway(ctx: Context, outing: OutingRow, userIds: string[]): void {
+  const isOfOuting = sql`${notices.news} ->> 'outingId' = ${outing.id}`;
+
+  noticeRecords.removeWhere(
+    ctx,
+    and(eq(notices.actorId, outing.organiserId), inArray(notices.userId, userIds), isOfOuting),
+  );
+  removeTicks(ctx, outing.id, userIds);
+  outingRecords.touch(ctx, outing, userIds);
 }
 
 /** Answers travel to the others inside their outing. Whoever gave this one may gain or lose it. */
@@ -48,8 +65,7 @@ function takeFromFormerGroup(ctx: Context, before: OutingRow, after: OutingRow):
   const staying = new Set(holdersOf(ctx, after));
   const losing = holdersOf(ctx, before).filter((userId) => !staying.has(userId));
 
-  removeTicks(ctx, after.id, losing);
-  outingRecords.touch(ctx, after, losing);
+  takeAway(ctx, after, losing);
 }
 
 export const outingRecords = new SyncedRecords({
@@ -77,11 +93,8 @@ export const outingRecords = new SyncedRecords({
 
 /** For a member who may have gained or lost an outing. One who never saw it learns nothing. */
 export function reviewAccess(ctx: Context, outing: OutingRow, userId: string): void {
-  const holds = outingRecords.isHeldBy(ctx, outing, userId);
-
-  if (!holds) removeTicks(ctx, outing.id, [userId]);
-  if (holds || everHad(ctx, userId, 'outing', outing.id))
-    outingRecords.touch(ctx, outing, [userId]);
+  if (outingRecords.isHeldBy(ctx, outing, userId)) outingRecords.touch(ctx, outing, [userId]);
+  else if (everHad(ctx, userId, 'outing', outing.id)) takeAway(ctx, outing, [userId]);
 }
 
 /** The outing for one of its holders. Anyone else is not even told that it exists. */
@@ -93,17 +106,20 @@ export function outingsWhere(ctx: Context, condition: SQL | undefined): OutingRo
   return ctx.db.select().from(outings).where(condition).all();
 }
 
-/** Those among whose people a member is. */
+/** Those among whose people a member is, the nearest to today first. */
 export function outingsWith(ctx: Context, userId: string): OutingRow[] {
   return ctx.db
     .select()
     .from(outingAnswers)
     .innerJoin(outings, eq(outings.id, outingAnswers.outingId))
     .where(eq(outingAnswers.userId, userId))
+    .orderBy(sql`abs(julianday(${outings.date}) - julianday(${ctx.now().toISOString()}))`)
     .all()
     .map((row) => row.outings);
 }
 
 onAuthorChange((ctx, userId) => {
-  for (const outing of outingsWith(ctx, userId)) outingRecords.touch(ctx, outing);
+  for (const outing of outingsWith(ctx, userId).slice(0, OUTINGS_RENAMED)) {
+    outingRecords.touch(ctx, outing);
+  }
 });

@@ -1,4 +1,4 @@
-import { GUESTS_PER_OUTING, OUTINGS_PER_MEMBER } from '@cengia/core/outings';
+import { GUESTS_PER_OUTING, OUTINGS_PER_GROUP, OUTINGS_PER_MEMBER } from '@cengia/core/outings';
 
 import { defineText } from './define';
 
@@ -36,6 +36,7 @@ export const outingNews = defineText({
       outing_full: 'Every place is taken',
       removed_from_outing: 'You are no longer part of this outing',
       too_many_guests: `${GUESTS_PER_OUTING} people have come by this link, which is all that it lets in`,
+      group_outings_full: `A group can have up to ${OUTINGS_PER_GROUP} coming outings`,
       too_many_outings: `You can keep up to ${OUTINGS_PER_MEMBER} outings. Delete some past ones.`,
     },
   },
@@ -71,6 +72,7 @@ export const outingNews = defineText({
       outing_full: 'Tutti i posti sono occupati',
       removed_from_outing: 'Non fai più parte di questa uscita',
       too_many_guests: `Con questo link sono già entrate ${GUESTS_PER_OUTING} persone, il massimo possibile`,
+      group_outings_full: `Un gruppo può avere fino a ${OUTINGS_PER_GROUP} uscite in programma`,
       too_many_outings: `Puoi tenere fino a ${OUTINGS_PER_MEMBER} uscite. Eliminane qualcuna passata.`,
     },
   },
@@ -106,6 +108,7 @@ export const outingNews = defineText({
       outing_full: 'Alle Plätze sind belegt',
       removed_from_outing: 'Du bist bei dieser Tour nicht mehr dabei',
       too_many_guests: `Über diesen Link sind schon ${GUESTS_PER_OUTING} Personen gekommen, mehr gehen nicht`,
+      group_outings_full: `Eine Gruppe kann bis zu ${OUTINGS_PER_GROUP} anstehende Touren haben`,
       too_many_outings: `Du kannst bis zu ${OUTINGS_PER_MEMBER} Touren behalten. Lösche ein paar vergangene.`,
     },
   },
