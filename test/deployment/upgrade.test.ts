@@ -12,7 +12,7 @@ import { syncApi } from '@cengia/core/sync';
 import { backupName, backupsFolder } from '@cengia/server/backupFolders';
 import { DATABASE_FILE, type Db } from '@cengia/server/db/open';
 import { makeMediaFolders } from '@cengia/server/features/photos/storage';
-import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { describe, expect, it } from 'vitest';
 
@@ -26,6 +26,8 @@ type Row = Record<string, unknown>;
 /** Ada's check-ins: an imported one, two in August, and one that she has deleted. */
 const climb = (number: 1 | 2 | 3 | 4): string => `00000000-0000-4000-8000-00000000000${number}`;
 
+const MIGRATIONS_OF_0_1_3 = 9;
+
 const TABLES =
   "select name from sqlite_schema where type = 'table' and name != '__drizzle_migrations'";
 
@@ -36,23 +38,28 @@ function contentsOf({ $client }: Db): Record<string, Row[]> {
   return Object.fromEntries(tables.map((table) => [table, rowsOf(table)]));
 }
 
+/** Brings a database to an earlier format: that which it has after so many migrations. */
+function migrateTo(host: Host, db: BetterSQLite3Database, count: number): void {
+  const migrationsFolder = join(host.folder, 'earlier-migrations');
+  const earlierJournal = { ...journal, entries: journal.entries.slice(0, count) };
+
+  cpSync(join(host.folder, 'migrations'), migrationsFolder, { recursive: true });
+  writeFileSync(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify(earlierJournal));
+  db.run('pragma foreign_keys = OFF');
+  migrate(db, { migrationsFolder });
+}
+
 /** Gives the host a database of the first release, and returns what is in it. */
 function installFirstFormat(
   host: Host,
   folder = host.dataDir,
   moreSql = '',
 ): Record<string, Row[]> {
-  const migrationsFolder = join(host.folder, 'first-migration');
-  const firstJournal = { ...journal, entries: journal.entries.slice(0, 1) };
-
-  cpSync(join(host.folder, 'migrations'), migrationsFolder, { recursive: true });
-  writeFileSync(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify(firstJournal));
   makeMediaFolders({ dataDir: folder });
 
   const old = drizzle(join(folder, DATABASE_FILE));
-  migrate(old, { migrationsFolder });
+  migrateTo(host, old, 1);
 
-  old.$client.pragma('foreign_keys = OFF');
   old.$client.exec(readFileSync(join(__dirname, 'released/0000_initial.sql'), 'utf8'));
   old.$client.exec(moreSql);
 
@@ -90,18 +97,34 @@ describe('a database of the first release', () => {
   });
 
   it.each([
-    ['2027-01-08', 'unknown'],
-    ['2019-07-03', 'day'],
-  ])('takes the date of a tick, %s, as %s', async (date, date_precision) => {
-    const host = await Host.install();
-    installFirstFormat(host, host.dataDir, `update check_ins set date = '${date}' where imported`);
+    ['2027-01-08', {}, 'unknown'],
+    ['2019-07-03', {}, 'day'],
+    ['2019-07-03', { note: 9 }, 'day'],
+    ['2027-01-08', { created: 8, note: 9 }, 'unknown'],
+    ['2027-01-08', { created: 8, date: 9 }, 'day'],
+  ])(
+    'takes the date of a tick, %s, stamped %j in 0.1.3, as %s',
+    async (date, stamps, date_precision) => {
+      const host = await Host.install();
+      installFirstFormat(
+        host,
+        host.dataDir,
+        `update check_ins set date = '${date}' where imported`,
+      );
 
-    host.inDatabase(({ db }) => {
-      const tick = contentsOf(db).check_ins.find(({ id }) => id === climb(1));
+      const released = drizzle(join(host.dataDir, DATABASE_FILE));
+      migrateTo(host, released, MIGRATIONS_OF_0_1_3);
+      released.$client
+        .exec(`update changes set stamps = '${JSON.stringify(stamps)}' where id = '${climb(1)}'`)
+        .close();
 
-      expect(tick).toMatchObject({ date, date_precision });
-    });
-  });
+      host.inDatabase(({ db }) => {
+        const tick = contentsOf(db).check_ins.find(({ id }) => id === climb(1));
+
+        expect(tick).toMatchObject({ date, date_precision });
+      });
+    },
+  );
 
   it('shows its check-ins, remembers its writes, and takes back old points', async () => {
     const host = await Host.install();

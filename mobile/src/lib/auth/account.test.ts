@@ -62,6 +62,51 @@ it('is still filled after an update from the first release, whose put-off photos
   expect(await phone.unsent()).toMatchObject([{ retryAt: MADE.createdAt }]);
 });
 
+it('keeps the true dates of ticks through an update from 0.1.3, and sends its queue', async () => {
+  const file = await phone.host.databases.open(`member-${MADE.userId}.db`);
+  await Database.open(file, memberMigrations.slice(0, 4));
+
+  const [plain, edited, beingEdited, unsent] = [1, 2, 3, 4].map((number) => ({
+    id: `00000000-0000-4000-8000-00000000000${number}`,
+    routeId: `it-route-${number}`,
+    date: '2025-07-01',
+    note: null,
+    rating: null,
+    conditions: [],
+    imported: true,
+  }));
+  const changes = { date: '2019-07-03' };
+
+  const json = (value: object): string => `'${JSON.stringify(value)}'`;
+  const record = (tick: { id: string }, stamps: object, shown = {}): string =>
+    `('checkIn', '${tick.id}', ${json({ ...tick, ...MADE, ...shown })}, ${json({ ...tick, ...MADE })}, 1, ${json(stamps)})`;
+  const write = (kind: string, payload: object): string =>
+    `('${kind}', '${kind}', ${json(payload)}, '{}', 'queued', 0, '${MADE.createdAt}')`;
+
+  await file.execute(`
+    INSERT INTO records (type, id, shown, confirmed, seq, stamps) VALUES
+      ${record(plain, { created: 1 })},
+      ${record(edited, { created: 1, date: 2 })},
+      ${record(beingEdited, { created: 1 }, changes)};
+    INSERT INTO pending_writes (id, kind, payload, subject, state, attempts, created_at) VALUES
+      ${write('editCheckIn', { id: beingEdited.id, changes })},
+      ${write('createCheckIn', unsent)};
+  `);
+
+  const precisions = async (): Promise<string[]> =>
+    (await phone.logbook()).map(({ datePrecision }) => datePrecision);
+
+  await phone.launch();
+  expect(await precisions()).toEqual(['unknown', 'day', 'day']);
+
+  // A pull that breaks off lays the queue on the server's records anew.
+  phone.onPull = ({ params }) => (params.cursor ? noAnswer() : pageWithList('more'));
+  await phone.account.sync.now();
+
+  expect(await precisions()).toEqual(['unknown', 'day', 'day', 'unknown']);
+  expect(phone.sent.map(({ data }) => JSON.parse(data))).toEqual([changes, unsent]);
+});
+
 it("shows a call's own reply, over an older pull that was under way and with no later one", async () => {
   const { account } = await phone.launch();
   let answerPull: ((answer: Answer) => void) | undefined;
