@@ -1,6 +1,6 @@
 import { doneSchema, type Endpoints } from '../api';
 import { idParams } from '../fields';
-import { importBatchSchema, importSchema, newImportSchema } from './schema';
+import { BATCH_MAX, importBatchSchema, importSchema, newImportSchema } from './schema';
 
 export const importApi = {
   create: {
@@ -17,7 +17,10 @@ export const importApi = {
     summary: 'Add a batch of climbs to an import. Those that are already logged are passed over.',
     access: 'owner',
     params: idParams,
-    body: importBatchSchema,
+    body: importBatchSchema.refine(
+      (batch) => Object.values(batch).flat().length <= BATCH_MAX,
+      `A batch takes at most ${BATCH_MAX} records`,
+    ),
     reply: doneSchema,
   },
   undo: {

@@ -40,11 +40,19 @@ export function fieldsToFill(tick: CheckInChanges, climb: CheckInChanges): Fille
 export function effectOfBatch<Given extends Climb & { tickId?: string }>(
   batch: Given[],
   logged: Climb[],
+  datedTicks: Import['datedTicks'] = [],
 ): { added: Given[]; edits: Edit[] } {
   const ticks = new Map(logged.filter(isTick).map((tick) => [tick.id, tick]));
   const routes = new Set(logged.map(routeOf));
   const dayOf = (climb: Climb): string => `${routeOf(climb)} ${knownDate(climb)}`;
-  const days = new Set(logged.filter(({ importId }) => importId !== batch[0]?.importId).map(dayOf));
+
+  // A row that is written twice is two climbs, also if an earlier batch gave the first to a tick.
+  const datedEarlier = new Set(datedTicks.map(({ id }) => id));
+  for (const { tickId = '' } of batch) datedEarlier.delete(tickId);
+
+  const isFromElsewhere = ({ id, importId }: Climb): boolean =>
+    importId !== batch[0]?.importId && !datedEarlier.has(id);
+  const days = new Set(logged.filter(isFromElsewhere).map(dayOf));
 
   const added: Given[] = [];
   const edits: Edit[] = [];

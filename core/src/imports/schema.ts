@@ -6,9 +6,12 @@ import { newOwnClimbSchema, newOwnRouteSchema } from '../ownRoutes';
 
 export const IMPORT_NAME_MAX = 100;
 export const IMPORTS_MAX = 500;
-export const DATED_TICKS_MAX = 1500;
 
-/** Of each kind of record. The server takes a batch in one short transaction. */
+/** The ticks that one import dates, and all of a member's imports together. */
+export const DATED_TICKS_MAX = 1500;
+export const ALL_DATED_TICKS_MAX = 10_000;
+
+/** Records of all kinds together. The server takes a batch in one short transaction. */
 export const BATCH_MAX = 100;
 
 /** What an import adds to a tick besides its date, where the tick has none. */

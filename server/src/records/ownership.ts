@@ -1,6 +1,7 @@
 import type { RecordType } from '@cengia/core/sync';
 
 import type { Context } from '../context';
+import { inSteps, type Steps } from '../db/transaction';
 import { alreadyDeleted, idTaken, notAllowed, notFound } from '../http/refusal';
 import { everHad, markChanged } from './marks';
 import type { RecordWithdrawals } from './recordWithdrawals';
@@ -58,4 +59,27 @@ export function removeOwn<Row>(
 
   if (!records.mayChange(ctx, row, userId)) throw notAllowed();
   records.remove(ctx, { id });
+}
+
+interface Removal {
+  caller: { id: string };
+  params: { id: string };
+  commit: (change: () => Record<string, never>) => Record<string, never>;
+}
+
+/** For a record of many parts, which go first. If that breaks off, it is still there to remove. */
+export async function removeOwnInSteps<Row>(
+  ctx: Context,
+  records: RecordsById<Row>,
+  { caller, params, commit }: Removal,
+  removeParts: (ctx: Context, row: Row) => Steps,
+): Promise<Record<string, never>> {
+  const row = records.find(ctx, params);
+  if (row && records.mayChange(ctx, row, caller.id)) await inSteps(ctx.db, removeParts(ctx, row));
+
+  return commit(() => {
+    removeOwn(ctx, records, caller.id, params.id);
+
+    return {};
+  });
 }

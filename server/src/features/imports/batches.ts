@@ -22,7 +22,8 @@ function unlessDeleted(create: () => unknown): void {
   }
 }
 
-function addCheckIns(ctx: Context, { id: importId, userId }: Import, batch: ImportBatch): void {
+function addCheckIns(ctx: Context, into: Import, batch: ImportBatch): void {
+  const { id: importId, userId, datedTicks } = into;
   const given = batch.checkIns.map(({ tickId, routeId, ...climb }) => ({
     ...completeCheckIn({
       ...climb,
@@ -42,7 +43,7 @@ function addCheckIns(ctx: Context, { id: importId, userId }: Import, batch: Impo
     .where(and(eq(checkIns.userId, userId), onItsRoutes))
     .all();
 
-  const { added, edits } = effectOfBatch(given, logged);
+  const { added, edits } = effectOfBatch(given, logged, datedTicks);
 
   checkRoomInLogbook(ctx, { userId, imported: true }, added.length);
 
@@ -51,7 +52,9 @@ function addCheckIns(ctx: Context, { id: importId, userId }: Import, batch: Impo
     unlessDeleted(() => createCheckIn(ctx, userId, climb, { hasRoom: true }));
 }
 
-function addOwnClimbs(ctx: Context, { id: importId, userId }: Import, batch: ImportBatch): void {
+function addOwnClimbs(ctx: Context, into: Import, batch: ImportBatch): void {
+  const { id: importId, userId, datedTicks } = into;
+
   for (const route of batch.ownRoutes) {
     unlessDeleted(() => createOwnRoute(ctx, userId, { ...route, proposed: false, importId }));
   }
@@ -69,7 +72,7 @@ function addOwnClimbs(ctx: Context, { id: importId, userId }: Import, batch: Imp
     .where(and(eq(ownClimbs.userId, userId), onItsRoutes))
     .all();
 
-  const { added, edits } = effectOfBatch(given, logged);
+  const { added, edits } = effectOfBatch(given, logged, datedTicks);
 
   for (const { id, changes } of edits) editOwnClimb(ctx, userId, id, changes);
   for (const climb of added) unlessDeleted(() => createOwnClimb(ctx, userId, climb));

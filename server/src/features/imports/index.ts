@@ -1,11 +1,15 @@
-import { type Import, importApi, IMPORTS_MAX, type NewImport } from '@cengia/core/imports';
+import {
+  ALL_DATED_TICKS_MAX,
+  type Import,
+  importApi,
+  IMPORTS_MAX,
+  type NewImport,
+} from '@cengia/core/imports';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { countRows } from '../../db/count';
-import { inSteps } from '../../db/transaction';
 import { Refusal } from '../../http/refusal';
-import { madeBefore, removeOwn, requireOwn } from '../../records/ownership';
+import { madeBefore, removeOwnInSteps, requireOwn } from '../../records/ownership';
 import { imports } from '../../tables/imports';
 import type { Feature } from '../feature';
 import { catchUpStats } from '../scores/stats';
@@ -17,7 +21,13 @@ function createImport(ctx: Context, userId: string, input: NewImport): Import {
   const existing = madeBefore(ctx, importRecords, userId, input.id);
   if (existing) return existing;
 
-  if (countRows(ctx.db, imports, eq(imports.userId, userId)) >= IMPORTS_MAX) {
+  const earlier = ctx.db.select().from(imports).where(eq(imports.userId, userId)).all();
+
+  if ([...earlier, input].flatMap(({ datedTicks }) => datedTicks).length > ALL_DATED_TICKS_MAX) {
+    throw new Refusal(409, 'logbook_full', `Imports date at most ${ALL_DATED_TICKS_MAX} ticks`);
+  }
+
+  if (earlier.length >= IMPORTS_MAX) {
     throw new Refusal(409, 'too_many_imports', `A logbook takes at most ${IMPORTS_MAX} imports`);
   }
 
@@ -34,18 +44,10 @@ export const importsFeature: Feature = {
       addBatch(ctx, requireOwn(ctx, importRecords, caller.id, params.id), body),
     );
 
-    api.handle(importApi.undo, async ({ caller, params, commit }) => {
-      const undone = importRecords.read(ctx, caller.id, params.id);
+    api.handle(importApi.undo, (call) => {
+      catchUpStats(ctx, call.caller.id);
 
-      // Its climbs go first, in steps. If that breaks off, the import is still there to undo.
-      catchUpStats(ctx, caller.id);
-      if (undone) await inSteps(ctx.db, undoClimbs(ctx, undone));
-
-      return commit(() => {
-        removeOwn(ctx, importRecords, caller.id, params.id);
-
-        return {};
-      });
+      return removeOwnInSteps(ctx, importRecords, call, undoClimbs);
     });
   },
 

@@ -1,11 +1,11 @@
 import { ownClimbApi, ownRouteApi } from '@cengia/core/ownRoutes';
 
-import { removeOwn } from '../../records/ownership';
+import { removeOwnInSteps } from '../../records/ownership';
 import type { Feature } from '../feature';
 import { createOwnClimb, editOwnClimb, removeOwnClimb } from './climbs';
 import { moveClimbsOver } from './moving';
 import { decideProposal, waitingProposals } from './proposals';
-import { ownClimbRecords, ownRouteRecords } from './records';
+import { ownClimbRecords, ownRouteRecords, removeClimbsOf } from './records';
 import { createOwnRoute, editOwnRoute } from './routes';
 
 export const ownRoutesFeature: Feature = {
@@ -18,8 +18,8 @@ export const ownRoutesFeature: Feature = {
       editOwnRoute(ctx, caller.id, params.id, body),
     );
 
-    api.act(ownRouteApi.remove, ({ caller, params }) =>
-      removeOwn(ctx, ownRouteRecords, caller.id, params.id),
+    api.handle(ownRouteApi.remove, (call) =>
+      removeOwnInSteps(ctx, ownRouteRecords, call, removeClimbsOf),
     );
 
     api.handle(ownRouteApi.proposals, ({ query }) => waitingProposals(ctx, query.cursor));

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 
+import type { Context } from '../../context';
+import type { Steps } from '../../db/transaction';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { ownClimbs, ownRoutes } from '../../tables/ownRoutes';
 
@@ -10,11 +12,15 @@ export const ownClimbRecords = new SyncedRecords({
   owner: 'userId',
 });
 
+export function removeClimbsOf(ctx: Context, { id }: { id: string }): Steps {
+  return ownClimbRecords.removeInSteps(ctx, eq(ownClimbs.ownRouteId, id));
+}
+
 export const ownRouteRecords = new SyncedRecords({
   type: 'ownRoute',
   table: ownRoutes,
   key: ['id'],
   owner: 'userId',
   guards: { proposed: true },
-  beforeRemove: (ctx, { id }) => ownClimbRecords.removeWhere(ctx, eq(ownClimbs.ownRouteId, id)),
+  beforeRemove: (ctx, route) => Array.from(removeClimbsOf(ctx, route)),
 });
