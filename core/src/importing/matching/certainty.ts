@@ -1,4 +1,5 @@
 import { type Fit, weigh } from './fit';
+import { isWithin, SAME_PLACE_M } from './gazetteer';
 import { OTHER_WAYS, QUALIFIERS } from './lexicon';
 import type { NameIndex } from './nameIndex';
 import { isStrong, isTelling, saysFerrata, type Term, type Wording } from './terms';
@@ -79,12 +80,32 @@ function namesAnArea({ route, naming }: Fit, index: NameIndex): boolean {
     .some((other) => other.route !== route && keys.every((key) => other.areaKeys.has(key)));
 }
 
+/** "Elfer" is short for the Elfer-Nordwand, and for the Elferkofel beside it. */
+function beginsANeighbour({ route, naming }: Fit, index: NameIndex): boolean {
+  const [only, another] = naming.filter(({ weight }) => weight > 0);
+  if (!only || another) return false;
+
+  return index
+    .namedFrom(only.key)
+    .some((other) => other.route !== route && isWithin(SAME_PLACE_M, route, other.route));
+}
+
+/** Not so a walk's title that happens to hold one: "Sentiero della memoria", "Che avventura!". */
+function isWrittenAsAName({ naming, unwritten }: Fit, { unnamed }: Case): boolean {
+  const isInASentence = unnamed.some(
+    (term) => isTelling(term) && !term.isProper && term.clause === naming[0]?.clause,
+  );
+  const isAScrap = weigh(unwritten) > 0 && letters(naming) < UNMISTAKABLE_LETTERS;
+
+  return naming.filter(isTelling).every(({ isProper }) => isProper) && !(isInASentence && isAScrap);
+}
+
 /** How far to trust the one route that fits a text best. */
 export function certaintyOf(fit: Fit, given: Case): Certainty {
   const { index, where } = given;
   const { route, name, naming, links } = fit;
 
-  if (where.contradicts(route) || straysMatter(fit, given)) return 'unlikely';
+  if (where.contradicts(route)) return 'unlikely';
 
   const isPlaced = where.supports(route) || naming.length < links.size;
   const isWhole = weigh(fit.unwritten.filter(({ clause }) => !isPlaced || clause === 0)) === 0;
@@ -92,20 +113,22 @@ export function certaintyOf(fit: Fit, given: Case): Certainty {
   const areAll = (link: string): boolean =>
     telling.length > 0 && telling.every((term) => links.get(term) === link);
 
+  // Its whole title is worth a question, whatever stands beside it.
+  const isTitled = name.isTitle && isWhole && areAll('name') && naming.some(isStrong);
+  if (straysMatter(fit, given)) return isTitled ? 'doubtful' : 'unlikely';
+
   if (!isPlaced && areAll('begun')) return 'unlikely';
   if (!isPlaced && areAll('misspelt') && letters(naming) < UNMISTAKABLE_LETTERS) return 'unlikely';
 
   const isArea = namesAnArea(fit, index);
   if (isArea && !(name.isTitle && isWhole)) return 'doubtful';
+  if (!isWhole && beginsANeighbour(fit, index)) return 'doubtful';
 
   // Every country has its "Eagle" and its "Panorama".
-  if (!naming.some(isStrong)) {
-    if (!isWhole || (where.isGiven && !isPlaced)) return 'unlikely';
-
-    return name.isTitle && weigh(naming) >= 1 ? 'sure' : 'ifFerrata';
-  }
+  if (!naming.some(isStrong))
+    return isWhole && (isPlaced || !where.isGiven) ? 'ifFerrata' : 'unlikely';
 
   const isPlace = isArea || index.places.isLowland(telling.map(({ key }) => key));
 
-  return name.isTitle && !isPlace ? 'sure' : 'ifFerrata';
+  return name.isTitle && !isPlace && isWrittenAsAName(fit, given) ? 'sure' : 'ifFerrata';
 }

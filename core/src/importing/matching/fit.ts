@@ -1,10 +1,7 @@
 import type { Spot } from '../../search';
-import { isWithin } from './gazetteer';
+import { isWithin, NEARBY_M } from './gazetteer';
 import { type IndexedRoute, type NameIndex, type RouteName } from './nameIndex';
 import { isStrong, isTelling, type Term, WEIGHTS } from './terms';
-
-/** A place this close to a route can be written beside its name. */
-export const NEARBY_M = 25_000;
 
 /** How much of a word's weight counts for a route. */
 const SHARES = { name: 1, misspelt: 0.85, begun: 0.6, place: 0.4 };

@@ -1,12 +1,18 @@
-import type { Place } from '../../places';
+import { type AnyPlace, namesOf, spotsOf } from '../../places';
 import { metresBetween, type Spot } from '../../search';
 import { append } from '../maps';
-import { wordingOf } from './terms';
+import { keysOf } from './terms';
 
 /** Somewhere that a set of words can mean: a town, a summit, or a route by its massif. */
 export interface Landmark extends Spot {
   keys: Set<string>;
 }
+
+/** A place this close to a route can be written beside its name. */
+export const NEARBY_M = 25_000;
+
+/** One place cannot tell apart routes that lie this close together. */
+export const SAME_PLACE_M = 6000;
 
 const METRES_A_DEGREE = 111_000;
 
@@ -19,15 +25,15 @@ export class Gazetteer {
   private readonly byKey = new Map<string, Landmark[]>();
   private readonly lowland = new Set<string>();
 
-  constructor(places: readonly Place[], ofRoutes: Landmark[]) {
+  constructor(places: readonly AnyPlace[], ofRoutes: Landmark[]) {
     ofRoutes.forEach((landmark) => this.enter(landmark));
 
-    for (const { lat, lng, kind, names, it, de, en } of places) {
-      for (const name of new Set([...names, it, de, en])) {
-        const keys = wordingOf(name ?? '').terms.map(({ key }) => key);
+    for (const place of places) {
+      for (const name of new Set(namesOf(place))) {
+        const keys = keysOf(name);
 
-        this.enter({ lat, lng, keys: new Set(keys) });
-        if (kind !== 'summit' && kind !== 'hut') this.lowland.add(keys.join());
+        spotsOf(place).forEach((spot) => this.enter({ ...spot, keys: new Set(keys) }));
+        if (place.kind !== 'summit' && place.kind !== 'hut') this.lowland.add(keys.join());
       }
     }
   }

@@ -5,7 +5,7 @@ import { wordSet } from '../wordSet';
 /** A text with one of these is about a ferrata. */
 export const FERRATA_WORDS = wordSet(
   'ferrata ferrate ferratas ferata ferratta feratta ferrada viaferrata ferr vf klettersteig',
-  'klettersteige kletersteig ks kst attrezzato attrezzata attr eea',
+  'klettersteige kletersteig ks kst attrezzato attrezzata attr eea ferratina',
 );
 
 /** What follows one of these is another route, a place or a remark. */
@@ -62,6 +62,7 @@ export const WEAK_WORDS = wordSet(
   'rocca roc roche rocher croda torre tour turm forcella bocca cengia rio gorge gorges mont',
   'wand spitze kopf klamm nordwand südwand westwand ostwand westgrat ostgrat face parete',
   'alpi alpen alps alpes prealpi gruppo gruppe gebirge rifugio hütte hut bivacco strada',
+  'senza ohne without',
 );
 
 /** First names and everyday words, which a remark may hold as well as a route's name. */
@@ -76,6 +77,7 @@ export const COMMON_WORDS = wordSet(
   'bella vista sole fiori verde rossa bianco bianca nera croce pace vita cielo cuore foot wet',
   'regina diavolo diable aquile adler steinbock gams falken kristall drachen hexen teufel',
   'high little land luft welt gang burg wilde wilder weisse rote gelbe ewige mein dein aussicht',
+  'schöne',
 );
 
 /** With a name, they mean a walk or a rock climb in that place, unless a ferrata is named. */

@@ -1,7 +1,7 @@
 import type { Grade, Route } from '../../routes';
 import { type Certainty, certaintyOf } from './certainty';
 import { type Fit, fitsOf, weigh } from './fit';
-import { isWithin } from './gazetteer';
+import { isWithin, SAME_PLACE_M } from './gazetteer';
 import type { NameIndex } from './nameIndex';
 import { isStrong, isTelling, type Term, WEIGHTS, type Wording } from './terms';
 import { Whereabouts } from './whereabouts';
@@ -52,8 +52,12 @@ function gradeGap({ route }: Fit, grade?: Grade): number {
 function narrowed(rivals: Fit[], where: Whereabouts, grade?: Grade): Fit[] {
   const placed = where.narrow(rivals);
 
-  const [chosen, another] = placed.filter(({ isExact, name }) => isExact && name.isTitle);
-  if (!chosen || another) return placed;
+  const inFull = placed.filter(({ name, unwritten }) => name.isTitle && weigh(unwritten) === 0);
+  const chosen = inFull.find(({ isExact }) => isExact);
+
+  // A "Sentiero" that is written tells two namesakes apart. One that is left out does not.
+  if (!chosen || inFull.some((fit) => fit !== chosen && fit.naming.length >= chosen.naming.length))
+    return placed;
 
   const gap = gradeGap(chosen, grade);
   const suitsOtherBetter = placed.some((fit) => gradeGap(fit, grade) < gap);
@@ -179,10 +183,12 @@ export function matchName(index: NameIndex, { name, place, grade }: Written): Na
     if (isFaint && strays.some(isStrong)) return [];
 
     const sharingWords = fits.filter(({ naming }) => naming.some((term) => term === fit.naming[0]));
+    const longerNames = index.namedFrom(fit.naming[0]?.key ?? '').map(({ route }) => route);
     const others = inArea();
 
     return offer(others.length > 1 ? 'area' : certainty, [
       ...likeliestFirst([...rivals, ...sharingWords], where, grade),
+      ...longerNames.filter((route) => isWithin(SAME_PLACE_M, route, fit.route)),
       ...others,
     ]);
   });

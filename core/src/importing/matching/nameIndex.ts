@@ -1,12 +1,12 @@
 import { oncePer } from '../../memo';
-import { type Place, surveyedPlaces } from '../../places';
+import { allPlaces, type AnyPlace } from '../../places';
 import type { Route } from '../../routes';
 import { COUNTRY_NAMES, PLACE_NAMES } from '../../search/placeNames';
 import { halvesOf, joinsOf } from '../../search/typedWords';
 import { append, remembering } from '../maps';
 import { Gazetteer, type Landmark } from './gazetteer';
 import { Spellings } from './spellings';
-import { keyOf, saysFerrata, type Term, weightOf, WEIGHTS, wordingOf } from './terms';
+import { keyOf, keysOf, saysFerrata, type Term, weightOf, WEIGHTS, wordingOf } from './terms';
 
 export interface RouteName {
   terms: Term[];
@@ -33,9 +33,7 @@ function nameOf(text: string, at: number): RouteName {
 }
 
 function keysOfAllNames(place: string): string[] {
-  return [place, ...(PLACE_NAMES.get(place) ?? [])].flatMap((name) =>
-    wordingOf(name).terms.map(({ key }) => key),
-  );
+  return [place, ...(PLACE_NAMES.get(place) ?? [])].flatMap(keysOf);
 }
 
 /** The catalogue by the words of its names and places. */
@@ -48,21 +46,21 @@ export class NameIndex {
 
   constructor(
     readonly routes: readonly Route[],
-    places: readonly Place[],
+    places: readonly AnyPlace[],
   ) {
     const words = new Set<string>();
     const landmarks: Landmark[] = [];
     const keysOfPlace = remembering(keysOfAllNames);
-    const keysOf = (texts: (string | null | undefined)[]): string[] =>
+    const keysIn = (texts: (string | null | undefined)[]): string[] =>
       texts.flatMap((text) => keysOfPlace(text ?? ''));
 
     for (const route of routes) {
       const { lat, lng, massif, municipality, region, country, trailhead, hut } = route;
       const names = [route.name, ...route.altNames].map(nameOf);
 
-      const areas = keysOf([massif, municipality, region, ...(COUNTRY_NAMES[country] ?? [])]);
+      const areas = keysIn([massif, municipality, region, ...(COUNTRY_NAMES[country] ?? [])]);
       const summits = route.altNames.filter((_name, at) => !names[at + 1]?.isTitle);
-      const spots = keysOf([trailhead, hut, route.startsAt, route.endsAt, ...summits]);
+      const spots = keysIn([trailhead, hut, route.startsAt, route.endsAt, ...summits]);
 
       const indexed = {
         route,
@@ -84,6 +82,13 @@ export class NameIndex {
 
   named(key: string): IndexedRoute[] {
     return this.byName.get(key) ?? [];
+  }
+
+  /** The routes with a longer word in a name that begins with this one. */
+  namedFrom(key: string): IndexedRoute[] {
+    return this.keys
+      .sharingInitial(key)
+      .flatMap((known) => (known !== key && known.startsWith(key) ? this.named(known) : []));
   }
 
   /** The routes whose massif, municipality, region or country has this word. */
@@ -149,7 +154,8 @@ export class NameIndex {
   }
 
   private split({ word, key, weight }: Term): string[] {
-    if (weight < WEIGHTS.strong || this.knows(key)) return [word];
+    const isKnown = this.knows(key) || this.places.find([key]).length > 0;
+    if (weight < WEIGHTS.strong || isKnown) return [word];
 
     const halves = halvesOf(word).find(([head, tail]) =>
       /^(?:tal|see)$/.test(tail)
@@ -168,5 +174,5 @@ function termLike(term: Term, word: string): Term {
 
 /** Built at an import's first table, and kept while the catalogue stays the same. */
 export const nameIndexOf = oncePer(
-  (routes: readonly Route[]) => new NameIndex(routes, surveyedPlaces()),
+  (routes: readonly Route[]) => new NameIndex(routes, allPlaces()),
 );

@@ -45,6 +45,9 @@ const WORD_OR_BREAK = /[\p{L}\p{M}\p{N}]+|[,;:()[\]+&/|!?→>\n]|\s[-–—]+\s/
 
 const INITIALS = /\b(?:[A-Z]\.){3,}/g;
 
+/** Its number is not that of a route, as in "Gamma 2". */
+const DAY_OF_A_TRIP = /\b(?:day|tag|giorno|tappa|etappe) \d\d?\b/gi;
+
 /** German joins these to the name. */
 const ENDING = /^(.{3,}?)(klet+ersteig|ferrata|steig|weg|gebirge|gruppe)$/;
 
@@ -86,6 +89,7 @@ function partsOf(word: string): string[] {
 export function wordingOf(given: string): Wording {
   const text = given
     .slice(0, LONGEST_TEXT)
+    .replace(DAY_OF_A_TRIP, ',')
     // Folded, it would be the French "du".
     .replace(/\bdue\b/gi, '2')
     .replace(/\bv\. ?f\b|\bvi[ae] (?=fer+at)/gi, 'VF ')
@@ -131,6 +135,10 @@ export function wordingOf(given: string): Wording {
   }
 
   return wording;
+}
+
+export function keysOf(text: string): string[] {
+  return wordingOf(text).terms.map(({ key }) => key);
 }
 
 export function saysFerrata({ ferrataClauses }: Wording): boolean {

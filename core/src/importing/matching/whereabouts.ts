@@ -1,14 +1,10 @@
 import type { Spot } from '../../search';
-import { NEARBY_M } from './fit';
-import { isWithin } from './gazetteer';
+import { isWithin, NEARBY_M, SAME_PLACE_M } from './gazetteer';
 import type { NameIndex } from './nameIndex';
 import { clausesOf, isStrong, isTelling, type Term } from './terms';
 
 /** A place further than this from a route says that another is meant. */
 const FAR_M = 60_000;
-
-/** One place cannot tell apart routes that lie this close together. */
-const SAME_PLACE_M = 6000;
 
 function isOnePlace([first, ...others]: Spot[]): boolean {
   return others.every((spot) => first && isWithin(2 * SAME_PLACE_M, first, spot));
@@ -76,7 +72,9 @@ export class Whereabouts {
   routesThere<Item extends Spot>(routes: readonly Item[]): Item[] {
     const spots = this.known.filter(isOnePlace).flat();
 
-    return routes.filter((route) => spots.some((spot) => isWithin(SAME_PLACE_M, spot, route)));
+    return routes
+      .filter((route) => spots.some((spot) => isWithin(SAME_PLACE_M, spot, route)))
+      .filter((route) => this.placesWithin(FAR_M, route) >= this.known.length);
   }
 
   private placesWithin(metres: number, route: Spot): number {

@@ -4,6 +4,7 @@ import { matchName, type NameMatch } from '../matching/matchName';
 import type { NameIndex } from '../matching/nameIndex';
 import { isTelling, saysFerrata, type Wording, wordingOf } from '../matching/terms';
 import { namesFerratas } from './headings';
+import { readLine } from './line';
 import type { Row } from './row';
 import { isOtherScale, saysCable, saysOtherSport, saysStroll, saysWalkOrClimb } from './signs';
 
@@ -18,12 +19,21 @@ export interface Evidence {
   matches: NameMatch[];
 }
 
+/** Strava has dozens of sports in each language, of which only a few are on foot. */
+function hasOtherActivity(row: Row): boolean {
+  const activity = row.cell('activity');
+
+  return row.isFromStrava && activity
+    ? !saysWalkOrClimb(activity) && !saysStroll(activity)
+    : saysOtherSport(activity);
+}
+
 function sportOf(row: Row, name: Wording, hasSportForFerratas: boolean): Sport {
   const activity = row.cell('activity');
   const [subject = ''] = row.line.text.split(/[,(]| [-–] /);
 
   if (namesFerratas(activity)) return 'ferrata';
-  if (saysOtherSport(activity)) return saysFerrata(name) ? 'onFoot' : 'other';
+  if (hasOtherActivity(row)) return saysFerrata(name) ? 'onFoot' : 'other';
   if (saysFerrata(name)) return 'ferrata';
   if (saysOtherSport(subject) || (hasSportForFerratas && activity)) return 'other';
   if (row.all('note').some((note) => namesFerratas(note) || saysCable(note))) return 'ferrata';
@@ -63,8 +73,9 @@ export function gatherEvidence(
     const isUnnamed = byName.length === 0 && !(saysFerrata(name) && name.terms.some(isTelling));
     const note =
       isUnnamed && row.cell('activity') ? row.all('note').find(namesFerratas) : undefined;
+    const matches = note ? matchesOf(readLine(note, false).text, row, place) : byName;
 
-    return { row, name, sport, matches: note ? matchesOf(note, row, place) : byName };
+    return { row, name, sport, matches };
   }
 
   return mapInSteps(rows, evidenceOf, onProgress);

@@ -1,4 +1,5 @@
 import { wordsOf } from '../../search';
+import { FERRATA_WORDS } from '../matching/lexicon';
 import { wordSet } from '../wordSet';
 
 /** What a column can hold, the most usual first. */
@@ -69,7 +70,6 @@ const FILLERS = wordSet(
 const OTHER_COLUMNS = wordSet('id gear ausrüstung attrezzatura start partenza moving average max');
 
 const ACTIVITY = wordSet('activity attività aktivität');
-const FERRATA = wordSet('ferrata ferrate ferratas vf klettersteig klettersteige ks steig');
 
 const LONGEST_HEADING = 40;
 
@@ -90,7 +90,7 @@ export function roleOfHeading(cell: string): ColumnRole | null {
 }
 
 export function namesFerratas(text: string): boolean {
-  return wordsOf(text).some((word) => FERRATA.has(word));
+  return wordsOf(text).some((word) => FERRATA_WORDS.has(word) || /^steig$|klettersteig/.test(word));
 }
 
 function isOnlyHeading(cell: string): boolean {

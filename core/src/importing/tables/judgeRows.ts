@@ -4,7 +4,7 @@ import type { Evidence } from './evidence';
 import { namesFerratas } from './headings';
 import type { Layout } from './layout';
 import type { Row } from './row';
-import { saysAttempt } from './signs';
+import { saysAttempt, saysWalkOrClimb } from './signs';
 import type { Table } from './table';
 
 /** A table in which this share of the rows are ferratas is taken to hold nothing else. */
@@ -20,6 +20,8 @@ function leftOut(reason: Omission): Verdict[] {
 interface Habits {
   onlyFerratas: boolean;
   manyFerratas: boolean;
+  /** It has other tours too, and no title that says ferratas, so an unknown name may be either. */
+  isDiary: boolean;
   /** Its climbs stand as names alone, with no bullet, date or other cell. */
   hasBareNames: boolean;
 }
@@ -57,7 +59,7 @@ function verdictOfUnknown({ row, name }: Evidence): Verdict {
 }
 
 function verdictsOf(evidence: Evidence, habits: Habits): Verdict[] {
-  const { onlyFerratas, manyFerratas, hasBareNames } = habits;
+  const { onlyFerratas, manyFerratas, isDiary, hasBareNames } = habits;
   const { row, name, sport } = evidence;
   const isFerrata = sport === 'ferrata' || (onlyFerratas && !sport);
   const mayBeFerrata = isFerrata || (manyFerratas && !sport);
@@ -75,7 +77,9 @@ function verdictsOf(evidence: Evidence, habits: Habits): Verdict[] {
 
   if (matches.length === 0) {
     const isNamed = looksLikeName(evidence, hasBareNames);
-    if (isNamed && isFerrata) return [verdictOfUnknown(evidence)];
+    const mayBeAnother = !sport && (isDiary || saysWalkOrClimb(row.line.text));
+
+    if (isNamed && isFerrata && !mayBeAnother) return [verdictOfUnknown(evidence)];
     if (isNamed && mayBeFerrata) return [{ is: 'doubtful', doubt: 'if_ferrata', routeIds: [] }];
 
     return leftOut(sport === 'onFoot' ? 'other_sport' : 'no_ferrata');
@@ -113,10 +117,12 @@ export function judgeRows(table: Table, layout: Layout, evidence: Evidence[]): M
   const [title] = evidence[0]?.row.number === 1 ? [] : (table.rows[0] ?? []);
   const titles = [title, table.sheet, table.rows[layout.header]?.[layout.roles.indexOf('route')]];
   const share = layout.maker === 'strava' ? 0 : ferratas.length / Math.max(entries.length, 1);
+  const isTitled = titles.some((text = '') => namesOnlyFerratas(text));
 
   const habits = {
-    onlyFerratas: share >= MOSTLY || titles.some((text = '') => namesOnlyFerratas(text)),
+    onlyFerratas: share >= MOSTLY || isTitled,
     manyFerratas: share >= MANY,
+    isDiary: !isTitled && evidence.some(({ sport }) => sport && sport !== 'ferrata'),
     hasBareNames,
   };
 

@@ -9,14 +9,15 @@ export interface Line {
   /** What stands last, after a dash or a comma, and is written small. */
   remark: string;
   isItem: boolean;
-  /** It has a box that is not ticked. */
+  /** It has an empty box, or a cross in place of a tick. */
   isUnticked: boolean;
 }
 
 const LONGEST_LINE = 600;
 
-const BULLET = /^(?![-–—*]{2})(?:[-–—*•·▪◦>✓✔✅☑☐]\ufe0f?|\[[ x]?\]|#?\d{1,3}[.)](?= +\D))\s*/i;
-const EMPTY_BOX = /^(?:[-*] )?(?:\[ ?\]|☐)/;
+const BULLET =
+  /^(?![-–—*]{2})(?:[-–—*•·▪◦>✓✔✅☑☐❌✗✘✖]\ufe0f?|\[[ x]?\]|#?\d{1,3}[.)](?= +\D))\s*/i;
+const UNTICKED = /^(?:[-*] )?(?:\[ ?\]|[☐❌✗✘✖])/;
 const PARTNERS =
   /(?:^|[\s(])(?:[Ww]ith |WITH |[Ww]\/ ?|con |CON |insieme a |mit |MIT )((?:(?! [-–—] | , |, [a-z])[^;:()])+)/;
 const SHORT_WEEKDAY =
@@ -64,6 +65,6 @@ export function readLine(given: string, holdsDate: boolean): Line {
     partners: arePeople ? partners : '',
     remark: [REMARK.exec(text)?.[1], !arePeople && tidied(clause)].filter(Boolean).join(', '),
     isItem: BULLET.test(undated),
-    isUnticked: EMPTY_BOX.test(whole),
+    isUnticked: UNTICKED.test(whole),
   };
 }

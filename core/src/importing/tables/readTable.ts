@@ -1,5 +1,5 @@
 import type { Route } from '../../routes';
-import type { FoundClimb, KnownDate, Source } from '../found';
+import type { FoundClimb, KnownDate, Source, Verdict } from '../found';
 import { mapInSteps, type OnProgress, stretch } from '../inSteps';
 import { nameIndexOf } from '../matching/nameIndex';
 import { type ConditionNames, cut, detailsOf, ownRouteOf } from './details';
@@ -65,6 +65,14 @@ function datedBy(written: WrittenDate, order?: DayOrder): Pick<TableClimb, 'date
   return { date, eitherWay };
 }
 
+function askedIfClimbed(verdict: Verdict): Verdict {
+  if (verdict.is === 'doubtful' || verdict.is === 'leftOut') return verdict;
+
+  const routeIds = verdict.is === 'route' ? [verdict.routeId] : [];
+
+  return { is: 'doubtful', doubt: 'if_finished', routeIds };
+}
+
 /** Each row's climbs, or why it has none. */
 export async function readTable(table: Table, options: Options): Promise<TableReading> {
   const { routes, roles, conditionNames, onProgress } = options;
@@ -81,7 +89,7 @@ export async function readTable(table: Table, options: Options): Promise<TableRe
   const ratesHigher = entries.some((row) => parseInt(row.cell('rating'), 10) > 5);
   const exactly = layout.maker === 'cengia' ? asOwnLogbook(entries, routes) : undefined;
 
-  function climbsOf({ row, dates, omission }: PlacedRow): TableClimb[] {
+  function climbsOf({ row, dates, omission, mayBeWish }: PlacedRow): TableClimb[] {
     const common = {
       source: sourceOf(table, row),
       details: detailsOf(row, {
@@ -94,6 +102,7 @@ export async function readTable(table: Table, options: Options): Promise<TableRe
     };
 
     return (verdicts.get(row) ?? [{ is: 'leftOut', reason: omission ?? 'heading' }])
+      .map((verdict) => (mayBeWish ? askedIfClimbed(verdict) : verdict))
       .flatMap((verdict) =>
         dates.map((written) => ({ ...common, verdict, ...datedBy(written, order) })),
       )

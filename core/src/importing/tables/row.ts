@@ -27,6 +27,7 @@ function inTheAlps(date: WrittenDate, cell: string): WrittenDate {
 /** One row that is not blank, by what its columns hold. */
 export class Row {
   readonly isList: boolean;
+  readonly isFromStrava: boolean;
   readonly line: Line;
   readonly grade?: Grade;
   /** As written, before the headings above have filled them in. */
@@ -42,13 +43,13 @@ export class Row {
     const [date, grade] = [this.cell('date'), this.cell('grade')];
 
     this.isList = layout.roles.length === 1;
+    this.isFromStrava = layout.maker === 'strava';
     this.line = readLine(this.cell('route'), date === '');
     this.grade = grade ? readGrade(grade) : undefined;
 
     const dates = datesInCell(date, from1904);
     if (dates.length === 0) this.dates = this.datesInParts(from1904);
-    else
-      this.dates = layout.maker === 'strava' ? dates.map((each) => inTheAlps(each, date)) : dates;
+    else this.dates = this.isFromStrava ? dates.map((each) => inTheAlps(each, date)) : dates;
   }
 
   cell(role: ColumnRole): string {

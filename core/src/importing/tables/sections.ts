@@ -1,6 +1,6 @@
 import type { Omission } from '../found';
-import { isTelling, wordingOf } from '../matching/terms';
-import { isHeader } from './headings';
+import { wordingOf } from '../matching/terms';
+import { isHeader, namesFerratas } from './headings';
 import type { Layout } from './layout';
 import type { Row } from './row';
 import { isHeadingWord, isNo, isYes, saysDone, saysTotal, saysUndated, saysWish } from './signs';
@@ -14,22 +14,36 @@ export interface PlacedRow {
   dates: WrittenDate[];
   /** Why it is no climb, where its place in the table shows that. */
   omission?: Omission;
+  /** Nothing says so, but it stands where people keep their wishes. */
+  mayBeWish: boolean;
 }
 
 const SINCE = /\b(?:since|from|until|before|dal|fino|prima|seit|ab|bis|vor|stand|al)\b/i;
 
+/** With this share of its rows dated, a table's owner is taken to date every climb. */
+const MOSTLY_DATED = 0.7;
+
+const COUNT = /\b\d+\b/g;
+
 const MARKED_AS_HEADING = /^#+ |^[=*_]{2}|:$/;
 
 function saysNothingElse(text: string): boolean {
-  return wordingOf(text).terms.every((term) => !isTelling(term) || isHeadingWord(term.word));
+  return wordingOf(text).terms.every((term) => !term.weight || isHeadingWord(term.word));
 }
 
 /** The date of a heading such as "2019", "Sommer 2019 (12)" or "July". */
 function dateOfHeading(text: string): WrittenDate | undefined {
   const { date, rest = '' } = findDate(text) ?? {};
-  if (!date || !saysNothingElse(rest.replace(SINCE, ''))) return undefined;
+  if (!date || !saysNothingElse(rest.replace(SINCE, '').replace(COUNT, ''))) return undefined;
+
+  // "Ferrate 2019" heads a year, but a ferrata on one day is a climb, however it is named.
+  if (date.day && namesFerratas(rest) && !SINCE.test(rest)) return undefined;
 
   return SINCE.test(rest) ? {} : date;
+}
+
+function followsGap(row: Row, above?: Row): boolean {
+  return row.number > (above?.number ?? -1) + 1;
 }
 
 /** Follows a table's headings from top to bottom. */
@@ -94,10 +108,7 @@ class Sections {
       this.period = {};
       this.isWishList = false;
     } else {
-      return (
-        saysNothingElse(text) &&
-        !wordingOf(text).terms.some((term) => term.weight && !isTelling(term))
-      );
+      return saysNothingElse(text);
     }
 
     return true;
@@ -106,18 +117,18 @@ class Sections {
   /** "Dolomites trip, July 2018" is a heading by where it stands, and not by its words. */
   private takeOtherHeading(row: Row, text: string, above?: Row, below?: Row): boolean {
     const { date = {} } = findDate(text) ?? {};
-    const followsGap = row.number > (above?.number ?? -1) + 1;
+    const isSetApart = followsGap(row, above);
     if (row.line.isItem || !below) return false;
 
     const isHeading = row.isList
-      ? MARKED_AS_HEADING.test(text) || (below.line.isItem && (followsGap || Boolean(date.year)))
+      ? MARKED_AS_HEADING.test(text) || (below.line.isItem && (isSetApart || Boolean(date.year)))
       : row.cell('route') === '' || (Boolean(date.year) && this.layout.roles.includes('date'));
     const isOtherYear = date.year !== undefined && date.year !== this.period.year;
 
     if (isHeading && date.year) {
       this.period = { year: date.year, month: date.month };
       this.isWishList = saysWish(text);
-    } else if (followsGap && ((isHeading && above?.line.isItem) || isOtherYear)) {
+    } else if (isSetApart && ((isHeading && above?.line.isItem) || isOtherYear)) {
       // It may be the next heading, and no date is better than the last one's.
       this.period = {};
     }
@@ -137,12 +148,26 @@ class Sections {
   }
 }
 
+/** The rows after the last gap in a dated table, if they have no dates and give no reason why. */
+function undatedEnd(rows: Row[]): Row[] {
+  const start = rows.map((row, at) => followsGap(row, rows[at - 1])).lastIndexOf(true);
+  const [above, end] = [rows.slice(0, start), rows.slice(start)];
+  const isDated = ({ dates }: Row): boolean => dates.length > 0;
+
+  const heading = end[0]?.cells.find(Boolean) ?? '';
+  if (end.some(isDated) || findDate(heading) || saysUndated(heading)) return [];
+
+  return above.filter(isDated).length > above.length * MOSTLY_DATED ? end : [];
+}
+
 export function placeRows(table: Table, layout: Layout, rows: Row[]): PlacedRow[] {
   const sections = new Sections(table, layout, rows);
+  const undated = new Set(layout.maker ? [] : undatedEnd(rows));
 
   return rows.map((row, at) => ({
     row,
     omission: sections.pass(row, rows[at - 1], rows[at + 1]),
     dates: sections.datesOf(row),
+    mayBeWish: undated.has(row),
   }));
 }

@@ -13,7 +13,9 @@ export const saysWish = anyOf(
   'to do, todo, wish, wishlist, bucket list, planned, plans, want to, someday, not yet, next year',
   'ideas, next up, da fare, desideri, progetti, in programma, prossime, sogni, idee, non fatta',
   'wunsch, wunschliste, geplant, noch offen, offen, zu machen, ziele, pläne, vorhaben, merkliste',
-  'noch nicht, ideen, projekte',
+  'noch nicht, ideen, projekte, next trip, next season, next summer, goals, prossimo anno',
+  'anno prossimo, prossima estate, prossima stagione, obiettivi, nächstes jahr, nächste saison',
+  'nächsten sommer, demnächst',
 );
 
 export const saysDone = anyOf(
@@ -29,7 +31,7 @@ export const saysAttempt = anyOf(
   'turned back, turned around, bailed, attempt, attempted, aborted, retreated, gave up, dnf',
   'cancelled, tentativo, tentata, rinuncia, rinunciato, ritirata, ritirati, interrotta, annullata',
   'tornati indietro, tornato indietro, non completata, abgebrochen, abbruch, umgekehrt, umgedreht',
-  'versuch, abgesagt',
+  'versuch, abgesagt, ausgefallen, rained off, called off, skipped, saltata',
 );
 
 export const saysOtherSport = anyOf(
@@ -40,14 +42,14 @@ export const saysOtherSport = anyOf(
   'sci alpino, sci di fondo, skialp, ciaspole, ciaspolata, bici, ciclismo, corsa, nuoto, nuotata',
   'falesia, palestra, allenamento, riposo, skitour, skifahren, schneeschuh, schneeschuhtour, rad',
   'langlauf, radfahrt, radtour, lauf, laufen, traillauf, schwimmen, bouldern, rodeln, ruhetag',
-  'sportklettern, kletterhalle, mehrseillänge, eisklettern',
+  'sportklettern, kletterhalle, mehrseillänge, eisklettern, biking, radfahren, mountainbiken',
 );
 
 /** Watches have no sport for ferratas, so in their exports these say nothing against one. */
 export const saysWalkOrClimb = anyOf(
   'hike, hiking, walk, trek, trekking, climbing, rock climb, scramble, escursione, escursionismo',
   'camminata, passeggiata, arrampicata, alpinismo, wanderung, wandern, bergwanderung, bergtour',
-  'spaziergang, klettern, klettertour, hochtour',
+  'spaziergang, klettern, felsklettern, klettertour, hochtour, bergsteigen, mountaineering',
 );
 
 export const saysStroll = anyOf('walk, walking, camminata, passeggiata, spaziergang, gehen');
@@ -58,7 +60,7 @@ export const saysCable = anyOf('cable, cables, ladders, cavo, cavi, drahtseil, s
 export const isHeadingWord = anyOf(
   'year, season, anno, stagione, jahr, saison, mie, meine, list, lista, elenco, liste, log',
   'logbook, diario, tourenbuch, touren, uscite, salite, climbs, routes, done, fatte, gemacht',
-  'spring, summer, autumn, winter, primavera, estate, autunno, frühling, sommer, herbst',
+  'spring, summer, autumn, winter, primavera, estate, autunno, frühling, sommer, herbst, ca',
 );
 
 const TOTAL =

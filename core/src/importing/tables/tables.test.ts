@@ -98,6 +98,7 @@ describe('dates', () => {
   });
 
   it.each([
+    ['Ende August Tridentina 400 m', '2019-08'],
     ['Gamma 1 - 5 May', '2019-05-05'],
     ['Tridentina 400 m, 2.30 h', '2019'],
     ['Tridentina (K3/4) 4/5 stars', '2019'],

@@ -50,6 +50,7 @@ const PIECES: Record<string, string> = {
   Y: '(19[4-9]\\d|20\\d\\d)',
   y: "['’]?(\\d\\d)",
   '%': "(?:(?=['’])|(?:summer|estate|sommer|herbst|autunno) )",
+  '@': '(?:early|mid|late|end of|inizio|metà|fine|anfang|mitte|ende)[ -]',
   '/': '(?:[-/]|\\. ?)',
   ':': '(?:/|\\. ?)',
   _: '(?: of |,? |[-/]|\\. ?)?',
@@ -121,6 +122,7 @@ const FORMS = [
   form('d/m[.]?', IN_DIGITS),
   form('Y'),
   form('%y'),
+  form('@N'),
 ];
 
 const ANY_DATE = new RegExp(`\\d|${NAME}`, 'i');
