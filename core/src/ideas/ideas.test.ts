@@ -27,6 +27,7 @@ const CLOSURE = { reason: 'Nesting', checkedOn: '2026-01-01', from: '02-01', unt
 const CLIMBER: Climber = {
   day: '2026-07-15',
   byId: new Map<string, Route>([
+    ['easy', { ...GENTLE, id: 'easy' }],
     ['hard', { ...GENTLE, id: 'hard', difficulty: 4 }],
     ['closed', { ...GENTLE, id: 'closed', closure: CLOSURE }],
   ]),
@@ -57,6 +58,11 @@ it.each<[string, Partial<Route>]>([
   ['has no reported way down', { wayDown: null }],
   ['ends in an abseil', { wayDown: { how: ['abseil'], via: [], trails: [] } }],
   ['goes down an unknown ferrata', { wayDown: { how: ['ferrata'], via: [], trails: [] } }],
+  ['is climbed back down', { wayDown: { how: ['same_way', 'path'], via: [], trails: [] } }],
+  [
+    'has only a ferrata to go down by',
+    { wayDown: { how: ['ferrata'], via: [], trails: [] }, dayTakes: ['easy'] },
+  ],
   ['takes a harder ferrata', { dayTakes: ['hard'] }],
   ['crosses a glacier', { cautions: ['glacier'] }],
   ['has unprotected climbing', { cautions: ['unprotected'] }],

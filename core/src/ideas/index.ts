@@ -18,6 +18,8 @@ export const IDEA_LIMITS = {
 
 const EASY_GRADE = 2;
 
+const PLAIN_WAYS_DOWN = ['path', 'cabled', 'lift'];
+
 /** Any year will do for the sun. */
 const MIDWINTER = '2025-01-15';
 const MIDSUMMER = '2025-07-15';
@@ -63,11 +65,14 @@ function isEasy({ difficulty, cautions, hazards = [] }: Route): boolean {
   return difficulty <= EASY_GRADE && !isAlpine && hazards.length === 0;
 }
 
-/** A way down by a ferrata counts only if it is known which one, and so how hard. */
+/**
+ * A cable is harder to climb down than up, so the way down is walked. It may take another ferrata
+ * on the way, if it is known which one, and so how hard.
+ */
 function hasPlainWayDown({ wayDown, dayTakes }: Route): boolean {
-  if (!wayDown || wayDown.how.length === 0 || wayDown.how.includes('abseil')) return false;
+  const ways = (wayDown?.how ?? []).filter((way) => way !== 'ferrata' || dayTakes.length === 0);
 
-  return !wayDown.how.includes('ferrata') || dayTakes.length > 0;
+  return ways.length > 0 && ways.every((way) => PLAIN_WAYS_DOWN.includes(way));
 }
 
 function staysBelow(route: Route, metres: number): boolean {
