@@ -40,6 +40,12 @@ describe('places', () => {
     ['Rome', 'Gran Sasso'],
     ['Bologna', 'Appennino Tosco-Emiliano'],
     ['Neustift', 'Stubaier Alpen'],
+    ['ferrate vicino a Lecco', 'Resegone'],
+    ['Klettersteig in der Nähe von Innsbruck', 'Karwendel'],
+    ['family holidays at Lake Garda', 'Alpi di Ledro'],
+    ['Klettersteige rund um Meran', 'Gruppo di Tessa'],
+    ['easy ferrata close to Cortina', 'Tofane'],
+    ['leichte Klettersteige mit Kindern im Zillertal', 'Tuxer Alpen'],
   ])('%s leads to the routes of %s', (query, massif) => {
     expect(massifsAround(query)).toContain(massif);
   });
@@ -63,6 +69,14 @@ describe('places', () => {
 describe('guesses', () => {
   it('takes a place’s name for the place, and not for a mistyped route', () => {
     expect(lookUp(index, 'Meran').meant?.vicinity.name).toBe('Meran');
+  });
+
+  it.each(['Turin', 'Tre Cime'])('takes %s for the place, though other words begin so', (query) => {
+    expect(lookUp(index, query).meant?.vicinity.name).toContain(query);
+  });
+
+  it.each(['Bern', 'Marmolada', 'Dolomiti', 'Egg'])('keeps the routes that go by %s', (query) => {
+    expect(lookUp(index, query)).toMatchObject({ routes: { guessed: false }, meant: null });
   });
 
   it('guesses only at a place’s whole name', () => {

@@ -12,6 +12,7 @@ import {
 } from '../places';
 import type { Route } from '../routes';
 import {
+  goesBy,
   metresToNearest,
   NameIndex,
   type NameMatch,
@@ -80,9 +81,12 @@ function isSamePlace(one: PlaceMatch, other: PlaceMatch): boolean {
   return isItsAnchor || (isNamesake && apartM < SAME_PLACE_M);
 }
 
+function isWellKnown({ item }: PlaceMatch): boolean {
+  return 'anchors' in item;
+}
+
 /** Once a whole name is typed, only well-known places are offered beside those of that name. */
 function likeliestFirst(matches: PlaceMatch[], routes: readonly Route[]): PlaceMatch[] {
-  const isWellKnown = ({ item }: PlaceMatch): boolean => 'anchors' in item;
   const namesakes = matches.filter(({ whole }) => whole);
   if (namesakes.length === 0) return matches;
 
@@ -120,6 +124,25 @@ function offerOf(
   return { place, vicinity: { name, spots, radiusKm: fittingRadiusKm(spots, place.kind, routes) } };
 }
 
+/** Where nothing else is found, a well-known place or a village among the words is the best guess. */
+function guessedPlaces(
+  names: NameIndex<AnyPlace>,
+  query: string,
+  { routes }: RouteMatches,
+): PlaceMatch[] {
+  const speltAlike = names.guess(query);
+  if (speltAlike.length > 0 || routes.length > 0) return speltAlike;
+
+  return names.within(query).filter((match) => isWellKnown(match) || match.item.kind in SIZES);
+}
+
+/** A place's whole name outweighs a guess at a route, and a well-known one a match by chance. */
+function outweighs(place: PlaceMatch, { routes, guessed }: RouteMatches, query: string): boolean {
+  if (!place.whole) return false;
+
+  return guessed || (isWellKnown(place) && !routes.some((route) => goesBy(route, query)));
+}
+
 /** Finds routes, massifs and places. Nothing is guessed at while anything matches as typed. */
 export function lookUp(index: RouteIndex, query: string, names = placeIndex()): Lookup {
   const routes = index.match(query);
@@ -127,12 +150,13 @@ export function lookUp(index: RouteIndex, query: string, names = placeIndex()): 
 
   const asTyped = names.match(query);
   const placesGuessed = !namesARoute && asTyped.length === 0;
-  const matches = firstPlaces(placesGuessed ? names.guess(query) : asTyped, index.routes);
+  const possible = placesGuessed ? guessedPlaces(names, query, routes) : asTyped;
+  const matches = firstPlaces(possible, index.routes);
   const places = matches.map((match) => offerOf(match, index.routes));
 
-  // A place's whole name outweighs a guess at a route, and a part of one does not.
-  const outweighs = routes.routes.length === 0 || (!placesGuessed && matches[0]?.whole);
-  const meant = !namesARoute && outweighs ? (places[0] ?? null) : null;
+  const [likeliest] = placesGuessed ? [] : matches;
+  const isMeant = routes.routes.length === 0 || (likeliest && outweighs(likeliest, routes, query));
+  const meant = isMeant ? (places[0] ?? null) : null;
 
   const massifs = massifIndexOf(index.routes).match(query).slice(0, MOST_MASSIFS);
 

@@ -11,6 +11,8 @@ const MOST_HITS = 12;
 /** Of the words that a mistyped one may stand for, only this many are tried. */
 const MOST_RESPELLINGS = 6;
 
+const MOST_WORDS_OF_A_PHRASE = 6;
+
 /** What follows such a word only tells namesakes apart: Seefeld in Tirol is Seefeld. */
 const QUALIFIER = /[ -](?:am|an|im|in|ob|bei|sul|sulla|al|allo|en|sur)[ -].*/;
 
@@ -101,6 +103,19 @@ export class NameIndex<Item> {
     const found = this.named(regrouped);
 
     return found.length > 0 ? found : this.named(this.respellings(words));
+  }
+
+  /** The items whose whole name stands in a phrase, as in "holidays at Lake Garda". */
+  within(query: string): NameMatch<Item>[] {
+    const words = tellingWords(typedWords(query)).slice(0, MOST_WORDS_OF_A_PHRASE);
+
+    const runs = words.flatMap((_first, from) =>
+      words.slice(from).map((_last, more) => words.slice(from, from + more + 1)),
+    );
+
+    return this.named(
+      runs.filter((run) => mainWords(run).length > 0).sort((a, b) => b.length - a.length),
+    );
   }
 
   /** The items whose whole name is one of these readings. */

@@ -7,7 +7,8 @@ export const MAX_QUERY_LENGTH = 100;
 const GENERIC_WORDS = new Set(
   [
     'via ferrata ferata vf klettersteig ks steig weg sentiero attrezzato monte mount mt',
-    'vie ferrate ferratas klettersteige near around vicino presso bei nahe um',
+    'vie ferrate ferratas klettersteige near nearby around close to vicino presso nei pressi a',
+    'dintorni zona bei nahe um umgebung von vom',
     'di del dell della delle dello dei degli al all alla alle allo ai sul sulla il lo la le',
     'de du des der die das dem den am an auf im in zum zur the of',
   ].flatMap((words) => words.split(' ')),
@@ -16,6 +17,10 @@ const GENERIC_WORDS = new Set(
 /** These can tell two routes apart, and so count for as long as a route has them. */
 const SPARE_WORD =
   /^(?:.{1,3}|gross\w{0,2}|klein\w{0,2}|beim|nella|lake|lago|valley?|rifugio|percorso|routes?|trail|path)$/;
+
+/** They say what is wished for, and not where. Filters and ideas do that. */
+const WISH_WORD =
+  /^(?:best|easy|hard|short|beginners?|kids|children|with|facil[ei]|difficil[ei]|belle|migliori|bambini|principianti|(?:leicht|einfach|schwer|schwierig|kurz|best|schonst)e[nrs]?|anfanger|kindern?)$/;
 
 /** German joins such a word to the name before it. */
 const GENERIC_ENDING = /^(.{4,}?)(?:klettersteig|ferrata)$/;
@@ -43,7 +48,7 @@ export function tellingWords(typed: string[]): string[] {
 
 /** Without the small words, such as the parts of "V.F." or "P.ta", and those that only describe. */
 export function mainWords(typed: string[]): string[] {
-  return typed.filter((word) => !SPARE_WORD.test(word));
+  return typed.filter((word) => !SPARE_WORD.test(word) && !WISH_WORD.test(word));
 }
 
 export function otherForms(word: string): string[] {
