@@ -1,7 +1,5 @@
-import { metresBetween, type Spot } from '../search';
+import { isWithin, metresBetween, type Spot } from '../search';
 import { type AnyPlace, type Place, PLACE_KINDS, type PlaceKind } from './place';
-
-const LEAST_METRES_A_DEGREE = 110_000;
 
 // An import would build thousands of places at every launch. This does so at their first use.
 declare const require: (path: string) => unknown;
@@ -26,13 +24,7 @@ export function allPlaces(): AnyPlace[] {
 
 /** The mapped places of one kind within a distance by air, nearest first. */
 export function placesNear(centre: Spot, reachM: number, kind: PlaceKind): Place[] {
-  // A map asks at each step of a drag, so latitude rules most out before any is measured.
-  const reachDegrees = reachM / LEAST_METRES_A_DEGREE;
-
   return surveyedPlaces()
-    .filter((place) => place.kind === kind && Math.abs(place.lat - centre.lat) <= reachDegrees)
-    .map((place) => ({ place, metres: metresBetween(centre, place) }))
-    .filter(({ metres }) => metres <= reachM)
-    .sort((a, b) => a.metres - b.metres)
-    .map(({ place }) => place);
+    .filter((place) => place.kind === kind && isWithin(reachM, centre, place))
+    .sort((a, b) => metresBetween(centre, a) - metresBetween(centre, b));
 }

@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '../search';
+import { isWithin, LEAST_METRES_A_DEGREE, type Spot } from '../search';
 import type { PlaceKind } from './place';
 
 export const RADII_KM = [5, 10, 15, 25, 50, 100, 200] as const;
@@ -24,9 +24,6 @@ const ENOUGH_ROUTES = 3;
 /** Nobody drives further than this for a choice, if one route lies nearer. */
 const FARTHEST_FOR_CHOICE_KM = 50;
 
-/** A degree of latitude is a little longer. */
-const KM_A_DEGREE = 111;
-
 /** All that lies within a distance by air of a place, or of any village of a valley. */
 export interface Vicinity {
   /** Null for where the phone is. */
@@ -41,7 +38,7 @@ function withinReachOf({ spots, radiusKm }: Circles): (route: Spot) => boolean {
   const [lats, lngs] = [spots.map(({ lat }) => lat), spots.map(({ lng }) => lng)];
 
   // Most routes lie outside a box around the spots, which is far quicker to tell than a distance.
-  const latReach = radiusKm / KM_A_DEGREE;
+  const latReach = (radiusKm * 1000) / LEAST_METRES_A_DEGREE;
   const [south, north] = [Math.min(...lats) - latReach, Math.max(...lats) + latReach];
   const lngReach = latReach / Math.cos((Math.max(north, -south) * Math.PI) / 180);
   const [west, east] = [Math.min(...lngs) - lngReach, Math.max(...lngs) + lngReach];
@@ -51,7 +48,7 @@ function withinReachOf({ spots, radiusKm }: Circles): (route: Spot) => boolean {
     route.lng <= east &&
     route.lat >= south &&
     route.lat <= north &&
-    spots.some((spot) => metresBetween(spot, route) <= radiusKm * 1000);
+    spots.some((spot) => isWithin(radiusKm * 1000, spot, route));
 }
 
 export function routesIn<Item extends Spot>(circles: Circles, routes: readonly Item[]): Item[] {

@@ -1,3 +1,4 @@
+import { append } from '../maps';
 import type { Route } from '../routes';
 import { wordsOf } from './fold';
 import { COUNTRY_NAMES, PLACE_NAMES } from './placeNames';
@@ -29,13 +30,6 @@ export interface RouteMatches {
 }
 
 const NO_MATCHES: RouteMatches = { routes: [], words: [], guessed: false };
-
-function append<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
-  const list = lists.get(key);
-
-  if (list) list.push(item);
-  else lists.set(key, [item]);
-}
 
 function positionsByText(routes: readonly Route[]): Map<string, Positions> {
   const positions = new Map<string, Positions>();

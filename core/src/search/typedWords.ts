@@ -8,7 +8,7 @@ const GENERIC_WORDS = new Set(
   [
     'via ferrata ferata vf klettersteig ks steig weg sentiero attrezzato monte mount mt',
     'vie ferrate ferratas klettersteige near nearby around close to vicino presso nei pressi a',
-    'dintorni zona bei nahe um umgebung von vom',
+    'ad dintorni zona bei nahe um umgebung von vom',
     'di del dell della delle dello dei degli al all alla alle allo ai sul sulla il lo la le',
     'de du des der die das dem den am an auf im in zum zur the of',
   ].flatMap((words) => words.split(' ')),

@@ -1,7 +1,8 @@
+import { isWithin } from '../../search';
+import type { CatalogueIndex } from './catalogueIndex';
 import { type Fit, weigh } from './fit';
-import { isWithin, SAME_PLACE_M } from './gazetteer';
+import { SAME_PLACE_M } from './gazetteer';
 import { OTHER_WAYS, QUALIFIERS } from './lexicon';
-import type { NameIndex } from './nameIndex';
 import { isStrong, isTelling, saysFerrata, type Term, type Wording } from './terms';
 import type { Whereabouts } from './whereabouts';
 
@@ -17,7 +18,7 @@ export type Certainty =
 const UNMISTAKABLE_LETTERS = 8;
 
 interface Case {
-  index: NameIndex;
+  index: CatalogueIndex;
   wording: Wording;
   where: Whereabouts;
   /** The words that are in the name of no route of this text. */
@@ -72,7 +73,7 @@ function straysMatter(fit: Fit, { wording, unnamed }: Case): boolean {
 }
 
 /** "Latemar" is in one route's name, and is also where others are. */
-function namesAnArea({ route, naming }: Fit, index: NameIndex): boolean {
+function namesAnArea({ route, naming }: Fit, index: CatalogueIndex): boolean {
   const keys = naming.filter(({ weight }) => weight > 0).map(({ key }) => key);
 
   return index
@@ -81,7 +82,7 @@ function namesAnArea({ route, naming }: Fit, index: NameIndex): boolean {
 }
 
 /** "Elfer" is short for the Elfer-Nordwand, and for the Elferkofel beside it. */
-function beginsANeighbour({ route, naming }: Fit, index: NameIndex): boolean {
+function beginsANeighbour({ route, naming }: Fit, index: CatalogueIndex): boolean {
   const [only, another] = naming.filter(({ weight }) => weight > 0);
   if (!only || another) return false;
 

@@ -1,6 +1,6 @@
-import type { Spot } from '../../search';
-import { isWithin, NEARBY_M } from './gazetteer';
-import { type IndexedRoute, type NameIndex, type RouteName } from './nameIndex';
+import { isWithin, type Spot } from '../../search';
+import { type CatalogueIndex, type IndexedRoute, type RouteName } from './catalogueIndex';
+import { NEARBY_M } from './gazetteer';
 import { isStrong, isTelling, type Term, WEIGHTS } from './terms';
 
 /** How much of a word's weight counts for a route. */
@@ -32,7 +32,7 @@ export function weigh(terms: Term[]): number {
   return terms.reduce((sum, { weight }) => sum + weight, 0);
 }
 
-function readingOf(index: NameIndex, term: Term): Reading {
+function readingOf(index: CatalogueIndex, term: Term): Reading {
   const as = (link: Link) => (key: string) => [key, link] as [string, Link];
 
   return {
@@ -45,7 +45,7 @@ function readingOf(index: NameIndex, term: Term): Reading {
   };
 }
 
-function fitOf(index: NameIndex, indexed: IndexedRoute, readings: Reading[]): Fit | null {
+function fitOf(index: CatalogueIndex, indexed: IndexedRoute, readings: Reading[]): Fit | null {
   const links = new Map<Term, Link>();
   const written = new Set<string>();
   const isNearby = (spot: Spot): boolean => isWithin(NEARBY_M, spot, indexed.route);
@@ -90,7 +90,7 @@ function fitOf(index: NameIndex, indexed: IndexedRoute, readings: Reading[]): Fi
 }
 
 /** The routes whose names share words with a text, the best first. */
-export function fitsOf(index: NameIndex, terms: Term[]): Fit[] {
+export function fitsOf(index: CatalogueIndex, terms: Term[]): Fit[] {
   const readings = terms.map((term) => readingOf(index, term));
 
   // "Cima Alta" has only weak words, and "Ferrata Ghiotto" must not bring every other "Cima".

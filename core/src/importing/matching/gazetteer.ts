@@ -1,6 +1,6 @@
+import { append } from '../../maps';
 import { type AnyPlace, namesOf, spotsOf } from '../../places';
-import { metresBetween, type Spot } from '../../search';
-import { append } from '../maps';
+import type { Spot } from '../../search';
 import { keysOf } from './terms';
 
 /** Somewhere that a set of words can mean: a town, a summit, or a route by its massif. */
@@ -13,12 +13,6 @@ export const NEARBY_M = 25_000;
 
 /** One place cannot tell apart routes that lie this close together. */
 export const SAME_PLACE_M = 6000;
-
-const METRES_A_DEGREE = 111_000;
-
-export function isWithin(metres: number, a: Spot, b: Spot): boolean {
-  return Math.abs(a.lat - b.lat) * METRES_A_DEGREE <= metres && metresBetween(a, b) <= metres;
-}
 
 /** Finds where the places lie that people write beside a route. */
 export class Gazetteer {

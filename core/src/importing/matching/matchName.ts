@@ -1,8 +1,9 @@
 import type { Grade, Route } from '../../routes';
+import { isWithin } from '../../search';
+import type { CatalogueIndex } from './catalogueIndex';
 import { type Certainty, certaintyOf } from './certainty';
 import { type Fit, fitsOf, weigh } from './fit';
-import { isWithin, SAME_PLACE_M } from './gazetteer';
-import type { NameIndex } from './nameIndex';
+import { SAME_PLACE_M } from './gazetteer';
 import { isStrong, isTelling, type Term, WEIGHTS, type Wording } from './terms';
 import { Whereabouts } from './whereabouts';
 
@@ -87,7 +88,7 @@ function isFurtherRoute(
 
 /** Each route that a text names, and the words that are in the name of none. */
 function cover(
-  index: NameIndex,
+  index: CatalogueIndex,
   wording: Wording,
   first: Rivals,
 ): { named: Rivals[]; unnamed: Term[] } {
@@ -117,7 +118,7 @@ function cover(
 }
 
 /** The routes of the massif, municipality or region that the words name, if they name nothing else. */
-function routesOfArea(index: NameIndex, terms: Term[]): Route[] {
+function routesOfArea(index: CatalogueIndex, terms: Term[]): Route[] {
   const keys = terms.filter((term) => isTelling(term) && term.isProper).map(({ key }) => key);
 
   return index
@@ -148,7 +149,7 @@ function likeliestFirst(fits: Fit[], where: Whereabouts, grade?: Grade): Route[]
 }
 
 /** The catalogue's routes that a row names: mostly one, none for a ferrata that it lacks. */
-export function matchName(index: NameIndex, { name, place, grade }: Written): NameMatch[] {
+export function matchName(index: CatalogueIndex, { name, place, grade }: Written): NameMatch[] {
   if (name.isAbroad || place.isAbroad) return [];
 
   const wording = { ...name, terms: index.respell(name.terms) };

@@ -1,6 +1,6 @@
-import type { Spot } from '../../search';
-import { isWithin, NEARBY_M, SAME_PLACE_M } from './gazetteer';
-import type { NameIndex } from './nameIndex';
+import { isWithin, type Spot } from '../../search';
+import type { CatalogueIndex } from './catalogueIndex';
+import { NEARBY_M, SAME_PLACE_M } from './gazetteer';
 import { clausesOf, isStrong, isTelling, type Term } from './terms';
 
 /** A place further than this from a route says that another is meant. */
@@ -19,7 +19,7 @@ export class Whereabouts {
   /** Those too of which only a word is known, as "Garda" is of "Lago di Garda". */
   private readonly likely: Spot[][] = [];
 
-  constructor(index: NameIndex, place: Term[], besideName: Term[] = []) {
+  constructor(index: CatalogueIndex, place: Term[], besideName: Term[] = []) {
     this.isGiven = place.some(isTelling);
 
     const spotsOf = (terms: Term[]): Spot[] => {

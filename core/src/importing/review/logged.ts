@@ -1,8 +1,8 @@
 import { tidyName } from '../../fields';
+import { append } from '../../maps';
 import { OWN_ROUTE_NAME_MAX } from '../../ownRoutes';
 import { wordsOf } from '../../search';
 import type { FoundClimb, KnownDate } from '../found';
-import { append } from '../maps';
 import { cut } from '../tables/details';
 
 /** A climb that the logbook has: of a route of the catalogue, or of an own route by its name. */

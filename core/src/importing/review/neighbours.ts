@@ -1,7 +1,7 @@
+import { append } from '../../maps';
 import type { Route } from '../../routes';
+import { isWithin } from '../../search';
 import type { FoundClimb, KnownDate } from '../found';
-import { append } from '../maps';
-import { isWithin } from '../matching/gazetteer';
 
 /** Routes this close are climbed on one trip. */
 const ONE_TRIP_M = 20_000;

@@ -1,7 +1,7 @@
+import { remembering } from '../../memo';
 import { mapInSteps, type OnProgress } from '../inSteps';
-import { remembering } from '../maps';
+import type { CatalogueIndex } from '../matching/catalogueIndex';
 import { matchName, type NameMatch } from '../matching/matchName';
-import type { NameIndex } from '../matching/nameIndex';
 import { isTelling, saysFerrata, type Wording, wordingOf } from '../matching/terms';
 import { namesFerratas } from './headings';
 import { readLine } from './line';
@@ -45,7 +45,7 @@ function sportOf(row: Row, name: Wording, hasSportForFerratas: boolean): Sport {
 
 export function gatherEvidence(
   rows: Row[],
-  index: NameIndex,
+  index: CatalogueIndex,
   onProgress: OnProgress,
 ): Promise<Evidence[]> {
   const hasSportForFerratas = rows.some((row) => namesFerratas(row.cell('activity')));

@@ -1,5 +1,5 @@
+import type { CatalogueIndex } from '../matching/catalogueIndex';
 import { matchName } from '../matching/matchName';
-import type { NameIndex } from '../matching/nameIndex';
 import { wordingOf } from '../matching/terms';
 import { type ColumnRole, isHeader, namesFerratas, roleOfHeading } from './headings';
 import type { Table } from './table';
@@ -66,7 +66,7 @@ function dateScore(cells: string[]): number {
   return dates.length + dates.filter((cell) => findDate(cell)?.date.month).length;
 }
 
-function routeScore(index: NameIndex, cells: string[]): number {
+function routeScore(index: CatalogueIndex, cells: string[]): number {
   const place = wordingOf('');
 
   return [...new Set(cells)].reduce((sum, cell) => {
@@ -80,7 +80,7 @@ function routeScore(index: NameIndex, cells: string[]): number {
 }
 
 /** By the headings, and by what the columns hold where those do not settle it. */
-export function layoutOf({ rows }: Table, index: NameIndex): Layout {
+export function layoutOf({ rows }: Table, index: CatalogueIndex): Layout {
   const header = rows.slice(0, HEADER_WITHIN).findIndex(isHeader);
   const headings = rows[header] ?? [];
   const sample = rows

@@ -1,7 +1,7 @@
 import { climbTimesSchema, MARKS } from '../../checkins';
+import { append } from '../../maps';
 import type { Route } from '../../routes';
 import type { FoundClimb } from '../found';
-import { append } from '../maps';
 import { asTyped } from './details';
 import type { Row } from './row';
 import { isYes } from './signs';

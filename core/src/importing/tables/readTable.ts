@@ -1,7 +1,7 @@
 import type { Route } from '../../routes';
 import type { FoundClimb, KnownDate, Source, Verdict } from '../found';
 import { mapInSteps, type OnProgress, stretch } from '../inSteps';
-import { nameIndexOf } from '../matching/nameIndex';
+import { catalogueIndexOf } from '../matching/catalogueIndex';
 import { type ConditionNames, cut, detailsOf, ownRouteOf } from './details';
 import { gatherEvidence } from './evidence';
 import { judgeRows } from './judgeRows';
@@ -76,7 +76,7 @@ function askedIfClimbed(verdict: Verdict): Verdict {
 /** Each row's climbs, or why it has none. */
 export async function readTable(table: Table, options: Options): Promise<TableReading> {
   const { routes, roles, conditionNames, onProgress } = options;
-  const index = nameIndexOf(routes);
+  const index = catalogueIndexOf(routes);
   const layout = { ...layoutOf(table, index), ...(roles && { roles }) };
 
   const rows = await rowsOf(table, layout, stretch(onProgress, 0, 0.2));

@@ -1,3 +1,4 @@
+import { append } from '../../maps';
 import { oncePer } from '../../memo';
 import type { Route } from '../../routes';
 import type { Spot } from '../../search';
@@ -20,7 +21,7 @@ const routesByCell = oncePer((routes: readonly Route[]) => {
     const own = [route, cableOf(route)?.exit ?? route].map(cellOf);
 
     for (const cell of new Set(own.flatMap((centre) => AROUND.map((step) => centre + step)))) {
-      cells.set(cell, [...(cells.get(cell) ?? []), route]);
+      append(cells, cell, route);
     }
   }
 

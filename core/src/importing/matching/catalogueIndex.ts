@@ -1,9 +1,9 @@
-import { oncePer } from '../../memo';
+import { append } from '../../maps';
+import { oncePer, remembering } from '../../memo';
 import { allPlaces, type AnyPlace } from '../../places';
 import type { Route } from '../../routes';
 import { COUNTRY_NAMES, PLACE_NAMES } from '../../search/placeNames';
 import { halvesOf, joinsOf } from '../../search/typedWords';
-import { append, remembering } from '../maps';
 import { Gazetteer, type Landmark } from './gazetteer';
 import { Spellings } from './spellings';
 import { keyOf, keysOf, saysFerrata, type Term, weightOf, WEIGHTS, wordingOf } from './terms';
@@ -37,7 +37,7 @@ function keysOfAllNames(place: string): string[] {
 }
 
 /** The catalogue by the words of its names and places. */
-export class NameIndex {
+export class CatalogueIndex {
   readonly places: Gazetteer;
   private readonly byName = new Map<string, IndexedRoute[]>();
   private readonly byArea = new Map<string, IndexedRoute[]>();
@@ -173,6 +173,6 @@ function termLike(term: Term, word: string): Term {
 }
 
 /** Built at an import's first table, and kept while the catalogue stays the same. */
-export const nameIndexOf = oncePer(
-  (routes: readonly Route[]) => new NameIndex(routes, allPlaces()),
+export const catalogueIndexOf = oncePer(
+  (routes: readonly Route[]) => new CatalogueIndex(routes, allPlaces()),
 );
