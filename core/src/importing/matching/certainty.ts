@@ -92,13 +92,13 @@ function beginsANeighbour({ route, naming }: Fit, index: CatalogueIndex): boolea
 }
 
 /** Not so a walk's title that happens to hold one: "Sentiero della memoria", "Che avventura!". */
-function isWrittenAsAName({ naming, unwritten }: Fit, { unnamed }: Case): boolean {
+function isWrittenAsAName({ naming }: Fit, { unnamed }: Case): boolean {
   const isInASentence = unnamed.some(
     (term) => isTelling(term) && !term.isProper && term.clause === naming[0]?.clause,
   );
-  const isAScrap = weigh(unwritten) > 0 && letters(naming) < UNMISTAKABLE_LETTERS;
+  const isShort = letters(naming) < UNMISTAKABLE_LETTERS;
 
-  return naming.filter(isTelling).every(({ isProper }) => isProper) && !(isInASentence && isAScrap);
+  return naming.filter(isTelling).every(({ isProper }) => isProper) && !(isInASentence && isShort);
 }
 
 /** How far to trust the one route that fits a text best. */

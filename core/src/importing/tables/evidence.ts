@@ -6,7 +6,14 @@ import { isTelling, saysFerrata, type Wording, wordingOf } from '../matching/ter
 import { namesFerratas } from './headings';
 import { readLine } from './line';
 import type { Row } from './row';
-import { isOtherScale, saysCable, saysOtherSport, saysStroll, saysWalkOrClimb } from './signs';
+import {
+  isOtherScale,
+  saysCable,
+  saysOtherSport,
+  saysStageOrRockGrade,
+  saysStroll,
+  saysWalkOrClimb,
+} from './signs';
 
 /** What a row says that it was. Most say nothing. */
 type Sport = 'ferrata' | 'onFoot' | 'other' | undefined;
@@ -37,6 +44,8 @@ function sportOf(row: Row, name: Wording, hasSportForFerratas: boolean): Sport {
   if (saysFerrata(name)) return 'ferrata';
   if (saysOtherSport(subject) || (hasSportForFerratas && activity)) return 'other';
   if (row.all('note').some((note) => namesFerratas(note) || saysCable(note))) return 'ferrata';
+  if (row.isFromStrava && [row.line.text, ...row.all('note')].some(saysStageOrRockGrade))
+    return 'onFoot';
 
   return saysWalkOrClimb(subject) || saysStroll(activity) || isOtherScale(row.cell('grade'))
     ? 'onFoot'

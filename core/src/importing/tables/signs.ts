@@ -75,6 +75,11 @@ export function isOtherScale(grade: string): boolean {
   return /^(?:T[1-6]?|EE|[IV]{1,4}[+-]?(?:[/-][IV]{1,4}[+-]?)?|[3-8][abc]\+?)$/.test(grade);
 }
 
+/** A stage is named for its ends, and a rock climb comes with its French grade. */
+export function saysStageOrRockGrade(text: string): boolean {
+  return / (?:to|nach|bis|→|-?>) \p{Lu}|\b[4-8][abc]\b/u.test(text);
+}
+
 export function isYes(text: string): boolean {
   return /^(?:y|yes|s[iì]|ja|x|ok|1|true|vero|wahr|done|fatt[ao]|gemacht|erledigt|[✓✔✅☑]\ufe0f?)\.?$/i.test(
     text,
