@@ -19,9 +19,8 @@ interface Props {
 export function JoinButton({ joining, signInReason: reason }: Props): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { request, join } = useJoining(joining);
+  const { request, isDead, join } = useJoining(joining);
   const failure = request?.state === 'failed' ? request.error : null;
-  const isDead = failure?.code === 'not_found';
 
   return (
     <>
@@ -32,6 +31,7 @@ export function JoinButton({ joining, signInReason: reason }: Props): ReactNode 
       <Button
         kind="main"
         label={writeName(t, joining.kind)}
+        disabled={isDead}
         onPress={account ? join : () => askToSignIn({ reason, action: join })}
       />
     </>
