@@ -8,7 +8,7 @@ import {
   type Timetable,
 } from '../plan';
 import type { Route } from '../routes';
-import { givenUp } from './climbs';
+import { endOf, givenUp } from './climbs';
 import { nextStopOf, type RunningDay } from './runningDay';
 
 /** A limit is near within this, however small a margin was planned. */
@@ -125,4 +125,11 @@ export function progressOf(
   const share = minutes ? Math.min(goneMin / minutes, 1) : 0;
 
   return { next, route, stops, share, overdueMin, limits };
+}
+
+/** The day as it has gone, and is now expected to end. This is what to tell someone at home. */
+export function asItStands(day: RunningDay, timetable: Timetable, { stops }: Progress): Timetable {
+  const [start, end] = [stops[0]?.time ?? null, stops.at(-1)?.time ?? null];
+
+  return { ...timetable, stops, start, end, to: endOf(day, timetable) };
 }

@@ -3,8 +3,10 @@ import { describe, expect, it } from 'vitest';
 
 import { climbTimesSchema } from '../checkins';
 import { DAY_MIN, instantAt, writeClockTime } from '../daylight';
+import { proposeHomeTimes } from '../outings';
 import type { Timetable } from '../plan';
 import {
+  asItStands,
   climbsOf,
   givenUp,
   markNext,
@@ -56,6 +58,16 @@ describe('the expected times', () => {
 
     expect(timesAt('12:15', day).slice(2)).toEqual(['12:15', '14:15']);
     expect(progressOf(day, ONE, { now: instant('12:15') }).overdueMin).toBe(75);
+  });
+
+  it('are those that a late party proposes to someone at home', () => {
+    const day = walked(ONE, '08:00', '09:00', '13:10');
+    const progress = progressOf(day, ONE, { now: instant('13:15') });
+
+    expect(proposeHomeTimes(asItStands(day, ONE, progress))).toEqual({
+      back: at('15:15'),
+      alarm: at('17:15'),
+    });
   });
 
   it('take as long back as the way there, after turning back', () => {

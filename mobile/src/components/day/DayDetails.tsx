@@ -1,6 +1,6 @@
 import { writeClockTime } from '@cengia/core/daylight';
 import type { Plan, Stop } from '@cengia/core/plan';
-import { type Progress, type RunningDay, withMark } from '@cengia/core/underway';
+import { asItStands, type Progress, type RunningDay, withMark } from '@cengia/core/underway';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -65,7 +65,6 @@ export function DayDetails({ progress, ...underway }: Props): ReactNode {
 
   const { day, timetable } = underway;
   const planning = { timetable, onChange: (plan: Plan) => void keep({ ...day, plan }) };
-  const asBegun = { ...day, plan: { ...day.plan, start: progress.stops[0]?.time ?? null } };
   const legsAhead = day.turnedBackAt === null ? timetable.legs.slice(progress.next - 1) : [];
 
   async function discard(): Promise<void> {
@@ -83,7 +82,7 @@ export function DayDetails({ progress, ...underway }: Props): ReactNode {
 
   return (
     <>
-      <TellSomeoneButton day={asBegun} party={day.partners} />
+      <TellSomeoneButton timetable={asItStands(day, timetable, progress)} party={day.partners} />
 
       <RowGroup title={t('day.marks')}>
         {progress.stops.slice(0, -1).map((stop, index) => (

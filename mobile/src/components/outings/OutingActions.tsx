@@ -42,7 +42,7 @@ export function OutingActions({ outing, timetable }: Props): ReactNode {
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <TellSomeoneButton className="grow" day={timetable} party={partners} />
+      <TellSomeoneButton className="grow" timetable={timetable} party={partners} />
       <Button
         className="grow"
         icon={CalendarPlus}

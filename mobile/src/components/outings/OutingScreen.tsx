@@ -15,6 +15,7 @@ import { useToday } from '@/src/hooks/time/useToday';
 
 import { AnswerPicker } from './AnswerPicker';
 import { HarderNote } from './HarderNote';
+import { OutdatedToldNote } from './OutdatedToldNote';
 import { OutingActions } from './OutingActions';
 import { OutingHero } from './OutingHero';
 import { OutingInviteButton } from './OutingInviteButton';
@@ -47,6 +48,7 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
       }
     >
       <OutingHero outing={outing} />
+      {timetable && <OutdatedToldNote outing={outing} route={timetable.routes[0]} />}
 
       {isOn && timetable && <OutingWarnings outing={outing} timetable={timetable} />}
       {isOn && timetable && <HarderNote timetable={timetable} />}

@@ -1,30 +1,27 @@
-import { type PlannedDay, timetableOf } from '@cengia/core/plan';
+import type { Timetable } from '@cengia/core/plan';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/ui/Button';
 import { Sheet } from '@/src/components/ui/Sheet';
-import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useMe } from '@/src/hooks/sync/useRecords';
 
 import { TellSomeoneForm } from './TellSomeoneForm';
 
 interface Props {
-  day: PlannedDay;
+  timetable: Timetable;
   /** The names of those who go along. */
   party?: string[];
   className?: string;
 }
 
 /** It needs no outing, no sign-in and no signal. */
-export function TellSomeoneButton({ day, party = [], className }: Props): ReactNode {
+export function TellSomeoneButton({ timetable, party = [], className }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const timetable = timetableOf(day, useCatalogue().byId);
   const [open, setOpen] = useState(false);
   const [openings, setOpenings] = useState(0);
-  if (!timetable) return null;
 
   const title = t('tellSomeone.title');
   const close = (): void => setOpen(false);

@@ -1,4 +1,4 @@
-import { clockAt, writeClockTime } from '@cengia/core/daylight';
+import { clockAt, dayAt, writeClockTime } from '@cengia/core/daylight';
 import { proposeHomeTimes } from '@cengia/core/outings';
 import type { Timetable } from '@cengia/core/plan';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -20,6 +20,7 @@ import { useServices } from '@/src/hooks/runtime/useServices';
 import { useNow } from '@/src/hooks/time/useNow';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { whenText } from '@/src/lib/i18n/outingText';
 import { tellingSchema } from '@/src/lib/outings/forms';
 import { homeMessage, whereaboutsText } from '@/src/lib/outings/homeMessage';
 import { showToast } from '@/src/store/toasts';
@@ -38,9 +39,10 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
   const format = useFormat();
   const told = useToldHome(timetable);
   const keepTold = useKeepTold();
+  const now = useNow();
 
   const proposed = proposeHomeTimes(timetable);
-  const schema = tellingSchema(t, timetable, useNow());
+  const schema = tellingSchema(t, timetable, now);
   const { control, handleSubmit } = useSchemaForm(schema, {
     back: proposed ? writeClockTime(proposed.back) : '',
     alarm: proposed ? writeClockTime(proposed.alarm) : '',
@@ -65,6 +67,10 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
     <>
       <Banner icon={BellOff} title={t('tellSomeone.noAlert')} message={t('tellSomeone.why')} />
 
+      {/* A plan opens on tomorrow once today's start has passed, which must not go unnoticed. */}
+      <Text role="heading" variant="name">
+        {whenText(t, format, timetable.date, dayAt(timetable.routes[0], now))}
+      </Text>
       <View className="flex-row gap-3">
         {TIMES.map((name) => (
           <View key={name} className="flex-1">

@@ -59,7 +59,7 @@ export function NewPlanScreen({ route }: { route: Route }): ReactNode {
   return (
     <Screen title={t('plan.title')} footer={<Actions timetable={timetable} />}>
       <Planner timetable={timetable} keptId={route.id} onChange={change} />
-      <TellSomeoneButton day={timetable} />
+      <TellSomeoneButton timetable={timetable} />
     </Screen>
   );
 }

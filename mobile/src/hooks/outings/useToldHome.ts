@@ -1,10 +1,13 @@
 import { instantAt } from '@cengia/core/daylight';
-import type { HomeTimes } from '@cengia/core/outings';
+import type { HomeTimes, Outing } from '@cengia/core/outings';
 import type { PlannedDay, Timetable } from '@cengia/core/plan';
 import { z } from 'zod';
 
 import { usePreference } from '@/src/hooks/runtime/usePreference';
+import { useNow } from '@/src/hooks/time/useNow';
 import { carriedKey, type Preference } from '@/src/lib/db/preferences';
+
+import { useOutings } from './useOutings';
 
 const KEPT_MS = 2 * 24 * 3_600_000;
 
@@ -29,6 +32,21 @@ function keyOf({ date, routeIds }: Day): string {
 
 export function useToldHome(day: Day): Told | undefined {
   return usePreference(toldHome)[0][keyOf(day)];
+}
+
+/** What home still goes by, after an outing was cancelled, or moved with no new word to them. */
+export function useOutdatedTold(outing: Outing): Told | undefined {
+  const [all] = usePreference(toldHome);
+  const outings = useOutings();
+  const now = useNow();
+  if (!outings || (!outing.cancelled && all[keyOf(outing)])) return undefined;
+
+  const stillOn = outings.filter(({ cancelled }) => !cancelled).map(keyOf);
+  const onAnyDay = keyOf({ ...outing, date: '' });
+
+  return Object.entries(all).find(
+    ([key, { alarmAt }]) => key.endsWith(onAnyDay) && !stillOn.includes(key) && alarmAt > now,
+  )?.[1];
 }
 
 export function useKeepTold(): (day: Timetable, times: HomeTimes) => Promise<void> {

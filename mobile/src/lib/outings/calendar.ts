@@ -1,4 +1,4 @@
-import { instantAt } from '@cengia/core/daylight';
+import { instantAt, MINUTE_MS } from '@cengia/core/daylight';
 import { APP_SCHEME } from '@cengia/core/links';
 import type { Outing } from '@cengia/core/outings';
 import type { Timetable } from '@cengia/core/plan';
@@ -8,8 +8,6 @@ import ICAL from 'ical.js';
 
 import { meetingText, outingName } from '@/src/lib/i18n/outingText';
 import { stopText, stopTimeText } from '@/src/lib/i18n/planText';
-
-const MINUTE_MS = 60_000;
 
 /** As jCal has it: the name, its parameters, the value's type, and the value. */
 type Property = [string, object, string, string | number];

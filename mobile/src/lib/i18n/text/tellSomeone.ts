@@ -14,6 +14,10 @@ export const tellSomeone = defineText({
     extraPlaceholder: 'Car and number plate',
     confirm: 'Confirm times and share',
     preview: 'The message',
+    outdated: {
+      title: 'You told home to call 112 at {{time}} on {{day}}',
+      message: 'If that day is off, let them know.',
+    },
     fault: {
       beforeStart: 'You only set off at {{time}}',
       beforeBack: 'This must be after you are due back',
@@ -51,6 +55,10 @@ export const tellSomeone = defineText({
     extraPlaceholder: 'Auto e targa',
     confirm: 'Conferma gli orari e invia',
     preview: 'Il messaggio',
+    outdated: {
+      title: 'Hai chiesto di chiamare il 112 alle {{time}} di {{day}}',
+      message: 'Se quel giorno non vai più, avvisa casa.',
+    },
     fault: {
       beforeStart: 'La partenza è alle {{time}}',
       beforeBack: 'Deve essere dopo il rientro',
@@ -87,6 +95,10 @@ export const tellSomeone = defineText({
     extraPlaceholder: 'Auto und Kennzeichen',
     confirm: 'Zeiten bestätigen und teilen',
     preview: 'Die Nachricht',
+    outdated: {
+      title: 'Daheim ruft man am {{day}} um {{time}} Uhr die 112',
+      message: 'Fällt der Tag aus, gib dort Bescheid.',
+    },
     fault: {
       beforeStart: 'Der Aufbruch ist erst um {{time}}',
       beforeBack: 'Das muss nach der Rückkehr sein',
