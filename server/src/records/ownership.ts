@@ -73,12 +73,13 @@ export async function removeOwnInSteps<Row>(
   records: RecordsById<Row>,
   { caller, params, commit }: Removal,
   removeParts: (ctx: Context, row: Row) => Steps,
+  remove = (): void => removeOwn(ctx, records, caller.id, params.id),
 ): Promise<Record<string, never>> {
   const row = records.find(ctx, params);
   if (row && records.mayChange(ctx, row, caller.id)) await inSteps(ctx.db, removeParts(ctx, row));
 
   return commit(() => {
-    removeOwn(ctx, records, caller.id, params.id);
+    remove();
 
     return {};
   });

@@ -1,6 +1,8 @@
 import { groupApi } from '@cengia/core/groups';
 
+import { removeOwnInSteps } from '../../records/ownership';
 import type { Feature } from '../feature';
+import { releaseOutings } from '../outings/ofGroups';
 import { readExperience } from './experience';
 import { readFeed } from './feed';
 import { joinGroup, readInvite } from './joining';
@@ -40,7 +42,11 @@ export const groupsFeature: Feature = {
 
     api.write(groupApi.renewInvite, ({ caller, params }) => renewInvite(ctx, caller.id, params.id));
 
-    api.act(groupApi.remove, ({ caller, params }) => deleteGroup(ctx, caller.id, params.id));
+    api.handle(groupApi.remove, (call) =>
+      removeOwnInSteps(ctx, groupRecords, call, releaseOutings, () =>
+        deleteGroup(ctx, call.caller.id, call.params.id),
+      ),
+    );
 
     api.act(groupApi.leave, ({ caller, params }) => leaveGroup(ctx, caller.id, params.id));
 

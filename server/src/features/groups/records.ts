@@ -19,7 +19,7 @@ export const groupRecords = new SyncedRecords({
 
   beforeRemove(ctx, { id }) {
     listRecords.remove(ctx, { id });
-    releaseOutings(ctx, id);
+    Array.from(releaseOutings(ctx, { id }));
     ctx.db.delete(groupRemovals).where(eq(groupRemovals.groupId, id)).run();
     ctx.db.delete(groupMembers).where(eq(groupMembers.groupId, id)).run();
   },

@@ -10,7 +10,7 @@ import { checkInRecords } from '../checkins/records';
 import { ownClimbRecords, ownRouteRecords } from '../ownRoutes/records';
 import { refreshingStatsOnce } from '../scores/stats';
 
-const CLIMBS_A_STEP = 100;
+const CLIMBS_A_STEP = 50;
 
 type Climbs = typeof checkIns | typeof ownClimbs;
 

@@ -1,11 +1,18 @@
 import { outingApi } from '@cengia/core/outings';
 
+import { removeOwnInSteps } from '../../records/ownership';
 import type { Feature } from '../feature';
 import { answerOuting, joinOuting, tickKit } from './answering';
 import { leaveOuting, removeOutingsOf, removePerson } from './leaving';
 import { catchUpWarnings } from './ofRoutes';
 import { createOuting, deleteOuting, editOuting, renewInvite } from './organising';
-import { answerRecords, outingRecords, requireOuting, tickRecords } from './records';
+import {
+  answerRecords,
+  outingRecords,
+  removeAllTicks,
+  requireOuting,
+  tickRecords,
+} from './records';
 
 export const outingsFeature: Feature = {
   serve(api) {
@@ -33,7 +40,11 @@ export const outingsFeature: Feature = {
       tickKit(ctx, caller.id, { outingId: id, item, packed: body.packed }),
     );
 
-    api.act(outingApi.remove, ({ caller, params }) => deleteOuting(ctx, caller.id, params.id));
+    api.handle(outingApi.remove, (call) =>
+      removeOwnInSteps(ctx, outingRecords, call, removeAllTicks, () =>
+        deleteOuting(ctx, call.caller.id, call.params.id),
+      ),
+    );
 
     api.act(outingApi.leave, ({ caller, params }) => leaveOuting(ctx, caller.id, params.id));
 

@@ -2,6 +2,7 @@ import { OUTINGS_PER_GROUP } from '@cengia/core/outings';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import type { Steps } from '../../db/transaction';
 import { Refusal } from '../../http/refusal';
 import { inConsequence } from '../../records/redoing';
 import { type OutingRow, outings } from '../../tables/outings';
@@ -39,8 +40,13 @@ export function makeRoomInGroup(ctx: Context, groupId: string): void {
 }
 
 /** Before a group is deleted. */
-export function releaseOutings(ctx: Context, groupId: string): void {
-  forEachOf(ctx, groupId, (outing) => takeOutOfGroup(ctx, outing));
+export function* releaseOutings(ctx: Context, group: { id: string }): Steps {
+  for (const { id } of outingsWhere(ctx, eq(outings.groupId, group.id))) {
+    // Read again, since its organiser may have changed it between two steps.
+    const outing = outingRecords.find(ctx, { id });
+
+    if (outing?.groupId === group.id) yield takeOutOfGroup(ctx, outing);
+  }
 }
 
 /** After a member has joined. */

@@ -2,6 +2,7 @@ import type { Outing } from '@cengia/core/outings';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import type { Steps } from '../../db/transaction';
 import { found } from '../../http/refusal';
 import { onAuthorChange } from '../../records/authors';
 import { everHad } from '../../records/marks';
@@ -26,6 +27,10 @@ export const tickRecords = new SyncedRecords({
   key: ['userId', 'outingId', 'item'],
   owner: 'userId',
 });
+
+export function removeAllTicks(ctx: Context, { id }: { id: string }): Steps {
+  return tickRecords.removeInSteps(ctx, eq(kitTicks.outingId, id));
+}
 
 export function removeTicks(ctx: Context, outingId: string, userIds: string[]): void {
   tickRecords.removeWhere(
@@ -78,7 +83,7 @@ export const outingRecords = new SyncedRecords({
   present: presentOuting,
 
   beforeRemove(ctx, { id }) {
-    tickRecords.removeWhere(ctx, eq(kitTicks.outingId, id));
+    Array.from(removeAllTicks(ctx, { id }));
     answerRecords.removeWhere(ctx, eq(outingAnswers.outingId, id));
     ctx.db.delete(outingRemovals).where(eq(outingRemovals.outingId, id)).run();
   },
