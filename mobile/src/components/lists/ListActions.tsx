@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 
 import { ListPack } from '@/src/components/packs/ListPack';
 import { Button } from '@/src/components/ui/Button';
+import { useOnline } from '@/src/hooks/runtime/useOnline';
 import type { Pack } from '@/src/lib/packs/tables';
 import { showOnMap } from '@/src/utils/showOnMap';
 
@@ -19,7 +21,13 @@ interface Props {
 /** What can be done with the routes of any list, whoever keeps it. */
 export function ListActions({ list, source, routeIds, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const online = useOnline();
   if (routeIds.length === 0) return null;
+
+  function openMap(): void {
+    if (online) showOnMap({ title: list.name, routeIds });
+    else router.push({ pathname: '/list/map', params: { name: list.name, routes: routeIds.join() } });
+  }
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -28,7 +36,7 @@ export function ListActions({ list, source, routeIds, children }: Props): ReactN
         className="grow"
         icon={MapIcon}
         label={t('lists.showOnMap')}
-        onPress={() => showOnMap({ title: list.name, routeIds })}
+        onPress={openMap}
       />
       <ListPack pack={{ id: list.id, source, name: list.name, routeIds }} />
     </View>

@@ -14,7 +14,7 @@ export function MapTroubleBanner(): ReactNode {
   if (!trouble) return null;
 
   return (
-    <Banner icon={CloudOff} title={t(`map.trouble.${trouble}`)}>
+    <Banner icon={CloudOff} title={t(`map.trouble.${trouble}`)} message={t('map.routesHaveTheirs')}>
       {inList && trouble === 'offline' && (
         <Touch
           className="-my-1 min-h-11 max-w-[35%] justify-center"
