@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type Ref, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 const MARGINS = { paddingHorizontal: 16, paddingBottom: 24 };
 
@@ -9,6 +9,19 @@ const DRAW_DISTANCE = 250;
 
 function Gap(): ReactNode {
   return <View className="h-2.5" />;
+}
+
+/**
+ * A row's size can arrive after new data has moved the row. FlashList throws if it hears of that
+ * under an index which is gone, so it is always told under the row's present one.
+ */
+function Cell({ onLayout, ...props }: ViewProps): ReactNode {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+  }, [onLayout]);
+
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
 }
 
 /**
@@ -25,6 +38,7 @@ export function CardList<Item>(
     <FlashList
       drawDistance={settled ? DRAW_DISTANCE : 0}
       contentContainerStyle={MARGINS}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       // Its default suits a chat: it would hide a row that is added at the top.
