@@ -5,6 +5,7 @@ export * from './massifText';
 export * from './routeFigures';
 export * from './routeTags';
 export * from './rowFacts';
+export * from './shortName';
 export * from './sourcesText';
 export * from './stageText';
 export * from './text';

@@ -1,5 +1,6 @@
 import { linkPaths } from '@cengia/core/links';
 import type { Route } from '@cengia/core/routes';
+import { shortName } from '@cengia/core/wording';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -32,7 +33,7 @@ export function RouteScreen({ route }: { route: Route }): ReactNode {
 
   return (
     <PicturePage
-      title={route.name}
+      title={shortName(route.name)}
       picture={
         <>
           <Scene seed={route.id} />

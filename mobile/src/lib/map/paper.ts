@@ -1,4 +1,5 @@
 import { metresBetween, type Spot } from '@cengia/core/search';
+import { shortName } from '@cengia/core/wording';
 
 import type { MapLine, MapPin, Markers } from '@/src/lib/services/map';
 
@@ -181,7 +182,7 @@ export function layOut(
     ...pins.flatMap((pin) => room.label(pin.label, pin, true) ?? []),
     ...clusters
       .filter(({ routes }) => routes.length === 1)
-      .flatMap((lone) => room.label(lone.routes[0].name, lone, false) ?? []),
+      .flatMap((lone) => room.label(shortName(lone.routes[0].name), lone, false) ?? []),
   ];
 
   const isPinned = (place: Landmark): boolean =>
