@@ -14,7 +14,7 @@ import { type Scene, styleFor } from './mapStyle';
 /** Half the side of the square that Mapbox takes for a finger. */
 const FINGER = 22;
 
-const DRAWN = ['theme', 'markers', 'lines', 'chosen', 'position'] as const;
+const DRAWN = ['theme', 'markers', 'lines', 'place', 'chosen', 'position'] as const;
 
 /** One MapLibre map, kept in step with the props of a map view. */
 export class MapDrawing {

@@ -1,3 +1,4 @@
+import type { Vicinity } from '@cengia/core/places';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -17,7 +18,7 @@ import { useToday } from '@/src/hooks/time/useToday';
 import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
 import { markersFor } from '@/src/lib/map/markers';
 import { boundsToReopen } from '@/src/lib/map/views';
-import type { Bounds } from '@/src/lib/services/map';
+import type { Bounds, MapViewProps } from '@/src/lib/services/map';
 import { noteMapTrouble } from '@/src/store/finder';
 
 import { IdeaSheet, useIdeaSheetHeight } from './IdeaSheet';
@@ -27,13 +28,18 @@ import { MarkerSheet } from './MarkerSheet';
 /** The search bar and a row of chips. */
 const CONTROLS_HEIGHT = 116;
 
+/** A valley has no one spot to mark, and "Near me" has the phone's own dot. */
+function placeOf({ name, spots: [spot, another] }: Vicinity): MapViewProps['place'] {
+  return name && spot && !another ? { lat: spot.lat, lng: spot.lng, label: name } : undefined;
+}
+
 interface Props {
   subject: MapSubject;
   hidden: boolean;
 }
 
 export function RouteMap({ subject, hidden }: Props): ReactNode {
-  const { routes } = subject;
+  const { routes, vicinity } = subject;
   const { MapView } = useServices();
   const insets = useSafeAreaInsets();
   const inFront = useIsFocused();
@@ -84,6 +90,7 @@ export function RouteMap({ subject, hidden }: Props): ReactNode {
         <MapView
           key={attempt}
           markers={markers}
+          place={vicinity ? placeOf(vicinity) : undefined}
           chosen={chosen[0]}
           position={position}
           bounds={bounds}

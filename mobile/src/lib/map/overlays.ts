@@ -49,7 +49,11 @@ function lineOverlays(lines: readonly MapLine[], palette: Palette): Overlay[] {
 }
 
 /** Only the names. A pin's sign is a view that the map carries along. */
-function pinNames(pins: readonly MapPin[], palette: Palette, fonts: MapFonts): Overlay {
+function pinNames(
+  pins: readonly Omit<MapPin, 'kind'>[],
+  palette: Palette,
+  fonts: MapFonts,
+): Overlay {
   const names: Layer = {
     id: 'pin-names',
     type: 'symbol',
@@ -78,13 +82,18 @@ function pinNames(pins: readonly MapPin[], palette: Palette, fonts: MapFonts): O
 
 /** All that the app draws on a map, lowest first. Empty ones stay, which keeps that order. */
 export function overlaysFor(
-  { lines = [], pins = [], position, chosen, markers }: MapViewProps,
+  { lines = [], pins = [], place, position, chosen, markers }: MapViewProps,
   palette: Palette,
   fonts: MapFonts,
 ): Overlay[] {
   return [
     ...lineOverlays(lines, palette),
-    pinNames(pins, palette, fonts),
+    pinNames(place ? [place, ...pins] : pins, palette, fonts),
+    {
+      id: 'place',
+      data: place ? pointAt(place) : NOTHING,
+      layers: [disc('place-ring', palette.pine, 8), disc('place-dot', palette.card, 3.5)],
+    },
     {
       id: 'position',
       data: position ? pointAt(position) : NOTHING,

@@ -40,6 +40,8 @@ export interface MapViewProps {
   /** Named places, and what to draw on each. */
   pins?: readonly MapPin[];
   PinSign?: ComponentType<MapPin>;
+  /** The place that was searched for. It gets a dot and its name. */
+  place?: Omit<MapPin, 'kind'>;
   /** The marker here gets a halo. */
   chosen?: Spot;
   /** Where the phone is. */
