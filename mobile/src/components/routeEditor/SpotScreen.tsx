@@ -1,4 +1,5 @@
 import type { Route } from '@cengia/core/routes';
+import { metresBetween, type Spot } from '@cengia/core/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,13 @@ import { useRouteDrawing } from '@/src/hooks/map/useRouteDrawing';
 import type { MapLine } from '@/src/lib/services/map';
 import { type SpotRequest, useSpotRequest } from '@/src/store/spotRequest';
 import { goBack } from '@/src/utils/goBack';
+
+/** A car park far down the valley would make the map too coarse to set a spot on. */
+const CLOSE_M = 1500;
+
+function frameAround(spot: Spot | null, others: readonly Spot[]): readonly Spot[] {
+  return spot ? [spot, ...others.filter((other) => metresBetween(spot, other) < CLOSE_M)] : others;
+}
 
 function Picker({
   title,
@@ -33,7 +41,7 @@ function Picker({
       pins={spot ? [{ ...pin, ...spot }, ...others] : others}
       lines={lines}
       // A tap must not move the map under the finger.
-      frame={request.spot ? [request.spot, ...others] : others}
+      frame={frameAround(request.spot, others)}
       onTap={setSpot}
       footer={
         <>
