@@ -26,7 +26,7 @@ export const directions = defineText({
     begins: 'It begins at {{place}}.',
     ends: 'It ends at {{place}}.',
     length: 'The route is {{length}} long.',
-    cable: 'The cable runs from {{start}} to {{exit}}.',
+    cable: 'The cable starts at {{start}} and ends at {{exit}}.',
     cableStart: 'The cable starts at {{height}}.',
     cableExit: 'The cable ends at {{height}}.',
     noStart: 'No source gives the exact spot where the cable starts.',

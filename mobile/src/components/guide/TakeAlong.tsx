@@ -1,7 +1,5 @@
 import { type Waypoint, waypointsOf } from '@cengia/core/guide';
 import type { Route } from '@cengia/core/routes';
-import type { LucideIcon } from 'lucide-react-native';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Car from 'lucide-react-native/icons/car';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -10,9 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/src/components/ui/Icon';
-import { Text } from '@/src/components/ui/Text';
-import { Touch } from '@/src/components/ui/Touch';
+import { ActionRow } from '@/src/components/ui/ActionRow';
 import { usePackActions, usePacks } from '@/src/hooks/packs/usePacks';
 import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
 import { useShareGpx } from '@/src/hooks/routes/useShareGpx';
@@ -20,37 +16,6 @@ import { useFormat } from '@/src/hooks/ui/useFormat';
 import { openInMapApp } from '@/src/lib/device/mapApp';
 import { routePack } from '@/src/lib/packs/sources';
 import { showToast } from '@/src/store/toasts';
-
-interface ActionProps {
-  icon: LucideIcon;
-  label: string;
-  detail: string;
-  /** It goes on in another app. */
-  leaves?: boolean;
-  onPress: () => unknown;
-}
-
-function Action({ icon, label, detail, leaves, onPress }: ActionProps): ReactNode {
-  return (
-    <Touch
-      aria-label={label}
-      accessibilityHint={detail}
-      className="min-h-12 flex-row items-center gap-3 py-1"
-      onPress={() => onPress()}
-    >
-      <Icon as={icon} tone="pine" />
-      <View className="flex-1">
-        <Text variant="name" className="text-[15px] leading-[20px]">
-          {label}
-        </Text>
-        <Text variant="small" tone="faint" className="text-[13px] leading-[18px]">
-          {detail}
-        </Text>
-      </View>
-      {leaves && <Icon as={ArrowUpRight} size={18} />}
-    </Touch>
-  );
-}
 
 function Drive({ route, carPark }: { route: Route; carPark: Waypoint }): ReactNode {
   const { kind, name, altM } = carPark;
@@ -78,7 +43,7 @@ function Drive({ route, carPark }: { route: Route; carPark: Waypoint }): ReactNo
 
   const detail = [t('pinMap.opensMapApp'), fact].filter(Boolean).join(' · ');
 
-  return <Action {...look} leaves detail={detail} onPress={open} />;
+  return <ActionRow {...look} leaves detail={detail} onPress={open} />;
 }
 
 function SendPoints({ route, waypoints }: { route: Route; waypoints: Waypoint[] }): ReactNode {
@@ -86,7 +51,7 @@ function SendPoints({ route, waypoints }: { route: Route; waypoints: Waypoint[] 
   const shareGpx = useShareGpx(route);
 
   return (
-    <Action
+    <ActionRow
       leaves
       icon={MapPinned}
       label={t('pinMap.send')}
@@ -103,7 +68,7 @@ function Save({ route }: { route: Route }): ReactNode {
   const parts = usePackStatus(pack.routeIds).routes.flatMap(({ partStatuses }) => partStatuses);
 
   return (
-    <Action
+    <ActionRow
       icon={CloudDownload}
       label={t('packs.save')}
       detail={parts.map(({ part }) => t(`packs.part.${part}`)).join(' · ')}

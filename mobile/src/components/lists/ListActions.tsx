@@ -26,18 +26,14 @@ export function ListActions({ list, source, routeIds, children }: Props): ReactN
 
   function openMap(): void {
     if (online) showOnMap({ title: list.name, routeIds });
-    else router.push({ pathname: '/list/map', params: { name: list.name, routes: routeIds.join() } });
+    else
+      router.push({ pathname: '/list/map', params: { name: list.name, routes: routeIds.join() } });
   }
 
   return (
     <View className="flex-row flex-wrap gap-2">
       {children}
-      <Button
-        className="grow"
-        icon={MapIcon}
-        label={t('lists.showOnMap')}
-        onPress={openMap}
-      />
+      <Button className="grow" icon={MapIcon} label={t('lists.showOnMap')} onPress={openMap} />
       <ListPack pack={{ id: list.id, source, name: list.name, routeIds }} />
     </View>
   );

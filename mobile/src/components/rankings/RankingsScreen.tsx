@@ -47,7 +47,7 @@ export function RankingsScreen(): ReactNode {
         <View className="flex-row flex-wrap gap-2">
           <Segments
             sharesRow
-            className="grow"
+            className="min-w-36 grow"
             options={PERIODS}
             labelOf={(option) => t(`rankings.period.${option}`)}
             value={period}
@@ -55,7 +55,7 @@ export function RankingsScreen(): ReactNode {
           />
           <Segments
             sharesRow
-            className="grow"
+            className="min-w-36 grow"
             options={SUBJECT_TYPES}
             labelOf={(option) => t(`rankings.type.${option}`)}
             value={type}

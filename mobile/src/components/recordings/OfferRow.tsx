@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UnsentMark } from '@/src/components/outbox/UnsentMark';
+import { ActionRow } from '@/src/components/ui/ActionRow';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Note } from '@/src/components/ui/Note';
-import { Row } from '@/src/components/ui/Row';
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
 import { openLineOffer, useOpenOffers, useWantsLine } from '@/src/hooks/recordings/useLineOffers';
 import { useWrite } from '@/src/hooks/sync/useWrite';
@@ -60,9 +60,8 @@ export function OfferRow({ route, draft }: { route: Route; draft?: LineDraft }):
   if (!hasClimbed || !wantsLine) return null;
 
   return (
-    <Row
+    <ActionRow
       icon={RouteIcon}
-      tone="pine"
       label={t('lineOffers.title')}
       detail={t('lineOffers.invitation')}
       onPress={() => openLineOffer(route, draft ?? null)}

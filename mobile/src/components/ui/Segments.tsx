@@ -6,7 +6,7 @@ import { shadows } from '@/src/theme/tokens';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-const ONE_WORD_WIDTH = 76;
+const ONE_WORD_WIDTH = 64;
 
 interface Props<Value> {
   options: readonly Value[];

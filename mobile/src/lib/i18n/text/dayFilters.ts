@@ -19,7 +19,7 @@ export const dayFilters = defineText({
       afternoon: 'Afternoon shade',
     },
     lightNote:
-      'On the cable, for most of those three hours. Worked out from the terrain, for a clear sky.',
+      'On the cable, for most of about 9–12, 12–15 or 15–18, and an hour earlier in winter. Worked out from the terrain, for a clear sky.',
     seasonAndClosures: 'Season and closures',
     closureNote:
       'Only recorded closures count, and the usual season says nothing of this year’s snow. Ask locally.',
@@ -42,7 +42,7 @@ export const dayFilters = defineText({
       afternoon: 'Ombra al pomeriggio',
     },
     lightNote:
-      'Sul cavo, per gran parte di quelle tre ore. Calcolato dal terreno, con cielo sereno.',
+      'Sul cavo, per gran parte delle ore 9–12, 12–15 o 15–18 circa, d’inverno un’ora prima. Calcolato dal terreno, con cielo sereno.',
     seasonAndClosures: 'Stagione e chiusure',
     closureNote:
       'Contano solo le chiusure note, e la stagione abituale non dice nulla della neve di quest’anno. Informati sul posto.',
@@ -65,7 +65,7 @@ export const dayFilters = defineText({
       afternoon: 'Nachmittags Schatten',
     },
     lightNote:
-      'Am Seil, für den größten Teil dieser drei Stunden. Aus dem Gelände berechnet, bei klarem Himmel.',
+      'Am Seil, die meiste Zeit von etwa 9–12, 12–15 oder 15–18 Uhr, im Winter eine Stunde früher. Aus dem Gelände berechnet, bei klarem Himmel.',
     seasonAndClosures: 'Saison und Sperren',
     closureNote:
       'Es zählen nur erfasste Sperren, und die übliche Saison sagt nichts über den Schnee in diesem Jahr. Frag vor Ort nach.',

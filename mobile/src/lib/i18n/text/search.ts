@@ -26,7 +26,7 @@ export const search = defineText({
     sortedBy: {
       name: 'by name',
       distance: 'nearest first',
-      day: 'shortest day first',
+      day: 'shortest first',
       grade: 'by grade',
       gain: 'by gain',
     },
