@@ -43,6 +43,13 @@ describe('the day', () => {
     expect(topOf(madeUp({ ...DAY, altMaxM: 2100 }))).toEqual({ fact: 'altMaxM', altM: 2100 });
   });
 
+  it('does not count the approach twice where a register’s trail begins in the valley', () => {
+    const trail = madeUp({ sat: 'O431B', startAltM: 216, exitAltM: 305, gainM: 276 });
+
+    expect(stagesOf({ ...trail, altMinM: 93 })[1]).toMatchObject({ climbM: 89, lengthM: null });
+    expect(stagesOf({ ...trail, altMinM: 200 })[1].climbM).toBe(276);
+  });
+
   it('tells a ferrata that leads downhill by its drop', () => {
     const downhill = madeUp({ ...DAY, startAltM: 2400, gainM: 60 });
 

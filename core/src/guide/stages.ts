@@ -3,6 +3,9 @@ import { SAME_HEIGHT_M, topOf } from './figures';
 
 const GAIN_SMOOTHED_AWAY_M = 15;
 
+/** A traverse may dip this far below both of its ends. */
+const DIP_M = 50;
+
 export interface DayStage {
   name: 'approach' | 'ferrata' | 'back';
   time: TimeOnRoute | null;
@@ -40,6 +43,18 @@ function climbOnCableOf({ startAltM, exitAltM, gainM }: RouteFacts): number | nu
   return dropM > Math.max(gainM ?? 0, SAME_HEIGHT_M) ? -dropM : gainM;
 }
 
+/** A register's gain and length are its whole trail's, which may begin in the valley. */
+function cableOf(route: RouteFacts): Pick<DayStage, 'climbM' | 'lengthM'> {
+  const { sat, altMinM, startAltM, exitAltM, lengthM } = route;
+  const hasHeights = altMinM !== null && startAltM !== null && exitAltM !== null;
+
+  if (sat && hasHeights && altMinM < Math.min(startAltM, exitAltM) - DIP_M) {
+    return { climbM: exitAltM - startAltM, lengthM: null };
+  }
+
+  return { climbM: climbOnCableOf(route), lengthM };
+}
+
 /** Known only where the day is walked back to where it began. */
 function climbBackOf(route: RouteFacts): number | null {
   const { dayFrom, dayTo, exitAltM, wayDown } = route;
@@ -65,12 +80,7 @@ export function stagesOf(route: RouteFacts): [DayStage, DayStage, DayStage] {
       climbM: route.approachAscentM,
       lengthM: route.approachLengthM,
     },
-    {
-      name: 'ferrata',
-      time: timeOnRoute(route),
-      climbM: climbOnCableOf(route),
-      lengthM: route.lengthM,
-    },
+    { name: 'ferrata', time: timeOnRoute(route), ...cableOf(route) },
     { name: 'back', time: timeOf('descentMin'), climbM: climbBackOf(route), lengthM: null },
   ];
 }
