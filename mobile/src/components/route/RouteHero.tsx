@@ -1,3 +1,4 @@
+import { durationsOf } from '@cengia/core/checkins';
 import type { Route } from '@cengia/core/routes';
 import { dayFigures } from '@cengia/core/wording';
 import type { ReactNode } from 'react';
@@ -23,6 +24,7 @@ function OwnClimbs({ route, times }: { route: Route; times: number }): ReactNode
 
   const last = useLogbook()?.find(({ routeId }) => routeId === route.id);
   const day = last && format.climbDate(last);
+  const { totalMin } = durationsOf(last?.times ?? null);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1">
@@ -30,6 +32,7 @@ function OwnClimbs({ route, times }: { route: Route; times: number }): ReactNode
       {day && (
         <Text variant="small" tone="sky" className="text-[13px] leading-[18px]">
           {`· ${t('guide.lastClimb', { count: times, day })}`}
+          {totalMin !== null && `, ${t('guide.inTime', { time: format.minutes(totalMin) })}`}
         </Text>
       )}
     </View>
