@@ -83,7 +83,11 @@ export function basemapLayers(theme: keyof typeof palettes): LayerSpecification[
   }
 
   return [
-    { id: 'ground', type: 'background', paint: { 'background-color': card } },
+    {
+      id: 'ground',
+      type: 'background',
+      paint: { 'background-color': theme === 'light' ? paper : card },
+    },
     {
       id: 'relief',
       type: 'raster',
