@@ -199,6 +199,9 @@ test("a friend's saved list opens by its link with no signal", async ({ phone, s
 
   await expect(phone.text('Meet at the lift')).toBeVisible();
   await expect(phone.text('Saved copy · Today')).toBeVisible();
+
+  await phone.button('Show on map').click();
+  await expect(phone.page.getByRole('img', { name: /^North is up/ })).toBeVisible();
 });
 
 test('deleting a list removes what was saved for it', async ({ phone, server }) => {

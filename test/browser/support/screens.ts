@@ -69,6 +69,11 @@ const MEMBER_SCREENS: Stop[] = [
   { name: 'new list', path: '/list/new', shows: 'Create list' },
   { name: 'edit list', path: `${LIST}/edit`, shows: 'Save' },
   { name: 'reorder lists', path: '/list/order', shows: 'The hard ones' },
+  {
+    name: 'list map',
+    path: `/list/map?name=Summer&routes=${DEMO_ROUTES.tower.id}`,
+    shows: 'Summer',
+  },
   { name: 'add routes', path: `${LIST}/add`, shows: 'Add routes' },
   { name: 'reorder', path: `${LIST}/order`, shows: DEMO_ROUTES.tower.name },
   { name: 'route note', path: `${LIST}/note/${DEMO_ROUTES.tower.id}`, shows: 'Save' },
