@@ -14,7 +14,9 @@ function targetOf(write: PendingWrite): string {
 
 /** Unlike a favourite or a review, such a record cannot be made anew once it is deleted. */
 function createsWithOwnId(write: PendingWrite): boolean {
-  return kindOf(write).effect === 'create' && idParams.safeParse(write.payload).success;
+  const { data } = idParams.safeParse(write.payload);
+
+  return kindOf(write).effect === 'create' && !!data && targetOf(write).endsWith(data.id);
 }
 
 function describe(write: PendingWrite): string {
