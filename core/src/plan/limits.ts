@@ -42,11 +42,17 @@ export interface Standing {
   verdict: 'met' | 'tight' | 'missed';
   /** Negative where the limit is missed. */
   spareMin: number;
+  /** Whether an estimate has gone into that. */
+  estimated: boolean;
 }
 
-export function standingTo(limit: Pick<Limit, 'at' | 'marginMin'>, time: number): Standing {
+export function standingTo(
+  limit: Pick<Limit, 'at' | 'marginMin'>,
+  time: number,
+  estimated = false,
+): Standing {
   const spareMin = limit.at - time;
-  if (spareMin < 0) return { verdict: 'missed', spareMin };
+  if (spareMin < 0) return { verdict: 'missed', spareMin, estimated };
 
-  return { verdict: spareMin < limit.marginMin ? 'tight' : 'met', spareMin };
+  return { verdict: spareMin < limit.marginMin ? 'tight' : 'met', spareMin, estimated };
 }

@@ -41,6 +41,7 @@ describe('a timetable', () => {
     const stages: ChangedStage[] = [{ name: 'ferrata', routeId: 'a', after: null, minutes: 60 }];
 
     expect(timesOf(plannedOn(AUTUMN, [route]))).toEqual(['09:00', '10:00', '≈12:00', '≈14:00']);
+    expect(plannedOn(AUTUMN, [route]).limits).toMatchObject([{ standing: { estimated: true } }]);
     expect(timesOf(plannedOn(AUTUMN, [route], { stages })).at(-1)).toBe('13:00');
   });
 

@@ -132,14 +132,18 @@ export function timetableOf(day: PlannedDay, byId: ReadonlyMap<string, Route>): 
     stops,
     daylight,
     limits: limits.map((limit) => {
-      const time = stops[limit.stop]?.time ?? null;
+      const { time = null, estimated } = stops[limit.stop] ?? {};
 
-      return { ...limit, standing: time === null ? null : standingTo(limit, time) };
+      return { ...limit, standing: time === null ? null : standingTo(limit, time, estimated) };
     }),
     proposedStart,
     start,
     end: stops.at(-1)?.time ?? null,
   };
+}
+
+export function breaksALimit({ limits }: Timetable): boolean {
+  return limits.some(({ standing }) => standing && standing.verdict !== 'met');
 }
 
 export function takesLift({ from, to, routes }: Timetable): boolean {

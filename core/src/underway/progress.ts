@@ -113,10 +113,10 @@ export function progressOf(
 
   const limits = ahead.flatMap((limit) => {
     const marginMin = limit.name === 'storms' ? 0 : Math.max(limit.marginMin, NEAR_MIN);
-    const standing = standingTo({ ...limit, marginMin }, Number(earliest[limit.stop]));
-    const isUnknown = stops[limit.stop]?.time === null;
+    const { time, estimated } = stops[limit.stop] ?? {};
+    const standing = standingTo({ ...limit, marginMin }, Number(earliest[limit.stop]), estimated);
 
-    return isUnknown && standing.verdict === 'met' ? [] : { limit, standing };
+    return time === null && standing.verdict === 'met' ? [] : { limit, standing };
   });
 
   const route = givenUp(day, timetable) ?? stops[next]?.route ?? timetable.routes[0];

@@ -108,7 +108,9 @@ export function LogbookEntry({ entry, photos }: Props): ReactNode {
             )}
           </View>
         </Touch>
-        <UnsentMark record={`${type}:${climb.id}`} />
+        <View className={`-top-1.5 ${entry.when === '' ? 'pl-[46px]' : 'pl-[90px]'}`}>
+          <UnsentMark record={`${type}:${climb.id}`} />
+        </View>
       </View>
 
       {photos && <EntryPhotos checkInId={climb.id} photos={photos} />}

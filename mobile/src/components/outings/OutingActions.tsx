@@ -5,9 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StartDayButton } from '@/src/components/day/StartDayButton';
 import { Button } from '@/src/components/ui/Button';
-import { useOwnPart } from '@/src/hooks/outings/useOutings';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { calendarFile } from '@/src/lib/outings/calendar';
@@ -18,17 +16,14 @@ import { TellSomeoneButton } from './TellSomeoneButton';
 interface Props {
   outing: Outing;
   timetable: Timetable;
+  partners: string[];
 }
 
-export function OutingActions({ outing, timetable }: Props): ReactNode {
+/** What is done before the day. */
+export function OutingActions({ outing, timetable, partners }: Props): ReactNode {
   const { t } = useTranslation();
   const { share } = useServices();
   const format = useFormat();
-  const own = useOwnPart(outing);
-
-  const partners = outing.people
-    .filter((person) => person.answer === 'going' && person !== own)
-    .map(({ member }) => member.displayName);
 
   const shareCalendar = (): Promise<void> =>
     share
@@ -49,7 +44,6 @@ export function OutingActions({ outing, timetable }: Props): ReactNode {
         label={t('outings.calendar')}
         onPress={shareCalendar}
       />
-      <StartDayButton kind="main" className="w-full" day={timetable} partners={partners} />
     </View>
   );
 }

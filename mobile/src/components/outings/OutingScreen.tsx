@@ -1,14 +1,16 @@
 import type { Outing } from '@cengia/core/outings';
 import { type Plan, timetableOf } from '@cengia/core/plan';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StartDayButton } from '@/src/components/day/StartDayButton';
 import { TimetableCard } from '@/src/components/plan/TimetableCard';
 import { Banner } from '@/src/components/ui/Banner';
 import { Screen } from '@/src/components/ui/Screen';
 import { useAccount } from '@/src/hooks/account/useAccount';
-import { useOrganises } from '@/src/hooks/outings/useOutings';
+import { useOrganises, useOwnPart } from '@/src/hooks/outings/useOutings';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useToday } from '@/src/hooks/time/useToday';
@@ -29,7 +31,14 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
   const write = useWrite();
   const organises = useOrganises(outing);
   const timetable = timetableOf(outing, useCatalogue().byId);
-  const isOn = outing.date >= useToday() && !outing.cancelled;
+  const own = useOwnPart(outing);
+  const today = useToday();
+
+  const isOn = outing.date >= today && !outing.cancelled;
+  const isToday = outing.date === today;
+  const partners = outing.people
+    .filter((person) => person.answer === 'going' && person !== own)
+    .map(({ member }) => member.displayName);
 
   const changePlan = (plan: Plan): Promise<boolean> =>
     write({ kind: 'editOuting', payload: { id: outing.id, changes: { plan } } });
@@ -37,9 +46,17 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
   // Others answer too, so opening it does not wait for the next regular pull.
   useEffect(() => void account?.sync.soon(), [account]);
 
+  const preparing = isOn && timetable && (
+    <OutingActions outing={outing} timetable={timetable} partners={partners} />
+  );
+  const starting = isOn && timetable && (
+    <StartDayButton kind={isToday ? 'main' : 'plain'} day={timetable} partners={partners} />
+  );
+
   return (
     <Screen
       title={t('outings.title')}
+      footer={isToday ? starting : preparing}
       actions={
         <>
           {isOn && <OutingInviteButton outing={outing} />}
@@ -47,6 +64,7 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
         </>
       }
     >
+      {outing.cancelled && <Banner icon={CalendarX} tone="alarm" title={t('outings.calledOff')} />}
       <OutingHero outing={outing} />
       {timetable && <OutdatedToldNote outing={outing} route={timetable.routes[0]} />}
 
@@ -64,7 +82,7 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
       )}
 
       <PeopleCard outing={outing} timetable={timetable} />
-      {isOn && timetable && <OutingActions outing={outing} timetable={timetable} />}
+      {isToday ? preparing : starting}
     </Screen>
   );
 }

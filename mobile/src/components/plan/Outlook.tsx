@@ -1,5 +1,5 @@
 import { writeClockTime } from '@cengia/core/daylight';
-import { EARLIEST_BY_LIFT, takesLift, type Timetable } from '@cengia/core/plan';
+import { breaksALimit, EARLIEST_BY_LIFT, takesLift, type Timetable } from '@cengia/core/plan';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -23,7 +23,6 @@ export function Outlook({ timetable }: { timetable: Timetable }): ReactNode {
 
   const unknown = legs.filter(({ time }) => !time).map((leg) => legText(t, timetable, leg).label);
   const hasCableBelow = limits.some(({ name, stop }) => name === 'storms' && stop === legs.length);
-  const doesNotFit = limits.some(({ standing }) => standing && standing.verdict !== 'met');
 
   return (
     <View
@@ -32,7 +31,7 @@ export function Outlook({ timetable }: { timetable: Timetable }): ReactNode {
       aria-live="polite"
       className="gap-2 rounded-lg bg-well px-3 py-2.5"
     >
-      {doesNotFit && (
+      {breaksALimit(timetable) && (
         <Text variant="name" tone="alarm">
           {t('timetable.doesNotFit')}
         </Text>

@@ -1,4 +1,4 @@
-import type { Plan, Timetable } from '@cengia/core/plan';
+import { breaksALimit, type Plan, type Timetable } from '@cengia/core/plan';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,6 +25,9 @@ export function TimetableCard({ timetable, onChange, children }: Props): ReactNo
 
   const isFromNearest = plan.fromHut === null && routes[0].dayFrom?.kind === 'nearest_parking';
 
+  // The stops of a linked day fill the screen, and would hide what is wrong with it.
+  const outlookLeads = breaksALimit(timetable) || timetable.end === null;
+
   return (
     <Card className="gap-2.5">
       <View className="-my-3 flex-row items-center justify-between gap-2">
@@ -37,9 +40,13 @@ export function TimetableCard({ timetable, onChange, children }: Props): ReactNo
         />
       </View>
 
-      <Stops timetable={timetable} />
-      <AlsoTaken timetable={timetable} />
-      <Outlook timetable={timetable} />
+      <View className={`gap-2.5 ${outlookLeads ? 'flex-col-reverse' : 'flex-col'}`}>
+        <View className="gap-2.5">
+          <Stops timetable={timetable} />
+          <AlsoTaken timetable={timetable} />
+        </View>
+        <Outlook timetable={timetable} />
+      </View>
 
       {isFromNearest && (
         <Text variant="caption" tone="faint">

@@ -35,9 +35,11 @@ export function legText(t: TFunction, { routes, to }: Timetable, leg: Leg): Nami
 }
 
 export function limitText(t: TFunction, format: Format, limit: Limit, standing: Standing): string {
-  return t(`timetable.limit.${limit.name}.${standing.verdict}`, {
+  const { verdict, spareMin, estimated } = standing;
+
+  return t(`timetable.limit.${limit.name}.${verdict}`, {
     time: writeClockTime(limit.at),
-    until: writeClockTime(limit.at - standing.spareMin),
-    gap: format.minutes(Math.abs(standing.spareMin)),
+    until: stopTimeText(format, { time: limit.at - spareMin, estimated }),
+    gap: format.timeOnRoute({ minutes: Math.abs(spareMin), estimated }),
   });
 }

@@ -8,7 +8,8 @@ export const tellSomeone = defineText({
     why: 'Send this to someone who will notice if you are late.',
     back: 'Back by',
     alarm: 'Call 112 at',
-    earlier: 'Last confirmed: back by {{back}}, call 112 at {{alarm}}',
+    earlier:
+      'Last confirmed: back by {{back}}, call 112 at {{alarm}}. They go by that until a new message reaches them.',
     party: 'Who is going',
     extra: 'Anything else',
     extraPlaceholder: 'Car and number plate',
@@ -49,7 +50,8 @@ export const tellSomeone = defineText({
     why: 'Manda il messaggio a chi si accorgerà se tardi.',
     back: 'Rientro entro',
     alarm: '112 alle ore',
-    earlier: 'Ultima conferma: rientro ore {{back}}, 112 ore {{alarm}}',
+    earlier:
+      'Ultima conferma: rientro ore {{back}}, 112 ore {{alarm}}. Vale finché non arriva un nuovo messaggio.',
     party: 'Chi va',
     extra: 'Altro da sapere',
     extraPlaceholder: 'Auto e targa',
@@ -89,7 +91,8 @@ export const tellSomeone = defineText({
     why: 'Schick das jemandem, der merkt, wenn du dich verspätest.',
     back: 'Zurück bis',
     alarm: 'Notruf ab',
-    earlier: 'Zuletzt bestätigt: zurück bis {{back}}, Notruf ab {{alarm}}',
+    earlier:
+      'Zuletzt bestätigt: zurück bis {{back}}, Notruf ab {{alarm}}. Das gilt, bis eine neue Nachricht ankommt.',
     party: 'Wer mitgeht',
     extra: 'Sonst noch',
     extraPlaceholder: 'Auto und Kennzeichen',

@@ -192,7 +192,7 @@ export const timetable = defineText({
           'Daheim rufen sie um {{time}} die 112, bevor du unten bist. Melde dich, sobald du kannst.',
       },
       storms: {
-        met: 'Vom Seil, bevor sich Sommergewitter meist aufbauen. Prüfe den Wetterbericht.',
+        met: 'Weg vom Seil vor der üblichen Gewitterzeit. Prüfe den Wetterbericht.',
         tight: 'Bis {{until}} am Seil, kurz bevor sich Sommergewitter meist aufbauen.',
         missed: 'Bis {{until}} am Seil. Sommergewitter bauen sich oft ab {{time}} auf.',
       },
