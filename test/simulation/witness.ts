@@ -53,7 +53,9 @@ export class Witness {
     const isOrphaned = this.discardedIds.some((id) => this.everAccepted.has(id));
     const hasRivals = [...this.creators.values()].some((phones) => phones.size > 1);
 
-    const skips = this.effective.some(({ kind }) => actions[kind]?.skipsWhatIsThere);
+    const skips = this.effective.some(({ kind, payload }) =>
+      actions[kind]?.skipsWhatIsThere?.(payload),
+    );
 
     return this.wasRestored && (isOrphaned || hasRivals || skips);
   }

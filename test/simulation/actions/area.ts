@@ -27,7 +27,7 @@ export interface Action<Payload> {
   /** Of two such creates of one record, the first to arrive gives it its values. */
   firstWins?: true;
   /** It passes over what the server has, which after a restore another phone may not have given back yet. */
-  skipsWhatIsThere?: true;
+  skipsWhatIsThere?(payload: Payload): boolean;
   /** For a create that takes other records away. */
   undoes?: true;
   /** For a kind that shows no result by itself: the kind whose result it has. */

@@ -1,4 +1,4 @@
-import { checkInSchema, isTick, NO_TIMES } from '@cengia/core/checkins';
+import { checkInSchema, completeCheckIn, isTick, NO_TIMES } from '@cengia/core/checkins';
 
 import { type Area, onSome, someRating, someRoute } from './area';
 
@@ -18,6 +18,7 @@ export const checkIns: Area = {
         ...dice.pick([{}, {}, { keptPrivate: true }, { datePrecision: 'month' as const }]),
       }),
       refusals: ['future_date', 'day_full'],
+      skipsWhatIsThere: (checkIn) => isTick(completeCheckIn(checkIn)),
     },
     editCheckIn: {
       ...onSome('checkIn', ({ id }, { dice, today }) => ({

@@ -22,7 +22,7 @@ export const imports: Area = {
       }),
     },
     importClimbs: {
-      skipsWhatIsThere: true,
+      skipsWhatIsThere: () => true,
       ...onSome('import', async ({ id: importId, datedTicks }, { dice, draft }) => {
         const { id: tickId = '', given: date } = dice.pick(datedTicks) ?? {};
         const { routeId } = (await draft.get('checkIn', tickId)) ?? {};
