@@ -50,6 +50,8 @@ export interface RecordRule<Row> {
 /** One area's part in the simulation. */
 export interface Area {
   actions: { [Each in Write as Each['kind']]?: Action<Each['payload']> };
+  /** Kinds of another area that its own records need, which chance would seldom bring along. */
+  alsoMakes?: Write['kind'][];
   records: { [Type in RecordType]?: RecordRule<OwnRecord<Type>> };
 }
 

@@ -9,6 +9,8 @@ function onOwnGroup<Payload>(make: (group: Group, moment: Moment) => Payload): A
 }
 
 export const groups: Area = {
+  alsoMakes: ['addListItem', 'setGroupNote'],
+
   actions: {
     createGroup: {
       make: ({ dice }) => ({ id: dice.id(), name: dice.text() }),

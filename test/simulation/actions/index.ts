@@ -43,6 +43,7 @@ export const recordRules: Area['records'] = Object.assign({}, ...areas.map((area
 /** A history keeps to two or three areas, so that its writes get in each other's way. */
 export function chooseKinds(dice: Dice): WriteName[] {
   const chosen = dice.shuffled(areas).slice(0, 2 + dice.below(2));
+  const kinds = chosen.flatMap((area) => [...Object.keys(area.actions), ...(area.alsoMakes ?? [])]);
 
-  return chosen.flatMap((area) => Object.keys(area.actions) as WriteName[]);
+  return [...new Set(kinds as WriteName[])];
 }
