@@ -30,6 +30,7 @@ it('opens the list when the map fails, and searches there', async () => {
 
   fireEvent(await screen.findByTestId('map'), 'unavailable', 'offline');
   expect(await screen.findByText('Map unavailable offline')).toBeOnTheScreen();
+  expect(screen.getByText('Each route’s page still has its map')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Search routes'), 'pisciadu');
   expect(await screen.findByText(TRIDENTINA.name)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import { metresBetween, type Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +12,14 @@ import type { MapLine } from '@/src/lib/services/map';
 import { type SpotRequest, useSpotRequest } from '@/src/store/spotRequest';
 import { goBack } from '@/src/utils/goBack';
 
-/** A car park far down the valley would make the map too coarse to set a spot on. */
-const CLOSE_M = 1500;
+/** In degrees, about 500 m. A view of the whole day would be too coarse to set a spot on. */
+const REACH = 0.005;
 
-function frameAround(spot: Spot | null, others: readonly Spot[]): readonly Spot[] {
-  return spot ? [spot, ...others.filter((other) => metresBetween(spot, other) < CLOSE_M)] : others;
+function frameAround({ lat, lng }: Spot): Spot[] {
+  return [
+    { lat: lat - REACH, lng },
+    { lat: lat + REACH, lng },
+  ];
 }
 
 function Picker({
@@ -41,7 +44,7 @@ function Picker({
       pins={spot ? [{ ...pin, ...spot }, ...others] : others}
       lines={lines}
       // A tap must not move the map under the finger.
-      frame={frameAround(request.spot, others)}
+      frame={request.spot ? frameAround(request.spot) : others}
       onTap={setSpot}
       footer={
         <>

@@ -3,7 +3,7 @@ import { defineText } from './define';
 export const map = defineText({
   en: {
     trouble: { offline: 'Map unavailable offline', unsupported: 'The map cannot be shown here' },
-    routesHaveTheirs: 'Each route still has its own.',
+    routesHaveTheirs: 'Each route’s page still has its map',
     showAnyway: 'Show map anyway',
     showList: 'List of {{routes}}',
     locate: 'Locate me',
@@ -18,7 +18,7 @@ export const map = defineText({
       offline: 'Mappa non disponibile offline',
       unsupported: 'Qui non è possibile mostrare la mappa',
     },
-    routesHaveTheirs: 'Ogni ferrata ha comunque la sua.',
+    routesHaveTheirs: 'Ogni ferrata ha comunque la sua mappa',
     showAnyway: 'Mostra comunque la mappa',
     showList: 'Elenco di {{routes}}',
     locate: 'Trova la mia posizione',
@@ -33,7 +33,7 @@ export const map = defineText({
       offline: 'Karte offline nicht verfügbar',
       unsupported: 'Die Karte lässt sich hier nicht anzeigen',
     },
-    routesHaveTheirs: 'Jeder Steig hat weiter seine eigene.',
+    routesHaveTheirs: 'Jeder Steig hat weiter seine Karte',
     showAnyway: 'Trotzdem zeigen',
     showList: 'Liste: {{routes}}',
     locate: 'Meinen Standort finden',
