@@ -54,4 +54,10 @@ it('shares the day as a file and as a message, whose times follow a change of pl
     await screen.findByText(new RegExp(`^Last confirmed: back by ${backBy}`)),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Back by')).not.toHaveDisplayValue(backBy);
+
+  await press('Close');
+  const payload = { id: OUTING.id, changes: { date: '2037-07-19' } };
+  await act(async () => app.session.account?.write({ kind: 'editOuting', payload }));
+
+  expect(await screen.findByText(/^You told home to call 112 at .+ Saturday/)).toBeOnTheScreen();
 });
