@@ -1,8 +1,11 @@
 // What a batch and an undoing do to a logbook. Phone and server each carry out the same result.
+import hash from '@emotion/hash';
+
 import { type CheckIn, type CheckInChanges, isTick, knownDate } from '../checkins';
 import { FILLED_FIELDS, type Import } from './schema';
 
 type FilledField = (typeof FILLED_FIELDS)[number];
+type DatedTick = Import['datedTicks'][number];
 
 /** A check-in, or a climb of an own route. */
 type Climb = Pick<CheckIn, 'id' | 'date' | 'datePrecision' | 'imported' | 'importId'> &
@@ -29,8 +32,27 @@ function routeOf(climb: Climb): string {
 }
 
 /** A tick keeps what its member has written on it. */
-export function fieldsToFill(tick: CheckInChanges, climb: CheckInChanges): FilledField[] {
+function fieldsToFill(tick: CheckInChanges, climb: CheckInChanges): FilledField[] {
   return FILLED_FIELDS.filter((field) => isBlank(tick[field]) && !isBlank(climb[field]));
+}
+
+function checksumOf(values: CheckInChanges, field: FilledField): string {
+  return hash(JSON.stringify(values[field] ?? null));
+}
+
+/** What an import notes of a tick that it dates, so that it can be undone. */
+export function datedTickOf(tick: Climb, climb: CheckInChanges & { date: string }): DatedTick {
+  const fields = fieldsToFill(tick, climb).filter((field) => field in tick);
+  const filled = Object.fromEntries(fields.map((field) => [field, checksumOf(climb, field)]));
+
+  return { id: tick.id, was: tick.date, given: climb.date, filled };
+}
+
+/** What the member has written over since is theirs. */
+function asTickAgain(climb: Climb, { was, filled }: DatedTick): CheckInChanges {
+  const untouched = FILLED_FIELDS.filter((field) => filled[field] === checksumOf(climb, field));
+
+  return { date: was, datePrecision: 'unknown', ...only(untouched, BLANKS) };
 }
 
 /**
@@ -101,11 +123,7 @@ export function effectOfUndoing(
       const isOrphan = importId !== null && others.every((other) => other.id !== importId);
 
       if (isOrphan) removed.push(id);
-      else
-        edits.push({
-          id,
-          changes: { date: tick.was, datePrecision: 'unknown', ...only(tick.filled, BLANKS) },
-        });
+      else edits.push({ id, changes: asTickAgain(climb, tick) });
     } else if (importId === undone.id && (isTick(climb) || !datedByOthers.has(id))) {
       removed.push(id);
     }

@@ -17,12 +17,15 @@ export const BATCH_MAX = 100;
 /** What an import adds to a tick besides its date, where the tick has none. */
 export const FILLED_FIELDS = ['note', 'rating', 'times', 'partners', 'conditions'] as const;
 
+const CHECKSUM_MAX = 8;
+
 const datedTickSchema = z.object({
   id: recordId,
   /** The date that it held as a tick, and the one that it was given. */
   was: day,
   given: day,
-  filled: z.array(z.enum(FILLED_FIELDS)).max(FILLED_FIELDS.length),
+  /** A checksum of each value that it was given. A copy would outlive the member's deleting it. */
+  filled: z.partialRecord(z.enum(FILLED_FIELDS), z.string().max(CHECKSUM_MAX)),
 });
 
 /** One import of files or pasted text. Its climbs carry its id. */

@@ -18,7 +18,7 @@ export const imports: Area = {
         name: dice.text(),
         datedTicks: (await draft.all('checkIn'))
           .filter(isTick)
-          .map(({ id, date }) => ({ id, was: date, given: someDay(dice).date, filled: [] })),
+          .map(({ id, date }) => ({ id, was: date, given: someDay(dice).date, filled: {} })),
       }),
     },
     importClimbs: {

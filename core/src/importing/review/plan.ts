@@ -4,7 +4,7 @@ import { type CheckIn, type ClimbDate, climbDate, isTick, knownDate } from '../.
 import {
   BATCH_MAX,
   DATED_TICKS_MAX,
-  fieldsToFill,
+  datedTickOf,
   type ImportBatch,
   importBatchSchema,
   type NewImport,
@@ -132,10 +132,7 @@ export function planOf(
     const tick = datedTicks.length < DATED_TICKS_MAX ? ticks.get(item.tickId ?? '') : undefined;
     const climb = { ...details, ...storedDate(item.date, today), id: newId(), tickId: tick?.id };
 
-    if (tick) {
-      const filled = fieldsToFill(tick, details).filter((field) => field in tick);
-      datedTicks.push({ id: tick.id, was: tick.date, given: climb.date, filled });
-    }
+    if (tick) datedTicks.push(datedTickOf(tick, climb));
 
     if (verdict.is === 'route') batches.add('checkIns', { ...climb, routeId: verdict.routeId });
     else batches.add('ownClimbs', { ...climb, ownRouteId: ownRouteFor(item) });

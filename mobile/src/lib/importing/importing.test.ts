@@ -127,6 +127,24 @@ describe('undoing an import', () => {
     expect(await logbookOn(first)).toEqual(before);
   });
 
+  it('takes from a tick what it gave, but not what the member has written since', async () => {
+    const tick = await ada.call(checkInApi.create, { body: aCheckIn({ imported: true }) });
+    const account = await phoneOf(ada);
+
+    await bring(account, 'Route;Date;Note;Duration;Partners\nTridentina;22/7/2018;Fog;4:30;Bea');
+    expect(await entriesOn(account)).toMatchObject([
+      { times: { totalMin: 270 }, partners: ['Bea'] },
+    ]);
+
+    await ada.call(checkInApi.edit, { params: tick, body: { note: 'Fog, then sun' } });
+    await undo(account);
+    await account.sync.now();
+
+    expect(await entriesOn(account)).toMatchObject([
+      { date: '', note: 'Fog, then sun', times: null, partners: [] },
+    ]);
+  });
+
   it('leaves a climb that a later import has dated, until that is undone too', async () => {
     const account = await phoneOf(ada);
     await bring(account, 'Tridentina');

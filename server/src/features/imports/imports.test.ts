@@ -11,7 +11,7 @@ import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember } from '../../../../test/support/testServer';
 
 const IN_2016 = { date: '2016-01-01', datePrecision: 'year' } as const;
-const DATING = { was: '2025-01-01', given: IN_2016.date, filled: [] };
+const DATING = { was: '2025-01-01', given: IN_2016.date, filled: {} };
 
 let ada: TestMember;
 
