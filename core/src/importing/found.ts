@@ -16,7 +16,7 @@ export interface Source {
   text: string;
 }
 
-export type Doubt =
+type Doubt =
   /** Several routes fit, or one nearly does. */
   | 'which'
   /** It may be a walk or a rock climb in that place. */

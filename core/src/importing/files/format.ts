@@ -3,7 +3,7 @@ import type { Table } from '../tables/table';
 import type { FileFaultCode } from './fault';
 
 /** Tables wait for their columns to be chosen. Other files give their climbs at once. */
-export interface Contents {
+interface Contents {
   tables?: Table[];
   climbs?: FoundClimb[];
 }

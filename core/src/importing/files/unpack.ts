@@ -53,7 +53,7 @@ class StillDeflated extends UnzipPassThrough {
   static override compression = DEFLATED;
 }
 
-export interface Entry {
+interface Entry {
   path: string;
   /** Throws if it is damaged, or larger than this. */
   unpack: (maxBytes: number) => Uint8Array;
