@@ -4,4 +4,5 @@ export * from './legs';
 export * from './limits';
 export * from './ownPace';
 export * from './schema';
+export * from './snow';
 export * from './timetable';

@@ -24,7 +24,7 @@ function KitRow({ item, reason, packed, onPress }: RowProps): ReactNode {
   const ground = packed ? 'border-pine bg-pine' : 'border-faint';
 
   return (
-    <Touch role="checkbox" aria-checked={packed} onPress={onPress}>
+    <Touch className="py-0.5" role="checkbox" aria-checked={packed} onPress={onPress}>
       <Row
         label={t(`kit.item.${item}`)}
         detail={reason && t(`kit.reason.${reason}`)}

@@ -1,9 +1,10 @@
-import type { Stop, Timetable } from '@cengia/core/plan';
+import { mayLieUnderSnow, type Stop, type Timetable } from '@cengia/core/plan';
 import { isInSeason, type Route } from '@cengia/core/routes';
 import { seasonText } from '@cengia/core/wording';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Info from 'lucide-react-native/icons/info';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +29,9 @@ function RouteNotes({ route, date }: { route: Route; date: string }): ReactNode 
     <>
       <RouteWarnings route={route} on={date} />
       {cautions.length > 0 && <Note icon={Info} tone="rust" text={cautions.join(' · ')} />}
+      {mayLieUnderSnow(route, date) && (
+        <Note icon={Snowflake} tone="rust" text={t('timetable.snow')} />
+      )}
       {season && (
         <Note
           icon={CalendarRange}
