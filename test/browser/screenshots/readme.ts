@@ -9,8 +9,8 @@ import { saveStrip } from './strip';
 /** A Saturday morning in summer, from which the demo data counts back. */
 const PICTURED_AT = '2026-07-25T04:30:00Z';
 
-const ON_THE_DEMO_TOWER = {
-  geolocation: { latitude: 46.5816, longitude: 11.8338, accuracy: 6 },
+const BELOW_THE_TRIDENTINA = {
+  geolocation: { latitude: 46.5471, longitude: 11.8224, accuracy: 6 },
   permissions: ['geolocation'],
 };
 
@@ -49,7 +49,7 @@ test.use({ basemap: true });
 
 for (const { name, colorScheme, scenes } of STRIPS) {
   test(`docs/images/${name}.webp`, async ({ newPhone, server }) => {
-    const phone = await newPhone({ colorScheme, ...ON_THE_DEMO_TOWER });
+    const phone = await newPhone({ colorScheme, ...BELOW_THE_TRIDENTINA });
     const screens: Buffer[] = [];
 
     await signInOnPicturedDay(phone, server);

@@ -3,8 +3,7 @@ import { expect, type Locator } from '@playwright/test';
 import { DEMO_ROUTES } from '../../../dev/demo/routes';
 import { demoId } from '../../../dev/demo/stage';
 import { TRIDENTINA } from '../../support/factories';
-import { choose } from '../support/forms';
-import { discs } from '../support/map';
+import { discs, searchFor } from '../support/map';
 import type { Phone } from '../support/phone';
 import { photoTiles } from '../support/photos';
 
@@ -29,27 +28,25 @@ async function route(phone: Phone): Promise<void> {
   await expect(phone.text(/^Climbed/)).toBeVisible();
 }
 
-async function checkIn(phone: Phone): Promise<void> {
-  await phone.open(`${TOWER_PATH}/check-in`);
-  await choose(phone, '5 stars');
-  await phone.page.getByRole('checkbox', { name: 'Dry' }).click();
+async function nearCorvara(phone: Phone): Promise<void> {
+  await searchFor(phone, 'Corvara');
+  await phone.button(/^Corvara/).first().click();
+  await expect(phone.text('Ideas near Corvara').first()).toBeVisible();
 }
 
-async function profile(phone: Phone): Promise<void> {
+async function logbook(phone: Phone): Promise<void> {
   await phone.open('/profile');
-  await expect(phone.text('Check-ins per month')).toBeVisible();
+  await phone.tab('Logbook').click();
 }
 
-async function savedList(phone: Phone): Promise<void> {
-  await phone.open(`/list/${demoId('list', 'Demo weekend')}`);
-  await phone.button('Save for offline').click();
-  await expect(phone.text('Ready with no signal')).toBeVisible();
-}
-
-async function track(phone: Phone): Promise<void> {
-  await phone.open(TOWER_PATH);
-  await expect(phone.text('Height profile')).toBeVisible();
+async function routeMap(phone: Phone): Promise<void> {
+  await phone.open(`/route/${TRIDENTINA.id}`);
   await scrollUnderTitleBar(phone.figure('Map of the route'));
+}
+
+async function day(phone: Phone): Promise<void> {
+  await phone.button('Start the day').click();
+  await expect(phone.text(/in a straight line/)).toBeVisible();
 }
 
 async function plan(phone: Phone): Promise<void> {
@@ -87,7 +84,7 @@ async function rankings(phone: Phone): Promise<void> {
 
 /** Each scene brings the phone to one screen of the strip. */
 export const STRIPS = [
-  { name: 'overview', colorScheme: 'light', scenes: [map, route, checkIn, profile] },
-  { name: 'on-the-day', colorScheme: 'dark', scenes: [savedList, track, plan, emergency] },
+  { name: 'overview', colorScheme: 'light', scenes: [map, nearCorvara, route, logbook] },
+  { name: 'on-the-day', colorScheme: 'dark', scenes: [plan, routeMap, day, emergency] },
   { name: 'together', colorScheme: 'light', scenes: [lists, group, gallery, rankings] },
 ] as const;

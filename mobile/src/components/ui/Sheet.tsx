@@ -9,6 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlay } from '@/src/hooks/ui/useOverlay';
@@ -20,6 +21,8 @@ import { Text } from './Text';
 
 // No class gives `box-none`, which lets taps beside the sheet reach the backdrop.
 const styles = StyleSheet.create({ overBackdrop: { flex: 1, pointerEvents: 'box-none' } });
+
+const SLIDE_MS = 200;
 
 interface Props {
   open: boolean;
@@ -36,6 +39,7 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const palette = usePalette();
+  const duration = useReducedMotion() ? 0 : SLIDE_MS;
 
   useOverlay(title, open);
 
@@ -52,6 +56,7 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
           aria-label={title}
           aria-modal
           style={{ backgroundColor: palette.card }}
+          transition={{ type: 'timing', duration }}
           onAccessibilityEscape={onClose}
         >
           <ActionsheetDragIndicatorWrapper>
