@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import type { Me } from '@cengia/core/members';
 import { statsOf } from '@cengia/core/scores';
-import { cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -68,6 +68,9 @@ export async function launchApp(
       <ExpoRoot context={getMockContext(join(__dirname, '../../mobile/app'))} location={path} />
     </ServicesContext>,
   );
+
+  // The first screen mounts here, since compiling it on a cold cache outlasts a query's patience.
+  await act(async () => {});
 
   return runtime;
 }
