@@ -1,11 +1,6 @@
-import { stub } from './stub';
+import { native, stub } from './stub';
 
-/** Worklets refuse Node's objects, and know a native one by its claim to have every key. */
-function native<Value extends object>(value: Value): Value {
-  return new Proxy(value, { has: () => true });
-}
-
-export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const WINDOW = native({ width: 390, height: 844, scale: 3, fontScale: 1 });
 
 /** Nothing is laid out here, and a list or a chart with no size would draw nothing. */
 const FRAME = native({ x: 0, y: 0, width: WINDOW.width, height: WINDOW.height });
@@ -56,11 +51,19 @@ export class Display {
       this.commits += 1;
     },
     registerEventHandler: (dispatch: Display['dispatch']) => (this.dispatch = dispatch),
-    measureLayout: (_view: View, _to: View, _fail: unknown, done: (...box: number[]) => void) =>
-      done(...Object.values(FRAME)),
-    getBoundingClientRect: () => Object.values(FRAME),
     unstable_getCurrentEventPriority: () => null,
   });
+
+  /** A list whose rows had no height would draw every one of them. */
+  readonly measures = {
+    measureLayout: (
+      _view: View,
+      _to: View,
+      _fail: unknown,
+      done: (...box: number[]) => void,
+    ): void => done(...Object.values(FRAME)),
+    getBoundingClientRect: (): number[] => Object.values(FRAME),
+  };
 
   get views(): View[] {
     return descendants(this.root);

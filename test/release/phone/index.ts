@@ -115,7 +115,10 @@ export class Phone {
         return true;
       },
       nativeFabricUIManager: this.display.manager,
-      nativeModuleProxy: nativeModules({ Networking: this.network.modules[platform] }),
+      nativeModuleProxy: nativeModules({
+        NativeDOMCxx: this.display.measures,
+        Networking: this.network.modules[platform],
+      }),
       expo: expoGlobal(platform, {
         ExponentConstants: {
           executionEnvironment: 'bare',
