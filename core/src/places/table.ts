@@ -5,7 +5,7 @@ import { type AnyPlace, type Place, PLACE_KINDS, type PlaceKind } from './place'
 declare const require: (path: string) => unknown;
 
 /** The mapped places near the routes. */
-export function surveyedPlaces(): readonly Place[] {
+function surveyedPlaces(): readonly Place[] {
   return require('../catalogue/data/places.json') as Place[];
 }
 

@@ -43,7 +43,9 @@ export function believable(fix: Fix): Fix | null {
 
   const heightM = fix.heightM ?? 0;
 
-  return heightM >= LOWEST_GROUND_M && heightM <= HIGHEST_GROUND_M ? fix : { ...fix, heightM: null };
+  return heightM >= LOWEST_GROUND_M && heightM <= HIGHEST_GROUND_M
+    ? fix
+    : { ...fix, heightM: null };
 }
 
 /** The texts inside a point's element. */

@@ -30,7 +30,10 @@ async function route(phone: Phone): Promise<void> {
 
 async function nearCorvara(phone: Phone): Promise<void> {
   await searchFor(phone, 'Corvara');
-  await phone.button(/^Corvara/).first().click();
+  await phone
+    .button(/^Corvara/)
+    .first()
+    .click();
   await expect(phone.text('Ideas near Corvara').first()).toBeVisible();
 }
 

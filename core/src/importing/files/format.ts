@@ -20,5 +20,9 @@ export interface Format {
   /** How many such files are read. The next gets this fault, and the rest are not even unpacked. */
   limit?: { files: number; fault: FileFaultCode };
   /** Throws a `FileFault` to say why it cannot. Long work awaits `breathe`, where it can be ended. */
-  read: (bytes: Uint8Array, file: string, breathe: () => Promise<void>) => Contents | Promise<Contents>;
+  read: (
+    bytes: Uint8Array,
+    file: string,
+    breathe: () => Promise<void>,
+  ) => Contents | Promise<Contents>;
 }

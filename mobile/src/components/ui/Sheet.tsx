@@ -22,7 +22,8 @@ import { Text } from './Text';
 // No class gives `box-none`, which lets taps beside the sheet reach the backdrop.
 const styles = StyleSheet.create({ overBackdrop: { flex: 1, pointerEvents: 'box-none' } });
 
-const SLIDE_MS = 200;
+/** The sheet hands its props on to the motion view that slides it. */
+const WITHOUT_SLIDING = { transition: { type: 'timing', duration: 0 } };
 
 interface Props {
   open: boolean;
@@ -39,7 +40,7 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const palette = usePalette();
-  const duration = useReducedMotion() ? 0 : SLIDE_MS;
+  const prefersStill = useReducedMotion();
 
   useOverlay(title, open);
 
@@ -56,7 +57,7 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
           aria-label={title}
           aria-modal
           style={{ backgroundColor: palette.card }}
-          transition={{ type: 'timing', duration }}
+          {...(prefersStill && WITHOUT_SLIDING)}
           onAccessibilityEscape={onClose}
         >
           <ActionsheetDragIndicatorWrapper>
