@@ -35,7 +35,10 @@ export async function dropItem(key: ListItemKey, draft: Draft): Promise<void> {
 }
 
 export async function dropList({ id }: { id: string }, draft: Draft): Promise<void> {
-  for (const item of await draft.where('listItem', 'listId', id)) await dropItem(item, draft);
+  // A pull that was cut short can have brought a note without its item.
+  for (const type of ['listItem', 'groupNote'] as const) {
+    for (const key of await draft.where(type, 'listId', id)) await dropItem(key, draft);
+  }
 
   await draft.remove('list', id);
 }
