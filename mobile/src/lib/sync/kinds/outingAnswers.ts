@@ -61,6 +61,8 @@ export const outingAnswerKinds = {
   answerOuting: writeKind({
     payload: keySchema.extend({ changes: answerChangesSchema }),
     effect: 'change',
+    // Joining gives no answer, so it does not replace one.
+    outlastsCreate: true,
     target,
     parents,
     subject: async (answer, draft) => ({
