@@ -57,7 +57,11 @@ export class Witness {
       actions[kind]?.skipsWhatIsThere?.(payload),
     );
 
-    return this.wasRestored && (isOrphaned || hasRivals || skips);
+    const isBarred = this.effective.some(({ kind }, index) =>
+      this.effective.slice(0, index).some((earlier) => earlier.kind === actions[kind]?.barredBy),
+    );
+
+    return this.wasRestored && (isOrphaned || hasRivals || skips || isBarred);
   }
 
   note(line: string): void {

@@ -28,6 +28,8 @@ export interface Action<Payload> {
   firstWins?: true;
   /** It passes over what the server has, which after a restore another phone may not have given back yet. */
   skipsWhatIsThere?(payload: Payload): boolean;
+  /** A kind of write that bars it. After a rollback it can arrive first, and is then undone. */
+  barredBy?: string;
   /** For a create that takes other records away. */
   undoes?: true;
   /** For a kind that shows no result by itself: the kind whose result it has. */

@@ -54,6 +54,7 @@ export const outings: Area = {
       }),
       // Its organiser is blocked.
       refusals: ['not_found'],
+      barredBy: 'blockMember',
       async result(draft, { outing }) {
         const unanswered = { outingId: outing.id, answer: null, note: null, byLink: true };
 
