@@ -55,6 +55,7 @@ export const outings: Area = {
       // Its organiser is blocked.
       refusals: ['not_found'],
       barredBy: 'blockMember',
+      firstWins: true,
       async result(draft, { outing }) {
         const unanswered = { outingId: outing.id, answer: null, note: null, byLink: true };
 
