@@ -61,7 +61,20 @@ export class Witness {
       this.effective.slice(0, index).some((earlier) => earlier.kind === actions[kind]?.barredBy),
     );
 
-    return this.wasRestored && (isOrphaned || hasRivals || skips || isBarred);
+    const isRemade = this.effective.some((write) => this.cameAgainAfterCreate(write));
+
+    return this.wasRestored && (isOrphaned || hasRivals || skips || isBarred || isRemade);
+  }
+
+  /** A queued removal that is sent again undoes a later create only if that is back by then. */
+  private cameAgainAfterCreate(write: PendingWrite): boolean {
+    if (kindOf(write).effect !== 'remove') return false;
+
+    const ids = this.effective.map(({ id }) => id);
+
+    return this.effective
+      .slice(ids.indexOf(write.id), ids.lastIndexOf(write.id))
+      .some((other) => kindOf(other).effect === 'create' && targetOf(other) === targetOf(write));
   }
 
   note(line: string): void {
