@@ -23,12 +23,6 @@ async function tapAt(phone: Phone, time: string, button: string): Promise<void> 
   await expect(phone.button(button)).toBeHidden();
 }
 
-/** Under a clock that has been set, Playwright takes a sliding sheet for one that is still. */
-async function openSheet(phone: Phone, button: string): Promise<void> {
-  await phone.button(button).click();
-  await expect(phone.page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
-}
-
 function copied({ page }: Phone): Promise<string> {
   return page.evaluate(() => navigator.clipboard.readText());
 }
@@ -42,14 +36,14 @@ test('two members plan a day, walk it with no signal and log it', async ({ newPh
     await ada.open(`/route/${id}`);
     await ada.button('Plan').click();
     await setInPlan(ada, { 'Set off': '7' });
-    await openSheet(ada, 'Save as an outing');
+    await ada.openSheet('Save as an outing');
     await ada.chooseAccount('Ada');
     await expect(ada.button('Invite')).toBeVisible();
     await expect(ada.text('12:30')).toBeVisible();
   });
 
   await test.step('Bea follows the link and answers', async () => {
-    await openSheet(ada, 'Invite');
+    await ada.openSheet('Invite');
     await ada.button('Copy link').click();
     await expect(ada.text('Link copied')).toBeVisible();
     const { pathname } = new URL(await copied(ada));
@@ -69,7 +63,7 @@ test('two members plan a day, walk it with no signal and log it', async ({ newPh
   });
 
   await test.step('at the car park the signal goes, and they set off', async () => {
-    await openSheet(ada, 'Tell someone');
+    await ada.openSheet('Tell someone');
     await fillIn(ada, { 'Back by': '13:00', 'Call 112 at': '15:00' });
     await ada.button('Confirm times and share').click();
 

@@ -9,7 +9,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlay } from '@/src/hooks/ui/useOverlay';
@@ -21,9 +20,6 @@ import { Text } from './Text';
 
 // No class gives `box-none`, which lets taps beside the sheet reach the backdrop.
 const styles = StyleSheet.create({ overBackdrop: { flex: 1, pointerEvents: 'box-none' } });
-
-/** The sheet hands its props on to the motion view that slides it. */
-const WITHOUT_SLIDING = { transition: { type: 'timing', duration: 0 } };
 
 interface Props {
   open: boolean;
@@ -40,7 +36,6 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const palette = usePalette();
-  const prefersStill = useReducedMotion();
 
   useOverlay(title, open);
 
@@ -57,7 +52,6 @@ export function Sheet({ open, title, onClose, footer, children }: Props): ReactN
           aria-label={title}
           aria-modal
           style={{ backgroundColor: palette.card }}
-          {...(prefersStill && WITHOUT_SLIDING)}
           onAccessibilityEscape={onClose}
         >
           <ActionsheetDragIndicatorWrapper>
