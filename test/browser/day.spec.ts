@@ -36,14 +36,14 @@ test('two members plan a day, walk it with no signal and log it', async ({ newPh
     await ada.open(`/route/${id}`);
     await ada.button('Plan').click();
     await setInPlan(ada, { 'Set off': '7' });
-    await ada.openSheet('Save as an outing');
+    await ada.button('Save as an outing').click();
     await ada.chooseAccount('Ada');
     await expect(ada.button('Invite')).toBeVisible();
     await expect(ada.text('12:30')).toBeVisible();
   });
 
   await test.step('Bea follows the link and answers', async () => {
-    await ada.openSheet('Invite');
+    await ada.button('Invite').click();
     await ada.button('Copy link').click();
     await expect(ada.text('Link copied')).toBeVisible();
     const { pathname } = new URL(await copied(ada));
@@ -63,7 +63,7 @@ test('two members plan a day, walk it with no signal and log it', async ({ newPh
   });
 
   await test.step('at the car park the signal goes, and they set off', async () => {
-    await ada.openSheet('Tell someone');
+    await ada.button('Tell someone').click();
     await fillIn(ada, { 'Back by': '13:00', 'Call 112 at': '15:00' });
     await ada.button('Confirm times and share').click();
 

@@ -15,7 +15,7 @@ test('every result meets both filters, and clearing them brings all routes back'
   await phone.open();
   await phone.button(`List of ${ROUTE_COUNT} routes`).click();
 
-  await phone.openSheet('Filters');
+  await phone.button('Filters').click();
   await page.getByRole('checkbox', { name: 'K5' }).click();
   await page.getByRole('checkbox', { name: 'K6' }).click();
   await page.getByLabel('Gain: At most').fill('800');
@@ -39,7 +39,7 @@ test('every result meets both filters, and clearing them brings all routes back'
     expect(Number(row.match(/^Ferrata alone: \+([\d,]+)\sm/m)?.[1])).toBeLessThanOrEqual(800);
   }
 
-  await phone.openSheet('Filters');
+  await phone.button('Filters').click();
   await phone.button('Clear').click();
   await phone.button(`Show ${ROUTE_COUNT} routes`).click();
   await expect(phone.text(`${ROUTE_COUNT} routes · by name`)).toBeVisible();

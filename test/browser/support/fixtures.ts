@@ -6,6 +6,7 @@ import {
 } from '@playwright/test';
 
 import { Phone } from './phone';
+import { waitForSheets } from './sheets';
 import { type Site, startSite } from './site';
 
 interface Fixtures {
@@ -56,7 +57,10 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       watch(context, faults);
 
-      return new Phone(await context.newPage(), server);
+      const page = await context.newPage();
+      await waitForSheets(page);
+
+      return new Phone(page, server);
     });
 
     await Promise.all(contexts.map((context) => context.close()));
