@@ -97,7 +97,10 @@ test('forty ticked routes make no spike in the chart, no flood in feeds and no p
   await phone.page.setViewportSize({ width: 390, height: 4400 });
 
   const unticked = phone.page.getByRole('checkbox', { checked: false }).first();
-  for (let ticks = 0; ticks < 40; ticks += 1) await unticked.dispatchEvent('click');
+  for (let ticks = 1; ticks <= 40; ticks += 1) {
+    await unticked.dispatchEvent('click');
+    await expect(phone.page.getByRole('checkbox', { checked: true })).toHaveCount(ticks);
+  }
   await phone.button('Add 40 routes').click();
   await expect(phone.text(IMPORT_TITLE)).toBeHidden();
 

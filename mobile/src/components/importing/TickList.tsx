@@ -14,7 +14,7 @@ import { TickRow } from './TickRow';
 
 interface Props {
   ticked: string[];
-  onChange: (ticked: string[]) => void;
+  onChange: (change: (ticked: string[]) => string[]) => void;
   /** Stands above the routes until something is searched for. */
   children?: ReactNode;
 }
@@ -26,9 +26,10 @@ export function TickList({ ticked, onChange, children }: Props): ReactNode {
   const [query, setQuery] = useState('');
   const routes = useRouteSearch(query);
 
+  // Rows are redrawn at leisure, so the one that is tapped may not know of the tap before.
   function toggle(routeId: string): void {
-    onChange(
-      ticked.includes(routeId) ? ticked.filter((id) => id !== routeId) : [...ticked, routeId],
+    onChange((ids) =>
+      ids.includes(routeId) ? ids.filter((id) => id !== routeId) : [...ids, routeId],
     );
   }
 

@@ -34,6 +34,7 @@ interface Props {
   routes: readonly Route[];
   /** Names what was asked for. When it changes, the list starts again at its top. */
   search: string;
+  /** A row can lag behind the screen, so its handlers must not rely on the state that it saw. */
   rowFor: (route: Route) => ReactElement;
   /** Stands above the rows, and scrolls away with them. */
   header?: ReactNode;

@@ -4,7 +4,7 @@ import { syncApi } from '@cengia/core/sync';
 import { FakeApi } from '@test/screens/fakeApi';
 import { ADA, launchApp } from '@test/screens/launchApp';
 import { TRIDENTINA } from '@test/support/factories';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const LINK = `/route/${TRIDENTINA.id}`;
 
@@ -34,4 +34,14 @@ it('imports a ticked route, and tells the member when the server refuses it', as
 
   expect(await screen.findByText('Not now')).toBeOnTheScreen();
   expect(api.sentTo(checkInApi.create)).toMatchObject([{ routeId: TRIDENTINA.id, imported: true }]);
+});
+
+it('keeps both of two ticks that come before the rows are redrawn', async () => {
+  await launchApp(LINK, { member: { ...ADA, onboarded: false } });
+
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'bocchette');
+  const rows = [await screen.findByText(/Bocchette Alte/), screen.getByText(/Bocchette Centrali/)];
+  act(() => rows.forEach((row) => fireEvent.press(row)));
+
+  expect(await screen.findByText('Add 2 routes')).toBeOnTheScreen();
 });

@@ -33,16 +33,18 @@ export function useAfterWelcome(): (action: Action) => void {
 }
 
 /** The routes ticked so far, which outlive a restart. */
-export function useTicks(): [string[], (ticked: string[]) => void] {
+export function useTicks(): [string[], (change: (ticked: string[]) => string[]) => void] {
   const { t } = useTranslation();
   const [stored, store] = usePreference(welcomeTicks);
   // The next tap can come before the last one is on the disk.
   const [ticked, setTicked] = useState(stored);
+  const latest = useRef(stored);
 
-  function change(next: string[]): void {
-    setTicked(next);
-    store(next).catch(() => showToast(t('common.notSaved'), 'error'));
+  function apply(change: (ticked: string[]) => string[]): void {
+    latest.current = change(latest.current);
+    setTicked(latest.current);
+    store(latest.current).catch(() => showToast(t('common.notSaved'), 'error'));
   }
 
-  return [ticked, change];
+  return [ticked, apply];
 }
