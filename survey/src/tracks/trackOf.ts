@@ -15,6 +15,9 @@ import { walk } from '../paths/walk';
 /** How much of the walk from the car park the named trails must make up, to be its approach. */
 const LEAST_NAMED_SHARE = 0.8;
 
+/** A shorter part of a route shows no more than its pin, and would pass for its track. */
+const SHORTEST_PART_M = 100;
+
 /** The walk from the confirmed car park, if it keeps to trails that reports name, and only those. */
 async function approachOf(
   district: District,
@@ -48,7 +51,9 @@ function knownEndsOf({ measured }: RouteRows): [Spot, Spot] | undefined {
 export async function trackOf(district: District, rows: RouteRows, line: Line): Promise<Segment[]> {
   const ends = knownEndsOf(rows);
   const course = await courseOf(district, line.ways, ends);
-  if (line.foundBy !== 'ids' && (!course || whyFragment(rows, line, course))) return [];
+  const isWhole = course && !whyFragment(rows, line, course);
+  const isUsefulPart = line.foundBy === 'ids' && line.mappedM >= SHORTEST_PART_M;
+  if (!isWhole && !isUsefulPart) return [];
 
   // Without known ends, a path between two pieces might be a shortcut downhill.
   const links = ends && course ? course.legs : [];

@@ -1,4 +1,4 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readGpx } from '@cengia/core/tracks';
@@ -17,7 +17,11 @@ async function trackOf(sketch: Sketch, rows: Rows): Promise<number[][]> {
 
   const catalogue = readCatalogue(paths.catalogue);
   await writeTracks(paths, () => {});
-  const { segments, creditsOsm } = readGpx(readFileSync(join(paths.tracks, 'it-0.gpx'), 'utf8'));
+
+  const file = join(paths.tracks, 'it-0.gpx');
+  if (!existsSync(file)) return [];
+
+  const { segments, creditsOsm } = readGpx(readFileSync(file, 'utf8'));
 
   expect(readCatalogue(paths.catalogue)).toEqual(catalogue);
   expect(creditsOsm).toBe(true);
@@ -58,5 +62,16 @@ describe('a track', () => {
       [1000, 1040, 1080, 1120],
       [1160, 1200],
     ]);
+  });
+
+  it.each([
+    { to: 1040, lengthM: 2000, track: [] },
+    { to: 1040, lengthM: 40, track: [[1000, 1040]] },
+    { to: 1200, lengthM: 2000, track: [[1000, 1200]] },
+  ])('is no mere scrap of its route: to $to of $lengthM m', async ({ to, lengthM, track }) => {
+    const sketch = valley();
+    const osm = [sketch.way(FERRATA, [300, 1000], [300, to])];
+
+    expect(await trackOf(sketch, { listed: { osm, lengthM } })).toEqual(track);
   });
 });
