@@ -69,8 +69,19 @@ describe('an operator, while the server runs', () => {
     expect(report).toContain(`kept      ${TRIDENTINA.id}: it has a track from a GPX file`);
     expect(report).toContain('Files that belong to no route: 1\n  it-nowhere\n');
 
+    expect(runAdmin(dataDir, 'tracks', 'import', 'lines').stdout).toMatch(
+      /^kept .*\nRoutes matched: 2 \(0 added, 0 replaced, 1 unchanged, 1 kept/,
+    );
+
     const served = await server.guest(trackApi.download, { params: { id: other.id } });
     expect(readGpx(served).creditsOsm).toBe(true);
+  });
+
+  it('is sent to the survey with a map extract', () => {
+    expect(importFile('alps.osm.pbf', 'OSMHeader')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('npm run survey -- EXTRACT --tracks FOLDER'),
+    });
   });
 
   it('gets the Overpass query, imports its answer and reads what matched', () => {

@@ -16,6 +16,9 @@ import { describeImport, describeLeftOut, describeRoute } from './tracksReport';
 
 const OSM_MAX_MEGABYTES = 200;
 
+const SURVEY_FIRST =
+  'This is a map extract. Run "npm run survey -- EXTRACT --tracks FOLDER", and import that folder';
+
 interface ImportOptions {
   route?: string;
   allowFar?: boolean;
@@ -63,6 +66,9 @@ function importExports(ctx: Context, files: string[], verbose?: boolean): string
 
 /** All files are read first: a bad one changes nothing, and a route's ways can lie in several. */
 function importFiles(ctx: Context, paths: string[], options: ImportOptions): string {
+  const extract = paths.find((path) => /\.pbf$/i.test(path));
+  if (extract) throw new Error(`${extract}: ${SURVEY_FIRST}`);
+
   if (options.route !== undefined) return importGpx(ctx, paths, options.route, options.allowFar);
 
   return paths.every(isFolder)
@@ -93,7 +99,7 @@ export function addTrackCommands(program: Command): void {
     )
     .option('--route <id>', 'the route that the GPX file belongs to')
     .option('--allow-far', 'attach the GPX file even if it lies far from the route')
-    .option('--verbose', 'also name the routes and the lines that found no match')
+    .option('--verbose', 'name every route, and the lines that found no match')
     .action((paths: string[], options: ImportOptions) =>
       withCatalogue((ctx) => console.log(importFiles(ctx, paths, options))),
     );

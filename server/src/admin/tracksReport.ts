@@ -39,7 +39,11 @@ export function describeLeftOut(leftOut: LeftOut): string {
     .join('');
 }
 
-/** A line for each route that matched, then the totals. `verbose` names what did not match. */
+function needsALook({ outcome, missing = [] }: RouteImport): boolean {
+  return outcome === 'kept' || outcome === 'refused' || missing.length > 0;
+}
+
+/** The routes that need a look, then the totals. `verbose` names all, and what did not match. */
 export function describeImport(
   matched: RouteImport[],
   unmatched: Record<string, string[]>,
@@ -50,7 +54,7 @@ export function describeImport(
   );
 
   return [
-    ...matched.map(describeRoute),
+    ...matched.filter((route) => verbose || needsALook(route)).map(describeRoute),
     `Routes matched: ${matched.length} (${totals.join(', ')})`,
     ...Object.entries(unmatched).map(([heading, ids]) =>
       [`${heading}: ${ids.length}`, ...(verbose ? ids.map(forTerminal) : [])].join('\n  '),
