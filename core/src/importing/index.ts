@@ -1,5 +1,6 @@
 export * from './files/fault';
 export type * from './files/format';
+export { joined } from './files/inflate';
 export { beginsWith, fileOf, type PickedFile } from './files/pickedFile';
 export * from './files/readFiles';
 export { textOf } from './files/text';

@@ -1,9 +1,10 @@
 import { asFit, asGpx, asTcx, aWall, fixesOf, WHOLE_DAY } from '@test/support/recordings';
 import { gzipSync, zipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { fileOf, readFiles, type Reading } from '../importing';
 import { recordingFormat, RECORDINGS_MAX } from '.';
+import { readRecording } from './files/readRecording';
 
 const FIXES = fixesOf(WHOLE_DAY);
 const [GPX, TCX, FIT] = [asGpx(FIXES), asTcx(FIXES), asFit(FIXES)];
@@ -72,12 +73,27 @@ describe('importing recordings', () => {
     });
   });
 
-  it('reads nothing past the limit, and says so once', async () => {
-    const files = Array.from({ length: RECORDINGS_MAX + 3 }, () => fileOf('a.gpx', asGpx([])));
-    const { climbs, faults } = await readFiles(files, { formats });
+  it('refuses too many before it reads one, and still reads the table beside them', async () => {
+    const names = Array.from({ length: RECORDINGS_MAX }, (_name, at) => `${at}.gpx`);
+    const entries = [...names, 'activities.csv'].map((name) => [name, Buffer.from('x')]);
+    const archive = fileOf('export.zip', zipSync(Object.fromEntries(entries), { level: 0 }));
 
-    expect(climbs).toHaveLength(RECORDINGS_MAX);
-    expect(faults).toEqual([{ file: 'a.gpx', code: 'too_many_recordings' }]);
+    expect(await readFiles([archive, fileOf('a.gpx', GPX)], { formats })).toMatchObject({
+      tables: [{ file: 'activities.csv' }],
+      climbs: [],
+      faults: ['export.zip', 'a.gpx'].map((file) => ({ file, code: 'too_many_recordings' })),
+    });
+  });
+
+  it('reads a long FIT file in steps, with every fix of it and of one that is chained to it', async () => {
+    const fixes = fixesOf(WHOLE_DAY, { everyS: 1 });
+    const chained = Buffer.concat([asFit(fixes.slice(0, 9000)), asFit(fixes.slice(9000))]);
+    const breathe = vi.fn(async () => undefined);
+
+    const recording = await readRecording(chained, breathe);
+
+    expect(recording.fixes.map(({ timeMs }) => timeMs)).toEqual(fixes.map(({ timeMs }) => timeMs));
+    expect(breathe).toHaveBeenCalledTimes(4);
   });
 
   it('can be ended in the middle of a file', async () => {

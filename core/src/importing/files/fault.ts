@@ -4,6 +4,7 @@ export type FileFaultCode =
   | 'too_large'
   | 'too_many_rows'
   | 'too_many_recordings'
+  | 'inner_zip'
   | 'other_spreadsheet'
   | 'other_format'
   | 'newer_export';

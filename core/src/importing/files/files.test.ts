@@ -1,6 +1,6 @@
 import { utils, type WorkSheet, write } from '@e965/xlsx';
-import { gzipSync, strToU8, zipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
+import { gzipSync, strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
+import { describe, expect, it, vi } from 'vitest';
 
 import { IMPORT_ROWS_MAX, TABLE_MAX_BYTES } from '../limits';
 import { fileOf } from './pickedFile';
@@ -17,6 +17,15 @@ function workbookOf(sheet: WorkSheet, date1904 = false): Uint8Array {
 
   return new Uint8Array(write(book, { type: 'array', bookType: 'xlsx', compression: true }));
 }
+
+/** From Python's zipfile, with its `ZIP64_LIMIT` at 1. */
+const ZIP64 =
+  'UEsDBC0AAAAIABaaKl4cFgiW//////////8BABQAYQEAEAACAAAAAAAAAAQAAAAAAAAA09MDAFBLAwQtAAAACAAWmipe' +
+  'N/HWIf//////////DgAUAGFjdGl2aXRpZXMuY3N2AQAQAAoAAAAAAAAADAAAAAAAAAALKcpMSc0rycxLBABQSwECLQMt' +
+  'AAAACAAWmipeHBYIlv//////////AQAUAAAAAAAAAAAAgAEAAAAAYQEAEAACAAAAAAAAAAQAAAAAAAAAUEsBAi0DLQAA' +
+  'AAgAFpoqXjfx1iH//////////w4AHAAAAAAAAAAAAIAB/////2FjdGl2aXRpZXMuY3N2AQAYAAoAAAAAAAAADAAAAAAA' +
+  'AAA3AAAAAAAAAFBLBgYsAAAAAAAAAC0ALQAAAAAAAAAAAAIAAAAAAAAAAgAAAAAAAACbAAAAAAAAAIMAAAAAAAAAUEsG' +
+  'BwAAAAAeAQAAAAAAAAEAAABQSwUGAAAAAAIAAgCbAAAAgwAAAAAA';
 
 const bomb = new Uint8Array(TABLE_MAX_BYTES + 1).fill(32);
 
@@ -85,22 +94,39 @@ describe('reading files', () => {
     expect(reading).toMatchObject({ faults: [{ file, code }], tables: [{ rows: ROWS }] });
   });
 
-  it('reads an archive piece by piece, and stops when it is told to', async () => {
+  it('reads of an archive only its index and what is wanted', async () => {
     const entries = {
       'media/a.jpg': new Uint8Array(3_000_000),
       'activities.csv': strToU8(CSV),
       'bikes.csv': strToU8('a'),
     };
     const zip = fileOf('export.zip', zipSync(entries, { level: 0 }));
-    const shares: number[] = [];
-
-    function stopHalfWay(share: number): void {
-      shares.push(share);
-      if (share > 0.5) throw new Error('Cancelled');
-    }
+    const slice = vi.spyOn(zip, 'slice');
 
     expect((await readFiles([zip])).tables).toEqual([{ file: 'activities.csv', rows: ROWS }]);
-    await expect(readFiles([zip], { onProgress: stopHalfWay })).rejects.toThrow('stopped');
-    expect(shares).toHaveLength(3);
+    expect(slice.mock.calls.reduce((sum, [from, to]) => sum + to - from, 0)).toBeLessThan(100_000);
+  });
+
+  it('opens a zip inside a zip that was written as a stream, and names one that lies deeper', async () => {
+    const deepest = zipSync({ 'activities.csv': strToU8(CSV) });
+    const inner = zipSync({ 'deepest.zip': deepest, 'a/activities.csv': strToU8(CSV) });
+
+    const parts: Uint8Array[] = [];
+    const outer = new Zip((_error, part) => parts.push(part));
+    const entry = new ZipDeflate('inner.zip', { level: 0 });
+    outer.add(entry);
+    entry.push(inner, true);
+    outer.end();
+
+    expect(await readFiles([fileOf('outer.zip', Buffer.concat(parts))])).toMatchObject({
+      tables: [{ file: 'a/activities.csv', rows: ROWS }],
+      faults: [{ file: 'deepest.zip', code: 'inner_zip' }],
+    });
+  });
+
+  it('reads the zip64 form, which an archive of over 4 GB has', async () => {
+    const { tables } = await readFiles([fileOf('a.zip', Buffer.from(ZIP64, 'base64'))]);
+
+    expect(tables).toEqual([{ file: 'activities.csv', rows: [['Tridentina']] }]);
   });
 });

@@ -11,13 +11,11 @@ interface Contents {
 /** One kind of file that an import reads. It sees names and bytes with any gzip taken off. */
 export interface Format {
   /** The names of picked files that it reads. */
-  names: RegExp;
+  names?: RegExp;
   /** The paths that it reads in an archive, which holds much else. */
   inArchives?: RegExp;
-  /** Nothing more is wanted from an archive that holds such a file. */
-  endsArchive?: true;
   maxBytes: number;
-  /** How many such files are read. The next gets this fault, and the rest are not even unpacked. */
+  /** How many such files an import takes. If there are more, none of them is even unpacked. */
   limit?: { files: number; fault: FileFaultCode };
   /** Throws a `FileFault` to say why it cannot. Long work awaits `breathe`, where it can be ended. */
   read: (

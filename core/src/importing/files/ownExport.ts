@@ -88,7 +88,6 @@ function read(bytes: Uint8Array, file: string): { climbs: FoundClimb[] } {
 export const ownExportFormat: Format = {
   names: /\.json$/i,
   inArchives: /^(?:[^/]+\/)?data\.json$/,
-  endsArchive: true,
   maxBytes: 64 * MEGABYTE,
   read,
 };

@@ -2,21 +2,25 @@ import { Gunzip } from 'fflate';
 
 import type { FoundClimb } from '../found';
 import type { OnProgress } from '../inSteps';
-import { IMPORT_ROWS_MAX } from '../limits';
+import { IMPORT_ROWS_MAX, MEGABYTE } from '../limits';
 import type { Table } from '../tables/table';
 import { FileFault, type FileFaultCode } from './fault';
 import type { Format } from './format';
+import { inflateUpTo } from './inflate';
 import { ownExportFormat } from './ownExport';
-import { beginsWith, type PickedFile } from './pickedFile';
+import { beginsWith, fileOf, type PickedFile } from './pickedFile';
 import { textFormat } from './text';
-import { inflateUpTo, visitZip, ZIP_MARK } from './unpack';
 import { workbookFormat } from './workbook';
+import { entriesOf, ZIP_MARK } from './zip';
 
 const GZIP_MARK = '\x1f\x8b';
 const GZIP_ENDING = /\.gz$/i;
 
 /** What macOS puts beside each file that it zips. */
 const MAC_SHADOW = /(?:^|\/)\._/;
+
+/** A zip inside a zip is held in memory. */
+const INNER_ZIP_MAX_BYTES = 100 * MEGABYTE;
 
 /** What a set of files holds. One that cannot be read stops no other. */
 export interface Reading {
@@ -31,6 +35,17 @@ interface Options {
   onProgress?: OnProgress;
 }
 
+/** A picked file or an entry of an archive, which is yet to be read. */
+interface Item {
+  path: string;
+  /** Its own name, or its archive's. */
+  pickedAs: string;
+  /** A zip in an archive has none. */
+  format: Format | null;
+  size: number;
+  bytes: (maxBytes: number) => Promise<Uint8Array>;
+}
+
 /** Carries what `onProgress` threw past the handling of a file's own faults. */
 class Stopped extends Error {}
 
@@ -38,77 +53,106 @@ class FileReading {
   readonly found: Reading = { tables: [], climbs: [], faults: [] };
   private readonly formats: Format[];
   private readonly fileCounts = new Map<Format, number>();
-  private bytesDone = 0;
-  private bytesOfFile = 0;
+  private share = 0;
   private rowCount = 0;
 
-  constructor(
-    private readonly bytesInAll: number,
-    private readonly options: Options,
-  ) {
+  constructor(private readonly options: Options) {
     this.formats = [...(options.formats ?? []), ownExportFormat, workbookFormat, textFormat];
   }
 
-  async add(file: PickedFile): Promise<void> {
-    await this.notingFaults(file.name, async () => {
-      const name = file.name.replace(GZIP_ENDING, '');
-      const format = this.formats.find(({ names }) => names.test(name)) ?? textFormat;
+  async readAll(files: PickedFile[]): Promise<void> {
+    const listed: Item[][] = [];
 
-      if (format === textFormat && beginsWith(await file.slice(0, 4), ZIP_MARK)) {
-        return this.readArchive(file);
+    for (const file of files) {
+      await this.notingFaults(file.name, async () => listed.push(await this.itemsOf(file)));
+    }
+
+    const items = this.withinLimits(listed.flat());
+    const sizeInAll = items.reduce((sum, { size }) => sum + size, 0) || 1;
+
+    for (const item of items) {
+      await this.notingFaults(item.path, () =>
+        item.format ? this.read(item, item.format) : this.readInnerZip(item),
+      );
+      this.share = Math.min(1, this.share + item.size / sizeInAll);
+      await this.report();
+    }
+  }
+
+  private async itemsOf(file: PickedFile): Promise<Item[]> {
+    const { name, size } = file;
+    const bareName = name.replace(GZIP_ENDING, '');
+    const format = this.formats.find(({ names }) => names?.test(bareName)) ?? textFormat;
+
+    if (format === textFormat && beginsWith(await file.slice(0, 4), ZIP_MARK)) {
+      return this.itemsInArchive(file);
+    }
+
+    if (size > format.maxBytes) throw new FileFault('too_large');
+
+    return [{ path: name, pickedAs: name, format, size, bytes: () => file.slice(0, size) }];
+  }
+
+  private async itemsInArchive(zip: PickedFile): Promise<Item[]> {
+    const items = (await entriesOf(zip)).flatMap(({ path, packedSize, unpack }): Item[] => {
+      const barePath = path.replace(GZIP_ENDING, '');
+      const format = this.formats.find(({ inArchives }) => inArchives?.test(barePath)) ?? null;
+      const isWanted = (format !== null || /\.zip$/i.test(path)) && !MAC_SHADOW.test(path);
+
+      return isWanted
+        ? [{ path, pickedAs: zip.name, format, size: packedSize, bytes: unpack }]
+        : [];
+    });
+    if (items.length === 0) throw new FileFault('other_format');
+
+    return items;
+  }
+
+  /** Files are counted before any is read, so that too many are refused at once. */
+  private withinLimits(items: Item[]): Item[] {
+    let kept = items;
+
+    for (const format of this.formats) {
+      const { limit } = format;
+      const its = items.filter((item) => item.format === format);
+      const count = (this.fileCounts.get(format) ?? 0) + its.length;
+
+      if (!limit || count <= limit.files) {
+        this.fileCounts.set(format, count);
+        continue;
       }
 
-      if (!this.hasRoomFor(format)) return;
-      if (file.size > format.maxBytes) throw new FileFault('too_large');
-      await this.read(format, await file.slice(0, file.size), file.name);
-    });
+      kept = kept.filter((item) => item.format !== format);
+      for (const file of new Set(its.map(({ pickedAs }) => pickedAs))) {
+        this.found.faults.push({ file, code: limit.fault });
+      }
+    }
 
-    this.bytesDone += file.size;
-    await this.report(0);
+    return kept;
   }
 
-  private async readArchive(zip: PickedFile): Promise<void> {
-    const formatOf = (path: string): Format | undefined =>
-      MAC_SHADOW.test(path)
-        ? undefined
-        : this.formats.find(({ inArchives }) => inArchives?.test(path.replace(GZIP_ENDING, '')));
-    let entries = 0;
+  /** Garmin gives each activity, and each part of its whole export, as a zip of its own. */
+  private async readInnerZip({ path, size, bytes }: Item): Promise<void> {
+    if (size > INNER_ZIP_MAX_BYTES) throw new FileFault('inner_zip');
 
-    await visitZip(zip, {
-      maxBytesOf: (path) => formatOf(path)?.maxBytes ?? 0,
-      onRead: (bytes) => this.report(bytes),
-      visit: async ({ path, unpack }) => {
-        const format = formatOf(path) ?? textFormat;
-        entries += 1;
+    const zip = fileOf(path, await bytes(INNER_ZIP_MAX_BYTES));
 
-        await this.notingFaults(path, async () => {
-          if (this.hasRoomFor(format)) await this.read(format, unpack(format.maxBytes), path);
-        });
-        await this.report();
-
-        return !format.endsArchive;
-      },
-    });
-
-    if (entries === 0) throw new FileFault('other_format');
+    for (const item of this.withinLimits(await this.itemsInArchive(zip))) {
+      await this.notingFaults(item.path, async () => {
+        if (!item.format) throw new FileFault('inner_zip');
+        await this.read(item, item.format);
+      });
+      await this.report();
+    }
   }
 
-  private hasRoomFor(format: Format): boolean {
-    const { limit } = format;
-    const count = this.fileCounts.get(format) ?? 0;
-
-    this.fileCounts.set(format, count + 1);
-    if (count === limit?.files) throw new FileFault(limit.fault);
-
-    return !limit || count < limit.files;
-  }
-
-  private async read(format: Format, given: Uint8Array, file: string): Promise<void> {
+  private async read(item: Item, format: Format): Promise<void> {
+    const given = await item.bytes(format.maxBytes);
     const isGzip = beginsWith(given, GZIP_MARK);
     const bytes = isGzip ? inflateUpTo(Gunzip, given, format.maxBytes) : given;
     if (bytes.length === 0) throw new FileFault('empty');
 
-    const { tables = [], climbs = [] } = await format.read(bytes, file, () => this.report());
+    const { tables = [], climbs = [] } = await format.read(bytes, item.path, () => this.report());
     const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, this.rowCount);
     if (rowCount > IMPORT_ROWS_MAX) throw new FileFault('too_many_rows');
 
@@ -117,7 +161,7 @@ class FileReading {
     climbs.forEach((climb) => this.found.climbs.push(climb));
   }
 
-  private async notingFaults(file: string, work: () => Promise<void>): Promise<void> {
+  private async notingFaults(file: string, work: () => Promise<unknown>): Promise<void> {
     try {
       await work();
     } catch (error) {
@@ -127,11 +171,9 @@ class FileReading {
     }
   }
 
-  private async report(bytesOfFile = this.bytesOfFile): Promise<void> {
-    this.bytesOfFile = bytesOfFile;
-
+  private async report(): Promise<void> {
     try {
-      await this.options.onProgress?.((this.bytesDone + bytesOfFile) / (this.bytesInAll || 1));
+      await this.options.onProgress?.(this.share);
     } catch (cause) {
       throw new Stopped('The reading was stopped', { cause });
     }
@@ -139,10 +181,8 @@ class FileReading {
 }
 
 export async function readFiles(files: PickedFile[], options: Options = {}): Promise<Reading> {
-  const bytesInAll = files.reduce((sum, { size }) => sum + size, 0);
-  const reading = new FileReading(bytesInAll, options);
-
-  for (const file of files) await reading.add(file);
+  const reading = new FileReading(options);
+  await reading.readAll(files);
 
   return reading.found;
 }

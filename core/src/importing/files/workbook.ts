@@ -12,7 +12,7 @@ import { dayOfSerial, type Table } from '../tables/table';
 import { FileFault } from './fault';
 import type { Format } from './format';
 import { beginsWith, fileOf } from './pickedFile';
-import { visitZip, ZIP_MARK } from './unpack';
+import { entriesOf, ZIP_MARK } from './zip';
 
 declare const require: (path: string) => unknown;
 
@@ -26,16 +26,14 @@ async function unpacked(bytes: Uint8Array, file: string): Promise<Uint8Array> {
   const parts = new Map<string, Uint8Array>();
   let room = TABLE_MAX_BYTES;
 
-  await visitZip(fileOf(file, bytes), {
-    maxBytesOf: (path) => (/\.(?:xml|rels)$/i.test(path) ? TABLE_MAX_BYTES : 0),
-    visit({ path, unpack }) {
-      const part = unpack(room);
-      parts.set(path, part);
-      room -= part.length;
+  for (const { path, unpack } of await entriesOf(fileOf(file, bytes))) {
+    if (!/\.(?:xml|rels)$/i.test(path)) continue;
 
-      return true;
-    },
-  });
+    const part = await unpack(room);
+    parts.set(path, part);
+    room -= part.length;
+  }
+
   if (!parts.has('[Content_Types].xml')) throw new FileFault('other_spreadsheet');
 
   return zipSync(Object.fromEntries(parts), { level: 0 });

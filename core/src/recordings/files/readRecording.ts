@@ -1,9 +1,9 @@
-import { beginsWith, FileFault, textOf } from '../../importing';
+import { FileFault, textOf } from '../../importing';
 import { GpxReader, type Recording, rootOf } from '../../tracks';
+import { isFit } from './fitPieces';
 import { readFit } from './readFit';
 import { TCX_ROOT, TcxReader } from './tcxReader';
 
-const FIT_MARK_AT = 8;
 const BEGINNING_LENGTH = 16_384;
 const TEXT_AT_ONCE = 128 * 1024;
 
@@ -12,7 +12,7 @@ export async function readRecording(
   bytes: Uint8Array,
   breathe?: () => Promise<void>,
 ): Promise<Recording> {
-  if (beginsWith(bytes.subarray(FIT_MARK_AT), '.FIT')) return readFit(bytes);
+  if (isFit(bytes)) return readFit(bytes, breathe);
 
   const text = textOf(bytes).trimStart();
   const root = rootOf(text.slice(0, BEGINNING_LENGTH));

@@ -32,7 +32,9 @@ export const importing = defineText({
       too_large: 'It is too large. Split it, or leave out what is not needed.',
       too_many_rows: 'An import takes {{rows, number}} rows at most. Bring it in parts.',
       too_many_recordings:
-        'An import takes {{recordings, number}} recordings at most. This one and those after it were not read.',
+        'An import takes {{recordings, number}} recordings at most. These are too many, so bring them in parts.',
+      inner_zip:
+        'It is a zip that is too large or too deep inside another. Unpack that, and choose this one.',
       other_spreadsheet: 'Save it as XLSX or CSV, with no password, and choose that.',
       other_format: 'Cengia cannot read this kind of file.',
       newer_export: 'It is from a newer Cengia. Update the app first.',
@@ -83,7 +85,9 @@ export const importing = defineText({
       too_many_rows:
         'Un’importazione accetta al massimo {{rows, number}} righe. Portalo in più parti.',
       too_many_recordings:
-        'Un’importazione accetta al massimo {{recordings, number}} registrazioni. Questa e le successive non sono state lette.',
+        'Un’importazione accetta al massimo {{recordings, number}} registrazioni. Queste sono troppe: portale in più parti.',
+      inner_zip:
+        'È uno zip troppo grande o troppo annidato in un altro. Estrai quello, e scegli questo.',
       other_spreadsheet: 'Salvalo come XLSX o CSV, senza password, e scegli quello.',
       other_format: 'Cengia non sa leggere questo tipo di file.',
       newer_export: 'Viene da una versione più recente di Cengia. Prima aggiorna l’app.',
@@ -134,7 +138,9 @@ export const importing = defineText({
       too_large: 'Die Datei ist zu groß. Teile sie, oder lass Unnötiges weg.',
       too_many_rows: 'Ein Import fasst höchstens {{rows, number}} Zeilen. Übernimm sie in Teilen.',
       too_many_recordings:
-        'Ein Import fasst höchstens {{recordings, number}} Aufzeichnungen. Diese und alle weiteren wurden nicht gelesen.',
+        'Ein Import fasst höchstens {{recordings, number}} Aufzeichnungen. Das sind zu viele. Übernimm sie in Teilen.',
+      inner_zip:
+        'Dieses Zip ist zu groß oder steckt zu tief in einem anderen. Entpacke jenes, und wähle dann dieses.',
       other_spreadsheet:
         'Speichere die Datei als XLSX oder CSV, ohne Passwort, und wähle dann diese.',
       other_format: 'Cengia kann diese Art von Datei nicht lesen.',
