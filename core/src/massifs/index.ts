@@ -1,6 +1,6 @@
 import { oncePer } from '../memo';
 import type { Route } from '../routes';
-import { metresBetween, wordsOf } from '../search';
+import { BORDER_RANGES, metresBetween, wordsOf } from '../search';
 
 /** The widest gap between neighbours in one of the catalogue's ranges is 64 km. */
 const WIDEST_GAP_M = 80_000;
@@ -13,15 +13,32 @@ export interface Massif {
   routes: Route[];
 }
 
-interface Massifs {
+export interface Massifs {
   all: Massif[];
   byId: ReadonlyMap<string, Massif>;
   byRouteId: ReadonlyMap<string, Massif>;
 }
 
+function hyphenated(name: string): string {
+  return wordsOf(name).join('-');
+}
+
+/** A range across a border is one massif, which is filed under its German name. */
+const SHARED_SLUGS = new Map(BORDER_RANGES.map(({ de, it }) => [hyphenated(it), hyphenated(de)]));
+
 /** The id of the first massif of that name, with which those of its namesakes begin. */
 export function slugOf(name: string): string {
-  return wordsOf(name).join('-');
+  const slug = hyphenated(name);
+
+  return SHARED_SLUGS.get(slug) ?? slug;
+}
+
+/** What a reader of that language calls it, and then its name across the border, if it has one. */
+export function massifNames({ name }: Massif, language: string): [string, string?] {
+  const range = BORDER_RANGES.find(({ de, it }) => name === de || name === it);
+  if (!range) return [name];
+
+  return language.startsWith('it') ? [range.it, range.de] : [range.de, range.it];
 }
 
 /** Parts routes into groups, each of which can be crossed from neighbour to neighbour. */
@@ -79,9 +96,16 @@ export const massifsOf = oncePer((routes: readonly Route[]): Massifs => {
 
   const all = [...bySlug].flatMap(([slug, namesakes]) => namesakesOf(slug, namesakes));
 
+  const byId = new Map(all.map((massif) => [massif.id, massif]));
+
+  for (const [slug, id] of SHARED_SLUGS) {
+    const massif = byId.get(id);
+    if (massif) byId.set(slug, massif);
+  }
+
   return {
     all,
-    byId: new Map(all.map((massif) => [massif.id, massif])),
+    byId,
     byRouteId: new Map(all.flatMap((massif) => massif.routes.map(({ id }) => [id, massif]))),
   };
 });

@@ -3,7 +3,7 @@ export * from './filters';
 export { wordsOf } from './fold';
 export * from './nameIndex';
 export * from './order';
-export { PLACE_NAMES } from './placeNames';
+export { BORDER_RANGES, PLACE_NAMES } from './placeNames';
 export * from './reasons';
 export * from './regions';
 export * from './routeIndex';

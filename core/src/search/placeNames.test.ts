@@ -69,6 +69,23 @@ it('keeps the Dolomiti Lucane, in the far south, out of the Dolomites', () => {
   expect(found('Dolomites', 'region')).not.toContain('Basilicata');
 });
 
+it.each([
+  ['French Alps', 'Vanoise', 'Pilat'],
+  ['Französische Alpen', 'Vanoise', 'Pilat'],
+  ['Alpi francesi', 'Mercantour', 'Alpi Marittime'],
+  ['Klettersteige in den österreichischen Alpen', 'Dachsteingebirge', 'Sella'],
+  ['Schweizer Alpen', 'Rätikon', 'Jura'],
+  ['Bayerische Alpen', 'Karwendel', 'Fränkische Alb'],
+  ['Alpi italiane', 'Alpi Liguri', 'Alpi Apuane'],
+  ['Italian Dolomites', 'Sella', 'Lienzer Dolomiten'],
+  ['italienische Dolomiten', 'Sella', 'Lienzer Dolomiten'],
+  ['Dolomiti italiane', 'Sella', 'Grigne'],
+])('finds %s, with %s and without %s', (query, within, beyond) => {
+  expect(index.match(query).guessed).toBe(false);
+  expect(found(query, 'massif')).toContain(within);
+  expect(found(query, 'massif')).not.toContain(beyond);
+});
+
 it('names only places that the catalogue has', () => {
   const places = new Set(
     bundledRoutes.flatMap(({ region, municipality, massif }) => [region, municipality, massif]),

@@ -9,6 +9,15 @@ export const COUNTRY_NAMES: Record<string, string[]> = {
   SI: ['Slovenia', 'Slowenien', 'Slovenija'],
 };
 
+/** The catalogue calls these ranges by their German name in the north, and their Italian one in Italy. */
+export const BORDER_RANGES: { de: string; it: string }[] = [
+  { de: 'Berninagruppe', it: 'Bernina' },
+  { de: 'Karnische Alpen', it: 'Alpi Carniche' },
+  { de: 'Ötztaler Alpen', it: 'Alpi Venoste' },
+  { de: 'Walliser Alpen', it: 'Alpi Pennine' },
+  { de: 'Zillertaler Alpen', it: 'Alpi della Zillertal' },
+];
+
 const REGIONS: Record<string, string[]> = {
   Abruzzo: ['Abruzzen'],
   Basilicata: ['Basilikata'],
@@ -87,6 +96,7 @@ const DOLOMITES = [
   'Catinaccio',
   'Civetta-Moiazza',
   'Cristallo',
+  'Croda da Lago',
   'Dolomiti di Braies',
   'Dolomiti di Brenta',
   'Dolomiti di Sesto',
@@ -117,6 +127,8 @@ const MASSIFS: Record<string, string[]> = {
   'Ortles-Cevedale': ['Ortler'],
   Sassolungo: ['Langkofel'],
   Sciliar: ['Schlern'],
+  ...Object.fromEntries(BORDER_RANGES.map(({ de, it }) => [de, [it]])),
+  ...Object.fromEntries(BORDER_RANGES.map(({ de, it }) => [it, [de]])),
 };
 
 function otherNamesOf(place: string): string[] {

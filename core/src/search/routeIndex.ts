@@ -1,5 +1,6 @@
 import { append } from '../maps';
 import type { Route } from '../routes';
+import { countryRangeIn } from './countryRanges';
 import { wordsOf } from './fold';
 import { COUNTRY_NAMES, PLACE_NAMES } from './placeNames';
 import { halvesOf, joinsOf, mainWords, otherForms, tellingWords, typedWords } from './typedWords';
@@ -96,7 +97,7 @@ export class RouteIndex {
     const words = tellingWords(typedWords(query));
     if (words.length === 0) return NO_MATCHES;
 
-    for (const reading of [this.withAll, this.joinedOrSplit]) {
+    for (const reading of [this.inCountryRange, this.withAll, this.joinedOrSplit]) {
       const found = reading.call(this, words);
       if (found.routes.length > 0) return found;
     }
@@ -117,6 +118,15 @@ export class RouteIndex {
 
   private withAll(words: string[]): RouteMatches {
     return this.withOneOfEach(words.map((word) => this.matching(word)));
+  }
+
+  private inCountryRange(words: string[]): RouteMatches {
+    const range = countryRangeIn(words);
+    if (!range) return NO_MATCHES;
+
+    const found = this.withAll(range.rest);
+
+    return { ...found, routes: found.routes.filter(range.holds) };
   }
 
   private firstFound(readings: string[][]): RouteMatches {

@@ -1,4 +1,5 @@
 import type { MassifProgress } from '@cengia/core/logbook';
+import { massifNames } from '@cengia/core/massifs';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -11,14 +12,15 @@ import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 
 export function MassifCard({ massif, climbedCount }: MassifProgress): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const [name] = massifNames(massif, i18n.language);
   const total = massif.routes.length;
 
   return (
     <Card className="gap-2 py-3" onPress={() => router.push(`/massif/${massif.id}`)}>
       <View className="flex-row items-center gap-2">
         <Text variant="name" className="flex-1">
-          {massif.name}
+          {name}
         </Text>
         {climbedCount === total && <Icon as={CircleCheck} tone="sky" size={16} />}
         <Text variant="digits" tone={climbedCount === total ? 'sky' : 'faint'}>

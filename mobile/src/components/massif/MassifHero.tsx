@@ -1,4 +1,4 @@
-import type { Massif } from '@cengia/core/massifs';
+import { type Massif, massifNames } from '@cengia/core/massifs';
 import { massifFigures, regionsText } from '@cengia/core/wording';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -35,9 +35,11 @@ function Progress({ routes }: Pick<Massif, 'routes'>): ReactNode {
   );
 }
 
-export function MassifHero({ massif: { id, name, routes } }: { massif: Massif }): ReactNode {
+export function MassifHero({ massif }: { massif: Massif }): ReactNode {
+  const { id, routes } = massif;
   const { t } = useTranslation();
   const format = useFormat();
+  const [name, otherName] = massifNames(massif, format.locale);
 
   return (
     <Card>
@@ -49,7 +51,7 @@ export function MassifHero({ massif: { id, name, routes } }: { massif: Massif })
           {name}
         </Text>
         <Text variant="small" tone="faint">
-          {regionsText(routes)}
+          {[otherName, regionsText(routes)].filter(Boolean).join(' · ')}
         </Text>
       </View>
 

@@ -1,5 +1,5 @@
 import { linkPaths } from '@cengia/core/links';
-import type { Massif } from '@cengia/core/massifs';
+import { type Massif, massifNames } from '@cengia/core/massifs';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -24,8 +24,9 @@ import { MassifRoutes } from './MassifRoutes';
 const MAP_HEIGHT = 290;
 
 export function MassifScreen({ massif }: { massif: Massif }): ReactNode {
-  const { id, name, routes } = massif;
-  const { t } = useTranslation();
+  const { id, routes } = massif;
+  const { t, i18n } = useTranslation();
+  const [name] = massifNames(massif, i18n.language);
   const shareLink = useShareLink();
 
   return (

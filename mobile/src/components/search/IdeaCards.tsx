@@ -1,5 +1,5 @@
 import { type IdeaName, ideasAmong, massifsAmong } from '@cengia/core/ideas';
-import type { Massif } from '@cengia/core/massifs';
+import { type Massif, massifNames } from '@cengia/core/massifs';
 import type { Vicinity } from '@cengia/core/places';
 import type { Route } from '@cengia/core/routes';
 import { router } from 'expo-router';
@@ -62,8 +62,10 @@ function Postcard({ title, detail, mood, onPress, children }: PostcardProps): Re
   );
 }
 
-function MassifCard({ massif: { id, name, routes } }: { massif: Massif }): ReactNode {
-  const { t } = useTranslation();
+function MassifCard({ massif }: { massif: Massif }): ReactNode {
+  const { id, routes } = massif;
+  const { t, i18n } = useTranslation();
+  const [name] = massifNames(massif, i18n.language);
   const timesClimbed = useTimesClimbed();
 
   const count = routes.length;

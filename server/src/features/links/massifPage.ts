@@ -1,4 +1,5 @@
 import { linkPaths } from '@cengia/core/links';
+import { massifNames } from '@cengia/core/massifs';
 import { routesPerGrade } from '@cengia/core/scores';
 import { sortRoutes } from '@cengia/core/search';
 import { massifFigures, regionsText } from '@cengia/core/wording';
@@ -10,7 +11,9 @@ import { rowOf } from './routeRows';
 
 export const massifPage: LinkPage = (ctx, reader, id) => {
   const { t, format, words } = reader;
-  const { name, routes } = found(massifsLike(ctx, id).find((massif) => massif.id === id));
+  const massif = found(massifsLike(ctx, id).byId.get(id));
+  const { routes } = massif;
+  const [name] = massifNames(massif, format.locale);
   const regions = regionsText(routes);
 
   const rows = sortRoutes(routes, 'grade').map((route) => ({
@@ -24,7 +27,7 @@ export const massifPage: LinkPage = (ctx, reader, id) => {
     description: inOneLine(words.routeCount(routes.length), regions),
     searchable: true,
     content: {
-      appUrl: inApp(linkPaths.massif(id)),
+      appUrl: inApp(linkPaths.massif(massif.id)),
       regions,
       figures: massifFigures(t, format, routes),
       grades: routesPerGrade(routes),

@@ -1,4 +1,4 @@
-import { type Massif, massifsOf, slugOf } from '@cengia/core/massifs';
+import { type Massifs, massifsOf, slugOf } from '@cengia/core/massifs';
 import { oncePer } from '@cengia/core/memo';
 import { gt, sql } from 'drizzle-orm';
 
@@ -29,9 +29,10 @@ function currentSlugs(db: Db): ReadonlyMap<string, string> {
   return seen.byRouteId;
 }
 
-/** The massifs whose name begins an id. Only their own routes are read whole. */
-export function massifsLike(ctx: Context, id: string): Massif[] {
+/** The massifs whose name begins an id or a name. Only their own routes are read whole. */
+export function massifsLike(ctx: Context, idOrName: string): Massifs {
+  const id = slugOf(idOrName);
   const candidates = [...currentSlugs(ctx.db)].filter(([, slug]) => slug && id.startsWith(slug));
 
-  return massifsOf(candidates.flatMap(([routeId]) => shownRoute(ctx, routeId) ?? [])).all;
+  return massifsOf(candidates.flatMap(([routeId]) => shownRoute(ctx, routeId) ?? []));
 }

@@ -1,7 +1,6 @@
 import { onScale } from '@cengia/core/grades';
 import { SKETCH_HEIGHT, sketchDay } from '@cengia/core/guide';
 import { linkPaths } from '@cengia/core/links';
-import { slugOf } from '@cengia/core/massifs';
 import { parkingOf, type Route } from '@cengia/core/routes';
 import {
   cautionTags,
@@ -55,9 +54,7 @@ function directionsOf({ t, format }: Reader, route: Route): object[] {
 
 /** A retired route is in no massif, though it may name one. */
 function massifPathOf(ctx: Context, route: Route): string | undefined {
-  const massif = massifsLike(ctx, slugOf(route.massif ?? '')).find(({ routes }) =>
-    routes.some(({ id }) => id === route.id),
-  );
+  const massif = massifsLike(ctx, route.massif ?? '').byRouteId.get(route.id);
 
   return massif && linkPaths.massif(massif.id);
 }
