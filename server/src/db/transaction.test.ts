@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { serverForTest } from '../../../test/support/serverForTest';
-import { inSteps, type Steps } from './transaction';
+import { beforeCommit, inSteps, inTransaction, type Steps } from './transaction';
 
 const LONGER_THAN_A_SLICE_MS = 25;
 
@@ -26,4 +26,24 @@ it('lets others in after each slice, however many long jobs there are', async ()
   await Promise.all([job(), job(), job()].map((steps) => inSteps(ctx.db, steps)));
 
   expect(turns.join(' ')).toBe('job others '.repeat(6).trim());
+});
+
+it('does what is left for the commit once, last, and not for a part that was rolled back', async () => {
+  const { db } = (await serverForTest()).ctx;
+  const done: string[] = [];
+  const leave = (key: string): void => beforeCommit(key, () => done.push(key));
+
+  function refusedPart(): never {
+    leave('refused');
+    throw new Error('Refused');
+  }
+
+  inTransaction(db, () => {
+    leave('totals');
+    inTransaction(db, () => leave('totals'));
+    expect(() => inTransaction(db, refusedPart)).toThrow('Refused');
+    done.push('work');
+  });
+
+  expect(done).toEqual(['work', 'totals']);
 });

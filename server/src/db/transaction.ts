@@ -15,12 +15,23 @@ const transaction = oncePer((db: Db) => db.$client.transaction((work: () => unkn
 type Handler<Item> = (items: Item[]) => void;
 type Left = [handle: Handler<never>, item: unknown][];
 
+interface Pending {
+  beforeCommit: Map<string, () => void>;
+  afterCommit: Left;
+}
+
 /** What the running transaction leaves to do. None ever awaits, so there is one at a time. */
-let left: Left | undefined;
+let pending: Pending | undefined;
+
+/** As the last part of the running transaction, and once however often this key asks for it. */
+export function beforeCommit(key: string, work: () => void): void {
+  if (pending) pending.beforeCommit.set(key, work);
+  else work();
+}
 
 /** Once the running transaction is committed, `handle` gets all the items that it left for it. */
 export function afterCommit<Item>(handle: Handler<Item>, item: Item): void {
-  if (left) left.push([handle, item]);
+  if (pending) pending.afterCommit.push([handle, item]);
   else handle([item]);
 }
 
@@ -32,19 +43,29 @@ function handOver(all: Left): void {
 
 /** All of the work or none. It takes the write lock first, since admin commands share the file. */
 export function inTransaction<Result>(db: Db, work: () => Result): Result {
-  const outer = left;
-  const own: Left = [];
+  const outer = pending;
+  const own: Pending = { beforeCommit: new Map(), afterCommit: [] };
   let result;
 
-  try {
-    left = own;
-    result = transaction(db).immediate(work) as Result;
-  } finally {
-    left = outer;
+  function workAndFinish(): Result {
+    const done = work();
+    for (const [key, last] of own.beforeCommit) {
+      if (outer) outer.beforeCommit.set(key, last);
+      else last();
+    }
+
+    return done;
   }
 
-  if (outer) for (const each of own) outer.push(each);
-  else handOver(own);
+  try {
+    pending = own;
+    result = transaction(db).immediate(workAndFinish) as Result;
+  } finally {
+    pending = outer;
+  }
+
+  if (outer) for (const each of own.afterCommit) outer.afterCommit.push(each);
+  else handOver(own.afterCommit);
 
   return result;
 }

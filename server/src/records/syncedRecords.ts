@@ -7,6 +7,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { compiled } from '../compiled';
 import type { Context } from '../context';
+import { type Inserter, inserterOf } from '../db/inserter';
 import type { Db } from '../db/open';
 import type { Steps } from '../db/transaction';
 import { alreadyDeleted, found } from '../http/refusal';
@@ -50,6 +51,8 @@ export class SyncedRecords<
   /** A record with no id of its own can be made anew, which outdates all that came before. */
   private readonly renewal: string[];
 
+  private readonly insertRow: Inserter<Table>;
+
   private readonly byKey = oncePer((db: Db) => ({
     select: db.select().from(this.table).where(this.hasKey).prepare(),
     delete: db.delete(this.table).where(this.hasKey).prepare(),
@@ -60,6 +63,7 @@ export class SyncedRecords<
 
     this.type = type;
     this.table = table;
+    this.insertRow = inserterOf(table);
     this.idColumns = holders ? key : key.filter((name) => name !== owner);
     this.hasKey = and(...key.map((name) => eq(this.column(name), sql.placeholder(name))));
     this.renewal = key.length > 1 ? ['created'] : [];
@@ -107,7 +111,7 @@ export class SyncedRecords<
   }
 
   insert(ctx: Context, values: Table['$inferInsert']): Row<Table> {
-    const after: Row<Table> = ctx.db.insert(this.table).values(values).returning().get();
+    const after: Row<Table> = this.insertRow(ctx.db, values);
 
     const { stamp, yieldsTo } = redoing() ?? {};
     if (yieldsTo && this.withdrawals.wasRemoved(ctx, after, stamp)) throw alreadyDeleted();

@@ -7,7 +7,7 @@ import { followCheckIn, noteIfShared } from '../photos/privacy';
 import { dropReports } from '../posts/reports';
 import { adjustTotals } from '../routes/queries';
 import { rankMember, rankRoute } from '../scores/standings';
-import { refreshStats, withholdBadges } from '../scores/stats';
+import { refreshStatsAtCommit, withholdBadges } from '../scores/stats';
 import { refreshVote } from '../scores/votes';
 import { firstShownDay } from '../sightings/find';
 import { noteSightings } from '../sightings/hazards';
@@ -55,16 +55,15 @@ export const checkInRecords = new SyncedRecords({
     if (before?.rating || after?.rating) refreshVote(ctx, { userId, routeId });
     if (isSighting) noteSightings(ctx, { routeId });
 
-    if (before && after && before.keptPrivate !== after.keptPrivate) {
-      followCheckIn(ctx, id, after.keptPrivate);
-      if (after.keptPrivate) withholdBadges(ctx, userId);
-    }
+    const changesPrivacy = before && after && before.keptPrivate !== after.keptPrivate;
+    if (changesPrivacy) followCheckIn(ctx, id, after.keptPrivate);
 
     // After a restore it may come back from an app that knows nothing of privacy.
     if (!before && after?.keptPrivate) {
       checkInRecords.withdrawals.keepFor(ctx, { id }, { keptPrivate: true });
     }
 
-    refreshStats(ctx, userId);
+    if (changesPrivacy && after.keptPrivate) withholdBadges(ctx, userId);
+    else refreshStatsAtCommit(ctx, userId);
   },
 });

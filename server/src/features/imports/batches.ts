@@ -11,7 +11,6 @@ import { createCheckIn, editCheckIn } from '../checkins/queries';
 import { createOwnClimb, editOwnClimb } from '../ownRoutes/climbs';
 import { createOwnRoute } from '../ownRoutes/routes';
 import { currentRouteId } from '../routes/queries';
-import { refreshingStatsOnce } from '../scores/stats';
 
 /** What the member has deleted meanwhile stays deleted, and stops nothing else in its batch. */
 function unlessDeleted(create: () => unknown): void {
@@ -79,6 +78,6 @@ function addOwnClimbs(ctx: Context, into: Import, batch: ImportBatch): void {
 }
 
 export function addBatch(ctx: Context, into: Import, batch: ImportBatch): void {
-  refreshingStatsOnce(ctx, into.userId, () => addCheckIns(ctx, into, batch));
+  addCheckIns(ctx, into, batch);
   addOwnClimbs(ctx, into, batch);
 }

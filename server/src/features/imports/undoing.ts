@@ -8,7 +8,6 @@ import { imports } from '../../tables/imports';
 import { ownClimbs, ownRoutes } from '../../tables/ownRoutes';
 import { checkInRecords } from '../checkins/records';
 import { ownClimbRecords, ownRouteRecords } from '../ownRoutes/records';
-import { refreshingStatsOnce } from '../scores/stats';
 
 const CLIMBS_A_STEP = 50;
 
@@ -41,7 +40,7 @@ export function* undoClimbs(ctx: Context, undone: Import): Steps {
     while (rows.length > 0) {
       const ids = rows.splice(0, CLIMBS_A_STEP).map(({ id }) => id);
 
-      yield refreshingStatsOnce(ctx, undone.userId, () => undoSome(ctx, undone, table, ids));
+      yield undoSome(ctx, undone, table, ids);
     }
   }
 

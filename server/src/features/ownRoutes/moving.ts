@@ -12,7 +12,6 @@ import { ownClimbs, ownRoutes } from '../../tables/ownRoutes';
 import { changes } from '../../tables/sync';
 import { createCheckIn } from '../checkins/queries';
 import { currentRouteId } from '../routes/queries';
-import { refreshingStatsOnce } from '../scores/stats';
 import { ownClimbRecords } from './records';
 
 /** The rest follow at the member's next pulls. */
@@ -71,9 +70,7 @@ export function moveClimbsOver(ctx: Context, userId: string): void {
   const due = dueToMove(ctx.db).all({ userId });
   if (due.length === 0) return;
 
-  ifWritable(ctx.db, () =>
-    refreshingStatsOnce(ctx, userId, () => {
-      for (const { climb, routeId } of due) move(ctx, climb, routeId);
-    }),
-  );
+  ifWritable(ctx.db, () => {
+    for (const { climb, routeId } of due) move(ctx, climb, routeId);
+  });
 }

@@ -2,7 +2,7 @@ import { BADGES_FOR_CLIMBS, badgesReached, type Tally, tallyOf } from '@cengia/c
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { ifWritable } from '../../db/transaction';
+import { beforeCommit, ifWritable } from '../../db/transaction';
 import { markChanged } from '../../records/marks';
 import { findUser, users } from '../../tables/members';
 import { currentFigures } from '../routes/figures';
@@ -17,44 +17,41 @@ export function statsOf(ctx: Context, userId: string): Record<Audience, Tally> {
   return { self, others: climbed.others === climbed.self ? self : tallyOf(climbed.others, 0) };
 }
 
-/** Once a climb is made private, hides from others the badges that would give it away. */
-export function withholdBadges(ctx: Context, userId: string): void {
-  const { self, others } = statsOf(ctx, userId);
-  const accountedFor = badgesReached(others);
+/** Has a member's phones fetch their totals again, once their badges are seen to. */
+function renewStats(ctx: Context, userId: string, settleBadges: () => void): void {
+  if (findUser(ctx, userId)?.deletedAt) return;
 
-  for (const code of badgesReached(self)) {
-    if (!accountedFor.includes(code)) showBadge(ctx, userId, code, null);
-  }
-}
-
-/** The member whose climbs are changing by the hundred. A change never awaits, so there is one. */
-let inBulk: string | undefined;
-
-/** Grants the badges that a member's climbs now reach, and has their phones fetch the new totals. */
-export function refreshStats(ctx: Context, userId: string): void {
-  if (inBulk === userId || findUser(ctx, userId)?.deletedAt) return;
-
-  // A long logbook is costly to count, and seldom has a badge left to earn.
-  const shown = badgesOf(ctx, userId, 'others').map(({ code }) => code);
-
-  if (BADGES_FOR_CLIMBS.some((code) => !shown.includes(code))) {
-    const { self, others } = statsOf(ctx, userId);
-    grantBadges(ctx, userId, self, others);
-  }
-
+  settleBadges();
   markChanged(ctx, userId, 'me', userId);
 }
 
-/** For work on many climbs, after each of which the whole logbook would be added up. */
-export function refreshingStatsOnce(ctx: Context, userId: string, work: () => void): void {
-  try {
-    inBulk = userId;
-    work();
-  } finally {
-    inBulk = undefined;
-  }
+/** For a climb that is made private: it earns nothing, and no badge may give it away to others. */
+export function withholdBadges(ctx: Context, userId: string): void {
+  renewStats(ctx, userId, () => {
+    const { self, others } = statsOf(ctx, userId);
+    const accountedFor = badgesReached(others);
 
-  refreshStats(ctx, userId);
+    for (const code of badgesReached(self)) {
+      if (!accountedFor.includes(code)) showBadge(ctx, userId, code, null);
+    }
+  });
+}
+
+/** Grants the badges that a member's climbs now reach. */
+export function refreshStats(ctx: Context, userId: string): void {
+  renewStats(ctx, userId, () => {
+    // A long logbook is costly to count, and seldom has a badge left to earn.
+    const shown = badgesOf(ctx, userId, 'others').map(({ code }) => code);
+    if (BADGES_FOR_CLIMBS.every((code) => shown.includes(code))) return;
+
+    const { self, others } = statsOf(ctx, userId);
+    grantBadges(ctx, userId, self, others);
+  });
+}
+
+/** However many of a member's climbs a transaction changes, their logbook is added up once. */
+export function refreshStatsAtCommit(ctx: Context, userId: string): void {
+  beforeCommit(`stats of ${userId}`, () => refreshStats(ctx, userId));
 }
 
 /**
