@@ -45,7 +45,7 @@ export async function startDevServer({
   await app.register(cors, {
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['Retry-After'],
+    exposedHeaders: ['Retry-After', 'Sync-Stamp'],
     maxAge: 3600,
   });
   serveTestLogins(server, provider.settings.authorizeUrl);

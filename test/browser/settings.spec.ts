@@ -15,9 +15,9 @@ async function rename(phone: Phone, name: string): Promise<void> {
   await phone.button('Save').click();
 }
 
-async function exported(phone: Phone, row: RegExp): Promise<Buffer> {
+async function exported(phone: Phone, button: RegExp): Promise<Buffer> {
   const download = phone.page.waitForEvent('download');
-  await phone.button(row).click();
+  await phone.button(button).click();
 
   return buffer(await (await download).createReadStream());
 }
@@ -84,7 +84,9 @@ test('a member exports their data with no signal, unsent changes too', async ({
     `,IT,K4,${TRIDENTINA_FACTS.gainM},${TRIDENTINA_FACTS.altMaxM},4,Dry,"'=2+2\nwindy",No`,
   );
 
-  const archive = unzipSync(await exported(phone, /^Everything as ZIP/));
+  await phone.button(/^Everything as ZIP/).click();
+  await expect(phone.text('This copy may not be complete')).toBeVisible();
+  const archive = unzipSync(await exported(phone, /^Export anyway/));
   expect(JSON.parse(strFromU8(archive['data.json']))).toMatchObject({
     records: {
       me: [{ displayName: 'Ada Rossi' }],

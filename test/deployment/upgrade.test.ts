@@ -165,6 +165,17 @@ describe('a database of the first release', () => {
     });
   });
 
+  it("stops counting a suspended member's likes", async () => {
+    const host = await Host.install();
+    installFirstFormat(host, host.dataDir, `update users set suspended_at = created_at`);
+
+    host.inDatabase(({ db }) => {
+      const likes = 'select sum(like_count), sum(recent_like_count) from photos';
+
+      expect(db.$client.prepare(likes).raw().get()).toEqual([0, 0]);
+    });
+  });
+
   it('tells a member of the conditions that were hidden before the upgrade', async () => {
     const host = await Host.install();
     installFirstFormat(host);

@@ -1,10 +1,7 @@
 import { localDay } from '@cengia/core/days';
-import { syncApi } from '@cengia/core/sync';
-import { nextSeq } from '@cengia/server/records/sequence';
 
 import { MAX_ATTEMPTS } from '../../mobile/src/lib/sync/backoff';
 import type { Write, WriteName } from '../../mobile/src/lib/sync/kinds';
-import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import { actions } from './actions';
 import { expectNothingBack } from './checks';
 import { readRecords } from './model';
@@ -35,15 +32,13 @@ export async function saveSomething(phone: SimulatedPhone, scene: Scene): Promis
   }
 }
 
-/** Tells the witness what the phones have as the server loses data. Gives their queues. */
-async function noteLoss({ witness, phones }: Scene): Promise<PendingWrite[]> {
+/** Tells the witness what the phones have as the server loses data. */
+async function noteLoss({ witness, phones }: Scene): Promise<void> {
   const queued = await Promise.all(phones.map((phone) => phone.queue()));
   const held = await Promise.all(
     phones.map(({ account }) => account.store.read(({ sql }) => readRecords(sql, 'confirmed'))),
   );
   witness.restored(queued.flat(), held.flat());
-
-  return queued.flat();
 }
 
 export const WEIGHTS = {
@@ -107,16 +102,9 @@ export const EVENTS: Record<keyof typeof WEIGHTS, Event> = {
   },
 
   async rollBack(_phone, scene) {
-    const { server, network, neighbour } = scene;
-    const cursor = nextSeq(server.ctx);
-    const queued = await noteLoss(scene);
-    server.rollBack();
+    await noteLoss(scene);
+    scene.server.rollBack();
     // Their connections end with the machine, and no epoch would yet turn them away.
-    network.dropStragglers();
-
-    // Nothing shows that a write is lost whose result was never pulled, but someone else's cursor.
-    if (queued.some(({ state }) => state === 'delivered')) {
-      await neighbour.call(syncApi.pull, { query: { cursor } });
-    }
+    scene.network.dropStragglers();
   },
 };

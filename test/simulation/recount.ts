@@ -54,7 +54,7 @@ const TOTALS = {
 
   'likes of photos': [
     'select id, like_count, recent_like_count from photos where like_count or recent_like_count',
-    'select photo_id, count(*), sum(recent) from photo_likes group by 1',
+    'select photo_id, count(*), sum(recent) from photo_likes where counted group by 1',
   ],
 };
 

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { SignIn } from '@cengia/core/auth';
-import { type Change, syncApi } from '@cengia/core/sync';
+import { type Change, STAMP_HEADER, syncApi } from '@cengia/core/sync';
 import { backupName, backupsFolder } from '@cengia/server/backupFolders';
 import { openSession } from '@cengia/server/features/auth/sessions';
 import { readJournal } from '@cengia/server/journal';
@@ -51,7 +51,9 @@ export class SimulatedServer {
     // Work in the background would make a history depend on the machine's speed.
     if (isUpload) await photosProcessed(this);
 
-    return { status: response.statusCode, data: response.json() };
+    const replied = { [STAMP_HEADER]: String(response.headers[STAMP_HEADER] ?? '') };
+
+    return { status: response.statusCode, data: response.json(), headers: replied };
   };
 
   signIn(name: string): SignIn {

@@ -29,7 +29,8 @@ export const listApi = {
   get: {
     method: 'GET',
     path: '/lists/:id',
-    summary: 'A list with its items in order. Unless it is shared, only its keepers may read it.',
+    summary:
+      'A list with its items in order. Others than its keepers read it only while it is shared, and as `id~linkKey` if it has a `linkKey`.',
     access: 'public',
     params: idParams,
     reply: listWithItemsSchema,

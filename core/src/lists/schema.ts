@@ -21,12 +21,26 @@ export const listSchema = z.object({
   note: z.string().nullable(),
   /** Whether anyone with the link can read it, notes included. */
   shared: z.boolean(),
+  /** Set once it has been given a new link, which then holds this beside the id. */
+  linkKey: z.string().nullish(),
   /** True if it is hidden from others after reports. */
   hidden: z.boolean().optional(),
   position: z.int(),
   createdAt: instant,
 });
 export type List = z.infer<typeof listSchema>;
+
+const KEY_MARK = '~';
+
+/** What names a list in its link. */
+export function listLinkId({ id, linkKey }: Pick<List, 'id' | 'linkKey'>): string {
+  return linkKey ? id + KEY_MARK + linkKey : id;
+}
+
+/** The id of the list that a link names, whether or not that link still opens it. */
+export function listIdIn(linkId: string): string {
+  return linkId.split(KEY_MARK)[0] ?? linkId;
+}
 
 export const listItemKeySchema = z.object({ listId: z.string(), routeId });
 export type ListItemKey = z.infer<typeof listItemKeySchema>;
@@ -88,6 +102,8 @@ export const listChangesSchema = listFormSchema.extend({ shared: z.boolean() }).
 export const listEditSchema = listChangesSchema.extend({
   /** The note as its editor saw it. In a group, lines that others have written since then stay. */
   basedOn: listSchema.pick({ note: true }).optional(),
+  /** With `shared`: if it was made private before, its earlier links stay dead. */
+  newLink: z.boolean().optional(),
 });
 export type ListEdit = z.infer<typeof listEditSchema>;
 

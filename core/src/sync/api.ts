@@ -5,10 +5,13 @@ import { type Endpoints, pageOf } from '../api';
 /** On a write: the epoch that the phone last pulled in. */
 export const EPOCH_HEADER = 'sync-epoch';
 
-/** On a write: how far the phone has pulled, from which the server can tell that it has lost data. */
+/** The highest number that the phone has seen, from which the server can tell that it has lost data. */
 export const CURSOR_HEADER = 'sync-cursor';
 
-/** On a write that gives back what the server has lost: its stamp. It undoes nothing later. */
+/**
+ * On the reply to a write: its number in the sequence. On a write that gives back what the server has
+ * lost: that stamp. It then undoes nothing later.
+ */
 export const STAMP_HEADER = 'sync-stamp';
 
 /** The answer to a write from another epoch. The phone must pull before it sends. */
@@ -16,6 +19,9 @@ export const STALE_EPOCH_STATUS = 412;
 
 /** The answer to a repeat of a write that was made, if its record has gone since. */
 export const DELETED_SINCE = 'deleted_since';
+
+/** The answer to a write that lacks another member's record, which a restore may have lost. */
+export const NOT_BACK_YET = 'not_back_yet';
 
 /** No backup is kept for longer, as members are promised when they delete their account. */
 export const BACKUP_MAX_DAYS = 30;

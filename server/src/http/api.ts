@@ -40,6 +40,7 @@ export type Call<E extends Endpoint> = Received<E> & {
 export interface Write {
   endpoint: Endpoint;
   request: FastifyRequest;
+  response: FastifyReply;
   change: () => unknown;
   again?: () => unknown;
 }
@@ -93,7 +94,7 @@ export class Api {
       handler: async (request, response) => {
         const { params, query, body, caller } = request;
         const commit = (change: Write['change'], again: Write['again']): unknown =>
-          this.gate.commit({ endpoint, request, change, again });
+          this.gate.commit({ endpoint, request, response, change, again });
         const call = { params, query, body, caller, request, response, commit };
 
         // Fastify has checked each part against the endpoint's own schemas.

@@ -62,14 +62,21 @@ export function markChanged(
   for (const userId of [members].flat()) saveChange(ctx.db).run({ userId, type, id, seq, stamps });
 }
 
-/** Refuses a write that a phone sends again after a restore, if one of these events came later. */
-export function yieldTo(ctx: Context, type: RecordType, id: string, events: string[]): void {
+/** Whether one of these events came after the write that a phone sends again after a restore. */
+export function cameLater(ctx: Context, type: RecordType, id: string, events: string[]): boolean {
   const { stamp = 0, yieldsTo: userId } = redoing() ?? {};
   const stamps = userId && changeByKey(ctx.db).get({ userId, type, id })?.stamps;
 
-  if (stamps && events.some((event) => (stamps[event] ?? 0) > stamp)) {
-    throw new Refusal(410, 'outdated', 'This has been changed again since');
-  }
+  return !!stamps && events.some((event) => (stamps[event] ?? 0) > stamp);
+}
+
+export function outdated(): Refusal {
+  return new Refusal(410, 'outdated', 'This has been changed again since');
+}
+
+/** Refuses such a write if one of them did. */
+export function yieldTo(ctx: Context, type: RecordType, id: string, events: string[]): void {
+  if (cameLater(ctx, type, id, events)) throw outdated();
 }
 
 export function isStamped(

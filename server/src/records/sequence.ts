@@ -37,6 +37,10 @@ export function latestRun({ db }: Context, upTo = Infinity): typeof runs.$inferS
   return found(runUpTo(db).get({ upTo }));
 }
 
+export function startOfRun(ctx: Context, seq: number): Date {
+  return new Date(latestRun(ctx, seq).clock / NUMBERS_A_MILLISECOND);
+}
+
 /** Gives the run's first number, which is above `highestKnown` whatever the clock says. */
 export function startRun(ctx: Context, highestKnown = 0): number {
   const before = latestRun(ctx);

@@ -12,11 +12,13 @@ import type { Db } from '../db/open';
 import type { Steps } from '../db/transaction';
 import { alreadyDeleted, found } from '../http/refusal';
 import type { Column, Declaration, Row, RowChange } from './declaration';
-import { markChanged, yieldTo } from './marks';
+import { cameLater, markChanged, outdated, yieldTo } from './marks';
 import { RecordWithdrawals } from './recordWithdrawals';
 import { inConsequence, redoing } from './redoing';
 
 const ROWS_READ_AT_ONCE = 200;
+
+type Field = [name: string, value: unknown];
 
 /** What pulls, receipts, merges and account deletion need of a kind of record. */
 export interface AnyRecords {
@@ -48,7 +50,7 @@ export class SyncedRecords<
 
   private readonly idColumns: Key[];
   private readonly hasKey: SQL | undefined;
-  /** A record with no id of its own can be made anew, which outdates all that came before. */
+  /** A record with no id of its own can be made anew, which outdates the values that it had. */
   private readonly renewal: string[];
 
   private readonly insertRow: Inserter<Table>;
@@ -113,10 +115,7 @@ export class SyncedRecords<
   insert(ctx: Context, values: Table['$inferInsert']): Row<Table> {
     const after: Row<Table> = this.insertRow(ctx.db, values);
 
-    const { stamp, yieldsTo } = redoing() ?? {};
-    if (yieldsTo && this.withdrawals.wasRemoved(ctx, after, stamp)) throw alreadyDeleted();
-
-    yieldTo(ctx, this.type, this.idOf(after), ['removed']);
+    this.yieldToRemoval(ctx, after);
     this.changed(ctx, after, { after }, ['created']);
 
     return after;
@@ -125,8 +124,7 @@ export class SyncedRecords<
   /** For a row that is added again: gives it if it is there, and outdates any lost removal of it. */
   keep(ctx: Context, key: Pick<Row<Table>, Key>): Row<Table> | undefined {
     const row = this.find(ctx, key);
-    if (row && !redoing())
-      markChanged(ctx, this.holdersOf(ctx, row), this.type, this.idOf(row), ['kept']);
+    if (row) markChanged(ctx, this.holdersOf(ctx, row), this.type, this.idOf(row), ['kept']);
 
     return row;
   }
@@ -134,9 +132,12 @@ export class SyncedRecords<
   /** Sets the given columns, or throws a 404. */
   update(ctx: Context, key: Pick<Row<Table>, Key>, changes: Partial<Row<Table>>): Row<Table> {
     const before = found(this.find(ctx, key));
-    const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+    const given = this.withoutOutdated(
+      ctx,
+      before,
+      Object.entries(changes).filter(([, value]) => value !== undefined),
+    );
     const fields = given.map(([name]) => name);
-    yieldTo(ctx, this.type, this.idOf(before), [...fields, ...this.renewal]);
 
     const news = given.filter(([name, value]) => !isDeepStrictEqual(value, before[name]));
     const values = Object.fromEntries(news);
@@ -222,6 +223,30 @@ export class SyncedRecords<
    */
   touch(ctx: Context, row: Row<Table>, userIds = this.holdersOf(ctx, row)): void {
     markChanged(ctx, userIds, this.type, this.idOf(row));
+  }
+
+  /** Refuses what a phone gives back after a restore, if this record was removed after it. */
+  yieldToRemoval(ctx: Context, key: Pick<Row<Table>, Key>): void {
+    const { stamp, yieldsTo } = redoing() ?? {};
+    if (yieldsTo && this.withdrawals.wasRemoved(ctx, key, stamp)) throw alreadyDeleted();
+
+    yieldTo(ctx, this.type, this.idOf(key), ['removed']);
+  }
+
+  /** Of the fields that a phone gives back after a restore, those that were not set since. */
+  private withoutOutdated(ctx: Context, row: Row<Table>, fields: Field[]): Field[] {
+    if (!redoing()?.yieldsTo) return fields;
+    this.yieldToRemoval(ctx, row);
+
+    // Whoever made it anew did not know of the lost value, and a blank does not replace that.
+    const due = fields.filter(([name]) => {
+      const events = row[name] === null ? [name] : [name, ...this.renewal];
+
+      return !cameLater(ctx, this.type, this.idOf(row), events);
+    });
+    if (due.length === 0 && fields.length > 0) throw outdated();
+
+    return due;
   }
 
   /** `take` must leave its row no longer meeting the condition. */

@@ -9,7 +9,8 @@ import { redo, redoing } from './redoing';
 import { nextSeq } from './sequence';
 
 // A withdrawal takes access or content away. Each is noted beside the backups, and made again
-// after a restore. Its arguments are kept there, so they must hold no member's words.
+// after a restore. So is what no phone would give back, such as a moderator's work. The arguments
+// are kept there, so they must hold no member's words.
 
 type Act<Args extends unknown[]> = (ctx: Context, ...args: Args) => void;
 

@@ -9,6 +9,7 @@ import { DATABASE_FILE, DATABASE_FILES, openDatabase } from '../db/open';
 import { flushFolder } from '../disk';
 import { readDeletions } from '../features/backups/deletions';
 import { claimDataFolder, replacedFolder, stagingFolder } from '../features/backups/folderLock';
+import { loadCatalogue } from '../features/routes/facts';
 import { nextUpdatedAt } from '../features/routes/queries';
 import { lastSeqOf, readJournal } from '../journal';
 import { latestRun } from '../records/sequence';
@@ -86,6 +87,8 @@ function stage(dataDir: string, backup: string): Staged {
 
   try {
     checkDatabase(ctx);
+    // What was noted since the backup may name routes that only a later catalogue has.
+    loadCatalogue(ctx);
 
     const lastSeq = lastSeqOf(backup) ?? latestRun(ctx).last;
     const report = catchUp(ctx, {

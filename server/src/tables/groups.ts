@@ -19,17 +19,13 @@ export const groups = sqliteTable(
   (table) => [index('groups_owner').on(table.ownerId)],
 );
 
-const groupAndUser = {
-  groupId: text()
-    .notNull()
-    .references(() => groups.id),
-  userId: memberIdColumn(),
-};
-
 export const groupMembers = sqliteTable(
   'group_members',
   {
-    ...groupAndUser,
+    groupId: text()
+      .notNull()
+      .references(() => groups.id),
+    userId: memberIdColumn(),
     role: text({ enum: GROUP_ROLES }).notNull(),
     joinedAt: text().notNull(),
   },
@@ -39,11 +35,18 @@ export const groupMembers = sqliteTable(
   ],
 );
 
-/** Those whom an owner has removed. The invite no longer lets them in. */
-export const groupRemovals = sqliteTable('group_removals', groupAndUser, (table) => [
-  primaryKey({ columns: [table.groupId, table.userId] }),
-  index('group_removals_user').on(table.userId),
-]);
+/**
+ * Those whom an owner has removed. The invite no longer lets them in. After a restore a row can name
+ * a group or an account that a phone has yet to bring back.
+ */
+export const groupRemovals = sqliteTable(
+  'group_removals',
+  { groupId: text().notNull(), userId: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId] }),
+    index('group_removals_user').on(table.userId),
+  ],
+);
 
 export const longestStandingFirst = [groupMembers.joinedAt, sql`${groupMembers}.rowid`];
 

@@ -14,6 +14,7 @@ export const lists = sqliteTable(
     name: text().notNull(),
     note: text(),
     shared: integer({ mode: 'boolean' }).notNull().default(false),
+    linkKey: text(),
     /** By reports or a moderator. Its link then finds it private, shared or not. */
     hidden: integer({ mode: 'boolean' }).notNull().default(false),
     position: integer().notNull(),

@@ -57,6 +57,8 @@ export const photoLikes = sqliteTable(
       .notNull()
       .references(() => photos.id),
     userId: memberIdColumn(),
+    /** False while its member is suspended. */
+    counted: integer({ mode: 'boolean' }).notNull().default(true),
     /** Whether it still counts towards Featured. The author's own never does. */
     recent: integer({ mode: 'boolean' }).notNull().default(true),
     createdAt: text().notNull(),

@@ -48,6 +48,8 @@ export const receipts = sqliteTable(
     request: text().notNull(),
     /** The record that it replied with, or empty. */
     recordId: text().notNull(),
+    /** Its number in the sequence. Null for one of an earlier release. */
+    seq: integer(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],
 );

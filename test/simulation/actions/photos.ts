@@ -1,3 +1,5 @@
+import { NOT_BACK_YET } from '@cengia/core/sync';
+
 import { photoFileName } from '../../../mobile/src/lib/photos/fileName';
 import { kindOf } from '../../../mobile/src/lib/sync/kinds';
 import { aPicture } from '../../support/photos';
@@ -37,13 +39,12 @@ export const photos: Area = {
 
         return { photoId, liked: !(await draft.get('photoLike', photoId)) };
       },
-      refusals: ['not_found'],
+      refusals: ['not_found', NOT_BACK_YET],
     },
   },
 
   records: {
     photo: { chosen: ({ id, routeId }) => [id, routeId] },
-    // A like can reach a restored server before its photo is back.
-    photoLike: { chosen: ({ photoId }) => [photoId], mayNotReturn: () => true },
+    photoLike: { chosen: ({ photoId }) => [photoId] },
   },
 };

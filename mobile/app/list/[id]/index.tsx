@@ -1,3 +1,4 @@
+import { listIdIn } from '@cengia/core/lists';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -9,7 +10,7 @@ export default function ListPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   return (
-    <WithList id={id} otherwise={<SharedListScreen id={id} />}>
+    <WithList id={listIdIn(id)} otherwise={<SharedListScreen id={id} />}>
       {(kept) => <OwnListScreen {...kept} />}
     </WithList>
   );

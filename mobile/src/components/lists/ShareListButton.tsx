@@ -1,4 +1,3 @@
-import { linkPaths } from '@cengia/core/links';
 import type { List } from '@cengia/core/lists';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
@@ -21,14 +20,14 @@ export function ShareListButton({ list }: { list: List }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const shareLink = useShareLink();
-  const { setShared, error } = useListSharing(list.id);
+  const { setShared, readLink, error } = useListSharing(list.id);
   const [open, setOpen] = useState(false);
 
   async function share(): Promise<void> {
     if (!list.shared && !(await setShared(true))) return;
 
     setOpen(false);
-    await shareLink(list.name, linkPaths.list(list.id));
+    await shareLink(list.name, await readLink());
   }
 
   async function stopSharing(): Promise<void> {

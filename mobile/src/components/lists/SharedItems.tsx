@@ -20,12 +20,14 @@ import { ListHero } from './ListHero';
 
 interface Props {
   list: ListWithItems;
+  /** By which it was opened, and by which a saved copy asks for it again. */
+  linkId: string;
   /** Says when the list may be out of date. */
   status: ReactNode;
 }
 
 /** A list that can be read and copied, and not changed. */
-export function SharedItems({ list, status }: Props): ReactNode {
+export function SharedItems({ list, linkId, status }: Props): ReactNode {
   const { t } = useTranslation();
   const asMember = useAsMember();
   const timesClimbed = useTimesClimbed();
@@ -52,7 +54,7 @@ export function SharedItems({ list, status }: Props): ReactNode {
           {status}
           <ListHero list={list} routeIds={routeIds} />
           <MemberLink member={list.owner} detail={t('lists.sharing.sharedBy')} />
-          <ListActions list={list} source="sharedList" routeIds={routeIds}>
+          <ListActions list={{ ...list, id: linkId }} source="sharedList" routeIds={routeIds}>
             <Button
               kind="main"
               className="grow"

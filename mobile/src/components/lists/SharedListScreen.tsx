@@ -56,7 +56,7 @@ export function SharedListScreen({ id }: { id: string }): ReactNode {
         list?.shared && <ReportButton target={{ type: 'list', id: list.id }} author={list.owner} />
       }
     >
-      {list ? <SharedItems list={list} status={status} /> : status}
+      {list ? <SharedItems list={list} linkId={id} status={status} /> : status}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useFocusEffect } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { Signpost } from '@/src/components/ui/Signpost';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useQueueActions } from '@/src/hooks/sync/useQueueActions';
 import { useFilled } from '@/src/hooks/sync/useRecords';
+import { useShortfall } from '@/src/hooks/sync/useShortfall';
 import { useSyncStatus } from '@/src/hooks/sync/useSyncStatus';
 import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { heldByFailures } from '@/src/lib/sync/order';
@@ -30,6 +32,7 @@ export function UnsentScreen(): ReactNode {
   const online = useOnline();
   const signInNeeded = useSyncStatus('signInNeeded');
   const isFilled = useFilled();
+  const shortfall = useShortfall();
   const queue = useUnsent();
   const news = useQueueNews();
   const actions = useQueueActions();
@@ -59,7 +62,11 @@ export function UnsentScreen(): ReactNode {
       <Screen title={t('outbox.title')} footer={mainAction()}>
         {news && <Banner {...news.banner} />}
         {isFilled ? (
-          <Signpost icon={CloudCheck} title={t('outbox.empty')} message={t('outbox.emptyMessage')}>
+          <Signpost
+            icon={shortfall ? CloudAlert : CloudCheck}
+            title={t(shortfall ? `outbox.${shortfall}.title` : 'outbox.empty')}
+            message={t(shortfall ? `outbox.${shortfall}.message` : 'outbox.emptyMessage')}
+          >
             <Button label={t('common.done')} onPress={goBack} />
           </Signpost>
         ) : (

@@ -14,9 +14,11 @@ interface Props {
   draft?: Partial<Route>;
   /** A further call that belongs to saving it. */
   onCreated?: (call: CallApi, routeId: string) => Promise<unknown>;
+  /** Says what that call does. */
+  caution?: string;
 }
 
-export function NewRouteScreen({ draft, onCreated }: Props): ReactNode {
+export function NewRouteScreen({ draft, onCreated, caution }: Props): ReactNode {
   const id = useNewId();
 
   async function create(call: CallApi, { facts }: RouteFormResult): Promise<void> {
@@ -33,6 +35,7 @@ export function NewRouteScreen({ draft, onCreated }: Props): ReactNode {
     <RouteEditor
       id={id}
       draft={draft}
+      caution={caution}
       request={create}
       onSaved={() => router.push(`/route/${id}`)}
     />

@@ -1,5 +1,6 @@
 import type { Route } from '@cengia/core/routes';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { RouteRow } from '@/src/components/route/RouteRow';
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
+import { Note } from '@/src/components/ui/Note';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
@@ -28,6 +30,8 @@ interface Props {
   /** What the form of a new route starts with. */
   draft?: Partial<Route>;
   request: (call: CallApi, result: RouteFormResult) => Promise<unknown>;
+  /** Stands above the button: what else saving does. */
+  caution?: string;
   /** Runs after the form has closed. */
   onSaved?: () => void;
   /** Stands below the fields. */
@@ -35,7 +39,15 @@ interface Props {
 }
 
 /** A moderator's form. It saves straight to the server, and keeps what was typed if that fails. */
-export function RouteEditor({ id, route, draft, request, onSaved, children }: Props): ReactNode {
+export function RouteEditor({
+  id,
+  route,
+  draft,
+  request,
+  caution,
+  onSaved,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const { attempt, error } = useCatalogueChange();
@@ -73,6 +85,7 @@ export function RouteEditor({ id, route, draft, request, onSaved, children }: Pr
           message={t('routeEditor.offline')}
         />
       )}
+      {caution && <Note icon={TriangleAlert} text={caution} />}
       <FieldError message={fault ?? error} />
       <Button kind="main" label={t('common.save')} disabled={!online} onPress={save} />
     </>

@@ -19,6 +19,7 @@ import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { useFilled, useRecords } from '@/src/hooks/sync/useRecords';
+import { useShortfall } from '@/src/hooks/sync/useShortfall';
 import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
@@ -29,10 +30,12 @@ import { showToast } from '@/src/store/toasts';
 function UnsentRow(): ReactNode {
   const { t } = useTranslation();
   const isFilled = useFilled();
+  const shortfall = useShortfall();
   const unsent = useUnsent();
   if (!unsent) return null;
 
-  const idle = t(isFilled ? 'settings.allSent' : 'account.unfilled.title');
+  const settled = shortfall ? (`outbox.${shortfall}.title` as const) : 'settings.allSent';
+  const idle = t(isFilled ? settled : 'account.unfilled.title');
   const failed = unsent.filter(({ state }) => state === 'failed').length;
   const waiting = unsent.length > 0 ? t('settings.waiting', { count: unsent.length }) : idle;
 

@@ -57,6 +57,17 @@ export function useExport(account: Account): Exports {
     if (!goOn) running.current?.abort();
   }
 
+  /** True if the phone holds all that the server has, or the member takes it as it is. */
+  async function isFreshOrWanted(): Promise<boolean> {
+    if (await account.isUpToDate()) return true;
+
+    return askToConfirm({
+      title: t('account.export.stale'),
+      message: t('account.export.staleMessage'),
+      confirmLabel: t('account.export.anyway'),
+    });
+  }
+
   async function offerArchive(): Promise<void> {
     running.current = new AbortController();
     const { signal } = running.current;
@@ -64,7 +75,7 @@ export function useExport(account: Account): Exports {
 
     // It may be the last copy, so it takes in what the member's other phones have sent.
     await account.sync.aheadOfUploads();
-    if (signal.aborted) return;
+    if (signal.aborted || !(await isFreshOrWanted())) return;
 
     const context = contextNow();
     const file = { ...ZIP, name: `cengia-data-${localDay(context.now)}.zip` };

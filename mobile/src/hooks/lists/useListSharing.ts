@@ -1,4 +1,5 @@
-import { listApi } from '@cengia/core/lists';
+import { linkPaths } from '@cengia/core/links';
+import { listApi, listLinkId } from '@cengia/core/lists';
 import { useTranslation } from 'react-i18next';
 
 import { useAttempt } from '@/src/hooks/remote/useAttempt';
@@ -10,6 +11,8 @@ import { unsentWrites } from '@/src/lib/sync/queue';
 interface Sharing {
   /** Gives true once the server has it. */
   setShared: (shared: boolean) => Promise<boolean>;
+  /** Its link as it is now, since sharing it again makes a new one. */
+  readLink: () => Promise<string>;
   error: string | null;
 }
 
@@ -32,10 +35,16 @@ export function useListSharing(id: string): Sharing {
       if (shared) await bringServerUpToDate();
 
       await session.account?.changeNow('list', id, (call) =>
-        call(listApi.edit, { params: { id }, body: { shared } }),
+        call(listApi.edit, { params: { id }, body: { shared, newLink: true } }),
       );
     },
   });
 
-  return { setShared: attempt, error };
+  async function readLink(): Promise<string> {
+    const list = await session.account?.store.read((draft) => draft.get('list', id));
+
+    return linkPaths.list(listLinkId(list ?? { id }));
+  }
+
+  return { setShared: attempt, readLink, error };
 }

@@ -1,5 +1,5 @@
 import { type Endpoint, parseKnown, type Reply, type Sent } from '@cengia/core/api';
-import { type AxiosInstance, type AxiosRequestConfig, create } from 'axios';
+import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create } from 'axios';
 
 import { toApiError } from './errors';
 
@@ -8,7 +8,10 @@ const TIMEOUT_MS = 15_000;
 type CallOptions = Pick<
   AxiosRequestConfig,
   'data' | 'headers' | 'onUploadProgress' | 'responseType' | 'signal' | 'timeout'
->;
+> & {
+  /** Gets the headers of a reply that is a success. */
+  onHeaders?: (headers: AxiosResponse['headers']) => void;
+};
 
 /** Calls an endpoint of the contract. It gives a checked reply, or throws an `ApiError`. */
 export type CallApi = <E extends Endpoint>(
@@ -30,7 +33,7 @@ export function createHttp(apiUrl: string): AxiosInstance {
 
 /** A client that speaks for one member, or for a guest when there is no token. */
 export function createClient(http: AxiosInstance, token?: () => string): CallApi {
-  return async (endpoint, input, options = {}) => {
+  return async (endpoint, input, { onHeaders, ...options } = {}) => {
     const { params = {}, query, body } = input as Parts;
     const url = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
       encodeURIComponent(String(params[name])),
@@ -45,6 +48,8 @@ export function createClient(http: AxiosInstance, token?: () => string): CallApi
         ...options,
         headers: { ...(token && { Authorization: `Bearer ${token()}` }), ...options.headers },
       });
+
+      onHeaders?.(response.headers);
 
       return parseKnown(endpoint.reply, response.data) as Reply<typeof endpoint>;
     } catch (error) {

@@ -1,4 +1,5 @@
 import { errorSchema } from '@cengia/core/api';
+import { NOT_BACK_YET } from '@cengia/core/sync';
 import { isAxiosError } from 'axios';
 
 /** The code of a call to which no answer came from our server. */
@@ -37,4 +38,9 @@ export function isRefusal(error: unknown): boolean {
 
 export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
+}
+
+/** Whether a write lacks what another member's phone may yet give a restored server back. */
+export function isNotBackYet(error: unknown): boolean {
+  return error instanceof ApiError && error.code === NOT_BACK_YET;
 }

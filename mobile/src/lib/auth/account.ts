@@ -10,6 +10,7 @@ import { type Preference, Preferences } from '@/src/lib/db/preferences';
 import { tidyPhotoFiles } from '@/src/lib/photos/tidy';
 import type { Services } from '@/src/lib/services';
 import type { Write } from '@/src/lib/sync/kinds';
+import { rewindToUnread, shortfallsOf } from '@/src/lib/sync/position';
 import { seedMember } from '@/src/lib/sync/pull';
 import { enqueue, requeueInterrupted } from '@/src/lib/sync/queue';
 import { keepReply } from '@/src/lib/sync/reply';
@@ -77,6 +78,7 @@ export class Account {
     const account = new Account(host, database, await Preferences.load(database), credentials);
 
     await requeueInterrupted(account.store);
+    await account.store.read(rewindToUnread);
     if (account.isFilled()) await tidyPhotoFiles(account.store);
 
     return account;
@@ -85,6 +87,13 @@ export class Account {
   /** Nothing may be exported, overwritten or erased for want of a record before this is true. */
   isFilled(): boolean {
     return this.preferences.get(filled);
+  }
+
+  /** Asked after a round: whether it has left the phone with all that the server has. */
+  async isUpToDate(): Promise<boolean> {
+    const hasPulled = this.host.connection.isOnline() && !this.sync.status.getState().error;
+
+    return hasPulled && (await this.store.read(shortfallsOf)).length === 0;
   }
 
   /** Saves writes on the phone, and sends them when it can. */

@@ -52,7 +52,11 @@ it("gives a member's database every column that the queue and sync read", async 
     Promise.all([records, pendingWrites, syncPosition].map((table) => sql.select().from(table))),
   );
 
-  expect(rows).toEqual([[], [], [{ epoch: 0, cursor: 0, recovering: false }]]);
+  expect(rows).toEqual([
+    [],
+    [],
+    [{ epoch: 0, cursor: 0, recovering: false, latestSeen: 0, unreadAfter: null }],
+  ]);
 });
 
 it('keeps a change that was made while another transaction failed', async () => {

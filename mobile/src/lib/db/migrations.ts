@@ -110,4 +110,13 @@ export const memberMigrations = [
   WHERE type = 'checkIn' AND confirmed ->> 'imported' AND stamps ->> 'date' IS NULL;
   UPDATE sync_position SET cursor = 0;
   `,
+  `
+  ALTER TABLE pending_writes ADD written_at INTEGER;
+  ALTER TABLE sync_position ADD latest_seen INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE sync_position ADD unread_after INTEGER;
+  UPDATE sync_position SET latest_seen = (SELECT coalesce(max(seq), 0) FROM records)
+  WHERE NOT recovering;
+  -- For the records that earlier releases could not read, and did not go back for.
+  UPDATE sync_position SET cursor = 0;
+  `,
 ];

@@ -25,6 +25,8 @@ export const pendingWrites = sqliteTable('pending_writes', {
   createdAt: text().notNull(),
   /** For one that gives a restored server back what it has lost: when that was first written. */
   stamp: integer(),
+  /** For a delivered one: when the server wrote it. After a restore, that is its `stamp`. */
+  writtenAt: integer(),
 });
 
 export type PendingWrite = typeof pendingWrites.$inferSelect;

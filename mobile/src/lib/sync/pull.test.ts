@@ -7,6 +7,9 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { Database } from '@/src/lib/db/database';
 import { memberMigrations } from '@/src/lib/db/migrations';
 
+import { shortfallsOf } from './position';
+import { QUEUE } from './store';
+
 let phone: ScriptedPhone;
 
 beforeEach(async () => {
@@ -68,6 +71,41 @@ it('is not held up by a record that only a later release can read', async () => 
   await pull(climbAt(1, { date: 'summer' }), climbAt(2, { note: 'Readable', conditions: ['fog'] }));
 
   expect(await phone.logbook()).toMatchObject([{ note: 'Readable', conditions: [] }]);
+});
+
+it('says that it lacks such a record, and goes back for it at the next launch', async () => {
+  const climb = climbAt(4);
+  await pull(climbAt(1));
+  await pull(climbAt(4, { id: climb.id, date: 'summer' }));
+  await pull(climbAt(5));
+  expect(await phone.account.store.read(shortfallsOf)).toEqual(['unread']);
+
+  phone.onPull = ({ params }) => page(params.cursor < climb.seq ? [climb] : []);
+  await (await phone.launch()).account.sync.now();
+
+  expect(await phone.logbook()).toHaveLength(3);
+  expect(await phone.account.isUpToDate()).toBe(true);
+});
+
+it('is not up to date with no signal, or after a pull that failed', async () => {
+  await pull();
+  phone.host.connection.setOnline(false);
+  expect(await phone.account.isUpToDate()).toBe(false);
+
+  phone.host.connection.setOnline(true);
+  phone.onPull = noAnswer;
+  await phone.account.sync.now();
+  expect(await phone.account.isUpToDate()).toBe(false);
+});
+
+it('tells screens that it has yet to find what a restored server lacks', async () => {
+  const onChange = vi.spyOn(phone.account.store, 'announce');
+  const answers = [page([], { epoch: 9 })];
+  phone.onPull = () => answers.pop() ?? noAnswer();
+  await phone.account.sync.now();
+
+  expect(onChange).toHaveBeenCalledWith([QUEUE]);
+  expect(await phone.account.store.read(shortfallsOf)).toEqual(['recovering']);
 });
 
 it('gives a restored server a lost check-in first, and then the edit that waited', async () => {

@@ -1,6 +1,6 @@
 import type { Reply } from '@cengia/core/api';
 import type { Me } from '@cengia/core/members';
-import { type Change, isRecordType, parseRecord, syncApi } from '@cengia/core/sync';
+import { type Change, CURSOR_HEADER, isRecordType, parseRecord, syncApi } from '@cengia/core/sync';
 import { eq, sql as raw } from 'drizzle-orm';
 
 import type { CallApi } from '@/src/lib/api/client';
@@ -8,7 +8,7 @@ import type { CallApi } from '@/src/lib/api/client';
 import type { Draft } from './draft';
 import { kindOf } from './kinds';
 import { pendingWrites } from './pendingWrites';
-import { type Position, readPosition, savePosition } from './position';
+import { noteSeen, type Position, readPosition, savePosition } from './position';
 import { rebase } from './rebase';
 import { finishRecovery, startRecovery } from './restore';
 import type { OwnStore } from './store';
@@ -18,7 +18,7 @@ type ChangePage = Reply<typeof syncApi.pull>;
 
 const isDelivered = eq(pendingWrites.state, 'delivered');
 
-/** A newer server may send a shape that screens cannot show. That must not hold up the rest. */
+/** A newer server may send a shape that screens cannot show. It is asked for again at each launch. */
 function canKeep({ type, record }: Change): boolean {
   try {
     if (record !== null && isRecordType(type)) parseRecord(type, record);
@@ -77,8 +77,13 @@ function keepPage(store: OwnStore, page: ChangePage, from: Position): Promise<vo
 
   return store.change(async (draft) => {
     if (latest) {
-      await (from.recovering ? setAside : confirm)(draft, page.items.filter(canKeep));
-      await savePosition(draft, { cursor: latest.seq });
+      const kept = page.items.filter(canKeep);
+      const unreadAfter =
+        from.unreadAfter ?? (kept.length < page.items.length ? from.cursor : null);
+
+      await (from.recovering ? setAside : confirm)(draft, kept);
+      await savePosition(draft, { cursor: latest.seq, unreadAfter });
+      await noteSeen(draft, latest.seq);
     }
 
     if (endsRecovery) await finishRecovery(store, draft);
@@ -98,10 +103,11 @@ function keepPage(store: OwnStore, page: ChangePage, from: Position): Promise<vo
 export async function pullChanges(store: OwnStore, call: CallApi): Promise<{ recovered: boolean }> {
   for (;;) {
     const from = await store.read(readPosition);
-    const page = await call(syncApi.pull, { query: { cursor: from.cursor } });
+    const headers = { [CURSOR_HEADER]: String(from.latestSeen) };
+    const page = await call(syncApi.pull, { query: { cursor: from.cursor } }, { headers });
 
     if (page.epoch !== from.epoch) {
-      await store.read((draft) => startRecovery(draft, page.epoch));
+      await store.change((draft) => startRecovery(draft, page.epoch));
       continue;
     }
 

@@ -13,7 +13,13 @@ import { records } from './tables';
 /** The server has gone back to a backup. Its records are pulled afresh, and set beside ours. */
 export async function startRecovery(draft: Draft, epoch: number): Promise<void> {
   await draft.sql.update(records).set({ restored: null });
-  await savePosition(draft, { epoch, cursor: 0, recovering: true });
+  await savePosition(draft, {
+    epoch,
+    cursor: 0,
+    recovering: true,
+    latestSeen: 0,
+    unreadAfter: null,
+  });
 }
 
 function lostStamps({ seq, stamps, restored }: typeof records.$inferSelect): Stamps {
@@ -48,7 +54,8 @@ export async function finishRecovery(store: OwnStore, draft: Draft): Promise<voi
   }
 
   // Delivered writes too: the backup may be older than they are.
-  await sql.update(pendingWrites).set(UNTRIED);
+  const stamp = raw`coalesce(${pendingWrites.stamp}, ${pendingWrites.writtenAt})`;
+  await sql.update(pendingWrites).set({ ...UNTRIED, stamp });
 
   await sql
     .update(records)

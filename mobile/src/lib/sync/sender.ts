@@ -8,13 +8,13 @@ import {
 import { eq } from 'drizzle-orm';
 
 import type { CallApi } from '@/src/lib/api/client';
-import { ApiError, hasStatus, isRefusal } from '@/src/lib/api/errors';
+import { ApiError, hasStatus, isNotBackYet, isRefusal } from '@/src/lib/api/errors';
 
 import { MAX_ATTEMPTS } from './backoff';
 import { kindOf } from './kinds';
 import { Holds, nextTurn, turnOf, UPLOADS_TURN } from './order';
 import { type PendingWrite, pendingWrites } from './pendingWrites';
-import { readPosition } from './position';
+import { noteSeen, readPosition } from './position';
 import { unsentWrites } from './queue';
 import { settleRefusal } from './refusals';
 import { type OwnStore, QUEUE } from './store';
@@ -60,17 +60,12 @@ function afterFailure(write: PendingWrite, error: unknown, link: Link): Partial<
   };
 }
 
-function withHeader(call: CallApi, name: string, value: string | number | null): CallApi {
-  if (value === null) return call;
-
-  return (endpoint, input, options) =>
-    call(endpoint, input, { ...options, headers: { ...options?.headers, [name]: String(value) } });
-}
-
 /** Whether a refusal only says that nothing is left to do. */
 function isSettled(write: PendingWrite, error: unknown): boolean {
   // Its reply was lost, and then another phone deleted its record.
   if (write.stamp === null) return error instanceof ApiError && error.code === DELETED_SINCE;
+
+  if (isNotBackYet(error)) return false;
 
   // Sent again after a restore, it is outdated, or about a record that is no longer the member's.
   const statuses = kindOf(write).effect === 'create' ? [410] : [403, 404, 410];
@@ -85,11 +80,22 @@ async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promis
     kind.send(write.payload, call, store.folder).catch((error: unknown) => {
       if (!isSettled(write, error)) throw error;
     });
-  const keyed = withHeader(
-    withHeader(link.call, STAMP_HEADER, write.stamp),
-    'Idempotency-Key',
-    write.id,
-  );
+
+  const { epoch, latestSeen } = await store.read(readPosition);
+  const headers = {
+    'Idempotency-Key': write.id,
+    [EPOCH_HEADER]: String(epoch),
+    [CURSOR_HEADER]: String(latestSeen),
+    ...(write.stamp !== null && { [STAMP_HEADER]: String(write.stamp) }),
+  };
+  let writtenAt: number | undefined;
+
+  const keyed: CallApi = (endpoint, input, options) =>
+    link.call(endpoint, input, {
+      ...options,
+      headers: { ...options?.headers, ...headers },
+      onHeaders: (replied) => (writtenAt = Number(replied[STAMP_HEADER]) || undefined),
+    });
 
   if (!(await mark(store, write.id, { state: 'sending' }))) return null;
 
@@ -107,7 +113,8 @@ async function deliver(store: OwnStore, link: Link, write: PendingWrite): Promis
     throw error;
   }
 
-  await mark(store, write.id, { state: 'delivered', error: null });
+  await store.read((draft) => noteSeen(draft, writtenAt ?? 0));
+  await mark(store, write.id, { state: 'delivered', error: null, writtenAt });
   link.onDelivered();
 
   return null;
@@ -147,10 +154,8 @@ async function sendPass(
  * short of any uploads, so that their results can be pulled first.
  */
 export async function sendQueued(store: OwnStore, link: Link): Promise<'done' | 'uploadsLeft'> {
-  const { epoch, cursor, recovering } = await store.read(readPosition);
-  if (recovering) return 'done';
+  if ((await store.read(readPosition)).recovering) return 'done';
 
-  const call = withHeader(withHeader(link.call, EPOCH_HEADER, epoch), CURSOR_HEADER, cursor);
   let sentSmall = false;
 
   while (link.isUp()) {
@@ -162,7 +167,7 @@ export async function sendQueued(store: OwnStore, link: Link): Promise<'done' | 
     else if (sentSmall) return 'uploadsLeft';
 
     try {
-      await sendPass(store, { ...link, call }, queue, turn);
+      await sendPass(store, link, queue, turn);
     } catch (error) {
       // The server was restored. The pull that follows puts back what these writes build on.
       if (hasStatus(error, STALE_EPOCH_STATUS)) return 'done';

@@ -29,4 +29,8 @@ export const syncPosition = sqliteTable('sync_position', {
   cursor: integer().notNull(),
   /** The server was restored, and what it lost is not known yet. Nothing is sent meanwhile. */
   recovering: integer({ mode: 'boolean' }).notNull(),
+  /** The highest number of the sequence that the server has named, in a pull or to a write. */
+  latestSeen: integer().notNull(),
+  /** The cursor from which a record came that this release cannot read. */
+  unreadAfter: integer(),
 });

@@ -5,12 +5,18 @@ import { closeAllSessions } from '../auth/sessions';
 import { changeMember } from '../members/queries';
 import { withdrawReports } from '../moderation/reporting';
 import { cancelOutingsOf } from '../outings/leaving';
+import { recountLikes } from '../photos/likes';
 import { recountMember } from '../scores/recount';
 import { leaveStandings } from '../scores/standings';
 
+function* recount(ctx: Context, userId: string): Steps {
+  yield* recountMember(ctx, userId);
+  yield* recountLikes(ctx, userId);
+}
+
 const recountOnRestore = onRestore('member recounted', (ctx, userId: string) => {
   leaveStandings(ctx, userId);
-  Array.from(recountMember(ctx, userId));
+  Array.from(recount(ctx, userId));
 });
 
 /** Its first step signs the member out and hides them. The rest takes them out of every count. */
@@ -23,12 +29,12 @@ export function* suspend(ctx: Context, userId: string): Steps {
 
   yield* cancelOutingsOf(ctx, userId);
   yield* withdrawReports(ctx, userId);
-  yield* recountMember(ctx, userId);
+  yield* recount(ctx, userId);
 }
 
 export function* reinstate(ctx: Context, userId: string): Steps {
   changeMember(ctx, userId, { suspendedAt: null });
   recountOnRestore(ctx, userId);
 
-  yield* recountMember(ctx, userId);
+  yield* recount(ctx, userId);
 }

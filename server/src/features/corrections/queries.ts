@@ -23,6 +23,7 @@ export const correctionRecords = new SyncedRecords({
   table: corrections,
   key: ['id'],
   owner: 'userId',
+  guards: { status: true },
 });
 
 function checkRoomForMore(ctx: Context, userId: string): void {

@@ -2,14 +2,13 @@ import type { News } from '@cengia/core/inbox';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { countRows } from '../../db/count';
 import type { Steps } from '../../db/transaction';
-import { newInviteCode } from '../../records/inviteCode';
 import { markChanged, yieldTo } from '../../records/marks';
 import { removeOwn, requireOwn } from '../../records/ownership';
 import { redoing } from '../../records/redoing';
 import { withdrawal } from '../../records/withdrawals';
 import { groupMembers, groupRemovals, memberIdsOf } from '../../tables/groups';
-import { findUser } from '../../tables/members';
 import { notify } from '../inbox/notify';
 import { barFromOutings } from '../outings/ofGroups';
 import { groupRecords } from './records';
@@ -48,12 +47,7 @@ export function leaveGroup(ctx: Context, userId: string, id: string): void {
 }
 
 const keepOut = withdrawal('kept out of group', (ctx, userId: string, groupId: string) => {
-  // One whose account a restore has lost can be kept out only by a new invite.
-  if (findUser(ctx, userId)) {
-    ctx.db.insert(groupRemovals).values({ groupId, userId }).onConflictDoNothing().run();
-  } else {
-    groupRecords.update(ctx, { id: groupId }, { inviteCode: newInviteCode() });
-  }
+  ctx.db.insert(groupRemovals).values({ groupId, userId }).onConflictDoNothing().run();
 });
 
 export function removeMember(ctx: Context, ownerId: string, groupId: string, userId: string): void {
@@ -76,8 +70,13 @@ export function deleteGroup(ctx: Context, ownerId: string, id: string): void {
   if (group) for (const userId of others) notify(ctx, userId, newsOf('deleted', group), ownerId);
 }
 
+const forgetRemovals = withdrawal('group removals forgotten', (ctx, userId: string) => {
+  ctx.db.delete(groupRemovals).where(eq(groupRemovals.userId, userId)).run();
+});
+
 export function* leaveAllGroups(ctx: Context, userId: string): Steps {
   for (const id of groupIdsOf(ctx, userId)) yield leaveGroup(ctx, userId, id);
 
-  ctx.db.delete(groupRemovals).where(eq(groupRemovals.userId, userId)).run();
+  const isTheirs = eq(groupRemovals.userId, userId);
+  if (countRows(ctx.db, groupRemovals, isTheirs) > 0) forgetRemovals(ctx, userId);
 }

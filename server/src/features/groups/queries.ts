@@ -20,7 +20,11 @@ export function createGroup(ctx: Context, ownerId: string, { id, name }: NewGrou
   groupRecords.insert(ctx, { id, ownerId, name, inviteCode: newInviteCode(), createdAt });
   enrol(ctx, id, ownerId, 'owner');
 
-  return requireGroup(ctx, ownerId, id);
+  // Its members' phones hold this invite, and join by it again if a restore loses the group.
+  const made = requireGroup(ctx, ownerId, id);
+  groupRecords.withdrawals.keepFor(ctx, { id }, { inviteCode: made.inviteCode });
+
+  return made;
 }
 
 export function renameGroup(ctx: Context, userId: string, id: string, name: string): Group {

@@ -12,6 +12,7 @@ import type { Context } from '../../context';
 import { countRows } from '../../db/count';
 import { found, Refusal } from '../../http/refusal';
 import { madeBefore } from '../../records/ownership';
+import { redoing } from '../../records/redoing';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { lineOffers } from '../../tables/lineOffers';
 import { notify } from '../inbox/notify';
@@ -26,6 +27,7 @@ export const lineOfferRecords = new SyncedRecords({
   table: lineOffers,
   key: ['id'],
   owner: 'userId',
+  guards: { status: true },
 });
 
 function checkRoomForMore(ctx: Context, userId: string): void {
@@ -43,7 +45,8 @@ export function createOffer(ctx: Context, userId: string, input: NewLineOffer): 
   const { facts } = requireRoute(ctx, input.routeId);
   const present = findTrack(ctx, input.routeId);
 
-  if (present && coversTheDay(present.track, facts)) {
+  // One that is given back after a restore may be that very line.
+  if (present && !redoing() && coversTheDay(present.track, facts)) {
     throw new Refusal(409, 'line_not_needed', 'The route already has a line for the whole day');
   }
 

@@ -1,7 +1,6 @@
 import {
   type List,
   type ListItem,
-  listItemId,
   type ListItemKey,
   type NewListItem,
   nextPosition,
@@ -11,7 +10,6 @@ import {
 
 import type { Context } from '../../context';
 import { alreadyDeleted, notFound, Refusal } from '../../http/refusal';
-import { yieldTo } from '../../records/marks';
 import { requireOwn } from '../../records/ownership';
 import { requireRouteId } from '../routes/queries';
 import { itemRecords, itemsOf, listRecords, noteRecords, withMemberNotes } from './records';
@@ -47,8 +45,8 @@ export function setOwnNote(
   if (noteRecords.find(ctx, key)) return void noteRecords.update(ctx, key, { note });
 
   if (!requireOwn(ctx, listRecords, key.userId, key.listId).groupId) throw notFound();
-  // A note that a restore lost must not come back on a route that was added anew since.
-  yieldTo(ctx, 'listItem', listItemId(key), ['created']);
+  // A note that a restore lost must not come back on a route that was taken off since.
+  itemRecords.yieldToRemoval(ctx, key);
 
   if (itemRecords.find(ctx, key)) noteRecords.insert(ctx, { ...key, note });
   else if (note !== null) throw alreadyDeleted();

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { accountApi } from '@cengia/core/account';
 import { bundledRoutes } from '@cengia/core/catalogue';
+import { linkPaths } from '@cengia/core/links';
 import {
   type List,
   listApi,
   listItemApi,
+  listLinkId,
   LISTS_PER_MEMBER,
   ROUTES_PER_LIST,
 } from '@cengia/core/lists';
@@ -58,6 +60,27 @@ describe('sharing', () => {
 
     await ada.call(listApi.edit, { params, body: { shared: false } });
     await expect(routesOn(server.member('Bea'), params)).rejects.toMatchObject(PRIVATE);
+  });
+
+  it('has its id as its first link, and ends each link for good when asked to', async () => {
+    const links = [];
+
+    for (const shared of [true, false, true, false, true, true]) {
+      const list = await ada.call(listApi.edit, { params, body: { shared, newLink: true } });
+      if (shared) links.push({ id: listLinkId(list) });
+    }
+    const [first, second, third, same] = links;
+
+    expect([first.id, same.id]).toEqual([params.id, third.id]);
+    expect(await routesOn(server.member('Bea'), third)).toEqual([TRIDENTINA.id]);
+
+    for (const ended of [first, second]) {
+      await expect(server.guest(listApi.get, { params: ended })).rejects.toMatchObject(PRIVATE);
+      expect(await routesOn(ada, ended)).toEqual([TRIDENTINA.id]);
+    }
+
+    const pages = [second, third].map(({ id }) => server.app.inject(linkPaths.list(id)));
+    expect(await Promise.all(pages)).toMatchObject([{ statusCode: 403 }, { statusCode: 200 }]);
   });
 
   it('lets no one else change a shared list', async () => {

@@ -1,6 +1,8 @@
 import {
   type List,
   type ListEdit,
+  listIdIn,
+  listLinkId,
   LISTS_PER_MEMBER,
   type ListWithItems,
   type NewList,
@@ -14,6 +16,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { found, Refusal } from '../../http/refusal';
+import { newInviteCode } from '../../records/inviteCode';
+import { isStamped } from '../../records/marks';
 import { madeBefore, removeOwn } from '../../records/ownership';
 import { lists, personalListsOf } from '../../tables/lists';
 import { authorColumns, isActiveMember, users } from '../../tables/members';
@@ -38,11 +42,13 @@ function belongsToGroup(): Refusal {
 }
 
 /** A list as its link shows it. A guest's id is null. */
-export function readList(ctx: Context, viewerId: string | null, id: string): ListWithItems {
+export function readList(ctx: Context, viewerId: string | null, linkId: string): ListWithItems {
+  const id = listIdIn(linkId);
   const { list, owner } = found(listWithOwner(ctx.db).get({ id }));
 
   const isKept = viewerId !== null && listRecords.isHeldBy(ctx, list, viewerId);
-  const isPublic = list.shared && !list.hidden && isActiveMember(ctx, owner.id);
+  const isPublic =
+    list.shared && linkId === listLinkId(list) && !list.hidden && isActiveMember(ctx, owner.id);
 
   if (!isKept && !isPublic) throw new Refusal(403, 'list_private', 'This list is private');
 
@@ -64,14 +70,27 @@ export function createList(ctx: Context, ownerId: string, input: NewList): List 
   return listRecords.insert(ctx, { ...input, ownerId, position, createdAt });
 }
 
-export function editList(ctx: Context, list: List, { basedOn, ...changes }: ListEdit): List {
+/** The first releases kept no stamps, so any list of theirs may have been. */
+function mayHaveBeenShared(ctx: Context, { id, ownerId }: List): boolean {
+  const has = (event: string): boolean => isStamped(ctx, ownerId, 'list', id, event);
+
+  return has('shared') || !has('created');
+}
+
+export function editList(ctx: Context, list: List, edit: ListEdit): List {
+  const { basedOn, newLink, ...changes } = edit;
   if (list.groupId && (changes.name !== undefined || changes.shared)) throw belongsToGroup();
 
   if (list.groupId && basedOn && changes.note !== undefined) {
     changes.note = withUnseenLines(changes.note, { seen: basedOn.note, current: list.note });
   }
 
-  return listRecords.update(ctx, list, changes);
+  const isRenewed = newLink && changes.shared && !list.shared && mayHaveBeenShared(ctx, list);
+
+  return listRecords.update(ctx, list, {
+    ...changes,
+    ...(isRenewed && { linkKey: newInviteCode() }),
+  });
 }
 
 export function reorderLists(ctx: Context, userId: string, ids: string[]): void {

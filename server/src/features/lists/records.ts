@@ -128,7 +128,7 @@ export const listRecords = new SyncedRecords({
   holders: keepersOf,
   erasedWith: personalListsOf,
   // A restore does not share it again, since its earlier notes may not be for others.
-  guards: { shared: (shared) => !shared, hidden: true },
+  guards: { shared: (shared) => !shared, linkKey: true, hidden: true },
 
   beforeRemove(ctx, { id }) {
     itemRecords.removeWhere(ctx, eq(listItems.listId, id));

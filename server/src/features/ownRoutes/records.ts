@@ -21,6 +21,6 @@ export const ownRouteRecords = new SyncedRecords({
   table: ownRoutes,
   key: ['id'],
   owner: 'userId',
-  guards: { proposed: true },
+  guards: { proposed: true, declined: true, routeId: true },
   beforeRemove: (ctx, route) => Array.from(removeClimbsOf(ctx, route)),
 });

@@ -6,7 +6,9 @@ import { BENINI, TRIDENTINA } from '../../../../test/support/factories';
 import { photosProcessed, sharePhoto } from '../../../../test/support/photos';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestServer } from '../../../../test/support/testServer';
+import { inSteps } from '../../db/transaction';
 import { notices } from '../../tables/inbox';
+import { reinstate, suspend } from '../account/suspension';
 import { photoRecords } from './records';
 
 const NEW_YEAR = Date.parse('2026-01-01T00:00:00Z');
@@ -68,6 +70,22 @@ it('takes as the cover the photo with the most likes of the last 90 days', async
     items: [{ id: classic, featured: true }, { id: fresh }],
     cover: { id: fresh },
   });
+});
+
+it("leaves out a suspended member's likes, until they are reinstated", async () => {
+  const { ctx } = server;
+  const bea = server.member('Bea');
+  await like(await share(), ['Bea']);
+
+  await inSteps(ctx.db, suspend(ctx, bea.id));
+  expect((await server.guest(photoApi.gallery, GALLERY)).items).toMatchObject([
+    { likeCount: 0, featured: false },
+  ]);
+
+  await inSteps(ctx.db, reinstate(ctx, bea.id));
+  expect((await server.guest(photoApi.gallery, GALLERY)).items).toMatchObject([
+    { likeCount: 1, featured: true },
+  ]);
 });
 
 it("counts an author's own like, but features nothing for it", async () => {

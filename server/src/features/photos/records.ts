@@ -56,8 +56,9 @@ export const likeRecords = new SyncedRecords({
   owner: 'userId',
 
   afterChange(ctx, { photoId }, { before, after }): void {
-    const step = Number(!before) - Number(!after);
-    const recentStep = Number(after?.recent ?? false) - Number(before?.recent ?? false);
+    const step = Number(!!after?.counted) - Number(!!before?.counted);
+    const recentStep =
+      Number(!!after?.counted && after.recent) - Number(!!before?.counted && before.recent);
     const photo = adjustLikeCounts(ctx.db).get({ photoId, step, recentStep });
 
     photoRecords.touch(ctx, found(photo));

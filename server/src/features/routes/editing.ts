@@ -13,11 +13,11 @@ import {
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
-import { noteAccess } from './access';
 import { addRoute, editRoute, saveEdits } from './facts';
 import { logEdit, requireEdit, type Signature, valuesOf, without } from './history';
 import { listedPlaces, spelledAsKnown } from './places';
 import { findRoute, requireRoute, requireRouteId, type RouteRow, updateRoute } from './queries';
+import { noteEdit } from './restoring';
 
 /** Refuses changes that are each in range, but make no sense in the route as it would be. */
 export function checkChanges(ctx: Context, facts: RouteFacts, changes: Partial<RouteFacts>): void {
@@ -66,10 +66,10 @@ function setRetired(ctx: Context, route: RouteRow, retired = route.retired): voi
 function finishEdit(ctx: Context, by: Signature, route: RouteRow, values: RouteValues): void {
   if (by.kind !== 'merge' && isDeepStrictEqual(route, requireRoute(ctx, route.id))) return;
 
-  logEdit(ctx, by, route, values);
+  const entry = logEdit(ctx, by, route, values);
 
   // A restore makes the whole merge again.
-  if (by.kind !== 'merge') noteAccess(ctx, route.id, values);
+  if (by.kind !== 'merge') noteEdit(ctx, entry);
 }
 
 export function createRoute(ctx: Context, editorId: string, { id, ...given }: NewRoute): void {
@@ -80,7 +80,7 @@ export function createRoute(ctx: Context, editorId: string, { id, ...given }: Ne
 
   checkChanges(ctx, facts, given);
   addRoute(ctx, id, facts);
-  logEdit(ctx, { editorId, kind: 'added' }, requireRoute(ctx, id), {});
+  noteEdit(ctx, logEdit(ctx, { editorId, kind: 'added' }, requireRoute(ctx, id), {}));
 }
 
 export function changeRoute(

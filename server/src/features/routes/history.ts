@@ -21,27 +21,35 @@ const cursorKey = z.tuple([z.int()]);
 
 type EditRow = typeof routeEdits.$inferSelect;
 
+export type EditEntry = typeof routeEdits.$inferInsert;
+
 /** Who makes a change, and in what way. */
-export type Signature = Pick<typeof routeEdits.$inferInsert, 'editorId' | 'kind' | 'duplicateId'>;
+export type Signature = Pick<EditEntry, 'editorId' | 'kind' | 'duplicateId'>;
 
 export function valuesOf(route: RouteRow): RouteValues {
   return { ...route.facts, retired: route.retired };
 }
 
 /** `route` is the row from before the change. */
-export function logEdit(ctx: Context, by: Signature, route: RouteRow, after: RouteValues): void {
-  ctx.db
-    .insert(routeEdits)
-    .values({
-      ...by,
-      id: randomUUID(),
-      routeId: route.id,
-      before: valuesIn(valuesOf(route), after),
-      after,
-      replaced: valuesIn(editsInForce(route), after),
-      createdAt: ctx.now().toISOString(),
-    })
-    .run();
+export function logEdit(
+  ctx: Context,
+  by: Signature,
+  route: RouteRow,
+  after: RouteValues,
+): EditEntry {
+  const entry = {
+    ...by,
+    id: randomUUID(),
+    routeId: route.id,
+    before: valuesIn(valuesOf(route), after),
+    after,
+    replaced: valuesIn(editsInForce(route), after),
+    createdAt: ctx.now().toISOString(),
+  };
+
+  ctx.db.insert(routeEdits).values(entry).run();
+
+  return entry;
 }
 
 export function requireEdit(ctx: Context, routeId: string, id: string): EditRow {

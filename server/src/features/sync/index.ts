@@ -10,7 +10,7 @@ export const syncFeature: Feature = {
     const { ctx } = api;
     const pull = pullFrom(features);
 
-    // Ahead of the write's own transaction, which a new epoch then refuses.
+    // Ahead of a write's own transaction, which a new epoch then refuses.
     api.app.addHook('preHandler', ({ caller, headers }, _response, done) => {
       if (caller && headers[CURSOR_HEADER]) checkCursor(ctx, Number(headers[CURSOR_HEADER]));
       done();

@@ -15,10 +15,11 @@ import type { Db } from '../../db/open';
 import type { Write } from '../../http/api';
 import { Refusal } from '../../http/refusal';
 import { redo } from '../../records/redoing';
-import { latestRun } from '../../records/sequence';
+import { latestRun, nextSeq } from '../../records/sequence';
 import type { AnyRecords } from '../../records/syncedRecords';
 import { receipts } from '../../tables/sync';
 import { currentEpoch } from './epochs';
+import { awaitingOthers } from './notBackYet';
 
 const KEY_MAX_LENGTH = 200;
 
@@ -27,6 +28,7 @@ const slots = {
   key: sql.placeholder('key'),
   request: sql.placeholder('request'),
   recordId: sql.placeholder('recordId'),
+  seq: sql.placeholder('seq'),
 };
 
 const hasKey = and(eq(receipts.userId, slots.userId), eq(receipts.key, slots.key));
@@ -103,11 +105,17 @@ export function changeOnce(ctx: Context, kinds: AnyRecords[], write: Write): unk
   const [userId, request] = [caller.id, `${method} ${url}`];
   const receipt = receiptByKey(ctx.db).get({ userId, key });
 
-  if (receipt?.request === request) return replies.again(ctx, receipt);
-  if (receipt) throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
+  if (receipt && receipt.request !== request) {
+    throw new Refusal(422, 'key_reused', 'This Idempotency-Key was for another call');
+  }
 
-  const reply = change(ctx, write);
-  saveReceipt(ctx.db).run({ userId, key, request, recordId: replies.recordIdOf(reply) });
+  const reply = receipt ? replies.again(ctx, receipt) : awaitingOthers(ctx, write, change);
+  const seq = receipt ? receipt.seq : nextSeq(ctx);
+
+  if (!receipt) {
+    saveReceipt(ctx.db).run({ userId, key, request, seq, recordId: replies.recordIdOf(reply) });
+  }
+  if (seq !== null) write.response.header(STAMP_HEADER, seq);
 
   return reply;
 }

@@ -29,6 +29,17 @@ function setGpxPath(ctx: Context, routeId: string, gpxPath: string | null): void
   ctx.db.update(routes).set({ gpxPath, updatedAt }).where(eq(routes.id, routeId)).run();
 }
 
+const storeTrack = withdrawal('track attached', (ctx, { routeId, source, track }: TrackRow) => {
+  const gpxPath = gpxPathOf(routeId, track);
+  if (gpxPath !== requireRoute(ctx, routeId).gpxPath) setGpxPath(ctx, routeId, gpxPath);
+
+  ctx.db
+    .insert(tracks)
+    .values({ routeId, source, track })
+    .onConflictDoUpdate({ target: tracks.routeId, set: { source, track } })
+    .run();
+});
+
 export interface Attachment {
   outcome: 'added' | 'replaced' | 'unchanged';
   /** The line as it is stored. */
@@ -46,17 +57,12 @@ export function attachTrack(
 
   const segments = thin(offered.segments);
   const track = { segments, creditsOsm: offered.creditsOsm };
+  const isSame = gpxPathOf(routeId, track) === route.gpxPath;
 
-  ctx.db
-    .insert(tracks)
-    .values({ routeId, source, track })
-    .onConflictDoUpdate({ target: tracks.routeId, set: { source, track } })
-    .run();
-
-  const gpxPath = gpxPathOf(routeId, track);
-  if (gpxPath === route.gpxPath) return { outcome: 'unchanged', segments };
-
-  setGpxPath(ctx, routeId, gpxPath);
+  if (!isSame || findTrack(ctx, routeId)?.source !== source) {
+    storeTrack(ctx, { routeId, source, track });
+  }
+  if (isSame) return { outcome: 'unchanged', segments };
 
   return { outcome: route.gpxPath ? 'replaced' : 'added', segments };
 }

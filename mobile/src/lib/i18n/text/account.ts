@@ -33,6 +33,10 @@ export const account = defineText({
       everything: 'Everything as ZIP',
       everythingDetail: 'With your photos and unsent changes',
       progress: 'Adding photos: {{done, number}} of {{total, number}}',
+      stale: 'This copy may not be complete',
+      staleMessage:
+        'The phone could not get the latest from your account. What you have done on another phone may be missing.',
+      anyway: 'Export anyway',
       unreachable: 'Some photos cannot be fetched',
       unreachableMessage:
         'They are only on the server, which has not sent them. For a complete copy, export again later.',
@@ -123,6 +127,10 @@ export const account = defineText({
       everything: 'Tutto in un file ZIP',
       everythingDetail: 'Con le tue foto e le modifiche non inviate',
       progress: 'Aggiunta delle foto: {{done, number}} di {{total, number}}',
+      stale: 'Questa copia potrebbe essere incompleta',
+      staleMessage:
+        'Il telefono non ha potuto ricevere le ultime novità dal tuo account. Può mancare ciò che hai fatto su un altro telefono.',
+      anyway: 'Esporta comunque',
       unreachable: 'Impossibile scaricare alcune foto',
       unreachableMessage:
         'Sono solo sul server, che non le ha inviate. Per una copia completa, esporta di nuovo più tardi.',
@@ -214,6 +222,10 @@ export const account = defineText({
       everything: 'Alles als ZIP',
       everythingDetail: 'Mit deinen Fotos und ungesendeten Änderungen',
       progress: 'Fotos werden hinzugefügt: {{done, number}} von {{total, number}}',
+      stale: 'Diese Kopie ist vielleicht unvollständig',
+      staleMessage:
+        'Das Handy konnte den neuesten Stand deines Kontos nicht laden. Was du auf einem anderen Handy getan hast, kann fehlen.',
+      anyway: 'Trotzdem exportieren',
       unreachable: 'Einige Fotos lassen sich nicht laden',
       unreachableMessage:
         'Sie liegen nur auf dem Server, der sie nicht geliefert hat. Exportiere für eine vollständige Kopie später erneut.',

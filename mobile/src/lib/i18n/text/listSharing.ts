@@ -6,7 +6,7 @@ export const listSharing = defineText({
     private: 'Private',
     shared: 'Shared by link',
     warning:
-      'Anyone with the link will see this list, your name and all its notes. You can make it private again at any time.',
+      'Anyone with the link will see this list, your name and all its notes. You can make it private again at any time, which ends that link for good.',
     isOn: 'Anyone with the link can see this list, your name and all its notes. Only you can change it.',
     start: 'Share link',
     stop: 'Make private',
@@ -27,7 +27,7 @@ export const listSharing = defineText({
     private: 'Privata',
     shared: 'Condivisa con un link',
     warning:
-      'Chiunque abbia il link vedrà la lista, il tuo nome e tutte le note. Puoi renderla di nuovo privata quando vuoi.',
+      'Chiunque abbia il link vedrà la lista, il tuo nome e tutte le note. Puoi renderla di nuovo privata quando vuoi: quel link non funzionerà più.',
     isOn: 'Chiunque abbia il link vede la lista, il tuo nome e tutte le note. Solo tu puoi modificarla.',
     start: 'Condividi il link',
     stop: 'Rendi privata',
@@ -48,7 +48,7 @@ export const listSharing = defineText({
     private: 'Privat',
     shared: 'Per Link geteilt',
     warning:
-      'Wer den Link hat, sieht diese Liste, deinen Namen und alle Notizen. Du kannst sie jederzeit wieder privat machen.',
+      'Wer den Link hat, sieht diese Liste, deinen Namen und alle Notizen. Du kannst sie jederzeit wieder privat machen. Dieser Link gilt dann nie mehr.',
     isOn: 'Wer den Link hat, sieht diese Liste, deinen Namen und alle Notizen. Ändern kannst nur du sie.',
     start: 'Link teilen',
     stop: 'Privat machen',

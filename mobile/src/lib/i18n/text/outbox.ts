@@ -24,6 +24,18 @@ export const outbox = defineText({
     sendNow: 'Send now',
     empty: 'Everything is sent',
     emptyMessage: 'What you save with no signal waits here until it can go.',
+    recovering: {
+      title: 'The server went back to a backup',
+      message: 'This phone is finding what it lacks. Stay signed in until that is sent.',
+    },
+    unread: {
+      title: 'Some of your data needs a newer app',
+      message: 'It is safe in your account. Update Cengia to see it here.',
+    },
+    refusal: {
+      not_back_yet:
+        'Not found. The server went back to a backup, so it may yet return. This is tried again by itself.',
+    },
     discardTitle: 'Discard this change?',
     discardMessage: 'It will be undone on this phone, and cannot be brought back.',
     discardAlso: 'These depend on it, and go with it:',
@@ -52,6 +64,18 @@ export const outbox = defineText({
     sendNow: 'Invia ora',
     empty: 'È stato inviato tutto',
     emptyMessage: 'Ciò che salvi senza segnale aspetta qui finché può partire.',
+    recovering: {
+      title: 'Il server è tornato a un backup',
+      message: 'Il telefono sta cercando ciò che gli manca. Non uscire finché non è stato inviato.',
+    },
+    unread: {
+      title: 'Per alcuni tuoi dati serve un’app più recente',
+      message: 'Sono al sicuro nel tuo account. Aggiorna Cengia per vederli qui.',
+    },
+    refusal: {
+      not_back_yet:
+        'Non trovato. Il server è tornato a un backup, quindi potrebbe ricomparire. Il telefono riprova da solo.',
+    },
     discardTitle: 'Scartare questa modifica?',
     discardMessage: 'Verrà annullata su questo telefono e non potrai recuperarla.',
     discardAlso: 'Verrà scartato anche ciò che ne dipende:',
@@ -80,6 +104,18 @@ export const outbox = defineText({
     sendNow: 'Jetzt senden',
     empty: 'Alles ist gesendet',
     emptyMessage: 'Was du ohne Empfang speicherst, wartet hier auf den Versand.',
+    recovering: {
+      title: 'Der Server nutzt wieder eine Sicherung',
+      message: 'Das Handy sucht, was ihm fehlt. Bleib angemeldet, bis das gesendet ist.',
+    },
+    unread: {
+      title: 'Einige deiner Daten brauchen eine neuere App',
+      message: 'Sie sind sicher in deinem Konto. Aktualisiere Cengia, um sie hier zu sehen.',
+    },
+    refusal: {
+      not_back_yet:
+        'Nicht gefunden. Der Server nutzt wieder eine Sicherung, es kann also noch zurückkommen. Das Handy versucht es von selbst erneut.',
+    },
     discardTitle: 'Diese Änderung verwerfen?',
     discardMessage:
       'Sie wird auf diesem Handy rückgängig gemacht und lässt sich nicht zurückholen.',

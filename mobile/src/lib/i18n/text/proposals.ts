@@ -8,7 +8,8 @@ export const proposals = defineText({
     addNew: 'Add as a new route',
     sameTitle: 'Is it the same route?',
     sameMessage:
-      'The member’s climbs of “{{proposed}}” move to “{{listed}}”. This cannot be undone.',
+      'The member’s climbs of “{{proposed}}” move to “{{listed}}”, and count by its grade and figures instead of the member’s. This cannot be undone.',
+    savingAccepts: 'Saving moves the member’s climbs to this route. That cannot be undone.',
     same: 'It is the same',
     accepted: 'The member’s climbs have moved over',
     declined: 'Declined. It stays the member’s own route.',
@@ -22,7 +23,9 @@ export const proposals = defineText({
       'Se è già nel catalogo con qualsiasi nome, scegli quella ferrata. Altrimenti aggiungila.',
     addNew: 'Aggiungi come nuova',
     sameTitle: 'È la stessa ferrata?',
-    sameMessage: 'Le salite di «{{proposed}}» passano a «{{listed}}». Non si può annullare.',
+    sameMessage:
+      'Le salite di «{{proposed}}» passano a «{{listed}}» e contano con il suo grado e i suoi dati, non più con quelli del membro. Non si può annullare.',
+    savingAccepts: 'Salvando, le salite del membro passano a questa ferrata. Non si può annullare.',
     same: 'È la stessa',
     accepted: 'Le salite sono state trasferite',
     declined: 'Rifiutata. Resta una ferrata personale.',
@@ -36,7 +39,9 @@ export const proposals = defineText({
     addNew: 'Als neuen Steig anlegen',
     sameTitle: 'Ist es derselbe Steig?',
     sameMessage:
-      'Die Begehungen von „{{proposed}}“ wandern zu „{{listed}}“. Das lässt sich nicht rückgängig machen.',
+      'Die Begehungen von „{{proposed}}“ wandern zu „{{listed}}“ und zählen mit dessen Grad und Werten statt mit denen des Mitglieds. Das lässt sich nicht rückgängig machen.',
+    savingAccepts:
+      'Beim Speichern wandern die Begehungen des Mitglieds zu diesem Steig. Das lässt sich nicht rückgängig machen.',
     same: 'Derselbe Steig',
     accepted: 'Die Begehungen wurden übertragen',
     declined: 'Abgelehnt. Er bleibt ein eigener Steig des Mitglieds.',

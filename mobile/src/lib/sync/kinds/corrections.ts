@@ -16,7 +16,7 @@ export const correctionKinds = {
     apply: ({ basedOn = {}, ...correction }, draft, made) =>
       draft.add('correction', correction.id, { ...correction, ...made, basedOn, status: 'open' }),
     send: (body, call) => call(correctionApi.create, { body }),
-    // A server that has lost an accepted one has lost its changes too, so it waits again.
+    // An accepted one waits again only on a server that has lost its changes too.
     resend: (lost) =>
       lost.created('correction', (correction) => correction.status !== 'declined' && correction),
   }),

@@ -16,7 +16,7 @@ export const lineOfferKinds = {
     apply: (offer, draft, made) =>
       draft.add('lineOffer', offer.id, { ...offer, ...made, status: 'open' }),
     send: (body, call) => call(lineOfferApi.create, { body }),
-    // A server that has lost an accepted one has lost its track too, so it waits again.
+    // An accepted one waits again only on a server that has lost its track too.
     resend: (lost) => lost.created('lineOffer', (offer) => offer.status !== 'declined' && offer),
   }),
 

@@ -70,13 +70,16 @@ export const listKinds = {
     send: ({ id, changes, basedOn }, call) =>
       call(listApi.edit, { params: { id }, body: { ...changes, basedOn } }),
     // It is never shared again: this phone may have missed that it was made private.
-    resend: (lost) =>
-      lost.edited(
+    resend: (lost) => [
+      ...lost.edited(
         'list',
         listChangesSchema.keyof().options,
         ({ id, groupId }, changes) =>
           !changes.shared && !(groupId && changes.name) && { id, changes },
       ),
+      // The server has gone back to a link that the member ended.
+      ...lost.edited('list', ['linkKey'], ({ id }) => ({ id, changes: { shared: false } })),
+    ],
   }),
 
   reorderLists: writeKind({
