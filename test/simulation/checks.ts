@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Me } from '@cengia/core/members';
 import type { RecordType } from '@cengia/core/sync';
 import { expect } from 'vitest';
 
 import { kindOf } from '../../mobile/src/lib/sync/kinds';
+import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import { actions, recordRules } from './actions';
 import type { RecordRule } from './actions/area';
 import { applyInTurn, readRecords, type StoredRecord } from './model';
@@ -20,17 +23,57 @@ function byKey(records: StoredRecord[]): Record<string, unknown> {
   return Object.fromEntries(records.map(({ type, id, record }) => [`${type}:${id}`, record]));
 }
 
-function chosenIn(records: StoredRecord[], { wasRestored }: Witness): string[] {
-  const lines = records.flatMap((stored) => {
+/** The values that the member chose, by record. */
+function chosenIn(records: StoredRecord[], { wasRestored }: Witness): Record<string, unknown> {
+  const entries = records.flatMap((stored) => {
     const rule = ruleFor(stored);
     if (wasRestored && rule?.mayNotReturn?.(stored.record)) return [];
 
     const chosen = (wasRestored && rule?.lasting?.(stored.record)) || rule?.chosen(stored.record);
 
-    return chosen ? [`${stored.type} ${JSON.stringify(chosen)}`] : [];
+    const id = rule?.identity?.(stored.record) ?? stored.id;
+
+    return chosen ? [[`${stored.type}:${id}`, chosen]] : [];
   });
 
-  return [...new Set(lines)].sort();
+  return Object.fromEntries(entries);
+}
+
+/**
+ * Compares the server with each write applied once. Where a restore has left a write in doubt, it
+ * passes over only the records that this write names, or that would differ without it.
+ */
+async function expectEachWriteOnce(
+  onServer: StoredRecord[],
+  witness: Witness,
+  me: Me,
+  neighbour: Neighbour,
+): Promise<void> {
+  async function outcomeWithout(left: PendingWrite[]): Promise<Record<string, unknown>> {
+    const writes = witness.effective.filter((write) => !left.includes(write));
+    const start = [{ type: 'me', id: me.id, record: me }];
+
+    return chosenIn(await applyInTurn(start, writes, me.id, neighbour), witness);
+  }
+
+  const expected = await outcomeWithout([]);
+  const open = new Set<string>();
+
+  for (const write of witness.inDoubt) {
+    const other = await outcomeWithout([write]);
+
+    open.add(kindOf(write).target(write.payload));
+    for (const key of Object.keys({ ...expected, ...other })) {
+      if (!isDeepStrictEqual(expected[key], other[key])) open.add(key);
+    }
+  }
+
+  const certain = (chosen: Record<string, unknown>): object =>
+    Object.fromEntries(Object.entries(chosen).filter(([key]) => !open.has(key)));
+
+  expect(certain(chosenIn(onServer, witness)), 'A write was lost or counted twice').toEqual(
+    certain(expected),
+  );
 }
 
 /** What a phone held at a restore is back, unless the member deleted it or gave it up. */
@@ -89,11 +132,5 @@ export async function checkOutcome(
   expect(unsent, 'Never reached the server').toEqual([]);
   expect(await lostInRestores(witness, onServer, me, neighbour), 'Lost in a restore').toEqual([]);
   expectTotalsToEqualRecount(server.ctx);
-  if (witness.isOutcomeOpen) return;
-
-  const start = [{ type: 'me', id: me.id, record: me }];
-  const expected = await applyInTurn(start, witness.effective, me.id, neighbour);
-  expect(chosenIn(onServer, witness), 'A write was lost or counted twice').toEqual(
-    chosenIn(expected, witness),
-  );
+  await expectEachWriteOnce(onServer, witness, me, neighbour);
 }

@@ -42,28 +42,39 @@ export class Witness {
 
   private readonly creators = new Map<string, Set<string>>();
   private readonly everAccepted = new Set<string>();
-  private readonly discardedIds: string[] = [];
+  private readonly discardedWrites: PendingWrite[] = [];
   private accepted = new Set<string>();
   private acceptedAtBackup: string[] = [];
   private readonly latestSeq = new Map<string, number>();
 
-  /** Whether a restore has left more than one right outcome. */
-  get isOutcomeOpen(): boolean {
-    // A write that arrived unheard, and was discarded, returns only if a phone had pulled it.
-    const isOrphaned = this.discardedIds.some((id) => this.everAccepted.has(id));
-    const hasRivals = [...this.creators.values()].some((phones) => phones.size > 1);
+  /** The writes that a restore has left with more than one right outcome. */
+  get inDoubt(): PendingWrite[] {
+    if (!this.wasRestored) return [];
 
-    const skips = this.effective.some(({ kind, payload }) =>
-      actions[kind]?.skipsWhatIsThere?.(payload),
+    // One that arrived unheard, and was discarded, returns only if a phone had pulled it.
+    const orphaned = this.discardedWrites.filter(({ id }) => this.everAccepted.has(id));
+
+    const open = this.effective.filter(
+      (write) =>
+        this.hasRival(write) ||
+        this.isBarred(write) ||
+        this.cameAgainAfterCreate(write) ||
+        actions[write.kind]?.skipsWhatIsThere?.(write.payload),
     );
 
-    const isBarred = this.effective.some(({ kind }, index) =>
-      this.effective.slice(0, index).some((earlier) => earlier.kind === actions[kind]?.barredBy),
-    );
+    return [...orphaned, ...open];
+  }
 
-    const isRemade = this.effective.some((write) => this.cameAgainAfterCreate(write));
+  private hasRival(write: PendingWrite): boolean {
+    const phones = this.creators.get(targetOf(write))?.size ?? 0;
 
-    return this.wasRestored && (isOrphaned || hasRivals || skips || isBarred || isRemade);
+    return phones > 1 && !!actions[write.kind]?.firstWins?.(write.payload);
+  }
+
+  private isBarred(write: PendingWrite): boolean {
+    return this.effective
+      .slice(0, this.effective.indexOf(write))
+      .some(({ kind }) => kind === actions[write.kind]?.barredBy);
   }
 
   /** A queued removal that is sent again undoes a later create only if that is back by then. */
@@ -100,7 +111,7 @@ export class Witness {
   discarded(writes: PendingWrite[]): void {
     for (const write of writes) {
       this.note(`  ${write.kind} is discarded`);
-      this.discardedIds.push(write.id);
+      this.discardedWrites.push(write);
       this.owed.delete(write.id);
       if (kindOf(write).effect === 'create') this.givenUp.add(targetOf(write).replace(/\w+:/, ''));
     }

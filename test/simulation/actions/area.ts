@@ -24,8 +24,8 @@ export interface Action<Payload> {
   make(moment: Moment): Payload | undefined | Promise<Payload | undefined>;
   /** The codes of the rules that may turn it down although it would have changed something. */
   refusals?: string[];
-  /** Of two such creates of one record, the first to arrive gives it its values. */
-  firstWins?: true;
+  /** Whether it gives values that it keeps only if it is the first of two creates to arrive. */
+  firstWins?(payload: Payload): boolean;
   /** It passes over what the server has, which after a restore another phone may not have given back yet. */
   skipsWhatIsThere?(payload: Payload): boolean;
   /** A kind of write that bars it. After a rollback it can arrive first, and is then undone. */
@@ -41,6 +41,8 @@ export interface Action<Payload> {
 }
 
 export interface RecordRule<Row> {
+  /** What tells it from others of its type, if not its id. */
+  identity?(record: Row): string;
   /** The values that members choose, on which the server must agree with a write's `apply`. */
   chosen(record: Row): unknown[];
   /** Those of them that no restore changes, if not all. */

@@ -36,10 +36,10 @@ export const lists: Area = {
       ...onSome('list', async ({ id }, { dice, draft }) => ({
         listId: id,
         routeId: someRoute(dice),
-        note: dice.text(),
+        note: dice.pick([null, dice.text()]),
         position: nextPosition(await draft.where('listItem', 'listId', id)),
       })),
-      firstWins: true,
+      firstWins: ({ note }) => note !== null,
     },
     editListItem: onSome('listItem', (item, { dice }) => ({ ...item, note: dice.text() })),
     setGroupNote: onSome('listItem', async ({ listId, routeId }, { dice, draft }) => {

@@ -1,5 +1,6 @@
 import { shiftDay } from '@cengia/core/days';
 import { ANSWERS, newOutingSchema, type Outing } from '@cengia/core/outings';
+import { NOT_BACK_YET } from '@cengia/core/sync';
 
 import { type Action, type Area, type Moment, onSome, someRoute } from './area';
 
@@ -13,10 +14,6 @@ function onOwnOuting<Payload>(
 
 async function someGroupId({ dice, draft }: Moment): Promise<string | null> {
   return dice.pick([null, ...(await draft.all('group'))])?.id ?? null;
-}
-
-function lastingOf({ id, routeIds, date, meetingPlace, cancelled }: Outing): unknown[] {
-  return [id, routeIds, date, meetingPlace, cancelled];
 }
 
 export const outings: Area = {
@@ -53,9 +50,8 @@ export const outings: Area = {
         inviteCode: `${outing.inviteCode}`,
       }),
       // Its organiser is blocked.
-      refusals: ['not_found'],
+      refusals: ['not_found', NOT_BACK_YET],
       barredBy: 'blockMember',
-      firstWins: true,
       async result(draft, { outing }) {
         const unanswered = { outingId: outing.id, answer: null, note: null, byLink: true };
 
@@ -79,9 +75,14 @@ export const outings: Area = {
 
   records: {
     outing: {
-      chosen: (outing) => [...lastingOf(outing), outing.groupId],
-      // It can come back before its group does.
-      lasting: lastingOf,
+      chosen: ({ id, routeIds, date, meetingPlace, cancelled, groupId }) => [
+        id,
+        routeIds,
+        date,
+        meetingPlace,
+        cancelled,
+        groupId,
+      ],
     },
     outingAnswer: { chosen: ({ outingId, answer, note }) => [outingId, answer, note] },
     kitTick: { chosen: ({ outingId, item, packed }) => [outingId, item, packed] },

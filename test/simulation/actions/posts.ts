@@ -36,6 +36,10 @@ export const posts: Area = {
     review: { chosen: ({ routeId, rating, text }) => [routeId, rating, text] },
     tip: { chosen: ({ id, routeId, text }) => [id, routeId, text] },
     // Two reports of one item merge, under the id of whichever came first.
-    report: { chosen: ({ targetId }) => [targetId], mayNotReturn: () => true },
+    report: {
+      identity: ({ targetId }) => targetId,
+      chosen: ({ targetId }) => [targetId],
+      mayNotReturn: () => true,
+    },
   },
 };
