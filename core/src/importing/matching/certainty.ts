@@ -1,23 +1,36 @@
+// A match must earn its certainty: the route accounts for the text, the spelling can be trusted,
+// and enough of the name is there to tell it from any other, in the catalogue or not.
 import { isWithin } from '../../search';
 import type { CatalogueIndex } from './catalogueIndex';
 import { type Fit, weigh } from './fit';
-import { SAME_PLACE_M } from './gazetteer';
-import { OTHER_WAYS, QUALIFIERS } from './lexicon';
-import { isStrong, isTelling, saysFerrata, type Term, type Wording } from './terms';
+import { isLowland, SAME_PLACE_M } from './gazetteer';
+import { LANDFORM, MARKS_A_SISTER, OTHER_WAYS } from './lexicon';
+import { isStrong, isTelling, qualifies, type Term, type Wording } from './terms';
 import type { Whereabouts } from './whereabouts';
 
 export type Certainty =
   | 'sure'
+  /** The ferrata is named for its place, to which one can also walk. */
+  | 'unlessWalked'
   /** A summit or a village: it is that route, if it was a ferrata at all. */
   | 'ifFerrata'
   | 'doubtful'
   /** Something else in the row speaks against it. */
   | 'unlikely';
 
-/** So many letters of a name are no coincidence, even with a slip or beside an unknown word. */
+/** So many letters of a name are no coincidence. */
 const UNMISTAKABLE_LETTERS = 8;
+const LETTERS_TO_BEAR_A_SLIP = 10;
+const LETTERS_TO_STAND_FOR_A_NAME = 6;
 
-interface Case {
+/** A place that is written into a name lies this close to the route. */
+const BESIDE_M = 15_000;
+
+export function namesOneRoute(certainty: Certainty | 'area'): boolean {
+  return certainty === 'sure' || certainty === 'unlessWalked' || certainty === 'ifFerrata';
+}
+
+export interface Case {
   index: CatalogueIndex;
   wording: Wording;
   where: Whereabouts;
@@ -29,6 +42,36 @@ function letters(terms: Term[]): number {
   return terms.reduce((sum, { word }) => sum + word.length, 0);
 }
 
+function isUnmistakable(terms: Term[]): boolean {
+  return letters(terms) >= UNMISTAKABLE_LETTERS;
+}
+
+function wellSpelt({ naming, links }: Fit): Term[] {
+  return naming.filter((term) => links.get(term) === 'name');
+}
+
+/** But for the place that the catalogue adds in brackets. */
+function isWhole({ unwritten }: Fit): boolean {
+  return weigh(unwritten.filter(({ clause }) => clause === 0)) === 0;
+}
+
+/** The ferrata's own name, whole and well spelt. */
+function isTitled(fit: Fit): boolean {
+  return fit.name.isTitle && isWhole(fit) && wellSpelt(fit).some(isStrong);
+}
+
+function isAPlace({ naming, route }: Fit, index: CatalogueIndex): boolean {
+  return (
+    index.places.calledSo(naming, route).length > 0 ||
+    naming.some(({ word }) => LANDFORM.test(word))
+  );
+}
+
+/** The catalogue adds one where the rest is not unique: "(Eselstein)", "al Col Ombert". */
+function isAddedPlace({ clause, after = '' }: Term): boolean {
+  return clause > 0 || after.startsWith('al');
+}
+
 /** Whether a word stands where the route's name has another: "Orrido di Chianocco" for "di Foresto". */
 function replacesAWord(stray: Term, { name, naming, unwritten }: Fit, { terms }: Wording): boolean {
   const comesFirst = terms.indexOf(stray) < terms.findIndex((term) => term === naming[0]);
@@ -38,38 +81,73 @@ function replacesAWord(stray: Term, { name, naming, unwritten }: Fit, { terms }:
   return unwritten.some(
     (term) =>
       term.weight > 0 &&
-      isTelling(term) === isTelling(stray) &&
       name.terms.indexOf(term) < anchor === comesFirst &&
-      (!isAside || term.clause > 0),
+      (!isAside || isAddedPlace(term)),
   );
 }
 
-/** Whether the words that are left over could make it another route, or no ferrata. */
-function straysMatter(fit: Fit, { wording, unnamed }: Case): boolean {
-  const clauses = [...fit.naming.map(({ clause }) => clause), ...wording.ferrataClauses];
+/** Whether every word beside the name is the route's own, a place near it, or a plain remark. */
+function accountsForText(fit: Fit, { index, wording, unnamed }: Case): boolean {
+  const { name, naming, links } = fit;
+  const clauses = [...naming.map(({ clause }) => clause), ...wording.ferrataClauses];
   // "Via Dimai, Tofana di Rozes" is not the ferrata of that summit.
-  if (!fit.name.isTitle) clauses.push(wording.terms[0]?.clause ?? 0);
+  if (!name.isTitle) clauses.push(wording.terms[0]?.clause ?? 0);
 
   const strays = unnamed.filter((term) => !isTelling(term) || !fit.areaKeys.has(term.key));
   const beside = strays.filter(({ clause }) => clauses.includes(clause));
-  const qualifies = ({ word }: Term): boolean => QUALIFIERS.has(word);
+  const isNamedFerrata = naming.some(({ clause }) => wording.ferrataClauses.includes(clause));
+  const isOtherWay = ({ word, clause }: Term): boolean =>
+    OTHER_WAYS.has(word) &&
+    clauses.includes(clause) &&
+    !name.terms.some((own) => own.word === word);
+  if (!isNamedFerrata && wording.terms.some(isOtherWay)) return false;
 
-  if (!saysFerrata(wording) && beside.some(({ word }) => OTHER_WAYS.has(word))) return true;
-  if (beside.some(qualifies) && fit.names.some(({ terms }) => terms.some(qualifies))) return true;
+  const hasSister = fit.names.some(({ terms }) => terms.some(qualifies));
+  if (beside.some((term) => (hasSister ? qualifies(term) : MARKS_A_SISTER.has(term.word))))
+    return false;
 
-  const wellSpelt = fit.naming.filter((term) => isStrong(term) && fit.links.get(term) === 'name');
-  const isUnmistakable = fit.name.isTitle && letters(wellSpelt) >= UNMISTAKABLE_LETTERS;
+  const names = strays.filter((term) => term.isProper && term.weight > 0);
+  if (names.some((term) => replacesAWord(term, fit, wording))) return false;
 
-  // "Sunny Tridentina" is the Brigata Tridentina, where "Ferrata Carlo Detassis" is not Oliva's.
-  const isChatter = (term: Term): boolean =>
-    isUnmistakable && isStrong(term) && !saysFerrata(wording) && term === wording.terms[0];
-  const names = strays.filter((term) => term.isProper && term.weight > 0 && !isChatter(term));
-  if (names.some((term) => replacesAWord(term, fit, wording))) return true;
+  // What leads up to a name says what was done: "Scouting the", "Picnic below the".
+  const start = wording.terms.findIndex((term) => naming.includes(term));
+  const unknown = strays.filter((term) => isTelling(term) && !links.has(term));
+  const leadsUp = (term: Term): boolean =>
+    term.phrase === wording.terms[start]?.phrase && wording.terms.indexOf(term) < start;
+  if (unknown.some(leadsUp)) return false;
 
-  const unknown = beside.filter((term) => isTelling(term) && !fit.links.has(term));
-  if (!fit.naming.some(isTelling)) return beside.some(isTelling);
+  if (!naming.some(isTelling)) return !beside.some(isTelling);
 
-  return !isUnmistakable && unknown.some(({ isProper }) => isProper);
+  function mayRename(term: Term): boolean {
+    if (!isTelling(term)) return !name.isTitle || !isWhole(fit);
+    // "Höllental-Klettersteig (Zugspitze)" is not whichever ferrata we know on the Zugspitze.
+    if (!name.isTitle && wording.ferrataClauses.includes(term.clause)) return true;
+
+    const spots = index.places.find([term.key]);
+    const isSpeltOut =
+      isTitled(fit) && isUnmistakable(wellSpelt(fit)) && (isNamedFerrata || !isAPlace(fit, index));
+
+    return spots.length > 0
+      ? !spots.some((spot) => isWithin(BESIDE_M, spot, fit.route))
+      : !isSpeltOut;
+  }
+
+  return !names.some((term) => beside.includes(term) && mayRename(term));
+}
+
+/** One slip from "Palma" is "Palla", and from "Friedberg" "Friedburg", so a slip needs a witness. */
+function isSpeltSurely(fit: Fit, { where }: Case): boolean {
+  const { name, naming, unwritten, links, route } = fit;
+  if (naming.every((term) => links.get(term) === 'name') || wellSpelt(fit).some(isTelling))
+    return true;
+
+  const isLong = (term: Term): boolean =>
+    !unwritten.includes(term) && term.key.length >= LETTERS_TO_BEAR_A_SLIP;
+
+  return (
+    naming.some((term) => links.get(term) === 'misspelt') &&
+    (name.terms.some(isLong) || where.pinpoints(route))
+  );
 }
 
 /** "Latemar" is in one route's name, and is also where others are. */
@@ -91,45 +169,54 @@ function beginsANeighbour({ route, naming }: Fit, index: CatalogueIndex): boolea
     .some((other) => other.route !== route && isWithin(SAME_PLACE_M, route, other.route));
 }
 
-/** Not so a walk's title that happens to hold one: "Sentiero della memoria", "Che avventura!". */
-function isWrittenAsAName({ naming }: Fit, { unnamed }: Case): boolean {
-  const isInASentence = unnamed.some(
-    (term) => isTelling(term) && !term.isProper && term.clause === naming[0]?.clause,
-  );
-  const isShort = letters(naming) < UNMISTAKABLE_LETTERS;
+/** A surname will do for a ferrata, but half of a summit's name will not. */
+function isEnoughOfName(fit: Fit, { index, where }: Case): boolean {
+  const { name, unwritten, route } = fit;
+  if (name.isTitle && isWhole(fit)) return true;
 
-  return naming.filter(isTelling).every(({ isProper }) => isProper) && !(isInASentence && isShort);
+  if (namesAnArea(fit, index) || beginsANeighbour(fit, index)) return false;
+  if (unwritten.some((term) => qualifies(term) && term.word !== 'grande')) return false;
+
+  const isLongEnough = name.isTitle && letters(fit.naming) >= LETTERS_TO_STAND_FOR_A_NAME;
+  const lacksLittle = unwritten.every((term) => !isStrong(term));
+
+  return isLongEnough || lacksLittle || where.pinpoints(route);
+}
+
+/** What the row must show of its sport, where the name is also that of something else. */
+function certaintyByName(fit: Fit, { index, wording, unnamed }: Case): Certainty {
+  const { name, naming } = fit;
+
+  // "Sentiero della memoria" and "Che avventura!" merely hold a name.
+  const isInASentence = unnamed.some(
+    (term) => isTelling(term) && !fit.links.has(term) && term.clause === naming[0]?.clause,
+  );
+  const isProper = naming.filter(isTelling).every((term) => term.isProper);
+  if (!name.isTitle || isInASentence || !isProper) return 'ifFerrata';
+
+  if (wording.terms.some(({ word }) => word === 'steig')) return 'sure';
+  if (namesAnArea(fit, index) || index.places.calledSo(naming, fit.route).some(isLowland))
+    return 'ifFerrata';
+
+  return isAPlace(fit, index) ? 'unlessWalked' : 'sure';
 }
 
 /** How far to trust the one route that fits a text best. */
 export function certaintyOf(fit: Fit, given: Case): Certainty {
-  const { index, where } = given;
-  const { route, name, naming, links } = fit;
+  const { where } = given;
+  const { route, naming, links } = fit;
 
   if (where.contradicts(route)) return 'unlikely';
+  if (!accountsForText(fit, given)) return isTitled(fit) ? 'doubtful' : 'unlikely';
+  if (!isSpeltSurely(fit, given)) return 'unlikely';
+  if (!isEnoughOfName(fit, given)) return 'doubtful';
 
   const isPlaced = where.supports(route) || naming.length < links.size;
-  const isWhole = weigh(fit.unwritten.filter(({ clause }) => !isPlaced || clause === 0)) === 0;
-  const telling = naming.filter(isTelling);
-  const areAll = (link: string): boolean =>
-    telling.length > 0 && telling.every((term) => links.get(term) === link);
-
-  // Its whole title is worth a question, whatever stands beside it.
-  const isTitled = name.isTitle && isWhole && areAll('name') && naming.some(isStrong);
-  if (straysMatter(fit, given)) return isTitled ? 'doubtful' : 'unlikely';
-
-  if (!isPlaced && areAll('begun')) return 'unlikely';
-  if (!isPlaced && areAll('misspelt') && letters(naming) < UNMISTAKABLE_LETTERS) return 'unlikely';
-
-  const isArea = namesAnArea(fit, index);
-  if (isArea && !(name.isTitle && isWhole)) return 'doubtful';
-  if (!isWhole && beginsANeighbour(fit, index)) return 'doubtful';
+  const isElsewhere = where.isGiven && !isPlaced;
 
   // Every country has its "Eagle" and its "Panorama".
-  if (!naming.some(isStrong))
-    return isWhole && (isPlaced || !where.isGiven) ? 'ifFerrata' : 'unlikely';
+  if (!naming.some(isStrong)) return isWhole(fit) && !isElsewhere ? 'ifFerrata' : 'unlikely';
+  if (isElsewhere && !isUnmistakable(naming)) return 'doubtful';
 
-  const isPlace = isArea || index.places.isLowland(telling.map(({ key }) => key));
-
-  return name.isTitle && !isPlace && isWrittenAsAName(fit, given) ? 'sure' : 'ifFerrata';
+  return certaintyByName(fit, given);
 }

@@ -1,6 +1,7 @@
 import { isWithin, type Spot } from '../../search';
 import { type CatalogueIndex, type IndexedRoute, type RouteName } from './catalogueIndex';
 import { NEARBY_M } from './gazetteer';
+import { LANDFORM } from './lexicon';
 import { isStrong, isTelling, type Term, WEIGHTS } from './terms';
 
 /** How much of a word's weight counts for a route. */
@@ -32,6 +33,15 @@ export function weigh(terms: Term[]): number {
   return terms.reduce((sum, { weight }) => sum + weight, 0);
 }
 
+/** "Gerlossteinwand" is the Gerlosstein, but "Bettelwurfhütte" is not the Bettelwurf. */
+function isSamePlace({ word, key }: Term, known: string): boolean {
+  return (
+    Math.abs(key.length - known.length) < 3 ||
+    LANDFORM.test(word) ||
+    (key.length > 7 && known.startsWith(key))
+  );
+}
+
 function readingOf(index: CatalogueIndex, term: Term): Reading {
   const as = (link: Link) => (key: string) => [key, link] as [string, Link];
 
@@ -40,7 +50,9 @@ function readingOf(index: CatalogueIndex, term: Term): Reading {
     keys: [
       [term.key, 'name'],
       ...index.misspelt(term).map(as('misspelt')),
-      ...index.continuing(term).map(as('begun')),
+      ...index
+        .continuing(term)
+        .map((key) => as(isSamePlace(term, key) ? 'misspelt' : 'begun')(key)),
     ],
   };
 }

@@ -1,7 +1,7 @@
 import { append } from '../../maps';
 import { type AnyPlace, namesOf, spotsOf } from '../../places';
-import type { Spot } from '../../search';
-import { keysOf } from './terms';
+import { isWithin, type Spot } from '../../search';
+import { type Term, wordingOf } from './terms';
 
 /** Somewhere that a set of words can mean: a town, a summit, or a route by its massif. */
 export interface Landmark extends Spot {
@@ -14,20 +14,33 @@ export const NEARBY_M = 25_000;
 /** One place cannot tell apart routes that lie this close together. */
 export const SAME_PLACE_M = 6000;
 
+/** A town, a village or a lake. */
+export function isLowland({ kind }: AnyPlace): boolean {
+  return kind !== 'summit' && kind !== 'hut';
+}
+
+function sameInAnyOrder(terms: Term[]): string {
+  return terms
+    .flatMap(({ key, weight }) => (weight > 0 ? key : []))
+    .sort()
+    .join();
+}
+
 /** Finds where the places lie that people write beside a route. */
 export class Gazetteer {
   private readonly byKey = new Map<string, Landmark[]>();
-  private readonly lowland = new Set<string>();
+  private readonly byWholeName = new Map<string, AnyPlace[]>();
 
   constructor(places: readonly AnyPlace[], ofRoutes: Landmark[]) {
     ofRoutes.forEach((landmark) => this.enter(landmark));
 
     for (const place of places) {
       for (const name of new Set(namesOf(place))) {
-        const keys = keysOf(name);
+        const { terms } = wordingOf(name);
+        const keys = new Set(terms.map(({ key }) => key));
 
-        spotsOf(place).forEach((spot) => this.enter({ ...spot, keys: new Set(keys) }));
-        if (place.kind !== 'summit' && place.kind !== 'hut') this.lowland.add(keys.join());
+        spotsOf(place).forEach((spot) => this.enter({ ...spot, keys }));
+        append(this.byWholeName, sameInAnyOrder(terms), place);
       }
     }
   }
@@ -39,9 +52,11 @@ export class Gazetteer {
     return landmarks.filter(({ keys }) => others.every((key) => keys.has(key)));
   }
 
-  /** Whether these words are the whole name of a town, a village or a lake. */
-  isLowland(keys: string[]): boolean {
-    return this.lowland.has(keys.join());
+  /** The places near a spot whose whole name these words are, with a "Monte" or not. */
+  calledSo(terms: Term[], near: Spot): AnyPlace[] {
+    const places = this.byWholeName.get(sameInAnyOrder(terms)) ?? [];
+
+    return places.filter((place) => spotsOf(place).some((spot) => isWithin(NEARBY_M, spot, near)));
   }
 
   private enter(landmark: Landmark): void {

@@ -15,8 +15,10 @@ export const PLACING_WORDS = wordSet('in im at near bei from to nel nella presso
 /** They tell no route from another. */
 export const EMPTY_WORDS = wordSet(
   'di d del dell della delle dello dei degli a al all alla alle allo ai da dal dla dles sul sulla',
+  'dall dalla dalle dallo dai dagli agli sull per durch durchs aufs',
   'il lo l la le les de du des der die das dem den am an auf zum zur vom von the of s f gr kl',
   'again bis ancora wieder nochmal solo morning afternoon evening lunch day my one',
+  'did done climbed we today finally fatta fatto rifatta salita oggi finalmente gemacht heute endlich',
 );
 
 /** They tell routes apart only when all else is the same. */
@@ -41,6 +43,7 @@ const SAME_MEANING = [
   'galleria gallerie tunnel tunnels stollen',
   'centrali centrale central',
   'sentiero sent',
+  'rifugio rif',
   '1 i uno eins',
   '2 ii two zwei',
   '3 iii tre three drei trois',
@@ -52,8 +55,11 @@ export const PLAIN_WORDS: ReadonlyMap<string, string> = new Map(
   SAME_MEANING.map(wordsOf).flatMap((words) => words.map((word) => [word, words[0] ?? word])),
 );
 
-/** These tell a route from its sister. */
-export const QUALIFIERS = wordSet('ovest est nord sud grande piccolo alte centrali 1 2 3');
+/** Beside a name that lacks them, these mean another route of that name. */
+export const MARKS_A_SISTER = wordSet('piccolo 2 3 familien kinder jugend übungs');
+
+/** These tell a route from its sister, where it has one. */
+export const QUALIFIERS = wordSet('ovest est nord sud grande alte centrali 1', ...MARKS_A_SISTER);
 
 /** Many names have them, so they name no route by themselves. */
 export const WEAK_WORDS = wordSet(
@@ -62,7 +68,7 @@ export const WEAK_WORDS = wordSet(
   'rocca roc roche rocher croda torre tour turm forcella bocca cengia rio gorge gorges mont',
   'wand spitze kopf klamm nordwand südwand westwand ostwand westgrat ostgrat face parete',
   'alpi alpen alps alpes prealpi gruppo gruppe gebirge rifugio hütte hut bivacco strada',
-  'senza ohne without',
+  'senza ohne without familien kinder jugend übungs',
 );
 
 /** First names and everyday words, which a remark may hold as well as a route's name. */
@@ -77,14 +83,20 @@ export const COMMON_WORDS = wordSet(
   'bella vista sole fiori verde rossa bianco bianca nera croce pace vita cielo cuore foot wet',
   'regina diavolo diable aquile adler steinbock gams falken kristall drachen hexen teufel',
   'high little land luft welt gang burg wilde wilder weisse rote gelbe ewige mein dein aussicht',
-  'schöne',
+  'schöne adrenalin dopamin endorphin skywalk regenbogen speedy outlaw leadership ibex murmel',
+  'murmeltier amicizia cacciatore camoscio canalone caminetto direttissima ideale bunker cavalieri',
+  'redentore paradis edelweiss vertigo jubiläums naturfreunde alpenvereins piraten',
 );
 
 /** With a name, they mean a walk or a rock climb in that place, unless a ferrata is named. */
 export const OTHER_WAYS = wordSet(
-  'via rifugio rif hütte hut bivacco malga alm lago spigolo diedro kante pilastro pfeiler camino',
+  'via rifugio hütte hut bivacco malga alm lago spigolo diedro kante pilastro pfeiler camino',
   'normale normalweg normal giro anello runde rundweg umrundung loop',
 );
+
+/** The words and German endings of places that the map may lack. */
+export const LANDFORM =
+  /^(?:monte|cima|piz|pizzo|punta|col|corn[oa]|sass?o?|rocca|croda|torre|val|lago|passo|cascata|orrido|gorges?)$|(?:spitze?|kopf|kogel|kofel|horn|stein|stock|berg|joch|wand|turm|klamm|schlucht|fall|see|alm)$/;
 
 /** Where the catalogue has no routes, so that a name there only resembles one of ours. */
 export const ABROAD = wordSet(

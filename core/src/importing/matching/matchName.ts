@@ -1,10 +1,18 @@
 import type { Grade, Route } from '../../routes';
 import { isWithin } from '../../search';
 import type { CatalogueIndex } from './catalogueIndex';
-import { type Certainty, certaintyOf } from './certainty';
+import { type Case, type Certainty, certaintyOf, namesOneRoute } from './certainty';
 import { type Fit, fitsOf, weigh } from './fit';
-import { SAME_PLACE_M } from './gazetteer';
-import { isStrong, isTelling, type Term, WEIGHTS, type Wording } from './terms';
+import { isLowland, SAME_PLACE_M } from './gazetteer';
+import {
+  isStrong,
+  isTelling,
+  qualifies,
+  saysFerrata,
+  type Term,
+  WEIGHTS,
+  type Wording,
+} from './terms';
 import { Whereabouts } from './whereabouts';
 
 export interface Written {
@@ -50,7 +58,7 @@ function gradeGap({ route }: Fit, grade?: Grade): number {
 }
 
 /** By the row's place, then by a name that is written out in full. A grade alone decides nothing. */
-function narrowed(rivals: Fit[], where: Whereabouts, grade?: Grade): Fit[] {
+function narrowed(rivals: Fit[], { index, wording, where }: Case, grade?: Grade): Fit[] {
   const placed = where.narrow(rivals);
 
   const inFull = placed.filter(({ name, unwritten }) => name.isTitle && weigh(unwritten) === 0);
@@ -59,6 +67,13 @@ function narrowed(rivals: Fit[], where: Whereabouts, grade?: Grade): Fit[] {
   // A "Sentiero" that is written tells two namesakes apart. One that is left out does not.
   if (!chosen || inFull.some((fit) => fit !== chosen && fit.naming.length >= chosen.naming.length))
     return placed;
+
+  // "Ferrata del Piz Boè" is one route's title, where "Piz Boè" is the summit of two.
+  const isAsTitled = saysFerrata(wording) || chosen.naming.some(({ weight }) => weight === 0);
+  const isShared =
+    index.places.calledSo(chosen.naming, chosen.route).length > 0 ||
+    placed.some((fit) => fit.unwritten.some(qualifies));
+  if (isShared && !isAsTitled) return placed;
 
   const gap = gradeGap(chosen, grade);
   const suitsOtherBetter = placed.some((fit) => gradeGap(fit, grade) < gap);
@@ -86,6 +101,29 @@ function isFurtherRoute(
   return standsApart && fit.name.isTitle && fit.score >= WEIGHTS.strong;
 }
 
+/** In "Benini + Bocchette Alte" the part that is a whole title goes first, and keeps its words. */
+function fitsOfOnePart(index: CatalogueIndex, fits: Fit[], { terms }: Wording): Fit[] {
+  const titled = fits.find((fit) => fit.isExact && fit.name.isTitle && fit.score > WEIGHTS.strong);
+  const clauses = titled?.naming.map(({ clause }) => clause);
+
+  return clauses
+    ? fitsOf(
+        index,
+        terms.filter(({ clause }) => clauses.includes(clause)),
+      )
+    : fits;
+}
+
+/** Those that can be climbed on one day with the text's other routes. All, if none can. */
+function besideTheOthers(rivals: Rivals, named: Rivals[]): Fit[] {
+  const settled = named.filter((others) => others !== rivals && others.length === 1).flat();
+  const near = rivals.filter(({ route }) =>
+    settled.some((other) => isWithin(ONE_DAY_M, route, other.route)),
+  );
+
+  return near.length > 0 ? near : rivals;
+}
+
 /** Each route that a text names, and the words that are in the name of none. */
 function cover(
   index: CatalogueIndex,
@@ -95,10 +133,10 @@ function cover(
   const named = [first];
   const unnamed = (): Term[] =>
     wording.terms.filter((term) => named.every(([fit]) => !fit.naming.includes(term)));
-  const isArea = ([{ naming }]: Rivals): boolean =>
+  const isArea = ([{ naming, route }]: Rivals): boolean =>
     !wording.isJoined &&
     (naming.every(({ key }) => index.inArea(key).length > 0) ||
-      index.places.isLowland(naming.map(({ key }) => key)));
+      index.places.calledSo(naming, route).some(isLowland));
 
   for (let left = unnamed(); left.some(isTelling) && named.length < ROUTES_A_ROW_MAX;) {
     const next = rivalsAmong(fitsOf(index, left));
@@ -154,7 +192,7 @@ export function matchName(index: CatalogueIndex, { name, place, grade }: Written
 
   const wording = { ...name, terms: index.respell(name.terms) };
   const fits = fitsOf(index, wording.terms);
-  const first = rivalsAmong(fits);
+  const first = rivalsAmong(wording.isJoined ? fitsOfOnePart(index, fits, wording) : fits);
   const { named, unnamed } = first
     ? cover(index, wording, first)
     : { named: [], unnamed: wording.terms };
@@ -172,16 +210,21 @@ export function matchName(index: CatalogueIndex, { name, place, grade }: Written
   }
 
   const matches = named.flatMap((rivals): NameMatch[] => {
-    const left = narrowed(rivals, where, grade);
+    const given = { index, wording, where, unnamed };
+    const left = narrowed(besideTheOthers(rivals, named), given, grade);
     const [fit = rivals[0]] = left;
-    const alone = certaintyOf(fit, { index, wording, where, unnamed });
-    const certainty = left.length > 1 && alone !== 'unlikely' ? 'doubtful' : alone;
-    if (certainty === 'sure' || certainty === 'ifFerrata') return offer(certainty, [fit.route]);
+    const alone = certaintyOf(fit, given);
+    // A summit beside another ferrata may only be where that one led.
+    const isShared = left.length > 1 || (named.length > 1 && !fit.name.isTitle);
+    const certainty = isShared && alone !== 'unlikely' ? 'doubtful' : alone;
+    if (namesOneRoute(certainty)) return offer(certainty, [fit.route]);
 
     // A shared first name or "Cima" is no reason to ask about a name that we do not know.
     const isFaint =
       weigh(fit.naming) < (weigh(fit.unwritten) > 0 ? WEIGHTS.strong : WEIGHTS.common);
-    if (isFaint && strays.some(isStrong)) return [];
+    const isGuessed = fit.naming.every((term) => fit.links.get(term) === 'begun');
+    if ((isFaint && strays.some(isStrong)) || (isGuessed && where.contradicts(fit.route)))
+      return [];
 
     const sharingWords = fits.filter(({ naming }) => naming.some((term) => term === fit.naming[0]));
     const longerNames = index.namedFrom(fit.naming[0]?.key ?? '').map(({ route }) => route);

@@ -8,6 +8,7 @@ import {
   JOINING_WORDS,
   PLACING_WORDS,
   PLAIN_WORDS,
+  QUALIFIERS,
   WEAK_WORDS,
 } from './lexicon';
 import { Spellings } from './spellings';
@@ -22,6 +23,8 @@ export interface Term {
   weight: number;
   /** Which part of its text it is in, between commas, dashes and the like. */
   clause: number;
+  /** As `clause`, but that an "at" or a "to" ends none. */
+  phrase: number;
   /** Written as a name is, with a capital, or in a text that has none. */
   isProper: boolean;
   /** A small word before it, which may be part of it, as in "Di Bona". */
@@ -47,6 +50,10 @@ const INITIALS = /\b(?:[A-Z]\.){3,}/g;
 
 /** Its number is not that of a route, as in "Gamma 2". */
 const DAY_OF_A_TRIP = /\b(?:day|tag|giorno|tappa|etappe) \d\d?\b/gi;
+
+/** A grade, a time, a height or a count. */
+const FIGURE =
+  /\b(?:k ?[1-6]|x ?\d|\d[\d.,:]* ?(?:x|h|hrs?|hours|ore|std|hm|m|km|mal|volte|times)|\d(?:st|nd|rd|th|a) (?:time|volta))(?![\p{L}\d])/giu;
 
 /** German joins these to the name. */
 const ENDING = /^(.{3,}?)(klet+ersteig|ferrata|steig|weg|gebirge|gruppe)$/;
@@ -90,6 +97,7 @@ export function wordingOf(given: string): Wording {
   const text = given
     .slice(0, LONGEST_TEXT)
     .replace(DAY_OF_A_TRIP, ',')
+    .replace(FIGURE, ',')
     // Folded, it would be the French "du".
     .replace(/\bdue\b/gi, '2')
     .replace(/\bv\. ?f\b|\bvi[ae] (?=fer+at)/gi, 'VF ')
@@ -102,14 +110,14 @@ export function wordingOf(given: string): Wording {
     isAbroad: false,
   };
   const hasCapitals = given !== given.toLowerCase();
-  let clause = 0;
+  let [clause, phrase] = [0, 0];
   let after: string | undefined;
 
   for (const token of text.match(WORD_OR_BREAK) ?? []) {
     const words = wordsOf(token).flatMap(partsOf);
     const isProper = !hasCapitals || token !== token.toLowerCase();
 
-    if (words.length === 0) clause += 1;
+    if (words.length === 0) [clause, phrase] = [clause + 1, phrase + 1];
     if (token === '+' || token === '&' || JOINING_WORDS.has(words.join())) wording.isJoined = true;
 
     for (const written of words) {
@@ -125,6 +133,7 @@ export function wordingOf(given: string): Wording {
           key: keyOf(word),
           weight: weightOf(word),
           clause,
+          phrase,
           isProper,
           after,
         });
@@ -152,6 +161,10 @@ export function isTelling({ weight }: Term): boolean {
 
 export function isStrong({ weight }: Term): boolean {
   return weight === WEIGHTS.strong;
+}
+
+export function qualifies({ word }: Term): boolean {
+  return QUALIFIERS.has(word);
 }
 
 export function clausesOf(terms: Term[]): Term[][] {

@@ -4,7 +4,10 @@ import { NEARBY_M, SAME_PLACE_M } from './gazetteer';
 import { clausesOf, isStrong, isTelling, type Term } from './terms';
 
 /** A place further than this from a route says that another is meant. */
-const FAR_M = 60_000;
+const FAR_M = 40_000;
+
+/** A name that can mean more spots than this is a region's, or a country's. */
+const LOCAL_SPOTS_MAX = 30;
 
 function isOnePlace([first, ...others]: Spot[]): boolean {
   return others.every((spot) => first && isWithin(2 * SAME_PLACE_M, first, spot));
@@ -47,8 +50,19 @@ export class Whereabouts {
     return this.placesWithin(NEARBY_M, route) > 0;
   }
 
+  /** By a village, a summit or a massif. */
+  pinpoints(route: Spot): boolean {
+    return this.likely.some(
+      (spots) =>
+        spots.length <= LOCAL_SPOTS_MAX && spots.some((spot) => isWithin(NEARBY_M, spot, route)),
+    );
+  }
+
+  /** The right region does not make up for the wrong village. */
   contradicts(route: Spot): boolean {
-    return this.known.length > 0 && this.placesWithin(FAR_M, route) === 0;
+    const isFar = (spots: Spot[]): boolean => !spots.some((spot) => isWithin(FAR_M, spot, route));
+
+    return this.known.some(isFar) && !this.pinpoints(route);
   }
 
   /** Greater for a route that lies in more of the places, and then near more of them. */

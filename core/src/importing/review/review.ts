@@ -5,6 +5,7 @@ import type { DayOrder } from '../tables/settleDate';
 import { type LoggedClimb, markLogged } from './logged';
 import { neighbourFinder } from './neighbours';
 import { withRecordingsJoined } from './recorded';
+import { withUndatedSheetsAsked } from './undatedSheets';
 
 /** What the member has said so far. */
 export interface Answers {
@@ -57,7 +58,7 @@ export function reviewOf(found: TableClimb[], answers: Answers, context: ReviewC
   const nearOthersOf = neighbourFinder([...context.logbook, ...sure], context.byId);
   let dayQuestion: Review['dayQuestion'];
 
-  const items = withRecordingsJoined(found).map(
+  const items = withRecordingsJoined(withUndatedSheetsAsked(found)).map(
     ({ eitherWay, recording, ...climb }): ReviewItem => {
       const { source } = climb;
       const place = [source.file, source.sheet, source.row, climb.asOwn?.name].join('\n');

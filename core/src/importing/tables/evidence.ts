@@ -4,9 +4,11 @@ import type { CatalogueIndex } from '../matching/catalogueIndex';
 import { matchName, type NameMatch } from '../matching/matchName';
 import { isTelling, saysFerrata, type Wording, wordingOf } from '../matching/terms';
 import { namesFerratas } from './headings';
-import { readLine } from './line';
+import { BETWEEN_CLAUSES, readLine } from './line';
+import type { PlacedRow } from './placeRows';
 import type { Row } from './row';
 import {
+  deniesTheClimb,
   isOtherScale,
   saysCable,
   saysOtherSport,
@@ -18,9 +20,8 @@ import {
 /** What a row says that it was. Most say nothing. */
 type Sport = 'ferrata' | 'onFoot' | 'other' | undefined;
 
-/** What one row says by itself. */
-export interface Evidence {
-  row: Row;
+/** What one row says, and the headings above it. */
+export interface Evidence extends PlacedRow {
   name: Wording;
   sport: Sport;
   matches: NameMatch[];
@@ -37,27 +38,33 @@ function hasOtherActivity(row: Row): boolean {
 
 function sportOf(row: Row, name: Wording, hasSportForFerratas: boolean): Sport {
   const activity = row.cell('activity');
-  const [subject = ''] = row.line.text.split(/[,(]| [-–] /);
+  const notes = row.all('note');
+  const [subject = ''] = row.line.text.split(BETWEEN_CLAUSES);
+  const tellsOfFerrata = (note: string): boolean =>
+    (namesFerratas(note) || saysCable(note)) && !deniesTheClimb(note);
 
   if (namesFerratas(activity)) return 'ferrata';
   if (hasOtherActivity(row)) return saysFerrata(name) ? 'onFoot' : 'other';
   if (saysFerrata(name)) return 'ferrata';
   if (saysOtherSport(subject) || (hasSportForFerratas && activity)) return 'other';
-  if (row.all('note').some((note) => namesFerratas(note) || saysCable(note))) return 'ferrata';
-  if (row.isFromStrava && [row.line.text, ...row.all('note')].some(saysStageOrRockGrade))
-    return 'onFoot';
+  if (notes.some(tellsOfFerrata)) return 'ferrata';
 
-  return saysWalkOrClimb(subject) || saysStroll(activity) || isOtherScale(row.cell('grade'))
-    ? 'onFoot'
-    : undefined;
+  const isOnFoot =
+    saysWalkOrClimb(subject) ||
+    saysOtherSport(row.line.text) ||
+    saysStroll(activity) ||
+    isOtherScale(row.cell('grade')) ||
+    (row.isFromStrava && [row.line.text, ...notes].some(saysStageOrRockGrade));
+
+  return isOnFoot ? 'onFoot' : undefined;
 }
 
 export function gatherEvidence(
-  rows: Row[],
+  rows: PlacedRow[],
   index: CatalogueIndex,
   onProgress: OnProgress,
 ): Promise<Evidence[]> {
-  const hasSportForFerratas = rows.some((row) => namesFerratas(row.cell('activity')));
+  const hasSportForFerratas = rows.some(({ row }) => namesFerratas(row.cell('activity')));
   const worded = remembering(wordingOf);
   const matched = new Map<string, NameMatch[]>();
 
@@ -70,10 +77,11 @@ export function gatherEvidence(
     return matches;
   }
 
-  function evidenceOf(row: Row): Evidence {
+  function evidenceOf(placed: PlacedRow): Evidence {
+    const { row } = placed;
     const name = worded(row.line.text);
     const sport = sportOf(row, name, hasSportForFerratas);
-    if (sport === 'other') return { row, name, sport, matches: [] };
+    if (sport === 'other') return { ...placed, name, sport, matches: [] };
 
     const place = row.all('place').join(', ');
     const byName = matchesOf(row.line.text, row, place);
@@ -84,7 +92,7 @@ export function gatherEvidence(
       isUnnamed && row.cell('activity') ? row.all('note').find(namesFerratas) : undefined;
     const matches = note ? matchesOf(readLine(note, false).text, row, place) : byName;
 
-    return { row, name, sport, matches };
+    return { ...placed, name, sport, matches };
   }
 
   return mapInSteps(rows, evidenceOf, onProgress);

@@ -29,7 +29,9 @@ const HEADINGS: Record<ColumnRole, string> = {
   year: 'year anno jahr season stagione saison',
   month: 'month mese monat',
   date: 'date dates data datum aktivitätsdatum when quando wann day giorno tag periodo termin',
-  done: 'done fatta fatto fatte gemacht erledigt completed completata status stato climbed begangen',
+  done:
+    'done fatta fatto fatte gemacht erledigt completed completata status stato climbed ' +
+    'begangen esito outcome result ergebnis',
   grade: 'grade difficulty grado difficoltà diff schwierigkeit schwierigkeitsgrad grad schw',
   duration: 'duration time hours hrs durata tempo ore dauer zeit gehzeit stunden std',
   gain: 'gain ascent dislivello disl höhenmeter hm aufstieg höhenzunahme',

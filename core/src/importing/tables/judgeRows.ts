@@ -1,10 +1,20 @@
 import type { Omission, Verdict } from '../found';
+import { namesOneRoute } from '../matching/certainty';
+import type { NameMatch } from '../matching/matchName';
 import { clausesOf, isTelling, saysFerrata, wordingOf } from '../matching/terms';
 import type { Evidence } from './evidence';
 import { namesFerratas } from './headings';
 import type { Layout } from './layout';
+import { BETWEEN_CLAUSES } from './line';
 import type { Row } from './row';
-import { saysAttempt, saysWalkOrClimb } from './signs';
+import {
+  saysClimbing,
+  saysOtherWayUp,
+  saysUnfinished,
+  saysUnsure,
+  saysWalkOrClimb,
+  saysWish,
+} from './signs';
 import type { Table } from './table';
 
 /** A table in which this share of the rows are ferratas is taken to hold nothing else. */
@@ -26,8 +36,25 @@ interface Habits {
   hasBareNames: boolean;
 }
 
-function mayBeAttempt(row: Row): boolean {
-  return [row.cell('route'), row.cell('done'), ...row.all('note')].some(saysAttempt);
+/** By any cell, read or not. */
+function mayBeUnfinished(row: Row): boolean {
+  return [row.cell('route'), ...row.remarks()].some(
+    (cell) => saysUnfinished(cell) || saysWish(cell),
+  );
+}
+
+function tellsOfOtherWay(row: Row): boolean {
+  const [, ...asides] = row.line.text.split(BETWEEN_CLAUSES);
+
+  return [...asides, ...row.remarks()].some(saysOtherWayUp);
+}
+
+export function askedIfClimbed(verdict: Verdict): Verdict {
+  if (verdict.is === 'doubtful' || verdict.is === 'leftOut') return verdict;
+
+  const routeIds = verdict.is === 'route' ? [verdict.routeId] : [];
+
+  return { is: 'doubtful', doubt: 'if_finished', routeIds };
 }
 
 function isBare(row: Row): boolean {
@@ -47,8 +74,6 @@ function looksLikeName({ row, name }: Evidence, hasBareNames: boolean): boolean 
 
 /** For a ferrata that no route of the catalogue fits. */
 function verdictOfUnknown({ row, name }: Evidence): Verdict {
-  if (mayBeAttempt(row)) return { is: 'doubtful', doubt: 'if_finished', routeIds: [] };
-
   // A watch's "Morning Hike" is no name.
   const activity = row.cell('activity');
   const isTitled = saysFerrata(name) || !activity || namesFerratas(activity);
@@ -58,9 +83,27 @@ function verdictOfUnknown({ row, name }: Evidence): Verdict {
     : { is: 'doubtful', doubt: 'which', routeIds: [] };
 }
 
+/** The more that a name could mean, the more the row or its table must show. */
+function wasTheFerrata(
+  certainty: NameMatch['certainty'],
+  { row, sport }: Evidence,
+  onlyFerratas: boolean,
+): boolean {
+  if (sport) return sport === 'ferrata';
+  if (certainty === 'sure' && onlyFerratas) return true;
+  if (tellsOfOtherWay(row)) return false;
+
+  return (
+    onlyFerratas ||
+    certainty === 'sure' ||
+    (certainty === 'unlessWalked' && saysClimbing(row.cell('activity')))
+  );
+}
+
 function verdictsOf(evidence: Evidence, habits: Habits): Verdict[] {
-  const { onlyFerratas, manyFerratas, isDiary, hasBareNames } = habits;
-  const { row, name, sport } = evidence;
+  const { manyFerratas, isDiary, hasBareNames } = habits;
+  const { row, name, sport, isAmongOtherTours } = evidence;
+  const onlyFerratas = habits.onlyFerratas && !isAmongOtherTours;
   const isFerrata = sport === 'ferrata' || (onlyFerratas && !sport);
   const mayBeFerrata = isFerrata || (manyFerratas && !sport);
 
@@ -70,14 +113,14 @@ function verdictsOf(evidence: Evidence, habits: Habits): Verdict[] {
     return leftOut('heading');
 
   // Among walks, a name that merely resembles one of ours is not worth a question.
-  const worthAsking = sport === 'onFoot' ? ['sure'] : ['sure', 'ifFerrata', 'doubtful'];
-  const matches = evidence.matches.filter(
-    ({ certainty }) => mayBeFerrata || worthAsking.includes(certainty),
-  );
+  const isWorthAsking = ({ certainty }: NameMatch): boolean =>
+    sport === 'onFoot' ? certainty === 'sure' : certainty !== 'unlikely' && certainty !== 'area';
+  const matches = evidence.matches.filter((match) => mayBeFerrata || isWorthAsking(match));
 
   if (matches.length === 0) {
     const isNamed = looksLikeName(evidence, hasBareNames);
-    const mayBeAnother = !sport && (isDiary || saysWalkOrClimb(row.line.text));
+    const mayBeAnother =
+      !sport && (isDiary || saysWalkOrClimb(row.line.text) || tellsOfOtherWay(row));
 
     if (isNamed && isFerrata && !mayBeAnother) return [verdictOfUnknown(evidence)];
     if (isNamed && mayBeFerrata) return [{ is: 'doubtful', doubt: 'if_ferrata', routeIds: [] }];
@@ -85,17 +128,17 @@ function verdictsOf(evidence: Evidence, habits: Habits): Verdict[] {
     return leftOut(sport === 'onFoot' ? 'other_sport' : 'no_ferrata');
   }
 
+  const isUnsure = /^[^(,]*\p{L} ?\?/u.test(row.line.text) || saysUnsure(row.line.text);
+
   return matches.map(({ certainty, routes }) => {
     const routeIds = routes.map(({ id }) => id);
     const [routeId = ''] = routeIds;
 
-    if (certainty !== 'sure' && certainty !== 'ifFerrata')
-      return { is: 'doubtful', doubt: 'which', routeIds };
-    if (mayBeAttempt(row)) return { is: 'doubtful', doubt: 'if_finished', routeIds };
+    if (!namesOneRoute(certainty) || isUnsure) return { is: 'doubtful', doubt: 'which', routeIds };
 
-    const isSure = isFerrata || (certainty === 'sure' && !sport);
-
-    return isSure ? { is: 'route', routeId } : { is: 'doubtful', doubt: 'if_ferrata', routeIds };
+    return wasTheFerrata(certainty, evidence, onlyFerratas)
+      ? { is: 'route', routeId }
+      : { is: 'doubtful', doubt: 'if_ferrata', routeIds };
   });
 }
 
@@ -126,5 +169,14 @@ export function judgeRows(table: Table, layout: Layout, evidence: Evidence[]): M
     hasBareNames,
   };
 
-  return new Map(evidence.map((each) => [each.row, verdictsOf(each, habits)]));
+  return new Map(
+    evidence.map((each) => {
+      const verdicts = verdictsOf(each, habits);
+
+      return [
+        each.row,
+        each.mayBeWish || mayBeUnfinished(each.row) ? verdicts.map(askedIfClimbed) : verdicts,
+      ];
+    }),
+  );
 }

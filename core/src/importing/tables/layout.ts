@@ -2,6 +2,7 @@ import type { CatalogueIndex } from '../matching/catalogueIndex';
 import { matchName } from '../matching/matchName';
 import { wordingOf } from '../matching/terms';
 import { type ColumnRole, isHeader, namesFerratas, roleOfHeading } from './headings';
+import { saysWish } from './signs';
 import type { Table } from './table';
 import { findDate, isOnlyDate } from './writtenDate';
 
@@ -71,7 +72,7 @@ function routeScore(index: CatalogueIndex, cells: string[]): number {
 
   return [...new Set(cells)].reduce((sum, cell) => {
     const [match] = matchName(index, { name: wordingOf(cell), place });
-    const points = { sure: 10, ifFerrata: 4, doubtful: 2, unlikely: 1, area: 1 }[
+    const points = { sure: 10, unlessWalked: 8, ifFerrata: 4, doubtful: 2, unlikely: 1, area: 1 }[
       match?.certainty ?? 'area'
     ];
 
@@ -118,10 +119,14 @@ export function layoutOf({ rows }: Table, index: CatalogueIndex): Layout {
   }
 
   settle('date', dateScore);
-  settle(
-    'route',
-    (cells, at) => routeScore(index, cells) * (namesFerratas(headings[at] ?? '') ? 2 : 1),
-  );
+  settle('route', (cells, at) => {
+    // Wishes are often kept in a column beside the climbs.
+    const heading = headings[at] ?? cells[0] ?? '';
+
+    return saysWish(heading) && at > 0
+      ? 0
+      : routeScore(index, cells) * (namesFerratas(headings[at] ?? '') ? 2 : 1);
+  });
 
   const firstFilled = (role: ColumnRole): number =>
     roles.findIndex((each, at) => each === role && columns[at]?.length);

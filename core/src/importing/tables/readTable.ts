@@ -1,5 +1,5 @@
 import type { Route } from '../../routes';
-import type { FoundClimb, KnownDate, Source, Verdict } from '../found';
+import type { FoundClimb, KnownDate, Source } from '../found';
 import { mapInSteps, type OnProgress, stretch } from '../inSteps';
 import { catalogueIndexOf } from '../matching/catalogueIndex';
 import { type ConditionNames, cut, detailsOf, ownRouteOf } from './details';
@@ -7,8 +7,8 @@ import { gatherEvidence } from './evidence';
 import { judgeRows } from './judgeRows';
 import { type Layout, layoutOf, type Roles } from './layout';
 import { asOwnLogbook } from './ownLogbook';
+import { type PlacedRow, placeRows } from './placeRows';
 import { type Row, rowsOf } from './row';
-import { type PlacedRow, placeRows } from './sections';
 import { type DayOrder, provenOrder, readsEitherWay, settleDate } from './settleDate';
 import type { Table } from './table';
 import type { WrittenDate } from './writtenDate';
@@ -65,14 +65,6 @@ function datedBy(written: WrittenDate, order?: DayOrder): Pick<TableClimb, 'date
   return { date, eitherWay };
 }
 
-function askedIfClimbed(verdict: Verdict): Verdict {
-  if (verdict.is === 'doubtful' || verdict.is === 'leftOut') return verdict;
-
-  const routeIds = verdict.is === 'route' ? [verdict.routeId] : [];
-
-  return { is: 'doubtful', doubt: 'if_finished', routeIds };
-}
-
 /** Each row's climbs, or why it has none. */
 export async function readTable(table: Table, options: Options): Promise<TableReading> {
   const { routes, roles, conditionNames, onProgress } = options;
@@ -80,16 +72,17 @@ export async function readTable(table: Table, options: Options): Promise<TableRe
   const layout = { ...layoutOf(table, index), ...(roles && { roles }) };
 
   const rows = await rowsOf(table, layout, stretch(onProgress, 0, 0.2));
-  const placed = placeRows(table, layout, rows);
-  const entries = placed.flatMap(({ row, omission }) => (omission ? [] : row));
+  const placed = placeRows(table, layout, rows, index);
+  const entries = placed.filter(({ omission }) => !omission);
+  const entryRows = entries.map(({ row }) => row);
 
   const evidence = await gatherEvidence(entries, index, stretch(onProgress, 0.2, 0.85));
   const verdicts = judgeRows(table, layout, evidence);
-  const order = orderOf(placed.flatMap(({ dates, omission }) => (omission ? [] : dates)));
-  const ratesHigher = entries.some((row) => parseInt(row.cell('rating'), 10) > 5);
-  const exactly = layout.maker === 'cengia' ? asOwnLogbook(entries, routes) : undefined;
+  const order = orderOf(entries.flatMap(({ dates }) => dates));
+  const ratesHigher = entryRows.some((row) => parseInt(row.cell('rating'), 10) > 5);
+  const exactly = layout.maker === 'cengia' ? asOwnLogbook(entryRows, routes) : undefined;
 
-  function climbsOf({ row, dates, omission, mayBeWish }: PlacedRow): TableClimb[] {
+  function climbsOf({ row, dates, omission }: PlacedRow): TableClimb[] {
     const common = {
       source: sourceOf(table, row),
       details: detailsOf(row, {
@@ -101,10 +94,13 @@ export async function readTable(table: Table, options: Options): Promise<TableRe
       recording: row.cell('recording'),
     };
 
-    return (verdicts.get(row) ?? [{ is: 'leftOut', reason: omission ?? 'heading' }])
-      .map((verdict) => (mayBeWish ? askedIfClimbed(verdict) : verdict))
+    const found = verdicts.get(row) ?? [{ is: 'leftOut', reason: omission ?? 'heading' }];
+    const certain =
+      found.length > 1 && row.line.hasOtherDay ? dates.map(({ year }) => ({ year })) : dates;
+
+    return found
       .flatMap((verdict) =>
-        dates.map((written) => ({ ...common, verdict, ...datedBy(written, order) })),
+        certain.map((written) => ({ ...common, verdict, ...datedBy(written, order) })),
       )
       .map((climb) => (exactly && !omission ? exactly(row, climb) : climb));
   }

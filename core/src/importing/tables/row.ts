@@ -8,7 +8,10 @@ import { datesInCell } from './settleDate';
 import type { Table } from './table';
 import { findDate, monthOf, type WrittenDate } from './writtenDate';
 
-const DITTO = /^(?:["“”„〃]{1,2}|''|,,|-"-|idem|ditto|dito|dto\.?|same|come sopra|s\. ?o\.)$/i;
+const DITTO =
+  /^(?:["“”„〃]{1,2}|''|,,|-"-|idem|ditto|dito|dto\.?|same(?: day)?|come sopra|stesso giorno|(?:gleicher|selber) tag|s\. ?o\.)$/i;
+
+const NO_REMARKS: (ColumnRole | null | undefined)[] = ['route', 'place', 'partners', 'activity'];
 
 const TIME = /(\d\d?:\d\d)(?::\d\d)?\s*([ap]m)?/i;
 
@@ -58,6 +61,15 @@ export class Row {
 
   all(role: ColumnRole): string[] {
     return this.cells.filter((cell, at) => cell && this.layout.roles[at] === role);
+  }
+
+  /** Every cell that can say how it went, read or not. A program's own columns hold figures and gear. */
+  remarks(): string[] {
+    const { maker, roles } = this.layout;
+
+    return maker
+      ? this.all('note')
+      : this.cells.filter((_cell, at) => !NO_REMARKS.includes(roles[at]));
   }
 
   /** From columns for year, month and day, or from beside the name. */

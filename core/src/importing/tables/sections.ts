@@ -1,31 +1,35 @@
+import { wordsOf } from '../../search';
 import type { Omission } from '../found';
+import type { CatalogueIndex } from '../matching/catalogueIndex';
+import { namesOneRoute } from '../matching/certainty';
+import { matchName } from '../matching/matchName';
 import { wordingOf } from '../matching/terms';
 import { isHeader, namesFerratas } from './headings';
 import type { Layout } from './layout';
 import type { Row } from './row';
-import { isHeadingWord, isNo, isYes, saysDone, saysTotal, saysUndated, saysWish } from './signs';
+import {
+  isHeadingWord,
+  isNo,
+  isYes,
+  saysDone,
+  saysOtherSport,
+  saysTotal,
+  saysUndated,
+  saysWalkOrClimb,
+  saysWish,
+} from './signs';
 import type { Table } from './table';
 import { findDate, type WrittenDate } from './writtenDate';
 
-/** A row under the headings above it. */
-export interface PlacedRow {
-  row: Row;
-  /** One for each time that it was climbed, with the year of its heading. At least one. */
-  dates: WrittenDate[];
-  /** Why it is no climb, where its place in the table shows that. */
-  omission?: Omission;
-  /** Nothing says so, but it stands where people keep their wishes. */
-  mayBeWish: boolean;
-}
+/** With one of these, a date is not that of the climbs below it. */
+const SINCE =
+  /\b(?:since|from|until|before|updated|as of|dal|fino|prima|aggiornat[oa]|seit|ab|bis|vor|stand|aktualisiert)\b|\bal(?= \d)/i;
 
-const SINCE = /\b(?:since|from|until|before|dal|fino|prima|seit|ab|bis|vor|stand|al)\b/i;
-
-/** With this share of its rows dated, a table's owner is taken to date every climb. */
-const MOSTLY_DATED = 0.7;
-
+const A_YEAR = /^\D*\d{4}\D*$/;
 const COUNT = /\b\d+\b/g;
 
 const MARKED_AS_HEADING = /^#+ |^[=*_]{2}|:$/;
+const ONE_FERRATA = /^(?:via )?ferrata /i;
 
 function saysNothingElse(text: string): boolean {
   return wordingOf(text).terms.every((term) => !term.weight || isHeadingWord(term.word));
@@ -39,27 +43,44 @@ function dateOfHeading(text: string): WrittenDate | undefined {
   // "Ferrate 2019" heads a year, but a ferrata on one day is a climb, however it is named.
   if (date.day && namesFerratas(rest) && !SINCE.test(rest)) return undefined;
 
-  return SINCE.test(rest) ? {} : date;
+  return SINCE.test(text) ? {} : date;
 }
 
-function followsGap(row: Row, above?: Row): boolean {
+function headsWishes(text: string): boolean {
+  return saysWish(text) && !saysDone(text);
+}
+
+function headsOtherTours(text: string): boolean {
+  return (saysWalkOrClimb(text) || saysOtherSport(text)) && !namesFerratas(text);
+}
+
+export function followsGap(row: Row, above?: Row): boolean {
   return row.number > (above?.number ?? -1) + 1;
 }
 
 /** Follows a table's headings from top to bottom. */
-class Sections {
+export class Sections {
   private period: WrittenDate;
-  private isWishList: boolean;
+  private isWishList = false;
+  private isUnderOtherTours = false;
+  private readonly isWishSheet: boolean;
+  private readonly isSheetOfOtherTours: boolean;
   private readonly ticksOff: boolean;
 
   constructor(
     { sheet = '' }: Table,
     private readonly layout: Layout,
     rows: Row[],
+    private readonly index: CatalogueIndex,
   ) {
     this.period = dateOfHeading(sheet) ?? {};
-    this.isWishList = saysWish(sheet);
+    this.isWishSheet = headsWishes(sheet);
+    this.isSheetOfOtherTours = headsOtherTours(sheet);
     this.ticksOff = rows.some((row) => isYes(row.cell('done')));
+  }
+
+  get isForOtherTours(): boolean {
+    return this.isSheetOfOtherTours || this.isUnderOtherTours;
   }
 
   /** Takes note of what a row says for those below, and tells if it is no climb. */
@@ -70,12 +91,18 @@ class Sections {
 
     if (this.layout.maker) return isAboveTable ? 'heading' : undefined;
 
-    if (filled.length === 1 && !row.line.isItem && this.takeHeading(first, isAboveTable))
+    // "— 2020 —" only looks like an item.
+    const mayHead = filled.length === 1 && !(row.line.isItem && row.line.text);
+    if (mayHead && this.takeHeading(first, isAboveTable || !above, followsGap(row, above)))
       return 'heading';
     if (isAboveTable || (row.dates.length === 0 && isHeader(row.cells))) return 'heading';
     if (saysTotal(first) || saysTotal(row.line.text)) return 'total';
 
-    if (filled.length === 1 && this.takeOtherHeading(row, first, above, below)) return 'heading';
+    // A year's heading may have its count or a remark beside it.
+    const isYearWanted = this.period.year ?? below?.dates.some(({ year }) => !year);
+    const isAlone =
+      filled.length === 1 || (isYearWanted && !row.cell('route') && A_YEAR.test(first));
+    if (isAlone && this.takeOtherHeading(row, first, above, below)) return 'heading';
 
     // A column of years is often filled in only where the year changes.
     const { year } = findDate(row.cell('year'))?.date ?? {};
@@ -85,30 +112,39 @@ class Sections {
   }
 
   datesOf(row: Row): WrittenDate[] {
-    if (row.dates.length > 0) {
-      return row.dates.map((date) =>
-        date.month ? { ...date, year: date.year ?? this.period.year } : date,
-      );
-    }
+    const { year } = this.period;
 
     // An empty cell in a column of years may as well mean that the year is forgotten.
-    return [this.layout.roles.includes('year') ? {} : this.period];
+    if (row.dates.length === 0) return [this.layout.roles.includes('year') ? {} : this.period];
+
+    return row.dates.map((date) => {
+      if (date.month) return { ...date, year: date.year ?? year };
+
+      // Under one year, another in a line may be a remark, or the heading may have run out.
+      return row.isList && year && date.year !== year ? {} : date;
+    });
   }
 
-  private takeHeading(text: string, isTitle: boolean): boolean {
+  private takeHeading(text: string, isTitle: boolean, isSetApart: boolean): boolean {
     const date = dateOfHeading(text);
+    const words = wordsOf(text);
     const isShort = !/[,(]| [-–] |: *\S/.test(text) && text.split(' ').length <= 5;
 
     if (date) {
       this.period = date.month && !date.year ? { ...date, year: this.period.year } : date;
       this.isWishList &&= isTitle;
+      this.isUnderOtherTours = false;
     } else if (isShort && saysWish(text)) {
       this.isWishList = !saysDone(text);
     } else if (isShort && (saysUndated(text) || (saysDone(text) && saysNothingElse(text)))) {
       this.period = {};
       this.isWishList = false;
+    } else if (!isTitle && isSetApart && words.length > 0 && words.every(headsOtherTours)) {
+      this.isUnderOtherTours = true;
+    } else if (saysNothingElse(text)) {
+      this.isUnderOtherTours &&= !namesFerratas(text);
     } else {
-      return saysNothingElse(text);
+      return false;
     }
 
     return true;
@@ -116,24 +152,45 @@ class Sections {
 
   /** "Dolomites trip, July 2018" is a heading by where it stands, and not by its words. */
   private takeOtherHeading(row: Row, text: string, above?: Row, below?: Row): boolean {
-    const { date = {} } = findDate(text) ?? {};
+    const { year, month } = findDate(text)?.date ?? {};
     const isSetApart = followsGap(row, above);
     if (row.line.isItem || !below) return false;
 
     const isHeading = row.isList
-      ? MARKED_AS_HEADING.test(text) || (below.line.isItem && (isSetApart || Boolean(date.year)))
-      : row.cell('route') === '' || (Boolean(date.year) && this.layout.roles.includes('date'));
-    const isOtherYear = date.year !== undefined && date.year !== this.period.year;
+      ? MARKED_AS_HEADING.test(text) ||
+        (below.line.isItem && (isSetApart || Boolean(year))) ||
+        (isSetApart && this.headsBareLines(row, above, below))
+      : row.cell('route') === '' || (Boolean(year) && this.layout.roles.includes('date'));
 
-    if (isHeading && date.year) {
-      this.period = { year: date.year, month: date.month };
-      this.isWishList = saysWish(text);
-    } else if (isSetApart && ((isHeading && above?.line.isItem) || isOtherYear)) {
-      // It may be the next heading, and no date is better than the last one's.
-      this.period = {};
+    if (isHeading) {
+      this.isUnderOtherTours = Boolean(above) && headsOtherTours(text);
+      this.isWishList = headsWishes(text) || (this.isWishList && !year);
     }
 
+    // It may be the next heading, and no date is better than the last one's.
+    const mayEndPeriod =
+      year && year !== this.period.year
+        ? isSetApart || text.startsWith(String(year))
+        : isSetApart && isHeading && above?.line.isItem;
+
+    if (isHeading && year && !SINCE.test(text)) this.period = { year, month };
+    else if (mayEndPeriod) this.period = {};
+
     return isHeading;
+  }
+
+  /** With no bullets to go by: a title, or "Garda 2018" right above lines that have no year. */
+  private headsBareLines(row: Row, above: Row | undefined, below: Row): boolean {
+    const [{ year, day } = {}] = row.dates;
+    const { text } = row.line;
+    const standsSo = followsGap(below, row)
+      ? !above
+      : year && !below.dates.some((date) => date.year);
+    if (!standsSo || day || ONE_FERRATA.test(text)) return false;
+
+    const matches = matchName(this.index, { name: wordingOf(text), place: wordingOf('') });
+
+    return !matches.some(({ certainty }) => namesOneRoute(certainty));
   }
 
   private isWish(row: Row): boolean {
@@ -142,32 +199,8 @@ class Sections {
     if (row.line.isUnticked || isNo(done)) return true;
     if ([done, row.cell('date'), row.cell('year'), row.line.text].some(saysWish))
       return !row.dates[0]?.day;
-    if (this.isWishList) return !isYes(done);
+    if (this.isWishList || this.isWishSheet) return !isYes(done);
 
     return row.dates.length === 0 && ((this.ticksOff && !done) || row.all('note').some(saysWish));
   }
-}
-
-/** The rows after the last gap in a dated table, if they have no dates and give no reason why. */
-function undatedEnd(rows: Row[]): Row[] {
-  const start = rows.map((row, at) => followsGap(row, rows[at - 1])).lastIndexOf(true);
-  const [above, end] = [rows.slice(0, start), rows.slice(start)];
-  const isDated = ({ dates }: Row): boolean => dates.length > 0;
-
-  const heading = end[0]?.cells.find(Boolean) ?? '';
-  if (end.some(isDated) || findDate(heading) || saysUndated(heading)) return [];
-
-  return above.filter(isDated).length > above.length * MOSTLY_DATED ? end : [];
-}
-
-export function placeRows(table: Table, layout: Layout, rows: Row[]): PlacedRow[] {
-  const sections = new Sections(table, layout, rows);
-  const undated = new Set(layout.maker ? [] : undatedEnd(rows));
-
-  return rows.map((row, at) => ({
-    row,
-    omission: sections.pass(row, rows[at - 1], rows[at + 1]),
-    dates: sections.datesOf(row),
-    mayBeWish: undated.has(row),
-  }));
 }

@@ -57,6 +57,8 @@ const PIECES: Record<string, string> = {
   "'": "(?:[-/]| ?(?=['’]))",
   // Either of two months.
   '&': `${NAME}(?: ?[-–/] ?| (?:o|or|oder) )${NAME}`,
+  // Either of two days.
+  '|': '\\d\\d?\\.? (?:o|or|oder) \\d\\d?',
   // The end of a range, which is passed over: a climb takes the first day.
   '~': `(?:${UNTIL}\\d\\d?${ORDINAL})`,
   '>': '\\.? ?[-–] ?\\d\\d?[./]\\d\\d?',
@@ -72,7 +74,7 @@ const PARTS: Record<string, 'year' | 'month' | 'day'> = {
 };
 
 /** A height, a length or a time is no date. */
-const UNIT = ` ?(?:m|mt|hm|km|h|ore|std|min|stars?|stelle|sterne)(?![${LETTER}.])|:\\d`;
+const UNIT = ` ?(?:m|mt|hm|km|h|hrs?|hours|ore|std|stunden|min|stars?|stelle|sterne)(?![${LETTER}.])|:\\d`;
 
 interface Form {
   pattern: RegExp;
@@ -103,6 +105,7 @@ const FORMS = [
   form('d~/m/y', IN_DIGITS),
   form('D-M-y', IN_DIGITS),
   form('D:M:y', IN_DIGITS),
+  form('|_N_Y'),
   form('N_d<_Y'),
   form('N_d~?_Y'),
   form('D~?_N=?_Y'),
@@ -130,10 +133,13 @@ const LONE_MONTH = new RegExp(
   `(^|[,;(:•*\\]–-] ?|\\b(?:in|im) )(${NAME})\\.?(?= ?(?:$|[,;):–-]))`,
   'i',
 );
+/** Written out, a month is no other word, wherever it stands. */
+const WHOLE_MONTH = new RegExp(`(^| )(?=[${LETTER}]{5})(${NAME})`, 'i');
 
 /** "Before 2010", "1990s", "2018/19" and "2015 or 2016" name no year for certain. */
 const VAGUE_BEFORE = /\b(?:before|after|pre|prima del|dopo il|ante|vor|nach|anni)$/i;
-const VAGUE_AFTER = /^(?:s|er| ?(?:[-–/]|o|or|oder) ?(?:19|20)\d\d|[-–/]\d\d)(?![\d./a-z])/i;
+const OR_ANOTHER_YEAR = /^\??,? \(?(?:o|or|oder) (?:[a-zä]+ )?(?:19|20|['’])?\d\d(?![\d./])/i;
+const VAGUE_AFTER = /^(?:s|er| ?[-–/] ?(?:19|20)\d\d|[-–/]\d\d)(?![\d./a-z])/i;
 
 /** The years of two digits from this one on are of the last century. */
 const CENTURY_TURN = 50;
@@ -189,12 +195,15 @@ export function findDate(text: string): DateInText | null {
     if (!match || !date) continue;
 
     const [before, after] = [text.slice(0, match.index), text.slice(match.index + match[0].length)];
-    const isUnsure = !date.month && (VAGUE_BEFORE.test(before) || VAGUE_AFTER.test(after));
+    const isUnsure =
+      OR_ANOTHER_YEAR.test(after) ||
+      (!date.day && VAGUE_BEFORE.test(before.trimEnd())) ||
+      (!date.month && VAGUE_AFTER.test(after));
 
     return found(isUnsure ? {} : date, match);
   }
 
-  const month = LONE_MONTH.exec(text);
+  const month = LONE_MONTH.exec(text) ?? WHOLE_MONTH.exec(text);
 
   return month && found({ month: monthOf(month[2] ?? '') }, month);
 }
