@@ -2,10 +2,11 @@
 // and enough of the name is there to tell it from any other, in the catalogue or not.
 import { isWithin } from '../../search';
 import type { CatalogueIndex } from './catalogueIndex';
-import { type Fit, weigh } from './fit';
+import { type Fit, isTitled, isWhole, weigh, wellSpelt } from './fit';
 import { isLowland, SAME_PLACE_M } from './gazetteer';
-import { LANDFORM, MARKS_A_SISTER, OTHER_WAYS } from './lexicon';
-import { isStrong, isTelling, qualifies, type Term, type Wording } from './terms';
+import { LANDFORM } from './lexicon';
+import { accountsForText, type Text } from './strays';
+import { isStrong, isTelling, qualifies, type Term, WEIGHTS } from './terms';
 import type { Whereabouts } from './whereabouts';
 
 export type Certainty =
@@ -23,41 +24,16 @@ const UNMISTAKABLE_LETTERS = 8;
 const LETTERS_TO_BEAR_A_SLIP = 10;
 const LETTERS_TO_STAND_FOR_A_NAME = 6;
 
-/** A place that is written into a name lies this close to the route. */
-const BESIDE_M = 15_000;
-
 export function namesOneRoute(certainty: Certainty | 'area'): boolean {
   return certainty === 'sure' || certainty === 'unlessWalked' || certainty === 'ifFerrata';
 }
 
-export interface Case {
-  index: CatalogueIndex;
-  wording: Wording;
+export interface Case extends Text {
   where: Whereabouts;
-  /** The words that are in the name of no route of this text. */
-  unnamed: Term[];
 }
 
 function letters(terms: Term[]): number {
   return terms.reduce((sum, { word }) => sum + word.length, 0);
-}
-
-function isUnmistakable(terms: Term[]): boolean {
-  return letters(terms) >= UNMISTAKABLE_LETTERS;
-}
-
-function wellSpelt({ naming, links }: Fit): Term[] {
-  return naming.filter((term) => links.get(term) === 'name');
-}
-
-/** But for the place that the catalogue adds in brackets. */
-function isWhole({ unwritten }: Fit): boolean {
-  return weigh(unwritten.filter(({ clause }) => clause === 0)) === 0;
-}
-
-/** The ferrata's own name, whole and well spelt. */
-function isTitled(fit: Fit): boolean {
-  return fit.name.isTitle && isWhole(fit) && wellSpelt(fit).some(isStrong);
 }
 
 function isAPlace({ naming, route }: Fit, index: CatalogueIndex): boolean {
@@ -67,78 +43,10 @@ function isAPlace({ naming, route }: Fit, index: CatalogueIndex): boolean {
   );
 }
 
-/** The catalogue adds one where the rest is not unique: "(Eselstein)", "al Col Ombert". */
-function isAddedPlace({ clause, after = '' }: Term): boolean {
-  return clause > 0 || after.startsWith('al');
-}
-
-/** Whether a word stands where the route's name has another: "Orrido di Chianocco" for "di Foresto". */
-function replacesAWord(stray: Term, { name, naming, unwritten }: Fit, { terms }: Wording): boolean {
-  const comesFirst = terms.indexOf(stray) < terms.findIndex((term) => term === naming[0]);
-  const anchor = name.terms.findIndex((term) => term.weight > 0 && !unwritten.includes(term));
-  const isAside = naming.every(({ clause }) => clause !== stray.clause);
-
-  return unwritten.some(
-    (term) =>
-      term.weight > 0 &&
-      name.terms.indexOf(term) < anchor === comesFirst &&
-      (!isAside || isAddedPlace(term)),
-  );
-}
-
-/** Whether every word beside the name is the route's own, a place near it, or a plain remark. */
-function accountsForText(fit: Fit, { index, wording, unnamed }: Case): boolean {
-  const { name, naming, links } = fit;
-  const clauses = [...naming.map(({ clause }) => clause), ...wording.ferrataClauses];
-  // "Via Dimai, Tofana di Rozes" is not the ferrata of that summit.
-  if (!name.isTitle) clauses.push(wording.terms[0]?.clause ?? 0);
-
-  const strays = unnamed.filter((term) => !isTelling(term) || !fit.areaKeys.has(term.key));
-  const beside = strays.filter(({ clause }) => clauses.includes(clause));
-  const isNamedFerrata = naming.some(({ clause }) => wording.ferrataClauses.includes(clause));
-  const isOtherWay = ({ word, clause }: Term): boolean =>
-    OTHER_WAYS.has(word) &&
-    clauses.includes(clause) &&
-    !name.terms.some((own) => own.word === word);
-  if (!isNamedFerrata && wording.terms.some(isOtherWay)) return false;
-
-  const hasSister = fit.names.some(({ terms }) => terms.some(qualifies));
-  if (beside.some((term) => (hasSister ? qualifies(term) : MARKS_A_SISTER.has(term.word))))
-    return false;
-
-  const names = strays.filter((term) => term.isProper && term.weight > 0);
-  if (names.some((term) => replacesAWord(term, fit, wording))) return false;
-
-  // What leads up to a name says what was done: "Scouting the", "Picnic below the".
-  const start = wording.terms.findIndex((term) => naming.includes(term));
-  const unknown = strays.filter((term) => isTelling(term) && !links.has(term));
-  const leadsUp = (term: Term): boolean =>
-    term.phrase === wording.terms[start]?.phrase && wording.terms.indexOf(term) < start;
-  if (unknown.some(leadsUp)) return false;
-
-  if (!naming.some(isTelling)) return !beside.some(isTelling);
-
-  function mayRename(term: Term): boolean {
-    if (!isTelling(term)) return !name.isTitle || !isWhole(fit);
-    // "Höllental-Klettersteig (Zugspitze)" is not whichever ferrata we know on the Zugspitze.
-    if (!name.isTitle && wording.ferrataClauses.includes(term.clause)) return true;
-
-    const spots = index.places.find([term.key]);
-    const isSpeltOut =
-      isTitled(fit) && isUnmistakable(wellSpelt(fit)) && (isNamedFerrata || !isAPlace(fit, index));
-
-    return spots.length > 0
-      ? !spots.some((spot) => isWithin(BESIDE_M, spot, fit.route))
-      : !isSpeltOut;
-  }
-
-  return !names.some((term) => beside.includes(term) && mayRename(term));
-}
-
 /** One slip from "Palma" is "Palla", and from "Friedberg" "Friedburg", so a slip needs a witness. */
 function isSpeltSurely(fit: Fit, { where }: Case): boolean {
   const { name, naming, unwritten, links, route } = fit;
-  if (naming.every((term) => links.get(term) === 'name') || wellSpelt(fit).some(isTelling))
+  if (naming.every((term) => links.get(term) === 'name') || weigh(wellSpelt(fit)) > WEIGHTS.weak)
     return true;
 
   const isLong = (term: Term): boolean =>
@@ -177,7 +85,9 @@ function isEnoughOfName(fit: Fit, { index, where }: Case): boolean {
   if (namesAnArea(fit, index) || beginsANeighbour(fit, index)) return false;
   if (unwritten.some((term) => qualifies(term) && term.word !== 'grande')) return false;
 
-  const isLongEnough = name.isTitle && letters(fit.naming) >= LETTERS_TO_STAND_FOR_A_NAME;
+  const isLongEnough =
+    name.isTitle &&
+    (letters(fit.naming) >= LETTERS_TO_STAND_FOR_A_NAME || weigh(fit.naming) > WEIGHTS.strong);
   const lacksLittle = unwritten.every((term) => !isStrong(term));
 
   return isLongEnough || lacksLittle || where.pinpoints(route);
@@ -216,7 +126,7 @@ export function certaintyOf(fit: Fit, given: Case): Certainty {
 
   // Every country has its "Eagle" and its "Panorama".
   if (!naming.some(isStrong)) return isWhole(fit) && !isElsewhere ? 'ifFerrata' : 'unlikely';
-  if (isElsewhere && !isUnmistakable(naming)) return 'doubtful';
+  if (isElsewhere && letters(naming) < UNMISTAKABLE_LETTERS) return 'doubtful';
 
   return certaintyByName(fit, given);
 }

@@ -33,6 +33,20 @@ export function weigh(terms: Term[]): number {
   return terms.reduce((sum, { weight }) => sum + weight, 0);
 }
 
+export function wellSpelt({ naming, links }: Fit): Term[] {
+  return naming.filter((term) => links.get(term) === 'name');
+}
+
+/** But for the place that the catalogue adds in brackets. */
+export function isWhole({ unwritten }: Fit): boolean {
+  return weigh(unwritten.filter(({ clause }) => clause === 0)) === 0;
+}
+
+/** The ferrata's own name, whole and well spelt. */
+export function isTitled(fit: Fit): boolean {
+  return fit.name.isTitle && isWhole(fit) && wellSpelt(fit).some(isStrong);
+}
+
 /** "Gerlossteinwand" is the Gerlosstein, but "Bettelwurfhütte" is not the Bettelwurf. */
 function isSamePlace({ word, key }: Term, known: string): boolean {
   return (

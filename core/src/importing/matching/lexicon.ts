@@ -9,14 +9,14 @@ export const FERRATA_WORDS = wordSet(
 );
 
 /** What follows one of these is another route, a place or a remark. */
-export const JOINING_WORDS = wordSet('e ed and und poi then dann plus');
+export const JOINING_WORDS = wordSet('e ed and und u poi then dann plus');
 export const PLACING_WORDS = wordSet('in im at near bei from to nel nella presso vicino über on');
 
 /** They tell no route from another. */
 export const EMPTY_WORDS = wordSet(
-  'di d del dell della delle dello dei degli a al all alla alle allo ai da dal dla dles sul sulla',
+  'di del dell della delle dello dei degli al all alla alle allo ai da dal dla dles sul sulla',
   'dall dalla dalle dallo dai dagli agli sull per durch durchs aufs',
-  'il lo l la le les de du des der die das dem den am an auf zum zur vom von the of s f gr kl',
+  'il lo la le les de du des der die das dem den am an auf zum zur vom von the of na gr kl',
   'again bis ancora wieder nochmal solo morning afternoon evening lunch day my one',
   'did done climbed we today finally fatta fatto rifatta salita oggi finalmente gemacht heute endlich',
 );

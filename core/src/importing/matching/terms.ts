@@ -79,6 +79,11 @@ export function weightOf(word: string): number {
   return COMMON_WORDS.has(word) ? WEIGHTS.common : WEIGHTS.strong;
 }
 
+/** An initial says no more than an article. */
+function isEmpty(word: string): boolean {
+  return EMPTY_WORDS.has(word) || /^[a-z]$/.test(word);
+}
+
 const OFTEN_MISSPELT = new Spellings(['ferrata', 'klettersteig', 'attrezzato']);
 
 function partsOf(word: string): string[] {
@@ -127,7 +132,7 @@ export function wordingOf(given: string): Wording {
 
       if (FERRATA_WORDS.has(word)) wording.ferrataClauses.push(clause);
       else if (JOINING_WORDS.has(word) || PLACING_WORDS.has(word)) clause += 1;
-      else if (!EMPTY_WORDS.has(word)) {
+      else if (!isEmpty(word)) {
         wording.terms.push({
           word,
           key: keyOf(word),
@@ -139,7 +144,7 @@ export function wordingOf(given: string): Wording {
         });
       }
 
-      after = EMPTY_WORDS.has(word) ? word : undefined;
+      after = isEmpty(word) ? word : undefined;
     }
   }
 

@@ -36,6 +36,10 @@ describe('a name', () => {
     ['Kleiner Drachenwand-Klettersteig;;', '? at-drachenwand-klettersteig'],
     ['Picnic below the Tomaselli ferrata;;', '? it-tomaselli'],
     ['Chäligang Engstligen;;', 'ch-chaeligang-klettersteig'],
+    ['Drachenwand Hirschsteig;;', '? at-drachenwand-klettersteig'],
+    ['Hanzova pot on Prisojnik;;', '? si-hanzova-pot-na-malo-mojstrovko'],
+    ['Plattkofel (O. Schuster);;', 'it-oskar-schuster'],
+    ['elenco ferrate (a memoria + foto);;', '? it-memoria'],
     ['Did Pisetta K5 3h;;', 'it-rino-pisetta'],
     // A slip, with and without a witness.
     ['Potron;;', '? it-porton'],
@@ -94,6 +98,8 @@ it.each([
   ['Averau,Rock Climb,6 pitches', '? it-averau'],
   ['Colodri - Via Somadossi,Rock Climb,', '? it-colodri'],
   ['Skywalk,Hike,', '? at-skywalk-klettersteig'],
+  ['Paternkofel,Hike,Innerkofler tunnels', 'it-innerkofler-de-luca'],
+  ['Morning Rock Climb,Rock Climb,Bettieres via ferrata', 'fr-bettieres'],
   ['Pojesi,Hike,', 'it-angelo-pojesi'],
 ])('among other sports, takes "%s" for %s', async (row, outcome) => {
   expect(outcomeOf(await lastOf(STRAVA, `1,2021-07-04,${row}`))).toBe(outcome);

@@ -1,8 +1,9 @@
 import { remembering } from '../../memo';
 import { mapInSteps, type OnProgress } from '../inSteps';
 import type { CatalogueIndex } from '../matching/catalogueIndex';
+import { namesOneRoute } from '../matching/certainty';
 import { matchName, type NameMatch } from '../matching/matchName';
-import { isTelling, saysFerrata, type Wording, wordingOf } from '../matching/terms';
+import { isStrong, isTelling, saysFerrata, type Wording, wordingOf } from '../matching/terms';
 import { namesFerratas } from './headings';
 import { BETWEEN_CLAUSES, readLine } from './line';
 import type { PlacedRow } from './placeRows';
@@ -59,6 +60,17 @@ function sportOf(row: Row, name: Wording, hasSportForFerratas: boolean): Sport {
   return isOnFoot ? 'onFoot' : undefined;
 }
 
+/** The Paternkofel was climbed by its ferrata, if a note adds "Innerkofler". */
+function isBorneOut(name: Wording, [match]: NameMatch[], notes: string[]): boolean {
+  if (!match || match.certainty === 'sure' || !namesOneRoute(match.certainty)) return false;
+
+  const has = ({ terms }: Wording, key: string): boolean => terms.some((term) => term.key === key);
+
+  return wordingOf(match.routes[0]?.name ?? '')
+    .terms.filter(isStrong)
+    .some(({ key }) => !has(name, key) && notes.some((note) => has(wordingOf(note), key)));
+}
+
 export function gatherEvidence(
   rows: PlacedRow[],
   index: CatalogueIndex,
@@ -87,12 +99,17 @@ export function gatherEvidence(
     const byName = matchesOf(row.line.text, row, place);
 
     // A watch calls it "Morning Hike", and its owner names the ferrata in the description.
-    const isUnnamed = byName.length === 0 && !(saysFerrata(name) && name.terms.some(isTelling));
+    const isUnnamed =
+      byName.every(({ certainty }) => certainty === 'unlikely' || certainty === 'area') &&
+      !(saysFerrata(name) && name.terms.some(isTelling));
     const note =
       isUnnamed && row.cell('activity') ? row.all('note').find(namesFerratas) : undefined;
-    const matches = note ? matchesOf(readLine(note, false).text, row, place) : byName;
+    const byNote = note ? matchesOf(readLine(note, false).text, row, place) : [];
+    const matches = byNote.length > 0 ? byNote : byName;
 
-    return { ...placed, name, sport, matches };
+    const isFerrata = !sport && isBorneOut(name, matches, row.all('note'));
+
+    return { ...placed, name, sport: isFerrata ? 'ferrata' : sport, matches };
   }
 
   return mapInSteps(rows, evidenceOf, onProgress);

@@ -114,7 +114,9 @@ function verdictsOf(evidence: Evidence, habits: Habits): Verdict[] {
 
   // Among walks, a name that merely resembles one of ours is not worth a question.
   const isWorthAsking = ({ certainty }: NameMatch): boolean =>
-    sport === 'onFoot' ? certainty === 'sure' : certainty !== 'unlikely' && certainty !== 'area';
+    sport === 'onFoot'
+      ? certainty === 'sure' || (onlyFerratas && namesOneRoute(certainty))
+      : certainty !== 'unlikely' && certainty !== 'area';
   const matches = evidence.matches.filter((match) => mayBeFerrata || isWorthAsking(match));
 
   if (matches.length === 0) {
