@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { climbDate, knownDate, withWholeDate } from './dates';
+import { NO_DETAILS } from './details';
+import { isBareTick } from './rules';
 import { checkInChangesSchema } from './schema';
 import { durationsOf, NO_TIMES } from './times';
 
@@ -47,4 +49,12 @@ describe("a climb's times", () => {
     'are refused as %j',
     (times) => expect(checkInChangesSchema.safeParse({ times }).success).toBe(false),
   );
+});
+
+it('takes a tick for bare only while it has no detail, conditions included', () => {
+  const tick = { ...NO_DETAILS, imported: true, datePrecision: 'unknown' } as const;
+
+  expect(isBareTick(tick)).toBe(true);
+  expect(isBareTick({ ...tick, partners: ['Ada'] })).toBe(false);
+  expect(isBareTick({ ...tick, conditions: ['crowded'] })).toBe(false);
 });

@@ -1,4 +1,5 @@
 import { climbDate } from './dates';
+import { DETAILS, type Details, tells } from './details';
 import type { CheckIn, NewCheckIn } from './schema';
 
 /** A route that was ticked as done. It says nothing more, so a logged route takes none. */
@@ -6,17 +7,11 @@ export function isTick(climb: Pick<CheckIn, 'imported' | 'datePrecision'>): bool
   return climb.imported && climb.datePrecision === 'unknown';
 }
 
-type Details = 'imported' | 'datePrecision' | 'note' | 'rating' | 'times' | 'partners';
-
 /** A tick to which the member has added nothing. */
-export function isBareTick({
-  note,
-  rating,
-  times,
-  partners,
-  ...climb
-}: Pick<CheckIn, Details>): boolean {
-  return isTick(climb) && !note && !rating && !times && partners.length === 0;
+export function isBareTick(
+  climb: Pick<CheckIn, 'imported' | 'datePrecision'> & Partial<Details>,
+): boolean {
+  return isTick(climb) && !DETAILS.some((detail) => tells(climb, detail));
 }
 
 /** Only these are shown to others, with their conditions, and earn points. */

@@ -1,15 +1,23 @@
 // What a batch and an undoing do to a logbook. Phone and server each carry out the same result.
 import hash from '@emotion/hash';
 
-import { type CheckIn, type CheckInChanges, isTick, knownDate } from '../checkins';
-import { FILLED_FIELDS, type Import } from './schema';
+import {
+  type CheckIn,
+  type CheckInChanges,
+  DETAILS,
+  type Details,
+  isTick,
+  knownDate,
+  NO_DETAILS,
+  tells,
+} from '../checkins';
+import type { Import } from './schema';
 
-type FilledField = (typeof FILLED_FIELDS)[number];
 type DatedTick = Import['datedTicks'][number];
 
 /** A check-in, or a climb of an own route. */
 type Climb = Pick<CheckIn, 'id' | 'date' | 'datePrecision' | 'imported' | 'importId'> &
-  Partial<Pick<CheckIn, FilledField | 'keptPrivate'>> &
+  Partial<Details & Pick<CheckIn, 'keptPrivate'>> &
   ({ routeId: string } | { ownRouteId: string });
 
 interface Edit {
@@ -17,13 +25,7 @@ interface Edit {
   changes: CheckInChanges;
 }
 
-const BLANKS = { note: null, rating: null, times: null, partners: [], conditions: [] };
-
-function isBlank(value: unknown): boolean {
-  return Array.isArray(value) ? value.length === 0 : !value;
-}
-
-function only(fields: readonly FilledField[], values: CheckInChanges): CheckInChanges {
+function only(fields: readonly (keyof Details)[], values: CheckInChanges): CheckInChanges {
   return Object.fromEntries(fields.map((field) => [field, values[field]]));
 }
 
@@ -32,11 +34,11 @@ function routeOf(climb: Climb): string {
 }
 
 /** A tick keeps what its member has written on it. */
-function fieldsToFill(tick: CheckInChanges, climb: CheckInChanges): FilledField[] {
-  return FILLED_FIELDS.filter((field) => isBlank(tick[field]) && !isBlank(climb[field]));
+function fieldsToFill(tick: CheckInChanges, climb: CheckInChanges): (keyof Details)[] {
+  return DETAILS.filter((field) => !tells(tick, field) && tells(climb, field));
 }
 
-function checksumOf(values: CheckInChanges, field: FilledField): string {
+function checksumOf(values: CheckInChanges, field: keyof Details): string {
   return hash(JSON.stringify(values[field] ?? null));
 }
 
@@ -50,9 +52,9 @@ export function datedTickOf(tick: Climb, climb: CheckInChanges & { date: string 
 
 /** What the member has written over since is theirs. */
 function asTickAgain(climb: Climb, { was, filled }: DatedTick): CheckInChanges {
-  const untouched = FILLED_FIELDS.filter((field) => filled[field] === checksumOf(climb, field));
+  const untouched = DETAILS.filter((field) => filled[field] === checksumOf(climb, field));
 
-  return { date: was, datePrecision: 'unknown', ...only(untouched, BLANKS) };
+  return { date: was, datePrecision: 'unknown', ...only(untouched, NO_DETAILS) };
 }
 
 /**

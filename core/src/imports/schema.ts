@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { newCheckInSchema } from '../checkins';
+import { DETAILS, newCheckInSchema } from '../checkins';
 import { day, instant, nameText, recordId } from '../fields';
 import { newOwnClimbSchema, newOwnRouteSchema } from '../ownRoutes';
 
@@ -14,9 +14,6 @@ export const ALL_DATED_TICKS_MAX = 10_000;
 /** Records of all kinds together. The server takes a batch in one short transaction. */
 export const BATCH_MAX = 100;
 
-/** What an import adds to a tick besides its date, where the tick has none. */
-export const FILLED_FIELDS = ['note', 'rating', 'times', 'partners', 'conditions'] as const;
-
 const CHECKSUM_MAX = 8;
 
 const datedTickSchema = z.object({
@@ -25,7 +22,7 @@ const datedTickSchema = z.object({
   was: day,
   given: day,
   /** A checksum of each value that it was given. A copy would outlive the member's deleting it. */
-  filled: z.partialRecord(z.enum(FILLED_FIELDS), z.string().max(CHECKSUM_MAX)),
+  filled: z.partialRecord(z.enum(DETAILS), z.string().max(CHECKSUM_MAX)),
 });
 
 /** One import of files or pasted text. Its climbs carry its id. */

@@ -4,6 +4,7 @@ import {
   checkInFormSchema,
   type ClimbTimes,
   climbTimesSchema,
+  NO_DETAILS,
 } from '@cengia/core/checkins';
 import { readClockTime, writeClockTime } from '@cengia/core/daylight';
 import { withPartners } from '@cengia/core/logbook';
@@ -28,23 +29,14 @@ export interface TypedClimb extends Omit<CheckInForm, 'times'> {
 export type ClimbControl = Control<TypedClimb, unknown, CheckInForm>;
 
 export function blankClimb(date: string): CheckInForm {
-  return {
-    date,
-    datePrecision: 'day',
-    note: null,
-    rating: null,
-    conditions: [],
-    times: null,
-    partners: [],
-    keptPrivate: false,
-  };
+  return { ...NO_DETAILS, date, datePrecision: 'day', keptPrivate: false };
 }
 
 /** Just the form's fields of a record. */
 export function formFieldsOf(climb: CheckInForm): CheckInForm {
-  const { date, datePrecision, note, rating, conditions, times, partners, keptPrivate } = climb;
+  const names = checkInFormSchema.keyof().options;
 
-  return { date, datePrecision, note, rating, conditions, times, partners, keptPrivate };
+  return Object.fromEntries(names.map((name) => [name, climb[name]])) as CheckInForm;
 }
 
 /** What an edit sends. A date and its precision go together. */
