@@ -1,12 +1,9 @@
 import type { Page } from '@cengia/core/api';
 import type { Proposal } from '@cengia/core/ownRoutes';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { notFound, Refusal } from '../../http/refusal';
-import { authorColumns, isActive, users } from '../../tables/members';
+import { waitingPage } from '../../records/waiting';
 import { awaitsModerator, ownRoutes } from '../../tables/ownRoutes';
 import { requireRouteId } from '../routes/queries';
 import { moveClimbsOver } from './moving';
@@ -14,22 +11,10 @@ import { ownRouteRecords } from './records';
 
 const PROPOSALS_A_PAGE = 20;
 
-const cursorKey = z.tuple([z.string(), z.string()]);
+const queue = { table: ownRoutes, isWaiting: awaitsModerator, pageSize: PROPOSALS_A_PAGE };
 
 export function waitingProposals(ctx: Context, cursor?: string): Page<Proposal> {
-  const [createdAt, id] = readCursor(ctx, cursor, cursorKey) ?? ['', ''];
-  const pastCursor = sql`(${ownRoutes.createdAt}, ${ownRoutes.id}) > (${createdAt}, ${id})`;
-
-  const rows = ctx.db
-    .select({ ...getTableColumns(ownRoutes), author: authorColumns })
-    .from(ownRoutes)
-    .innerJoin(users, eq(users.id, ownRoutes.userId))
-    .where(and(awaitsModerator, isActive, pastCursor))
-    .orderBy(ownRoutes.createdAt, ownRoutes.id)
-    .limit(PROPOSALS_A_PAGE + 1)
-    .all();
-
-  return toPage(rows, PROPOSALS_A_PAGE, (last) => writeCursor(ctx, last.createdAt, last.id));
+  return waitingPage(ctx, queue, cursor);
 }
 
 /** Null declines it. The first decision stands, and making it again changes nothing. */
