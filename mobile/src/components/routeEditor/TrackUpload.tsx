@@ -1,3 +1,4 @@
+import { type PickedFile, textOf } from '@cengia/core/importing';
 import type { Route } from '@cengia/core/routes';
 import {
   GPX_MAX_BYTES,
@@ -6,7 +7,6 @@ import {
   leftOutSchema,
   trackApi,
 } from '@cengia/core/tracks';
-import { getDocumentAsync } from 'expo-document-picker';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
@@ -20,6 +20,7 @@ import { Section } from '@/src/components/ui/Section';
 import { Text } from '@/src/components/ui/Text';
 import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
+import { useServices } from '@/src/hooks/runtime/useServices';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { ExplainedError } from '@/src/lib/i18n/lookUp';
 import { TrackTooFar, uploadTrack } from '@/src/lib/tracks/upload';
@@ -28,6 +29,7 @@ import { showToast } from '@/src/store/toasts';
 
 export function TrackUpload({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
+  const { files } = useServices();
   const format = useFormat();
   const online = useOnline();
   const { attempt, error } = useCatalogueChange();
@@ -46,22 +48,25 @@ export function TrackUpload({ route }: { route: Route }): ReactNode {
     throw new ExplainedError(t('routeEditor.track.tooFar', { distance }));
   }
 
-  async function attach(): Promise<void> {
-    // Any type is offered: phones seldom know GPX's, and would grey the file out.
-    const picked = await getDocumentAsync({ base64: false }).catch(() => null);
-    if (!picked) return showToast(t('routeEditor.track.unreadable'), 'error');
-
-    const file = picked.assets?.[0];
+  async function upload([file]: PickedFile[]): Promise<void> {
     if (!file) return;
 
-    if ((file.size ?? 0) > GPX_MAX_BYTES) {
+    if (file.size > GPX_MAX_BYTES) {
       return showToast(t('routeEditor.track.tooLarge', { megabytes: GPX_MAX_MEGABYTES }), 'error');
     }
 
+    const text = textOf(await file.slice(0, file.size));
+
     await attempt({
-      request: (call) => uploadTrack(call, route, file.uri).then(setLeftOut, explain),
+      request: (call) => uploadTrack(call, route, text).then(setLeftOut, explain),
       done: t('routeEditor.track.attached'),
     });
+  }
+
+  function attach(): Promise<unknown> {
+    return files
+      .withPicked({ multiple: false }, upload)
+      .catch(() => showToast(t('routeEditor.track.unreadable'), 'error'));
   }
 
   async function remove(): Promise<void> {

@@ -19,9 +19,8 @@ export class TrackTooFar extends Error {
   }
 }
 
-/** Makes a picked file the route's track. */
-export async function uploadTrack(call: CallApi, route: Route, fileUri: string): Promise<LeftOut> {
-  const body = await (await fetch(fileUri)).text();
+/** Makes a GPX file's text the route's track. */
+export async function uploadTrack(call: CallApi, route: Route, body: string): Promise<LeftOut> {
   const options = { headers: { 'Content-Type': GPX_MIME_TYPE }, timeout: UPLOAD_TIMEOUT_MS };
 
   try {

@@ -7,7 +7,7 @@ import { ADA, launchApp } from '@test/screens/launchApp';
 import { TRIDENTINA } from '@test/support/factories';
 import { aGpxTrack, pointsAt } from '@test/support/gpx';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
 import { share } from '@/src/lib/device/share';
@@ -52,9 +52,7 @@ it('hands a track to the share sheet, and again under the same name', async () =
   });
 });
 
-it("sends the file that a moderator picks, and nothing if they don't", async () => {
-  // Expo's `fetch` reads local files on both platforms.
-  globalThis.fetch = jest.fn().mockImplementation(async (uri: string) => new File(uri));
+it('sends the file that a moderator picks, keeps no copy, and sends nothing if they cancel', async () => {
   const leftOut = { points: 0, heights: 0, copies: 0 };
   const api = new FakeApi().reply(trackApi.attach, { ...ROUTE, leftOut });
   await launchApp(`${PAGE}/edit`, { member: { ...ADA, role: 'moderator' }, api });
@@ -65,6 +63,7 @@ it("sends the file that a moderator picks, and nothing if they don't", async () 
 
   expect(await screen.findByText('Track attached')).toBeOnTheScreen();
   expect(api.sentTo(trackApi.attach)).toEqual([GPX]);
+  await waitFor(() => expect(new Directory(Paths.cache, 'DocumentPicker').exists).toBe(false));
 });
 
 it("opens the parking in the phone's map app, and says so where there is none", async () => {
