@@ -18,13 +18,14 @@ export function useRoutePosts<Each extends Post>(
 ): Signed<Each>[] {
   const me = useMe();
   const { isBlocked } = useBlocks();
-  if (!me || !own) return published;
+  const shown = published.filter(({ userId }) => !isBlocked(userId));
+  if (!me || !own) return shown;
 
   const mine = own
     .filter((post) => post.routeId === routeId)
     .sort(latestFirst(({ createdAt, id }) => createdAt + id))
     .map((post) => ({ ...post, author: me }));
-  const others = published.filter(({ userId }) => userId !== me.id && !isBlocked(userId));
+  const others = shown.filter(({ userId }) => userId !== me.id);
 
   return [...mine, ...others];
 }
