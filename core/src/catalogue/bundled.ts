@@ -1,4 +1,4 @@
-import type { Route } from '../routes';
+import { type Route, type RouteFacts, routeFactsSchema } from '../routes';
 import weights from './data/weights.json';
 import { listedRows } from './listedRows';
 import { measuredRows } from './measuredRows';
@@ -26,3 +26,10 @@ export const bundledRoutes: readonly Route[] = listedRows.map((listed) => ({
   ),
   ...beforeAnySync,
 }));
+
+/** What this release says of a route, before any moderator's edit. */
+export function bundledFacts(id: string): RouteFacts | undefined {
+  const route = bundledRoutes.find((each) => each.id === id);
+
+  return route && routeFactsSchema.parse(route);
+}

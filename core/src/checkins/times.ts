@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-const DAY_MIN = 24 * 60;
+import { DAY_MIN } from '../daylight/clock';
+
 export const CLIMB_MINUTES_MAX = 7 * DAY_MIN;
 
 /** The moments of a day out, in their order. */

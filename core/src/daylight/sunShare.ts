@@ -1,10 +1,9 @@
 import { getPosition, getTimes } from 'suncalc';
 
+import { HOUR_MS } from '../days';
 import type { RouteFacts } from '../routes';
 import { skylineAt } from './skyline';
 import { type PartOfDay, PARTS_OF_DAY } from './wall';
-
-const HOUR_MS = 3_600_000;
 
 /** Midday lies around the sun's highest point, with the morning before it and the afternoon after. */
 const HOURS_A_PART = 3;

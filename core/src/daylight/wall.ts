@@ -1,6 +1,7 @@
 import { getPosition } from 'suncalc';
 
 import type { RouteFacts } from '../routes';
+import { DAY_MIN } from './clock';
 import { skylineAt } from './skyline';
 import { type Daylight, daylightAt, instantOf } from './sun';
 import type { Place } from './zones';
@@ -41,7 +42,7 @@ export type WallSun = { samples: SunSample[] } & (
 function spellsOf(litTimes: number[]): Spell[] {
   const spells: Spell[] = [];
 
-  for (let from = 0; from < 24 * 60; from += HALF_HOUR) {
+  for (let from = 0; from < DAY_MIN; from += HALF_HOUR) {
     const until = from + HALF_HOUR;
     const litMin = litTimes.filter((time) => time >= from && time < until).length * STEP_MIN;
     if (litMin <= HALF_HOUR / 2) continue;

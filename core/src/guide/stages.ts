@@ -55,11 +55,15 @@ function cableOf(route: RouteFacts): Pick<DayStage, 'climbM' | 'lengthM'> {
   return { climbM: climbOnCableOf(route), lengthM };
 }
 
+/** Whether the day rides down by a lift that it did not begin at. */
+export function endsAtLift({ dayFrom, wayDown }: RouteFacts): boolean {
+  return dayFrom?.kind !== 'lift' && !!wayDown?.how.includes('lift');
+}
+
 /** Known only where the day is walked back to where it began. */
 function climbBackOf(route: RouteFacts): number | null {
   const { dayFrom, dayTo, exitAltM, wayDown } = route;
-  const ridesDown = dayFrom?.kind !== 'lift' && wayDown?.how.includes('lift');
-  if (!dayFrom?.altM || exitAltM === null || !wayDown || dayTo || ridesDown) return null;
+  if (!dayFrom?.altM || exitAltM === null || !wayDown || dayTo || endsAtLift(route)) return null;
 
   const highestM = stageOfTop(route) === 'back' ? Number(topOf(route)?.altM) : exitAltM;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DAY_MIN } from '../daylight';
 import { blankableText, day, dayFromYear, instant, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 import { PLAN_ROUTES_MAX, planSchema, USUAL_PLAN } from '../plan';
@@ -52,11 +53,7 @@ const chosen = {
   date: dayFromYear(2000),
   plan: planSchema,
   groupId: recordId.nullable(),
-  meetAt: z
-    .int()
-    .min(0)
-    .lt(24 * 60)
-    .nullable(),
+  meetAt: z.int().min(0).lt(DAY_MIN).nullable(),
   meetingPlace: blankableText(MEETING_PLACE_MAX),
   places: z.int().min(1).max(PLACES_MAX).nullable(),
 };

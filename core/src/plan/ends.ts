@@ -1,3 +1,4 @@
+import { endsAtLift } from '../guide';
 import { parkingOf, type Route, SAME_PARKING_M } from '../routes';
 import { metresBetween } from '../routes/distance';
 import type { Plan } from './schema';
@@ -20,12 +21,10 @@ function guidesBeginning({ dayFrom }: Route): DayEnd {
 }
 
 /** Null where the guide's day goes back to where it began. */
-function guidesOtherEnd({ dayFrom, dayTo, wayDown }: Route): DayEnd | null {
-  if (dayTo) return { kind: 'elsewhere', name: dayTo, isGuides: true };
+function guidesOtherEnd(route: Route): DayEnd | null {
+  if (route.dayTo) return { kind: 'elsewhere', name: route.dayTo, isGuides: true };
 
-  const ridesDown = dayFrom?.kind !== 'lift' && wayDown?.how.includes('lift');
-
-  return ridesDown ? { kind: 'lift', name: null, isGuides: true } : null;
+  return endsAtLift(route) ? { kind: 'lift', name: null, isGuides: true } : null;
 }
 
 function beginAlike(one: Route, other: Route): boolean {

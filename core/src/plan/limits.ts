@@ -1,7 +1,8 @@
 import type { Daylight } from '../daylight';
+import { isInSeason } from '../routes';
 import type { PlannedDay } from './schema';
 
-const STORM_MONTHS = { from: '05', until: '09' };
+const STORM_MONTHS = { from: 5, until: 9 };
 const OFF_THE_CABLE_BY = 13 * 60;
 
 /** A time by which a part of the day should be over. */
@@ -21,11 +22,10 @@ interface Day extends Pick<PlannedDay, 'date' | 'plan'> {
 }
 
 export function limitsOf({ date, plan, cableBelow, daylight, lastStop }: Day): Limit[] {
-  const month = date.slice(5, 7);
   const atTheEnd = { stop: lastStop, marginMin: plan.marginMin };
   const limits: Limit[] = [];
 
-  if (month >= STORM_MONTHS.from && month <= STORM_MONTHS.until) {
+  if (isInSeason(STORM_MONTHS, date)) {
     const stop = cableBelow ? lastStop : lastStop - 1;
 
     limits.push({ name: 'storms', at: OFF_THE_CABLE_BY, stop, marginMin: 0 });

@@ -1,4 +1,4 @@
-import type { Route } from '../../routes';
+import { exitOf, type Route } from '../../routes';
 import { metresBetween, type Spot } from '../../search';
 
 /** What the catalogue knows of where a ferrata runs. Phones hold its ends, but not its line. */
@@ -20,14 +20,15 @@ const USUAL_WINDING = 2.2;
 
 /** Null for a route whose start or exit is not known. */
 export function cableOf(route: Route): Cable | null {
-  const { startKnown, exitLat: lat, exitLng: lng, startAltM, exitAltM } = route;
-  if (!startKnown || lat === null || lng === null) return null;
+  const { startKnown, startAltM, exitAltM } = route;
+  const exit = exitOf(route);
+  if (!startKnown || !exit) return null;
 
-  const spanM = metresBetween(route, { lat, lng });
+  const spanM = metresBetween(route, exit);
 
   return {
     start: { lat: route.lat, lng: route.lng },
-    exit: { lat, lng },
+    exit,
     spanM,
     lengthM: Math.max(spanM, route.lengthM ?? spanM * USUAL_WINDING),
     riseM: startAltM === null || exitAltM === null ? null : exitAltM - startAltM,

@@ -1,4 +1,5 @@
 import { instantAt } from '@cengia/core/daylight';
+import { HOUR_MS } from '@cengia/core/days';
 import type { HomeTimes, Outing } from '@cengia/core/outings';
 import type { PlannedDay, Timetable } from '@cengia/core/plan';
 import { z } from 'zod';
@@ -9,7 +10,7 @@ import { carriedKey, type Preference } from '@/src/lib/db/preferences';
 
 import { useOutings } from './useOutings';
 
-const KEPT_MS = 2 * 24 * 3_600_000;
+const KEPT_MS = 2 * 24 * HOUR_MS;
 
 const toldSchema = z.object({ backAt: z.number(), alarmAt: z.number() });
 

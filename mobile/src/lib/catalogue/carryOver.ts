@@ -1,9 +1,8 @@
-import { bundledRoutes } from '@cengia/core/catalogue';
+import { bundledFacts } from '@cengia/core/catalogue';
 import {
   NOTHING_RECORDED,
   outranks,
   type Route,
-  routeFactsSchema,
   routeSchema,
   withEdits,
 } from '@cengia/core/routes';
@@ -12,11 +11,11 @@ const NEVER_SYNCED = new Date(0).toISOString();
 
 /** This release's facts, under what only the server knew: edits, a closure, a track and ratings. */
 function withBundledFacts(earlier: Route): Route {
-  const bundled = bundledRoutes.find(({ id }) => id === earlier.id);
+  const bundled = bundledFacts(earlier.id);
   if (!bundled) return earlier;
 
   const edits = Object.entries(earlier).filter(([name]) => earlier.editedFacts?.includes(name));
-  const facts = withEdits(routeFactsSchema.parse(bundled), Object.fromEntries(edits));
+  const facts = withEdits(bundled, Object.fromEntries(edits));
   const isLater = outranks(bundled.closure, earlier.closure, earlier.updatedAt);
 
   return {

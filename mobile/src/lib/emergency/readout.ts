@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cengia/core/daylight';
 import type { Route } from '@cengia/core/routes';
 import { metresBetween, type Spot } from '@cengia/core/search';
 import type { Format } from '@cengia/core/wording';
@@ -5,7 +6,6 @@ import type { TFunction } from 'i18next';
 
 import type { Position } from '@/src/lib/services/locator';
 
-const MINUTE_MS = 60_000;
 const OLD_AFTER_MINUTES = 5;
 const ROUGH_ABOVE_M = 100;
 

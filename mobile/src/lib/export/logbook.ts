@@ -1,6 +1,5 @@
-import { type Cell, toSpreadsheet } from '@cengia/core/account';
 import { durationsOf, MARKS } from '@cengia/core/checkins';
-import { entriesOf, type Entry } from '@cengia/core/logbook';
+import { type Cell, entriesOf, type Entry, toSpreadsheet } from '@cengia/core/logbook';
 
 import type { ExportContext, Exporter } from './exporter';
 

@@ -14,15 +14,17 @@ import type { Spot } from '@cengia/core/search';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { requiredField, typedField } from '@/src/utils/typedField';
+
 import {
   closureFields,
   type ClosureTerms,
   dayFromFields,
   dayTopFields,
+  listField,
   seasonFields,
   wayDownFields,
 } from './groupedFields';
-import { listOf, orBlank, type Reader, typed } from './readers';
 import type { RouteFormValues } from './values';
 
 /** The form takes each pair of these in one field. */
@@ -46,19 +48,23 @@ interface ReadFields extends Omit<EditableFacts, keyof typeof DEGREES | 'closure
 
 const facts = editableFactsSchema.shape;
 
-export const readInEurope: Reader<Spot> = (text) =>
-  europeanSpotSchema.safeParse(readSpot(text)).data;
+export function readInEurope(text: string): Spot | undefined {
+  return europeanSpotSchema.safeParse(readSpot(text)).data;
+}
 
 /** Reads what was typed, and holds it to the server's own limits. */
 export const fieldsSchema = oncePer((t: TFunction): z.ZodType<ReadFields, RouteFormValues> => {
-  const metres = typed(orBlank(readMetres), t('routeForm.fault.metres'));
-  const minutes = typed(orBlank(readMinutes), t('routeForm.fault.minutes'));
-  const spotOrBlank = typed(orBlank(readInEurope), t('routeForm.fault.spot'));
+  const metres = typedField(readMetres, t('routeForm.fault.metres'));
+  const minutes = typedField(readMinutes, t('routeForm.fault.minutes'));
+  const spotOrBlank = typedField(readInEurope, t('routeForm.fault.spot'));
 
   return editableFactsSchema.omit(DEGREES).extend({
-    altNames: typed(listOf(facts.altNames), t('routeForm.fault.list')),
-    position: typed(readInEurope, t('routeForm.fault.spot')),
-    country: typed((text) => facts.country.safeParse(text).data, t('routeForm.fault.country')),
+    altNames: listField(t, facts.altNames),
+    position: requiredField(readInEurope, t('routeForm.fault.spot')),
+    country: requiredField(
+      (text) => facts.country.safeParse(text).data,
+      t('routeForm.fault.country'),
+    ),
     durationMin: minutes.pipe(facts.durationMin),
     gainM: metres.pipe(facts.gainM),
     lengthM: metres.pipe(facts.lengthM),
@@ -79,7 +85,7 @@ export const fieldsSchema = oncePer((t: TFunction): z.ZodType<ReadFields, RouteF
     dayTop: dayTopFields(t),
     wayDown: wayDownFields(t),
     season: seasonFields(t),
-    trails: typed(listOf(facts.trails), t('routeForm.fault.list')),
+    trails: listField(t, facts.trails),
     closure: closureFields(t),
     note: blankableText(CORRECTION_NOTE_MAX),
   });

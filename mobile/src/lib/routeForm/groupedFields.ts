@@ -9,7 +9,8 @@ import {
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { listOf, orBlank, typed } from './readers';
+import { requiredField, typedField } from '@/src/utils/typedField';
+
 import type { ClosureValues, RouteFormValues } from './values';
 
 export type ClosureTerms = Omit<Closure, 'checkedOn'> & Pick<ClosureValues, 'checkedToday'>;
@@ -21,11 +22,19 @@ type Group<Name extends keyof EditableFacts & keyof RouteFormValues> = z.ZodType
 
 const facts = editableFactsSchema.shape;
 
+/** Entries that commas or semicolons part. */
+export function listField(t: TFunction, schema: z.ZodType<string[]>): z.ZodType<string[], string> {
+  return requiredField(
+    (text) => schema.safeParse(text.split(/[,;]/).filter((entry) => entry.trim())).data,
+    t('routeForm.fault.list'),
+  );
+}
+
 function namedHeight(t: TFunction): {
   name: typeof facts.hut;
   altM: z.ZodType<number | null, string>;
 } {
-  const metres = typed(orBlank(readMetres), t('routeForm.fault.metres'));
+  const metres = typedField(readMetres, t('routeForm.fault.metres'));
 
   return { name: facts.hut, altM: metres.pipe(facts.altMaxM) };
 }
@@ -47,7 +56,7 @@ export function dayTopFields(t: TFunction): Group<'dayTop'> {
 }
 
 export function wayDownFields(t: TFunction): Group<'wayDown'> {
-  const list = typed(listOf(facts.trails), t('routeForm.fault.list'));
+  const list = listField(t, facts.trails);
 
   return z
     .object({ how: facts.wayDown.unwrap().shape.how, via: list, trails: list })
@@ -71,7 +80,7 @@ export function closureFields(t: TFunction): z.ZodType<ClosureTerms | null, Clos
     checkedToday: z.boolean(),
   };
   const { reason } = facts.closure.unwrap().shape;
-  const day = typed(readDayOfYear, t('routeForm.fault.day'));
+  const day = requiredField(readDayOfYear, t('routeForm.fault.day'));
 
   return z
     .discriminatedUnion('kind', [

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@cengia/core/days';
+
 import { UNREACHABLE } from '@/src/lib/api/errors';
 
 import type { PendingWrite } from './pendingWrites';
@@ -5,7 +7,7 @@ import { retry, unsentWrites } from './queue';
 import type { OwnStore } from './store';
 
 /** The longest day. A wait beyond it was worked out by a clock that has since been put back. */
-const LONGEST_WAIT_MS = 25 * 3_600_000;
+const LONGEST_WAIT_MS = 25 * HOUR_MS;
 
 /**
  * Some failed writes start again by themselves. One over a daily limit does at the time that the

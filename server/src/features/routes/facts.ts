@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { bundledRoutes } from '@cengia/core/catalogue';
+import { bundledFacts, bundledRoutes } from '@cengia/core/catalogue';
 import { shiftDay } from '@cengia/core/days';
 import { oncePer } from '@cengia/core/memo';
 import {
@@ -66,12 +66,6 @@ export function addRoute(
 
 /** A route's facts, and those of them that moderators set. */
 export type EditedFacts = Pick<RouteRow, 'facts' | 'edits'>;
-
-export function bundledFacts(id: string): RouteFacts | undefined {
-  const route = bundledRoutes.find((each) => each.id === id);
-
-  return route && routeFactsSchema.parse(route);
-}
 
 /** A catalogue's facts with a route's edits on top. */
 export function factsUnder(bundled: RouteFacts, route: RouteRow): RouteFacts {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Page } from '@cengia/core/api';
+import { bundledFacts } from '@cengia/core/catalogue';
 import type { RouteEdit } from '@cengia/core/moderation';
 import { type RouteValues, valuesIn } from '@cengia/core/routes';
 import { and, desc, eq, lt } from 'drizzle-orm';
@@ -12,7 +13,7 @@ import { readCursor, toPage, writeCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { authorColumns, users } from '../../tables/members';
 import { routeEdits } from '../../tables/routes';
-import { bundledFacts, type EditedFacts, editsInForce, factsUnder } from './facts';
+import { type EditedFacts, editsInForce, factsUnder } from './facts';
 import { requireRoute, type RouteRow } from './queries';
 
 const EDITS_A_PAGE = 20;
