@@ -9,6 +9,24 @@ export default {
       from: { path: '^(core/src|server/src/features)/' },
       to: { circular: true },
     },
+    {
+      name: 'no-feature-in-shared-parts',
+      severity: 'error',
+      from: { path: '^mobile/src/components/ui/' },
+      to: { path: '^mobile/src/components/(?!ui/)' },
+    },
+    {
+      name: 'no-component-in-hooks',
+      severity: 'error',
+      from: { path: '^mobile/src/hooks/' },
+      to: { path: '^mobile/src/components/' },
+    },
+    {
+      name: 'no-screens-in-logic',
+      severity: 'error',
+      from: { path: '^mobile/src/(lib|store|theme|utils)/' },
+      to: { path: '^mobile/src/(components|hooks)/' },
+    },
   ],
   options: {
     includeOnly: '^(core|server|mobile)/(app|src)/',

@@ -1,3 +1,5 @@
+import { getI18n } from 'react-i18next';
+
 import { personalStore } from './personal';
 
 export interface Toast {
@@ -10,6 +12,14 @@ export const useCurrentToast = personalStore<Toast | null>(null);
 /** Tells the result of an action. It takes the place of a toast that is still showing. */
 export function showToast(message: string, kind: Toast['kind'] = 'done'): void {
   useCurrentToast.setState({ message, kind }, true);
+}
+
+export function sayNotSaved(): void {
+  showToast(getI18n().t('common.notSaved'), 'error');
+}
+
+export function sayNotShared(): void {
+  showToast(getI18n().t('common.notShared'), 'error');
 }
 
 export function hideToast(): void {

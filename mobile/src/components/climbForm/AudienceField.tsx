@@ -5,8 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/src/components/ui/Card';
-import { Row } from '@/src/components/ui/Row';
-import { Toggle } from '@/src/components/ui/Toggle';
+import { ToggleRow } from '@/src/components/ui/ToggleRow';
 import type { ClimbControl } from '@/src/lib/logbook/climbForm';
 
 interface Props {
@@ -20,15 +19,15 @@ export function AudienceField({ control, isShown }: Props): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'keptPrivate' }).field;
   const shared = isShown ? 'checkInForm.onProfile' : 'checkInForm.inTotals';
-  const label = t('checkInForm.keepPrivate');
 
   return (
     <Card className="py-2.5">
-      <Row
+      <ToggleRow
         icon={value ? Lock : Eye}
-        label={label}
+        label={t('checkInForm.keepPrivate')}
         detail={t(value ? 'checkInForm.keptPrivate' : shared)}
-        end={<Toggle label={label} value={value} onChange={onChange} />}
+        value={value}
+        onChange={onChange}
       />
     </Card>
   );

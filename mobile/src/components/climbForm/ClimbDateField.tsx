@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PastDayField } from '@/src/components/logbook/PastDayField';
+import { PastDayField } from '@/src/components/ui/PastDayField';
 import { useToday } from '@/src/hooks/time/useToday';
 import type { ClimbControl } from '@/src/lib/logbook/climbForm';
 

@@ -7,12 +7,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { PastDayField } from '@/src/components/logbook/PastDayField';
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { Banner } from '@/src/components/ui/Banner';
 import { FieldError } from '@/src/components/ui/FieldError';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { Note } from '@/src/components/ui/Note';
+import { PastDayField } from '@/src/components/ui/PastDayField';
 import { useNewId } from '@/src/hooks/sync/useNewId';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useToday } from '@/src/hooks/time/useToday';

@@ -9,7 +9,7 @@ import { Row } from '@/src/components/ui/Row';
 import { type Underway, useKeepDay } from '@/src/hooks/day/useRunningDay';
 import { useToldHome } from '@/src/hooks/outings/useToldHome';
 import { useServices } from '@/src/hooks/runtime/useServices';
-import { showToast } from '@/src/store/toasts';
+import { sayNotShared } from '@/src/store/toasts';
 
 /** A share sheet does not tell whether a message went, so this never says that it did. */
 export function SayDownCard({ day, timetable }: Underway): ReactNode {
@@ -33,10 +33,7 @@ export function SayDownCard({ day, timetable }: Underway): ReactNode {
   }
 
   function offer(): void {
-    share.text(message()).then(
-      () => keep({ ...day, hasSaidDown: true }),
-      () => showToast(t('common.notShared'), 'error'),
-    );
+    share.text(message()).then(() => keep({ ...day, hasSaidDown: true }), sayNotShared);
   }
 
   return (

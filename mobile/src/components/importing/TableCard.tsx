@@ -8,9 +8,8 @@ import { View } from 'react-native';
 import { Card } from '@/src/components/ui/Card';
 import { Icon } from '@/src/components/ui/Icon';
 import { RadioSheet } from '@/src/components/ui/RadioSheet';
-import { Row } from '@/src/components/ui/Row';
 import { Text } from '@/src/components/ui/Text';
-import { Toggle } from '@/src/components/ui/Toggle';
+import { ToggleRow } from '@/src/components/ui/ToggleRow';
 import { Touch } from '@/src/components/ui/Touch';
 import type { FoundTable, TableChoice } from '@/src/lib/importing/findings';
 
@@ -52,17 +51,12 @@ export function TableCard({ choice, onChange }: Props): ReactNode {
 
   return (
     <Card className="gap-1 py-2.5">
-      <Row
+      <ToggleRow
         icon={Sheet}
         label={sheet ?? file}
         detail={sheet && file}
-        end={
-          <Toggle
-            label={sheet ?? file}
-            value={isChosen}
-            onChange={(value) => onChange({ ...choice, isChosen: value })}
-          />
-        }
+        value={isChosen}
+        onChange={(value) => onChange({ ...choice, isChosen: value })}
       />
 
       {(isChosen ? columnsOf(found) : []).map(({ at, heading, examples }) => {

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineHint } from '@/src/components/outbox/OfflineHint';
 import { Button } from '@/src/components/ui/Button';
+import { OfflineHint } from '@/src/components/ui/OfflineHint';
 import { Screen } from '@/src/components/ui/Screen';
 import { useSaveTicks } from '@/src/hooks/importing/useSaveTicks';
 import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';

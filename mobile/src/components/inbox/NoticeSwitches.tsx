@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/src/components/ui/Card';
-import { Row } from '@/src/components/ui/Row';
 import { Section } from '@/src/components/ui/Section';
 import { Text } from '@/src/components/ui/Text';
-import { Toggle } from '@/src/components/ui/Toggle';
+import { ToggleRow } from '@/src/components/ui/ToggleRow';
 import { mutedNews } from '@/src/hooks/community/useNotices';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 
@@ -31,11 +30,12 @@ export function NoticeSwitches(): ReactNode {
           const on = !muted.includes(kind);
 
           return (
-            <Row
+            <ToggleRow
               key={kind}
               icon={NEWS_LOOKS[kind].icon}
               label={label}
-              end={<Toggle label={label} value={on} onChange={(next) => turn(kind, next)} />}
+              value={on}
+              onChange={(next) => turn(kind, next)}
             />
           );
         })}

@@ -4,8 +4,8 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
-import { OfflineHint } from '@/src/components/outbox/OfflineHint';
 import { Button } from '@/src/components/ui/Button';
+import { OfflineHint } from '@/src/components/ui/OfflineHint';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
 import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';

@@ -2,15 +2,14 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/src/components/ui/Row';
-import { Toggle } from '@/src/components/ui/Toggle';
+import { ToggleRow } from '@/src/components/ui/ToggleRow';
 import {
   useBiometricPrompt,
   useBiometricsAvailability,
   useLock,
 } from '@/src/hooks/account/useLock';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved, showToast } from '@/src/store/toasts';
 
 export function LockSwitch(): ReactNode {
   const { t } = useTranslation();
@@ -29,18 +28,18 @@ export function LockSwitch(): ReactNode {
     if (outcome === 'failed') showToast(t('lock.notRecognised'), 'error');
     if (outcome !== 'passed') return;
 
-    await session.setLockEnabled(wanted).catch(() => showToast(t('common.notSaved'), 'error'));
+    await session.setLockEnabled(wanted).catch(sayNotSaved);
   }
 
   return (
-    <Row
+    <ToggleRow
       icon={Fingerprint}
       label={t('lock.switch')}
       detail={t(`lock.availability.${availability ?? 'ready'}`)}
       tone={greyedOut ? 'faint' : undefined}
-      end={
-        <Toggle label={t('lock.switch')} value={enabled} disabled={greyedOut} onChange={change} />
-      }
+      value={enabled}
+      disabled={greyedOut}
+      onChange={change}
     />
   );
 }

@@ -10,7 +10,7 @@ import { Icon } from '@/src/components/ui/Icon';
 import { LARGEST_SCALE, Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import type { MapSubject } from '@/src/hooks/map/useMap';
-import { liesWithin } from '@/src/lib/map/views';
+import { liesWithin } from '@/src/lib/map/bounds';
 import type { Bounds } from '@/src/lib/services/map';
 import { useFinder } from '@/src/store/finder';
 

@@ -16,8 +16,8 @@ import { useKnownPosition } from '@/src/hooks/map/usePosition';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useToday } from '@/src/hooks/time/useToday';
 import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
+import { boundsToReopen } from '@/src/lib/map/bounds';
 import { markersFor } from '@/src/lib/map/markers';
-import { boundsToReopen } from '@/src/lib/map/views';
 import type { Bounds, MapViewProps } from '@/src/lib/services/map';
 import { noteMapTrouble } from '@/src/store/finder';
 

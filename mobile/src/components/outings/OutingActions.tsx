@@ -9,7 +9,7 @@ import { Button } from '@/src/components/ui/Button';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { calendarFile } from '@/src/lib/outings/calendar';
-import { showToast } from '@/src/store/toasts';
+import { sayNotShared } from '@/src/store/toasts';
 
 import { TellSomeoneButton } from './TellSomeoneButton';
 
@@ -33,7 +33,7 @@ export function OutingActions({ outing, timetable, partners }: Props): ReactNode
         uti: 'com.apple.ical.ics',
         text: calendarFile(t, format, outing, timetable),
       })
-      .catch(() => showToast(t('common.notShared'), 'error'));
+      .catch(sayNotShared);
 
   return (
     <View className="flex-row flex-wrap gap-2">

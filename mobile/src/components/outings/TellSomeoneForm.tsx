@@ -23,7 +23,7 @@ import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import { whenText } from '@/src/lib/i18n/outingText';
 import { tellingSchema } from '@/src/lib/outings/forms';
 import { homeMessage, whereaboutsText } from '@/src/lib/outings/homeMessage';
-import { showToast } from '@/src/store/toasts';
+import { sayNotShared } from '@/src/store/toasts';
 
 const TIMES = ['back', 'alarm'] as const;
 
@@ -59,7 +59,7 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
       await share.text(homeMessage(t, format, timetable, telling));
       onShared();
     } catch {
-      showToast(t('common.notShared'), 'error');
+      sayNotShared();
     }
   });
 

@@ -6,7 +6,7 @@ import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
 import { type AlbumName, openPhoto } from './album';
 import { PhotoTile } from './PhotoTile';
 
-const WIDTHS = { wide: 'w-full', square: 'w-[33.33%]', small: 'w-1/5' };
+const WIDTHS = { wide: 'w-full', square: 'w-[33.33%]' };
 
 const SQUARES_IN_A_ROW = 3;
 
@@ -24,17 +24,16 @@ export function MosaicGap(): ReactNode {
 interface Props {
   photos: ShownPhoto[];
   album: AlbumName;
-  tiles?: 'square' | 'small';
 }
 
 /** Tiles that open the viewer. A featured photo that leads gets a row to itself. */
-export function PhotoMosaic({ photos, album, tiles = 'square' }: Props): ReactNode {
+export function PhotoMosaic({ photos, album }: Props): ReactNode {
   if (photos.length === 0) return null;
 
   return (
     <View className="-m-0.5 flex-row flex-wrap">
       {photos.map((photo, index) => {
-        const shape = index === 0 && photo.featured ? 'wide' : tiles;
+        const shape = index === 0 && photo.featured ? 'wide' : 'square';
 
         return (
           <View key={photo.id} className={`p-0.5 ${WIDTHS[shape]}`}>

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Screen } from '@/src/components/ui/Screen';
 import { useFix } from '@/src/hooks/map/useFix';
 import { useLocate } from '@/src/hooks/map/usePosition';
+import { useBusyPress } from '@/src/hooks/ui/useBusyPress';
 import { showToast } from '@/src/store/toasts';
 
 import { PinMap, type PinMapProps } from './PinMap';
@@ -25,20 +26,19 @@ export function PinMapScreen({ title, footer, onBack, ...map }: Props): ReactNod
   const { t } = useTranslation();
   const locate = useLocate();
   const { position, status } = useFix({ asks: false });
-  const [seeking, setSeeking] = useState(false);
   const [found, setFound] = useState<Spot[]>([]);
 
   // An old position would be taken for where the member is now.
   const isCurrent = status === 'following' || found.length > 0;
 
   async function showMe(): Promise<void> {
-    setSeeking(true);
     const now = await locate();
-    setSeeking(false);
 
     if (now.position) setFound([now.position]);
     else showToast(t(now.access === 'granted' ? 'map.noFix' : 'pinMap.denied'), 'error');
   }
+
+  const { press, busy: seeking } = useBusyPress(showMe);
 
   return (
     <Screen title={title} scrolls={false} footer={footer} onBack={onBack}>
@@ -53,7 +53,7 @@ export function PinMapScreen({ title, footer, onBack, ...map }: Props): ReactNod
             tone: isCurrent ? 'sky' : 'ink',
             label: t('map.locate'),
             disabled: seeking,
-            onPress: showMe,
+            onPress: press,
           }}
         />
       </View>

@@ -4,15 +4,13 @@ import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
+import { WARNS_UP_TO } from '@/src/lib/map/markers';
 import type { Cluster } from '@/src/lib/map/paper';
 import { gradeColours, palettes } from '@/src/theme/tokens';
 import { usePalette } from '@/src/theme/usePalette';
 
 const HALF_TARGET = 22;
 const SEVERAL = { fill: palettes.light.ink, text: palettes.light.inverse };
-
-/** Nearly every large cluster holds some closure, so a mark on those would say nothing. */
-const WARNS_UP_TO = 9;
 
 interface Props {
   cluster: Cluster;

@@ -3,9 +3,9 @@ import { type PlannedDay, settled, type Timetable, timetableOf } from '@cengia/c
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineHint } from '@/src/components/outbox/OfflineHint';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Button } from '@/src/components/ui/Button';
+import { OfflineHint } from '@/src/components/ui/OfflineHint';
 import { Screen } from '@/src/components/ui/Screen';
 import { useOrganises } from '@/src/hooks/outings/useOutings';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/src/components/ui/Row';
-import { Toggle } from '@/src/components/ui/Toggle';
+import { ToggleRow } from '@/src/components/ui/ToggleRow';
 import type { RouteFormValues } from '@/src/lib/routeForm/values';
 
 import { FactField, FieldGroup, FieldPairs, TypedField } from './FactField';
@@ -14,16 +13,12 @@ import { SpotField } from './SpotField';
 export function CableFields({ route }: { route?: Route }): ReactNode {
   const { t } = useTranslation();
   const { field } = useController<RouteFormValues, 'startKnown'>({ name: 'startKnown' });
-  const isStart = t('routeForm.isStart');
 
   return (
     <>
       <FieldGroup title={t('pinMap.pin.start')}>
         <SpotField name="position" route={route} />
-        <Row
-          label={isStart}
-          end={<Toggle label={isStart} value={field.value} onChange={field.onChange} />}
-        />
+        <ToggleRow label={t('routeForm.isStart')} value={field.value} onChange={field.onChange} />
         <FieldPairs>
           <TypedField name="startsAt" label={t('facts.name')} />
           <MetresField name="startAltM" label={t('routeForm.height')} />

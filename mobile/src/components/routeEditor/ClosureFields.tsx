@@ -4,8 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RadioChips } from '@/src/components/ui/RadioChips';
-import { Row } from '@/src/components/ui/Row';
-import { Toggle } from '@/src/components/ui/Toggle';
+import { ToggleRow } from '@/src/components/ui/ToggleRow';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { readAs } from '@/src/lib/routeForm/readAs';
 import { CLOSURE_KINDS, type RouteFormValues } from '@/src/lib/routeForm/values';
@@ -39,12 +38,7 @@ function CheckedToday(): ReactNode {
     name: 'closure.checkedToday',
   });
 
-  return (
-    <Row
-      label={label}
-      end={<Toggle label={label} value={field.value} onChange={field.onChange} />}
-    />
-  );
+  return <ToggleRow label={label} value={field.value} onChange={field.onChange} />;
 }
 
 export function ClosureFields(): ReactNode {

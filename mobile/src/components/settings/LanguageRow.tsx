@@ -7,7 +7,7 @@ import { Row } from '@/src/components/ui/Row';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { chosenLanguage } from '@/src/lib/i18n/language';
 import { type Language, LANGUAGES } from '@/src/lib/i18n/text/define';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved } from '@/src/store/toasts';
 
 /** Each in its own words, so that it can be found from any other. */
 const OWN_NAMES: Record<Language, string> = { en: 'English', it: 'Italiano', de: 'Deutsch' };
@@ -23,7 +23,7 @@ export function LanguageRow(): ReactNode {
   }
 
   function choose(language: Language | null): void {
-    setChosen(language).catch(() => showToast(t('common.notSaved'), 'error'));
+    setChosen(language).catch(sayNotSaved);
   }
 
   return (

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineHint } from '@/src/components/outbox/OfflineHint';
 import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { OfflineHint } from './OfflineHint';
 import { Screen } from './Screen';
 
 export interface Saving<Values> {

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ImportRow } from '@/src/components/importing/HistoryRows';
 import { TickList } from '@/src/components/importing/TickList';
-import { OfflineHint } from '@/src/components/outbox/OfflineHint';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
+import { OfflineHint } from '@/src/components/ui/OfflineHint';
 import { Text } from '@/src/components/ui/Text';
 import { useTicks } from '@/src/hooks/account/useWelcome';
 import { useSaveTicks } from '@/src/hooks/importing/useSaveTicks';

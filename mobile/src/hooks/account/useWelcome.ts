@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { useMe } from '@/src/hooks/sync/useRecords';
 import type { Preference } from '@/src/lib/db/preferences';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved } from '@/src/store/toasts';
 
 type Action = () => unknown;
 
@@ -34,7 +33,6 @@ export function useAfterWelcome(): (action: Action) => void {
 
 /** The routes ticked so far, which outlive a restart. */
 export function useTicks(): [string[], (change: (ticked: string[]) => string[]) => void] {
-  const { t } = useTranslation();
   const [stored, store] = usePreference(welcomeTicks);
   // The next tap can come before the last one is on the disk.
   const [ticked, setTicked] = useState(stored);
@@ -43,7 +41,7 @@ export function useTicks(): [string[], (change: (ticked: string[]) => string[]) 
   function apply(change: (ticked: string[]) => string[]): void {
     latest.current = change(latest.current);
     setTicked(latest.current);
-    store(latest.current).catch(() => showToast(t('common.notSaved'), 'error'));
+    store(latest.current).catch(sayNotSaved);
   }
 
   return [ticked, apply];

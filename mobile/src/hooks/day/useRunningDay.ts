@@ -1,11 +1,10 @@
 import { type Timetable, timetableOf } from '@cengia/core/plan';
 import { type RunningDay, runningDaySchema } from '@cengia/core/underway';
-import { useTranslation } from 'react-i18next';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { carriedKey, type Preference } from '@/src/lib/db/preferences';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved } from '@/src/store/toasts';
 
 const runningDay: Preference<RunningDay | null> = {
   key: carriedKey('runningDay'),
@@ -30,8 +29,7 @@ export function useRunningDay(): Underway | null {
 
 /** A change shows only once it is on the disk. Null ends the day. */
 export function useKeepDay(): (day: RunningDay | null) => Promise<void> {
-  const { t } = useTranslation();
   const [, keep] = usePreference(runningDay);
 
-  return (day) => keep(day).catch(() => showToast(t('common.notSaved'), 'error'));
+  return (day) => keep(day).catch(sayNotSaved);
 }

@@ -7,7 +7,7 @@ import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import { packsSeenBy } from '@/src/lib/packs/inventory';
 import { ANYONE, type Pack } from '@/src/lib/packs/tables';
 import { askToConfirm } from '@/src/store/confirmation';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved, showToast } from '@/src/store/toasts';
 
 /** The packs of whoever is using the app, with those that were saved as a guest. */
 export function usePacks(): Pack[] {
@@ -31,10 +31,6 @@ export function usePackActions(): PackActions {
   const { packs, session } = useRuntime();
   const ownerId = useAccount()?.id ?? ANYONE;
   const online = useOnline();
-
-  function sayNotSaved(): void {
-    showToast(t('common.notSaved'), 'error');
-  }
 
   function update(): void {
     if (!online) return showToast(t('common.needsSignal'), 'error');

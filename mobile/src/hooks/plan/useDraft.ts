@@ -3,12 +3,11 @@ import { shiftDay } from '@cengia/core/days';
 import { type PlannedDay, timetableOf } from '@cengia/core/plan';
 import type { Route } from '@cengia/core/routes';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { draftOf, planFromTyped, typedTimesOf } from '@/src/lib/plan/draft';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved } from '@/src/store/toasts';
 
 /** What was last planned from a route's page, or else the guide's day. */
 export function useLastPlanned(routeId: string): Omit<PlannedDay, 'date'> & { date?: string } {
@@ -20,7 +19,6 @@ export function useLastPlanned(routeId: string): Omit<PlannedDay, 'date'> & { da
 
 /** The same, on a day that is still to come. Each change is kept on the phone. */
 export function useDraft(route: Route): [PlannedDay, (day: PlannedDay) => void] {
-  const { t } = useTranslation();
   const { byId } = useCatalogue();
   const { date, ...planned } = useLastPlanned(route.id);
   const [, keep] = usePreference(draftOf(route.id));
@@ -30,7 +28,7 @@ export function useDraft(route: Route): [PlannedDay, (day: PlannedDay) => void] 
 
   function change(day: PlannedDay): void {
     setChanged(day);
-    keep(day).catch(() => showToast(t('common.notSaved'), 'error'));
+    keep(day).catch(sayNotSaved);
   }
 
   if (changed) return [changed, change];

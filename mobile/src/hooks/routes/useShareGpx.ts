@@ -4,7 +4,7 @@ import { GPX_MIME_TYPE, gpxFileName, type Track } from '@cengia/core/tracks';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/src/hooks/runtime/useServices';
-import { showToast } from '@/src/store/toasts';
+import { sayNotShared } from '@/src/store/toasts';
 
 const GPX_TYPE = { mimeType: GPX_MIME_TYPE, uti: 'com.topografix.gpx' };
 
@@ -17,8 +17,6 @@ export function useShareGpx(route: Route): (track?: Track) => Promise<void> {
     const name = gpxFileName(track ? route.name : `${route.name} waypoints`);
     const text = routeGpx(route, (kind) => t(`pinMap.pin.${kind}`), track);
 
-    return share
-      .file({ ...GPX_TYPE, name, text })
-      .catch(() => showToast(t('common.notShared'), 'error'));
+    return share.file({ ...GPX_TYPE, name, text }).catch(sayNotShared);
   };
 }

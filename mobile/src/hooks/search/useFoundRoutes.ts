@@ -6,7 +6,7 @@ import { type FilteredRoutes, filterRoutes, type RouteOrder, type Spot } from '@
 
 import { useKnownPosition } from '@/src/hooks/map/usePosition';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
-import { liesWithin } from '@/src/lib/map/views';
+import { liesWithin } from '@/src/lib/map/bounds';
 import { useFinder } from '@/src/store/finder';
 
 import { useClimber } from './useClimber';

@@ -7,7 +7,7 @@ import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
 import { discard, retry, withDependents } from '@/src/lib/sync/queue';
 import type { OwnStore } from '@/src/lib/sync/store';
 import { askToConfirm } from '@/src/store/confirmation';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved, showToast } from '@/src/store/toasts';
 
 import { useUnsent } from './useUnsent';
 
@@ -38,7 +38,7 @@ export function useQueueActions(): QueueActions {
   async function changeQueue(change: (store: OwnStore) => Promise<void>): Promise<void> {
     if (!account) return;
 
-    await change(account.store).catch(() => showToast(t('common.notSaved'), 'error'));
+    await change(account.store).catch(sayNotSaved);
     void account.sync.now();
   }
 

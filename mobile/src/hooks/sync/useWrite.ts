@@ -1,12 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
 import type { Write } from '@/src/lib/sync/kinds';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved } from '@/src/store/toasts';
 
 /** Saves writes on the phone and queues them. If that fails it says so, and gives false. */
 export function useWrite(): (...writes: Write[]) => Promise<boolean> {
-  const { t } = useTranslation();
   const { session } = useRuntime();
 
   return async (...writes) => {
@@ -18,7 +15,7 @@ export function useWrite(): (...writes: Write[]) => Promise<boolean> {
       return true;
     } catch (error) {
       console.error(error);
-      showToast(t('common.notSaved'), 'error');
+      sayNotSaved();
 
       return false;
     }

@@ -1,9 +1,8 @@
 import type { GradeScale } from '@cengia/core/grades';
-import { useTranslation } from 'react-i18next';
 
 import { usePreference } from '@/src/hooks/runtime/usePreference';
 import { chosenScale } from '@/src/lib/i18n/gradeScale';
-import { showToast } from '@/src/store/toasts';
+import { sayNotSaved } from '@/src/store/toasts';
 
 /** The scale that is shown beside K, if any. */
 export function useGradeScale(): GradeScale | null {
@@ -11,8 +10,7 @@ export function useGradeScale(): GradeScale | null {
 }
 
 export function useChooseScale(): (scale: GradeScale | null) => Promise<void> {
-  const { t } = useTranslation();
   const [, keep] = usePreference(chosenScale);
 
-  return (scale) => keep(scale).catch(() => showToast(t('common.notSaved'), 'error'));
+  return (scale) => keep(scale).catch(sayNotSaved);
 }

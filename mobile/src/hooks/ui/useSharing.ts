@@ -1,15 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@/src/hooks/runtime/useServices';
-import { showToast } from '@/src/store/toasts';
+import { sayNotShared } from '@/src/store/toasts';
 
 /** Offers one of `linkPaths` as an https link, since chat apps do not link an app's own scheme. */
 export function useShareLink(): (title: string, path: string) => Promise<void> {
-  const { t } = useTranslation();
   const { apiUrl, share } = useServices();
 
-  return (title, path) =>
-    share
-      .link({ title, url: apiUrl + path })
-      .catch(() => showToast(t('common.notShared'), 'error'));
+  return (title, path) => share.link({ title, url: apiUrl + path }).catch(sayNotShared);
 }

@@ -3,6 +3,7 @@ import { GRADES } from '@cengia/core/routes';
 import { gradeColours, type Palette, palettes } from '@/src/theme/tokens';
 
 import type { Expression, Layer, MapFonts } from './layer';
+import { WARNS_UP_TO } from './markers';
 
 const IS_CLUSTER: Expression = ['has', 'point_count'];
 const IS_ROUTE: Expression = ['!', IS_CLUSTER];
@@ -12,11 +13,10 @@ const ROUTE_WARNS: Expression = [
   ['==', ['get', 'hazard'], true],
 ];
 
-/** Nearly every large cluster holds some closure, so a mark on those would say nothing. */
 const SMALL_CLUSTER_WARNS: Expression = [
   'all',
   ['==', ['get', 'warns'], true],
-  ['<', ['get', 'point_count'], 10],
+  ['<=', ['get', 'point_count'], WARNS_UP_TO],
 ];
 const WARNS: Expression = ['any', ROUTE_WARNS, SMALL_CLUSTER_WARNS];
 

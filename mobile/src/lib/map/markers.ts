@@ -6,6 +6,9 @@ import type { Point } from 'geojson';
 
 import type { Markers } from '@/src/lib/services/map';
 
+/** Nearly every larger cluster holds some closure, so a mark on those would say nothing. */
+export const WARNS_UP_TO = 9;
+
 export function pointAt({ lat, lng }: Spot): Point {
   return { type: 'Point', coordinates: [lng, lat] };
 }

@@ -6,7 +6,6 @@ export const lineOffers = defineText({
   en: {
     title: 'Offer your line',
     invitation: 'This route’s map lacks the way back',
-    signInReason: 'Sign in to offer your line',
     headline: 'Show others the way back',
     message:
       'Choose the recording of your day. You trim it on the map, and only that line is sent, with no times.',
@@ -51,7 +50,6 @@ export const lineOffers = defineText({
   it: {
     title: 'Proponi la tua traccia',
     invitation: 'Alla mappa manca il rientro',
-    signInReason: 'Accedi per proporre la tua traccia',
     headline: 'Mostra agli altri il rientro',
     message:
       'Scegli la registrazione della tua giornata. La ritagli sulla mappa e viene inviata solo quella traccia, senza orari.',
@@ -96,7 +94,6 @@ export const lineOffers = defineText({
   de: {
     title: 'Track anbieten',
     invitation: 'Der Karte fehlt noch der Rückweg',
-    signInReason: 'Melde dich an, um deinen Track anzubieten',
     headline: 'Zeig anderen den Rückweg',
     message:
       'Wähle die Aufzeichnung deines Tages. Du kürzt sie auf der Karte, und nur dieser Track wird gesendet, ohne Zeiten.',

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Note } from '@/src/components/ui/Note';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
+
+import { Note } from './Note';
 
 /** Goes above a form's Save button, to say that saving works with no signal too. */
 export function OfflineHint(): ReactNode {

@@ -3,8 +3,9 @@ import { shiftDay } from '@cengia/core/days';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayField } from '@/src/components/ui/DayField';
 import { useToday } from '@/src/hooks/time/useToday';
+
+import { DayField } from './DayField';
 
 type Props = Omit<ComponentProps<typeof DayField>, 'label' | 'nearDays' | 'latest'>;
 

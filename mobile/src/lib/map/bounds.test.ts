@@ -1,7 +1,7 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { expect, it } from 'vitest';
 
-import { boundsOfMost, boundsToReopen, liesWithin } from './views';
+import { boundsOfMost, boundsToReopen, liesWithin } from './bounds';
 
 it('opens on the mountains, and not on the sea around the islands', () => {
   const bounds = boundsOfMost(bundledRoutes);
