@@ -85,7 +85,10 @@ async function lostInRestores(
 ): Promise<string[]> {
   const undoings = [
     ...witness.writes.filter(({ kind }) => actions[kind]?.undoes),
-    ...witness.writes.filter((write) => kindOf(write).effect !== 'create'),
+    ...witness.writes.filter(
+      (write) =>
+        kindOf(write).effect !== 'create' && !actions[write.kind]?.creates?.(write.payload),
+    ),
   ];
   const kept = await applyInTurn(witness.heldAtRestore, undoings, me.id, neighbour);
   const held = byKey(witness.heldAtRestore);

@@ -30,6 +30,8 @@ export interface Action<Payload> {
   skipsWhatIsThere?(payload: Payload): boolean;
   /** A kind of write that bars it. After a rollback it can arrive first, and is then undone. */
   barredBy?: string;
+  /** For a change: whether it makes its record, as a create does. */
+  creates?(payload: Payload): boolean;
   /** For a create that takes other records away. */
   undoes?: true;
   /** For a kind that shows no result by itself: the kind whose result it has. */

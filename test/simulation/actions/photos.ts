@@ -40,6 +40,7 @@ export const photos: Area = {
         return { photoId, liked: !(await draft.get('photoLike', photoId)) };
       },
       refusals: ['not_found', NOT_BACK_YET],
+      creates: ({ liked }) => liked,
     },
   },
 

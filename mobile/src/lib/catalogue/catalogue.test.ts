@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { parseKnown } from '@cengia/core/api';
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { type Route, routeApi } from '@cengia/core/routes';
-import { backUp } from '@cengia/server/recovery/backUp';
-import { restore } from '@cengia/server/recovery/restore';
+import { startEpoch } from '@cengia/server/features/sync/epochs';
+import { byCopyOfFolder } from '@test/support/goingBack';
 import { memoryDatabases } from '@test/support/memoryDevice';
 import { serverForTest } from '@test/support/serverForTest';
 import { beforeEach, expect, it } from 'vitest';
@@ -31,11 +31,12 @@ async function launch(): Promise<Catalogue> {
   return Catalogue.load(device, await Preferences.load(device));
 }
 
-it('takes a route that a restored server has lost off the map, and keeps its name', async () => {
+it('takes a route that was lost with a data folder off the map, and keeps its name', async () => {
   const catalogue = await launch();
 
-  const { app, ctx, guest, member } = await serverForTest();
-  const backup = await backUp(ctx);
+  const server = await serverForTest();
+  const { guest, member } = server;
+  const back = await byCopyOfFolder(server.ctx);
   const facts = { name: 'Demo ferrata', country: 'IT', region: 'Veneto', lat: 46, lng: 12 };
   const { id } = await member('Mo', 'moderator').call(routeApi.create, {
     body: { ...facts, id: randomUUID(), difficulty: 2 },
@@ -43,9 +44,9 @@ it('takes a route that a restored server has lost off the map, and keeps its nam
   await catalogue.sync(guest);
   expect(catalogue.routes.getState().listed).toHaveLength(bundledRoutes.length + 1);
 
-  await app.close();
-  await restore(ctx.dataDir, backup.folder);
-  await catalogue.sync((await serverForTest({ dataDir: ctx.dataDir })).guest);
+  const earlier = await back(server);
+  startEpoch(earlier.ctx);
+  await catalogue.sync(earlier.guest);
 
   for (const { routes } of [catalogue, await launch()]) {
     expect(routes.getState().listed).toHaveLength(bundledRoutes.length);

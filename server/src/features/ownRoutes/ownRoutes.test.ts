@@ -4,12 +4,11 @@ import { ownClimbApi, type OwnRoute, ownRouteApi, PROPOSALS_MAX } from '@cengia/
 import { beforeEach, expect, it } from 'vitest';
 
 import { TRIDENTINA } from '../../../../test/support/factories';
+import { byBackup, byCopyOfFolder } from '../../../../test/support/goingBack';
 import { addOwnRoute, climbOwnRoute } from '../../../../test/support/ownRoutes';
 import { recordsOf } from '../../../../test/support/records';
 import { serverForTest } from '../../../../test/support/serverForTest';
 import type { TestMember, TestServer } from '../../../../test/support/testServer';
-import { backUp } from '../../recovery/backUp';
-import { restore } from '../../recovery/restore';
 
 let server: TestServer;
 let ada: TestMember;
@@ -82,17 +81,17 @@ it('takes the writes that a phone queued before the move', async () => {
   expect(await recordsOf(ada, 'checkIn')).toMatchObject([{ note: 'Edited' }, { note: 'Late' }]);
 });
 
-it('neither loses nor doubles a climb when a restore undoes its move', async () => {
+it.each([
+  ['a restore makes its move again', byBackup, 'checkIn'],
+  ['its move is lost with the data folder', byCopyOfFolder, 'ownClimb'],
+] as const)('neither loses nor doubles a climb when %s', async (_name, way, type) => {
   const { id } = await climbOwnRoute(ada, route);
-  const { dataDir } = server.ctx;
-  const { folder } = await backUp(server.ctx);
+  const back = await way(server.ctx);
   await decide(TRIDENTINA.id);
   const [body] = await recordsOf(ada, 'checkIn');
 
-  await server.app.close();
-  await restore(dataDir, folder);
-  ada = (await serverForTest({ dataDir })).member('Ada');
-  expect(await recordsOf(ada, 'ownClimb')).toMatchObject([{ id }]);
+  ada = (await back(server)).member('Ada');
+  expect(await recordsOf(ada, type)).toMatchObject([{ id }]);
 
   await ada.call(checkInApi.create, { body });
   expect(await recordsOf(ada, 'ownClimb')).toEqual([]);
