@@ -15,6 +15,9 @@ function folder(folderName: string): Folder {
       const blob = await (await fetch(sourceUri)).blob();
       await (await open()).put(`/${name}`, new Response(blob));
     },
+    async write(name, bytes) {
+      await (await open()).put(`/${name}`, new Response(new Uint8Array(bytes)));
+    },
     async names() {
       const stored = await (await open()).keys();
 

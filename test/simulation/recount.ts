@@ -4,13 +4,14 @@ import { expect } from 'vitest';
 
 // Plain SQL over the content tables, which shares no code with the server's own counting.
 const RANKED = `check_ins where not imported and not kept_private and date_precision = 'day'`;
+const EARNS = `status = 'visible' and import_id is null`;
 
 const CONTRIBUTIONS = `
   with contributions as (
     select user_id, route_id, 10 as points, date from ${RANKED}
-    union all select user_id, route_id, 5, null from reviews where status = 'visible'
-    union all select user_id, route_id, 3, null from photos where status = 'visible'
-    union all select user_id, route_id, 2, null from tips where status = 'visible'
+    union all select user_id, route_id, 5, null from reviews where ${EARNS}
+    union all select user_id, route_id, 3, null from photos where ${EARNS}
+    union all select user_id, route_id, 2, null from tips where ${EARNS}
   )`;
 
 const MEMBERS = `${CONTRIBUTIONS}

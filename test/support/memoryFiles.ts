@@ -19,6 +19,9 @@ export function memoryFiles(): Files {
 
       return {
         keep: async (sourceUri, name) => void uris.set(name, sourceUri),
+        async write(name, bytes) {
+          uris.set(name, `data:;base64,${Buffer.from(bytes).toString('base64')}`);
+        },
         names: async () => [...uris.keys()],
         uriOf: async (name) => uris.get(name) ?? null,
         bytesOf,

@@ -28,11 +28,11 @@ export class WiredPhone {
 
     this.host = {
       ...host,
-      http: httpOver(async ({ method, url = '', params, data, headers }) => {
+      http: httpOver(async ({ method, url = '', params, data, headers, responseType }) => {
         if (!host.connection.isOnline()) throw new AxiosError('No signal');
         this.asked.push(url);
 
-        const request = { method, url, params, data, headers, validateStatus: null };
+        const request = { method, url, params, data, headers, responseType, validateStatus: null };
         const answer = this.interfere(url) ?? (await http.request(request));
 
         return { status: answer.status, data: answer.data };

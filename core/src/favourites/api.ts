@@ -1,5 +1,5 @@
 import { doneSchema, type Endpoints } from '../api';
-import { favouriteKeySchema, favouriteSchema } from './schema';
+import { favouriteKeySchema, favouriteSchema, newFavouriteSchema } from './schema';
 
 export const favouriteApi = {
   add: {
@@ -7,7 +7,7 @@ export const favouriteApi = {
     path: '/favourites',
     summary: 'Mark a route as a favourite. Doing so again changes nothing.',
     access: 'member',
-    body: favouriteKeySchema,
+    body: newFavouriteSchema,
     reply: favouriteSchema,
   },
   remove: {

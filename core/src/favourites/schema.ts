@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
-import { instant, routeId } from '../fields';
+import { importId, instant, routeId } from '../fields';
 
 /** It syncs under its route's id. */
-export const favouriteSchema = z.object({ userId: z.string(), routeId, createdAt: instant });
+export const favouriteSchema = z.object({
+  userId: z.string(),
+  routeId,
+  importId,
+  createdAt: instant,
+});
 
 export const favouriteKeySchema = z.object({ routeId });
+
+export const newFavouriteSchema = favouriteKeySchema.extend({ importId });

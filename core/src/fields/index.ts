@@ -8,6 +8,9 @@ export { tidyName };
 /** A record's id: a UUID that the phone makes, so that it can be saved with no signal. */
 export const recordId = z.uuid().toLowerCase();
 
+/** On what has come back from an export: the import that brought it, and whose undoing takes it away. */
+export const importId = recordId.nullish();
+
 /** A route's id: a stable slug such as `it-brigata-tridentina`. */
 export const routeId = z.string().min(1).max(100);
 

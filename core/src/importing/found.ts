@@ -35,6 +35,8 @@ export type Verdict =
   | { is: 'leftOut'; reason: Omission };
 
 export interface OwnRouteFacts {
+  /** In an export, where two can have one name. */
+  id?: string;
   name: string;
   place?: string | null;
   difficulty?: Grade | null;
@@ -53,4 +55,6 @@ export interface FoundClimb {
   details?: ClimbDetails;
   /** What it becomes if it is kept as an own route. Without it, the source's text is the name. */
   asOwn?: OwnRouteFacts;
+  /** Its id in one of our exports. */
+  exportedId?: string;
 }

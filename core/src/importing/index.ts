@@ -1,6 +1,11 @@
+export { type Belonging, BELONGINGS } from './belongings/exported';
+export { withCheckIns } from './belongings/photos';
+export * from './belongings/review';
+export * from './copies';
 export * from './files/fault';
 export type * from './files/format';
 export { joined } from './files/inflate';
+export { exportedPhotoFormat } from './files/ownExport';
 export { beginsWith, fileOf, type PickedFile } from './files/pickedFile';
 export * from './files/readFiles';
 export { textOf } from './files/text';

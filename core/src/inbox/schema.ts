@@ -40,6 +40,13 @@ const newsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('correction_decided'), routeId, accepted: z.boolean() }),
   z.object({ kind: z.literal('line_decided'), routeId, accepted: z.boolean() }),
   z.object({
+    kind: z.literal('proposal_decided'),
+    ownRouteId: z.string(),
+    name: z.string(),
+    /** The route that it has become, unless it was declined. */
+    routeId: routeId.optional(),
+  }),
+  z.object({
     kind: z.literal('content_hidden'),
     targetType: z.enum(REPORT_TARGETS),
     routeId: routeId.optional(),

@@ -16,7 +16,7 @@ function inOrder<Row extends Placed>(rows: readonly Row[], keyOf: (row: Row) => 
   return [...rows].sort((a, b) => a.position - b.position || (keyOf(a) < keyOf(b) ? -1 : 1));
 }
 
-export function sortLists(lists: readonly List[]): List[] {
+export function sortLists<Row extends Pick<List, 'id' | 'position'>>(lists: readonly Row[]): Row[] {
   return inOrder(lists, ({ id }) => id);
 }
 

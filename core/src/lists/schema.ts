@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { blankableText, civil, instant, nameText, recordId, routeId } from '../fields';
+import { blankableText, civil, importId, instant, nameText, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 
 export const LIST_NAME_MAX = 50;
@@ -26,6 +26,7 @@ export const listSchema = z.object({
   /** True if it is hidden from others after reports. */
   hidden: z.boolean().optional(),
   position: z.int(),
+  importId,
   createdAt: instant,
 });
 export type List = z.infer<typeof listSchema>;
@@ -94,6 +95,7 @@ export const newListSchema = z.object({
   note: note.default(null),
   /** Without one it goes last. */
   position: position.optional(),
+  importId,
 });
 export type NewList = z.infer<typeof newListSchema>;
 

@@ -18,7 +18,7 @@ export const photoApi = {
     path: '/media',
     summary:
       `Upload a photo as multipart/form-data: one JPEG or PNG file of up to ${PHOTO_MAX_MB} MB, ` +
-      '`routeId`, and optionally `id` and `checkInId`. It is `pending` until it is processed.',
+      '`routeId`, and optionally `id`, `checkInId`, `keptPrivate` and `importId`. It is `pending` until it is processed.',
     access: 'member',
     form: newPhotoSchema,
     reply: photoSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, recordId, routeId } from '../fields';
+import { importId, instant, recordId, routeId } from '../fields';
 import { authorSchema } from '../members';
 
 /** A `private` one belongs to a check-in that is kept private, and only its author can fetch it. */
@@ -21,6 +21,7 @@ export const photoSchema = z.object({
   height: z.int(),
   likeCount: z.int(),
   status: z.enum(PHOTO_STATUSES),
+  importId,
   createdAt: instant,
 });
 export type Photo = z.infer<typeof photoSchema>;
@@ -30,6 +31,9 @@ export const newPhotoSchema = z.object({
   id: recordId.optional(),
   routeId,
   checkInId: recordId.optional(),
+  importId,
+  /** Keeps it private whatever its check-in is. */
+  keptPrivate: z.stringbool().optional(),
 });
 export type NewPhoto = z.infer<typeof newPhotoSchema>;
 

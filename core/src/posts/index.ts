@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, routeId } from '../fields';
+import { importId, instant, routeId } from '../fields';
 
 export const POST_STATUSES = ['visible', 'hidden'] as const;
 
@@ -11,6 +11,7 @@ export const postSchema = z.object({
   routeId,
   text: z.string(),
   status: z.enum(POST_STATUSES),
+  importId,
   createdAt: instant,
 });
 

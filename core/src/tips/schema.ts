@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { civil, recordId, routeId, text } from '../fields';
+import { civil, importId, recordId, routeId, text } from '../fields';
 import { postSchema } from '../posts';
 
 export const TIP_TEXT_MAX = 300;
@@ -15,5 +15,5 @@ export type Tip = z.infer<typeof tipSchema>;
 export const tipFormSchema = z.object({ text: civil(text(5, TIP_TEXT_MAX)) });
 export type TipForm = z.infer<typeof tipFormSchema>;
 
-export const newTipSchema = tipFormSchema.extend({ id: recordId, routeId });
+export const newTipSchema = tipFormSchema.extend({ id: recordId, routeId, importId });
 export type NewTip = z.infer<typeof newTipSchema>;

@@ -8,6 +8,7 @@ export const favourites = sqliteTable(
   {
     userId: memberIdColumn(),
     routeId: routeIdColumn(),
+    importId: text(),
     createdAt: text().notNull(),
   },
   (table) => [

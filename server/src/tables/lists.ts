@@ -18,6 +18,7 @@ export const lists = sqliteTable(
     /** By reports or a moderator. Its link then finds it private, shared or not. */
     hidden: integer({ mode: 'boolean' }).notNull().default(false),
     position: integer().notNull(),
+    importId: text(),
     createdAt: text().notNull(),
   },
   (table) => [

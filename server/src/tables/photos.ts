@@ -25,10 +25,11 @@ export const photos = sqliteTable(
     status: text({ enum: PHOTO_STATUSES }).notNull(),
     /** As its check-in is, or last was. It holds while the photo is pending or hidden too. */
     keptPrivate: integer({ mode: 'boolean' }).notNull().default(false),
+    importId: text(),
     createdAt: text().notNull(),
   },
   (table) => [
-    index('photos_user').on(table.userId, table.status, table.createdAt, table.id),
+    index('photos_user').on(table.userId, table.status, table.createdAt, table.id, table.importId),
     index('photos_gallery').on(
       table.status,
       table.routeId,

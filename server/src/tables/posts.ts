@@ -11,5 +11,6 @@ export const postColumns = {
   routeId: routeIdColumn(),
   text: text().notNull(),
   status: text({ enum: POST_STATUSES }).notNull(),
+  importId: text(),
   createdAt: text().notNull(),
 };

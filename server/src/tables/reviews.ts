@@ -13,7 +13,7 @@ export const reviews = sqliteTable(
   },
   (table) => [
     uniqueIndex('reviews_user_route').on(table.userId, table.routeId),
-    index('reviews_user').on(table.userId, table.status, table.createdAt),
+    index('reviews_user').on(table.userId, table.status, table.createdAt, table.importId),
     index('reviews_route').on(table.routeId, table.status, table.createdAt, table.id),
   ],
 );

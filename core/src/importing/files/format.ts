@@ -1,3 +1,4 @@
+import type { Exported } from '../belongings/exported';
 import type { FoundClimb } from '../found';
 import type { Table } from '../tables/table';
 import type { FileFaultCode } from './fault';
@@ -6,6 +7,7 @@ import type { FileFaultCode } from './fault';
 interface Contents {
   tables?: Table[];
   climbs?: FoundClimb[];
+  exported?: Exported;
 }
 
 /** One kind of file that an import reads. It sees names and bytes with any gzip taken off. */

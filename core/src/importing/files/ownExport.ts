@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { checkInSchema, DATE_PRECISIONS, knownDate } from '../../checkins';
 import { daysBetween } from '../../days';
-import { GRADES } from '../../routes';
+import { recordId } from '../../fields';
+import { PHOTO_MAX_MB } from '../../photos';
+import { type Exported, readExported } from '../belongings/exported';
 import type { FoundClimb } from '../found';
 import { MEGABYTE } from '../limits';
 import { FileFault } from './fault';
@@ -23,29 +25,22 @@ const climbSchema = checkInSchema
     createdAt: true,
   })
   .extend({
+    id: recordId.optional().catch(undefined),
     datePrecision: z.enum(DATE_PRECISIONS).optional(),
     conditions: checkInSchema.shape.conditions.default([]),
   });
-
-const ownRouteSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  place: z.string().nullable(),
-  difficulty: z.literal(GRADES).nullable(),
-  gainM: z.int().nullable(),
-  altMaxM: z.int().nullable(),
-  note: z.string().nullable(),
-});
 
 const envelopeSchema = z.object({ format: z.int(), exportedAt: z.string(), records: z.unknown() });
 
 const recordsSchema = z.object({
   checkIn: z.array(climbSchema.extend({ routeId: z.string(), routeName: z.string().optional() })),
-  ownRoute: z.array(ownRouteSchema).default([]),
+  ownRoute: z.array(z.object({ id: z.string(), routeId: z.string().nullish() })).default([]),
   ownClimb: z.array(climbSchema.extend({ ownRouteId: z.string() })).default([]),
 });
 
-function foundOf(climb: z.infer<typeof climbSchema>): Pick<FoundClimb, 'date' | 'details'> {
+function foundOf(
+  climb: z.infer<typeof climbSchema>,
+): Pick<FoundClimb, 'date' | 'details' | 'exportedId'> {
   const { date, imported, createdAt, note, rating, conditions, times, partners, keptPrivate } =
     climb;
 
@@ -54,18 +49,20 @@ function foundOf(climb: z.infer<typeof climbSchema>): Pick<FoundClimb, 'date' | 
   const { datePrecision = isTick ? 'unknown' : 'day' } = climb;
 
   return {
+    exportedId: climb.id,
     date: knownDate({ date, datePrecision }),
     details: { note, rating, conditions, times, partners, keptPrivate },
   };
 }
 
-function read(bytes: Uint8Array, file: string): { climbs: FoundClimb[] } {
+function read(bytes: Uint8Array, file: string): { climbs: FoundClimb[]; exported: Exported } {
   const envelope = envelopeSchema.safeParse(JSON.parse(textOf(bytes))).data;
   if (!envelope) throw new FileFault('other_format');
   if (envelope.format > LATEST_FORMAT) throw new FileFault('newer_export');
 
   const { checkIn, ownRoute, ownClimb } = recordsSchema.parse(envelope.records);
-  const ownRoutes = new Map(ownRoute.map(({ id, ...facts }) => [id, facts]));
+  const exported = readExported(envelope.records);
+  const ownRoutes = new Map(exported.ownRoute.map((route) => [route.id, route]));
 
   const checkIns = checkIn.map(({ routeId, routeName = routeId, ...climb }): FoundClimb => ({
     source: { file, text: routeName },
@@ -81,7 +78,14 @@ function read(bytes: Uint8Array, file: string): { climbs: FoundClimb[] } {
       : [];
   });
 
-  return { climbs: [...checkIns, ...ownClimbs] };
+  // These come with their climbs, or have joined the catalogue.
+  for (const { ownRouteId } of ownClimb) ownRoutes.delete(ownRouteId);
+  for (const { id, routeId } of ownRoute) if (routeId) ownRoutes.delete(id);
+
+  return {
+    climbs: [...checkIns, ...ownClimbs],
+    exported: { ...exported, ownRoute: [...ownRoutes.values()] },
+  };
 }
 
 /** The app's own export: `data.json` in its archive, or that file alone, as it first was. */
@@ -91,3 +95,18 @@ export const ownExportFormat: Format = {
   maxBytes: 64 * MEGABYTE,
   read,
 };
+
+/** Hands each photo in an export's archive to `keep`, with its id. Without it they are passed over. */
+export function exportedPhotoFormat(
+  keep: (id: string, bytes: Uint8Array) => Promise<void>,
+): Format {
+  return {
+    inArchives: /^(?:[^/]+\/)?photos\/[^/]+\/[\da-f-]{36}\.jpg$/,
+    maxBytes: PHOTO_MAX_MB * MEGABYTE,
+    async read(bytes, path) {
+      await keep(path.replace(/^.*\/|\.jpg$/g, ''), bytes);
+
+      return {};
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import { Gunzip } from 'fflate';
 
+import type { Exported } from '../belongings/exported';
 import type { FoundClimb } from '../found';
 import type { OnProgress } from '../inSteps';
 import { IMPORT_ROWS_MAX, MEGABYTE } from '../limits';
@@ -26,6 +27,8 @@ const INNER_ZIP_MAX_BYTES = 100 * MEGABYTE;
 export interface Reading {
   tables: Table[];
   climbs: FoundClimb[];
+  /** What each of our own exports holds beside its climbs. */
+  exports: Exported[];
   faults: { file: string; code: FileFaultCode }[];
 }
 
@@ -50,7 +53,7 @@ interface Item {
 class Stopped extends Error {}
 
 class FileReading {
-  readonly found: Reading = { tables: [], climbs: [], faults: [] };
+  readonly found: Reading = { tables: [], climbs: [], exports: [], faults: [] };
   private readonly formats: Format[];
   private readonly fileCounts = new Map<Format, number>();
   private share = 0;
@@ -152,13 +155,15 @@ class FileReading {
     const bytes = isGzip ? inflateUpTo(Gunzip, given, format.maxBytes) : given;
     if (bytes.length === 0) throw new FileFault('empty');
 
-    const { tables = [], climbs = [] } = await format.read(bytes, item.path, () => this.report());
+    const contents = await format.read(bytes, item.path, () => this.report());
+    const { tables = [], climbs = [], exported } = contents;
     const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, this.rowCount);
     if (rowCount > IMPORT_ROWS_MAX) throw new FileFault('too_many_rows');
 
     this.rowCount = rowCount;
     tables.forEach((table) => this.found.tables.push(table));
     climbs.forEach((climb) => this.found.climbs.push(climb));
+    if (exported) this.found.exports.push(exported);
   }
 
   private async notingFaults(file: string, work: () => Promise<unknown>): Promise<void> {

@@ -2,11 +2,13 @@ import { tidyName } from '../../fields';
 import { append } from '../../maps';
 import { OWN_ROUTE_NAME_MAX } from '../../ownRoutes';
 import { wordsOf } from '../../search';
+import { markOf } from '../copies';
 import type { FoundClimb, KnownDate } from '../found';
 import { cut } from '../tables/details';
 
 /** A climb that the logbook has: of a route of the catalogue, or of an own route by its name. */
 export interface LoggedClimb {
+  id?: string;
   date: KnownDate;
   /** Its id, if it is a tick. */
   tickId?: string;
@@ -38,13 +40,25 @@ type Marked<Item> = Item & { isLogged?: true; tickId?: string };
 /** Each logged climb stands for one found climb, so that a repeat in the same year still comes in. */
 class Ledger {
   private readonly byRoute = new Map<string, LoggedClimb[]>();
+  private readonly byMark = new Map<string, LoggedClimb>();
   private readonly claimed = new Set<LoggedClimb>();
 
   constructor(logbook: readonly LoggedClimb[]) {
     for (const climb of logbook) {
+      if (climb.id) this.byMark.set(markOf(climb.id), climb);
       if (climb.routeId) append(this.byRoute, climb.routeId, climb);
       if (climb.ownName) append(this.byRoute, ownKey(climb.ownName), climb);
     }
+  }
+
+  /** A climb of an export is known whatever has been changed in it since. A tick still takes its date. */
+  hasCopyOf({ exportedId, date }: FoundClimb): boolean {
+    const copy = exportedId === undefined ? undefined : this.byMark.get(markOf(exportedId));
+    if (!copy || (date && !copy.date)) return false;
+
+    this.claimed.add(copy);
+
+    return true;
   }
 
   /** An undated climb adds nothing to a route that is logged at all. */
@@ -91,7 +105,8 @@ export function markLogged<Item extends FoundClimb>(
   function bySameDate(item: Item): Marked<Item> {
     const { verdict, date } = item;
     const key = routeKeyOf(item);
-    if (key) return ledger.has(key, date) ? { ...item, isLogged: true } : item;
+    if (key)
+      return ledger.hasCopyOf(item) || ledger.has(key, date) ? { ...item, isLogged: true } : item;
     if (verdict.is !== 'doubtful') return item;
 
     // It was asked about when this file was first brought.

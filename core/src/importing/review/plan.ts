@@ -10,7 +10,8 @@ import {
   type NewImport,
 } from '../../imports';
 import type { OwnClimb, OwnRoute } from '../../ownRoutes';
-import type { KnownDate } from '../found';
+import { copyId } from '../copies';
+import type { KnownDate, OwnRouteFacts } from '../found';
 import { type LoggedClimb, ownKey, ownNameOf } from './logged';
 import type { ReviewItem } from './review';
 
@@ -33,6 +34,7 @@ export function loggedClimbsOf({ checkIns, ownRoutes, ownClimbs }: Logbook): Log
   );
 
   return [...checkIns, ...ownClimbs].map((climb) => ({
+    id: climb.id,
     date: knownDate(climb),
     tickId: isTick(climb) ? climb.id : undefined,
     ...('routeId' in climb
@@ -67,28 +69,39 @@ function withValidFields<Schema extends z.ZodType>(
   );
 }
 
-/** Fills batches in order, so that an own route comes before its climbs. */
+type NewRoute = ImportBatch['ownRoutes'][number];
+
 class Batches {
   readonly all: ImportBatch[] = [];
-  private count = 0;
   private length = 0;
 
-  add<Kind extends keyof ImportBatch>(kind: Kind, given: object): void {
+  /**
+   * A new own route goes in each batch that has a climb of it. So the server can give those climbs
+   * to the same route from another phone, and need remember nothing between batches.
+   */
+  add(kind: keyof ImportBatch, given: object, route?: NewRoute): void {
     const item = withValidFields(importBatchSchema.shape[kind].unwrap().element, given);
-    const { length } = JSON.stringify(item);
+    const batch = this.withRoomFor(route ? [route, item] : [item]);
 
-    if (
-      this.all.length === 0 ||
-      this.count === BATCH_MAX ||
-      this.length + length > BATCH_MAX_LENGTH
-    ) {
-      this.all.push({ ownRoutes: [], ownClimbs: [], checkIns: [] });
-      [this.count, this.length] = [0, 0];
+    if (route && !batch.ownRoutes.includes(route)) batch.ownRoutes.push(route);
+    (batch[kind] as unknown[]).push(item);
+  }
+
+  private withRoomFor(items: object[]): ImportBatch {
+    const { length } = JSON.stringify(items);
+    const last = this.all.at(-1);
+    this.length += length;
+
+    if (last && this.length <= BATCH_MAX_LENGTH) {
+      const count = last.ownRoutes.length + last.ownClimbs.length + last.checkIns.length;
+      if (count + items.length <= BATCH_MAX) return last;
     }
 
-    (this.all.at(-1)?.[kind] as unknown[]).push(item);
-    this.count += 1;
-    this.length += length;
+    const next: ImportBatch = { ownRoutes: [], ownClimbs: [], checkIns: [] };
+    this.all.push(next);
+    this.length = length;
+
+    return next;
   }
 }
 
@@ -96,30 +109,37 @@ interface Plan extends Pick<NewImport, 'datedTicks'> {
   batches: ImportBatch[];
 }
 
-/** The records that a reviewed import makes. */
+/** The records that a reviewed import makes. `unclimbed` are an export's own routes with no climb. */
 export function planOf(
   items: ReviewItem[],
+  unclimbed: OwnRouteFacts[],
   logbook: Logbook,
-  today: string,
-  newId: () => string,
+  { today, newId }: { today: string; newId: () => string },
 ): Plan {
   const ticks = new Map(
     [...logbook.checkIns, ...logbook.ownClimbs].map((climb) => [climb.id, climb]),
   );
   const ownRouteIds = new Map(logbook.ownRoutes.map(({ name, id }) => [ownKey(name), id]));
+  const newRoutes = new Map<string, NewRoute>();
   const batches = new Batches();
   const datedTicks: Plan['datedTicks'] = [];
 
-  function ownRouteFor(item: ReviewItem): string {
+  function addOwnClimb(climb: object, item: ReviewItem): void {
     const name = ownNameOf(item);
     const known = ownRouteIds.get(ownKey(name));
-    if (known) return known;
+    if (known) return batches.add('ownClimbs', { ...climb, ownRouteId: known });
 
-    const id = newId();
-    ownRouteIds.set(ownKey(name), id);
-    batches.add('ownRoutes', { ...item.asOwn, id, name });
+    const keys = [item.asOwn?.id ?? ownKey(name), ownKey(name)] as const;
+    const route =
+      newRoutes.get(keys[0]) ??
+      withValidFields(importBatchSchema.shape.ownRoutes.unwrap().element, {
+        ...item.asOwn,
+        id: newId(),
+        name,
+      });
 
-    return id;
+    for (const key of keys) newRoutes.set(key, route);
+    batches.add('ownClimbs', { ...climb, ownRouteId: route.id }, route);
   }
 
   // A route that is logged takes no undated climb, so those go first.
@@ -128,15 +148,18 @@ export function planOf(
     .sort((a, b) => Number(a.date !== '') - Number(b.date !== ''));
 
   for (const item of added) {
-    const { verdict, details = {} } = item;
+    const { verdict, details = {}, exportedId } = item;
+    const id = exportedId ? copyId(exportedId, newId()) : newId();
     const tick = datedTicks.length < DATED_TICKS_MAX ? ticks.get(item.tickId ?? '') : undefined;
-    const climb = { ...details, ...storedDate(item.date, today), id: newId(), tickId: tick?.id };
+    const climb = { ...details, ...storedDate(item.date, today), id, tickId: tick?.id };
 
     if (tick) datedTicks.push(datedTickOf(tick, climb));
 
     if (verdict.is === 'route') batches.add('checkIns', { ...climb, routeId: verdict.routeId });
-    else batches.add('ownClimbs', { ...climb, ownRouteId: ownRouteFor(item) });
+    else addOwnClimb(climb, item);
   }
+
+  for (const route of unclimbed) batches.add('ownRoutes', { ...route, id: newId() });
 
   return { batches: batches.all, datedTicks };
 }

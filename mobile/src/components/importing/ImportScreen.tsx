@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
+import { useHoldings } from '@/src/hooks/importing/useHoldings';
 import { useReading } from '@/src/hooks/importing/useReading';
-import { useWholeLogbook } from '@/src/hooks/importing/useReview';
 import { useAskToDiscard, useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
+import type { Findings } from '@/src/lib/importing/findings';
 
 import { ColumnsStep } from './ColumnsStep';
 import { FileFaults } from './FileFaults';
@@ -16,6 +17,10 @@ import { SourcesStep } from './SourcesStep';
 
 const NO_ANSWERS: Answers = { verdicts: {} };
 
+function isEmpty({ tables, climbs, exports }: Findings): boolean {
+  return tables.length + climbs.length + exports.length === 0;
+}
+
 function showLogbook(): void {
   router.dismissTo('/profile?tab=logbook');
 }
@@ -23,7 +28,7 @@ function showLogbook(): void {
 /** From files or a pasted list to the logbook. It holds what must outlast each of its steps. */
 export function ImportScreen(): ReactNode {
   const { findings, share, ...reading } = useReading();
-  const logbook = useWholeLogbook();
+  const holdings = useHoldings();
   const askToDiscard = useAskToDiscard();
   const pasted = useForm({ defaultValues: { list: '' } });
   const { isDirty } = useFormState({ control: pasted.control });
@@ -57,11 +62,11 @@ export function ImportScreen(): ReactNode {
     );
   }
 
-  if (findings && logbook && findings.tables.length + findings.climbs.length > 0) {
+  if (findings && holdings && !isEmpty(findings)) {
     return (
       <ReviewStep
         findings={findings}
-        logbook={logbook}
+        holdings={holdings}
         answers={answers}
         onAnswers={setAnswers}
         onColumns={() => setCorrecting(true)}
@@ -78,7 +83,7 @@ export function ImportScreen(): ReactNode {
       {faults}
     </PasteStep>
   ) : (
-    <SourcesStep logbook={logbook} onPick={reading.pickFiles} onPaste={startPasting}>
+    <SourcesStep holdings={holdings} onPick={reading.pickFiles} onPaste={startPasting}>
       {faults}
     </SourcesStep>
   );

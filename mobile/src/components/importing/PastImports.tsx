@@ -15,6 +15,7 @@ import { Text } from '@/src/components/ui/Text';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useFormat } from '@/src/hooks/ui/useFormat';
+import { type Holdings, removalsOf, writesOfUndoing } from '@/src/lib/importing/writes';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
 
@@ -26,21 +27,30 @@ function climbCountOf({ id, datedTicks }: Import, { checkIns, ownClimbs }: Logbo
   ).length;
 }
 
-function PastImport({ record, count }: { record: Import; count: number }): ReactNode {
+function PastImport({ record, holdings }: { record: Import; holdings: Holdings }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const write = useWrite();
   const { id, name, createdAt } = record;
 
+  const others = removalsOf(id, holdings).length;
+  const facts = [
+    t('importing.climbs', { count: climbCountOf(record, holdings) }),
+    others > 0 && t('belongings.others', { count: others }),
+    format.dayOf(createdAt),
+  ];
+
   async function undo(): Promise<void> {
     const isWanted = await askToConfirm({
       title: t('importing.undoTitle'),
-      message: t('importing.undoMessage'),
+      message: [t('importing.undoMessage'), others > 0 && t('belongings.undoMessage')]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t('importing.undo'),
       destructive: true,
     });
 
-    if (isWanted && (await write({ kind: 'undoImport', payload: { id } })))
+    if (isWanted && (await write(...writesOfUndoing(id, holdings))))
       showToast(t('importing.undone'));
   }
 
@@ -51,7 +61,7 @@ function PastImport({ record, count }: { record: Import; count: number }): React
           {name}
         </Text>
         <Text variant="digits" tone="faint">
-          {`${t('importing.climbs', { count })} · ${format.dayOf(createdAt)}`}
+          {facts.filter(Boolean).join(' · ')}
         </Text>
         <UnsentMark record={`import:${id}`} />
       </View>
@@ -67,7 +77,7 @@ function PastImport({ record, count }: { record: Import; count: number }): React
   );
 }
 
-export function PastImports({ logbook }: { logbook: Logbook }): ReactNode {
+export function PastImports({ holdings }: { holdings: Holdings }): ReactNode {
   const { t } = useTranslation();
   const imports = [...(useRecords('import') ?? [])].sort(latestFirst(({ createdAt }) => createdAt));
   if (imports.length === 0) return null;
@@ -75,7 +85,7 @@ export function PastImports({ logbook }: { logbook: Logbook }): ReactNode {
   return (
     <Section title={t('importing.past')}>
       {imports.map((record) => (
-        <PastImport key={record.id} record={record} count={climbCountOf(record, logbook)} />
+        <PastImport key={record.id} record={record} holdings={holdings} />
       ))}
     </Section>
   );

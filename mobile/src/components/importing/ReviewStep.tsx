@@ -1,7 +1,9 @@
 import {
   type Answers,
+  type Belonging,
+  chosenOf,
+  countOf,
   isToBeAdded,
-  type Logbook,
   type ReviewItem,
   type Verdict,
 } from '@cengia/core/importing';
@@ -18,23 +20,26 @@ import { Screen } from '@/src/components/ui/Screen';
 import { Segments } from '@/src/components/ui/Segments';
 import { Signpost } from '@/src/components/ui/Signpost';
 import { Text } from '@/src/components/ui/Text';
-import { useReview, useSaveImport } from '@/src/hooks/importing/useReview';
+import { useBelongingsReview, useReview, useSaveImport } from '@/src/hooks/importing/useReview';
 import { useBackButton } from '@/src/hooks/ui/useBackButton';
 import { filesText } from '@/src/lib/i18n/importText';
 import type { Findings } from '@/src/lib/importing/findings';
 import { firstTabOf, itemsOfTab, REVIEW_TABS } from '@/src/lib/importing/groups';
+import type { Holdings } from '@/src/lib/importing/writes';
 import { showToast } from '@/src/store/toasts';
 
+import { BelongingsCard } from './BelongingsCard';
 import { ChoiceSheet } from './ChoiceSheet';
 import { DayQuestion } from './DayQuestion';
 import { FileFaults } from './FileFaults';
 import { FoundRow } from './FoundRow';
+import { LeftBehindCard } from './LeftBehindCard';
 import { ReviewSummary } from './ReviewSummary';
 import { RouteQuestion } from './RouteQuestion';
 
 interface Props {
   findings: Findings;
-  logbook: Logbook;
+  holdings: Holdings;
   answers: Answers;
   onAnswers: (answers: Answers) => void;
   onColumns: () => void;
@@ -42,22 +47,27 @@ interface Props {
   onSaved: () => void;
 }
 
-export function ReviewStep({ findings, logbook, answers, onAnswers, ...props }: Props): ReactNode {
+export function ReviewStep({ findings, holdings, answers, onAnswers, ...props }: Props): ReactNode {
   const { t } = useTranslation();
   const name = filesText(t, findings.names);
 
-  const review = useReview(findings, answers, logbook);
-  const saveImport = useSaveImport(name, review, logbook);
+  const review = useReview(findings, answers, holdings);
+  const belongings = useBelongingsReview(findings, review, holdings);
+  const [declined, setDeclined] = useState<Belonging[]>([]);
+  const chosen = chosenOf(belongings.fresh, declined);
+  const saveImport = useSaveImport(name, review, chosen, holdings);
   const list = useRef<FlashListRef<ReviewItem>>(null);
-  const [tab, setTab] = useState(() => firstTabOf(review));
+  const [tab, setTab] = useState(() => firstTabOf(review, belongings));
   const [choosing, setChoosing] = useState<{ item: ReviewItem; open: boolean }>();
 
   const { items, dayQuestion } = review;
-  const count = items.filter(isToBeAdded).length;
+  const count = items.filter(isToBeAdded).length + countOf(chosen);
+  const addLabel = t(countOf(chosen) > 0 ? 'belongings.add' : 'importReview.add', { count });
   const hasColumns = findings.tables.some(
     ({ table, layout }) => table.sheet || layout.roles.length > 1,
   );
   const asksDay = tab === 'toCheck' && dayQuestion !== undefined;
+  const showsBelongings = tab !== 'toCheck' && findings.exports.length > 0;
 
   useBackButton(props.onBack);
 
@@ -89,6 +99,15 @@ export function ReviewStep({ findings, logbook, answers, onAnswers, ...props }: 
         value={tab}
         onChange={setTab}
       />
+      {tab === 'matched' && (
+        <BelongingsCard
+          review={belongings}
+          declined={declined}
+          onChange={setDeclined}
+          onShowLeftOut={() => setTab('leftOut')}
+        />
+      )}
+      {tab === 'leftOut' && <LeftBehindCard {...belongings} />}
       {asksDay && (
         <DayQuestion
           question={dayQuestion}
@@ -107,7 +126,7 @@ export function ReviewStep({ findings, logbook, answers, onAnswers, ...props }: 
       <Button
         kind="main"
         icon={Check}
-        label={count > 0 ? t('importReview.add', { count }) : t('importReview.nothing')}
+        label={count > 0 ? addLabel : t('importReview.nothing')}
         disabled={count === 0}
         onPress={save}
       />
@@ -134,7 +153,7 @@ export function ReviewStep({ findings, logbook, answers, onAnswers, ...props }: 
           )
         }
         ListEmptyComponent={
-          asksDay ? null : (
+          asksDay || showsBelongings ? null : (
             <Signpost
               icon={CircleCheck}
               title={t(`importReview.empty.${tab}`)}

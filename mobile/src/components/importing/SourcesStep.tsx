@@ -1,4 +1,4 @@
-import { IMPORT_ROWS_MAX, type Logbook } from '@cengia/core/importing';
+import { IMPORT_ROWS_MAX } from '@cengia/core/importing';
 import { RECORDINGS_MAX } from '@cengia/core/recordings';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -11,19 +11,20 @@ import { Contours } from '@/src/components/ui/Contours';
 import { Row } from '@/src/components/ui/Row';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
+import type { Holdings } from '@/src/lib/importing/writes';
 
 import { TickRoutesRow } from './HistoryRows';
 import { PastImports } from './PastImports';
 
 interface Props {
-  logbook: Logbook | undefined;
+  holdings: Holdings | undefined;
   onPick: () => unknown;
   onPaste: () => void;
   /** Why the last files gave nothing. */
   children: ReactNode;
 }
 
-export function SourcesStep({ logbook, onPick, onPaste, children }: Props): ReactNode {
+export function SourcesStep({ holdings, onPick, onPaste, children }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -52,7 +53,7 @@ export function SourcesStep({ logbook, onPick, onPaste, children }: Props): Reac
         <TickRoutesRow />
       </Card>
 
-      {logbook && <PastImports logbook={logbook} />}
+      {holdings && <PastImports holdings={holdings} />}
     </Screen>
   );
 }

@@ -48,6 +48,8 @@ function sentenceFor(
       return t(news.accepted ? 'inbox.news.accepted' : 'inbox.news.declined', { route });
     case 'line_decided':
       return t(`lineOffers.news.${news.accepted ? 'accepted' : 'declined'}`, { route });
+    case 'proposal_decided':
+      return t(`ownRoutes.news.${news.routeId ? 'accepted' : 'declined'}`, { name: news.name });
     case 'content_hidden':
       return t(`inbox.news.hidden.${news.targetType}`, { route });
   }
@@ -65,6 +67,7 @@ function openSubject(news: Exclude<News, { kind: 'badge_earned' }>): void {
   else if ('groupId' in news) router.push(`/group/${news.groupId}?tab=members`);
   else if (news.kind === 'photo_liked') openPhoto(news.photoId, {});
   else if (news.kind === 'content_hidden') openHidden(news.targetType, news.routeId);
+  else if ('ownRouteId' in news && !news.routeId) router.push(`/own-route/${news.ownRouteId}`);
   else router.push(`/route/${news.routeId}`);
 }
 

@@ -6,6 +6,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
+import Mountain from 'lucide-react-native/icons/mountain';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RouteIcon from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -25,5 +26,6 @@ export const NEWS_LOOKS: Record<NewsKind, { icon: LucideIcon; tone: Tone }> = {
   group_changed: { icon: UserCog, tone: 'sky' },
   correction_decided: { icon: PencilLine, tone: 'pine' },
   line_decided: { icon: RouteIcon, tone: 'pine' },
+  proposal_decided: { icon: Mountain, tone: 'pine' },
   content_hidden: { icon: EyeOff, tone: 'faint' },
 };

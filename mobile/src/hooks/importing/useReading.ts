@@ -1,8 +1,9 @@
 import { fileOf, type PickedFile } from '@cengia/core/importing';
 import { strToU8 } from 'fflate';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '@/src/hooks/account/useAccount';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useServices } from '@/src/hooks/runtime/useServices';
 import {
@@ -11,6 +12,7 @@ import {
   readFindings,
   type TableChoice,
 } from '@/src/lib/importing/findings';
+import { PhotoCopies } from '@/src/lib/importing/photoCopies';
 import { showToast } from '@/src/store/toasts';
 
 import { type LongWork, useLongWork } from './useLongWork';
@@ -27,12 +29,22 @@ interface Reading extends Omit<LongWork, 'run'> {
 export function useReading(): Reading {
   const { t } = useTranslation();
   const { files } = useServices();
+  const account = useAccount();
   const { listed } = useCatalogue();
   const { run, ...work } = useLongWork();
   const [findings, setFindings] = useState<Findings>();
 
+  const photos = findings?.photos;
+  useEffect(() => () => void photos?.drop(), [photos]);
+
   async function read(picked: PickedFile[]): Promise<void> {
-    setFindings(await run((onProgress) => readFindings(picked, listed, onProgress)));
+    if (!account) return;
+
+    const copies = new PhotoCopies(account.store);
+    const found = await run((onProgress) => readFindings(picked, listed, copies, onProgress));
+
+    setFindings(found);
+    if (!found) await copies.drop();
   }
 
   async function correctTables(choices: TableChoice[]): Promise<void> {

@@ -1,10 +1,14 @@
 import { IMPORTED_CHECK_INS_MAX } from '@cengia/core/checkins';
 import {
   type Answers,
+  type BelongingsReview,
+  countOf,
+  type Fresh,
   isToBeAdded,
   type Logbook,
   loggedClimbsOf,
   type Review,
+  reviewBelongings,
   reviewOf,
 } from '@cengia/core/importing';
 import { OWN_CLIMBS_MAX } from '@cengia/core/ownRoutes';
@@ -12,22 +16,12 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
-import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useToday } from '@/src/hooks/time/useToday';
 import { climbsOf, type Findings } from '@/src/lib/importing/findings';
-import { writesOfImport } from '@/src/lib/importing/writes';
+import { type Holdings, writesOfImport } from '@/src/lib/importing/writes';
 import { askToConfirm } from '@/src/store/confirmation';
 import { showToast } from '@/src/store/toasts';
-
-/** Undefined while it loads. */
-export function useWholeLogbook(): Logbook | undefined {
-  const checkIns = useRecords('checkIn');
-  const ownRoutes = useRecords('ownRoute');
-  const ownClimbs = useRecords('ownClimb');
-
-  return checkIns && ownRoutes && ownClimbs && { checkIns, ownRoutes, ownClimbs };
-}
 
 export function useReview(findings: Findings, answers: Answers, logbook: Logbook): Review {
   const { byId } = useCatalogue();
@@ -36,11 +30,22 @@ export function useReview(findings: Findings, answers: Answers, logbook: Logbook
   return reviewOf(climbsOf(findings), answers, { byId, logbook: loggedClimbsOf(logbook), today });
 }
 
+export function useBelongingsReview(
+  { exports, photos }: Findings,
+  { items }: Review,
+  { held }: Holdings,
+): BelongingsReview {
+  const { byId } = useCatalogue();
+
+  return reviewBelongings(exports, { byId, held, items, copies: photos.ids });
+}
+
 /** Gives false if nothing was saved, once the member has been told why. */
 export function useSaveImport(
   name: string,
   { items }: Review,
-  logbook: Logbook,
+  fresh: Fresh,
+  holdings: Holdings,
 ): () => Promise<boolean> {
   const { t } = useTranslation();
   const today = useToday();
@@ -66,15 +71,17 @@ export function useSaveImport(
   }
 
   return async () => {
-    const imported = logbook.checkIns.filter((checkIn) => checkIn.imported).length;
+    const imported = holdings.checkIns.filter((checkIn) => checkIn.imported).length;
 
     const isSaved =
       !overflows('route', imported, IMPORTED_CHECK_INS_MAX) &&
-      !overflows('own', logbook.ownClimbs.length, OWN_CLIMBS_MAX) &&
+      !overflows('own', holdings.ownClimbs.length, OWN_CLIMBS_MAX) &&
       (await mayLeaveUnanswered()) &&
-      (await write(...writesOfImport(items, { name, logbook, today, newId: randomUUID })));
+      (await write(...writesOfImport(items, fresh, { name, holdings, today, newId: randomUUID })));
 
-    if (isSaved) showToast(t('importReview.added', { count: items.filter(isToBeAdded).length }));
+    const count = items.filter(isToBeAdded).length + countOf(fresh);
+    if (isSaved)
+      showToast(t(countOf(fresh) > 0 ? 'belongings.added' : 'importReview.added', { count }));
 
     return isSaved;
   };

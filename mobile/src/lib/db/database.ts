@@ -8,6 +8,12 @@ export type Sql = SqliteRemoteDatabase;
 /** SQLite's own 2 MB are outgrown at about 2,000 climbs, and each write then reads them all again. */
 const CACHE_KIB = 32_000;
 
+/**
+ * For a new file. SQLite writes each page by a call of its own, and with its usual 4 kB a first pull
+ * of 5,000 climbs makes thousands. Where a call is slow, as in a browser, that is most of its time.
+ */
+const PAGE_BYTES = 16_384;
+
 /** One SQLite file on one connection. Work takes turns, since transactions cannot overlap. */
 export class Database {
   private readonly turns = new Mutex();
@@ -29,7 +35,7 @@ export class Database {
   /** Runs the migrations that the file lacks. Its `user_version` counts those that it has had. */
   static async open(file: SqlFile, migrations: readonly string[]): Promise<Database> {
     const database = new Database(file);
-    await file.execute(`PRAGMA cache_size = -${CACHE_KIB}`);
+    await file.execute(`PRAGMA page_size = ${PAGE_BYTES}; PRAGMA cache_size = -${CACHE_KIB}`);
 
     const [row] = await file.query('PRAGMA user_version', []);
     const missing = migrations.slice(Number(row?.[0]));

@@ -20,6 +20,10 @@ function folder(folderName: string): Folder {
       directory.create({ idempotent: true });
       await new File(sourceUri).move(new File(directory, name));
     },
+    async write(name, bytes) {
+      directory.create({ idempotent: true });
+      new File(directory, name).write(bytes);
+    },
     async names() {
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     },

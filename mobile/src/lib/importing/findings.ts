@@ -16,6 +16,8 @@ import type { Route } from '@cengia/core/routes';
 
 import { conditions } from '@/src/lib/i18n/text/conditions';
 
+import type { PhotoCopies } from './photoCopies';
+
 /** An export is in the language of the phone that made it. */
 const conditionNames: ConditionNames = new Map(
   Object.values(conditions).flatMap(({ name }) =>
@@ -31,15 +33,17 @@ export interface FoundTable extends TableReading {
 export interface Findings extends Omit<Reading, 'tables'> {
   names: string[];
   tables: FoundTable[];
+  photos: PhotoCopies;
 }
 
 export async function readFindings(
   files: PickedFile[],
   routes: readonly Route[],
+  photos: PhotoCopies,
   onProgress?: OnProgress,
 ): Promise<Findings> {
   const reading = await readFiles(files, {
-    formats: [recordingFormat(routes)],
+    formats: [recordingFormat(routes), photos.format],
     onProgress: stretch(onProgress, 0, 0.5),
   });
   const share = 0.5 / reading.tables.length;
@@ -55,7 +59,7 @@ export async function readFindings(
     tables.push({ ...(await readTable(table, options)), isChosen: !table.isHidden });
   }
 
-  return { ...reading, tables, names: files.map(({ name }) => name) };
+  return { ...reading, tables, photos, names: files.map(({ name }) => name) };
 }
 
 /** What the member has said of a table. */

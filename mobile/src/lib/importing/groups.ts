@@ -1,4 +1,9 @@
-import type { Review, ReviewItem } from '@cengia/core/importing';
+import {
+  type BelongingsReview,
+  countOf,
+  type Review,
+  type ReviewItem,
+} from '@cengia/core/importing';
 
 export const REVIEW_TABS = ['toCheck', 'matched', 'leftOut'] as const;
 type ReviewTab = (typeof REVIEW_TABS)[number];
@@ -47,10 +52,19 @@ export function itemsOfTab(tab: ReviewTab, items: ReviewItem[], answered: object
 }
 
 /** The first that has something to show. */
-export function firstTabOf({ items, dayQuestion }: Review): ReviewTab {
-  const filled = REVIEW_TABS.find((tab) => itemsOfTab(tab, items, {}).length > 0);
+export function firstTabOf(
+  { items, dayQuestion }: Review,
+  belongings: BelongingsReview,
+): ReviewTab {
+  const others = {
+    toCheck: dayQuestion ? 1 : 0,
+    matched: countOf(belongings.fresh),
+    leftOut: belongings.stopped.length + belongings.staysBehind.length,
+  };
 
-  return dayQuestion || !filled ? 'toCheck' : filled;
+  return (
+    REVIEW_TABS.find((tab) => others[tab] + itemsOfTab(tab, items, {}).length > 0) ?? 'toCheck'
+  );
 }
 
 /** The ids of the routes that a row may be, the likeliest first. */

@@ -1,23 +1,22 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
 import { checkInApi, knownDate, NO_TIMES } from '@cengia/core/checkins';
+import { shiftDay } from '@cengia/core/days';
 import { isToBeAdded } from '@cengia/core/importing';
 import { meApi } from '@cengia/core/members';
 import { degradedLogbook } from '@test/imports/degraded';
+import { exportOn } from '@test/support/exportOnPhone';
 import { aCheckIn, BENINI, TRIDENTINA } from '@test/support/factories';
-import { logbookOn, reviewOn, saveOn } from '@test/support/importOnPhone';
+import { bringOn, logbookOn, reviewOn, saveOn } from '@test/support/importOnPhone';
 import { addOwnRoute, climbOwnRoute } from '@test/support/ownRoutes';
 import { serverForTest } from '@test/support/serverForTest';
 import type { TestMember, TestServer } from '@test/support/testServer';
 import { WiredPhone } from '@test/support/wiredPhone';
 import { unzipSync } from 'fflate';
-import { createInstance } from 'i18next';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import type { Account } from '@/src/lib/auth/account';
-import { writeArchive } from '@/src/lib/export/archive';
-import { account as accountText } from '@/src/lib/i18n/text/account';
-import { conditions } from '@/src/lib/i18n/text/conditions';
-import { type Language, LANGUAGES } from '@/src/lib/i18n/text/define';
+import { LANGUAGES } from '@/src/lib/i18n/text/define';
+import { unsentWrites } from '@/src/lib/sync/queue';
 
 const LIST = 'Ferrata;Data;Note\nTridentina;22/7/2018;Fog\nBenini;2019;\nTajo de Ronda;ago 2020;';
 
@@ -31,11 +30,6 @@ beforeEach(async () => {
 
 async function phoneOf(member: TestMember, phone = new WiredPhone(server.url)): Promise<Account> {
   return (await phone.signIn(member)).session.account as Account;
-}
-
-async function bring(account: Account, file: string | Uint8Array, name?: string): Promise<void> {
-  await saveOn(account, await reviewOn(account, file, name));
-  await account.sync.now();
 }
 
 async function undo(account: Account): Promise<void> {
@@ -62,27 +56,39 @@ async function entriesOn(account: Account): Promise<object[]> {
 describe('saving an import', () => {
   it('counts for statistics and badges, earns no points, and adds nothing the second time', async () => {
     const account = await phoneOf(ada);
-    await bring(account, LIST);
+    await bringOn(account, LIST);
 
     expect(await ada.call(meApi.get, {})).toMatchObject({
       reputation: 0,
       stats: { completedCount: 2 },
       badges: [{}],
     });
-    expect((await reviewOn(account, LIST)).filter(isToBeAdded)).toEqual([]);
+    expect((await reviewOn(account, LIST)).items.filter(isToBeAdded)).toEqual([]);
   });
 
-  it('logs a route once when two phones bring the same file', async () => {
+  it('keeps each climb and own route once when two phones bring one file before either has synced', async () => {
+    // More climbs of the own route than one batch holds.
+    const repeats = Array.from(
+      { length: 150 },
+      (_row, at) => `Tajo de Ronda;${shiftDay('2021-01-01', at)};`,
+    );
     const phones = [await phoneOf(ada), await phoneOf(ada)];
 
-    for (const account of phones) await bring(account, LIST);
+    for (const account of phones)
+      await saveOn(account, await reviewOn(account, [LIST, ...repeats].join('\n')));
+    for (const account of phones) await account.sync.now();
 
-    expect((await logbookOn(phones[1])).checkIns).toHaveLength(2);
+    expect(await logbookOn(phones[1])).toMatchObject({
+      checkIns: { length: 2 },
+      ownRoutes: { length: 1 },
+      ownClimbs: { length: 151 },
+    });
+    expect(await phones[1].store.read(unsentWrites)).toEqual([]);
   });
 
   it('sends a thousand rows in a dozen requests', async () => {
     const phone = new WiredPhone(server.url);
-    await bring(await phoneOf(ada, phone), degradedLogbook(bundledRoutes, 1000).text);
+    await bringOn(await phoneOf(ada, phone), degradedLogbook(bundledRoutes, 1000).text);
 
     expect(phone.asked.filter((path) => path.startsWith('/imports')).length).toBeLessThan(13);
     expect((await logbookOn(await phoneOf(ada))).checkIns.length).toBeGreaterThan(950);
@@ -92,7 +98,7 @@ describe('saving an import', () => {
     const phone = new WiredPhone(server.url);
     const account = await phoneOf(ada, phone);
     phone.interfere = (path) => (path.endsWith('/climbs') ? { status: 503, data: {} } : undefined);
-    await bring(account, LIST);
+    await bringOn(account, LIST);
 
     const [{ id }] = (await logbookOn(account)).checkIns;
     phone.interfere = () => undefined;
@@ -111,7 +117,7 @@ describe('undoing an import', () => {
     const [first, second] = [await phoneOf(ada), await phoneOf(ada)];
     const before = await logbookOn(first);
 
-    await bring(first, LIST);
+    await bringOn(first, LIST);
     await second.sync.now();
     expect(await entriesOn(second)).toMatchObject([
       { routeId: TRIDENTINA.id, date: '2018-07-22', note: 'Fog', rating: 4 },
@@ -131,7 +137,7 @@ describe('undoing an import', () => {
     const tick = await ada.call(checkInApi.create, { body: aCheckIn({ imported: true }) });
     const account = await phoneOf(ada);
 
-    await bring(account, 'Route;Date;Note;Duration;Partners\nTridentina;22/7/2018;Fog;4:30;Bea');
+    await bringOn(account, 'Route;Date;Note;Duration;Partners\nTridentina;22/7/2018;Fog;4:30;Bea');
     expect(await entriesOn(account)).toMatchObject([
       { times: { totalMin: 270 }, partners: ['Bea'] },
     ]);
@@ -147,8 +153,8 @@ describe('undoing an import', () => {
 
   it('leaves a climb that a later import has dated, until that is undone too', async () => {
     const account = await phoneOf(ada);
-    await bring(account, 'Tridentina');
-    await bring(account, 'Tridentina 2018');
+    await bringOn(account, 'Tridentina');
+    await bringOn(account, 'Tridentina 2018');
 
     await undo(account);
     await account.sync.now();
@@ -161,29 +167,6 @@ describe('undoing an import', () => {
 });
 
 describe('our own exports', () => {
-  async function exported(account: Account, language: Language): Promise<Uint8Array> {
-    const translation = { account: accountText[language], conditions: conditions[language] };
-    const t = await createInstance().init({
-      lng: language,
-      resources: { [language]: { translation } },
-    });
-    const routes = new Map(bundledRoutes.map((route) => [route.id, route]));
-    const parts: Uint8Array[] = [];
-
-    await writeArchive(
-      account,
-      { t, locale: language, routes, now: new Date() },
-      {
-        write: (bytes) => parts.push(bytes),
-        signal: new AbortController().signal,
-        onProgress: () => undefined,
-        onUnreachable: async () => undefined,
-      },
-    );
-
-    return Buffer.concat(parts);
-  }
-
   it.each(LANGUAGES)('come back whole, as an archive and as a table in %s', async (language) => {
     const checkIns = [
       aCheckIn({ imported: true }),
@@ -213,14 +196,14 @@ describe('our own exports', () => {
     await climbOwnRoute(ada, await addOwnRoute(ada, namesake), { note: 'Hot' });
 
     const account = await phoneOf(ada);
-    const zip = await exported(account, language);
+    const zip = await exportOn(account, language);
 
     for (const [name, file] of Object.entries({ 'all.zip': zip, ...unzipSync(zip) })) {
       const fresh = await phoneOf(server.member(name));
-      await bring(fresh, file, name);
+      await bringOn(fresh, file, name);
 
       expect(await entriesOn(fresh), name).toEqual(await entriesOn(account));
-      expect((await reviewOn(account, file, name)).filter(isToBeAdded)).toEqual([]);
+      expect((await reviewOn(account, file, name)).items.filter(isToBeAdded)).toEqual([]);
     }
   });
 
@@ -255,7 +238,10 @@ describe('our own exports', () => {
       ),
     ].join('\n');
 
-    for (const items of [await reviewOn(account, json, 'a.json'), await reviewOn(account, csv)]) {
+    for (const { items } of [
+      await reviewOn(account, json, 'a.json'),
+      await reviewOn(account, csv),
+    ]) {
       expect(items.filter(isToBeAdded).map(({ date }) => date)).toEqual([
         '2015-07-14',
         '',

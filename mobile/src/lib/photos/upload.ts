@@ -9,15 +9,19 @@ const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 /** The photo that is on its way, and the share of it that has left the phone. */
 export const currentUpload = createStore<{ photoId: string; share: number } | null>(() => null);
 
+type Fields = Pick<Photo, 'id' | 'routeId' | 'checkInId' | 'importId'> & { keptPrivate?: boolean };
+
 export async function uploadPhoto(
   call: CallApi,
-  { id, routeId, checkInId }: Pick<Photo, 'id' | 'routeId' | 'checkInId'>,
+  { id, routeId, checkInId, importId, keptPrivate }: Fields,
   file: Blob,
 ): Promise<Photo> {
   const form = new FormData();
   form.append('id', id);
   form.append('routeId', routeId);
   if (checkInId !== null) form.append('checkInId', checkInId);
+  if (importId) form.append('importId', importId);
+  if (keptPrivate) form.append('keptPrivate', 'true');
   form.append('file', file);
 
   currentUpload.setState({ photoId: id, share: 0 });

@@ -4,6 +4,7 @@ import type { PickedFile } from '@cengia/core/importing';
 export interface Folder {
   /** Moves a file from the cache into the folder. */
   keep: (sourceUri: string, name: string) => Promise<void>;
+  write: (name: string, bytes: Uint8Array) => Promise<void>;
   names: () => Promise<string[]>;
   /** An address that an image can show, or null if there is no such file. */
   uriOf: (name: string) => Promise<string | null>;

@@ -18,7 +18,7 @@ export const favouritesFeature: Feature = {
 
     api.write(favouriteApi.add, ({ caller, body }) => {
       const routeId = requireRouteId(ctx, body.routeId);
-      const favourite = { userId: caller.id, routeId, createdAt: ctx.now().toISOString() };
+      const favourite = { ...body, userId: caller.id, routeId, createdAt: ctx.now().toISOString() };
 
       return favouriteRecords.keep(ctx, favourite) ?? favouriteRecords.insert(ctx, favourite);
     });

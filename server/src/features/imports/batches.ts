@@ -4,8 +4,9 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
+import { everHad } from '../../records/marks';
 import { checkIns } from '../../tables/checkins';
-import { ownClimbs } from '../../tables/ownRoutes';
+import { ownClimbs, ownRoutes } from '../../tables/ownRoutes';
 import { checkRoomInLogbook } from '../checkins/limits';
 import { createCheckIn, editCheckIn } from '../checkins/queries';
 import { createOwnClimb, editOwnClimb } from '../ownRoutes/climbs';
@@ -51,16 +52,37 @@ function addCheckIns(ctx: Context, into: Import, batch: ImportBatch): void {
     unlessDeleted(() => createCheckIn(ctx, userId, climb, { hasRoom: true }));
 }
 
-function addOwnClimbs(ctx: Context, into: Import, batch: ImportBatch): void {
-  const { id: importId, userId, datedTicks } = into;
+/** Gives the id of each route that the member has already, as from another phone's import, by its new one. */
+function addOwnRoutes(ctx: Context, into: Import, batch: ImportBatch): Map<string, string> {
+  const { id: importId, userId } = into;
+  const names = batch.ownRoutes.map(({ name }) => name);
+  const namesakes = ctx.db
+    .select()
+    .from(ownRoutes)
+    .where(and(eq(ownRoutes.userId, userId), inArray(ownRoutes.name, names)))
+    .all()
+    .filter((route) => route.importId !== importId);
+  const twins = new Map<string, string>();
 
   for (const route of batch.ownRoutes) {
-    unlessDeleted(() => createOwnRoute(ctx, userId, { ...route, proposed: false, importId }));
+    const twin = namesakes.find(({ name, place }) => name === route.name && place === route.place);
+
+    if (twin && !everHad(ctx, userId, 'ownRoute', route.id)) twins.set(route.id, twin.id);
+    else unlessDeleted(() => createOwnRoute(ctx, userId, { ...route, proposed: false, importId }));
   }
 
-  const given = batch.ownClimbs.map((climb) =>
-    completeClimb({ ...climb, imported: true, importId }),
-  );
+  return twins;
+}
+
+function addOwnClimbs(ctx: Context, into: Import, batch: ImportBatch): void {
+  const { id: importId, userId, datedTicks } = into;
+  const twins = addOwnRoutes(ctx, into, batch);
+
+  const given = batch.ownClimbs.map((climb) => {
+    const ownRouteId = twins.get(climb.ownRouteId) ?? climb.ownRouteId;
+
+    return completeClimb({ ...climb, ownRouteId, imported: true, importId });
+  });
   const onItsRoutes = inArray(
     ownClimbs.ownRouteId,
     given.map(({ ownRouteId }) => ownRouteId),

@@ -45,6 +45,20 @@ it('shows moderators only what is proposed, until they decide', async () => {
   expect(await waiting()).toEqual([route.id]);
 });
 
+it.each([TRIDENTINA.id, null])('tells the member once of the decision %s', async (routeId) => {
+  await decide(routeId);
+  await decide(routeId);
+
+  expect((await recordsOf(ada, 'notice')).map(({ news }) => news)).toEqual([
+    {
+      kind: 'proposal_decided',
+      ownRouteId: route.id,
+      name: route.name,
+      routeId: routeId ?? undefined,
+    },
+  ]);
+});
+
 it('limits the proposals that wait', async () => {
   for (let count = 1; count < PROPOSALS_MAX; count += 1) await addOwnRoute(ada, { proposed: true });
 

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { notFound, Refusal } from '../../http/refusal';
 import { waitingPage } from '../../records/waiting';
 import { awaitsModerator, ownRoutes } from '../../tables/ownRoutes';
+import { notify } from '../inbox/notify';
 import { requireRouteId } from '../routes/queries';
 import { moveClimbsOver } from './moving';
 import { ownRouteRecords } from './records';
@@ -32,4 +33,10 @@ export function decideProposal(ctx: Context, id: string, routeId: string | null)
 
   ownRouteRecords.update(ctx, proposal, { routeId, declined: routeId === null });
   moveClimbsOver(ctx, proposal.userId);
+  notify(ctx, proposal.userId, {
+    kind: 'proposal_decided',
+    ownRouteId: id,
+    name: proposal.name,
+    routeId: routeId ?? undefined,
+  });
 }

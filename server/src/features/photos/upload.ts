@@ -6,11 +6,13 @@ import {
   PHOTOS_PER_CHECK_IN,
   PHOTOS_PER_DAY,
 } from '@cengia/core/photos';
+import { DELETED_SINCE } from '@cengia/core/sync';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
 import { notAllowed, Refusal } from '../../http/refusal';
+import { isStamped } from '../../records/marks';
 import { madeBefore } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { photoQuotas, photos } from '../../tables/photos';
@@ -62,12 +64,22 @@ function belongingOf(ctx: Context, { checkInId, userId, routeId }: Photo): Belon
   return { checkInId, keptPrivate: checkIn.keptPrivate };
 }
 
-function createPhoto(ctx: Context, sent: Photo): Photo {
+/** An export's photos take days to arrive, and another phone may undo their import meanwhile. */
+function refuseIfUndone(ctx: Context, { userId, importId }: Photo): void {
+  if (importId && isStamped(ctx, userId, 'import', importId, 'removed')) {
+    throw new Refusal(410, DELETED_SINCE, 'The import that brought this has been undone');
+  }
+}
+
+function createPhoto(ctx: Context, sent: Photo & Belonging): Photo {
   const existing = madeBefore(ctx, photoRecords, sent.userId, sent.id);
   if (existing) return existing;
 
   requireRouteId(ctx, sent.routeId);
-  const photo = { ...sent, ...belongingOf(ctx, sent) };
+  refuseIfUndone(ctx, sent);
+
+  const { checkInId, keptPrivate } = belongingOf(ctx, sent);
+  const photo = { ...sent, checkInId, keptPrivate: keptPrivate || sent.keptPrivate };
   spendQuota(ctx, photo);
 
   // After a restore, its phone may have no check-in left to name.
@@ -87,7 +99,8 @@ export async function receivePhoto(
   let photo: Photo | undefined;
 
   try {
-    const { id = randomUUID(), routeId, checkInId = null } = await receiveForm(request, path);
+    const form = await receiveForm(request, path);
+    const { id = randomUUID(), routeId, checkInId = null, importId, keptPrivate = false } = form;
     const size = await inspectImage(path);
 
     photo = commit(() =>
@@ -96,6 +109,8 @@ export async function receivePhoto(
         userId: caller.id,
         routeId: currentRouteId(ctx, routeId),
         checkInId,
+        importId,
+        keptPrivate,
         mediaId,
         ...size,
         likeCount: 0,

@@ -1,6 +1,6 @@
 import { oncePer } from '@cengia/core/memo';
 import { POINTS } from '@cengia/core/scores';
-import { and, between, count, eq, gte, lt, max, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, eq, gte, isNull, lt, max, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
@@ -38,11 +38,12 @@ function counter(table: PostTable | typeof checkIns, worth: number, counted?: SQ
   };
 }
 
-/** A post counts on the day that the server received it, for as long as it is visible. */
+/** A post counts on the day that the server received it, while it is visible, unless it was imported. */
 function postCounter(table: PostTable, worth: number): Counter {
   const counted = and(
     eq(table.userId, given('subjectId')),
     eq(table.status, 'visible'),
+    isNull(table.importId),
     gte(table.createdAt, given('startsAt')),
     lt(table.createdAt, given('endsAt')),
   );

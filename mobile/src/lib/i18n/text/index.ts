@@ -5,6 +5,7 @@ import { account } from './account';
 import { auth } from './auth';
 import { badges } from './badges';
 import { beginners } from './beginners';
+import { belongings } from './belongings';
 import { blocks } from './blocks';
 import { checkInForm } from './checkInForm';
 import { common } from './common';
@@ -68,6 +69,7 @@ export const areas = {
   auth,
   badges,
   beginners,
+  belongings,
   blocks,
   checkInForm,
   common,

@@ -28,6 +28,13 @@ export const ownRoutes = defineText({
       declined: 'A moderator has declined it. It stays your own route.',
       accepted: 'It has joined the catalogue, and your climbs have moved over',
     },
+    news: {
+      accepted: '“{{name}}” has joined the catalogue, and your climbs have moved over. Thank you!',
+      declined: '“{{name}}” was not added to the catalogue. It stays your own route.',
+    },
+    notOnMap_one: 'Your own route has no position, so it is not on the map',
+    notOnMap_other:
+      'Your {{count, number}} own routes have no position, so they are not on the map',
     saveAndLog: 'Save and log a climb',
     delete: 'Delete this route',
     deleteTitle: 'Delete “{{name}}”?',
@@ -73,6 +80,13 @@ export const ownRoutes = defineText({
       declined: 'Un moderatore l’ha rifiutata. Resta una tua ferrata personale.',
       accepted: 'È entrata nel catalogo e le tue salite l’hanno seguita',
     },
+    news: {
+      accepted: '«{{name}}» è entrata nel catalogo, e le tue salite l’hanno seguita. Grazie!',
+      declined: '«{{name}}» non è stata aggiunta al catalogo. Resta una tua ferrata personale.',
+    },
+    notOnMap_one: 'La tua ferrata personale non ha una posizione, quindi non è sulla mappa',
+    notOnMap_other:
+      'Le tue {{count, number}} ferrate personali non hanno una posizione, quindi non sono sulla mappa',
     saveAndLog: 'Salva e registra una salita',
     delete: 'Elimina questa ferrata',
     deleteTitle: 'Eliminare «{{name}}»?',
@@ -119,6 +133,13 @@ export const ownRoutes = defineText({
       declined: 'Die Moderation hat ihn abgelehnt. Er bleibt dein eigener Steig.',
       accepted: 'Er steht jetzt im Katalog, und deine Begehungen sind umgezogen',
     },
+    news: {
+      accepted: '„{{name}}“ steht jetzt im Katalog, und deine Begehungen sind mitgezogen. Danke!',
+      declined: '„{{name}}“ wurde nicht in den Katalog aufgenommen. Er bleibt dein eigener Steig.',
+    },
+    notOnMap_one: 'Dein eigener Steig hat keine Position und fehlt deshalb auf der Karte',
+    notOnMap_other:
+      'Deine {{count, number}} eigenen Steige haben keine Position und fehlen deshalb auf der Karte',
     saveAndLog: 'Speichern und eintragen',
     delete: 'Diesen Steig löschen',
     deleteTitle: '„{{name}}“ löschen?',

@@ -20,7 +20,7 @@ export const rankings = defineText({
     allBlockedMessage: 'These places belong to members you have blocked.',
     rules: {
       route: 'A check-in counts on the day of the climb.',
-      user: 'A check-in earns {{checkIn}} points, a review {{review}}, a photo {{photo}} and a tip {{tip}}.',
+      user: 'A check-in earns {{checkIn}} points, a review {{review}}, a photo {{photo}} and a tip {{tip}}. What is imported earns none.',
     },
     ties: 'In a tie, the first to reach the score leads.',
   },
@@ -43,7 +43,7 @@ export const rankings = defineText({
     allBlockedMessage: 'Queste posizioni sono di utenti che hai bloccato.',
     rules: {
       route: 'Una salita conta per il giorno in cui è stata fatta.',
-      user: 'Una salita vale {{checkIn}} punti, una recensione {{review}}, una foto {{photo}} e un consiglio {{tip}}.',
+      user: 'Una salita vale {{checkIn}} punti, una recensione {{review}}, una foto {{photo}} e un consiglio {{tip}}. Ciò che è importato non vale punti.',
     },
     ties: 'A parità, precede chi ci è arrivato prima.',
   },
@@ -66,7 +66,7 @@ export const rankings = defineText({
     allBlockedMessage: 'Diese Plätze gehören Mitgliedern, die du blockiert hast.',
     rules: {
       route: 'Eine Begehung zählt für den Tag der Tour.',
-      user: 'Eine Begehung bringt {{checkIn}} Punkte, eine Bewertung {{review}}, ein Foto {{photo}} und ein Tipp {{tip}}.',
+      user: 'Eine Begehung bringt {{checkIn}} Punkte, eine Bewertung {{review}}, ein Foto {{photo}} und ein Tipp {{tip}}. Importiertes bringt keine.',
     },
     ties: 'Bei Gleichstand führt, wer den Stand zuerst erreicht hat.',
   },

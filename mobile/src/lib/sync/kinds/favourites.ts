@@ -1,4 +1,4 @@
-import { favouriteApi, favouriteKeySchema } from '@cengia/core/favourites';
+import { favouriteApi, favouriteKeySchema, newFavouriteSchema } from '@cengia/core/favourites';
 
 import { type RecordKey, type Subject, writeKind } from './kind';
 
@@ -12,11 +12,11 @@ function subject({ routeId }: { routeId: string }): Subject {
 
 export const favouriteKinds = {
   addFavourite: writeKind({
-    payload: favouriteKeySchema,
+    payload: newFavouriteSchema,
     effect: 'create',
     target,
     subject,
-    apply: ({ routeId }, draft, made) => draft.add('favourite', routeId, { routeId, ...made }),
+    apply: (given, draft, made) => draft.add('favourite', given.routeId, { ...given, ...made }),
     send: (body, call) => call(favouriteApi.add, { body }),
     resend: (lost) => lost.created('favourite', (favourite) => favourite),
   }),

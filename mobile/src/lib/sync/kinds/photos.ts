@@ -17,15 +17,15 @@ export const photoKinds = {
   /** Its file is in the member's folder already, under `photoFileName(id)`. */
   uploadPhoto: writeKind({
     payload: photoSchema
-      .pick({ id: true, routeId: true, checkInId: true, width: true, height: true })
-      .extend({ resent: z.boolean().optional() }),
+      .pick({ id: true, routeId: true, checkInId: true, width: true, height: true, importId: true })
+      .extend({ keptPrivate: z.boolean().optional(), resent: z.boolean().optional() }),
     effect: 'create',
     upload: true,
     target,
     parents: ({ checkInId }) => (checkInId === null ? [] : [`checkIn:${checkInId}`]),
     subject: ({ routeId }) => ({ routeId }),
-    apply({ id, routeId, checkInId, width, height }, draft, made) {
-      const photo = { id, routeId, checkInId, width, height, ...made };
+    apply({ id, routeId, checkInId, width, height, importId }, draft, made) {
+      const photo = { id, routeId, checkInId, width, height, importId, ...made };
 
       return draft.add('photo', id, { ...photo, mediaId: '', likeCount: 0, status: 'pending' });
     },
