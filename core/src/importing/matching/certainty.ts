@@ -5,7 +5,7 @@ import type { CatalogueIndex } from './catalogueIndex';
 import { type Fit, isTitled, isWhole, weigh, wellSpelt } from './fit';
 import { isLowland, SAME_PLACE_M } from './gazetteer';
 import { LANDFORM } from './lexicon';
-import { accountsForText, type Text } from './strays';
+import { accountsForText, isAddedPlace, type Text } from './strays';
 import { isStrong, isTelling, qualifies, type Term, WEIGHTS } from './terms';
 import type { Whereabouts } from './whereabouts';
 
@@ -126,6 +126,8 @@ export function certaintyOf(fit: Fit, given: Case): Certainty {
 
   // Every country has its "Eagle" and its "Panorama".
   if (!naming.some(isStrong)) return isWhole(fit) && !isElsewhere ? 'ifFerrata' : 'unlikely';
+  if (!isPlaced && fit.unwritten.some((term) => isTelling(term) && isAddedPlace(term)))
+    return 'doubtful';
   if (isElsewhere && letters(naming) < UNMISTAKABLE_LETTERS) return 'doubtful';
 
   return certaintyByName(fit, given);

@@ -16,7 +16,7 @@ export interface Text {
 }
 
 /** The catalogue adds one where the rest is not unique: "(Eselstein)", "al Col Ombert". */
-function isAddedPlace({ clause, after = '' }: Term): boolean {
+export function isAddedPlace({ clause, after = '' }: Term): boolean {
   return clause > 0 || after.startsWith('al') || after === 'na';
 }
 

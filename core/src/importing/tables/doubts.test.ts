@@ -47,6 +47,8 @@ describe('a name', () => {
     ['Hausbachnall;;', 'de-hausbachfall-klettersteig'],
     // A word that any ferrata could be called by, somewhere else.
     ['Ferrata del Cacciatore;Sicilia;', '? it-cacciatore'],
+    // A name to which the catalogue adds a place.
+    ['Hundskopf-Klettersteig;;', '? at-hundskopf-klettersteig-kirchdorf-in-tirol'],
     // A summit that two routes share, and the title of one of them.
     ['Piz Boè;;', '? it-piz-boe'],
     ['Ferrata del Piz Boè;;', 'it-piz-boe'],
@@ -133,6 +135,7 @@ describe('where a row stands', () => {
 it.each([
   [['— 2020 —', '✅ 14/6 Lipella'], '2020-06-14'],
   [['Garda 2018', '21 Apr - Colodri'], '2018-04-21'],
+  [['Bocchette 2015', 'Strobel', 'Lipella 2017', 'Vandelli'], ''],
   [['Cima Alta 2018', '21 Apr - Colodri'], ''],
   [['Data;Ferrata;Note', '2018;;3 uscite', '14/7;Lipella;'], '2018-07-14'],
   [['2018', 'Cabirol settembre'], '2018-09'],

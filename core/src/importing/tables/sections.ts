@@ -66,6 +66,7 @@ export class Sections {
   private readonly isWishSheet: boolean;
   private readonly isSheetOfOtherTours: boolean;
   private readonly ticksOff: boolean;
+  private readonly hasYearsInLines: boolean;
 
   constructor(
     { sheet = '' }: Table,
@@ -76,6 +77,9 @@ export class Sections {
     this.period = dateOfHeading(sheet) ?? {};
     this.isWishSheet = headsWishes(sheet);
     this.isSheetOfOtherTours = headsOtherTours(sheet);
+    this.hasYearsInLines = rows.some(
+      (row, at) => row.dates[0]?.year && row.line.text && !followsGap(row, rows[at - 1]),
+    );
     this.ticksOff = rows.some((row) => isYes(row.cell('done')));
   }
 
@@ -183,9 +187,8 @@ export class Sections {
   private headsBareLines(row: Row, above: Row | undefined, below: Row): boolean {
     const [{ year, day } = {}] = row.dates;
     const { text } = row.line;
-    const standsSo = followsGap(below, row)
-      ? !above
-      : year && !below.dates.some((date) => date.year);
+    const wantsYear = below.dates.length > 0 ? !below.dates[0]?.year : !this.hasYearsInLines;
+    const standsSo = followsGap(below, row) ? !above : year && wantsYear;
     if (!standsSo || day || ONE_FERRATA.test(text)) return false;
 
     const matches = matchName(this.index, { name: wordingOf(text), place: wordingOf('') });
