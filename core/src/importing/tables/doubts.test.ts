@@ -113,6 +113,8 @@ describe('where a row stands', () => {
     [[...DATED, 'Nel cassetto', 'Pisetta', 'Tomaselli'], '? it-tomaselli'],
     [['2019', 'Lipella', 'Strobel', '', 'If the knee holds', 'Tomaselli'], '? it-tomaselli'],
     [[...DATED.map((line) => `✅ ${line}`), 'Tomaselli 7/8/2021'], '? it-tomaselli'],
+    [[...DATED, '', 'Not done', 'Tomaselli'], '? it-tomaselli'],
+    [[...DATED, 'Noch nicht gemacht', 'Tomaselli'], 'leftOut'],
     [[...DATED, '~~Tomaselli~~'], 'leftOut'],
   ])('makes of %j %s', async (lines, outcome) => {
     expect(outcomeOf(await lastOf(...lines))).toBe(outcome);

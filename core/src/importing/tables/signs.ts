@@ -34,9 +34,15 @@ export const saysWish = anyOf(
   'demnächst, irgendwann mal',
 );
 
-export const saysDone = anyOf(
+const hasWordForDone = anyOf(
   'done, climbed, completed, fatt*, completat*, riuscit*, gemacht, erledigt, begangen, geschafft',
 );
+
+const hasNegation = anyOf('not, never, yet, non, mai, nicht, nie');
+
+export function saysDone(text: string): boolean {
+  return hasWordForDone(text) && !hasNegation(text);
+}
 
 export const saysUndated = anyOf(
   'undated, no date*, older, earlier, other, others, unknown, senza data, altre, vecchie, varie',
@@ -90,8 +96,8 @@ export const saysOtherSport = anyOf(
   'swim, kayak, kayaking, canyoning, boulder, bouldering, yoga, workout, gym, training, rest day',
   'sport climbing, multipitch, multi pitch, ice climb, scialpinismo, sci alpinismo, scialpinistica',
   'sci alpino, sci di fondo, skialp, ciaspole, ciaspolata, bici, ciclismo, corsa, nuoto, nuotata',
-  'falesia, palestra, allenamento, riposo, skitour, skitouren, skifahren, schneeschuh, schneeschuhtour, rad',
-  'langlauf, radfahrt, radtour, lauf, laufen, traillauf, schwimmen, bouldern, rodeln, ruhetag',
+  'falesia, palestra, allenamento, riposo, skitour, skitouren, skifahren, schneeschuh*',
+  'rad, langlauf, radfahrt, radtour, lauf, laufen, traillauf, schwimmen, bouldern, rodeln, ruhetag',
   'sportklettern, kletterhalle, mehrseillänge, eisklettern, biking, radfahren, mountainbiken',
 );
 
