@@ -33,6 +33,7 @@ describe('importing recordings', () => {
     ['downloaded.gpx.xml', GPX],
     ['misnamed.gpx', FIT],
     ['utf-16.gpx', Buffer.from(`\ufeff${String(GPX)}`, 'utf16le')],
+    ['a-fix-a-second.fit', asFit(fixesOf(WHOLE_DAY, { everyS: 1 }))],
     ['no-zone.gpx', edited(GPX, /Z</g, '<')],
     ['stale-first-fix.fit', asFit([{ lat: 45, lng: 9, heightM: 100, timeMs: 1e12 }, ...FIXES])],
   ])('reads %s', async (name, bytes) => {
@@ -86,7 +87,9 @@ describe('importing recordings', () => {
   });
 
   it('reads a long FIT file in steps, with every fix of it and of one that is chained to it', async () => {
-    const fixes = fixesOf(WHOLE_DAY, { everyS: 1 });
+    const fixes = fixesOf(
+      WHOLE_DAY.map(([east, north, height, minutes]) => [east, north, height, minutes * 10]),
+    );
     const chained = Buffer.concat([asFit(fixes.slice(0, 9000)), asFit(fixes.slice(9000))]);
     const breathe = vi.fn(async () => undefined);
 

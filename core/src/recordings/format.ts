@@ -23,9 +23,12 @@ export function formatTaking(take: (recording: Recording, file: string) => Found
     inArchives: /^(?!(?:.*\/)?routes\/).*\.(?:gpx|fit|tcx)$/i,
     maxBytes: RECORDING_MAX_BYTES,
     limit: { files: RECORDINGS_MAX, fault: 'too_many_recordings' },
-    read: async (bytes, file, breathe) => ({
-      climbs: take(await readRecording(bytes, breathe), file),
-    }),
+    async read(bytes, file, breathe) {
+      const recording = await readRecording(bytes, breathe);
+      await breathe();
+
+      return { climbs: take(recording, file) };
+    },
   };
 }
 

@@ -24,6 +24,20 @@ export const NIGHT_S = 4 * 3600;
 /** Before people had receivers. Planners and converters write 1901, 1970 or 1989 for "no time". */
 const EARLIEST_MS = Date.UTC(1995, 0);
 
+/** While a long recording is read. Searching all its fixes for glitches would hold the screen. */
+export function withoutCloseFixes(segments: Fix[][]): Fix[][] {
+  return segments.map((fixes) => {
+    let keptMs = NaN;
+
+    return fixes.filter(({ timeMs }) => {
+      if (timeMs > keptMs && timeMs - keptMs < STEP_MS) return false;
+      keptMs = timeMs;
+
+      return true;
+    });
+  });
+}
+
 /** Fixes that have a time, in its order and `STEP_MS` apart. Without times, all of them. */
 function spaced(fixes: readonly Fix[]): Fix[] {
   const timed = fixes.filter(({ timeMs }) => timeMs > EARLIEST_MS);

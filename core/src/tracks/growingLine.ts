@@ -6,10 +6,10 @@ import {
   withoutOverlaps,
   withoutStrayFixes,
 } from './glitches';
-import type { Fix, LeftOut, Segment, TrackPoint } from './track';
+import type { Fix, LeftOut, Segment } from './track';
 
 /** Gives the same pieces with fewer points. */
-export type Thinning = <Point extends TrackPoint>(segments: Point[][]) => Point[][];
+export type Thinning = (segments: Fix[][]) => Fix[][];
 
 const POINTS_BETWEEN_THINNINGS = 5000;
 

@@ -1,6 +1,7 @@
 import type * as FitLibrary from 'fit-file-parser';
 
 import { believable, GrowingLine, type Recording } from '../../tracks';
+import { withoutCloseFixes } from '../trace';
 import { fitFilesIn } from './fitPieces';
 
 declare const require: (path: string) => unknown;
@@ -12,7 +13,7 @@ export async function readFit(
   // Required here, so that it loads with the first such file and not with the app.
   const { default: FitParser } = require('fit-file-parser') as typeof FitLibrary;
 
-  const line = new GrowingLine();
+  const line = new GrowingLine(withoutCloseFixes);
   let title = '';
 
   for (const pieces of fitFilesIn(bytes)) {

@@ -1,5 +1,6 @@
 import { FileFault, textOf } from '../../importing';
 import { GpxReader, type Recording, rootOf } from '../../tracks';
+import { withoutCloseFixes } from '../trace';
 import { isFit } from './fitPieces';
 import { readFit } from './readFit';
 import { TCX_ROOT, TcxReader } from './tcxReader';
@@ -18,7 +19,7 @@ export async function readRecording(
   const root = rootOf(text.slice(0, BEGINNING_LENGTH));
   if (root !== 'gpx' && root !== TCX_ROOT) throw new FileFault(text ? 'other_format' : 'empty');
 
-  const reader = root === 'gpx' ? new GpxReader() : new TcxReader();
+  const reader = root === 'gpx' ? new GpxReader(withoutCloseFixes) : new TcxReader();
 
   for (let at = 0; at < text.length; at += TEXT_AT_ONCE) {
     reader.write(text.slice(at, at + TEXT_AT_ONCE));

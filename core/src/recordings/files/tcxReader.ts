@@ -1,5 +1,6 @@
 import { FileFault } from '../../importing';
 import { GrowingLine, NO_TEXTS, readPoint, type Recording, XmlReader } from '../../tracks';
+import { withoutCloseFixes } from '../trace';
 
 export const TCX_ROOT = 'TrainingCenterDatabase';
 
@@ -7,7 +8,7 @@ const NO_POINT = { ...NO_TEXTS, lat: '', lon: '' };
 
 /** Reads Garmin's TCX as its text arrives. */
 export class TcxReader extends XmlReader {
-  private readonly line = new GrowingLine();
+  private readonly line = new GrowingLine(withoutCloseFixes);
   private title = '';
   private point = { ...NO_POINT };
 

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/src/components/ui/Card';
 import { Row } from '@/src/components/ui/Row';
 import { Text } from '@/src/components/ui/Text';
-import { Toggle } from '@/src/components/ui/Toggle';
+import { ToggleRow } from '@/src/components/ui/ToggleRow';
 
 const ICONS: Record<Belonging, LucideIcon> = {
   photo: Image,
@@ -51,20 +51,16 @@ export function BelongingsCard({ review, declined, onChange, onShowLeftOut }: Pr
         {t('belongings.title')}
       </Text>
 
-      {kinds.map((kind) => {
-        const label = t(`belongings.count.${kind}`, { count: review.fresh[kind].length });
-        const on = !declined.includes(kind);
-
-        return (
-          <Row
-            key={kind}
-            icon={ICONS[kind]}
-            label={label}
-            detail={t(`belongings.terms.${kind}`, { perDay: PHOTOS_PER_DAY })}
-            end={<Toggle label={label} value={on} onChange={(next) => turn(kind, next)} />}
-          />
-        );
-      })}
+      {kinds.map((kind) => (
+        <ToggleRow
+          key={kind}
+          icon={ICONS[kind]}
+          label={t(`belongings.count.${kind}`, { count: review.fresh[kind].length })}
+          detail={t(`belongings.terms.${kind}`, { perDay: PHOTOS_PER_DAY })}
+          value={!declined.includes(kind)}
+          onChange={(on) => turn(kind, on)}
+        />
+      ))}
 
       {hasLeftOut && (
         <Row icon={CircleSlash} label={t('belongings.leftOut')} onPress={onShowLeftOut} />

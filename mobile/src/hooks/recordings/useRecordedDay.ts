@@ -24,6 +24,7 @@ function faultText(t: TFunction, fault: DayFault): string {
     case 'empty':
     case 'damaged':
     case 'too_large':
+    case 'inner_zip':
       return t(`importing.fault.${fault}`);
     default:
       return t('recordings.fault.other_format');
