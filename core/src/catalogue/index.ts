@@ -1,4 +1,6 @@
-export * from './bundled';
+// By name, so that Metro runs each only when it is asked for.
+export { bundledRoutes } from './bundled';
 export type { Weights } from './estimate';
+export { bundledIds } from './listedRows';
 export * from './merge';
 export * from './schema';

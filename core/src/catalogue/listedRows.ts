@@ -7,3 +7,6 @@ import si from './data/listed/si.json';
 import type { ListedRow } from './schema';
 
 export const listedRows = [it, at, ch, de, fr, si].flat() as ListedRow[];
+
+/** In the order of `bundledRoutes`. */
+export const bundledIds = listedRows.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { bundledRoutes } from '@cengia/core/catalogue';
+import { bundledIds, bundledRoutes } from '@cengia/core/catalogue';
 import { type Route, routeApi, ROUTES_PER_SYNC_PAGE, routeSchema } from '@cengia/core/routes';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
@@ -8,10 +8,18 @@ import type { CallApi } from '@/src/lib/api/client';
 import type { Database } from '@/src/lib/db/database';
 import type { Preference, Preferences } from '@/src/lib/db/preferences';
 
-import { latestUpdate, readRoutes, saveAhead, saveRoutes } from './storedRoutes';
+import { carryRoutesOver, latestUpdate, readRoutes, saveAhead, saveRoutes } from './storedRoutes';
 
 export const catalogueSyncedAt: Preference<string | null> = {
   key: 'catalogueSyncedAt',
+  scope: 'device',
+  schema: z.string(),
+  initial: null,
+};
+
+/** The JSON schema that the stored routes have passed. */
+const storedRouteSchema: Preference<string | null> = {
+  key: 'storedRouteSchema',
   scope: 'device',
   schema: z.string(),
   initial: null,
@@ -31,6 +39,14 @@ function routeSet(routes: Route[]): RouteSet {
   return { byId, listed: [...byId.values()].filter((route) => !route.retired) };
 }
 
+/** A phone that has synced holds every route, and then never merges the bundle's sources. */
+function overBundled(stored: Route[]): RouteSet {
+  const byId = new Map(stored.map((route) => [route.id, route]));
+  const bundled = bundledIds.map((id, place) => byId.get(id) ?? (bundledRoutes[place] as Route));
+
+  return routeSet([...bundled, ...stored]);
+}
+
 /** The bundled routes, with all that the server has sent on top. */
 export class Catalogue {
   private readonly syncing = new Mutex();
@@ -42,7 +58,14 @@ export class Catalogue {
   ) {}
 
   static async load(database: Database, preferences: Preferences): Promise<Catalogue> {
-    const routes = routeSet([...bundledRoutes, ...(await database.transaction(readRoutes))]);
+    const schema = JSON.stringify(z.toJSONSchema(routeSchema));
+
+    if (preferences.get(storedRouteSchema) !== schema) {
+      await database.transaction(carryRoutesOver);
+      await preferences.set(storedRouteSchema, schema);
+    }
+
+    const routes = overBundled(await database.use(readRoutes));
 
     return new Catalogue(
       database,

@@ -1,4 +1,4 @@
-import { type Route, routeSchema } from '@cengia/core/routes';
+import type { Route } from '@cengia/core/routes';
 import { max, sql as raw } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -9,21 +9,25 @@ import { carryOver } from './carryOver';
 const routes = sqliteTable('routes', {
   id: text().primaryKey(),
   updatedAt: text().notNull(),
-  route: text({ mode: 'json' }).$type<object>().notNull(),
+  route: text({ mode: 'json' }).$type<Route>().notNull(),
 });
 
+/** Each was checked as it arrived. Checking them all again would be the longest step of a launch. */
 export async function readRoutes(sql: Sql): Promise<Route[]> {
-  const rows = await sql.select({ route: routes.route }).from(routes);
-  const stored = rows.map(({ route }) => route);
+  // As one string, which crosses from SQLite far faster than a thousand rows.
+  const [result] = await sql
+    .select({ list: raw<string | null>`group_concat(${routes.route})` })
+    .from(routes);
 
-  const current = routeSchema.array().safeParse(stored);
-  if (current.success) return current.data;
+  return JSON.parse(`[${result?.list ?? ''}]`) as Route[];
+}
 
-  const carried = carryOver(stored);
+/** For routes that a release with another schema has stored. It is safe to run twice. */
+export async function carryRoutesOver(sql: Sql): Promise<void> {
+  const carried = carryOver(await readRoutes(sql));
+
   await sql.delete(routes);
   await saveRoutes(sql, carried);
-
-  return carried;
 }
 
 /** The server's own time of the latest change that this phone holds. */
