@@ -1,9 +1,16 @@
+import { oncePer } from '@cengia/core/memo';
 import { type OwnRecord, parseRecord, type RecordType } from '@cengia/core/sync';
 import { and, type Column, eq, type SQL, sql as raw } from 'drizzle-orm';
 
 import type { Sql } from '@/src/lib/db/database';
 
 import { records } from './tables';
+
+/** JSON never holds this character unescaped. */
+const SEPARATOR = '\x1e';
+
+/** For each database and type, the records as they were last read whole, by their stored text. */
+const lastRead = oncePer((_sql: Sql) => new Map<RecordType, Map<string, object>>());
 
 function hasIdAmong(ids: string[]): SQL {
   return raw`${records.id} in (select value from json_each(${JSON.stringify(ids)}))`;
@@ -16,8 +23,19 @@ export class Draft {
 
   constructor(readonly sql: Sql) {}
 
-  all<Type extends RecordType>(type: Type): Promise<OwnRecord<Type>[]> {
-    return this.select(type);
+  /** Screens read a long logbook again after each write, so only what has changed is parsed. */
+  async all<Type extends RecordType>(type: Type): Promise<OwnRecord<Type>[]> {
+    const texts = await this.texts(type);
+    const before = lastRead(this.sql).get(type);
+    const read = new Map<string, object>();
+    lastRead(this.sql).set(type, read);
+
+    return texts.map((text) => {
+      const record = before?.get(text) ?? parseRecord(type, JSON.parse(text));
+      read.set(text, record);
+
+      return record as OwnRecord<Type>;
+    });
   }
 
   /** As the server last sent them, without the pending writes. */
@@ -108,17 +126,25 @@ export class Draft {
   private async select<Type extends RecordType>(
     type: Type,
     filter?: SQL,
-    copy: Column = records.shown,
+    copy?: Column,
   ): Promise<OwnRecord<Type>[]> {
+    const texts = await this.texts(type, filter, copy);
+
+    return texts.map((text) => parseRecord(type, JSON.parse(text)));
+  }
+
+  private async texts(
+    type: RecordType,
+    filter?: SQL,
+    copy: Column = records.shown,
+  ): Promise<string[]> {
     // As one string, which crosses from SQLite far faster than thousands of rows.
     const [result] = await this.sql
-      .select({ list: raw<string | null>`group_concat(${copy})` })
+      .select({ list: raw<string | null>`group_concat(${copy}, ${SEPARATOR})` })
       .from(records)
       .where(and(eq(records.type, type), filter));
 
-    const stored: unknown[] = JSON.parse(`[${result?.list ?? ''}]`);
-
-    return stored.map((record) => parseRecord(type, record));
+    return result?.list?.split(SEPARATOR) ?? [];
   }
 
   private async show(type: RecordType, id: string, shown: string | null): Promise<void> {
