@@ -124,8 +124,6 @@ export function certaintyOf(fit: Fit, given: Case): Certainty {
   const isPlaced = where.supports(route) || naming.length < links.size;
   const isElsewhere = where.isGiven && !isPlaced;
 
-  if (!isPlaced && weigh(naming) <= WEIGHTS.weak) return 'doubtful';
-
   // Every country has its "Eagle" and its "Panorama".
   if (!naming.some(isStrong)) return isWhole(fit) && !isElsewhere ? 'ifFerrata' : 'unlikely';
   if (!isPlaced && fit.unwritten.some((term) => isTelling(term) && isAddedPlace(term)))
