@@ -1,5 +1,5 @@
 // By name, so that Metro runs each only when it is asked for.
-export { bundledRoutes } from './bundled';
+export { bundledFacts, bundledRoutes } from './bundled';
 export type { Weights } from './estimate';
 export { bundledIds } from './listedRows';
 export * from './merge';
