@@ -150,4 +150,9 @@ it('gives routes that 0.1.2 stored the new facts, keeps their edits and fetches 
 
   await catalogue.sync((await serverForTest()).guest);
   expect(catalogue.routes.getState().byId.get(BUNDLED.id)?.checkinCount).toBe(0);
+
+  // They are carried over once, and not dated back at every launch.
+  expect((await launch()).routes.getState().byId.get(BUNDLED.id)).toEqual(
+    catalogue.routes.getState().byId.get(BUNDLED.id),
+  );
 });
