@@ -18,6 +18,9 @@ const routeEditSchema = z.object({
   createdAt: instant.nullable(),
   before: routeValuesSchema,
   after: routeValuesSchema,
+  /** The names of those of `before`, and of `after`, that were estimates. */
+  estimatedBefore: z.array(z.string()).default([]),
+  estimatedAfter: z.array(z.string()).default([]),
   /** The same facts as they are now. */
   current: routeValuesSchema,
   /** What a revert would set them to. Null if it would change nothing. */

@@ -9,6 +9,7 @@ const DAY_STYLES = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
   spelledOut: { weekday: 'long', day: 'numeric', month: 'long' },
+  weekday: { weekday: 'short' },
   dayAndMonth: { day: 'numeric', month: 'long' },
   month: { month: 'long', year: 'numeric' },
   monthLong: { month: 'long' },

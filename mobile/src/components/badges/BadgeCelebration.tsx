@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/src/components/ui/Card';
 import { Contours } from '@/src/components/ui/Contours';
 import { Text } from '@/src/components/ui/Text';
-import { useNewBadge } from '@/src/hooks/logbook/useNewBadge';
+import { useNewBadges } from '@/src/hooks/logbook/useNewBadges';
 import { useMe } from '@/src/hooks/sync/useRecords';
 import { useAnnouncement } from '@/src/hooks/ui/useAnnouncement';
 import { BELOW_HEADER, shadows } from '@/src/theme/tokens';
@@ -19,13 +19,22 @@ import { Sunburst } from './Sunburst';
 
 const SHOWN_MS = 4500;
 
-function NewBadgeCard({ code, onDone }: { code: BadgeCode; onDone: () => void }): ReactNode {
+interface Props {
+  code: BadgeCode;
+  /** Those that came with it, as after an import. */
+  others: BadgeCode[];
+  onDone: () => void;
+}
+
+function NewBadgeCard({ code, others, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
   const name = t(`badges.name.${code}`);
+  const title = t(others.length > 0 ? 'badges.several' : 'badges.new');
+  const otherNames = others.map((other) => t(`badges.name.${other}`));
 
-  useAnnouncement(`${t('badges.new')}: ${name}`);
+  useAnnouncement(`${title}: ${[name, ...otherNames].join(', ')}`);
 
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Success);
@@ -46,11 +55,11 @@ function NewBadgeCard({ code, onDone }: { code: BadgeCode; onDone: () => void })
             </Sunburst>
             <View className="flex-1">
               <Text variant="label" tone="rust">
-                {t('badges.new')}
+                {title}
               </Text>
               <Text variant="heading">{name}</Text>
               <Text variant="small" tone="faint">
-                {t(`badges.cheer.${code}`)}
+                {otherNames.join(' · ') || t(`badges.cheer.${code}`)}
               </Text>
             </View>
           </Card>
@@ -61,12 +70,16 @@ function NewBadgeCard({ code, onDone }: { code: BadgeCode; onDone: () => void })
 }
 
 function NewBadges({ held }: { held: boolean }): ReactNode {
-  const [code, moveOn] = useNewBadge();
+  const [codes, done] = useNewBadges();
+  const code = codes.at(-1);
 
-  return code && !held && <NewBadgeCard key={code} code={code} onDone={moveOn} />;
+  return (
+    code &&
+    !held && <NewBadgeCard key={code} code={code} others={codes.slice(0, -1)} onDone={done} />
+  );
 }
 
-/** Greets each new badge with a card that leaves by itself. The screen below stays in use. */
+/** Greets new badges with one card that leaves by itself. The screen below stays in use. */
 export function BadgeCelebration(): ReactNode {
   const me = useMe();
 

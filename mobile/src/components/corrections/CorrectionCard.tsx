@@ -1,21 +1,11 @@
 import { correctionApi, type Decision, type WaitingCorrection } from '@cengia/core/corrections';
-import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { MemberLink } from '@/src/components/members/MemberLink';
-import { RouteSummary } from '@/src/components/route/RouteRow';
-import { Button } from '@/src/components/ui/Button';
-import { Card } from '@/src/components/ui/Card';
-import { Icon } from '@/src/components/ui/Icon';
-import { Text } from '@/src/components/ui/Text';
-import { Touch } from '@/src/components/ui/Touch';
+import { SuggestionCard } from '@/src/components/moderation/SuggestionCard';
 import { useDecide } from '@/src/hooks/moderation/useModeration';
 import { useQuestions } from '@/src/hooks/moderation/useQuestions';
 import { useWording } from '@/src/hooks/moderation/useWording';
-import { useAge } from '@/src/hooks/time/useAge';
 import type { CallApi } from '@/src/lib/api/client';
 import { changeTexts } from '@/src/lib/i18n/factText';
 
@@ -23,7 +13,6 @@ import { ChangeList } from './ChangeList';
 
 export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode {
   const { t } = useTranslation();
-  const age = useAge();
   const decide = useDecide();
   const wording = useWording();
   const ask = useQuestions('accept');
@@ -41,37 +30,11 @@ export function CorrectionCard({ item }: { item: WaitingCorrection }): ReactNode
   }
 
   return (
-    <Card className="gap-2.5">
-      <Touch
-        role="link"
-        className="min-h-11 flex-row items-center"
-        onPress={() => router.push(`/route/${route.id}`)}
-      >
-        <RouteSummary route={route} />
-        <Icon as={ChevronRight} tone="faint" size={18} />
-      </Touch>
-
+    <SuggestionCard item={item} onAnswer={answer}>
       <ChangeList
         area="corrections"
         changes={changeTexts(wording, route, changes, route.estimated)}
       />
-
-      <MemberLink member={item.author} detail={age(item.createdAt)} />
-      {item.note !== null && <Text selectable>{item.note}</Text>}
-
-      <View className="flex-row flex-wrap gap-2 pt-0.5">
-        <Button
-          className="grow"
-          label={t('corrections.decline')}
-          onPress={() => answer('declined')}
-        />
-        <Button
-          className="grow"
-          kind="main"
-          label={t('corrections.accept')}
-          onPress={() => answer('accepted')}
-        />
-      </View>
-    </Card>
+    </SuggestionCard>
   );
 }

@@ -7,12 +7,13 @@ import { View } from 'react-native';
 
 import { KeeperActions } from '@/src/components/lists/KeeperActions';
 import { useEditableItems } from '@/src/components/lists/useEditableItems';
-import { NextOuting } from '@/src/components/outings/NextOuting';
+import { GroupOutings } from '@/src/components/outings/GroupOutings';
 import { CardList } from '@/src/components/ui/CardList';
 import { MoreButton } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
 import { Segments } from '@/src/components/ui/Segments';
 import { useAccount } from '@/src/hooks/account/useAccount';
+import { useNextOuting } from '@/src/hooks/outings/useOutings';
 import { useRemotePages } from '@/src/hooks/remote/useRemote';
 
 import { FeedCard } from './FeedCard';
@@ -25,15 +26,16 @@ import { InviteButton } from './InviteButton';
 import { UnsentGroupBanner } from './UnsentGroupBanner';
 import type { JoinedGroup } from './WithGroup';
 
-const TABS = ['list', 'feed', 'members'] as const;
+const TABS = ['outings', 'list', 'feed', 'members'] as const;
 
 export function GroupScreen(joined: JoinedGroup): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const linked = useLocalSearchParams().tab;
-  const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? 'list');
-
   const { group, list, items } = joined;
+  const opening = useNextOuting(group.id) ? 'outings' : 'list';
+  const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? opening);
+
   const routeIds = items.map(({ routeId }) => routeId);
   const onServer = group.inviteCode !== null;
 
@@ -43,7 +45,7 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
     groupApi.feed,
     showsFeed ? { params: { id: group.id }, query: {} } : null,
   );
-  const rows = { list: items, feed: feed.data?.items, members: [] };
+  const rows = { outings: [], list: items, feed: feed.data?.items, members: [] };
 
   // Others edit this list too, so opening it does not wait for the next regular pull.
   useEffect(() => void account?.sync.soon(), [account, tab]);
@@ -65,7 +67,6 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <GroupHero {...joined} />
-            <NextOuting groupId={group.id} />
             <Segments
               options={TABS}
               labelOf={(option) => t(`groups.tabs.${option}`)}
@@ -73,8 +74,9 @@ export function GroupScreen(joined: JoinedGroup): ReactNode {
               onChange={setTab}
             />
 
+            {tab === 'outings' && <GroupOutings groupId={group.id} />}
             {tab === 'list' && <KeeperActions list={list} routeIds={routeIds} />}
-            {tab !== 'list' && !onServer && <UnsentGroupBanner />}
+            {(tab === 'feed' || tab === 'members') && !onServer && <UnsentGroupBanner />}
             {showsFeed && <FeedStatus query={feed} />}
             {tab === 'members' && onServer && <GroupMembers group={group} />}
           </View>

@@ -1,17 +1,20 @@
+import type { Notice } from '@cengia/core/inbox';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '@/src/components/ui/CardList';
+import { GroupedList } from '@/src/components/ui/GroupedList';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Placeholders } from '@/src/components/ui/Placeholders';
 import { Screen } from '@/src/components/ui/Screen';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Signpost } from '@/src/components/ui/Signpost';
+import { Text } from '@/src/components/ui/Text';
 import { useMarkRead, useNotices } from '@/src/hooks/community/useNotices';
 import { useRuntime } from '@/src/hooks/runtime/useRuntime';
+import { useAge } from '@/src/hooks/time/useAge';
 
 import { NoticeRow } from './NoticeRow';
 import { NoticeSwitches } from './NoticeSwitches';
@@ -22,7 +25,15 @@ export function InboxScreen(): ReactNode {
   const notices = useNotices();
   const markRead = useMarkRead();
   const [choosing, setChoosing] = useState(false);
+  const age = useAge();
   const hasNotices = Boolean(notices?.length);
+
+  const byDay = new Map<string, Notice[]>();
+  for (const notice of notices ?? []) {
+    const day = age(notice.createdAt);
+
+    byDay.set(day, [...(byDay.get(day) ?? []), notice]);
+  }
 
   useEffect(() => void refresh(), [refresh]);
 
@@ -52,10 +63,18 @@ export function InboxScreen(): ReactNode {
         <Signpost icon={Bell} title={t('inbox.empty')} message={t('inbox.emptyMessage')} />
       )}
       {hasNotices && (
-        <CardList
-          data={notices}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <NoticeRow notice={item} />}
+        <GroupedList
+          groups={[...byDay].map(([day, items]) => ({
+            key: day,
+            heading: (
+              <Text role="heading" variant="label">
+                {day}
+              </Text>
+            ),
+            items,
+          }))}
+          keyOf={({ id }) => id}
+          rowFor={(notice) => <NoticeRow notice={notice} />}
         />
       )}
 

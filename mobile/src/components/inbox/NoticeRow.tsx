@@ -8,17 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { openPhoto } from '@/src/components/photos/album';
-import { Card } from '@/src/components/ui/Card';
-import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
 import { useMarkRead } from '@/src/hooks/community/useNotices';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
-import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { openContribution } from '@/src/utils/openContribution';
 
-import { NEWS_LOOKS } from './newsLooks';
 import { NoticeBadge } from './NoticeBadge';
+import { NoticeMark } from './NoticeMark';
 import { outingSentence } from './outingSentence';
 
 function sentenceFor(
@@ -30,7 +28,7 @@ function sentenceFor(
   const actor = actorName ?? t('inbox.someone');
 
   if ('outingId' in news) {
-    return outingSentence(t, news, { actor, route, day: format.day(news.date, 'withWeekday') });
+    return outingSentence(t, news, { actor, route, day: format.day(news.date, 'spelledOut') });
   }
 
   switch (news.kind) {
@@ -74,14 +72,16 @@ function openSubject(news: Exclude<News, { kind: 'badge_earned' }>): void {
 export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const age = useAge();
   const markRead = useMarkRead();
   const { byId } = useCatalogue();
   const [showsBadge, setShowsBadge] = useState(false);
 
   const { news, read } = notice;
-  const { icon, tone } = NEWS_LOOKS[news.kind];
   const route = 'routeId' in news && news.routeId ? byId.get(news.routeId) : undefined;
+  const sentence = sentenceFor(t, format, notice, route?.name ?? t('inbox.aRoute'));
+  const subject = route?.name ?? ('groupName' in news ? news.groupName : '');
+  const at = subject ? sentence.indexOf(subject) : -1;
+  const tone = read ? 'faint' : 'ink';
 
   function open(): void {
     void markRead([notice]);
@@ -92,19 +92,25 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 
   return (
     <>
-      <Card className="flex-row items-center p-3" onPress={open}>
-        <View className="h-10 w-10 items-center justify-center rounded-full bg-well">
-          <Icon as={icon} tone={tone} />
-        </View>
+      <Touch
+        className="min-h-[60px] flex-row items-center gap-3.5 py-2.5 pl-0.5 pr-1"
+        onPress={open}
+      >
+        <NoticeMark news={news} route={route} />
 
-        <View className="flex-1 gap-0.5">
-          <Text variant={read ? 'small' : 'smallStrong'}>
-            {sentenceFor(t, format, notice, route?.name ?? t('inbox.aRoute'))}
-          </Text>
-          <Text variant="caption" tone="faint">
-            {age(notice.createdAt)}
-          </Text>
-        </View>
+        <Text variant="small" tone={tone} className="flex-1">
+          {at < 0 ? (
+            sentence
+          ) : (
+            <>
+              {sentence.slice(0, at)}
+              <Text variant="smallStrong" tone={tone}>
+                {subject}
+              </Text>
+              {sentence.slice(at + subject.length)}
+            </>
+          )}
+        </Text>
 
         {!read && (
           <View
@@ -113,7 +119,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
             className="h-2.5 w-2.5 rounded-full bg-pine"
           />
         )}
-      </Card>
+      </Touch>
       {news.kind === 'badge_earned' && (
         <NoticeBadge code={news.code} open={showsBadge} onClose={() => setShowsBadge(false)} />
       )}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { ListPack } from '@/src/components/packs/ListPack';
 import { Button } from '@/src/components/ui/Button';
+import { IconButton } from '@/src/components/ui/IconButton';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import type { Pack } from '@/src/lib/packs/tables';
 import { showOnMap } from '@/src/utils/showOnMap';
@@ -30,10 +31,16 @@ export function ListActions({ list, source, routeIds, children }: Props): ReactN
       router.push({ pathname: '/list/map', params: { name: list.name, routes: routeIds.join() } });
   }
 
+  const map = { icon: MapIcon, label: t('lists.showOnMap'), onPress: openMap };
+
   return (
     <View className="flex-row flex-wrap gap-2">
       {children}
-      <Button className="grow" icon={MapIcon} label={t('lists.showOnMap')} onPress={openMap} />
+      {children ? (
+        <IconButton shape="square" {...map} />
+      ) : (
+        <Button className="grow px-2" {...map} />
+      )}
       <ListPack pack={{ id: list.id, source, name: list.name, routeIds }} />
     </View>
   );

@@ -12,8 +12,8 @@ import { FoundRoutes } from '@/src/components/search/FoundRoutes';
 import { SearchField } from '@/src/components/search/SearchField';
 import { Screen } from '@/src/components/ui/Screen';
 import { Signpost } from '@/src/components/ui/Signpost';
+import { useRoutesToAdd } from '@/src/hooks/lists/useRoutesToAdd';
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
-import { useRouteSearch } from '@/src/hooks/search/useRouteSearch';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 
 import { OtherWaysToAdd } from './OtherWaysToAdd';
@@ -25,7 +25,7 @@ const OWN_ROUTES_SHOWN = 3;
 export function AddClimbScreen(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const routes = useRouteSearch(query);
+  const routes = useRoutesToAdd(query, []);
   const timesClimbed = useTimesClimbed();
 
   const ownRoutes = searchOwnRoutes(useRecords('ownRoute') ?? [], query)

@@ -1,27 +1,11 @@
-import type { Entry, LogbookYear } from '@cengia/core/logbook';
+import type { LogbookYear } from '@cengia/core/logbook';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
 
-import { CardList } from '@/src/components/ui/CardList';
+import { GroupedList } from '@/src/components/ui/GroupedList';
 import { usePhotosByCheckIn } from '@/src/hooks/photos/usePhotos';
 
 import { LogbookEntry } from './LogbookEntry';
 import { YearHeading } from './YearHeading';
-
-type Line = { year: LogbookYear } | { entry: Entry; isFirst: boolean; isLast: boolean };
-
-function linesOf(year: LogbookYear): Line[] {
-  const last = year.entries.length - 1;
-
-  return [
-    { year },
-    ...year.entries.map((entry, index) => ({
-      entry,
-      isFirst: index === 0,
-      isLast: index === last,
-    })),
-  ];
-}
 
 interface Props {
   years: LogbookYear[];
@@ -29,33 +13,19 @@ interface Props {
   empty: ReactElement;
 }
 
-/** A card for each year. Its rows are drawn one by one, as a year can hold hundreds. */
-export function EntryList({ years, header, empty }: Props): ReactNode {
+export function EntryList({ years, ...frame }: Props): ReactNode {
   const albums = usePhotosByCheckIn();
 
-  function draw({ item }: { item: Line }): ReactElement {
-    if ('year' in item) return <YearHeading {...item.year} />;
-
-    const top = item.isFirst ? 'rounded-t-xl border-t pt-1' : '';
-    const bottom = item.isLast ? 'rounded-b-xl border-b pb-1' : '';
-
-    return (
-      <View className={`border-x border-line bg-card px-2.5 ${top} ${bottom}`}>
-        <LogbookEntry entry={item.entry} photos={albums.get(item.entry.climb.id)} />
-      </View>
-    );
-  }
-
   return (
-    <CardList
-      data={years.flatMap(linesOf)}
-      keyExtractor={(line) => ('year' in line ? `${line.year.year}` : line.entry.climb.id)}
-      getItemType={(line) => ('year' in line ? 'year' : 'entry')}
-      renderItem={draw}
-      ItemSeparatorComponent={null}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      onScrollBeginDrag={Keyboard.dismiss}
+    <GroupedList
+      {...frame}
+      groups={years.map((year) => ({
+        key: String(year.year),
+        heading: <YearHeading {...year} />,
+        items: year.entries,
+      }))}
+      keyOf={({ climb }) => climb.id}
+      rowFor={(entry) => <LogbookEntry entry={entry} photos={albums.get(entry.climb.id)} />}
     />
   );
 }

@@ -16,7 +16,7 @@ export function EntryPhotos({ checkInId, photos: [first, ...others] }: Props): R
   if (!first) return null;
 
   return (
-    <View className="my-2 w-11 self-start">
+    <View className="absolute right-0 top-2 w-11">
       <PhotoTile photo={first} shape="small" onPress={() => openPhoto(first.id, { checkInId })} />
       {others.length > 0 && (
         <View className="pointer-events-none absolute bottom-0.5 right-0.5 rounded bg-card px-1">

@@ -11,13 +11,13 @@ import { View } from 'react-native';
 
 import { UnsentMark } from '@/src/components/outbox/UnsentMark';
 import { OptionalGrade } from '@/src/components/ownRoutes/OptionalGrade';
+import { DateStamp } from '@/src/components/ui/DateStamp';
 import { Note } from '@/src/components/ui/Note';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 
-import { EntryDate } from './EntryDate';
 import { EntryPhotos } from './EntryPhotos';
 
 const FORMS = { checkIn: '/check-in', ownClimb: '/own-climb' } as const;
@@ -67,16 +67,18 @@ export function LogbookEntry({ entry, photos }: Props): ReactNode {
     climb.note,
   ];
 
+  const indent = entry.when === '' ? 'pl-[46px]' : 'pl-[90px]';
+
   return (
-    <View className="flex-row gap-2">
-      <View className="flex-1">
-        <Touch
-          className="min-h-[60px] flex-row gap-2.5 py-2"
-          aria-label={spoken.filter(Boolean).join(', ')}
-          onPress={() => router.push(`${FORMS[type]}/${climb.id}`)}
-        >
+    <View>
+      <Touch
+        className="min-h-[60px] py-2"
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => router.push(`${FORMS[type]}/${climb.id}`)}
+      >
+        <View className={`flex-row gap-2.5 ${photos ? 'pr-[52px]' : ''}`}>
           <View className="h-11 flex-row items-center gap-2">
-            {entry.when !== '' && <EntryDate when={entry.when} />}
+            {entry.when !== '' && <DateStamp when={entry.when} />}
             <OptionalGrade
               grade={entry.type === 'checkIn' ? entry.route : route?.difficulty}
               size={36}
@@ -84,7 +86,7 @@ export function LogbookEntry({ entry, photos }: Props): ReactNode {
           </View>
 
           <View className="flex-1 justify-center gap-px">
-            <Text variant="name" numberOfLines={2} className="text-[15px] leading-[20px]">
+            <Text variant="name" className="text-[15px] leading-[20px]">
               {name}
             </Text>
             <View className="flex-row flex-wrap items-center gap-x-2">
@@ -101,16 +103,20 @@ export function LogbookEntry({ entry, photos }: Props): ReactNode {
               )}
               {keptPrivate && <Note icon={Lock} text={t('logbook.onlyYou')} />}
             </View>
-            {climb.note !== null && (
-              <Text variant="small" numberOfLines={3} className="pt-0.5 text-[13px] leading-[18px]">
-                {climb.note}
-              </Text>
-            )}
           </View>
-        </Touch>
-        <View className={`-top-1.5 ${entry.when === '' ? 'pl-[46px]' : 'pl-[90px]'}`}>
-          <UnsentMark record={`${type}:${climb.id}`} />
         </View>
+        {climb.note !== null && (
+          <Text
+            variant="small"
+            numberOfLines={3}
+            className={`pt-0.5 text-[13px] leading-[18px] ${indent}`}
+          >
+            {climb.note}
+          </Text>
+        )}
+      </Touch>
+      <View className={`-top-1.5 ${indent}`}>
+        <UnsentMark record={`${type}:${climb.id}`} />
       </View>
 
       {photos && <EntryPhotos checkInId={climb.id} photos={photos} />}

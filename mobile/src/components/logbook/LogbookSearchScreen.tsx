@@ -1,9 +1,10 @@
 import { recentPartners, searchEntries, yearsOf } from '@cengia/core/logbook';
+import type { LucideIcon } from 'lucide-react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { SearchField } from '@/src/components/search/SearchField';
@@ -16,6 +17,37 @@ import { TYPING_PAUSE_MS } from '@/src/hooks/search/useRouteSearch';
 import { EntryList } from './EntryList';
 
 const OFFERED_PARTNERS = 8;
+
+interface ShortcutsProps {
+  queries: string[];
+  icon?: LucideIcon;
+  onChoose: (query: string) => void;
+}
+
+function Shortcuts({ queries, icon, onChoose }: ShortcutsProps): ReactNode {
+  if (queries.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      className="-mx-4"
+      contentContainerClassName="gap-1.5 px-4"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+    >
+      {queries.map((query) => (
+        <Chip
+          key={query}
+          role="button"
+          icon={icon}
+          label={query}
+          selected={false}
+          onPress={() => onChoose(query)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
 
 function Found({
   query,
@@ -32,26 +64,21 @@ function Found({
     entries.map(({ climb }) => climb),
     OFFERED_PARTNERS,
   );
+  const years = yearsOf(searchEntries(entries, query));
+  const dated = years.flatMap(({ year }) => (year === null ? [] : String(year)));
 
   return (
     <EntryList
       // Each search starts at the top.
       key={query}
-      years={yearsOf(searchEntries(entries, query))}
+      years={years}
       header={
-        <View className="flex-row flex-wrap gap-1.5">
-          {query === '' &&
-            partners.map((name) => (
-              <Chip
-                key={name}
-                role="button"
-                icon={User}
-                label={name}
-                selected={false}
-                onPress={() => onChoose(name)}
-              />
-            ))}
-        </View>
+        query === '' ? (
+          <View className="gap-1.5">
+            <Shortcuts icon={User} queries={partners} onChoose={onChoose} />
+            {dated.length > 1 && <Shortcuts queries={dated} onChoose={onChoose} />}
+          </View>
+        ) : undefined
       }
       empty={
         <Signpost

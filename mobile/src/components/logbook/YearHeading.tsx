@@ -18,7 +18,7 @@ export function YearHeading({ year, entries, gainM, perGrade }: LogbookYear): Re
   ];
 
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pb-1.5 pt-3.5">
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
       <Text role="heading" variant="heading" className="text-[20px]">
         {year ?? t('logbook.undated')}
       </Text>

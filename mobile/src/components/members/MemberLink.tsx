@@ -23,7 +23,7 @@ export function MemberLink({ member, detail }: Props): ReactNode {
     >
       <Portrait member={member} size={36} />
       <View className="shrink">
-        <Text variant="name" numberOfLines={1}>
+        <Text variant="name" numberOfLines={2}>
           {member.displayName}
         </Text>
         {detail !== undefined && (

@@ -21,7 +21,7 @@ function ReasonTag({ reason, count }: JudgedItem['reasons'][number]): ReactNode 
 
 interface Props {
   item: JudgedItem;
-  /** A line on where the matter stands, above the reasons. */
+  /** A line on where the matter stands, before the reasons. */
   standing: ReactNode;
   /** What the moderator can do. */
   children: ReactNode;
@@ -38,14 +38,12 @@ export function JudgedCard({ item, standing, children }: Props): ReactNode {
     <Card className="gap-2.5 pt-2.5">
       <MemberLink member={author} detail={routeId ? `${kind} · ${routeName(routeId)}` : kind} />
       <ReportedContentView content={content} />
-      {standing}
-      {reasons.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {reasons.map((each) => (
-            <ReasonTag key={each.reason} {...each} />
-          ))}
-        </View>
-      )}
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+        {standing}
+        {reasons.map((each) => (
+          <ReasonTag key={each.reason} {...each} />
+        ))}
+      </View>
       {children}
     </Card>
   );

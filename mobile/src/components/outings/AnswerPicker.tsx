@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/src/components/ui/Banner';
 import { Note } from '@/src/components/ui/Note';
 import { Segments } from '@/src/components/ui/Segments';
+import { Text } from '@/src/components/ui/Text';
 import { useFoundNoPlace, useOwnPart } from '@/src/hooks/outings/useOutings';
 import { useUnsentState } from '@/src/hooks/sync/useUnsent';
 import { useWrite } from '@/src/hooks/sync/useWrite';
+import { headCountText } from '@/src/lib/i18n/outingText';
 import { showToast } from '@/src/store/toasts';
 
 export function AnswerPicker({ outing }: { outing: Outing }): ReactNode {
@@ -31,6 +33,11 @@ export function AnswerPicker({ outing }: { outing: Outing }): ReactNode {
 
   return (
     <>
+      {given === null && (
+        <Text variant="label" tone="rust" className="-mb-1 pt-1">
+          {`${t('outings.question')} ${headCountText(t, outing)}`}
+        </Text>
+      )}
       <Segments
         question={t('outings.question')}
         options={ANSWERS}

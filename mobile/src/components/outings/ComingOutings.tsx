@@ -4,16 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/src/components/ui/Card';
 import { Row } from '@/src/components/ui/Row';
 import { Text } from '@/src/components/ui/Text';
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useOutings } from '@/src/hooks/outings/useOutings';
 import { useToday } from '@/src/hooks/time/useToday';
 
-import { OutingCard } from './OutingCard';
+import { Programme } from './OutingRow';
 
-const SHOWN = 3;
+const SHOWN = 2;
 
 /** The head of the Lists tab: the next few that the member has not said no to. */
 export function ComingOutings(): ReactNode {
@@ -33,23 +32,15 @@ export function ComingOutings(): ReactNode {
       <Text role="heading" variant="label">
         {t(shown.length > 0 ? 'outings.coming' : 'outings.plural')}
       </Text>
-      {shown.map((outing) => (
-        <OutingCard key={outing.id} outing={outing} />
-      ))}
-
-      {outings.length > shown.length && (
-        <Card className="px-3 py-1" onPress={() => router.push('/outings')}>
+      <Programme outings={shown}>
+        <View className="pl-2">
           <Row
             icon={CalendarDays}
-            label={t('outings.all')}
-            end={
-              <Text variant="digits" tone="faint">
-                {outings.length}
-              </Text>
-            }
+            label={`${t('outings.all')} · ${outings.length}`}
+            onPress={() => router.push('/outings')}
           />
-        </Card>
-      )}
+        </View>
+      </Programme>
 
       <Text role="heading" variant="label" className="pt-2">
         {t('outings.ownLists')}

@@ -1,6 +1,7 @@
 import { writeClockTime } from '@cengia/core/daylight';
 import { shiftDay } from '@cengia/core/days';
 import { MEETING_PLACE_MAX, type Outing } from '@cengia/core/outings';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,10 +34,12 @@ export function EditOutingScreen({ outing }: { outing: Outing }): ReactNode {
   const today = useToday();
   const organises = useOrganises(outing);
   const groupNames = new Map(useRecords('group')?.map(({ id, name }) => [id, name]));
+  const asked = useLocalSearchParams<{ group?: string }>().group;
+  const offeredTo = asked !== undefined && groupNames.has(asked) ? asked : undefined;
 
   const form = useSchemaForm(arrangementsSchema(t), {
     date: outing.date,
-    groupId: outing.groupId,
+    groupId: offeredTo ?? outing.groupId,
     meetAt: outing.meetAt === null ? '' : writeClockTime(outing.meetAt),
     meetingPlace: outing.meetingPlace ?? '',
     places: String(outing.places ?? ''),
@@ -58,7 +61,13 @@ export function EditOutingScreen({ outing }: { outing: Outing }): ReactNode {
   }
 
   return (
-    <FormScreen title={t('outings.form.title')} form={form} onSave={save}>
+    <FormScreen
+      title={t(offeredTo ? 'outings.plan' : 'outingForm.title')}
+      saveLabel={offeredTo && group.value ? t('outingForm.offer') : undefined}
+      hasOtherChanges={offeredTo !== undefined}
+      form={form}
+      onSave={save}
+    >
       <DayField
         label={t('daylight.day')}
         value={date.value}
@@ -69,35 +78,35 @@ export function EditOutingScreen({ outing }: { outing: Outing }): ReactNode {
       <TextField
         control={control}
         name="meetAt"
-        label={t('outings.form.meetAt')}
+        label={t('outingForm.meetAt')}
         placeholder="06:30"
         keyboardType="numbers-and-punctuation"
       />
       <TextField
         control={control}
         name="meetingPlace"
-        label={t('outings.form.meetingPlace')}
+        label={t('outingForm.meetingPlace')}
         limit={MEETING_PLACE_MAX}
       />
       <TextField
         control={control}
         name="places"
-        label={t('outings.form.places')}
-        placeholder={t('outings.form.noLimit')}
+        label={t('outingForm.places')}
+        placeholder={t('outingForm.noLimit')}
         keyboardType="number-pad"
       />
 
       {groupNames.size > 0 && (
-        <Section title={t('outings.form.group')}>
+        <Section title={t('outingForm.group')}>
           <RadioChips
-            label={t('outings.form.group')}
+            label={t('outingForm.group')}
             options={[NO_GROUP, ...groupNames.keys()]}
-            labelOf={(id) => groupNames.get(id) ?? t('outings.form.noGroup')}
+            labelOf={(id) => groupNames.get(id) ?? t('outingForm.noGroup')}
             value={group.value ?? NO_GROUP}
             onChange={(id) => group.onChange(id === NO_GROUP ? null : id)}
           />
           <Text variant="caption" tone="faint">
-            {t('outings.form.groupHint')}
+            {t('outingForm.groupHint')}
           </Text>
         </Section>
       )}

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/src/components/ui/Icon';
-import { Row } from '@/src/components/ui/Row';
+import { ProgressBar } from '@/src/components/ui/ProgressBar';
+import { Section } from '@/src/components/ui/Section';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
@@ -24,16 +25,23 @@ function KitRow({ item, reason, packed, onPress }: RowProps): ReactNode {
   const ground = packed ? 'border-pine bg-pine' : 'border-faint';
 
   return (
-    <Touch className="py-0.5" role="checkbox" aria-checked={packed} onPress={onPress}>
-      <Row
-        label={t(`kit.item.${item}`)}
-        detail={reason && t(`kit.reason.${reason}`)}
-        end={
-          <View className={`h-7 w-7 items-center justify-center rounded-lg border ${ground}`}>
-            {packed && <Icon as={Check} tone="inverse" size={18} />}
-          </View>
-        }
-      />
+    <Touch
+      className="min-h-11 flex-row items-center gap-3 py-1"
+      role="checkbox"
+      aria-checked={packed}
+      onPress={onPress}
+    >
+      <View className={`h-7 w-7 items-center justify-center rounded-lg border ${ground}`}>
+        {packed && <Icon as={Check} tone="inverse" size={18} />}
+      </View>
+      <View className="flex-1">
+        <Text tone={packed ? 'faint' : 'ink'}>{t(`kit.item.${item}`)}</Text>
+        {reason && (
+          <Text variant="caption" tone="rust">
+            {t(`kit.reason.${reason}`)}
+          </Text>
+        )}
+      </View>
     </Touch>
   );
 }
@@ -54,6 +62,7 @@ export function KitButton({ outingId, timetable }: Props): ReactNode {
     packed: ticks.some(({ item, packed }) => item === entry.item && packed),
   }));
   const done = kit.filter(({ packed }) => packed).length;
+  const progress = t('kit.progress', { done, total: kit.length });
 
   return (
     <>
@@ -62,13 +71,16 @@ export function KitButton({ outingId, timetable }: Props): ReactNode {
         onPress={() => setOpen(true)}
       >
         <Text variant="small" tone="faint" className="shrink text-right">
-          {t('kit.progress', { done, total: kit.length })}
+          {progress}
         </Text>
         <Icon as={ChevronRight} tone="faint" size={16} />
       </Touch>
 
       <Sheet open={open} title={t('kit.title')} onClose={() => setOpen(false)}>
-        <View className="gap-0.5">
+        <Section title={progress}>
+          <ProgressBar label={progress} share={done / kit.length} />
+        </Section>
+        <View>
           {kit.map(({ item, reason, packed }) => (
             <KitRow
               key={item}

@@ -1,16 +1,19 @@
 import type { Outing } from '@cengia/core/outings';
 import { type Plan, timetableOf } from '@cengia/core/plan';
+import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Flag from 'lucide-react-native/icons/flag';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StartDayButton } from '@/src/components/day/StartDayButton';
 import { TimetableCard } from '@/src/components/plan/TimetableCard';
 import { Banner } from '@/src/components/ui/Banner';
+import { Button } from '@/src/components/ui/Button';
 import { Screen } from '@/src/components/ui/Screen';
 import { useAccount } from '@/src/hooks/account/useAccount';
-import { useOrganises, useOwnPart } from '@/src/hooks/outings/useOutings';
+import { useOrganises, useOwnPart, usePartners, useUnlogged } from '@/src/hooks/outings/useOutings';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useToday } from '@/src/hooks/time/useToday';
@@ -36,9 +39,9 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
 
   const isOn = outing.date >= today && !outing.cancelled;
   const isToday = outing.date === today;
-  const partners = outing.people
-    .filter((person) => person.answer === 'going' && person !== own)
-    .map(({ member }) => member.displayName);
+  const partners = usePartners(outing);
+  const isLogged = useUnlogged(outing).length === 0;
+  const mayHaveGone = outing.date <= today && !outing.cancelled && own?.answer !== 'cant';
 
   const changePlan = (plan: Plan): Promise<boolean> =>
     write({ kind: 'editOuting', payload: { id: outing.id, changes: { plan } } });
@@ -49,14 +52,22 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
   const preparing = isOn && timetable && (
     <OutingActions outing={outing} timetable={timetable} partners={partners} />
   );
-  const starting = isOn && timetable && (
+  const starting = isOn && !isLogged && timetable && (
     <StartDayButton kind={isToday ? 'main' : 'plain'} day={timetable} partners={partners} />
+  );
+  const logging = mayHaveGone && !isLogged && timetable && (
+    <Button
+      kind={isToday ? 'plain' : 'main'}
+      icon={Flag}
+      label={t('logbook.checkIn')}
+      onPress={() => router.push(`/outing/${outing.id}/check-in`)}
+    />
   );
 
   return (
     <Screen
       title={t('outings.title')}
-      footer={isToday ? starting : preparing}
+      footer={isToday ? starting : preparing || logging}
       actions={
         <>
           {isOn && <OutingInviteButton outing={outing} />}
@@ -83,6 +94,7 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactNode {
 
       <PeopleCard outing={outing} timetable={timetable} />
       {isToday ? preparing : starting}
+      {isToday && logging}
     </Screen>
   );
 }

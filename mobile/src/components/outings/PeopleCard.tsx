@@ -1,14 +1,12 @@
 import type { Outing, OutingPerson } from '@cengia/core/outings';
 import type { Timetable } from '@cengia/core/plan';
 import { router } from 'expo-router';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MemberLink } from '@/src/components/members/MemberLink';
+import { MemberRow } from '@/src/components/members/MemberRow';
 import { Card } from '@/src/components/ui/Card';
-import { IconButton } from '@/src/components/ui/IconButton';
 import { Portrait } from '@/src/components/ui/Portrait';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
@@ -16,7 +14,6 @@ import { useOrganises, useOwnPart } from '@/src/hooks/outings/useOutings';
 import { useMe } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { headCountText } from '@/src/lib/i18n/outingText';
-import { askToConfirm } from '@/src/store/confirmation';
 
 import { KitButton } from './KitButton';
 
@@ -28,44 +25,24 @@ function PersonRow({ outing, person }: { outing: Outing; person: OutingPerson })
   const organises = useOrganises(outing);
 
   const { member, answer, note } = person;
-  const name = member.displayName;
+  const payload = { id: outing.id, userId: member.id, name: member.displayName };
   const standing = [
     member.id === outing.organiserId && t('outings.organiser'),
     answer !== 'going' && t(`outings.standing.${answer ?? 'none'}`),
-  ].filter(Boolean);
-
-  async function remove(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('groups.members.removeTitle', { name }),
-      message: t('outings.removePersonMessage'),
-      confirmLabel: t('common.remove'),
-      destructive: true,
-    });
-    if (!confirmed) return;
-
-    await write({ kind: 'removeFromOuting', payload: { id: outing.id, userId: member.id, name } });
-  }
+    note,
+  ];
 
   return (
-    <View className="flex-row items-center gap-2">
-      <MemberLink member={member} detail={note ?? undefined} />
-      {standing.length > 0 && (
-        <Text variant="small" tone="faint" className="max-w-[40%] text-right">
-          {standing.join('\n')}
-        </Text>
-      )}
-      {organises && (
-        <View className="-mx-2">
-          <IconButton
-            shape="bare"
-            tone="faint"
-            icon={UserMinus}
-            label={`${t('common.remove')}: ${name}`}
-            onPress={remove}
-          />
-        </View>
-      )}
-    </View>
+    <MemberRow
+      member={member}
+      detail={standing.filter(Boolean).join(' · ') || undefined}
+      removal={
+        organises && {
+          message: t('outings.removePersonMessage'),
+          run: () => write({ kind: 'removeFromOuting', payload }),
+        }
+      }
+    />
   );
 }
 

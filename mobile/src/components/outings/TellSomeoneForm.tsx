@@ -7,7 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/src/components/ui/Banner';
 import { Button } from '@/src/components/ui/Button';
@@ -26,6 +26,7 @@ import { homeMessage, whereaboutsText } from '@/src/lib/outings/homeMessage';
 import { sayNotShared } from '@/src/store/toasts';
 
 const TIMES = ['back', 'alarm'] as const;
+const TIME_WIDTH = 120;
 
 interface Props {
   timetable: Timetable;
@@ -40,6 +41,7 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
   const told = useToldHome(timetable);
   const keepTold = useKeepTold();
   const now = useNow();
+  const { fontScale } = useWindowDimensions();
 
   const proposed = proposeHomeTimes(timetable);
   const schema = tellingSchema(t, timetable, now);
@@ -71,9 +73,9 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
       <Text role="heading" variant="name">
         {whenText(t, format, timetable.date, dayAt(timetable.routes[0], now))}
       </Text>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {TIMES.map((name) => (
-          <View key={name} className="flex-1">
+          <View key={name} className="grow" style={{ flexBasis: TIME_WIDTH * fontScale }}>
             <TextField
               control={control}
               name={name}
@@ -99,6 +101,7 @@ export function TellSomeoneForm({ timetable, names, onShared }: Props): ReactNod
         name="party"
         label={t('tellSomeone.party')}
         autoCapitalize="words"
+        multiline={names.length > 1}
       />
       <TextField
         control={control}

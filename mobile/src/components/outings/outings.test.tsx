@@ -25,6 +25,25 @@ async function press(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+it('logs a past outing with its day and its people, once', async () => {
+  const member = { id: 'bea', displayName: 'Bea', avatarUrl: null };
+  const record = {
+    ...OUTING,
+    date: '2025-07-19',
+    people: [{ member, answer: 'going', note: null }],
+  };
+  const items = [{ seq: 1, type: 'outing', id: OUTING.id, record }];
+  const api = new FakeApi().reply(syncApi.pull, { items, next: null, epoch: 0 });
+  await launchApp(`/outing/${OUTING.id}`, { member: ADA, api });
+
+  await press('Check in');
+  expect(await screen.findByRole('checkbox', { name: 'Bea' })).toBeChecked();
+  await press('Save check-in');
+
+  expect(await screen.findByText('In your logbook')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+});
+
 it('shares the day as a file and as a message, whose times follow a change of plan', async () => {
   const { share } = fakeServices('');
   const items = [{ seq: 1, type: 'outing', id: OUTING.id, record: OUTING }];

@@ -12,7 +12,7 @@ export function SavePackButton({ pack, label }: { pack: Pack; label?: string }):
 
   return (
     <Button
-      className="grow"
+      className="grow px-2"
       icon={CloudDownload}
       label={label ?? t('packs.save')}
       onPress={() => save(pack)}

@@ -25,7 +25,7 @@ interface StickerProps {
 
 function Sticker({ icon, tone, filled, label }: StickerProps): ReactNode {
   return (
-    <View className="max-w-full flex-row items-center gap-1 rounded-md bg-card px-1.5 py-1">
+    <View className="max-w-full flex-row items-center gap-0.5 rounded-md bg-card p-1">
       <Icon as={icon} tone={tone} filled={filled} size={12} />
       {label !== undefined && (
         <Text

@@ -2,7 +2,7 @@ import { dayAt } from '@cengia/core/daylight';
 import { newOutingSchema } from '@cengia/core/outings';
 import { settled, type Timetable, timetableOf } from '@cengia/core/plan';
 import type { Route } from '@cengia/core/routes';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,12 +27,16 @@ function Actions({ timetable }: { timetable: Timetable }): ReactNode {
   const asMember = useAsMember();
   const write = useWrite();
   const id = useNewId();
+  const { group } = useLocalSearchParams<{ group?: string }>();
   const isToday = timetable.date === dayAt(timetable.routes[0], useNow());
 
   async function save(): Promise<void> {
     const payload = newOutingSchema.parse({ id, ...settled(timetable) });
 
-    if (await write({ kind: 'createOuting', payload })) router.replace(`/outing/${id}`);
+    if (!(await write({ kind: 'createOuting', payload }))) return;
+
+    // A group hears of it only once its meeting and its places are set.
+    router.replace(group ? `/outing/${id}/edit?group=${group}` : `/outing/${id}`);
   }
 
   return (

@@ -16,6 +16,12 @@ export function Totals({ stats }: { stats: Stats }): ReactNode {
     stats;
   const highest = maxAltitudeM > 0 ? format.number(maxAltitudeM) : null;
   const gain = totalGainM > 0 || withoutGainCount === 0 ? format.number(totalGainM) : null;
+  const leftOut = [
+    highest !== null &&
+      withoutAltitudeCount > 0 &&
+      t('profile.withoutAltitude', { count: withoutAltitudeCount }),
+    gain !== null && withoutGainCount > 0 && t('profile.withoutGain', { count: withoutGainCount }),
+  ].filter(Boolean);
 
   return (
     <View className="gap-1">
@@ -29,14 +35,9 @@ export function Totals({ stats }: { stats: Stats }): ReactNode {
         />
         <Figure label={t('profile.totalGain')} value={gain} unit="m" />
       </Figures>
-      {highest !== null && withoutAltitudeCount > 0 && (
+      {leftOut.length > 0 && (
         <Text variant="caption" tone="faint">
-          {t('profile.withoutAltitude', { count: withoutAltitudeCount })}
-        </Text>
-      )}
-      {gain !== null && withoutGainCount > 0 && (
-        <Text variant="caption" tone="faint">
-          {t('profile.withoutGain', { count: withoutGainCount })}
+          {t('profile.leftOut', { routes: leftOut.join(', ') })}
         </Text>
       )}
     </View>

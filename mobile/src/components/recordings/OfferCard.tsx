@@ -6,24 +6,17 @@ import {
 } from '@cengia/core/lineOffers';
 import { lengthOf } from '@cengia/core/tracks';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MemberLink } from '@/src/components/members/MemberLink';
+import { SuggestionCard } from '@/src/components/moderation/SuggestionCard';
 import { PinMap } from '@/src/components/pinMap/PinMap';
-import { RouteSummary } from '@/src/components/route/RouteRow';
-import { Button } from '@/src/components/ui/Button';
-import { Card } from '@/src/components/ui/Card';
 import { Figure, Figures } from '@/src/components/ui/Figure';
-import { Icon } from '@/src/components/ui/Icon';
 import { Note } from '@/src/components/ui/Note';
-import { Touch } from '@/src/components/ui/Touch';
 import { useDecide } from '@/src/hooks/moderation/useModeration';
 import { useOfferDrawing } from '@/src/hooks/recordings/useOfferDrawing';
-import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 
 const MAP_HEIGHT = 280;
@@ -52,10 +45,9 @@ export function OfferFacts({ line, route }: WaitingOffer): ReactNode {
 
 export function OfferCard({ item }: { item: WaitingOffer }): ReactNode {
   const { t } = useTranslation();
-  const age = useAge();
   const decide = useDecide();
   const drawing = useOfferDrawing(item);
-  const { id, route } = item;
+  const { id } = item;
 
   function answer(status: OfferDecision['status']): Promise<boolean> {
     return decide({
@@ -65,16 +57,7 @@ export function OfferCard({ item }: { item: WaitingOffer }): ReactNode {
   }
 
   return (
-    <Card className="gap-2.5">
-      <Touch
-        role="link"
-        className="min-h-11 flex-row items-center"
-        onPress={() => router.push(`/route/${route.id}`)}
-      >
-        <RouteSummary route={route} />
-        <Icon as={ChevronRight} tone="faint" size={18} />
-      </Touch>
-
+    <SuggestionCard item={item} onAnswer={answer}>
       <View className="overflow-hidden rounded-lg border border-line">
         <PinMap
           {...drawing}
@@ -84,21 +67,6 @@ export function OfferCard({ item }: { item: WaitingOffer }): ReactNode {
         />
       </View>
       <OfferFacts {...item} />
-      <MemberLink member={item.author} detail={age(item.createdAt)} />
-
-      <View className="flex-row flex-wrap gap-2 pt-0.5">
-        <Button
-          className="grow"
-          label={t('corrections.decline')}
-          onPress={() => answer('declined')}
-        />
-        <Button
-          className="grow"
-          kind="main"
-          label={t('corrections.accept')}
-          onPress={() => answer('accepted')}
-        />
-      </View>
-    </Card>
+    </SuggestionCard>
   );
 }

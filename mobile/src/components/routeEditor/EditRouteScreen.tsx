@@ -5,8 +5,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/src/components/ui/Button';
-import { Section } from '@/src/components/ui/Section';
+import { Row } from '@/src/components/ui/Row';
+import { RowGroup } from '@/src/components/ui/RowGroup';
 
 import { Retirement } from './Retirement';
 import { RouteEditor } from './RouteEditor';
@@ -26,19 +26,19 @@ export function EditRouteScreen({ route }: { route: Route }): ReactNode {
     >
       <TrackUpload route={route} />
 
-      <Section title={t('routeEditor.catalogue')}>
-        <Button
+      <RowGroup title={t('routeEditor.catalogue')}>
+        <Row
           icon={ScrollText}
           label={t('editLog.title')}
           onPress={() => router.push(`/route/${id}/edits`)}
         />
-        <Button
+        <Row
           icon={Merge}
           label={t('merging.title')}
           onPress={() => router.push(`/route/${id}/merge`)}
         />
         <Retirement route={route} />
-      </Section>
+      </RowGroup>
     </RouteEditor>
   );
 }

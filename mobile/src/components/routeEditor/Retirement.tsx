@@ -4,16 +4,14 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
+import { Row } from '@/src/components/ui/Row';
 import { useCatalogueChange } from '@/src/hooks/moderation/useModeration';
-import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { askToConfirm } from '@/src/store/confirmation';
 
 /** Takes a route off the map and out of search, or brings it back. */
 export function Retirement({ route: { id, retired } }: { route: Route }): ReactNode {
   const { t } = useTranslation();
-  const online = useOnline();
   const { attempt, error } = useCatalogueChange();
   const step = retired ? 'bringBack' : 'retire';
 
@@ -34,10 +32,11 @@ export function Retirement({ route: { id, retired } }: { route: Route }): ReactN
 
   return (
     <>
-      <Button
+      <Row
         icon={retired ? ArchiveRestore : Archive}
         label={t(`routeEditor.${step}.label`)}
-        disabled={!online}
+        tone={retired ? undefined : 'alarm'}
+        end={null}
         onPress={takeStep}
       />
       <FieldError message={error} />

@@ -1,4 +1,4 @@
-import type { Route } from '@cengia/core/routes';
+import type { EditableFacts, Route } from '@cengia/core/routes';
 import { useLocalSearchParams } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
@@ -15,7 +15,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/src/components/ui/Card';
-import { Text } from '@/src/components/ui/Text';
+import { useWording } from '@/src/hooks/moderation/useWording';
+import { factsText } from '@/src/lib/i18n/factText';
 import type { RouteFormResult } from '@/src/lib/routeForm/schema';
 import { faultiest, type Topic, TOPICS, touches } from '@/src/lib/routeForm/topics';
 import type { RouteFormValues } from '@/src/lib/routeForm/values';
@@ -27,7 +28,7 @@ import { DayFields } from './DayFields';
 import { FigureFields } from './FigureFields';
 import { PlaceFields } from './PlaceFields';
 import { SeasonFields } from './SeasonFields';
-import { TopicTile } from './TopicTile';
+import { TopicRow } from './TopicRow';
 import { WayDownFields } from './WayDownFields';
 
 const PARTS: Record<Topic, { icon: LucideIcon; Fields: ComponentType<{ route?: Route }> }> = {
@@ -41,49 +42,76 @@ const PARTS: Record<Topic, { icon: LucideIcon; Fields: ComponentType<{ route?: R
   closure: { icon: TriangleAlert, Fields: ClosureFields },
 };
 
+/** The facts that stand for a topic while it is closed. */
+const LEADING: Record<Topic, (keyof EditableFacts)[]> = {
+  day: ['dayMin', 'dayAscentM'],
+  figures: ['difficulty', 'durationMin', 'gainM', 'features'],
+  access: ['dayFrom', 'parkingName', 'parkingLat'],
+  cable: ['startsAt', 'startAltM', 'endsAt', 'exitAltM'],
+  down: ['wayDown'],
+  season: ['season', 'aspect', 'cautions'],
+  place: ['massif', 'municipality', 'region'],
+  closure: ['closure'],
+};
+
 interface Props {
   form: UseFormReturn<RouteFormValues, unknown, RouteFormResult>;
   /** With none, the form is for a new route. */
   route?: Route;
 }
 
-/** Every fact of a route, one topic at a time. It opens on the one that `?topic=` names. */
+/** A route's facts by topic, each of which unfolds. The one that `?topic=` names is first, and open. */
 export function RouteFields({ form, route }: Props): ReactNode {
   const { t } = useTranslation();
+  const wording = useWording();
   const asked = useLocalSearchParams().topic ?? (route ? undefined : 'place');
-  const [topic, setTopic] = useState(TOPICS.find((each) => each === asked));
+  const first = TOPICS.filter((topic) => topic === asked);
+  // Opening one closes no other, which would pull it from under the finger.
+  const [opened, setOpened] = useState(first);
   const { errors, submitCount } = useFormState({ control: form.control });
   const [tries, setTries] = useState(submitCount);
 
   // A save that is refused leads to what is wrong.
   if (tries !== submitCount) {
+    const faulty = opened.find((topic) => touches(topic, errors)) ?? faultiest(errors);
+
     setTries(submitCount);
-    if (!topic || !touches(topic, errors)) setTopic(faultiest(errors) ?? topic);
+    if (faulty && !opened.includes(faulty)) setOpened([faulty]);
   }
 
-  const Fields = topic && PARTS[topic].Fields;
+  function recordedOn(topic: Topic): string | undefined {
+    if (route && topic === 'closure' && !route.closure) return t('routeForm.closure.none');
+
+    return route && factsText(wording, route, LEADING[topic]);
+  }
 
   return (
     <FormProvider {...form}>
-      <View className="flex-row flex-wrap gap-1.5">
-        {TOPICS.map((each) => (
-          <TopicTile
-            key={each}
-            topic={each}
-            icon={PARTS[each].icon}
-            open={each === topic}
-            onPress={() => setTopic(each === topic ? undefined : each)}
-          />
-        ))}
-      </View>
-      {Fields && (
-        <Card className="gap-2 pb-4">
-          <Text variant="small" tone="faint">
-            {t(`routeForm.about.${topic}`)}
-          </Text>
-          <Fields route={route} />
-        </Card>
-      )}
+      <Card className="gap-0 py-1.5">
+        {[...new Set([...first, ...TOPICS])].map((topic) => {
+          const { icon, Fields } = PARTS[topic];
+          const open = opened.includes(topic);
+
+          return (
+            <View key={topic}>
+              <TopicRow
+                topic={topic}
+                icon={icon}
+                recorded={recordedOn(topic)}
+                open={open}
+                onPress={() =>
+                  setOpened(open ? opened.filter((each) => each !== topic) : [...opened, topic])
+                }
+              />
+              {open && (
+                <View className="gap-2 pb-5 pt-1">
+                  <Fields route={route} />
+                </View>
+              )}
+            </View>
+          );
+        })}
+      </Card>
     </FormProvider>
   );
 }

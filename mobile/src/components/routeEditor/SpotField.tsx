@@ -43,12 +43,13 @@ export function SpotField({ name, route }: { name: SpotName; route?: Route }): R
     const values = getValues();
     const startKind = values.startKnown ? 'start' : 'somewhere';
     const kind = name === 'position' ? startKind : name;
+    const title = kind === 'start' ? t('pinMap.pin.start') : label;
     const others = typedWaypoints(values, route).filter((other) => other.kind !== kind);
 
     setTrouble(null);
     useSpotRequest.setState({
-      title: label,
-      pin: { kind, label },
+      title,
+      pin: { kind, label: title },
       spot: readInEurope(values[name] ?? '') ?? null,
       others: pinsFor(t, others),
       route,

@@ -1,5 +1,5 @@
 import type { Route } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
 import { useRouteDrawing } from '@/src/hooks/map/useRouteDrawing';
+import { useFormat } from '@/src/hooks/ui/useFormat';
 import type { MapLine } from '@/src/lib/services/map';
 import { type SpotRequest, useSpotRequest } from '@/src/store/spotRequest';
 import { goBack } from '@/src/utils/goBack';
@@ -30,7 +31,9 @@ function Picker({
   ...request
 }: SpotRequest & { lines?: MapLine[] }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const [spot, setSpot] = useState(request.spot);
+  const moved = spot && request.spot ? metresBetween(spot, request.spot) : 0;
 
   function finish(): void {
     if (spot) request.onPick(spot);
@@ -48,6 +51,13 @@ function Picker({
       onTap={setSpot}
       footer={
         <>
+          {spot && (
+            <Text variant="digits" aria-live="polite" className="text-center">
+              {format.coordinates(spot)}
+              {moved > 0 &&
+                ` · ${t('routeForm.onMap.moved', { distance: format.distance(moved) })}`}
+            </Text>
+          )}
           <Text variant="small" tone="faint" className="text-center">
             {t('routeForm.onMap.ask')}
           </Text>

@@ -14,7 +14,7 @@ import { useDecide } from '@/src/hooks/moderation/useModeration';
 import { useWording } from '@/src/hooks/moderation/useWording';
 import { useOnline } from '@/src/hooks/runtime/useOnline';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { type ChangeText, changeTexts } from '@/src/lib/i18n/factText';
+import { changeTexts } from '@/src/lib/i18n/factText';
 import { askToConfirm } from '@/src/store/confirmation';
 import { changedFields } from '@/src/utils/changedFields';
 
@@ -42,13 +42,23 @@ export function EditCard({ route, edit }: { route: Route; edit: RouteEdit }): Re
   const decide = useDecide();
   const { before, after, current, revertsTo, duplicate } = edit;
 
-  function inWords(from: RouteValues, to: RouteValues): ChangeText[] {
-    return changeTexts(wording, { ...route, ...from }, to);
-  }
+  const changes = changeTexts(
+    wording,
+    { ...route, ...before },
+    after,
+    edit.estimatedBefore,
+    edit.estimatedAfter,
+  );
 
   async function revert(to: RouteValues): Promise<void> {
     const isOvertaken = Object.keys(changedFields(after, current)).length > 0;
-    const steps = inWords(current, to).map((change) => t('editLog.step', { ...change }));
+    const steps = changeTexts(
+      wording,
+      { ...route, ...current },
+      to,
+      route.estimated,
+      edit.estimatedBefore,
+    ).map((change) => t('editLog.step', { ...change }));
 
     const confirmed = await askToConfirm({
       title: t('editLog.revertTitle'),
@@ -70,7 +80,7 @@ export function EditCard({ route, edit }: { route: Route; edit: RouteEdit }): Re
     <Card className="gap-2.5 pt-2.5">
       <Byline edit={edit} />
       {duplicate && <Text>{t('editLog.tookIn', { name: duplicate.name })}</Text>}
-      <ChangeList area="editLog" changes={inWords(before, after)} />
+      <ChangeList area="editLog" changes={changes} />
       {revertsTo && (
         <Button
           icon={Undo}

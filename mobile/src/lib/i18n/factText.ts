@@ -1,4 +1,10 @@
-import { type EditableFacts, exitOf, parkingOf, type RouteValues } from '@cengia/core/routes';
+import {
+  type EditableFacts,
+  exitOf,
+  parkingOf,
+  type Route,
+  type RouteValues,
+} from '@cengia/core/routes';
 import { metresBetween, type Spot } from '@cengia/core/search';
 import type { Format } from '@cengia/core/wording';
 import { closureText } from '@cengia/core/wording';
@@ -82,6 +88,17 @@ function factText<Name extends FactName>(
   return [value].flat().join(', ');
 }
 
+/** Those of some facts that are recorded, in one line. */
+export function factsText(wording: Wording, route: Route, names: readonly FactName[]): string {
+  const texts = names.flatMap((name) => {
+    const [text] = factText(wording, route, name).split('\n');
+
+    return text ? wording.format.marked(text, route.estimated.includes(name)) : [];
+  });
+
+  return [...new Set(texts)].join(' · ');
+}
+
 export interface ChangeText {
   label: string;
   before: string;
@@ -105,6 +122,7 @@ export function changeTexts(
   route: EditableFacts,
   { retired, ...changes }: RouteValues,
   estimated: string[] = [],
+  estimatedAfter: string[] = [],
 ): ChangeText[] {
   const { t, format } = wording;
 
@@ -112,10 +130,12 @@ export function changeTexts(
     label: t(`facts.${name}`),
     before:
       format.marked(factText(wording, route, name), estimated.includes(name)) ||
-      t('common.notRecorded'),
+      t(name === 'closure' ? 'routeForm.closure.none' : 'common.notRecorded'),
     after:
-      factText(wording, { ...route, ...changes }, name) ||
-      t(name === 'closure' ? 'routeForm.closure.lifted' : 'common.notRecorded'),
+      format.marked(
+        factText(wording, { ...route, ...changes }, name),
+        estimatedAfter.includes(name),
+      ) || t(name === 'closure' ? 'routeForm.closure.lifted' : 'common.notRecorded'),
   }));
   if (retired !== undefined) texts.push(retirementText(t, retired));
 

@@ -10,7 +10,8 @@ export function outingName(routes: { name: string }[]): string {
   return routes.map(({ name }) => name).join(' + ');
 }
 
-function nearness(t: TFunction, date: string, today: string): string | null {
+/** "Tomorrow", "In 3 days", or another year. */
+export function nearness(t: TFunction, date: string, today: string): string | null {
   const count = daysBetween(today, date);
 
   if (count === 0) return t('common.today');

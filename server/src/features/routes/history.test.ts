@@ -72,6 +72,13 @@ describe("edits of a route's day", () => {
     expect((await edit({ dayMin: guessed?.dayMin })).estimated).not.toContain('dayMin');
     expect((await log())[0].revertsTo).toEqual({ dayMin: guessed?.dayMin });
     expect((await revert(0)).estimated).toContain('dayMin');
+
+    await edit({ dayMin: Number(guessed?.dayMin) + 15 });
+    expect(await log()).toMatchObject([
+      { kind: 'edit', estimatedBefore: ['dayMin'], estimatedAfter: [] },
+      { kind: 'revert', estimatedBefore: [], estimatedAfter: ['dayMin'] },
+      { kind: 'edit', estimatedBefore: ['dayMin'], estimatedAfter: [] },
+    ]);
   });
 });
 

@@ -74,6 +74,19 @@ export function without(route: RouteRow, edit: EditRow): EditedFacts & { values:
   return { facts, edits, values: valuesIn({ ...facts, retired }, edit.after) };
 }
 
+/** What a moderator types is never an estimate, but a revert can bring one back. */
+function estimatesAfter(route: RouteRow, { kind, after }: EditRow): string[] {
+  if (kind !== 'revert') return [];
+
+  const known = [route.facts, bundledFacts(route.id) ?? []].flat();
+
+  return Object.entries(after)
+    .filter(([name, value]) =>
+      known.some((facts) => facts.estimated.includes(name) && Reflect.get(facts, name) === value),
+    )
+    .map(([name]) => name);
+}
+
 function present(ctx: Context, route: RouteRow, edit: EditRow): Omit<RouteEdit, 'editor'> {
   const { values, facts } = without(route, edit);
   const current = valuesIn(valuesOf(route), edit.after);
@@ -85,6 +98,10 @@ function present(ctx: Context, route: RouteRow, edit: EditRow): Omit<RouteEdit, 
   return {
     ...edit,
     before: edit.kind === 'earlier' ? values : edit.before,
+    estimatedBefore: facts.estimated.filter(
+      (name) => name in edit.after && !(name in edit.replaced),
+    ),
+    estimatedAfter: estimatesAfter(route, edit),
     current,
     revertsTo: isDeepStrictEqual(values, current) && !confirms ? null : values,
     duplicate: duplicate && { id: duplicate.id, name: duplicate.facts.name },

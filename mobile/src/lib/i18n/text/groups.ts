@@ -21,7 +21,9 @@ export const groups = defineText({
     memberCount_other: '{{count}} members',
     quiet: 'No check-ins yet',
     quietMessage: 'When a member logs a climb, it shows here.',
+    nextOuting: 'Next outing: {{day}}',
     tabs: {
+      outings: 'Outings',
       list: 'List',
       feed: 'Feed',
       members: 'Members',
@@ -94,7 +96,9 @@ export const groups = defineText({
     memberCount_other: '{{count}} membri',
     quiet: 'Ancora nessuna salita',
     quietMessage: 'Quando un membro registra una salita, la trovi qui.',
+    nextOuting: 'Prossima uscita: {{day}}',
     tabs: {
+      outings: 'Uscite',
       list: 'Lista',
       feed: 'Attività',
       members: 'Membri',
@@ -110,15 +114,15 @@ export const groups = defineText({
     members: {
       places: '{{taken}} su {{total}} posti',
       owner: 'Responsabile',
-      since: 'Dal giorno {{day}}',
+      since: 'Iscrizione: {{day}}',
       removeTitle: 'Rimuovere {{name}}?',
       removeMessage:
         'Perderà la lista e l’attività del gruppo, e potrà rientrare solo con un nuovo link d’invito.',
     },
     next: {
-      title: 'La prossima',
+      title: 'Da fare insieme',
       reason:
-        'Nuove per tutti, senza chiusure note per oggi, fino a {{grade, grade}}: il grado che avete raggiunto tutti.',
+        'Nuove per tutti e senza chiusure note oggi. Fino a {{grade, grade}}: il grado che avete raggiunto tutti.',
       nothingLeft: 'Fino a {{grade, grade}} non resta nulla di nuovo per tutti.',
       noGrade:
         'Quando ogni membro avrà registrato una salita, qui troverete ferrate adatte a tutti.',
@@ -170,7 +174,9 @@ export const groups = defineText({
     memberCount_other: '{{count}} Mitglieder',
     quiet: 'Noch keine Begehungen',
     quietMessage: 'Trägt ein Mitglied eine Begehung ein, steht sie hier.',
+    nextOuting: 'Nächste Tour: {{day}}',
     tabs: {
+      outings: 'Touren',
       list: 'Liste',
       feed: 'Aktivität',
       members: 'Mitglieder',

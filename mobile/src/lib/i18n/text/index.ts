@@ -33,6 +33,7 @@ import { members } from './members';
 import { merging } from './merging';
 import { moderation } from './moderation';
 import { outbox } from './outbox';
+import { outingForm } from './outingForm';
 import { outingInvite } from './outingInvite';
 import { outingNews } from './outingNews';
 import { outings } from './outings';
@@ -97,6 +98,7 @@ export const areas = {
   merging,
   moderation,
   outbox,
+  outingForm,
   outingInvite,
   outingNews,
   outings,

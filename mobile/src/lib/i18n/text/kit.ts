@@ -53,9 +53,9 @@ export const kit = defineText({
       hut_liner: 'Sacco lenzuolo',
     },
     reason: {
-      steep: 'La giornata è K4 o più difficile',
+      steep: 'Ci sono tratti K4 o più difficili',
       tunnel: 'C’è una galleria',
-      dark: 'La giornata sfiora il buio',
+      dark: 'Potrebbe servire prima dell’alba o dopo il tramonto',
       glacier: 'C’è un ghiacciaio',
       abseil: 'In discesa è segnalata una calata',
       fee: 'L’accesso è a pagamento',

@@ -86,7 +86,7 @@ export const logbook = defineText({
     search: 'Cerca nel diario',
     searchPrompt: 'Ferrata, nota o compagno',
     noneFound: 'Nessuna salita trovata',
-    noneFoundMessage: 'Prova con parte di un nome, un gruppo o un anno.',
+    noneFoundMessage: 'Prova con parte di un nome, un massiccio o un anno.',
     massifs: 'Salite in {{done}} massicci su {{total}}',
     progress: '{{done}} su {{total}}',
     noMassifs: 'Ancora nessun massiccio',

@@ -45,12 +45,12 @@ export const moderation = defineText({
   it: {
     title: 'Moderazione',
     tabs: {
-      reports: 'Segnalazioni',
-      corrections: 'Correzioni',
+      reports: 'Segnalati',
+      corrections: 'Proposte',
       hidden: 'Nascosti',
-      routes: 'Ferrate',
+      routes: 'Catalogo',
     },
-    queues: { facts: 'Dati', newRoutes: 'Nuove ferrate', lines: 'Tracce' },
+    queues: { facts: 'Dati', newRoutes: 'Ferrate', lines: 'Tracce' },
     restricted: 'Solo per moderatori',
     restrictedMessage: 'Se qualcosa non va bene, invia una segnalazione: un moderatore la vedrà.',
     offline: 'La coda si caricherà quando avrai campo.',
@@ -86,12 +86,12 @@ export const moderation = defineText({
   de: {
     title: 'Moderation',
     tabs: {
-      reports: 'Meldungen',
-      corrections: 'Korrekturen',
+      reports: 'Gemeldet',
+      corrections: 'Vorschläge',
       hidden: 'Verborgen',
-      routes: 'Steige',
+      routes: 'Katalog',
     },
-    queues: { facts: 'Angaben', newRoutes: 'Neue Steige', lines: 'Tracks' },
+    queues: { facts: 'Angaben', newRoutes: 'Steige', lines: 'Tracks' },
     restricted: 'Nur für die Moderation',
     restrictedMessage: 'Stimmt mit einem Beitrag etwas nicht, melde ihn.',
     offline: 'Die Liste lädt, sobald du Empfang hast.',

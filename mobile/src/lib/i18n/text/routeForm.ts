@@ -35,6 +35,7 @@ export const routeForm = defineText({
     firstMonth: 'First month',
     lastMonth: 'Last month',
     onMap: {
+      moved: 'moved by {{distance}}',
       open: 'On the map',
       ask: 'Tap the spot. Zoom in until you are sure of it.',
       use: 'Use this position',
@@ -116,6 +117,7 @@ export const routeForm = defineText({
     firstMonth: 'Primo mese',
     lastMonth: 'Ultimo mese',
     onMap: {
+      moved: 'spostata di {{distance}}',
       open: 'Sulla mappa',
       ask: 'Tocca il punto. Ingrandisci finché non hai dubbi.',
       use: 'Usa questa posizione',
@@ -196,6 +198,7 @@ export const routeForm = defineText({
     firstMonth: 'Erster Monat',
     lastMonth: 'Letzter Monat',
     onMap: {
+      moved: 'um {{distance}} verschoben',
       open: 'Auf der Karte',
       ask: 'Tippe auf die Stelle. Zoome heran, bis du sicher bist.',
       use: 'Position übernehmen',

@@ -47,8 +47,8 @@ export const tellSomeone = defineText({
   it: {
     title: 'Avvisa qualcuno',
     noAlert: 'Cengia non allerta nessuno',
-    why: 'Manda il messaggio a chi si accorgerà se tardi.',
-    back: 'Rientro entro',
+    why: 'Manda il messaggio a chi noterebbe un tuo ritardo.',
+    back: 'Rientro alle',
     alarm: '112 alle ore',
     earlier:
       'Ultima conferma: rientro ore {{back}}, 112 ore {{alarm}}. Vale finché non arriva un nuovo messaggio.',

@@ -16,8 +16,8 @@ const knownBadges: Preference<BadgeCode[] | null> = {
   initial: null,
 };
 
-/** The next badge to celebrate, and the way to move on from it. Each comes once. */
-export function useNewBadge(): [BadgeCode | undefined, () => void] {
+/** The badges to celebrate, and the way to be done with them. Each comes once. */
+export function useNewBadges(): [BadgeCode[], () => void] {
   const preferences = useAccount()?.preferences;
   const granted = useMe()?.badges;
   const { earned } = useAchievements();
@@ -37,5 +37,5 @@ export function useNewBadge(): [BadgeCode | undefined, () => void] {
       .then(() => setWaiting((before) => [...new Set([...before, ...fresh])]));
   }, [preferences, granted, earned]);
 
-  return [waiting[0], () => setWaiting((before) => before.slice(1))];
+  return [waiting, () => setWaiting((before) => before.filter((code) => !waiting.includes(code)))];
 }
