@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
+const PATIENCE_MS = 60_000;
+
 function isSlow({ moduleId }: TestSpecification): boolean {
   return /\/(test\/simulation|test\/deployment|src\/admin)\//.test(moduleId);
 }
@@ -25,7 +27,11 @@ export default defineConfig({
     isolate: false,
     maxWorkers: '100%',
     sequence: { sequencer: SlowFirst },
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // The server's days and weeks are Rome's. In another zone, "today" differs for hours each day.
+    env: { TZ: 'Europe/Rome' },
+    // Nothing is timed. A wait has as long as its test, and not the default of one second.
+    testTimeout: PATIENCE_MS,
+    hookTimeout: PATIENCE_MS,
+    expect: { poll: { timeout: PATIENCE_MS } },
   },
 });

@@ -61,7 +61,7 @@ describe.runIf(canMount)('on its disks, the server', () => {
 
     await call(meApi.edit, { body: { displayName: 'Ada Rossi' } });
     expect(await health()).toEqual({ status: 'ok' });
-    await expect.poll(server.log, { timeout: 10_000 }).toContain('"method":"PUT"');
+    await expect.poll(server.log).toContain('"method":"PUT"');
   });
 
   it('does not start on one that it cannot write', async () => {

@@ -1,7 +1,7 @@
 import { listApi } from '@cengia/core/lists';
 import type { Answer } from '@test/support/memoryHost';
 import { MADE, noAnswer, ScriptedPhone } from '@test/support/scriptedPhone';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, it } from 'vitest';
 
 import { Database } from '@/src/lib/db/database';
 import { memberMigrations } from '@/src/lib/db/migrations';
@@ -114,7 +114,7 @@ it("shows a call's own reply, over an older pull that was under way and with no 
   phone.onSend = () => ({ status: 200, data: { ...list, shared: false } });
 
   void account.sync.now();
-  await vi.waitUntil(() => answerPull);
+  await expect.poll(() => answerPull).toBeDefined();
   const unsharing = account.changeNow('list', list.id, (call) =>
     call(listApi.edit, { params: list, body: { shared: false } }),
   );

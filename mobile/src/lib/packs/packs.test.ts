@@ -14,7 +14,7 @@ import { TRIDENTINA } from '@test/support/factories';
 import { serverForTest } from '@test/support/serverForTest';
 import type { TestServer } from '@test/support/testServer';
 import { WiredPhone } from '@test/support/wiredPhone';
-import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import type { Runtime } from '@/src/lib/wiring';
 
@@ -195,7 +195,7 @@ it('has an open screen follow a change, and saves what that screen fetched', asy
 
   const screen = new InfiniteQueryObserver(app.queries, app.packs.copies.pages('tips', tower.id));
   onTestFinished(screen.subscribe(() => undefined));
-  await vi.waitUntil(() => !screen.getCurrentResult().isFetching);
+  await expect.poll(() => screen.getCurrentResult().isFetching).toBe(false);
   await app.refresh();
 
   await server.member('Bruno').call(tipApi.remove, { params: { id } });

@@ -7,7 +7,7 @@ import { meApi } from '@cengia/core/members';
 import { photoApi } from '@cengia/core/photos';
 import { routeApi } from '@cengia/core/routes';
 import Sqlite from 'better-sqlite3';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
 import { doEverything } from '../../../../test/support/busyMember';
 import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
@@ -127,9 +127,7 @@ it('answers reads while the purge rewrites the database, and tells writes when t
 
   const longRead = startLongRead();
   const purge = keepHouseOn('2027-07-15');
-  await vi.waitUntil(() => server.ctx.db.$client.pragma('query_only', { simple: true }), {
-    timeout: 10_000,
-  });
+  await expect.poll(() => server.ctx.db.$client.pragma('query_only', { simple: true })).toBe(1);
 
   const checkIn = (): Promise<unknown> => ada.call(checkInApi.create, { body: aCheckIn() });
   await expect(checkIn()).rejects.toMatchObject({ status: 503, retryAfterMs: 30_000 });

@@ -99,12 +99,12 @@ describe('a form of unstated length', () => {
   it('leaves no file when the signal drops halfway', async () => {
     const line = new AbortController();
     const upload = postStart(MB, line.signal);
-    await expect.poll(received, { timeout: 30_000 }).toHaveLength(1);
+    await expect.poll(received).toHaveLength(1);
 
     line.abort();
 
     await expect(upload).rejects.toThrow();
-    await expect.poll(received, { timeout: 30_000 }).toEqual([]);
+    await expect.poll(received).toEqual([]);
   });
 
   it('is refused as soon as it passes 15 MB', async () => {

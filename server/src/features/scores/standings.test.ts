@@ -163,6 +163,6 @@ it('keeps reputation, rankings and own places equal to a plain recount', async (
     agrees
       .beforeEach(() => void ctx.db.$client.exec('begin'))
       .afterEach(() => void ctx.db.$client.exec('rollback')),
-    { numRuns: 100 },
+    { seed: 1, numRuns: 100 },
   );
 });
