@@ -1,8 +1,7 @@
+import { installServer } from '../support/installServer';
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import type { Role } from '@cengia/core/members';
@@ -11,10 +10,6 @@ import { onTestFinished } from 'vitest';
 
 import { signInByName } from '../../dev/server/accounts';
 import { type CallApi, createClient, createHttp } from '../../mobile/src/lib/api/client';
-import { packages } from '../../package-lock.json';
-import { dependencies } from '../../server/package.json';
-
-const ROOT = join(__dirname, '../..');
 
 const SETTINGS = {
   PUBLIC_URL: 'https://cengia.example',
@@ -43,34 +38,16 @@ export interface RunningServer {
   clientFor: (token: string) => CallApi;
 }
 
-/** A folder outside the project, with the server's build and only its production dependencies. */
+/** A machine with the built server on it. */
 export class Host {
-  readonly folder = mkdtempSync(join(tmpdir(), 'cengia-host-'));
+  readonly folder = installServer();
   readonly dataDir = join(this.folder, 'data');
   /** A line of shell that mounts disks for the programs that are started from now on. */
   mounts?: string;
 
   /** It is removed when the running test ends. */
   static async install(): Promise<Host> {
-    const host = new Host();
-    const { folder } = host;
-    onTestFinished(() => rmSync(folder, { recursive: true }));
-
-    await run(process.execPath, [join(ROOT, 'server/build.mjs'), join(folder, 'dist')]);
-
-    for (const name of ['migrations', 'templates']) {
-      cpSync(join(ROOT, 'server', name), join(folder, name), { recursive: true });
-    }
-
-    for (const name of Object.keys(dependencies).filter((name) => name !== '@cengia/core')) {
-      const path = `node_modules/${name}`;
-      const installed = `server/${path}` in packages ? `server/${path}` : path;
-
-      mkdirSync(dirname(join(folder, path)), { recursive: true });
-      symlinkSync(join(ROOT, installed), join(folder, path));
-    }
-
-    return host;
+    return new Host();
   }
 
   /** Rejects with what the server printed, if it ends before it listens. */
