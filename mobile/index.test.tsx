@@ -8,7 +8,7 @@ import { cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/r
 import { registerRootComponent } from 'expo';
 import { getLinkingURL } from 'expo-linking';
 import { createElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { realServices } from './src/lib/device';
 
@@ -69,9 +69,7 @@ async function launchFrom(link: string | null): Promise<void> {
 
 it('starts Mapbox, and returns from Google, by the settings of the build', () => {
   expect(setAccessToken).toHaveBeenCalledWith('pk.token');
-  expect(realServices().signInReturnUrl).toBe(
-    Platform.select({ ios: 'cengia://signed-in', android: 'https://cengia.example/signed-in' }),
-  );
+  expect(realServices().signInReturnUrl).toBe('cengia://signed-in');
 });
 
 it('opens from either form of link, and shows no screen for the return from Google', async () => {

@@ -20,16 +20,22 @@ const UNTRANSPILED = [
 
 const SCRIPTS = '\\.[jt]sx?$';
 const OWN_CODE = '/mobile/(app|src)/.*\\.tsx?$';
+const TESTS = '^(?!.*/node_modules/).*(/test/\\w+/[\\w/]+\\.tsx?|\\.test\\.tsx)$';
 
-function project(platform) {
+const EVERY_FILE = ['**/*.test.tsx'];
+/** What meets the system. Screens are the same on both, and `test:bundles` opens each on both. */
+const NATIVE_SIDE = ['**/lib/{auth,device}/!(background).test.tsx', '**/hooks/**/*.test.tsx'];
+
+function project(platform, testMatch) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, { caller }] = transform[SCRIPTS];
 
   // As Metro compiles for a phone: for Hermes, with the React Compiler on the app's own code.
-  const babel = (supportsReactCompiler) => [
+  const babel = (supportsReactCompiler, config = '../test/screens/babel.config') => [
     transformer,
     {
-      configFile: require.resolve('./babel.config'),
+      configFile: require.resolve(config),
+      babelrc: false,
       caller: { ...caller, engine: 'hermes', supportsReactCompiler },
     },
   ];
@@ -40,11 +46,17 @@ function project(platform) {
     // The preset looks for the paths of tsconfig.json from here.
     rootDir: dirname(__dirname),
     roots: [__dirname],
-    testMatch: ['**/*.test.tsx'],
+    testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/test/screens/setup.ts'],
-    transform: { [OWN_CODE]: babel(true), [SCRIPTS]: babel(false), '\\.mjs$': babel(false) },
+    transform: {
+      // A test relies on the order of its imports, some of which set mocks up.
+      [TESTS]: babel(false, './babel.config'),
+      [OWN_CODE]: babel(true),
+      [SCRIPTS]: babel(false),
+      '\\.mjs$': babel(false),
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')}|.*\\.mjs$)`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/screens/stylesheet.ts',
@@ -56,7 +68,9 @@ function project(platform) {
 }
 
 module.exports = {
-  projects: [project('ios'), project('android')],
-  maxWorkers: '100%',
+  projects: [project('ios', EVERY_FILE), project('android', NATIVE_SIDE)],
+  // More would only compile the same files again.
+  maxWorkers: 2,
+  testSequencer: require.resolve('../test/screens/sequencer'),
   testTimeout: 180_000,
 };

@@ -59,3 +59,9 @@ it('says why it takes no parking from a denied or approximate location', async (
     `${TRIDENTINA_FACTS.parkingLat}, ${TRIDENTINA_FACTS.parkingLng}`,
   );
 });
+
+it('tells a member who opens the queue by its address whom it is for', async () => {
+  await launchApp('/moderation', { member: ADA });
+
+  expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
+});

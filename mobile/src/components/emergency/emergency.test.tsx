@@ -1,7 +1,7 @@
 import { native } from '@test/native';
 import { launchApp } from '@test/screens/launchApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform, Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { locator } from '@/src/lib/device/locator';
 import { share } from '@/src/lib/device/share';
@@ -25,8 +25,7 @@ it("hands position, altitude and the fix's time to the system's share sheet", as
   await launchApp('/emergency', { services: { locator, share } });
 
   await waitFor(() => expect(native.ExpoLocation.positionWatches.size).toBe(1));
-  // Android measures the same place from lower down.
-  native.ExpoLocation.fix({ altitude: Platform.OS === 'android' ? 2356 : 2310.4 });
+  native.ExpoLocation.fix({ altitude: 2310.4 });
   fireEvent.press(await screen.findByLabelText('Share my position'));
 
   await waitFor(() => expect(sheet).toHaveBeenCalled());

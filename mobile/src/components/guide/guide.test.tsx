@@ -1,3 +1,4 @@
+import { conditionApi } from '@cengia/core/conditions';
 import { NOTHING_RECORDED, type Route, routeApi } from '@cengia/core/routes';
 import { FakeApi } from '@test/screens/fakeApi';
 import { launchApp } from '@test/screens/launchApp';
@@ -54,4 +55,12 @@ it("keeps the facts beside a moderator's words, and warns of the day's other fer
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+it('does not show conditions that did not load as no reports', async () => {
+  const api = new FakeApi().refuse(conditionApi.ofRoute, 400, 'unheard_of', 'Not today');
+  await launchApp(`/route/${TRIDENTINA_FACTS.id}`, { api });
+
+  expect(await screen.findByText('This did not load')).toBeOnTheScreen();
+  expect(screen.queryByText('No recent reports')).toBeNull();
 });

@@ -5,7 +5,7 @@ import { dragDown } from '@test/native/finger';
 import { FakeApi } from '@test/screens/fakeApi';
 import { ADA, launchApp } from '@test/screens/launchApp';
 import { BENINI, TRIDENTINA } from '@test/support/factories';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const SUMMER: List = {
   id: 'summer',
@@ -17,6 +17,14 @@ const SUMMER: List = {
   position: 0,
   createdAt: ADA.createdAt,
 };
+
+const INVITE = {
+  groupId: '5b0e4c0e-7a55-4a0b-9d57-0c2f6f1f9a11',
+  name: 'Sunday club',
+  ownerName: 'Bea',
+  memberCount: 49,
+  standing: 'open',
+} as const;
 
 function apiWithList(): FakeApi {
   const items = [TRIDENTINA, BENINI].map(({ id: routeId }, position) => {
@@ -62,13 +70,7 @@ it('reorders routes without dragging', async () => {
 
 it('says "Group full" when the last place goes just before the join', async () => {
   const api = new FakeApi()
-    .reply(groupApi.invite, {
-      groupId: '5b0e4c0e-7a55-4a0b-9d57-0c2f6f1f9a11',
-      name: 'Sunday club',
-      ownerName: 'Bea',
-      memberCount: 49,
-      standing: 'open',
-    })
+    .reply(groupApi.invite, INVITE)
     .refuse(groupApi.join, 409, 'group_full', 'Group full');
   await launchApp('/group/join/c0ffee', { member: ADA, api });
 
@@ -76,4 +78,40 @@ it('says "Group full" when the last place goes just before the join', async () =
   fireEvent.press(screen.getByRole('button', { name: 'Join group' }));
 
   expect(await screen.findByText('Group full')).toBeOnTheScreen();
+});
+
+it('tells a member who was removed that the same link does not let them in', async () => {
+  const api = new FakeApi().reply(groupApi.invite, { ...INVITE, standing: 'removed' });
+  await launchApp('/group/join/c0ffee', { member: ADA, api });
+
+  expect(await screen.findByText('You were removed from this group')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Join group' })).toBeNull();
+});
+
+it.each([
+  ["a list's note", '/list/:id/edit', 'Note'],
+  ["a route's note", `/list/:id/note/${BENINI.id}`, 'Note'],
+  ["a group's name", '/group/:id/rename', 'Group name'],
+])('keeps %s when a sync deletes the group as it is typed', async (_form, path, label) => {
+  const [id, typed] = [INVITE.groupId, 'Meet at six'];
+  const item = { listId: id, routeId: BENINI.id, note: null, position: 0 };
+  const group = { ...SUMMER, id, inviteCode: 'c0ffee', memberCount: 1 };
+  const items = [
+    { seq: 1, type: 'group', id, record: group },
+    { seq: 2, type: 'list', id, record: { ...SUMMER, id, groupId: id } },
+    { seq: 3, type: 'listItem', id: listItemId(item), record: item },
+  ];
+  const api = new FakeApi().reply(syncApi.pull, { items, next: null, epoch: 0 });
+  const { session } = await launchApp(path.replace(':id', id), { member: ADA, api });
+  fireEvent.changeText(await screen.findByLabelText(new RegExp(label, 'i')), typed);
+
+  const gone = items.map((each) => ({ ...each, seq: each.seq + items.length, record: null }));
+  api.reply(syncApi.pull, { items: gone, next: null, epoch: 0 });
+  await act(() => session.account?.sync.now());
+  expect(await session.account?.store.read((draft) => draft.get('list', id))).toBeFalsy();
+
+  // The fake server knows of no such list either.
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(await screen.findByText('1 change was not sent'));
+  expect(await screen.findByText(typed)).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
+import { router } from 'expo-router';
 import { reportApi } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 import { FakeApi } from '@test/screens/fakeApi';
 import { ADA, launchApp } from '@test/screens/launchApp';
-import { TRIDENTINA } from '@test/support/factories';
+import { aCheckIn, TRIDENTINA } from '@test/support/factories';
 import { aTip } from '@test/support/posts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 it('keeps the words of a review that lacks its stars, and then sends both', async () => {
   const api = new FakeApi();
@@ -43,4 +44,15 @@ it("reports another member's tip for the chosen reason", async () => {
       { targetType: 'tip', targetId: tip.id, reason: 'dangerous' },
     ]),
   );
+});
+
+it("starts a review from the stars of the member's check-in", async () => {
+  const { session } = await launchApp('/blocked', { member: ADA });
+  await screen.findByText('You have blocked no one');
+
+  const payload = aCheckIn({ rating: 4 });
+  await act(() => session.account?.write({ kind: 'createCheckIn', payload }));
+  act(() => router.push(`/route/${TRIDENTINA.id}/review`));
+
+  expect(await screen.findByRole('radio', { name: '4 stars' })).toBeChecked();
 });

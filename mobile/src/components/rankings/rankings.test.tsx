@@ -49,3 +49,9 @@ it('celebrates a first climb until the card is tapped', async () => {
 
   expect(screen.queryByText('New badge')).not.toBeOnTheScreen();
 });
+
+it('does not find the profile of a member who is gone', async () => {
+  await launchApp('/member/nobody');
+
+  expect(await screen.findByText('Not found')).toBeOnTheScreen();
+});

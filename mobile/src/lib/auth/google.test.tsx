@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { authApi } from '@cengia/core/auth';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 import { Platform } from 'react-native';
+import { signInReturnUrlFor } from '@/src/lib/device/signInReturn';
 
 import { signInWithGoogle } from './google';
 
@@ -33,7 +34,7 @@ const showPage = jest.mocked(openAuthSessionAsync);
 const call = jest.fn();
 
 function signIn(): Promise<unknown> {
-  return signInWithGoogle({ apiUrl, signInReturnUrl }, call);
+  return signInWithGoogle({ apiUrl, signInReturnUrl: signInReturnUrlFor(apiUrl) }, call);
 }
 
 /** With no answer, the person closes the browser. */

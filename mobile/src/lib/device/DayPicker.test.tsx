@@ -7,15 +7,9 @@ import { NativeModules, Platform } from 'react-native';
 import { DayPicker } from './DayPicker';
 
 // The library's own JavaScript runs, over a native side that the tests play.
-jest.mock('@react-native-community/datetimepicker', () => {
-  const native = jest.requireActual('react-native').NativeModules;
-
-  for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
-    native[`RNC${name}Picker`] = { open: jest.fn(), dismiss: jest.fn(async () => true) };
-  }
-
-  return jest.requireActual('@react-native-community/datetimepicker');
-});
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${name}Picker`] = { open: jest.fn(), dismiss: jest.fn(async () => true) };
+}
 
 const dialog = NativeModules.RNCDatePicker;
 const onPick = jest.fn();

@@ -1,7 +1,3 @@
-import { SIGNED_IN_PATH } from '@cengia/core/auth';
-import { APP_SCHEME } from '@cengia/core/links';
-import { Platform } from 'react-native';
-
 import type { Services } from '@/src/lib/services';
 
 import { biometrics } from './biometrics';
@@ -16,14 +12,12 @@ import { createMapPacks } from './mapPacks';
 import { push } from './push';
 import { secrets } from './secrets';
 import { share } from './share';
+import { signInReturnUrlFor } from './signInReturn';
 
 export function realServices({ apiUrl, mapboxToken } = readBuildSettings()): Services {
-  // Any Android app can claim a scheme, so there the code returns by the verified App Link.
-  const returnBase = Platform.OS === 'android' ? `${apiUrl}/` : `${APP_SCHEME}://`;
-
   return {
     apiUrl,
-    signInReturnUrl: returnBase + SIGNED_IN_PATH,
+    signInReturnUrl: signInReturnUrlFor(apiUrl),
     biometrics,
     connection: watchConnection(apiUrl),
     databases,

@@ -7,14 +7,12 @@ import { ADA, launchApp } from '@test/screens/launchApp';
 import { memoryDatabases } from '@test/support/memoryDevice';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
 
 import { biometrics } from '@/src/lib/device/biometrics';
 import { files } from '@/src/lib/device/files';
 import { secrets } from '@/src/lib/device/secrets';
 
-const signInReturnUrl =
-  Platform.OS === 'ios' ? 'cengia://signed-in' : 'https://cengia.example/signed-in';
+const signInReturnUrl = 'cengia://signed-in';
 
 async function press(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name, busy: false }));

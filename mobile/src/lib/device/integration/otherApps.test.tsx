@@ -8,7 +8,7 @@ import { TRIDENTINA } from '@test/support/factories';
 import { aGpxTrack, pointsAt } from '@test/support/gpx';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { share } from '@/src/lib/device/share';
 
@@ -76,6 +76,6 @@ it("opens the parking in the phone's map app, and says so where there is none", 
 
   expect(await screen.findByText('No map app could be opened')).toBeOnTheScreen();
   expect(openURL.mock.lastCall?.[0]).toContain(
-    Platform.OS === 'ios' ? 'https://maps.apple.com/?ll=46.55,11.83' : 'geo:46.55,11.83',
+    'https://maps.apple.com/?ll=46.55,11.83',
   );
 });
