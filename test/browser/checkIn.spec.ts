@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
 
@@ -23,16 +24,19 @@ test('a guest who checks in is asked to sign in, and then goes on', async ({ pho
 
 test('tapping Save three times on a slow link makes one check-in', async ({ phone, server }) => {
   const ada = server.member('Ada');
-  await phone.signIn('Ada');
-  await phone.open(`${ROUTE_PAGE}/check-in`);
-  await phone.page.route('**/checkins', (route) => void setTimeout(() => route.continue(), 1500));
+  await phone.signIn('Ada', `${ROUTE_PAGE}/check-in`);
+  const held: Route[] = [];
+  await phone.page.route('**/checkins', (route) => void held.push(route), { times: 1 });
 
   await phone.button('Save check-in').evaluate((button: HTMLElement) => {
     for (let tap = 0; tap < 3; tap += 1) button.click();
   });
+  await expect(phone.button('Save check-in')).toBeHidden();
+  await expect.poll(() => held).toHaveLength(1);
+  await held[0]?.continue();
 
   await expect.poll(() => ada.call(meApi.get, {})).toMatchObject({ reputation: 10 });
-  await phone.open('/profile');
+  await phone.follow('/profile');
   await expect(phone.text('10 reputation')).toBeVisible();
   await expect(phone.figure('Total gain')).toHaveText(`Total gain${TRIDENTINA_FACTS.gainM} m`);
 });
@@ -73,10 +77,20 @@ test('at 00:30 in Rome today is accepted, and next week is not', async ({ phone,
   expect(await (await reply).json()).toMatchObject({ date: '2025-07-15' });
 });
 
-test('a member edits a check-in, and then deletes it', async ({ phone, server }) => {
+test('a new phone shows old badges quietly, and a check-in is edited and deleted', async ({
+  phone,
+  server,
+}) => {
   const ada = server.member('Ada');
   await ada.call(checkInApi.create, { body: aCheckIn() });
   await phone.signIn('Ada');
+
+  await phone.button(`Heart of Steel: ${TRIDENTINA_FACTS.gainM} of 10,000`).click();
+  await expect(phone.text(/^Climb 10,000\sm in all/)).toBeVisible();
+  expect(await phone.page.getByText('New badge').count()).toBe(0);
+  await phone.button('Close').click();
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+
   await phone.tab('Logbook').click();
 
   await phone.button(/^Edit check-in/).click();

@@ -45,7 +45,7 @@ test('two members plan a day, walk it with no signal and log it', async ({ newPh
   await test.step('Bea follows the link and answers', async () => {
     await ada.button('Invite').click();
     await ada.button('Copy link').click();
-    await expect(ada.text('Link copied')).toBeVisible();
+    await ada.expectToast('Link copied');
     const { pathname } = new URL(await copied(ada));
 
     await bea.signIn('Bea');

@@ -27,7 +27,7 @@ test('a guest with no signal reads out and shares their position', async ({ newP
   await expect(phone.button('Call 112')).toBeInViewport();
 
   await phone.button('Share my position').click();
-  await expect(phone.text('Copied as text')).toBeVisible();
+  await phone.expectToast('Copied as text');
   const message = await phone.page.evaluate(() => navigator.clipboard.readText());
 
   expect(message).toContain('My position: 46.54300° N, 11.82494° E');

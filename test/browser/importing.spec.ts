@@ -44,8 +44,8 @@ test('a newcomer brings a workbook, answers its questions, and later undoes it',
   await phone.launch('/import');
   await phone.button('Undo ferrate.xlsx').click();
   await phone.button('Undo').click();
-  await expect(phone.text('The import is undone')).toBeVisible();
+  await phone.expectToast('The import is undone');
 
-  await phone.launch('/profile');
+  await phone.follow('/profile');
   await expect(phone.figure('Routes')).toHaveText(/1$/);
 });

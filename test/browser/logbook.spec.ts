@@ -47,8 +47,7 @@ test('a half-remembered climb of an own route moves over when a moderator names 
 
   server.member('Greta', 'moderator');
   const moderator = await newPhone();
-  await moderator.signIn('Greta');
-  await moderator.open('/moderation');
+  await moderator.signIn('Greta', '/moderation');
   await moderator.tab('Corrections').click();
   await moderator.page.getByRole('radio', { name: 'New routes' }).click();
   await moderator.button('Accept').click();

@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/axe';
 import { checkInApi } from '@cengia/core/checkins';
 
 import { ROUTE_COUNT, TRIDENTINA_FACTS } from '../support/catalogue';
@@ -21,6 +22,8 @@ test('a mistyped name leads to its marker, its card and its page', async ({ phon
   await tapDisc(phone, `K4 ${TRIDENTINA.name}`);
   await expect(phone.text('Sella · Difficult')).toBeVisible();
   await expect(phone.figure('Whole day')).toContainText(/\dh\s\d\d/);
+  await expect(phone.button('Open route')).toBeInViewport();
+  await expectAccessible(phone, 'marker card');
 
   await phone.button('Open route').click();
   await expect(phone.page.getByRole('heading', { name: TRIDENTINA.name })).toBeVisible();

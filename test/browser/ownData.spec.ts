@@ -26,9 +26,12 @@ test('a new phone whose first pull fails calls nothing empty, and overwrites not
   await expect(notHere).toHaveCount(2);
   await expect(phone.button(/as (CSV|ZIP)/)).toHaveCount(0);
 
-  await phone.open(`/route/${review.routeId}/review`);
+  await phone.follow(`/route/${review.routeId}/review`);
   await expect(notHere).toBeVisible();
+  await phone.setOffline(true);
+  await expect(phone.button('Retry')).toBeHidden();
   await phone.page.unroute(PULL);
+  await phone.setOffline(false);
   await expect(phone.page.getByRole('textbox')).toHaveValue(review.text);
 });
 
@@ -47,7 +50,7 @@ test("the map forgets a member's private list when they sign out", async ({ phon
   await expect(phone.text('Sign out?')).toBeVisible();
   await phone.button('Sign out').last().click();
 
-  await expect(phone.text('You are signed out')).toBeVisible();
+  await phone.expectToast('You are signed out');
   await expect(phone.tab('Map')).toHaveAttribute('aria-selected', 'true');
   await expect(phone.page.getByText('Secret plans')).toHaveCount(0);
 });

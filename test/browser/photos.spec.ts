@@ -22,8 +22,7 @@ test('a lost reply and a photo that times out still make one check-in and three 
   server,
 }) => {
   const sent = { checkIns: 0, photos: 0 };
-  await phone.signIn('Ada');
-  await phone.open(ROUTE_PAGE);
+  await phone.signIn('Ada', ROUTE_PAGE);
 
   await phone.page.route('**/checkins', async (route) => {
     if (++sent.checkIns > 1) return route.continue();
@@ -43,7 +42,7 @@ test('a lost reply and a photo that times out still make one check-in and three 
   await expect
     .poll(() => server.member('Ada').call(meApi.get, {}), { timeout: 30_000 })
     .toMatchObject({ reputation: 19, stats: { totalGainM: TRIDENTINA_FACTS.gainM } });
-  expect(await gallery(server)).toHaveLength(3);
+  await expect.poll(() => gallery(server)).toHaveLength(3);
   expect(sent).toEqual({ checkIns: 2, photos: 4 });
 });
 
@@ -55,7 +54,7 @@ test('five photos saved with no signal all arrive after a restart', async ({ pho
   await phone.setOffline(true);
 
   await choosePhotos(phone.button('Add photos'), await pictures(6));
-  await expect(phone.text('There was room for only 5 photos')).toBeVisible();
+  await phone.expectToast('There was room for only 5 photos');
   await expect(phone.text('Photos · 5 of 5')).toBeVisible();
   await phone.button('Save check-in').click();
   await expect(phone.button('Photo by Ada, Waiting')).toBeVisible();
@@ -67,7 +66,7 @@ test('five photos saved with no signal all arrive after a restart', async ({ pho
   await phone.open(ROUTE_PAGE);
 
   await expect(phone.button('Photo by Ada')).toHaveCount(5);
-  expect(await gallery(server)).toMatchObject(Array(5).fill({ checkInId: checkIn.id }));
+  await expect.poll(() => gallery(server)).toMatchObject(Array(5).fill({ checkInId: checkIn.id }));
 });
 
 test('a turned photo is sent upright, and an unreadable one is named', async ({
@@ -75,14 +74,13 @@ test('a turned photo is sent upright, and an unreadable one is named', async ({
   server,
 }) => {
   const turned = await aPicture(2400, 1800).withMetadata({ orientation: 6 }).toBuffer();
-  await phone.signIn('Ada');
-  await phone.open(ROUTE_PAGE);
+  await phone.signIn('Ada', ROUTE_PAGE);
 
   await choosePhotos(phone.button('Add a photo'), [Buffer.from('not a photo'), turned]);
 
-  await expect(phone.text('One photo could not be read or saved on your phone')).toBeVisible();
+  await phone.expectToast('One photo could not be read or saved on your phone');
   await expect(phone.button('Photo by Ada')).toBeVisible();
-  expect(await gallery(server)).toMatchObject([{ width: 1536, height: 2048 }]);
+  await expect.poll(() => gallery(server)).toMatchObject([{ width: 1536, height: 2048 }]);
 });
 
 test("a member swaps one of a check-in's five photos for another", async ({ phone, server }) => {
@@ -114,14 +112,13 @@ test('photos over the daily limit stay on the phone, to be deleted or sent on an
   server,
 }) => {
   const ada = server.member('Ada');
-  await phone.signIn('Ada');
+  await phone.signIn('Ada', ROUTE_PAGE);
 
   // With the clock stopped, no midnight can renew the allowance.
   server.setTime(new Date().toISOString());
   for (let sent = 0; sent < 30; sent += 1) {
     await ada.call(photoApi.remove, { params: await sharePhoto(ada) });
   }
-  await phone.open(ROUTE_PAGE);
 
   const refused = phone.button('Photo by Ada, Not sent');
   await choosePhotos(phone.button('Add a photo'), await pictures(3));

@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { leanLaunchOptions } from './support/chromium';
 
+// The server's days and weeks are Rome's. In another zone, "today" differs for hours each day.
+process.env.TZ = 'Europe/Rome';
+
 export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
@@ -19,7 +22,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Europe/Rome',
+    timezoneId: process.env.TZ,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
   },

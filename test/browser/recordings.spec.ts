@@ -19,8 +19,7 @@ test("a recording fills in a check-in, and its line becomes the route's", async 
   });
 
   const ada = await newPhone();
-  await ada.signIn('Ada');
-  await ada.open(`/route/${route.id}/check-in`);
+  await ada.signIn('Ada', `/route/${route.id}/check-in`);
   await expect(ada.button('Save check-in')).toBeVisible();
   await ada.setOffline(true);
 
@@ -46,8 +45,7 @@ test("a recording fills in a check-in, and its line becomes the route's", async 
     .toHaveProperty('items.length', 1);
 
   const mara = await newPhone();
-  await mara.signIn('Mara');
-  await mara.open('/moderation');
+  await mara.signIn('Mara', '/moderation');
   await mara.tab('Corrections').click();
   await mara.page.getByRole('radio', { name: 'Lines' }).click();
   await mara.button('Accept').click();

@@ -10,10 +10,7 @@ import type { Phone } from './support/phone';
 
 const ROUTE_PAGE = `/route/${TRIDENTINA.id}`;
 
-test.beforeEach(async ({ phone, server }) => {
-  server.member('Mara', 'moderator');
-  await phone.signIn('Mara');
-});
+test.beforeEach(({ server }) => void server.member('Mara', 'moderator'));
 
 async function pickFile(phone: Phone, content: string): Promise<void> {
   const choosing = phone.page.waitForEvent('filechooser');
@@ -28,7 +25,7 @@ async function pickFile(phone: Phone, content: string): Promise<void> {
 }
 
 test('a moderator edits figures as people write them, and sees them at once', async ({ phone }) => {
-  await phone.open(ROUTE_PAGE);
+  await phone.signIn('Mara', ROUTE_PAGE);
   await phone.button('Edit route').click();
   await phone.button(/^Figures and grade/).click();
 
@@ -64,7 +61,7 @@ test('a moderator gives a bare route its day, its way down and an exit on the ma
   const body = aNewRoute();
   await server.member('Max', 'moderator').call(routeApi.create, { body });
 
-  await phone.open(`/route/${body.id}`);
+  await phone.signIn('Mara', `/route/${body.id}`);
   await phone.button('Whole day: not recorded. Add it').click();
   await fillIn(phone, {
     Approach: '1h',
@@ -98,7 +95,7 @@ test('a moderator closes a route for every winter, and lifts the closure', async
 }) => {
   const closure = phone.text('Closed every year from 1 November to 15 May');
 
-  await phone.open(ROUTE_PAGE);
+  await phone.signIn('Mara', ROUTE_PAGE);
   await phone.button('Edit route').click();
   await phone.button(/^Closure/).click();
   await choose(phone, 'Every year');
@@ -126,7 +123,7 @@ test('a moderator is shown a conflict and a doubtful figure, saves, and reverts'
   const closure = { reason: 'Test rockfall', checkedOn: '2025-07-01' };
   const dialog = phone.page.getByRole('alertdialog');
 
-  await phone.open(ROUTE_PAGE);
+  await phone.signIn('Mara', ROUTE_PAGE);
   await phone.button('Edit route').click();
   await phone.button(/^Figures and grade/).click();
   await fillIn(phone, { 'Gain (m)': '2900' });
@@ -168,18 +165,18 @@ test("a moderator merges a duplicate, whose link then opens the other's page", a
   await server.member('Max', 'moderator').call(routeApi.create, { body });
   const heading = phone.page.getByRole('heading', { name: TRIDENTINA.name });
 
-  await phone.open(`/route/${body.id}/edit`);
+  await phone.signIn('Mara', `/route/${body.id}/edit`);
   await phone.button('Merge into another route').click();
   await phone.button(new RegExp(TRIDENTINA.name)).click();
   await phone.button('Merge').click();
   await expect(heading).toBeVisible();
 
-  await phone.open(`/route/${body.id}`);
+  await phone.launch(`/route/${body.id}`);
   await expect(heading).toBeVisible();
 });
 
 test('a moderator adds a route, retires it and brings it back', async ({ phone }) => {
-  await phone.open('/moderation');
+  await phone.signIn('Mara', '/moderation');
   await phone.tab('Routes').click();
   await phone.button('Add a route').click();
   await fillIn(phone, { Name: 'Made-up ferrata', Position: '46,5 11,8', Region: 'vene' });
@@ -212,7 +209,7 @@ test('a moderator adds a route, retires it and brings it back', async ({ phone }
 test('a moderator is told why a file is refused, then attaches and removes a track', async ({
   phone,
 }) => {
-  await phone.open(ROUTE_PAGE);
+  await phone.signIn('Mara', ROUTE_PAGE);
   await phone.button('Edit route').click();
 
   await pickFile(phone, '');

@@ -6,8 +6,7 @@ import { expect, test } from './support/fixtures';
 test('with no signal, the profile suggests what to climb near the latest climb', async ({
   phone,
 }) => {
-  await phone.signIn('Ada');
-  await phone.open(`/route/${BENINI.id}`);
+  await phone.signIn('Ada', `/route/${BENINI.id}`);
   await phone.setOffline(true);
   await phone.button('Check in').click();
   await phone.button('Save check-in').click();

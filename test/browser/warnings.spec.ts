@@ -56,6 +56,6 @@ test('a hazard shows on the row, on a shared spot and in the planner', async ({
   await tapDisc(phone, '2 routes');
   await expect(phone.text(CABLE)).toBeVisible();
 
-  await phone.launch(`/route/${found.routeId}/daylight`);
+  await phone.follow(`/route/${found.routeId}/daylight`);
   await expect(phone.text(CABLE)).toBeVisible();
 });

@@ -11,7 +11,7 @@ test("a new member's first check-in fills their statistics and earns a badge", a
   await expect(phone.figure('Routes')).toHaveText('Routes0');
 
   await checkInAt(phone, DEMO_ROUTES.tower.id);
-  await phone.open('/profile');
+  await phone.follow('/profile');
 
   await expect(phone.figure('Routes')).toHaveText('Routes1');
   await expect(phone.figure('Highest')).toHaveText('Highest2,800 m');

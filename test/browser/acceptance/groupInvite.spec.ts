@@ -15,13 +15,12 @@ test('an invite lets a friend in, and tells the 51st "Group full"', async ({
 
   await ada.button('Invite').click();
   await ada.button('Copy link').click();
-  await expect(ada.text('Link copied')).toBeVisible();
+  await ada.expectToast('Link copied');
   const { pathname } = new URL(await ada.page.evaluate(() => navigator.clipboard.readText()));
   await ada.button('Close').click();
 
   const bea = await newPhone();
-  await bea.signIn('Bea');
-  await bea.open(pathname);
+  await bea.signIn('Bea', pathname);
   await expect(bea.text('Run by Ada')).toBeVisible();
   await bea.button('Join group').click();
   await expect(bea.tab('Members')).toBeVisible();
@@ -31,8 +30,7 @@ test('an invite lets a friend in, and tells the 51st "Group full"', async ({
 
   // She has the invitation open while the last places go.
   const zita = await newPhone();
-  await zita.signIn('Zita');
-  await zita.open(pathname);
+  await zita.signIn('Zita', pathname);
   await expect(zita.text('2 members')).toBeVisible();
 
   const body = { inviteCode: String(pathname.split('/').at(-1)) };

@@ -1,3 +1,4 @@
+import { NOON } from '../support/clock';
 import { meApi } from '@cengia/core/members';
 
 import { DEMO_ROUTES } from '../../../dev/demo/routes';
@@ -8,11 +9,12 @@ test.use({ demoData: true });
 
 test('climbing a route twice counts one route and double the gain', async ({ phone, server }) => {
   const nora = server.member('Nora');
+  await phone.page.clock.setSystemTime(NOON);
   await phone.signIn('Nora');
 
   await checkInAt(phone, DEMO_ROUTES.tower.id);
   await checkInAt(phone, DEMO_ROUTES.tower.id, { again: true });
-  await phone.open('/profile');
+  await phone.follow('/profile');
 
   await expect(phone.figure('Routes')).toHaveText('Routes1');
   await expect(phone.figure('Total gain')).toHaveText('Total gain1,200 m');

@@ -14,11 +14,10 @@ test('a review that three members report is hidden, and costs its author 5 point
   const firstTwo = [server.member('Bea'), server.member('Cleo')];
   await reportBy(firstTwo, { targetType: 'review', targetId: review.id });
 
-  await phone.signIn('Dino');
-  await phone.open(`/route/${TRIDENTINA.id}`);
+  await phone.signIn('Dino', `/route/${TRIDENTINA.id}`);
   await phone.tab('Reviews').click();
   await expect(phone.text(review.text)).toBeVisible();
-  expect(await reputationOf(ada)).toBe(5);
+  await expect.poll(() => reputationOf(ada)).toBe(5);
 
   await phone.button('Report or block Ada').click();
   await phone.page.getByRole('radio', { name: 'Spam' }).click();
@@ -29,7 +28,7 @@ test('a review that three members report is hidden, and costs its author 5 point
   await adasPhone.signIn('Ada');
   await expect(adasPhone.text('0 reputation')).toBeVisible();
 
-  await adasPhone.open(`/route/${TRIDENTINA.id}`);
+  await adasPhone.follow(`/route/${TRIDENTINA.id}`);
   await adasPhone.tab('Reviews').click();
   await expect(adasPhone.text('Hidden after reports. Others cannot see it.')).toBeVisible();
 });

@@ -8,7 +8,7 @@ export async function checkInAt(
   routeId: string,
   { again = false } = {},
 ): Promise<void> {
-  await phone.open(`/route/${routeId}`);
+  await phone.follow(`/route/${routeId}`);
   await phone.button('Check in').click();
   await phone.button('Save check-in').click();
   if (again) await phone.button('Log it again').click();

@@ -6,6 +6,7 @@ import {
 } from '@playwright/test';
 
 import { Phone } from './phone';
+import { installProbes } from './probes';
 import { waitForSheets } from './sheets';
 import { type Site, startSite } from './site';
 
@@ -56,6 +57,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       watch(context, faults);
+      await context.addInitScript(installProbes);
 
       const page = await context.newPage();
       await waitForSheets(page);

@@ -28,25 +28,12 @@ export function switchToMap(phone: Phone): Promise<void> {
   return phone.tab('Map').first().click();
 }
 
-/** The text of each result that is drawn, from the top down. It can then scroll on to the last. */
-export function readResults({ page }: Phone, { scrollOn = false } = {}): Promise<string[]> {
-  return page
-    .getByRole('button', { name: /^K\d (?!K\d)/ })
-    .evaluateAll((rows: HTMLElement[], scroll) => {
+/** The text of each result that is drawn, from the top down. */
+export function readResults({ page }: Phone): Promise<string[]> {
+  return page.getByRole('button', { name: /^K\d (?!K\d)/ }).evaluateAll((rows: HTMLElement[]) =>
+    rows
       // The list reuses its rows, so their order in the page is not their order on the screen.
-      rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
-
-      // A row that is left over from before can lie far down, beyond rows that are not drawn yet.
-      const lastInLine = rows.find((row, index) => {
-        const { bottom, height } = row.getBoundingClientRect();
-
-        return (
-          bottom > 0 &&
-          (rows[index + 1]?.getBoundingClientRect().top ?? Infinity) > bottom + height / 2
-        );
-      });
-      if (scroll) lastInLine?.scrollIntoView();
-
-      return rows.map(({ innerText }) => innerText);
-    }, scrollOn);
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map(({ innerText }) => innerText),
+  );
 }

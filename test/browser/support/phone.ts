@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { welcome } from '../../../mobile/src/lib/i18n/text/welcome';
+import { signInWithNoWindow } from './google';
+import { diskAtRest, expectToast } from './probes';
 import type { Site } from './site';
 
 type Name = string | RegExp;
@@ -13,6 +15,8 @@ function inAnyLanguage(key: 'skip' | 'asGuest'): RegExp {
 
 /** One installed app, driven as a person would. */
 export class Phone {
+  private isNew = true;
+
   constructor(
     readonly page: Page,
     private readonly site: Site,
@@ -20,30 +24,51 @@ export class Phone {
 
   /** Launches the app at a path, as a link does. Its stored data stays. */
   async launch(path = '/'): Promise<void> {
+    if (!this.isNew) await diskAtRest(this.page);
+    this.isNew = false;
+
     await this.page.goto(this.site.appUrl + path);
     await this.page.getByRole('button').or(this.page.getByRole('tab')).first().waitFor();
   }
 
   /** Launches the app, and on its first launch goes past the welcome as a guest. */
   async open(path = '/'): Promise<void> {
+    const { isNew } = this;
+
     await this.launch(path);
+    if (!isNew) return;
 
-    const skip = this.button(inAnyLanguage('skip'));
     const asGuest = this.button(inAnyLanguage('asGuest'));
-    if (await skip.isHidden()) return;
 
-    await skip.click();
+    await this.button(inAnyLanguage('skip')).click();
     await asGuest.click();
     await expect(asGuest).toBeHidden();
   }
 
-  /** Launches the app and signs in as a member who is past the welcome. It ends on the Profile. */
-  async signIn(name: string): Promise<void> {
+  /** Takes the running app to a path, which is much quicker than a launch. */
+  follow(path: string): Promise<void> {
+    return this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+  }
+
+  /** Launches the app, signs in as a member who is past the welcome, and waits for a first pull. */
+  async signIn(name: string, path = '/profile'): Promise<void> {
+    const { isNew, page } = this;
+    const button = this.button('Sign in with Google');
     this.site.member(name);
 
-    await this.open('/profile');
-    await this.chooseAccount(name);
-    await expect(this.page.getByRole('heading', { name })).toBeVisible();
+    await this.launch(path);
+    if (isNew) await this.button(inAnyLanguage('skip')).click();
+
+    const [pull] = await Promise.all([
+      page.waitForResponse(/\/sync\?/),
+      signInWithNoWindow(page, name, () => button.click()),
+    ]);
+    await pull.finished();
+    await expect(button).toBeHidden();
+    await diskAtRest(page);
   }
 
   /** Taps the sign-in button that is showing, and goes through the stand-in for Google. */
@@ -59,6 +84,10 @@ export class Phone {
 
   setOffline(offline: boolean): Promise<void> {
     return this.page.context().setOffline(offline);
+  }
+
+  expectToast(message: string): Promise<void> {
+    return expectToast(this.page, message);
   }
 
   button(name: Name): Locator {

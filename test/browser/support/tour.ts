@@ -14,19 +14,11 @@ export interface Stop {
   leave?: string;
 }
 
-/** Moves as the browser's own buttons do, which is much quicker than a launch. */
-function jumpTo({ page }: Phone, path: string): Promise<void> {
-  return page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-}
-
 async function goTo(phone: Phone, { first, path, taps = [], shows }: Stop): Promise<void> {
   const { page } = phone;
 
   await first?.(phone);
-  if (path) await jumpTo(phone, path);
+  if (path) await phone.follow(path);
 
   for (const name of taps) {
     const choice = page.getByRole('radio', { name, exact: true });
