@@ -24,12 +24,16 @@ beforeAll(async () => {
   server = await SimulatedServer.start();
   neighbour = await addNeighbour(server.lineFor('Bea'));
 
+  // A seed gives the same history everywhere, with phones whose days are not the server's.
+  vi.stubEnv('TZ', 'UTC');
+
   // A history decides when each round runs, so the syncers' own timers must never fire.
   vi.useFakeTimers({ toFake: ['Date', 'setTimeout', 'clearTimeout'] });
 });
 
 afterAll(async () => {
   vi.useRealTimers();
+  vi.unstubAllEnvs();
   await server.stop();
 });
 
