@@ -1,6 +1,6 @@
-import type { Route } from '@playwright/test';
 import { checkInApi } from '@cengia/core/checkins';
 import { meApi } from '@cengia/core/members';
+import type { Route } from '@playwright/test';
 
 import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../support/factories';

@@ -1,10 +1,10 @@
-import { letTimePass } from './support/clock';
 import { correctionApi } from '@cengia/core/corrections';
 import { routeApi } from '@cengia/core/routes';
 
 import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { closeEveryWinter, suggest } from '../support/corrections';
 import { TRIDENTINA } from '../support/factories';
+import { letTimePass } from './support/clock';
 import { expect, test } from './support/fixtures';
 import { choose, field, fillIn } from './support/forms';
 

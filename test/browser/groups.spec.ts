@@ -1,4 +1,3 @@
-import { expectAccessible } from './support/axe';
 import { checkInApi } from '@cengia/core/checkins';
 import { groupApi } from '@cengia/core/groups';
 import { linkPaths } from '@cengia/core/links';
@@ -6,6 +5,7 @@ import { linkPaths } from '@cengia/core/links';
 import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
 import { joinGroup, startGroup } from '../support/groups';
 import { routesOn } from '../support/lists';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 
 test("a guest joins by the link, adds to the group's list offline, and leaves", async ({

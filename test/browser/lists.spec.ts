@@ -1,4 +1,3 @@
-import { diskAtRest } from './support/probes';
 import { checkInApi } from '@cengia/core/checkins';
 import { listApi, listItemApi } from '@cengia/core/lists';
 import type { Page } from '@playwright/test';
@@ -6,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
 import { listsOf, makeList, routesOn } from '../support/lists';
 import { expect, test } from './support/fixtures';
+import { diskAtRest } from './support/probes';
 
 const SOSAT = 'it-sosat';
 

@@ -1,8 +1,8 @@
-import { expectAccessible } from './support/axe';
 import { checkInApi } from '@cengia/core/checkins';
 
 import { ROUTE_COUNT, TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, TRIDENTINA } from '../support/factories';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { discs, readResults, routesInView, searchFor, switchToMap, tapDisc } from './support/map';
 

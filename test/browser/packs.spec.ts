@@ -1,4 +1,3 @@
-import { NOON } from './support/clock';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
@@ -10,6 +9,7 @@ import { readGpx } from '@cengia/core/tracks';
 import { DEMO_ROUTES } from '../../dev/demo/routes';
 import { TRIDENTINA } from '../support/factories';
 import type { TestMember } from '../support/testServer';
+import { NOON } from './support/clock';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import type { Site } from './support/site';

@@ -1,9 +1,9 @@
-import { NOON } from './support/clock';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 
 import { TRIDENTINA } from '../support/factories';
 import { aReview, aTip, reputationOf } from '../support/posts';
+import { NOON } from './support/clock';
 import { expect, test } from './support/fixtures';
 
 const ROUTE_PAGE = `/route/${TRIDENTINA.id}`;

@@ -1,4 +1,3 @@
-import { expectAccessible } from './support/axe';
 import { randomUUID } from 'node:crypto';
 
 import { checkInApi } from '@cengia/core/checkins';
@@ -10,6 +9,7 @@ import { rankingEntries } from '@cengia/server/tables/scores';
 
 import { TRIDENTINA_FACTS } from '../support/catalogue';
 import { aCheckIn, BENINI, TRIDENTINA } from '../support/factories';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 

@@ -1,4 +1,3 @@
-import { installServer } from '../support/installServer';
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -10,6 +9,7 @@ import { onTestFinished } from 'vitest';
 
 import { signInByName } from '../../dev/server/accounts';
 import { type CallApi, createClient, createHttp } from '../../mobile/src/lib/api/client';
+import { installServer } from '../support/installServer';
 
 const SETTINGS = {
   PUBLIC_URL: 'https://cengia.example',

@@ -1,8 +1,8 @@
-import { NOON } from '../support/clock';
 import { meApi } from '@cengia/core/members';
 
 import { DEMO_ROUTES } from '../../../dev/demo/routes';
 import { checkInAt } from '../support/climbs';
+import { NOON } from '../support/clock';
 import { expect, test } from '../support/fixtures';
 
 test.use({ demoData: true });

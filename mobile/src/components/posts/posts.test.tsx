@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { reportApi } from '@cengia/core/reports';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
@@ -7,6 +6,7 @@ import { ADA, launchApp } from '@test/screens/launchApp';
 import { aCheckIn, TRIDENTINA } from '@test/support/factories';
 import { aTip } from '@test/support/posts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 it('keeps the words of a review that lacks its stars, and then sends both', async () => {
   const api = new FakeApi();

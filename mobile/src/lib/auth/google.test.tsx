@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { authApi } from '@cengia/core/auth';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 import { Platform } from 'react-native';
+
 import { signInReturnUrlFor } from '@/src/lib/device/signInReturn';
 
 import { signInWithGoogle } from './google';

@@ -75,7 +75,5 @@ it("opens the parking in the phone's map app, and says so where there is none", 
   fireEvent.press(parking);
 
   expect(await screen.findByText('No map app could be opened')).toBeOnTheScreen();
-  expect(openURL.mock.lastCall?.[0]).toContain(
-    'https://maps.apple.com/?ll=46.55,11.83',
-  );
+  expect(openURL.mock.lastCall?.[0]).toContain('https://maps.apple.com/?ll=46.55,11.83');
 });
