@@ -7,7 +7,7 @@ import { meApi } from '@cengia/core/members';
 import { photoApi } from '@cengia/core/photos';
 import { routeApi } from '@cengia/core/routes';
 import Sqlite from 'better-sqlite3';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { doEverything } from '../../../../test/support/busyMember';
 import { aCheckIn, TRIDENTINA } from '../../../../test/support/factories';
@@ -50,8 +50,11 @@ async function keepHouseOn(day: string, time = '12:00'): Promise<void> {
 }
 
 beforeEach(async () => {
+  // The test's own clock too, by which the member dates their climbs.
+  vi.setSystemTime('2027-07-01T10:00:00Z');
+  onTestFinished(() => void vi.useRealTimers());
+
   server = await serverForTest();
-  server.setTime('2027-07-01T10:00:00Z');
 
   traces = await doEverything(server, NAME);
   member = server.member(NAME);
