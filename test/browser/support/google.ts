@@ -32,7 +32,8 @@ export async function signInWithNoWindow(
           window.open = open;
           resolve(String(url));
 
-          return { focus: () => undefined, close: () => undefined } as Window;
+          // Methods, since tsx would name arrow functions with a helper that the page lacks.
+          return { focus(): void {}, close(): void {} } as Window;
         };
       }),
     };
