@@ -5,7 +5,6 @@ import type { RecordType } from '@cengia/core/sync';
 import { expect } from 'vitest';
 
 import { kindOf } from '../../mobile/src/lib/sync/kinds';
-import type { PendingWrite } from '../../mobile/src/lib/sync/pendingWrites';
 import { actions, recordRules } from './actions';
 import type { RecordRule } from './actions/area';
 import { applyInTurn, readRecords, type StoredRecord } from './model';
@@ -49,18 +48,18 @@ async function expectEachWriteOnce(
   me: Me,
   neighbour: Neighbour,
 ): Promise<void> {
-  async function outcomeWithout(left: PendingWrite[]): Promise<Record<string, unknown>> {
-    const writes = witness.effective.filter((write) => !left.includes(write));
+  async function outcomeWithout(writeId?: string): Promise<Record<string, unknown>> {
+    const writes = witness.effective.filter(({ id }) => id !== writeId);
     const start = [{ type: 'me', id: me.id, record: me }];
 
     return chosenIn(await applyInTurn(start, writes, me.id, neighbour), witness);
   }
 
-  const expected = await outcomeWithout([]);
+  const expected = await outcomeWithout();
   const open = new Set<string>();
 
   for (const write of witness.inDoubt) {
-    const other = await outcomeWithout([write]);
+    const other = await outcomeWithout(write.id);
 
     open.add(kindOf(write).target(write.payload));
     for (const key of Object.keys({ ...expected, ...other })) {

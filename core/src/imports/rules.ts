@@ -105,7 +105,7 @@ export function effectOfBatch<Given extends Climb & { tickId?: string }>(
 
 /** `climbs` needs only those that carry the import's id, and those that it dated. */
 export function effectOfUndoing(
-  undone: Import,
+  undone: Pick<Import, 'id' | 'datedTicks'>,
   imports: Import[],
   climbs: Climb[],
 ): { removed: string[]; edits: Edit[] } {

@@ -1,4 +1,10 @@
-import { type OwnRecord, parseRecord, type RecordType, type Stamps } from '@cengia/core/sync';
+import {
+  type Change,
+  type OwnRecord,
+  parseRecord,
+  type RecordType,
+  type Stamps,
+} from '@cengia/core/sync';
 
 /** A record as this phone last pulled it, and those of its stamps that a restored server lacks. */
 export interface HeldRecord {
@@ -7,6 +13,8 @@ export interface HeldRecord {
   /** JSON, or null if it is gone. */
   confirmed: string | null;
   lost: Stamps;
+  /** What the restored server has in its place. */
+  restored: Change | null;
 }
 
 /** A write that gives one lost change back. */
@@ -77,6 +85,16 @@ export class LostChanges {
     return this.rows
       .filter((row) => row.type === type)
       .flatMap(({ id, lost }) => resend(lost.removed, () => toPayload(id)));
+  }
+
+  /** Those that the phone held, and that the restored server has removed since. */
+  removedThere<Payload>(
+    type: RecordType,
+    toPayload: ToPayload<[id: string], Payload>,
+  ): Resend<Payload>[] {
+    return this.present(type).flatMap(({ id, restored }) =>
+      resend(restored?.stamps?.removed, () => toPayload(id)),
+    );
   }
 
   /** Those that others still hold, and the member has left for good. */

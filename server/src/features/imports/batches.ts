@@ -13,10 +13,10 @@ import { createOwnClimb, editOwnClimb } from '../ownRoutes/climbs';
 import { createOwnRoute } from '../ownRoutes/routes';
 import { currentRouteId } from '../routes/queries';
 
-/** What the member has deleted meanwhile stays deleted, and stops nothing else in its batch. */
-function unlessDeleted(create: () => unknown): void {
+/** What the member has deleted or changed meanwhile stays so, and stops nothing else in its batch. */
+function unlessDeleted(write: () => unknown): void {
   try {
-    create();
+    write();
   } catch (error) {
     if (!(error instanceof Refusal && error.status === 410)) throw error;
   }
@@ -47,7 +47,7 @@ function addCheckIns(ctx: Context, into: Import, batch: ImportBatch): void {
 
   checkRoomInLogbook(ctx, { userId, imported: true }, added.length);
 
-  for (const { id, changes } of edits) editCheckIn(ctx, userId, id, changes);
+  for (const { id, changes } of edits) unlessDeleted(() => editCheckIn(ctx, userId, id, changes));
   for (const climb of added)
     unlessDeleted(() => createCheckIn(ctx, userId, climb, { hasRoom: true }));
 }
@@ -95,7 +95,7 @@ function addOwnClimbs(ctx: Context, into: Import, batch: ImportBatch): void {
 
   const { added, edits } = effectOfBatch(given, logged, datedTicks);
 
-  for (const { id, changes } of edits) editOwnClimb(ctx, userId, id, changes);
+  for (const { id, changes } of edits) unlessDeleted(() => editOwnClimb(ctx, userId, id, changes));
   for (const climb of added) unlessDeleted(() => createOwnClimb(ctx, userId, climb));
 }
 

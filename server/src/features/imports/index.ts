@@ -8,6 +8,7 @@ import {
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { inSteps } from '../../db/transaction';
 import { Refusal } from '../../http/refusal';
 import { madeBefore, removeOwnInSteps, requireOwn } from '../../records/ownership';
 import { imports } from '../../tables/imports';
@@ -44,8 +45,16 @@ export const importsFeature: Feature = {
       addBatch(ctx, requireOwn(ctx, importRecords, caller.id, params.id), body),
     );
 
-    api.handle(importApi.undo, (call) => {
-      catchUpStats(ctx, call.caller.id);
+    api.handle(importApi.undo, async (call) => {
+      const { caller, params } = call;
+      catchUpStats(ctx, caller.id);
+
+      // After a restore, a phone can have given climbs back since their import was undone.
+      if (!importRecords.find(ctx, params)) {
+        const undone = { ...params, userId: caller.id, datedTicks: [] };
+
+        await inSteps(ctx.db, undoClimbs(ctx, undone));
+      }
 
       return removeOwnInSteps(ctx, importRecords, call, undoClimbs);
     });

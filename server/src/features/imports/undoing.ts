@@ -13,15 +13,16 @@ import { photoRecords } from '../photos/records';
 
 const CLIMBS_A_STEP = 50;
 
+type Undone = Pick<Import, 'id' | 'userId' | 'datedTicks'>;
 type Climbs = typeof checkIns | typeof ownClimbs;
 
-function touchedBy({ id, userId, datedTicks }: Import, table: Climbs): SQL | undefined {
+function touchedBy({ id, userId, datedTicks }: Undone, table: Climbs): SQL | undefined {
   const ticks = datedTicks.map((tick) => tick.id);
 
   return and(eq(table.userId, userId), or(eq(table.importId, id), inArray(table.id, ticks)));
 }
 
-function undoSome(ctx: Context, undone: Import, table: Climbs, ids: string[]): void {
+function undoSome(ctx: Context, undone: Undone, table: Climbs, ids: string[]): void {
   const records = table === checkIns ? checkInRecords : ownClimbRecords;
 
   const { removed, edits } = effectOfUndoing(
@@ -35,7 +36,7 @@ function undoSome(ctx: Context, undone: Import, table: Climbs, ids: string[]): v
 }
 
 /** Takes back all that an import did. It is safe to start again. */
-export function* undoClimbs(ctx: Context, undone: Import): Steps {
+export function* undoClimbs(ctx: Context, undone: Undone): Steps {
   for (const table of [checkIns, ownClimbs]) {
     const rows = ctx.db.select({ id: table.id }).from(table).where(touchedBy(undone, table)).all();
 

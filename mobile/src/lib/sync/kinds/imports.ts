@@ -157,6 +157,10 @@ export const importKinds = {
     subject,
     apply: undo,
     send: (params, call) => call(importApi.undo, { params }, { timeout: BATCH_TIMEOUT_MS }),
-    resend: (lost) => lost.removed('import', (id) => ({ id })),
+    // An undoing that the server has made did not reach the climbs that this phone gives back.
+    resend: (lost) => [
+      ...lost.removed('import', (id) => ({ id })),
+      ...lost.removedThere('import', (id) => ({ id })),
+    ],
   }),
 };
