@@ -1,3 +1,4 @@
+import { append } from '../maps';
 import { type Grade, GRADES } from '../routes';
 import type { Entry } from './entries';
 
@@ -30,9 +31,7 @@ export function yearsOf(entries: readonly Entry[]): LogbookYear[] {
 
   for (const entry of entries) {
     const year = entry.when ? Number(entry.when.slice(0, 4)) : null;
-
-    if (!byYear.has(year)) byYear.set(year, []);
-    byYear.get(year)?.push(entry);
+    append(byYear, year, entry);
   }
 
   return [...byYear].map(([year, ofYear]) => sumUp(year, ofYear));

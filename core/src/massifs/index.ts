@@ -1,3 +1,4 @@
+import { append } from '../maps';
 import { oncePer } from '../memo';
 import type { Route } from '../routes';
 import { BORDER_RANGES, metresBetween, wordsOf } from '../search';
@@ -88,10 +89,7 @@ export const massifsOf = oncePer((routes: readonly Route[]): Massifs => {
 
   for (const route of routes) {
     const slug = route.retired ? '' : slugOf(route.massif ?? '');
-    if (slug === '') continue;
-
-    if (!bySlug.has(slug)) bySlug.set(slug, []);
-    bySlug.get(slug)?.push(route);
+    if (slug !== '') append(bySlug, slug, route);
   }
 
   const all = [...bySlug].flatMap(([slug, namesakes]) => namesakesOf(slug, namesakes));

@@ -19,7 +19,7 @@ import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useAge } from '@/src/hooks/time/useAge';
 import { describeRefusal, writeName } from '@/src/lib/i18n/lookUp';
 import { MAX_ATTEMPTS } from '@/src/lib/sync/backoff';
-import { kindOf } from '@/src/lib/sync/kinds';
+import { targetOf } from '@/src/lib/sync/kinds';
 import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
 
 interface Props {
@@ -53,7 +53,7 @@ function Thumbnail({ write }: Pick<Props, 'write'>): ReactNode {
 /** A refused check-in goes through once its date is put right. */
 function EditButton({ write }: Pick<Props, 'write'>): ReactNode {
   const { t } = useTranslation();
-  const target = kindOf(write).target(write.payload);
+  const target = targetOf(write);
   const id = useRecords('checkIn')?.find((checkIn) => target === `checkIn:${checkIn.id}`)?.id;
   if (!id) return null;
 

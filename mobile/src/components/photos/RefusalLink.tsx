@@ -9,16 +9,14 @@ import { Note } from '@/src/components/ui/Note';
 import { Touch } from '@/src/components/ui/Touch';
 import { useUnsent } from '@/src/hooks/sync/useUnsent';
 import { describeRefusal } from '@/src/lib/i18n/lookUp';
-import { kindOf } from '@/src/lib/sync/kinds';
+import { targetOf } from '@/src/lib/sync/kinds';
 
 import { MARK_LOOKS } from './marks';
 
 /** Says why a photo was not sent, and leads to where it can be tried again. */
 export function RefusalLink({ photoId }: { photoId: string }): ReactNode {
   const { t } = useTranslation();
-  const upload = useUnsent()?.find(
-    (write) => kindOf(write).target(write.payload) === `photo:${photoId}`,
-  );
+  const upload = useUnsent()?.find((write) => targetOf(write) === `photo:${photoId}`);
   if (!upload?.error) return null;
 
   return (

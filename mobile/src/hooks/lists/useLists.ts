@@ -1,5 +1,6 @@
 import { latestFirst } from '@cengia/core/days';
 import { type List, type ListItem, sortListItems, sortLists } from '@cengia/core/lists';
+import { append } from '@cengia/core/maps';
 
 import { useRecords } from '@/src/hooks/sync/useRecords';
 
@@ -17,11 +18,7 @@ export function useItemsOf(): (listId: string) => ListItem[] {
   const items = useRecords('listItem');
   const byList = new Map<string, ListItem[]>();
 
-  for (const item of sortListItems(items ?? [])) {
-    const siblings = byList.get(item.listId) ?? [];
-    siblings.push(item);
-    byList.set(item.listId, siblings);
-  }
+  for (const item of sortListItems(items ?? [])) append(byList, item.listId, item);
 
   return (listId) => byList.get(listId) ?? NO_ITEMS;
 }

@@ -1,4 +1,5 @@
 import { latestFirst } from '@cengia/core/days';
+import { append } from '@cengia/core/maps';
 import { type Photo, photoApi, type SharedPhoto } from '@cengia/core/photos';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -60,9 +61,8 @@ export function usePhotosByCheckIn(): ReadonlyMap<string, ShownPhoto[]> {
 
   const albums = new Map<string, ShownPhoto[]>();
 
-  for (const photo of newestFirst ?? []) {
-    const { checkInId } = photo;
-    if (checkInId) albums.set(checkInId, [photo, ...(albums.get(checkInId) ?? [])]);
+  for (const photo of [...(newestFirst ?? [])].reverse()) {
+    if (photo.checkInId) append(albums, photo.checkInId, photo);
   }
 
   return albums;

@@ -1,13 +1,13 @@
 import { type List, listItemId } from '@cengia/core/lists';
 
 import type { Draft } from '@/src/lib/sync/draft';
-import { kindOf } from '@/src/lib/sync/kinds';
+import { targetOf } from '@/src/lib/sync/kinds';
 import type { PendingWrite } from '@/src/lib/sync/pendingWrites';
 import { unsentWrites } from '@/src/lib/sync/queue';
 
 /** Whether a write is to the list or to something on it. */
 export function changesList(write: PendingWrite, listId: string): boolean {
-  return kindOf(write).target(write.payload).includes(listId);
+  return targetOf(write).includes(listId);
 }
 
 function isGone(onServer: string | null, onPhone: string | null | undefined): boolean {

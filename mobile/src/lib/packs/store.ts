@@ -1,3 +1,4 @@
+import { append } from '@cengia/core/maps';
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { createStore } from 'zustand';
 
@@ -20,7 +21,7 @@ async function readSummary(sql: Sql): Promise<Summary> {
   const parts = new Map<string, PartInfo[]>();
 
   for (const info of await sql.select(infoColumns).from(savedParts)) {
-    parts.set(info.subjectId, [...(parts.get(info.subjectId) ?? []), info]);
+    append(parts, info.subjectId, info);
   }
 
   return { parts, packs: await sql.select().from(packs).orderBy(packs.name) };

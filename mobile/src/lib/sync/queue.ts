@@ -1,7 +1,7 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import type { Draft } from './draft';
-import { kindOf, type Write, type WriteName } from './kinds';
+import { kindOf, targetOf, type Write, type WriteName } from './kinds';
 import type { RecordKey } from './kinds/kind';
 import { Holds } from './order';
 import { loadWrites, type PendingWrite, pendingWrites } from './pendingWrites';
@@ -31,11 +31,9 @@ async function drop({ sql }: Draft, writes: PendingWrite[]): Promise<void> {
 }
 
 async function cancelCreate(draft: Draft, target: RecordKey): Promise<void> {
-  const creates = (await unsentWrites(draft)).filter((write) => {
-    const kind = kindOf(write);
-
-    return kind.effect === 'create' && kind.target(write.payload) === target;
-  });
+  const creates = (await unsentWrites(draft)).filter(
+    (write) => kindOf(write).effect === 'create' && targetOf(write) === target,
+  );
 
   await drop(draft, creates);
 }

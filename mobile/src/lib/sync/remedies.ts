@@ -1,4 +1,4 @@
-import { kindOf } from './kinds';
+import { kindOf, targetOf } from './kinds';
 import type { PendingWrite } from './pendingWrites';
 
 type Fields = Record<string, unknown>;
@@ -25,7 +25,7 @@ function withFields(payload: unknown, fields: Fields): unknown {
 }
 
 function isSameRecord(a: AnyWrite, b: AnyWrite): boolean {
-  return kindOf(a).target(a.payload) === kindOf(b).target(b.payload);
+  return targetOf(a) === targetOf(b);
 }
 
 /** Whether a later write is to the same record, or creates or removes one that it is part of. */
@@ -36,7 +36,7 @@ export function bearsOn(later: AnyWrite, earlier: AnyWrite): boolean {
 
   return (
     isSameRecord(later, earlier) ||
-    (kindOf(later).effect !== 'change' && wholes.includes(kindOf(later).target(later.payload)))
+    (kindOf(later).effect !== 'change' && wholes.includes(targetOf(later)))
   );
 }
 

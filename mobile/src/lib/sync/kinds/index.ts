@@ -6,7 +6,7 @@ import { favouriteKinds } from './favourites';
 import { groupNoteKinds } from './groupNotes';
 import { groupKinds } from './groups';
 import { importKinds } from './imports';
-import type { WriteKind } from './kind';
+import type { RecordKey, WriteKind } from './kind';
 import { lineOfferKinds } from './lineOffers';
 import { listItemKinds } from './listItems';
 import { listKinds } from './lists';
@@ -57,4 +57,8 @@ export const writeNames = Object.keys(kinds) as WriteName[];
 /** For the queue, which checks each payload on the way in and then treats all kinds alike. */
 export function kindOf(write: { kind: WriteName }): WriteKind<unknown> {
   return kinds[write.kind];
+}
+
+export function targetOf(write: { kind: WriteName; payload: unknown }): RecordKey {
+  return kindOf(write).target(write.payload);
 }
