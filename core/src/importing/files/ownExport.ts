@@ -13,22 +13,12 @@ import { textOf } from './text';
 
 const LATEST_FORMAT = 1;
 
-const climbSchema = checkInSchema
-  .pick({
-    date: true,
-    note: true,
-    rating: true,
-    times: true,
-    partners: true,
-    keptPrivate: true,
-    imported: true,
-    createdAt: true,
-  })
-  .extend({
-    id: recordId.optional().catch(undefined),
-    datePrecision: z.enum(DATE_PRECISIONS).optional(),
-    conditions: checkInSchema.shape.conditions.default([]),
-  });
+/** It names what is left behind, so that a check-in's new field comes back by itself. */
+const climbSchema = checkInSchema.omit({ userId: true, routeId: true, importId: true }).extend({
+  id: recordId.optional().catch(undefined),
+  datePrecision: z.enum(DATE_PRECISIONS).optional(),
+  conditions: checkInSchema.shape.conditions.default([]),
+});
 
 const envelopeSchema = z.object({ format: z.int(), exportedAt: z.string(), records: z.unknown() });
 
@@ -41,18 +31,13 @@ const recordsSchema = z.object({
 function foundOf(
   climb: z.infer<typeof climbSchema>,
 ): Pick<FoundClimb, 'date' | 'details' | 'exportedId'> {
-  const { date, imported, createdAt, note, rating, conditions, times, partners, keptPrivate } =
-    climb;
+  const { id, date, datePrecision, imported, createdAt, ...details } = climb;
 
   // Before there were precisions, a tick held the day it was made on until it was given its own.
   const isTick = imported && Math.abs(daysBetween(date, createdAt.slice(0, 10))) <= 1;
-  const { datePrecision = isTick ? 'unknown' : 'day' } = climb;
+  const precision = datePrecision ?? (isTick ? 'unknown' : 'day');
 
-  return {
-    exportedId: climb.id,
-    date: knownDate({ date, datePrecision }),
-    details: { note, rating, conditions, times, partners, keptPrivate },
-  };
+  return { exportedId: id, date: knownDate({ date, datePrecision: precision }), details };
 }
 
 function read(bytes: Uint8Array, file: string): { climbs: FoundClimb[]; exported: Exported } {

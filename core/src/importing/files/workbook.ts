@@ -1,6 +1,7 @@
 import type * as SheetJs from '@e965/xlsx';
 import { zipSync } from 'fflate';
 
+import { DAY_MIN } from '../../daylight';
 import {
   CELL_MAX_LENGTH,
   COLUMNS_MAX,
@@ -18,8 +19,6 @@ declare const require: (path: string) => unknown;
 
 /** With its pictures, which are not unpacked. */
 const WORKBOOK_MAX_BYTES = 100 * MEGABYTE;
-
-const MINUTES_A_DAY = 24 * 60;
 
 /** The workbook's XML in a zip that is not deflated, since SheetJS inflates with no limit. */
 async function unpacked(bytes: Uint8Array, file: string): Promise<Uint8Array> {
@@ -47,7 +46,7 @@ function shownNumber(value: number, format: string, from1904: boolean): string {
   if (!/[dmyh]/.test(codes)) return String(value);
 
   if (!/[dy]|mmm/.test(codes)) {
-    const minutes = Math.round(value * MINUTES_A_DAY);
+    const minutes = Math.round(value * DAY_MIN);
 
     return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
   }
