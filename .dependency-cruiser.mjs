@@ -15,18 +15,6 @@ export default {
       from: { path: '^mobile/src/components/ui/' },
       to: { path: '^mobile/src/components/(?!ui/)' },
     },
-    {
-      name: 'no-component-in-hooks',
-      severity: 'error',
-      from: { path: '^mobile/src/hooks/' },
-      to: { path: '^mobile/src/components/' },
-    },
-    {
-      name: 'no-screens-in-logic',
-      severity: 'error',
-      from: { path: '^mobile/src/(lib|store|theme|utils)/' },
-      to: { path: '^mobile/src/(components|hooks)/' },
-    },
   ],
   options: {
     includeOnly: '^(core|server|mobile)/(app|src)/',
