@@ -89,7 +89,7 @@ test('a list that broke off says what is missing, and can go on', async ({ phone
   await phone.button(/^Not fully saved/).click();
 
   await expect(phone.text('The server cannot be reached')).toBeVisible();
-  await expect(phone.button(new RegExp(tower.name))).toContainText('Tips: missing');
+  await expect(phone.button(new RegExp(`${tower.name}.*Tips`))).toContainText('Tips: missing');
   await expect(phone.text('This route has no track yet')).toBeVisible();
   await expect(phone.text('Track: missing')).toBeHidden();
 
@@ -107,7 +107,7 @@ test('a pack is updated and removed from the settings', async ({ phone, server }
 
   await phone.follow('/settings');
   await phone.button(/^Saved for offline.*1 route/).click();
-  await phone.button(new RegExp(tower.name)).click();
+  await phone.button(new RegExp(`${tower.name}.*kB`)).click();
 
   await phone.page.route(`${server.url}/**`, (request) =>
     request.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
@@ -122,7 +122,7 @@ test('a pack is updated and removed from the settings', async ({ phone, server }
   await expect(phone.text(READY)).toBeVisible();
 
   await phone.setOffline(true);
-  await phone.button(new RegExp(tower.name)).click();
+  await phone.button(new RegExp(`${tower.name}.*Tips`)).click();
   await phone.tab('Tips').click();
   await expect(phone.text(TIP)).toBeVisible();
 

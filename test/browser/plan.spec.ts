@@ -31,7 +31,7 @@ test("a guest in Los Angeles plans by the mountain's clocks", async ({ newPhone,
 
   await setInPlan(phone, { 'End at a hut': 'Rifugio Boè' });
   await expect(outlook).toContainText('Still to fill in: Walk to the hut');
-  await expect(stops.first()).not.toContainText(/\d/);
+  await expect(stops.first()).toContainText('–:–');
 
   await setInPlan(phone, { 'Walk to the hut': '5h' });
   await expect(outlook).toContainText('This day does not fit');

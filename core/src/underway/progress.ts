@@ -1,4 +1,4 @@
-import { clockAt } from '../daylight';
+import { clockAt, DAY_MIN, MINUTE_MS } from '../daylight';
 import {
   type Limit,
   minutesOver,
@@ -29,6 +29,8 @@ export interface Progress {
   stops: Stop[];
   /** How much of the present stage's time has gone, from 0 to 1. */
   share: number;
+  /** What is left of it, or 0 if it has no time. */
+  leftMin: number;
   /** By how much that time is over. The times ahead are then only the earliest possible. */
   overdueMin: number;
   /** Those that lie ahead. While a stage is unknown, only those that are tight even without it. */
@@ -122,9 +124,23 @@ export function progressOf(
   const route = givenUp(day, timetable) ?? stops[next]?.route ?? timetable.routes[0];
   const goneMin = Math.max(clock(now) - since, 0);
   const overdueMin = Math.max(goneMin - (minutes ?? Infinity), 0);
+  const leftMin = Math.max((minutes ?? 0) - goneMin, 0);
   const share = minutes ? Math.min(goneMin / minutes, 1) : 0;
 
-  return { next, route, stops, share, overdueMin, limits };
+  return { next, route, stops, share, leftMin, overdueMin, limits };
+}
+
+/** The route to name to rescuers. A day that was never ended must not send them to the wrong place. */
+export function routeUnderway(
+  day: RunningDay,
+  timetable: Timetable,
+  now: number,
+): Route | undefined {
+  const isForgotten = now - Number(day.marks[0]) > DAY_MIN * MINUTE_MS;
+
+  return day.backAt === null && !isForgotten
+    ? progressOf(day, timetable, { now }).route
+    : undefined;
 }
 
 /** The day as it has gone, and is now expected to end. This is what to tell someone at home. */

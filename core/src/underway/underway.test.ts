@@ -12,6 +12,7 @@ import {
   markNext,
   pointerToStart,
   progressOf,
+  routeUnderway,
   type RunningDay,
   setOff,
   type ToldHome,
@@ -47,10 +48,26 @@ function verdictsAt(now: string, day: RunningDay, timetable = ONE, told?: ToldHo
   return limits.map(({ limit, standing }) => `${limit.name} ${standing.verdict}`);
 }
 
+it('names a route to rescuers only while its day is under way', () => {
+  const onTheSecond = walked(TWO, '08:00', '09:00', '11:00', '12:00');
+  const down = walked(ONE, '08:00', '09:00', '11:00', '13:00');
+
+  expect(routeUnderway(onTheSecond, TWO, instant('02:00', 1))?.id).toBe('b');
+  expect(routeUnderway(onTheSecond, TWO, instant('09:00', 1))).toBeUndefined();
+  expect(routeUnderway(down, ONE, instant('13:05'))).toBeUndefined();
+});
+
 describe('the expected times', () => {
   it('count on from the last tap', () => {
     expect(timesAt('08:10', walked(ONE, '08:00'))).toEqual(['08:00', '09:00', '11:00', '13:00']);
     expect(timesAt('09:00', walked(ONE, '08:00', '08:40')).slice(2)).toEqual(['10:40', '12:40']);
+  });
+
+  it('leave what has not gone of the present stage', () => {
+    const day = walked(ONE, '08:00', '09:00');
+
+    expect(progressOf(day, ONE, { now: instant('09:45') }).leftMin).toBe(75);
+    expect(progressOf(day, ONE, { now: instant('12:15') }).leftMin).toBe(0);
   });
 
   it('slip while a stage is overdue', () => {

@@ -5,8 +5,30 @@ import type { Format } from './format';
 
 // Sentences made of the recorded facts and nothing more. Where one is missing, they say so.
 
-function paragraph(...sentences: (string | false | null)[]): string {
-  return sentences.filter(Boolean).join(' ');
+export type DirectionTopic =
+  | 'begins'
+  | 'from'
+  | 'lift'
+  | 'noParking'
+  | 'noDay'
+  | 'municipality'
+  | 'length'
+  | 'ends'
+  | 'heights'
+  | 'noStart'
+  | 'trails'
+  | 'earlyExit'
+  | 'hut'
+  | 'down'
+  | 'via'
+  | 'noWayDown'
+  | 'ungraded';
+
+/** Sentences in the order in which they are read, each under what it tells. */
+export type Directions = Partial<Record<DirectionTopic, string | false | null>>;
+
+function paragraph(directions: Directions): string {
+  return Object.values(directions).filter(Boolean).join(' ');
 }
 
 function trailsText(t: TFunction, trails: string[]): string | false {
@@ -28,19 +50,23 @@ function dayFromText(t: TFunction, format: Format, route: RouteFacts): string | 
   return place ? t('directions.nearestNamed', { place }) : t('directions.nearest');
 }
 
-export function startText(t: TFunction, format: Format, route: RouteFacts): string {
+export function startDirections(t: TFunction, format: Format, route: RouteFacts): Directions {
   const { dayFrom, trailhead, usesLift, lift, municipality } = route;
   const named = dayFrom?.kind === 'nearest_parking' ? null : dayFrom?.name;
   const rides = dayFrom?.kind === 'lift' || usesLift;
 
-  return paragraph(
-    trailhead !== named && trailhead && t('directions.trailhead', { place: trailhead }),
-    dayFromText(t, format, route),
-    rides && (lift ? t('directions.liftNamed', { name: lift }) : t('directions.lift')),
-    !parkingOf(route) && t('directions.noParking'),
-    route.dayMin === null && t('directions.noDay'),
-    municipality && t('directions.municipality', { place: municipality }),
-  );
+  return {
+    begins: trailhead !== named && trailhead && t('directions.trailhead', { place: trailhead }),
+    from: dayFromText(t, format, route),
+    lift: rides && (lift ? t('directions.liftNamed', { name: lift }) : t('directions.lift')),
+    noParking: !parkingOf(route) && t('directions.noParking'),
+    noDay: route.dayMin === null && t('directions.noDay'),
+    municipality: municipality && t('directions.municipality', { place: municipality }),
+  };
+}
+
+export function startText(t: TFunction, format: Format, route: RouteFacts): string {
+  return paragraph(startDirections(t, format, route));
 }
 
 function cableText(t: TFunction, format: Format, route: RouteFacts): string | null {
@@ -54,34 +80,41 @@ function cableText(t: TFunction, format: Format, route: RouteFacts): string | nu
   return exit ? t('directions.cableExit', { height: exit }) : null;
 }
 
-export function ferrataText(t: TFunction, format: Format, route: RouteFacts): string {
+export function ferrataDirections(t: TFunction, format: Format, route: RouteFacts): Directions {
   const { lengthM, startsAt, endsAt, earlyExit, hut } = route;
 
-  return paragraph(
-    lengthM !== null && t('directions.length', { length: format.metres(lengthM) }),
-    startsAt && t('directions.begins', { place: startsAt }),
-    endsAt && t('directions.ends', { place: endsAt }),
-    cableText(t, format, route),
-    !route.startKnown && t('directions.noStart'),
-    trailsText(t, route.trails),
-    earlyExit !== null && t(earlyExit ? 'directions.earlyExit' : 'directions.noEarlyExit'),
-    hut && t('directions.hut', { place: hut }),
-  );
+  return {
+    length: lengthM !== null && t('directions.length', { length: format.metres(lengthM) }),
+    begins: startsAt && t('directions.begins', { place: startsAt }),
+    ends: endsAt && t('directions.ends', { place: endsAt }),
+    heights: cableText(t, format, route),
+    noStart: !route.startKnown && t('directions.noStart'),
+    trails: trailsText(t, route.trails),
+    earlyExit:
+      earlyExit !== null && t(earlyExit ? 'directions.earlyExit' : 'directions.noEarlyExit'),
+    hut: hut && t('directions.hut', { place: hut }),
+  };
 }
 
-export function wayDownText(t: TFunction, { wayDown, dayTo, dayTakes }: RouteFacts): string {
+export function ferrataText(t: TFunction, format: Format, route: RouteFacts): string {
+  return paragraph(ferrataDirections(t, format, route));
+}
+
+export function wayDownDirections(t: TFunction, route: RouteFacts): Directions {
+  const { wayDown, dayTo, dayTakes } = route;
   const { how = [], via = [], trails = [] } = wayDown ?? {};
   const ways = how.map((way) => t(`directions.how.${way}`)).join(t('directions.and'));
 
-  const reported = paragraph(
-    ways && t('directions.down', { ways }),
-    via.length > 0 && t('directions.via', { places: via.join(', ') }),
-    trailsText(t, trails),
-  );
+  return {
+    down: ways && t('directions.down', { ways }),
+    via: via.length > 0 && t('directions.via', { places: via.join(', ') }),
+    trails: trailsText(t, trails),
+    noWayDown: how.length + via.length + trails.length === 0 && t('directions.noWayDown'),
+    ungraded: how.includes('ferrata') && dayTakes.length === 0 && t('directions.ungraded'),
+    ends: dayTo && t('directions.oneWay', { place: dayTo }),
+  };
+}
 
-  return paragraph(
-    reported || t('directions.noWayDown'),
-    how.includes('ferrata') && dayTakes.length === 0 && t('directions.ungraded'),
-    dayTo && t('directions.oneWay', { place: dayTo }),
-  );
+export function wayDownText(t: TFunction, route: RouteFacts): string {
+  return paragraph(wayDownDirections(t, route));
 }

@@ -32,7 +32,7 @@ export function massifFigures(t: TFunction, format: Format, routes: RouteFacts[]
   const hours = hoursText(format, routes);
   const topM = Math.max(...routes.map((route) => topOf(route)?.altM ?? 0));
 
-  if (hours) figures.push({ label: t('guide.day'), value: hours, unit: 'h' });
+  if (hours) figures.push({ label: t('massif.days'), value: hours, unit: 'h' });
   if (topM > 0) figures.push({ label: t('massif.upTo'), value: format.number(topM), unit: 'm' });
 
   return figures;

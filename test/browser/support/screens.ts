@@ -26,8 +26,11 @@ const GUEST_SCREENS: Stop[] = [
   { name: 'stage', taps: [/^Approach/], shows: 'Duration', leave: 'Close' },
   { name: 'beginners', path: '/beginners', shows: 'Always on the cable' },
   { name: 'massif', path: '/massif/sella', shows: /easiest first$/ },
-  { name: 'day', path: ROUTE, taps: ['Start the day'], shows: 'Forgot a tap?' },
-  { name: 'way down', taps: ['I’m at the cable', 'I’m at the exit'], shows: 'The way down' },
+  { name: 'massif map', taps: ['Show the map full screen'], shows: 'Sella' },
+  { name: 'day', path: ROUTE, taps: ['Start the day'], shows: 'Timetable' },
+  { name: 'day map', taps: ['Map'], shows: /^(No position|Finding your position…)$/ },
+  { name: 'on the cable', taps: ['Pointer', 'I’m at the cable'], shows: 'On the cable' },
+  { name: 'way down', taps: ['I’m at the exit'], shows: 'The way down' },
   { name: 'day done', taps: ['I’m at the car'], shows: 'No check-in' },
   { name: 'about', path: '/settings/about', shows: 'Data credits' },
   { name: 'invitation to an outing', path: '/outing/join/any', shows: 'Join outing' },
@@ -39,6 +42,8 @@ const GUEST_SCREENS: Stop[] = [
   { name: 'map', path: '/', shows: /^\d+ routes$/ },
   { name: 'grades', taps: ['What the grades mean'], shows: 'Easy', leave: 'Close' },
   { name: 'results', taps: [/^List of/], shows: 'Region' },
+  { name: 'idea', taps: [/^A first ferrata/], shows: 'New to ferratas?' },
+  { name: 'order', taps: [/by name$/], shows: 'Name, A to Z', leave: 'Close' },
   { name: 'filters', taps: ['Filters'], shows: /^Show \d+ routes$/ },
 ];
 

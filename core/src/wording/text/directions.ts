@@ -150,7 +150,7 @@ export const directions = defineText({
       lift: 'mit der Bahn',
       abseil: 'durch Abseilen',
     },
-    via: 'Über: {{places}}.',
+    via: 'Über {{places}}.',
     ungraded: 'Den Grad des anderen Steigs kennen wir nicht. Er kann schwerer sein.',
     oneWay: 'Die Tour führt nicht zum Start zurück. Endpunkt: {{place}}.',
     noWayDown:

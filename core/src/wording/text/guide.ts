@@ -143,7 +143,7 @@ export const guide = defineText({
     missing: 'Kennst du den Steig? Ergänze, was fehlt.',
     closeBy: 'In der Nähe',
     away: '{{distance}} entfernt',
-    shares: { parking: 'Selber Parkplatz', hut: 'Selbe Hütte' },
+    shares: { parking: 'Gleicher Parkplatz', hut: 'Gleiche Hütte' },
     ferrataAlone: 'Nur der Steig: {{figures}}',
     totalsScope: 'Nur die Steige selbst, ohne Zustieg und Rückweg.',
     sun: {

@@ -1,6 +1,7 @@
 import { climbsOf, type DayClimb, endOf, givenUp, undone } from '@cengia/core/underway';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -139,6 +140,9 @@ export function BackScreen(underway: Underway): ReactNode {
           <RouteRow route={turnedOn} />
           <Banner icon={Undo2} title={t('dayEnd.turnedBack')} message={t('dayEnd.tellOthers')} />
         </>
+      )}
+      {climb && (
+        <Banner icon={Smartphone} title={t('dayEnd.kept')} message={t('dayEnd.keptMessage')} />
       )}
       {secondThoughts}
     </Screen>

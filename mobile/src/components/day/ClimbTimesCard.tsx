@@ -19,10 +19,16 @@ interface TimedStage {
   leg: Leg;
   label: string;
   minutes: number;
+  guide: string;
 }
 
-function StageTime({ leg, label, minutes, longest }: TimedStage & { longest: number }): ReactNode {
-  const { t } = useTranslation();
+function StageTime({
+  leg,
+  label,
+  minutes,
+  guide,
+  longest,
+}: TimedStage & { longest: number }): ReactNode {
   const format = useFormat();
   const { contour } = usePalette();
 
@@ -37,8 +43,8 @@ function StageTime({ leg, label, minutes, longest }: TimedStage & { longest: num
         <Text variant="small" className="font-figure">
           {format.minutes(minutes)}
         </Text>
-        <Text variant="digits" tone="faint" className="min-w-[104px] text-right">
-          {leg.guide && t('dayEnd.guide', { time: format.timeOnRoute(leg.guide) })}
+        <Text variant="digits" tone="faint">
+          {guide}
         </Text>
       </View>
       <View
@@ -67,9 +73,12 @@ export function ClimbTimesCard({ timetable, route, times, nth = 1 }: Props): Rea
 
   const stages = timetable.legs.flatMap((leg) => {
     const minutes = leg.routeId === route.id ? took[leg.name] : null;
+    const guide = leg.guide ? t('dayEnd.guide', { time: format.timeOnRoute(leg.guide) }) : '';
 
-    return minutes === null ? [] : { leg, minutes, label: legText(t, timetable, leg).label };
+    return minutes === null ? [] : { leg, minutes, guide, label: legText(t, timetable, leg).label };
   });
+  // Padded to one length, the guide's times line up at any size of text.
+  const width = Math.max(...stages.map(({ guide }) => guide.length));
   const longest = Math.max(1, ...stages.map(({ minutes }) => minutes));
 
   const figures = [
@@ -100,7 +109,12 @@ export function ClimbTimesCard({ timetable, route, times, nth = 1 }: Props): Rea
       </Figures>
 
       {stages.map((stage) => (
-        <StageTime key={stage.leg.name} {...stage} longest={longest} />
+        <StageTime
+          key={stage.leg.name}
+          {...stage}
+          guide={stage.guide.padStart(width, '\u00A0')}
+          longest={longest}
+        />
       ))}
     </Card>
   );

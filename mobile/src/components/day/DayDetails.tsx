@@ -1,20 +1,23 @@
 import { writeClockTime } from '@cengia/core/daylight';
 import type { Plan, Stop } from '@cengia/core/plan';
 import { asItStands, type Progress, type RunningDay, withMark } from '@cengia/core/underway';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TellSomeoneButton } from '@/src/components/outings/TellSomeoneButton';
 import { LastLiftRow } from '@/src/components/plan/LastLiftRow';
 import { StageRow } from '@/src/components/plan/StageRow';
-import { ValueRow } from '@/src/components/plan/ValueRow';
-import { Button } from '@/src/components/ui/Button';
-import { RowGroup } from '@/src/components/ui/RowGroup';
+import { StopRow } from '@/src/components/plan/StopRow';
+import { ValueLink } from '@/src/components/plan/ValueLink';
+import { Card } from '@/src/components/ui/Card';
+import { Row } from '@/src/components/ui/Row';
+import { Text } from '@/src/components/ui/Text';
 import { type Underway, useKeepDay } from '@/src/hooks/day/useRunningDay';
-import { stopText } from '@/src/lib/i18n/planText';
+import { useFormat } from '@/src/hooks/ui/useFormat';
+import { stopText, stopTimeText } from '@/src/lib/i18n/planText';
 import { typedTime } from '@/src/lib/plan/typed';
 import { askToConfirm } from '@/src/store/confirmation';
 import { goBack } from '@/src/utils/goBack';
@@ -25,11 +28,11 @@ interface MarkProps extends Underway {
   now: number;
 }
 
-function MarkRow({ day, timetable, stop, index, now }: MarkProps): ReactNode {
+function MarkLink({ day, timetable, stop, index, now }: MarkProps): ReactNode {
   const { t } = useTranslation();
   const keep = useKeepDay();
 
-  const { label, place } = stopText(t, timetable, stop);
+  const { label } = stopText(t, timetable, stop);
   const isReached = index < day.marks.length;
   const text = isReached && stop.time !== null ? writeClockTime(stop.time) : '';
 
@@ -38,11 +41,10 @@ function MarkRow({ day, timetable, stop, index, now }: MarkProps): ReactNode {
   }
 
   return (
-    <ValueRow
-      icon={isReached ? CircleCheck : Circle}
+    <ValueLink
+      icon={AlarmClock}
+      label={t(text ? 'plan.change' : 'day.addMark')}
       title={label}
-      detail={place}
-      shown={isReached ? text || null : undefined}
       fieldLabel={t('plan.localTime')}
       hint={t('day.markHint')}
       text={text}
@@ -63,9 +65,11 @@ export function DayDetails({ progress, ...underway }: Props): ReactNode {
   const { t } = useTranslation();
   const keep = useKeepDay();
 
+  const format = useFormat();
   const { day, timetable } = underway;
+  const { stops, next } = progress;
   const planning = { timetable, onChange: (plan: Plan) => void keep({ ...day, plan }) };
-  const legsAhead = day.turnedBackAt === null ? timetable.legs.slice(progress.next - 1) : [];
+  const width = Math.max(...stops.map((stop) => stopTimeText(format, stop).length));
 
   async function discard(): Promise<void> {
     const confirmed = await askToConfirm({
@@ -82,22 +86,50 @@ export function DayDetails({ progress, ...underway }: Props): ReactNode {
 
   return (
     <>
-      <TellSomeoneButton timetable={asItStands(day, timetable, progress)} party={day.partners} />
+      <Text variant="caption" tone="faint" className="px-1">
+        {t('day.onlyWhileOpen')}
+      </Text>
 
-      <RowGroup title={t('day.marks')}>
-        {progress.stops.slice(0, -1).map((stop, index) => (
-          <MarkRow key={stop.name + stop.route.id} {...underway} stop={stop} index={index} />
-        ))}
-      </RowGroup>
+      <Card className="gap-2.5">
+        <Text role="heading" variant="label">
+          {t('timetable.title')}
+        </Text>
+        <View role="list" aria-label={t('timetable.title')}>
+          {stops.map((stop, index) => {
+            const leg = timetable.legs[index];
+            const isAhead = day.turnedBackAt === null && index >= next - 1;
 
-      <RowGroup title={t('day.ahead')}>
-        {legsAhead.map((leg) => (
-          <StageRow key={leg.name + leg.routeId} {...planning} leg={leg} />
-        ))}
+            return (
+              <StopRow
+                key={stop.name + stop.route.id}
+                {...stopText(t, timetable, stop)}
+                time={stopTimeText(format, stop).padStart(width, '\u00A0')}
+                onwards={leg && (stop.name === 'start' ? 'cable' : 'walk')}
+                isReached={index < day.marks.length}
+                aside={leg && <MarkLink {...underway} stop={stop} index={index} />}
+              >
+                {leg && isAhead && <StageRow {...planning} leg={leg} />}
+              </StopRow>
+            );
+          })}
+        </View>
+      </Card>
+
+      <Card className="gap-1 py-2">
+        <TellSomeoneButton
+          asRow
+          timetable={asItStands(day, timetable, progress)}
+          party={day.partners}
+        />
         <LastLiftRow {...planning} />
-      </RowGroup>
-
-      <Button icon={Trash2} label={t('day.discard.action')} onPress={() => void discard()} />
+        <Row
+          icon={Trash2}
+          tone="alarm"
+          label={t('day.discard.action')}
+          end={null}
+          onPress={discard}
+        />
+      </Card>
     </>
   );
 }

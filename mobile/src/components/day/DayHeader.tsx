@@ -1,5 +1,6 @@
 import { MINUTE_MS, writeClockTime } from '@cengia/core/daylight';
 import type { Progress } from '@cengia/core/underway';
+import { shortName } from '@cengia/core/wording';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function DayHeader({ day, progress: { stops, route }, now }: Props): Reac
       <IconButton icon={ChevronDown} label={t('day.hide')} onPress={goBack} />
       <View className="flex-1">
         <Text role="heading" variant="name" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {route?.name}
+          {shortName(route.name)}
         </Text>
         <Text variant="digits" tone="faint" maxFontSizeMultiplier={1.3}>
           {t('day.since', {

@@ -10,7 +10,7 @@ interface Props {
 
 /** To be read at arm's length. */
 export function LargeMeasure({ text, isDoubtful }: Props): ReactNode {
-  const [figure, unit] = text.split(/(?=\s\S+$)/);
+  const [figure, unit] = text.split(/(?=\s\D+$)/);
 
   return (
     <Text

@@ -67,5 +67,5 @@ export function StartRouteButton({ routeId }: { routeId: string }): ReactNode {
   const { routeIds, plan } = useLastPlanned(routeId);
   const day = { routeIds: [routeId], plan: routeIds.length === 1 ? plan : USUAL_PLAN };
 
-  return <StartDayButton className="grow" day={day} />;
+  return <StartDayButton className="flex-1 px-2" day={day} />;
 }

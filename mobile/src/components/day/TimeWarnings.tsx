@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { LimitRemark } from '@/src/components/plan/Remarks';
 import { Card } from '@/src/components/ui/Card';
-import { Text } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/hooks/ui/useAnnouncement';
 
 interface Props {
@@ -45,20 +44,16 @@ export function TimeWarnings({ progress, most }: Props): ReactNode {
   );
 }
 
-/** The next limit that is not yet near, and when the warnings work. */
+/** The next limit that is not yet near. */
 export function TimeToSpare({ progress }: Props): ReactNode {
-  const { t } = useTranslation();
-
   const nearest = tightestFirst(progress).find(
     ({ limit, standing }) => standing.verdict === 'met' && limit.name !== 'storms',
   );
+  if (!nearest) return null;
 
   return (
-    <Card className="gap-1.5 py-2.5">
-      {nearest && <LimitRemark {...nearest} />}
-      <Text variant="caption" tone="faint">
-        {t('day.onlyWhileOpen')}
-      </Text>
+    <Card className="py-2.5">
+      <LimitRemark {...nearest} />
     </Card>
   );
 }

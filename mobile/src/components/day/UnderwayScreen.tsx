@@ -2,7 +2,7 @@ import { progressOf } from '@cengia/core/underway';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Segments } from '@/src/components/ui/Segments';
@@ -23,6 +23,7 @@ import { StageCard } from './StageCard';
 import { TimeToSpare, TimeWarnings } from './TimeWarnings';
 
 const VIEWS = ['stage', 'map'] as const;
+const ROOMY_SCREEN = 700;
 
 function KeepAwake(): ReactNode {
   // A browser may refuse the lock, and Android may have ended the activity that held it.
@@ -36,6 +37,7 @@ export function UnderwayScreen(underway: Underway): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [view, setView] = useState<(typeof VIEWS)[number]>('stage');
+  const { height, fontScale } = useWindowDimensions();
   const inSight = useInSight();
   const now = useNow();
   const fix = useFix();
@@ -43,6 +45,8 @@ export function UnderwayScreen(underway: Underway): ReactNode {
   const { day, timetable } = underway;
   const progress = progressOf(day, timetable, { now, told: useToldHome(day) });
   const { next, route } = progress;
+  // The other view has the same times, and the map needs the room more.
+  const hasRoom = height / fontScale >= ROOMY_SCREEN;
   const hasPointer = next === 1 && route.startKnown;
 
   const fixLine = <FixLine {...fix} now={now} />;
@@ -66,7 +70,7 @@ export function UnderwayScreen(underway: Underway): ReactNode {
       {view === 'stage' ? (
         <ScrollView key={next} contentContainerClassName="gap-2.5 px-4 pb-4">
           <TimeWarnings progress={progress} />
-          <StageCard {...underway} next={next} route={route} position={fix.position} now={now}>
+          <StageCard {...underway} progress={progress} position={fix.position} now={now}>
             {fixLine}
           </StageCard>
           {expected}
@@ -79,7 +83,7 @@ export function UnderwayScreen(underway: Underway): ReactNode {
           <TimeWarnings progress={progress} most={1} />
           <DayMap route={route} position={fix.position} />
           {fixLine}
-          {expected}
+          {hasRoom && expected}
         </View>
       )}
 

@@ -27,7 +27,7 @@ export function EmergencyButton({ floating, onPress = openCard }: Props): ReactN
       style={floating && shadows.floating}
       onPress={onPress}
     >
-      <Text variant="small" tone="alarm" className="font-figure">
+      <Text variant="small" tone="alarm" maxFontSizeMultiplier={1.15} className="font-figure">
         SOS
       </Text>
     </Touch>

@@ -2,7 +2,6 @@ import type { Route } from '@cengia/core/routes';
 import type { ReactNode } from 'react';
 
 import { RecentConditions } from '@/src/components/conditions/RecentConditions';
-import { DaylightCard } from '@/src/components/daylight/DaylightCard';
 import { RoutePackCard } from '@/src/components/packs/RoutePackCard';
 
 import { CloseBy } from './CloseBy';
@@ -23,7 +22,6 @@ export function RouteGuide({ route }: { route: Route }): ReactNode {
       <RoutePackCard route={route} />
       <SunCard route={route} />
       <RecentConditions route={route} />
-      <DaylightCard route={route} />
       <CloseBy route={route} />
     </>
   );

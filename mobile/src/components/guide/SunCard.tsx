@@ -1,4 +1,4 @@
-import { sunOnWall } from '@cengia/core/daylight';
+import { daylightAt, sunOnWall } from '@cengia/core/daylight';
 import type { Route } from '@cengia/core/routes';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
@@ -15,8 +15,9 @@ import { useFormat } from '@/src/hooks/ui/useFormat';
 import { sunText } from '@/src/lib/i18n/sunText';
 
 import { SunChart } from './SunChart';
+import { SunTimes } from './SunTimes';
 
-/** About when the cable has sun, on any day. */
+/** The daylight of any day, and about when the cable then has sun. */
 export function SunCard({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const { DayPicker } = useServices();
@@ -27,7 +28,8 @@ export function SunCard({ route }: { route: Route }): ReactNode {
 
   const day = picked ?? today;
   const sun = sunOnWall(route, day);
-  if (!sun) return null;
+  const daylight = daylightAt(route, day);
+  if (!daylight) return null;
 
   const dayText = format.day(day, 'withWeekday');
 
@@ -35,7 +37,7 @@ export function SunCard({ route }: { route: Route }): ReactNode {
     <Card className="gap-1.5">
       <View className="-my-3 flex-row items-center gap-2">
         <Text role="heading" variant="label" className="flex-1 py-3">
-          {t('guide.sun.title')}
+          {t(sun ? 'guide.sun.title' : 'daylight.length')}
         </Text>
         <Touch
           aria-label={t('guide.sun.changeDay', { day: dayText })}
@@ -59,10 +61,16 @@ export function SunCard({ route }: { route: Route }): ReactNode {
         />
       )}
 
-      <Text aria-live="polite">{sunText(t, sun)}</Text>
-      <SunChart sun={sun} />
+      {sun && (
+        <>
+          <Text aria-live="polite">{sunText(t, sun)}</Text>
+          <SunChart sun={sun} />
+        </>
+      )}
+      <SunTimes daylight={daylight} />
       <Text variant="caption" tone="faint">
-        {t(sun.fine ? 'guide.sun.fine' : 'guide.sun.coarse')}
+        {t('daylight.localTime')}
+        {sun && ` ${t(sun.fine ? 'guide.sun.fine' : 'guide.sun.coarse')}`}
       </Text>
     </Card>
   );

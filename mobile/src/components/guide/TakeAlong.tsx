@@ -2,19 +2,17 @@ import { type Waypoint, waypointsOf } from '@cengia/core/guide';
 import type { Route } from '@cengia/core/routes';
 import Car from 'lucide-react-native/icons/car';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SaveRouteRow } from '@/src/components/packs/SaveRouteRow';
 import { ActionRow } from '@/src/components/ui/ActionRow';
-import { usePackActions, usePacks } from '@/src/hooks/packs/usePacks';
-import { usePackStatus } from '@/src/hooks/packs/usePackStatus';
+import { usePacks } from '@/src/hooks/packs/usePacks';
 import { useShareGpx } from '@/src/hooks/routes/useShareGpx';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { openInMapApp } from '@/src/lib/device/mapApp';
-import { routePack } from '@/src/lib/packs/sources';
 import { showToast } from '@/src/store/toasts';
 
 function Drive({ route, carPark }: { route: Route; carPark: Waypoint }): ReactNode {
@@ -27,7 +25,7 @@ function Drive({ route, carPark }: { route: Route; carPark: Waypoint }): ReactNo
       ? {
           icon: Car,
           label: name ? t('pinMap.drive', { place: name }) : t('pinMap.driveUnnamed'),
-          fact: altM !== null && format.metres(altM),
+          fact: altM !== null && t('pinMap.atHeight', { height: format.metres(altM) }),
           pin: t('route.parking.pin', { name: route.name }),
         }
       : {
@@ -61,22 +59,6 @@ function SendPoints({ route, waypoints }: { route: Route; waypoints: Waypoint[] 
   );
 }
 
-function Save({ route }: { route: Route }): ReactNode {
-  const { t } = useTranslation();
-  const { save } = usePackActions();
-  const pack = routePack(route);
-  const parts = usePackStatus(pack.routeIds).routes.flatMap(({ partStatuses }) => partStatuses);
-
-  return (
-    <ActionRow
-      icon={CloudDownload}
-      label={t('packs.save')}
-      detail={parts.map(({ part }) => t(`packs.part.${part}`)).join(' · ')}
-      onPress={() => save(pack)}
-    />
-  );
-}
-
 /** The ways to take a route along: to the car's map, to a watch, and out of signal. */
 export function TakeAlong({ route }: { route: Route }): ReactNode {
   const waypoints = waypointsOf(route);
@@ -87,7 +69,7 @@ export function TakeAlong({ route }: { route: Route }): ReactNode {
     <View>
       {carPark && <Drive route={route} carPark={carPark} />}
       {route.startKnown && <SendPoints route={route} waypoints={waypoints} />}
-      {!isSaved && <Save route={route} />}
+      {!isSaved && <SaveRouteRow route={route} />}
     </View>
   );
 }

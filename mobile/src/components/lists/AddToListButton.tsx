@@ -19,7 +19,7 @@ export function AddToListButton({ route }: { route: Route }): ReactNode {
   return (
     <>
       <Button
-        className="grow"
+        className="flex-1 px-2"
         icon={listed ? ListChecks : ListPlus}
         label={t('lists.list')}
         spokenLabel={t('lists.addToList')}

@@ -7,7 +7,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 
 import { SignInButton } from '@/src/components/auth/SignInButton';
 import { EmergencyButton } from '@/src/components/emergency/EmergencyButton';
-import { EmergencyScreen } from '@/src/components/emergency/EmergencyScreen';
+import { EmergencyCard } from '@/src/components/emergency/EmergencyCard';
 import { Button } from '@/src/components/ui/Button';
 import { FieldError } from '@/src/components/ui/FieldError';
 import { Icon } from '@/src/components/ui/Icon';
@@ -33,7 +33,7 @@ export function UnlockScreen(): ReactNode {
   if (cardOpen) {
     return (
       <View className="absolute inset-0">
-        <EmergencyScreen onBack={closeCard} />
+        <EmergencyCard onBack={closeCard} />
       </View>
     );
   }

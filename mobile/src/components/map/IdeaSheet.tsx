@@ -83,7 +83,7 @@ export function IdeaSheet({ subject: { routes, vicinity }, inView }: Props): Rea
           <View className="absolute inset-x-0 top-2 items-center">
             <View className="h-1 w-10 rounded-full bg-contour" />
           </View>
-          <Text variant="label" numberOfLines={1} className="flex-1">
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} className="flex-1">
             {within ? t('ideas.inView') : ideasTitle(t, vicinity)}
           </Text>
           <Icon as={open ? ChevronDown : ChevronUp} tone="faint" size={18} />

@@ -1,10 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/ui/Banner';
-import { Note } from '@/src/components/ui/Note';
 import { Text } from '@/src/components/ui/Text';
 import { Touch } from '@/src/components/ui/Touch';
 import { useFinder } from '@/src/store/finder';
@@ -16,20 +14,23 @@ export function MapTroubleBanner(): ReactNode {
   if (!trouble) return null;
 
   return (
-    <>
-      <Banner icon={CloudOff} title={t(`map.trouble.${trouble}`)}>
-        {inList && trouble === 'offline' && (
+    <Banner
+      icon={CloudOff}
+      title={t(`map.trouble.${trouble}`)}
+      message={inList ? t('map.routesHaveTheirs') : undefined}
+      link={
+        inList &&
+        trouble === 'offline' && (
           <Touch
-            className="-my-1 min-h-11 max-w-[35%] justify-center"
+            className="-my-2.5 min-h-11 justify-center self-start"
             onPress={() => useFinder.setState({ view: 'map' })}
           >
-            <Text variant="smallStrong" tone="pine" className="text-right">
+            <Text variant="smallStrong" tone="pine">
               {t('map.showAnyway')}
             </Text>
           </Touch>
-        )}
-      </Banner>
-      {inList && <Note icon={MapIcon} text={t('map.routesHaveTheirs')} />}
-    </>
+        )
+      }
+    />
   );
 }

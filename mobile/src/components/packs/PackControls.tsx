@@ -54,7 +54,7 @@ export function PackControls({ pack, status, onRemoved }: Props): ReactNode {
       {!mapPacks.available && <Note icon={Info} text={t('packs.noMaps')} />}
       {isOutings && <Note icon={Info} text={t('outings.packStays')} />}
 
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         <Button
           className="flex-1"
           icon={RefreshCw}

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -17,16 +16,16 @@ import type { PackStatus } from '@/src/hooks/packs/usePackStatus';
 import { useAge } from '@/src/hooks/time/useAge';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 
-const LOOKS = {
+export const PACK_LOOKS = {
   ready: { icon: Check, tone: 'pine' },
-  saved: { icon: Clock, tone: 'ink' },
+  saved: { icon: Check, tone: 'ink' },
   checking: { icon: RefreshCw, tone: 'pine' },
   saving: { icon: ArrowDownToLine, tone: 'pine' },
   waiting: { icon: CloudOff, tone: 'rust' },
   stopped: { icon: CloudAlert, tone: 'rust' },
 } as const;
 
-function phaseText(t: TFunction, { phase, share }: PackStatus): string {
+export function phaseText(t: TFunction, { phase, share }: PackStatus): string {
   return t(`packs.phase.${phase}`, { percent: Math.min(99, Math.floor(share * 100)) });
 }
 
@@ -34,7 +33,7 @@ function phaseText(t: TFunction, { phase, share }: PackStatus): string {
 export function PackNote({ status }: { status: PackStatus }): ReactNode {
   const { t } = useTranslation();
 
-  return <Note {...LOOKS[status.phase]} text={phaseText(t, status)} />;
+  return <Note {...PACK_LOOKS[status.phase]} text={phaseText(t, status)} />;
 }
 
 interface Props {
@@ -49,7 +48,7 @@ export function PackSummary({ status, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const age = useAge();
-  const { icon, tone } = LOOKS[phase];
+  const { icon, tone } = PACK_LOOKS[phase];
 
   const saved = routes.filter(({ whole }) => whole).length;
   const facts = [
@@ -60,8 +59,8 @@ export function PackSummary({ status, children }: Props): ReactNode {
 
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      <Ring share={share} tone={tone} size={46}>
-        <Icon as={icon} tone={tone} />
+      <Ring share={share} tone={phase === 'saved' ? 'faint' : tone} size={40}>
+        <Icon as={icon} tone={tone} size={18} />
       </Ring>
 
       <View className="flex-1">
@@ -70,7 +69,7 @@ export function PackSummary({ status, children }: Props): ReactNode {
           {phaseText(t, status)}
         </Text>
         {facts.length > 0 && (
-          <Text variant="small" tone="faint">
+          <Text variant="small" tone="faint" className="text-[13px] leading-[18px]">
             {facts.join(' · ')}
           </Text>
         )}

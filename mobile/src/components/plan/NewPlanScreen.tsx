@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StartDayButton } from '@/src/components/day/StartDayButton';
-import { TellSomeoneButton } from '@/src/components/outings/TellSomeoneButton';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Button } from '@/src/components/ui/Button';
 import { Screen } from '@/src/components/ui/Screen';
@@ -21,6 +20,7 @@ import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useNow } from '@/src/hooks/time/useNow';
 
 import { Planner } from './Planner';
+import { Preparations } from './Preparations';
 
 function Actions({ timetable }: { timetable: Timetable }): ReactNode {
   const { t } = useTranslation();
@@ -62,8 +62,9 @@ export function NewPlanScreen({ route }: { route: Route }): ReactNode {
 
   return (
     <Screen title={t('plan.title')} footer={<Actions timetable={timetable} />}>
-      <Planner timetable={timetable} keptId={route.id} onChange={change} />
-      <TellSomeoneButton timetable={timetable} />
+      <Planner timetable={timetable} keptId={route.id} onChange={change}>
+        <Preparations timetable={timetable} />
+      </Planner>
     </Screen>
   );
 }

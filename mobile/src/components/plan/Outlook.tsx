@@ -12,6 +12,7 @@ import { Text } from '@/src/components/ui/Text';
 import { legText } from '@/src/lib/i18n/planText';
 
 import { LimitRemark, Remark } from './Remarks';
+import { SeasonRemarks } from './SeasonRemarks';
 
 /** There is light to walk by for about this long before sunrise. */
 const TWILIGHT_MIN = 30;
@@ -37,6 +38,7 @@ export function Outlook({ timetable }: { timetable: Timetable }): ReactNode {
         </Text>
       )}
 
+      <SeasonRemarks timetable={timetable} />
       {unknown.length > 0 && (
         <Remark
           icon={CircleQuestionMark}

@@ -6,20 +6,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HazardBanners } from '@/src/components/conditions/HazardBanners';
-import { SunTimes } from '@/src/components/daylight/SunTimes';
 import { ClosureBanner } from '@/src/components/route/Closure';
-import { Card } from '@/src/components/ui/Card';
 import { DayField } from '@/src/components/ui/DayField';
 import { Note } from '@/src/components/ui/Note';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Text } from '@/src/components/ui/Text';
 import { useNow } from '@/src/hooks/time/useNow';
 
-import { ClockRows } from './ClockRows';
+import { MarginRow } from './ClockValues';
 import { HutRow } from './HutRow';
+import { LastLiftRow } from './LastLiftRow';
 import { LinkedRoutes } from './LinkedRoutes';
 import { OwnPaceOffer } from './OwnPaceOffer';
-import { StageRow } from './StageRow';
 import { TimetableCard } from './TimetableCard';
 
 interface Props {
@@ -27,13 +25,15 @@ interface Props {
   /** The route that cannot be left out. */
   keptId?: string;
   onChange: (day: PlannedDay) => void;
+  /** Follows the timetable. */
+  children?: ReactNode;
 }
 
 /** All that can be decided about a day, around the timetable that follows from it. */
-export function Planner({ timetable, keptId, onChange }: Props): ReactNode {
+export function Planner({ timetable, keptId, onChange, children }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { routeIds, date, plan, routes, legs, start, daylight } = timetable;
+  const { routeIds, date, plan, routes, start } = timetable;
 
   const today = dayAt(routes[0], now);
   const hasPassed = start !== null && instantAt(routes[0], date, start) < now;
@@ -68,32 +68,22 @@ export function Planner({ timetable, keptId, onChange }: Props): ReactNode {
         earliest={today}
       />
 
-      <TimetableCard {...planning}>
+      <TimetableCard {...planning} inFull>
         {hasPassed && <Note icon={TriangleAlert} tone="alarm" text={t('plan.passed')} />}
       </TimetableCard>
       <OwnPaceOffer {...planning} />
 
-      <RowGroup title={t('plan.stages')}>
-        {legs.map((leg) => (
-          <StageRow key={leg.name + leg.routeId} {...planning} leg={leg} />
-        ))}
-      </RowGroup>
+      {children}
 
-      <RowGroup title={t('plan.times')}>
-        <ClockRows {...planning} />
-      </RowGroup>
-
-      <RowGroup title={t('plan.huts')}>
+      <RowGroup title={t('plan.more')}>
+        <LastLiftRow {...planning} />
+        <MarginRow {...planning} />
         <HutRow {...planning} end="fromHut" />
         <HutRow {...planning} end="toHut" />
       </RowGroup>
-
-      <Card className="mt-1">
-        {daylight && <SunTimes daylight={daylight} />}
-        <Text variant="caption" tone="faint">
-          {t('plan.caveat')}
-        </Text>
-      </Card>
+      <Text variant="caption" tone="faint" className="px-1">
+        {t('plan.caveat')}
+      </Text>
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { mayLieUnderSnow, type Stop, type Timetable } from '@cengia/core/plan';
+import type { Stop, Timetable } from '@cengia/core/plan';
 import { isInSeason, type Route } from '@cengia/core/routes';
 import { seasonText } from '@cengia/core/wording';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Info from 'lucide-react-native/icons/info';
-import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,8 @@ import { Note } from '@/src/components/ui/Note';
 import { useFormat } from '@/src/hooks/ui/useFormat';
 import { stopText, stopTimeText } from '@/src/lib/i18n/planText';
 
+import { BreakLink, StartLink } from './ClockValues';
+import { type Planning, StageRow } from './StageRow';
 import { StopRow } from './StopRow';
 import { WallSunNote } from './WallSunNote';
 
@@ -29,25 +30,23 @@ function RouteNotes({ route, date }: { route: Route; date: string }): ReactNode 
     <>
       <RouteWarnings route={route} on={date} />
       {cautions.length > 0 && <Note icon={Info} tone="rust" text={cautions.join(' · ')} />}
-      {mayLieUnderSnow(route, date) && (
-        <Note icon={Snowflake} tone="rust" text={t('timetable.snow')} />
-      )}
-      {season && (
-        <Note
-          icon={CalendarRange}
-          tone={isOff ? 'rust' : 'faint'}
-          text={isOff ? t('timetable.outOfSeason', { season }) : season}
-        />
-      )}
+      {season && !isOff && <Note icon={CalendarRange} text={season} />}
     </>
   );
 }
 
-export function Stops({ timetable }: { timetable: Timetable }): ReactNode {
+interface Props {
+  timetable: Timetable;
+  /** Shows the stages between the stops, and lets each time be changed where it stands. */
+  onChange?: Planning['onChange'];
+}
+
+export function Stops({ timetable, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { stops, legs, date } = timetable;
 
+  const planning = onChange && { timetable, onChange };
   const width = Math.max(...stops.map((stop) => stopTimeText(format, stop).length));
 
   function asideOf({ name, route, time }: Stop, index: number): ReactNode {
@@ -56,6 +55,8 @@ export function Stops({ timetable }: { timetable: Timetable }): ReactNode {
 
     if (name === 'start')
       return <WallSunNote route={route} date={date} from={time} until={until} />;
+    if (planning && name === 'from') return <StartLink {...planning} />;
+    if (planning && name === 'exit') return <BreakLink {...planning} />;
     if (!breakMin) return null;
 
     return <Note icon={Coffee} text={t('timetable.break', { time: format.minutes(breakMin) })} />;
@@ -72,6 +73,7 @@ export function Stops({ timetable }: { timetable: Timetable }): ReactNode {
           aside={asideOf(stop, index)}
         >
           {stop.name === 'start' && <RouteNotes route={stop.route} date={date} />}
+          {planning && legs[index] && <StageRow {...planning} leg={legs[index]} />}
         </StopRow>
       ))}
     </View>

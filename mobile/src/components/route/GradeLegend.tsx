@@ -37,7 +37,8 @@ export function GradeLegend({ open, onClose }: { open: boolean; onClose: () => v
           <GradeTile grade={grade} />
           <View className="flex-1">
             <Text variant="name">{t(`route.grade.k${grade}`)}</Text>
-            <Text variant="small" tone="faint">
+            <Text variant="small">{t(`beginners.terrain.k${grade}`)}</Text>
+            <Text variant="caption" tone="faint">
               {t('route.legend.equivalents', {
                 italian: roughRange(grade, 'italian'),
                 letters: roughRange(grade, 'austrian'),

@@ -11,6 +11,14 @@ import { AddToListButton } from '@/src/components/lists/AddToListButton';
 import { ExportGpxButton } from '@/src/components/tracks/ExportGpxButton';
 import { Button } from '@/src/components/ui/Button';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useLargeText } from '@/src/hooks/ui/useLargeText';
+
+/** Half of a row, or all of it with large text. */
+function Cell({ children }: { children: ReactNode }): ReactNode {
+  const isLarge = useLargeText();
+
+  return <View className={`grow flex-row gap-2 ${isLarge ? 'w-full' : 'w-2/5'}`}>{children}</View>;
+}
 
 export function RouteActions({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
@@ -21,27 +29,31 @@ export function RouteActions({ route }: { route: Route }): ReactNode {
   }
 
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-2">
+      <Cell>
         <Button
           kind="main"
-          className="grow-[6]"
+          className="flex-1 px-2"
           icon={Flag}
           label={t('logbook.checkIn')}
           onPress={checkIn}
         />
+      </Cell>
+      <Cell>
         <Button
-          className="grow"
+          className="flex-1 px-2"
           icon={CalendarPlus}
           label={t('plan.open')}
           onPress={() => router.push(`/route/${route.id}/plan`)}
         />
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+      </Cell>
+      <Cell>
         <StartRouteButton routeId={route.id} />
+      </Cell>
+      <Cell>
         <AddToListButton route={route} />
         <ExportGpxButton route={route} />
-      </View>
+      </Cell>
     </View>
   );
 }

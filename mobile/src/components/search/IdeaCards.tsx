@@ -46,7 +46,7 @@ function Postcard({ title, detail, mood, onPress, children }: PostcardProps): Re
 
   return (
     <View style={{ minWidth: CARD_WIDTH * Math.max(fontScale, 1) }}>
-      <Card className="gap-0 p-0" onPress={onPress}>
+      <Card className="grow gap-0 p-0" onPress={onPress}>
         <View className="h-14">
           <Scene seed={title} mood={mood} />
         </View>
@@ -90,21 +90,32 @@ interface Props {
   routes: Route[];
   /** The view that these routes are in, to which a chosen idea then keeps. */
   within?: Bounds | null;
+  /** Around a place, whose radius can grow: a beginner is shown the way even if nothing suits. */
+  reachesOut?: boolean;
   /** For cards that are not on the Map tab. */
   onChoose?: (name: IdeaName) => void;
 }
 
 /** A row of the ideas, and of the main massifs, that these routes give. */
-export function IdeaCards({ routes, within = null, onChoose }: Props): ReactNode {
+export function IdeaCards({ routes, within = null, reachesOut, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const { listed } = useCatalogue();
   const climber = useClimber();
 
-  const [firstIdea, ...ideas] = ideasAmong(routes, climber).map(({ name, routes: { length } }) => (
+  const found = ideasAmong(routes, climber);
+  // Chosen, it finds nothing here, and so offers a wider radius and the beginners' page.
+  const lacksAFirst = reachesOut && climber.hardestGrade === null && found[0]?.name !== 'first';
+  const offered = lacksAFirst ? [{ name: 'first' as const, routes: [] }, ...found] : found;
+
+  const [firstIdea, ...ideas] = offered.map(({ name, routes: { length } }) => (
     <Postcard
       key={name}
       title={t(`ideas.${name}.title`)}
-      detail={t(`ideas.${name}.count`, { count: length, grade: (climber.hardestGrade ?? 0) + 1 })}
+      detail={
+        length === 0
+          ? t('ideas.furtherAway')
+          : t(`ideas.${name}.count`, { count: length, grade: (climber.hardestGrade ?? 0) + 1 })
+      }
       mood={MOODS[name]}
       onPress={() => (onChoose ? onChoose(name) : useFinder.setState({ idea: { name, within } }))}
     />

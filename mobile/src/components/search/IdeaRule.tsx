@@ -1,31 +1,31 @@
 import { IDEA_LIMITS, type IdeaName } from '@cengia/core/ideas';
 import { router } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Banner } from '@/src/components/ui/Banner';
-import { Button } from '@/src/components/ui/Button';
+import { Note } from '@/src/components/ui/Note';
+import { Text } from '@/src/components/ui/Text';
+import { Touch } from '@/src/components/ui/Touch';
 
 /** Says by what rule an idea's routes were picked, since nobody has picked them by hand. */
 export function IdeaRule({ name }: { name: IdeaName }): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <>
-      <Banner
-        icon={Lightbulb}
-        title={t(`ideas.${name}.title`)}
-        message={t(`ideas.${name}.rule`, IDEA_LIMITS)}
-      />
+    <View className="gap-0.5 rounded-xl bg-well px-3.5 py-2.5">
+      <Text variant="small" className="text-[13px] leading-[18px]">
+        {t(`ideas.${name}.rule`, IDEA_LIMITS)}
+      </Text>
       {name === 'first' && (
-        <Button
-          icon={HardHat}
-          label={t('beginners.title')}
+        <Touch
+          className="-mb-2.5 -mt-1 min-h-11 justify-center"
           onPress={() => router.push('/beginners')}
-        />
+        >
+          <Note icon={HardHat} tone="pine" text={t('beginners.title')} />
+        </Touch>
       )}
-    </>
+    </View>
   );
 }

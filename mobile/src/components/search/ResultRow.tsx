@@ -63,15 +63,17 @@ interface Props {
 
 /** A route's row, with whatever it was found or filtered by that a row does not show. */
 export function ResultRow({ route, timesClimbed, from, reason }: Props): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const { gainM, altMaxM, approachMin, light } = useFinder(({ filters }) => filters);
   const byGain = useFinder(({ order }) => order === 'gain');
+  const distance = from.length > 0 ? format.distance(metresToNearest(route, from)) : undefined;
 
   return (
     <RouteRow
       route={route}
       timesClimbed={timesClimbed}
-      whereabouts={from.length > 0 ? format.distance(metresToNearest(route, from)) : undefined}
+      whereabouts={distance && t('guide.away', { distance })}
       onPress={() => router.push(`/route/${route.id}`)}
     >
       {reason !== '' && (

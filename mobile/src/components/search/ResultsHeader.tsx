@@ -80,7 +80,7 @@ export function ResultsHeader({ found }: { found: Found }): ReactNode {
       {isBrowsing && (
         <Section title={ideasTitle(t, vicinity)}>
           <View className="-mx-4">
-            <IdeaCards routes={routes} />
+            <IdeaCards routes={routes} reachesOut={vicinity !== null} />
           </View>
         </Section>
       )}

@@ -8,6 +8,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@/src/components/ui/Icon';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { LARGEST_SCALE } from '@/src/components/ui/Text';
+import { useLargeText } from '@/src/hooks/ui/useLargeText';
 import { shadows } from '@/src/theme/tokens';
 import { usePalette } from '@/src/theme/usePalette';
 
@@ -31,7 +32,8 @@ export function SearchField(props: Props): ReactNode {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
 
-  const placeholder = prompt ?? t(narrow ? 'search.shortPlaceholder' : 'search.placeholder');
+  const isTight = useLargeText() || narrow;
+  const placeholder = prompt ?? t(isTight ? 'search.shortPlaceholder' : 'search.placeholder');
 
   function focus(): void {
     setFocused(true);

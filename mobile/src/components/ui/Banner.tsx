@@ -12,12 +12,14 @@ interface Props {
   title: string;
   message?: string;
   tone?: keyof typeof borders;
+  /** Stands under its words. */
+  link?: ReactNode;
   /** A small button at its end. */
   children?: ReactNode;
 }
 
 /** Something to know about the content below it. */
-export function Banner({ icon, title, message, tone = 'ink', children }: Props): ReactNode {
+export function Banner({ icon, title, message, tone = 'ink', link, children }: Props): ReactNode {
   return (
     <View
       role="status"
@@ -29,6 +31,7 @@ export function Banner({ icon, title, message, tone = 'ink', children }: Props):
           {title}
         </Text>
         {message !== undefined && <Text variant="small">{message}</Text>}
+        {link}
       </View>
       {children}
     </View>

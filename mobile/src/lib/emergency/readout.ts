@@ -19,12 +19,16 @@ export interface Readout {
   takenAt: string;
   /** Reasons not to take the position at its word. */
   doubts: ('old' | 'rough')[];
-  nearest: { name: string; place: string; distance: string } | null;
+  nearest: { id: string; name: string; place: string; distance: string } | null;
 }
 
 /** With a decimal point and the international letters, whatever the language. */
 function degrees(value: number, positive: string, negative: string): string {
   return `${Math.abs(value).toFixed(5)}° ${value < 0 ? negative : positive}`;
+}
+
+export function placeOf({ massif, municipality, region }: Route): string {
+  return [massif, municipality, region].filter(Boolean).join(', ');
 }
 
 function nearestTo(spot: Spot, routes: Route[], format: Format): Readout['nearest'] {
@@ -33,10 +37,9 @@ function nearestTo(spot: Spot, routes: Route[], format: Format): Readout['neares
     .sort((a, b) => a.metres - b.metres);
   if (!closest) return null;
 
-  const { name, massif, municipality, region } = closest.route;
-  const place = [massif, municipality, region].filter(Boolean).join(', ');
+  const { id, name } = closest.route;
 
-  return { name, place, distance: format.distance(closest.metres) };
+  return { id, name, place: placeOf(closest.route), distance: format.distance(closest.metres) };
 }
 
 export function doubtsAbout({ accuracyM, takenAt }: Position, now: number): Readout['doubts'] {
@@ -72,18 +75,19 @@ export function readOut(position: Position, { routes, now, t, format }: Surround
 }
 
 /** It names the time of the fix and not its age, since a message can arrive much later. */
-export function positionMessage(t: TFunction, readout: Readout): string {
+export function positionMessage(t: TFunction, readout: Readout, dayRoute?: Route): string {
   const { latitude, longitude, nearest } = readout;
 
   const facts = (['accuracy', 'altitude', 'takenAt'] as const).map(
     (fact) => `${t(`emergency.${fact}`)}: ${readout[fact] ?? t('emergency.unknown')}`,
   );
-  const route = nearest && [
+  const started = dayRoute && `${t('emergency.dayRoute')}: ${dayRoute.name} (${placeOf(dayRoute)})`;
+  const near = nearest && [
     `${t('emergency.nearest')}: ${nearest.name} (${nearest.place})`,
     t('emergency.distance', nearest),
   ];
 
-  return [`${t('emergency.position')}: ${latitude}, ${longitude}`, ...facts, ...(route ?? [])].join(
-    '\n',
-  );
+  return [`${t('emergency.position')}: ${latitude}, ${longitude}`]
+    .concat(facts, started ?? [], near ?? [])
+    .join('\n');
 }

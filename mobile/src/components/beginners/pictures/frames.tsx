@@ -23,7 +23,7 @@ export function Panel({ caption, children }: { caption: string; children: ReactN
           {children}
         </Svg>
       </View>
-      <Text variant="caption" className="text-center font-strong">
+      <Text variant="caption" maxFontSizeMultiplier={1.1} className="text-center font-strong">
         {caption}
       </Text>
     </View>

@@ -17,8 +17,8 @@ const MARKERS = [
   { grade: 2, x: 88, y: 214 },
   { grade: 3, x: 246, y: 112 },
   { grade: 5, x: 68, y: 104 },
-  { grade: 6, x: 244, y: 220 },
-  { grade: 1, x: 160, y: 286 },
+  { grade: 6, x: 244, y: 208 },
+  { grade: 1, x: 166, y: 226 },
   { grade: 4, x: 160, y: 152, chosen: true },
 ] as const;
 

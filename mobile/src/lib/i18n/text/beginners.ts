@@ -7,6 +7,14 @@ export const beginners = defineText({
     caveat: 'This page is no substitute for instruction',
     caveatMessage: 'Learn it in person, on a course or from a mountain guide.',
     findFirst: 'Find a first ferrata',
+    terrain: {
+      k1: 'Cabled paths and short ladders',
+      k2: 'Steeper rock, with plenty of rungs',
+      k3: 'Steep and exposed. It takes some arm strength',
+      k4: 'Vertical walls with few footholds',
+      k5: 'Long, strenuous and in places overhanging',
+      k6: 'Sustained overhangs, often with the cable alone',
+    },
     sources:
       'Summarised by a language model from the advice of the Austrian and German Alpine Clubs, and of kit makers.',
     steps: { below: 'Both on', across: 'Move one', above: 'Then the other' },
@@ -62,6 +70,14 @@ export const beginners = defineText({
     caveat: 'Questa pagina non sostituisce un corso',
     caveatMessage: 'Impara di persona, con un istruttore o una guida alpina.',
     findFirst: 'Trova una prima ferrata',
+    terrain: {
+      k1: 'Sentieri con cavo e brevi scale',
+      k2: 'Roccia più ripida, con molte staffe',
+      k3: 'Ripida ed esposta. Serve un po’ di forza nelle braccia',
+      k4: 'Pareti verticali con pochi appoggi',
+      k5: 'Lunga, faticosa e a tratti strapiombante',
+      k6: 'Strapiombi continui, spesso con il solo cavo',
+    },
     sources:
       'Riassunto da un modello linguistico, dai consigli dei club alpini austriaco e tedesco e dei produttori di attrezzatura.',
     steps: { below: 'Tutti e due', across: 'Prima uno', above: 'Poi l’altro' },
@@ -117,6 +133,14 @@ export const beginners = defineText({
     caveat: 'Diese Seite ersetzt keine Ausbildung',
     caveatMessage: 'Lerne es am Berg, in einem Kurs oder mit Bergführer.',
     findFirst: 'Ersten Steig finden',
+    terrain: {
+      k1: 'Gesicherte Wege und kurze Leitern',
+      k2: 'Steilerer Fels mit vielen Tritthilfen',
+      k3: 'Steil und ausgesetzt. Braucht etwas Armkraft',
+      k4: 'Senkrechte Wände mit wenigen Tritten',
+      k5: 'Lang, kraftraubend, teils überhängend',
+      k6: 'Anhaltend überhängend, oft nur am Seil',
+    },
     sources:
       'Von einem Sprachmodell zusammengefasst, nach Empfehlungen des Österreichischen und des Deutschen Alpenvereins und von Herstellern.',
     steps: { below: 'Beide am Seil', across: 'Erst einer', above: 'Dann der andere' },

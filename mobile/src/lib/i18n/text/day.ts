@@ -42,6 +42,7 @@ export const day = defineText({
     noPosition: 'No position',
     doubt: { old: 'old', rough: 'rough' },
     belowExit: 'below the exit, by GPS altitude',
+    timeLeft: 'to go, by the timetable',
     ownWalk:
       'The guide does not describe the walk from here to {{place}}. Go by your map and the markers.',
     ownWayDown:
@@ -66,10 +67,9 @@ export const day = defineText({
     },
     undo: 'Undo',
     turnBack: 'Turn back',
-    marks: 'Forgot a tap?',
+    addMark: 'Add the time',
     markHint: 'When were you there?',
     outOfOrder: 'That is out of order with your other times, or still to come',
-    ahead: 'Still ahead',
     discard: {
       action: 'Discard this day',
       title: 'Discard this day?',
@@ -118,6 +118,7 @@ export const day = defineText({
     noPosition: 'Nessuna posizione',
     doubt: { old: 'vecchia', rough: 'imprecisa' },
     belowExit: 'sotto l’uscita, secondo la quota GPS',
+    timeLeft: 'rimanenti, secondo il piano',
     ownWalk:
       'La guida non descrive il tratto da qui alla prossima ferrata: {{place}}. Segui la carta e i segnavia.',
     ownWayDown:
@@ -143,10 +144,9 @@ export const day = defineText({
     },
     undo: 'Annulla',
     turnBack: 'Torno indietro',
-    marks: 'Un tocco dimenticato?',
+    addMark: 'Segna l’ora',
     markHint: 'A che ora eri lì?',
     outOfOrder: 'Non è in ordine con gli altri orari, o deve ancora venire',
-    ahead: 'Ancora da fare',
     discard: {
       action: 'Scarta questa giornata',
       title: 'Scartare questa giornata?',
@@ -170,7 +170,7 @@ export const day = defineText({
     },
     since: 'Start {{time}} · vor {{ago}}',
     stageOf: '{{stage}} · {{number}} von {{total}}',
-    view: { pointer: 'Zeiger', stage: 'Führer', map: 'Karte' },
+    view: { pointer: 'Zeiger', stage: 'Weg', map: 'Karte' },
     heading: {
       approach: 'Einstieg',
       ferrata: 'Im Steig',
@@ -196,10 +196,11 @@ export const day = defineText({
     noPosition: 'Keine Position',
     doubt: { old: 'alt', rough: 'ungenau' },
     belowExit: 'unter dem Ausstieg, nach GPS-Höhe',
+    timeLeft: 'verbleibend, laut Zeitplan',
     ownWalk:
-      'Der Führer beschreibt den Weg zum nächsten Steig nicht: {{place}}. Richte dich nach Karte und Markierung.',
+      'Der Weg zum nächsten Steig ist nicht beschrieben: {{place}}. Richte dich nach Karte und Markierung.',
     ownWayDown:
-      'Dein Tag endet anderswo als im Führer, halte dich also an deinen Plan. Der Weg im Führer:',
+      'Dein Tag endet anderswo als beschrieben, halte dich also an deinen Plan. Der beschriebene Weg:',
     overTheWall: 'Ab hier kein Zeiger: Die Luftlinie kann über die Wand führen.',
     retreat:
       'Der Tag läuft weiter und rechnet für den Rückweg so lange wie bis hierher. Geht es weder vor noch zurück, bleib eingehängt und ruf die 112.',
@@ -221,15 +222,14 @@ export const day = defineText({
     },
     undo: 'Rückgängig',
     turnBack: 'Umkehren',
-    marks: 'Tippen vergessen?',
+    addMark: 'Nachtragen',
     markHint: 'Wann warst du dort?',
     outOfOrder: 'Das passt nicht zu deinen anderen Zeiten oder liegt in der Zukunft',
-    ahead: 'Noch vor dir',
     discard: {
       action: 'Diesen Tag verwerfen',
       title: 'Diesen Tag verwerfen?',
       message:
-        'Seine Zeiten gehen verloren, die Warnungen enden. Wem du Bescheid gesagt hast, wartet weiter auf Nachricht.',
+        'Seine Zeiten gehen verloren, die Warnungen enden. Wer Bescheid bekommen hat, wartet weiter auf Nachricht.',
     },
   },
 });

@@ -21,6 +21,8 @@ export const dayEnd = defineText({
     },
     turnedBack: 'You turned back',
     tellOthers: 'That makes no check-in, but what you found can help the next party.',
+    kept: 'Your times stay on this phone',
+    keptMessage: 'Sign in whenever you have a signal, and check in then.',
     finish: 'Finish the day',
   },
   it: {
@@ -43,10 +45,12 @@ export const dayEnd = defineText({
     },
     turnedBack: 'Hai rinunciato',
     tellOthers: 'Non conta come salita, ma quello che hai trovato può aiutare chi viene dopo.',
+    kept: 'I tuoi tempi restano sul telefono',
+    keptMessage: 'Accedi quando hai campo, e li potrai salvare nel diario.',
     finish: 'Chiudi la giornata',
   },
   de: {
-    sayDown: 'Daheim melden: „Ich bin unten“',
+    sayDown: 'Daheim Entwarnung geben',
     alarmAt: 'Ohne Nachricht rufen sie um {{time}} die 112',
     downMessage: 'Ich bin unten: {{routes}}. {{end}}, {{time}} Uhr.',
     turnedBackMessage: 'Ich bin unten. Ich bin umgekehrt: {{routes}}. {{end}}, {{time}} Uhr.',
@@ -57,7 +61,7 @@ export const dayEnd = defineText({
       atExit: 'Ausstieg',
       back: 'Ankunft',
     },
-    guide: 'Führer {{time}}',
+    guide: 'Richtzeit {{time}}',
     decline: {
       action: 'Nicht eintragen',
       title: 'Diese Begehung nicht eintragen?',
@@ -65,6 +69,8 @@ export const dayEnd = defineText({
     },
     turnedBack: 'Du bist umgekehrt',
     tellOthers: 'Das zählt nicht als Begehung, aber was du vorgefunden hast, hilft den Nächsten.',
+    kept: 'Das hat keine Eile',
+    keptMessage: 'Deine Zeiten bleiben auf dem Handy, bis du dich anmeldest und sie einträgst.',
     finish: 'Tag abschließen',
   },
 });

@@ -2,21 +2,21 @@ import { defineText } from './define';
 
 export const daylight = defineText({
   en: {
-    onDay: 'Daylight · {{day}} · local time',
+    localTime: 'Local times.',
     sunrise: 'Sunrise',
     sunset: 'Sunset',
     length: 'Daylight',
     day: 'Day',
   },
   it: {
-    onDay: 'Luce · {{day}} · ora locale',
+    localTime: 'Ora locale.',
     sunrise: 'Alba',
     sunset: 'Tramonto',
     length: 'Ore di luce',
     day: 'Giorno',
   },
   de: {
-    onDay: 'Tageslicht · {{day}} · Ortszeit',
+    localTime: 'Ortszeit.',
     sunrise: 'Aufgang',
     sunset: 'Untergang',
     length: 'Tageslicht',

@@ -4,6 +4,7 @@ export const packs = defineText({
   en: {
     title: 'Saved for offline',
     cardTitle: 'For when there is no signal',
+    map: 'Map of the saved routes',
     saveAlone: 'Also save on its own',
     save: 'Save for offline',
     update: 'Update',
@@ -41,6 +42,7 @@ export const packs = defineText({
   it: {
     title: 'Salvate offline',
     cardTitle: 'Per quando non c’è segnale',
+    map: 'Mappa delle ferrate salvate',
     saveAlone: 'Salva anche da sola',
     save: 'Salva offline',
     update: 'Aggiorna',
@@ -83,6 +85,7 @@ export const packs = defineText({
   de: {
     title: 'Offline gespeichert',
     cardTitle: 'Für unterwegs ohne Empfang',
+    map: 'Karte der gespeicherten Steige',
     saveAlone: 'Auch einzeln speichern',
     save: 'Offline speichern',
     update: 'Aktualisieren',
@@ -95,7 +98,7 @@ export const packs = defineText({
     phase: {
       ready: 'Offline verfügbar',
       saved: 'Auf dem Handy gespeichert',
-      checking: 'Suche nach Änderungen …',
+      checking: 'Wird geprüft\u00A0…',
       saving: 'Speichern … {{percent}} %',
       waiting: 'Wartet auf Empfang',
       stopped: 'Noch unvollständig',

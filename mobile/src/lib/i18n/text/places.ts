@@ -86,7 +86,7 @@ export const places = defineText({
     widen_one: 'Auf {{km}}\u00A0km erweitern: {{count, number}} Steig',
     widen_other: 'Auf {{km}}\u00A0km erweitern: {{count, number}} Steige',
     instead: '{{place}}: Steige bis {{km}}\u00A0km Luftlinie',
-    airFrom: 'Entfernungen: Luftlinie ab {{place}}',
+    airFrom: '{{place}}: Entfernungen in Luftlinie',
     airFromMe: 'Entfernungen: Luftlinie ab deinem Standort',
     kind: {
       massif: 'Gebirge',

@@ -144,7 +144,7 @@ export const search = defineText({
     count_other: '{{count, number}} Steige',
     show_one: '{{count, number}} Steig zeigen',
     show_other: '{{count, number}} Steige zeigen',
-    noMatch: 'Kein Steig passt; lösche die Filter',
+    noMatch: 'Kein Steig passt zu Suche und Filtern',
     noExactMatch: 'Nichts passt genau zu „{{words}}“',
     guesses: 'Diese kommen am nächsten.',
     didYouMean: 'Nach „{{words}}“ suchen',

@@ -5,6 +5,7 @@ export const tellSomeone = defineText({
   en: {
     title: 'Tell someone',
     noAlert: 'Cengia itself alerts nobody',
+    what: 'Where you are going, and when to call 112',
     why: 'Send this to someone who will notice if you are late.',
     back: 'Back by',
     alarm: 'Call 112 at',
@@ -47,6 +48,7 @@ export const tellSomeone = defineText({
   it: {
     title: 'Avvisa qualcuno',
     noAlert: 'Cengia non allerta nessuno',
+    what: 'Dove vai, e quando chiamare il 112',
     why: 'Manda il messaggio a chi noterebbe un tuo ritardo.',
     back: 'Rientro alle',
     alarm: '112 alle ore',
@@ -88,6 +90,7 @@ export const tellSomeone = defineText({
   de: {
     title: 'Bescheid geben',
     noAlert: 'Cengia selbst alarmiert niemanden',
+    what: 'Wohin du gehst und wann der Notruf fällig ist',
     why: 'Schick das jemandem, der merkt, wenn du dich verspätest.',
     back: 'Zurück bis',
     alarm: 'Notruf ab',

@@ -169,17 +169,17 @@ export const timetable = defineText({
       relaxed: 'Gemütliches Tempo',
       slow: 'Langsames Tempo',
       own: 'Dein eigenes Tempo nehmen',
-      share: '{{pace}} % der Führerzeit',
-      ownShare: '{{pace}} % der Führerzeit, aus deinen letzten {{count}} Begehungen mit Zeiten',
+      share: '{{pace}} % der Richtzeit',
+      ownShare: '{{pace}} % der Richtzeit, aus deinen letzten {{count}} Begehungen mit Zeiten',
     },
     break: '{{time}} Pause',
     sun: { all: 'in der Sonne', some: 'teils in der Sonne', none: 'im Schatten' },
     outOfSeason: 'Außerhalb der Saison. {{season}}',
-    snow: 'Saison nicht bekannt. In dieser Höhe kann es dann Schnee und Eis geben.',
-    alsoTakes: 'Der Tag im Führer enthält auch: {{name}} ({{grade, grade}})',
+    snow: 'So hoch oben sind dann Schnee und Eis möglich. Die Saison ist nicht bekannt.',
+    alsoTakes: 'Zur Tour gehört auch: {{name}} ({{grade, grade}})',
     outlook: 'Wie der Tag aufgeht',
-    doesNotFit: 'Dieser Tag geht nicht auf',
-    missing: 'Noch einzutragen: {{stages}}',
+    doesNotFit: 'Die Zeit reicht nicht',
+    missing: 'Noch zu ergänzen: {{stages}}',
     noSun: 'Der Sonnenuntergang ist hier unbekannt, daher gibt es keinen Vorschlag.',
     inTheDark: 'Du gehst im Dunkeln los. Die Sonne geht um {{time}} auf.',
     fromLift:
@@ -188,14 +188,14 @@ export const timetable = defineText({
     cableBelow: 'Auch der Abstieg zählt als Seilstrecke.',
     limit: {
       home: {
-        met: 'Im Plan. Daheim hast du spätestens {{time}} gesagt.',
+        met: 'Du liegst im Plan. Daheim erwartet man bis {{time}} Nachricht.',
         tight:
           'Die daheim genannte Zeit rückt näher. Um {{time}} rufen sie die 112: Melde dich, wenn du kannst.',
         missed:
           'Daheim rufen sie um {{time}} die 112, bevor du unten bist. Melde dich, sobald du kannst.',
       },
       storms: {
-        met: 'Weg vom Seil vor der üblichen Gewitterzeit. Prüfe den Wetterbericht.',
+        met: 'Vor der üblichen Gewitterzeit hast du das Seil hinter dir. Prüfe den Wetterbericht.',
         tight: 'Bis {{until}} am Seil, kurz bevor sich Sommergewitter meist aufbauen.',
         missed: 'Bis {{until}} am Seil. Sommergewitter bauen sich oft ab {{time}} auf.',
       },

@@ -83,12 +83,12 @@ export const welcome = defineText({
       title: 'Finde deinen Klettersteig',
       message:
         'Stöbere auf der Karte oder suche nach Grad, Region und Höhe. Sperren sind markiert.',
-      fact: '{{routes, number}} Steige, schon auf deinem Handy',
+      fact: '{{routes, number}} Steige, schon auf dem Handy',
     },
     log: {
       title: 'Eintragen ohne Empfang',
       message: 'Auf der Hütte zweimal tippen, fertig. Gesendet wird, sobald du wieder Netz hast.',
-      fact: 'Tourenbuch und Listen funktionieren offline',
+      fact: 'Tourenbuch und Listen auch offline',
     },
     share: {
       title: 'In guter Gesellschaft',

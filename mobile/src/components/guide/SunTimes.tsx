@@ -21,12 +21,16 @@ export function SunTimes({ daylight: { sunrise, sunset } }: { daylight: Daylight
   ];
 
   return (
-    <View className="flex-row flex-wrap justify-around gap-x-3 gap-y-2">
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
       {columns.map(({ icon, label, value }) => (
-        <View key={label} role="group" aria-label={label} className="items-center">
-          <Icon as={icon} tone="rust" />
-          <Text variant="figure">{value}</Text>
-          <Text variant="caption" tone="faint">
+        <View key={label} role="group" aria-label={label}>
+          <View className="flex-row items-center gap-1">
+            <Icon as={icon} tone="rust" size={15} />
+            <Text variant="small" className="font-figure">
+              {value}
+            </Text>
+          </View>
+          <Text variant="caption" tone="faint" className="pl-[19px]">
             {label}
           </Text>
         </View>
