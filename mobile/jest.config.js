@@ -31,7 +31,7 @@ function project(platform, testMatch) {
   const [transformer, { caller }] = transform[SCRIPTS];
 
   // As Metro compiles for a phone: for Hermes, with the React Compiler on the app's own code.
-  const babel = (supportsReactCompiler, config = '../test/screens/babel.config') => [
+  const babel = (supportsReactCompiler, config = './babel.jest.config') => [
     transformer,
     {
       configFile: require.resolve(config),

@@ -1,4 +1,4 @@
-const { presets } = require('../../mobile/babel.config');
+const { presets } = require('./babel.config');
 
 const [[expo, options], ...others] = presets;
 
