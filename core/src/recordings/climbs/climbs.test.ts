@@ -125,6 +125,14 @@ describe('a question', () => {
     expect(resultsOf(fixes)).toEqual([`${doubt} wall`]);
   });
 
+  it("is asked of a walker's time on a steep way, where no guide gives one", () => {
+    const taking = (minutes: number): string[] =>
+      resultsOf(fromTheFoot([0, 300, 1250, minutes]), [{ ...WALL, durationMin: null }]);
+
+    expect(taking(32)).toEqual(['if_ferrata wall']);
+    expect(taking(50)).toEqual(['wall']);
+  });
+
   it('is asked where two ferratas are 20 m apart, but not at 70 m', () => {
     const beside = (eastM: number): string[] =>
       resultsOf(fixesOf(WHOLE_DAY), [aWall('twin', { eastM }), WALL]);

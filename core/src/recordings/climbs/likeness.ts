@@ -17,6 +17,10 @@ const RIDING_SPEED = 2.2;
 /** Of the guide's time. Someone quicker may be a strong climber, or on a path beside the cable. */
 const BRISK_SHARE = 0.6;
 
+/** The signposts' pace on a path. Guides give nine ferratas in ten about twice that time, or more. */
+const WALKED_M_AN_HOUR = { along: 4500, up: 640 };
+const SLOWER_THAN_WALKING = 1.4;
+
 /** Upwards. The fastest climbers gain about 1,800 m in an hour. */
 const RIDING_RISE_SPEED = 0.6;
 
@@ -95,6 +99,15 @@ function riseLikeness(way: Trace, { riseM, spanM }: Cable): Likeness {
   return within(Math.abs(gainedM - riseM), 10 + spanM / 20 + sizeM / 4, mostM);
 }
 
+/** Anyone quicker is asked. Where no guide gives a time, it is well over a walker's. */
+function leastMinutesOn({ durationMin, lengthM, riseM }: Cable): number {
+  if (durationMin !== null) return durationMin * BRISK_SHARE;
+
+  const hours = lengthM / WALKED_M_AN_HOUR.along + Math.max(riseM ?? 0, 0) / WALKED_M_AN_HOUR.up;
+
+  return 60 * hours * SLOWER_THAN_WALKING;
+}
+
 export function leastOf(likenesses: Likeness[]): Likeness {
   if (likenesses.includes('other')) return 'other';
 
@@ -114,7 +127,7 @@ export function likenessOf(way: Trace, cable: Cable): Likeness {
     within(walkedM, 40 + lengthM * 1.2, Infinity),
     within(unseenM, Math.max(30, spanM / 5), Infinity),
     paceLikeness(way, isWalked),
-    within((cable.durationMin ?? 0) * BRISK_SHARE, secondsOf(way) / 60, Infinity),
+    within(leastMinutesOn(cable), secondsOf(way) / 60, Infinity),
     riseLikeness(way, cable),
   ]);
 }
