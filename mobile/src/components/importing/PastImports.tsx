@@ -34,11 +34,7 @@ function PastImport({ record, holdings }: { record: Import; holdings: Holdings }
   const { id, name, createdAt } = record;
 
   const others = removalsOf(id, holdings).length;
-  const facts = [
-    t('importing.climbs', { count: climbCountOf(record, holdings) }),
-    others > 0 && t('belongings.others', { count: others }),
-    format.dayOf(createdAt),
-  ];
+  const count = climbCountOf(record, holdings);
 
   async function undo(): Promise<void> {
     const isWanted = await askToConfirm({
@@ -61,8 +57,13 @@ function PastImport({ record, holdings }: { record: Import; holdings: Holdings }
           {name}
         </Text>
         <Text variant="digits" tone="faint">
-          {facts.filter(Boolean).join(' · ')}
+          {`${t('importing.climbs', { count })} · ${format.dayOf(createdAt)}`}
         </Text>
+        {others > 0 && (
+          <Text variant="digits" tone="faint">
+            {t('belongings.others', { count: others })}
+          </Text>
+        )}
         <UnsentMark record={`import:${id}`} />
       </View>
       <Button

@@ -32,6 +32,9 @@ export function ReviewSummary({ name, items, onColumns }: Props): ReactNode {
   const format = useFormat();
   const groups = groupsOf(items);
 
+  // Four do not fit in a row on a small phone, and the last two are often none.
+  const figures = COUNTED.filter(({ group }, at) => at < 2 || groups[group].length > 0);
+
   const dated = items.filter(({ date, verdict }) => date && verdict.is !== 'leftOut');
   const [first, ...later] = [...new Set(dated.map(({ date }) => date.slice(0, 4)))].sort();
   const years = later.length > 0 ? t('importReview.years', { first, last: later.at(-1) }) : first;
@@ -42,7 +45,7 @@ export function ReviewSummary({ name, items, onColumns }: Props): ReactNode {
       <Note icon={FileSpreadsheet} text={years ? `${name} · ${years}` : name} />
 
       <Figures>
-        {COUNTED.map(({ group }) => (
+        {figures.map(({ group }) => (
           <Figure
             key={group}
             label={t(`importReview.group.${group}`)}

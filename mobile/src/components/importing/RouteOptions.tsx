@@ -1,4 +1,5 @@
 import type { ReviewItem, Verdict } from '@cengia/core/importing';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +54,7 @@ export function RouteOptions({ label, item, routeIds, onAnswer }: Props): ReactN
                   .join(' · ')}
               </Text>
             </View>
-            {chosen && <Icon as={CircleCheck} tone="pine" />}
+            <Icon as={chosen ? CircleCheck : Circle} tone={chosen ? 'pine' : 'faint'} />
           </Touch>
         );
       })}

@@ -201,8 +201,7 @@ export const importReview = defineText({
       leftOut: 'Nichts wurde ausgelassen',
     },
     emptyHint: 'Tippe in den anderen Tabs auf eine Zeile, um zu ändern, was aus ihr wird.',
-    terms:
-      'Sie zählen für Statistik und Abzeichen, nicht für Ranglisten. Du kannst den Import später zurücknehmen.',
+    terms: 'Zählt für Statistik und Abzeichen, nicht für Ranglisten. Lässt sich zurücknehmen.',
     add_one: '{{count}} Begehung eintragen',
     add_other: '{{count, number}} Begehungen eintragen',
     nothing: 'Nichts einzutragen',
