@@ -7,6 +7,11 @@ const { withNativeWind } = require('nativewind/metro');
 exports.metroConfigFor = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
 
+  // A module runs when it is first used, so a launch waits for no other screen's code or data.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
   return withNativeWind(config, {
     input: join(__dirname, 'src/theme/global.css'),
     configPath: join(projectRoot, 'tailwind.config.ts'),

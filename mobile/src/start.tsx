@@ -1,5 +1,7 @@
 import '@expo/metro-runtime';
 import './theme/global.css';
+// Before any screen, since one that tells of a failed launch needs its words too.
+import './lib/i18n';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
