@@ -10,6 +10,7 @@ import {
   type ReviewItem,
   reviewOf,
 } from '@cengia/core/importing';
+import { sortListItems, sortLists } from '@cengia/core/lists';
 
 import type { Account } from '../../mobile/src/lib/auth/account';
 import { climbsOf, readFindings } from '../../mobile/src/lib/importing/findings';
@@ -45,6 +46,31 @@ export async function holdingsOn(account: Account): Promise<Holdings> {
   }));
 
   return { ...logbook, held };
+}
+
+/** All that its member would notice of an account. */
+export async function contentsOn(account: Account): Promise<Record<string, unknown[]>> {
+  const { checkIns, held } = await holdingsOn(account);
+  const items = sortListItems(await account.store.read((draft) => draft.all('listItem')));
+
+  return {
+    photos: held.photo
+      .map(({ width, status, checkInId }) => [
+        width,
+        status,
+        checkIns.find(({ id }) => id === checkInId)?.date,
+      ])
+      .sort(),
+    lists: sortLists(held.list.filter(({ groupId }) => !groupId)).map(({ id, name, note }) => [
+      name,
+      note,
+      items.filter(({ listId }) => listId === id).map((item) => [item.routeId, item.note]),
+    ]),
+    favourites: held.favourite.map(({ routeId }) => routeId),
+    reviews: held.review.map(({ routeId, text, rating }) => [routeId, text, rating]),
+    tips: held.tip.map(({ routeId, text }) => [routeId, text]),
+    ownRoutes: held.ownRoute.map(({ name, place }) => [name, place]),
+  };
 }
 
 /** What the review shows for a file before anything is answered. */

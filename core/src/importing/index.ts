@@ -1,7 +1,6 @@
 export { type Belonging, BELONGINGS } from './belongings/exported';
 export { withCheckIns } from './belongings/photos';
 export * from './belongings/review';
-export * from './copies';
 export * from './files/fault';
 export type * from './files/format';
 export { joined } from './files/inflate';

@@ -26,7 +26,8 @@ export const importApi = {
   undo: {
     method: 'DELETE',
     path: '/imports/:id',
-    summary: 'Undo an import: delete its climbs, and make ticks again of those that it dated',
+    summary:
+      'Undo an import: delete all that it brought, and make ticks again of those that it dated',
     access: 'owner',
     params: idParams,
     reply: doneSchema,

@@ -1,3 +1,4 @@
 export * from './api';
+export * from './copies';
 export * from './rules';
 export * from './schema';

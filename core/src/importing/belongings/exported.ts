@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordId, routeId } from '../../fields';
+import { importId, recordId, routeId } from '../../fields';
 import { GRADES } from '../../routes';
 import type { RecordType } from '../../sync';
 
@@ -40,7 +40,13 @@ const note = z.string().nullable();
 const posted = { id: recordId, routeId, status: z.string(), createdAt: z.string() };
 
 const belongingsSchema = z.object({
-  photo: listOf({ ...posted, checkInId: z.string().nullable(), width: z.int(), height: z.int() }),
+  photo: listOf({
+    ...posted,
+    importId,
+    checkInId: z.string().nullable(),
+    width: z.int(),
+    height: z.int(),
+  }),
   list: listOf({
     id: recordId,
     groupId: z.string().nullable(),

@@ -1,3 +1,4 @@
+import { markOf } from '../../imports';
 import {
   type List,
   LISTS_PER_MEMBER,
@@ -9,7 +10,6 @@ import {
   sortListItems,
   sortLists,
 } from '../../lists';
-import { markOf } from '../copies';
 import type { Exported } from './exported';
 import { newAmong, type Sieve } from './sieve';
 

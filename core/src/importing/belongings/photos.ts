@@ -1,8 +1,7 @@
 import { type CheckIn, knownDate } from '../../checkins';
-import type { ImportBatch } from '../../imports';
+import { type ImportBatch, markOf } from '../../imports';
 import { append } from '../../maps';
 import { type Photo, PHOTOS_PER_CHECK_IN } from '../../photos';
-import { markOf } from '../copies';
 import type { KnownDate } from '../found';
 import type { ReviewItem } from '../review/review';
 import type { Exported } from './exported';
@@ -43,7 +42,9 @@ export function freshPhotos(exported: Exported, sources: Sources, sieve: Sieve):
     const isRepeat = verdict?.is === 'leftOut' && verdict.reason === 'repeated';
     if (verdict && verdict.is !== 'route' && !isRepeat) return 'no_climb';
 
-    const wasOnItsWay = status === 'pending' && (checkInId === null || climb !== undefined);
+    // One that was itself being imported can have been private, whatever its climb.
+    const wasOnItsWay =
+      status === 'pending' && !photo.importId && (checkInId === null || climb !== undefined);
     const wasPublic = (status === 'visible' || wasOnItsWay) && !climb?.details?.keptPrivate;
 
     return {

@@ -1,6 +1,6 @@
+import { markOf } from '../../imports';
 import { type NewReview, newReviewSchema, type Review } from '../../reviews';
 import { type NewTip, newTipSchema, type Tip, TIPS_PER_ROUTE } from '../../tips';
-import { markOf } from '../copies';
 import type { Exported } from './exported';
 import { newAmong, oldestFirst, type Sieve } from './sieve';
 

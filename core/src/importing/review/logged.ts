@@ -1,8 +1,8 @@
 import { tidyName } from '../../fields';
+import { markOf } from '../../imports';
 import { append } from '../../maps';
 import { OWN_ROUTE_NAME_MAX } from '../../ownRoutes';
 import { wordsOf } from '../../search';
-import { markOf } from '../copies';
 import type { FoundClimb, KnownDate } from '../found';
 import { cut } from '../tables/details';
 

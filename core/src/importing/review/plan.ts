@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { type CheckIn, type ClimbDate, climbDate, isTick, knownDate } from '../../checkins';
 import {
   BATCH_MAX,
+  copyId,
   DATED_TICKS_MAX,
   datedTickOf,
   type ImportBatch,
@@ -10,7 +11,6 @@ import {
   type NewImport,
 } from '../../imports';
 import type { OwnClimb, OwnRoute } from '../../ownRoutes';
-import { copyId } from '../copies';
 import type { KnownDate, OwnRouteFacts } from '../found';
 import { type LoggedClimb, ownKey, ownNameOf } from './logged';
 import type { ReviewItem } from './review';

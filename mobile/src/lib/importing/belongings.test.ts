@@ -4,14 +4,15 @@ import { checkInApi } from '@cengia/core/checkins';
 import { favouriteApi } from '@cengia/core/favourites';
 import { groupApi } from '@cengia/core/groups';
 import { countOf, isToBeAdded } from '@cengia/core/importing';
-import { listApi, listItemApi, sortListItems, sortLists } from '@cengia/core/lists';
+import { importApi } from '@cengia/core/imports';
+import { listApi, listItemApi } from '@cengia/core/lists';
 import { meApi } from '@cengia/core/members';
 import { PHOTOS_PER_DAY } from '@cengia/core/photos';
 import { reviewApi } from '@cengia/core/reviews';
 import { tipApi } from '@cengia/core/tips';
 import { exportOn } from '@test/support/exportOnPhone';
 import { aCheckIn, BENINI, TRIDENTINA } from '@test/support/factories';
-import { bringOn, holdingsOn, reviewOn } from '@test/support/importOnPhone';
+import { bringOn, contentsOn, holdingsOn, reviewOn, saveOn } from '@test/support/importOnPhone';
 import { addOwnRoute } from '@test/support/ownRoutes';
 import { aPicture, photosProcessed, sharePhoto } from '@test/support/photos';
 import { recordsOf } from '@test/support/records';
@@ -91,30 +92,9 @@ beforeEach(async () => {
   archive = await exportOn(adasPhone);
 });
 
-/** All that its member would notice of an account, as the server has it. */
+/** As the server has it. */
 async function contentsOf(member: TestMember): Promise<Record<string, unknown[]>> {
-  const account = await phoneOf(member);
-  const { checkIns, held } = await holdingsOn(account);
-  const items = sortListItems(await account.store.read((draft) => draft.all('listItem')));
-
-  return {
-    photos: held.photo
-      .map(({ width, status, checkInId }) => [
-        width,
-        status,
-        checkIns.find(({ id }) => id === checkInId)?.date,
-      ])
-      .sort(),
-    lists: sortLists(held.list.filter(({ groupId }) => !groupId)).map(({ id, name, note }) => [
-      name,
-      note,
-      items.filter(({ listId }) => listId === id).map((item) => [item.routeId, item.note]),
-    ]),
-    favourites: held.favourite.map(({ routeId }) => routeId),
-    reviews: held.review.map(({ routeId, text, rating }) => [routeId, text, rating]),
-    tips: held.tip.map(({ routeId, text }) => [routeId, text]),
-    ownRoutes: held.ownRoute.map(({ name, place }) => [name, place]),
-  };
+  return contentsOn(await phoneOf(member));
 }
 
 async function undo(account: Account): Promise<void> {
@@ -204,6 +184,88 @@ it('leaves no photo behind when another phone undoes it while some wait for the 
 
   expect(await first.store.read(unsentWrites)).toEqual([]);
   expect((await holdingsOn(first)).held.photo).toHaveLength(PHOTOS_PER_DAY - 1);
+});
+
+it('keeps all once that two phones bring before either has synced, whichever is ahead', async () => {
+  const phone = new WiredPhone(server.url);
+  const [first, second] = [await phoneOf(bea, phone), await phoneOf(bea)];
+  await saveOn(second, await reviewOn(second, archive, 'all.zip'));
+
+  // The climbs come from the first phone, and their photos from the second.
+  phone.interfere = (path) => (path === '/media' ? { status: 503, data: {} } : undefined);
+  await bringOn(first, archive, 'all.zip');
+  await second.sync.now();
+  phone.interfere = () => undefined;
+  await first.sync.now();
+
+  expect(await contentsOf(bea)).toEqual(await contentsOf(server.member('Ada')));
+  for (const { store } of [first, second]) expect(await store.read(unsentWrites)).toEqual([]);
+});
+
+it('leaves the review that the member has written on another phone meanwhile', async () => {
+  const account = await phoneOf(bea);
+  const body = { id: randomUUID(), routeId: BENINI.id, text: 'Better than I recalled', rating: 5 };
+
+  await bea.call(reviewApi.create, { body });
+  await bringOn(account, archive, 'all.zip');
+
+  expect(await recordsOf(bea, 'review')).toMatchObject([body]);
+});
+
+it.each(['/lists', '/favourites'])(
+  'leaves nothing of an import that is undone elsewhere while it waits at %s',
+  async (stop) => {
+    const phone = new WiredPhone(server.url);
+    const [account, before] = [await phoneOf(bea, phone), await contentsOf(bea)];
+
+    phone.interfere = (path) => (path === stop ? { status: 503, data: {} } : undefined);
+    await bringOn(account, archive, 'all.zip');
+    const [params] = await recordsOf(bea, 'import');
+    await bea.call(importApi.undo, { params });
+    phone.interfere = () => undefined;
+    await account.sync.now();
+
+    expect(await contentsOf(bea)).toEqual(before);
+    expect(await account.store.read(unsentWrites)).toEqual([]);
+  },
+);
+
+it('is brought again behind an undoing that is held up', async () => {
+  const phone = new WiredPhone(server.url);
+  const account = await phoneOf(bea, phone);
+  await bringOn(account, archive, 'all.zip');
+
+  const brought = await contentsOf(bea);
+  const { held } = await holdingsOn(account);
+  const ids = [...held.list, ...held.tip, ...held.photo].flatMap(({ id, importId }) => [
+    id,
+    String(importId),
+  ]);
+
+  phone.interfere = (path) =>
+    ids.some((id) => path.endsWith(id)) ? { status: 503, data: {} } : undefined;
+  await undo(account);
+  await bringOn(account, archive, 'all.zip');
+  for (let tried = 0; tried < ids.length; tried += 1) await account.sync.now();
+
+  phone.interfere = () => undefined;
+  await retry(
+    account.store,
+    (await account.store.read(unsentWrites)).map(({ id }) => id),
+  );
+  await account.sync.now();
+
+  expect(await contentsOf(bea)).toEqual(brought);
+});
+
+it('keeps a private photo private that is exported again before it was sent', async () => {
+  const account = await phoneOf(bea);
+  await saveOn(account, await reviewOn(account, archive, 'all.zip'));
+
+  const cleo = server.member('Cleo');
+  await bringOn(await phoneOf(cleo), await exportOn(account), 'all.zip');
+
+  expect((await contentsOf(cleo)).photos).toContainEqual([12, 'private', undefined]);
 });
 
 it('names all that does not come back, with the reason', async () => {

@@ -1,4 +1,5 @@
-import { copyId, exportedPhotoFormat, type Format, markOf } from '@cengia/core/importing';
+import { exportedPhotoFormat, type Format } from '@cengia/core/importing';
+import { copyId, markOf } from '@cengia/core/imports';
 
 import { photoFileName } from '@/src/lib/photos/fileName';
 import type { OwnStore } from '@/src/lib/sync/store';

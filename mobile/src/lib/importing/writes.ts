@@ -1,5 +1,4 @@
 import {
-  copyId,
   type Fresh,
   type Held,
   type Logbook,
@@ -7,7 +6,7 @@ import {
   type ReviewItem,
   withCheckIns,
 } from '@cengia/core/importing';
-import { IMPORT_NAME_MAX } from '@cengia/core/imports';
+import { copyId, IMPORT_NAME_MAX } from '@cengia/core/imports';
 
 import type { Write } from '@/src/lib/sync/kinds';
 
@@ -30,7 +29,10 @@ function writesOfLists(lists: Fresh['list'], importId: string, newId: () => stri
 
     return [
       { kind: 'createList', payload: { ...list, id: listId, importId } },
-      ...items.map((item): Write => ({ kind: 'addListItem', payload: { ...item, listId } })),
+      ...items.map((item): Write => ({
+        kind: 'addListItem',
+        payload: { ...item, listId, importId },
+      })),
     ];
   });
 }

@@ -1,22 +1,17 @@
 import { favouriteApi } from '@cengia/core/favourites';
 
-import { SyncedRecords } from '../../records/syncedRecords';
-import { favourites } from '../../tables/favourites';
+import { refuseIfUndone } from '../../records/copies';
 import type { Feature } from '../feature';
 import { requireRouteId } from '../routes/queries';
-
-const favouriteRecords = new SyncedRecords({
-  type: 'favourite',
-  table: favourites,
-  key: ['userId', 'routeId'],
-  owner: 'userId',
-});
+import { favouriteRecords } from './records';
 
 export const favouritesFeature: Feature = {
   serve(api) {
     const { ctx } = api;
 
     api.write(favouriteApi.add, ({ caller, body }) => {
+      refuseIfUndone(ctx, caller.id, body);
+
       const routeId = requireRouteId(ctx, body.routeId);
       const favourite = { ...body, userId: caller.id, routeId, createdAt: ctx.now().toISOString() };
 

@@ -6,10 +6,9 @@ import type { Steps } from '../../db/transaction';
 import { checkIns } from '../../tables/checkins';
 import { imports } from '../../tables/imports';
 import { ownClimbs, ownRoutes } from '../../tables/ownRoutes';
-import { photos } from '../../tables/photos';
 import { checkInRecords } from '../checkins/records';
 import { ownClimbRecords, ownRouteRecords } from '../ownRoutes/records';
-import { photoRecords } from '../photos/records';
+import { removeBelongings } from './belongings';
 
 const CLIMBS_A_STEP = 50;
 
@@ -51,9 +50,5 @@ export function* undoClimbs(ctx: Context, undone: Undone): Steps {
   const isItsOwn = and(eq(ownRoutes.userId, undone.userId), eq(ownRoutes.importId, undone.id));
 
   yield* ownRouteRecords.removeInSteps(ctx, and(isItsOwn, notExists(itsClimbs)));
-
-  // The phone removes all else that came from an export, but may not know of the latest photos.
-  const isItsPhoto = and(eq(photos.userId, undone.userId), eq(photos.importId, undone.id));
-
-  yield* photoRecords.removeInSteps(ctx, isItsPhoto);
+  yield* removeBelongings(ctx, undone);
 }

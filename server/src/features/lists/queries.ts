@@ -16,6 +16,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/open';
 import { found, Refusal } from '../../http/refusal';
+import { refuseIfHeld, refuseIfUndone } from '../../records/copies';
 import { newInviteCode } from '../../records/inviteCode';
 import { isStamped } from '../../records/marks';
 import { madeBefore, removeOwn } from '../../records/ownership';
@@ -58,6 +59,9 @@ export function readList(ctx: Context, viewerId: string | null, linkId: string):
 export function createList(ctx: Context, ownerId: string, input: NewList): List {
   const existing = madeBefore(ctx, listRecords, ownerId, input.id);
   if (existing) return existing;
+
+  refuseIfUndone(ctx, ownerId, input);
+  refuseIfHeld(ctx, lists, personalListsOf(ownerId), input);
 
   const siblings = personalLists(ctx, ownerId);
   if (siblings.length >= LISTS_PER_MEMBER) {

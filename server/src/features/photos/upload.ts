@@ -6,13 +6,13 @@ import {
   PHOTOS_PER_CHECK_IN,
   PHOTOS_PER_DAY,
 } from '@cengia/core/photos';
-import { DELETED_SINCE } from '@cengia/core/sync';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
 import { notAllowed, Refusal } from '../../http/refusal';
-import { isStamped } from '../../records/marks';
+import { isCopyOf, refuseIfHeld, refuseIfUndone } from '../../records/copies';
+import { everHad } from '../../records/marks';
 import { madeBefore } from '../../records/ownership';
 import { checkIns } from '../../tables/checkins';
 import { photoQuotas, photos } from '../../tables/photos';
@@ -43,6 +43,21 @@ function spendQuota(ctx: Context, { userId, createdAt }: Photo): void {
 
 type Belonging = Pick<typeof photos.$inferSelect, 'checkInId' | 'keptPrivate'>;
 
+/** The climb of an imported photo may have come by another phone, under an id of its own. */
+function climbOf(ctx: Context, { checkInId, importId, userId, routeId }: Photo): string | null {
+  if (!importId || checkInId === null || everHad(ctx, userId, 'checkIn', checkInId))
+    return checkInId;
+
+  const isOnRoute = and(eq(checkIns.userId, userId), eq(checkIns.routeId, routeId));
+  const twin = ctx.db
+    .select()
+    .from(checkIns)
+    .where(and(isOnRoute, isCopyOf(checkIns.id, checkInId)))
+    .get();
+
+  return twin?.id ?? checkInId;
+}
+
 /** A photo whose check-in has gone joins the gallery only if that is known to have been shared. */
 function belongingOf(ctx: Context, { checkInId, userId, routeId }: Photo): Belonging {
   if (checkInId === null) return { checkInId, keptPrivate: false };
@@ -64,21 +79,15 @@ function belongingOf(ctx: Context, { checkInId, userId, routeId }: Photo): Belon
   return { checkInId, keptPrivate: checkIn.keptPrivate };
 }
 
-/** An export's photos take days to arrive, and another phone may undo their import meanwhile. */
-function refuseIfUndone(ctx: Context, { userId, importId }: Photo): void {
-  if (importId && isStamped(ctx, userId, 'import', importId, 'removed')) {
-    throw new Refusal(410, DELETED_SINCE, 'The import that brought this has been undone');
-  }
-}
-
 function createPhoto(ctx: Context, sent: Photo & Belonging): Photo {
   const existing = madeBefore(ctx, photoRecords, sent.userId, sent.id);
   if (existing) return existing;
 
   requireRouteId(ctx, sent.routeId);
-  refuseIfUndone(ctx, sent);
+  refuseIfUndone(ctx, sent.userId, sent);
+  refuseIfHeld(ctx, photos, eq(photos.userId, sent.userId), sent);
 
-  const { checkInId, keptPrivate } = belongingOf(ctx, sent);
+  const { checkInId, keptPrivate } = belongingOf(ctx, { ...sent, checkInId: climbOf(ctx, sent) });
   const photo = { ...sent, checkInId, keptPrivate: keptPrivate || sent.keptPrivate };
   spendQuota(ctx, photo);
 

@@ -3,8 +3,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { alreadyDeleted, idTaken, notAllowed, notFound } from '../../http/refusal';
+import { refuseIfUndone } from '../../records/copies';
 import { everHad, markChanged } from '../../records/marks';
-import { inConsequence } from '../../records/redoing';
+import { inConsequence, redoing } from '../../records/redoing';
 import { reviews } from '../../tables/reviews';
 import { dropReports } from '../posts/reports';
 import { requireRouteId } from '../routes/queries';
@@ -35,6 +36,7 @@ function findToChange(ctx: Context, userId: string, id: string): ReviewRow | und
 export function postReview(ctx: Context, userId: string, input: NewReview): Review {
   const { id, routeId } = input;
   requireRouteId(ctx, routeId);
+  refuseIfUndone(ctx, userId, input);
 
   const existing = reviewRecords.keep(ctx, { userId, routeId });
   const withSameId = ctx.db.select().from(reviews).where(eq(reviews.id, id)).get();
@@ -42,6 +44,9 @@ export function postReview(ctx: Context, userId: string, input: NewReview): Revi
 
   if (withSameId && withSameId.id !== existing?.id) throw idTaken();
   if (isGone && everHad(ctx, userId, 'review', id)) throw alreadyDeleted();
+
+  // An export's words are older than any that the member has here.
+  if (existing && !existing.deleted && input.importId && !redoing()) return existing;
   if (existing) return revise(ctx, existing, input);
 
   const createdAt = ctx.now().toISOString();

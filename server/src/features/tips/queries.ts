@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
+import { refuseIfHeld, refuseIfUndone } from '../../records/copies';
 import { madeBefore, requireOwn } from '../../records/ownership';
 import { SyncedRecords } from '../../records/syncedRecords';
 import { tips } from '../../tables/tips';
@@ -52,6 +53,8 @@ export function createTip(ctx: Context, userId: string, input: NewTip): Tip {
   if (existing) return existing;
 
   requireRouteId(ctx, input.routeId);
+  refuseIfUndone(ctx, userId, input);
+  refuseIfHeld(ctx, tips, eq(tips.userId, userId), input);
   checkRoomForTip(ctx, userId, input.routeId);
 
   const createdAt = ctx.now().toISOString();

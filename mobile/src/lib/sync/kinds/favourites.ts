@@ -1,5 +1,6 @@
 import { favouriteApi, favouriteKeySchema, newFavouriteSchema } from '@cengia/core/favourites';
 
+import { parentsOfCopy } from './copies';
 import { type RecordKey, type Subject, writeKind } from './kind';
 
 function target({ routeId }: { routeId: string }): RecordKey {
@@ -15,6 +16,7 @@ export const favouriteKinds = {
     payload: newFavouriteSchema,
     effect: 'create',
     target,
+    parents: parentsOfCopy,
     subject,
     apply: (given, draft, made) => draft.add('favourite', given.routeId, { ...given, ...made }),
     send: (body, call) => call(favouriteApi.add, { body }),

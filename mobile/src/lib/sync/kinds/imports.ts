@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { hasStatus } from '@/src/lib/api/errors';
 import type { Draft } from '@/src/lib/sync/draft';
 
+import { parentsOfCopy, UNDOING } from './copies';
 import { type RecordKey, type Subject, writeKind } from './kind';
 
 const batchSchema = importBatchSchema.extend({ importId: recordId, part: z.int() });
@@ -24,9 +25,6 @@ interface Made {
 
 /** A batch is tens of kilobytes, on one bar. */
 const BATCH_TIMEOUT_MS = 60_000;
-
-/** A batch waits for any undoing, or the server would take its climbs for logged ones. */
-const UNDOING: RecordKey = 'import:undoing';
 
 function target({ id }: { id: string }): RecordKey {
   return `import:${id}`;
@@ -127,7 +125,7 @@ export const importKinds = {
     payload: batchSchema,
     effect: 'create',
     target: ({ importId, part }) => target({ id: `${importId}/${part}` }),
-    parents: ({ importId }) => [target({ id: importId }), UNDOING],
+    parents: parentsOfCopy,
     others: ({ checkIns, ownRoutes, ownClimbs }) => [
       ...keysOf('checkIn', checkIns),
       ...keysOf('ownClimb', ownClimbs),

@@ -1,3 +1,4 @@
+import { importId } from '@cengia/core/fields';
 import {
   listItemApi,
   listItemFormSchema,
@@ -11,6 +12,7 @@ import {
 } from '@cengia/core/lists';
 import { z } from 'zod';
 
+import { hasStatus } from '@/src/lib/api/errors';
 import type { Draft } from '@/src/lib/sync/draft';
 import { latestOfEach } from '@/src/lib/sync/lost';
 
@@ -31,15 +33,21 @@ async function subject({ listId, routeId }: ListItemKey, draft: Draft): Promise<
 
 export const listItemKinds = {
   addListItem: writeKind({
-    payload: newListItemSchema.required({ position: true }).extend({ listId: z.string() }),
+    payload: newListItemSchema
+      .required({ position: true })
+      .extend({ listId: z.string(), importId }),
     effect: 'create',
     target,
     parents,
     subject,
-    async apply(item, draft) {
+    async apply({ importId: _, ...item }, draft) {
       if (await draft.get('list', item.listId)) await draft.add('listItem', listItemId(item), item);
     },
-    send: ({ listId: id, ...body }, call) => call(listItemApi.add, { params: { id }, body }),
+    send: ({ listId: id, importId: broughtBy, ...body }, call) =>
+      call(listItemApi.add, { params: { id }, body }).catch((error: unknown) => {
+        // Another phone has brought the same list, or undone its import.
+        if (!broughtBy || !(hasStatus(error, 404) || hasStatus(error, 410))) throw error;
+      }),
     resend: (lost) => lost.created('listItem', (item) => item),
   }),
 

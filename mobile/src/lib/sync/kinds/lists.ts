@@ -14,6 +14,7 @@ import {
 import type { Draft } from '@/src/lib/sync/draft';
 import { latestOfEach } from '@/src/lib/sync/lost';
 
+import { parentsOfCopy } from './copies';
 import { type RecordKey, type Subject, writeKind } from './kind';
 
 function target({ id }: { id: string }): RecordKey {
@@ -48,6 +49,7 @@ export const listKinds = {
     payload: newListSchema.required({ position: true }),
     effect: 'create',
     target,
+    parents: parentsOfCopy,
     subject: ({ name }) => ({ text: name }),
     apply: (list, draft, { userId: ownerId, createdAt }) =>
       draft.add('list', list.id, { ...list, ownerId, groupId: null, shared: false, createdAt }),

@@ -1,16 +1,22 @@
 import { idParams } from '@cengia/core/fields';
-import { photoApi, photoSchema } from '@cengia/core/photos';
+import { type Photo, photoApi, photoSchema } from '@cengia/core/photos';
 import { z } from 'zod';
 
 import { ApiError } from '@/src/lib/api/errors';
 import { photoFileName } from '@/src/lib/photos/fileName';
 import { uploadPhoto } from '@/src/lib/photos/upload';
 
+import { parentsOfCopy } from './copies';
 import { type RecordKey, writeKind } from './kind';
 import { unlessGone } from './unlessGone';
 
 function target({ id }: { id: string }): RecordKey {
   return `photo:${id}`;
+}
+
+/** Any other is as private as its check-in, which another phone may have shared since. */
+function isPrivateByItself({ status, checkInId, importId }: Photo): boolean {
+  return importId ? status !== 'visible' : status === 'private' && checkInId === null;
 }
 
 export const photoKinds = {
@@ -22,7 +28,10 @@ export const photoKinds = {
     effect: 'create',
     upload: true,
     target,
-    parents: ({ checkInId }) => (checkInId === null ? [] : [`checkIn:${checkInId}`]),
+    parents: (photo) =>
+      photo.checkInId === null
+        ? parentsOfCopy(photo)
+        : [`checkIn:${photo.checkInId}`, ...parentsOfCopy(photo)],
     subject: ({ routeId }) => ({ routeId }),
     apply({ id, routeId, checkInId, width, height, importId }, draft, made) {
       const photo = { id, routeId, checkInId, width, height, importId, ...made };
@@ -41,7 +50,11 @@ export const photoKinds = {
       lost.created(
         'photo',
         (photo) =>
-          ['pending', 'visible', 'private'].includes(photo.status) && { ...photo, resent: true },
+          ['pending', 'visible', 'private'].includes(photo.status) && {
+            ...photo,
+            keptPrivate: isPrivateByItself(photo),
+            resent: true,
+          },
       ),
   }),
 

@@ -2,6 +2,7 @@ import { routeId as routeIdSchema } from '@cengia/core/fields';
 import { newReviewSchema, reviewApi, reviewChangesSchema } from '@cengia/core/reviews';
 import { z } from 'zod';
 
+import { parentsOfCopy } from './copies';
 import { type RecordKey, writeKind } from './kind';
 
 // A review goes by its route: the server keeps the id of whichever phone posted it first.
@@ -16,6 +17,7 @@ export const reviewKinds = {
     payload: newReviewSchema,
     effect: 'create',
     target,
+    parents: parentsOfCopy,
     subject: ({ routeId, text }) => ({ routeId, text }),
     async apply(review, draft, made) {
       const { routeId, rating, text } = review;

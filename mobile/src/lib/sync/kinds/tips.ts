@@ -3,6 +3,7 @@ import { newTipSchema, tipApi, tipFormSchema } from '@cengia/core/tips';
 
 import type { Draft } from '@/src/lib/sync/draft';
 
+import { parentsOfCopy } from './copies';
 import { type RecordKey, type Subject, writeKind } from './kind';
 
 function target({ id }: { id: string }): RecordKey {
@@ -23,6 +24,7 @@ export const tipKinds = {
     payload: newTipSchema,
     effect: 'create',
     target,
+    parents: parentsOfCopy,
     subject: ({ routeId, text }) => ({ routeId, text }),
     apply: (tip, draft, made) => draft.add('tip', tip.id, { ...tip, ...made, status: 'visible' }),
     send: (body, call) => call(tipApi.create, { body }),
