@@ -10,6 +10,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 
+import { files } from '@/src/lib/device/files';
 import { share } from '@/src/lib/device/share';
 
 const PAGE = `/route/${TRIDENTINA.id}`;
@@ -55,7 +56,8 @@ it('hands a track to the share sheet, and again under the same name', async () =
 it('sends the file that a moderator picks, keeps no copy, and sends nothing if they cancel', async () => {
   const leftOut = { points: 0, heights: 0, copies: 0 };
   const api = new FakeApi().reply(trackApi.attach, { ...ROUTE, leftOut });
-  await launchApp(`${PAGE}/edit`, { member: { ...ADA, role: 'moderator' }, api });
+  const member = { ...ADA, role: 'moderator' } as const;
+  await launchApp(`${PAGE}/edit`, { member, api, services: { files } });
 
   await press('Attach a GPX file');
   native.ExpoDocumentPicker.choice = { name: 'Morning climb.gpx', text: GPX };
