@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import type { Segment } from '@cengia/core/tracks';
 
 const POINT_COUNT = 160;

@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 
 /** Where a pretend climber stands, and which way they face. */
 export interface Stance extends Spot {

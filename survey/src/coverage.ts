@@ -1,6 +1,6 @@
 import type { RouteRows } from '@cengia/core/catalogue';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { parkingOf } from '@cengia/core/routes';
-import { metresBetween, type Spot } from '@cengia/core/search';
 
 import type { MapData } from './extract/mapData';
 import { REACH_M, readExtract } from './extract/readExtract';

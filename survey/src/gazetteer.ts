@@ -1,5 +1,5 @@
 import type { RouteRows } from '@cengia/core/catalogue';
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { greatest, groups, sort } from 'd3-array';
 import { z } from 'zod';
 

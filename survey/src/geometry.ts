@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { extent, pairs, sum } from 'd3-array';
 
 const METRES_PER_DEGREE = 111_320;

@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 
 import type { OsmNode, OsmRelation, OsmWay, Tags } from '../src/extract/elements';
 import { towards } from '../src/geometry';

@@ -1,6 +1,6 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
+import type { Spot } from '@cengia/core/distance';
 import { type Route, routeSchema } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import type { Fix } from '@cengia/core/tracks';
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 

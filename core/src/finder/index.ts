@@ -1,3 +1,4 @@
+import { metresToNearest } from '../distance';
 import { type Massif, massifsOf } from '../massifs';
 import { oncePer } from '../memo';
 import {
@@ -13,7 +14,6 @@ import {
 import type { Route } from '../routes';
 import {
   goesBy,
-  metresToNearest,
   NameIndex,
   type NameMatch,
   PLACE_NAMES,

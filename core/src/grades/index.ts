@@ -1,4 +1,5 @@
-import { type Grade, readGrade, type RouteFacts } from '../routes';
+import type { Grade, RouteFacts } from '../routes';
+import { readGrade } from '../typed';
 
 /** The scales that can be shown beside Hüsler's K. */
 export const GRADE_SCALES = ['austrian', 'italian'] as const;

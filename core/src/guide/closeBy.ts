@@ -1,5 +1,5 @@
+import { metresBetween } from '../distance';
 import { parkingOf, type Route, SAME_PARKING_M } from '../routes';
-import { metresBetween } from '../routes/distance';
 
 const WITHIN_A_WALK_M = 3000;
 

@@ -1,5 +1,5 @@
+import { metresBetween, type Spot } from '../distance';
 import { type RouteFacts, SAME_PARKING_M } from '../routes';
-import { metresBetween, type Spot } from '../search';
 import { CABLE_MARKS, type Track, type TrackPoint } from '../tracks';
 import { type Waypoint, type WaypointKind, waypointsOf } from './waypoints';
 

@@ -1,5 +1,5 @@
+import type { Spot } from '../distance';
 import { exitOf, parkingOf, type RequiredFact, type RouteFacts } from '../routes';
-import type { Spot } from '../search';
 import { SAME_HEIGHT_M, topOf } from './figures';
 
 type Landmark = RouteFacts['landmarks'][number];

@@ -1,4 +1,4 @@
-import { append } from '../maps';
+import { append } from '../collections';
 import { type Grade, GRADES } from '../routes';
 import type { Entry } from './entries';
 

@@ -1,7 +1,8 @@
-import { append } from '../maps';
+import { append } from '../collections';
+import { metresBetween } from '../distance';
 import { oncePer } from '../memo';
 import type { Route } from '../routes';
-import { BORDER_RANGES, metresBetween, wordsOf } from '../search';
+import { BORDER_RANGES, wordsOf } from '../search';
 
 /** The widest gap between neighbours in one of the catalogue's ranges is 64 km. */
 const WIDEST_GAP_M = 80_000;

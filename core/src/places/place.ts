@@ -1,4 +1,4 @@
-import type { Spot } from '../search';
+import type { Spot } from '../distance';
 
 /** In the order in which search offers them. An `area` is a holiday region, or a park. */
 export const PLACE_KINDS = [

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { bundledRoutes } from '../catalogue';
-import { metresToNearest } from '../search';
+import { metresToNearest } from '../distance';
 import { allPlaces, placeName, placesNear, routesIn, spotsOf, widerRadius } from '.';
 import { PLACE_KINDS } from './place';
 

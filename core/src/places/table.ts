@@ -1,4 +1,4 @@
-import { isWithin, metresBetween, type Spot } from '../search';
+import { isWithin, metresBetween, type Spot } from '../distance';
 import { type AnyPlace, type Place, PLACE_KINDS, type PlaceKind } from './place';
 
 // An import would build thousands of places at every launch. This does so at their first use.

@@ -1,4 +1,4 @@
-import { isWithin, LEAST_METRES_A_DEGREE, type Spot } from '../search';
+import { isWithin, LEAST_METRES_A_DEGREE, type Spot } from '../distance';
 import type { PlaceKind } from './place';
 
 export const RADII_KM = [5, 10, 15, 25, 50, 100, 200] as const;

@@ -1,6 +1,6 @@
+import { metresBetween } from '../distance';
 import { endsAtLift } from '../guide';
 import { parkingOf, type Route, SAME_PARKING_M } from '../routes';
-import { metresBetween } from '../routes/distance';
 import type { Plan } from './schema';
 
 /** Where a day's times begin or end. */

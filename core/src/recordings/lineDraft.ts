@@ -1,7 +1,7 @@
+import { metresBetween, type Spot } from '../distance';
 import { waypointsOf } from '../guide';
 import { OFFERED_POINTS_MAX, type OfferedLine } from '../lineOffers';
 import type { Route } from '../routes';
-import { metresBetween, type Spot } from '../search';
 import { lengthOf, type Station, stationsOf } from '../tracks';
 import type { Sign } from './climbs/signs';
 import { stridesOf, type Trace } from './trace';

@@ -10,9 +10,9 @@ import {
 } from '@test/support/recordings';
 import { assert, describe, expect, it } from 'vitest';
 
+import { metresBetween, type Spot } from '../distance';
 import { fileOf } from '../importing';
 import { newLineOfferSchema, segmentOf } from '../lineOffers';
-import { metresBetween, type Spot } from '../search';
 import { type LineDraft, offeredLineOf, readRecordedDay, withCutMoved, withCutNear } from '.';
 
 const WALL = aWall('wall');

@@ -1,7 +1,7 @@
 import type { ClimbTimes } from '../checkins';
+import { metresBetween } from '../distance';
 import { type FileFaultCode, type OnProgress, type PickedFile, readFiles } from '../importing';
 import type { Route } from '../routes';
-import { metresBetween } from '../search';
 import { closestApproach } from '../tracks';
 import { cableOf } from './climbs/cable';
 import { dateOf } from './climbs/climbsIn';

@@ -1,4 +1,4 @@
-import { metresBetween } from '../search';
+import { metresBetween } from '../distance';
 import type { Fix } from '../tracks';
 
 /** A recording's way in small steps, whether it had a fix a second or one in five minutes. */

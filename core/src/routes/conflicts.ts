@@ -1,5 +1,5 @@
+import { metresBetween } from '../distance';
 import { addsUp, STAGE_TIMES } from './addUp';
-import { metresBetween } from './distance';
 import { withEdits } from './edits';
 import { exitOf, parkingOf } from './parking';
 import type { RouteFacts } from './schema';

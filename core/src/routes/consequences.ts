@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from './distance';
+import { metresBetween, type Spot } from '../distance';
 import { exitOf, parkingOf, SAME_PARKING_M } from './parking';
 import type { RouteFacts } from './schema';
 

@@ -12,6 +12,3 @@ export * from './parking';
 export * from './questions';
 export * from './schema';
 export * from './season';
-export * from './typed';
-export * from './typedGrade';
-export * from './typedSpot';

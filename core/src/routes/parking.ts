@@ -1,4 +1,4 @@
-import type { Spot } from './distance';
+import type { Spot } from '../distance';
 import type { RouteFacts } from './schema';
 
 /** Two positions this near each other are of one car park. */

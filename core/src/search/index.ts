@@ -1,4 +1,3 @@
-export * from '../routes/distance';
 export * from './filters';
 export { wordsOf } from './fold';
 export * from './nameIndex';

@@ -1,5 +1,5 @@
+import { metresToNearest, type Spot } from '../distance';
 import type { Route } from '../routes';
-import { metresToNearest, type Spot } from '../routes/distance';
 import { plainText } from './fold';
 
 export const ROUTE_ORDERS = ['name', 'distance', 'day', 'grade', 'gain'] as const;

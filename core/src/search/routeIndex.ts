@@ -1,4 +1,4 @@
-import { append } from '../maps';
+import { append } from '../collections';
 import type { Route } from '../routes';
 import { countryRangeIn } from './countryRanges';
 import { wordsOf } from './fold';

@@ -1,5 +1,5 @@
+import { metresBetween, type Spot } from '../distance';
 import { type Grade, isClosedOn, type Route } from '../routes';
-import { metresBetween, type Spot } from '../search';
 
 /** What a climber, or a whole party, has done so far. */
 export interface Experience {

@@ -1,5 +1,5 @@
 // What receivers get wrong. Each rule leaves something out, and none moves or adds a point.
-import { metresBetween } from '../search';
+import { metresBetween } from '../distance';
 import { lengthOf } from './measure';
 import type { Fix } from './track';
 

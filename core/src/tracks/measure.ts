@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '../search';
+import { metresBetween, type Spot } from '../distance';
 import type { Segment } from './track';
 
 /** A point of a line, with how far along the whole line it lies. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Spot } from '../search';
+import type { Spot } from '../distance';
 
 export const CABLE_MARKS = ['cable start', 'cable end'] as const;
 

@@ -1,7 +1,7 @@
 import { bearing } from '@turf/bearing';
 
+import { metresBetween, type Spot } from '../distance';
 import { ASPECTS, type RouteFacts } from '../routes';
-import { metresBetween, type Spot } from '../routes/distance';
 
 export interface Pointer {
   metres: number;

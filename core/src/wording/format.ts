@@ -1,7 +1,7 @@
 import type { ClimbDate } from '../checkins';
 import { dayOf } from '../days';
+import type { Spot } from '../distance';
 import type { TimeOnRoute } from '../routes';
-import type { Spot } from '../search';
 
 const NO_BREAK = '\u00A0';
 

@@ -1,5 +1,5 @@
 import type { MeasuredRow } from '@cengia/core/catalogue';
-import { metresBetween } from '@cengia/core/search';
+import { metresBetween } from '@cengia/core/distance';
 import { least } from 'd3-array';
 
 import type { Place } from '../extract/mapData';

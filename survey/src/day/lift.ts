@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { least } from 'd3-array';
 
 import type { Lift } from '../extract/mapData';

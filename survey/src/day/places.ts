@@ -1,4 +1,4 @@
-import { metresBetween } from '@cengia/core/search';
+import { metresBetween } from '@cengia/core/distance';
 import { sort } from 'd3-array';
 
 import type { Place } from '../extract/mapData';

@@ -1,6 +1,6 @@
 import type { RouteRows } from '@cengia/core/catalogue';
+import type { Spot } from '@cengia/core/distance';
 import { parkingOf } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import { max } from 'd3-array';
 
 import type { Way } from '../extract/mapData';

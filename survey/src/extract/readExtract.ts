@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import { group, mean } from 'd3-array';
 
 import { blocksOf, type OsmNode, type OsmRelation, type OsmWay, type Tags } from './elements';

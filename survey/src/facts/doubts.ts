@@ -1,5 +1,5 @@
+import { metresBetween } from '@cengia/core/distance';
 import { ASPECTS } from '@cengia/core/routes';
-import { metresBetween } from '@cengia/core/search';
 
 import type { Day } from '../day/day';
 import type { Site } from '../day/site';

@@ -1,5 +1,5 @@
 import type { MeasuredRow } from '@cengia/core/catalogue';
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 
 /** Some of a route's measured facts. */
 export type Facts = Omit<MeasuredRow, 'id'>;

@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 
 import { inSteps } from '../geometry';
 import type { Cable } from '../lines/cable';

@@ -1,5 +1,5 @@
 import type { RouteRows } from '@cengia/core/catalogue';
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { least } from 'd3-array';
 
 import type { District } from '../paths/districts';

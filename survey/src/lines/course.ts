@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { cross, greatest, least, pairs, rollup } from 'd3-array';
 
 import type { Way } from '../extract/mapData';

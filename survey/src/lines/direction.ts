@@ -1,5 +1,5 @@
 import type { RouteRows } from '@cengia/core/catalogue';
-import { metresBetween } from '@cengia/core/search';
+import { metresBetween } from '@cengia/core/distance';
 import { extent, sum } from 'd3-array';
 
 import type { MapData } from '../extract/mapData';

@@ -1,5 +1,5 @@
 import type { ListedRow } from '@cengia/core/catalogue';
-import { metresBetween } from '@cengia/core/search';
+import { metresBetween } from '@cengia/core/distance';
 import { greatest, group, min, sort, sum } from 'd3-array';
 
 import type { MapData, Way } from '../extract/mapData';

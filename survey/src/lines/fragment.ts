@@ -1,5 +1,5 @@
 import type { RouteRows } from '@cengia/core/catalogue';
-import { metresBetween } from '@cengia/core/search';
+import { metresBetween } from '@cengia/core/distance';
 import { extent, min } from 'd3-array';
 
 import { isSidePath } from '../extract/tags';

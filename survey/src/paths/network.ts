@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { least, pairs, sum } from 'd3-array';
 import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';

@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 
 import type { Way } from '../extract/mapData';
 import type { Going } from '../extract/tags';

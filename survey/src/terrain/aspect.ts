@@ -1,5 +1,5 @@
+import type { Spot } from '@cengia/core/distance';
 import { ASPECTS } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import { sum } from 'd3-array';
 
 import { RADIANS, towards } from '../geometry';

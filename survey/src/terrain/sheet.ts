@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { cross, max } from 'd3-array';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import { toProj4 } from 'geotiff-geokeys-to-proj4';

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import { sort } from 'd3-array';
 import { LruMap } from 'toad-cache';
 

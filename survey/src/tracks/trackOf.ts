@@ -1,6 +1,6 @@
 import type { RouteRows } from '@cengia/core/catalogue';
+import type { Spot } from '@cengia/core/distance';
 import { parkingOf } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import type { Segment } from '@cengia/core/tracks';
 import { joinWays } from '@cengia/server/features/tracks/osm/joinWays';
 

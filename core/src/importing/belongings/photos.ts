@@ -1,6 +1,6 @@
 import { type CheckIn, knownDate } from '../../checkins';
+import { append } from '../../collections';
 import { type ImportBatch, markOf } from '../../imports';
-import { append } from '../../maps';
 import { type Photo, PHOTOS_PER_CHECK_IN } from '../../photos';
 import type { KnownDate } from '../found';
 import type { ReviewItem } from '../review/review';

@@ -1,4 +1,4 @@
-import { append } from '../../maps';
+import { append } from '../../collections';
 import { oncePer, remembering } from '../../memo';
 import { allPlaces, type AnyPlace } from '../../places';
 import type { Route } from '../../routes';

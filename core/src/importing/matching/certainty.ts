@@ -1,6 +1,6 @@
 // A match must earn its certainty: the route accounts for the text, the spelling can be trusted,
 // and enough of the name is there to tell it from any other, in the catalogue or not.
-import { isWithin } from '../../search';
+import { isWithin } from '../../distance';
 import type { CatalogueIndex } from './catalogueIndex';
 import { type Fit, isTitled, isWhole, weigh, wellSpelt } from './fit';
 import { isLowland, SAME_PLACE_M } from './gazetteer';

@@ -1,4 +1,4 @@
-import { isWithin, type Spot } from '../../search';
+import { isWithin, type Spot } from '../../distance';
 import { type CatalogueIndex, type IndexedRoute, type RouteName } from './catalogueIndex';
 import { NEARBY_M } from './gazetteer';
 import { LANDFORM } from './lexicon';

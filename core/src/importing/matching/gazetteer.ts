@@ -1,6 +1,6 @@
-import { append } from '../../maps';
+import { append } from '../../collections';
+import { isWithin, type Spot } from '../../distance';
 import { type AnyPlace, namesOf, spotsOf } from '../../places';
-import { isWithin, type Spot } from '../../search';
 import { type Term, wordingOf } from './terms';
 
 /** Somewhere that a set of words can mean: a town, a summit, or a route by its massif. */

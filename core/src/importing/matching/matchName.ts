@@ -1,5 +1,5 @@
+import { isWithin } from '../../distance';
 import type { Grade, Route } from '../../routes';
-import { isWithin } from '../../search';
 import type { CatalogueIndex } from './catalogueIndex';
 import { type Case, type Certainty, certaintyOf, namesOneRoute } from './certainty';
 import { type Fit, fitsOf, weigh } from './fit';

@@ -1,4 +1,4 @@
-import { append } from '../../maps';
+import { append } from '../../collections';
 
 /** The slips that search forgives: a letter changed, added, left out or swapped with the next. */
 function isOneSlip(a: string, b: string): boolean {

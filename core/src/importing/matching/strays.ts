@@ -1,5 +1,5 @@
 // The words of a text that are in no route's name. Each must be harmless, or the row is asked about.
-import { isWithin } from '../../search';
+import { isWithin } from '../../distance';
 import type { CatalogueIndex } from './catalogueIndex';
 import { type Fit, isTitled, isWhole } from './fit';
 import { MARKS_A_SISTER, OTHER_WAYS } from './lexicon';

@@ -1,4 +1,4 @@
-import { isWithin, type Spot } from '../../search';
+import { isWithin, type Spot } from '../../distance';
 import type { CatalogueIndex } from './catalogueIndex';
 import { NEARBY_M, SAME_PLACE_M } from './gazetteer';
 import { clausesOf, isStrong, isTelling, type Term } from './terms';

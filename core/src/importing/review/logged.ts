@@ -1,6 +1,6 @@
+import { append } from '../../collections';
 import { tidyName } from '../../fields';
 import { markOf } from '../../imports';
-import { append } from '../../maps';
 import { OWN_ROUTE_NAME_MAX } from '../../ownRoutes';
 import { wordsOf } from '../../search';
 import type { FoundClimb, KnownDate } from '../found';

@@ -1,6 +1,6 @@
-import { append } from '../../maps';
+import { append } from '../../collections';
+import { isWithin } from '../../distance';
 import type { Route } from '../../routes';
-import { isWithin } from '../../search';
 import type { FoundClimb, KnownDate } from '../found';
 
 /** Routes this close are climbed on one trip. */

@@ -7,7 +7,7 @@ import {
 } from '../../checkins';
 import type { Condition } from '../../conditions';
 import { tidyName } from '../../fields';
-import { readMetres, readMinutes } from '../../routes';
+import { readMetres, readMinutes } from '../../typed';
 import type { ClimbDetails, OwnRouteFacts } from '../found';
 import type { Row } from './row';
 

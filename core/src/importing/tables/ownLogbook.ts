@@ -1,5 +1,5 @@
 import { climbTimesSchema, MARKS } from '../../checkins';
-import { append } from '../../maps';
+import { append } from '../../collections';
 import type { Route } from '../../routes';
 import type { FoundClimb } from '../found';
 import { asTyped } from './details';

@@ -1,4 +1,4 @@
-import { append } from '../../maps';
+import { append } from '../../collections';
 import type { Omission } from '../found';
 import type { CatalogueIndex } from '../matching/catalogueIndex';
 import type { Layout } from './layout';

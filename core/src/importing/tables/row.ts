@@ -1,5 +1,6 @@
 import { dayAt, readClockTime } from '../../daylight';
-import { type Grade, readGrade } from '../../routes';
+import type { Grade } from '../../routes';
+import { readGrade } from '../../typed';
 import { mapInSteps, type OnProgress } from '../inSteps';
 import type { ColumnRole } from './headings';
 import type { Layout } from './layout';

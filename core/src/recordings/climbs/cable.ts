@@ -1,5 +1,5 @@
+import { metresBetween, type Spot } from '../../distance';
 import { exitOf, type Route } from '../../routes';
-import { metresBetween, type Spot } from '../../search';
 
 /** What the catalogue knows of where a ferrata runs. Phones hold its ends, but not its line. */
 export interface Cable {

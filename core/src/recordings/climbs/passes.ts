@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '../../search';
+import { metresBetween, type Spot } from '../../distance';
 import type { Trace } from '../trace';
 import type { Cable } from './cable';
 

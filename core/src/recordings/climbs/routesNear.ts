@@ -1,7 +1,7 @@
-import { append } from '../../maps';
+import { append } from '../../collections';
+import type { Spot } from '../../distance';
 import { oncePer } from '../../memo';
 import type { Route } from '../../routes';
-import type { Spot } from '../../search';
 import { cableOf } from './cable';
 
 /** About 300 m by 200 m in the Alps. */

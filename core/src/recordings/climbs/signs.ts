@@ -1,5 +1,5 @@
+import { metresBetween } from '../../distance';
 import type { Route } from '../../routes';
-import { metresBetween } from '../../search';
 import type { Step, Trace } from '../trace';
 import type { Span } from '../walk';
 import { type Cable, cableOf, detourTo, reversed } from './cable';

@@ -6,9 +6,9 @@ import { MembersOnly } from '@/src/components/auth/MembersOnly';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { Text } from '@/src/components/ui/Text';
 import { TextField } from '@/src/components/ui/TextField';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useMe } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 
 const nameSchema = meChangesSchema.pick({ displayName: true }).required();
 

@@ -13,10 +13,10 @@ import { FieldError } from '@/src/components/ui/FieldError';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { Note } from '@/src/components/ui/Note';
 import { PastDayField } from '@/src/components/ui/PastDayField';
-import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useNewId } from '@/src/hooks/forms/useNewId';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useToday } from '@/src/hooks/time/useToday';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import { showToast } from '@/src/store/toasts';
 
 import { ConditionChips } from './ConditionChips';

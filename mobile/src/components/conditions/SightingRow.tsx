@@ -11,7 +11,7 @@ import { UnsentMark } from '@/src/components/outbox/UnsentMark';
 import { ReportButton } from '@/src/components/reports/ReportButton';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useAccount } from '@/src/hooks/account/useAccount';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useAge } from '@/src/hooks/time/useAge';
 import { showToast } from '@/src/store/toasts';

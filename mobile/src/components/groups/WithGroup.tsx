@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { MembersOnly } from '@/src/components/auth/MembersOnly';
 import { type KeptList, WithList } from '@/src/components/lists/WithList';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
-import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
+import { useFirstFound } from '@/src/hooks/forms/useFirstFound';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 
 export interface JoinedGroup extends KeptList {

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
+import { useAskToDiscard, useLeaveGuard } from '@/src/hooks/forms/useLeaveGuard';
 import { useHoldings } from '@/src/hooks/importing/useHoldings';
 import { useReading } from '@/src/hooks/importing/useReading';
-import { useAskToDiscard, useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
 import type { Findings } from '@/src/lib/importing/findings';
 
 import { ColumnsStep } from './ColumnsStep';

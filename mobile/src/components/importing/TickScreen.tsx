@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/ui/Button';
 import { OfflineHint } from '@/src/components/ui/OfflineHint';
 import { Screen } from '@/src/components/ui/Screen';
+import { useLeaveGuard } from '@/src/hooks/forms/useLeaveGuard';
 import { useSaveTicks } from '@/src/hooks/importing/useSaveTicks';
-import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
 
 import { TickList } from './TickList';
 

@@ -1,5 +1,5 @@
+import { metresToNearest } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import { metresToNearest } from '@cengia/core/search';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';

@@ -6,10 +6,10 @@ import { RouteRow } from '@/src/components/route/RouteRow';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { TextField } from '@/src/components/ui/TextField';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useGroupNotes } from '@/src/hooks/lists/useGroupNotes';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 
 import { NoteAudience } from './NoteAudience';
 import { NOTE_FORMS } from './noteForms';

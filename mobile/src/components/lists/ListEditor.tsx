@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, type Saving } from '@/src/components/ui/FormScreen';
 import { TextField } from '@/src/components/ui/TextField';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 
 interface Props extends Saving<ListForm> {
   initial: ListForm;

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/src/components/ui/MenuButton';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { showToast } from '@/src/store/toasts';
 import { goBack } from '@/src/utils/goBack';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { Section } from '@/src/components/ui/Section';
+import { useNewId } from '@/src/hooks/forms/useNewId';
 import { useListWrites } from '@/src/hooks/lists/useListWrites';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
-import { useNewId } from '@/src/hooks/sync/useNewId';
 import { showToast } from '@/src/store/toasts';
 
 import { ListEditor } from './ListEditor';

@@ -8,7 +8,7 @@ import { Button } from '@/src/components/ui/Button';
 import { OfflineHint } from '@/src/components/ui/OfflineHint';
 import { Screen } from '@/src/components/ui/Screen';
 import { Text } from '@/src/components/ui/Text';
-import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
+import { useLeaveGuard } from '@/src/hooks/forms/useLeaveGuard';
 
 import { type Entry, ReorderRow } from './ReorderRow';
 

@@ -9,9 +9,9 @@ import { MemberLink } from '@/src/components/members/MemberLink';
 import { Button } from '@/src/components/ui/Button';
 import { CardList } from '@/src/components/ui/CardList';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useNewId } from '@/src/hooks/forms/useNewId';
 import { useListWrites } from '@/src/hooks/lists/useListWrites';
 import { useTimesClimbed } from '@/src/hooks/logbook/useLogbook';
-import { useNewId } from '@/src/hooks/sync/useNewId';
 import { showToast } from '@/src/store/toasts';
 
 import { ListActions } from './ListActions';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { FillStatus } from '@/src/components/account/FillStatus';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Screen } from '@/src/components/ui/Screen';
+import { useFirstFound } from '@/src/hooks/forms/useFirstFound';
 import { useItemsOf } from '@/src/hooks/lists/useLists';
-import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 
 export interface KeptList {

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { climbChanges, formFieldsOf } from '@/src/lib/logbook/climbForm';

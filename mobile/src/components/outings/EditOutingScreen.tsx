@@ -13,12 +13,12 @@ import { RadioChips } from '@/src/components/ui/RadioChips';
 import { Section } from '@/src/components/ui/Section';
 import { Text } from '@/src/components/ui/Text';
 import { TextField } from '@/src/components/ui/TextField';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useOrganises } from '@/src/hooks/outings/useOutings';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useToday } from '@/src/hooks/time/useToday';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import { type Arrangements, arrangementsSchema } from '@/src/lib/outings/forms';
 import { changedFields } from '@/src/utils/changedFields';
 

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { Note } from '@/src/components/ui/Note';
 import { TextField } from '@/src/components/ui/TextField';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useOwnPart } from '@/src/hooks/outings/useOutings';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 
 const noteSchema = answerChangesSchema.pick({ note: true });
 

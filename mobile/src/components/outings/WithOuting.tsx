@@ -5,8 +5,8 @@ import { FillStatus } from '@/src/components/account/FillStatus';
 import { MembersOnly } from '@/src/components/auth/MembersOnly';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Screen } from '@/src/components/ui/Screen';
+import { useFirstFound } from '@/src/hooks/forms/useFirstFound';
 import { useOutings } from '@/src/hooks/outings/useOutings';
-import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
 
 interface Props {
   id: string;

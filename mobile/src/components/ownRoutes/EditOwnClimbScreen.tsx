@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
-import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
+import { useFirstFound } from '@/src/hooks/forms/useFirstFound';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { blankClimb, climbChanges, formFieldsOf } from '@/src/lib/logbook/climbForm';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
-import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
+import { useFirstFound } from '@/src/hooks/forms/useFirstFound';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { changedFields } from '@/src/utils/changedFields';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useNewId } from '@/src/hooks/forms/useNewId';
 import { useToday } from '@/src/hooks/time/useToday';
 import { blankClimb } from '@/src/lib/logbook/climbForm';
 

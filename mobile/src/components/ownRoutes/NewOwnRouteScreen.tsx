@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useNewId } from '@/src/hooks/forms/useNewId';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 
 import { OwnRouteEditor } from './OwnRouteEditor';

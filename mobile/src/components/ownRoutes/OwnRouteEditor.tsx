@@ -15,8 +15,8 @@ import { Row } from '@/src/components/ui/Row';
 import { Section } from '@/src/components/ui/Section';
 import { TextField } from '@/src/components/ui/TextField';
 import { Toggle } from '@/src/components/ui/Toggle';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useGradeScale } from '@/src/hooks/ui/useGradeScale';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import { typedOwnRoute, typedOwnRouteSchema } from '@/src/lib/logbook/ownRouteForm';
 
 function standingOf({

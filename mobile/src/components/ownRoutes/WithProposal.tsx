@@ -4,8 +4,8 @@ import type { ComponentType, ReactNode } from 'react';
 import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { RemoteStatus } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
+import { useFirstFound } from '@/src/hooks/forms/useFirstFound';
 import { useRemotePages } from '@/src/hooks/remote/useRemote';
-import { useFirstFound } from '@/src/hooks/sync/useFirstFound';
 
 interface Props {
   id: string;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ReportButton } from '@/src/components/reports/ReportButton';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useAccount } from '@/src/hooks/account/useAccount';
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
 import type { ShownPhoto } from '@/src/hooks/photos/usePhotos';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { showToast } from '@/src/store/toasts';
 

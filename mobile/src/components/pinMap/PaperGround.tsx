@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import { Fragment, type ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 

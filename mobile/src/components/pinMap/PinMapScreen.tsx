@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useState } from 'react';

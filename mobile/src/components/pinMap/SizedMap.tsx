@@ -1,5 +1,5 @@
+import type { Spot } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,5 +1,5 @@
+import { metresBetween } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import { metresBetween } from '@cengia/core/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -13,9 +13,9 @@ import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Button } from '@/src/components/ui/Button';
 import { Screen } from '@/src/components/ui/Screen';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
+import { useNewId } from '@/src/hooks/forms/useNewId';
 import { useDraft } from '@/src/hooks/plan/useDraft';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
-import { useNewId } from '@/src/hooks/sync/useNewId';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import { useNow } from '@/src/hooks/time/useNow';
 

@@ -7,10 +7,10 @@ import { NotFoundScreen } from '@/src/components/shell/NotFoundScreen';
 import { Button } from '@/src/components/ui/Button';
 import { OfflineHint } from '@/src/components/ui/OfflineHint';
 import { Screen } from '@/src/components/ui/Screen';
+import { useLeaveGuard } from '@/src/hooks/forms/useLeaveGuard';
 import { useOrganises } from '@/src/hooks/outings/useOutings';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';
 import { useWrite } from '@/src/hooks/sync/useWrite';
-import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
 import { changedFields } from '@/src/utils/changedFields';
 
 import { Planner } from './Planner';

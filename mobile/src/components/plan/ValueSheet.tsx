@@ -8,7 +8,7 @@ import { Chip } from '@/src/components/ui/Chip';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
 import { TextField } from '@/src/components/ui/TextField';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import type { Typed } from '@/src/lib/plan/typed';
 
 /** How one value of a day is asked for. */

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { RouteRow } from '@/src/components/route/RouteRow';
 import { FormScreen } from '@/src/components/ui/FormScreen';
 import { Note } from '@/src/components/ui/Note';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
 import { useWrite } from '@/src/hooks/sync/useWrite';
 import type { Write } from '@/src/lib/sync/kinds';
 import { showToast } from '@/src/store/toasts';

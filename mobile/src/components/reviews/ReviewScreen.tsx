@@ -14,10 +14,10 @@ import { FieldError } from '@/src/components/ui/FieldError';
 import { Section } from '@/src/components/ui/Section';
 import { StarPicker } from '@/src/components/ui/StarPicker';
 import { TextField } from '@/src/components/ui/TextField';
+import { useNewId } from '@/src/hooks/forms/useNewId';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useLogbook } from '@/src/hooks/logbook/useLogbook';
-import { useNewId } from '@/src/hooks/sync/useNewId';
 import { useRecords } from '@/src/hooks/sync/useRecords';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import type { Write } from '@/src/lib/sync/kinds';
 import { changedFields } from '@/src/utils/changedFields';
 

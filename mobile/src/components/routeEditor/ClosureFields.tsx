@@ -1,4 +1,5 @@
-import { CLOSURE_REASON_MAX, inLeapYear, readDayOfYear } from '@cengia/core/routes';
+import { CLOSURE_REASON_MAX, inLeapYear } from '@cengia/core/routes';
+import { readDayOfYear } from '@cengia/core/typed';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

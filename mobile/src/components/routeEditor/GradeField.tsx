@@ -1,5 +1,6 @@
 import { gradeText } from '@cengia/core/grades';
-import { GRADES, readGrade } from '@cengia/core/routes';
+import { GRADES } from '@cengia/core/routes';
+import { readGrade } from '@cengia/core/typed';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

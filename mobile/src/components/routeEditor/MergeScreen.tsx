@@ -1,5 +1,5 @@
+import { metresBetween } from '@cengia/core/distance';
 import { type Route, routeApi } from '@cengia/core/routes';
-import { metresBetween } from '@cengia/core/search';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';

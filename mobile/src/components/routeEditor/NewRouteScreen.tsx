@@ -2,7 +2,7 @@ import { type Route, routeApi } from '@cengia/core/routes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useNewId } from '@/src/hooks/forms/useNewId';
 import type { CallApi } from '@/src/lib/api/client';
 import type { RouteFormResult } from '@/src/lib/routeForm/schema';
 import { changedFields } from '@/src/utils/changedFields';

@@ -1,4 +1,5 @@
-import { readMetres, readMinutes, type Route, timeOnRoute } from '@cengia/core/routes';
+import { type Route, timeOnRoute } from '@cengia/core/routes';
+import { readMetres, readMinutes } from '@cengia/core/typed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

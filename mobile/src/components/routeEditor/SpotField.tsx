@@ -1,5 +1,5 @@
+import type { Spot } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';

@@ -1,5 +1,5 @@
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import { metresBetween, type Spot } from '@cengia/core/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,11 +1,6 @@
+import { metresToNearest, type Spot } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import {
-  isBounded,
-  metresToNearest,
-  reasonsFor,
-  type RouteMatches,
-  type Spot,
-} from '@cengia/core/search';
+import { isBounded, reasonsFor, type RouteMatches } from '@cengia/core/search';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';

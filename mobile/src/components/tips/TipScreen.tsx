@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PostEditor } from '@/src/components/posts/PostEditor';
 import { TextField } from '@/src/components/ui/TextField';
-import { useNewId } from '@/src/hooks/sync/useNewId';
+import { useNewId } from '@/src/hooks/forms/useNewId';
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
 import { useRecords } from '@/src/hooks/sync/useRecords';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
 import type { Write } from '@/src/lib/sync/kinds';
 
 function Editor({ route, found }: { route: Route; found?: Tip }): ReactNode {

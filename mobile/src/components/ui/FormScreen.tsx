@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLeaveGuard } from '@/src/hooks/ui/useLeaveGuard';
+import { useLeaveGuard } from '@/src/hooks/forms/useLeaveGuard';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';

@@ -1,6 +1,6 @@
+import { append } from '@cengia/core/collections';
 import { latestFirst } from '@cengia/core/days';
 import { type List, type ListItem, sortListItems, sortLists } from '@cengia/core/lists';
-import { append } from '@cengia/core/maps';
 
 import { useRecords } from '@/src/hooks/sync/useRecords';
 

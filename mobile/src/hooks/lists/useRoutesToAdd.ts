@@ -1,5 +1,5 @@
+import type { Spot } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 
 import { useLogbook } from '@/src/hooks/logbook/useLogbook';
 import { useKnownPosition } from '@/src/hooks/map/usePosition';

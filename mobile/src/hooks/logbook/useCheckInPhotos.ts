@@ -2,9 +2,9 @@ import { type Photo, PHOTOS_PER_CHECK_IN } from '@cengia/core/photos';
 import { usePathname } from 'expo-router';
 import { useState } from 'react';
 
+import { useAskToDelete } from '@/src/hooks/forms/useAskToDelete';
 import { type PickedPhoto, usePhotoPicker } from '@/src/hooks/photos/usePhotoPicker';
 import { useOwnPhotos } from '@/src/hooks/photos/usePhotos';
-import { useAskToDelete } from '@/src/hooks/sync/useAskToDelete';
 import type { Write } from '@/src/lib/sync/kinds';
 
 export interface CheckInPhotos {

@@ -2,10 +2,10 @@ import type { CheckInForm } from '@cengia/core/checkins';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
+import { useWholeFormCheck } from '@/src/hooks/forms/useWholeFormCheck';
 import { useToday } from '@/src/hooks/time/useToday';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
-import { useWholeFormCheck } from '@/src/hooks/ui/useWholeFormCheck';
 import { type TypedClimb, typedClimb, typedClimbSchema } from '@/src/lib/logbook/climbForm';
 
 export function useClimbForm(

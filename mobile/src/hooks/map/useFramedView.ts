@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import { useState } from 'react';
 
 import { type Size, type View, viewBesideButtons } from '@/src/lib/map/view';

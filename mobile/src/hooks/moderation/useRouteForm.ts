@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useSchemaForm } from '@/src/hooks/forms/useSchemaForm';
+import { useWholeFormCheck } from '@/src/hooks/forms/useWholeFormCheck';
 import { useToday } from '@/src/hooks/time/useToday';
 import { useFormat } from '@/src/hooks/ui/useFormat';
-import { useSchemaForm } from '@/src/hooks/ui/useSchemaForm';
-import { useWholeFormCheck } from '@/src/hooks/ui/useWholeFormCheck';
 import { type RouteFormResult, routeFormSchema } from '@/src/lib/routeForm/schema';
 import { formValues, type RouteFormValues } from '@/src/lib/routeForm/values';
 

@@ -1,5 +1,5 @@
+import { append } from '@cengia/core/collections';
 import { latestFirst } from '@cengia/core/days';
-import { append } from '@cengia/core/maps';
 import { type Photo, photoApi, type SharedPhoto } from '@cengia/core/photos';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';

@@ -1,8 +1,9 @@
+import type { Spot } from '@cengia/core/distance';
 import { type Lookup, lookUp } from '@cengia/core/finder';
 import { routesForIdea } from '@cengia/core/ideas';
 import { routesIn, type Vicinity } from '@cengia/core/places';
 import type { Route } from '@cengia/core/routes';
-import { type FilteredRoutes, filterRoutes, type RouteOrder, type Spot } from '@cengia/core/search';
+import { type FilteredRoutes, filterRoutes, type RouteOrder } from '@cengia/core/search';
 
 import { useKnownPosition } from '@/src/hooks/map/usePosition';
 import { useCatalogue } from '@/src/hooks/routes/useCatalogue';

@@ -1,5 +1,6 @@
+import type { Spot } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import { RouteIndex, type RouteOrder, sortRoutes, type Spot } from '@cengia/core/search';
+import { RouteIndex, type RouteOrder, sortRoutes } from '@cengia/core/search';
 import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 

@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import { CircleLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Feature } from 'geojson';
 import { type ReactElement, type ReactNode, useRef } from 'react';

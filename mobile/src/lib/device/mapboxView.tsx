@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 import { Camera, type CameraStop, MapView, MarkerView, type ShapeSource } from '@rnmapbox/maps';
 import type { Feature, FeatureCollection, Point } from 'geojson';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';

@@ -1,7 +1,7 @@
-import type { Spot } from '@cengia/core/search';
-
 // NASA's and NGA's EGM96 model, which is in the public domain, in whole metres at every tenth degree
 // from 90° S and 180° W. The whole model would add 2 MB to the app.
+import type { Spot } from '@cengia/core/distance';
+
 import geoid from './geoid.json';
 
 const DEGREES_A_STEP = 10;

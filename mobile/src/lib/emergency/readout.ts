@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@cengia/core/daylight';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import type { Route } from '@cengia/core/routes';
-import { metresBetween, type Spot } from '@cengia/core/search';
 import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 

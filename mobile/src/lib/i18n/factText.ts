@@ -1,3 +1,4 @@
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import {
   type EditableFacts,
   exitOf,
@@ -5,7 +6,6 @@ import {
   type Route,
   type RouteValues,
 } from '@cengia/core/routes';
-import { metresBetween, type Spot } from '@cengia/core/search';
 import type { Format } from '@cengia/core/wording';
 import { closureText } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';

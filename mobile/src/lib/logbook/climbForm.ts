@@ -8,7 +8,7 @@ import {
 } from '@cengia/core/checkins';
 import { readClockTime, writeClockTime } from '@cengia/core/daylight';
 import { withPartners } from '@cengia/core/logbook';
-import { readMinutes } from '@cengia/core/routes';
+import { readMinutes } from '@cengia/core/typed';
 import type { Format } from '@cengia/core/wording';
 import type { TFunction } from 'i18next';
 import type { Control } from 'react-hook-form';

@@ -1,5 +1,5 @@
 import { type OwnRouteForm, ownRouteFormSchema } from '@cengia/core/ownRoutes';
-import { readMetres } from '@cengia/core/routes';
+import { readMetres } from '@cengia/core/typed';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 

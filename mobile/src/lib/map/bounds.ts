@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 
 import type { Bounds, MapViewProps } from '@/src/lib/services/map';
 

@@ -1,7 +1,7 @@
 import { recentHazards } from '@cengia/core/conditions';
+import type { Spot } from '@cengia/core/distance';
 import { type GradeScale, onScale } from '@cengia/core/grades';
 import { isClosedOn, type Route } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import type { Point } from 'geojson';
 
 import type { Markers } from '@/src/lib/services/map';

@@ -1,6 +1,6 @@
 import { bundledRoutes } from '@cengia/core/catalogue';
+import { metresBetween } from '@cengia/core/distance';
 import { waypointsOf } from '@cengia/core/guide';
-import { metresBetween } from '@cengia/core/search';
 import { describe, expect, it } from 'vitest';
 
 import { type Box, boxAround, overlaps } from './lettering';

@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import { shortName } from '@cengia/core/wording';
 
 import type { MapLine, MapPin, Markers } from '@/src/lib/services/map';

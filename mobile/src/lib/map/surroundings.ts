@@ -1,5 +1,5 @@
+import type { Spot } from '@cengia/core/distance';
 import { type Place, placeName, placesNear } from '@cengia/core/places';
-import type { Spot } from '@cengia/core/search';
 
 import type { Language } from '@/src/lib/i18n/text/define';
 

@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import type { Feature } from 'geojson';
 
 import type { Bounds } from '@/src/lib/services/map';

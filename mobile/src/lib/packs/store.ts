@@ -1,4 +1,4 @@
-import { append } from '@cengia/core/maps';
+import { append } from '@cengia/core/collections';
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { createStore } from 'zustand';
 

@@ -6,7 +6,7 @@ import {
   planSchema,
   USUAL_PLAN,
 } from '@cengia/core/plan';
-import { readMinutes } from '@cengia/core/routes';
+import { readMinutes } from '@cengia/core/typed';
 import { z } from 'zod';
 
 import { carriedKey, type Preference } from '@/src/lib/db/preferences';

@@ -1,5 +1,5 @@
 import { DAY_MIN, readClockTime } from '@cengia/core/daylight';
-import { readMinutes } from '@cengia/core/routes';
+import { readMinutes } from '@cengia/core/typed';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 

@@ -1,4 +1,5 @@
 import { CORRECTION_NOTE_MAX } from '@cengia/core/corrections';
+import type { Spot } from '@cengia/core/distance';
 import { blankableText } from '@cengia/core/fields';
 import { oncePer } from '@cengia/core/memo';
 import {
@@ -6,11 +7,8 @@ import {
   editableFactsSchema,
   europeanSpotSchema,
   GRADES,
-  readMetres,
-  readMinutes,
-  readSpot,
 } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
+import { readMetres, readMinutes, readSpot } from '@cengia/core/typed';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 

@@ -1,11 +1,6 @@
 // Facts that take several fields. With all of them blank, the fact is not recorded.
-import {
-  type Closure,
-  type EditableFacts,
-  editableFactsSchema,
-  readDayOfYear,
-  readMetres,
-} from '@cengia/core/routes';
+import { type Closure, type EditableFacts, editableFactsSchema } from '@cengia/core/routes';
+import { readDayOfYear, readMetres } from '@cengia/core/typed';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 

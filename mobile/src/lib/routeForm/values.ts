@@ -1,3 +1,4 @@
+import type { Spot } from '@cengia/core/distance';
 import {
   type Closure,
   type EditableFacts,
@@ -8,7 +9,6 @@ import {
   parkingOf,
   type Route,
 } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import type { Format } from '@cengia/core/wording';
 
 export const CLOSURE_KINDS = ['none', 'lasting', 'yearly'] as const;

@@ -1,4 +1,4 @@
-import type { Spot } from '@cengia/core/search';
+import type { Spot } from '@cengia/core/distance';
 
 export interface Position extends Spot {
   accuracyM: number | null;

@@ -1,6 +1,6 @@
+import type { Spot } from '@cengia/core/distance';
 import type { Stretch, WaypointKind } from '@cengia/core/guide';
 import type { Grade } from '@cengia/core/routes';
-import type { Spot } from '@cengia/core/search';
 import type { FeatureCollection, Point } from 'geojson';
 import type { ComponentType } from 'react';
 

@@ -1,3 +1,4 @@
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import {
   type EditableFacts,
   type FactChanges,
@@ -7,7 +8,7 @@ import {
   type Question,
   QUESTIONED_FIGURES,
 } from '@cengia/core/routes';
-import { metresBetween, type Spot, wordsOf } from '@cengia/core/search';
+import { wordsOf } from '@cengia/core/search';
 import { closestApproach } from '@cengia/core/tracks';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { eq } from 'drizzle-orm';

@@ -1,5 +1,5 @@
+import { metresBetween } from '@cengia/core/distance';
 import type { RouteFacts } from '@cengia/core/routes';
-import { metresBetween } from '@cengia/core/search';
 import { closestApproach, type Segment, TrackFault } from '@cengia/core/tracks';
 
 /** A route's recorded position can be rough. */

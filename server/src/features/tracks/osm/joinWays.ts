@@ -1,4 +1,4 @@
-import { metresBetween, type Spot } from '@cengia/core/search';
+import { metresBetween, type Spot } from '@cengia/core/distance';
 import type { Segment } from '@cengia/core/tracks';
 
 /** A route's position is its start where a line ends this close to it, and else a point on the way. */

@@ -1,5 +1,5 @@
-import { type Grade, GRADES } from './schema';
-import { tidy } from './typing';
+import { type Grade, GRADES } from '../routes';
+import { tidy } from './text';
 
 /** Austrian letters, and Italian and French grades, by their K. D is K4 on all three scales. */
 const OTHER_SCALES: Record<Grade, string[]> = {

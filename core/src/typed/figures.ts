@@ -1,6 +1,6 @@
 // Figures as people type and paste them. Each reader gives undefined where it would have to guess.
-import { dayOfYear } from './schema';
-import { decimal, plainly, tidy } from './typing';
+import { dayOfYear } from '../routes';
+import { decimal, plainly, tidy } from './text';
 
 const LENGTH = /^([\d.,' ]*\d) ?(km|hm|mt?|met(?:res?|ers?|ri))?\.?$/;
 const IN_THOUSANDS = /^[1-9]\d?[.,' ]\d{3}$/;

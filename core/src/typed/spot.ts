@@ -1,5 +1,5 @@
-import type { Spot } from './distance';
-import { decimal, plainly, tidy } from './typing';
+import type { Spot } from '../distance';
+import { decimal, plainly, tidy } from './text';
 
 const SIXTIETHS = '[0-5]?\\d(?:[.,]\\d+)?';
 const ANGLE = `([+-]?\\d+[.,]\\d+(?: ?°)?|\\d+(?:° ?| )${SIXTIETHS}(?:(?:' ?| )${SIXTIETHS}"?|')?)`;
