@@ -30,9 +30,9 @@ export function NoticeMark({ news, route }: { news: News; route?: Route }): Reac
     <View aria-hidden>
       <GradeTile grade={route} size={SIZE} />
       <View
-        className={`absolute -right-2 -top-2 h-6 w-6 items-center justify-center rounded-full border-2 border-card ${warns ? 'bg-alarm' : 'bg-well'}`}
+        className={`absolute -right-2.5 -top-2.5 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card ${warns ? 'bg-alarm' : 'bg-well'}`}
       >
-        <Icon as={icon} tone={warns ? 'inverse' : tone} size={13} />
+        <Icon as={icon} tone={warns ? 'inverse' : tone} size={12} />
       </View>
     </View>
   );

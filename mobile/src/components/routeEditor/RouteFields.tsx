@@ -46,7 +46,7 @@ const PARTS: Record<Topic, { icon: LucideIcon; Fields: ComponentType<{ route?: R
 const LEADING: Record<Topic, (keyof EditableFacts)[]> = {
   day: ['dayMin', 'dayAscentM'],
   figures: ['difficulty', 'durationMin', 'gainM', 'features'],
-  access: ['dayFrom', 'parkingName', 'parkingLat'],
+  access: ['parkingName', 'parkingLat', 'trailhead'],
   cable: ['startsAt', 'startAltM', 'endsAt', 'exitAltM'],
   down: ['wayDown'],
   season: ['season', 'aspect', 'cautions'],

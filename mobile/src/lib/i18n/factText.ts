@@ -96,7 +96,7 @@ export function factsText(wording: Wording, route: Route, names: readonly FactNa
     return text ? wording.format.marked(text, route.estimated.includes(name)) : [];
   });
 
-  return [...new Set(texts)].join(' · ');
+  return [...new Set(texts)].join(' · ').replace(/^./, (first) => first.toUpperCase());
 }
 
 export interface ChangeText {
