@@ -65,7 +65,7 @@ const MEMBER_SCREENS: Stop[] = [
   { name: 'groups', taps: ['Groups'], shows: 'Demo Rope Team' },
   { name: 'member rankings', taps: ['Rankings', 'Users'], shows: 'Most active' },
   { name: 'another member', taps: [/Most active/], shows: 'Check-ins per month' },
-  { name: 'member activity', taps: ['Activity'], shows: /^Check-in ·/ },
+  { name: 'member activity', taps: ['Activity'], shows: /^Climbed ·/ },
   { name: 'logbook search', path: '/logbook/search', shows: 'Luca' },
   { name: 'climbs on the map', path: '/logbook/map', shows: 'Your climbs on the map' },
   { name: 'add a climb', path: '/logbook/add', shows: 'Add your own route' },

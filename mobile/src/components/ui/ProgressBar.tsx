@@ -16,6 +16,8 @@ export function ProgressBar({ label, share, tone = 'pine' }: Props): ReactNode {
   return (
     <Progress
       aria-label={label}
+      // gluestack adds it, but ARIA allows none on a progress bar.
+      aria-orientation={undefined}
       value={Math.round(share * 100)}
       style={{ backgroundColor: palette.line }}
     >
