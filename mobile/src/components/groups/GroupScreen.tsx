@@ -13,7 +13,8 @@ import { MoreButton } from '@/src/components/ui/Remote';
 import { Screen } from '@/src/components/ui/Screen';
 import { Segments } from '@/src/components/ui/Segments';
 import { useAccount } from '@/src/hooks/account/useAccount';
-import { useNextOuting } from '@/src/hooks/outings/useOutings';
+import { useFirstFound } from '@/src/hooks/forms/useFirstFound';
+import { useNextOuting, useOutings } from '@/src/hooks/outings/useOutings';
 import { useRemotePages } from '@/src/hooks/remote/useRemote';
 
 import { FeedCard } from './FeedCard';
@@ -27,14 +28,18 @@ import { UnsentGroupBanner } from './UnsentGroupBanner';
 import type { JoinedGroup } from './WithGroup';
 
 const TABS = ['outings', 'list', 'feed', 'members'] as const;
+type Tab = (typeof TABS)[number];
 
 export function GroupScreen(joined: JoinedGroup): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const linked = useLocalSearchParams().tab;
   const { group, list, items } = joined;
-  const opening = useNextOuting(group.id) ? 'outings' : 'list';
-  const [tab, setTab] = useState(TABS.find((name) => name === linked) ?? opening);
+  const fitting = useNextOuting(group.id) ? 'outings' : 'list';
+  // Settled once the outings are read, so that no later pull turns the page.
+  const opening = useFirstFound<Tab>(useOutings() && fitting);
+  const [chosen, setTab] = useState(TABS.find((name) => name === linked));
+  const tab = chosen ?? opening ?? 'list';
 
   const routeIds = items.map(({ routeId }) => routeId);
   const onServer = group.inviteCode !== null;
