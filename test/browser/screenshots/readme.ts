@@ -1,5 +1,9 @@
+import { outingApi } from '@cengia/core/outings';
+
 import { addDemoData } from '../../../dev/demo';
 import { SEASONED } from '../../../dev/demo/cast';
+import { demoId } from '../../../dev/demo/stage';
+import { TRIDENTINA } from '../../support/factories';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import type { Site } from '../support/site';
@@ -20,6 +24,12 @@ async function signInOnPicturedDay(phone: Phone, server: Site): Promise<void> {
   await phone.page.clock.setSystemTime(PICTURED_AT);
   server.ctx.now = picturedClock;
   await addDemoData(server, true);
+
+  // The demo data's outing is on a made-up route.
+  await server.member(SEASONED.name).call(outingApi.edit, {
+    params: { id: demoId('outing', 'Saturday') },
+    body: { routeIds: [TRIDENTINA.id] },
+  });
 
   // The stand-in for Google dates its token by the real clock.
   server.ctx.now = () => new Date();

@@ -1,13 +1,17 @@
 import { expect, type Locator } from '@playwright/test';
 
-import { DEMO_ROUTES } from '../../../dev/demo/routes';
 import { demoId } from '../../../dev/demo/stage';
 import { TRIDENTINA } from '../../support/factories';
 import { discs, searchFor } from '../support/map';
 import type { Phone } from '../support/phone';
-import { photoTiles } from '../support/photos';
 
-const TOWER_PATH = `/route/${DEMO_ROUTES.tower.id}`;
+const PASTED_LIST = [
+  'Ferrata Colodri, May 2014',
+  'Ferrata Che Guevara 17/10/2014',
+  'Ferrata Lipella, Aug 2015, with Anna',
+  'Ferrata degli Alpini, 2016',
+  'Ferrata Tomaselli 21/08/2016',
+];
 
 function scrollUnderTitleBar(part: Locator): Promise<void> {
   return part.evaluate((element) => {
@@ -62,32 +66,32 @@ async function emergency(phone: Phone): Promise<void> {
   await expect(phone.figure('Latitude')).toBeVisible();
 }
 
-async function lists(phone: Phone): Promise<void> {
-  await phone.open('/lists');
-  await expect(phone.text('Demo weekend')).toBeVisible();
+async function outing(phone: Phone): Promise<void> {
+  await phone.open(`/outing/${demoId('outing', 'Saturday')}`);
+  await expect(phone.text('Tell someone')).toBeVisible();
 }
 
-async function group(phone: Phone): Promise<void> {
-  await phone.open(`/group/${demoId('group', 'Demo Rope Team')}`);
-  await phone.tab('Feed').click();
+async function list(phone: Phone): Promise<void> {
+  await phone.open(`/list/${demoId('list', 'A week in the Brenta')}`);
+  await expect(phone.text('Show on map')).toBeVisible();
 }
 
-async function gallery(phone: Phone): Promise<void> {
-  await phone.open(TOWER_PATH);
-  await phone.tab('Gallery').click();
-  await expect(photoTiles(phone).first()).toBeVisible();
-  await phone.page.waitForLoadState('networkidle');
-  await scrollUnderTitleBar(phone.tab('Gallery'));
+async function massif(phone: Phone): Promise<void> {
+  await phone.open('/massif/sella');
+  await expect(phone.text(/easiest first$/)).toBeVisible();
 }
 
-async function rankings(phone: Phone): Promise<void> {
-  await phone.open('/rankings');
-  await expect(phone.text('Most climbed')).toBeVisible();
+async function importReview(phone: Phone): Promise<void> {
+  await phone.open('/import');
+  await phone.button(/^Paste a list/).click();
+  await phone.page.getByLabel('Your list').fill(PASTED_LIST.join('\n'));
+  await phone.button('Read the list').click();
+  await expect(phone.text('Which one was it?').first()).toBeVisible();
 }
 
 /** Each scene brings the phone to one screen of the strip. */
 export const STRIPS = [
   { name: 'overview', colorScheme: 'light', scenes: [map, nearCorvara, route, logbook] },
   { name: 'on-the-day', colorScheme: 'dark', scenes: [plan, routeMap, day, emergency] },
-  { name: 'together', colorScheme: 'light', scenes: [lists, group, gallery, rankings] },
+  { name: 'together', colorScheme: 'light', scenes: [massif, list, outing, importReview] },
 ] as const;
