@@ -111,7 +111,7 @@ describe('a restore', () => {
     expect(await read()).toEqual(before);
   });
 
-  it('keeps a closure as 0.1.4 noted it', async () => {
+  it('keeps a closure as 0.1.3 noted it', async () => {
     const closure = { reason: 'Test rockfall', checkedOn: '2026-07-01' };
     const args = [TRIDENTINA.id, { closure }, { edited: closure, settledOn: '2026-06-30' }];
 

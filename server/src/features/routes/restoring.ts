@@ -37,7 +37,7 @@ export function noteEdit(ctx: Context, entry: EditEntry): void {
   editOnRestore(ctx, entry, { facts, edits, retired, closureSettledOn });
 }
 
-// All that 0.1.3 and 0.1.4 noted of an edit.
+// All that 0.1.3 noted of an edit.
 onRestore(
   'route access changed',
   (
