@@ -1,3 +1,4 @@
+import { append } from '@cengia/core/collections';
 import type { Notice } from '@cengia/core/inbox';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -29,11 +30,7 @@ export function InboxScreen(): ReactNode {
   const hasNotices = Boolean(notices?.length);
 
   const byDay = new Map<string, Notice[]>();
-  for (const notice of notices ?? []) {
-    const day = age(notice.createdAt);
-
-    byDay.set(day, [...(byDay.get(day) ?? []), notice]);
-  }
+  for (const notice of notices ?? []) append(byDay, age(notice.createdAt), notice);
 
   useEffect(() => void refresh(), [refresh]);
 

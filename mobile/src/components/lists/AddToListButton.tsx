@@ -4,7 +4,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/src/components/ui/Button';
+import { IconButton } from '@/src/components/ui/IconButton';
 import { useAsMember } from '@/src/hooks/account/useAsMember';
 import { useRecords } from '@/src/hooks/sync/useRecords';
 
@@ -18,11 +18,10 @@ export function AddToListButton({ route }: { route: Route }): ReactNode {
 
   return (
     <>
-      <Button
-        className="flex-1 px-2"
+      <IconButton
+        shape="square"
         icon={listed ? ListChecks : ListPlus}
-        label={t('lists.list')}
-        spokenLabel={t('lists.addToList')}
+        label={t('lists.addToList')}
         onPress={() => asMember(t('lists.signInReason'), () => setOpen(true))}
       />
       <ChooseListsSheet routeId={route.id} open={open} onClose={() => setOpen(false)} />

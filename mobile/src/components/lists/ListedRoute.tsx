@@ -27,7 +27,7 @@ export function ListedRoute({ routeId, timesClimbed, note, end, children }: Prop
 
   return (
     <Card className="gap-2 p-3">
-      <View className="-mr-1.5 flex-row items-center">
+      <View className="flex-row items-center">
         <Touch
           className="min-h-11 flex-1 flex-row items-center"
           onPress={() => router.push(`/route/${routeId}`)}
@@ -40,7 +40,7 @@ export function ListedRoute({ routeId, timesClimbed, note, end, children }: Prop
             <Text tone="faint">{t('logbook.unsyncedRoute')}</Text>
           )}
         </Touch>
-        {end}
+        {end ? <View className="-mr-1.5">{end}</View> : null}
       </View>
 
       {note ? (

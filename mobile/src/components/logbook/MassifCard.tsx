@@ -18,8 +18,8 @@ export function MassifCard({ massif, climbedCount }: MassifProgress): ReactNode 
 
   return (
     <Card className="gap-2 py-3" onPress={() => router.push(`/massif/${massif.id}`)}>
-      <View className="flex-row items-center gap-2">
-        <Text variant="name" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="name" className="shrink grow">
           {name}
         </Text>
         {climbedCount === total && <Icon as={CircleCheck} tone="sky" size={16} />}

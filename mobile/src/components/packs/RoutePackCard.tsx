@@ -36,11 +36,11 @@ export function RoutePackCard({ route }: { route: Route }): ReactNode {
       <PackSummary status={status} />
       <PartTags partStatuses={partStatuses} />
 
-      {lists.map(({ id, name }) => (
+      {lists.map(({ id, name, source }) => (
         <Row
           key={id}
           icon={List}
-          label={t('packs.keptWith', { name })}
+          label={t(source === 'outing' ? 'packs.keptForOuting' : 'packs.keptWith', { name })}
           onPress={() => router.push(`/offline/${id}`)}
         />
       ))}

@@ -47,13 +47,11 @@ export function RouteActions({ route }: { route: Route }): ReactNode {
           onPress={() => router.push(`/route/${route.id}/plan`)}
         />
       </Cell>
-      <Cell>
+      <View className="w-full flex-row items-center gap-2">
         <StartRouteButton routeId={route.id} />
-      </Cell>
-      <Cell>
         <AddToListButton route={route} />
         <ExportGpxButton route={route} />
-      </Cell>
+      </View>
     </View>
   );
 }

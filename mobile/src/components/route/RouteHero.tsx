@@ -27,11 +27,11 @@ function OwnClimbs({ route, times }: { route: Route; times: number }): ReactNode
   const { totalMin } = durationsOf(last?.times ?? null);
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1">
+    <View className="flex-row flex-wrap items-center gap-x-2">
       <ClimbedNote times={times} />
       {day && (
         <Text variant="small" tone="sky" className="text-[13px] leading-[18px]">
-          {`· ${t('guide.lastClimb', { count: times, day })}`}
+          {t('guide.lastClimb', { count: times, day })}
           {totalMin !== null && `, ${t('guide.inTime', { time: format.minutes(totalMin) })}`}
         </Text>
       )}

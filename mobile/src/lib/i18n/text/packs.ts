@@ -14,6 +14,7 @@ export const packs = defineText({
     removeMessage:
       'What was saved for “{{name}}” will need a signal again. Routes that you also saved on their own or with another list stay.',
     keptWith: 'Saved with “{{name}}”',
+    keptForOuting: 'Saved for an outing',
     phase: {
       ready: 'Ready with no signal',
       saved: 'Saved on this phone',
@@ -52,6 +53,7 @@ export const packs = defineText({
     removeMessage:
       'Per ciò che hai salvato di «{{name}}» servirà di nuovo il segnale. Le ferrate salvate anche da sole o con un’altra lista restano.',
     keptWith: 'Salvata con «{{name}}»',
+    keptForOuting: 'Salvata per un’uscita',
     phase: {
       ready: 'Pronta senza segnale',
       saved: 'Salvata sul telefono',
@@ -95,6 +97,7 @@ export const packs = defineText({
     removeMessage:
       'Was für „{{name}}“ gespeichert ist, braucht dann wieder Empfang. Steige, die du auch einzeln oder mit einer anderen Liste gespeichert hast, bleiben.',
     keptWith: 'Mit „{{name}}“ gespeichert',
+    keptForOuting: 'Für eine Tour gespeichert',
     phase: {
       ready: 'Offline verfügbar',
       saved: 'Auf dem Handy gespeichert',
