@@ -28,7 +28,7 @@ async function signInOnPicturedDay(phone: Phone, server: Site): Promise<void> {
   // The demo data's outing is on a made-up route.
   await server.member(SEASONED.name).call(outingApi.edit, {
     params: { id: demoId('outing', 'Saturday') },
-    body: { routeIds: [TRIDENTINA.id] },
+    body: { routeIds: [TRIDENTINA.id], plan: { start: 7 * 60 + 30 }, meetAt: 7 * 60 },
   });
 
   // The stand-in for Google dates its token by the real clock.

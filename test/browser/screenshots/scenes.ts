@@ -73,7 +73,7 @@ async function outing(phone: Phone): Promise<void> {
 
 async function list(phone: Phone): Promise<void> {
   await phone.open(`/list/${demoId('list', 'A week in the Brenta')}`);
-  await expect(phone.text('Show on map')).toBeVisible();
+  await expect(phone.button('Show on map')).toBeVisible();
 }
 
 async function massif(phone: Phone): Promise<void> {
