@@ -43,6 +43,8 @@ export class Witness {
   private readonly creators = new Map<string, Set<string>>();
   private readonly everAccepted = new Set<string>();
   private readonly discardedWrites: PendingWrite[] = [];
+  /** Records that were given back after newer ones had taken their room. */
+  private readonly crowdedOut = new Set<string>();
   private accepted = new Set<string>();
   private acceptedAtBackup: string[] = [];
   private readonly latestSeq = new Map<string, number>();
@@ -58,6 +60,7 @@ export class Witness {
       (write) =>
         this.hasRival(write) ||
         this.isBarred(write) ||
+        this.wasGivenUpForRoom(write) ||
         this.cameAgainAfterCreate(write) ||
         actions[write.kind]?.skipsWhatIsThere?.(write.payload),
     );
@@ -69,6 +72,13 @@ export class Witness {
     const phones = this.creators.get(targetOf(write))?.size ?? 0;
 
     return phones > 1 && !!actions[write.kind]?.firstWins?.(write.payload);
+  }
+
+  /** A limit holds after a restore too, and the member may then discard the refused record. */
+  private wasGivenUpForRoom(write: PendingWrite): boolean {
+    const target = targetOf(write);
+
+    return this.crowdedOut.has(target) && this.discardedWrites.map(targetOf).includes(target);
   }
 
   private isBarred(write: PendingWrite): boolean {
@@ -132,12 +142,15 @@ export class Witness {
     if (status === 200) this.everAccepted.add(write.id);
     if (status === 200) this.accepted.add(write.id);
 
+    const breaksARule = !!actions[write.kind]?.refusals?.includes(code);
+    if (write.stamp !== null && breaksARule) this.crowdedOut.add(targetOf(write));
+
     // It only gives back what was done earlier, so a deletion in between stands.
     if (write.stamp !== null || wasCreated) return;
 
     // Any other refusal is right only if the write would have changed nothing.
     const revives = code === 'deleted' && kindOf(write).effect === 'create';
-    if (!revives && !actions[write.kind]?.refusals?.includes(code)) this.effective.push(write);
+    if (!revives && !breaksARule) this.effective.push(write);
   }
 
   backedUp(): void {
