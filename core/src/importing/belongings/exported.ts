@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { importId, recordId, routeId } from '../../fields';
-import { GRADES } from '../../routes';
+import { ownRouteSchema } from '../../ownRoutes';
 import type { RecordType } from '../../sync';
 
 /** What an export holds beside its climbs, and can bring back. */
@@ -58,15 +58,17 @@ const belongingsSchema = z.object({
   favourite: listOf({ routeId, createdAt: z.string() }),
   review: listOf({ ...posted, text: z.string(), rating: z.int() }),
   tip: listOf({ ...posted, text: z.string() }),
-  ownRoute: listOf({
-    id: z.string(),
-    name: z.string(),
-    place: z.string().nullable(),
-    difficulty: z.literal(GRADES).nullable(),
-    gainM: z.int().nullable(),
-    altMaxM: z.int().nullable(),
-    note,
-  }),
+  ownRoute: listOf(
+    ownRouteSchema.pick({
+      id: true,
+      name: true,
+      place: true,
+      difficulty: true,
+      gainM: true,
+      altMaxM: true,
+      note: true,
+    }).shape,
+  ),
 });
 
 export type Exported = z.infer<typeof belongingsSchema> & { staysBehind: StaysBehind[] };

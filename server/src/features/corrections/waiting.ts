@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { waitingPage } from '../../records/waiting';
 import { corrections } from '../../tables/corrections';
-import { presentRoute, requireRoute } from '../routes/queries';
+import { withRoutes } from '../routes/queries';
 
 const CORRECTIONS_A_PAGE = 20;
 
@@ -20,13 +20,5 @@ export function waitingCorrections(
   publicUrl: string,
   cursor?: string,
 ): Page<WaitingCorrection> {
-  const { items, next } = waitingPage(ctx, queue, cursor);
-
-  return {
-    items: items.map((row) => ({
-      ...row,
-      route: presentRoute(requireRoute(ctx, row.routeId), publicUrl),
-    })),
-    next,
-  };
+  return withRoutes(ctx, waitingPage(ctx, queue, cursor), publicUrl);
 }

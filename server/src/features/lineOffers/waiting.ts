@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { waitingPage } from '../../records/waiting';
 import { lineOffers } from '../../tables/lineOffers';
-import { presentRoute, requireRoute } from '../routes/queries';
+import { withRoutes } from '../routes/queries';
 
 /** Each has its line, and a map of its own on the screen. */
 const OFFERS_A_PAGE = 5;
@@ -21,13 +21,5 @@ export function waitingOffers(
   publicUrl: string,
   cursor?: string,
 ): Page<WaitingOffer> {
-  const { items, next } = waitingPage(ctx, queue, cursor);
-
-  return {
-    items: items.map((row) => ({
-      ...row,
-      route: presentRoute(requireRoute(ctx, row.routeId), publicUrl),
-    })),
-    next,
-  };
+  return withRoutes(ctx, waitingPage(ctx, queue, cursor), publicUrl);
 }

@@ -1,3 +1,4 @@
+import type { Page } from '@cengia/core/api';
 import { oncePer } from '@cengia/core/memo';
 import type { Route, SeenHazard } from '@cengia/core/routes';
 import { eq, max, min, sql } from 'drizzle-orm';
@@ -159,4 +160,18 @@ export function presentRoute(row: RouteRow, publicUrl: string): Route {
     ...(row.editions && { editions: row.editions }),
     updatedAt: row.updatedAt,
   };
+}
+
+/** Puts beside each item the route that it is about. */
+export function withRoutes<Item extends { routeId: string }>(
+  ctx: Context,
+  page: Page<Item>,
+  publicUrl: string,
+): Page<Item & { route: Route }> {
+  const items = page.items.map((item) => ({
+    ...item,
+    route: presentRoute(requireRoute(ctx, item.routeId), publicUrl),
+  }));
+
+  return { ...page, items };
 }
