@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { parseKnown } from '@cengia/core/api';
 import { bundledRoutes } from '@cengia/core/catalogue';
+import { HOUR_MS } from '@cengia/core/days';
 import { type Route, routeApi } from '@cengia/core/routes';
 import { startEpoch } from '@cengia/server/features/sync/epochs';
 import { byCopyOfFolder } from '@test/support/goingBack';
@@ -45,6 +46,9 @@ it('takes a route that was lost with a data folder off the map, and keeps its na
   expect(catalogue.routes.getState().listed).toHaveLength(bundledRoutes.length + 1);
 
   const earlier = await back(server);
+
+  // A new server dates its routes a millisecond apart, so for a second they run ahead of the clock.
+  earlier.ctx.now = () => new Date(Date.now() + HOUR_MS);
   startEpoch(earlier.ctx);
   await catalogue.sync(earlier.guest);
 
